@@ -1,0 +1,48 @@
+// All date arithmetic. A date is a local `YYYY-MM-DD` string, so dates compare as strings.
+// Day arithmetic uses a UTC Date, because moment is too slow for loops on a runtime with no JIT.
+import moment from 'moment';
+
+const DAY_MS = 86_400_000;
+
+export const DAYS_PER_WEEK = 7;
+
+/** Indexed by weekday; 0 is Sunday. */
+export const WEEKDAY_NAMES = moment.weekdays();
+
+export function addDays(date, dayCount) {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the days from fromDate to toDate; negative when toDate is earlier. */
+export function countDaysBetween(fromDate, toDate) {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date) {
+  return new Date(date).getUTCDay();
+}
+
+export function getWeekdayName(date) {
+  return WEEKDAY_NAMES[getWeekday(date)];
+}
+
+/** Returns every date from fromDate to toDate, inclusive. */
+export function listDates(fromDate, toDate) {
+  const length = countDaysBetween(fromDate, toDate) + 1;
+  return Array.from({ length }, (_, dayIndex) => addDays(fromDate, dayIndex));
+}
+
+/** Returns the date of an instant in the time zone of the device. */
+export function getLocalDate(instant) {
+  return moment(instant).format('YYYY-MM-DD');
+}
+
+export function addMilliseconds(instant, durationMs) {
+  return new Date(Date.parse(instant) + durationMs).toISOString();
+}
+
+/** Returns the seconds from fromInstant to toInstant; negative when toInstant is earlier. */
+export function countSecondsBetween(fromInstant, toInstant) {
+  return (Date.parse(toInstant) - Date.parse(fromInstant)) / 1000;
+}

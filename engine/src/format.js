@@ -1,0 +1,32 @@
+// Formats quantities for the athlete. The engine's texts and the screens share these functions.
+import moment from 'moment';
+
+/** Formats 299.6 as "5:00". Rounds before it splits, so the seconds never read 60. */
+export function formatMinutesSeconds(durationSec) {
+  const totalSec = Math.round(durationSec);
+  return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
+}
+
+/** Formats 45 as "45 min", 120 as "2 h" and 135 as "2 h 15 min". Up to 90, minutes stay minutes. */
+export function formatDuration(durationMin) {
+  const totalMin = Math.round(durationMin);
+  if (totalMin <= 90) return `${totalMin} min`;
+  const hoursText = `${Math.floor(totalMin / 60)} h`;
+  return totalMin % 60 === 0 ? hoursText : `${hoursText} ${totalMin % 60} min`;
+}
+
+/** Formats a swim as "1,500 m" and any other sport as "21.1 km". */
+export function formatDistance(distanceM, sport) {
+  if (sport !== 'swim') return `${Math.round(distanceM / 10) / 100} km`;
+  return `${String(Math.round(distanceM)).replace(/\B(?=\d{3}$)/, ',')} m`;
+}
+
+/** Formats '2027-03-21' as "21 March". */
+export function formatDayMonth(date) {
+  return moment.utc(date).format('D MMMM');
+}
+
+/** Formats '2027-03-21' as "Sun 21 Mar". */
+export function formatShortDate(date) {
+  return moment.utc(date).format('ddd D MMM');
+}

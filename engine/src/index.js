@@ -1,0 +1,12 @@
+// The public API. Each directory's index.js lists its public commands and queries.
+export * from './activities/index.js';
+export * from './adaptation/index.js';
+export * from './coach/index.js';
+export * from './dates.js';
+export { CommandError } from './errors.js';
+export * from './format.js';
+export * from './plan/index.js';
+export { COLLECTION_NAMES, isLocalOnlyRecord, omitAbsentFields } from './records.js';
+export * from './schemas/index.js';
+export * from './workouts/index.js';
+export * from './zones/index.js';

@@ -1,0 +1,5 @@
+export * from './fields.js';
+export * from './plan.js';
+export * from './profile.js';
+export * from './race.js';
+export * from './records.js';

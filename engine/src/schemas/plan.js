@@ -1,0 +1,67 @@
+import * as z from 'zod';
+
+import {
+  createIntegerSchema,
+  createNumberSchema,
+  dateSchema,
+  equipmentSchema,
+  idSchema,
+  LIMITS,
+  PHASES,
+  RACE_DISTANCES,
+  SESSION_SPORTS,
+  weekdaySchema,
+} from './fields.js';
+import { baselinePrescriptionSchema } from './prescription.js';
+
+const MAX_WEEK_COUNT = 3000;
+const MAX_SESSIONS_PER_STORED_WEEK = 40;
+
+const weekIndexSchema = z.int().min(1).max(MAX_WEEK_COUNT);
+
+const baselineSessionSchema = baselinePrescriptionSchema.extend({
+  // `${date}:${sport before substitution}`
+  id: idSchema,
+  date: dateSchema,
+  sport: z.enum(SESSION_SPORTS),
+  isLong: z.boolean(),
+  // The template that missing equipment ruled out.
+  replacedTemplateId: idSchema.optional(),
+});
+
+const raceLegsSchema = z.object({
+  distance: z.enum(RACE_DISTANCES),
+  swimM: createIntegerSchema(LIMITS.customSwimM),
+  bikeKm: createNumberSchema(LIMITS.customBikeKm),
+  runKm: createNumberSchema(LIMITS.customRunKm),
+});
+
+const baselineWeekSchema = z.object({
+  index: weekIndexSchema,
+  phase: z.enum(PHASES),
+  startDate: dateSchema,
+  endDate: dateSchema,
+  plannedLoad: z.number().min(0).max(100_000),
+  // Race week only: the race on endDate.
+  race: raceLegsSchema.optional(),
+  sessions: z.array(baselineSessionSchema).max(MAX_SESSIONS_PER_STORED_WEEK),
+});
+
+// The rest day and equipment that sessions were planned with, from startDate to the next period.
+const schedulePeriodSchema = z.object({
+  startDate: dateSchema,
+  restDay: weekdaySchema,
+  equipment: equipmentSchema,
+});
+
+/** The stored baseline. */
+export const planSchema = z.object({
+  id: idSchema,
+  raceId: idSchema,
+  startDate: dateSchema,
+  version: z.int32().min(1),
+  // The first week of the preparation for the current goal.
+  preparationStartIndex: weekIndexSchema,
+  schedulePeriods: z.array(schedulePeriodSchema).min(1).max(MAX_WEEK_COUNT),
+  weeks: z.array(baselineWeekSchema).min(1).max(MAX_WEEK_COUNT),
+});

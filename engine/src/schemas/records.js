@@ -1,0 +1,143 @@
+// Schemas of the dated records that are applied over the baseline.
+import * as z from 'zod';
+
+import {
+  ACTIVITY_SPORTS,
+  createIntegerSchema,
+  createTextSchema,
+  dateSchema,
+  EQUIPMENT_NAMES,
+  idSchema,
+  INJURY_SEVERITIES,
+  instantSchema,
+  LIMITS,
+  MAX_NOTE_LENGTH,
+  MAX_REQUEST_TEXT_LENGTH,
+  SESSION_SPORTS,
+  TRIATHLON_SPORTS,
+  zoneSchema,
+} from './fields.js';
+import { prescriptionSchema } from './prescription.js';
+
+const MAX_ACTIVITY_DURATION_SEC = 7 * 24 * 3600;
+const MAX_PROPOSAL_ACTION_COUNT = 100;
+
+const recordSchema = z.object({
+  id: idSchema,
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.optional(),
+});
+
+const measurementFields = {
+  distanceM: createIntegerSchema(LIMITS.distanceM).optional(),
+  avgHr: createIntegerSchema(LIMITS.avgHr).optional(),
+  avgPowerW: createIntegerSchema(LIMITS.avgPowerW).optional(),
+};
+
+const swimTimeSchema = z.int().min(1).max(3600);
+
+/** The result of a swim, bike or run threshold test. */
+export const testResultSchema = z.union([
+  z.object({ swim400Sec: swimTimeSchema, swim200Sec: swimTimeSchema }),
+  z.object({ avgPowerW: createIntegerSchema(LIMITS.avgPowerW) }),
+  z.object({ avgPaceSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm) }),
+]);
+
+export const logSchema = recordSchema.extend({
+  // Null in an unplanned log.
+  sessionId: idSchema.nullable(),
+  date: dateSchema,
+  sport: z.enum(SESSION_SPORTS),
+  // With date and sport, the session as it was shown when it was logged.
+  snapshot: prescriptionSchema.extend({ zone: zoneSchema, isLong: z.boolean() }).optional(),
+  // Null when only a linked activity has the figures.
+  actualDurationMin: createIntegerSchema(LIMITS.actualDurationMin).nullable(),
+  ...measurementFields,
+  feel: createIntegerSchema(LIMITS.feel).optional(),
+  rough: z.boolean(),
+  testResult: testResultSchema.optional(),
+  source: z.enum(['manual', 'health', 'strava']),
+  // Only ever the id of a Strava activity.
+  sourceActivityId: idSchema.startsWith('strava:').optional(),
+});
+
+const activityDurationSchema = z.int().min(1).max(MAX_ACTIVITY_DURATION_SEC);
+
+/** An activity erased by a disconnect keeps no start, duration or measurement. */
+export const activitySchema = recordSchema
+  .extend({
+    source: z.enum(['health', 'strava']),
+    sourceId: idSchema,
+    sport: z.enum(ACTIVITY_SPORTS),
+    localDate: dateSchema,
+    start: instantSchema.optional(),
+    durationSec: activityDurationSchema.optional(),
+    movingDurationSec: activityDurationSchema.optional(),
+    ...measurementFields,
+    matchedSessionId: idSchema.optional(),
+    // Set instead of matchedSessionId when the activity belongs to an unplanned log.
+    unplannedLogId: idSchema.optional(),
+    // The athlete removed a match, so the activity is not matched again.
+    isUnlinked: z.literal(true).optional(),
+  })
+  .refine((activity) => activity.deletedAt || (activity.start && activity.durationSec), {
+    path: ['start'],
+    error: 'start and durationSec are required unless deletedAt is set',
+  });
+
+export const injurySchema = recordSchema.extend({
+  sport: z.enum(TRIATHLON_SPORTS),
+  severity: z.enum(INJURY_SEVERITIES),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+  startDate: dateSchema,
+  resolvedDate: dateSchema.optional(),
+});
+
+const baseAdjustmentSchema = recordSchema.extend({
+  createdAt: instantSchema,
+  // Adjustments that are undone together: both moves of a swap, or all changes of a proposal.
+  groupId: idSchema.optional(),
+});
+const sessionAdjustmentSchema = baseAdjustmentSchema.extend({ sessionId: idSchema });
+const periodAdjustmentSchema = baseAdjustmentSchema.extend({
+  startDate: dateSchema,
+  endDate: dateSchema,
+});
+
+export const adjustmentSchema = z.discriminatedUnion('type', [
+  sessionAdjustmentSchema.extend({
+    type: z.enum(['skip', 'easier', 'harder', 'shorter', 'openWater']),
+  }),
+  sessionAdjustmentSchema.extend({ type: z.literal('move'), date: dateSchema }),
+  periodAdjustmentSchema.extend({ type: z.literal('timeOff') }),
+  periodAdjustmentSchema.extend({
+    type: z.literal('equipmentOutage'),
+    equipment: z.enum(EQUIPMENT_NAMES),
+  }),
+]);
+
+const actionValueSchema = z.union([z.number(), createTextSchema(MAX_NOTE_LENGTH), z.null()]);
+const proposalActionSchema = z.object({
+  sessionId: idSchema,
+  field: z.enum(['date', 'sport', 'title', 'durationMin', 'zone', 'hardMin', 'status']),
+  from: actionValueSchema,
+  to: actionValueSchema,
+});
+
+export const proposalSchema = recordSchema.extend({
+  requestText: createTextSchema(MAX_REQUEST_TEXT_LENGTH),
+  actions: z.array(proposalActionSchema).max(MAX_PROPOSAL_ACTION_COUNT),
+  state: z.enum(['pending', 'applied', 'cancelled', 'undone']),
+  // The local date of the request. A pending proposal expires when this date ends.
+  date: dateSchema,
+  createdAt: instantSchema,
+});
+
+/** The schema of each collection, by collection name. */
+export const RECORD_SCHEMAS = {
+  logs: logSchema,
+  activities: activitySchema,
+  injuries: injurySchema,
+  adjustments: adjustmentSchema,
+  proposals: proposalSchema,
+};

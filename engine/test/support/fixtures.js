@@ -1,0 +1,52 @@
+// Builders for the inputs that engine tests share.
+import { addDays, createTrainingState, getWeeks } from '../../src/index.js';
+
+/** A Monday. */
+export const START_DATE = '2027-03-01';
+
+export const ALL_EQUIPMENT = { pool: true, openWater: true, bike: true, trainer: true, gym: true };
+
+let idCount = 0;
+
+function createId() {
+  idCount += 1;
+  return `id-${String(idCount).padStart(8, '0')}`;
+}
+
+export function createTestContext(today = START_DATE, time = '08:00') {
+  return { today, now: `${today}T${time}:00.000Z`, createId };
+}
+
+/** Nine sessions and six hours a week, Friday off and Saturday long. */
+export function createTestProfile({ equipment, ...overrides } = {}) {
+  return {
+    sessionsPerWeek: 9,
+    restDay: 5,
+    longDay: 6,
+    currentWeeklyHours: 6,
+    limiter: 'run',
+    equipment: { ...ALL_EQUIPMENT, ...equipment },
+    runThresholdSecPerKm: 300,
+    ftpW: 200,
+    cssSecPer100m: 110,
+    thresholdHr: 165,
+    ...overrides,
+  };
+}
+
+/** An Olympic race on the Sunday that ends week 16, so that the plan has no lead-in days. */
+export function createTestRace(overrides = {}) {
+  return { distance: 'olympic', date: addDays(START_DATE, 16 * 7 - 1), ...overrides };
+}
+
+export function createTestState({ profile, race, today = START_DATE } = {}) {
+  const input = { profile: createTestProfile(profile), race: createTestRace(race) };
+  return createTrainingState(input, createTestContext(today));
+}
+
+/** Returns the derived sessions from fromDate to toDate inclusive; by default, all of them. */
+export function listTestSessions(state, { fromDate, toDate } = {}) {
+  return getWeeks(state, { fromDate, toDate })
+    .flatMap((week) => week.sessions)
+    .filter(({ date }) => date >= (fromDate ?? date) && date <= (toDate ?? date));
+}
