@@ -1,0 +1,32 @@
+// Finds weeks and schedule periods by date. Weeks are sorted, so each search is binary.
+import findLast from 'lodash/findLast.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
+
+import { addDays, DAYS_PER_WEEK } from '../dates.js';
+
+/** Returns the baseline weeks that overlap fromDate to toDate. An absent bound is unlimited. */
+export function listWeeksInRange({ weeks }, { fromDate, toDate } = {}) {
+  const startIndex = fromDate
+    ? sortedIndexBy(weeks, { endDate: fromDate }, (week) => week.endDate)
+    : 0;
+  const endIndex = toDate
+    ? sortedLastIndexBy(weeks, { startDate: toDate }, (week) => week.startDate)
+    : weeks.length;
+  return weeks.slice(startIndex, endIndex);
+}
+
+/** Returns the baseline week that holds date, or undefined when date is outside the plan. */
+export function findWeek(plan, date) {
+  return listWeeksInRange(plan, { fromDate: date, toDate: date })[0];
+}
+
+/** Returns the `{ restDay, equipment }` that the sessions of date were planned with. */
+export function getSchedulePeriod({ schedulePeriods }, date) {
+  return findLast(schedulePeriods, (period) => period.startDate <= date) ?? schedulePeriods[0];
+}
+
+/** Returns the first of a week's last seven days. Earlier days are lead-in days. */
+export function getFullWeekStartDate(week) {
+  return addDays(week.endDate, 1 - DAYS_PER_WEEK);
+}
