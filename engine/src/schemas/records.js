@@ -21,6 +21,7 @@ import { prescriptionSchema } from './prescription.js';
 
 const MAX_ACTIVITY_DURATION_SEC = 7 * 24 * 3600;
 const MAX_PROPOSAL_ACTION_COUNT = 100;
+const MAX_TITLE_PREFIX_LENGTH = 40;
 
 const recordSchema = z.object({
   id: idSchema,
@@ -43,19 +44,30 @@ export const testResultSchema = z.union([
   z.object({ avgPaceSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm) }),
 ]);
 
+const snapshotSchema = prescriptionSchema.extend({
+  zone: zoneSchema,
+  isLong: z.boolean(),
+  // Where an indoor ride took place, such as "Trainer".
+  titlePrefix: createTextSchema(MAX_TITLE_PREFIX_LENGTH).optional(),
+});
+
 export const logSchema = recordSchema.extend({
   // Null in an unplanned log.
   sessionId: idSchema.nullable(),
   date: dateSchema,
   sport: z.enum(SESSION_SPORTS),
   // With date and sport, the session as it was shown when it was logged.
-  snapshot: prescriptionSchema.extend({ zone: zoneSchema, isLong: z.boolean() }).optional(),
+  snapshot: snapshotSchema.optional(),
   // Null when only a linked activity has the figures.
   actualDurationMin: createIntegerSchema(LIMITS.actualDurationMin).nullable(),
   ...measurementFields,
   feel: createIntegerSchema(LIMITS.feel).optional(),
   rough: z.boolean(),
   testResult: testResultSchema.optional(),
+  // The thresholds when the log was created, so that later changes leave its load as it was.
+  // sportThreshold is the CSS, FTP or threshold pace, according to sport.
+  sportThreshold: z.int().min(1).max(1000).optional(),
+  thresholdHr: createIntegerSchema(LIMITS.thresholdHr).optional(),
   source: z.enum(['manual', 'health', 'strava']),
   // Only ever the id of a Strava activity.
   sourceActivityId: idSchema.startsWith('strava:').optional(),
@@ -109,6 +121,10 @@ export const adjustmentSchema = z.discriminatedUnion('type', [
     type: z.enum(['skip', 'easier', 'harder', 'shorter', 'openWater']),
   }),
   sessionAdjustmentSchema.extend({ type: z.literal('move'), date: dateSchema }),
+  // Easy minutes removed to offset the load of the `harder` adjustment in the same group.
+  sessionAdjustmentSchema.extend({ type: z.literal('trim'), trimMin: z.int().min(1).max(600) }),
+  // The athlete accepted a replan on date, so earlier weeks lead to no further offer.
+  baseAdjustmentSchema.extend({ type: z.literal('replan'), date: dateSchema }),
   periodAdjustmentSchema.extend({ type: z.literal('timeOff') }),
   periodAdjustmentSchema.extend({
     type: z.literal('equipmentOutage'),
