@@ -21,7 +21,7 @@ export function findWeek(plan, date) {
   return listWeeksInRange(plan, { fromDate: date, toDate: date })[0];
 }
 
-/** Returns the `{ restDay, equipment }` that the sessions of date were planned with. */
+/** Returns the schedule and equipment that the sessions of date were planned with. */
 export function getSchedulePeriod({ schedulePeriods }, date) {
   return findLast(schedulePeriods, (period) => period.startDate <= date) ?? schedulePeriods[0];
 }

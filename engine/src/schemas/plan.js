@@ -10,12 +10,14 @@ import {
   PHASES,
   RACE_DISTANCES,
   SESSION_SPORTS,
+  TRIATHLON_SPORTS,
   weekdaySchema,
 } from './fields.js';
 import { baselinePrescriptionSchema } from './prescription.js';
 
 const MAX_WEEK_COUNT = 3000;
-const MAX_SESSIONS_PER_STORED_WEEK = 40;
+// Each postponement of an imminent race by a few days lengthens race week.
+const MAX_SESSIONS_PER_STORED_WEEK = 1000;
 
 const weekIndexSchema = z.int().min(1).max(MAX_WEEK_COUNT);
 
@@ -42,15 +44,20 @@ const baselineWeekSchema = z.object({
   startDate: dateSchema,
   endDate: dateSchema,
   plannedLoad: z.number().min(0).max(100_000),
+  // The weekly volume from which the plan starts, or starts again, in this week.
+  startingHours: createNumberSchema(LIMITS.currentWeeklyHours).optional(),
   // Race week only: the race on endDate.
   race: raceLegsSchema.optional(),
   sessions: z.array(baselineSessionSchema).max(MAX_SESSIONS_PER_STORED_WEEK),
 });
 
-// The rest day and equipment that sessions were planned with, from startDate to the next period.
+// The schedule and equipment that sessions were planned with, from startDate to the next period.
 const schedulePeriodSchema = z.object({
   startDate: dateSchema,
+  sessionsPerWeek: createIntegerSchema(LIMITS.sessionsPerWeek),
   restDay: weekdaySchema,
+  longDay: weekdaySchema,
+  limiter: z.enum(TRIATHLON_SPORTS),
   equipment: equipmentSchema,
 });
 
