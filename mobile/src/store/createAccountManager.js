@@ -1,0 +1,134 @@
+// Decides which account is open: launch, sign-in, sign-out, deletion and recovery.
+import { Mutex } from 'async-mutex';
+
+import { createRetryingTask } from '../sync/createRetryingTask.js';
+import { createReplica } from '../sync/replica.js';
+import { extendReplicaPlan } from './commands.js';
+import { openAccount } from './openAccount.js';
+import { archiveUnreadableValues } from './storage/archiveUnreadableValues.js';
+import { createCredentialStorage } from './storage/createCredentialStorage.js';
+import { removeAccountValues, StorageError } from './storage/storedValues.js';
+
+export const SIGNED_OUT_STATE = {
+  status: 'signedOut',
+  account: null,
+  isAuthExpired: false,
+  training: null,
+  settings: createReplica().settings,
+  sync: {
+    lastSyncedAt: null,
+    pendingCount: 0,
+    isSyncing: false,
+    errorCode: null,
+    refusedRecords: [],
+  },
+  hasStorageError: false,
+};
+
+export function createAccountManager(dependencies) {
+  const { store, api, services, getContext } = dependencies;
+  const credentialStorage = createCredentialStorage(services);
+  const mutex = new Mutex();
+  let openedAccount = null;
+  let revocationTask = null;
+
+  // Transitions make no request, so any failure in one is a failure of storage.
+  function runTransition(transition) {
+    return mutex.runExclusive(transition).catch((error) => {
+      throw new StorageError(error.message);
+    });
+  }
+
+  async function loadAccount({ profileExists } = {}) {
+    try {
+      const { account, authToken } = await credentialStorage.readCredentials();
+      if (!account) return store.setState(SIGNED_OUT_STATE);
+      store.setState({ account, isAuthExpired: !authToken });
+      api.setAuthToken(authToken);
+      openedAccount = await openAccount(dependencies, account.id);
+    } catch {
+      return store.setState({ status: 'unreadable' });
+    }
+    openedAccount.replicaStore.setState((replica) => ({
+      ...extendReplicaPlan(replica, getContext()),
+      // With no plan on this phone, the sign-in reply decides between restore and onboarding.
+      needsRestore: replica.training.plan
+        ? replica.needsRestore
+        : (profileExists ?? replica.needsRestore),
+    }));
+  }
+
+  async function closeAccount() {
+    const closingAccount = openedAccount;
+    openedAccount = null;
+    api.setAuthToken(null);
+    await closingAccount?.close();
+  }
+
+  async function start() {
+    revocationTask = createRetryingTask(() => credentialStorage.revokeDiscardedTokens(api));
+    await loadAccount();
+  }
+
+  async function stop() {
+    revocationTask?.stop();
+    await openedAccount?.writeTask.run();
+    await closeAccount();
+  }
+
+  // The open account, if any, is the one that signs in: its token had expired.
+  async function signIn({ account, authToken, profileExists }) {
+    await credentialStorage.saveCredentials({ account, authToken });
+    if (!openedAccount) return loadAccount({ profileExists });
+    api.setAuthToken(authToken);
+    store.setState({ isAuthExpired: false });
+  }
+
+  async function signOut() {
+    if (openedAccount && !(await openedAccount.writeTask.run())) {
+      throw new Error('The open account has changes that could not be written');
+    }
+    await credentialStorage.removeCredentials();
+    await closeAccount();
+    store.setState(SIGNED_OUT_STATE);
+  }
+
+  async function eraseAccount(accountId) {
+    await closeAccount();
+    store.setState(SIGNED_OUT_STATE);
+    await removeAccountValues(services.storage, accountId);
+    await credentialStorage.removeCredentials();
+  }
+
+  async function retryStorage() {
+    if (store.getState().status === 'unreadable') await loadAccount();
+    await openedAccount?.writeTask.run();
+  }
+
+  async function restoreFromServer() {
+    const { status, account } = store.getState();
+    if (status !== 'unreadable') return;
+    await archiveUnreadableValues(services, account?.id);
+    await loadAccount();
+  }
+
+  function expireAuthToken() {
+    store.setState({ isAuthExpired: true });
+    credentialStorage.discardAuthToken();
+  }
+
+  return {
+    start: () => runTransition(start),
+    stop: () => runTransition(stop),
+    signIn: (credentials) => runTransition(() => signIn(credentials)),
+    signOut: () => runTransition(signOut),
+    eraseAccount: (accountId) => runTransition(() => eraseAccount(accountId)),
+    retryStorage: () => runTransition(retryStorage),
+    restoreFromServer: () => runTransition(restoreFromServer),
+    expireAuthToken,
+    getReplicaStore: () => openedAccount?.replicaStore,
+    /** Syncs, unless the server has asked for a delay. */
+    requestSync: () => Promise.all([revocationTask?.request(), openedAccount?.syncTask.request()]),
+    syncNow: () => Promise.all([revocationTask?.run(), openedAccount?.syncTask.run()]),
+  };
+}

@@ -1,0 +1,80 @@
+import isEqual from 'lodash/isEqual.js';
+import { createStore } from 'zustand/vanilla';
+
+import { createRetryingTask } from '../sync/createRetryingTask.js';
+import { countPendingChanges, listRefusals } from '../sync/replica.js';
+import { syncReplica } from '../sync/syncReplica.js';
+import { createReplicaWriter } from './storage/createReplicaWriter.js';
+import { buildReplica, readAccountValues } from './storage/readReplica.js';
+
+function describeRefusal({ collectionName, record, field }) {
+  return { collectionName, id: record.id, field };
+}
+
+/** Returns the part of the app's state that follows from the replica. */
+function selectAppState(replica, previousSync) {
+  const sync = {
+    ...previousSync,
+    lastSyncedAt: replica.lastSyncedAt,
+    pendingCount: countPendingChanges(replica),
+    refusedRecords: listRefusals(replica).map(describeRefusal),
+  };
+  return {
+    status: replica.needsRestore ? 'restoring' : 'ready',
+    training: replica.training.plan && !replica.needsRestore ? replica.training : null,
+    settings: replica.settings,
+    sync: isEqual(sync, previousSync) ? previousSync : sync,
+  };
+}
+
+/**
+ * Loads one account's replica. From then until `close`, each change of `replicaStore` is shown in
+ * store and written to storage. Rejects when a stored value is unreadable.
+ */
+export async function openAccount({ store, api, services, getContext }, accountId) {
+  const values = await readAccountValues(services.storage, accountId);
+  const writeReplica = createReplicaWriter(services, accountId, values);
+  const replicaStore = createStore(() => buildReplica(values, accountId));
+  let isClosed = false;
+
+  function setSyncStatus(changes) {
+    if (!isClosed) store.setState(({ sync }) => ({ sync: { ...sync, ...changes } }));
+  }
+
+  const writeTask = createRetryingTask(async () => {
+    try {
+      await writeReplica(replicaStore.getState());
+      store.setState({ hasStorageError: false });
+    } catch (error) {
+      store.setState({ hasStorageError: true });
+      throw error;
+    }
+  });
+
+  const syncTask = createRetryingTask(async () => {
+    if (store.getState().isAuthExpired) return;
+    setSyncStatus({ isSyncing: true });
+    try {
+      await syncReplica({ api, replicaStore, getContext });
+      setSyncStatus({ isSyncing: false, errorCode: null });
+    } catch (error) {
+      setSyncStatus({ isSyncing: false, errorCode: error.code ?? 'serverError' });
+      throw error;
+    }
+  });
+
+  const unsubscribe = replicaStore.subscribe((replica) => {
+    writeTask.request();
+    store.setState(({ sync }) => selectAppState(replica, sync));
+  });
+
+  /** Resolves when no write is in progress. */
+  function close() {
+    isClosed = true;
+    unsubscribe();
+    syncTask.stop();
+    return writeTask.stop();
+  }
+
+  return { replicaStore, writeTask, syncTask, close };
+}
