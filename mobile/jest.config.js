@@ -1,0 +1,14 @@
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  };
+}
+
+export default {
+  projects: ['ios', 'android'].map(createPlatformProject),
+  // The first test of a file also pays for loading React Native's lazily imported modules.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { RADII, SPACING, useStyles } from '../theme/index.js';
+import AppText from './AppText.js';
+import Touchable from './Touchable.js';
+
+/** A compact choice or suggestion, filled when selected. */
+const Chip = ({ label, isSelected, ...touchableProps }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable style={[styles.chip, isSelected && styles.selected]} {...touchableProps}>
+      <AppText variant="strong" color={isSelected ? 'onBrand' : 'text'}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    chip: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      maxWidth: '100%',
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.sm,
+      backgroundColor: palette.surface,
+      borderColor: palette.controlBorder,
+      borderRadius: RADII.sheet,
+      borderWidth: 1,
+    },
+    selected: { backgroundColor: palette.brand, borderColor: palette.brand },
+  });
+
+export default Chip;

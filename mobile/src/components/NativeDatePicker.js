@@ -1,0 +1,45 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getLocalDate } from '@tercet/engine';
+import moment from 'moment';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { usePalette } from '../theme/index.js';
+import Button from './Button.js';
+
+/** A button that opens the platform's calendar: a dialog on Android, inline on iOS. */
+const NativeDatePicker = ({ label, date, minDate, maxDate, onChange }) => {
+  const palette = usePalette();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const dateText = moment(date).format('dddd D MMMM YYYY');
+  const pickerProps = {
+    mode: 'date',
+    // Noon exists on every local date; daylight saving time can skip midnight.
+    value: moment(date).hour(12).toDate(),
+    minimumDate: minDate && moment(minDate).toDate(),
+    maximumDate: maxDate && moment(maxDate).endOf('day').toDate(),
+    onValueChange: (_event, selectedInstant) => onChange(getLocalDate(selectedInstant)),
+  };
+
+  function openCalendar() {
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerProps);
+    else setIsExpanded(!isExpanded);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="calendar-outline"
+        label={dateText}
+        aria-label={`${label}: ${dateText}`}
+        onPress={openCalendar}
+      />
+      {isExpanded && (
+        <DateTimePicker display="inline" accentColor={palette.brand} {...pickerProps} />
+      )}
+    </>
+  );
+};
+
+export default NativeDatePicker;

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAppStore } from '../store/hooks.js';
+import Banner from './Banner.js';
+
+/** Asks for a new sign-in while the auth token is expired. */
+const SignInExpiredBanner = () => {
+  const navigation = useNavigation();
+  const isAuthExpired = useAppStore((state) => state.isAuthExpired);
+  if (!isAuthExpired) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="Sign in again to sync"
+      message="Your plan still works, and your changes are kept on this phone."
+      actions={[{ label: 'Sign in', onPress: () => navigation.navigate('Reauthenticate') }]}
+    />
+  );
+};
+
+export default SignInExpiredBanner;

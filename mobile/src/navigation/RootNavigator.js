@@ -1,0 +1,81 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useColorScheme } from 'react-native';
+
+import HealthConnectScreen from '../screens/connections/HealthConnectScreen.js';
+import AddInjuryScreen from '../screens/injury/AddInjuryScreen.js';
+import AddTimeOffScreen from '../screens/injury/AddTimeOffScreen.js';
+import InjuryScreen from '../screens/injury/InjuryScreen.js';
+import LogScreen from '../screens/log/LogScreen.js';
+import OnboardingScreen from '../screens/onboarding/OnboardingScreen.js';
+import AddOutageScreen from '../screens/profile/AddOutageScreen.js';
+import EditProfileScreen from '../screens/profile/EditProfileScreen.js';
+import TestResultScreen from '../screens/profile/TestResultScreen.js';
+import ZonesScreen from '../screens/profile/ZonesScreen.js';
+import SessionScreen from '../screens/session/SessionScreen.js';
+import ShareScreen from '../screens/share/ShareScreen.js';
+import SignInScreen from '../screens/signIn/SignInScreen.js';
+import LaunchScreen from '../screens/startup/LaunchScreen.js';
+import RestoreScreen from '../screens/startup/RestoreScreen.js';
+import UnreadableDataScreen from '../screens/startup/UnreadableDataScreen.js';
+import { useAppStore } from '../store/hooks.js';
+import { usePalette } from '../theme/index.js';
+import TabNavigator from './TabNavigator.js';
+
+const Stack = createNativeStackNavigator();
+
+const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'fade' };
+const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
+
+// The first screen of a stage is its initial route.
+const SCREENS_BY_STAGE = {
+  loading: [{ name: 'Launch', component: LaunchScreen }],
+  unreadable: [{ name: 'UnreadableData', component: UnreadableDataScreen }],
+  signedOut: [{ name: 'SignIn', component: SignInScreen }],
+  restoring: [{ name: 'Restore', component: RestoreScreen }],
+  onboarding: [{ name: 'Onboarding', component: OnboardingScreen }],
+  ready: [
+    { name: 'Tabs', component: TabNavigator },
+    { name: 'Session', component: SessionScreen, options: SHEET_OPTIONS },
+    { name: 'Log', component: LogScreen, options: MODAL_OPTIONS },
+    { name: 'Share', component: ShareScreen, options: MODAL_OPTIONS },
+    { name: 'Injury', component: InjuryScreen },
+    { name: 'AddInjury', component: AddInjuryScreen },
+    { name: 'AddTimeOff', component: AddTimeOffScreen },
+    { name: 'EditProfile', component: EditProfileScreen },
+    { name: 'AddOutage', component: AddOutageScreen },
+    { name: 'TestResult', component: TestResultScreen },
+    { name: 'Zones', component: ZonesScreen },
+    { name: 'HealthConnect', component: HealthConnectScreen },
+    { name: 'Reauthenticate', component: SignInScreen },
+  ],
+};
+
+function selectStage({ status, training }) {
+  return status === 'ready' && !training ? 'onboarding' : status;
+}
+
+function useNavigationTheme() {
+  const { background, surface, border, text, brand } = usePalette();
+  return {
+    ...DefaultTheme,
+    dark: useColorScheme() === 'dark',
+    colors: { background, border, text, card: surface, primary: brand, notification: brand },
+  };
+}
+
+/** Shows the screens of the current stage. A change of stage discards the navigation history. */
+const RootNavigator = () => {
+  const stage = useAppStore(selectStage);
+  return (
+    <NavigationContainer key={stage} theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {SCREENS_BY_STAGE[stage].map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

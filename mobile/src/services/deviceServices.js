@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import * as SecureStore from 'expo-secure-store';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { AppState, Linking } from 'react-native';
+
+import NativeDatePicker from '../components/NativeDatePicker.js';
+import { shareView } from './shareView.js';
+
+const AUTH_REDIRECT_URL = 'tercet://strava';
+
+function subscribeToReconnect(listener) {
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // isInternetReachable is null until the first probe ends.
+    if (isConnected && isInternetReachable !== false) listener();
+  });
+}
+
+function subscribeToForeground(listener) {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Resolves the URL that the authorization redirected to, or null when the athlete closed it. */
+async function openAuthSession(authorizationUrl, redirectUrl = AUTH_REDIRECT_URL) {
+  const result = await openAuthSessionAsync(authorizationUrl, redirectUrl);
+  return result.type === 'success' ? result.url : null;
+}
+
+/** Returns the services of a phone, except its health store and notifier. */
+export function createDeviceServices(apiUrl) {
+  // By default NetInfo probes a third party's address.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+  return {
+    apiUrl,
+    storage: AsyncStorage,
+    secureStore: SecureStore,
+    createId: randomUUID,
+    subscribeToReconnect,
+    subscribeToForeground,
+    openAuthSession,
+    openUrl: (url) => Linking.openURL(url),
+    shareView,
+    signalSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    DatePicker: NativeDatePicker,
+  };
+}

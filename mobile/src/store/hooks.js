@@ -1,0 +1,33 @@
+// The React bindings of the store and of the injected services.
+import { createContext, useContext, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+/** Provides `{ store, services }`. */
+export const AppContext = createContext(null);
+
+export function useServices() {
+  return useContext(AppContext).services;
+}
+
+export function useAppStore(selector) {
+  return useStore(useContext(AppContext).store, selector);
+}
+
+export function useActions() {
+  return useAppStore((state) => state.actions);
+}
+
+export function useTraining() {
+  return useAppStore((state) => state.training);
+}
+
+export function useToday() {
+  return useAppStore((state) => state.today);
+}
+
+/** Returns `query(training, { today })`, recomputed when the training, date or query changes. */
+export function useTrainingQuery(query) {
+  const training = useTraining();
+  const today = useToday();
+  return useMemo(() => query(training, { today }), [query, training, today]);
+}

@@ -1,0 +1,31 @@
+// The athlete's words for the engine's enumerations.
+
+export const SPORT_LABELS = {
+  swim: 'Swim',
+  bike: 'Bike',
+  run: 'Run',
+  strength: 'Strength',
+  dryland: 'Dryland',
+  brick: 'Brick',
+};
+
+export const GOAL_LABELS = {
+  sprint: 'Sprint',
+  olympic: 'Olympic',
+  half: '70.3',
+  full: 'Full',
+  fitness: 'Fitness',
+  custom: 'Custom',
+};
+
+export const THRESHOLD_LABELS = {
+  cssSecPer100m: 'Swim CSS',
+  ftpW: 'Cycling FTP',
+  runThresholdSecPerKm: 'Run threshold pace',
+  thresholdHr: 'Threshold heart rate',
+};
+
+/** Returns the options of a ChoiceField for values, labelled from labels. */
+export function createOptions(values, labels) {
+  return values.map((value) => ({ value, label: labels[value] }));
+}
