@@ -1,0 +1,63 @@
+// The athlete's words for each code with which the engine refuses a command.
+import { formatDayMonth, getWeekdayName } from '@tercet/engine';
+
+const DEFAULT_MESSAGE = 'That didn’t work, so nothing was changed. Please try again.';
+
+function formatDate(date) {
+  return `${formatDayMonth(date)} ${date.slice(0, 4)}`;
+}
+
+function createMoveMessage(reason) {
+  return ({ nearestDate }) =>
+    nearestDate
+      ? `${reason} The nearest day that works is ${getWeekdayName(nearestDate)} ${formatDayMonth(nearestDate)}.`
+      : reason;
+}
+
+// A message is text, or a function of the error's details.
+const MESSAGES = {
+  invalidInput: 'One of those values isn’t valid. Check them and try again.',
+  raceDateOutOfRange: ({ minDate, maxDate }) =>
+    `Choose a race date from ${formatDate(minDate)} to ${formatDate(maxDate)}.`,
+
+  sessionNotFound: 'That session is no longer in your plan.',
+  sessionFinished: 'That session is already done.',
+  sessionSkipped: 'That session is skipped. Undo the skip first.',
+
+  logInFuture: 'You can’t log a workout that’s still in the future.',
+  logBeforePlan: ({ minDate }) =>
+    `Choose a date from ${formatDate(minDate)}, when your plan began.`,
+  impossibleSpeed: 'That’s too far for that time. Check the distance and the duration.',
+  invalidTestResult: 'That test result doesn’t look right. Check it and try again.',
+  logNotFound: 'That log has been deleted.',
+  logFieldLocked: 'This workout’s date and sport can’t be changed.',
+
+  moveToPast: createMoveMessage('That day has already passed.'),
+  moveToRestDay: createMoveMessage('That’s your rest day.'),
+  moveToRaceDay: createMoveMessage('That’s race day.'),
+  moveToTimeOff: createMoveMessage('You have time off that day.'),
+  moveOutsidePlan: createMoveMessage('That day is outside your plan.'),
+  moveTooFar: createMoveMessage('A session can move up to seven days from its planned day.'),
+  dayFull: createMoveMessage('That day already has two sessions that can’t be swapped.'),
+
+  sportInjured: ({ sport }) => `You have a ${sport} niggle, so that session shouldn’t get harder.`,
+  sessionEased: 'That session was eased to help you recover, so it shouldn’t get harder.',
+  recoveryWeek: 'This is a recovery week. Keeping it easy is what makes you fitter.',
+  taperWeek: 'You’re tapering for your race, so sessions shouldn’t get harder now.',
+  cannotHarden: 'That session has no easy minutes that can become hard ones.',
+  weekTooHard: 'This week already has as much hard training as is safe.',
+  openWaterUnavailable: 'That session can’t be swum in open water.',
+
+  periodEndsBeforeStart: 'The last day can’t be before the first day.',
+  periodTooLong: ({ maxDayCount }) => `Choose at most ${maxDayCount} days.`,
+  adjustmentNotFound: 'That change has already been undone.',
+  injuryNotFound: 'That niggle has been removed.',
+  activityNotFound: 'That workout is no longer on this phone.',
+  replanNotOffered: 'Your plan already matches your recent training.',
+};
+
+/** Returns what to tell the athlete when a command throws error. */
+export function getCommandErrorMessage(error) {
+  const message = MESSAGES[error.code] ?? DEFAULT_MESSAGE;
+  return typeof message === 'function' ? message(error.details) : message;
+}
