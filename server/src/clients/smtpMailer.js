@@ -1,0 +1,16 @@
+import { createTransport } from 'nodemailer';
+
+// nodemailer's defaults wait for minutes, long after the phone has given up.
+const TIMEOUT_MS = 8000;
+
+/** Returns a mailer with `sendMail({ to, subject, text })`. */
+export function createSmtpMailer({ smtpUrl, from }) {
+  const options = {
+    url: smtpUrl,
+    dnsTimeout: TIMEOUT_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  };
+  return createTransport(options, { from });
+}

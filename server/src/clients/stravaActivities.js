@@ -1,0 +1,50 @@
+// Converts Strava's activities to inputs of the engine's importActivities.
+import { activitySchema, omitAbsentFields } from '@tercet/engine';
+import mapValues from 'lodash/mapValues.js';
+
+const SPORTS_BY_TYPE = new Map([
+  ['Swim', 'swim'],
+  ['Ride', 'bike'],
+  ['GravelRide', 'bike'],
+  ['MountainBikeRide', 'bike'],
+  ['VirtualRide', 'bike'],
+  ['Run', 'run'],
+  ['TrailRun', 'run'],
+  ['VirtualRun', 'run'],
+  ['WeightTraining', 'strength'],
+  ['Crossfit', 'strength'],
+]);
+
+const REQUIRED_FIELDS = ['sourceId', 'sport', 'start', 'localDate', 'durationSec'];
+
+function omitInvalidFields(fields) {
+  const parseField = (value, field) => activitySchema.shape[field].safeParse(value).data;
+  return omitAbsentFields(mapValues(fields, parseField));
+}
+
+/**
+ * Returns undefined for an unsupported sport or an unusable activity. A measurement outside the
+ * engine's limits, such as a distance of 0, is omitted.
+ */
+export function convertActivity(stravaActivity) {
+  const sport = SPORTS_BY_TYPE.get(stravaActivity.sport_type);
+  // Estimated power and running power are not comparable with FTP.
+  const hasPowerMeter = sport === 'bike' && stravaActivity.device_watts;
+
+  const activity = omitInvalidFields({
+    source: 'strava',
+    // The numeric id can exceed Number.MAX_SAFE_INTEGER.
+    sourceId: stravaActivity.id_str,
+    sport,
+    start: stravaActivity.start_date,
+    // start_date_local is local time, although it ends in Z.
+    localDate: stravaActivity.start_date_local?.slice(0, 10),
+    durationSec: stravaActivity.elapsed_time,
+    movingDurationSec: stravaActivity.moving_time,
+    distanceM: Math.round(stravaActivity.distance),
+    avgHr: Math.round(stravaActivity.average_heartrate),
+    avgPowerW: hasPowerMeter ? Math.round(stravaActivity.average_watts) : undefined,
+  });
+  if (!REQUIRED_FIELDS.every((field) => field in activity)) return undefined;
+  return { ...activity, start: new Date(activity.start).toISOString() };
+}

@@ -1,0 +1,42 @@
+import { createAccountRepository } from './accounts.js';
+import { createAuthTokenRepository } from './authTokens.js';
+import { createMaintenanceRepository } from './maintenance.js';
+import { createPlanRepository } from './plans.js';
+import { createProfileRepository } from './profiles.js';
+import { createRecordRepository } from './records.js';
+import { createSignInCodeRepository } from './signInCodes.js';
+import { createStravaRepository } from './strava.js';
+
+// database is a pool, or the client of a transaction.
+function createRepositories(database) {
+  return {
+    accounts: createAccountRepository(database),
+    authTokens: createAuthTokenRepository(database),
+    maintenance: createMaintenanceRepository(database),
+    plans: createPlanRepository(database),
+    profiles: createProfileRepository(database),
+    records: createRecordRepository(database),
+    signInCodes: createSignInCodeRepository(database),
+    strava: createStravaRepository(database),
+  };
+}
+
+export function createPostgresRepositories(pool) {
+  /** Calls operation with repositories that share one transaction. */
+  async function runInTransaction(operation) {
+    const client = await pool.connect();
+    try {
+      await client.query('BEGIN');
+      const result = await operation(createRepositories(client));
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK');
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+
+  return { ...createRepositories(pool), runInTransaction };
+}

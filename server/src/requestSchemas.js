@@ -1,0 +1,125 @@
+// Schemas of request bodies and query strings, built on the engine's entity schemas.
+import {
+  instantSchema,
+  isLocalOnlyRecord,
+  planSchema,
+  profileSchema,
+  raceSchema,
+  RECORD_SCHEMAS,
+} from '@tercet/engine';
+import cloneDeepWith from 'lodash/cloneDeepWith.js';
+import mapValues from 'lodash/mapValues.js';
+import * as z from 'zod';
+
+import { HttpError } from './errors.js';
+import { CODE_LENGTH } from './secrets.js';
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_BATCH_SIZE = 200;
+const MAX_PAGE_SIZE = 1000;
+const MAX_OAUTH_PARAMETER_LENGTH = 500;
+const INSTANT_FIELD_PATTERN = /At$|^start$/;
+
+/** Returns input as parsed by schema, or throws a 400 that names the first invalid field. */
+export function parseRequest(schema, input) {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const field = issue.path.join('.') || 'body';
+  throw new HttpError(400, 'invalidInput', `${field} is invalid (${issue.message})`, { field });
+}
+
+function convertToUtc(instant) {
+  return new Date(instant).toISOString();
+}
+
+function normalizeInstants(entity) {
+  return cloneDeepWith(entity, (value, field) =>
+    INSTANT_FIELD_PATTERN.test(field) ? convertToUtc(value) : undefined,
+  );
+}
+
+// Instants are stored in UTC, where they compare as strings. The second pass refuses an instant
+// that its offset moves out of the supported years.
+function withUtcInstants(entitySchema) {
+  return entitySchema.transform(normalizeInstants).pipe(entitySchema);
+}
+
+function checkPlanKeys(plan, refinement) {
+  const sessionIds = new Set();
+  plan.weeks.forEach((week, weekOffset) => {
+    const addIssue = (path, message) =>
+      refinement.addIssue({ code: 'custom', path: ['weeks', weekOffset, ...path], message });
+
+    if (week.index !== weekOffset + 1) addIssue(['index'], `expected ${weekOffset + 1}`);
+    week.sessions.forEach(({ id }, sessionIndex) => {
+      if (sessionIds.has(id)) addIssue(['sessions', sessionIndex, 'id'], `duplicate id ${id}`);
+      sessionIds.add(id);
+    });
+  });
+}
+
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const integerParameterSchema = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number);
+const utcInstantSchema = instantSchema.transform(convertToUtc);
+const oauthParameterSchema = z.string().max(MAX_OAUTH_PARAMETER_LENGTH);
+
+export const codeRequestBodySchema = z.object({ email: emailSchema });
+
+export const verificationBodySchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `expected ${CODE_LENGTH} digits`),
+});
+
+export const profileBodySchema = withUtcInstants(profileSchema);
+
+export const profileQuerySchema = z.object({
+  planVersion: integerParameterSchema.optional(),
+  replacesProfileUpdatedAt: utcInstantSchema.optional(),
+});
+
+export const planBodySchema = z
+  .object({
+    replacesVersion: z.int32().min(0),
+    race: withUtcInstants(raceSchema),
+    plan: planSchema.superRefine(checkPlanKeys),
+    profile: profileBodySchema.optional(),
+    replacesProfileUpdatedAt: utcInstantSchema.optional(),
+  })
+  .refine((body) => body.plan.version > body.replacesVersion, {
+    path: ['plan', 'version'],
+    error: 'must be greater than replacesVersion',
+  });
+
+/** The body of each collection's POST route, by collection name. */
+export const BATCH_BODY_SCHEMAS = mapValues(RECORD_SCHEMAS, (recordSchema, collectionName) => {
+  const syncedRecordSchema = withUtcInstants(recordSchema).refine(
+    (record) => !isLocalOnlyRecord(collectionName, record),
+    { path: ['source'], error: 'a health-store record must not leave the phone' },
+  );
+  return z.object({ records: z.array(syncedRecordSchema).min(1).max(MAX_BATCH_SIZE) });
+});
+
+export const changesQuerySchema = z.object({
+  cursor: integerParameterSchema.default(0),
+  limit: integerParameterSchema.pipe(z.int().min(1).max(MAX_PAGE_SIZE)).default(MAX_PAGE_SIZE),
+});
+
+export const stravaConnectionBodySchema = z.object({
+  code: oauthParameterSchema,
+  scope: oauthParameterSchema,
+  state: oauthParameterSchema,
+});
+
+export const stravaCallbackQuerySchema = stravaConnectionBodySchema
+  .extend({ error: oauthParameterSchema })
+  .partial();
+
+export const stravaActivitiesQuerySchema = z.object({ since: instantSchema });
