@@ -1,0 +1,186 @@
+// The server's repositories without a database. server/src/repositories documents each function,
+// and dev/test/repositories.test.js holds both implementations to one contract.
+import { randomUUID } from 'node:crypto';
+
+import noop from 'lodash/noop.js';
+import sortBy from 'lodash/sortBy.js';
+
+function deleteEntries(map, predicate) {
+  for (const [key, value] of map) {
+    if (predicate(value)) map.delete(key);
+  }
+}
+
+function isNewer(entity, storedEntity) {
+  return !storedEntity || entity.updatedAt > storedEntity.updatedAt;
+}
+
+function createAccountRepository({ accounts, authTokens, signInCodes }) {
+  return {
+    async upsertAccount(email) {
+      const storedAccount = [...accounts.values()].find((account) => account.email === email);
+      if (storedAccount) return storedAccount.id;
+      const id = randomUUID();
+      accounts.set(id, { id, email, changes: new Map(), lastChangeNumber: 0 });
+      return id;
+    },
+    async lockAccount(accountId) {
+      return accounts.has(accountId);
+    },
+    async deleteAccount(accountId) {
+      signInCodes.delete(accounts.get(accountId)?.email);
+      deleteEntries(authTokens, (token) => token.accountId === accountId);
+      accounts.delete(accountId);
+    },
+  };
+}
+
+function createAuthTokenRepository({ authTokens }) {
+  return {
+    async saveToken({ accountId, tokenHash, expiresAt }) {
+      authTokens.set(tokenHash, { accountId, expiresAt });
+    },
+    async findAccountId({ tokenHash, now }) {
+      const token = authTokens.get(tokenHash);
+      return token?.expiresAt > now ? token.accountId : undefined;
+    },
+    async deleteToken(tokenHash) {
+      authTokens.delete(tokenHash);
+    },
+  };
+}
+
+function createSignInCodeRepository({ signInCodes }) {
+  return {
+    async saveCode({ email, codeHash, expiresAt }) {
+      signInCodes.set(email, { codeHash, expiresAt, attemptCount: 0 });
+    },
+    async countAttempt({ email, now }) {
+      const code = signInCodes.get(email);
+      if (!code || code.expiresAt <= now) return undefined;
+      code.attemptCount += 1;
+      return code.attemptCount;
+    },
+    async deleteCode({ email, codeHash }) {
+      return signInCodes.get(email)?.codeHash === codeHash && signInCodes.delete(email);
+    },
+  };
+}
+
+function createMaintenanceRepository({ accounts, authTokens, signInCodes }) {
+  return {
+    async checkConnection() {},
+    async deleteExpiredRows(now) {
+      const isExpired = (entry) => entry?.expiresAt <= now;
+      deleteEntries(authTokens, isExpired);
+      deleteEntries(signInCodes, isExpired);
+      for (const account of accounts.values()) {
+        if (isExpired(account.stravaState)) delete account.stravaState;
+      }
+    },
+  };
+}
+
+function createProfileRepository({ accounts }) {
+  return {
+    async findProfile(accountId) {
+      return accounts.get(accountId)?.profile;
+    },
+    async saveProfile(accountId, profile) {
+      const account = accounts.get(accountId);
+      if (isNewer(profile, account.profile)) account.profile = profile;
+    },
+  };
+}
+
+function createPlanRepository({ accounts }) {
+  return {
+    async getPlanVersion(accountId) {
+      return accounts.get(accountId)?.raceAndPlan?.plan.version ?? 0;
+    },
+    async findPlan(accountId) {
+      return accounts.get(accountId)?.raceAndPlan;
+    },
+    async savePlan(accountId, raceAndPlan) {
+      accounts.get(accountId).raceAndPlan = raceAndPlan;
+    },
+  };
+}
+
+function createRecordRepository({ accounts }) {
+  function selectChanges(accountId, predicate) {
+    const changes = [...(accounts.get(accountId)?.changes.values() ?? [])];
+    return sortBy(changes.filter(predicate), 'changeNumber');
+  }
+
+  return {
+    async saveRecords(accountId, collectionName, records) {
+      const account = accounts.get(accountId);
+      if (!account) return;
+      for (const record of records) {
+        const key = `${collectionName} ${record.id}`;
+        if (!isNewer(record, account.changes.get(key)?.record)) continue;
+        account.lastChangeNumber += 1;
+        account.changes.set(key, {
+          collectionName,
+          changeNumber: account.lastChangeNumber,
+          record,
+        });
+      }
+    },
+    async listRecords(accountId, collectionName) {
+      const isInCollection = (change) => change.collectionName === collectionName;
+      return selectChanges(accountId, isInCollection).map((change) => change.record);
+    },
+    async listChanges(accountId, { afterChangeNumber, limit }) {
+      const isAfterCursor = (change) => change.changeNumber > afterChangeNumber;
+      return selectChanges(accountId, isAfterCursor).slice(0, limit);
+    },
+  };
+}
+
+function createStravaRepository({ accounts }) {
+  return {
+    async saveState(accountId, state) {
+      accounts.get(accountId).stravaState = state;
+    },
+    async deleteState(accountId, { stateHash, now }) {
+      const account = accounts.get(accountId);
+      const state = account?.stravaState;
+      if (state?.stateHash !== stateHash || state.expiresAt <= now) return false;
+      delete account.stravaState;
+      return true;
+    },
+    async saveConnection(accountId, connection) {
+      accounts.get(accountId).stravaConnection = connection;
+    },
+    async findConnection(accountId) {
+      return accounts.get(accountId)?.stravaConnection;
+    },
+  };
+}
+
+export function createMemoryRepositories() {
+  const maps = { accounts: new Map(), authTokens: new Map(), signInCodes: new Map() };
+  const repositories = {
+    accounts: createAccountRepository(maps),
+    authTokens: createAuthTokenRepository(maps),
+    maintenance: createMaintenanceRepository(maps),
+    plans: createPlanRepository(maps),
+    profiles: createProfileRepository(maps),
+    records: createRecordRepository(maps),
+    signInCodes: createSignInCodeRepository(maps),
+    strava: createStravaRepository(maps),
+  };
+  let transactionQueue = Promise.resolve();
+
+  // Transactions run one at a time. They need no rollback: services refuse a request before its
+  // first write, and a write to memory does not fail.
+  function runInTransaction(operation) {
+    const result = transactionQueue.then(() => operation(repositories));
+    transactionQueue = result.catch(noop);
+    return result;
+  }
+
+  return { ...repositories, runInTransaction };
+}
