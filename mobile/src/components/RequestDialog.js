@@ -1,0 +1,33 @@
+import { useRequest } from '../utils/useRequest.js';
+import Banner from './Banner.js';
+import ConfirmDialog from './ConfirmDialog.js';
+
+/**
+ * A ConfirmDialog that calls the async `requestFunction` when confirmed. It closes on success, and
+ * shows a failure under `errorTitle`.
+ */
+const RequestDialog = ({ requestFunction, errorTitle, onClose, ...dialogProps }) => {
+  const { sendRequest, isPending, errorMessage } = useRequest(requestFunction);
+
+  async function confirmRequest() {
+    if (await sendRequest()) onClose();
+  }
+
+  // Closing during the request would hide its failure.
+  function cancelDialog() {
+    if (!isPending) onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      isBusy={isPending}
+      onConfirm={confirmRequest}
+      onCancel={cancelDialog}
+      {...dialogProps}
+    >
+      {errorMessage && <Banner tone="error" title={errorTitle} message={errorMessage} />}
+    </ConfirmDialog>
+  );
+};
+
+export default RequestDialog;

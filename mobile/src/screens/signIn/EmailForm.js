@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import { useActions } from '../../store/hooks.js';
+import { useRequest } from '../../utils/useRequest.js';
+import { emailFormSchema } from './signInSchemas.js';
+
+/** Asks for an address, below `children`, and has a sign-in code sent to it. */
+const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
+  const { requestCode } = useActions();
+  const { sendRequest, isPending, errorMessage } = useRequest(requestCode);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: defaultEmail },
+  });
+
+  const submitEmail = handleSubmit(async ({ email }) => {
+    if (await sendRequest(email)) onCodeSent(email);
+  });
+
+  const footer = (
+    <>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <Button label="Send code" isBusy={isPending} onPress={submitEmail} />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      {children}
+      <TextField
+        control={control}
+        name="email"
+        label="Email address"
+        hint="We’ll email you a code. There’s no password."
+        placeholder="name@example.com"
+        keyboardType="email-address"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={submitEmail}
+      />
+    </Screen>
+  );
+};
+
+export default EmailForm;

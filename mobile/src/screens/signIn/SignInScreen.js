@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import AppText from '../../components/AppText.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import { useAppStore } from '../../store/hooks.js';
+import BrandHeader from './BrandHeader.js';
+import CodeForm from './CodeForm.js';
+import EmailForm from './EmailForm.js';
+
+/** Sign-in by emailed code. As the Reauthenticate route, it renews the open account's token. */
+const SignInScreen = ({ navigation, route }) => {
+  const account = useAppStore((state) => state.account);
+  const [email, setEmail] = useState(account?.email ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const isReauthenticating = route.name === 'Reauthenticate';
+
+  function showCodeForm(recipientEmail) {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  // Any other sign-in changes the navigator's stage, which removes this screen.
+  function closeAfterRenewal() {
+    if (isReauthenticating && email === account.email) navigation.goBack();
+  }
+
+  if (isCodeSent) {
+    return (
+      <CodeForm
+        email={email}
+        onChangeAddress={() => setIsCodeSent(false)}
+        onSignedIn={closeAfterRenewal}
+      />
+    );
+  }
+  return (
+    <EmailForm
+      header={
+        isReauthenticating && <ScreenHeader title="Sign in again" onBack={navigation.goBack} />
+      }
+      defaultEmail={email}
+      onCodeSent={showCodeForm}
+    >
+      {isReauthenticating ? (
+        <AppText color="secondaryText">
+          Your sign-in has expired. Your changes are safe on this phone, and will sync once you sign
+          in with the same address.
+        </AppText>
+      ) : (
+        <BrandHeader />
+      )}
+    </EmailForm>
+  );
+};
+
+export default SignInScreen;

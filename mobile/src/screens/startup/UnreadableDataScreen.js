@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import MessageScreen from '../../components/MessageScreen.js';
+import RequestDialog from '../../components/RequestDialog.js';
+import { useActions } from '../../store/hooks.js';
+import { useRequest } from '../../utils/useRequest.js';
+
+/** Reports stored data that cannot be read. Neither of its actions overwrites that data. */
+const UnreadableDataScreen = () => {
+  const actions = useActions();
+  const { sendRequest: retryStorage, isPending } = useRequest(actions.retryStorage);
+  const [hasRetried, setHasRetried] = useState(false);
+  const [isConfirmingRestore, setIsConfirmingRestore] = useState(false);
+
+  // A successful retry changes the navigator's stage, which removes this screen.
+  async function retryReading() {
+    await retryStorage();
+    setHasRetried(true);
+  }
+
+  return (
+    <MessageScreen
+      icon="alert-circle-outline"
+      title="Tercet can’t read its data"
+      message="The plan stored on this phone couldn’t be opened. Nothing has been changed or deleted."
+    >
+      {hasRetried && (
+        <Banner
+          tone="error"
+          message="It still can’t be read. Update Tercet, or restore from your account."
+        />
+      )}
+      <Button label="Try again" isBusy={isPending} onPress={retryReading} />
+      <Button
+        variant="secondary"
+        label="Restore from my account"
+        onPress={() => setIsConfirmingRestore(true)}
+      />
+      {isConfirmingRestore && (
+        <RequestDialog
+          title="Restore from your account?"
+          message="You’ll get everything up to your last sync. Changes made on this phone since then won’t appear."
+          confirmLabel="Restore"
+          errorTitle="Nothing was restored"
+          requestFunction={actions.restoreFromServer}
+          onClose={() => setIsConfirmingRestore(false)}
+        />
+      )}
+    </MessageScreen>
+  );
+};
+
+export default UnreadableDataScreen;

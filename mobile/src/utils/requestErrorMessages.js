@@ -1,0 +1,39 @@
+// The athlete's words for the error codes of the server, the network and the phone's storage.
+import { formatCount } from './format.js';
+
+const SERVER_ERROR_MESSAGE = 'Tercet’s server had a problem. Try again in a few minutes.';
+
+const MESSAGES_BY_CODE = {
+  offline: 'Tercet can’t be reached. Check your connection and try again.',
+  cancelled: 'That was interrupted. Try again.',
+  storageError: 'Tercet couldn’t use this phone’s storage. Free up some space and try again.',
+  unauthorized: 'Your sign-in has expired. Sign in again first.',
+  invalidInput: 'Tercet’s server didn’t accept that. Check what you entered and try again.',
+  invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  mailFailed: 'The email couldn’t be sent. Check the address, or try again in a few minutes.',
+  stravaUnavailable: 'Strava isn’t available in Tercet at the moment.',
+  stravaFailed: 'Strava isn’t responding. Try again in a few minutes.',
+  stravaNotConnected: 'Strava is no longer connected. Connect it again to import your workouts.',
+  stravaStateInvalid: 'That Strava link has expired. Connect again.',
+  stravaCodeInvalid: 'Strava didn’t confirm the connection. Connect again.',
+  stravaScopeMissing: 'Tercet needs to view your activities. Connect again and allow that.',
+};
+
+// Each of these is followed by when to try again.
+const RATE_LIMIT_MESSAGES_BY_CODE = {
+  rateLimited: 'Too many attempts.',
+  stravaRateLimited: 'Strava is busy.',
+};
+
+function formatRetryTime(retryAfterSec) {
+  if (!retryAfterSec) return 'later';
+  const delayMin = Math.ceil(retryAfterSec / 60);
+  if (delayMin < 60) return `in ${formatCount(delayMin, 'minute')}`;
+  return `in ${formatCount(Math.ceil(delayMin / 60), 'hour')}`;
+}
+
+export function getRequestErrorMessage({ code, retryAfterSec }) {
+  const rateLimitMessage = RATE_LIMIT_MESSAGES_BY_CODE[code];
+  if (rateLimitMessage) return `${rateLimitMessage} Try again ${formatRetryTime(retryAfterSec)}.`;
+  return MESSAGES_BY_CODE[code] ?? SERVER_ERROR_MESSAGE;
+}
