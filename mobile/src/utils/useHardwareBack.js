@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Calls onBack when Android's back button is pressed. Without onBack, the button acts as usual. */
 export function useHardwareBack(onBack) {
@@ -9,6 +9,7 @@ export function useHardwareBack(onBack) {
   });
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
