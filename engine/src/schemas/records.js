@@ -123,8 +123,6 @@ export const adjustmentSchema = z.discriminatedUnion('type', [
   sessionAdjustmentSchema.extend({ type: z.literal('move'), date: dateSchema }),
   // Easy minutes removed to offset the load of the `harder` adjustment in the same group.
   sessionAdjustmentSchema.extend({ type: z.literal('trim'), trimMin: z.int().min(1).max(600) }),
-  // The athlete accepted a replan on date, so earlier weeks lead to no further offer.
-  baseAdjustmentSchema.extend({ type: z.literal('replan'), date: dateSchema }),
   periodAdjustmentSchema.extend({ type: z.literal('timeOff') }),
   periodAdjustmentSchema.extend({
     type: z.literal('equipmentOutage'),
