@@ -9,6 +9,33 @@ const TestDatePicker = ({ label, date, onChange }) => (
   <TextInput aria-label={label} value={date} onChangeText={onChange} />
 );
 
+export function createTestHealthSource({ access = 'granted', workouts = [] } = {}) {
+  return {
+    name: 'Apple Health',
+    settingsHint: 'Allow Tercet to read workouts.',
+    requestRead: jest.fn(async () => access),
+    getAccess: jest.fn(async () => access),
+    listWorkouts: jest.fn(async (since) => workouts.filter(({ start }) => start >= since)),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
+/** `reminders` holds each pending `{ localTime, text }` by its id. */
+export function createTestNotifier({ hasPermission = true } = {}) {
+  const reminders = new Map();
+  return {
+    reminders,
+    requestPermission: jest.fn(async () => {}),
+    hasPermission: jest.fn(async () => hasPermission),
+    listScheduledIds: jest.fn(async () => [...reminders.keys()]),
+    schedule: jest.fn(async (localTime, text) => {
+      reminders.set(randomUUID(), { localTime, text });
+    }),
+    cancel: jest.fn(async (id) => void reminders.delete(id)),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
 /** Returns services that keep everything in memory and record their calls. */
 export function createTestServices(overrides = {}) {
   return {
@@ -18,8 +45,8 @@ export function createTestServices(overrides = {}) {
     createId: () => randomUUID(),
     subscribeToReconnect: jest.fn(() => jest.fn()),
     subscribeToForeground: jest.fn(() => jest.fn()),
-    healthSource: { requestRead: jest.fn(), listWorkouts: jest.fn(async () => []) },
-    notifier: { schedule: jest.fn(), cancel: jest.fn() },
+    healthSource: createTestHealthSource(),
+    notifier: createTestNotifier(),
     openAuthSession: jest.fn(async () => null),
     openUrl: jest.fn(async () => {}),
     shareView: jest.fn(async () => {}),
