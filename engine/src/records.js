@@ -5,24 +5,28 @@ import omitBy from 'lodash/omitBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sortedIndex from 'lodash/sortedIndex.js';
 
-import { addDays, addMilliseconds } from './dates.js';
+import { addMilliseconds } from './dates.js';
 
-const SORT_FIELDS = {
-  logs: 'date',
-  activities: 'localDate',
-  injuries: 'startDate',
-  adjustments: 'createdAt',
-  proposals: 'createdAt',
+const SORT_VALUE_GETTERS = {
+  logs: (log) => log.date,
+  activities: (activity) => activity.localDate,
+  injuries: (injury) => injury.startDate,
+  // A sessionId begins with the baseline date of its session.
+  adjustments: (adjustment) => adjustment.sessionId ?? adjustment.type,
+  proposals: (proposal) => proposal.createdAt,
 };
 
-export const COLLECTION_NAMES = Object.keys(SORT_FIELDS);
+export const COLLECTION_NAMES = Object.keys(SORT_VALUE_GETTERS);
+
+// Sorts after every character of a date or an id.
+const MAX_KEY_CHARACTER = '~';
 
 // Collections are immutable arrays in any order. Each is sorted once, and a write derives the next
 // index from the previous one, so the cost of a query follows its date range and not the history.
 const indexesByCollection = new WeakMap();
 
 function getSortKey(collectionName, record) {
-  return `${record[SORT_FIELDS[collectionName]]} ${record.id}`;
+  return `${SORT_VALUE_GETTERS[collectionName](record)} ${record.id}`;
 }
 
 function getIndex(state, collectionName) {
@@ -42,17 +46,34 @@ function excludeDeleted(records) {
   return records.filter((record) => !record.deletedAt);
 }
 
-/** Returns the records that are not deleted, oldest first. */
+function listRecordsByKeyPrefix(state, collectionName, fromPrefix, toPrefix) {
+  const { records, sortKeys } = getIndex(state, collectionName);
+  const startIndex = sortedIndex(sortKeys, fromPrefix);
+  const endIndex = sortedIndex(sortKeys, toPrefix + MAX_KEY_CHARACTER);
+  return excludeDeleted(records.slice(startIndex, endIndex));
+}
+
+/** Returns the records that are not deleted, in the order of SORT_VALUE_GETTERS and then of id. */
 export function listRecords(state, collectionName) {
   return excludeDeleted(getIndex(state, collectionName).records);
 }
 
-/** Returns the logs or activities from fromDate to toDate inclusive, oldest first. */
+/** Returns those of listRecords that satisfy predicate, in one pass over the collection. */
+export function filterRecords(state, collectionName, predicate) {
+  return excludeDeleted(getIndex(state, collectionName).records.filter(predicate));
+}
+
+/**
+ * Returns the records from fromDate to toDate inclusive, oldest first. For adjustments, these are
+ * the ones whose session has its baseline date in the range.
+ */
 export function listRecordsInRange(state, collectionName, { fromDate, toDate }) {
-  const { records, sortKeys } = getIndex(state, collectionName);
-  const startIndex = sortedIndex(sortKeys, fromDate);
-  const endIndex = sortedIndex(sortKeys, addDays(toDate, 1));
-  return excludeDeleted(records.slice(startIndex, endIndex));
+  return listRecordsByKeyPrefix(state, collectionName, fromDate, toDate);
+}
+
+/** Returns the adjustments of a type that has no sessionId: timeOff or equipmentOutage. */
+export function listAdjustmentsOfType(state, type) {
+  return listRecordsByKeyPrefix(state, 'adjustments', type, type);
 }
 
 /** Returns the record with recordId, or undefined when it is absent or deleted. */
