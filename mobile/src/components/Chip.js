@@ -5,10 +5,10 @@ import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
 /** A compact choice or suggestion, filled when selected. */
-const Chip = ({ label, isSelected, ...touchableProps }) => {
+const Chip = ({ label, isSelected, style, ...touchableProps }) => {
   const styles = useStyles(createStyles);
   return (
-    <Touchable style={[styles.chip, isSelected && styles.selected]} {...touchableProps}>
+    <Touchable style={[styles.chip, isSelected && styles.selected, style]} {...touchableProps}>
       <AppText variant="strong" color={isSelected ? 'onBrand' : 'text'}>
         {label}
       </AppText>
