@@ -1,1 +1,3 @@
-export {};
+export { describeTarget } from './describeTarget.js';
+export { calculateTestThreshold } from './thresholdTests.js';
+export { getZoneRanges } from './zoneRanges.js';

@@ -1,0 +1,116 @@
+// Builds the steps of a strength or dryland session: mobility, main exercises, core and a stretch.
+import range from 'lodash/range.js';
+
+import { getExercise } from '../exerciseCatalog.js';
+import {
+  INJURY_REPLACEMENTS,
+  MOBILITY_REPLACEMENTS,
+  STRENGTH_BLOCK,
+} from '../templates/exerciseBlocks.js';
+import { createExerciseSet } from './exerciseSets.js';
+import { appendSet, fitRepetitions } from './sets.js';
+
+const MOBILITY_EXERCISE_SEC = 60;
+const MAX_MOBILITY_SHARE = 0.25;
+const MAX_STRETCH_SEC = 600;
+const LONG_SESSION_STRETCH_SEC = 300;
+const MAX_EXERCISE_COUNT = 6;
+const MAX_SET_COUNT = 6;
+
+// `mainShare` is the main exercises' share of the time after mobility.
+const LAYOUTS = {
+  strength: { mainShare: 0.75, maxMainSetCount: 5, maxCoreSetCount: 3, minStretchSec: 60 },
+  dryland: { mainShare: 0.72, maxMainSetCount: 6, maxCoreSetCount: 4, minStretchSec: 0 },
+};
+
+// By exercise count. Each exercise gets two sets before the next gets any, so a short session has
+// fewer exercises rather than single sets. Further sets are added one round at a time.
+const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
+  ...range(exerciseCount).flatMap((exerciseIndex) => [exerciseIndex, exerciseIndex]),
+  ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
+]);
+
+function isLoadingInjury({ exerciseId }, injuredSports) {
+  return getExercise(exerciseId).loadedSports.some((sport) => injuredSports.includes(sport));
+}
+
+/** Tells whether injuredSports rule out any of a template's main exercises. */
+export function hasInjuredExercise({ main }, injuredSports) {
+  return Boolean(main?.some((entry) => isLoadingInjury(entry, injuredSports)));
+}
+
+// Each entry that loads an injured sport gives way to the next unused replacement, if any is left.
+function replaceInjuredEntries(blocks, replacements, injuredSports) {
+  if (!injuredSports) return blocks;
+  const usedIds = blocks.flat().map((entry) => entry.exerciseId);
+  const unusedEntries = replacements.filter(
+    (entry) => !usedIds.includes(entry.exerciseId) && !isLoadingInjury(entry, injuredSports),
+  );
+  return blocks.map((entries) =>
+    entries
+      .map((entry) => (isLoadingInjury(entry, injuredSports) ? unusedEntries.shift() : entry))
+      .filter(Boolean),
+  );
+}
+
+function createMobilityStep({ exerciseId }) {
+  const label = getExercise(exerciseId).name;
+  return { label, durationSec: MOBILITY_EXERCISE_SEC, targetZone: 1, exerciseId };
+}
+
+/** Appends as many sets of entries as fit in maxSec, and returns their duration. */
+function appendExercises(steps, entries, { level, maxSec, maxSetCount }) {
+  const sets = entries.map((entry) => createExerciseSet(entry, level));
+  const limits = { repetitionCount: sets.length * maxSetCount, maxSec, maxHardSec: Infinity };
+  const { repeatCounts, durationSec } = fitRepetitions(sets, SET_ORDERS[sets.length], limits);
+  sets.forEach((set, setIndex) => appendSet(steps, set, repeatCounts[setIndex]));
+  return durationSec;
+}
+
+function appendCoolDown(steps, durationSec) {
+  const stretchSec = durationSec > MAX_STRETCH_SEC ? LONG_SESSION_STRETCH_SEC : durationSec;
+  if (durationSec > stretchSec) {
+    const label = 'Gentle movement of your choice';
+    steps.push({ label, durationSec: durationSec - stretchSec, targetZone: 1 });
+  }
+  if (stretchSec > 0) steps.push({ label: 'Stretch', durationSec: stretchSec, targetZone: 1 });
+}
+
+/** Returns steps that last durationSec. */
+export function buildExerciseSteps(template, { durationSec, level, injuredSports }) {
+  const { mainShare, maxMainSetCount, maxCoreSetCount, minStretchSec } = LAYOUTS[template.sport];
+  const [mobility] = replaceInjuredEntries(
+    [template.mobility],
+    MOBILITY_REPLACEMENTS,
+    injuredSports,
+  );
+  const [main, core] = replaceInjuredEntries(
+    [template.main, template.core],
+    INJURY_REPLACEMENTS,
+    injuredSports,
+  );
+
+  const mobilityCount = Math.floor((durationSec * MAX_MOBILITY_SHARE) / MOBILITY_EXERCISE_SEC);
+  const steps = mobility.slice(0, mobilityCount).map(createMobilityStep);
+  let remainingSec = durationSec - steps.length * MOBILITY_EXERCISE_SEC;
+  remainingSec -= appendExercises(steps, main, {
+    level,
+    maxSec: remainingSec * mainShare,
+    maxSetCount: maxMainSetCount,
+  });
+  remainingSec -= appendExercises(steps, core, {
+    level,
+    maxSec: remainingSec - minStretchSec,
+    maxSetCount: maxCoreSetCount,
+  });
+  appendCoolDown(steps, remainingSec);
+  return steps;
+}
+
+/** Returns the bodyweight block that ends an easy session: setCount sets of each exercise. */
+export function buildStrengthBlockSteps({ setCount, level, injuredSports }) {
+  const [entries] = replaceInjuredEntries([STRENGTH_BLOCK], INJURY_REPLACEMENTS, injuredSports);
+  const steps = [];
+  entries.forEach((entry) => appendSet(steps, createExerciseSet(entry, level), setCount));
+  return steps;
+}

@@ -1,0 +1,53 @@
+// The workout library. Plans and logs store template ids, so an id is never renamed or removed.
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+
+import { BIKE_EASY_TEMPLATES } from './templates/bikeEasy.js';
+import { BIKE_HARD_TEMPLATES } from './templates/bikeHard.js';
+import { BIKE_RACE_TEMPLATES } from './templates/bikeRace.js';
+import { BODYWEIGHT_TEMPLATES } from './templates/bodyweight.js';
+import { BRICK_TEMPLATES } from './templates/brick.js';
+import { DRYLAND_TEMPLATES } from './templates/dryland.js';
+import { GYM_TEMPLATES } from './templates/gym.js';
+import { LEG_CIRCUIT_TEMPLATES } from './templates/legCircuits.js';
+import { RUN_EASY_TEMPLATES } from './templates/runEasy.js';
+import { RUN_HARD_TEMPLATES } from './templates/runHard.js';
+import { RUN_RACE_TEMPLATES } from './templates/runRace.js';
+import { SWIM_EASY_TEMPLATES } from './templates/swimEasy.js';
+import { SWIM_HARD_TEMPLATES } from './templates/swimHard.js';
+import { SWIM_RACE_TEMPLATES } from './templates/swimRace.js';
+
+export const WORKOUT_TEMPLATES = [
+  ...SWIM_EASY_TEMPLATES,
+  ...SWIM_HARD_TEMPLATES,
+  ...SWIM_RACE_TEMPLATES,
+  ...BIKE_EASY_TEMPLATES,
+  ...BIKE_HARD_TEMPLATES,
+  ...BIKE_RACE_TEMPLATES,
+  ...RUN_EASY_TEMPLATES,
+  ...RUN_HARD_TEMPLATES,
+  ...RUN_RACE_TEMPLATES,
+  ...BRICK_TEMPLATES,
+  ...GYM_TEMPLATES,
+  ...BODYWEIGHT_TEMPLATES,
+  ...LEG_CIRCUIT_TEMPLATES,
+  ...DRYLAND_TEMPLATES,
+];
+
+const templatesById = new Map(WORKOUT_TEMPLATES.map((template) => [template.id, template]));
+
+const templatesBySportAndPurpose = mapValues(groupBy(WORKOUT_TEMPLATES, 'sport'), (templates) =>
+  groupBy(templates, 'purpose'),
+);
+
+export function getTemplate(templateId) {
+  const template = templatesById.get(templateId);
+  if (!template) throw new RangeError(`templateId is not in the library, received ${templateId}`);
+  return template;
+}
+
+export function listTemplates(sport, purpose) {
+  const templates = templatesBySportAndPurpose[sport]?.[purpose];
+  if (!templates) throw new RangeError(`No template has sport ${sport} and purpose ${purpose}`);
+  return templates;
+}

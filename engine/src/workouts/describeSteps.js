@@ -1,0 +1,112 @@
+// Turns steps into the rows that the Session sheet shows.
+import lowerFirst from 'lodash/lowerFirst.js';
+import maxBy from 'lodash/maxBy.js';
+import pick from 'lodash/pick.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { formatDistance, formatDuration, formatMinutesSeconds } from '../format.js';
+import { describeTarget } from '../zones/describeTarget.js';
+import { getZoneRange } from '../zones/zoneRanges.js';
+import { calculateSwimSec } from './builders/swimSteps.js';
+import { getExercise } from './exerciseCatalog.js';
+import { calculateTotals } from './load.js';
+
+/** Formats 45 as "45 s", 90 as "90 s", 120 as "2 min" and 150 as "2 min 30 s". */
+function formatStepDuration(durationSec) {
+  const seconds = durationSec % 60;
+  if (seconds === 0) return formatDuration(durationSec / 60);
+  if (durationSec < 120) return `${durationSec} s`;
+  return `${formatDuration((durationSec - seconds) / 60)} ${seconds} s`;
+}
+
+function describeExerciseAmount({ exerciseId, repetitionCount, durationSec }) {
+  if (!getExercise(exerciseId).isPerSide) {
+    return String(repetitionCount ?? formatStepDuration(durationSec));
+  }
+  return `${repetitionCount ?? formatStepDuration(durationSec / 2)} each side`;
+}
+
+function describeAmount(step) {
+  if (step.exerciseId) return describeExerciseAmount(step);
+  if (step.distanceM) return formatDistance(step.distanceM, 'swim');
+  return formatStepDuration(step.durationSec);
+}
+
+// A paced swim shows the time to swim its distance in, from the current CSS.
+function describeEffort(step, { cssSecPer100m }) {
+  const isPacedSwim = step.distanceM && cssSecPer100m && step.targetZone > 1 && !step.targetText;
+  if (!isPacedSwim) return describeAmount(step);
+  return `${describeAmount(step)} at ${formatMinutesSeconds(calculateSwimSec(step, cssSecPer100m))}`;
+}
+
+function describeLabelledAmount(step) {
+  return `${describeAmount(step)} ${lowerFirst(step.label)}`;
+}
+
+function describeWork({ repeatCount }, efforts, thresholds) {
+  const [effort] = efforts;
+  if (efforts.length > 1) {
+    const text = efforts.map(describeLabelledAmount).join(', ');
+    return repeatCount > 1 ? `${repeatCount} × (${text})` : text;
+  }
+  const text = describeEffort(effort, thresholds);
+  return repeatCount > 1 || effort.repetitionCount ? `${repeatCount} × ${text}` : text;
+}
+
+function describeExerciseTarget({ exerciseId, repetitionCount, targetZone }) {
+  const { movementPattern, noBandAlternative } = getExercise(exerciseId);
+  if (movementPattern === 'mobility') return 'Gentle, to warm up';
+  if (noBandAlternative) return describeTarget({ sport: 'dryland', zone: targetZone }, {});
+  const isLift = repetitionCount && movementPattern !== 'core';
+  return isLift ? 'Finish with 2 or 3 to spare' : 'Stop if your form slips';
+}
+
+function describeStepTarget(step, sport, thresholds) {
+  if (step.exerciseId) return describeExerciseTarget(step);
+  const { targetText, targetZone: zone, raceGoal } = step;
+  return targetText ?? describeTarget({ sport, zone, raceGoal }, thresholds);
+}
+
+function describeTargets(efforts, sport, thresholds) {
+  const targets = uniqBy(
+    efforts.map((step) => ({
+      label: step.label,
+      text: describeStepTarget(step, sport, thresholds),
+    })),
+    'text',
+  );
+  if (targets.length === 1) return targets[0].text;
+  return targets.map(({ label, text }) => `${label}: ${text}`).join(' · ');
+}
+
+function describeDetails(efforts, sport, thresholds) {
+  const [{ exerciseId, targetText, targetZone: zone }] = efforts;
+  if (exerciseId) {
+    return { exercise: pick(getExercise(exerciseId), ['name', 'cue', 'noBandAlternative']) };
+  }
+  if (targetText || efforts.some((step) => step.targetZone !== zone)) return {};
+  return pick(getZoneRange({ sport, zone }, thresholds), 'heartRateText');
+}
+
+function describeStep(step, sport, thresholds) {
+  const innerSteps = step.steps ?? [step];
+  const efforts = innerSteps.filter(({ isRest }) => !isRest);
+  const restTexts = innerSteps.filter(({ isRest }) => isRest).map(describeLabelledAmount);
+  return {
+    label: step.label,
+    sport,
+    text: [describeWork(step, efforts, thresholds), ...restTexts].join(', '),
+    zone: maxBy(efforts, 'targetZone').targetZone,
+    targetText: describeTargets(efforts, sport, thresholds),
+    durationSec: calculateTotals([step]).durationSec,
+    ...describeDetails(efforts, sport, thresholds),
+  };
+}
+
+/**
+ * Returns `{ label, sport, text, zone, targetText, durationSec, heartRateText?, exercise? }` for
+ * each top-level step or repeat of session.
+ */
+export function describeSteps(session, thresholds) {
+  return session.steps.map((step) => describeStep(step, step.sport ?? session.sport, thresholds));
+}

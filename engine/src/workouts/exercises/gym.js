@@ -1,0 +1,162 @@
+// Strength exercises with weights or machines.
+
+export const GYM_EXERCISES = [
+  {
+    id: 'goblet-squat',
+    name: 'Goblet squat',
+    movementPattern: 'squat',
+    loadedSports: ['bike', 'run'],
+    repetitionSec: 4,
+    cue: 'Hold the weight at your chest and sit between your heels.',
+    harder: {
+      name: 'Two-dumbbell front squat',
+      cue: 'Rest the weights on your shoulders and keep your elbows up.',
+    },
+  },
+  {
+    id: 'leg-press',
+    name: 'Leg press',
+    movementPattern: 'squat',
+    loadedSports: ['bike', 'run'],
+    repetitionSec: 4,
+    cue: 'Keep your lower back on the pad and your knees unlocked.',
+    harder: { name: 'Paused leg press', cue: 'Stop for two seconds at the bottom, then drive.' },
+  },
+  {
+    id: 'romanian-deadlift',
+    name: 'Dumbbell Romanian deadlift',
+    movementPattern: 'hinge',
+    loadedSports: ['bike', 'run'],
+    repetitionSec: 4,
+    cue: 'Push your hips back and slide the weights down your thighs.',
+    harder: {
+      name: 'Barbell Romanian deadlift',
+      cue: 'Go heavier, with the bar close and your back flat.',
+    },
+  },
+  {
+    id: 'hip-thrust',
+    name: 'Hip thrust',
+    movementPattern: 'hinge',
+    loadedSports: ['bike', 'run'],
+    cue: 'Shoulders on a bench, chin tucked; lift until your hips are level.',
+    harder: {
+      name: 'Paused barbell hip thrust',
+      cue: 'Hold the top for two seconds without arching your back.',
+    },
+  },
+  {
+    id: 'dumbbell-lunge',
+    name: 'Dumbbell reverse lunge',
+    movementPattern: 'lunge',
+    loadedSports: ['bike', 'run'],
+    isPerSide: true,
+    cue: 'Step back and keep your front heel planted.',
+    harder: {
+      name: 'Bulgarian split squat',
+      cue: 'Rest the back foot on a bench and sink straight down.',
+    },
+  },
+  {
+    id: 'box-step-up',
+    name: 'Dumbbell step-up',
+    movementPattern: 'lunge',
+    loadedSports: ['bike', 'run'],
+    isPerSide: true,
+    cue: 'Put your whole foot on the box and stand tall.',
+    harder: {
+      name: 'Dumbbell step-up with knee drive',
+      cue: 'Finish balanced, with the free knee at hip height.',
+    },
+  },
+  {
+    id: 'bench-press',
+    name: 'Dumbbell bench press',
+    movementPattern: 'push',
+    loadedSports: ['swim'],
+    cue: 'Set your shoulder blades and lower to chest level.',
+    harder: {
+      name: 'Incline dumbbell press with a pause',
+      cue: 'Stop just above your chest before each press.',
+    },
+  },
+  {
+    id: 'overhead-press',
+    name: 'Seated dumbbell press',
+    movementPattern: 'push',
+    loadedSports: ['swim'],
+    cue: 'Keep your ribs down and press slightly in front of you.',
+    harder: {
+      name: 'Standing dumbbell press',
+      cue: 'Squeeze your glutes so that your back does not arch.',
+    },
+  },
+  {
+    id: 'lat-pulldown',
+    name: 'Lat pulldown',
+    movementPattern: 'pull',
+    loadedSports: ['swim'],
+    cue: 'Pull your elbows to your ribs without leaning back.',
+    harder: {
+      name: 'Pull-up, assisted if needed',
+      cue: 'Start from straight arms and lower under control.',
+    },
+  },
+  {
+    id: 'cable-row',
+    name: 'Seated cable row',
+    movementPattern: 'pull',
+    loadedSports: ['swim'],
+    cue: 'Sit tall and finish with your shoulder blades together.',
+    harder: {
+      name: 'Inverted row',
+      cue: 'Hang under a bar and pull your chest to it, body straight.',
+    },
+  },
+  {
+    id: 'straight-arm-pulldown',
+    name: 'Straight-arm pulldown',
+    movementPattern: 'pull',
+    loadedSports: ['swim'],
+    cue: 'Sweep the bar to your thighs, like the end of a stroke.',
+    harder: {
+      name: 'Hinged straight-arm pulldown',
+      cue: 'Lean forwards for a longer reach overhead.',
+    },
+  },
+  {
+    id: 'weighted-calf-raise',
+    name: 'Weighted calf raise',
+    movementPattern: 'calf',
+    loadedSports: ['run'],
+    cue: 'Use your full range and pause at the top.',
+    harder: {
+      name: 'Weighted calf raise, lowering on one leg',
+      cue: 'Go up on both feet and down on one, swapping each time.',
+    },
+  },
+  {
+    id: 'seated-calf-raise',
+    name: 'Seated calf raise',
+    movementPattern: 'calf',
+    loadedSports: ['run'],
+    cue: 'Press through your big toes without bouncing.',
+    harder: {
+      name: 'Paused seated calf raise',
+      cue: 'Go heavier and stop for a second at each end.',
+    },
+  },
+  {
+    id: 'cable-abduction',
+    name: 'Cable side leg raise',
+    movementPattern: 'hipStability',
+    loadedSports: ['run'],
+    isPerSide: true,
+    repetitionSec: 2,
+    cue: 'Stand tall and move the leg out and slightly back.',
+    harder: {
+      name: 'Cable side leg raise, hands free',
+      cue: 'Balance on the standing leg with your hips level.',
+    },
+  },
+];

@@ -1,0 +1,18 @@
+import { calculateMinSwimSec } from './builders/swimSteps.js';
+import { getTemplate } from './catalog.js';
+
+const DURATION_INCREMENT_MIN = 5;
+const FIXED_DISTANCE_PURPOSES = ['test', 'raceDistance'];
+
+/**
+ * Returns the shortest durationMin to plan for a prescription. For a swim test or a race-distance
+ * swim, that is the least multiple of five that holds the whole distance at swimPaceSec.
+ */
+export function getMinDurationMin(prescription) {
+  const template = getTemplate(prescription.templateId);
+  if (template.sport !== 'swim' || !FIXED_DISTANCE_PURPOSES.includes(template.purpose)) {
+    return template.minDurationMin;
+  }
+  const exactMin = calculateMinSwimSec(template, prescription) / 60;
+  return Math.ceil(exactMin / DURATION_INCREMENT_MIN) * DURATION_INCREMENT_MIN;
+}

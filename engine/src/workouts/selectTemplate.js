@@ -1,0 +1,54 @@
+import { listTemplates } from './catalog.js';
+
+// Until this level, a beginner gets only beginner templates where the purpose has any.
+const MAX_BEGINNER_ONLY_LEVEL = 3;
+
+// Each penalty outweighs the sum of those below it, so that the least important criterion is the
+// first to be given up when no template meets them all.
+const PENALTIES = {
+  otherGoal: 10_000,
+  eachMissingMinute: 16,
+  otherAudience: 8,
+  tooLong: 4,
+  otherLevel: 2,
+  notForBeginners: 1,
+};
+
+function calculatePenalty(template, { level, goal, isBeginner, durationMin }) {
+  const { audience, minDurationMin } = template;
+  let penalty = 0;
+  if (template.goal && template.goal !== goal) penalty += PENALTIES.otherGoal;
+  if (durationMin < minDurationMin) {
+    penalty += (minDurationMin - durationMin) * PENALTIES.eachMissingMinute;
+  }
+  if (audience === (isBeginner ? 'experienced' : 'beginner')) penalty += PENALTIES.otherAudience;
+  if (durationMin > template.maxDurationMin) penalty += PENALTIES.tooLong;
+  if (level < template.minLevel || level > template.maxLevel) penalty += PENALTIES.otherLevel;
+  if (isBeginner && level <= MAX_BEGINNER_ONLY_LEVEL && audience !== 'beginner') {
+    penalty += PENALTIES.notForBeginners;
+  }
+  return penalty;
+}
+
+/** Returns the template at rotationIndex, or the next one that is not excluded if there is one. */
+export function rotateTemplates(templates, { rotationIndex = 0, excludedTemplateIds = [] }) {
+  for (let offset = 0; offset < templates.length; offset += 1) {
+    const template = templates[(rotationIndex + offset) % templates.length];
+    if (!excludedTemplateIds.includes(template.id)) return template;
+  }
+  return templates[rotationIndex % templates.length];
+}
+
+/**
+ * Returns one of the templates of `sport` and `purpose` that best suit `goal`, `durationMin`,
+ * `isBeginner` and `level`, chosen by `rotationIndex` and avoiding `excludedTemplateIds`.
+ */
+export function selectTemplate(request) {
+  const { sport, purpose, goal } = request;
+  const hasNoRacePace = purpose === 'racePace' && goal === 'fitness';
+  const templates = listTemplates(sport, hasNoRacePace ? 'tempo' : purpose);
+  const penalties = templates.map((template) => calculatePenalty(template, request));
+  const minPenalty = Math.min(...penalties);
+  const bestTemplates = templates.filter((_, index) => penalties[index] === minPenalty);
+  return rotateTemplates(bestTemplates, request);
+}

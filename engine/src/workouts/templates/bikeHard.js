@@ -1,0 +1,151 @@
+// Tempo, threshold and speed rides, and the FTP test.
+import { BIKE_WARM_UP } from './bikeSets.js';
+import { defineEnduranceTemplates } from './defineTemplates.js';
+import { SHORT_WARM_UP } from './enduranceDefaults.js';
+
+const SHARED_FIELDS = { sport: 'bike', warmUp: BIKE_WARM_UP };
+
+export const BIKE_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
+  {
+    id: 'bike-tempo-short',
+    purpose: 'tempo',
+    title: 'Short tempo efforts',
+    description: 'Press on until you can speak only in short sentences, then ease off.',
+    durationsMin: [15, 45],
+    warmUp: SHORT_WARM_UP,
+    sets: [{ label: 'Tempo', counts: [4, 8], workMin: 2, zone: 3, restMin: 1 }],
+  },
+  {
+    id: 'bike-big-gear',
+    purpose: 'tempo',
+    title: 'Big-gear tempo',
+    description: 'Stay seated with a still upper body. Use a lighter gear if your knees complain.',
+    durationsMin: [40, 120],
+    sets: [{ label: 'Tempo at 60–70 rpm', counts: [3, 7], workMin: 5, zone: 3, restMin: 2 }],
+  },
+  {
+    id: 'bike-tempo-blocks',
+    purpose: 'tempo',
+    title: 'Tempo blocks',
+    description: 'Firm, even pressure in the upper half of the zone, with no coasting.',
+    durationsMin: [60, 120],
+    sets: [{ label: 'Tempo', counts: [2, 5], workMin: 8, zone: 3, restMin: 2 }],
+  },
+  {
+    id: 'bike-tempo-continuous',
+    purpose: 'tempo',
+    title: 'Sustained tempo ride',
+    description: 'One unbroken effort. Start at the low end of the zone and stay smooth.',
+    durationsMin: [45, 120],
+    levels: [2, 9],
+    sets: [{ label: 'Tempo', counts: [3, 8], workMin: 5, zone: 3 }],
+  },
+  {
+    id: 'bike-threshold-short',
+    purpose: 'threshold',
+    title: 'Short threshold efforts',
+    description: 'Hard but controlled. You should always feel able to do one more.',
+    durationsMin: [15, 40],
+    warmUp: SHORT_WARM_UP,
+    leadShare: 1,
+    sets: [{ label: 'Threshold', counts: [3, 8], workMin: 2, zone: 4, restMin: 1 }],
+  },
+  {
+    id: 'bike-threshold-repeats',
+    purpose: 'threshold',
+    title: 'Threshold repeats',
+    description: 'Ride each repeat at the same effort, with deep and regular breathing.',
+    durationsMin: [35, 120],
+    sets: [{ label: 'Threshold', counts: [3, 8], workMin: 4, zone: 4, restMin: 2 }],
+  },
+  {
+    id: 'bike-threshold-long',
+    purpose: 'threshold',
+    title: 'Long threshold intervals',
+    audience: 'experienced',
+    description: 'Hold back for the first two minutes of each, so that the last two are your best.',
+    durationsMin: [60, 120],
+    levels: [5, 9],
+    sets: [{ label: 'Threshold', counts: [1, 4], workMin: 10, zone: 4, restMin: 4 }],
+  },
+  {
+    id: 'bike-over-unders',
+    purpose: 'threshold',
+    title: 'Over-unders',
+    audience: 'experienced',
+    description: 'Learn to recover while still working, as you must after a hill or an overtake.',
+    durationsMin: [50, 120],
+    levels: [4, 9],
+    sets: [
+      {
+        label: 'Over-unders',
+        counts: [2, 4],
+        restMin: 3,
+        efforts: [
+          { label: 'Over', workMin: 3, zone: 4 },
+          { label: 'Under', workMin: 2, zone: 3 },
+          { label: 'Over', workMin: 3, zone: 4 },
+        ],
+      },
+    ],
+  },
+  {
+    id: 'bike-threshold-ladder',
+    purpose: 'threshold',
+    title: 'Descending threshold ladder',
+    description: 'The efforts get shorter as your legs tire. Keep the same power throughout.',
+    durationsMin: [50, 120],
+    levels: [2, 9],
+    sets: [
+      { label: 'Long', counts: [1, 1], workMin: 7, zone: 4, restMin: 3 },
+      { label: 'Medium', counts: [1, 3], workMin: 5, zone: 4, restMin: 2 },
+      { label: 'Short', counts: [1, 3], workMin: 3, zone: 4, restMin: 1 },
+    ],
+  },
+  {
+    id: 'bike-surges',
+    purpose: 'speed',
+    title: 'Short surges',
+    description: 'Wind up to a fast cadence in the saddle. Lively, but never a full sprint.',
+    durationsMin: [15, 75],
+    warmUp: SHORT_WARM_UP,
+    leadShare: 0.7,
+    sets: [{ label: 'Surge', counts: [5, 12], workSec: 30, zone: 5, restSec: 90 }],
+  },
+  {
+    id: 'bike-minute-repeats',
+    purpose: 'speed',
+    title: 'Minute on, minute off',
+    description: 'Get up to speed quickly and keep your cadence high as the repeats add up.',
+    durationsMin: [30, 120],
+    levels: [2, 9],
+    sets: [{ label: 'Fast', counts: [5, 14], workMin: 1, zone: 5, restMin: 1 }],
+  },
+  {
+    id: 'bike-aerobic-power',
+    purpose: 'speed',
+    title: 'Three-minute power repeats',
+    audience: 'experienced',
+    description: 'The hardest effort that you can repeat evenly. A steady climb is ideal.',
+    durationsMin: [40, 120],
+    levels: [4, 9],
+    sets: [{ label: 'Very hard', counts: [3, 6], workMin: 3, zone: 5, restMin: 3 }],
+  },
+  {
+    id: 'bike-test',
+    purpose: 'test',
+    title: 'Bike test: 20 minutes',
+    description:
+      'Ride indoors or on a road with no stops. Log your average power for the 20 minutes to set your bike zones. With no power meter, ride it by feel.',
+    durationsMin: [35, 120],
+    sets: [
+      {
+        label: 'Time trial',
+        counts: [1, 1],
+        workMin: 20,
+        zone: 4,
+        targetText: 'Your best even effort',
+      },
+    ],
+  },
+]);

@@ -1,0 +1,127 @@
+// Rides at the effort of the athlete's race, and race-week openers.
+import { RACE_GOALS } from '../goals.js';
+import { BIKE_WARM_UP, FUELLED_RIDING, FUELLING_NOTE } from './bikeSets.js';
+import { defineEnduranceTemplates } from './defineTemplates.js';
+import { SHORT_WARM_UP } from './enduranceDefaults.js';
+
+const SHARED_FIELDS = { sport: 'bike', warmUp: BIKE_WARM_UP };
+const RACE_EFFORT = { label: 'Race effort', zone: 'race' };
+const LONG_RIDE = {
+  purpose: 'longRacePace',
+  easyTemplateId: 'bike-long',
+  leadShare: 0.7,
+  filler: FUELLED_RIDING,
+};
+
+export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
+  {
+    id: 'bike-race-sprint',
+    purpose: 'racePace',
+    goal: 'sprint',
+    title: 'Sprint race-effort repeats',
+    description: 'Reach race effort within 20 seconds and hold it in your race position.',
+    durationsMin: [15, 120],
+    warmUp: SHORT_WARM_UP,
+    leadShare: 0.7,
+    sets: [{ ...RACE_EFFORT, counts: [3, 9], workMin: 3, restMin: 1 }],
+  },
+  {
+    id: 'bike-race-olympic',
+    purpose: 'racePace',
+    goal: 'olympic',
+    title: 'Olympic race-effort repeats',
+    description: 'Strong and even, in your race position. You should feel able to run afterwards.',
+    durationsMin: [15, 120],
+    warmUp: SHORT_WARM_UP,
+    leadShare: 0.7,
+    sets: [{ ...RACE_EFFORT, counts: [3, 8], workMin: 5, restMin: 1 }],
+  },
+  {
+    id: 'bike-race-half',
+    purpose: 'racePace',
+    goal: 'half',
+    title: '70.3 race-effort ride',
+    description: 'One steady block in your race position. Learn how restrained this effort feels.',
+    durationsMin: [15, 120],
+    warmUp: SHORT_WARM_UP,
+    leadShare: 0.7,
+    sets: [{ ...RACE_EFFORT, counts: [3, 9], workMin: 5 }],
+  },
+  {
+    id: 'bike-race-full',
+    purpose: 'racePace',
+    goal: 'full',
+    title: 'Full-distance effort with rises',
+    description: 'Lift the effort a little, as on a short hill, then settle straight back.',
+    durationsMin: [15, 120],
+    warmUp: SHORT_WARM_UP,
+    sets: [
+      {
+        label: 'Race effort with rises',
+        counts: [4, 12],
+        efforts: [
+          { ...RACE_EFFORT, workMin: 5 },
+          { label: 'Rise', workMin: 2, zone: 3 },
+        ],
+      },
+    ],
+  },
+  {
+    ...LONG_RIDE,
+    id: 'bike-long-sprint',
+    goal: 'sprint',
+    title: 'Long ride with sprint race efforts',
+    description: 'Race effort on tired legs. Practise your race fuelling: drink between efforts.',
+    durationsMin: [25, 360],
+    sets: [{ ...RACE_EFFORT, counts: [2, 5], workMin: 5, restMin: 3 }],
+  },
+  {
+    ...LONG_RIDE,
+    id: 'bike-long-olympic',
+    goal: 'olympic',
+    title: 'Long ride with Olympic race efforts',
+    description: `Hold your race position through each effort. ${FUELLING_NOTE}`,
+    durationsMin: [30, 360],
+    sets: [{ ...RACE_EFFORT, counts: [1, 4], workMin: 10, restMin: 4 }],
+  },
+  {
+    ...LONG_RIDE,
+    id: 'bike-long-half',
+    goal: 'half',
+    title: 'Long ride with 70.3 race efforts',
+    description: `Keep the effort level, uphill too. ${FUELLING_NOTE}`,
+    durationsMin: [40, 360],
+    sets: [{ ...RACE_EFFORT, counts: [1, 5], workMin: 15, restMin: 5 }],
+  },
+  {
+    ...LONG_RIDE,
+    id: 'bike-long-full',
+    goal: 'full',
+    title: 'Long ride at full-distance effort',
+    description: `Use the kit and the position that you will race in. ${FUELLING_NOTE}`,
+    durationsMin: [55, 360],
+    sets: [
+      { ...RACE_EFFORT, counts: [2, 7], workMin: 30, restMin: 2, restLabel: 'Sitting up to eat' },
+    ],
+  },
+  {
+    ...LONG_RIDE,
+    id: 'bike-long-tempo-finish',
+    title: 'Long ride with a tempo finish',
+    description: `Ride patiently, then finish stronger than you started. ${FUELLING_NOTE}`,
+    durationsMin: [25, 240],
+    leadShare: 1,
+    sets: [{ label: 'Tempo finish', counts: [2, 6], workMin: 5, zone: 3 }],
+  },
+  ...RACE_GOALS.map((goal) => ({
+    id: `bike-opener-${goal}`,
+    purpose: 'opener',
+    goal,
+    title: 'Bike openers',
+    description: 'Short reminders of race effort, and a last check of your race kit.',
+    durationsMin: [15, 40],
+    warmUp: SHORT_WARM_UP,
+    leadShare: 0.7,
+    sets: [{ ...RACE_EFFORT, counts: [3, 4], workSec: 90, restSec: 90 }],
+  })),
+]);

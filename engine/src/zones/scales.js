@@ -1,0 +1,85 @@
+// A scale converts an intensity relative to a threshold into a value that the athlete can read.
+// `boundaries` are the four relative intensities between the five zones, easiest first.
+import { formatMinutesSeconds } from '../format.js';
+
+function multiplyThreshold(threshold, factor) {
+  return Math.round(threshold * factor);
+}
+
+const PACE_SCALE = {
+  metric: 'pace',
+  formatValue: formatMinutesSeconds,
+  easiestPrefix: 'Slower than',
+  hardestPrefix: 'Faster than',
+};
+
+const OUTPUT_SCALE = {
+  calculateValue: multiplyThreshold,
+  formatValue: String,
+  easiestPrefix: 'Under',
+  hardestPrefix: 'Over',
+};
+
+export const SPORT_SCALES = {
+  // Seconds per 100 m added to CSS.
+  swim: {
+    ...PACE_SCALE,
+    field: 'cssSecPer100m',
+    unit: '/100 m',
+    boundaries: [15, 8, 3, -2],
+    calculateValue: (cssSecPer100m, offsetSec) => cssSecPer100m + offsetSec,
+  },
+  // Fractions of FTP.
+  bike: {
+    ...OUTPUT_SCALE,
+    metric: 'power',
+    field: 'ftpW',
+    unit: ' W',
+    boundaries: [0.56, 0.76, 0.91, 1.05],
+  },
+  // Multiples of threshold pace.
+  run: {
+    ...PACE_SCALE,
+    field: 'runThresholdSecPerKm',
+    unit: '/km',
+    boundaries: [1.29, 1.14, 1.06, 0.99],
+    calculateValue: multiplyThreshold,
+  },
+};
+
+const HEART_RATE_SCALE = {
+  ...OUTPUT_SCALE,
+  metric: 'heartRate',
+  field: 'thresholdHr',
+  unit: ' bpm',
+  boundaries: [0.81, 0.9, 0.94, 1],
+};
+
+/** Returns the pace or power scale of sport, or undefined when its threshold is unknown. */
+export function findSportScale(sport, thresholds) {
+  const scale = SPORT_SCALES[sport];
+  return scale && thresholds[scale.field] ? scale : undefined;
+}
+
+/** Returns the heart-rate scale for cycling and running when thresholdHr is known. */
+export function findHeartRateScale(sport, thresholds) {
+  const isMeasurable = sport === 'bike' || sport === 'run';
+  return isMeasurable && thresholds.thresholdHr ? HEART_RATE_SCALE : undefined;
+}
+
+function formatRange(scale, easyValue, hardValue) {
+  const { formatValue, unit } = scale;
+  if (easyValue === null) return `${scale.easiestPrefix} ${formatValue(hardValue)}${unit}`;
+  if (hardValue === null) return `${scale.hardestPrefix} ${formatValue(easyValue)}${unit}`;
+  const minText = formatValue(Math.min(easyValue, hardValue));
+  return `${minText}–${formatValue(Math.max(easyValue, hardValue))}${unit}`;
+}
+
+/** Returns the values between two relative intensities. An undefined intensity is an open end. */
+export function calculateRange(scale, thresholds, [easyIntensity, hardIntensity]) {
+  const [easyValue, hardValue] = [easyIntensity, hardIntensity].map((intensity) =>
+    intensity === undefined ? null : scale.calculateValue(thresholds[scale.field], intensity),
+  );
+  const [min, max] = scale.metric === 'pace' ? [hardValue, easyValue] : [easyValue, hardValue];
+  return { metric: scale.metric, min, max, text: formatRange(scale, easyValue, hardValue) };
+}
