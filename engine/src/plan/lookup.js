@@ -30,3 +30,14 @@ export function getSchedulePeriod({ schedulePeriods }, date) {
 export function getFullWeekStartDate(week) {
   return addDays(week.endDate, 1 - DAYS_PER_WEEK);
 }
+
+/** Returns the baseline sessions of a week's last seven days. */
+export function listFullWeekSessions(week) {
+  const fullWeekStartDate = getFullWeekStartDate(week);
+  return week.sessions.filter((session) => session.date >= fullWeekStartDate);
+}
+
+/** Returns the week that holds date, or the first or last week when date is outside the plan. */
+export function getNearestWeek(plan, date) {
+  return findWeek(plan, date) ?? plan.weeks.at(date < plan.startDate ? 0 : -1);
+}

@@ -1,0 +1,112 @@
+// Shares a week's minutes among its sessions, the long ones first.
+import clamp from 'lodash/clamp.js';
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
+
+import { TRIATHLON_SPORTS } from '../schemas/fields.js';
+import {
+  canShorten,
+  DURATION_STEP_MIN,
+  getMaxDuration,
+  MIN_DURATION_MIN,
+  roundToStep,
+} from './durationLimits.js';
+import { SPORT_SHARES } from './goal.js';
+import { sumSlots } from './slot.js';
+
+const STRENGTH_SHARE = 0.06;
+// The limiter takes this share of the week from each other sport.
+const LIMITER_SHARE = 0.015;
+// The length of each sport's longest session, relative to each of its other sessions.
+const LONGEST_SESSION_WEIGHTS = { swim: 1.3, bike: 1.8, run: 1.5 };
+const LONG_RUN_SHARE = 0.18;
+const EARLY_LONG_RIDE_SHARE = 0.25;
+// The weeks to the race between which the long ride grows from its early to its peak share.
+const LONG_RIDE_GROWTH_WEEKS = { first: 22, last: 5 };
+
+function getLongRideShare({ goal, weeksToRace }) {
+  const { first, last } = LONG_RIDE_GROWTH_WEEKS;
+  const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
+  return EARLY_LONG_RIDE_SHARE + progress * (goal.peakLongRideShare - EARLY_LONG_RIDE_SHARE);
+}
+
+function getSportShare(sport, limiter) {
+  return SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE);
+}
+
+function shareSportMinutes([longestSlot, ...otherSlots], sportMin, longSessionMin) {
+  const weight = LONGEST_SESSION_WEIGHTS[longestSlot.sport];
+  const weightedMin = (sportMin * weight) / (weight + otherSlots.length);
+  const longestMin = Math.min(Math.max(weightedMin, longSessionMin), longestSlot.maxDurationMin);
+  longestSlot.idealDurationMin = longestMin;
+  for (const slot of otherSlots) {
+    const evenShareMin = (sportMin - longestMin) / otherSlots.length;
+    slot.idealDurationMin = clamp(evenShareMin, MIN_DURATION_MIN, slot.maxDurationMin);
+  }
+}
+
+function assignIdealDurations(slots, week) {
+  const { volumeMin, durationScale } = week.target;
+  const strengthSlots = slots.filter((slot) => slot.sport === 'strength');
+  for (const slot of strengthSlots) {
+    slot.idealDurationMin = clamp(
+      STRENGTH_SHARE * volumeMin,
+      MIN_DURATION_MIN,
+      slot.maxDurationMin,
+    );
+  }
+  const enduranceMin = Math.max(0, volumeMin - sumSlots(strengthSlots, 'idealDurationMin'));
+  const longShares = { swim: 0, bike: getLongRideShare(week), run: LONG_RUN_SHARE };
+  for (const sport of TRIATHLON_SPORTS) {
+    const sportSlots = slots.filter((slot) => slot.sport === sport);
+    if (sportSlots.length === 0) continue;
+    const sportMin = enduranceMin * getSportShare(sport, week.schedule.limiter);
+    shareSportMinutes(sportSlots, sportMin, volumeMin * longShares[sport]);
+  }
+  for (const slot of slots) slot.idealDurationMin *= durationScale;
+}
+
+function getShareOfIdeal(slot, addedMin) {
+  return (slot.durationMin + addedMin) / slot.idealDurationMin;
+}
+
+/** Takes five minutes from the slot that needs them least. Returns it, or undefined if none can. */
+export function shortenOneSlot(slots, week) {
+  const shortenedSlot = maxBy(
+    slots.filter((slot) => canShorten(slot, slots, week)),
+    (slot) => getShareOfIdeal(slot, -DURATION_STEP_MIN / 2),
+  );
+  if (shortenedSlot) shortenedSlot.durationMin -= DURATION_STEP_MIN;
+  return shortenedSlot;
+}
+
+function lengthenOneSlot(slots, week) {
+  const lengthenedSlot = minBy(
+    slots.filter((slot) => slot.durationMin < getMaxDuration(slot, slots, week)),
+    (slot) => getShareOfIdeal(slot, DURATION_STEP_MIN / 2),
+  );
+  if (lengthenedSlot) lengthenedSlot.durationMin += DURATION_STEP_MIN;
+  return lengthenedSlot;
+}
+
+/** Brings the slots' total to the week's target, as far as their limits allow. */
+export function balanceDurations(slots, week) {
+  const { volumeMin, durationScale } = week.target;
+  const missingMin = roundToStep(volumeMin * durationScale) - sumSlots(slots, 'durationMin');
+  const resizeOneSlot = missingMin > 0 ? lengthenOneSlot : shortenOneSlot;
+  let stepCount = Math.abs(missingMin) / DURATION_STEP_MIN;
+  while (stepCount > 0 && resizeOneSlot(slots, week)) stepCount -= 1;
+}
+
+/** Sets each slot's durationMin. The long day's slot must come first, as it limits the others. */
+export function assignDurations(slots, week) {
+  assignIdealDurations(slots, week);
+  for (const slot of slots) {
+    const durationMin = Math.min(
+      roundToStep(slot.idealDurationMin),
+      getMaxDuration(slot, slots, week),
+    );
+    slot.durationMin = Math.max(durationMin, slot.minDurationMin);
+  }
+  balanceDurations(slots, week);
+}

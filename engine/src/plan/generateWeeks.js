@@ -1,0 +1,47 @@
+// Plans consecutive weeks, each from the history of those before it.
+import isEqual from 'lodash/isEqual.js';
+
+import { listRecords } from '../records.js';
+import { addWeekToHistory, createHistory } from './history.js';
+import { listWeeksInRange } from './lookup.js';
+import { outlineNextWeeks } from './outline.js';
+import { planWeek } from './planWeek.js';
+import { createWeekContext } from './weekContext.js';
+
+export function getLoggedSessionIds(state) {
+  return new Set(listRecords(state, 'logs').map((log) => log.sessionId));
+}
+
+function listPreviousSessions(previousWeeks, { startDate, endDate }) {
+  return listWeeksInRange({ weeks: previousWeeks }, { fromDate: startDate, toDate: endDate })
+    .flatMap((week) => week.sessions)
+    .filter(({ date }) => date >= startDate && date <= endDate);
+}
+
+/**
+ * Returns state with a week appended to its plan for each of outlines. They take the place of
+ * replacedWeeks, whose sessions stay when they are logged or dated before fromDate.
+ */
+export function appendWeeks(state, outlines, { fromDate = state.plan.startDate, replacedWeeks }) {
+  if (outlines.length === 0) return state;
+  const loggedSessionIds = getLoggedSessionIds(state);
+  const isKept = (session) => session.date < fromDate || loggedSessionIds.has(session.id);
+  const weeks = [...state.plan.weeks];
+  let history = createHistory(weeks);
+
+  for (const outline of outlines) {
+    const previousSessions = listPreviousSessions(replacedWeeks, outline);
+    const week = planWeek(
+      createWeekContext(outline, state, { history, fromDate, previousSessions, isKept }),
+    );
+    const replacedWeek = replacedWeeks.find(({ index }) => index === week.index);
+    weeks.push(isEqual(week, replacedWeek) ? replacedWeek : week);
+    history = addWeekToHistory(history, week);
+  }
+  return { ...state, plan: { ...state.plan, weeks } };
+}
+
+/** Returns state with the weeks that its plan lacks on today, in place of replacedWeeks. */
+export function appendNextWeeks(state, today, replacedWeeks = []) {
+  return appendWeeks(state, outlineNextWeeks(state, today, replacedWeeks), { replacedWeeks });
+}

@@ -1,0 +1,112 @@
+// Reduces a week's real sessions, one small step at a time, until they keep the load rules.
+import maxBy from 'lodash/maxBy.js';
+
+import { addDays } from '../dates.js';
+import { shortenOneSlot } from './durations.js';
+import { prescribeSlot, rebuildSlot } from './prescribe.js';
+import { getEasyPurpose } from './purposes.js';
+import { isRideOrRun, sumSlots } from './slot.js';
+
+// Below the rule's 20%, so that a skipped easy session does not break the rule at once.
+const MAX_HARD_SHARE = 0.17;
+const HARD_DAY_MIN = 10;
+
+/** Applies each of reductions in turn, for as long as it changes a slot and the rule is broken. */
+function reduceWhile(isRuleBroken, reductions, slots, week) {
+  for (const applyReduction of reductions) {
+    do {
+      if (!isRuleBroken()) return true;
+    } while (applyReduction(slots, week));
+  }
+  return !isRuleBroken();
+}
+
+function findHardestSlot(slots) {
+  return maxBy(
+    slots.filter((slot) => slot.hardMin > 0 && !slot.isKept && slot.purpose !== 'test'),
+    (slot) => slot.hardMin,
+  );
+}
+
+function changePurpose(slot, purpose, slots, week) {
+  slot.purpose = purpose;
+  prescribeSlot(slot, slots, week);
+}
+
+// Each reduction changes one slot and returns it, or returns undefined when it can change none.
+
+function trimMinutes(slots, week) {
+  const slot = shortenOneSlot(slots, week);
+  if (slot) rebuildSlot(slot);
+  return slot;
+}
+
+function trimAddedMinutes(slots, week) {
+  const hasAddedMinutes = sumSlots(slots, 'durationMin') > week.target.minVolumeMin;
+  return hasAddedMinutes ? trimMinutes(slots, week) : undefined;
+}
+
+function lowerHardestLevel(slots) {
+  const slot = findHardestSlot(slots.filter(({ level }) => level > 1));
+  if (!slot) return undefined;
+  slot.level -= 1;
+  rebuildSlot(slot);
+  return slot;
+}
+
+function makeHardestEasy(slots, week) {
+  const slot = findHardestSlot(slots.filter((other) => other.purpose !== getEasyPurpose(other)));
+  if (slot) changePurpose(slot, getEasyPurpose(slot), slots, week);
+  return slot;
+}
+
+function makeOneVeryEasy(slots, week) {
+  const slot = slots.find(
+    (other) => isRideOrRun(other) && other.purpose === 'endurance' && !other.isKept,
+  );
+  if (slot) changePurpose(slot, 'recovery', slots, week);
+  return slot;
+}
+
+function isHardDay(date, slots) {
+  const daySlots = slots.filter((slot) => slot.date === date && isRideOrRun(slot));
+  return sumSlots(daySlots, 'hardMin') >= HARD_DAY_MIN;
+}
+
+/** Makes a ride or run easy when both its day and the day before or after it are hard. */
+export function separateHardDays(slots, week) {
+  const allSlots = [...week.previousDaySlots, ...week.keptLeadInSlots, ...slots];
+  for (const slot of slots) {
+    if (slot.isKept || slot.hardMin === 0 || !isRideOrRun(slot)) continue;
+    const isBesideHardDay = [-1, 1].some((offset) =>
+      isHardDay(addDays(slot.date, offset), allSlots),
+    );
+    if (isBesideHardDay && isHardDay(slot.date, allSlots)) {
+      changePurpose(slot, getEasyPurpose(slot), slots, week);
+    }
+  }
+}
+
+/** Cuts hard minutes to their share of the slots' minutes. Returns whether that was possible. */
+export function limitHardShare(slots, week) {
+  const isTooHard = () =>
+    sumSlots(slots, 'hardMin') > MAX_HARD_SHARE * sumSlots(slots, 'durationMin');
+  return reduceWhile(isTooHard, [lowerHardestLevel, makeHardestEasy], slots, week);
+}
+
+function limitLoad(slots, week) {
+  const hasTest = slots.some((slot) => slot.purpose === 'test' && !slot.isKept);
+  // A test may take the place of other hard work, but it is deferred before it costs volume.
+  const reductions = hasTest
+    ? [trimAddedMinutes, lowerHardestLevel, makeHardestEasy]
+    : [trimAddedMinutes, lowerHardestLevel, trimMinutes, makeHardestEasy, makeOneVeryEasy];
+  return reduceWhile(() => sumSlots(slots, 'load') > week.target.maxLoad, reductions, slots, week);
+}
+
+/** Fits the slots of a week's last seven days to the rules. Returns whether they keep them all. */
+export function fitToLoadRules(slots, week) {
+  separateHardDays(slots, week);
+  limitHardShare(slots, week);
+  // Trimming minutes can raise the share of hard ones again.
+  return limitLoad(slots, week) && limitHardShare(slots, week);
+}

@@ -1,0 +1,132 @@
+// Gives each slot a weekday. Weeks repeat, so Sunday and Monday count as consecutive days.
+import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { DAYS_PER_WEEK } from '../dates.js';
+import { isRideOrRun } from './slot.js';
+
+const MAX_SESSIONS_PER_DAY = 2;
+const PLACEMENT_ORDER = ['run', 'bike', 'strength', 'swim'];
+
+// What a slot should avoid. The weekday with the least total cost wins.
+const COSTS = {
+  eachDayFromPreferredDay: 20,
+  sharesDayWithLongSession: 8,
+  sameSportOnConsecutiveDays: { run: 5, bike: 2, swim: 3, strength: 4 },
+  demandingOnConsecutiveDays: 4,
+  strengthBeforeDemandingDay: 2,
+  sharesDay: 2,
+  consecutiveDays: 0.1,
+};
+
+function countDaysApart(firstWeekday, secondWeekday) {
+  const dayCount = Math.abs(firstWeekday - secondWeekday);
+  return Math.min(dayCount, DAYS_PER_WEEK - dayCount);
+}
+
+/** The long day's session and each sport's second session carry the hard riding and running. */
+function mayBeHard(slot) {
+  if (!isRideOrRun(slot)) return false;
+  if (slot.isKept) return slot.hardMin > 0;
+  return slot.preferredWeekday === undefined && (slot.isLongDay || slot.rank === 1);
+}
+
+function isDemanding(slot) {
+  return mayBeHard(slot) || slot.isLong;
+}
+
+function canShareDay(slot, other) {
+  if (slot.sport === other.sport || slot.substituteSport === other.substituteSport) return false;
+  const hasLongSession = slot.isLong || other.isLong;
+  return !(hasLongSession && isRideOrRun(slot) && isRideOrRun(other));
+}
+
+/** Tells whether a day that holds daySlots has room for slot. */
+export function canJoinDay(slot, daySlots) {
+  return (
+    daySlots.length < MAX_SESSIONS_PER_DAY && daySlots.every((other) => canShareDay(slot, other))
+  );
+}
+
+function canUseWeekday(slot, weekday, placedSlots) {
+  const daySlots = placedSlots.filter((other) => other.weekday === weekday);
+  const isBesideHardDay = (other) => mayBeHard(other) && countDaysApart(other.weekday, weekday) < 2;
+  return canJoinDay(slot, daySlots) && !(mayBeHard(slot) && placedSlots.some(isBesideHardDay));
+}
+
+function getConsecutiveDaysCost(earlier, later) {
+  let cost = COSTS.consecutiveDays;
+  if (earlier.substituteSport === later.substituteSport) {
+    cost += COSTS.sameSportOnConsecutiveDays[later.sport];
+  }
+  if (!isDemanding(later)) return cost;
+  if (isDemanding(earlier)) cost += COSTS.demandingOnConsecutiveDays;
+  if (earlier.substituteSport === 'strength') cost += COSTS.strengthBeforeDemandingDay;
+  return cost;
+}
+
+function getPairCost(slot, weekday, other) {
+  if (other.weekday === weekday) {
+    return other.isLong ? COSTS.sharesDayWithLongSession : COSTS.sharesDay;
+  }
+  if (other.weekday === (weekday + 1) % DAYS_PER_WEEK) return getConsecutiveDaysCost(slot, other);
+  if (weekday === (other.weekday + 1) % DAYS_PER_WEEK) return getConsecutiveDaysCost(other, slot);
+  return 0;
+}
+
+function getWeekdayCost(slot, weekday, placedSlots) {
+  const preferenceCost =
+    COSTS.eachDayFromPreferredDay * countDaysApart(weekday, slot.preferredWeekday ?? weekday);
+  return placedSlots.reduce(
+    (total, other) => total + getPairCost(slot, weekday, other),
+    preferenceCost,
+  );
+}
+
+/** Returns the best of weekdays for slot beside placedSlots, or undefined when none has room. */
+export function findBestWeekday(slot, weekdays, placedSlots) {
+  return minBy(
+    weekdays.filter((weekday) => canUseWeekday(slot, weekday, placedSlots)),
+    (weekday) => getWeekdayCost(slot, weekday, placedSlots),
+  );
+}
+
+/** Returns the weekdays that leave enough of remainingCount slots for the days still empty. */
+function listOpenWeekdays(placedSlots, remainingCount, { weekdays, requiredWeekday }) {
+  const emptyWeekdays = weekdays.filter((weekday) =>
+    placedSlots.every((slot) => slot.weekday !== weekday),
+  );
+  if (remainingCount === 1 && emptyWeekdays.includes(requiredWeekday)) return [requiredWeekday];
+  return remainingCount > emptyWeekdays.length ? weekdays : emptyWeekdays;
+}
+
+/** Places slots from placedCount on, each on its best weekday that leaves room for the rest. */
+function placeRemainingSlots(slots, placedCount, days) {
+  if (placedCount === slots.length) return true;
+  const slot = slots[placedCount];
+  const placedSlots = slots.slice(0, placedCount);
+  let weekdays = slot.isLongDay
+    ? [days.longDay]
+    : listOpenWeekdays(placedSlots, slots.length - placedCount, days);
+
+  slot.weekday = findBestWeekday(slot, weekdays, placedSlots);
+  while (slot.weekday !== undefined && !placeRemainingSlots(slots, placedCount + 1, days)) {
+    weekdays = weekdays.filter((weekday) => weekday !== slot.weekday);
+    slot.weekday = findBestWeekday(slot, weekdays, placedSlots);
+  }
+  return slot.weekday !== undefined;
+}
+
+/**
+ * Sets the weekday of each slot to one of days.weekdays. No day gets a second session while
+ * another is empty, and days.requiredWeekday, when given, gets one.
+ */
+export function placeSlots(slots, days) {
+  const orderedSlots = sortBy(slots, [
+    (slot) => !slot.isLongDay,
+    (slot) => !slot.isLong,
+    (slot) => !isDemanding(slot),
+    (slot) => (slot.preferredWeekday === undefined ? PLACEMENT_ORDER.indexOf(slot.sport) : -1),
+  ]);
+  placeRemainingSlots(orderedSlots, 0, days);
+}

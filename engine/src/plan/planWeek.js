@@ -1,0 +1,67 @@
+// The steps that turn a week's context into its sessions. Start here to read the planner.
+import round from 'lodash/round.js';
+
+import { assignDurationLimits } from './durationLimits.js';
+import { assignDurations } from './durations.js';
+import { mergeWithKeptSlots } from './keptSessions.js';
+import { layOutWeek } from './layout.js';
+import { createLeadInSlots } from './leadIn.js';
+import { fitToLoadRules, limitHardShare, separateHardDays } from './loadRules.js';
+import { prescribeSlots } from './prescribe.js';
+import { assignPurposes } from './purposes.js';
+import { sumSlots } from './slot.js';
+import { assignStrengthBlock } from './strengthBlock.js';
+import { assignTest, listDueTestSports } from './thresholdTests.js';
+
+/** Returns the slots of a week's last seven days, or undefined when they would break a rule. */
+function draftFullWeek(week, { sessionCount, testSport }) {
+  const newSlots = layOutWeek(week, sessionCount);
+  assignPurposes(newSlots, week);
+  assignDurationLimits(newSlots, week);
+  assignDurations(newSlots, week);
+  if (testSport && !assignTest(newSlots, testSport, week)) return undefined;
+  assignStrengthBlock(newSlots, week);
+  const slots = mergeWithKeptSlots(newSlots, week);
+  prescribeSlots(slots, week);
+  return fitToLoadRules(slots, week) ? slots : undefined;
+}
+
+/** Returns the first draft that keeps the rules: with a due test, without, or with fewer sessions. */
+function planFullWeek(week) {
+  const { sessionsPerWeek } = week.schedule;
+  for (const testSport of listDueTestSports(week)) {
+    const slots = draftFullWeek(week, { sessionCount: sessionsPerWeek, testSport });
+    if (slots) return slots;
+  }
+  for (let sessionCount = sessionsPerWeek; sessionCount > 0; sessionCount -= 1) {
+    const slots = draftFullWeek(week, { sessionCount });
+    if (slots) return slots;
+  }
+  return week.keptSlots;
+}
+
+function addLeadIn(fullWeekSlots, week) {
+  if (week.startDate === week.dates[0]) return fullWeekSlots;
+  // The last seven days are final, so only the lead-in gives way to a rule.
+  const finalSlots = fullWeekSlots.map((slot) => ({ ...slot, isKept: true }));
+  const plannedSlots = [...createLeadInSlots(finalSlots, week), ...finalSlots];
+  const slots = [...week.keptLeadInSlots, ...plannedSlots];
+  prescribeSlots(slots, week);
+  separateHardDays(plannedSlots, week);
+  limitHardShare(slots, week);
+  return slots;
+}
+
+/** Returns the baseline week of a context from createWeekContext. */
+export function planWeek(week) {
+  const { index, phase, startDate, endDate, startingHours, race } = week;
+  const slots = addLeadIn(planFullWeek(week), week);
+  const sessions = slots
+    .map((slot) => slot.session)
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+  const plannedLoad = round(sumSlots(slots, 'load'), 1);
+  const baselineWeek = { index, phase, startDate, endDate, plannedLoad, sessions };
+  if (startingHours) baselineWeek.startingHours = startingHours;
+  if (race) baselineWeek.race = race;
+  return baselineWeek;
+}

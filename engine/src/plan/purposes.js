@@ -1,0 +1,94 @@
+// Decides what each session of a week is for.
+import { isLoadingWeek } from './phases.js';
+
+const OPEN_WATER_WEEK_COUNT = 6;
+
+const EASY = ['endurance'];
+const VERY_EASY = ['recovery'];
+
+// For each kind of week and sport, one cycle for each rank. A cycle advances with each week of its
+// phase. `onlySwim` is the cycle of a week's single swim.
+const PURPOSE_CYCLES = {
+  base: {
+    swim: [EASY, ['threshold', 'technique', 'speed'], ['technique'], EASY],
+    onlySwim: ['technique', 'endurance', 'threshold'],
+    bike: [['long'], ['tempo', 'speed', 'tempo', 'threshold'], EASY, VERY_EASY],
+    run: [['long'], ['speed', 'tempo', 'tempo'], EASY, VERY_EASY],
+  },
+  build: {
+    swim: [['endurance', 'raceDistance'], ['threshold', 'speed', 'threshold'], ['technique'], EASY],
+    onlySwim: ['threshold', 'raceDistance', 'speed'],
+    bike: [['longRacePace'], ['threshold', 'racePace', 'speed'], EASY, VERY_EASY],
+    run: [['long'], ['threshold', 'speed', 'racePace'], EASY, VERY_EASY],
+  },
+  peak: {
+    swim: [['raceDistance', 'endurance'], ['threshold', 'raceDistance'], ['technique'], ['speed']],
+    onlySwim: ['raceDistance', 'threshold'],
+    bike: [['longRacePace'], ['racePace', 'threshold'], EASY, VERY_EASY],
+    run: [['long'], ['threshold', 'racePace'], EASY, VERY_EASY],
+  },
+  taper: {
+    swim: [EASY, ['threshold'], ['technique'], EASY],
+    onlySwim: ['threshold'],
+    bike: [['long'], ['racePace'], EASY, VERY_EASY],
+    run: [['long'], ['racePace'], EASY, VERY_EASY],
+  },
+  recovery: {
+    swim: [EASY, ['technique'], EASY, ['technique']],
+    onlySwim: ['technique'],
+    bike: [['long'], EASY, VERY_EASY, EASY],
+    run: [['long'], EASY, VERY_EASY, EASY],
+  },
+  raceWeek: {
+    swim: [['opener'], ['technique']],
+    onlySwim: ['opener'],
+    bike: [['opener'], ['opener']],
+    run: [['opener'], EASY],
+  },
+};
+
+const BRICK_CYCLES = { build: [true, false], peak: [true] };
+
+// Without a race there is no race pace or race distance to rehearse.
+const FITNESS_PURPOSES = { racePace: 'tempo', longRacePace: 'long', raceDistance: 'endurance' };
+
+function getCycleValue(cycle, { phase, history }) {
+  const weekOffset = phase === history.lastLoadingWeek?.phase ? history.phaseWeekCount : 0;
+  return cycle[weekOffset % cycle.length];
+}
+
+function getPurpose(slot, week, swimCount) {
+  if (slot.sport === 'strength') return 'strength';
+  const cycles = PURPOSE_CYCLES[week.race ? 'raceWeek' : week.phase];
+  const isOnlySwim = slot.sport === 'swim' && swimCount === 1;
+  const purpose = getCycleValue(isOnlySwim ? cycles.onlySwim : cycles[slot.sport][slot.rank], week);
+  return week.goal.name === 'fitness' ? (FITNESS_PURPOSES[purpose] ?? purpose) : purpose;
+}
+
+/** Returns the purpose that a slot has when it holds no hard minutes. */
+export function getEasyPurpose(slot) {
+  if (slot.sport === 'strength') return 'strength';
+  return slot.isLong || slot.isBrick ? 'long' : 'endurance';
+}
+
+function assignBrick(slots, week) {
+  const cycle = BRICK_CYCLES[week.phase];
+  const longRide = slots.find((slot) => slot.isLongDay && slot.sport === 'bike');
+  if (cycle && longRide) longRide.isBrick = getCycleValue(cycle, week);
+}
+
+function assignOpenWater(slots, { weeksToRace, race, schedule: { equipment } }) {
+  const isDue = !race && weeksToRace <= OPEN_WATER_WEEK_COUNT;
+  const swim = slots.find((slot) => slot.sport === 'swim');
+  if (isDue && swim && equipment.pool && equipment.openWater) swim.purpose = 'openWater';
+}
+
+export function assignPurposes(slots, week) {
+  const swimCount = slots.filter((slot) => slot.sport === 'swim').length;
+  for (const slot of slots) {
+    slot.purpose = getPurpose(slot, week, swimCount);
+    if (slot.substituteSport === 'strength' && !isLoadingWeek(week)) slot.level = 0;
+  }
+  assignBrick(slots, week);
+  assignOpenWater(slots, week);
+}

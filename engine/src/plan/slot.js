@@ -1,0 +1,68 @@
+// A slot is a session while it is planned. Each step of planWeek fills in some of its fields, in
+// place: slots never leave the planner, and copying them at every step is slow without a JIT.
+import { getWeekday } from '../dates.js';
+import { buildWorkout } from '../workouts/buildWorkout.js';
+import { getSubstitution } from '../workouts/substitution.js';
+import { getOriginalTemplate } from './history.js';
+
+/** Returns the slot of the rank-th most important session of sport, counted from 0. */
+export function createSlot({ sport, rank, isLong, isLongDay, weekday, preferredWeekday }, week) {
+  const substitution = getSubstitution(sport, week.schedule.equipment);
+  return {
+    // swim, bike, run or strength, before substitution.
+    sport,
+    substituteSport: substitution.sport,
+    rank,
+    isLong,
+    isLongDay,
+    preferredWeekday,
+    weekday,
+    date: undefined,
+    purpose: undefined,
+    isBrick: false,
+    hasStrengthBlock: false,
+    level: week.level,
+    minDurationMin: 0,
+    maxDurationMin: substitution.maxDurationMin,
+    idealDurationMin: 0,
+    durationMin: 0,
+    // A stored session that the planner may not change.
+    isKept: false,
+    session: undefined,
+    load: 0,
+    hardMin: 0,
+  };
+}
+
+/** Returns a slot with the sport, weekday, purpose and duration of a stored session. */
+export function createSlotLike(session, week) {
+  const template = getOriginalTemplate(session);
+  const isBrick = template.sport === 'brick';
+  const sport = isBrick ? 'bike' : template.sport;
+  const { date, isLong, level, durationMin } = session;
+  const weekday = getWeekday(date);
+  const isLongDay = isLong && weekday === week.schedule.longDay;
+  const slot = createSlot({ sport, rank: 0, isLong, isLongDay, weekday }, week);
+  return { ...slot, date, purpose: template.purpose, isBrick, level, durationMin };
+}
+
+export function createKeptSlot(session, week) {
+  const { load, hardMin } = buildWorkout(session);
+  const slot = createSlotLike(session, week);
+  const substituteSport = slot.isBrick ? 'bike' : session.sport;
+  return { ...slot, substituteSport, isKept: true, session, load, hardMin };
+}
+
+/** Tells whether a slot is a ride, brick or run after substitution. */
+export function isRideOrRun({ substituteSport }) {
+  return substituteSport === 'bike' || substituteSport === 'run';
+}
+
+export function isSubstituted(slot) {
+  return slot.substituteSport !== slot.sport;
+}
+
+/** Sums a numeric field of slots. */
+export function sumSlots(slots, field) {
+  return slots.reduce((total, slot) => total + slot[field], 0);
+}

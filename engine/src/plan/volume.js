@@ -1,0 +1,88 @@
+// Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
+import sumBy from 'lodash/sumBy.js';
+
+import { buildWorkout } from '../workouts/buildWorkout.js';
+import { calculateIntensityLoad, INTENSITY_FACTORS } from '../workouts/load.js';
+import { getFullWeekStartDate, listFullWeekSessions } from './lookup.js';
+import { isLoadingWeek } from './phases.js';
+
+const MAX_LOAD_RATIO = 1.08;
+// Minutes may rise faster than load in a week that is less intense than the last.
+const MAX_VOLUME_RATIO = 1.1;
+// Hard work may displace this share of the last loading week's minutes, and no more.
+const MAX_DISPLACED_SHARE = 0.03;
+const FITNESS_WEEKLY_INCREASE_MIN = 15;
+const RECOVERY_LOAD_RATIO = 0.7;
+const TAPER_LOAD_RATIO = 0.6;
+const SECOND_TAPER_LOAD_RATIO = 0.4;
+// A reduced week is easier minute for minute, so it is planned this much above its share of the
+// minutes, then trimmed to its share of the load.
+const REDUCED_WEEK_MARGIN = 1.25;
+// The share of the starting volume in each recovery week after a race.
+const POST_RACE_DURATION_SCALES = [0.5, 0.6, 0.7];
+
+function getStoredVolume(week) {
+  const fullWeekStartDate = getFullWeekStartDate(week);
+  const leadInSessions = week.sessions.filter((session) => session.date < fullWeekStartDate);
+  return {
+    volumeMin: sumBy(listFullWeekSessions(week), (session) => session.durationMin),
+    load: week.plannedLoad - sumBy(leadInSessions, (session) => buildWorkout(session).load),
+  };
+}
+
+/** Spreads the rise to the peak evenly over the loading weeks that remain before the peak phase. */
+function getNextVolumeMin(week, lastVolumeMin) {
+  if (week.weeksToRace === Infinity) return lastVolumeMin + FITNESS_WEEKLY_INCREASE_MIN;
+  const weeksToPeak = Math.max(0, week.weeksToRace - week.goal.taperWeekCount - 1);
+  const increaseCount = 1 + Math.floor(weeksToPeak * 0.6);
+  return lastVolumeMin + (week.peakVolumeMin - lastVolumeMin) / increaseCount;
+}
+
+function getLoadingTarget(week, startingMin, lastLoading) {
+  if (!lastLoading) {
+    return { volumeMin: startingMin, minVolumeMin: 0, durationScale: 1, maxLoad: Infinity };
+  }
+  const volumeMin = Math.min(
+    startingMin ?? getNextVolumeMin(week, lastLoading.volumeMin),
+    week.peakVolumeMin,
+    MAX_VOLUME_RATIO * lastLoading.volumeMin,
+  );
+  return {
+    volumeMin,
+    minVolumeMin: (1 - MAX_DISPLACED_SHARE) * Math.min(volumeMin, lastLoading.volumeMin),
+    durationScale: 1,
+    maxLoad: MAX_LOAD_RATIO * lastLoading.load,
+  };
+}
+
+function getReducedLoadRatio({ phase, race, goal }) {
+  if (phase === 'recovery') return RECOVERY_LOAD_RATIO;
+  return race && goal.taperWeekCount > 1 ? SECOND_TAPER_LOAD_RATIO : TAPER_LOAD_RATIO;
+}
+
+function getReducedTarget(week, startingMin, lastLoading) {
+  const { raceWeek } = week.history;
+  const loadRatio = getReducedLoadRatio(week);
+  const referenceLoad =
+    lastLoading?.load ?? calculateIntensityLoad(startingMin * 60, INTENSITY_FACTORS[2]);
+  const volumeMin = startingMin ?? lastLoading.volumeMin;
+  const target = { volumeMin, minVolumeMin: 0, maxLoad: loadRatio * referenceLoad };
+  // Race week has its own sessions. The other reduced weeks are a normal week, scaled down.
+  if (week.race) return { ...target, volumeMin: loadRatio * volumeMin, durationScale: 1 };
+  const postRaceScale = raceWeek && POST_RACE_DURATION_SCALES[week.index - raceWeek.index - 1];
+  return { ...target, durationScale: postRaceScale ?? loadRatio * REDUCED_WEEK_MARGIN };
+}
+
+/**
+ * Returns the target of a week's last seven days. The sessions share volumeMin and are then
+ * multiplied by durationScale. To keep maxLoad they are trimmed as far as minVolumeMin before
+ * they lose hard minutes.
+ */
+export function getWeekTarget(week) {
+  const { lastLoadingWeek } = week.history;
+  const startingHours = week.startingHours ?? week.history.startingHours;
+  const startingMin = startingHours && Math.min(startingHours * 60, week.peakVolumeMin);
+  const lastLoading = lastLoadingWeek && getStoredVolume(lastLoadingWeek);
+  const getTarget = isLoadingWeek(week) ? getLoadingTarget : getReducedTarget;
+  return getTarget(week, startingMin, lastLoading);
+}
