@@ -1,1 +1,20 @@
-export {};
+export { hardenSession } from './commands/hardenSession.js';
+export { addInjury, deleteInjury, resolveInjury } from './commands/injuryCommands.js';
+export { addUnplannedLog, deleteLog, logSession, updateLog } from './commands/logCommands.js';
+export { listMoveDates, moveSession } from './commands/moveSession.js';
+export { addEquipmentOutage, addTimeOff, endPeriod } from './commands/periodCommands.js';
+export {
+  easeSession,
+  shortenSession,
+  skipSession,
+  swimInOpenWater,
+  undoAdjustment,
+} from './commands/sessionCommands.js';
+export { getNotices } from './getNotices.js';
+export { getToday } from './getToday.js';
+export { getWeeks } from './getWeeks.js';
+export { listActiveInjuries, listActivePeriods } from './periods.js';
+export { acceptReplan } from './replanOffer.js';
+export { getLog } from './resolvedLogs.js';
+export { getSession, getUpNext, listSessions } from './sessionQueries.js';
+export { getThresholds } from './thresholds.js';

@@ -1,0 +1,40 @@
+// Combines the figures of the activities that are linked to one log.
+import defaults from 'lodash/defaults.js';
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+/** Returns moving time for rides and runs where the source has it, and elapsed time otherwise. */
+export function getActivityDurationSec({ sport, durationSec, movingDurationSec }) {
+  const usesMovingTime = sport === 'bike' || sport === 'run';
+  return usesMovingTime ? (movingDurationSec ?? durationSec) : durationSec;
+}
+
+function getLegFigures(activity) {
+  const { distanceM, avgHr, avgPowerW } = activity;
+  return { durationSec: getActivityDurationSec(activity), distanceM, avgHr, avgPowerW };
+}
+
+/** A figure that one leg lacks is absent from the total. Power is the ride's. */
+function sumLegFigures(legs) {
+  const durationSec = sumBy(legs, getActivityDurationSec);
+  const isInEveryLeg = (field) => legs.every((leg) => leg[field] !== undefined);
+  const getWeightedHr = (leg) => (leg.avgHr * getActivityDurationSec(leg)) / durationSec;
+  return {
+    durationSec,
+    distanceM: isInEveryLeg('distanceM') ? sumBy(legs, 'distanceM') : undefined,
+    avgHr: isInEveryLeg('avgHr') ? Math.round(sumBy(legs, getWeightedHr)) : undefined,
+    avgPowerW: legs.find((leg) => leg.sport === 'bike')?.avgPowerW,
+  };
+}
+
+/**
+ * Returns `{ durationSec, distanceM, avgHr, avgPowerW }` of one or more activities. Those of one
+ * sport are recordings of the same workout; different sports are the legs of a brick.
+ */
+export function combineActivityFigures(activities) {
+  if (activities.length === 1) return getLegFigures(activities[0]);
+  const legs = Object.values(groupBy(activities, 'sport')).map((duplicates) =>
+    defaults({}, ...duplicates),
+  );
+  return legs.length === 1 ? getLegFigures(legs[0]) : sumLegFigures(legs);
+}

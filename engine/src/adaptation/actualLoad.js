@@ -1,0 +1,50 @@
+// Estimates the load of what the athlete really did, on the scale of planned load.
+import { calculateIntensityLoad, INTENSITY_FACTORS, MAX_EASY_ZONE } from '../workouts/load.js';
+import { findHeartRateScale, SPORT_SCALES } from '../zones/scales.js';
+import { getThresholdSport } from './logRecords.js';
+import { getWorkout } from './workoutCache.js';
+
+const PACE_DISTANCES_M = { swim: 100, run: 1000 };
+
+// Pace and heart rate go through their zone. As a plain ratio to threshold, a correctly paced easy
+// run would score half as much again as its plan.
+function getZoneFactor(scale, threshold, value) {
+  const passedBoundaries = scale.boundaries.filter((boundary) => {
+    const boundaryValue = scale.calculateValue(threshold, boundary);
+    return scale.metric === 'pace' ? value < boundaryValue : value >= boundaryValue;
+  });
+  return INTENSITY_FACTORS[passedBoundaries.length + 1];
+}
+
+/** Returns the intensity factor from power, else pace, else heart rate; or null. */
+function measureIntensityFactor(log) {
+  const { sportThreshold, avgPowerW, distanceM, avgHr } = log;
+  const sport = getThresholdSport(log.sport);
+  if (sport === 'bike' && sportThreshold && avgPowerW) {
+    return Math.min(avgPowerW / sportThreshold, INTENSITY_FACTORS[5]);
+  }
+  if (PACE_DISTANCES_M[sport] && sportThreshold && distanceM) {
+    const paceSec = (log.actualDurationSec * PACE_DISTANCES_M[sport]) / distanceM;
+    return getZoneFactor(SPORT_SCALES[sport], sportThreshold, paceSec);
+  }
+  const heartRateScale = avgHr && findHeartRateScale(sport, log);
+  return heartRateScale ? getZoneFactor(heartRateScale, log.thresholdHr, avgHr) : null;
+}
+
+/** Assumes the planned intensity, or zone 2 for an unplanned log. */
+function calculateAssumedLoad({ snapshot, actualDurationSec }) {
+  if (!snapshot) return calculateIntensityLoad(actualDurationSec, INTENSITY_FACTORS[MAX_EASY_ZONE]);
+  return getWorkout(snapshot).load * (actualDurationSec / (snapshot.durationMin * 60));
+}
+
+/** `log` has the figures of its linked activities, and `actualDurationSec`. */
+export function calculateActualLoad(log) {
+  // The activity is on another phone, or was erased.
+  if (log.actualDurationSec === null) return log.snapshot ? getWorkout(log.snapshot).load : 0;
+
+  const intensityFactor = measureIntensityFactor(log);
+  if (intensityFactor === null) return calculateAssumedLoad(log);
+  const measuredLoad = calculateIntensityLoad(log.actualDurationSec, intensityFactor);
+  // A swim's average pace includes its rests, so it can only show that the swim was harder.
+  return log.sport === 'swim' ? Math.max(measuredLoad, calculateAssumedLoad(log)) : measuredLoad;
+}

@@ -1,0 +1,89 @@
+// The end of the pipeline: groups drafts into weeks, applies the 80% rule and builds the steps.
+import sumBy from 'lodash/sumBy.js';
+
+import { getFullWeekStartDate } from '../plan/lookup.js';
+import { describeSubstitution } from '../workouts/substitution.js';
+import { isUnfinished } from './drafts.js';
+import { filterByRange } from './ranges.js';
+import { applyEasyShare } from './stages/easyShare.js';
+import { canSwimInOpenWater } from './stages/outages.js';
+import { getWorkout } from './workoutCache.js';
+
+function buildSession(draft, week, fullWeekStartDate) {
+  const { prescription, log } = draft;
+  const workout = getWorkout(prescription);
+  const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
+  const titlePrefix = (log ? prescription : substitution)?.titlePrefix ?? null;
+  return {
+    ...workout,
+    id: draft.id,
+    weekIndex: week.index,
+    date: draft.date,
+    title: titlePrefix ? `${titlePrefix}: ${workout.title}` : workout.title,
+    titlePrefix,
+    durationMin: prescription.durationMin,
+    status: draft.status,
+    isLong: draft.isLong,
+    isLeadIn: draft.date < fullWeekStartDate,
+    templateId: prescription.templateId,
+    prescription,
+    reasons: substitution
+      ? [{ code: 'equipment', text: substitution.text }, ...draft.reasons]
+      : draft.reasons,
+    adjustments: draft.adjustments,
+    canSwimInOpenWater: isUnfinished(draft) && canSwimInOpenWater(draft),
+    log,
+  };
+}
+
+function buildRemovedSession({ id, date, sport, prescription, reasons }) {
+  return { id, date, sport, title: getWorkout(prescription).title, reasons };
+}
+
+function buildWeek(week, weekDrafts, logs) {
+  const { index, phase, startDate, endDate } = week;
+  const fullWeekStartDate = getFullWeekStartDate(week);
+  let drafts = weekDrafts.filter((draft) => draft.status !== 'removed');
+  drafts = applyEasyShare(drafts, fullWeekStartDate);
+  if (startDate < fullWeekStartDate) drafts = applyEasyShare(drafts, startDate);
+
+  const sessions = drafts.map((draft) => buildSession(draft, week, fullWeekStartDate));
+  const fullWeekSessions = sessions.filter((session) => !session.isLeadIn);
+  const weekLogs = filterByRange(logs, { fromDate: startDate, toDate: endDate });
+  return {
+    index,
+    phase,
+    startDate,
+    endDate,
+    fullWeekStartDate,
+    plannedLoad: sumBy(sessions, 'load'),
+    fullWeekLoad: sumBy(fullWeekSessions, 'load'),
+    fullWeekDurationMin: sumBy(fullWeekSessions, 'durationMin'),
+    completedLoad: sumBy(weekLogs, 'actualLoad'),
+    race: week.race ?? null,
+    sessions,
+    removedSessions: weekDrafts
+      .filter(({ status }) => status === 'removed')
+      .map(buildRemovedSession),
+    unplannedLogs: logs.filter((log) => !log.snapshot),
+  };
+}
+
+/** Splits items, sorted by date, by week. The first and last weeks take those outside all weeks. */
+function splitByWeek(items, weeks) {
+  const groups = weeks.map(() => []);
+  let weekIndex = 0;
+  for (const item of items) {
+    while (weekIndex < weeks.length - 1 && item.date > weeks[weekIndex].endDate) weekIndex += 1;
+    groups[weekIndex].push(item);
+  }
+  return groups;
+}
+
+export function buildWeeks(baselineWeeks, drafts, logs) {
+  const draftsByWeek = splitByWeek(drafts, baselineWeeks);
+  const logsByWeek = splitByWeek(logs, baselineWeeks);
+  return baselineWeeks.map((week, index) =>
+    buildWeek(week, draftsByWeek[index], logsByWeek[index]),
+  );
+}

@@ -1,0 +1,115 @@
+import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
+import * as z from 'zod';
+
+import { CommandError, parseInput } from '../../errors.js';
+import { deleteRecords, findRecord, saveRecords } from '../../records.js';
+import { idSchema } from '../../schemas/fields.js';
+import { logSchema } from '../../schemas/records.js';
+import {
+  applyLogChanges,
+  createSessionLog,
+  createUnplannedLog,
+  getLogThresholds,
+  getSessionLogId,
+} from '../logRecords.js';
+import { listLinkedActivities, MEASUREMENT_FIELDS, resolveLog } from '../resolvedLogs.js';
+import { getThresholds } from '../thresholds.js';
+import {
+  assertDuration,
+  assertLogDate,
+  assertPossibleSpeed,
+  assertPossibleTestResult,
+} from './logValidation.js';
+import { requireRecord } from './requireRecord.js';
+import { requireSession } from './sessionAdjustments.js';
+
+const FIGURE_FIELDS = ['actualDurationMin', ...MEASUREMENT_FIELDS];
+export const ENTERED_FIELDS = [...FIGURE_FIELDS, 'feel', 'rough', 'testResult'];
+const UNPLANNED_FIELDS = ['date', 'sport'];
+
+const enteredFieldsSchema = z.object(
+  mapValues(pick(logSchema.shape, ENTERED_FIELDS), (schema) => schema.nullish()),
+);
+const sessionLogInputSchema = enteredFieldsSchema.extend({ sessionId: idSchema });
+const unplannedLogInputSchema = enteredFieldsSchema.extend(pick(logSchema.shape, UNPLANNED_FIELDS));
+const updateInputSchema = unplannedLogInputSchema.partial().extend({ logId: idSchema });
+
+function insertLog(state, log, context) {
+  assertLogDate(state, log.date, context);
+  assertDuration(log);
+  assertPossibleSpeed(resolveLog(log));
+  assertPossibleTestResult(log);
+  return saveRecords(state, 'logs', [log], context);
+}
+
+/**
+ * A form that was prefilled from linked activities sends their figures back. They stay out of the
+ * log, which is synced, because a figure from the health store must not leave the phone.
+ */
+function clearActivityFigures(changes, log, activities) {
+  if (activities.length === 0) return changes;
+  const recorded = resolveLog({ sport: log.sport, actualDurationMin: null }, activities);
+  return mapValues(changes, (value, field) => {
+    const isFromActivity = FIGURE_FIELDS.includes(field) && value === recorded[field];
+    return isFromActivity && value !== log[field] ? null : value;
+  });
+}
+
+function editLog(state, log, changes, context) {
+  const activities = listLinkedActivities(state, log);
+  const editedLog = applyLogChanges(log, clearActivityFigures(changes, log, activities));
+  if (isEqual(editedLog, log)) return state;
+
+  // Only changed figures are checked, so a faulty or missing recording can still be rated.
+  const resolvedLog = resolveLog(editedLog, activities);
+  const isDurationChanged = editedLog.actualDurationMin !== log.actualDurationMin;
+  if (isDurationChanged) assertDuration(resolvedLog);
+  if (isDurationChanged || editedLog.distanceM !== log.distanceM) assertPossibleSpeed(resolvedLog);
+  assertPossibleTestResult(editedLog);
+  return saveRecords(state, 'logs', [editedLog], context);
+}
+
+/** Finishes a session, or edits its log: a field left out of input is kept, and null clears it. */
+export function logSession(state, input, context) {
+  const { sessionId, ...fields } = parseInput(sessionLogInputSchema, input);
+  const log = findRecord(state, 'logs', getSessionLogId(sessionId));
+  if (log) return editLog(state, log, fields, context);
+  const session = requireSession(state, sessionId);
+  return insertLog(state, createSessionLog(session, fields, getThresholds(state)), context);
+}
+
+export function addUnplannedLog(state, input, context) {
+  const fields = { id: context.createId(), ...parseInput(unplannedLogInputSchema, input) };
+  return insertLog(state, createUnplannedLog(fields, getThresholds(state)), context);
+}
+
+/** Edits any log, as logSession does. Only one that the athlete added takes another date or sport. */
+export function updateLog(state, input, context) {
+  const { logId, ...fields } = parseInput(updateInputSchema, input);
+  const log = requireRecord(state, 'logs', logId);
+  const { date = log.date, sport = log.sport } = fields;
+  const changes = { ...fields, date, sport };
+
+  const field = UNPLANNED_FIELDS.find((name) => changes[name] !== log[name]);
+  if (field && (log.sessionId || listLinkedActivities(state, log).length > 0)) {
+    const message = `${field} of log ${logId} follows its session or activity`;
+    throw new CommandError('logFieldLocked', message, { field });
+  }
+  if (date !== log.date) assertLogDate(state, date, context);
+  const thresholds = sport === log.sport ? {} : getLogThresholds(sport, getThresholds(state));
+  return editLog(state, log, { ...changes, ...thresholds }, context);
+}
+
+/** Deletes a log and its linked activities, which are then not imported again. */
+export function deleteLog(state, { logId }, context) {
+  const log = requireRecord(state, 'logs', logId);
+  const activities = listLinkedActivities(state, log);
+  return deleteRecords(
+    deleteRecords(state, 'activities', activities, context),
+    'logs',
+    [log],
+    context,
+  );
+}

@@ -1,0 +1,55 @@
+// What the commands that adjust one session share.
+import max from 'lodash/max.js';
+import * as z from 'zod';
+
+import { addMilliseconds } from '../../dates.js';
+import { CommandError } from '../../errors.js';
+import { filterRecords, listRecordsInRange, omitAbsentFields, saveRecords } from '../../records.js';
+import { idSchema } from '../../schemas/fields.js';
+import { createDayRange } from '../ranges.js';
+import { getSession } from '../sessionQueries.js';
+import { getBaselineDate } from '../stages/moves.js';
+
+const REFUSAL_CODES_BY_STATUS = { done: 'sessionFinished', skipped: 'sessionSkipped' };
+
+export const sessionInputSchema = z.object({ sessionId: idSchema, groupId: idSchema.nullish() });
+
+/** Returns the session with sessionId, or throws `sessionNotFound`. */
+export function requireSession(state, sessionId) {
+  const session = getSession(state, sessionId);
+  if (session) return session;
+  throw new CommandError('sessionNotFound', `No session has id ${sessionId}`, { sessionId });
+}
+
+export function assertUnfinished({ id: sessionId, status }) {
+  const code = REFUSAL_CODES_BY_STATUS[status];
+  if (!code) return;
+  throw new CommandError(code, `Session ${sessionId} has status ${status}`, { sessionId });
+}
+
+export function hasAdjustment(session, type) {
+  return session.adjustments.some((adjustment) => adjustment.type === type);
+}
+
+export function listGroupAdjustments(state, groupId) {
+  return filterRecords(state, 'adjustments', (adjustment) => adjustment.groupId === groupId);
+}
+
+/** The latest move wins, so `createdAt` rises for each session even when the clock does not. */
+function getNextCreatedAt(state, sessionId, context) {
+  const range = createDayRange(getBaselineDate(sessionId));
+  const laterInstants = listRecordsInRange(state, 'adjustments', range)
+    .filter((adjustment) => adjustment.sessionId === sessionId)
+    .map((adjustment) => addMilliseconds(adjustment.createdAt, 1));
+  return max([context.now, ...laterInstants]);
+}
+
+/** Stores an adjustment for each of changes, `{ type, sessionId, groupId?, ...fields }`. */
+export function addSessionAdjustments(state, changes, context) {
+  const adjustments = changes.map((change) => ({
+    id: context.createId(),
+    createdAt: getNextCreatedAt(state, change.sessionId, context),
+    ...omitAbsentFields(change),
+  }));
+  return saveRecords(state, 'adjustments', adjustments, context);
+}

@@ -1,0 +1,144 @@
+// A draft is a session on its way through the stages: it has a prescription but no steps yet.
+// Each function returns a changed copy.
+import isEqual from 'lodash/isEqual.js';
+import union from 'lodash/union.js';
+
+import { getTemplate } from '../workouts/catalog.js';
+import { MAX_EASY_ZONE } from '../workouts/load.js';
+import { splitBrick } from '../workouts/replacements.js';
+
+export const EASED_FACTOR = 0.75;
+
+const MIN_SESSION_DURATION_MIN = 10;
+const MIN_BRICK_LEG_DURATION_MIN = 5;
+const BRICK_LEG_NAMES = { bike: 'Ride', run: 'Run' };
+
+export function createDraft(baselineSession, storedAdjustments = []) {
+  return {
+    id: baselineSession.id,
+    date: baselineSession.date,
+    sport: baselineSession.sport,
+    isLong: baselineSession.isLong,
+    // A baseline session carries the fields of its prescription.
+    prescription: baselineSession,
+    // The equipment on `date`; the outage stage sets it.
+    equipment: null,
+    // A Session's status, or 'removed'.
+    status: 'planned',
+    reasons: [],
+    storedAdjustments,
+    // The stored adjustments that a stage applied.
+    adjustments: [],
+    log: null,
+  };
+}
+
+/** Tells whether a draft or a session is still to be done. */
+export function isUnfinished({ status }) {
+  return status === 'planned' || status === 'eased';
+}
+
+export function addReason(draft, code, text) {
+  return { ...draft, reasons: [...draft.reasons, { code, text }] };
+}
+
+export function hasReason(draft, code) {
+  return draft.reasons.some((reason) => reason.code === code);
+}
+
+export function listStoredAdjustments(draft, type) {
+  return draft.storedAdjustments.filter((adjustment) => adjustment.type === type);
+}
+
+/** Lists adjustments on the draft, so that the athlete can undo them. */
+export function markApplied(draft, adjustments) {
+  const references = adjustments.map(({ id, type }) => ({ id, type }));
+  return { ...draft, adjustments: [...draft.adjustments, ...references] };
+}
+
+export function setPrescription(draft, prescription) {
+  return { ...draft, prescription, sport: getTemplate(prescription.templateId).sport };
+}
+
+export function updatePrescription(draft, changes) {
+  return { ...draft, prescription: { ...draft.prescription, ...changes } };
+}
+
+/** Takes the session out of the plan. Its one reason replaces any earlier ones. */
+export function removeDraft(draft, code, text) {
+  return { ...draft, status: 'removed', reasons: [{ code, text }] };
+}
+
+/** Applies changeDraft to each draft that is still in the plan. */
+export function mapRemainingDrafts(drafts, changeDraft) {
+  return drafts.map((draft) => (draft.status === 'removed' ? draft : changeDraft(draft)));
+}
+
+/** Returns a text such as "45 min, was 60: Tuesday was rough". */
+export function describeDurationChange(fromMin, toMin, { cause, isEasyOnly = false }) {
+  const zoneText = isEasyOnly ? ' in zones 1–2' : '';
+  const previousText = toMin === fromMin ? '' : `, was ${fromMin}`;
+  return `${toMin} min${zoneText}${previousText}: ${cause}`;
+}
+
+function limitReduction(fromMin, toMin, minDurationMin) {
+  return Math.min(fromMin, Math.max(minDurationMin, toMin));
+}
+
+// Whole percentages keep a half exact: 45 × 0.7 is 31.499… in floating point.
+function scaleMinutes(durationMin, factor) {
+  return Math.round((durationMin * Math.round(factor * 100)) / 100);
+}
+
+/** Shortens the session to targetMin, or to the minimum. `change` is `{ code, cause }`. */
+export function shortenDraft(draft, targetMin, change) {
+  const { durationMin: fromMin, brickRunMin } = draft.prescription;
+  const durationMin = limitReduction(fromMin, targetMin, MIN_SESSION_DURATION_MIN);
+  const shortenedDraft = updatePrescription(draft, {
+    durationMin,
+    ...(brickRunMin && { brickRunMin: Math.ceil((brickRunMin * durationMin) / fromMin) }),
+  });
+  const text = describeDurationChange(fromMin, durationMin, change);
+  return addReason(shortenedDraft, change.code, text);
+}
+
+/** Multiplies the duration by `change.factor`. */
+export function scaleDraft(draft, change) {
+  return shortenDraft(draft, scaleMinutes(draft.prescription.durationMin, change.factor), change);
+}
+
+/** Applies an easing, `{ code, cause, factor, isEasyOnly }`, to the whole session. */
+export function easeDraft(draft, easing) {
+  const easedDraft = { ...scaleDraft(draft, easing), status: 'eased' };
+  return easing.isEasyOnly
+    ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE })
+    : easedDraft;
+}
+
+function easeBrickLeg(draft, sport, easing) {
+  if (!easing) return draft;
+  const { prescription } = draft;
+  const legs = splitBrick(prescription);
+  const fromMin = legs[sport].durationMin;
+  const targetMin = scaleMinutes(fromMin, easing.factor);
+  const toMin = limitReduction(fromMin, targetMin, MIN_BRICK_LEG_DURATION_MIN);
+  const easedDraft = updatePrescription(draft, {
+    durationMin: prescription.durationMin - fromMin + toMin,
+    brickRunMin: sport === 'run' ? toMin : legs.run.durationMin,
+    ...(easing.isEasyOnly && { easyLegs: union(prescription.easyLegs, [sport]) }),
+  });
+  const text = `${BRICK_LEG_NAMES[sport]} ${describeDurationChange(fromMin, toMin, easing)}`;
+  return addReason({ ...easedDraft, status: 'eased' }, easing.code, text);
+}
+
+/** Applies the easing that `findEasing(sport)` returns, if any. A brick's legs are separate. */
+export function easeDraftBySport(draft, findEasing) {
+  if (draft.sport !== 'brick') {
+    const easing = findEasing(draft.sport);
+    return easing ? easeDraft(draft, easing) : draft;
+  }
+  const bikeEasing = findEasing('bike');
+  const runEasing = findEasing('run');
+  if (bikeEasing && isEqual(bikeEasing, runEasing)) return easeDraft(draft, bikeEasing);
+  return easeBrickLeg(easeBrickLeg(draft, 'bike', bikeEasing), 'run', runEasing);
+}

@@ -1,0 +1,13 @@
+import { findReplanOffer } from './replanOffer.js';
+import { listThresholdNotices } from './thresholdNotices.js';
+
+function findNextGoalOffer({ race }, context) {
+  const hasRacePassed = race.distance !== 'fitness' && race.date < context.today;
+  return hasRacePassed ? { id: `nextGoalOffered:${race.date}`, type: 'nextGoalOffered' } : null;
+}
+
+/** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
+export function getNotices(state, context) {
+  const offers = [findReplanOffer(state, context), findNextGoalOffer(state, context)];
+  return [...listThresholdNotices(state, context), ...offers.filter(Boolean)];
+}

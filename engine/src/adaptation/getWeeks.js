@@ -1,0 +1,47 @@
+// Derives what the athlete sees from the stored baseline and the dated records.
+import { listWeeksInRange } from '../plan/lookup.js';
+import { buildWeeks } from './buildWeeks.js';
+import { filterByRange, MAX_DATE, MIN_DATE, prependDays } from './ranges.js';
+import { applyCoachChanges } from './stages/coachChanges.js';
+import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
+import { applyInjuries } from './stages/injuries.js';
+import { listMovedDrafts } from './stages/moves.js';
+import { applyOutages, includeOutageStart } from './stages/outages.js';
+import { applyReturnRamp } from './stages/returnRamp.js';
+import { applyLogs, applySkips, readHistory } from './stages/skipsAndLogs.js';
+import { applySwimTests } from './stages/swimTests.js';
+import { applyTimeOff } from './stages/timeOff.js';
+
+/** The first and last weeks also take logs dated outside the plan, so that every log is shown. */
+function getWeeksRange(plan, weeks) {
+  return {
+    fromDate: weeks[0] === plan.weeks[0] ? MIN_DATE : weeks[0].startDate,
+    toDate: weeks.at(-1) === plan.weeks.at(-1) ? MAX_DATE : weeks.at(-1).endDate,
+  };
+}
+
+/**
+ * Returns the whole weeks that overlap fromDate to toDate; by default, every week. Each stage reads
+ * only the records that can reach those weeks, so the cost follows the range and not the history.
+ */
+export function getWeeks(state, { fromDate, toDate } = {}) {
+  const baselineWeeks = listWeeksInRange(state.plan, { fromDate, toDate });
+  if (baselineWeeks.length === 0) return [];
+  const weeksRange = getWeeksRange(state.plan, baselineWeeks);
+  const range = prependDays(weeksRange, ROUGH_EASING_DAYS);
+  const history = readHistory(state, range);
+
+  let drafts = listMovedDrafts(state, includeOutageStart(state, range));
+  drafts = applyOutages(drafts, state, range);
+  drafts = applyInjuries(drafts, state, range);
+  drafts = applyTimeOff(drafts, state, range);
+  drafts = applyReturnRamp(drafts, state, range);
+  drafts = applySwimTests(drafts, state);
+  drafts = applyCoachChanges(drafts);
+  drafts = applyFatigue(drafts, state.plan, history);
+  drafts = applySkips(drafts);
+  drafts = applyLogs(drafts, history);
+
+  const logs = filterByRange(history.logs, weeksRange);
+  return buildWeeks(baselineWeeks, filterByRange(drafts, weeksRange), logs);
+}

@@ -1,0 +1,42 @@
+import { addDays } from '../dates.js';
+import { listWeeksInRange } from '../plan/lookup.js';
+import { findRecord } from '../records.js';
+import { isUnfinished } from './drafts.js';
+import { getWeeks } from './getWeeks.js';
+import { getSessionLogId } from './logRecords.js';
+import { createDayRange, filterByRange } from './ranges.js';
+import { applyMove, getBaselineDate, listBaselineDrafts } from './stages/moves.js';
+
+const UP_NEXT_COUNT = 5;
+
+/** Returns the sessions from fromDate to toDate inclusive; by default, all of them. */
+export function listSessions(state, range = {}) {
+  const sessions = getWeeks(state, range).flatMap((week) => week.sessions);
+  return filterByRange(sessions, range);
+}
+
+function findSessionDate(state, sessionId) {
+  const log = findRecord(state, 'logs', getSessionLogId(sessionId));
+  if (log) return log.date;
+  const drafts = listBaselineDrafts(state, createDayRange(getBaselineDate(sessionId)));
+  const draft = drafts.find(({ id }) => id === sessionId);
+  return draft && applyMove(draft, state.plan).date;
+}
+
+/** Returns the session with sessionId, or undefined when it is absent or removed. */
+export function getSession(state, sessionId) {
+  const date = findSessionDate(state, sessionId);
+  return date && listSessions(state, createDayRange(date)).find(({ id }) => id === sessionId);
+}
+
+/** Returns the next five unfinished sessions after today. */
+export function getUpNext(state, context) {
+  const tomorrow = addDays(context.today, 1);
+  const sessions = [];
+  for (const week of listWeeksInRange(state.plan, { fromDate: tomorrow })) {
+    const fromDate = week.startDate > tomorrow ? week.startDate : tomorrow;
+    sessions.push(...listSessions(state, { fromDate, toDate: week.endDate }).filter(isUnfinished));
+    if (sessions.length >= UP_NEXT_COUNT) break;
+  }
+  return sessions.slice(0, UP_NEXT_COUNT);
+}

@@ -1,0 +1,64 @@
+// Stage: applies the changes that the athlete asked for, with a button or through the coach.
+import sumBy from 'lodash/sumBy.js';
+
+import {
+  addReason,
+  EASED_FACTOR,
+  easeDraft,
+  hasReason,
+  listStoredAdjustments,
+  mapRemainingDrafts,
+  markApplied,
+  scaleDraft,
+  shortenDraft,
+  updatePrescription,
+} from '../drafts.js';
+import { getWorkout } from '../workoutCache.js';
+
+const EXTRA_HARD_MIN = 10;
+
+function applyEasier(draft) {
+  const cause = 'you asked for an easier session';
+  return easeDraft(draft, { code: 'easier', cause, factor: EASED_FACTOR, isEasyOnly: true });
+}
+
+function applyShorter(draft) {
+  const cause = 'you asked for a shorter session';
+  return scaleDraft(draft, { code: 'shorter', cause, factor: EASED_FACTOR });
+}
+
+function applyTrims(draft, trims) {
+  const targetMin = draft.prescription.durationMin - sumBy(trims, 'trimMin');
+  const cause = 'this offsets the harder work you asked for';
+  return shortenDraft(draft, targetMin, { code: 'trim', cause });
+}
+
+function applyHarder(draft) {
+  if (draft.status === 'eased' || hasReason(draft, 'injury')) {
+    return addReason(draft, 'harderSuspended', 'The harder work you asked for is on hold');
+  }
+  const harderDraft = updatePrescription(draft, { extraHardMin: EXTRA_HARD_MIN });
+  const addedMin =
+    getWorkout(harderDraft.prescription).hardMin - getWorkout(draft.prescription).hardMin;
+  const text = `${Math.round(addedMin)} easy minutes are now hard: you asked for a harder session`;
+  return addReason(harderDraft, 'harder', text);
+}
+
+// In order of application. Each applies once, even when two phones recorded it.
+const CHANGES = [
+  { type: 'easier', applyChange: applyEasier },
+  { type: 'shorter', applyChange: applyShorter },
+  { type: 'trim', applyChange: applyTrims },
+  { type: 'harder', applyChange: applyHarder },
+];
+
+function applyStoredChange(draft, { type, applyChange }) {
+  const adjustments = listStoredAdjustments(draft, type);
+  return adjustments.length > 0 ? markApplied(applyChange(draft, adjustments), adjustments) : draft;
+}
+
+export function applyCoachChanges(drafts) {
+  return mapRemainingDrafts(drafts, (draft) =>
+    draft.storedAdjustments.length > 0 ? CHANGES.reduce(applyStoredChange, draft) : draft,
+  );
+}

@@ -1,0 +1,58 @@
+// Stage: reads the baseline sessions of a range and puts each on the date that it was moved to.
+import findLast from 'lodash/findLast.js';
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { countDaysBetween, getWeekday, getWeekdayName } from '../../dates.js';
+import { formatDayMonth } from '../../format.js';
+import { findWeek, getSchedulePeriod, listWeeksInRange } from '../../plan/lookup.js';
+import { listRecordsInRange } from '../../records.js';
+import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
+import { compareByDate, filterByRange, widenRange } from '../ranges.js';
+
+/** The farthest that a session can be from its baseline date, however often it moves. */
+export const MAX_MOVE_DAYS = 7;
+
+export function getBaselineDate(sessionId) {
+  return sessionId.split(':')[0];
+}
+
+/** Returns the code of the reason why the plan cannot hold the session on date, or null. */
+export function findMoveConflict(plan, sessionId, date) {
+  const dayCount = Math.abs(countDaysBetween(getBaselineDate(sessionId), date));
+  if (dayCount > MAX_MOVE_DAYS) return 'moveTooFar';
+  const week = findWeek(plan, date);
+  if (!week) return 'moveOutsidePlan';
+  if (week.race && week.endDate === date) return 'moveToRaceDay';
+  if (getSchedulePeriod(plan, date).restDay === getWeekday(date)) return 'moveToRestDay';
+  return null;
+}
+
+/** Applies the latest move, ignoring those to what has since become a rest day or race day. */
+export function applyMove(draft, plan) {
+  const moves = listStoredAdjustments(draft, 'move');
+  if (moves.length === 0) return draft;
+  const move = findLast(
+    sortBy(moves, 'createdAt'),
+    ({ date }) => !findMoveConflict(plan, draft.id, date),
+  );
+  if (!move || move.date === draft.date) return draft;
+  const text = `Moved from ${getWeekdayName(draft.date)} ${formatDayMonth(draft.date)}`;
+  return markApplied(addReason({ ...draft, date: move.date }, 'move', text), [move]);
+}
+
+/** Returns a draft of each session whose baseline date is in range. */
+export function listBaselineDrafts(state, range) {
+  const adjustments = groupBy(listRecordsInRange(state, 'adjustments', range), 'sessionId');
+  const sessions = listWeeksInRange(state.plan, range).flatMap((week) => week.sessions);
+  return filterByRange(sessions, range).map((session) =>
+    createDraft(session, adjustments[session.id]),
+  );
+}
+
+/** Returns the drafts whose date, after moves, is in range, earliest first. */
+export function listMovedDrafts(state, range) {
+  const baselineDrafts = listBaselineDrafts(state, widenRange(range, MAX_MOVE_DAYS));
+  const drafts = baselineDrafts.map((draft) => applyMove(draft, state.plan));
+  return filterByRange(drafts, range).sort(compareByDate);
+}

@@ -1,0 +1,51 @@
+// Stage: marks skipped sessions, and replaces each logged session with its log's snapshot.
+import keyBy from 'lodash/keyBy.js';
+
+import { listRecordsInRange } from '../../records.js';
+import {
+  addReason,
+  createDraft,
+  listStoredAdjustments,
+  mapRemainingDrafts,
+  markApplied,
+} from '../drafts.js';
+import { compareByDate, widenRange } from '../ranges.js';
+import { listResolvedLogs } from '../resolvedLogs.js';
+import { MAX_MOVE_DAYS } from './moves.js';
+
+/** Returns the resolved logs of range, and the id of each logged session that can fall in it. */
+export function readHistory(state, range) {
+  // A session can be logged at one end of its move window and then moved to the other end.
+  const nearbyLogs = listRecordsInRange(state, 'logs', widenRange(range, 2 * MAX_MOVE_DAYS));
+  return {
+    logs: listResolvedLogs(state, range),
+    loggedSessionIds: new Set(nearbyLogs.map((log) => log.sessionId)),
+  };
+}
+
+export function applySkips(drafts) {
+  return mapRemainingDrafts(drafts, (draft) => {
+    const skips = listStoredAdjustments(draft, 'skip');
+    if (skips.length === 0) return draft;
+    const skippedDraft = { ...draft, status: 'skipped' };
+    return markApplied(addReason(skippedDraft, 'skip', 'You skipped this session'), skips);
+  });
+}
+
+function createFinishedDraft(log) {
+  const { sessionId, date, sport, snapshot } = log;
+  const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong });
+  return { ...draft, prescription: snapshot, status: 'done', log };
+}
+
+/** A finished session comes from its log alone, so it stays when the baseline no longer has it. */
+export function applyLogs(drafts, { logs, loggedSessionIds }) {
+  if (loggedSessionIds.size === 0) return drafts;
+  const finishedDrafts = logs.filter((log) => log.snapshot).map(createFinishedDraft);
+  const finishedDraftsById = keyBy(finishedDrafts, 'id');
+  const keptDrafts = drafts.filter(
+    ({ id, date }) => !loggedSessionIds.has(id) || finishedDraftsById[id]?.date === date,
+  );
+  // Overwriting by id keeps a finished session at its position within the day.
+  return Object.values({ ...keyBy(keptDrafts, 'id'), ...finishedDraftsById }).sort(compareByDate);
+}

@@ -1,0 +1,80 @@
+// Notices about thresholds: a changed value, a better one seen in an activity, a test that is due.
+import inRange from 'lodash/inRange.js';
+import maxBy from 'lodash/maxBy.js';
+
+import { countDaysBetween } from '../dates.js';
+import { listRecordsInRange } from '../records.js';
+import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
+import { SPORT_SCALES } from '../zones/scales.js';
+import { getActivityDurationSec } from './activityFigures.js';
+import { createDayRange, prependDays } from './ranges.js';
+import { getCalibration, IMPROVEMENT_SIGNS, isAfterAnchor } from './thresholds.js';
+
+const CHANGE_NOTICE_DAYS = 7;
+const SUGGESTION_DAYS = 14;
+const MIN_RUN_DURATION_SEC = 30 * 60;
+const MIN_RIDE_DURATION_SEC = 20 * 60;
+const FTP_SHARE_OF_POWER = 0.95;
+
+function findLastChange(state, sport, { anchor, lastChange }) {
+  if (lastChange || !anchor.logId) return lastChange;
+  const from = getCalibration(state, sport, anchor.date).value;
+  return from === anchor.value ? null : { logId: anchor.logId, date: anchor.date, from };
+}
+
+/** `from` is null when a test set the sport's first threshold. */
+function findChangeNotice(state, sport, calibration, context) {
+  const change = findLastChange(state, sport, calibration);
+  if (!change || countDaysBetween(change.date, context.today) > CHANGE_NOTICE_DAYS) return null;
+  return {
+    id: `thresholdChanged:${change.logId}:${calibration.value}`,
+    type: 'thresholdChanged',
+    field: SPORT_SCALES[sport].field,
+    from: change.from,
+    to: calibration.value,
+  };
+}
+
+/** Returns the threshold that an activity would have set as a test, or null. */
+function estimateThreshold(activity) {
+  const { sport, distanceM, avgPowerW } = activity;
+  const durationSec = getActivityDurationSec(activity);
+  if (sport === 'run' && distanceM && durationSec >= MIN_RUN_DURATION_SEC) {
+    return Math.round((durationSec * 1000) / distanceM);
+  }
+  if (sport === 'bike' && avgPowerW && durationSec >= MIN_RIDE_DURATION_SEC) {
+    return Math.round(avgPowerW * FTP_SHARE_OF_POWER);
+  }
+  return null;
+}
+
+function findSuggestionNotice(state, sport, { anchor, value }, context) {
+  if (value === null) return null;
+  const field = SPORT_SCALES[sport].field;
+  const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
+  const estimates = listRecordsInRange(state, 'activities', range)
+    .filter((activity) => activity.sport === sport)
+    .filter((activity) => isAfterAnchor(activity.localDate, activity.start, anchor))
+    .map(estimateThreshold)
+    .filter((estimate) => inRange(estimate, LIMITS[field].min, LIMITS[field].max + 1));
+  const to = maxBy([value, ...estimates], (estimate) => estimate * IMPROVEMENT_SIGNS[sport]);
+  if (to === value) return null;
+  const type = 'thresholdSuggested';
+  return { id: `${type}:${field}:${to}`, type, field, from: value, to };
+}
+
+function findTestNotice(sport, { isAtDriftLimit, lastChange }) {
+  if (!isAtDriftLimit) return null;
+  return { id: `testSuggested:${lastChange.logId}`, type: 'testSuggested', sport };
+}
+
+export function listThresholdNotices(state, context) {
+  return TRIATHLON_SPORTS.flatMap((sport) => {
+    const calibration = getCalibration(state, sport);
+    return [
+      findChangeNotice(state, sport, calibration, context),
+      findSuggestionNotice(state, sport, calibration, context),
+      findTestNotice(sport, calibration),
+    ].filter(Boolean);
+  });
+}

@@ -1,0 +1,115 @@
+// Derives the current thresholds. An anchor, `{ value, date, enteredAt }`, is the last value that
+// the athlete entered or tested; ratings of later zone 4 sessions move the threshold from there.
+import clamp from 'lodash/clamp.js';
+import findLast from 'lodash/findLast.js';
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
+
+import { filterRecords } from '../records.js';
+import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
+import { getTemplate } from '../workouts/catalog.js';
+import { SPORT_SCALES } from '../zones/scales.js';
+import { calculateTestThreshold } from '../zones/thresholdTests.js';
+import { memoizeByIdentity } from './memoizeByIdentity.js';
+import { MAX_DATE, MIN_DATE } from './ranges.js';
+
+const THRESHOLD_ZONE = 4;
+const VERY_EASY_FEEL = 1;
+const VERY_HARD_FEEL = 5;
+const IMPROVEMENT_STREAK_LENGTH = 3;
+const STEP_PERCENT = 2;
+const MAX_DRIFT_PERCENT = 6;
+
+/** The sign of an improvement: more watts, but fewer seconds. */
+export const IMPROVEMENT_SIGNS = { swim: -1, bike: 1, run: -1 };
+
+function isCalibrationLog(log) {
+  return log.testResult || (log.snapshot?.zone === THRESHOLD_ZONE && log.feel);
+}
+
+// The history is read once for each version of the collection.
+const groupCalibrationLogs = memoizeByIdentity((logs) => {
+  const calibrationLogs = filterRecords({ logs }, 'logs', isCalibrationLog);
+  const [tests, ratings] = partition(calibrationLogs, (log) => log.testResult);
+  return { tests: groupBy(tests, 'sport'), ratings: groupBy(ratings, 'sport') };
+});
+
+/** Tells whether an event on date, recorded at instant, is later than anchor. */
+export function isAfterAnchor(date, instant, anchor) {
+  return date === anchor.date ? instant > anchor.enteredAt : date > anchor.date;
+}
+
+/** Returns the anchor of the last test of sport that was logged before beforeDate, if any. */
+export function findTestAnchor(state, sport, beforeDate = MAX_DATE) {
+  const { tests } = groupCalibrationLogs(state.logs);
+  const test = findLast(tests[sport], (log) => log.date < beforeDate);
+  if (!test) return undefined;
+  const { value } = calculateTestThreshold(sport, test.testResult);
+  return { value, date: test.date, enteredAt: test.updatedAt, logId: test.id };
+}
+
+function getAnchor(state, sport, beforeDate) {
+  const { thresholdEntries, [SPORT_SCALES[sport].field]: value } = state.profile;
+  const entry = { value, date: MIN_DATE, ...thresholdEntries[sport] };
+  const test = findTestAnchor(state, sport, beforeDate);
+  return test && isAfterAnchor(test.date, test.enteredAt, entry) ? test : entry;
+}
+
+/** Returns `{ log, direction }` for each rating that improves (1) or eases (-1) the threshold. */
+function listRatingSteps(ratedLogs) {
+  const steps = [];
+  let streakLength = 0;
+  for (const log of ratedLogs) {
+    streakLength = log.feel === VERY_EASY_FEEL ? streakLength + 1 : 0;
+    if (streakLength === IMPROVEMENT_STREAK_LENGTH) {
+      steps.push({ log, direction: 1 });
+      streakLength = 0;
+    }
+    // A test is meant to feel very hard.
+    if (log.feel === VERY_HARD_FEEL && getTemplate(log.snapshot.templateId).purpose !== 'test') {
+      steps.push({ log, direction: -1 });
+    }
+  }
+  return steps;
+}
+
+function getDriftLimits(sport, anchorValue) {
+  const maxDrift = Math.floor((anchorValue * MAX_DRIFT_PERCENT) / 100);
+  const { min, max } = LIMITS[SPORT_SCALES[sport].field];
+  return [Math.max(min, anchorValue - maxDrift), Math.min(max, anchorValue + maxDrift)];
+}
+
+/**
+ * Returns `{ anchor, value, lastChange, isAtDriftLimit }` from the logs before beforeDate.
+ * `lastChange` is `{ logId, date, from }` of the last rating that changed the value, or null.
+ */
+export function getCalibration(state, sport, beforeDate = MAX_DATE) {
+  const anchor = getAnchor(state, sport, beforeDate);
+  if (anchor.value === null)
+    return { anchor, value: null, lastChange: null, isAtDriftLimit: false };
+
+  const ratedLogs = takeRightWhile(groupCalibrationLogs(state.logs).ratings[sport], (log) =>
+    isAfterAnchor(log.date, log.updatedAt, anchor),
+  ).filter((log) => log.date < beforeDate);
+  const limits = getDriftLimits(sport, anchor.value);
+  let { value } = anchor;
+  let lastChange = null;
+  for (const { log, direction } of listRatingSteps(ratedLogs)) {
+    const percent = 100 + direction * IMPROVEMENT_SIGNS[sport] * STEP_PERCENT;
+    const nextValue = clamp(Math.round((value * percent) / 100), ...limits);
+    if (nextValue !== value) lastChange = { logId: log.id, date: log.date, from: value };
+    value = nextValue;
+  }
+  const isAtDriftLimit = value !== anchor.value && limits.includes(value);
+  return { anchor, value, lastChange, isAtDriftLimit };
+}
+
+/** Returns the profile's four threshold fields, after tests and recalibration. */
+export function getThresholds(state) {
+  const thresholds = { thresholdHr: state.profile.thresholdHr };
+  for (const sport of TRIATHLON_SPORTS) {
+    thresholds[SPORT_SCALES[sport].field] = getCalibration(state, sport).value;
+  }
+  return thresholds;
+}
