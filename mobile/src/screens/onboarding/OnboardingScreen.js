@@ -1,0 +1,86 @@
+import { getPlanWarnings, getRaceDateRange } from '@tercet/engine';
+import without from 'lodash/without.js';
+import { useState } from 'react';
+
+import ConfirmDialog from '../../components/ConfirmDialog.js';
+import { useToday } from '../../store/hooks.js';
+import { getDefaultFormValues } from '../planForm/formValues.js';
+import PlanWarnings from '../planForm/PlanWarnings.js';
+import {
+  createSectionsSchema,
+  PROFILE_SECTION_NAMES,
+  RACE_SECTION_NAMES,
+} from '../planForm/sections.js';
+import { useReviewedCommand } from '../planForm/useReviewedCommand.js';
+import OnboardingStep from './OnboardingStep.js';
+
+function listSectionNames({ distance }) {
+  const sectionNames = [...RACE_SECTION_NAMES, ...PROFILE_SECTION_NAMES];
+  return distance === 'fitness' ? without(sectionNames, 'raceDate') : sectionNames;
+}
+
+function createWarningReview(training) {
+  const warnings = getPlanWarnings(training);
+  return warnings.length > 0 ? { warnings } : null;
+}
+
+/** Collects the race and profile one step at a time, then builds the first plan. */
+const OnboardingScreen = () => {
+  const today = useToday();
+  const [values, setValues] = useState(() => getDefaultFormValues(today));
+  const [stepIndex, setStepIndex] = useState(0);
+  const command = useReviewedCommand('createTrainingState', createWarningReview);
+  const raceDateRange = getRaceDateRange({ today });
+  const sectionNames = listSectionNames(values);
+  const isLastStep = stepIndex === sectionNames.length - 1;
+
+  function goBack(stepValues) {
+    setValues(stepValues);
+    setStepIndex(stepIndex - 1);
+    command.cancelReview();
+  }
+
+  function goForward(stepValues) {
+    setValues(stepValues);
+    setStepIndex(stepIndex + 1);
+  }
+
+  function buildPlan(finalValues) {
+    // The date passed its own step. If midnight has made it too near since, the engine says so.
+    const dateOptions = { raceDateRange, acceptedDate: finalValues.date };
+    command.submitInput({
+      race: createSectionsSchema(RACE_SECTION_NAMES, dateOptions).parse(finalValues),
+      profile: createSectionsSchema(PROFILE_SECTION_NAMES).parse(finalValues),
+    });
+  }
+
+  return (
+    <>
+      <OnboardingStep
+        key={stepIndex}
+        sectionName={sectionNames[stepIndex]}
+        stepIndex={stepIndex}
+        stepCount={sectionNames.length}
+        defaultValues={values}
+        raceDateRange={raceDateRange}
+        errorMessage={command.errorMessage}
+        onBack={goBack}
+        onNext={isLastStep ? buildPlan : goForward}
+      />
+      {command.review && (
+        <ConfirmDialog
+          title="Before you start"
+          message="Go back to change your answers, or build the plan as it is."
+          confirmLabel="Build anyway"
+          cancelLabel="Go back"
+          onConfirm={command.confirmReview}
+          onCancel={command.cancelReview}
+        >
+          <PlanWarnings warnings={command.review.warnings} />
+        </ConfirmDialog>
+      )}
+    </>
+  );
+};
+
+export default OnboardingScreen;

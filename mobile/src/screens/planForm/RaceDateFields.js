@@ -1,0 +1,43 @@
+import { countDaysBetween, DAYS_PER_WEEK } from '@tercet/engine';
+import { useWatch } from 'react-hook-form';
+
+import Banner from '../../components/Banner.js';
+import DateField from '../../components/DateField.js';
+import { useToday } from '../../store/hooks.js';
+import { formatCount } from '../../utils/format.js';
+
+/** Formats 115 as "16 weeks and 3 days". */
+function formatWeeksAndDays(dayCount) {
+  const weeksText = formatCount(Math.floor(dayCount / DAYS_PER_WEEK), 'week');
+  const extraDayCount = dayCount % DAYS_PER_WEEK;
+  return extraDayCount ? `${weeksText} and ${formatCount(extraDayCount, 'day')}` : weeksText;
+}
+
+/** The race date, with the time that it leaves. A fitness goal has none. */
+const RaceDateFields = ({ control, raceDateRange: { minDate, maxDate } }) => {
+  const today = useToday();
+  const [distance, date] = useWatch({ control, name: ['distance', 'date'] });
+  if (distance === 'fitness') return null;
+
+  const formatTimeUntil = (toDate) => formatWeeksAndDays(countDaysBetween(today, toDate));
+  return (
+    <>
+      <DateField
+        control={control}
+        name="date"
+        label="Race date"
+        hint={`From ${formatTimeUntil(minDate)} to ${formatTimeUntil(maxDate)} ahead.`}
+        minDate={minDate}
+        maxDate={maxDate}
+      />
+      {date >= minDate && date <= maxDate && (
+        <Banner
+          title={`${formatTimeUntil(date)} to go`}
+          message="Your plan builds, peaks and tapers toward this day."
+        />
+      )}
+    </>
+  );
+};
+
+export default RaceDateFields;

@@ -1,0 +1,27 @@
+import { formatDistance, TRIATHLON_SPORTS } from '@tercet/engine';
+
+import AppText from '../../components/AppText.js';
+import ListCard from '../../components/ListCard.js';
+import ListRow from '../../components/ListRow.js';
+import SportIcon from '../../components/SportIcon.js';
+import { SPORT_LABELS } from '../../utils/labels.js';
+
+/** The three distances of a standard race. */
+const RaceLegsCard = ({ legs }) => {
+  const distancesM = { swim: legs.swimM, bike: legs.bikeKm * 1000, run: legs.runKm * 1000 };
+  return (
+    <ListCard>
+      {TRIATHLON_SPORTS.map((sport) => (
+        <ListRow
+          key={sport}
+          accessible
+          title={SPORT_LABELS[sport]}
+          leading={<SportIcon sport={sport} />}
+          trailing={<AppText variant="heading">{formatDistance(distancesM[sport], sport)}</AppText>}
+        />
+      ))}
+    </ListCard>
+  );
+};
+
+export default RaceLegsCard;

@@ -1,0 +1,49 @@
+import { getDefaultWeeklyHours, WEEKDAY_NAMES } from '@tercet/engine';
+import { useWatch } from 'react-hook-form';
+
+import ChoiceField from '../../components/ChoiceField.js';
+import TextField from '../../components/TextField.js';
+import { goalSchema } from './sectionSchemas.js';
+import SessionCountField from './SessionCountField.js';
+
+const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
+  value: weekday,
+  label: WEEKDAY_NAMES[weekday].slice(0, 3),
+  accessibilityLabel: WEEKDAY_NAMES[weekday],
+}));
+
+/** The athlete's week: its sessions, rest day, long day and current volume. */
+const ScheduleFields = ({ control }) => {
+  const defaultHours = getDefaultWeeklyHours(goalSchema.parse(useWatch({ control })));
+  return (
+    <>
+      <TextField
+        control={control}
+        name="currentWeeklyHours"
+        label="Current weekly hours"
+        hint={`Your plan starts from here. Left empty, it’s ${defaultHours} hours.`}
+        placeholder={String(defaultHours)}
+        keyboardType="decimal-pad"
+      />
+      <SessionCountField control={control} />
+      <ChoiceField
+        control={control}
+        name="restDay"
+        label="Rest day"
+        options={WEEKDAY_OPTIONS}
+        rules={{ deps: 'longDay' }}
+        isCompact
+      />
+      <ChoiceField
+        control={control}
+        name="longDay"
+        label="Long day"
+        hint="It holds your longest session."
+        options={WEEKDAY_OPTIONS}
+        isCompact
+      />
+    </>
+  );
+};
+
+export default ScheduleFields;

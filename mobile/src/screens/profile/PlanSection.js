@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import ListCard from '../../components/ListCard.js';
+import Section from '../../components/Section.js';
+import { useToday, useTraining } from '../../store/hooks.js';
+import { SPORT_LABELS } from '../../utils/labels.js';
+import IconRow from './IconRow.js';
+import {
+  getSectionTitle,
+  summarizeEquipment,
+  summarizeRace,
+  summarizeSchedule,
+} from './profileTexts.js';
+
+/** What the plan is built from. Each row opens its edit screen. */
+const PlanSection = () => {
+  const navigation = useNavigation();
+  const { race, profile } = useTraining();
+  const today = useToday();
+  const rows = [
+    { section: 'race', icon: 'flag-outline', detail: summarizeRace(race, today) },
+    { section: 'schedule', icon: 'calendar-outline', detail: summarizeSchedule(profile) },
+    { section: 'equipment', icon: 'bicycle-outline', detail: summarizeEquipment(profile) },
+    { section: 'limiter', icon: 'trending-up-outline', detail: SPORT_LABELS[profile.limiter] },
+  ];
+  return (
+    <Section title="Your plan">
+      <ListCard>
+        {rows.map(({ section, icon, detail }) => (
+          <IconRow
+            key={section}
+            icon={icon}
+            title={getSectionTitle(section, race, today)}
+            detail={detail}
+            onPress={() => navigation.navigate('EditProfile', { section })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+};
+
+export default PlanSection;

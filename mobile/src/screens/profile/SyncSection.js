@@ -1,0 +1,80 @@
+import countBy from 'lodash/countBy.js';
+import moment from 'moment';
+
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import ListCard from '../../components/ListCard.js';
+import Section from '../../components/Section.js';
+import { useActions, useAppStore, useToday } from '../../store/hooks.js';
+import { formatCount } from '../../utils/format.js';
+import { getRequestErrorMessage } from '../../utils/requestErrorMessages.js';
+import IconRow from './IconRow.js';
+
+const RECORD_NOUNS = {
+  plan: 'plan change',
+  race: 'race change',
+  profile: 'profile change',
+  logs: 'log',
+  activities: 'Strava workout',
+  injuries: 'niggle',
+  adjustments: 'plan change',
+  proposals: 'coach request',
+};
+
+function describeLastSync(lastSyncedAt, today) {
+  if (!lastSyncedAt) return 'Not synced yet';
+  const syncTime = moment(lastSyncedAt);
+  const dayText = syncTime.isSame(today, 'day') ? 'today' : syncTime.format('D MMM');
+  return `Last synced ${dayText} at ${syncTime.format('HH:mm')}`;
+}
+
+function describeRefusals(refusedRecords) {
+  const countsByNoun = countBy(refusedRecords, (record) => RECORD_NOUNS[record.collectionName]);
+  const countTexts = Object.entries(countsByNoun).map(([noun, count]) => formatCount(count, noun));
+  return `The server didn’t accept ${countTexts.join(', ')}`;
+}
+
+/** When the phone last synced, what is waiting, and what went wrong. */
+const SyncSection = () => {
+  const { syncNow } = useActions();
+  const today = useToday();
+  const isAuthExpired = useAppStore((state) => state.isAuthExpired);
+  const sync = useAppStore((state) => state.sync);
+  const hasPendingChanges = sync.pendingCount > 0;
+  const errorCode = isAuthExpired ? 'unauthorized' : sync.errorCode;
+  return (
+    <Section title="Sync">
+      <ListCard>
+        <IconRow
+          accessible
+          icon={hasPendingChanges ? 'cloud-upload-outline' : 'cloud-done-outline'}
+          title={describeLastSync(sync.lastSyncedAt, today)}
+          detail={`${hasPendingChanges ? formatCount(sync.pendingCount, 'change') : 'No changes'} waiting`}
+        />
+      </ListCard>
+      {errorCode && (
+        <Banner
+          title="Your training is safe on this phone"
+          message={getRequestErrorMessage({ code: errorCode })}
+        />
+      )}
+      {sync.refusedRecords.length > 0 && (
+        <Banner
+          tone="warning"
+          title={describeRefusals(sync.refusedRecords)}
+          message="That stays on this phone only, and everything else still syncs. Updating Tercet may fix it."
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="sync-outline"
+        label="Sync now"
+        isBusy={sync.isSyncing}
+        disabled={isAuthExpired}
+        onPress={syncNow}
+      />
+    </Section>
+  );
+};
+
+export default SyncSection;

@@ -1,0 +1,4 @@
+// PLACEHOLDER: the owner overwrites this file.
+export default function Placeholder() {
+  return null;
+}
