@@ -1,1 +1,3 @@
-export {};
+export { importActivities } from './importActivities.js';
+export { eraseActivity, removeSourceActivities } from './removeSourceActivities.js';
+export { unlinkActivity } from './unlinkActivity.js';

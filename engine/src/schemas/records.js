@@ -91,6 +91,8 @@ export const activitySchema = recordSchema
     unplannedLogId: idSchema.optional(),
     // The athlete removed a match, so the activity is not matched again.
     isUnlinked: z.literal(true).optional(),
+    // A disconnect set deletedAt, not the athlete, so the activity can be imported again.
+    isRemovedByDisconnect: z.literal(true).optional(),
   })
   .refine((activity) => activity.deletedAt || (activity.start && activity.durationSec), {
     path: ['start'],

@@ -1,0 +1,43 @@
+// Writes the records that an import creates and removes by itself.
+import compact from 'lodash/compact.js';
+import isEmpty from 'lodash/isEmpty.js';
+import pick from 'lodash/pick.js';
+import uniq from 'lodash/uniq.js';
+
+import { ENTERED_FIELDS } from '../adaptation/commands/logCommands.js';
+import { getLinkedLogId, listLinkedActivities } from '../adaptation/resolvedLogs.js';
+import { findRecord, saveRecords } from '../records.js';
+
+const EPOCH_CONTEXT = { now: '1970-01-01T00:00:00.000Z' };
+
+/**
+ * Saves records with the lowest updatedAt that replaces their stored versions. The greater updatedAt
+ * wins a sync, so they never overwrite what the athlete typed or deleted on another phone.
+ */
+export function saveImportedRecords(state, collectionName, records) {
+  return saveRecords(state, collectionName, records, EPOCH_CONTEXT);
+}
+
+export function deleteImportedRecords(state, collectionName, records, context) {
+  const deletedRecords = records.map((record) => ({ ...record, deletedAt: context.now }));
+  return saveImportedRecords(state, collectionName, deletedRecords);
+}
+
+/** Returns what the athlete entered in log: figures, feel, rough and a test result. */
+export function getEntries(log) {
+  return pick(
+    log,
+    ENTERED_FIELDS.filter((field) => log[field]),
+  );
+}
+
+export function hasEntries(log) {
+  return !isEmpty(getEntries(log));
+}
+
+/** Returns the imported logs that previousActivities were linked to and that now have no activity. */
+export function listOrphanedLogs(state, previousActivities) {
+  return uniq(compact(previousActivities.map(getLinkedLogId)))
+    .map((logId) => findRecord(state, 'logs', logId))
+    .filter((log) => log && log.source !== 'manual' && isEmpty(listLinkedActivities(state, log)));
+}

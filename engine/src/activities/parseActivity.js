@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+import { getActivityDurationSec } from '../adaptation/activityFigures.js';
+import { isPossibleSpeed } from '../adaptation/commands/logValidation.js';
+import { omitAbsentFields } from '../records.js';
+import { activitySchema } from '../schemas/records.js';
+
+// Leaves room for the prefixes of the ids that are derived from sourceId.
+const MAX_SOURCE_ID_LENGTH = 100;
+
+const { shape } = activitySchema;
+
+function createRoundedSchema(field) {
+  return z.number().overwrite(Math.round).pipe(shape[field].unwrap());
+}
+
+function createOptionalFigureSchema(field) {
+  return createRoundedSchema(field).nullish().catch(null);
+}
+
+const inputSchema = z.object({
+  source: shape.source,
+  sourceId: shape.sourceId.max(MAX_SOURCE_ID_LENGTH),
+  sport: shape.sport,
+  start: shape.start.unwrap().transform((start) => new Date(start).toISOString()),
+  localDate: shape.localDate,
+  durationSec: createRoundedSchema('durationSec'),
+  movingDurationSec: createOptionalFigureSchema('movingDurationSec'),
+  distanceM: createOptionalFigureSchema('distanceM'),
+  avgHr: createOptionalFigureSchema('avgHr'),
+  avgPowerW: createOptionalFigureSchema('avgPowerW'),
+});
+
+/**
+ * Returns the record for an input of importActivities, without the optional figures that are
+ * implausible. Returns undefined when the sport is unknown or a required field is invalid.
+ */
+export function parseActivity(input) {
+  const { success, data: activity } = inputSchema.safeParse(input);
+  if (!success) return undefined;
+
+  const { source, sourceId, sport, distanceM } = activity;
+  if (activity.movingDurationSec > activity.durationSec) activity.movingDurationSec = null;
+  if (!isPossibleSpeed(sport, distanceM, getActivityDurationSec(activity))) {
+    activity.distanceM = null;
+  }
+  // Running power is not comparable with FTP.
+  if (sport !== 'bike') activity.avgPowerW = null;
+  return omitAbsentFields({ id: `${source}:${sourceId}`, ...activity });
+}
