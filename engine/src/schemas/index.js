@@ -3,3 +3,4 @@ export * from './plan.js';
 export * from './profile.js';
 export * from './race.js';
 export * from './records.js';
+export * from './signIn.js';

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { signInCodeSchema } from '@tercet/engine';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import * as z from 'zod';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
@@ -14,7 +16,10 @@ import { useActions } from '../../store/hooks.js';
 import { FONT_FAMILIES } from '../../theme/index.js';
 import { useHardwareBack } from '../../utils/useHardwareBack.js';
 import { useRequest } from '../../utils/useRequest.js';
-import { codeFormSchema } from './signInSchemas.js';
+
+const resolver = zodResolver(z.object({ code: signInCodeSchema }), {
+  error: () => 'Enter the six digits from the email.',
+});
 
 /** Asks for the code that was sent to `email`, and submits it as soon as it is complete. */
 const CodeForm = ({ email, onChangeAddress, onSignedIn }) => {
@@ -23,7 +28,7 @@ const CodeForm = ({ email, onChangeAddress, onSignedIn }) => {
   const resending = useRequest(requestCode);
   const [isResendLatest, setIsResendLatest] = useState(false);
   const { control, handleSubmit, setValue, reset } = useForm({
-    resolver: zodResolver(codeFormSchema),
+    resolver,
     defaultValues: { code: '' },
   });
   useHardwareBack(onChangeAddress);
@@ -35,7 +40,7 @@ const CodeForm = ({ email, onChangeAddress, onSignedIn }) => {
 
   function changeCode(code) {
     setValue('code', code);
-    if (codeFormSchema.safeParse({ code }).success) submitCode();
+    if (signInCodeSchema.safeParse(code).success) submitCode();
   }
 
   async function resendCode() {

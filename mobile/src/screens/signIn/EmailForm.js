@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { emailSchema } from '@tercet/engine';
 import { useForm } from 'react-hook-form';
+import * as z from 'zod';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
@@ -7,14 +9,17 @@ import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
 import { useActions } from '../../store/hooks.js';
 import { useRequest } from '../../utils/useRequest.js';
-import { emailFormSchema } from './signInSchemas.js';
+
+const resolver = zodResolver(z.object({ email: emailSchema }), {
+  error: () => 'Enter an email address, like name@example.com.',
+});
 
 /** Asks for an address, below `children`, and has a sign-in code sent to it. */
 const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
   const { requestCode } = useActions();
   const { sendRequest, isPending, errorMessage } = useRequest(requestCode);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver,
     defaultValues: { email: defaultEmail },
   });
 
