@@ -27,7 +27,7 @@ const MESSAGES = {
   logInFuture: 'You can’t log a workout that’s still in the future.',
   logBeforePlan: ({ minDate }) =>
     `Choose a date from ${formatDate(minDate)}, when your plan began.`,
-  impossibleSpeed: 'That’s too far for that time. Check the distance and the duration.',
+  impossibleSpeed: 'That distance isn’t possible in that time. Check both.',
   invalidTestResult: 'That test result doesn’t look right. Check it and try again.',
   logNotFound: 'That log has been deleted.',
   logFieldLocked: 'This workout’s date and sport can’t be changed.',

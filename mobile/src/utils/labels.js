@@ -25,6 +25,8 @@ export const THRESHOLD_LABELS = {
   thresholdHr: 'Threshold heart rate',
 };
 
+export const FEEL_LABELS = { 1: 'Very easy', 2: 'Easy', 3: 'Moderate', 4: 'Hard', 5: 'Very hard' };
+
 /** Returns the options of a ChoiceField for values, labelled from labels. */
 export function createOptions(values, labels) {
   return values.map((value) => ({ value, label: labels[value] }));

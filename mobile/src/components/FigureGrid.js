@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/index.js';
+import AppText from './AppText.js';
+
+/** `figures` of `{ label, text }` in columns, which wrap when large text needs the width. */
+const FigureGrid = ({ figures, columnCount = 2 }) => (
+  <View style={styles.grid}>
+    {figures.map(({ label, text }) => (
+      <View
+        key={label}
+        accessible
+        style={[styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
+      >
+        <AppText variant="label" color="secondaryText">
+          {label}
+        </AppText>
+        <AppText variant="heading">{text}</AppText>
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { paddingRight: SPACING.md },
+});
+
+export default FigureGrid;

@@ -1,0 +1,39 @@
+import { formatShortDate } from '@tercet/engine';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/index.js';
+import { SPORT_LABELS } from '../utils/labels.js';
+import AppText from './AppText.js';
+import Pill from './Pill.js';
+import SportIcon from './SportIcon.js';
+
+// The title is already large, and in a sheet it does not scroll.
+const MAX_FONT_SCALE = 1.3;
+
+/** A summary's sport, status and title, followed by a `trailing` element. */
+const SummaryHeading = ({ summary: { date, sport, title, badge }, isDateShown, trailing }) => (
+  <View style={styles.heading}>
+    <SportIcon sport={sport} />
+    <View style={styles.text}>
+      <View style={styles.overline}>
+        <AppText variant="label" color={sport} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {SPORT_LABELS[sport]}
+          {isDateShown && ` · ${formatShortDate(date)}`}
+        </AppText>
+        {badge && <Pill {...badge} />}
+      </View>
+      <AppText variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {title}
+      </AppText>
+    </View>
+    {trailing}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});
+
+export default SummaryHeading;

@@ -1,0 +1,77 @@
+import { formatDuration, getWeeks } from '@tercet/engine';
+import moment from 'moment';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Icon from '../../components/Icon.js';
+import PhasePill from '../../components/PhasePill.js';
+import Touchable from '../../components/Touchable.js';
+import { useToday, useTraining } from '../../store/hooks.js';
+import { SPACING, useStyles } from '../../theme/index.js';
+import LoadBar from './LoadBar.js';
+import WeekDetails from './WeekDetails.js';
+
+/** Formats "29 Mar – 4 Apr", with the year when it is not today's. */
+function formatWeekDates({ fullWeekStartDate, endDate }, today) {
+  const end = moment.utc(endDate);
+  const endFormat = end.isSame(moment.utc(today), 'year') ? 'D MMM' : 'D MMM YYYY';
+  return `${moment.utc(fullWeekStartDate).format('D MMM')} – ${end.format(endFormat)}`;
+}
+
+/** The week that begins on `startDate`, derived when the list renders it. */
+const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
+  const styles = useStyles(createStyles);
+  const today = useToday();
+  const training = useTraining();
+  const [week] = useMemo(
+    () => getWeeks(training, { fromDate: startDate, toDate: startDate }),
+    [training, startDate],
+  );
+  const isCurrent = startDate <= today && today <= week.endDate;
+  const overline = [isCurrent && 'This week', week.race && 'Race week'].filter(Boolean).join(' · ');
+
+  return (
+    <Card style={[styles.card, isCurrent && styles.current]}>
+      <Touchable aria-expanded={isExpanded} style={styles.summary} onPress={onToggle}>
+        {Boolean(overline) && (
+          <AppText variant="label" color="brand">
+            {overline}
+          </AppText>
+        )}
+        <View style={styles.heading}>
+          <View style={styles.title}>
+            <AppText variant="title">
+              Week {week.index} of {training.plan.weeks.length}
+            </AppText>
+            <PhasePill phase={week.phase} />
+          </View>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+        </View>
+        <AppText variant="caption" color="secondaryText">
+          {formatWeekDates(week, today)} · {formatDuration(week.fullWeekDurationMin)}
+        </AppText>
+        <LoadBar week={week} maxLoad={maxLoad} />
+      </Touchable>
+      {isExpanded && <WeekDetails week={week} />}
+    </Card>
+  );
+};
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    card: { gap: 0, paddingVertical: 0 },
+    current: { borderColor: palette.brand },
+    summary: { gap: SPACING.xs, paddingVertical: SPACING.md },
+    heading: { flexDirection: 'row', alignItems: 'center' },
+    title: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACING.sm,
+    },
+  });
+
+export default WeekCard;

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { calculateTestThreshold } from '@tercet/engine';
+
+import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import LogCard from '../../components/LogCard.js';
+import SummaryHeading from '../../components/SummaryHeading.js';
+import { formatThreshold } from '../../utils/format.js';
+import { FEEL_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
+import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSummary.js';
+import BottomSheet from './BottomSheet.js';
+import LogActions from './LogActions.js';
+import WorkoutDetails from './WorkoutDetails.js';
+
+function getTestFigure({ sport, testResult }) {
+  const { field, value } = calculateTestThreshold(sport, testResult);
+  return { label: THRESHOLD_LABELS[field], text: formatThreshold(field, value) };
+}
+
+function listExtraFigures(log) {
+  return [
+    log.feel && { label: 'Felt', text: FEEL_LABELS[log.feel] },
+    log.testResult && getTestFigure(log),
+  ].filter(Boolean);
+}
+
+/** The sheet of a finished `session` or, without one, of an unplanned log. */
+const LoggedSheet = ({ log, session, onClose }) => {
+  const navigation = useNavigation();
+  const summary = session ? summarizeSession(session) : summarizeUnplannedLog(log);
+  const needsRating = log.activities.length > 0 && !log.feel && !log.rough;
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={needsRating ? 'Rate how it felt' : 'Edit'}
+        onPress={() => navigation.navigate('Log', summary.routeParams)}
+      />
+      <Button
+        icon="share-outline"
+        label="Share"
+        onPress={() => navigation.navigate('Share', { logId: log.id })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <BottomSheet
+      header={<SummaryHeading summary={summary} isDateShown />}
+      footer={footer}
+      onClose={onClose}
+    >
+      <LogCard log={log} extraFigures={listExtraFigures(log)} />
+      {log.rough && <Banner message="You marked this rough, which eases the next three days." />}
+      <LogActions log={log} onDeleted={session ? undefined : onClose} />
+      {session && (
+        <>
+          <AppText variant="title" role="heading">
+            What was planned
+          </AppText>
+          <WorkoutDetails session={session} />
+        </>
+      )}
+    </BottomSheet>
+  );
+};
+
+export default LoggedSheet;

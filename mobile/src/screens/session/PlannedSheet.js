@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import SummaryHeading from '../../components/SummaryHeading.js';
+import { useToday } from '../../store/hooks.js';
+import { summarizeSession } from '../../utils/sessionSummary.js';
+import { useCommand } from '../../utils/useCommand.js';
+import BottomSheet from './BottomSheet.js';
+import ReasonList from './ReasonList.js';
+import WorkoutDetails from './WorkoutDetails.js';
+
+/** The sheet of a session that has no log. `onMove` opens the choice of another day. */
+const PlannedSheet = ({ session, onMove, onClose }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { runCommand, errorMessage } = useCommand();
+  const sessionId = session.id;
+  const isSkipped = session.status === 'skipped';
+  const canBeLogged = session.date <= today;
+
+  const footer = (canBeLogged || !isSkipped) && (
+    <ButtonRow>
+      {!isSkipped && (
+        <Button
+          variant="secondary"
+          label="Skip"
+          onPress={() => runCommand('skipSession', { sessionId })}
+        />
+      )}
+      {!isSkipped && <Button variant="secondary" label="Swap day" onPress={onMove} />}
+      {canBeLogged && (
+        <Button label="Mark done" onPress={() => navigation.navigate('Log', { sessionId })} />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <BottomSheet
+      header={<SummaryHeading summary={summarizeSession(session)} isDateShown />}
+      footer={footer}
+      onClose={onClose}
+    >
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <ReasonList
+        reasons={session.reasons}
+        onUndo={(adjustmentId) => runCommand('undoAdjustment', { adjustmentId })}
+      />
+      {session.canSwimInOpenWater && (
+        <Button
+          variant="secondary"
+          icon="water-outline"
+          label="Swim this in open water"
+          onPress={() => runCommand('swimInOpenWater', { sessionId })}
+        />
+      )}
+      <WorkoutDetails session={session} />
+    </BottomSheet>
+  );
+};
+
+export default PlannedSheet;

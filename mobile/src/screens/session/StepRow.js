@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.js';
+import Pill from '../../components/Pill.js';
+import { SPACING } from '../../theme/index.js';
+
+/** One row of describeSteps: what to do and how hard, and for an exercise how to do it. */
+const StepRow = ({ step: { label, sport, text, zone, targetText, heartRateText, exercise } }) => (
+  <View accessible style={styles.row}>
+    <View style={styles.heading}>
+      <AppText variant="strong" color={exercise ? 'text' : 'secondaryText'} style={styles.label}>
+        {label}
+      </AppText>
+      {!exercise && <Pill label={`Zone ${zone}`} />}
+    </View>
+    <AppText variant="title">{text}</AppText>
+    <View style={styles.targets}>
+      <AppText variant="strong" color={sport} style={styles.label}>
+        {targetText}
+      </AppText>
+      {heartRateText && <AppText color="secondaryText">{heartRateText}</AppText>}
+    </View>
+    {exercise && (
+      <AppText variant="caption" color="secondaryText">
+        {exercise.cue}
+      </AppText>
+    )}
+    {exercise?.noBandAlternative && (
+      <AppText variant="caption" color="secondaryText">
+        No band? {exercise.noBandAlternative}
+      </AppText>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs / 2, paddingVertical: SPACING.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
+  targets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});
+
+export default StepRow;

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { Animated, Easing, useWindowDimensions } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+
+const SLIDE_DURATION_MS = 240;
+const SWIPE_ACTIVATION_DISTANCE = 8;
+// A swipe closes the sheet when its distance, continued at its last velocity for
+// SWIPE_PROJECTION_SEC, passes SWIPE_CLOSE_DISTANCE. Distances are in points.
+const SWIPE_PROJECTION_SEC = 0.15;
+const SWIPE_CLOSE_DISTANCE = 140;
+
+function createSlideAnimation(translateY, toValue) {
+  return Animated.timing(translateY, {
+    toValue,
+    duration: SLIDE_DURATION_MS,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: true,
+  });
+}
+
+/** Slides a sheet in on mount. `closeSheet` slides it out, then calls `onClose`. */
+export function useSheetAnimation(onClose) {
+  const { height: windowHeight } = useWindowDimensions();
+  const [translateY] = useState(() => new Animated.Value(windowHeight));
+
+  useEffect(() => {
+    createSlideAnimation(translateY, 0).start();
+  }, [translateY]);
+
+  function closeSheet() {
+    createSlideAnimation(translateY, windowHeight).start(({ finished }) => {
+      if (finished) onClose();
+    });
+  }
+
+  function endSwipe({ translationY, velocityY }, isCompleted) {
+    const projectedDistance = translationY + velocityY * SWIPE_PROJECTION_SEC;
+    if (isCompleted && projectedDistance > SWIPE_CLOSE_DISTANCE) closeSheet();
+    else createSlideAnimation(translateY, 0).start();
+  }
+
+  function createSwipeGesture() {
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetY(SWIPE_ACTIVATION_DISTANCE)
+      .failOffsetY(-SWIPE_ACTIVATION_DISTANCE)
+      .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
+      .onEnd(endSwipe);
+  }
+
+  return { translateY, closeSheet, createSwipeGesture };
+}

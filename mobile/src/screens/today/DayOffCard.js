@@ -1,0 +1,34 @@
+import Card from '../../components/Card.js';
+import EmptyState from '../../components/EmptyState.js';
+
+const EMPTY_STATES_BY_DAY_TYPE = {
+  rest: {
+    icon: 'moon-outline',
+    title: 'Rest day',
+    message: 'This is when the training sinks in. Eat well, sleep well and put your feet up.',
+  },
+  timeOff: {
+    icon: 'pause-outline',
+    title: 'Time off',
+    message: 'Take the time you need. There will be nothing to make up when you’re back.',
+  },
+  postRace: {
+    icon: 'medal-outline',
+    title: 'Time to recover',
+    message: 'Your race is behind you. Walk, eat and sleep, and leave training for another day.',
+  },
+  free: {
+    icon: 'cafe-outline',
+    title: 'No training today',
+    message: 'Enjoy the day off. It’s part of the plan.',
+  },
+};
+
+/** Says why a day has no session. */
+const DayOffCard = ({ dayType }) => (
+  <Card>
+    <EmptyState {...EMPTY_STATES_BY_DAY_TYPE[dayType]} />
+  </Card>
+);
+
+export default DayOffCard;

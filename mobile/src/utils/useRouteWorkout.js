@@ -1,0 +1,15 @@
+import { useRoute } from '@react-navigation/native';
+import { getLog, getSession } from '@tercet/engine';
+import { useMemo } from 'react';
+
+import { useTraining } from '../store/hooks.js';
+
+/** Returns the `session` and resolved `log` of the route's sessionId or logId. Either can be absent. */
+export function useRouteWorkout() {
+  const training = useTraining();
+  const { sessionId, logId } = useRoute().params;
+  return useMemo(() => {
+    const session = sessionId && getSession(training, sessionId);
+    return { session, log: logId ? getLog(training, logId) : session?.log };
+  }, [training, sessionId, logId]);
+}
