@@ -1,7 +1,11 @@
 // Combines the figures of the activities that are linked to one log.
 import defaults from 'lodash/defaults.js';
 import groupBy from 'lodash/groupBy.js';
+import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
+
+// A shorter recording is a false start, whose figures do not describe the workout.
+const MIN_DUPLICATE_DURATION_SHARE = 0.9;
 
 /** Returns moving time for rides and runs where the source has it, and elapsed time otherwise. */
 export function getActivityDurationSec({ sport, durationSec, movingDurationSec }) {
@@ -12,6 +16,13 @@ export function getActivityDurationSec({ sport, durationSec, movingDurationSec }
 function getLegFigures(activity) {
   const { distanceM, avgHr, avgPowerW } = activity;
   return { durationSec: getActivityDurationSec(activity), distanceM, avgHr, avgPowerW };
+}
+
+/** Returns the longest recording, with the fields that only the others have. */
+function mergeDuplicates(duplicates) {
+  const recordings = orderBy(duplicates, 'durationSec', 'desc');
+  const minDurationSec = MIN_DUPLICATE_DURATION_SHARE * getActivityDurationSec(recordings[0]);
+  return defaults({}, ...recordings.filter(({ durationSec }) => durationSec >= minDurationSec));
 }
 
 /** A figure that one leg lacks is absent from the total. Power is the ride's. */
@@ -33,8 +44,6 @@ function sumLegFigures(legs) {
  */
 export function combineActivityFigures(activities) {
   if (activities.length === 1) return getLegFigures(activities[0]);
-  const legs = Object.values(groupBy(activities, 'sport')).map((duplicates) =>
-    defaults({}, ...duplicates),
-  );
+  const legs = Object.values(groupBy(activities, 'sport')).map(mergeDuplicates);
   return legs.length === 1 ? getLegFigures(legs[0]) : sumLegFigures(legs);
 }

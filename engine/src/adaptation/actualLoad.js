@@ -1,22 +1,17 @@
 // Estimates the load of what the athlete really did, on the scale of planned load.
 import { calculateIntensityLoad, INTENSITY_FACTORS, MAX_EASY_ZONE } from '../workouts/load.js';
-import { findHeartRateScale, SPORT_SCALES } from '../zones/scales.js';
+import { findZone } from '../zones/findZone.js';
+import { findHeartRateScale } from '../zones/scales.js';
 import { getThresholdSport } from './logRecords.js';
 import { getWorkout } from './workoutCache.js';
 
 const PACE_DISTANCES_M = { swim: 100, run: 1000 };
 
-// Pace and heart rate go through their zone. As a plain ratio to threshold, a correctly paced easy
-// run would score half as much again as its plan.
-function getZoneFactor(scale, threshold, value) {
-  const passedBoundaries = scale.boundaries.filter((boundary) => {
-    const boundaryValue = scale.calculateValue(threshold, boundary);
-    return scale.metric === 'pace' ? value < boundaryValue : value >= boundaryValue;
-  });
-  return INTENSITY_FACTORS[passedBoundaries.length + 1];
-}
-
-/** Returns the intensity factor from power, else pace, else heart rate; or null. */
+/**
+ * Returns the intensity factor from power, else pace, else heart rate; or null. Pace and heart rate
+ * take the factor of their zone: as a plain ratio to threshold, a correctly paced easy run would
+ * score up to 57% above its plan.
+ */
 function measureIntensityFactor(log) {
   const { sportThreshold, avgPowerW, distanceM, avgHr } = log;
   const sport = getThresholdSport(log.sport);
@@ -25,10 +20,12 @@ function measureIntensityFactor(log) {
   }
   if (PACE_DISTANCES_M[sport] && sportThreshold && distanceM) {
     const paceSec = (log.actualDurationSec * PACE_DISTANCES_M[sport]) / distanceM;
-    return getZoneFactor(SPORT_SCALES[sport], sportThreshold, paceSec);
+    return INTENSITY_FACTORS[findZone(sport, paceSec, sportThreshold)];
   }
-  const heartRateScale = avgHr && findHeartRateScale(sport, log);
-  return heartRateScale ? getZoneFactor(heartRateScale, log.thresholdHr, avgHr) : null;
+  if (avgHr && findHeartRateScale(sport, log)) {
+    return INTENSITY_FACTORS[findZone('heartRate', avgHr, log.thresholdHr)];
+  }
+  return null;
 }
 
 /** Assumes the planned intensity, or zone 2 for an unplanned log. */

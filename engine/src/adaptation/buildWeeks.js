@@ -15,13 +15,20 @@ function buildSession(draft, week, fullWeekStartDate) {
   const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
   const titlePrefix = (log ? prescription : substitution)?.titlePrefix ?? null;
   return {
-    ...workout,
     id: draft.id,
     weekIndex: week.index,
     date: draft.date,
+    sport: workout.sport,
     title: titlePrefix ? `${titlePrefix}: ${workout.title}` : workout.title,
     titlePrefix,
+    description: workout.description,
     durationMin: prescription.durationMin,
+    zone: workout.zone,
+    steps: workout.steps,
+    load: workout.load,
+    hardMin: workout.hardMin,
+    distanceM: workout.distanceM,
+    testSport: workout.testSport,
     status: draft.status,
     isLong: draft.isLong,
     isLeadIn: draft.date < fullWeekStartDate,
@@ -49,7 +56,8 @@ function buildWeek(week, weekDrafts, logs) {
 
   const sessions = drafts.map((draft) => buildSession(draft, week, fullWeekStartDate));
   const fullWeekSessions = sessions.filter((session) => !session.isLeadIn);
-  const weekLogs = filterByRange(logs, { fromDate: startDate, toDate: endDate });
+  const sumActualLoad = (fromDate) =>
+    sumBy(filterByRange(logs, { fromDate, toDate: endDate }), 'actualLoad');
   return {
     index,
     phase,
@@ -59,7 +67,8 @@ function buildWeek(week, weekDrafts, logs) {
     plannedLoad: sumBy(sessions, 'load'),
     fullWeekLoad: sumBy(fullWeekSessions, 'load'),
     fullWeekDurationMin: sumBy(fullWeekSessions, 'durationMin'),
-    completedLoad: sumBy(weekLogs, 'actualLoad'),
+    completedLoad: sumActualLoad(startDate),
+    fullWeekCompletedLoad: sumActualLoad(fullWeekStartDate),
     race: week.race ?? null,
     sessions,
     removedSessions: weekDrafts

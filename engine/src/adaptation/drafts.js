@@ -13,7 +13,7 @@ const MIN_SESSION_DURATION_MIN = 10;
 const MIN_BRICK_LEG_DURATION_MIN = 5;
 const BRICK_LEG_NAMES = { bike: 'Ride', run: 'Run' };
 
-export function createDraft(baselineSession, storedAdjustments = []) {
+export function createDraft(baselineSession, equipment, storedAdjustments = []) {
   return {
     id: baselineSession.id,
     date: baselineSession.date,
@@ -21,8 +21,8 @@ export function createDraft(baselineSession, storedAdjustments = []) {
     isLong: baselineSession.isLong,
     // A baseline session carries the fields of its prescription.
     prescription: baselineSession,
-    // The equipment on `date`; the outage stage sets it.
-    equipment: null,
+    // The equipment that the athlete has on `date`.
+    equipment,
     // A Session's status, or 'removed'.
     status: 'planned',
     reasons: [],
@@ -38,6 +38,10 @@ export function isUnfinished({ status }) {
   return status === 'planned' || status === 'eased';
 }
 
+export function isTest(prescription) {
+  return getTemplate(prescription.templateId).purpose === 'test';
+}
+
 export function addReason(draft, code, text) {
   return { ...draft, reasons: [...draft.reasons, { code, text }] };
 }
@@ -50,10 +54,14 @@ export function listStoredAdjustments(draft, type) {
   return draft.storedAdjustments.filter((adjustment) => adjustment.type === type);
 }
 
-/** Lists adjustments on the draft, so that the athlete can undo them. */
+/** Lists the adjustments that caused the draft's last reason, so that they can be undone. */
 export function markApplied(draft, adjustments) {
-  const references = adjustments.map(({ id, type }) => ({ id, type }));
-  return { ...draft, adjustments: [...draft.adjustments, ...references] };
+  const reason = { ...draft.reasons.at(-1), adjustmentId: adjustments[0].id };
+  return {
+    ...draft,
+    reasons: [...draft.reasons.slice(0, -1), reason],
+    adjustments: [...draft.adjustments, ...adjustments.map(({ id, type }) => ({ id, type }))],
+  };
 }
 
 export function setPrescription(draft, prescription) {
@@ -109,10 +117,10 @@ export function scaleDraft(draft, change) {
 
 /** Applies an easing, `{ code, cause, factor, isEasyOnly }`, to the whole session. */
 export function easeDraft(draft, easing) {
-  const easedDraft = { ...scaleDraft(draft, easing), status: 'eased' };
-  return easing.isEasyOnly
-    ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE })
-    : easedDraft;
+  // A tired athlete's test would set a wrong threshold.
+  const isEasyOnly = easing.isEasyOnly || isTest(draft.prescription);
+  const easedDraft = { ...scaleDraft(draft, { ...easing, isEasyOnly }), status: 'eased' };
+  return isEasyOnly ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE }) : easedDraft;
 }
 
 function easeBrickLeg(draft, sport, easing) {

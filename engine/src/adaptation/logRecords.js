@@ -1,7 +1,7 @@
 // Creates the stored form of a log.
 import { omitAbsentFields } from '../records.js';
 import { logSchema } from '../schemas/records.js';
-import { SPORT_SCALES } from '../zones/scales.js';
+import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
 const LOG_DEFAULTS = { sessionId: null, actualDurationMin: null, rough: false, source: 'manual' };
 
@@ -17,7 +17,7 @@ export function getThresholdSport(sport) {
 
 /** Returns the fields that keep the thresholds against which a log's load is measured. */
 export function getLogThresholds(sport, thresholds) {
-  const field = SPORT_SCALES[getThresholdSport(sport)]?.field;
+  const field = THRESHOLD_FIELDS[getThresholdSport(sport)];
   return { sportThreshold: thresholds[field], thresholdHr: thresholds.thresholdHr };
 }
 

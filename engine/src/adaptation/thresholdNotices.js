@@ -5,7 +5,7 @@ import maxBy from 'lodash/maxBy.js';
 import { countDaysBetween } from '../dates.js';
 import { listRecordsInRange } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
-import { SPORT_SCALES } from '../zones/scales.js';
+import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { getActivityDurationSec } from './activityFigures.js';
 import { createDayRange, prependDays } from './ranges.js';
 import { getCalibration, IMPROVEMENT_SIGNS, isAfterAnchor } from './thresholds.js';
@@ -29,7 +29,7 @@ function findChangeNotice(state, sport, calibration, context) {
   return {
     id: `thresholdChanged:${change.logId}:${calibration.value}`,
     type: 'thresholdChanged',
-    field: SPORT_SCALES[sport].field,
+    field: THRESHOLD_FIELDS[sport],
     from: change.from,
     to: calibration.value,
   };
@@ -50,7 +50,7 @@ function estimateThreshold(activity) {
 
 function findSuggestionNotice(state, sport, { anchor, value }, context) {
   if (value === null) return null;
-  const field = SPORT_SCALES[sport].field;
+  const field = THRESHOLD_FIELDS[sport];
   const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
   const estimates = listRecordsInRange(state, 'activities', range)
     .filter((activity) => activity.sport === sport)

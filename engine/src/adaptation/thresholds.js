@@ -8,9 +8,9 @@ import takeRightWhile from 'lodash/takeRightWhile.js';
 
 import { filterRecords } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
-import { getTemplate } from '../workouts/catalog.js';
-import { SPORT_SCALES } from '../zones/scales.js';
+import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { calculateTestThreshold } from '../zones/thresholdTests.js';
+import { isTest } from './drafts.js';
 import { memoizeByIdentity } from './memoizeByIdentity.js';
 import { MAX_DATE, MIN_DATE } from './ranges.js';
 
@@ -50,7 +50,7 @@ export function findTestAnchor(state, sport, beforeDate = MAX_DATE) {
 }
 
 function getAnchor(state, sport, beforeDate) {
-  const { thresholdEntries, [SPORT_SCALES[sport].field]: value } = state.profile;
+  const { thresholdEntries, [THRESHOLD_FIELDS[sport]]: value } = state.profile;
   const entry = { value, date: MIN_DATE, ...thresholdEntries[sport] };
   const test = findTestAnchor(state, sport, beforeDate);
   return test && isAfterAnchor(test.date, test.enteredAt, entry) ? test : entry;
@@ -67,7 +67,7 @@ function listRatingSteps(ratedLogs) {
       streakLength = 0;
     }
     // A test is meant to feel very hard.
-    if (log.feel === VERY_HARD_FEEL && getTemplate(log.snapshot.templateId).purpose !== 'test') {
+    if (log.feel === VERY_HARD_FEEL && !isTest(log.snapshot)) {
       steps.push({ log, direction: -1 });
     }
   }
@@ -76,7 +76,7 @@ function listRatingSteps(ratedLogs) {
 
 function getDriftLimits(sport, anchorValue) {
   const maxDrift = Math.floor((anchorValue * MAX_DRIFT_PERCENT) / 100);
-  const { min, max } = LIMITS[SPORT_SCALES[sport].field];
+  const { min, max } = LIMITS[THRESHOLD_FIELDS[sport]];
   return [Math.max(min, anchorValue - maxDrift), Math.min(max, anchorValue + maxDrift)];
 }
 
@@ -109,7 +109,7 @@ export function getCalibration(state, sport, beforeDate = MAX_DATE) {
 export function getThresholds(state) {
   const thresholds = { thresholdHr: state.profile.thresholdHr };
   for (const sport of TRIATHLON_SPORTS) {
-    thresholds[SPORT_SCALES[sport].field] = getCalibration(state, sport).value;
+    thresholds[THRESHOLD_FIELDS[sport]] = getCalibration(state, sport).value;
   }
   return thresholds;
 }

@@ -38,7 +38,7 @@ function getSeverities(injuries, date) {
   return severities;
 }
 
-function preventsTraining(severity) {
+export function preventsTraining(severity) {
   return severity === 'moderate' || severity === 'severe';
 }
 
@@ -46,8 +46,14 @@ function describeInjuries(sports) {
   return `your ${sports.join(' and ')} ${sports.length > 1 ? 'niggles' : 'niggle'}`;
 }
 
-function describeShortfall(fromMin, toMin) {
-  return toMin < fromMin ? `, ${fromMin - toMin} min short of the planned ${fromMin}` : '';
+/** Gives the session another prescription, with a reason that shows any shortfall in minutes. */
+function changeSession(draft, prescription, { change, sports, isLong = false }) {
+  const plannedMin = draft.prescription.durationMin;
+  const shortfallMin = plannedMin - prescription.durationMin;
+  const shortfall =
+    shortfallMin > 0 ? `, ${shortfallMin} min short of the planned ${plannedMin}` : '';
+  const text = `${change} because of ${describeInjuries(sports)}${shortfall}`;
+  return addReason({ ...setPrescription(draft, prescription), isLong }, 'injury', text);
 }
 
 /** Returns an easy ride, swim or dryland session in a sport with no injury, or null. */
@@ -65,45 +71,36 @@ function createReplacement(draft, durationMin, severities, plan) {
 
 /** `parts` lists `{ sport, durationMin }`: the session, or both legs of a brick. */
 function replaceSession(draft, parts, severities, plan) {
-  const cause = describeInjuries(parts.map((part) => part.sport));
+  const sports = parts.map((part) => part.sport);
+  const cause = describeInjuries(sports);
   const moderateParts = parts.filter((part) => severities[part.sport] === 'moderate');
   if (moderateParts.length === 0) {
-    return removeDraft(draft, 'injury', `Removed for ${cause}. Please see a clinician.`);
+    return removeDraft(draft, 'injury', `Removed because of ${cause}: please see a clinician`);
   }
   const replacedMin = sumBy(moderateParts, 'durationMin');
   const replacement = createReplacement(draft, replacedMin, severities, plan);
   if (!replacement) {
-    return removeDraft(draft, 'injury', `Rest for ${cause}: no other sport can take its place`);
+    return removeDraft(draft, 'injury', `Rest because of ${cause}: no other sport can replace it`);
   }
-  const { title } = getWorkout(draft.prescription);
-  const shortfall = describeShortfall(draft.prescription.durationMin, replacement.durationMin);
-  const replacedDraft = { ...setPrescription(draft, replacement), isLong: false };
-  return addReason(replacedDraft, 'injury', `Replaces ${title}${shortfall}: ${cause}`);
-}
-
-/** With a moderate injury the ride takes over the run's minutes, unless cycling is injured too. */
-function dropBrickRun(draft, { bike }, severities) {
-  const fromMin = draft.prescription.durationMin;
-  const isRunReplaced = severities.run === 'moderate' && !severities.bike;
-  const ride = { ...bike, durationMin: isRunReplaced ? fromMin : bike.durationMin };
-  const text = `Ride only${describeShortfall(fromMin, ride.durationMin)}: ${describeInjuries(['run'])}`;
-  return addReason(setPrescription(draft, ride), 'injury', text);
-}
-
-function dropBrickRide(draft, { run }) {
-  const shortfall = describeShortfall(draft.prescription.durationMin, run.durationMin);
-  const runDraft = { ...setPrescription(draft, run), isLong: false };
-  return addReason(runDraft, 'injury', `Run only${shortfall}: ${describeInjuries(['bike'])}`);
+  const change = `Replaces ${getWorkout(draft.prescription).title}`;
+  return changeSession(draft, replacement, { change, sports });
 }
 
 function avoidBrickLegs(draft, severities, plan) {
-  const lostSports = BRICK_SPORTS.filter((sport) => preventsTraining(severities[sport]));
-  if (lostSports.length === 0) return draft;
+  const sports = BRICK_SPORTS.filter((sport) => preventsTraining(severities[sport]));
+  if (sports.length === 0) return draft;
   const legs = splitBrick(draft.prescription);
-  if (!lostSports.includes('bike')) return dropBrickRun(draft, legs, severities);
-  if (!lostSports.includes('run')) return dropBrickRide(draft, legs);
-  const parts = lostSports.map((sport) => ({ sport, durationMin: legs[sport].durationMin }));
-  return replaceSession(draft, parts, severities, plan);
+  if (sports.length === BRICK_SPORTS.length) {
+    const parts = sports.map((sport) => ({ sport, durationMin: legs[sport].durationMin }));
+    return replaceSession(draft, parts, severities, plan);
+  }
+  if (sports.includes('bike'))
+    return changeSession(draft, legs.run, { change: 'Run only', sports });
+
+  const isRunReplaced = severities.run === 'moderate' && !severities.bike;
+  const { durationMin } = isRunReplaced ? draft.prescription : legs.bike;
+  const ride = { ...legs.bike, durationMin };
+  return changeSession(draft, ride, { change: 'Ride only', sports, isLong: draft.isLong });
 }
 
 /** Takes every moderately or severely injured sport out of the session. */

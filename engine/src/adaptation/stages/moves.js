@@ -1,5 +1,6 @@
 // Stage: reads the baseline sessions of a range and puts each on the date that it was moved to.
 import findLast from 'lodash/findLast.js';
+import flatMap from 'lodash/flatMap.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -43,16 +44,22 @@ export function applyMove(draft, plan) {
 
 /** Returns a draft of each session whose baseline date is in range. */
 export function listBaselineDrafts(state, range) {
+  const { plan } = state;
   const adjustments = groupBy(listRecordsInRange(state, 'adjustments', range), 'sessionId');
-  const sessions = listWeeksInRange(state.plan, range).flatMap((week) => week.sessions);
+  const sessions = flatMap(listWeeksInRange(plan, range), (week) => week.sessions);
   return filterByRange(sessions, range).map((session) =>
-    createDraft(session, adjustments[session.id]),
+    createDraft(session, getSchedulePeriod(plan, session.date).equipment, adjustments[session.id]),
   );
 }
 
 /** Returns the drafts whose date, after moves, is in range, earliest first. */
 export function listMovedDrafts(state, range) {
-  const baselineDrafts = listBaselineDrafts(state, widenRange(range, MAX_MOVE_DAYS));
-  const drafts = baselineDrafts.map((draft) => applyMove(draft, state.plan));
+  const sourceRange = widenRange(range, MAX_MOVE_DAYS);
+  const adjustments = listRecordsInRange(state, 'adjustments', sourceRange);
+  if (!adjustments.some(({ type }) => type === 'move')) return listBaselineDrafts(state, range);
+
+  const drafts = listBaselineDrafts(state, sourceRange).map((draft) =>
+    applyMove(draft, state.plan),
+  );
   return filterByRange(drafts, range).sort(compareByDate);
 }

@@ -5,10 +5,10 @@ import { formatDayMonth } from '../../format.js';
 import { getSchedulePeriod } from '../../plan/lookup.js';
 import { createOpenWaterPrescription } from '../../workouts/replacements.js';
 import { describeSubstitution, substituteEquipment } from '../../workouts/substitution.js';
+import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
 import {
   addReason,
   describeDurationChange,
-  hasReason,
   listStoredAdjustments,
   markApplied,
   setPrescription,
@@ -24,7 +24,6 @@ const EQUIPMENT_TEXTS = {
   gym: 'gym',
 };
 
-const RIDE_EQUIPMENT = ['bike', 'trainer', 'gym'];
 const EQUIPMENT_BY_SPORT = {
   swim: ['pool', 'openWater'],
   bike: RIDE_EQUIPMENT,
@@ -86,8 +85,9 @@ export function canSwimInOpenWater({ sport, prescription, equipment }) {
 }
 
 function applyOpenWater(draft) {
+  if (!canSwimInOpenWater(draft)) return draft;
   const adjustments = listStoredAdjustments(draft, 'openWater');
-  if (adjustments.length === 0 || !canSwimInOpenWater(draft)) return draft;
+  if (adjustments.length === 0) return draft;
   const swimDraft = setPrescription(draft, createOpenWaterPrescription(draft.prescription));
   const text = 'You chose open water instead of dryland work';
   return markApplied(addReason(swimDraft, 'openWater', text), adjustments);
@@ -106,8 +106,8 @@ export function applyOutages(drafts, state, range) {
     const period = mergedOutages.find((merged) => includesDate(merged, date));
     if (!period) {
       // A moved session may have been planned with other equipment.
-      if (hasReason(plannedDraft, 'move')) return substituteDraft(plannedDraft, plan, []);
-      return { ...plannedDraft, equipment: getSchedulePeriod(plan, date).equipment };
+      const isMoved = date !== plannedDraft.prescription.date;
+      return isMoved ? substituteDraft(plannedDraft, plan, []) : plannedDraft;
     }
     const templateIds = (usedTemplateIds[`${period.startDate} ${sport}`] ??= []);
     const rotation = {

@@ -7,7 +7,7 @@ import { getSubstitution } from '../../workouts/substitution.js';
 import { easeDraftBySport, mapRemainingDrafts } from '../drafts.js';
 import { countPeriodDays, listInjuryPeriods, listPeriods, mergePeriods } from '../periods.js';
 import { prependDays } from '../ranges.js';
-import { getInjurySport } from './injuries.js';
+import { getInjurySport, preventsTraining } from './injuries.js';
 import { getAvailableEquipment } from './outages.js';
 
 const MIN_SHORT_ABSENCE_DAYS = 7;
@@ -63,7 +63,9 @@ export function applyReturnRamp(drafts, state, range) {
   const lookbackRange = prependDays(range, LOOKBACK_DAYS);
   const causes = {
     timeOffPeriods: listPeriods(state, 'timeOff', lookbackRange),
-    injuries: listInjuryPeriods(state, lookbackRange).filter(({ severity }) => severity !== 'mild'),
+    injuries: listInjuryPeriods(state, lookbackRange).filter(({ severity }) =>
+      preventsTraining(severity),
+    ),
     outages: listPeriods(state, 'equipmentOutage', lookbackRange),
   };
   if (Object.values(causes).every((periods) => periods.length === 0)) return drafts;

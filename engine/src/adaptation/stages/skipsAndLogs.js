@@ -34,7 +34,7 @@ export function applySkips(drafts) {
 
 function createFinishedDraft(log) {
   const { sessionId, date, sport, snapshot } = log;
-  const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong });
+  const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong }, null);
   return { ...draft, prescription: snapshot, status: 'done', log };
 }
 
