@@ -17,7 +17,9 @@ export default defineConfig([
   expoConfig,
   {
     settings: {
-      'import/resolver': { node: { extensions: ['.js', '.json'], preserveSymlinks: false } },
+      'import/resolver': {
+        node: { extensions: ['.js', '.ios.js', '.json'], preserveSymlinks: false },
+      },
     },
     rules: {
       'import/named': 'error',

@@ -4,6 +4,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { startHttpServer } from '@tercet/server/src/httpServer.js';
+import cors from 'cors';
 import express from 'express';
 import remove from 'lodash/remove.js';
 import sortBy from 'lodash/sortBy.js';
@@ -113,6 +114,8 @@ export async function startFakeStrava({ host, publicHost, getNow }) {
   const pendingErrorNames = [];
 
   const app = express();
+  // The browser preview follows the authorization's redirect with fetch.
+  app.use(cors());
   app.use((request, response, next) => {
     const errorName = pendingErrorNames.shift();
     return errorName ? sendError(response, errorName) : next();

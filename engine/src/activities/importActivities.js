@@ -1,9 +1,12 @@
+import compact from 'lodash/compact.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 
 import { widenRange } from '../adaptation/ranges.js';
+import { MEASUREMENT_FIELDS } from '../adaptation/resolvedLogs.js';
 import { addDays } from '../dates.js';
 import { parseInput } from '../errors.js';
 import { saveImportedRecords } from './importedRecords.js';
@@ -23,16 +26,27 @@ function parseActivities(state, inputs, context) {
   return uniqBy(activities, 'id');
 }
 
-/** A stored id is ignored even when its activity is deleted, unless a disconnect removed it. */
-function insertNewActivities(state, activities) {
+/** Returns the record to save, if any. A stored id is never counted again, even once deleted. */
+function getChangedRecord(activity, storedActivity) {
+  if (!storedActivity) return activity;
+  if (storedActivity.isRemovedByDisconnect) {
+    return { ...activity, ...pick(storedActivity, 'isUnlinked') };
+  }
+  if (storedActivity.deletedAt) return undefined;
+
+  // A watch can deliver its heart rate after the workout itself.
+  const addedFields = MEASUREMENT_FIELDS.filter(
+    (field) => field in activity && !(field in storedActivity),
+  );
+  return addedFields.length > 0 ? { ...storedActivity, ...pick(activity, addedFields) } : undefined;
+}
+
+function saveActivities(state, activities) {
   const storedById = new Map(state.activities.map((activity) => [activity.id, activity]));
-  const newActivities = activities
-    .filter(({ id }) => !storedById.has(id) || storedById.get(id).isRemovedByDisconnect)
-    .map((activity) => {
-      const isUnlinked = storedById.get(activity.id)?.isUnlinked;
-      return isUnlinked ? { ...activity, isUnlinked } : activity;
-    });
-  return saveImportedRecords(state, 'activities', newActivities);
+  const records = activities.map((activity) =>
+    getChangedRecord(activity, storedById.get(activity.id)),
+  );
+  return saveImportedRecords(state, 'activities', compact(records));
 }
 
 /**
@@ -43,7 +57,7 @@ export function importActivities(state, inputs, context) {
   const activities = parseActivities(state, inputs, context);
   if (activities.length === 0) return mergeDuplicates(state, context);
 
-  const mergedState = mergeDuplicates(insertNewActivities(state, activities), context);
+  const mergedState = mergeDuplicates(saveActivities(state, activities), context);
   const dates = activities.map(({ localDate }) => localDate);
   // The legs of a brick can be on either side of midnight.
   const range = widenRange({ fromDate: min(dates), toDate: max(dates) }, 1);

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColorScheme } from 'react-native';
 
 import HealthConnectScreen from '../screens/connections/HealthConnectScreen.js';
+import StravaScreen from '../screens/connections/StravaScreen.js';
 import AddInjuryScreen from '../screens/injury/AddInjuryScreen.js';
 import AddTimeOffScreen from '../screens/injury/AddTimeOffScreen.js';
 import InjuryScreen from '../screens/injury/InjuryScreen.js';
@@ -47,6 +48,7 @@ const SCREENS_BY_STAGE = {
     { name: 'TestResult', component: TestResultScreen },
     { name: 'Zones', component: ZonesScreen },
     { name: 'HealthConnect', component: HealthConnectScreen },
+    { name: 'Strava', component: StravaScreen },
     { name: 'Reauthenticate', component: SignInScreen },
   ],
 };

@@ -3,13 +3,11 @@ import * as NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
-import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState, Linking } from 'react-native';
 
 import NativeDatePicker from '../components/NativeDatePicker.js';
+import { openAuthSession } from './openAuthSession.js';
 import { shareView } from './shareView.js';
-
-const AUTH_REDIRECT_URL = 'tercet://strava';
 
 function subscribeToReconnect(listener) {
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
@@ -23,12 +21,6 @@ function subscribeToForeground(listener) {
     if (appState === 'active') listener();
   });
   return () => subscription.remove();
-}
-
-/** Resolves the URL that the authorization redirected to, or null when the athlete closed it. */
-async function openAuthSession(authorizationUrl, redirectUrl = AUTH_REDIRECT_URL) {
-  const result = await openAuthSessionAsync(authorizationUrl, redirectUrl);
-  return result.type === 'success' ? result.url : null;
 }
 
 /** Returns the services of a phone, except its health store and notifier. */

@@ -1,4 +1,5 @@
 import { formatMinutesSeconds } from '@tercet/engine';
+import moment from 'moment';
 
 const THRESHOLD_FORMATTERS = {
   cssSecPer100m: (paceSec) => `${formatMinutesSeconds(paceSec)}/100 m`,
@@ -15,4 +16,11 @@ export function formatThreshold(field, value) {
 /** Formats (1, 'change') as "1 change" and (2, 'change') as "2 changes". */
 export function formatCount(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Formats an instant as "today at 09:05" or "3 Mar at 09:05". */
+export function formatRecentTime(instant, today) {
+  const time = moment(instant);
+  const dayText = time.isSame(today, 'day') ? 'today' : time.format('D MMM');
+  return `${dayText} at ${time.format('HH:mm')}`;
 }

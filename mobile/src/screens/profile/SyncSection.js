@@ -1,12 +1,11 @@
 import countBy from 'lodash/countBy.js';
-import moment from 'moment';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useActions, useAppStore, useToday } from '../../store/hooks.js';
-import { formatCount } from '../../utils/format.js';
+import { formatCount, formatRecentTime } from '../../utils/format.js';
 import { getRequestErrorMessage } from '../../utils/requestErrorMessages.js';
 import IconRow from './IconRow.js';
 
@@ -22,10 +21,7 @@ const RECORD_NOUNS = {
 };
 
 function describeLastSync(lastSyncedAt, today) {
-  if (!lastSyncedAt) return 'Not synced yet';
-  const syncTime = moment(lastSyncedAt);
-  const dayText = syncTime.isSame(today, 'day') ? 'today' : syncTime.format('D MMM');
-  return `Last synced ${dayText} at ${syncTime.format('HH:mm')}`;
+  return lastSyncedAt ? `Last synced ${formatRecentTime(lastSyncedAt, today)}` : 'Not synced yet';
 }
 
 function describeRefusals(refusedRecords) {

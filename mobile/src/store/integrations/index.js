@@ -55,7 +55,14 @@ export function createIntegrations({ store, api, services }) {
   }
 
   return {
-    actions: { ...health.actions, ...strava.actions, ...reminders.actions, refreshActivities },
+    actions: {
+      ...health.actions,
+      ...strava.actions,
+      ...reminders.actions,
+      refreshActivities,
+      refreshHealth: health.refresh,
+      refreshStrava: strava.refresh,
+    },
     start,
     stop,
     clear,

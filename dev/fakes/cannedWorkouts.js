@@ -1,0 +1,69 @@
+// Workouts that complete today's sessions. Both fakes return the same ones, as one watch would.
+import { addMilliseconds, getLocalDate, listSessions } from '@tercet/engine';
+import { createCredentialStorage } from '@tercet/mobile/src/store/storage/createCredentialStorage.js';
+import { buildReplica, readAccountValues } from '@tercet/mobile/src/store/storage/readReplica.js';
+
+const DISABLED_KEY = 'dev:cannedWorkoutsDisabled';
+const START_TIMES = ['06:00', '17:00'];
+const EXTRA_DURATION_MIN = 3;
+const BRICK_RUN_SHARE = 0.2;
+const REST_DAY_SESSION = { sport: 'run', durationMin: 20 };
+const FIGURES_BY_SPORT = {
+  swim: { speedMPerSec: 0.75, avgHr: 132 },
+  bike: { speedMPerSec: 7.5, avgHr: 136, avgPowerW: 140 },
+  run: { speedMPerSec: 2.75, avgHr: 144 },
+  strength: { speedMPerSec: 0, avgHr: 112 },
+};
+
+function createWorkout(sport, start, durationSec) {
+  const { speedMPerSec, ...averages } = FIGURES_BY_SPORT[sport];
+  return {
+    sourceId: `${sport}-${Date.parse(start)}`,
+    sport,
+    start,
+    localDate: getLocalDate(start),
+    durationSec,
+    distanceM: speedMPerSec * durationSec,
+    ...averages,
+  };
+}
+
+function createSessionWorkouts({ sport, durationMin }, start) {
+  const durationSec = (durationMin + EXTRA_DURATION_MIN) * 60;
+  if (sport === 'dryland') return [createWorkout('strength', start, durationSec)];
+  if (sport !== 'brick') return [createWorkout(sport, start, durationSec)];
+
+  const runSec = Math.round(durationSec * BRICK_RUN_SHARE);
+  const rideSec = durationSec - runSec;
+  return [
+    createWorkout('bike', start, rideSec),
+    createWorkout('run', addMilliseconds(start, rideSec * 1000), runSec),
+  ];
+}
+
+async function readStoredTraining(services) {
+  const { account } = await createCredentialStorage(services).readCredentials();
+  if (!account) return undefined;
+  return buildReplica(await readAccountValues(services.storage, account.id), account.id).training;
+}
+
+/** Resolves inputs of importActivities without `source`. A day with no session gets a short run. */
+export async function listCannedWorkouts(services) {
+  if (await services.storage.getItem(DISABLED_KEY)) return [];
+  const training = await readStoredTraining(services);
+  if (!training?.plan) return [];
+
+  const today = getLocalDate(new Date());
+  const sessions = listSessions(training, { fromDate: today, toDate: today });
+  return (sessions.length > 0 ? sessions : [REST_DAY_SESSION])
+    .slice(0, START_TIMES.length)
+    .flatMap((session, index) => {
+      const start = new Date(`${today}T${START_TIMES[index]}`).toISOString();
+      return createSessionWorkouts(session, start);
+    });
+}
+
+/** The choice is stored, so that it survives a reload. */
+export function setCannedWorkoutsEnabled({ storage }, isEnabled) {
+  return isEnabled ? storage.removeItem(DISABLED_KEY) : storage.setItem(DISABLED_KEY, 'true');
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDayMonth } from '@tercet/engine';
+
+import ListCard from '../../components/ListCard.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import Section from '../../components/Section.js';
+import { useTraining } from '../../store/hooks.js';
+import IconRow from '../profile/IconRow.js';
+
+/** The screen of one source: its status as children, then `facts` of `{ icon, title, detail }`. */
+const ConnectionScreen = ({ title, facts, footer, children }) => {
+  const navigation = useNavigation();
+  const { plan } = useTraining();
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />} footer={footer}>
+      {children}
+      <Section title="How it works">
+        <ListCard>
+          {facts.map((fact) => (
+            <IconRow key={fact.title} accessible {...fact} />
+          ))}
+          <IconRow
+            accessible
+            icon="calendar-outline"
+            title="Starts two weeks back"
+            detail={`Workouts from before your plan began on ${formatDayMonth(plan.startDate)} are left out.`}
+          />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+};
+
+export default ConnectionScreen;

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import RequestDialog from '../../components/RequestDialog.js';
+import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
+import { useActions, useAppStore } from '../../store/hooks.js';
+import { selectStravaConnection } from '../../store/integrations/strava.js';
+import { useRequest } from '../../utils/useRequest.js';
+import ConnectionScreen from './ConnectionScreen.js';
+import StravaStatus from './StravaStatus.js';
+
+const FACTS = [
+  {
+    icon: 'eye-outline',
+    title: 'Reads your workouts',
+    detail: 'Swims, rides, runs and strength. Walks and e-bike rides don’t count.',
+  },
+  {
+    icon: 'lock-closed-outline',
+    title: 'Read-only',
+    detail: 'Tercet never posts to Strava or changes anything there.',
+  },
+  {
+    icon: 'cloud-outline',
+    title: 'Saved to your account',
+    detail: 'Only you see them. A workout that your phone has too counts once.',
+  },
+];
+
+/** Connects, reconnects and disconnects Strava. */
+const StravaScreen = () => {
+  const { connectStrava, disconnectStrava } = useActions();
+  const connection = useAppStore(selectStravaConnection);
+  const connect = useRequest(connectStrava);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { status } = connection;
+
+  const footer = status !== 'unavailable' && (
+    <ButtonRow>
+      {status !== 'disconnected' && (
+        <Button
+          variant="secondary"
+          label="Disconnect Strava"
+          onPress={() => setIsDialogOpen(true)}
+        />
+      )}
+      {status !== 'connected' && (
+        <Button
+          label={status === 'needsReconnect' ? 'Reconnect' : 'Connect with Strava'}
+          isBusy={connect.isPending}
+          onPress={connect.sendRequest}
+        />
+      )}
+    </ButtonRow>
+  );
+  return (
+    <ConnectionScreen title="Strava" facts={FACTS} footer={footer}>
+      <SignInExpiredBanner />
+      <StravaStatus connection={connection} />
+      {connect.errorMessage && (
+        <Banner tone="error" title="Strava wasn’t connected" message={connect.errorMessage} />
+      )}
+      {isDialogOpen && (
+        <RequestDialog
+          isDestructive
+          title="Disconnect Strava?"
+          message="Strava’s workouts and their figures are removed from Tercet. Sessions that they completed stay done, and nothing changes on Strava."
+          confirmLabel="Disconnect"
+          errorTitle="Strava wasn’t disconnected"
+          requestFunction={disconnectStrava}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </ConnectionScreen>
+  );
+};
+
+export default StravaScreen;

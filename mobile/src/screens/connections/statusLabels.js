@@ -1,0 +1,9 @@
+/** The athlete's words for each status of the health store and of Strava. */
+export const STATUS_LABELS = {
+  connected: 'Connected',
+  disconnected: 'Not connected',
+  denied: 'Not connected',
+  noWorkouts: 'No workouts found',
+  needsReconnect: 'Needs reconnecting',
+  unavailable: 'Unavailable',
+};
