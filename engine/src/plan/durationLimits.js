@@ -8,7 +8,8 @@ export const MIN_DURATION_MIN = 15;
 const MAX_DURATIONS_MIN = { swim: 90, bike: 120, run: 75, strength: 45 };
 const EARLY_MAX_RIDE_MIN = 180;
 const EARLY_WEEKS_TO_RACE = 20;
-const RACE_WEEK_MAX_DURATIONS_MIN = { early: 60, lateOnLongDay: 40, late: 20 };
+const RACE_WEEK_MAX_DURATION_MIN = 40;
+const RACE_WEEK_LATE_MAX_DURATION_MIN = 20;
 const RACE_WEEK_LATE_DAY_COUNT = 2;
 
 // Other rides and runs last at most this share of the long day's session.
@@ -16,11 +17,12 @@ const LONG_DAY_SHARE = 0.7;
 const RACE_WEEK_LONG_DAY_SHARE = 0.9;
 const LONG_RUN_SHARE = 0.85;
 
-// A ride or run may exceed the longest of the previous 30 days by the greater of these.
+// A session may exceed its sport's longest of the previous 30 days by the greater of these.
 const GROWTH_DAY_COUNT = 30;
 const MAX_GROWTH = {
   run: { share: 0.1, durationMin: 5 },
   bike: { share: 0.1, durationMin: 20 },
+  swim: { share: 0.1, durationMin: 15 },
 };
 
 // Absorbs floating-point error, as in 0.7 × 150 = 104.99999999999999.
@@ -57,9 +59,8 @@ function getGrowthLimits({ endDate, history }) {
 }
 
 function getRaceWeekLimit(slot, raceDate) {
-  const { early, lateOnLongDay, late } = RACE_WEEK_MAX_DURATIONS_MIN;
-  if (countDaysBetween(slot.date, raceDate) > RACE_WEEK_LATE_DAY_COUNT) return early;
-  return slot.isLongDay ? lateOnLongDay : late;
+  const isLate = countDaysBetween(slot.date, raceDate) <= RACE_WEEK_LATE_DAY_COUNT;
+  return isLate && !slot.isLongDay ? RACE_WEEK_LATE_MAX_DURATION_MIN : RACE_WEEK_MAX_DURATION_MIN;
 }
 
 function getSessionTypeLimit(slot, { race, endDate, goal, weeksToRace }) {

@@ -14,20 +14,23 @@ import {
 import { SPORT_SHARES } from './goal.js';
 import { sumSlots } from './slot.js';
 
-const STRENGTH_SHARE = 0.06;
+const STRENGTH_SHARE = 0.07;
 // The limiter takes this share of the week from each other sport.
 const LIMITER_SHARE = 0.015;
 // The length of each sport's longest session, relative to each of its other sessions.
 const LONGEST_SESSION_WEIGHTS = { swim: 1.3, bike: 1.8, run: 1.5 };
-const LONG_RUN_SHARE = 0.18;
-const EARLY_LONG_RIDE_SHARE = 0.25;
-// The weeks to the race between which the long ride grows from its early to its peak share.
-const LONG_RIDE_GROWTH_WEEKS = { first: 22, last: 5 };
+// Each sport's longest session takes at least a share of the week, which grows toward the race.
+const EARLY_LONG_SHARES = { swim: 0.07, bike: 0.24, run: 0.14 };
+const PEAK_LONG_SHARES = { swim: 0.1, run: 0.18 };
+const GROWTH_WEEKS_TO_RACE = { first: 24, last: 4 };
 
-function getLongRideShare({ goal, weeksToRace }) {
-  const { first, last } = LONG_RIDE_GROWTH_WEEKS;
+function getLongSessionMin(sport, { goal, weeksToRace, target }) {
+  const { first, last } = GROWTH_WEEKS_TO_RACE;
   const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
-  return EARLY_LONG_RIDE_SHARE + progress * (goal.peakLongRideShare - EARLY_LONG_RIDE_SHARE);
+  const earlyShare = EARLY_LONG_SHARES[sport];
+  const peakShare = sport === 'bike' ? goal.peakLongRideShare : PEAK_LONG_SHARES[sport];
+  const durationMin = target.volumeMin * (earlyShare + progress * (peakShare - earlyShare));
+  return sport === 'swim' ? Math.min(durationMin, goal.longSwimMin) : durationMin;
 }
 
 function getSportShare(sport, limiter) {
@@ -56,12 +59,11 @@ function assignIdealDurations(slots, week) {
     );
   }
   const enduranceMin = Math.max(0, volumeMin - sumSlots(strengthSlots, 'idealDurationMin'));
-  const longShares = { swim: 0, bike: getLongRideShare(week), run: LONG_RUN_SHARE };
   for (const sport of TRIATHLON_SPORTS) {
     const sportSlots = slots.filter((slot) => slot.sport === sport);
     if (sportSlots.length === 0) continue;
     const sportMin = enduranceMin * getSportShare(sport, week.schedule.limiter);
-    shareSportMinutes(sportSlots, sportMin, volumeMin * longShares[sport]);
+    shareSportMinutes(sportSlots, sportMin, getLongSessionMin(sport, week));
   }
   for (const slot of slots) slot.idealDurationMin *= durationScale;
 }

@@ -30,6 +30,7 @@ function findHardestSlot(slots) {
 
 function changePurpose(slot, purpose, slots, week) {
   slot.purpose = purpose;
+  slot.level = week.level;
   prescribeSlot(slot, slots, week);
 }
 
@@ -55,7 +56,9 @@ function lowerHardestLevel(slots) {
 }
 
 function makeHardestEasy(slots, week) {
-  const slot = findHardestSlot(slots.filter((other) => other.purpose !== getEasyPurpose(other)));
+  const slot = findHardestSlot(
+    slots.filter((other) => !['openWater', getEasyPurpose(other)].includes(other.purpose)),
+  );
   if (slot) changePurpose(slot, getEasyPurpose(slot), slots, week);
   return slot;
 }

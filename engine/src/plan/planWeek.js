@@ -1,8 +1,7 @@
 // The steps that turn a week's context into its sessions. Start here to read the planner.
-import round from 'lodash/round.js';
-
 import { assignDurationLimits } from './durationLimits.js';
 import { assignDurations } from './durations.js';
+import { fitRaceDistanceSwim } from './fixedLength.js';
 import { mergeWithKeptSlots } from './keptSessions.js';
 import { layOutWeek } from './layout.js';
 import { createLeadInSlots } from './leadIn.js';
@@ -20,6 +19,7 @@ function draftFullWeek(week, { sessionCount, testSport }) {
   assignDurationLimits(newSlots, week);
   assignDurations(newSlots, week);
   if (testSport && !assignTest(newSlots, testSport, week)) return undefined;
+  fitRaceDistanceSwim(newSlots, week);
   assignStrengthBlock(newSlots, week);
   const slots = mergeWithKeptSlots(newSlots, week);
   prescribeSlots(slots, week);
@@ -59,7 +59,7 @@ export function planWeek(week) {
   const sessions = slots
     .map((slot) => slot.session)
     .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
-  const plannedLoad = round(sumSlots(slots, 'load'), 1);
+  const plannedLoad = sumSlots(slots, 'load');
   const baselineWeek = { index, phase, startDate, endDate, plannedLoad, sessions };
   if (startingHours) baselineWeek.startingHours = startingHours;
   if (race) baselineWeek.race = race;

@@ -1,5 +1,6 @@
 // Gives each slot a workout template, and so a baseline session, a load and hard minutes.
 import { buildWorkout } from '../workouts/buildWorkout.js';
+import { getPacingGoal } from '../workouts/goals.js';
 import { selectTemplate } from '../workouts/selectTemplate.js';
 import { substituteEquipment } from '../workouts/substitution.js';
 import { getRotationKey } from './history.js';
@@ -47,7 +48,7 @@ export function prescribeSlot(slot, slots, week) {
     sport,
     purpose,
     level,
-    goal: week.goal.name,
+    goal: week.goal.legs ? getPacingGoal(week.goal.legs, sport) : week.goal.name,
     isBeginner: week.isBeginner,
     durationMin,
     rotationIndex,

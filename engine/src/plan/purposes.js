@@ -5,10 +5,19 @@ const OPEN_WATER_WEEK_COUNT = 6;
 
 const EASY = ['endurance'];
 const VERY_EASY = ['recovery'];
+// The long run takes the race-pace work in the week when the long ride has none.
+const BUILD_LONG_RIDES = ['longRacePace', 'long', 'longRacePace', 'longRacePace'];
+const BUILD_LONG_RUNS = ['long', 'longRacePace', 'long', 'long'];
 
 // For each kind of week and sport, one cycle for each rank. A cycle advances with each week of its
 // phase. `onlySwim` is the cycle of a week's single swim.
 const PURPOSE_CYCLES = {
+  beginnerBase: {
+    swim: [EASY, ['technique'], ['technique'], EASY],
+    onlySwim: ['technique', 'endurance'],
+    bike: [['long'], ['endurance', 'speed', 'speed'], EASY, VERY_EASY],
+    run: [['long'], ['endurance', 'endurance', 'speed'], EASY, VERY_EASY],
+  },
   base: {
     swim: [EASY, ['threshold', 'technique', 'speed'], ['technique'], EASY],
     onlySwim: ['technique', 'endurance', 'threshold'],
@@ -18,8 +27,8 @@ const PURPOSE_CYCLES = {
   build: {
     swim: [['endurance', 'raceDistance'], ['threshold', 'speed', 'threshold'], ['technique'], EASY],
     onlySwim: ['threshold', 'raceDistance', 'speed'],
-    bike: [['longRacePace'], ['threshold', 'racePace', 'speed'], EASY, VERY_EASY],
-    run: [['long'], ['threshold', 'speed', 'racePace'], EASY, VERY_EASY],
+    bike: [BUILD_LONG_RIDES, ['threshold', 'racePace', 'speed'], EASY, VERY_EASY],
+    run: [BUILD_LONG_RUNS, ['threshold', 'speed', 'racePace'], EASY, VERY_EASY],
   },
   peak: {
     swim: [['raceDistance', 'endurance'], ['threshold', 'raceDistance'], ['technique'], ['speed']],
@@ -49,20 +58,23 @@ const PURPOSE_CYCLES = {
 
 const BRICK_CYCLES = { build: [true, false], peak: [true] };
 
-// Without a race there is no race pace or race distance to rehearse.
-const FITNESS_PURPOSES = { racePace: 'tempo', longRacePace: 'long', raceDistance: 'endurance' };
-
 function getCycleValue(cycle, { phase, history }) {
   const weekOffset = phase === history.lastLoadingWeek?.phase ? history.phaseWeekCount : 0;
   return cycle[weekOffset % cycle.length];
 }
 
+function getWeekKind({ race, phase, isBeginner }) {
+  if (race) return 'raceWeek';
+  return phase === 'base' && isBeginner ? 'beginnerBase' : phase;
+}
+
 function getPurpose(slot, week, swimCount) {
   if (slot.sport === 'strength') return 'strength';
-  const cycles = PURPOSE_CYCLES[week.race ? 'raceWeek' : week.phase];
+  const cycles = PURPOSE_CYCLES[getWeekKind(week)];
   const isOnlySwim = slot.sport === 'swim' && swimCount === 1;
-  const purpose = getCycleValue(isOnlySwim ? cycles.onlySwim : cycles[slot.sport][slot.rank], week);
-  return week.goal.name === 'fitness' ? (FITNESS_PURPOSES[purpose] ?? purpose) : purpose;
+  // A long run on the long day stands in for the long ride.
+  const sportCycles = slot.isLongDay && slot.isLong ? cycles.bike : cycles[slot.sport];
+  return getCycleValue(isOnlySwim ? cycles.onlySwim : sportCycles[slot.rank], week);
 }
 
 /** Returns the purpose that a slot has when it holds no hard minutes. */

@@ -11,19 +11,21 @@ const isShortRideOrRun = (slot) => isRideOrRun(slot) && !slot.isLong;
 // The long run comes late: a block in some weeks only would make its running minutes jump.
 const PREFERENCES = [
   (slot) => isEasy(slot) && isShortRideOrRun(slot),
-  (slot) => isEasy(slot) && slot.sport !== 'run' && !isSubstituted(slot),
-  isShortRideOrRun,
   (slot) => isEasy(slot) && slot.sport !== 'run',
+  // The long day already rehearses race pace.
+  (slot) => slot.purpose === 'racePace',
+  isShortRideOrRun,
   isEasy,
-  () => true,
 ];
+
+function canHoldBlock(slot) {
+  return !slot.isBrick && !isSubstituted(slot) && slot.purpose !== 'test';
+}
 
 /** Ends one easy session with the block. Where no session is easy, one becomes easy. */
 export function assignStrengthBlock(slots, week) {
   if (week.race || week.schedule.sessionsPerWeek >= MIN_SESSIONS_FOR_STRENGTH_SESSION) return;
-  const candidates = slots.filter(
-    ({ isBrick, purpose }) => !isBrick && purpose !== 'test' && purpose !== 'openWater',
-  );
+  const candidates = slots.filter(canHoldBlock);
   const [slot] = PREFERENCES.flatMap((isPreferred) => candidates.filter(isPreferred));
   if (!slot) return;
   if (!isEasy(slot)) slot.purpose = getEasyPurpose(slot);

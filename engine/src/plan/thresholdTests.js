@@ -2,14 +2,17 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
-import { WORKOUT_TEMPLATES } from '../workouts/catalog.js';
-import { ceilToStep, getMaxDuration } from './durationLimits.js';
-import { balanceDurations } from './durations.js';
-import { isLoadingWeek } from './phases.js';
+import { reserveFixedLength } from './fixedLength.js';
+import { isLoadingWeek, WEEKS_PER_BLOCK } from './phases.js';
 import { isSubstituted } from './slot.js';
 
 const TEST_INTERVAL_WEEKS = 8;
 const MIN_WEEKS_TO_RACE = 3;
+
+/** A beginner trains for one block before any all-out effort, and is still on run-walk. */
+function isReadyForTest(sport, { isBeginner, index }) {
+  return !isBeginner || (sport !== 'run' && index > WEEKS_PER_BLOCK);
+}
 
 /** Returns the sports whose test is due in week, the longest overdue first. */
 export function listDueTestSports(week) {
@@ -17,17 +20,9 @@ export function listDueTestSports(week) {
   const getTestWeekIndex = (sport) => week.history.testWeekIndexes[sport] ?? -Infinity;
   const dueSports = TRIATHLON_SPORTS.filter(
     (sport) =>
-      week.index - getTestWeekIndex(sport) >= TEST_INTERVAL_WEEKS &&
-      !(sport === 'run' && week.isBeginner),
+      week.index - getTestWeekIndex(sport) >= TEST_INTERVAL_WEEKS && isReadyForTest(sport, week),
   );
   return sortBy(dueSports, getTestWeekIndex);
-}
-
-function getTestDurationMin(sport) {
-  const template = WORKOUT_TEMPLATES.find(
-    (candidate) => candidate.purpose === 'test' && candidate.sport === sport,
-  );
-  return ceilToStep(template.minDurationMin);
 }
 
 /** Returns the sport's hard session, or its only session. */
@@ -41,11 +36,5 @@ function findTestSlot(slots, sport) {
 /** Turns a session into the test of sport. Returns false when no session can hold the test. */
 export function assignTest(slots, sport, week) {
   const slot = findTestSlot(slots, sport);
-  const testDurationMin = getTestDurationMin(sport);
-  if (!slot || testDurationMin > getMaxDuration(slot, slots, week)) return false;
-  slot.purpose = 'test';
-  slot.minDurationMin = testDurationMin;
-  slot.durationMin = Math.max(slot.durationMin, testDurationMin);
-  balanceDurations(slots, week);
-  return true;
+  return slot !== undefined && reserveFixedLength(slot, 'test', slots, week);
 }

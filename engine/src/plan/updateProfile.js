@@ -5,6 +5,7 @@ import { addDays } from '../dates.js';
 import { parseInput } from '../errors.js';
 import { getNextUpdatedAt, listRecords } from '../records.js';
 import { profileInputSchema } from '../schemas/profile.js';
+import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { extendPlan } from './extendPlan.js';
 import { getStartingHours } from './goal.js';
 import { getNearestWeek, getSchedulePeriod } from './lookup.js';
@@ -17,8 +18,6 @@ import {
   updateWeek,
 } from './replan.js';
 import { isSameSchedule, startSchedulePeriod } from './schedulePeriods.js';
-
-const THRESHOLD_FIELDS = { swim: 'cssSecPer100m', bike: 'ftpW', run: 'runThresholdSecPerKm' };
 
 function getThresholdEntries(profile, input, { today, now }) {
   const entries = Object.entries(THRESHOLD_FIELDS)

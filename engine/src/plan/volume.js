@@ -8,9 +8,11 @@ import { isLoadingWeek } from './phases.js';
 
 const MAX_LOAD_RATIO = 1.08;
 // Minutes may rise faster than load in a week that is less intense than the last.
-const MAX_VOLUME_RATIO = 1.1;
+const MAX_VOLUME_RATIO = 1.15;
 // Hard work may displace this share of the last loading week's minutes, and no more.
 const MAX_DISPLACED_SHARE = 0.03;
+// Three weeks in four are loading weeks, and a few of those add intensity instead of minutes.
+const RISING_WEEK_SHARE = 0.65;
 const FITNESS_WEEKLY_INCREASE_MIN = 15;
 const RECOVERY_LOAD_RATIO = 0.7;
 const TAPER_LOAD_RATIO = 0.6;
@@ -34,7 +36,7 @@ function getStoredVolume(week) {
 function getNextVolumeMin(week, lastVolumeMin) {
   if (week.weeksToRace === Infinity) return lastVolumeMin + FITNESS_WEEKLY_INCREASE_MIN;
   const weeksToPeak = Math.max(0, week.weeksToRace - week.goal.taperWeekCount - 1);
-  const increaseCount = 1 + Math.floor(weeksToPeak * 0.6);
+  const increaseCount = 1 + Math.floor(weeksToPeak * RISING_WEEK_SHARE);
   return lastVolumeMin + (week.peakVolumeMin - lastVolumeMin) / increaseCount;
 }
 

@@ -10,7 +10,7 @@ import { createKeptSlot } from './slot.js';
 import { getWeekTarget } from './volume.js';
 
 const MAX_BEGINNER_HOURS = 3;
-const BEGINNER_WEEK_COUNT = 12;
+const BEGINNER_WEEK_COUNT = 8;
 const POST_RACE_EMPTY_DAY_COUNT = 3;
 
 /** Returns seven consecutive dates in weekday order, Sunday first. */

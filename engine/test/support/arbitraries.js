@@ -65,11 +65,11 @@ const goalArbitrary = fc.oneof(
   }),
 );
 
-/** A `{ goal, daysToRace }` with the race from minWeekCount to 52 weeks away. */
-export function createRaceChoiceArbitrary(minWeekCount) {
+/** A `{ goal, daysToRace }` with the race from minWeekCount to maxWeekCount weeks away. */
+export function createRaceChoiceArbitrary({ minWeekCount, maxWeekCount }) {
   return fc.record({
     goal: goalArbitrary,
-    daysToRace: fc.integer({ min: minWeekCount * 7, max: 52 * 7 }),
+    daysToRace: fc.integer({ min: minWeekCount * 7, max: maxWeekCount * 7 }),
   });
 }
 
@@ -80,7 +80,11 @@ export function createRaceInput({ goal, daysToRace }, today) {
 
 /** A `{ today, profile, race }` that onboarding accepts, on any weekday. */
 export const planInputArbitrary = fc
-  .tuple(fc.integer({ min: 0, max: 6 }), profileArbitrary, createRaceChoiceArbitrary(6))
+  .tuple(
+    fc.integer({ min: 0, max: 6 }),
+    profileArbitrary,
+    createRaceChoiceArbitrary({ minWeekCount: 6, maxWeekCount: 52 }),
+  )
   .map(([dayOffset, profile, raceChoice]) => {
     const today = addDays(START_DATE, dayOffset);
     return { today, profile, race: createRaceInput(raceChoice, today) };
