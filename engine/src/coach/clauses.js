@@ -1,0 +1,65 @@
+// Turns a request into lowercase clauses without apostrophes, punctuation or filler words.
+import { createPhrasePattern } from './patterns.js';
+
+// Applied in order. They leave one spelling for the phrase tables to match.
+const REPLACEMENTS = [
+  [/['’‘`´ʼ]/g, ''],
+  [/-+>|→/g, ' to '],
+  [/\s-+\s|[–—…\n]/g, ','],
+  [/[^a-z0-9,.;!?]+/g, ' '],
+  [
+    /\b(please|pls|plz|kindly|hey|hi|hello|yo|ok|okay|coach|just|really|maybe|actually|honestly)\b/g,
+    '',
+  ],
+  [/ +/g, ' '],
+  [/\b(can ?not|unable to|not able to|wont be able to|not (going to|gonna) be able to)\b/g, 'cant'],
+  [/\b(do not|does not|doesnt)\b/g, 'dont'],
+  [/\b(will not|not going to|not gonna)\b/g, 'wont'],
+  [/\b(is|are|was)nt\b/g, '$1 not'],
+  [/\bwanna\b/g, 'want to'],
+  [/\b(tom+or+ow|tom+or+o|tomrrow|tmrw?|tmw|tomo|tomoz|2mor+ow?)s?\b/g, 'tomorrow'],
+  [/\b(today|2day|tdy|tonight|tonite|this (morning|afternoon|evening))s?\b/g, 'today'],
+  // Idioms that would otherwise name a sport.
+  [/\b(run ?down|running on (empty|fumes))\b/g, 'tired'],
+  [/\b(running (late|behind)|(run|running) (out of|short on) time)\b/g, 'short on time'],
+  // A cause names another session than the request does.
+  [
+    /\b(from|after) (yesterdays?|last nights?|(the|my|that|\w+days)( long| big| hard)?) (swim|ride|run|brick|session|workout)\b/g,
+    '',
+  ],
+];
+
+const CLAUSE_SEPARATOR =
+  /[,.;!?]|\b(?:but|because|since|though|so(?= (?:can|could|lets|i|im|make|skip|move)\b))\b/;
+
+const QUESTION_START =
+  /^(why|whats?|whens?|wheres?|which|who|hows?|is|are|was|were|am i|does|did|do (i|you|we)|have i|has|should (i|we|today|my|the|it)|(will|would) (i|it|my|the|this|today|\w+ing)|(can you |could you )?(explain|tell me|show me))\b/;
+
+const REQUEST_AS_QUESTION = createPhrasePattern(
+  '(how|what) about|why not|why dont (we|you)',
+  '(is it|would it be)( at all)? (possible|alright|fine|to|if)',
+  'is there (a|an|any|some)(thing)?',
+  'are you able|do you (think you could|mind|have (anything|something))',
+);
+
+const NEGATION = createPhrasePattern(
+  'dont|not|never|no|wont|cant|didnt|shouldnt|wouldnt|without|stop|nothing|avoid',
+);
+
+export function splitClauses(requestText) {
+  const normalizedText = REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    requestText.toLowerCase(),
+  );
+  return normalizedText.split(CLAUSE_SEPARATOR).map((clause) => clause.trim());
+}
+
+/** Tells whether a clause asks about the plan, as opposed to asking politely for a change. */
+export function isQuestion(clause) {
+  return QUESTION_START.test(clause) && !REQUEST_AS_QUESTION.test(clause);
+}
+
+/** Tells whether a negation precedes the phrase at phraseIndex of clause. */
+export function isNegated(clause, phraseIndex) {
+  return NEGATION.test(clause.slice(0, phraseIndex).replace(REQUEST_AS_QUESTION, ''));
+}

@@ -1,0 +1,89 @@
+import isEqual from 'lodash/isEqual.js';
+
+import { requireRecord } from '../adaptation/commands/requireRecord.js';
+import { createDayRange, widenRange } from '../adaptation/ranges.js';
+import { CommandError, parseInput } from '../errors.js';
+import { deleteRecords, listRecords, saveRecords } from '../records.js';
+import { proposalSchema } from '../schemas/records.js';
+import { applyRequest, SEARCH_DAY_COUNT } from './applyRequest.js';
+import { diffSessions } from './diffSessions.js';
+import { parseCoachRequest } from './parseCoachRequest.js';
+
+// Covers the furthest session that a request can name, a move from there, and the rest of its week.
+const DIFF_DAY_COUNT = 2 * SEARCH_DAY_COUNT;
+
+const proposalInputSchema = proposalSchema.pick({ requestText: true });
+
+/** Returns the state after a proposal's request, and its differences from state as `actions`. */
+function previewProposal(state, { id, requestText }, context) {
+  const request = parseCoachRequest(requestText, context);
+  if (!request) {
+    const message = `requestText of ${requestText.length} characters is not a supported request`;
+    throw new CommandError('unsupportedRequest', message);
+  }
+  const changedState = applyRequest(state, { request, groupId: id }, context);
+  const range = widenRange(createDayRange(context.today), DIFF_DAY_COUNT);
+  const actions = diffSessions(state, changedState, range);
+  if (actions.length === 0) {
+    throw new CommandError('nothingToChange', `The ${request.type} request changes no session`);
+  }
+  return { changedState, actions };
+}
+
+function saveProposal(state, proposal, context) {
+  return saveRecords(state, 'proposals', [proposal], context);
+}
+
+/** Returns the adjustments that a proposal added and that have not been undone. */
+export function listProposalAdjustments(state, proposalId) {
+  return listRecords(state, 'adjustments').filter(({ groupId }) => groupId === proposalId);
+}
+
+export function isProposalExpired(proposal, context) {
+  return proposal.state === 'pending' && proposal.date !== context.today;
+}
+
+/** Stores a pending proposal with the changes that requestText would make. The plan is unchanged. */
+export function createProposal(state, input, context) {
+  const id = context.createId();
+  const { actions } = previewProposal(state, { id, requestText: input.requestText }, context);
+  const { requestText } = parseInput(proposalInputSchema, input);
+  const { today: date, now: createdAt } = context;
+  return saveProposal(
+    state,
+    { id, requestText, actions, state: 'pending', date, createdAt },
+    context,
+  );
+}
+
+/**
+ * Applies a pending proposal. If its request would now make other changes than its `actions`,
+ * nothing is applied and the proposal stays pending with the new actions.
+ */
+export function applyProposal(state, { proposalId }, context) {
+  const proposal = requireRecord(state, 'proposals', proposalId);
+  if (proposal.state !== 'pending') return state;
+  if (isProposalExpired(proposal, context)) {
+    const message = `Proposal ${proposalId} has date ${proposal.date}, and today is ${context.today}`;
+    throw new CommandError('proposalExpired', message);
+  }
+  const { changedState, actions } = previewProposal(state, proposal, context);
+  return isEqual(actions, proposal.actions)
+    ? saveProposal(changedState, { ...proposal, state: 'applied' }, context)
+    : saveProposal(state, { ...proposal, actions }, context);
+}
+
+export function cancelProposal(state, { proposalId }, context) {
+  const proposal = requireRecord(state, 'proposals', proposalId);
+  if (proposal.state !== 'pending') return state;
+  return saveProposal(state, { ...proposal, state: 'cancelled' }, context);
+}
+
+/** Deletes the adjustments of an applied proposal. */
+export function undoProposal(state, { proposalId }, context) {
+  const proposal = requireRecord(state, 'proposals', proposalId);
+  if (proposal.state !== 'applied') return state;
+  const adjustments = listProposalAdjustments(state, proposalId);
+  const restoredState = deleteRecords(state, 'adjustments', adjustments, context);
+  return saveProposal(restoredState, { ...proposal, state: 'undone' }, context);
+}
