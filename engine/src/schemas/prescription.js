@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createIntegerSchema, idSchema, LIMITS, TRIATHLON_SPORTS, zoneSchema } from './fields.js';
+import { createIntegerSchema, idSchema, LIMITS, TRIATHLON_SPORTS } from './fields.js';
 
 /** What the baseline stores to build a session's steps on demand. */
 export const baselinePrescriptionSchema = z.object({
@@ -18,7 +18,16 @@ export const baselinePrescriptionSchema = z.object({
 
 /** A baseline prescription with the changes that adaptation can make. */
 export const prescriptionSchema = baselinePrescriptionSchema.extend({
-  maxZone: zoneSchema.optional(),
+  // The workout gives way to its easy version.
+  maxZone: z.literal(2).optional(),
+  // Bricks only: the legs that give way to their easy version.
+  easyLegs: z
+    .array(z.enum(['bike', 'run']))
+    .max(2)
+    .optional(),
+  // Bricks only: the run's part of durationMin, instead of the default for that duration.
+  brickRunMin: z.int().min(1).max(60).optional(),
+  // Easy minutes that become tempo, as far as they fit.
   extraHardMin: z.int().min(1).max(60).optional(),
   // Exercises that load these sports are dropped.
   injuredSports: z.array(z.enum(TRIATHLON_SPORTS)).max(3).optional(),

@@ -1,14 +1,12 @@
 // Builds a session's content from its prescription. The result depends on nothing else.
 import { buildBrickSteps } from './builders/brickSteps.js';
-import {
-  buildExerciseSteps,
-  buildStrengthBlockSteps,
-  hasInjuredExercise,
-} from './builders/exerciseSteps.js';
+import { calculateSecondPartMin } from './builders/durations.js';
+import { buildExerciseSteps, buildStrengthBlockSteps } from './builders/exerciseSteps.js';
+import { loadsInjuredSport } from './builders/injuredExercises.js';
 import { buildSwimSteps } from './builders/swimSteps.js';
 import { buildTimedSteps } from './builders/timedSteps.js';
 import { getTemplate } from './catalog.js';
-import { calculateTotals } from './load.js';
+import { calculateTotals, MAX_EASY_ZONE } from './load.js';
 import { EXTRA_TEMPO } from './templates/enduranceDefaults.js';
 
 const STEP_BUILDERS = {
@@ -20,12 +18,13 @@ const STEP_BUILDERS = {
   dryland: buildExerciseSteps,
 };
 
-/** The strength block gains one set of each exercise at each of these session durations. */
-const STRENGTH_BLOCK_STARTS_MIN = [15, 40];
+const BRICK_LEG_NAMES = { bike: 'ride', run: 'run' };
 
-function buildStrengthBlock({ durationMin, level, injuredSports }) {
-  const setCount = STRENGTH_BLOCK_STARTS_MIN.filter((startMin) => durationMin >= startMin).length;
-  return setCount > 0 ? buildStrengthBlockSteps({ setCount, level, injuredSports }) : null;
+const STRENGTH_BLOCK_STARTS_MIN = [10, 35];
+
+function getStrengthBlockMin(template, { hasStrengthBlock, durationMin }) {
+  const hasBlock = hasStrengthBlock && STEP_BUILDERS[template.sport] !== buildExerciseSteps;
+  return hasBlock ? calculateSecondPartMin(durationMin, STRENGTH_BLOCK_STARTS_MIN) : 0;
 }
 
 function annotateWorkout(workout, titleSuffix, note) {
@@ -34,8 +33,9 @@ function annotateWorkout(workout, titleSuffix, note) {
 }
 
 function createWorkout(template, steps) {
-  const { sport, title, description, zone } = template;
+  const { sport, title, description } = template;
   const { load, hardSec, distanceM } = calculateTotals(steps);
+  const zone = hardSec > 0 ? template.zone : Math.min(template.zone, MAX_EASY_ZONE);
   const workout = { sport, title, description, zone, steps, load, hardMin: hardSec / 60 };
   if (sport === 'swim') workout.distanceM = distanceM;
   if (template.purpose === 'test') workout.testSport = sport;
@@ -44,30 +44,36 @@ function createWorkout(template, steps) {
 
 // Returns null when the template is above maxZone or its main set does not fit.
 function buildFromTemplate(template, prescription) {
-  const { maxZone, injuredSports } = prescription;
-  if (maxZone && template.isHard) return null;
+  const { easyLegs, injuredSports } = prescription;
+  const isEasyOnly = prescription.maxZone || easyLegs?.length === 2;
+  if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
 
-  const hasBlock = prescription.hasStrengthBlock && !template.main;
-  const blockSteps = hasBlock ? buildStrengthBlock(prescription) : null;
-  const blockSec = blockSteps ? calculateTotals(blockSteps).durationSec : 0;
-  const extraHardMin = maxZone || template.purpose === 'test' ? 0 : prescription.extraHardMin;
+  const blockMin = getStrengthBlockMin(template, prescription);
+  const extraHardMin = isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin;
   const steps = STEP_BUILDERS[template.sport](template, {
-    durationSec: prescription.durationMin * 60 - blockSec,
+    durationSec: (prescription.durationMin - blockMin) * 60,
     level: prescription.level,
     swimPaceSec: prescription.swimPaceSec,
     raceSwimM: prescription.raceSwimM,
+    brickRunMin: prescription.brickRunMin,
+    easyLegs,
     extraHardMin,
     injuredSports,
   });
   if (!steps) return null;
+  if (blockMin > 0) steps.push(...buildStrengthBlockSteps(blockMin, prescription));
 
-  const workout = createWorkout(template, blockSteps ? steps.concat(blockSteps) : steps);
+  const workout = createWorkout(template, steps);
   if (extraHardMin && steps.some((step) => step.label === EXTRA_TEMPO.label)) {
     workout.zone = Math.max(workout.zone, EXTRA_TEMPO.zone);
     annotateWorkout(workout, '+ tempo', 'This time, some of the easy minutes are at tempo.');
   }
-  if (blockSteps) annotateWorkout(workout, '+ strength', 'Finish with a short bodyweight block.');
-  if (injuredSports && hasInjuredExercise(template, injuredSports)) {
+  if (easyLegs?.length === 1 && template.isHard) {
+    const legName = BRICK_LEG_NAMES[easyLegs[0]];
+    annotateWorkout(workout, `(easy ${legName})`, `This time, keep the whole ${legName} easy.`);
+  }
+  if (blockMin > 0) annotateWorkout(workout, '+ strength', 'Finish with a short bodyweight block.');
+  if (injuredSports && template.main?.some((entry) => loadsInjuredSport(entry, injuredSports))) {
     annotateWorkout(workout, '(adapted)', 'Exercises that load your niggle are swapped out.');
   }
   return workout;

@@ -7,9 +7,11 @@ import uniqBy from 'lodash/uniqBy.js';
 import { formatDistance, formatDuration, formatMinutesSeconds } from '../format.js';
 import { describeTarget } from '../zones/describeTarget.js';
 import { getZoneRange } from '../zones/zoneRanges.js';
-import { calculateSwimSec } from './builders/swimSteps.js';
+import { calculateSwimSec } from './builders/swimPacing.js';
 import { getExercise } from './exerciseCatalog.js';
 import { calculateTotals } from './load.js';
+
+const MAX_CLOCKED_SWIM_M = 400;
 
 /** Formats 45 as "45 s", 90 as "90 s", 120 as "2 min" and 150 as "2 min 30 s". */
 function formatStepDuration(durationSec) {
@@ -36,7 +38,10 @@ function describeAmount(step) {
 function describeEffort(step, { cssSecPer100m }) {
   const isPacedSwim = step.distanceM && cssSecPer100m && step.targetZone > 1 && !step.targetText;
   if (!isPacedSwim) return describeAmount(step);
-  return `${describeAmount(step)} at ${formatMinutesSeconds(calculateSwimSec(step, cssSecPer100m))}`;
+  const swimSec = calculateSwimSec(step, cssSecPer100m);
+  return step.distanceM > MAX_CLOCKED_SWIM_M
+    ? `${describeAmount(step)} in about ${formatDuration(swimSec / 60)}`
+    : `${describeAmount(step)} at ${formatMinutesSeconds(swimSec)}`;
 }
 
 function describeLabelledAmount(step) {
@@ -55,16 +60,16 @@ function describeWork({ repeatCount }, efforts, thresholds) {
 
 function describeExerciseTarget({ exerciseId, repetitionCount, targetZone }) {
   const { movementPattern, noBandAlternative } = getExercise(exerciseId);
-  if (movementPattern === 'mobility') return 'Gentle, to warm up';
+  if (movementPattern === 'mobility') return 'Slow and gentle';
   if (noBandAlternative) return describeTarget({ sport: 'dryland', zone: targetZone }, {});
   const isLift = repetitionCount && movementPattern !== 'core';
-  return isLift ? 'Finish with 2 or 3 to spare' : 'Stop if your form slips';
+  return isLift ? 'Finish with 2 or 3 repetitions to spare' : 'Stop if your form slips';
 }
 
 function describeStepTarget(step, sport, thresholds) {
+  if (step.targetText) return step.targetText;
   if (step.exerciseId) return describeExerciseTarget(step);
-  const { targetText, targetZone: zone, raceGoal } = step;
-  return targetText ?? describeTarget({ sport, zone, raceGoal }, thresholds);
+  return describeTarget({ sport, zone: step.targetZone, raceGoal: step.raceGoal }, thresholds);
 }
 
 function describeTargets(efforts, sport, thresholds) {

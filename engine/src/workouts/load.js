@@ -1,4 +1,5 @@
 // Totals over steps. A step is `{ durationSec, targetZone }` or a repeat, `{ repeatCount, steps }`.
+import mapValues from 'lodash/mapValues.js';
 
 /** By zone. */
 export const INTENSITY_FACTORS = { 1: 0.55, 2: 0.7, 3: 0.85, 4: 1, 5: 1.1 };
@@ -9,6 +10,8 @@ export const MAX_EASY_ZONE = 2;
 export function calculateIntensityLoad(durationSec, intensityFactor) {
   return (durationSec / 3600) * intensityFactor * intensityFactor * 100;
 }
+
+const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
 
 function addSteps(totals, steps, repeatCount) {
   // An indexed loop is several times faster than for...of on a runtime with no JIT.
@@ -21,7 +24,7 @@ function addSteps(totals, steps, repeatCount) {
     const { targetZone, distanceM } = step;
     const durationSec = repeatCount * step.durationSec;
     totals.durationSec += durationSec;
-    totals.load += calculateIntensityLoad(durationSec, INTENSITY_FACTORS[targetZone]);
+    totals.load += durationSec * LOADS_PER_SEC[targetZone];
     if (targetZone > MAX_EASY_ZONE) totals.hardSec += durationSec;
     if (distanceM) totals.distanceM += repeatCount * distanceM;
   }

@@ -1,4 +1,4 @@
-import { calculateMinSwimSec } from './builders/swimSteps.js';
+import { getPacedTemplate } from './builders/swimPacing.js';
 import { getTemplate } from './catalog.js';
 
 const DURATION_INCREMENT_MIN = 5;
@@ -13,6 +13,7 @@ export function getMinDurationMin(prescription) {
   if (template.sport !== 'swim' || !FIXED_DISTANCE_PURPOSES.includes(template.purpose)) {
     return template.minDurationMin;
   }
-  const exactMin = calculateMinSwimSec(template, prescription) / 60;
+  const { warmUp, sets, coolDown } = getPacedTemplate(template, prescription);
+  const exactMin = (warmUp.durationSec + sets[0].durationSec + coolDown.durationSec) / 60;
   return Math.ceil(exactMin / DURATION_INCREMENT_MIN) * DURATION_INCREMENT_MIN;
 }

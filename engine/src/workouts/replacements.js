@@ -3,6 +3,7 @@ import omit from 'lodash/omit.js';
 
 import { getBrickRunMin } from './builders/brickSteps.js';
 import { getTemplate } from './catalog.js';
+import { MAX_EASY_ZONE } from './load.js';
 
 const EASY_TEMPLATE_IDS = {
   swim: 'swim-easy',
@@ -27,14 +28,16 @@ export function createEasyPrescription(sport, durationMin, { swimPaceSec } = {})
 
 /** Returns the legs of a brick as two sessions: the same ride, and an easy run with a warm-up. */
 export function splitBrick(prescription) {
-  const runMin = getBrickRunMin(prescription.durationMin);
-  const rideMin = prescription.durationMin - runMin;
-  const { rideTemplateId } = getTemplate(prescription.templateId);
-  const runFields = omit(prescription, 'extraHardMin');
-  return {
-    bike: { ...prescription, templateId: rideTemplateId, durationMin: rideMin },
-    run: { ...runFields, templateId: EASY_TEMPLATE_IDS.run, durationMin: runMin },
+  const runMin = getBrickRunMin(prescription);
+  const { bike: ride, run } = getTemplate(prescription.templateId).legs;
+  const rideFields = omit(prescription, ['brickRunMin', 'easyLegs']);
+  const runFields = omit(rideFields, 'extraHardMin');
+  const legs = {
+    bike: { ...rideFields, templateId: ride.id, durationMin: prescription.durationMin - runMin },
+    run: { ...runFields, templateId: run.easyTemplateId, durationMin: runMin },
   };
+  for (const sport of prescription.easyLegs ?? []) legs[sport].maxZone = MAX_EASY_ZONE;
+  return legs;
 }
 
 /** Returns an open-water swim with the purpose and duration of a dryland prescription. */

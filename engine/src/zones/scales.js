@@ -1,6 +1,7 @@
 // A scale converts an intensity relative to a threshold into a value that the athlete can read.
 // `boundaries` are the four relative intensities between the five zones, easiest first.
 import { formatMinutesSeconds } from '../format.js';
+import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
 function multiplyThreshold(threshold, factor) {
   return Math.round(threshold * factor);
@@ -24,7 +25,7 @@ export const SPORT_SCALES = {
   // Seconds per 100 m added to CSS.
   swim: {
     ...PACE_SCALE,
-    field: 'cssSecPer100m',
+    field: THRESHOLD_FIELDS.swim,
     unit: '/100 m',
     boundaries: [15, 8, 3, -2],
     calculateValue: (cssSecPer100m, offsetSec) => cssSecPer100m + offsetSec,
@@ -33,21 +34,21 @@ export const SPORT_SCALES = {
   bike: {
     ...OUTPUT_SCALE,
     metric: 'power',
-    field: 'ftpW',
+    field: THRESHOLD_FIELDS.bike,
     unit: ' W',
     boundaries: [0.56, 0.76, 0.91, 1.05],
   },
   // Multiples of threshold pace.
   run: {
     ...PACE_SCALE,
-    field: 'runThresholdSecPerKm',
+    field: THRESHOLD_FIELDS.run,
     unit: '/km',
     boundaries: [1.29, 1.14, 1.06, 0.99],
     calculateValue: multiplyThreshold,
   },
 };
 
-const HEART_RATE_SCALE = {
+export const HEART_RATE_SCALE = {
   ...OUTPUT_SCALE,
   metric: 'heartRate',
   field: 'thresholdHr',

@@ -1,6 +1,6 @@
 import { CommandError } from '../errors.js';
 import { LIMITS } from '../schemas/fields.js';
-import { SPORT_SCALES } from './scales.js';
+import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
 const FTP_SHARE_OF_TEST_POWER = 0.95;
 
@@ -15,7 +15,7 @@ const THRESHOLD_FORMULAS = {
 
 /** Returns the profile field and the value that a threshold test of sport gives. */
 export function calculateTestThreshold(sport, testResult) {
-  const { field } = SPORT_SCALES[sport];
+  const field = THRESHOLD_FIELDS[sport];
   const { min, max } = LIMITS[field];
   const value = Math.round(THRESHOLD_FORMULAS[sport](testResult));
   if (value >= min && value <= max) return { field, value };

@@ -24,7 +24,8 @@ function calculateZoneRange(scale, thresholds, zone) {
  * RPE. `heartRateText` accompanies a pace or power range when thresholdHr is known.
  */
 export function getZoneRange({ sport, zone }, thresholds) {
-  const [range = getRpeRange(zone), heartRateRange] = [
+  const rpeRange = getRpeRange(zone);
+  const [range = rpeRange, heartRateRange] = [
     findSportScale(sport, thresholds),
     findHeartRateScale(sport, thresholds),
   ]
@@ -33,6 +34,7 @@ export function getZoneRange({ sport, zone }, thresholds) {
   return {
     zone,
     name: ZONES[zone - 1].name,
+    rpeText: rpeRange.text,
     ...range,
     ...(heartRateRange && { heartRateText: heartRateRange.text }),
   };

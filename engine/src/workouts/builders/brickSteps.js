@@ -1,39 +1,44 @@
-// Builds the steps of a brick: a ride, then a run. Each step carries the sport of its leg.
-import clamp from 'lodash/clamp.js';
-import sumBy from 'lodash/sumBy.js';
-
+// Builds the steps of a brick: a ride, then a run. Each top-level step carries its leg's sport.
 import { getTemplate } from '../catalog.js';
+import { calculateSecondPartMin } from './durations.js';
 import { buildTimedSteps } from './timedSteps.js';
 
 const MIN_RUN_MIN = 10;
-const RUN_INCREMENT_MIN = 5;
-
-// After each of these session durations, the next five minutes go to the run. Neither leg ever
-// shrinks as the session grows, and both are multiples of five when the session is.
 const RUN_INCREMENT_STARTS_MIN = [60, 90, 120, 150];
 
-export function getBrickRunMin(durationMin) {
-  const addedMin = sumBy(RUN_INCREMENT_STARTS_MIN, (startMin) =>
-    clamp(durationMin - startMin, 0, RUN_INCREMENT_MIN),
-  );
+// The run needs no warm-up, so more of it can be at race pace than in a run of its own.
+const RUN_HARD_SHARE_FACTOR = 1.5;
+
+export function getBrickRunMin({ durationMin, brickRunMin }) {
+  if (brickRunMin) return Math.min(brickRunMin, durationMin - 1);
+  const addedMin = calculateSecondPartMin(durationMin, RUN_INCREMENT_STARTS_MIN);
   return Math.min(MIN_RUN_MIN + addedMin, Math.floor(durationMin / 2));
 }
 
-function assignSport(steps, sport) {
-  return steps.map((step) =>
-    step.steps ? { ...step, sport, steps: assignSport(step.steps, sport) } : { ...step, sport },
-  );
+function buildLeg(template, sport, options) {
+  const isEasy = template.isHard && options.easyLegs?.includes(sport);
+  const { legs } = isEasy ? getTemplate(template.easyTemplateId) : template;
+  return buildTimedSteps(legs[sport], options)?.map((step) => ({ sport, ...step }));
 }
 
 /** Returns steps that last durationSec, or null when the main set of either leg does not fit. */
-export function buildBrickSteps(template, { durationSec, level, extraHardMin }) {
-  const runSec = getBrickRunMin(durationSec / 60) * 60;
-  const rideOptions = { durationSec: durationSec - runSec, level, extraHardMin };
-  const rideSteps = buildTimedSteps(getTemplate(template.rideTemplateId), rideOptions);
-  const runSteps = buildTimedSteps(template.run, { durationSec: runSec, level });
+export function buildBrickSteps(template, options) {
+  const { durationSec, level, brickRunMin, easyLegs } = options;
+  const runSec = getBrickRunMin({ durationMin: durationSec / 60, brickRunMin }) * 60;
+  const rideSteps = buildLeg(template, 'bike', {
+    durationSec: durationSec - runSec,
+    level,
+    easyLegs,
+    extraHardMin: easyLegs?.includes('bike') ? 0 : options.extraHardMin,
+  });
+  const runSteps = buildLeg(template, 'run', {
+    durationSec: runSec,
+    level,
+    easyLegs,
+    hardShareFactor: RUN_HARD_SHARE_FACTOR,
+  });
   if (!rideSteps || !runSteps) return null;
 
-  const steps = assignSport(rideSteps, 'bike');
-  if (steps.length > 1) steps[steps.length - 1].label = 'Spin easy, then change shoes';
-  return steps.concat(assignSport(runSteps, 'run'));
+  if (rideSteps.length > 1) rideSteps[rideSteps.length - 1].label = 'Spin easy, then change shoes';
+  return rideSteps.concat(runSteps);
 }

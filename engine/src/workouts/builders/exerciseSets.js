@@ -1,11 +1,15 @@
 // Turns a template's exercise entry into one set at a level. A set always takes the entry's
 // `setSec`: its work lasts as long as its repetitions need, and the remainder is rest.
+import memoize from 'lodash/memoize.js';
+
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
-import { createRestStep } from './sets.js';
+import { roundToNearest } from './durations.js';
+import { createRestStep, createSet } from './sets.js';
 
 const HARDER_VARIATION_LEVEL = 7;
 const LIGHTENED_SHARE = 0.75;
+const LIGHTENED_TARGET = 'Light this week: finish with plenty to spare';
 const WORK_INCREMENT_SEC = 5;
 
 /** The position within an entry's range, by level. It restarts with the harder variation. */
@@ -19,7 +23,13 @@ function interpolateRange(range, level, isHard) {
 }
 
 function roundWorkSec(durationSec) {
-  return Math.round(durationSec / WORK_INCREMENT_SEC) * WORK_INCREMENT_SEC;
+  return roundToNearest(durationSec, WORK_INCREMENT_SEC);
+}
+
+// Long sets are counted in twos or fives.
+function roundRepetitions(count) {
+  if (count > 20) return roundToNearest(count, 5);
+  return roundToNearest(count, count > 15 ? 2 : 1);
 }
 
 function createWorkStep(entry, level) {
@@ -33,14 +43,23 @@ function createWorkStep(entry, level) {
   if (entry.holdSec) {
     return { label, durationSec: sideCount * roundWorkSec(amount), targetZone, exerciseId };
   }
-  const repetitionCount = Math.round(amount);
+  const repetitionCount = roundRepetitions(amount);
   const durationSec = roundWorkSec(sideCount * repetitionCount * exercise.repetitionSec);
   return { label, durationSec, targetZone, exerciseId, repetitionCount };
 }
 
-export function createExerciseSet(entry, level) {
+function createExerciseSet(entry, level) {
   const workStep = createWorkStep(entry, level);
-  const steps = [workStep, createRestStep('Rest', entry.setSec - workStep.durationSec)];
-  const hardSec = workStep.targetZone > MAX_EASY_ZONE ? workStep.durationSec : 0;
-  return { label: workStep.label, steps, durationSec: entry.setSec, hardSec };
+  if (level === 0 && workStep.targetZone <= MAX_EASY_ZONE) workStep.targetText = LIGHTENED_TARGET;
+  const restStep = createRestStep('Rest', entry.setSec - workStep.durationSec);
+  return createSet(workStep.label, [workStep, restStep]);
+}
+
+// A plan builds each entry many times at the same level.
+const SET_GETTERS_BY_LEVEL = RANGE_POSITIONS.map((_, level) =>
+  memoize((entry) => createExerciseSet(entry, level)),
+);
+
+export function getExerciseSets(entries, level) {
+  return entries.map((entry) => SET_GETTERS_BY_LEVEL[level](entry));
 }

@@ -2,13 +2,10 @@
 import range from 'lodash/range.js';
 
 import { getExercise } from '../exerciseCatalog.js';
-import {
-  INJURY_REPLACEMENTS,
-  MOBILITY_REPLACEMENTS,
-  STRENGTH_BLOCK,
-} from '../templates/exerciseBlocks.js';
-import { createExerciseSet } from './exerciseSets.js';
-import { appendSet, fitRepetitions } from './sets.js';
+import { STRENGTH_BLOCK } from '../templates/exerciseBlocks.js';
+import { getExerciseSets } from './exerciseSets.js';
+import { replaceInjuredExercises } from './injuredExercises.js';
+import { appendSet, fitUnits } from './sets.js';
 
 const MOBILITY_EXERCISE_SEC = 60;
 const MAX_MOBILITY_SHARE = 0.25;
@@ -30,40 +27,17 @@ const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
   ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
 ]);
 
-function isLoadingInjury({ exerciseId }, injuredSports) {
-  return getExercise(exerciseId).loadedSports.some((sport) => injuredSports.includes(sport));
-}
-
-/** Tells whether injuredSports rule out any of a template's main exercises. */
-export function hasInjuredExercise({ main }, injuredSports) {
-  return Boolean(main?.some((entry) => isLoadingInjury(entry, injuredSports)));
-}
-
-// Each entry that loads an injured sport gives way to the next unused replacement, if any is left.
-function replaceInjuredEntries(blocks, replacements, injuredSports) {
-  if (!injuredSports) return blocks;
-  const usedIds = blocks.flat().map((entry) => entry.exerciseId);
-  const unusedEntries = replacements.filter(
-    (entry) => !usedIds.includes(entry.exerciseId) && !isLoadingInjury(entry, injuredSports),
-  );
-  return blocks.map((entries) =>
-    entries
-      .map((entry) => (isLoadingInjury(entry, injuredSports) ? unusedEntries.shift() : entry))
-      .filter(Boolean),
-  );
-}
-
 function createMobilityStep({ exerciseId }) {
-  const label = getExercise(exerciseId).name;
+  const label = `Warm-up: ${getExercise(exerciseId).name}`;
   return { label, durationSec: MOBILITY_EXERCISE_SEC, targetZone: 1, exerciseId };
 }
 
 /** Appends as many sets of entries as fit in maxSec, and returns their duration. */
 function appendExercises(steps, entries, { level, maxSec, maxSetCount }) {
-  const sets = entries.map((entry) => createExerciseSet(entry, level));
-  const limits = { repetitionCount: sets.length * maxSetCount, maxSec, maxHardSec: Infinity };
-  const { repeatCounts, durationSec } = fitRepetitions(sets, SET_ORDERS[sets.length], limits);
-  sets.forEach((set, setIndex) => appendSet(steps, set, repeatCounts[setIndex]));
+  const sets = getExerciseSets(entries, level);
+  const limits = { unitCount: sets.length * maxSetCount, maxSec, maxHardSec: Infinity };
+  const { unitCounts, durationSec } = fitUnits(sets, SET_ORDERS[sets.length], limits);
+  sets.forEach((set, setIndex) => appendSet(steps, set, unitCounts[setIndex]));
   return durationSec;
 }
 
@@ -73,22 +47,16 @@ function appendCoolDown(steps, durationSec) {
     const label = 'Gentle movement of your choice';
     steps.push({ label, durationSec: durationSec - stretchSec, targetZone: 1 });
   }
-  if (stretchSec > 0) steps.push({ label: 'Stretch', durationSec: stretchSec, targetZone: 1 });
+  if (stretchSec > 0)
+    steps.push({ label: 'Cool-down stretch', durationSec: stretchSec, targetZone: 1 });
 }
 
 /** Returns steps that last durationSec. */
 export function buildExerciseSteps(template, { durationSec, level, injuredSports }) {
   const { mainShare, maxMainSetCount, maxCoreSetCount, minStretchSec } = LAYOUTS[template.sport];
-  const [mobility] = replaceInjuredEntries(
-    [template.mobility],
-    MOBILITY_REPLACEMENTS,
-    injuredSports,
-  );
-  const [main, core] = replaceInjuredEntries(
-    [template.main, template.core],
-    INJURY_REPLACEMENTS,
-    injuredSports,
-  );
+  const { mobility, main, core } = injuredSports
+    ? replaceInjuredExercises(template, injuredSports)
+    : template;
 
   const mobilityCount = Math.floor((durationSec * MAX_MOBILITY_SHARE) / MOBILITY_EXERCISE_SEC);
   const steps = mobility.slice(0, mobilityCount).map(createMobilityStep);
@@ -107,10 +75,14 @@ export function buildExerciseSteps(template, { durationSec, level, injuredSports
   return steps;
 }
 
-/** Returns the bodyweight block that ends an easy session: setCount sets of each exercise. */
-export function buildStrengthBlockSteps({ setCount, level, injuredSports }) {
-  const [entries] = replaceInjuredEntries([STRENGTH_BLOCK], INJURY_REPLACEMENTS, injuredSports);
+/** Returns the bodyweight block that ends an easy session. Each minute holds one set. */
+export function buildStrengthBlockSteps(blockMin, { level, injuredSports }) {
+  const entries = injuredSports
+    ? replaceInjuredExercises({ main: STRENGTH_BLOCK }, injuredSports).main
+    : STRENGTH_BLOCK;
   const steps = [];
-  entries.forEach((entry) => appendSet(steps, createExerciseSet(entry, level), setCount));
+  getExerciseSets(entries, level).forEach((set, setIndex) => {
+    appendSet(steps, set, Math.ceil((blockMin - setIndex) / entries.length));
+  });
   return steps;
 }

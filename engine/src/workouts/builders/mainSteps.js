@@ -1,65 +1,65 @@
 // Fills the time between the warm-up and the cool-down of a swim, ride or run.
-import { appendSet, fitRepetitions, roundDown } from './sets.js';
+import { roundDown } from './durations.js';
+import { appendFiller, appendSet, fitUnits } from './sets.js';
 
 const MAX_LEVEL = 9;
-const LIGHTENED_REPETITION_SHARE = 0.6;
+const LIGHTENED_UNIT_SHARE = 0.6;
 const LEAD_INCREMENT_SEC = 300;
+const TEMPO_LEAD_SHARE = 0.5;
+
+/** Less easy time than this is not worth a step of its own. */
+export const MIN_FILLER_SEC = 180;
+
+// Easy time beyond this goes to the long filler, if there is one, so that no set is endless.
+const MAX_FILLER_SEC = 900;
 
 /** The greatest share of a session in zones 3 to 5, by level. */
 const MAX_HARD_SHARES = [0.18, 0.28, 0.295, 0.31, 0.325, 0.34, 0.355, 0.37, 0.385, 0.4];
 
-function getRepetitionCount({ baseRepetitionCount, repetitionOrder }, level) {
-  if (level === 0) return Math.ceil(baseRepetitionCount * LIGHTENED_REPETITION_SHARE);
-  const addedCount = repetitionOrder.length - baseRepetitionCount;
-  return baseRepetitionCount + Math.round((addedCount * (level - 1)) / (MAX_LEVEL - 1));
+function getUnitCount({ baseUnitCount, unitOrder }, level) {
+  if (level === 0) return Math.ceil(baseUnitCount * LIGHTENED_UNIT_SHARE);
+  const addedCount = unitOrder.length - baseUnitCount;
+  return baseUnitCount + Math.round((addedCount * (level - 1)) / (MAX_LEVEL - 1));
 }
 
-// At any level, the first repetition may take the share of the highest level.
-function getMaxHardSec({ purpose }, sets, level, durationSec) {
-  if (purpose === 'test' || sets.length === 0) return Infinity;
+// At any level, the first unit may take the share of the highest level.
+function getMaxHardSec({ purpose, isHard, sets }, level, durationSec) {
+  if (purpose === 'test' || !isHard) return Infinity;
   const firstHardSec = Math.min(sets[0].hardSec, MAX_HARD_SHARES[MAX_LEVEL] * durationSec);
   return Math.max(firstHardSec, MAX_HARD_SHARES[level] * durationSec);
 }
 
-function countTempoRepetitions(tempoSet, extraHardMin, maxSec) {
-  if (!extraHardMin) return 0;
-  const requestedCount = Math.round((extraHardMin * 60) / tempoSet.hardSec);
-  return Math.min(requestedCount, Math.floor(maxSec / tempoSet.durationSec));
-}
-
-/** Appends the repetitions of set that fit in maxSec, and returns their duration. */
-export function appendFiller(steps, set, maxSec) {
-  const durationSec = roundDown(maxSec, set.durationSec);
-  appendSet(steps, set, durationSec / set.durationSec);
-  return durationSec;
+// Returns the duration of the tempo units that come nearest to extraHardMin within maxSec.
+function getTempoSec({ durationSec, hardSec }, extraHardMin, maxSec) {
+  const requestedSec = Math.round((extraHardMin * 60) / hardSec) * durationSec;
+  return Math.min(requestedSec, roundDown(Math.max(0, maxSec), durationSec));
 }
 
 /**
  * Appends easy lead time, the main sets, any extra tempo and easy filler, within availableSec.
- * Returns the seconds left over, or null when not one repetition of the main sets fits.
+ * Returns the seconds left over, or null when not one unit of the main sets fits.
  */
-export function appendMainSteps(steps, template, parts, options) {
-  const { sets, leadSet, tempoSet, filler } = parts;
-  const { level, extraHardMin, durationSec, availableSec } = options;
-  if (availableSec < 0) return null;
+export function appendMainSteps(steps, template, availableSec, options) {
+  const { sets, leadSet, tempoSet, longFiller, filler } = template;
+  const { level, extraHardMin, durationSec, hardShareFactor = 1 } = options;
 
   // Extra tempo may displace easy sets, but never hard ones.
-  const reservedCount = template.isHard
-    ? 0
-    : countTempoRepetitions(tempoSet, extraHardMin, availableSec);
-  const main = fitRepetitions(sets, template.repetitionOrder, {
-    repetitionCount: getRepetitionCount(template, level),
-    maxSec: availableSec - reservedCount * tempoSet.durationSec,
-    maxHardSec: getMaxHardSec(template, sets, level, durationSec),
+  const reservedSec =
+    extraHardMin && !template.isHard ? getTempoSec(tempoSet, extraHardMin, availableSec) : 0;
+  const main = fitUnits(sets, template.unitOrder, {
+    unitCount: getUnitCount(template, level),
+    maxSec: availableSec - reservedSec,
+    maxHardSec: getMaxHardSec(template, level, durationSec * hardShareFactor),
   });
   if (sets.length > 0 && main.durationSec === 0) return null;
 
   let easySec = availableSec - main.durationSec;
-  const tempoCount = countTempoRepetitions(tempoSet, extraHardMin, easySec);
-  easySec -= tempoCount * tempoSet.durationSec;
-  const leadSec = roundDown(easySec * template.leadShare, LEAD_INCREMENT_SEC);
-  easySec -= appendFiller(steps, leadSet, leadSec);
-  sets.forEach((set, setIndex) => appendSet(steps, set, main.repeatCounts[setIndex]));
-  appendSet(steps, tempoSet, tempoCount);
-  return easySec - appendFiller(steps, filler, easySec);
+  const tempoSec = extraHardMin ? getTempoSec(tempoSet, extraHardMin, easySec) : 0;
+  easySec -= tempoSec;
+  const leadShare = Math.max(template.leadShare, tempoSec > 0 ? TEMPO_LEAD_SHARE : 0);
+  easySec -= appendFiller(steps, leadSet, roundDown(easySec * leadShare, LEAD_INCREMENT_SEC));
+  sets.forEach((set, setIndex) => appendSet(steps, set, main.unitCounts[setIndex]));
+  appendFiller(steps, tempoSet, tempoSec);
+  if (longFiller) easySec -= appendFiller(steps, longFiller, easySec - MAX_FILLER_SEC);
+  return easySec < MIN_FILLER_SEC ? easySec : easySec - appendFiller(steps, filler, easySec);
 }

@@ -119,6 +119,7 @@ export const BIKE_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'bike' }, [
   {
     ...LONG_RIDE,
     id: 'bike-long-rolling',
+    isStrenuous: true,
     title: 'Long ride with easy climbs',
     description:
       'Use gentle hills or a bigger gear. Stay seated, breathe easily and eat after an hour.',

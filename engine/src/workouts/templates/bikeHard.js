@@ -94,7 +94,7 @@ export const BIKE_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     purpose: 'threshold',
     title: 'Descending threshold ladder',
     description: 'The efforts get shorter as your legs tire. Keep the same power throughout.',
-    durationsMin: [50, 120],
+    durationsMin: [55, 120],
     levels: [2, 9],
     sets: [
       { label: 'Long', counts: [1, 1], workMin: 7, zone: 4, restMin: 3 },

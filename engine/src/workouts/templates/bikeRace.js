@@ -99,9 +99,16 @@ export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     goal: 'full',
     title: 'Long ride at full-distance effort',
     description: `Use the kit and the position that you will race in. ${FUELLING_NOTE}`,
-    durationsMin: [55, 360],
+    durationsMin: [30, 360],
     sets: [
-      { ...RACE_EFFORT, counts: [2, 7], workMin: 30, restMin: 2, restLabel: 'Sitting up to eat' },
+      {
+        label: 'Race effort with rises',
+        counts: [4, 12],
+        efforts: [
+          { ...RACE_EFFORT, workMin: 12 },
+          { label: 'Rise', workMin: 3, zone: 3 },
+        ],
+      },
     ],
   },
   {
@@ -122,6 +129,9 @@ export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     durationsMin: [15, 40],
     warmUp: SHORT_WARM_UP,
     leadShare: 0.7,
-    sets: [{ ...RACE_EFFORT, counts: [3, 4], workSec: 90, restSec: 90 }],
+    sets: [
+      { ...RACE_EFFORT, counts: [3, 4], workSec: 90, restSec: 90 },
+      { label: 'Pick-ups', counts: [2, 3], workSec: 20, zone: 4, restSec: 40 },
+    ],
   })),
 ]);

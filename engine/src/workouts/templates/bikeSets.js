@@ -6,7 +6,7 @@ export const BIKE_WARM_UP = [
   { label: 'Build, with three short fast spins', workMin: 5, zone: 2 },
 ];
 
-export const FUELLED_RIDING = { label: 'Steady, eating every 20 minutes', workMin: 1, zone: 2 };
+export const FUELLED_RIDING = { label: 'Steady riding and fuelling', workMin: 1, zone: 2 };
 
 export const FUELLING_NOTE =
-  'Practise race fuelling: about 60 g of carbohydrate and a bottle an hour.';
+  'Practise race fuelling: a bottle and about 60 g of carbohydrate an hour, some every 20 minutes.';

@@ -27,7 +27,10 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
       'Heavy legs after the ride are normal, and they pass. Practise fuelling as you ride.',
     durationsMin: [25, 360],
     rideTemplateId: 'bike-long-fuelling',
-    run: { filler: { ...RUN_WALK_SET, label: 'Run-walk off the bike', workMin: 3 } },
+    run: {
+      easyTemplateId: 'run-walk-4-1',
+      filler: { ...RUN_WALK_SET, label: 'Run-walk off the bike', workMin: 3 },
+    },
   },
   {
     id: 'brick-quick-feet',
@@ -46,7 +49,7 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     description: 'Change quickly and go straight to race pace. Practise fuelling on the bike.',
     durationsMin: [40, 360],
     rideTemplateId: 'bike-long-sprint',
-    run: { sets: [{ ...RACE_PACE, counts: [2, 4], workMin: 2, restMin: 1 }] },
+    run: { sets: [{ ...RACE_PACE, counts: [3, 5], workMin: 2, restMin: 1 }] },
   },
   {
     id: 'brick-olympic',
@@ -56,7 +59,7 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     description: `Check your pace early in the run: it is faster than it feels. ${FUELLING_NOTE}`,
     durationsMin: [40, 360],
     rideTemplateId: 'bike-long-olympic',
-    run: { sets: [{ ...RACE_PACE, counts: [1, 3], workMin: 4, restMin: 1 }] },
+    run: { sets: [{ ...RACE_PACE, counts: [2, 4], workMin: 4, restMin: 1 }] },
   },
   {
     id: 'brick-half',
@@ -66,7 +69,7 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     description: `If race pace is a strain on the run, the ride was too hard. ${FUELLING_NOTE}`,
     durationsMin: [50, 360],
     rideTemplateId: 'bike-long-half',
-    run: { leadShare: 0.5, sets: [{ ...RACE_PACE, counts: [2, 6], workMin: 2 }] },
+    run: { leadShare: 0.5, sets: [{ ...RACE_PACE, counts: [2, 4], workMin: 4 }] },
   },
   {
     id: 'brick-full',
@@ -74,10 +77,10 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     goal: 'full',
     title: 'Full-distance race rehearsal',
     description: `Race kit, race food and race patience. ${FUELLING_NOTE}`,
-    durationsMin: [65, 360],
+    durationsMin: [40, 360],
     rideTemplateId: 'bike-long-full',
     run: {
-      sets: [{ ...RACE_PACE, counts: [2, 4], workMin: 5, restMin: 1, restLabel: 'Walk and drink' }],
+      sets: [{ ...RACE_PACE, counts: [3, 5], workMin: 5 }],
     },
   },
   {
@@ -88,6 +91,6 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     description: `Finish the ride firmly and carry that effort into the run. ${FUELLING_NOTE}`,
     durationsMin: [35, 360],
     rideTemplateId: 'bike-long-tempo-finish',
-    run: { sets: [{ label: 'Run at tempo', counts: [2, 5], workMin: 2, zone: 3 }] },
+    run: { sets: [{ label: 'Run at tempo', counts: [2, 3], workMin: 4, zone: 3 }] },
   },
 ]);

@@ -11,10 +11,13 @@ export const ENDURANCE_DEFAULTS = {
     equipment: ['pool'],
     easyTemplateId: 'swim-easy',
     restLabel: 'Rest',
+    warmUp: [],
     leadShare: 0,
     leadSet: { label: 'Long, even strokes', distanceM: 100, zone: 2, restSec: 15 },
     tempoSet: { ...EXTRA_TEMPO, distanceM: 100, restSec: 15 },
+    longFiller: { label: 'Long and steady', distanceM: 400, zone: 2, restSec: 30 },
     filler: { label: 'Aerobic freestyle', distanceM: 200, zone: 2, restSec: 20 },
+    leftoverSet: { label: 'Any stroke', distanceM: 50, zone: 2, targetText: 'Relaxed' },
   },
   bike: {
     anyOfEquipment: RIDE_EQUIPMENT,

@@ -78,6 +78,7 @@ export const RUN_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'run' }, [
   },
   {
     id: 'run-drills',
+    isStrenuous: true,
     purpose: 'endurance',
     title: 'Easy run with form drills',
     description: 'Stop somewhere flat for the drills, then take that tall posture into the run.',
@@ -94,6 +95,7 @@ export const RUN_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'run' }, [
   },
   {
     id: 'run-rolling',
+    isStrenuous: true,
     purpose: 'endurance',
     title: 'Easy run on rolling ground',
     description:
@@ -130,6 +132,7 @@ export const RUN_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'run' }, [
   {
     ...LONG_RUN,
     id: 'run-long-hills',
+    isStrenuous: true,
     title: 'Long run with easy hills',
     audience: 'experienced',
     description: 'Hills or trails in the middle build strong legs. Walk anything steep.',

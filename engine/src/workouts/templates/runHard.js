@@ -127,9 +127,9 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
       {
         label: 'Strides',
         counts: [4, 10],
-        workSec: 20,
+        workSec: 30,
         zone: 5,
-        restSec: 100,
+        restSec: 90,
         targetText: 'Fast and relaxed, not a sprint',
       },
     ],
@@ -145,9 +145,9 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
       {
         label: 'Uphill',
         counts: [4, 10],
-        workSec: 45,
+        workMin: 1,
         zone: 5,
-        restSec: 135,
+        restMin: 2,
         restLabel: 'Walk or jog down',
         targetText: 'Very hard, with good form',
       },

@@ -85,7 +85,18 @@ export const RUN_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'run', leadS
     title: 'Long run at full-distance pace',
     description: 'Rehearse the marathon: race shoes, race food and a walk at every aid station.',
     durationsMin: [25, 180],
-    sets: [{ ...RACE_PACE, counts: [3, 9], workMin: 10, restMin: 1, restLabel: 'Walk and drink' }],
+    sets: [
+      {
+        label: 'Race pace with lifts',
+        counts: [3, 9],
+        restMin: 1,
+        restLabel: 'Walk and drink',
+        efforts: [
+          { ...RACE_PACE, workMin: 7 },
+          { label: 'Lift', workMin: 2, zone: 3 },
+        ],
+      },
+    ],
   },
   {
     ...LONG_RUN,
@@ -103,6 +114,9 @@ export const RUN_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'run', leadS
     title: 'Run openers',
     description: 'A few minutes at race pace in your race shoes. Feeling sluggish now is normal.',
     durationsMin: [15, 40],
-    sets: [{ ...RACE_PACE, counts: [3, 4], workMin: 1, restMin: 1 }],
+    sets: [
+      { ...RACE_PACE, counts: [3, 4], workMin: 1, restMin: 1 },
+      { label: 'Pick-ups', counts: [2, 3], workSec: 15, zone: 4, restSec: 45 },
+    ],
   })),
 ]);

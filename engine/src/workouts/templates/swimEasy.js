@@ -38,9 +38,9 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     description: 'Tip your fingers down, keep the elbow high and press the water straight back.',
     durationsMin: [25, 90],
     sets: [
-      { ...DRILL_50, label: 'Scull out, swim back', counts: [3, 6] },
-      { ...DRILL_50, label: 'Closed-fist freestyle', counts: [3, 6] },
-      { label: 'Swim with a high elbow', counts: [3, 6], distanceM: 100, zone: 2, restSec: 15 },
+      { ...DRILL_50, label: 'Scull out, swim back', counts: [2, 6] },
+      { ...DRILL_50, label: 'Closed-fist freestyle', counts: [2, 6] },
+      { label: 'Swim with a high elbow', counts: [2, 6], distanceM: 100, zone: 2, restSec: 15 },
     ],
   },
   {
@@ -116,7 +116,7 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     durationsMin: [20, 60],
     sets: [
       { label: 'Settle in', counts: [2, 4], distanceM: 50, zone: 2, restSec: 20 },
-      { label: 'Go further', counts: [3, 12], distanceM: 100, zone: 2, restSec: 40 },
+      { label: 'Go further', counts: [4, 12], distanceM: 100, zone: 2, restSec: 40 },
     ],
   },
   {
@@ -135,7 +135,7 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     description:
       'Long repeats at an even pace. Check the clock at halfway and match it coming home.',
     durationsMin: [40, 90],
-    warmUpSet: DRILL_WARM_UP,
+    warmUp: [DRILL_WARM_UP],
     sets: [{ label: 'Even 400s', counts: [3, 8], distanceM: 400, zone: 2, restSec: 30 }],
     filler: { label: 'Smooth 100s', distanceM: 100, zone: 2, restSec: 15 },
   },
@@ -157,7 +157,7 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     purpose: 'endurance',
     title: 'Aerobic 100s on short rest',
     description: 'Ten seconds is enough to reset your stroke, and short enough to build stamina.',
-    durationsMin: [15, 90],
+    durationsMin: [20, 90],
     sets: [{ label: 'Even 100s', counts: [10, 24], distanceM: 100, zone: 2, restSec: 10 }],
   },
   {
@@ -167,9 +167,9 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     audience: 'experienced',
     description:
       'Think about one part of your stroke for each 100 m to keep your form from fading.',
-    durationsMin: [50, 90],
+    durationsMin: [55, 90],
     levels: [3, 9],
-    warmUpSet: DRILL_WARM_UP,
+    warmUp: [DRILL_WARM_UP],
     sets: [{ label: 'Steady 800s', counts: [2, 4], distanceM: 800, zone: 2, restSec: 45 }],
   },
   {
@@ -179,6 +179,7 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     description: 'One unbroken swim. Start gently, and do not pause at the walls.',
     durationsMin: [20, 50],
     levels: [4, 9],
+    longFiller: null,
     filler: { label: 'Swim without stopping', distanceM: 50, zone: 2 },
   },
 ]);

@@ -2,7 +2,7 @@
 import { defineEnduranceTemplates } from './defineTemplates.js';
 import { BEGINNER_SWIM, BUILD_WARM_UP } from './swimSets.js';
 
-const TIME_TRIAL = { label: 'Time trial', targetText: 'Your best even effort' };
+const TIME_TRIAL = { targetText: 'Your best even effort' };
 
 export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', leadShare: 0.5 }, [
   {
@@ -29,7 +29,7 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
     title: 'Threshold 100s',
     description: 'Swim every repeat in the same time. Resist going faster on the first two.',
     durationsMin: [25, 90],
-    warmUpSet: BUILD_WARM_UP,
+    warmUp: [BUILD_WARM_UP],
     sets: [{ label: 'Threshold', counts: [6, 16], distanceM: 100, zone: 4, restSec: 15 }],
   },
   {
@@ -39,7 +39,7 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
     description: 'Longer repeats at threshold. Make the second 100 as quick as the first.',
     durationsMin: [35, 90],
     levels: [3, 9],
-    warmUpSet: BUILD_WARM_UP,
+    warmUp: [BUILD_WARM_UP],
     sets: [{ label: 'Threshold', counts: [3, 8], distanceM: 200, zone: 4, restSec: 20 }],
   },
   {
@@ -50,7 +50,7 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
     description: 'The repeats get shorter as you tire, so that the pace never has to drop.',
     durationsMin: [45, 90],
     levels: [2, 9],
-    warmUpSet: BUILD_WARM_UP,
+    warmUp: [BUILD_WARM_UP],
     sets: [
       { label: 'Long', counts: [1, 2], distanceM: 300, zone: 4, restSec: 30 },
       { label: 'Medium', counts: [1, 3], distanceM: 200, zone: 4, restSec: 20 },
@@ -65,7 +65,7 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
     description: 'Sustained swimming just below threshold, like the middle of a race.',
     durationsMin: [50, 90],
     levels: [4, 9],
-    warmUpSet: BUILD_WARM_UP,
+    warmUp: [BUILD_WARM_UP],
     sets: [{ label: 'Tempo', counts: [2, 5], distanceM: 400, zone: 3, restSec: 40 }],
   },
   {
@@ -93,7 +93,7 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
     title: 'Fast 50s',
     description: 'Take all of the rest, and stop the set if your stroke falls apart.',
     durationsMin: [25, 90],
-    warmUpSet: BUILD_WARM_UP,
+    warmUp: [BUILD_WARM_UP],
     sets: [{ label: 'Fast', counts: [6, 16], distanceM: 50, zone: 5, restSec: 30 }],
   },
   {
@@ -104,7 +104,7 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
     description: 'Rehearse a race start: get clear, then recover your breath without slowing much.',
     durationsMin: [35, 90],
     levels: [4, 9],
-    warmUpSet: BUILD_WARM_UP,
+    warmUp: [BUILD_WARM_UP],
     sets: [
       {
         label: 'Race starts',
@@ -129,9 +129,9 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
         label: 'Time trials',
         counts: [1, 1],
         efforts: [
-          { ...TIME_TRIAL, distanceM: 400, zone: 4 },
+          { ...TIME_TRIAL, label: 'First time trial', distanceM: 400, zone: 4 },
           { label: 'Recovery', workMin: 4, zone: 1, targetText: 'Rest or paddle gently' },
-          { ...TIME_TRIAL, distanceM: 200, zone: 5 },
+          { ...TIME_TRIAL, label: 'Second time trial', distanceM: 200, zone: 5 },
         ],
       },
     ],

@@ -19,6 +19,7 @@ const OPEN_WATER = {
   easyTemplateId: 'swim-open-water-easy',
   restLabel: 'Float',
   leadSet: SIGHTING_SET,
+  longFiller: { ...SIGHTING_SET, distanceM: 400 },
   filler: SIGHTING_SET,
 };
 
@@ -40,6 +41,7 @@ export const SWIM_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     title: 'Steady open-water swim',
     description: `Enter slowly, let your breathing settle, then find a rhythm. ${SAFETY_NOTE}`,
     durationsMin: [15, 90],
+    longFiller: null,
     filler: { label: SIGHTING_SET.label, distanceM: 50, zone: 2 },
   },
   {
@@ -47,7 +49,7 @@ export const SWIM_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     id: 'swim-open-water-sighting',
     title: 'Open-water sighting and turns',
     description: `Lift only your eyes to sight, then turn your head to breathe. ${SAFETY_NOTE}`,
-    durationsMin: [15, 90],
+    durationsMin: [20, 90],
     sets: [
       {
         label: 'Sight a landmark every 6 strokes',
@@ -135,7 +137,10 @@ export const SWIM_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
       'A few lengths at race pace to keep your feel for the water. Get out wanting more.',
     durationsMin: [15, 40],
     leadShare: 0.5,
-    sets: [{ label: 'Race pace', counts: [4, 6], distanceM: 50, zone: 'race', restSec: 30 }],
+    sets: [
+      { label: 'Race pace', counts: [4, 6], distanceM: 50, zone: 'race', restSec: 30 },
+      { label: 'Pick-ups', counts: [2, 4], distanceM: 25, zone: 4, restSec: 20 },
+    ],
     filler: { label: 'Relaxed freestyle', distanceM: 100, zone: 2, restSec: 20 },
   })),
 ]);

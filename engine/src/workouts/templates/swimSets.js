@@ -1,7 +1,7 @@
 // Fields that several swim entries share.
 import { EXTRA_TEMPO } from './enduranceDefaults.js';
 
-export const DRILL = { zone: 2, isDrill: true, targetText: 'Unhurried: form before pace' };
+export const DRILL = { zone: 2, isDrill: true, targetText: 'Form before pace' };
 
 export const DRILL_WARM_UP = {
   ...DRILL,
@@ -27,5 +27,6 @@ export const BEGINNER_SWIM = {
   easyTemplateId: 'swim-short-repeats',
   leadSet: EASY_50,
   tempoSet: { ...EXTRA_TEMPO, distanceM: 50, restSec: 30 },
+  longFiller: { label: 'A little further', distanceM: 100, zone: 2, restSec: 40 },
   filler: EASY_50,
 };

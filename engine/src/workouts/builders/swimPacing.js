@@ -1,0 +1,67 @@
+// Swims are written as distances. This module times them for one swimmer's CSS.
+import memoize from 'lodash/memoize.js';
+
+import { createSet } from './sets.js';
+
+const DEFAULT_CSS_SEC = 120;
+const BEGINNER_CSS_SEC = 150;
+
+/** Seconds per 100 m added to CSS, by zone. Each also lies within the race efforts of its zone. */
+const PACE_OFFSETS_SEC = { 1: 20, 2: 10, 3: 5, 4: 0, 5: -6 };
+const DRILL_TIME_FACTOR = 1.25;
+
+const MAX_WARM_UP_SEC = 400;
+const MAX_COOL_DOWN_SEC = 160;
+
+const SET_FIELDS = ['leadSet', 'tempoSet', 'longFiller', 'filler', 'leftoverSet'];
+
+/** Returns the seconds that a step's distance takes in its zone. */
+export function calculateSwimSec({ distanceM, targetZone, isDrill }, cssSec) {
+  const swimSec = (distanceM / 100) * (cssSec + PACE_OFFSETS_SEC[targetZone]);
+  return Math.round(isDrill ? swimSec * DRILL_TIME_FACTOR : swimSec);
+}
+
+function paceStep(step, cssSec) {
+  if (step.steps) return { ...step, steps: step.steps.map((inner) => paceStep(inner, cssSec)) };
+  return step.distanceM ? { ...step, durationSec: calculateSwimSec(step, cssSec) } : step;
+}
+
+function paceSet({ label, steps, groupSize }, cssSec) {
+  return createSet(
+    label,
+    steps.map((step) => paceStep(step, cssSec)),
+    groupSize,
+  );
+}
+
+// Faster swimmers cover more distance in the warm-up and the cool-down.
+function paceTemplate(template, cssSec) {
+  const easyPaceSec = cssSec + PACE_OFFSETS_SEC[1];
+  const warmUpM =
+    template.audience === 'beginner' ? 100 : Math.floor(MAX_WARM_UP_SEC / easyPaceSec) * 100;
+  const coolDownM = easyPaceSec > MAX_COOL_DOWN_SEC ? 50 : 100;
+  const easySwim = { label: 'Warm-up', targetZone: 1, distanceM: warmUpM };
+  const pacedTemplate = {
+    ...template,
+    warmUp: paceSet({ steps: [easySwim, ...template.warmUp.steps] }, cssSec),
+    sets: template.sets.map((set) => paceSet(set, cssSec)),
+    coolDown: paceStep({ label: 'Cool-down', targetZone: 1, distanceM: coolDownM }, cssSec),
+  };
+  for (const field of SET_FIELDS) pacedTemplate[field] &&= paceSet(template[field], cssSec);
+  return pacedTemplate;
+}
+
+// A plan builds each template many times at the same CSS.
+const getTemplatePacer = memoize((cssSec) => memoize((template) => paceTemplate(template, cssSec)));
+
+/** Returns template with a warm-up, a cool-down and a duration on every step. */
+export function getPacedTemplate(template, { swimPaceSec, raceSwimM }) {
+  const cssSec =
+    swimPaceSec ?? (template.audience === 'beginner' ? BEGINNER_CSS_SEC : DEFAULT_CSS_SEC);
+  const pacedTemplate = getTemplatePacer(cssSec)(template);
+  if (template.purpose !== 'raceDistance' || !raceSwimM) return pacedTemplate;
+
+  const [raceSet] = template.sets;
+  const raceStep = { ...raceSet.steps[0], distanceM: Math.ceil(raceSwimM / 50) * 50 };
+  return { ...pacedTemplate, sets: [paceSet({ ...raceSet, steps: [raceStep] }, cssSec)] };
+}
