@@ -25,13 +25,13 @@ const TEXT_FORMATTERS = {
   thresholdHr: String,
 };
 
-/** A race date that is absent or has passed gives way to a suggested one. */
+/** Uses a default race date unless fields.date is after today. */
 export function createFormValues(fields, today) {
   return {
     ...pick(fields, Object.keys(DEFAULT_CHOICES)),
     ...mapValues(TEXT_FORMATTERS, (format, name) => (fields[name] ? format(fields[name]) : '')),
     date:
-      fields.date && fields.date >= today
+      fields.date && fields.date > today
         ? fields.date
         : addDays(today, DEFAULT_WEEKS_TO_RACE * DAYS_PER_WEEK),
   };

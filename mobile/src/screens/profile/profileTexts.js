@@ -13,18 +13,21 @@ const SECTION_TITLES = {
   thresholds: 'Thresholds',
 };
 
-function hasRacePassed({ date }, today) {
-  return date !== null && date < today;
+/** From race day on, an edit of the race sets the next goal. */
+function isRaceDateReached({ date }, today) {
+  return date !== null && date <= today;
 }
 
 export function getSectionTitle(section, race, today) {
-  return section === 'race' && hasRacePassed(race, today) ? 'Next goal' : SECTION_TITLES[section];
+  return section === 'race' && isRaceDateReached(race, today)
+    ? 'Next goal'
+    : SECTION_TITLES[section];
 }
 
 export function summarizeRace(race, today) {
   if (race.distance === 'fitness') return 'Fitness, with no race';
   const dateText = moment(race.date).format('ddd D MMM YYYY');
-  if (hasRacePassed(race, today)) return `Your last race was on ${dateText}`;
+  if (isRaceDateReached(race, today)) return `Choose what follows your race on ${dateText}`;
   return `${GOAL_LABELS[race.distance]} · ${dateText}`;
 }
 

@@ -1,0 +1,154 @@
+import { addEquipmentOutage } from '@tercet/engine';
+import { createTestContext, createTestState } from '@tercet/engine/test/support/fixtures.js';
+import { act, screen } from '@testing-library/react-native';
+
+import { pressDialogButton } from '../support/formControls.js';
+import { enterText, flushUpdates, openTab, pressControl, renderApp } from '../support/renderApp.js';
+import { createSyncRoutes } from '../support/syncRoutes.js';
+
+const TRAINING = createTestState();
+
+async function renderProfile(options) {
+  const app = await renderApp({ training: TRAINING, ...options });
+  await openTab('Profile');
+  return app;
+}
+
+async function addInjury(store) {
+  await act(async () => store.getState().actions.addInjury({ sport: 'run', severity: 'mild' }));
+  await flushUpdates();
+}
+
+function createPoolOutageState(startDate) {
+  const outage = { equipment: 'pool', startDate, endDate: '2027-03-21' };
+  return addEquipmentOutage(TRAINING, outage, createTestContext());
+}
+
+describe('summary', () => {
+  test.each([
+    ['race', 'Olympic · Sun 20 Jun 2027'],
+    ['schedule', '9 sessions · Fri off · Sat long'],
+    ['equipment', 'Pool, open water, bike, indoor trainer, gym'],
+    ['appearance', 'Light, following your phone’s setting'],
+  ])('shows the %s', async (_subject, expectedText) => {
+    await renderProfile();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('marks a missing threshold', async () => {
+    await renderProfile({ training: createTestState({ profile: { ftpW: null } }) });
+    expect(screen.getByText('Not set')).toBeOnTheScreen();
+  });
+});
+
+describe('equipment outages', () => {
+  test('an added outage is listed with its last day', async () => {
+    await renderProfile();
+    await pressControl('Add an equipment outage');
+    await enterText('Last day', '2027-03-21');
+    await pressControl('Save');
+    expect(screen.getByText('No pool until 21 March')).toBeOnTheScreen();
+  });
+
+  test('only owned equipment is offered', async () => {
+    await renderProfile({ training: createTestState({ profile: { equipment: { gym: false } } }) });
+    await pressControl('Add an equipment outage');
+    expect(screen.getAllByRole('radio')).toHaveLength(4);
+    expect(screen.queryByRole('radio', { name: 'Gym' })).toBeNull();
+  });
+
+  test.each([
+    ['End', '2027-03-01'],
+    ['Remove', '2027-03-15'],
+  ])('%s takes an outage from %s off the list', async (buttonLabel, startDate) => {
+    await renderProfile({ training: createPoolOutageState(startDate), today: '2027-03-10' });
+    await pressControl(`${buttonLabel} the pool outage`);
+    expect(screen.queryByText('No pool until 21 March')).toBeNull();
+  });
+});
+
+describe('sync', () => {
+  test('counts the changes that wait offline', async () => {
+    const { store } = await renderProfile();
+    await addInjury(store);
+    expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+  });
+
+  test('Sync now sends the waiting changes and shows the time', async () => {
+    const { store, api } = await renderProfile();
+    await addInjury(store);
+    Object.assign(api.routes, createSyncRoutes(TRAINING), { 'POST /injuries': { status: 204 } });
+    await pressControl('Sync now');
+    expect(screen.getByText('Last synced today at 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('No changes waiting')).toBeOnTheScreen();
+  });
+
+  test('reports a refused record', async () => {
+    const refusal = {
+      status: 400,
+      data: { error: { code: 'invalidInput', field: 'records.0.note' } },
+    };
+    const routes = { ...createSyncRoutes(TRAINING), 'POST /injuries': refusal };
+    const { store } = await renderProfile({ routes });
+    await addInjury(store);
+    expect(screen.getByText('The server didn’t accept 1 niggle')).toBeOnTheScreen();
+  });
+});
+
+describe('account', () => {
+  test('Sign out warns first about unsynced changes', async () => {
+    const { store } = await renderProfile();
+    await addInjury(store);
+    await pressControl('Sign out');
+    expect(screen.getByText(/1 unsynced change/)).toBeOnTheScreen();
+    expect(store.getState().status).toBe('ready');
+  });
+
+  test('a confirmed sign-out opens sign-in', async () => {
+    await renderProfile();
+    await pressControl('Sign out');
+    await pressDialogButton('Sign out?', 'Sign out');
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+
+  test('Delete account sends no request before it is confirmed', async () => {
+    const { api } = await renderProfile();
+    await pressControl('Delete account');
+    await pressControl('Cancel');
+    expect(api.requests.map(({ route }) => route)).not.toContain('DELETE /account');
+  });
+
+  test('a confirmed deletion opens sign-in', async () => {
+    await renderProfile({ routes: { 'DELETE /account': { status: 204 } } });
+    await pressControl('Delete account');
+    await pressControl('Delete');
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+
+  test('a deletion offline says that nothing was deleted', async () => {
+    const { store } = await renderProfile();
+    await pressControl('Delete account');
+    await pressControl('Delete');
+    expect(screen.getByText('Nothing was deleted')).toBeOnTheScreen();
+    expect(store.getState().training.plan).toEqual(TRAINING.plan);
+  });
+});
+
+describe('zones', () => {
+  test.each([
+    ['swim', '1:58–2:05/100 m'],
+    ['bike', '112–152 W'],
+    ['run', '5:42–6:27/km'],
+  ])('shows the zone 2 range of %s', async (_sport, expectedText) => {
+    await renderProfile();
+    await pressControl('Zones');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a sport with no threshold leads to its test', async () => {
+    await renderProfile({ training: createTestState({ profile: { ftpW: null } }) });
+    await pressControl('Zones');
+    await pressControl('Enter a bike test result');
+    expect(screen.getByRole('radio', { name: 'Bike' })).toBeChecked();
+  });
+});

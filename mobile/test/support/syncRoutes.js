@@ -1,0 +1,12 @@
+import { COLLECTION_NAMES } from '@tercet/engine';
+import pick from 'lodash/pick.js';
+
+/** Returns the read routes of stubApi for a server that stores training. */
+export function createSyncRoutes(training) {
+  const { profile, race, plan } = training;
+  const changes = { profile, planVersion: plan.version, cursor: '1', hasMore: false };
+  return {
+    'GET /changes': { data: { ...changes, ...pick(training, COLLECTION_NAMES) } },
+    'GET /plan': { data: { race, plan } },
+  };
+}

@@ -1,0 +1,17 @@
+import { getRequestErrorMessage } from '../../src/utils/requestErrorMessages.js';
+
+test.each([
+  [undefined, 'later'],
+  [20, 'in 1 minute'],
+  [61, 'in 2 minutes'],
+  [3600, 'in 1 hour'],
+  [3601, 'in 2 hours'],
+])('a rate limit with retryAfterSec %s says "%s"', (retryAfterSec, expectedText) => {
+  expect(getRequestErrorMessage({ code: 'rateLimited', retryAfterSec })).toBe(
+    `Too many attempts. Try again ${expectedText}.`,
+  );
+});
+
+test('an unknown code is reported as a server problem', () => {
+  expect(getRequestErrorMessage({ code: 'databaseUnavailable' })).toMatch(/server had a problem/);
+});
