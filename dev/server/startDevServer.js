@@ -1,9 +1,10 @@
 import { createStravaClient } from '@tercet/server/src/clients/stravaClient.js';
 import { getNow as getSystemNow } from '@tercet/server/src/clock.js';
 import { createApp } from '@tercet/server/src/createApp.js';
-import { createPool, migrateDatabase } from '@tercet/server/src/database.js';
+import { createPool } from '@tercet/server/src/database.js';
 import { startHttpServer } from '@tercet/server/src/httpServer.js';
 import { createLogger } from '@tercet/server/src/logger.js';
+import { migrateDatabase } from '@tercet/server/src/migrations.js';
 import { RATE_LIMITS } from '@tercet/server/src/rateLimits.js';
 import { createPostgresRepositories } from '@tercet/server/src/repositories/index.js';
 import { generateCode } from '@tercet/server/src/secrets.js';

@@ -8,8 +8,7 @@ CREATE TYPE injury_severity AS ENUM ('mild', 'moderate', 'severe');
 CREATE TYPE equipment_name AS ENUM ('pool', 'openWater', 'bike', 'trainer', 'gym');
 CREATE TYPE proposal_state AS ENUM ('pending', 'applied', 'cancelled', 'undone');
 CREATE TYPE adjustment_type AS ENUM (
-  'skip', 'easier', 'harder', 'shorter', 'openWater', 'move', 'trim',
-  'timeOff', 'equipmentOutage', 'replan'
+  'skip', 'easier', 'harder', 'shorter', 'openWater', 'move', 'trim', 'timeOff', 'equipmentOutage'
 );
 
 CREATE TABLE logs (
@@ -62,6 +61,7 @@ CREATE TABLE activities (
   matched_session_id text,
   unplanned_log_id text,
   is_unlinked boolean,
+  is_removed_by_disconnect boolean,
   PRIMARY KEY (account_id, id),
   UNIQUE (account_id, change_number),
   CHECK (deleted_at IS NOT NULL OR num_nulls(start, duration_sec) = 0)
@@ -90,8 +90,8 @@ CREATE TABLE adjustments (
   deleted_at timestamptz,
   type adjustment_type NOT NULL,
   group_id text,
-  session_id text CHECK ((session_id IS NULL) = (type IN ('timeOff', 'equipmentOutage', 'replan'))),
-  date date CHECK (date IS NOT NULL OR type NOT IN ('move', 'replan')),
+  session_id text CHECK ((session_id IS NULL) = (type IN ('timeOff', 'equipmentOutage'))),
+  date date CHECK (date IS NOT NULL OR type <> 'move'),
   trim_min positive_integer CHECK (trim_min IS NOT NULL OR type <> 'trim'),
   start_date date,
   end_date date,

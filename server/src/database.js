@@ -1,12 +1,8 @@
-import { fileURLToPath } from 'node:url';
-
 import noop from 'lodash/noop.js';
-import { runner } from 'node-pg-migrate';
 import { Pool, TypeOverrides, types } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../sql', import.meta.url));
 
 function createTypeParsers() {
   const { DATE, INT8, TIMESTAMPTZ } = types.builtins;
@@ -35,18 +31,4 @@ export function createPool(databaseUrl, logger) {
   });
   pool.on('error', noop);
   return pool;
-}
-
-/** Applies the pending migrations in one transaction and resolves their names. */
-export async function migrateDatabase(databaseUrl) {
-  const migrations = await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    singleTransaction: true,
-    advisoryLockMode: 'wait',
-    log: noop,
-  });
-  return migrations.map((migration) => migration.name);
 }

@@ -1,20 +1,20 @@
 // Schemas of request bodies and query strings, built on the engine's entity schemas.
 import {
+  emailSchema,
   instantSchema,
   isLocalOnlyRecord,
   planSchema,
   profileSchema,
   raceSchema,
   RECORD_SCHEMAS,
+  signInCodeSchema,
 } from '@tercet/engine';
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 
 import { HttpError } from './errors.js';
-import { CODE_LENGTH } from './secrets.js';
 
-const MAX_EMAIL_LENGTH = 254;
 const MAX_BATCH_SIZE = 200;
 const MAX_PAGE_SIZE = 1000;
 const MAX_OAUTH_PARAMETER_LENGTH = 500;
@@ -46,6 +46,15 @@ function withUtcInstants(entitySchema) {
   return entitySchema.transform(normalizeInstants).pipe(entitySchema);
 }
 
+// zod collects every issue, which takes gigabytes for a large body of nothing but invalid items.
+function stopAtFirstInvalidItem(arraySchema) {
+  return z.preprocess((items) => {
+    if (!Array.isArray(items)) return items;
+    const invalidIndex = items.findIndex((item) => !arraySchema.element.validate(item));
+    return invalidIndex === -1 ? items : items.slice(0, invalidIndex + 1);
+  }, arraySchema);
+}
+
 function checkPlanKeys(plan, refinement) {
   const sessionIds = new Set();
   plan.weeks.forEach((week, weekOffset) => {
@@ -60,7 +69,6 @@ function checkPlanKeys(plan, refinement) {
   });
 }
 
-const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 const integerParameterSchema = z
   .string()
   .regex(/^\d{1,15}$/)
@@ -70,13 +78,7 @@ const oauthParameterSchema = z.string().max(MAX_OAUTH_PARAMETER_LENGTH);
 
 export const codeRequestBodySchema = z.object({ email: emailSchema });
 
-export const verificationBodySchema = z.object({
-  email: emailSchema,
-  code: z
-    .string()
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `expected ${CODE_LENGTH} digits`),
-});
+export const verificationBodySchema = z.object({ email: emailSchema, code: signInCodeSchema });
 
 export const profileBodySchema = withUtcInstants(profileSchema);
 
@@ -89,7 +91,9 @@ export const planBodySchema = z
   .object({
     replacesVersion: z.int32().min(0),
     race: withUtcInstants(raceSchema),
-    plan: planSchema.superRefine(checkPlanKeys),
+    plan: planSchema
+      .safeExtend({ weeks: stopAtFirstInvalidItem(planSchema.shape.weeks) })
+      .superRefine(checkPlanKeys),
     profile: profileBodySchema.optional(),
     replacesProfileUpdatedAt: utcInstantSchema.optional(),
   })
@@ -104,7 +108,8 @@ export const BATCH_BODY_SCHEMAS = mapValues(RECORD_SCHEMAS, (recordSchema, colle
     (record) => !isLocalOnlyRecord(collectionName, record),
     { path: ['source'], error: 'a health-store record must not leave the phone' },
   );
-  return z.object({ records: z.array(syncedRecordSchema).min(1).max(MAX_BATCH_SIZE) });
+  const batchSchema = z.array(syncedRecordSchema).min(1).max(MAX_BATCH_SIZE);
+  return z.object({ records: stopAtFirstInvalidItem(batchSchema) });
 });
 
 export const changesQuerySchema = z.object({

@@ -9,7 +9,7 @@ import {
   randomInt,
 } from 'node:crypto';
 
-export const CODE_LENGTH = 6;
+import { SIGN_IN_CODE_LENGTH } from '@tercet/engine';
 
 const TOKEN_BYTE_COUNT = 32;
 const KEY_BYTE_COUNT = 32;
@@ -18,7 +18,7 @@ const CIPHER = 'aes-256-gcm';
 const CIPHER_OPTIONS = { authTagLength: 16 };
 
 export function generateCode() {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 }
 
 export function generateToken() {

@@ -108,6 +108,7 @@ export const RECORD_TABLES = {
       'matchedSessionId',
       'unplannedLogId',
       'isUnlinked',
+      'isRemovedByDisconnect',
     ],
   }),
   injuries: defineTable('injuries', {

@@ -5,7 +5,7 @@ import { HttpError } from '../errors.js';
 import { enforceRateLimit } from '../rateLimits.js';
 import { generateToken } from '../secrets.js';
 import { runWithAccountLock } from './accountLock.js';
-import { eraseActivity } from './activityErasure.js';
+import { eraseActivities } from './activityErasure.js';
 import { createStravaTokenService } from './stravaTokenService.js';
 
 const STATE_LIFETIME_MS = 15 * 60_000;
@@ -112,7 +112,7 @@ export function createStravaService({
       await strava.saveConnection(accountId, { status: 'disconnected', encryptedTokens: null });
 
       const activities = await records.listRecords(accountId, 'activities');
-      const erasedActivities = activities.map((activity) => eraseActivity(activity, getNow()));
+      const erasedActivities = eraseActivities(activities, getNow());
       await records.saveRecords(accountId, 'activities', erasedActivities);
       return previousConnection;
     });

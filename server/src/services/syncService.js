@@ -1,10 +1,10 @@
 import { COLLECTION_NAMES } from '@tercet/engine';
-import orderBy from 'lodash/orderBy.js';
-import uniqBy from 'lodash/uniqBy.js';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 
 import { HttpError } from '../errors.js';
 import { runWithAccountLock } from './accountLock.js';
-import { eraseActivity } from './activityErasure.js';
+import { eraseActivities } from './activityErasure.js';
 
 async function checkPlanVersion({ plans }, accountId, expectedVersion) {
   if (expectedVersion === undefined) return;
@@ -28,7 +28,7 @@ async function hasStravaStatus({ strava }, accountId, status) {
 }
 
 function selectLatestVersions(records) {
-  return uniqBy(orderBy(records, 'updatedAt', 'desc'), 'id');
+  return Object.values(groupBy(records, 'id')).map((versions) => maxBy(versions, 'updatedAt'));
 }
 
 function groupByCollection(changes) {
@@ -75,9 +75,7 @@ export function createSyncService({ repositories, getNow }) {
   function saveActivities(accountId, activities) {
     return runWithAccountLock(repositories, accountId, async (transaction) => {
       const isDisconnected = await hasStravaStatus(transaction, accountId, 'disconnected');
-      const records = isDisconnected
-        ? activities.map((activity) => eraseActivity(activity, getNow()))
-        : activities;
+      const records = isDisconnected ? eraseActivities(activities, getNow()) : activities;
       await transaction.records.saveRecords(accountId, 'activities', records);
     });
   }

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import countBy from 'lodash/countBy.js';
+import times from 'lodash/times.js';
+
+import { getBody, summarizeError } from './support/apiClient.js';
+import {
+  createTestProfile,
+  createTestRaceAndPlan,
+  createTestSession,
+  createTestWeek,
+  EARLIER,
+} from './support/entities.js';
+import { setUpDatabase, startSignedInApi } from './support/testServer.js';
+
+const database = await setUpDatabase();
+
+function putPlan(api, planOverrides, bodyOverrides) {
+  const body = { replacesVersion: 0, ...createTestRaceAndPlan(planOverrides), ...bodyOverrides };
+  return api.put('/plan').send(body);
+}
+
+test('GET /plan returns 404 for a new account', async (t) => {
+  const api = await startSignedInApi(t, database);
+
+  assert.equal(summarizeError(await api.get('/plan')), '404 planNotFound');
+});
+
+test('PUT /plan replaces the version that it names', async (t) => {
+  const api = await startSignedInApi(t, database);
+  await putPlan(api);
+
+  await putPlan(api, { version: 4 }, { replacesVersion: 1 }).expect(204);
+
+  assert.deepEqual(await getBody(api, '/plan'), createTestRaceAndPlan({ version: 4 }));
+});
+
+test('PUT /plan stores nothing when replacesVersion is stale', async (t) => {
+  const api = await startSignedInApi(t, database);
+  await putPlan(api);
+
+  const response = await putPlan(api, { version: 2 }, { profile: createTestProfile() });
+
+  assert.equal(summarizeError(response), '409 stalePlanVersion');
+  const { planVersion, profile } = await getBody(api, '/changes');
+  assert.deepEqual({ planVersion, profile }, { planVersion: 1, profile: null });
+});
+
+test('PUT /plan stores nothing when replacesProfileUpdatedAt is stale', async (t) => {
+  const api = await startSignedInApi(t, database);
+  await api.put('/profile').send(createTestProfile());
+
+  const response = await putPlan(api, {}, { replacesProfileUpdatedAt: EARLIER });
+
+  assert.equal(summarizeError(response), '409 staleProfile');
+  await api.get('/plan').expect(404);
+});
+
+test('only one of many concurrent replacements of a version succeeds', async (t) => {
+  const api = await startSignedInApi(t, database);
+
+  const responses = await Promise.all(times(8, () => putPlan(api)));
+
+  assert.deepEqual(countBy(responses, 'status'), { 204: 1, 409: 7 });
+});
+
+test('a failure to store the profile rolls the plan back', async (t) => {
+  const api = await startSignedInApi(t, database);
+  await database.pool.query("ALTER TABLE profiles ADD CHECK (id <> 'refused')");
+
+  await putPlan(api, {}, { profile: createTestProfile({ id: 'refused' }) }).expect(500);
+
+  await api.get('/plan').expect(404);
+});
+
+const INVALID_PLANS = [
+  ['a version that does not rise', { version: 3 }, 'plan.version'],
+  ['a version above 32 bits', { version: 2 ** 31 }, 'plan.version'],
+  [
+    'a duplicate week index',
+    { weeks: [createTestWeek(), createTestWeek({ sessions: [] })] },
+    'plan.weeks.1.index',
+  ],
+  [
+    'a session id that is in two weeks',
+    { weeks: [createTestWeek(), createTestWeek({ index: 2 })] },
+    'plan.weeks.1.sessions.0.id',
+  ],
+  [
+    'a date that does not exist',
+    { weeks: [createTestWeek({ sessions: [createTestSession({ date: '2027-02-29' })] })] },
+    'plan.weeks.0.sessions.0.date',
+  ],
+  [
+    'a million empty sessions',
+    { weeks: Array(1000).fill(createTestWeek({ sessions: Array(1000).fill({}) })) },
+    'plan.weeks.0.sessions.0.templateId',
+  ],
+];
+
+for (const [description, planOverrides, expectedField] of INVALID_PLANS) {
+  test(`PUT /plan refuses ${description}`, async (t) => {
+    const api = await startSignedInApi(t, database);
+
+    const response = await putPlan(api, { version: 4, ...planOverrides }, { replacesVersion: 3 });
+
+    assert.equal(summarizeError(response), `400 invalidInput ${expectedField}`);
+  });
+}

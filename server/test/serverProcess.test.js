@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { test } from 'node:test';
+
+import { migrateDatabase } from '../src/migrations.js';
+import { createPostgresRepositories } from '../src/repositories/index.js';
+import { saveAccountData } from './support/accountData.js';
+import { createTestEmail, getBody, summarizeError } from './support/apiClient.js';
+import { createTestRaceAndPlan } from './support/entities.js';
+import { ENTRY_POINT_PATH, startServerProcess } from './support/serverProcess.js';
+import { setUpDatabase } from './support/testServer.js';
+
+const database = await setUpDatabase();
+
+async function runDuringDatabaseOutage(operation) {
+  await database.setAcceptsConnections(false);
+  try {
+    await database.terminateConnections();
+    return await operation();
+  } finally {
+    await database.setAcceptsConnections(true);
+  }
+}
+
+test('the server refuses to start without its settings and names them', () => {
+  const { status, stderr } = spawnSync(process.execPath, [ENTRY_POINT_PATH], { env: {} });
+
+  assert.equal(status, 1);
+  assert.match(String(stderr), /DATABASE_URL is not set; SMTP_URL is not set/);
+});
+
+test('a second migration run applies nothing', async () => {
+  assert.deepEqual(await migrateDatabase(database.databaseUrl), []);
+});
+
+for (const timeZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test(`dates and instants do not shift on a server and database in ${timeZone}`, async (t) => {
+    const environment = { TZ: timeZone, PGOPTIONS: `-c TimeZone=${timeZone}` };
+    const { api, signIn } = await startServerProcess(t, database, { environment });
+    await signIn();
+
+    await saveAccountData(api);
+
+    assert.deepEqual(await getBody(api, '/plan'), createTestRaceAndPlan());
+  });
+}
+
+test('SIGTERM lets a request in progress finish, then exits with 0', async (t) => {
+  let exitCodePromise;
+  async function beforeAccept() {
+    exitCodePromise = server.stop();
+    await server.waitForLogEntry('Server stopping');
+  }
+  const server = await startServerProcess(t, database, { smtpOptions: { beforeAccept } });
+
+  await server.api.post('/auth/request-code').send({ email: createTestEmail() }).expect(204);
+
+  assert.equal(await exitCodePromise, 0);
+});
+
+test('GET /ready returns 503 during a database outage', async (t) => {
+  const { api } = await startServerProcess(t, database);
+
+  const response = await runDuringDatabaseOutage(() => api.get('/ready'));
+
+  assert.equal(summarizeError(response), '503 databaseUnavailable');
+});
+
+test('the server recovers after a database outage', async (t) => {
+  const { api, signIn } = await startServerProcess(t, database);
+  await signIn();
+
+  await runDuringDatabaseOutage(() => api.get('/changes').expect(500));
+
+  await api.get('/changes').expect(200);
+});
+
+test('a connection lost during a transaction fails only that transaction', async () => {
+  const { runInTransaction } = createPostgresRepositories(database.pool);
+  const upsertAccount = ({ accounts }) => accounts.upsertAccount(createTestEmail());
+
+  await assert.rejects(
+    runInTransaction(async (transaction) => {
+      await database.terminateConnections();
+      await upsertAccount(transaction);
+    }),
+  );
+
+  await assert.doesNotReject(runInTransaction(upsertAccount));
+});
+
+test('the server deletes expired codes, tokens, states and counters', async (t) => {
+  await database.pool.query(`
+    INSERT INTO accounts (email) VALUES ('expired'), ('valid');
+    CREATE VIEW entries AS
+      SELECT id, email, now() + CASE email WHEN 'valid' THEN interval '1h' ELSE '-1h' END AS expiry
+      FROM accounts WHERE email IN ('expired', 'valid');
+    INSERT INTO sign_in_codes SELECT email, email, 0, expiry FROM entries;
+    INSERT INTO auth_tokens SELECT email, id, expiry FROM entries;
+    INSERT INTO strava_states SELECT id, email, expiry FROM entries;
+    INSERT INTO rate_limits SELECT email, 1, extract(epoch FROM expiry) * 1000 FROM entries`);
+
+  await startServerProcess(t, database);
+
+  const { rows } = await database.pool.query(`
+    SELECT key FROM (
+      SELECT key FROM rate_limits
+      UNION ALL SELECT code_hash FROM sign_in_codes
+      UNION ALL SELECT token_hash FROM auth_tokens
+      UNION ALL SELECT state_hash FROM strava_states
+    ) AS stored WHERE key IN ('expired', 'valid')`);
+  assert.deepEqual(rows, Array(4).fill({ key: 'valid' }));
+});
