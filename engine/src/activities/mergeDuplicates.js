@@ -3,7 +3,7 @@
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 
-import { memoizeByIdentity } from '../adaptation/memoizeByIdentity.js';
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { getThresholds } from '../adaptation/thresholds.js';
 import { applyAssignments, createOwnLogAssignment, hasLink } from './assignments.js';
 import { getOwnLogId, groupDuplicates, isOwnLogId } from './duplicateGroups.js';
