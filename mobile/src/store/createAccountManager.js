@@ -2,8 +2,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createRetryingTask } from '../sync/createRetryingTask.js';
-import { createReplica } from '../sync/replica.js';
-import { extendReplicaPlan } from './commands.js';
+import { createReplica, extendReplicaPlan } from '../sync/replica.js';
 import { openAccount } from './openAccount.js';
 import { archiveUnreadableValues } from './storage/archiveUnreadableValues.js';
 import { createCredentialStorage } from './storage/createCredentialStorage.js';

@@ -5,11 +5,13 @@ import union from 'lodash/union.js';
 import { createStore } from 'zustand/vanilla';
 
 import { createApi } from '../api/createApi.js';
-import { applyLocalChange } from '../sync/replica.js';
-import { COMMANDS, extendReplicaPlan } from './commands.js';
+import { applyLocalChange, extendReplicaPlan } from '../sync/replica.js';
+import * as commands from './commands.js';
 import { createAccountManager, SIGNED_OUT_STATE } from './createAccountManager.js';
 import { createIntegrations } from './integrations/index.js';
 import { subscribeToMinutes } from './subscribeToMinutes.js';
+
+const COMMANDS = { ...commands };
 
 /** Returns a zustand store. Its `status` is 'loading' until `actions.start()` has read storage. */
 export function createAppStore(services) {
@@ -44,7 +46,7 @@ export function createAppStore(services) {
   function runCommand(commandName, input) {
     const training = previewCommand(commandName, input);
     if (training === store.getState().training) return;
-    updateReplica((replica) => applyLocalChange(replica, training));
+    updateReplica((replica) => applyLocalChange(replica, training, commandName));
     accountManager.requestSync();
   }
 

@@ -10,6 +10,9 @@ const PROFILE_FIELDS = [
 
 export const RACE_FIELDS = Object.keys(raceInputSchema.shape).map((field) => `race.${field}`);
 
+/** Stands for an accepted replan, the one edit that changes no profile or race field. */
+export const REPLAN_FIELD = 'plan.replan';
+
 // Entering the stored threshold again is an edit too: it discards the recalibration since then.
 const ENTRY_TIME_FIELDS = {
   'profile.cssSecPer100m': 'profile.thresholdEntries.swim.enteredAt',

@@ -1,58 +1,75 @@
 // Profile, race and plan depend on each other, so they are not merged as records. The phone adopts
 // the server's and makes its own unconfirmed edits again, through the engine.
-import { CommandError, extendPlan, updateProfile, updateRace } from '@tercet/engine';
+import { acceptReplan, CommandError, updateProfile, updateRace } from '@tercet/engine';
 import intersection from 'lodash/intersection.js';
 import pick from 'lodash/pick.js';
 
-import { listChangedFields, RACE_FIELDS } from './editedFields.js';
-import { addRefusal, applyLocalChange } from './replica.js';
+import { listChangedFields, RACE_FIELDS, REPLAN_FIELD } from './editedFields.js';
+import { addRefusal, applyLocalChange, extendReplicaPlan } from './replica.js';
 
 // `dependentFields` are valid only in combination. When the edits of two phones make an invalid
 // one, such as the same rest day and long day, all of them take this phone's values.
-const REPLAYS = [
+const ENTITIES = [
   {
     name: 'profile',
-    command: updateProfile,
+    update: updateProfile,
     dependentFields: ['profile.restDay', 'profile.longDay'],
   },
-  { name: 'race', command: updateRace, dependentFields: RACE_FIELDS },
+  { name: 'race', update: updateRace, dependentFields: RACE_FIELDS },
 ];
 
-function applyFirstValidInput(replica, replay, [input, ...fallbackInputs], context) {
+/** Returns `{ training, error? }`. A refused command leaves training as it was. */
+function attemptCommand(command, training, input, context) {
   try {
-    return applyLocalChange(replica, replay.command(replica.training, input, context));
+    return { training: command(training, input, context) };
   } catch (error) {
-    if (!(error instanceof CommandError)) throw error;
-    if (fallbackInputs.length > 0) {
-      return applyFirstValidInput(replica, replay, fallbackInputs, context);
-    }
-    const record = replica.training[replay.name];
-    return addRefusal(replica, { collectionName: replay.name, record, field: error.details.field });
+    if (error instanceof CommandError) return { training, error };
+    throw error;
   }
+}
+
+function replayEdits(
+  replica,
+  { name, update, dependentFields },
+  { localTraining, fields },
+  context,
+) {
+  const input = pick(localTraining, fields)[name];
+  if (!input) return replica;
+
+  let result = attemptCommand(update, replica.training, input, context);
+  if (result.error) {
+    const fallbackInput = pick(localTraining, fields, dependentFields)[name];
+    result = attemptCommand(update, replica.training, fallbackInput, context);
+  }
+  if (!result.error) return applyLocalChange(replica, result.training);
+  const { field } = result.error.details;
+  return addRefusal(replica, { collectionName: name, record: replica.training[name], field });
+}
+
+// Refused when another phone has replanned already, or has logged the missing sessions.
+function replayReplan(replica, context) {
+  const { training } = attemptCommand(acceptReplan, replica.training, {}, context);
+  return applyLocalChange(replica, training, 'acceptReplan');
 }
 
 /** Returns a replica that holds serverCopy, `{ profile, race, plan }`, with local edits replayed. */
 export function mergePlan(replica, serverCopy, context) {
-  const localTraining = replica.training;
+  const { training: localTraining, editedFields } = replica;
   const serverTraining = { ...localTraining, ...serverCopy };
-  const fields = intersection(
-    replica.editedFields,
-    listChangedFields(serverTraining, localTraining),
-  );
-  const adoptedReplica = {
+  // After a lost reply the server already has an edit, and it is not made twice.
+  const fields = intersection(editedFields, listChangedFields(serverTraining, localTraining));
+
+  let merged = {
     ...replica,
     training: serverTraining,
     editedFields: [],
     serverPlanVersion: serverCopy.plan.version,
     serverProfileUpdatedAt: serverCopy.profile.updatedAt,
   };
-
-  let mergedReplica = applyLocalChange(adoptedReplica, extendPlan(serverTraining, context));
-  for (const replay of REPLAYS) {
-    const input = pick(localTraining, fields)[replay.name];
-    if (!input) continue;
-    const fallbackInput = pick(localTraining, fields, replay.dependentFields)[replay.name];
-    mergedReplica = applyFirstValidInput(mergedReplica, replay, [input, fallbackInput], context);
+  merged = extendReplicaPlan(merged, context);
+  for (const entity of ENTITIES) {
+    merged = replayEdits(merged, entity, { localTraining, fields }, context);
   }
-  return mergedReplica;
+  return editedFields.includes(REPLAN_FIELD) ? replayReplan(merged, context) : merged;
 }

@@ -1,6 +1,7 @@
 import { COLLECTION_NAMES } from '@tercet/engine';
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
+import union from 'lodash/union.js';
 
 import { listChangedFields } from './editedFields.js';
 import { addRefusal, isPlanPending, isProfilePending, isRefused } from './replica.js';
@@ -61,9 +62,20 @@ function sendProfileOrPlan(api, replica) {
   });
 }
 
+// Only the edits that were made during the request remain.
+function confirmProfileAndPlan(replica, sentReplica) {
+  return {
+    editedFields: union(
+      difference(replica.editedFields, sentReplica.editedFields),
+      listChangedFields(sentReplica.training, replica.training),
+    ),
+    serverPlanVersion: sentReplica.training.plan.version,
+    serverProfileUpdatedAt: sentReplica.training.profile.updatedAt,
+  };
+}
+
 async function pushProfileAndPlan({ api, replicaStore }) {
   const sentReplica = replicaStore.getState();
-  const { profile, plan } = sentReplica.training;
   if (!isPlanPending(sentReplica) && !isProfilePending(sentReplica)) return;
   const collectionName = isPlanPending(sentReplica) ? 'plan' : 'profile';
   const record = sentReplica.training[collectionName];
@@ -71,12 +83,7 @@ async function pushProfileAndPlan({ api, replicaStore }) {
 
   try {
     await sendProfileOrPlan(api, sentReplica);
-    replicaStore.setState((replica) => ({
-      // Only the edits made during the request remain.
-      editedFields: listChangedFields(sentReplica.training, replica.training),
-      serverPlanVersion: plan.version,
-      serverProfileUpdatedAt: profile.updatedAt,
-    }));
+    replicaStore.setState((replica) => confirmProfileAndPlan(replica, sentReplica));
   } catch (error) {
     if (!REFUSAL_STATUSES.includes(error.status)) throw error;
     const refusal = { collectionName, record, field: error.field };

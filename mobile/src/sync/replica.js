@@ -1,11 +1,11 @@
 // A replica is this phone's copy of one account, with what remains to be sent. It is immutable.
-import { COLLECTION_NAMES, isLocalOnlyRecord } from '@tercet/engine';
+import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord } from '@tercet/engine';
 import differenceBy from 'lodash/differenceBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
-import { listChangedFields } from './editedFields.js';
+import { listChangedFields, REPLAN_FIELD } from './editedFields.js';
 
 function createEmptyCollections() {
   return Object.fromEntries(COLLECTION_NAMES.map((collectionName) => [collectionName, []]));
@@ -42,16 +42,23 @@ function enqueueChanges(queue, collectionName, previousRecords, records) {
 }
 
 /** Returns a replica that holds training, the result of a command, with its changes queued. */
-export function applyLocalChange(replica, training) {
+export function applyLocalChange(replica, training, commandName) {
   if (training === replica.training) return replica;
+  const changedFields =
+    commandName === 'acceptReplan' ? [REPLAN_FIELD] : listChangedFields(replica.training, training);
   return {
     ...replica,
     training,
     retryQueue: mapValues(replica.retryQueue, (queue, name) =>
       enqueueChanges(queue, name, replica.training[name], training[name]),
     ),
-    editedFields: union(replica.editedFields, listChangedFields(replica.training, training)),
+    editedFields: union(replica.editedFields, changedFields),
   };
+}
+
+export function extendReplicaPlan(replica, context) {
+  if (!replica.training.plan) return replica;
+  return applyLocalChange(replica, extendPlan(replica.training, context));
 }
 
 export function isPlanPending({ training, serverPlanVersion }) {

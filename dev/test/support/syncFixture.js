@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { mock } from 'node:test';
+
+import { COLLECTION_NAMES, isLocalOnlyRecord, listSessions } from '@tercet/engine';
+import {
+  createTestProfile,
+  createTestRace,
+  START_DATE,
+} from '@tercet/engine/test/support/fixtures.js';
+import mapValues from 'lodash/mapValues.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { FAULTS, startFaultProxy } from './faultProxy.js';
+import { createTestPhone, startTestApi } from './testPhone.js';
+
+export const EMAIL = 'athlete@example.com';
+export const OTHER_EMAIL = 'other@example.com';
+
+/**
+ * Starts the real API for one test, and stops the clock at 09:00 on START_DATE, so that no retry
+ * timer fires. Each phone reaches the API through its own `proxy`.
+ */
+export async function startSyncFixture(testContext, serverOptions) {
+  mock.timers.enable({ apis: ['Date', 'setTimeout'], now: new Date(`${START_DATE}T09:00`) });
+  const server = await startTestApi(serverOptions);
+  const phones = [];
+  testContext.after(async () => {
+    for (const phone of phones) await phone.actions.stop().then(phone.proxy.stop);
+    await server.stop();
+    mock.timers.reset();
+  });
+
+  async function launchPhone(serviceOverrides) {
+    const proxy = await startFaultProxy(server.url);
+    const phone = Object.assign(createTestPhone(proxy.url, serviceOverrides), { proxy });
+    phones.push(phone);
+    await phone.launch();
+    return phone;
+  }
+
+  async function signInPhone() {
+    const phone = await launchPhone();
+    await phone.signIn(EMAIL);
+    await syncPhones(phone);
+    return phone;
+  }
+
+  async function onboardPhone(overrides) {
+    const phone = await signInPhone();
+    finishOnboarding(phone, overrides);
+    await syncPhones(phone);
+    return phone;
+  }
+
+  return { launchPhone, signInPhone, onboardPhone };
+}
+
+/** Resolves two phones that hold the same synced plan and are both offline. */
+export async function startOfflinePhones(testContext, overrides) {
+  const { onboardPhone, signInPhone } = await startSyncFixture(testContext);
+  const phones = [await onboardPhone(overrides), await signInPhone()];
+  for (const phone of phones) disconnectPhone(phone);
+  return phones;
+}
+
+export function finishOnboarding(phone, { profile, race } = {}) {
+  const input = { profile: createTestProfile(profile), race: createTestRace(race) };
+  phone.actions.createTrainingState(input);
+}
+
+export function setClock(localTime) {
+  mock.timers.setTime(new Date(localTime).getTime());
+}
+
+export function disconnectPhone(phone) {
+  phone.proxy.interceptor = FAULTS.droppedRequest;
+}
+
+/** Answers requests to route through interceptor, and forwards the others. */
+export function interceptRoute(phone, route, interceptor) {
+  phone.proxy.interceptor = (request) =>
+    request.route === route ? interceptor(request) : request.forward();
+}
+
+/** Runs callback while the next request to route is on its way to the server. */
+export function runDuringRequest(phone, route, callback) {
+  interceptRoute(phone, route, async ({ forward }) => {
+    phone.proxy.interceptor = FAULTS.none;
+    await callback();
+    return forward();
+  });
+}
+
+/** Connects and syncs each phone in turn. */
+export async function syncPhones(...phones) {
+  for (const phone of phones) {
+    phone.proxy.interceptor = FAULTS.none;
+    await phone.actions.syncNow();
+    assert.equal(phone.state.sync.errorCode, null);
+  }
+}
+
+/** Resolves the requests with a body that phone sends to sync the change that callback makes. */
+export async function listUploads(phone, callback) {
+  phone.proxy.requests.length = 0;
+  await callback();
+  await syncPhones(phone);
+  return phone.proxy.requests.filter(({ route, body }) => body && !route.includes('/auth/'));
+}
+
+export function logFirstSession(phone, fields) {
+  const [session] = listSessions(phone.training, { fromDate: START_DATE, toDate: START_DATE });
+  phone.actions.logSession({ sessionId: session.id, actualDurationMin: 40, ...fields });
+}
+
+/** Returns the training state that phone shares with other phones, in a canonical order. */
+export function getSharedTraining(phone) {
+  return mapValues(phone.training, (value, name) => {
+    if (!COLLECTION_NAMES.includes(name)) return value;
+    const records = value.filter((record) => !isLocalOnlyRecord(name, record));
+    return sortBy(records, 'id');
+  });
+}

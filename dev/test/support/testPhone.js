@@ -1,0 +1,58 @@
+// The app's real store on in-memory storage, for tests and benchmarks in Node.
+import { randomUUID } from 'node:crypto';
+
+import { createAppStore } from '@tercet/mobile/src/store/createAppStore.js';
+import {
+  createMemorySecureStore,
+  createMemoryStorage,
+} from '@tercet/mobile/test/support/memoryStorage.js';
+import noop from 'lodash/noop.js';
+
+import { startDevServer } from '../../server/startDevServer.js';
+import { TEST_CODE } from '../../server/testLogin.js';
+
+/** Starts the real API, with no mail and with the sign-in code that a test phone enters. */
+export function startTestApi(options) {
+  return startDevServer({ fixedCode: TEST_CODE, mailer: { sendMail: noop }, ...options });
+}
+
+/** Returns a phone with empty storage, on which the app has not been launched. */
+export function createTestPhone(apiUrl, serviceOverrides) {
+  const services = {
+    apiUrl,
+    storage: createMemoryStorage(),
+    secureStore: createMemorySecureStore(),
+    createId: randomUUID,
+    subscribeToReconnect: () => noop,
+    subscribeToForeground: () => noop,
+    healthSource: {},
+    notifier: {},
+    ...serviceOverrides,
+  };
+  let store = createAppStore(services);
+
+  return {
+    services,
+    get state() {
+      return store.getState();
+    },
+    get actions() {
+      return this.state.actions;
+    },
+    get training() {
+      return this.state.training;
+    },
+
+    /** Starts the app anew, with nothing but its storage. */
+    async launch() {
+      await this.actions.stop();
+      store = createAppStore(services);
+      await this.actions.start();
+    },
+
+    async signIn(email) {
+      await this.actions.requestCode(email);
+      await this.actions.verifyCode(email, TEST_CODE);
+    },
+  };
+}

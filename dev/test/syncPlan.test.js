@@ -1,0 +1,251 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { getWeekday } from '@tercet/engine';
+import { listTestSessions, START_DATE } from '@tercet/engine/test/support/fixtures.js';
+import map from 'lodash/map.js';
+import pick from 'lodash/pick.js';
+
+import { FAULTS } from './support/faultProxy.js';
+import {
+  disconnectPhone,
+  finishOnboarding,
+  getSharedTraining,
+  interceptRoute,
+  listUploads,
+  logFirstSession,
+  runDuringRequest,
+  setClock,
+  startOfflinePhones,
+  startSyncFixture,
+  syncPhones,
+} from './support/syncFixture.js';
+
+const LATER_RACE_DATE = '2027-07-11';
+
+function assertFields(entity, expectedFields) {
+  assert.deepEqual(pick(entity, Object.keys(expectedFields)), expectedFields);
+}
+
+/** The server stores the edit, but the phone goes offline before the reply arrives. */
+async function updateProfileWithLostReply(phone, input) {
+  interceptRoute(phone, 'PUT /plan', (request) => {
+    disconnectPhone(phone);
+    return FAULTS.lostResponse(request);
+  });
+  phone.actions.updateProfile(input);
+  await phone.actions.syncNow();
+}
+
+async function onboardBothOffline(t, otherOverrides) {
+  const { signInPhone } = await startSyncFixture(t);
+  const phones = [await signInPhone(), await signInPhone()];
+  for (const phone of phones) disconnectPhone(phone);
+  finishOnboarding(phones[0]);
+  finishOnboarding(phones[1], otherOverrides);
+  return phones;
+}
+
+test('an edit that leaves the plan alone uploads only the profile', async (t) => {
+  const [phone] = await startOfflinePhones(t);
+
+  const uploads = await listUploads(phone, () => phone.actions.updateProfile({ ftpW: 220 }));
+
+  assert.deepEqual(map(uploads, 'route'), ['PUT /profile']);
+});
+
+test('an edit that replans uploads the profile and the plan in one request', async (t) => {
+  const [phone] = await startOfflinePhones(t);
+
+  const uploads = await listUploads(phone, () => phone.actions.updateProfile({ restDay: 3 }));
+
+  assert.deepEqual(map(uploads, 'route'), ['PUT /plan']);
+  assertFields(uploads[0].body, pick(phone.training, 'profile', 'plan'));
+});
+
+test('edits of different profile fields on two phones are both kept', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  otherPhone.actions.updateProfile({ thresholdHr: 170 });
+  setClock(`${START_DATE}T10:00`);
+  phone.actions.updateProfile({ ftpW: 220 });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assertFields(phone.training.profile, { ftpW: 220, thresholdHr: 170 });
+});
+
+test('edits of different equipment on two phones are both kept', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  phone.actions.updateProfile({ equipment: { pool: false } });
+  otherPhone.actions.updateProfile({ equipment: { gym: false } });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assertFields(phone.training.profile.equipment, { pool: false, gym: false, bike: true });
+});
+
+test("the merged plan follows one phone's race date and the other's rest day", async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  phone.actions.updateRace({ date: LATER_RACE_DATE });
+  otherPhone.actions.updateProfile({ restDay: 3 });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assert.equal(phone.training.plan.weeks.at(-1).endDate, LATER_RACE_DATE);
+  assert.ok(listTestSessions(phone.training).every(({ date }) => getWeekday(date) !== 3));
+});
+
+test('the phone that syncs last decides a field that both edited', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  phone.actions.updateProfile({ ftpW: 220 });
+  otherPhone.actions.updateProfile({ ftpW: 230 });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assert.equal(phone.training.profile.ftpW, 230);
+});
+
+test('edits that make restDay equal longDay take both days from the last phone', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  phone.actions.updateProfile({ restDay: 0 });
+  otherPhone.actions.updateProfile({ longDay: 0 });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assertFields(phone.training.profile, { restDay: 5, longDay: 0 });
+});
+
+test("a new distance keeps its date after another phone's change to fitness", async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t, { race: { date: LATER_RACE_DATE } });
+  phone.actions.updateRace({ distance: 'fitness' });
+  otherPhone.actions.updateRace({ distance: 'half' });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assertFields(phone.training.race, { distance: 'half', date: LATER_RACE_DATE });
+});
+
+test('a race edit whose date has passed by the time of a conflict is reported', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  phone.actions.updateProfile({ restDay: 3 });
+  otherPhone.actions.updateRace({ date: '2027-03-14' });
+  setClock('2027-03-20T09:00');
+
+  await syncPhones(phone, otherPhone);
+
+  assert.deepEqual(map(otherPhone.state.sync.refusedRecords, 'collectionName'), ['race']);
+});
+
+test("an accepted replan is made again on another phone's newer plan", async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  setClock('2027-03-15T09:00');
+  phone.actions.updateProfile({ restDay: 3 });
+  otherPhone.actions.acceptReplan({});
+
+  await syncPhones(phone, otherPhone, phone);
+
+  // Nothing was logged in weeks 1 and 2, so week 4 starts from the minimum of two hours.
+  assert.equal(phone.training.plan.weeks[3].startingHours, 2);
+});
+
+const CONCURRENT_EDITS = [
+  { route: 'PUT /plan', input: { restDay: 3 }, otherInput: { sessionsPerWeek: 7 } },
+  { route: 'PUT /plan', input: { restDay: 3 }, otherInput: { thresholdHr: 170 } },
+  { route: 'PUT /profile', input: { ftpW: 220 }, otherInput: { thresholdHr: 170 } },
+];
+
+for (const { route, input, otherInput } of CONCURRENT_EDITS) {
+  test(`${route} merges a ${Object.keys(otherInput)} edit that arrives first`, async (t) => {
+    const [phone, otherPhone] = await startOfflinePhones(t);
+    otherPhone.actions.updateProfile(otherInput);
+    runDuringRequest(phone, route, () => syncPhones(otherPhone));
+
+    phone.actions.updateProfile(input);
+    await phone.actions.syncNow();
+    await syncPhones(otherPhone);
+
+    assertFields(otherPhone.training.profile, { ...input, ...otherInput });
+  });
+}
+
+test('a profile edit that is made during the upload of the plan is uploaded too', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  runDuringRequest(phone, 'PUT /plan', () => phone.actions.updateProfile({ restDay: 2 }));
+
+  phone.actions.updateProfile({ restDay: 3 });
+  await phone.actions.syncNow();
+  await syncPhones(phone, otherPhone);
+
+  assert.equal(otherPhone.training.profile.restDay, 2);
+});
+
+test('a profile edit that is made during the download of the plan is kept', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  otherPhone.actions.updateProfile({ sessionsPerWeek: 7 });
+  await syncPhones(otherPhone);
+  runDuringRequest(phone, 'GET /plan', () => phone.actions.updateProfile({ restDay: 2 }));
+
+  await phone.actions.syncNow();
+
+  assertFields(phone.training.profile, { sessionsPerWeek: 7, restDay: 2 });
+});
+
+test('edited fields are remembered across a restart', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  phone.actions.updateRace({ date: LATER_RACE_DATE });
+  otherPhone.actions.updateProfile({ restDay: 3 });
+
+  await phone.launch();
+  await syncPhones(otherPhone, phone);
+
+  assert.equal(phone.training.race.date, LATER_RACE_DATE);
+});
+
+test('an edit whose reply was lost is not made twice', async (t) => {
+  const [phone] = await startOfflinePhones(t);
+  await updateProfileWithLostReply(phone, { restDay: 3, ftpW: 220 });
+
+  assert.deepEqual(await listUploads(phone, () => setClock('2027-03-02T09:00')), []);
+});
+
+test('reverting an edit whose reply was lost reaches the server', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  await updateProfileWithLostReply(phone, { restDay: 3 });
+
+  phone.actions.updateProfile({ restDay: 5 });
+  await syncPhones(phone, otherPhone);
+
+  assert.equal(otherPhone.training.profile.restDay, 5);
+});
+
+test('a refused plan is reported and blocks no log', async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  interceptRoute(phone, 'PUT /plan', () => ({ status: 413 }));
+
+  phone.actions.updateProfile({ restDay: 3 });
+  logFirstSession(phone);
+  await phone.actions.syncNow();
+  await syncPhones(otherPhone);
+
+  assert.deepEqual(map(phone.state.sync.refusedRecords, 'collectionName'), ['plan']);
+  assert.equal(otherPhone.training.logs.length, 1);
+});
+
+test('two phones that finished onboarding offline end with one plan', async (t) => {
+  const [phone, otherPhone] = await onboardBothOffline(t, { race: { distance: 'half' } });
+  logFirstSession(otherPhone);
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assert.equal(phone.training.race.distance, 'half');
+  assert.equal(phone.training.logs.length, 1);
+  assert.deepEqual(getSharedTraining(phone), getSharedTraining(otherPhone));
+});
+
+test("a threshold left blank in a second onboarding keeps the first one's value", async (t) => {
+  const [phone, otherPhone] = await onboardBothOffline(t, { profile: { ftpW: null } });
+
+  await syncPhones(phone, otherPhone);
+
+  assert.equal(otherPhone.training.profile.ftpW, 200);
+});
