@@ -1,9 +1,9 @@
 // Estimates the load of what the athlete really did, on the scale of planned load.
+import { getWorkout } from '../plan/workoutCache.js';
 import { calculateIntensityLoad, INTENSITY_FACTORS, MAX_EASY_ZONE } from '../workouts/load.js';
 import { findZone } from '../zones/findZone.js';
 import { findHeartRateScale } from '../zones/scales.js';
 import { getThresholdSport } from './logRecords.js';
-import { getWorkout } from './workoutCache.js';
 
 const PACE_DISTANCES_M = { swim: 100, run: 1000 };
 

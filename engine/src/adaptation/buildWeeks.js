@@ -2,12 +2,12 @@
 import sumBy from 'lodash/sumBy.js';
 
 import { getFullWeekStartDate } from '../plan/lookup.js';
+import { getWorkout } from '../plan/workoutCache.js';
 import { describeSubstitution } from '../workouts/substitution.js';
 import { isUnfinished } from './drafts.js';
 import { filterByRange } from './ranges.js';
 import { applyEasyShare } from './stages/easyShare.js';
 import { canSwimInOpenWater } from './stages/outages.js';
-import { getWorkout } from './workoutCache.js';
 
 function buildSession(draft, week, fullWeekStartDate) {
   const { prescription, log } = draft;

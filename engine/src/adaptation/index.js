@@ -1,5 +1,5 @@
 export { hardenSession } from './commands/hardenSession.js';
-export { addInjury, deleteInjury, resolveInjury } from './commands/injuryCommands.js';
+export { addInjury, deleteInjury, reopenInjury, resolveInjury } from './commands/injuryCommands.js';
 export { addUnplannedLog, deleteLog, logSession, updateLog } from './commands/logCommands.js';
 export { listMoveDates, moveSession } from './commands/moveSession.js';
 export { addEquipmentOutage, addTimeOff, endPeriod } from './commands/periodCommands.js';
@@ -13,7 +13,7 @@ export {
 export { getNotices } from './getNotices.js';
 export { getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
-export { listActiveInjuries, listActivePeriods } from './periods.js';
+export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
 export { acceptReplan } from './replanOffer.js';
 export { getLog } from './resolvedLogs.js';
 export { getSession, getUpNext, listSessions } from './sessionQueries.js';

@@ -10,7 +10,6 @@ import { replanFromVolume } from '../plan/replanFromVolume.js';
 import { LIMITS } from '../schemas/fields.js';
 import { getWeeks } from './getWeeks.js';
 import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
-import { MIN_DATE } from './ranges.js';
 import { listResolvedLogs } from './resolvedLogs.js';
 import { MIN_LONG_ABSENCE_DAYS } from './stages/returnRamp.js';
 
@@ -33,7 +32,8 @@ function findLowPeriod(state, week) {
 
 function findRecentLongTimeOff(state, { today }) {
   const minEndDate = max([state.plan.startDate, addDays(today, -OFFER_DAYS_AFTER_TIME_OFF)]);
-  return mergePeriods(listPeriods(state, 'timeOff', { fromDate: MIN_DATE })).find(
+  const fromDate = addDays(minEndDate, -MIN_LONG_ABSENCE_DAYS);
+  return mergePeriods(listPeriods(state, 'timeOff', { fromDate })).find(
     (period) =>
       period.endDate >= minEndDate &&
       period.endDate < today &&

@@ -6,12 +6,12 @@ import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { filterRecords } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { calculateTestThreshold } from '../zones/thresholdTests.js';
 import { isTest } from './drafts.js';
-import { memoizeByIdentity } from './memoizeByIdentity.js';
 import { MAX_DATE, MIN_DATE } from './ranges.js';
 
 const THRESHOLD_ZONE = 4;

@@ -1,5 +1,7 @@
 // A plan that repeats one known week, so that expected values do not depend on the planner.
-import { addDays, addInjury, getSession, logSession } from '../../src/index.js';
+import omit from 'lodash/omit.js';
+
+import { addDays, addInjury, getNotices, getSession, logSession } from '../../src/index.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
 import { substituteEquipment } from '../../src/workouts/substitution.js';
 import { createTestContext, createTestState, START_DATE } from '../support/fixtures.js';
@@ -71,9 +73,23 @@ export function listReasonTexts(session) {
   return session.reasons.map((reason) => reason.text);
 }
 
-/** Returns the steps of a session with each repeat written out. */
-export function flattenSteps({ steps }) {
+/** Returns steps with each repeat written out. */
+export function flattenSteps(steps) {
   return steps.flatMap((step) =>
-    step.steps ? Array(step.repeatCount).fill(flattenSteps(step)).flat() : step,
+    step.steps ? Array(step.repeatCount).fill(flattenSteps(step.steps)).flat() : step,
   );
+}
+
+/** Returns a session's sport, minutes and intensity, such as "run 60 hard", or "removed". */
+export function summarizeSession(state, sessionId) {
+  const session = getSession(state, sessionId);
+  if (!session) return 'removed';
+  return `${session.sport} ${session.durationMin} ${session.hardMin > 0 ? 'hard' : 'easy'}`;
+}
+
+/** Returns the notices of one type on date, without `id` and `type`. */
+export function listNotices(state, type, date) {
+  return getNotices(state, createTestContext(date))
+    .filter((notice) => notice.type === type)
+    .map((notice) => omit(notice, 'id', 'type'));
 }

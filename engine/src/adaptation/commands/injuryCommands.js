@@ -1,4 +1,5 @@
 import isMatch from 'lodash/isMatch.js';
+import omit from 'lodash/omit.js';
 
 import { parseInput } from '../../errors.js';
 import { deleteRecords, saveRecords } from '../../records.js';
@@ -21,6 +22,13 @@ export function resolveInjury(state, { injuryId }, context) {
   const injury = requireRecord(state, 'injuries', injuryId);
   if (injury.resolvedDate && injury.resolvedDate <= context.today) return state;
   return saveRecords(state, 'injuries', [{ ...injury, resolvedDate: context.today }], context);
+}
+
+/** Undoes resolveInjury. */
+export function reopenInjury(state, { injuryId }, context) {
+  const injury = requireRecord(state, 'injuries', injuryId);
+  if (!injury.resolvedDate) return state;
+  return saveRecords(state, 'injuries', [omit(injury, 'resolvedDate')], context);
 }
 
 /** Removes an injury as if it had never been added. */

@@ -28,6 +28,10 @@ import { requireSession } from './sessionAdjustments.js';
 const FIGURE_FIELDS = ['actualDurationMin', ...MEASUREMENT_FIELDS];
 export const ENTERED_FIELDS = [...FIGURE_FIELDS, 'feel', 'rough', 'testResult'];
 const UNPLANNED_FIELDS = ['date', 'sport'];
+const SPEED_FIELDS = ['sport', 'actualDurationMin', 'distanceM'];
+
+// A form shows kilometres to two decimals.
+const DISTANCE_ROUNDING_M = 5;
 
 const enteredFieldsSchema = z.object(
   mapValues(pick(logSchema.shape, ENTERED_FIELDS), (schema) => schema.nullish()),
@@ -52,8 +56,9 @@ function clearActivityFigures(changes, log, activities) {
   if (activities.length === 0) return changes;
   const recorded = resolveLog({ sport: log.sport, actualDurationMin: null }, activities);
   return mapValues(changes, (value, field) => {
-    const isFromActivity = FIGURE_FIELDS.includes(field) && value === recorded[field];
-    return isFromActivity && value !== log[field] ? null : value;
+    if (!FIGURE_FIELDS.includes(field) || value === log[field]) return value;
+    const tolerance = field === 'distanceM' ? DISTANCE_ROUNDING_M : 0;
+    return Math.abs(value - recorded[field]) <= tolerance ? null : value;
   });
 }
 
@@ -64,9 +69,9 @@ function editLog(state, log, changes, context) {
 
   // Only changed figures are checked, so a faulty or missing recording can still be rated.
   const resolvedLog = resolveLog(editedLog, activities);
-  const isDurationChanged = editedLog.actualDurationMin !== log.actualDurationMin;
-  if (isDurationChanged) assertDuration(resolvedLog);
-  if (isDurationChanged || editedLog.distanceM !== log.distanceM) assertPossibleSpeed(resolvedLog);
+  const isChanged = (field) => editedLog[field] !== log[field];
+  if (isChanged('actualDurationMin')) assertDuration(resolvedLog);
+  if (SPEED_FIELDS.some(isChanged)) assertPossibleSpeed(resolvedLog);
   assertPossibleTestResult(editedLog);
   return saveRecords(state, 'logs', [editedLog], context);
 }

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { countDaysBetween, listDates } from '../../dates.js';
 import { CommandError, parseInput } from '../../errors.js';
+import { filterRecords } from '../../records.js';
 import { dateSchema } from '../../schemas/fields.js';
 import { isUnfinished } from '../drafts.js';
 import { isTimeOff } from '../periods.js';
@@ -11,7 +12,6 @@ import { findMoveConflict, getBaselineDate, MAX_MOVE_DAYS } from '../stages/move
 import {
   addSessionAdjustments,
   assertUnfinished,
-  listGroupAdjustments,
   requireSession,
   sessionInputSchema,
 } from './sessionAdjustments.js';
@@ -77,7 +77,9 @@ export function moveSession(state, input, context) {
   if (date === session.date) return state;
 
   // A swap must not send back a session that the same group has just moved.
-  const group = groupId ? listGroupAdjustments(state, groupId) : [];
+  const group = groupId
+    ? filterRecords(state, 'adjustments', (other) => other.groupId === groupId)
+    : [];
   const groupSessionIds = group.map((adjustment) => adjustment.sessionId);
   const moves = listSessionMoves(state, session, context, groupSessionIds);
   const move = moves.find((candidate) => candidate.date === date);

@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { addMilliseconds } from '../../dates.js';
 import { CommandError } from '../../errors.js';
-import { filterRecords, listRecordsInRange, omitAbsentFields, saveRecords } from '../../records.js';
+import { listRecordsInRange, omitAbsentFields, saveRecords } from '../../records.js';
 import { idSchema } from '../../schemas/fields.js';
 import { createDayRange } from '../ranges.js';
 import { getSession } from '../sessionQueries.js';
@@ -29,10 +29,6 @@ export function assertUnfinished({ id: sessionId, status }) {
 
 export function hasAdjustment(session, type) {
   return session.adjustments.some((adjustment) => adjustment.type === type);
-}
-
-export function listGroupAdjustments(state, groupId) {
-  return filterRecords(state, 'adjustments', (adjustment) => adjustment.groupId === groupId);
 }
 
 /** The latest move wins, so `createdAt` rises for each session even when the clock does not. */

@@ -1,6 +1,7 @@
 // Stage: applies the changes that the athlete asked for, with a button or through the coach.
 import sumBy from 'lodash/sumBy.js';
 
+import { getWorkout } from '../../plan/workoutCache.js';
 import {
   addReason,
   EASED_FACTOR,
@@ -13,7 +14,6 @@ import {
   shortenDraft,
   updatePrescription,
 } from '../drafts.js';
-import { getWorkout } from '../workoutCache.js';
 
 const EXTRA_HARD_MIN = 10;
 

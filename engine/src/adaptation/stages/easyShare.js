@@ -3,9 +3,9 @@ import findLast from 'lodash/findLast.js';
 import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { getWorkout } from '../../plan/workoutCache.js';
 import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { addReason, hasReason, isUnfinished } from '../drafts.js';
-import { getWorkout } from '../workoutCache.js';
 
 const MAX_HARD_PERCENT = 20;
 
@@ -24,8 +24,8 @@ function limitToEasyZones(draft) {
     prescription: { ...omit(draft.prescription, 'extraHardMin'), maxZone: MAX_EASY_ZONE },
     reasons: draft.reasons.filter((reason) => reason.code !== 'harder'),
   };
-  const change = hasReason(draft, 'harder') ? 'Zones 1–2, not harder' : 'Zones 1–2';
-  const text = `${change}: after this week's changes, that keeps 80% of it easy`;
+  const change = hasReason(draft, 'harder') ? 'Zones 1–2, not harder' : 'Zones 1–2 instead';
+  const text = `${change}: this keeps 80% of your week easy`;
   return addReason(easyDraft, 'easyShare', text);
 }
 

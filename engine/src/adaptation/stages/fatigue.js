@@ -4,9 +4,9 @@ import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
+import { getWorkout } from '../../plan/workoutCache.js';
 import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
 import { includesDate } from '../periods.js';
-import { getWorkout } from '../workoutCache.js';
 
 export const ROUGH_EASING_DAYS = 3;
 const OVERLOAD_EASING_DAYS = 2;

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { findWeek } from '../../plan/lookup.js';
+import { getWorkout } from '../../plan/workoutCache.js';
 import { INJURY_SEVERITIES, TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { createEasyPrescription, splitBrick } from '../../workouts/replacements.js';
 import { getSubstitution } from '../../workouts/substitution.js';
@@ -14,7 +15,6 @@ import {
   updatePrescription,
 } from '../drafts.js';
 import { includesDate, listInjuryPeriods } from '../periods.js';
-import { getWorkout } from '../workoutCache.js';
 
 const MILD_INJURY_FACTOR = 0.7;
 const MAX_REPLACEMENT_SWIM_MIN = 90;

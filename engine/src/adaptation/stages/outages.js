@@ -1,6 +1,7 @@
 // Stage: fits each session to the equipment of its date, which an outage reduces.
 import upperFirst from 'lodash/upperFirst.js';
 
+import { addDays } from '../../dates.js';
 import { formatDayMonth } from '../../format.js';
 import { getSchedulePeriod } from '../../plan/lookup.js';
 import { createOpenWaterPrescription } from '../../workouts/replacements.js';
@@ -14,7 +15,7 @@ import {
   setPrescription,
 } from '../drafts.js';
 import { includesDate, listPeriods, mergePeriods } from '../periods.js';
-import { filterByRange, MIN_DATE } from '../ranges.js';
+import { createDayRange, filterByRange } from '../ranges.js';
 
 const EQUIPMENT_TEXTS = {
   pool: 'pool',
@@ -41,9 +42,9 @@ export function getAvailableEquipment(plan, outages, date) {
 
 /** Substitutes rotate from the first day of an outage, so a range must include that day. */
 export function includeOutageStart(state, range) {
-  const outages = listPeriods(state, 'equipmentOutage', { ...range, fromDate: MIN_DATE });
-  const period = mergePeriods(outages).find((merged) => includesDate(merged, range.fromDate));
-  return period ? { ...range, fromDate: period.startDate } : range;
+  const previousDay = createDayRange(addDays(range.fromDate, -1));
+  const [outage] = listPeriods(state, 'equipmentOutage', previousDay);
+  return outage ? includeOutageStart(state, { ...range, fromDate: outage.startDate }) : range;
 }
 
 /** Returns the outage that changed what the session is, or where it takes place. */

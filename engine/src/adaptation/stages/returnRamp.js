@@ -2,10 +2,16 @@
 // or an equipment outage.
 import memoize from 'lodash/memoize.js';
 
-import { countDaysBetween, DAYS_PER_WEEK, listDates } from '../../dates.js';
+import { addDays, DAYS_PER_WEEK, listDates } from '../../dates.js';
 import { getSubstitution } from '../../workouts/substitution.js';
 import { easeDraftBySport, mapRemainingDrafts } from '../drafts.js';
-import { countPeriodDays, listInjuryPeriods, listPeriods, mergePeriods } from '../periods.js';
+import {
+  countPeriodDays,
+  includesDate,
+  listInjuryPeriods,
+  listPeriods,
+  mergePeriods,
+} from '../periods.js';
 import { prependDays } from '../ranges.js';
 import { getInjurySport, preventsTraining } from './injuries.js';
 import { getAvailableEquipment } from './outages.js';
@@ -49,13 +55,17 @@ function listAbsences(plan, { timeOffPeriods, injuries, outages }, sport) {
   ]);
 }
 
-function findRampEasing(absences, date) {
-  const easings = absences
-    .filter((absence) => absence.endDate < date)
-    .map((absence) => {
-      const daysSinceReturn = countDaysBetween(absence.endDate, date) - 1;
-      return selectRamp(countPeriodDays(absence))[Math.floor(daysSinceReturn / DAYS_PER_WEEK)];
-    });
+function listRampWeeks(absence) {
+  return selectRamp(countPeriodDays(absence)).map((easing, weekIndex) => ({
+    startDate: addDays(absence.endDate, weekIndex * DAYS_PER_WEEK + 1),
+    endDate: addDays(absence.endDate, (weekIndex + 1) * DAYS_PER_WEEK),
+    easing,
+  }));
+}
+
+/** Where the ramps of two absences overlap, the more cautious one applies. */
+function findRampEasing(rampWeeks, date) {
+  const easings = rampWeeks.filter((week) => includesDate(week, date)).map((week) => week.easing);
   return EASINGS_BY_PRECEDENCE.find((easing) => easings.includes(easing));
 }
 
@@ -70,8 +80,10 @@ export function applyReturnRamp(drafts, state, range) {
   };
   if (Object.values(causes).every((periods) => periods.length === 0)) return drafts;
 
-  const getAbsences = memoize((sport) => listAbsences(state.plan, causes, sport));
+  const getRampWeeks = memoize((sport) =>
+    listAbsences(state.plan, causes, sport).flatMap(listRampWeeks),
+  );
   return mapRemainingDrafts(drafts, (draft) =>
-    easeDraftBySport(draft, (sport) => findRampEasing(getAbsences(sport), draft.date)),
+    easeDraftBySport(draft, (sport) => findRampEasing(getRampWeeks(sport), draft.date)),
   );
 }

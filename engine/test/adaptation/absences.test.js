@@ -1,0 +1,216 @@
+// Time off, equipment outages and the return ramp.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  addDays,
+  addEquipmentOutage,
+  addTimeOff,
+  endPeriod,
+  getSession,
+  getWeeks,
+  listActivePeriods,
+  listSessions,
+  resolveInjury,
+  updateProfile,
+} from '../../src/index.js';
+import { createTestContext } from '../support/fixtures.js';
+import {
+  addInjuries,
+  createFixedState,
+  FIXED_STATE,
+  listReasonTexts,
+  logOnDate,
+  summarizeSession,
+} from './fixedPlan.js';
+
+function addTimeOffDates(state, startDate, endDate) {
+  return addTimeOff(state, { startDate, endDate }, createTestContext());
+}
+
+function addOutageDates(state, equipment, startDate, endDate) {
+  return addEquipmentOutage(state, { equipment, startDate, endDate }, createTestContext());
+}
+
+function createResolvedRunInjuryState(severity, resolvedDate) {
+  const state = addInjuries(FIXED_STATE, { run: severity });
+  return resolveInjury(state, { injuryId: state.injuries[0].id }, createTestContext(resolvedDate));
+}
+
+const TIME_OFF_STATE = addTimeOffDates(FIXED_STATE, '2027-03-02', '2027-03-04');
+const TIME_OFF_INPUT = { adjustmentId: TIME_OFF_STATE.adjustments[0].id };
+const CLOSED_POOL_STATE = addOutageDates(FIXED_STATE, 'pool', '2027-03-01', '2027-03-21');
+
+test('time off removes the sessions from startDate to endDate inclusive', () => {
+  const dates = getWeeks(TIME_OFF_STATE)[0].sessions.map(({ date }) => date);
+  assert.deepEqual(dates, ['2027-03-01', '2027-03-06', '2027-03-07']);
+});
+
+test('a session that time off removed is listed with its reason', () => {
+  const [removedSession] = getWeeks(TIME_OFF_STATE)[0].removedSessions;
+  assert.deepEqual(listReasonTexts(removedSession), ['Time off until 4 March']);
+});
+
+test('backdated time off keeps finished sessions', () => {
+  const loggedState = logOnDate(FIXED_STATE, '2027-03-02:run');
+  const state = addTimeOffDates(loggedState, '2027-03-01', '2027-03-04');
+  assert.equal(getSession(state, '2027-03-02:run').status, 'done');
+});
+
+// [days off from 1 March, sessionId, expected summary]
+const RAMP_CASES = [
+  [6, '2027-03-07:run', 'run 100 easy'],
+  [7, '2027-03-08:swim', 'swim 34 easy'],
+  [7, '2027-03-13:bike', 'brick 113 easy'],
+  [7, '2027-03-14:run', 'run 75 easy'],
+  [7, '2027-03-15:swim', 'swim 45 hard'],
+  [14, '2027-03-16:run', 'run 45 easy'],
+  [15, '2027-03-16:run', 'run 30 easy'],
+  [15, '2027-03-17:strength', 'strength 20 easy'],
+  [15, '2027-03-23:run', 'run 45 hard'],
+  [15, '2027-03-29:swim', 'swim 34 hard'],
+  [15, '2027-03-30:run', 'run 60 hard'],
+];
+
+for (const [dayCount, sessionId, expectedSummary] of RAMP_CASES) {
+  test(`after ${dayCount} days off, ${sessionId} is ${expectedSummary}`, () => {
+    const state = addTimeOffDates(FIXED_STATE, '2027-03-01', addDays('2027-03-01', dayCount - 1));
+    assert.equal(summarizeSession(state, sessionId), expectedSummary);
+  });
+}
+
+test('after an injury the ramp starts on resolvedDate, for that sport only', () => {
+  const state = createResolvedRunInjuryState('moderate', '2027-03-09');
+  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-09:run')), [
+    '45 min in zones 1–2, was 60: your first week back',
+  ]);
+  assert.equal(summarizeSession(state, '2027-03-11:bike'), 'bike 60 hard');
+});
+
+test("the ramp after a run injury shortens only a brick's run", () => {
+  const state = createResolvedRunInjuryState('severe', '2027-03-09');
+  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-13:bike')), [
+    'Run 19 min in zones 1–2, was 25: your first week back',
+  ]);
+});
+
+test('a mild injury is no absence', () => {
+  const state = createResolvedRunInjuryState('mild', '2027-03-23');
+  assert.equal(summarizeSession(state, '2027-03-23:run'), 'run 60 hard');
+});
+
+test('four days of injury and the next three days off count as seven', () => {
+  const injuredState = createResolvedRunInjuryState('moderate', '2027-03-05');
+  const state = addTimeOffDates(injuredState, '2027-03-05', '2027-03-07');
+  assert.equal(summarizeSession(state, '2027-03-09:run'), 'run 45 easy');
+});
+
+test('overlapping absences count each day once', () => {
+  const state = addTimeOffDates(TIME_OFF_STATE, '2027-03-02', '2027-03-07');
+  assert.equal(summarizeSession(state, '2027-03-09:run'), 'run 60 hard');
+});
+
+test('absences with a day between them count separately', () => {
+  const state = addTimeOffDates(TIME_OFF_STATE, '2027-03-06', '2027-03-10');
+  assert.equal(summarizeSession(state, '2027-03-11:bike'), 'bike 60 hard');
+});
+
+test('a day off during a ramp does not end it', () => {
+  const state = addTimeOffDates(CLOSED_POOL_STATE, '2027-03-23', '2027-03-23');
+  assert.equal(summarizeSession(state, '2027-03-25:swim'), 'swim 20 easy');
+});
+
+test('a closed pool gives dryland that says what it replaces and until when', () => {
+  assert.deepEqual(listReasonTexts(getSession(CLOSED_POOL_STATE, '2027-03-01:swim')), [
+    'Replaces Threshold 100s: you have no pool',
+    '30 min, was 45: no pool until 21 March',
+  ]);
+});
+
+test('no dryland template follows itself during an outage', () => {
+  const weekPattern = [0, 2, 3].map((dayIndex) => {
+    return { dayIndex, sport: 'swim', templateId: 'swim-easy', durationMin: 40 };
+  });
+  const state = addOutageDates(
+    createFixedState({ weekPattern }),
+    'pool',
+    '2027-03-01',
+    '2027-03-21',
+  );
+  const templateIds = listSessions(state, { toDate: '2027-03-21' }).map((swim) => swim.templateId);
+  assert.ok(templateIds.every((templateId, index) => templateId !== templateIds[index - 1]));
+});
+
+test('swimming returns by itself, through the ramp, when the pool opens', () => {
+  assert.equal(summarizeSession(CLOSED_POOL_STATE, '2027-03-22:swim'), 'swim 23 easy');
+});
+
+test('dryland follows the ramp after time off while the pool is still closed', () => {
+  const state = addTimeOffDates(CLOSED_POOL_STATE, '2027-03-01', '2027-03-07');
+  assert.equal(summarizeSession(state, '2027-03-08:swim'), 'dryland 23 easy');
+});
+
+const NO_BIKE_STATE = addOutageDates(FIXED_STATE, 'bike', '2027-03-01', '2027-03-21');
+
+test('a bike outage moves rides to the trainer', () => {
+  const session = getSession(NO_BIKE_STATE, '2027-03-03:bike');
+  assert.equal(session.title, 'Trainer: Easy ride');
+  assert.equal(listReasonTexts(session).at(-1), 'No bike until 21 March');
+});
+
+test('riding the trainer is no absence from cycling', () => {
+  assert.equal(summarizeSession(NO_BIKE_STATE, '2027-03-25:bike'), 'bike 60 hard');
+});
+
+test('an outage of the only bike is an absence from cycling', () => {
+  const bikeOnlyState = createFixedState({ equipment: { trainer: false, gym: false } });
+  const state = addOutageDates(bikeOnlyState, 'bike', '2027-03-01', '2027-03-07');
+  assert.equal(summarizeSession(state, '2027-03-06:bike'), 'strength 40 easy');
+  assert.equal(summarizeSession(state, '2027-03-11:bike'), 'bike 45 easy');
+});
+
+test('a finished trainer ride keeps its title when the athlete gets a bike that day', () => {
+  const trainerState = createFixedState({ equipment: { bike: false } });
+  const loggedState = logOnDate(trainerState, '2027-03-03:bike');
+  const context = createTestContext('2027-03-03', '20:00');
+  const state = updateProfile(loggedState, { equipment: { bike: true } }, context);
+  assert.equal(getSession(state, '2027-03-03:bike').title, 'Trainer: Easy ride');
+});
+
+test('endPeriod makes today normal and keeps the days that have passed', () => {
+  const state = endPeriod(TIME_OFF_STATE, TIME_OFF_INPUT, createTestContext('2027-03-03'));
+  assert.equal(summarizeSession(state, '2027-03-02:run'), 'removed');
+  assert.equal(summarizeSession(state, '2027-03-03:bike'), 'bike 60 easy');
+});
+
+test('endPeriod deletes a period that starts today', () => {
+  const state = endPeriod(TIME_OFF_STATE, TIME_OFF_INPUT, createTestContext('2027-03-02'));
+  assert.deepEqual(getWeeks(state), getWeeks(FIXED_STATE));
+});
+
+test('endPeriod does not lengthen a period that is over', () => {
+  const state = endPeriod(TIME_OFF_STATE, TIME_OFF_INPUT, createTestContext('2027-03-09'));
+  assert.equal(state, TIME_OFF_STATE);
+});
+
+test('listActivePeriods lists a period up to its endDate', () => {
+  const countPeriods = (date) =>
+    listActivePeriods(TIME_OFF_STATE, { type: 'timeOff' }, createTestContext(date)).length;
+  assert.deepEqual(['2027-03-01', '2027-03-04', '2027-03-05'].map(countPeriods), [1, 1, 0]);
+});
+
+test('adding the same time off twice stores one', () => {
+  assert.equal(addTimeOffDates(TIME_OFF_STATE, '2027-03-02', '2027-03-04'), TIME_OFF_STATE);
+});
+
+const REFUSED_END_DATES = {
+  '2027-03-01': 'periodEndsBeforeStart',
+  '2028-03-01': 'periodTooLong',
+  '2027-04-31': 'invalidInput',
+};
+
+for (const [endDate, code] of Object.entries(REFUSED_END_DATES)) {
+  test(`time off from 2027-03-02 to ${endDate} is refused with ${code}`, () => {
+    assert.throws(() => addTimeOffDates(FIXED_STATE, '2027-03-02', endDate), { code });
+  });
+}

@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  addDays,
+  deleteLog,
+  getSession,
+  getThresholds,
+  listSessions,
+  updateProfile,
+} from '../../src/index.js';
+import { createTestContext } from '../support/fixtures.js';
+import {
+  createFixedState,
+  FIXED_STATE,
+  listNotices,
+  logOnDate,
+  storeActivities,
+} from './fixedPlan.js';
+
+const FIRST_THRESHOLD_DATES = { swim: '2027-03-01', run: '2027-03-02', bike: '2027-03-04' };
+const FIELDS = { swim: 'cssSecPer100m', bike: 'ftpW', run: 'runThresholdSecPerKm' };
+const SWIM_TEST = { testResult: { swim400Sec: 380, swim200Sec: 180 } };
+
+/** Logs the sport's zone 4 session of successive weeks, one for each of feels. */
+function rateSessions(sport, feels, state = FIXED_STATE) {
+  return feels.reduce((nextState, feel, weekIndex) => {
+    const date = addDays(FIRST_THRESHOLD_DATES[sport], 7 * weekIndex);
+    return logOnDate(nextState, `${date}:${sport}`, { feel });
+  }, state);
+}
+
+// From 5:00 per km, 200 W and 1:50 per 100 m.
+const RATING_CASES = [
+  ['three very easy runs improve the pace by 2%', 'run', [1, 1, 1], 294],
+  ['three very easy rides raise FTP by 2%', 'bike', [1, 1, 1], 204],
+  ['three very easy swims improve CSS by 2%', 'swim', [1, 1, 1], 108],
+  ['a very hard run eases the pace by 2%', 'run', [5], 306],
+  ['a very hard ride lowers FTP by 2%', 'bike', [5], 196],
+  ['a very hard swim eases CSS by 2%', 'swim', [5], 112],
+  ['another rating resets the streak', 'run', [1, 1, 2, 1, 1], 300],
+  ['a change resets the streak', 'run', [1, 1, 1, 1, 1], 294],
+  ['an unrated session leaves the streak alone', 'run', [1, 1, null, 1], 294],
+  ['easing stops at 6%', 'run', [5, 5, 5, 5, 5], 318],
+  ['improvement stops at 6%', 'bike', Array(15).fill(1), 212],
+];
+
+for (const [description, sport, feels, expectedValue] of RATING_CASES) {
+  test(description, () => {
+    assert.equal(getThresholds(rateSessions(sport, feels))[FIELDS[sport]], expectedValue);
+  });
+}
+
+test('a very hard easy run changes no threshold', () => {
+  const state = logOnDate(FIXED_STATE, '2027-03-07:run', { feel: 5 });
+  assert.equal(getThresholds(state).runThresholdSecPerKm, 300);
+});
+
+test('dryland ratings do not change CSS', () => {
+  const state = rateSessions('swim', [5], createFixedState({ equipment: { pool: false } }));
+  assert.equal(getThresholds(state).cssSecPer100m, 110);
+});
+
+test('ratings do not create a missing threshold', () => {
+  const state = rateSessions('bike', [5], createFixedState({ ftpW: null }));
+  assert.equal(getThresholds(state).ftpW, null);
+});
+
+test('a test that felt very hard does not ease the threshold', () => {
+  const weekPattern = [{ dayIndex: 3, sport: 'bike', templateId: 'bike-test', durationMin: 120 }];
+  assert.equal(
+    getThresholds(rateSessions('bike', [5], createFixedState({ weekPattern }))).ftpW,
+    200,
+  );
+});
+
+test('a value that the athlete enters replaces earlier recalibration', () => {
+  const context = createTestContext('2027-03-04', '20:00');
+  const state = updateProfile(rateSessions('bike', [5]), { ftpW: 200 }, context);
+  assert.equal(getThresholds(state).ftpW, 200);
+});
+
+test('a rating later on the day of an entry counts', () => {
+  const state = updateProfile(FIXED_STATE, { ftpW: 250 }, createTestContext('2027-03-04'));
+  assert.equal(getThresholds(rateSessions('bike', [5], state)).ftpW, 245);
+});
+
+test('deleting a log undoes its recalibration', () => {
+  const context = createTestContext('2027-03-05');
+  const state = deleteLog(rateSessions('bike', [5]), { logId: 'log:2027-03-04:bike' }, context);
+  assert.equal(getThresholds(state).ftpW, 200);
+});
+
+const TEST_CASES = [
+  ['swim', SWIM_TEST.testResult, 100],
+  ['bike', { avgPowerW: 260 }, 247],
+  ['run', { avgPaceSecPerKm: 270 }, 270],
+];
+
+for (const [sport, testResult, expectedValue] of TEST_CASES) {
+  test(`a ${sport} test result sets ${FIELDS[sport]} to ${expectedValue}`, () => {
+    const sessionId = `${FIRST_THRESHOLD_DATES[sport]}:${sport}`;
+    const state = logOnDate(FIXED_STATE, sessionId, { testResult, feel: 5 });
+    assert.equal(getThresholds(state)[FIELDS[sport]], expectedValue);
+  });
+}
+
+for (const sessionId of ['2027-03-02:run', '2027-03-03:strength']) {
+  test(`a swim test result is refused for ${sessionId}`, () => {
+    assert.throws(() => logOnDate(FIXED_STATE, sessionId, SWIM_TEST), {
+      code: 'invalidTestResult',
+    });
+  });
+}
+
+const SWIM_TEST_STATE = logOnDate(FIXED_STATE, '2027-03-08:swim', SWIM_TEST);
+
+test('a faster swim test lengthens later swims', () => {
+  const getDistanceM = (state) => getSession(state, '2027-03-11:swim').distanceM;
+  assert.ok(getDistanceM(SWIM_TEST_STATE) > getDistanceM(FIXED_STATE));
+});
+
+test('a swim test leaves earlier swims alone', () => {
+  const sessionId = '2027-03-04:swim';
+  assert.deepEqual(getSession(SWIM_TEST_STATE, sessionId), getSession(FIXED_STATE, sessionId));
+});
+
+test('a CSS entered after a swim test sizes the swims from the next week', () => {
+  const context = createTestContext('2027-03-09');
+  const state = updateProfile(SWIM_TEST_STATE, { cssSecPer100m: 130 }, context);
+  const swim = listSessions(state, { fromDate: '2027-03-15' }).find(
+    ({ sport }) => sport === 'swim',
+  );
+  assert.equal(swim.prescription.swimPaceSec, 130);
+});
+
+test('a recalibration is announced with its old and new value', () => {
+  assert.deepEqual(listNotices(rateSessions('run', [5, 5]), 'thresholdChanged', '2027-03-09'), [
+    { field: 'runThresholdSecPerKm', from: 306, to: 312 },
+  ]);
+});
+
+test('a test result is announced against the recalibrated value', () => {
+  const state = logOnDate(rateSessions('swim', [5]), '2027-03-08:swim', SWIM_TEST);
+  assert.deepEqual(listNotices(state, 'thresholdChanged', '2027-03-08'), [
+    { field: 'cssSecPer100m', from: 112, to: 100 },
+  ]);
+});
+
+test('the announcement ends after a week', () => {
+  assert.deepEqual(listNotices(rateSessions('run', [5]), 'thresholdChanged', '2027-03-10'), []);
+});
+
+test('a test is suggested once drift reaches 6%', () => {
+  const listSuggestions = (feels) =>
+    listNotices(rateSessions('run', feels), 'testSuggested', '2027-03-16');
+  assert.deepEqual(listSuggestions([5, 5]), []);
+  assert.deepEqual(listSuggestions([5, 5, 5]), [{ sport: 'run' }]);
+});
+
+const STRONG_RIDE = { sport: 'bike', durationSec: 1200, avgPowerW: 220 };
+const SUGGESTION_CASES = [
+  ['30 minutes at 4:48 per km', { sport: 'run', durationSec: 1800, distanceM: 6250 }, [288]],
+  ['20 minutes at 220 W', STRONG_RIDE, [209]],
+  ['a fast run of 29 minutes', { sport: 'run', durationSec: 1740, distanceM: 6250 }, []],
+  ['a run slower than threshold', { sport: 'run', durationSec: 1800, distanceM: 5900 }, []],
+  ['a run at an impossible pace', { sport: 'run', durationSec: 1800, distanceM: 20_000 }, []],
+  ['a ride with no power', { sport: 'bike', durationSec: 3600, distanceM: 45_000 }, []],
+];
+
+for (const [description, activity, expectedValues] of SUGGESTION_CASES) {
+  test(`${description} suggests ${expectedValues[0] ?? 'no threshold'}`, () => {
+    const state = storeActivities(FIXED_STATE, [{ ...activity, localDate: '2027-03-02' }]);
+    const notices = listNotices(state, 'thresholdSuggested', '2027-03-03');
+    assert.deepEqual(
+      notices.map(({ to }) => to),
+      expectedValues,
+    );
+  });
+}
+
+const STRONG_RIDE_STATE = storeActivities(FIXED_STATE, [
+  { ...STRONG_RIDE, localDate: '2027-03-02' },
+]);
+
+test('a suggestion changes no threshold until it is confirmed', () => {
+  assert.equal(getThresholds(STRONG_RIDE_STATE).ftpW, 200);
+});
+
+test('an activity from before the last entry suggests nothing', () => {
+  const state = updateProfile(STRONG_RIDE_STATE, { ftpW: 190 }, createTestContext('2027-03-03'));
+  assert.deepEqual(listNotices(state, 'thresholdSuggested', '2027-03-03'), []);
+});
