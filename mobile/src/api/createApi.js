@@ -10,13 +10,16 @@ function createAuthHeaders(authToken) {
   return { Authorization: authToken && `Bearer ${authToken}` };
 }
 
+// The API replies with JSON or nothing. A proxy's HTML page with status 200 confirms no upload.
+function readBody(response) {
+  if (!response.data || typeof response.data === 'object') return response.data;
+  throw new ApiError({ message: `The reply to ${response.config.url} is not JSON`, response });
+}
+
 /** `onUnauthorized` is called when the server refuses the token given to `setAuthToken`. */
 export function createApi({ apiUrl, onUnauthorized }) {
   const client = createClient({ baseURL: apiUrl, timeout: TIMEOUT_MS });
-  client.interceptors.response.use(
-    (response) => response.data,
-    (error) => Promise.reject(new ApiError(error)),
-  );
+  client.interceptors.response.use(readBody, (error) => Promise.reject(new ApiError(error)));
   let headers = {};
   let abortController = new AbortController();
 

@@ -113,7 +113,7 @@ export function createAccountManager(dependencies) {
 
   function expireAuthToken() {
     store.setState({ isAuthExpired: true });
-    credentialStorage.discardAuthToken();
+    credentialStorage.removeAuthToken();
   }
 
   return {

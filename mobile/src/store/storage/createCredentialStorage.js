@@ -1,5 +1,6 @@
 // The signed-in account is in AsyncStorage and its token is in the secure store. The token counts
 // only while both name the same account, which rules out one left by a reinstall or a crash.
+import noop from 'lodash/noop.js';
 import takeRight from 'lodash/takeRight.js';
 import without from 'lodash/without.js';
 
@@ -36,7 +37,12 @@ export function createCredentialStorage({ storage, secureStore }) {
 
   /** Queues the token for revocation. If this write fails, the next launch discards it again. */
   async function discardAuthToken() {
-    if (secrets.authToken) await replaceAuthToken(null, null).catch(() => {});
+    if (secrets.authToken) await replaceAuthToken(null, null).catch(noop);
+  }
+
+  /** Forgets a token that the server has refused. If this write fails, it is refused again. */
+  function removeAuthToken() {
+    return updateSecrets({ accountId: null, authToken: null }).catch(noop);
   }
 
   /** Resolves `{ account, authToken }`. Either is null when it is absent. */
@@ -73,7 +79,7 @@ export function createCredentialStorage({ storage, secureStore }) {
     readCredentials,
     saveCredentials,
     removeCredentials,
-    discardAuthToken,
+    removeAuthToken,
     revokeDiscardedTokens,
   };
 }

@@ -1,0 +1,107 @@
+import { createTestState } from '@tercet/engine/test/support/fixtures.js';
+
+import { emitEvent, launchStore } from '../support/launchStore.js';
+import { storeSignedInAccount } from '../support/storedAccount.js';
+import { stubApi } from '../support/stubApi.js';
+import { createTestServices } from '../support/testServices.js';
+
+const PLAN_KEY = 'tercet:account-1:plan';
+const LOGS_KEY = 'tercet:account-1:logs:2027';
+const TRUNCATED_TEXT = '{"formatVersion":1,"data":{"rec';
+
+const DAMAGE_FUNCTIONS = {
+  'truncated JSON': (values) => values.set(LOGS_KEY, TRUNCATED_TEXT),
+  'a null record': (values) =>
+    values.set(LOGS_KEY, '{"formatVersion":1,"data":{"records":[null],"pendingIds":[]}}'),
+  'a newer format version': (values) =>
+    values.set(PLAN_KEY, values.get(PLAN_KEY).replace('"formatVersion":1', '"formatVersion":2')),
+  'a key of an unknown type': (values) =>
+    values.set('tercet:account-1:shoes', '{"formatVersion":1,"data":[]}'),
+  'a missing weeks key': (values) =>
+    values.delete(JSON.parse(values.get(PLAN_KEY)).data.weeksKeys[0]),
+  'a damaged account key': (values) => values.set('tercet:account', TRUNCATED_TEXT),
+};
+
+async function createSignedInServices(routes) {
+  stubApi(routes);
+  const services = createTestServices();
+  await storeSignedInAccount(services, { training: createTestState() });
+  return services;
+}
+
+async function createDamagedServices(damageName, routes) {
+  const services = await createSignedInServices(routes);
+  DAMAGE_FUNCTIONS[damageName](services.storage.values);
+  return services;
+}
+
+describe.each(Object.keys(DAMAGE_FUNCTIONS))('storage with %s', (damageName) => {
+  test('is reported as unreadable', async () => {
+    const { getState } = await launchStore(await createDamagedServices(damageName));
+
+    expect(getState().status).toBe('unreadable');
+  });
+
+  test('is not overwritten', async () => {
+    const services = await createDamagedServices(damageName);
+    const expectedValues = new Map(services.storage.values);
+
+    const { actions } = await launchStore(services);
+    actions.dismissNotice('notice-1');
+    await emitEvent(services.subscribeToForeground);
+    await actions.retryStorage();
+
+    expect(services.storage.values).toEqual(expectedValues);
+  });
+});
+
+test('retryStorage opens the plan after a failed read', async () => {
+  const services = await createSignedInServices();
+  jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  const { getState, actions } = await launchStore(services);
+  expect(getState().status).toBe('unreadable');
+
+  await actions.retryStorage();
+
+  expect(getState().status).toBe('ready');
+});
+
+test('restoreFromServer keeps the unreadable text under another key', async () => {
+  const services = await createDamagedServices('truncated JSON');
+  const { actions } = await launchStore({ ...services, createId: () => 'archive-1' });
+
+  await actions.restoreFromServer();
+
+  expect(services.storage.values.get(`unreadable:archive-1:${LOGS_KEY}`)).toBe(TRUNCATED_TEXT);
+});
+
+test('an offline restoreFromServer waits for the server and does not lead to onboarding', async () => {
+  const { getState, actions } = await launchStore(
+    await createDamagedServices('a newer format version'),
+  );
+
+  await actions.restoreFromServer();
+
+  expect(getState()).toMatchObject({ status: 'restoring', sync: { errorCode: 'offline' } });
+});
+
+test('restoreFromServer leads to sign-in when the account key is damaged', async () => {
+  const { getState, actions } = await launchStore(
+    await createDamagedServices('a damaged account key'),
+  );
+
+  await actions.restoreFromServer();
+
+  expect(getState().status).toBe('signedOut');
+});
+
+test('deleteAccount removes the archived values too', async () => {
+  const routes = { 'DELETE /account': { status: 204 } };
+  const services = await createDamagedServices('truncated JSON', routes);
+  const { actions } = await launchStore(services);
+  await actions.restoreFromServer();
+
+  await actions.deleteAccount();
+
+  expect(services.storage.values.size).toBe(0);
+});
