@@ -11,7 +11,7 @@ const ButtonRow = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   cell: { flexGrow: 1, flexShrink: 1 },
 });
 

@@ -38,7 +38,12 @@ const ChoiceField = ({ control, name, label, hint, options, rules, isCompact }) 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   compactOptions: { columnGap: 3 },
-  compactChip: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADII.control },
+  compactChip: {
+    flexGrow: 1,
+    maxWidth: '24%',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.control,
+  },
 });
 
 export default ChoiceField;

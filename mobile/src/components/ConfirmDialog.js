@@ -27,7 +27,7 @@ const ConfirmDialog = ({
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
-            <AppText color="secondaryText">{message}</AppText>
+            {Boolean(message) && <AppText color="secondaryText">{message}</AppText>}
             {children}
           </ScrollView>
           <ButtonRow>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/index.js';
 import AppText from './AppText.js';
 
-/** `figures` of `{ label, text }` in columns, which wrap when large text needs the width. */
+/** `figures` of `{ label, text, detail? }` in columns, which wrap when large text needs the width. */
 const FigureGrid = ({ figures, columnCount = 2 }) => (
   <View style={styles.grid}>
-    {figures.map(({ label, text }) => (
+    {figures.map(({ label, text, detail }) => (
       <View
         key={label}
         accessible
@@ -16,6 +16,11 @@ const FigureGrid = ({ figures, columnCount = 2 }) => (
           {label}
         </AppText>
         <AppText variant="heading">{text}</AppText>
+        {detail && (
+          <AppText variant="caption" color="secondaryText">
+            {detail}
+          </AppText>
+        )}
       </View>
     ))}
   </View>
