@@ -1,4 +1,6 @@
 // The shortest and longest duration that each session may have.
+import mapValues from 'lodash/mapValues.js';
+
 import { addDays, countDaysBetween } from '../dates.js';
 import { isRideOrRun } from './slot.js';
 
@@ -19,11 +21,8 @@ const LONG_RUN_SHARE = 0.85;
 
 // A session may exceed its sport's longest of the previous 30 days by the greater of these.
 const GROWTH_DAY_COUNT = 30;
-const MAX_GROWTH = {
-  run: { share: 0.1, durationMin: 5 },
-  bike: { share: 0.1, durationMin: 20 },
-  swim: { share: 0.1, durationMin: 15 },
-};
+const MAX_GROWTH_SHARE = 0.1;
+const MAX_GROWTH_MIN = { swim: 15, bike: 20, run: 5 };
 
 // Absorbs floating-point error, as in 0.7 × 150 = 104.99999999999999.
 const TOLERANCE_MIN = 1e-6;
@@ -47,15 +46,17 @@ function getLongDayShare(week) {
 /** Counts the 30 days from the week's end, so that the limit holds on each of its dates. */
 function getGrowthLimits({ endDate, history }) {
   const fromDate = addDays(endDate, -GROWTH_DAY_COUNT);
-  const limits = {};
-  for (const { date, sport, durationMin } of history.recentWeeks.flatMap((week) => week.sessions)) {
-    const limitedSport = sport === 'brick' ? 'bike' : sport;
-    const growth = MAX_GROWTH[limitedSport];
-    if (!growth || date < fromDate) continue;
-    const limitMin = durationMin + Math.max(growth.share * durationMin, growth.durationMin);
-    limits[limitedSport] = Math.max(limits[limitedSport] ?? 0, limitMin);
-  }
-  return limits;
+  const longestMin = { swim: 0, bike: 0, run: 0 };
+  history.recentWeeks.forEach(({ sessions }) =>
+    sessions.forEach(({ date, sport: sessionSport, durationMin }) => {
+      const sport = sessionSport === 'brick' ? 'bike' : sessionSport;
+      if (durationMin > longestMin[sport] && date >= fromDate) longestMin[sport] = durationMin;
+    }),
+  );
+  return mapValues(longestMin, (durationMin, sport) => {
+    const growthMin = Math.max(MAX_GROWTH_SHARE * durationMin, MAX_GROWTH_MIN[sport]);
+    return durationMin === 0 ? Infinity : durationMin + growthMin;
+  });
 }
 
 function getRaceWeekLimit(slot, raceDate) {

@@ -21,7 +21,8 @@ export function reserveFixedLength(slot, purpose, slots, week) {
 
   slot.purpose = purpose;
   slot.minDurationMin = requiredMin;
-  slot.maxDurationMin = Math.min(slot.maxDurationMin, maxDurationMin);
+  // The long day's session must stay the longest.
+  if (!slot.isLongDay) slot.maxDurationMin = Math.min(slot.maxDurationMin, maxDurationMin);
   slot.durationMin = clamp(slot.durationMin, requiredMin, slot.maxDurationMin);
   balanceDurations(slots, week);
   return true;

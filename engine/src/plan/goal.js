@@ -1,15 +1,20 @@
 // The volume, long sessions and taper that each goal asks for.
 import clamp from 'lodash/clamp.js';
+import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
-import { getNearestGoal, STANDARD_RACE_LEGS } from '../workouts/goals.js';
+import {
+  getNearestGoal,
+  getPacingGoal,
+  RACE_GOALS,
+  STANDARD_RACE_LEGS,
+} from '../workouts/goals.js';
 
 /** The share of swim, bike and run minutes that a week aims at. */
 export const SPORT_SHARES = { swim: 0.2, bike: 0.48, run: 0.32 };
 
 const LEG_FIELDS = { swim: 'swimM', bike: 'bikeKm', run: 'runKm' };
-const STANDARD_DISTANCES = ['sprint', 'olympic', 'half', 'full'];
 
 // Volume peaks at addedHours above the start, at most maxHours. A plan whose longest ride or run
 // stays below the required minutes is too short for its distance.
@@ -27,16 +32,16 @@ const GOAL_TARGETS = {
   postRaceWeekCount: { fitness: 0, sprint: 1, olympic: 1, half: 2, full: 3 },
 };
 
-function getStandardTargets(goalName) {
-  return Object.fromEntries(
-    Object.entries(GOAL_TARGETS).map(([targetName, values]) => [targetName, values[goalName]]),
-  );
-}
+const STANDARD_GOALS = mapValues(GOAL_TARGETS.defaultHours, (_, name) => ({
+  name,
+  legs: STANDARD_RACE_LEGS[name],
+  ...mapValues(GOAL_TARGETS, (values) => values[name]),
+}));
 
 /** Interpolates a target between the two standard distances around the length of sport's leg. */
 function interpolateTarget(targetName, legs, sport) {
   const legLength = legs[LEG_FIELDS[sport]];
-  const points = STANDARD_DISTANCES.map((distance) => ({
+  const points = RACE_GOALS.map((distance) => ({
     legLength: STANDARD_RACE_LEGS[distance][LEG_FIELDS[sport]],
     value: GOAL_TARGETS[targetName][distance],
   }));
@@ -54,8 +59,14 @@ function interpolateHours(targetName, legs) {
   return Math.round(hours * 2) / 2;
 }
 
-function getCustomTargets(legs) {
+function getCustomGoal(legs) {
+  const pacedSports = [...TRIATHLON_SPORTS, 'brick'];
   return {
+    ...STANDARD_GOALS[getNearestGoal(legs)],
+    legs,
+    pacingGoals: Object.fromEntries(
+      pacedSports.map((sport) => [sport, getPacingGoal(legs, sport)]),
+    ),
     defaultHours: interpolateHours('defaultHours', legs),
     addedHours: interpolateHours('addedHours', legs),
     maxHours: interpolateHours('maxHours', legs),
@@ -70,12 +81,8 @@ function getCustomTargets(legs) {
 
 /** Returns the targets of a race, its `legs`, and the `name` of the nearest standard goal. */
 export function getGoal({ distance, customSwimM, customBikeKm, customRunKm }) {
-  if (distance !== 'custom') {
-    return { name: distance, legs: STANDARD_RACE_LEGS[distance], ...getStandardTargets(distance) };
-  }
-  const legs = { swimM: customSwimM, bikeKm: customBikeKm, runKm: customRunKm };
-  const name = getNearestGoal(legs);
-  return { name, legs, ...getStandardTargets(name), ...getCustomTargets(legs) };
+  if (distance !== 'custom') return STANDARD_GOALS[distance];
+  return getCustomGoal({ swimM: customSwimM, bikeKm: customBikeKm, runKm: customRunKm });
 }
 
 /** Returns the weekly hours that a plan starts at when the athlete enters none. */

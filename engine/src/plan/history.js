@@ -2,8 +2,8 @@
 import { getTemplate } from '../workouts/catalog.js';
 import { isLoadingWeek } from './phases.js';
 
-// Five weeks cover the 30 days that limit the growth of long sessions.
-const RECENT_WEEK_COUNT = 5;
+// With the week that is planned, four weeks cover the 30 days that limit the growth of long sessions.
+const RECENT_WEEK_COUNT = 4;
 
 const EMPTY_HISTORY = {
   recentWeeks: [],

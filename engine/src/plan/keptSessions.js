@@ -40,10 +40,12 @@ export function mergeWithKeptSlots(slots, week) {
   if (keptSlots.length === 0 && week.fromDate <= week.dates[0]) return slots;
 
   const newSlots = removeRepeatedSlots(slots, keptSlots);
-  const availableSlots = newSlots.filter((slot) => isDateAvailable(slot, keptSlots, week));
-  const mergedSlots = [...keptSlots, ...availableSlots];
+  const mergedSlots = [...keptSlots];
   for (const slot of newSlots) {
-    if (availableSlots.includes(slot) || mergedSlots.length >= week.previousSessionCount) continue;
+    if (isDateAvailable(slot, mergedSlots, week)) mergedSlots.push(slot);
+  }
+  for (const slot of newSlots) {
+    if (mergedSlots.includes(slot) || mergedSlots.length >= week.previousSessionCount) continue;
     slot.weekday = findBestWeekday(slot, listRemainingWeekdays(week), mergedSlots);
     slot.date = week.datesByWeekday[slot.weekday];
     if (slot.date) mergedSlots.push(slot);

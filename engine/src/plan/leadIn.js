@@ -1,5 +1,4 @@
 // Plans the lead-in days: those of a week before its last seven.
-import findLast from 'lodash/findLast.js';
 import max from 'lodash/max.js';
 
 import { addDays, getWeekday, listDates } from '../dates.js';
@@ -7,7 +6,7 @@ import { getLongDayLimit, isLimitedByLongDay, MIN_DURATION_MIN } from './duratio
 import { isDateAvailable } from './keptSessions.js';
 import { listFullWeekSessions } from './lookup.js';
 import { getEasyPurpose } from './purposes.js';
-import { createSlot, createSlotLike, isRideOrRun } from './slot.js';
+import { createSlot, createSlotLike, isRideOrRun, isSubstituted } from './slot.js';
 
 const MAX_EASY_DURATION_MIN = 30;
 // These sessions are due on a schedule of their own, so a lead-in does not repeat them.
@@ -17,7 +16,7 @@ const UNREPEATED_PURPOSES = ['test', 'raceDistance', 'openWater'];
 function createEasySlot(date, fullWeekSlots, week) {
   const weekday = getWeekday(date);
   const enduranceSlots = fullWeekSlots.filter((slot) => slot.substituteSport !== 'strength');
-  const sameWeekdaySlot = findLast(enduranceSlots, (slot) => slot.weekday === weekday);
+  const sameWeekdaySlot = enduranceSlots.findLast((slot) => slot.weekday === weekday);
   const model = sameWeekdaySlot ?? (date === week.planStartDate && enduranceSlots[0]);
   if (!model) return [];
   const entry = { sport: model.sport, rank: 0, isLong: false, isLongDay: false, weekday };
@@ -32,7 +31,8 @@ function createRepeatedSlot(session, date, week) {
   slot.isLongDay &&= isRideOrRun(slot);
   slot.isBrick &&= isRideOrRun(slot);
   slot.durationMin = Math.min(slot.durationMin, slot.maxDurationMin);
-  if (UNREPEATED_PURPOSES.includes(slot.purpose)) slot.purpose = getEasyPurpose(slot);
+  if (UNREPEATED_PURPOSES.includes(slot.purpose) || isSubstituted(slot))
+    slot.purpose = getEasyPurpose(slot);
   return slot;
 }
 

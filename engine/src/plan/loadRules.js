@@ -1,5 +1,6 @@
 // Reduces a week's real sessions, one small step at a time, until they keep the load rules.
 import maxBy from 'lodash/maxBy.js';
+import partition from 'lodash/partition.js';
 
 import { addDays } from '../dates.js';
 import { shortenOneSlot } from './durations.js';
@@ -71,22 +72,25 @@ function makeOneVeryEasy(slots, week) {
   return slot;
 }
 
-function isHardDay(date, slots) {
-  const daySlots = slots.filter((slot) => slot.date === date && isRideOrRun(slot));
+function isHardDay(date, hardSlots) {
+  const daySlots = hardSlots.filter((slot) => slot.date === date);
   return sumSlots(daySlots, 'hardMin') >= HARD_DAY_MIN;
+}
+
+function isInHardDayPair(date, hardSlots) {
+  const isHardDayAt = (dayOffset) => isHardDay(addDays(date, dayOffset), hardSlots);
+  return isHardDay(date, hardSlots) && (isHardDayAt(-1) || isHardDayAt(1));
 }
 
 /** Makes a ride or run easy when both its day and the day before or after it are hard. */
 export function separateHardDays(slots, week) {
-  const allSlots = [...week.previousDaySlots, ...week.keptLeadInSlots, ...slots];
-  for (const slot of slots) {
-    if (slot.isKept || slot.hardMin === 0 || !isRideOrRun(slot)) continue;
-    const isBesideHardDay = [-1, 1].some((offset) =>
-      isHardDay(addDays(slot.date, offset), allSlots),
-    );
-    if (isBesideHardDay && isHardDay(slot.date, allSlots)) {
-      changePurpose(slot, getEasyPurpose(slot), slots, week);
-    }
+  const hardSlots = [...week.previousDaySlots, ...week.keptLeadInSlots, ...slots].filter(
+    (slot) => slot.hardMin > 0 && isRideOrRun(slot),
+  );
+  // A long session gives way first, as it is still worth doing without its hard minutes.
+  for (const slot of partition(hardSlots, ({ isLong }) => isLong).flat()) {
+    if (slot.isKept || !isInHardDayPair(slot.date, hardSlots)) continue;
+    changePurpose(slot, getEasyPurpose(slot), slots, week);
   }
 }
 
@@ -97,19 +101,19 @@ export function limitHardShare(slots, week) {
   return reduceWhile(isTooHard, [lowerHardestLevel, makeHardestEasy], slots, week);
 }
 
-function limitLoad(slots, week) {
+/** Fits the slots of a week's last seven days to the rules. Returns whether they can be used. */
+export function fitToLoadRules(slots, week) {
   const hasTest = slots.some((slot) => slot.purpose === 'test' && !slot.isKept);
   // A test may take the place of other hard work, but it is deferred before it costs volume.
   const reductions = hasTest
     ? [trimAddedMinutes, lowerHardestLevel, makeHardestEasy]
     : [trimAddedMinutes, lowerHardestLevel, trimMinutes, makeHardestEasy, makeOneVeryEasy];
-  return reduceWhile(() => sumSlots(slots, 'load') > week.target.maxLoad, reductions, slots, week);
-}
+  const isLoadTooHigh = () => sumSlots(slots, 'load') > week.target.maxLoad;
 
-/** Fits the slots of a week's last seven days to the rules. Returns whether they keep them all. */
-export function fitToLoadRules(slots, week) {
   separateHardDays(slots, week);
   limitHardShare(slots, week);
-  // Trimming minutes can raise the share of hard ones again.
-  return limitLoad(slots, week) && limitHardShare(slots, week);
+  if (!reduceWhile(isLoadTooHigh, reductions, slots, week)) return false;
+  // Trimming can raise the hard share again. Without a test, only kept sessions can hold it too
+  // high, and fewer sessions would not help.
+  return limitHardShare(slots, week) || !hasTest;
 }

@@ -1,5 +1,4 @@
 // Finds weeks and schedule periods by date. Weeks are sorted, so each search is binary.
-import findLast from 'lodash/findLast.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 
@@ -23,7 +22,7 @@ export function findWeek(plan, date) {
 
 /** Returns the schedule and equipment that the sessions of date were planned with. */
 export function getSchedulePeriod({ schedulePeriods }, date) {
-  return findLast(schedulePeriods, (period) => period.startDate <= date) ?? schedulePeriods[0];
+  return schedulePeriods.findLast((period) => period.startDate <= date) ?? schedulePeriods[0];
 }
 
 /** Returns the first of a week's last seven days. Earlier days are lead-in days. */

@@ -8,7 +8,7 @@ import { createLeadInSlots } from './leadIn.js';
 import { fitToLoadRules, limitHardShare, separateHardDays } from './loadRules.js';
 import { prescribeSlots } from './prescribe.js';
 import { assignPurposes } from './purposes.js';
-import { sumSlots } from './slot.js';
+import { sortByDate, sumSlots } from './slot.js';
 import { assignStrengthBlock } from './strengthBlock.js';
 import { assignTest, listDueTestSports } from './thresholdTests.js';
 
@@ -21,7 +21,7 @@ function draftFullWeek(week, { sessionCount, testSport }) {
   if (testSport && !assignTest(newSlots, testSport, week)) return undefined;
   fitRaceDistanceSwim(newSlots, week);
   assignStrengthBlock(newSlots, week);
-  const slots = mergeWithKeptSlots(newSlots, week);
+  const slots = sortByDate(mergeWithKeptSlots(newSlots, week));
   prescribeSlots(slots, week);
   return fitToLoadRules(slots, week) ? slots : undefined;
 }
@@ -45,9 +45,9 @@ function addLeadIn(fullWeekSlots, week) {
   // The last seven days are final, so only the lead-in gives way to a rule.
   const finalSlots = fullWeekSlots.map((slot) => ({ ...slot, isKept: true }));
   const plannedSlots = [...createLeadInSlots(finalSlots, week), ...finalSlots];
-  const slots = [...week.keptLeadInSlots, ...plannedSlots];
-  prescribeSlots(slots, week);
+  prescribeSlots(plannedSlots, week);
   separateHardDays(plannedSlots, week);
+  const slots = sortByDate([...week.keptLeadInSlots, ...plannedSlots]);
   limitHardShare(slots, week);
   return slots;
 }
@@ -56,9 +56,7 @@ function addLeadIn(fullWeekSlots, week) {
 export function planWeek(week) {
   const { index, phase, startDate, endDate, startingHours, race } = week;
   const slots = addLeadIn(planFullWeek(week), week);
-  const sessions = slots
-    .map((slot) => slot.session)
-    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+  const sessions = slots.map((slot) => slot.session);
   const plannedLoad = sumSlots(slots, 'load');
   const baselineWeek = { index, phase, startDate, endDate, plannedLoad, sessions };
   if (startingHours) baselineWeek.startingHours = startingHours;

@@ -72,9 +72,7 @@ function getPurpose(slot, week, swimCount) {
   if (slot.sport === 'strength') return 'strength';
   const cycles = PURPOSE_CYCLES[getWeekKind(week)];
   const isOnlySwim = slot.sport === 'swim' && swimCount === 1;
-  // A long run on the long day stands in for the long ride.
-  const sportCycles = slot.isLongDay && slot.isLong ? cycles.bike : cycles[slot.sport];
-  return getCycleValue(isOnlySwim ? cycles.onlySwim : sportCycles[slot.rank], week);
+  return getCycleValue(isOnlySwim ? cycles.onlySwim : cycles[slot.sport][slot.rank], week);
 }
 
 /** Returns the purpose that a slot has when it holds no hard minutes. */
@@ -83,10 +81,13 @@ export function getEasyPurpose(slot) {
   return slot.isLong || slot.isBrick ? 'long' : 'endurance';
 }
 
-function assignBrick(slots, week) {
+/** In build and peak the long day rehearses the race: with a brick, or by running at race pace. */
+function assignRaceRehearsal(slots, week) {
   const cycle = BRICK_CYCLES[week.phase];
-  const longRide = slots.find((slot) => slot.isLongDay && slot.sport === 'bike');
-  if (cycle && longRide) longRide.isBrick = getCycleValue(cycle, week);
+  if (!cycle) return;
+  const slot = slots.find(({ isLongDay }) => isLongDay);
+  if (slot.sport === 'bike') slot.isBrick = getCycleValue(cycle, week);
+  else slot.purpose = 'longRacePace';
 }
 
 function assignOpenWater(slots, { weeksToRace, race, schedule: { equipment } }) {
@@ -101,6 +102,6 @@ export function assignPurposes(slots, week) {
     slot.purpose = getPurpose(slot, week, swimCount);
     if (slot.substituteSport === 'strength' && !isLoadingWeek(week)) slot.level = 0;
   }
-  assignBrick(slots, week);
+  assignRaceRehearsal(slots, week);
   assignOpenWater(slots, week);
 }

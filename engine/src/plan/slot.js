@@ -1,9 +1,9 @@
 // A slot is a session while it is planned. Each step of planWeek fills in some of its fields, in
 // place: slots never leave the planner, and copying them at every step is slow without a JIT.
 import { getWeekday } from '../dates.js';
-import { buildWorkout } from '../workouts/buildWorkout.js';
 import { getSubstitution } from '../workouts/substitution.js';
 import { getOriginalTemplate } from './history.js';
+import { getWorkout } from './workoutCache.js';
 
 /** Returns the slot of the rank-th most important session of sport, counted from 0. */
 export function createSlot({ sport, rank, isLong, isLongDay, weekday, preferredWeekday }, week) {
@@ -47,7 +47,7 @@ export function createSlotLike(session, week) {
 }
 
 export function createKeptSlot(session, week) {
-  const { load, hardMin } = buildWorkout(session);
+  const { load, hardMin } = getWorkout(session);
   const slot = createSlotLike(session, week);
   const substituteSport = slot.isBrick ? 'bike' : session.sport;
   return { ...slot, substituteSport, isKept: true, session, load, hardMin };
@@ -60,6 +60,13 @@ export function isRideOrRun({ substituteSport }) {
 
 export function isSubstituted(slot) {
   return slot.substituteSport !== slot.sport;
+}
+
+/** Returns slots in date order, the slots of one day in their present order. */
+export function sortByDate(slots) {
+  return [...slots].sort(
+    (first, second) => Number(first.date > second.date) - Number(first.date < second.date),
+  );
 }
 
 /** Sums a numeric field of slots. */

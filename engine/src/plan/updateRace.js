@@ -30,7 +30,9 @@ function getPreparationStartIndex(state, newRace, today) {
   if (isRaceMovable(race, today) === (newRace.date !== null)) return plan.preparationStartIndex;
   // Fitness blocks count the loading weeks just done, so that recovery comes on time.
   const countedWeekCount = newRace.date ? 0 : countBlockWeeks(plan.weeks.slice(0, currentIndex));
-  return Math.max(plan.preparationStartIndex, currentIndex + 1 - countedWeekCount);
+  if (countedWeekCount > 0) return currentIndex + 1 - countedWeekCount;
+  // Recovery from the last race is finished first.
+  return Math.max(plan.preparationStartIndex, currentIndex + 1);
 }
 
 function replanToRace(state, today) {

@@ -1,10 +1,10 @@
 // Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
 import sumBy from 'lodash/sumBy.js';
 
-import { buildWorkout } from '../workouts/buildWorkout.js';
 import { calculateIntensityLoad, INTENSITY_FACTORS } from '../workouts/load.js';
-import { getFullWeekStartDate, listFullWeekSessions } from './lookup.js';
+import { listFullWeekSessions } from './lookup.js';
 import { isLoadingWeek } from './phases.js';
+import { getWorkout } from './workoutCache.js';
 
 const MAX_LOAD_RATIO = 1.08;
 // Minutes may rise faster than load in a week that is less intense than the last.
@@ -24,11 +24,10 @@ const REDUCED_WEEK_MARGIN = 1.25;
 const POST_RACE_DURATION_SCALES = [0.5, 0.6, 0.7];
 
 function getStoredVolume(week) {
-  const fullWeekStartDate = getFullWeekStartDate(week);
-  const leadInSessions = week.sessions.filter((session) => session.date < fullWeekStartDate);
+  const sessions = listFullWeekSessions(week);
   return {
-    volumeMin: sumBy(listFullWeekSessions(week), (session) => session.durationMin),
-    load: week.plannedLoad - sumBy(leadInSessions, (session) => buildWorkout(session).load),
+    volumeMin: sumBy(sessions, (session) => session.durationMin),
+    load: sumBy(sessions, (session) => getWorkout(session).load),
   };
 }
 
