@@ -52,7 +52,7 @@ const AgendaRow = ({ summary }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: SPACING.sm },
-  text: { flex: 1, marginLeft: SPACING.md },
+  text: { flex: 1, marginLeft: SPACING.md, marginRight: SPACING.xs },
   chevron: { alignSelf: 'center' },
 });
 

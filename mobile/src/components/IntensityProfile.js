@@ -36,6 +36,8 @@ function listBars(steps) {
 /** A decorative chart of a session: time runs across, and a step is as tall as its zone. */
 const IntensityProfile = ({ steps, sport, height }) => {
   const palette = usePalette();
+  // Zones say little about sets and repetitions.
+  if (sport === 'strength') return null;
   return (
     <View aria-hidden>
       <Svg

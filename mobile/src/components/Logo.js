@@ -8,15 +8,15 @@ const LINES = [
   { sport: 'run', x1: 12, y1: 82, x2: 64, y2: 70 },
 ];
 
-/** Tercet's mark: one line for each sport. */
-const Logo = ({ size }) => {
+/** Tercet's mark: one line for each sport, in its colour or in the palette key `color`. */
+const Logo = ({ size, color }) => {
   const palette = usePalette();
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" role="img" aria-label="Tercet">
       {LINES.map(({ sport, ...coordinates }) => (
         <Line
           key={sport}
-          stroke={palette[sport]}
+          stroke={palette[color ?? sport]}
           strokeWidth={15}
           strokeLinecap="round"
           {...coordinates}

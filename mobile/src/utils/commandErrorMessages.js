@@ -48,6 +48,11 @@ const MESSAGES = {
   weekTooHard: 'This week already has as much hard training as is safe.',
   openWaterUnavailable: 'That session can’t be swum in open water.',
 
+  noMatchingSession: ({ sport = 'session', isLong, date }) =>
+    `You have no ${isLong ? 'long ' : ''}${sport} to do ${date ? `on ${getWeekdayName(date)}` : 'in the next two weeks'}.`,
+  nothingToChange: 'Your plan is already like that, so there’s nothing to change.',
+  proposalExpired: 'That proposal expired at midnight. Ask again for a new one.',
+
   periodEndsBeforeStart: 'The last day can’t be before the first day.',
   periodTooLong: ({ maxDayCount }) => `Choose at most ${maxDayCount} days.`,
   adjustmentNotFound: 'That change has already been undone.',

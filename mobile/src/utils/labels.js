@@ -27,6 +27,15 @@ export const THRESHOLD_LABELS = {
 
 export const FEEL_LABELS = { 1: 'Very easy', 2: 'Easy', 3: 'Moderate', 4: 'Hard', 5: 'Very hard' };
 
+/** The label and palette key of each phase. */
+export const PHASE_BADGES = {
+  base: { label: 'Base', color: 'swim' },
+  build: { label: 'Build', color: 'warning' },
+  peak: { label: 'Peak', color: 'brand' },
+  taper: { label: 'Taper', color: 'strength' },
+  recovery: { label: 'Recovery', color: 'success' },
+};
+
 /** Returns the options of a ChoiceField for values, labelled from labels. */
 export function createOptions(values, labels) {
   return values.map((value) => ({ value, label: labels[value] }));

@@ -3,13 +3,15 @@ import Svg, { Rect } from 'react-native-svg';
 
 import AppText from '../../components/AppText.js';
 import { SPACING, usePalette } from '../../theme/index.js';
+import { PHASE_BADGES } from '../../utils/labels.js';
 
 const BAR_HEIGHT = 8;
-const PLANNED_OPACITY = 0.35;
+const PLANNED_OPACITY = 0.4;
 
 /** A week's completed load over its planned load. The full width stands for `maxLoad`. */
 const LoadBar = ({ week, maxLoad }) => {
   const palette = usePalette();
+  const color = palette[PHASE_BADGES[week.phase].color];
   const plannedLoad = Math.round(week.fullWeekLoad);
   const completedLoad = Math.round(week.fullWeekCompletedLoad);
   const fullWidthLoad = Math.max(maxLoad, plannedLoad, completedLoad);
@@ -28,8 +30,8 @@ const LoadBar = ({ week, maxLoad }) => {
       <View style={styles.bar}>
         <Svg width="100%" height={BAR_HEIGHT}>
           <Rect {...getBarProps(fullWidthLoad)} fill={palette.raisedSurface} />
-          <Rect {...getBarProps(plannedLoad)} fill={palette.brand} fillOpacity={PLANNED_OPACITY} />
-          <Rect {...getBarProps(completedLoad)} fill={palette.brand} />
+          <Rect {...getBarProps(plannedLoad)} fill={color} fillOpacity={PLANNED_OPACITY} />
+          <Rect {...getBarProps(completedLoad)} fill={color} />
         </Svg>
       </View>
       <AppText variant="caption" color="secondaryText" style={styles.figures}>

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
-import PhasePill from '../../components/PhasePill.js';
+import Pill from '../../components/Pill.js';
 import Touchable from '../../components/Touchable.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { SPACING, useStyles } from '../../theme/index.js';
+import { PHASE_BADGES } from '../../utils/labels.js';
 import LoadBar from './LoadBar.js';
 import WeekDetails from './WeekDetails.js';
 
@@ -45,7 +46,7 @@ const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
             <AppText variant="title">
               Week {week.index} of {training.plan.weeks.length}
             </AppText>
-            <PhasePill phase={week.phase} />
+            <Pill {...PHASE_BADGES[week.phase]} />
           </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </View>

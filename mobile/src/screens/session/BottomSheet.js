@@ -37,7 +37,7 @@ const BottomSheet = ({ header, footer, onClose, children }) => {
         <GestureDetector gesture={headerGesture}>
           <View collapsable={false}>
             <View style={styles.handle} />
-            <View style={styles.header}>
+            <View style={[styles.header, !isScrolledToTop && styles.headerDivider]}>
               <View style={styles.title}>{header}</View>
               <IconButton icon="close" label="Close" onPress={closeSheet} />
             </View>
@@ -67,7 +67,7 @@ const BottomSheet = ({ header, footer, onClose, children }) => {
 const createStyles = (palette) =>
   StyleSheet.create({
     container: { flex: 1, justifyContent: 'flex-end' },
-    backdrop: { position: 'absolute', inset: 0, backgroundColor: palette.backdrop },
+    backdrop: { ...StyleSheet.absoluteFill, backgroundColor: palette.backdrop },
     sheet: {
       flexShrink: 1,
       backgroundColor: palette.background,
@@ -88,7 +88,10 @@ const createStyles = (palette) =>
       paddingLeft: SPACING.lg,
       paddingRight: SPACING.xs,
       paddingVertical: SPACING.sm,
+      borderBottomColor: 'transparent',
+      borderBottomWidth: 1,
     },
+    headerDivider: { borderBottomColor: palette.border },
     title: { flex: 1 },
     content: { flexShrink: 1 },
   });

@@ -8,12 +8,16 @@ import { SPACING } from '../../theme/index.js';
 const StepRow = ({ step: { label, sport, text, zone, targetText, heartRateText, exercise } }) => (
   <View accessible style={styles.row}>
     <View style={styles.heading}>
-      <AppText variant="strong" color={exercise ? 'text' : 'secondaryText'} style={styles.label}>
+      <AppText
+        variant={exercise ? 'title' : 'body'}
+        color={exercise ? 'text' : 'secondaryText'}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {!exercise && <Pill label={`Zone ${zone}`} />}
     </View>
-    <AppText variant="title">{text}</AppText>
+    <AppText variant={exercise ? 'body' : 'title'}>{text}</AppText>
     <View style={styles.targets}>
       <AppText variant="strong" color={sport} style={styles.label}>
         {targetText}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getNotices } from '@tercet/engine';
+import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
 import { useActions, useAppStore, useTrainingQuery } from '../../store/hooks.js';
@@ -11,12 +12,13 @@ const Notices = () => {
   const navigation = useNavigation();
   const actions = useActions();
   const { runCommand, errorMessage } = useCommand();
+  const [confirmation, setConfirmation] = useState(null);
   const dismissedIds = useAppStore((state) => state.settings.dismissedNoticeIds);
   const notices = useTrainingQuery(getNotices).filter(({ id }) => !dismissedIds.includes(id));
 
-  function acceptOffer({ commandName, input, routeName, params }) {
-    if (commandName) runCommand(commandName, input);
-    else navigation.navigate(routeName, params);
+  function acceptOffer(offer) {
+    if (offer.routeName) navigation.navigate(offer.routeName, offer.params);
+    else if (runCommand(offer.commandName, offer.input)) setConfirmation(offer.confirmation);
   }
 
   function renderNotice(notice) {
@@ -28,6 +30,13 @@ const Notices = () => {
 
   return (
     <>
+      {confirmation && (
+        <Banner
+          tone="success"
+          message={confirmation}
+          actions={[{ label: 'Got it', onPress: () => setConfirmation(null) }]}
+        />
+      )}
       {notices.map(renderNotice)}
       {errorMessage && <Banner tone="error" message={errorMessage} />}
     </>

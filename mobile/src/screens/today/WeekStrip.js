@@ -1,49 +1,40 @@
-import { DAYS_PER_WEEK, getWeekdayName, listDates } from '@tercet/engine';
-import chunk from 'lodash/chunk.js';
+import { getWeekdayName } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
+import SportGlyph from '../../components/SportGlyph.js';
 import { RADII, SPACING, useStyles } from '../../theme/index.js';
 
-const MARKER_SIZE = 15;
-const MARKER_ICONS_BY_STATUS = {
-  planned: 'ellipse-outline',
-  eased: 'ellipse-outline',
-  done: 'checkmark-circle',
-  skipped: 'close',
-};
+const MARKER_SIZE = 16;
 
-/** Returns the week's last seven dates or, during its lead-in, seven dates that include today. */
-function listShownDates({ startDate, fullWeekStartDate, endDate }, today) {
-  const dates = listDates(today < fullWeekStartDate ? startDate : fullWeekStartDate, endDate);
-  return chunk(dates, DAYS_PER_WEEK).find((chunkDates) => chunkDates.includes(today));
+function renderWorkoutMarker({ id, sport, status }) {
+  if (status === 'done')
+    return <Icon key={id} name="checkmark-circle" color={sport} size={MARKER_SIZE} />;
+  if (status === 'skipped') return <Icon key={id} name="close" size={MARKER_SIZE} />;
+  return <SportGlyph key={id} sport={sport} size={MARKER_SIZE} />;
 }
 
-function listMarkers(week, date) {
-  if (week.race && date === week.endDate) return [{ id: 'race', icon: 'flag', color: 'brand' }];
+function renderDayMarkers(week, date) {
+  if (week.race && date === week.endDate)
+    return <Icon name="flag" color="brand" size={MARKER_SIZE} />;
   const unplannedLogs = week.unplannedLogs.map((log) => ({ ...log, status: 'done' }));
-  const markers = [...week.sessions, ...unplannedLogs]
-    .filter((workout) => workout.date === date)
-    .map(({ id, sport, status }) => ({ id, icon: MARKER_ICONS_BY_STATUS[status], color: sport }));
-  return markers.length > 0 ? markers : [{ id: 'empty', icon: 'remove', color: 'controlBorder' }];
+  const workouts = [...week.sessions, ...unplannedLogs].filter((workout) => workout.date === date);
+  if (workouts.length === 0) return <Icon name="remove" color="controlBorder" size={MARKER_SIZE} />;
+  return workouts.map(renderWorkoutMarker);
 }
 
-/** Seven days with a marker for each workout. It is decorative: the card says the same in text. */
-const WeekStrip = ({ week, today }) => {
+/** A marker for each workout on `dates`. It is decorative: the card counts them in text. */
+const WeekStrip = ({ week, dates, today }) => {
   const styles = useStyles(createStyles);
   return (
     <View aria-hidden style={styles.strip}>
-      {listShownDates(week, today).map((date) => (
+      {dates.map((date) => (
         <View key={date} style={[styles.day, date === today && styles.today]}>
           <AppText variant="label" color={date === today ? 'brand' : 'secondaryText'}>
             {getWeekdayName(date)[0]}
           </AppText>
-          <View style={styles.markers}>
-            {listMarkers(week, date).map(({ id, icon, color }) => (
-              <Icon key={id} name={icon} color={color} size={MARKER_SIZE} />
-            ))}
-          </View>
+          <View style={styles.markers}>{renderDayMarkers(week, date)}</View>
         </View>
       ))}
     </View>
@@ -52,14 +43,17 @@ const WeekStrip = ({ week, today }) => {
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    strip: { flexDirection: 'row' },
+    strip: { flexDirection: 'row', gap: SPACING.xs },
     day: {
       flex: 1,
       alignItems: 'center',
       paddingVertical: SPACING.xs,
+      backgroundColor: palette.background,
+      borderColor: palette.background,
       borderRadius: RADII.control,
+      borderWidth: 1,
     },
-    today: { backgroundColor: palette.raisedSurface },
+    today: { borderColor: palette.brand },
     markers: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -24,6 +24,7 @@ function describeThresholdSuggestion({ field, from, to }) {
       label: `Use ${formatThreshold(field, to)}`,
       commandName: 'updateProfile',
       input: { [field]: to },
+      confirmation: `Your targets now follow ${formatThreshold(field, to)}.`,
     },
   };
 }
@@ -42,7 +43,12 @@ function describeReplanOffer({ weeklyHours }) {
     title: 'Rebuild from where you are?',
     message: `You’ve logged much less than planned lately. From next week, your plan can restart at about ${formatDuration(weeklyHours * 60)} a week. If you trained without logging, keep it as it is.`,
     dismissLabel: 'Keep my plan',
-    offer: { label: 'Replan', commandName: 'acceptReplan', input: {} },
+    offer: {
+      label: 'Replan',
+      commandName: 'acceptReplan',
+      input: {},
+      confirmation: 'Your plan is rebuilt from next week.',
+    },
   };
 }
 
