@@ -1,6 +1,8 @@
 // Formats quantities for the athlete. The engine's texts and the screens share these functions.
 import moment from 'moment';
 
+const MONTH_NAMES = moment.months();
+
 /** Formats 299.6 as "5:00". Rounds before it splits, so the seconds never read 60. */
 export function formatMinutesSeconds(durationSec) {
   const totalSec = Math.round(durationSec);
@@ -23,7 +25,8 @@ export function formatDistance(distanceM, sport) {
 
 /** Formats '2027-03-21' as "21 March". */
 export function formatDayMonth(date) {
-  return moment.utc(date).format('D MMMM');
+  const utcDate = new Date(date);
+  return `${utcDate.getUTCDate()} ${MONTH_NAMES[utcDate.getUTCMonth()]}`;
 }
 
 /** Formats '2027-03-21' as "Sun 21 Mar". */

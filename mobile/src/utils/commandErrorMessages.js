@@ -59,6 +59,8 @@ const MESSAGES = {
   injuryNotFound: 'That niggle has been removed.',
   activityNotFound: 'That workout is no longer on this phone.',
   replanNotOffered: 'Your plan already matches your recent training.',
+  proposalNotFound: 'That suggestion is no longer available. Ask the coach again.',
+  unsupportedRequest: 'The coach can’t make that change.',
 };
 
 /** Returns what to tell the athlete when a command throws error. */

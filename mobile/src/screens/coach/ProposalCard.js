@@ -1,0 +1,83 @@
+import { describeProposal } from '@tercet/engine';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
+import { useToday, useTraining } from '../../store/hooks.js';
+import { SPACING } from '../../theme/index.js';
+import { useCommand } from '../../utils/useCommand.js';
+import SessionChange from './SessionChange.js';
+
+const HEADINGS = {
+  pending: { text: 'Proposed change', color: 'brand' },
+  applied: { text: 'Applied', color: 'success' },
+  cancelled: { text: 'Cancelled', color: 'secondaryText' },
+  undone: { text: 'Undone', color: 'secondaryText' },
+  expired: { text: 'Expired at midnight', color: 'secondaryText' },
+};
+
+/** The changes of a proposal, with Confirm and Cancel while it is pending and Undo afterwards. */
+const ProposalCard = ({ proposal }) => {
+  const { status, canUndo, changes } = describeProposal(useTraining(), proposal, {
+    today: useToday(),
+  });
+  const { runCommand, errorMessage } = useCommand();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const input = { proposalId: proposal.id };
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <AppText variant="label" color={HEADINGS[status].color} role="heading" aria-live="polite">
+          {HEADINGS[status].text}
+        </AppText>
+        {changes.map(({ sessionId, session, actions }) => (
+          <SessionChange key={sessionId} session={session} actions={actions} />
+        ))}
+      </View>
+      {status === 'pending' && (
+        <>
+          {isConfirmed && (
+            <Banner
+              tone="warning"
+              message="Your plan has changed since you asked, so nothing was applied. Check this new version."
+            />
+          )}
+          {errorMessage && <Banner tone="error" message={errorMessage} />}
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label="Cancel"
+              onPress={() => runCommand('cancelProposal', input)}
+            />
+            <Button
+              label="Confirm"
+              onPress={() => setIsConfirmed(runCommand('applyProposal', input))}
+            />
+          </ButtonRow>
+        </>
+      )}
+      {canUndo && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          label="Undo"
+          style={styles.undo}
+          onPress={() => runCommand('undoProposal', input)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderBottomLeftRadius: SPACING.xs },
+  // Away from Confirm's position, so that a double tap does not undo the change.
+  undo: { alignSelf: 'flex-start' },
+});
+
+export default ProposalCard;
