@@ -3,10 +3,10 @@ import Banner from './Banner.js';
 import ConfirmDialog from './ConfirmDialog.js';
 
 /**
- * A ConfirmDialog that calls the async `requestFunction` when confirmed. It closes on success, and
- * shows a failure under `errorTitle`.
+ * A ConfirmDialog that calls the async `requestFunction` when confirmed. It closes on success. A
+ * failure replaces `message`, under `errorTitle`.
  */
-const RequestDialog = ({ requestFunction, errorTitle, onClose, ...dialogProps }) => {
+const RequestDialog = ({ message, requestFunction, errorTitle, onClose, ...dialogProps }) => {
   const { sendRequest, isPending, errorMessage } = useRequest(requestFunction);
 
   async function confirmRequest() {
@@ -20,6 +20,7 @@ const RequestDialog = ({ requestFunction, errorTitle, onClose, ...dialogProps })
 
   return (
     <ConfirmDialog
+      message={errorMessage ? null : message}
       isBusy={isPending}
       onConfirm={confirmRequest}
       onCancel={cancelDialog}

@@ -16,14 +16,14 @@ function selectSignOutMessage({ account, training, sync }) {
 }
 
 /** Signs out after a confirmation that says what is not saved yet. */
-const SignOutButton = () => {
+const SignOutButton = ({ variant = 'secondary' }) => {
   const { signOut } = useActions();
   const message = useAppStore(selectSignOutMessage);
   const hasPendingChanges = useAppStore((state) => state.sync.pendingCount > 0);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button variant="secondary" label="Sign out" onPress={() => setIsConfirming(true)} />
+      <Button variant={variant} label="Sign out" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <RequestDialog
           title={hasPendingChanges ? 'Sign out before syncing?' : 'Sign out?'}

@@ -32,6 +32,11 @@ function formatRetryTime(retryAfterSec) {
   return `in ${formatCount(Math.ceil(delayMin / 60), 'hour')}`;
 }
 
+/** Selects the code that keeps the store from syncing, or null. */
+export function selectSyncErrorCode({ isAuthExpired, sync }) {
+  return isAuthExpired ? 'unauthorized' : sync.errorCode;
+}
+
 export function getRequestErrorMessage({ code, retryAfterSec }) {
   const rateLimitMessage = RATE_LIMIT_MESSAGES_BY_CODE[code];
   if (rateLimitMessage) return `${rateLimitMessage} Try again ${formatRetryTime(retryAfterSec)}.`;

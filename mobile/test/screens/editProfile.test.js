@@ -74,11 +74,32 @@ describe('race', () => {
     expect(getTraining().race.date).toBe('2027-06-20');
   });
 
+  test('an edit that the engine refuses leaves the plan unchanged', async () => {
+    const { getTraining } = await openProfileRow('Race');
+    await enterText('Race date', '2027-03-24');
+    await pressControl('Save');
+    // After midnight the date is six days away.
+    jest.setSystemTime(new Date('2027-03-18T00:00'));
+    await pressControl('Update plan');
+    expect(screen.getByRole('alert')).toHaveTextContent(/hasn’t changed.*from 25 March 2027/);
+    expect(getTraining().race.date).toBe('2027-06-20');
+  });
+
   test('the distance can change in race week', async () => {
     const { getTraining } = await openProfileRow('Race', { today: '2027-06-17' });
     await pressControl('Sprint', 'radio');
     await saveReplan();
     expect(getTraining().race).toMatchObject({ distance: 'sprint', date: '2027-06-20' });
+  });
+
+  test('an invalid leg and an invalid date are reported together', async () => {
+    await openProfileRow('Race');
+    await pressControl('Custom', 'radio');
+    await enterText('Swim (m)', '750');
+    await enterText('Bike (km)', '20');
+    await enterText('Race date', '2027-03-20');
+    await pressControl('Save');
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
 
   test('Fitness removes the race date', async () => {
@@ -88,8 +109,8 @@ describe('race', () => {
     expect(getTraining().race).toMatchObject({ distance: 'fitness', date: null });
   });
 
-  test('after race day the form sets the next goal', async () => {
-    const { getTraining } = await openProfileRow('Next goal', { today: '2027-06-22' });
+  test.each(['2027-06-20', '2027-06-22'])('on %s the form sets the next goal', async (today) => {
+    const { getTraining } = await openProfileRow('Next goal', { today });
     await pressControl('70.3', 'radio');
     await enterText('Race date', '2027-11-07');
     await saveReplan();
@@ -113,7 +134,7 @@ describe('profile', () => {
     const { getTraining } = await openProfileRow('Schedule');
     await chooseOption('Long day', 'Friday');
     await pressControl('Save');
-    expect(screen.getByRole('alert')).toHaveTextContent(/long day can’t be your rest day/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/rest day can’t be your long day/);
     expect(getTraining().profile.longDay).toBe(6);
   });
 

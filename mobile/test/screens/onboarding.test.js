@@ -158,14 +158,14 @@ describe('fields', () => {
     await renderStep('Your week');
     await chooseOption('Rest day', 'Saturday');
     await pressControl('Next');
-    expect(screen.getByRole('alert')).toHaveTextContent(/long day can’t be your rest day/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/rest day can’t be your long day/);
   });
 
-  test('changing the rest day clears the message of the long day', async () => {
+  test('changing the long day clears the message of the rest day', async () => {
     await renderStep('Your week');
     await chooseOption('Rest day', 'Saturday');
     await pressControl('Next');
-    await chooseOption('Rest day', 'Friday');
+    await chooseOption('Long day', 'Sunday');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 

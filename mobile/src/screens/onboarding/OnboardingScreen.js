@@ -70,7 +70,6 @@ const OnboardingScreen = () => {
       {command.review && (
         <ConfirmDialog
           title="Before you start"
-          message="Go back to change your answers, or build the plan as it is."
           confirmLabel="Build anyway"
           cancelLabel="Go back"
           onConfirm={command.confirmReview}

@@ -16,7 +16,7 @@ const TITLES = {
   raceDate: 'When’s your race?',
   schedule: 'Your week',
   equipment: 'Your equipment',
-  limiter: 'Your limiter',
+  limiter: 'Your weakest sport',
   thresholds: 'Your thresholds',
 };
 
@@ -52,7 +52,11 @@ const OnboardingStep = ({
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <ButtonRow>
-        {goBack ? <Button variant="secondary" label="Back" onPress={goBack} /> : <SignOutButton />}
+        {goBack ? (
+          <Button variant="secondary" label="Back" onPress={goBack} />
+        ) : (
+          <SignOutButton variant="text" />
+        )}
         <Button
           label={stepIndex === stepCount - 1 ? 'Build plan' : 'Next'}
           onPress={handleSubmit(() => onNext(getValues()))}

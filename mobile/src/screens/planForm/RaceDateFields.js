@@ -1,8 +1,9 @@
 import { countDaysBetween, DAYS_PER_WEEK } from '@tercet/engine';
 import { useWatch } from 'react-hook-form';
 
-import Banner from '../../components/Banner.js';
+import Card from '../../components/Card.js';
 import DateField from '../../components/DateField.js';
+import EmptyState from '../../components/EmptyState.js';
 import { useToday } from '../../store/hooks.js';
 import { formatCount } from '../../utils/format.js';
 
@@ -31,10 +32,13 @@ const RaceDateFields = ({ control, raceDateRange: { minDate, maxDate } }) => {
         maxDate={maxDate}
       />
       {date >= minDate && date <= maxDate && (
-        <Banner
-          title={`${formatTimeUntil(date)} to go`}
-          message="Your plan builds, peaks and tapers toward this day."
-        />
+        <Card>
+          <EmptyState
+            icon="flag-outline"
+            title={`${formatTimeUntil(date)} to go`}
+            message="Your plan builds, peaks and tapers toward this day."
+          />
+        </Card>
       )}
     </>
   );

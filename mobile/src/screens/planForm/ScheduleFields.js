@@ -21,7 +21,7 @@ const ScheduleFields = ({ control }) => {
         control={control}
         name="currentWeeklyHours"
         label="Current weekly hours"
-        hint={`Your plan starts from here. Left empty, it’s ${defaultHours} hours.`}
+        hint={`How much you train now. Leave it empty to start at ${defaultHours} hours.`}
         placeholder={String(defaultHours)}
         keyboardType="decimal-pad"
       />
@@ -31,7 +31,6 @@ const ScheduleFields = ({ control }) => {
         name="restDay"
         label="Rest day"
         options={WEEKDAY_OPTIONS}
-        rules={{ deps: 'longDay' }}
         isCompact
       />
       <ChoiceField
@@ -40,6 +39,7 @@ const ScheduleFields = ({ control }) => {
         label="Long day"
         hint="It holds your longest session."
         options={WEEKDAY_OPTIONS}
+        rules={{ deps: 'restDay' }}
         isCompact
       />
     </>

@@ -9,16 +9,19 @@ export const EQUIPMENT_LABELS = {
   gym: 'Gym',
 };
 
-const USES = {
-  pool: 'For technique and swim sets.',
-  openWater: 'For practice before a race.',
-  bike: 'For rides outdoors.',
-  trainer: 'For rides when you have no bike.',
-  gym: 'For strength work with weights.',
-};
-
 export function listOwnedEquipment(equipment) {
   return EQUIPMENT_NAMES.filter((name) => equipment[name]);
+}
+
+function describeUses({ pool, bike, trainer }) {
+  return {
+    pool: 'For technique and swim sets.',
+    openWater: pool ? 'For practice before a race.' : 'You can swap dryland for a real swim.',
+    bike: 'For rides outdoors.',
+    trainer: 'For rides when you have no bike.',
+    gym:
+      bike || trainer ? 'For strength work with weights.' : 'For weights, and rides on its bike.',
+  };
 }
 
 function describeRidesWithoutBike({ trainer, gym }) {
@@ -26,14 +29,20 @@ function describeRidesWithoutBike({ trainer, gym }) {
   return gym ? 'Rides move to a gym bike.' : 'Rides become leg circuits.';
 }
 
-/** Says what equipment[name] is used for or, when it is off, what the plan does instead. */
-export function describeEquipment(name, equipment) {
-  if (equipment[name]) return USES[name];
+function describeSubstitutions(equipment) {
+  const ridesText = describeRidesWithoutBike(equipment);
+  const strengthText = 'Strength uses your bodyweight.';
   return {
     pool: 'Swims become dryland sessions: band pulls and core.',
     openWater: 'No open-water swims are planned.',
-    bike: describeRidesWithoutBike(equipment),
-    trainer: equipment.bike ? 'Rides stay outdoors.' : describeRidesWithoutBike(equipment),
-    gym: 'Strength uses your bodyweight.',
-  }[name];
+    bike: ridesText,
+    trainer: equipment.bike ? 'Rides stay outdoors.' : ridesText,
+    gym: equipment.bike || equipment.trainer ? strengthText : `${strengthText} ${ridesText}`,
+  };
+}
+
+/** Says what equipment[name] is used for or, when it is off, what the plan does instead. */
+export function describeEquipment(name, equipment) {
+  const texts = equipment[name] ? describeUses(equipment) : describeSubstitutions(equipment);
+  return texts[name];
 }

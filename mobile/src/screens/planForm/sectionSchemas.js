@@ -57,8 +57,9 @@ export const scheduleSchema = z
     }),
   })
   .refine(({ restDay, longDay }) => restDay !== longDay, {
-    path: ['longDay'],
-    error: 'Your long day can’t be your rest day. Change one of them.',
+    // The message appears between the two fields, so it is in view whichever one changed.
+    path: ['restDay'],
+    error: 'Your rest day can’t be your long day. Change one of them.',
   });
 
 export const equipmentSectionSchema = z.object({ equipment: equipmentSchema });

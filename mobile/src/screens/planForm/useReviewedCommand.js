@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useActions } from '../../store/hooks.js';
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
@@ -26,6 +27,7 @@ export function useReviewedCommand(commandName, createReview) {
   }
 
   function reviewOrSaveInput(commandInput) {
+    Keyboard.dismiss();
     const newReview = createReview(actions.previewCommand(commandName, commandInput));
     return newReview ? { input: commandInput, review: newReview } : saveInput(commandInput);
   }

@@ -26,12 +26,12 @@ const ReplanDialog = ({ review, onConfirm, onCancel }) => {
   return (
     <ConfirmDialog
       title="Update your plan?"
-      message={describeFirstChange(review.firstChangedDate, today)}
+      message={<AppText variant="strong">{describeNumbering(review)}</AppText>}
       confirmLabel="Update plan"
       onConfirm={onConfirm}
       onCancel={onCancel}
     >
-      <AppText variant="strong">{describeNumbering(review)}</AppText>
+      <AppText color="secondaryText">{describeFirstChange(review.firstChangedDate, today)}</AppText>
       <PlanWarnings warnings={review.warnings} />
     </ConfirmDialog>
   );

@@ -6,7 +6,7 @@ import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useActions, useAppStore, useToday } from '../../store/hooks.js';
 import { formatCount, formatRecentTime } from '../../utils/format.js';
-import { getRequestErrorMessage } from '../../utils/requestErrorMessages.js';
+import { getRequestErrorMessage, selectSyncErrorCode } from '../../utils/requestErrorMessages.js';
 import IconRow from './IconRow.js';
 
 const RECORD_NOUNS = {
@@ -34,10 +34,9 @@ function describeRefusals(refusedRecords) {
 const SyncSection = () => {
   const { syncNow } = useActions();
   const today = useToday();
-  const isAuthExpired = useAppStore((state) => state.isAuthExpired);
+  const errorCode = useAppStore(selectSyncErrorCode);
   const sync = useAppStore((state) => state.sync);
   const hasPendingChanges = sync.pendingCount > 0;
-  const errorCode = isAuthExpired ? 'unauthorized' : sync.errorCode;
   return (
     <Section title="Sync">
       <ListCard>
@@ -66,7 +65,7 @@ const SyncSection = () => {
         icon="sync-outline"
         label="Sync now"
         isBusy={sync.isSyncing}
-        disabled={isAuthExpired}
+        disabled={errorCode === 'unauthorized'}
         onPress={syncNow}
       />
     </Section>

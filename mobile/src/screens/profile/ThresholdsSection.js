@@ -2,14 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { getThresholds } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText.js';
+import FigureGrid from '../../components/FigureGrid.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SPACING } from '../../theme/index.js';
 import { formatThreshold } from '../../utils/format.js';
-import { THRESHOLD_LABELS } from '../../utils/labels.js';
 import IconRow from './IconRow.js';
+
+const SHORT_LABELS = {
+  cssSecPer100m: 'Swim CSS',
+  ftpW: 'Cycling FTP',
+  runThresholdSecPerKm: 'Run pace',
+  thresholdHr: 'Heart rate',
+};
+
+function listFigures(thresholds, profile) {
+  return Object.entries(SHORT_LABELS).map(([field, label]) => {
+    const isRecalibrated = profile[field] !== null && profile[field] !== thresholds[field];
+    return {
+      label,
+      text: thresholds[field] ? formatThreshold(field, thresholds[field]) : 'Not set',
+      detail: isRecalibrated && `Updated from ${formatThreshold(field, profile[field])}`,
+    };
+  });
+}
 
 /** The thresholds as recalibrated, with the entered value where that differs. */
 const ThresholdsSection = () => {
@@ -19,22 +36,8 @@ const ThresholdsSection = () => {
   return (
     <Section title="Thresholds">
       <ListCard>
-        <View style={styles.grid}>
-          {Object.entries(THRESHOLD_LABELS).map(([field, label]) => (
-            <View key={field} accessible style={styles.cell}>
-              <AppText variant="heading" color={thresholds[field] ? 'text' : 'secondaryText'}>
-                {thresholds[field] ? formatThreshold(field, thresholds[field]) : 'Not set'}
-              </AppText>
-              <AppText variant="caption" color="secondaryText">
-                {label}
-              </AppText>
-              {profile[field] !== null && profile[field] !== thresholds[field] && (
-                <AppText variant="caption" color="brand">
-                  Updated from {formatThreshold(field, profile[field])}
-                </AppText>
-              )}
-            </View>
-          ))}
+        <View style={styles.figures}>
+          <FigureGrid figures={listFigures(thresholds, profile)} />
         </View>
         <IconRow
           icon="create-outline"
@@ -57,8 +60,7 @@ const ThresholdsSection = () => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, paddingVertical: SPACING.lg },
-  cell: { minWidth: '50%', paddingRight: SPACING.sm },
+  figures: { paddingVertical: SPACING.lg },
 });
 
 export default ThresholdsSection;

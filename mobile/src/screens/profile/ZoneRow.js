@@ -30,7 +30,7 @@ const ZoneRow = ({ sport, range: { zone, name, metric, text, rpeText, heartRateT
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  number: { fontVariant: ['tabular-nums'] },
+  number: { minWidth: SPACING.lg, textAlign: 'center' },
   lines: { flex: 1 },
   line: {
     flexDirection: 'row',

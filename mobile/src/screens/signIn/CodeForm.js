@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 
-import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -22,7 +21,7 @@ const resolver = zodResolver(z.object({ code: signInCodeSchema }), {
 });
 
 /** Asks for the code that was sent to `email`, and submits it as soon as it is complete. */
-const CodeForm = ({ email, onChangeAddress, onSignedIn }) => {
+const CodeForm = ({ email, onChangeAddress }) => {
   const { requestCode, verifyCode } = useActions();
   const verification = useRequest(verifyCode);
   const resending = useRequest(requestCode);
@@ -35,7 +34,7 @@ const CodeForm = ({ email, onChangeAddress, onSignedIn }) => {
 
   const submitCode = handleSubmit(async ({ code }) => {
     setIsResendLatest(false);
-    if (await verification.sendRequest(email, code)) onSignedIn();
+    await verification.sendRequest(email, code);
   });
 
   function changeCode(code) {
@@ -55,14 +54,11 @@ const CodeForm = ({ email, onChangeAddress, onSignedIn }) => {
       header={<ScreenHeader title="Check your email" onBack={onChangeAddress} />}
       footer={<Button label="Sign in" isBusy={verification.isPending} onPress={submitCode} />}
     >
-      <AppText color="secondaryText">
-        We sent a six-digit code to <AppText variant="strong">{email}</AppText>. It works for ten
-        minutes.
-      </AppText>
       <TextField
         control={control}
         name="code"
         label="Sign-in code"
+        hint={`Sent to ${email}. It has six digits and works for ten minutes.`}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@tercet/engine';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
@@ -16,6 +17,7 @@ const resolver = zodResolver(z.object({ email: emailSchema }), {
 
 /** Asks for an address, below `children`, and has a sign-in code sent to it. */
 const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
+  const scrollViewRef = useRef(null);
   const { requestCode } = useActions();
   const { sendRequest, isPending, errorMessage } = useRequest(requestCode);
   const { control, handleSubmit } = useForm({
@@ -27,6 +29,11 @@ const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
     if (await sendRequest(email)) onCodeSent(email);
   });
 
+  // The keyboard shrinks the scroll view, and the field is its last child.
+  function scrollToField() {
+    scrollViewRef.current?.scrollToEnd();
+  }
+
   const footer = (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
@@ -34,7 +41,7 @@ const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} ref={scrollViewRef} onLayout={scrollToField}>
       {children}
       <TextField
         control={control}

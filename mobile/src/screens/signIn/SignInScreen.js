@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import AppText from '../../components/AppText.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
@@ -10,6 +10,7 @@ import EmailForm from './EmailForm.js';
 /** Sign-in by emailed code. As the Reauthenticate route, it renews the open account's token. */
 const SignInScreen = ({ navigation, route }) => {
   const account = useAppStore((state) => state.account);
+  const isAuthExpired = useAppStore((state) => state.isAuthExpired);
   const [email, setEmail] = useState(account?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
   const isReauthenticating = route.name === 'Reauthenticate';
@@ -20,18 +21,12 @@ const SignInScreen = ({ navigation, route }) => {
   }
 
   // Any other sign-in changes the navigator's stage, which removes this screen.
-  function closeAfterRenewal() {
-    if (isReauthenticating && email === account.email) navigation.goBack();
-  }
+  useEffect(() => {
+    if (isReauthenticating && !isAuthExpired) navigation.goBack();
+  }, [isReauthenticating, isAuthExpired, navigation]);
 
   if (isCodeSent) {
-    return (
-      <CodeForm
-        email={email}
-        onChangeAddress={() => setIsCodeSent(false)}
-        onSignedIn={closeAfterRenewal}
-      />
-    );
+    return <CodeForm email={email} onChangeAddress={() => setIsCodeSent(false)} />;
   }
   return (
     <EmailForm

@@ -5,18 +5,14 @@ import Button from '../../components/Button.js';
 import MessageScreen from '../../components/MessageScreen.js';
 import { useActions, useAppStore } from '../../store/hooks.js';
 import { usePalette } from '../../theme/index.js';
-import { getRequestErrorMessage } from '../../utils/requestErrorMessages.js';
+import { getRequestErrorMessage, selectSyncErrorCode } from '../../utils/requestErrorMessages.js';
 import { useRequest } from '../../utils/useRequest.js';
-
-function selectErrorCode({ isAuthExpired, sync }) {
-  return isAuthExpired ? 'unauthorized' : sync.errorCode;
-}
 
 /** Shown after sign-in, until the account's plan and logs are on this phone. */
 const RestoreScreen = () => {
   const palette = usePalette();
   const actions = useActions();
-  const errorCode = useAppStore(selectErrorCode);
+  const errorCode = useAppStore(selectSyncErrorCode);
   const isSyncing = useAppStore((state) => state.sync.isSyncing);
   const { sendRequest: signOut, errorMessage } = useRequest(actions.signOut);
 
