@@ -1,5 +1,6 @@
 // Regenerates the part of a plan that an edit may change. Past weeks are never touched.
 import isEqual from 'lodash/isEqual.js';
+import max from 'lodash/max.js';
 
 import { getWeekday } from '../dates.js';
 import { deleteRecords, listRecords, omitAbsentFields } from '../records.js';
@@ -26,8 +27,9 @@ export function replanLaterWeeks(state, today) {
   return appendNextWeeks(shortenedState, today, weeks.slice(keptWeekCount));
 }
 
-/** Returns state with the current week planned again as outline from fromDate, and later weeks. */
-export function replanFromDate(state, today, { outline, fromDate }) {
+/** Returns state with the current week planned again as outline, and the later weeks. */
+export function replanCurrentWeek(state, today, { outline, earliestDate = today }) {
+  const fromDate = max([today, earliestDate]);
   const { weeks } = state.plan;
   const replacedWeeks = weeks.slice(outline.index - 1);
   const shortenedState = updatePlan(state, { weeks: weeks.slice(0, outline.index - 1) });

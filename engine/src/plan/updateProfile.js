@@ -12,7 +12,7 @@ import { getNearestWeek, getSchedulePeriod } from './lookup.js';
 import { getWeekOutline } from './outline.js';
 import {
   finishReplan,
-  replanFromDate,
+  replanCurrentWeek,
   replanLaterWeeks,
   updatePlan,
   updateWeek,
@@ -47,9 +47,13 @@ function replanForProfile(previousState, profile, today) {
   if (startingHours !== getStartingHours(previousState)) {
     state = updateWeek(state, hasLogs ? week.index + 1 : week.index, { startingHours });
   }
-  if (hasLogs && isSameSchedule(schedule, previousSchedule)) return replanLaterWeeks(state, today);
+  const keepsCurrentWeek =
+    hasLogs &&
+    isSameSchedule(schedule, previousSchedule) &&
+    profile.cssSecPer100m === previousState.profile.cssSecPer100m;
+  if (keepsCurrentWeek) return replanLaterWeeks(state, today);
   const outline = getWeekOutline(getNearestWeek(state.plan, today));
-  return replanFromDate(state, today, { outline, fromDate });
+  return replanCurrentWeek(state, today, { outline });
 }
 
 /** Swim distances are sized for the CSS. The other thresholds only change targets. */

@@ -11,7 +11,7 @@ import { assertRaceDateInRange, getRaceDateRange } from './raceDate.js';
 import { parseRaceInput } from './raceInput.js';
 import {
   finishReplan,
-  replanFromDate,
+  replanCurrentWeek,
   replanLaterWeeks,
   updatePlan,
   updateWeek,
@@ -42,7 +42,7 @@ function replanToRace(state, today) {
     race.date === null || countWeeksBetween(currentWeek.endDate, race.date) > 0;
   if (hasFullWeekLeft) return replanLaterWeeks(state, today);
   const outline = getRaceWeekOutline(currentWeek, race);
-  return replanFromDate(state, today, { outline, fromDate: getFullWeekStartDate(outline) });
+  return replanCurrentWeek(state, today, { outline, earliestDate: getFullWeekStartDate(outline) });
 }
 
 /** Changes the race fields in input, and regenerates the weeks after the current one. */

@@ -1,5 +1,5 @@
 // fast-check generators of valid engine inputs.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   addDays,

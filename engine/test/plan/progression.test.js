@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import uniqBy from 'lodash/uniqBy.js';
+
+import { getWeeks } from '../../src/index.js';
+import { getTemplate } from '../../src/workouts/catalog.js';
+import { createTestState } from '../support/fixtures.js';
+import {
+  createRace,
+  getPurpose,
+  isLoadingWeek,
+  listSessions,
+  listSportSessions,
+} from './planQueries.js';
+
+function listPlanSessions(overrides) {
+  return listSessions(getWeeks(createTestState(overrides)));
+}
+
+function listTests(overrides) {
+  return listPlanSessions(overrides)
+    .filter(({ testSport }) => testSport)
+    .map(({ weekIndex, testSport }) => `${weekIndex} ${testSport}`);
+}
+
+function isForBeginners({ templateId }) {
+  return getTemplate(templateId).audience === 'beginner';
+}
+
+for (const [distance, weekCount, minTemplateCount] of [
+  ['olympic', 16, 35],
+  ['full', 34, 45],
+]) {
+  for (const currentWeeklyHours of [null, 10]) {
+    test(`a ${weekCount}-week ${distance} plan from ${currentWeeklyHours ?? 'default'} hours uses ${minTemplateCount} templates or more`, () => {
+      const sessions = listPlanSessions({
+        race: createRace(distance, weekCount),
+        profile: { currentWeeklyHours },
+      });
+      assert.ok(uniqBy(sessions, 'templateId').length >= minTemplateCount);
+    });
+  }
+}
+
+test('levels rise through 1–3 in base, 4–6 in build and 7–9 in peak', () => {
+  const sessions = listSessions(getWeeks(createTestState()).filter(isLoadingWeek));
+  assert.deepEqual(
+    listSportSessions(sessions, ['strength']).map(({ prescription }) => prescription.level),
+    [1, 1, 1, 2, 2, 3, 4, 4, 5, 6, 7, 9],
+  );
+});
+
+test('a recovery week is prescribed at the lightened level', () => {
+  const { sessions } = getWeeks(createTestState())[3];
+  assert.deepEqual(new Set(sessions.map(({ prescription }) => prescription.level)), new Set([0]));
+});
+
+test('the long ride grows from each block to the next', () => {
+  const longRides = listPlanSessions({ race: createRace('full', 34) }).filter(
+    ({ isLong, sport, weekIndex }) => isLong && sport !== 'run' && weekIndex % 4 === 3,
+  );
+  longRides.slice(1).forEach(({ id, durationMin }, previousIndex) => {
+    assert.ok(durationMin > longRides[previousIndex].durationMin, id);
+  });
+});
+
+test('both peak weeks have a race-pace brick', () => {
+  const peakSessions = listSessions(
+    getWeeks(createTestState()).filter(({ phase }) => phase === 'peak'),
+  );
+  assert.deepEqual(listSportSessions(peakSessions, ['brick']).map(getPurpose), [
+    'longRacePace',
+    'longRacePace',
+  ]);
+});
+
+for (const [race, expectedDistanceM] of [
+  [createRace('olympic', 16), 1500],
+  [createRace('full', 34), 3800],
+]) {
+  test(`a ${race.distance} plan at default hours has a continuous swim of ${expectedDistanceM} m`, () => {
+    const steps = listPlanSessions({ race, profile: { currentWeeklyHours: null } }).flatMap(
+      (session) => session.steps,
+    );
+    assert.ok(steps.some(({ distanceM }) => distanceM === expectedDistanceM));
+  });
+}
+
+test('tests come one a week from week 1, and again eight weeks later', () => {
+  assert.deepEqual(listTests({ profile: { currentWeeklyHours: 8 } }), [
+    '1 swim',
+    '2 bike',
+    '3 run',
+    '9 swim',
+    '10 bike',
+    '11 run',
+  ]);
+});
+
+test('a test that no early session can hold is deferred, not dropped', () => {
+  const sessions = listPlanSessions({
+    profile: { currentWeeklyHours: 3.5 },
+    race: createRace('olympic', 24),
+  });
+  assert.ok(sessions.find(({ testSport }) => testSport === 'run').weekIndex > 3);
+});
+
+test('a plan without a pool has no swim test', () => {
+  const tests = listTests({ profile: { currentWeeklyHours: 8, equipment: { pool: false } } });
+  assert.deepEqual(tests, ['1 bike', '2 run', '9 bike', '10 run']);
+});
+
+for (const currentWeeklyHours of [2, 3]) {
+  test(`an athlete on ${currentWeeklyHours} hours starts with beginner swims and runs`, () => {
+    const profile = { currentWeeklyHours, sessionsPerWeek: 5 };
+    const [{ sessions }] = getWeeks(createTestState({ race: { distance: 'sprint' }, profile }));
+    assert.deepEqual(listSportSessions(sessions, ['swim', 'run']).map(isForBeginners), [
+      true,
+      true,
+      true,
+    ]);
+  });
+}
+
+test('an athlete on 4 hours gets no beginner content', () => {
+  assert.deepEqual(
+    listPlanSessions({ profile: { currentWeeklyHours: 4 } }).filter(isForBeginners),
+    [],
+  );
+});
+
+test('a beginner takes the first test after one block', () => {
+  const [firstTest] = listTests({ profile: { currentWeeklyHours: 3, sessionsPerWeek: 5 } });
+  assert.equal(firstTest, '5 swim');
+});

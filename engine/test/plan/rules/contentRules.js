@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
+
+import { getTemplate } from '../../../src/workouts/catalog.js';
+import { getLongestMin, getPurpose, listSessions, listSportSessions } from '../planQueries.js';
+import { assertAtMost, canRide } from './assertions.js';
+
+export const CONTENT_RULES = {
+  'bricks appear in build and peak, when there is something to ride': ({ state, weeks }) => {
+    const brickWeeks = weeks.filter(({ sessions }) =>
+      sessions.some(({ sport }) => sport === 'brick'),
+    );
+    const racePhases = state.race.date ? ['build', 'peak'] : ['build'];
+    const expectedPhases = canRide(state.profile.equipment) ? racePhases : [];
+    assert.deepEqual(Object.keys(countBy(brickWeeks, 'phase')), expectedPhases);
+  },
+
+  'without a pool every swim is dryland of at most 30 minutes': ({ state, weeks }) => {
+    const absentSport = state.profile.equipment.pool ? 'dryland' : 'swim';
+    assert.deepEqual(listSportSessions(listSessions(weeks), [absentSport]), []);
+    assertAtMost(getLongestMin(listSessions(weeks), ['dryland']), 30, 'longest dryland');
+  },
+
+  'rides last at most 240 minutes on a trainer and 180 on a gym bike': ({ state, weeks }) => {
+    const { bike, trainer, gym } = state.profile.equipment;
+    const maxRideMin = Math.max(bike ? Infinity : 0, trainer ? 240 : 0, gym ? 180 : 0);
+    assertAtMost(getLongestMin(listSessions(weeks), ['bike', 'brick']), maxRideMin, 'longest ride');
+  },
+
+  'dryland and strength never repeat the previous template': ({ weeks }) => {
+    for (const sport of ['dryland', 'strength']) {
+      const sessions = listSportSessions(listSessions(weeks), [sport]);
+      sessions.slice(1).forEach(({ id, templateId }, previousIndex) => {
+        assert.notEqual(templateId, sessions[previousIndex].templateId, id);
+      });
+    }
+  },
+
+  'the six weeks before race week each have one open-water swim': ({ state, weeks }) => {
+    const { pool, openWater } = state.profile.equipment;
+    const dueWeeks = pool && openWater && state.race.date ? weeks.slice(-7, -1) : [];
+    for (const week of weeks) {
+      const swims = week.sessions.filter((session) => getPurpose(session) === 'openWater');
+      assert.equal(swims.length, dueWeeks.includes(week) ? 1 : 0, `week ${week.index}`);
+    }
+  },
+
+  'a threshold test is long enough to hold the whole test': ({ weeks }) => {
+    for (const session of listSessions(weeks).filter((other) => getPurpose(other) === 'test')) {
+      assert.equal(session.testSport, getTemplate(session.templateId).sport, session.id);
+    }
+  },
+
+  'tests of one sport are at least eight weeks apart': ({ weeks }) => {
+    const tests = listSessions(weeks).filter(({ testSport }) => testSport);
+    for (const sportTests of Object.values(groupBy(tests, 'testSport'))) {
+      sportTests.slice(1).forEach(({ id, weekIndex }, previousIndex) => {
+        assert.ok(weekIndex - sportTests[previousIndex].weekIndex >= 8, id);
+      });
+    }
+  },
+};

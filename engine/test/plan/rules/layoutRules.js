@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+
+import maxBy from 'lodash/maxBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { getWeekday } from '../../../src/index.js';
+import { isLoadingWeek, listFullWeekSessions, listRidesAndRuns } from '../planQueries.js';
+import { assertAtMost, canRide } from './assertions.js';
+
+export const LAYOUT_RULES = {
+  'a loading week has sessionsPerWeek sessions': ({ state, weeks }) => {
+    for (const week of weeks.filter(isLoadingWeek)) {
+      assert.equal(
+        listFullWeekSessions(week).length,
+        state.profile.sessionsPerWeek,
+        `week ${week.index}`,
+      );
+    }
+  },
+
+  'below seven sessions one easy session of a loading week has a strength block': ({
+    state,
+    weeks,
+  }) => {
+    // Leg circuits are strength work, so a week without an easy run or swim needs no block.
+    if (!canRide(state.profile.equipment)) return;
+    const expectedHardMinutes = state.profile.sessionsPerWeek < 7 ? [0] : [];
+    for (const { index, sessions } of weeks.filter(isLoadingWeek)) {
+      const blockSessions = sessions.filter(({ prescription }) => prescription.hasStrengthBlock);
+      assert.deepEqual(
+        blockSessions.map(({ hardMin }) => hardMin),
+        expectedHardMinutes,
+        `week ${index}`,
+      );
+    }
+  },
+
+  'no day has two sessions while a training day is empty': ({ state, weeks }) => {
+    for (const week of weeks) {
+      const sessions = listFullWeekSessions(week);
+      const losesRaceDay = week.race && getWeekday(week.endDate) !== state.profile.restDay;
+      const expectedDayCount = Math.min(sessions.length, losesRaceDay ? 5 : 6);
+      assert.equal(uniqBy(sessions, 'date').length, expectedDayCount, `week ${week.index}`);
+    }
+  },
+
+  'the longest ride or run is on the long day, with or without the lead-in': ({ state, weeks }) => {
+    const isLongDay = (date) => getWeekday(date) === state.profile.longDay;
+    for (const week of weeks.filter(({ race, endDate }) => !(race && isLongDay(endDate)))) {
+      for (const sessions of [week.sessions, listFullWeekSessions(week)]) {
+        const longestSession = maxBy(listRidesAndRuns(sessions), 'durationMin');
+        assert.ok(isLongDay(longestSession.date), longestSession.id);
+      }
+    }
+  },
+
+  'outside race week other rides and runs last at most 70% of the longest': ({ weeks }) => {
+    for (const week of weeks.filter(({ race }) => !race)) {
+      const sessions = listRidesAndRuns(week.sessions);
+      const longestSession = maxBy(sessions, 'durationMin');
+      for (const { id, durationMin } of sessions.filter((other) => other !== longestSession)) {
+        assertAtMost(durationMin, (longestSession.durationMin * 7) / 10, id);
+      }
+    }
+  },
+};

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+
+import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { addDays } from '../../../src/index.js';
+import { splitBrick } from '../../../src/workouts/replacements.js';
+import {
+  getLongestMin,
+  isLoadingWeek,
+  listFullWeekSessions,
+  listSessions,
+  listSportSessions,
+} from '../planQueries.js';
+import { assertAtMost, assertLoadRatio, findLastLoadingWeek } from './assertions.js';
+
+function getRunMin(session) {
+  if (session.sport === 'brick') return splitBrick(session.prescription).run.durationMin;
+  return session.durationMin;
+}
+
+export const LOAD_RULES = {
+  'a recovery week has at most 70% of the load of the week before': ({ weeks }) => {
+    for (const week of weeks.filter(({ phase }) => phase === 'recovery')) {
+      assertLoadRatio(week, weeks[week.index - 2], 0.7);
+    }
+  },
+
+  'a taper has at most 60%, then 40%, of the load of the last peak week': ({ weeks }) => {
+    const taperWeeks = weeks.filter(({ phase }) => phase === 'taper');
+    taperWeeks.forEach((week, weekOffset) => {
+      assertLoadRatio(week, findLastLoadingWeek(weeks, week), [0.6, 0.4][weekOffset]);
+    });
+  },
+
+  'a reduced week is trimmed no further than its figure calls for': ({ weeks }) => {
+    for (const week of weeks.filter((other) => !isLoadingWeek(other) && !other.race)) {
+      const ratio = week.phase === 'recovery' ? 0.7 : 0.6;
+      const shortfall = ratio * weeks[week.index - 2].fullWeekLoad - week.fullWeekLoad;
+      // The largest step is to drop 15 minutes of zone 2: 12.25 load points.
+      assertAtMost(shortfall, 12.25, `load shortfall of week ${week.index}`);
+    }
+  },
+
+  'at least 80% of the minutes of a week’s last seven days are easy': ({ weeks }) => {
+    for (const week of weeks) {
+      const sessions = listFullWeekSessions(week);
+      assertAtMost(
+        sumBy(sessions, 'hardMin'),
+        0.2 * week.fullWeekDurationMin,
+        `week ${week.index}`,
+      );
+    }
+  },
+
+  'at least 80% of the minutes of a whole week are easy': ({ weeks }) => {
+    for (const { index, sessions } of weeks) {
+      assertAtMost(
+        sumBy(sessions, 'hardMin'),
+        0.2 * sumBy(sessions, 'durationMin'),
+        `week ${index}`,
+      );
+    }
+  },
+
+  'build and peak weeks contain hard work': ({ weeks }) => {
+    for (const week of weeks.filter(({ phase }) => phase === 'build' || phase === 'peak')) {
+      assert.ok(sumBy(week.sessions, 'hardMin') > 0, `week ${week.index} has no hard minutes`);
+    }
+  },
+
+  'adaptation changes nothing in a plan without records': ({ weeks }) => {
+    for (const { id, status, prescription } of listSessions(weeks)) {
+      assert.deepEqual([status, prescription.maxZone], ['planned', undefined], id);
+    }
+  },
+
+  'volume stays within the maximum of the goal': ({ state, weeks }) => {
+    const maxHours = { fitness: 12, sprint: 12, olympic: 14, half: 17 }[state.race.distance] ?? 20;
+    for (const week of weeks) assertAtMost(week.fullWeekDurationMin, maxHours * 60, 'volume');
+  },
+
+  'long sessions stay within the maximum of the goal': ({ state, weeks }) => {
+    const limits = { fitness: [120, 75], sprint: [120, 75], olympic: [150, 90], half: [210, 120] };
+    const [maxRideMin, maxRunMin] = limits[state.race.distance] ?? [330, 165];
+    assertAtMost(getLongestMin(listSessions(weeks), ['bike', 'brick']), maxRideMin, 'longest ride');
+    assertAtMost(getLongestMin(listSessions(weeks), ['run']), maxRunMin, 'longest run');
+  },
+
+  'swims last at most 90 minutes, other rides 120 and other runs 75': ({ weeks }) => {
+    const sessions = listSessions(weeks).filter(({ isLong }) => !isLong);
+    for (const [sport, maxMin] of Object.entries({ swim: 90, bike: 120, run: 75 })) {
+      assertAtMost(getLongestMin(sessions, [sport]), maxMin, `longest ${sport}`);
+    }
+  },
+
+  'no ride passes 180 minutes until 20 weeks before the race': ({ state, weeks }) => {
+    if (state.race.date === null) return;
+    const sessions = listSessions(weeks).filter(
+      ({ date }) => date < addDays(state.race.date, -140),
+    );
+    assertAtMost(getLongestMin(sessions, ['bike', 'brick']), 180, 'longest early ride');
+  },
+
+  'from week 3 no run passes the longest of 30 days by over 10% or 5 minutes': ({ weeks }) => {
+    const runs = listSportSessions(listSessions(weeks), ['run', 'brick']).map((session) => ({
+      ...session,
+      runMin: getRunMin(session),
+    }));
+    for (const run of runs.filter(({ weekIndex }) => weekIndex >= 3)) {
+      const fromDate = addDays(run.date, -30);
+      const recentRuns = runs.filter(({ date }) => date >= fromDate && date < run.date);
+      const longestMin = maxBy(recentRuns, 'runMin').runMin;
+      assertAtMost(run.runMin, longestMin + Math.max(5, longestMin / 10), run.id);
+    }
+  },
+};

@@ -1,0 +1,96 @@
+// The rules that hold in a new plan and after any sequence of edits.
+import assert from 'node:assert/strict';
+
+import findLast from 'lodash/findLast.js';
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import {
+  addDays,
+  countDaysBetween,
+  getWeekday,
+  planSchema,
+  profileSchema,
+  raceSchema,
+} from '../../../src/index.js';
+import { isLoadingWeek, listRidesAndRuns, listSessions } from '../planQueries.js';
+import {
+  assertAtMost,
+  assertLoadRatio,
+  findLastLoadingWeek,
+  LOAD_TOLERANCE,
+} from './assertions.js';
+
+export const PERMANENT_RULES = {
+  'week indexes run from 1 without a gap': ({ weeks }) => {
+    weeks.forEach((week, weekOffset) => assert.equal(week.index, weekOffset + 1));
+  },
+
+  'every date from the start is in exactly one week': ({ state, weeks }) => {
+    let expectedStartDate = state.plan.startDate;
+    for (const week of weeks) {
+      assert.equal(week.startDate, expectedStartDate);
+      assert.ok(countDaysBetween(week.startDate, week.endDate) >= 6);
+      expectedStartDate = addDays(week.endDate, 1);
+    }
+  },
+
+  'session ids are unique': ({ state }) => {
+    const sessions = listSessions(state.plan.weeks);
+    assert.equal(uniqBy(sessions, 'id').length, sessions.length);
+  },
+
+  'the state parses unchanged with the schemas': ({ state: { profile, race, plan } }) => {
+    assert.deepEqual(profileSchema.parse(profile), profile);
+    assert.deepEqual(raceSchema.parse(race), race);
+    assert.deepEqual(planSchema.parse(plan), plan);
+  },
+
+  'load rises at most 8% over the last loading week': ({ weeks }) => {
+    for (const week of weeks.filter(isLoadingWeek).slice(1)) {
+      assertLoadRatio(week, findLastLoadingWeek(weeks, week), 1.08);
+    }
+  },
+
+  'plannedLoad is the sum of the sessions': ({ state, weeks }) => {
+    for (const { index, plannedLoad } of state.plan.weeks) {
+      const difference = Math.abs(plannedLoad - sumBy(weeks[index - 1].sessions, 'load'));
+      assertAtMost(difference, LOAD_TOLERANCE, `plannedLoad error of week ${index}`);
+    }
+  },
+
+  'durations are multiples of 5 minutes, at least 15': ({ weeks }) => {
+    for (const { id, durationMin } of listSessions(weeks)) {
+      assert.ok(durationMin >= 15 && durationMin % 5 === 0, `${id} lasts ${durationMin} min`);
+    }
+  },
+
+  'no unfinished session is on the rest day': ({ state, weeks }) => {
+    for (const { id, date } of listSessions(weeks).filter(({ log }) => !log)) {
+      const period = findLast(state.plan.schedulePeriods, ({ startDate }) => startDate <= date);
+      assert.notEqual(getWeekday(date), period.restDay, id);
+    }
+  },
+
+  'no session is on race day': ({ weeks }) => {
+    for (const { endDate, sessions } of weeks.filter((week) => week.race)) {
+      assert.ok(sessions.every(({ date }) => date !== endDate));
+    }
+  },
+
+  'a day has at most two sessions, in different sports': ({ weeks }) => {
+    for (const [date, sessions] of Object.entries(groupBy(listSessions(weeks), 'date'))) {
+      assertAtMost(sessions.length, 2, `session count of ${date}`);
+      assert.equal(uniqBy(sessions, 'sport').length, sessions.length, date);
+    }
+  },
+
+  'no two consecutive days hold ten hard minutes of riding or running': ({ weeks }) => {
+    const sessionsByDate = groupBy(listRidesAndRuns(listSessions(weeks)), 'date');
+    const isHardDay = (date) => sumBy(sessionsByDate[date], 'hardMin') >= 10;
+    for (const date of Object.keys(sessionsByDate)) {
+      assert.ok(!(isHardDay(date) && isHardDay(addDays(date, 1))), `${date} and the next are hard`);
+    }
+  },
+};

@@ -1,0 +1,204 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  findFirstChangedDate,
+  getWeekday,
+  getWeeks,
+  logSession,
+  moveSession,
+  skipSession,
+  updateProfile,
+} from '../../src/index.js';
+import { listRecords } from '../../src/records.js';
+import { createTestState, listTestSessions } from '../support/fixtures.js';
+import { createPlanContext, getPlanDate, listSportSessions, NO_BIKE } from './planQueries.js';
+
+const MONDAY = createPlanContext(6, 0);
+const WEDNESDAY = createPlanContext(6, 2);
+const NO_POOL = { equipment: { pool: false } };
+
+/** Returns a state in which training has begun: its first session is logged. */
+function createStartedState() {
+  const state = createTestState();
+  const [{ id: sessionId, durationMin }] = state.plan.weeks[0].sessions;
+  return logSession(state, { sessionId, actualDurationMin: durationMin }, createPlanContext(1));
+}
+
+function findSessionId(state, date) {
+  return listTestSessions(state, { fromDate: date, toDate: date })[0].id;
+}
+
+test('a threshold edit leaves the plan as it is', () => {
+  const state = createTestState();
+  assert.equal(updateProfile(state, { ftpW: 220 }, WEDNESDAY).plan, state.plan);
+});
+
+test('entering a threshold records when, even if its value is the same', () => {
+  const { profile } = updateProfile(createTestState(), { ftpW: 200 }, WEDNESDAY);
+  assert.deepEqual(profile.thresholdEntries, {
+    bike: { date: WEDNESDAY.today, enteredAt: WEDNESDAY.now },
+  });
+});
+
+test('null clears a threshold', () => {
+  assert.equal(updateProfile(createTestState(), { ftpW: null }, WEDNESDAY).profile.ftpW, null);
+});
+
+test('a new CSS sizes the swims from today', () => {
+  const state = updateProfile(createStartedState(), { cssSecPer100m: 95 }, MONDAY);
+  const swims = listSportSessions(listTestSessions(state, { fromDate: MONDAY.today }), ['swim']);
+  assert.deepEqual(
+    new Set(swims.map(({ prescription }) => prescription.swimPaceSec)),
+    new Set([95]),
+  );
+});
+
+test('an edit that changes nothing returns the same state', () => {
+  const state = createTestState();
+  assert.equal(updateProfile(state, { restDay: 5, equipment: { pool: true } }, WEDNESDAY), state);
+});
+
+test('turning the pool off leaves no swim from today', () => {
+  const state = updateProfile(createStartedState(), NO_POOL, MONDAY);
+  assert.deepEqual(
+    listSportSessions(listTestSessions(state, { fromDate: MONDAY.today }), ['swim']),
+    [],
+  );
+});
+
+test('an equipment edit keeps the sessions before today', () => {
+  const state = createStartedState();
+  const range = { toDate: getPlanDate(6, 1) };
+  assert.deepEqual(
+    listTestSessions(updateProfile(state, NO_POOL, WEDNESDAY), range),
+    listTestSessions(state, range),
+  );
+});
+
+test('turning equipment off and on again restores the plan', () => {
+  const state = createStartedState();
+  const stateWithoutBike = updateProfile(state, { equipment: NO_BIKE }, MONDAY);
+  const { plan } = updateProfile(stateWithoutBike, { equipment: state.profile.equipment }, MONDAY);
+  assert.deepEqual(plan, { ...state.plan, version: 3 });
+});
+
+test('a new rest day applies to the current week', () => {
+  const { plan } = updateProfile(createStartedState(), { restDay: 4 }, WEDNESDAY);
+  assert.deepEqual(
+    plan.weeks[5].sessions.filter(({ date }) => getWeekday(date) === 4),
+    [],
+  );
+});
+
+test('a new rest day does not repeat or lose a long session of the current week', () => {
+  const { plan } = updateProfile(createStartedState(), { restDay: 0 }, WEDNESDAY);
+  const longSessions = plan.weeks[5].sessions.filter(({ isLong }) => isLong);
+  assert.deepEqual(longSessions.map(({ sport }) => sport).sort(), ['bike', 'run']);
+});
+
+test('once a session is logged, a new session count applies from next week', () => {
+  const { plan } = updateProfile(createStartedState(), { sessionsPerWeek: 6 }, MONDAY);
+  assert.deepEqual(
+    plan.weeks.slice(5, 7).map(({ sessions }) => sessions.length),
+    [9, 6],
+  );
+});
+
+test('with nothing logged, a new session count applies from today', () => {
+  const { plan } = updateProfile(createTestState(), { sessionsPerWeek: 6 }, MONDAY);
+  assert.equal(plan.weeks[5].sessions.length, 6);
+});
+
+test('an equipment edit does not bring forward a session count that waits for next week', () => {
+  const state = updateProfile(createStartedState(), { sessionsPerWeek: 6 }, MONDAY);
+  assert.equal(updateProfile(state, NO_POOL, MONDAY).plan.weeks[5].sessions.length, 9);
+});
+
+test('added sessions arrive as the 8% limit allows', () => {
+  const state = createTestState({ profile: { sessionsPerWeek: 4, currentWeeklyHours: 2 } });
+  const { weeks } = updateProfile(state, { sessionsPerWeek: 12 }, createPlanContext(2)).plan;
+  assert.ok(weeks[1].sessions.length < 12);
+  assert.equal(weeks[14].sessions.length, 12);
+});
+
+test('an edit on the first day gives the plan that onboarding would', () => {
+  const changes = { sessionsPerWeek: 5, currentWeeklyHours: 9, longDay: 0, ...NO_POOL };
+  const { plan } = updateProfile(createTestState(), changes, createPlanContext(1));
+  assert.deepEqual(plan.weeks, createTestState({ profile: changes }).plan.weeks);
+});
+
+test('lower weekly hours restart the volume next week', () => {
+  const weeks = getWeeks(updateProfile(createStartedState(), { currentWeeklyHours: 4 }, WEDNESDAY));
+  assert.equal(weeks[6].fullWeekDurationMin, 4 * 60);
+});
+
+test('a skip stays when its session remains', () => {
+  const state = createStartedState();
+  const skippedState = skipSession(
+    state,
+    { sessionId: findSessionId(state, getPlanDate(6, 3)) },
+    WEDNESDAY,
+  );
+  assert.equal(
+    updateProfile(skippedState, NO_POOL, WEDNESDAY).adjustments,
+    skippedState.adjustments,
+  );
+});
+
+test('a skip is deleted with its session', () => {
+  const state = createStartedState();
+  const skippedState = skipSession(
+    state,
+    { sessionId: findSessionId(state, getPlanDate(6, 3)) },
+    WEDNESDAY,
+  );
+  assert.deepEqual(
+    listRecords(updateProfile(skippedState, { restDay: 4 }, WEDNESDAY), 'adjustments'),
+    [],
+  );
+});
+
+test('a move to what is now the rest day is deleted', () => {
+  const state = createStartedState();
+  const date = getPlanDate(6, 6);
+  const movedState = moveSession(
+    state,
+    { sessionId: findSessionId(state, MONDAY.today), date },
+    MONDAY,
+  );
+  assert.deepEqual(
+    listRecords(updateProfile(movedState, { restDay: 0 }, WEDNESDAY), 'adjustments'),
+    [],
+  );
+});
+
+test('findFirstChangedDate gives the first day that an edit changes', () => {
+  const state = createStartedState();
+  const editedState = updateProfile(state, { restDay: 1 }, MONDAY);
+  assert.equal(findFirstChangedDate(state, editedState), MONDAY.today);
+});
+
+test('findFirstChangedDate gives null when no session changes', () => {
+  const state = createTestState();
+  assert.equal(findFirstChangedDate(state, updateProfile(state, { ftpW: 220 }, MONDAY)), null);
+});
+
+const INVALID_EDITS = [
+  [{ sessionsPerWeek: 13 }, 'sessionsPerWeek'],
+  [{ restDay: 6 }, 'longDay'],
+  [{ ftpW: 2500 }, 'ftpW'],
+  [{ equipment: { pool: 'no' } }, 'equipment.pool'],
+];
+
+for (const [input, field] of INVALID_EDITS) {
+  test(`updateProfile refuses ${JSON.stringify(input)} and changes nothing`, () => {
+    const state = createTestState();
+    const expectedState = structuredClone(state);
+    assert.throws(() => updateProfile(state, input, WEDNESDAY), {
+      code: 'invalidInput',
+      details: { field },
+    });
+    assert.deepEqual(state, expectedState);
+  });
+}
