@@ -1,5 +1,5 @@
 import pick from 'lodash/pick.js';
-import { pino } from 'pino';
+import { destination as createDestination, pino } from 'pino';
 import { pinoHttp } from 'pino-http';
 
 // Only listed fields are logged. Query strings and headers hold credentials, and the errors of pg,
@@ -14,7 +14,7 @@ const LOG_SERIALIZERS = {
 };
 
 /** Returns a logger that writes JSON lines to destination, by default standard output. */
-export function createLogger(level, destination) {
+export function createLogger(level, destination = createDestination({ sync: false })) {
   return pino({ level, serializers: LOG_SERIALIZERS }, destination);
 }
 

@@ -21,12 +21,12 @@ const MAX_OAUTH_PARAMETER_LENGTH = 500;
 const INSTANT_FIELD_PATTERN = /At$|^start$/;
 
 /** Returns input as parsed by schema, or throws a 400 that names the first invalid field. */
-export function parseRequest(schema, input) {
+export function parseRequest(schema, input, parentPath = []) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const [issue] = result.error.issues;
-  const field = issue.path.join('.') || 'body';
+  const field = [...parentPath, ...issue.path].join('.') || 'body';
   throw new HttpError(400, 'invalidInput', `${field} is invalid (${issue.message})`, { field });
 }
 
@@ -102,15 +102,21 @@ export const planBodySchema = z
     error: 'must be greater than replacesVersion',
   });
 
-/** The body of each collection's POST route, by collection name. */
-export const BATCH_BODY_SCHEMAS = mapValues(RECORD_SCHEMAS, (recordSchema, collectionName) => {
-  const syncedRecordSchema = withUtcInstants(recordSchema).refine(
-    (record) => !isLocalOnlyRecord(collectionName, record),
-    { path: ['source'], error: 'a health-store record must not leave the phone' },
-  );
-  const batchSchema = z.array(syncedRecordSchema).min(1).max(MAX_BATCH_SIZE);
-  return z.object({ records: stopAtFirstInvalidItem(batchSchema) });
-});
+const batchBodySchema = z.object({ records: z.array(z.unknown()).min(1).max(MAX_BATCH_SIZE) });
+
+const SYNCED_RECORD_SCHEMAS = mapValues(RECORD_SCHEMAS, (recordSchema, collectionName) =>
+  withUtcInstants(recordSchema).refine((record) => !isLocalOnlyRecord(collectionName, record), {
+    path: ['source'],
+    error: 'a health-store record must not leave the phone',
+  }),
+);
+
+/** Returns the records of a batch, or throws a 400 at the first invalid one. */
+export function parseBatch(collectionName, body) {
+  const { records } = parseRequest(batchBodySchema, body);
+  const schema = SYNCED_RECORD_SCHEMAS[collectionName];
+  return records.map((record, index) => parseRequest(schema, record, ['records', index]));
+}
 
 export const changesQuerySchema = z.object({
   cursor: integerParameterSchema.default(0),

@@ -1,5 +1,5 @@
 import express from 'express';
 
-export const parseSmallBody = express.json({ limit: '16kb' });
-export const parseBatchBody = express.json({ limit: '1mb' });
-export const parsePlanBody = express.json({ limit: '5mb' });
+export const readSmallBody = express.json({ limit: '16kb' });
+export const readBatchBody = express.json({ limit: '1mb' });
+export const readPlanBody = express.json({ limit: '5mb' });

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import ipaddr from 'ipaddr.js';
 
-import { parseSmallBody } from '../middleware/bodyParsers.js';
+import { readSmallBody } from '../middleware/bodyParsers.js';
 import { codeRequestBodySchema, parseRequest, verificationBodySchema } from '../requestSchemas.js';
 
 const IPV6_PREFIX_PART_COUNT = 4;
@@ -17,13 +17,13 @@ function getClientId({ ip }) {
 export function createSignInRouter({ authService }) {
   const router = Router();
 
-  router.post('/request-code', parseSmallBody, async (request, response) => {
+  router.post('/request-code', readSmallBody, async (request, response) => {
     const { email } = parseRequest(codeRequestBodySchema, request.body);
     await authService.requestCode({ email, clientId: getClientId(request) });
     response.status(204).end();
   });
 
-  router.post('/verify', parseSmallBody, async (request, response) => {
+  router.post('/verify', readSmallBody, async (request, response) => {
     const { email, code } = parseRequest(verificationBodySchema, request.body);
     response.json(await authService.verifyCode({ email, code, clientId: getClientId(request) }));
   });

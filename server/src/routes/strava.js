@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { parseSmallBody } from '../middleware/bodyParsers.js';
+import { readSmallBody } from '../middleware/bodyParsers.js';
 import {
   parseRequest,
   stravaActivitiesQuerySchema,
@@ -31,7 +31,7 @@ export function createStravaRouter({ stravaService }) {
     response.json({ authorizationUrl: await stravaService.startAuthorization(request.accountId) });
   });
 
-  router.post('/connection', parseSmallBody, async (request, response) => {
+  router.post('/connection', readSmallBody, async (request, response) => {
     const authorization = parseRequest(stravaConnectionBodySchema, request.body);
     await stravaService.connectAccount(request.accountId, authorization);
     response.status(204).end();

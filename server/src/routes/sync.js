@@ -1,9 +1,10 @@
+import { COLLECTION_NAMES } from '@tercet/engine';
 import { Router } from 'express';
 
-import { parseBatchBody, parsePlanBody, parseSmallBody } from '../middleware/bodyParsers.js';
+import { readBatchBody, readPlanBody, readSmallBody } from '../middleware/bodyParsers.js';
 import {
-  BATCH_BODY_SCHEMAS,
   changesQuerySchema,
+  parseBatch,
   parseRequest,
   planBodySchema,
   profileBodySchema,
@@ -17,7 +18,7 @@ export function createSyncRouter({ syncService }) {
     response.json(await syncService.getProfile(request.accountId));
   });
 
-  router.put('/profile', parseSmallBody, async (request, response) => {
+  router.put('/profile', readSmallBody, async (request, response) => {
     const preconditions = parseRequest(profileQuerySchema, request.query);
     const profile = parseRequest(profileBodySchema, request.body);
     await syncService.saveProfile(request.accountId, { profile, ...preconditions });
@@ -28,14 +29,14 @@ export function createSyncRouter({ syncService }) {
     response.json(await syncService.getPlan(request.accountId));
   });
 
-  router.put('/plan', parsePlanBody, async (request, response) => {
+  router.put('/plan', readPlanBody, async (request, response) => {
     await syncService.savePlan(request.accountId, parseRequest(planBodySchema, request.body));
     response.status(204).end();
   });
 
-  for (const [collectionName, bodySchema] of Object.entries(BATCH_BODY_SCHEMAS)) {
-    router.post(`/${collectionName}`, parseBatchBody, async (request, response) => {
-      const { records } = parseRequest(bodySchema, request.body);
+  for (const collectionName of COLLECTION_NAMES) {
+    router.post(`/${collectionName}`, readBatchBody, async (request, response) => {
+      const records = parseBatch(collectionName, request.body);
       await syncService.saveRecords(request.accountId, collectionName, records);
       response.status(204).end();
     });
