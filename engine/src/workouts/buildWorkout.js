@@ -1,13 +1,12 @@
 // Builds a session's content from its prescription. The result depends on nothing else.
+import { annotateWorkout } from './builders/annotateWorkout.js';
 import { buildBrickSteps } from './builders/brickSteps.js';
 import { calculateSecondPartMin } from './builders/durations.js';
 import { buildExerciseSteps, buildStrengthBlockSteps } from './builders/exerciseSteps.js';
-import { loadsInjuredSport } from './builders/injuredExercises.js';
 import { buildSwimSteps } from './builders/swimSteps.js';
 import { buildTimedSteps } from './builders/timedSteps.js';
 import { getTemplate } from './catalog.js';
 import { calculateTotals, MAX_EASY_ZONE } from './load.js';
-import { EXTRA_TEMPO } from './templates/enduranceDefaults.js';
 
 const STEP_BUILDERS = {
   swim: buildSwimSteps,
@@ -18,18 +17,12 @@ const STEP_BUILDERS = {
   dryland: buildExerciseSteps,
 };
 
-const BRICK_LEG_NAMES = { bike: 'ride', run: 'run' };
-
+const BRICK_LEG_COUNT = 2;
 const STRENGTH_BLOCK_STARTS_MIN = [10, 35];
 
 function getStrengthBlockMin(template, { hasStrengthBlock, durationMin }) {
   const hasBlock = hasStrengthBlock && STEP_BUILDERS[template.sport] !== buildExerciseSteps;
   return hasBlock ? calculateSecondPartMin(durationMin, STRENGTH_BLOCK_STARTS_MIN) : 0;
-}
-
-function annotateWorkout(workout, titleSuffix, note) {
-  workout.title += ` ${titleSuffix}`;
-  workout.description += ` ${note}`;
 }
 
 function createWorkout(template, steps) {
@@ -44,38 +37,27 @@ function createWorkout(template, steps) {
 
 // Returns null when the template is above maxZone or its main set does not fit.
 function buildFromTemplate(template, prescription) {
-  const { easyLegs, injuredSports } = prescription;
-  const isEasyOnly = prescription.maxZone || easyLegs?.length === 2;
+  const isEasyOnly = prescription.maxZone || prescription.easyLegs?.length === BRICK_LEG_COUNT;
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
 
-  const blockMin = getStrengthBlockMin(template, prescription);
-  const extraHardMin = isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin;
-  const steps = STEP_BUILDERS[template.sport](template, {
-    durationSec: (prescription.durationMin - blockMin) * 60,
+  const strengthBlockMin = getStrengthBlockMin(template, prescription);
+  const options = {
+    durationSec: (prescription.durationMin - strengthBlockMin) * 60,
+    strengthBlockMin,
     level: prescription.level,
     swimPaceSec: prescription.swimPaceSec,
     raceSwimM: prescription.raceSwimM,
     brickRunMin: prescription.brickRunMin,
-    easyLegs,
-    extraHardMin,
-    injuredSports,
-  });
+    easyLegs: prescription.easyLegs,
+    extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,
+    injuredSports: prescription.injuredSports,
+  };
+  const steps = STEP_BUILDERS[template.sport](template, options);
   if (!steps) return null;
-  if (blockMin > 0) steps.push(...buildStrengthBlockSteps(blockMin, prescription));
+  if (strengthBlockMin > 0) steps.push(...buildStrengthBlockSteps(strengthBlockMin, options));
 
   const workout = createWorkout(template, steps);
-  if (extraHardMin && steps.some((step) => step.label === EXTRA_TEMPO.label)) {
-    workout.zone = Math.max(workout.zone, EXTRA_TEMPO.zone);
-    annotateWorkout(workout, '+ tempo', 'This time, some of the easy minutes are at tempo.');
-  }
-  if (easyLegs?.length === 1 && template.isHard) {
-    const legName = BRICK_LEG_NAMES[easyLegs[0]];
-    annotateWorkout(workout, `(easy ${legName})`, `This time, keep the whole ${legName} easy.`);
-  }
-  if (blockMin > 0) annotateWorkout(workout, '+ strength', 'Finish with a short bodyweight block.');
-  if (injuredSports && template.main?.some((entry) => loadsInjuredSport(entry, injuredSports))) {
-    annotateWorkout(workout, '(adapted)', 'Exercises that load your niggle are swapped out.');
-  }
+  annotateWorkout(workout, template, options);
   return workout;
 }
 

@@ -57,7 +57,8 @@ export function appendMainSteps(steps, template, availableSec, options) {
   const tempoSec = extraHardMin ? getTempoSec(tempoSet, extraHardMin, easySec) : 0;
   easySec -= tempoSec;
   const leadShare = Math.max(template.leadShare, tempoSec > 0 ? TEMPO_LEAD_SHARE : 0);
-  easySec -= appendFiller(steps, leadSet, roundDown(easySec * leadShare, LEAD_INCREMENT_SEC));
+  const leadSec = Math.min(template.maxLeadSec, roundDown(easySec * leadShare, LEAD_INCREMENT_SEC));
+  easySec -= appendFiller(steps, leadSet, leadSec);
   sets.forEach((set, setIndex) => appendSet(steps, set, main.unitCounts[setIndex]));
   appendFiller(steps, tempoSet, tempoSec);
   if (longFiller) easySec -= appendFiller(steps, longFiller, easySec - MAX_FILLER_SEC);

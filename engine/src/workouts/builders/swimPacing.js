@@ -45,7 +45,7 @@ function paceTemplate(template, cssSec) {
     ...template,
     warmUp: paceSet({ steps: [easySwim, ...template.warmUp.steps] }, cssSec),
     sets: template.sets.map((set) => paceSet(set, cssSec)),
-    coolDown: paceStep({ label: 'Cool-down', targetZone: 1, distanceM: coolDownM }, cssSec),
+    coolDown: paceStep({ ...template.coolDown, distanceM: coolDownM }, cssSec),
   };
   for (const field of SET_FIELDS) pacedTemplate[field] &&= paceSet(template[field], cssSec);
   return pacedTemplate;

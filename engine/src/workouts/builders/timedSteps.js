@@ -10,7 +10,7 @@ const MIN_AFTER_WARM_UP_SEC = 300;
 
 /** Returns steps that last durationSec, or null when the template's main set does not fit. */
 export function buildTimedSteps(template, options) {
-  const { warmUp, sets, filler } = template;
+  const { warmUp, sets, filler, coolDown } = template;
   const { durationSec } = options;
   const afterWarmUpSec = durationSec - warmUp.durationSec;
   if (afterWarmUpSec < MIN_AFTER_WARM_UP_SEC) {
@@ -24,6 +24,6 @@ export function buildTimedSteps(template, options) {
 
   if (leftoverSec < MIN_FILLER_SEC) coolDownSec += leftoverSec;
   else steps.push({ label: filler.label, durationSec: leftoverSec, targetZone: 2 });
-  steps.push({ label: 'Cool-down', durationSec: coolDownSec, targetZone: 1 });
+  steps.push({ ...coolDown, durationSec: coolDownSec });
   return steps;
 }

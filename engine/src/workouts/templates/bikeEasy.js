@@ -11,7 +11,7 @@ export const BIKE_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'bike' }, [
     title: 'Recovery spin',
     description:
       'A light gear and almost no pressure on the pedals. Finish fresher than you began.',
-    durationsMin: [15, 60],
+    durationsMin: [15, 120],
     filler: { label: 'Light spinning', workMin: 1, zone: 1 },
   },
   {
@@ -19,7 +19,7 @@ export const BIKE_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'bike' }, [
     purpose: 'recovery',
     title: 'Leg-loosening spin',
     description: 'Very easy riding, with a few quick-footed minutes to shake out stiffness.',
-    durationsMin: [20, 75],
+    durationsMin: [20, 120],
     easyTemplateId: 'bike-recovery',
     sets: [{ label: 'Quick feet, light gear', counts: [4, 6], workMin: 1, zone: 2, restMin: 2 }],
     filler: { label: 'Light spinning', workMin: 1, zone: 1 },

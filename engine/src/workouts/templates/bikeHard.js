@@ -134,10 +134,12 @@ export const BIKE_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
   {
     id: 'bike-test',
     purpose: 'test',
-    title: 'Bike test: 20 minutes',
+    title: '20-minute bike test',
     description:
       'Ride indoors or on a road with no stops. Log your average power for the 20 minutes to set your bike zones. With no power meter, ride it by feel.',
     durationsMin: [35, 120],
+    leadShare: 1,
+    maxLeadMin: 15,
     sets: [
       {
         label: 'Time trial',

@@ -13,6 +13,12 @@ const LONG_RIDE = {
   filler: FUELLED_RIDING,
 };
 
+const RACE_FINISH_GOALS = [
+  { goal: 'sprint', counts: [2, 4] },
+  { goal: 'olympic', counts: [3, 8] },
+  { goal: 'half', counts: [6, 14] },
+];
+
 export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
   {
     id: 'bike-race-sprint',
@@ -120,6 +126,17 @@ export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     leadShare: 1,
     sets: [{ label: 'Tempo finish', counts: [2, 6], workMin: 5, zone: 3 }],
   },
+  ...RACE_FINISH_GOALS.map(({ goal, counts }) => ({
+    ...LONG_RIDE,
+    id: `bike-long-finish-${goal}`,
+    goal,
+    title: 'Long ride with a race-effort finish',
+    description: `End with one unbroken block at race effort. ${FUELLING_NOTE}`,
+    durationsMin: [45, 360],
+    levels: [6, 9],
+    leadShare: 1,
+    sets: [{ ...RACE_EFFORT, counts, workMin: 5 }],
+  })),
   ...RACE_GOALS.map((goal) => ({
     id: `bike-opener-${goal}`,
     purpose: 'opener',

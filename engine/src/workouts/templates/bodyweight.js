@@ -18,7 +18,7 @@ const SHARED_FIELDS = {
 export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'bodyweight-foundations',
-    title: 'Bodyweight strength: foundations',
+    title: 'Bodyweight strength foundations',
     description: 'Squat, pull, hinge and push. Lower slowly to make each one count.',
     main: [
       { exerciseId: 'squat', repetitions: [12, 18], setSec: 90 },
@@ -30,7 +30,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-hip-drive',
-    title: 'Bodyweight strength: hip drive',
+    title: 'Bodyweight strength for hip drive',
     description: 'Glutes first, then the upper body. Squeeze at the top of each bridge.',
     main: [
       { exerciseId: 'glute-bridge', repetitions: [12, 18], setSec: 90 },
@@ -42,7 +42,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-stride',
-    title: 'Bodyweight strength: stride',
+    title: 'Bodyweight strength for your stride',
     description: 'Single-leg and calf strength for a stride that lasts.',
     main: [
       { exerciseId: 'reverse-lunge', repetitions: [6, 10], setSec: 90 },
@@ -54,7 +54,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-hills',
-    title: 'Bodyweight strength: hills',
+    title: 'Bodyweight strength for hills',
     description: 'Climbing strength from hips to ankles. You need one stair or a sturdy step.',
     main: [
       { exerciseId: 'stair-step-up', repetitions: [8, 12], setSec: 90 },
@@ -66,7 +66,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-pedal-power',
-    title: 'Bodyweight strength: pedal power',
+    title: 'Bodyweight strength for pedal power',
     description: 'One leg at a time, as on the bike. Lower slowly and push up with intent.',
     main: [
       { exerciseId: 'chair-squat', repetitions: [6, 10], setSec: 90 },
@@ -78,7 +78,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-balance',
-    title: 'Bodyweight strength: balance',
+    title: 'Bodyweight strength for balance',
     description: 'Begin with your weaker side and match it with the other.',
     main: [
       { exerciseId: 'split-squat', repetitions: [6, 10], setSec: 90 },
@@ -90,7 +90,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-back-and-hips',
-    title: 'Bodyweight strength: back and hips',
+    title: 'Bodyweight strength for back and hips',
     description: 'A stronger upper back and steadier hips, with no equipment.',
     main: [
       { exerciseId: 'prone-pulldown', repetitions: [10, 16], setSec: 90 },
@@ -102,7 +102,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'bodyweight-durability',
-    title: 'Bodyweight strength: durability',
+    title: 'Bodyweight strength for durability',
     description: 'Longer sets and holds, for posture late in a race.',
     main: [
       { exerciseId: 'snow-angel', repetitions: [8, 14], setSec: 90 },

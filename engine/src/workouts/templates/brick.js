@@ -93,4 +93,15 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     rideTemplateId: 'bike-long-tempo-finish',
     run: { sets: [{ label: 'Run at tempo', counts: [2, 3], workMin: 4, zone: 3 }] },
   },
+  ...['sprint', 'olympic', 'half'].map((goal) => ({
+    id: `brick-rehearsal-${goal}`,
+    purpose: 'longRacePace',
+    goal,
+    title: 'Dress-rehearsal brick',
+    description: `Wear your race kit, lay out a transition and time it. ${FUELLING_NOTE}`,
+    durationsMin: [55, 360],
+    levels: [6, 9],
+    rideTemplateId: `bike-long-finish-${goal}`,
+    run: { sets: [{ ...RACE_PACE, counts: [1, 3], workMin: 5 }] },
+  })),
 ]);

@@ -75,6 +75,7 @@ export function defineSets(entry) {
     leadSet: defineField('leadSet') ?? filler,
     // With no set between them, a lead of filler would only split one step in two.
     leadShare: sets.length > 0 || entry.leadSet ? entry.leadShare : 0,
+    maxLeadSec: (entry.maxLeadMin ?? Infinity) * 60,
     sets,
     unitOrder: createUnitOrder(unitCounts),
     baseUnitCount: sumBy(unitCounts, ([baseCount]) => baseCount),
@@ -82,5 +83,6 @@ export function defineSets(entry) {
     longFiller: defineField('longFiller'),
     filler,
     leftoverSet: defineField('leftoverSet'),
+    coolDown: createEffortStep({ label: 'Cool-down', zone: 1, ...entry.coolDown }, entry),
   };
 }

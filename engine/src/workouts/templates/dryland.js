@@ -107,9 +107,9 @@ export const DRYLAND_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
     title: 'Dryland threshold: sustained pulls',
     description: 'Like threshold 100s: hold the same stroke rate to the end of every set.',
     main: [
-      { exerciseId: 'band-single-pull', repetitions: [6, 10], setSec: 60 },
+      { exerciseId: 'band-single-pull', repetitions: [14, 20], setSec: 120 },
       { exerciseId: 'band-freestyle-pull', repetitions: [40, 60], setSec: 120, zone: 4 },
-      { exerciseId: 'band-row', repetitions: [15, 20], setSec: 60 },
+      { exerciseId: 'band-double-pull', repetitions: [30, 40], setSec: 120, zone: 3 },
     ],
     core: BRACING_CORE,
   },

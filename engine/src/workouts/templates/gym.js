@@ -1,4 +1,5 @@
 // Gym strength. Each needs two templates with the same movement patterns in bodyweight.js.
+// Entries that share patterns are an odd number apart, so that a rotation reaches both substitutes.
 import { defineExerciseTemplates } from './defineTemplates.js';
 import {
   BACK_CORE,
@@ -18,7 +19,7 @@ const SHARED_FIELDS = {
 export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'gym-foundations',
-    title: 'Gym strength: foundations',
+    title: 'Gym strength foundations',
     description: 'The four basic lifts. Make the first set of each a light one.',
     main: [
       { exerciseId: 'goblet-squat', repetitions: [8, 12], setSec: 120 },
@@ -30,7 +31,7 @@ export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'gym-stride',
-    title: 'Gym strength: stride',
+    title: 'Gym strength for your stride',
     description:
       'Single-leg and calf strength for a stride that lasts. Start each lift with a light set.',
     main: [
@@ -43,7 +44,7 @@ export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'gym-pedal-power',
-    title: 'Gym strength: pedal power',
+    title: 'Gym strength for pedal power',
     description: 'Lower slowly and push up with intent. Start each lift with a light set.',
     main: [
       { exerciseId: 'leg-press', repetitions: [6, 10], setSec: 150 },
@@ -55,7 +56,7 @@ export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   },
   {
     id: 'gym-back-and-hips',
-    title: 'Gym strength: back and hips',
+    title: 'Gym strength for back and hips',
     description: 'A stronger pull and steadier hips. Start each lift with a light set.',
     main: [
       { exerciseId: 'lat-pulldown', repetitions: [6, 10], setSec: 120 },
@@ -66,20 +67,8 @@ export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
     core: STREAMLINE_CORE,
   },
   {
-    id: 'gym-hip-drive',
-    title: 'Gym strength: hip drive',
-    description: 'Glutes first, then the upper body. Start each lift with a light set.',
-    main: [
-      { exerciseId: 'hip-thrust', repetitions: [6, 10], setSec: 120 },
-      { exerciseId: 'cable-row', repetitions: [8, 12], setSec: 90 },
-      { exerciseId: 'leg-press', repetitions: [8, 12], setSec: 120 },
-      { exerciseId: 'overhead-press', repetitions: [8, 12], setSec: 90 },
-    ],
-    core: BACK_CORE,
-  },
-  {
     id: 'gym-hills',
-    title: 'Gym strength: hills',
+    title: 'Gym strength for hills',
     description: 'Climbing strength from hips to ankles. Start each lift with a light set.',
     main: [
       { exerciseId: 'box-step-up', repetitions: [6, 10], setSec: 120 },
@@ -90,8 +79,32 @@ export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
     core: BRACING_CORE,
   },
   {
+    id: 'gym-hip-drive',
+    title: 'Gym strength for hip drive',
+    description: 'Glutes first, then the upper body. Start each lift with a light set.',
+    main: [
+      { exerciseId: 'hip-thrust', repetitions: [6, 10], setSec: 120 },
+      { exerciseId: 'cable-row', repetitions: [8, 12], setSec: 90 },
+      { exerciseId: 'leg-press', repetitions: [8, 12], setSec: 120 },
+      { exerciseId: 'overhead-press', repetitions: [8, 12], setSec: 90 },
+    ],
+    core: BACK_CORE,
+  },
+  {
+    id: 'gym-durability',
+    title: 'Gym strength for durability',
+    description: 'Lighter weights and longer sets, for posture late in a race.',
+    main: [
+      { exerciseId: 'straight-arm-pulldown', repetitions: [12, 16], setSec: 90 },
+      { exerciseId: 'leg-press', repetitions: [12, 16], setSec: 120 },
+      { exerciseId: 'weighted-calf-raise', repetitions: [12, 16], setSec: 90 },
+      { exerciseId: 'cable-abduction', repetitions: [12, 15], setSec: 90 },
+    ],
+    core: ROTATION_CORE,
+  },
+  {
     id: 'gym-balance',
-    title: 'Gym strength: balance',
+    title: 'Gym strength for balance',
     description:
       'Begin with your weaker side and match it with the other. Keep the first sets light.',
     main: [
@@ -101,17 +114,5 @@ export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
       { exerciseId: 'cable-abduction', repetitions: [10, 14], setSec: 90 },
     ],
     core: STREAMLINE_CORE,
-  },
-  {
-    id: 'gym-durability',
-    title: 'Gym strength: durability',
-    description: 'Lighter weights and longer sets, for posture late in a race.',
-    main: [
-      { exerciseId: 'straight-arm-pulldown', repetitions: [12, 16], setSec: 90 },
-      { exerciseId: 'leg-press', repetitions: [12, 16], setSec: 120 },
-      { exerciseId: 'weighted-calf-raise', repetitions: [12, 16], setSec: 90 },
-      { exerciseId: 'cable-abduction', repetitions: [12, 15], setSec: 90 },
-    ],
-    core: ROTATION_CORE,
   },
 ]);

@@ -180,10 +180,12 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
   {
     id: 'run-test',
     purpose: 'test',
-    title: 'Run test: 30 minutes',
+    title: '30-minute run test',
     description:
       'Use a flat route or a track, and start cautiously. Log your average pace for the 30 minutes to set your run zones.',
     durationsMin: [45, 90],
+    leadShare: 1,
+    maxLeadMin: 10,
     sets: [
       {
         label: 'Time trial',

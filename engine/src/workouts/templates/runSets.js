@@ -13,6 +13,7 @@ export const BEGINNER_RUN = {
   easyTemplateId: 'run-walk-4-1',
   restLabel: 'Walk',
   warmUp: [{ label: 'Warm-up', workMin: 5, zone: 1, targetText: 'Brisk walk' }],
+  coolDown: { targetText: 'Walk' },
   tempoSet: { ...EXTRA_TEMPO, workMin: 2, restMin: 1 },
   filler: { ...RUN_WALK_SET, workMin: 4 },
 };

@@ -178,6 +178,7 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     title: 'Continuous swim',
     description: 'One unbroken swim. Start gently, and do not pause at the walls.',
     durationsMin: [20, 50],
+    audience: 'experienced',
     levels: [4, 9],
     longFiller: null,
     filler: { label: 'Swim without stopping', distanceM: 50, zone: 2 },

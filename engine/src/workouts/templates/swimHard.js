@@ -120,10 +120,12 @@ export const SWIM_HARD_TEMPLATES = defineEnduranceTemplates({ sport: 'swim', lea
   {
     id: 'swim-test',
     purpose: 'test',
-    title: 'Swim test: 400 m and 200 m',
+    title: 'Swim test (400 m and 200 m)',
     description:
       'Push off from the wall and time both swims. Log the two times to set your swim zones.',
     durationsMin: [35, 90],
+    leadShare: 1,
+    maxLeadMin: 10,
     sets: [
       {
         label: 'Time trials',

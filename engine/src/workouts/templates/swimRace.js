@@ -1,7 +1,7 @@
 // Swims that prepare for race day: the full distance, open water and race-week openers.
 import { RACE_GOALS } from '../goals.js';
 import { defineEnduranceTemplates } from './defineTemplates.js';
-import { DRILL } from './swimSets.js';
+import { BEGINNER_SWIM, DRILL } from './swimSets.js';
 
 const SAFETY_NOTE =
   'Never swim alone: go with a partner or group, in a bright cap, near the shore.';
@@ -37,10 +37,26 @@ export const SWIM_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
   },
   {
     ...OPEN_WATER,
+    ...BEGINNER_SWIM,
+    id: 'swim-open-water-first',
+    title: 'Open-water confidence',
+    description: `Stay where you can stand, and practise rolling on to your back to rest. ${SAFETY_NOTE}`,
+    durationsMin: [15, 50],
+    easyTemplateId: 'swim-open-water-first',
+    filler: {
+      ...SIGHTING_SET,
+      label: 'Along the shore, sighting often',
+      distanceM: 50,
+      restSec: 30,
+    },
+  },
+  {
+    ...OPEN_WATER,
     id: 'swim-open-water-easy',
     title: 'Steady open-water swim',
     description: `Enter slowly, let your breathing settle, then find a rhythm. ${SAFETY_NOTE}`,
     durationsMin: [15, 90],
+    audience: 'experienced',
     longFiller: null,
     filler: { label: SIGHTING_SET.label, distanceM: 50, zone: 2 },
   },
@@ -73,6 +89,8 @@ export const SWIM_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     title: 'Open-water tempo',
     description: `Hold a firm effort and a straight line, sighting as you go. ${SAFETY_NOTE}`,
     durationsMin: [25, 90],
+    levels: [1, 9],
+    audience: 'experienced',
     leadShare: 0.5,
     sets: [
       {
@@ -90,6 +108,7 @@ export const SWIM_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     title: 'Open-water race starts',
     description: `Start from treading water, then settle and sight. ${SAFETY_NOTE}`,
     durationsMin: [25, 90],
+    levels: [1, 9],
     leadShare: 0.5,
     sets: [
       {

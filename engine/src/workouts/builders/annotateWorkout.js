@@ -1,0 +1,28 @@
+// Adds to a workout's title and description whatever its prescription changed in the template.
+import { EXTRA_TEMPO } from '../templates/enduranceDefaults.js';
+import { loadsInjuredSport } from './injuredExercises.js';
+
+const BRICK_LEG_NAMES = { bike: 'ride', run: 'run' };
+
+function appendNote(workout, titleSuffix, sentence) {
+  workout.title += ` ${titleSuffix}`;
+  workout.description += ` ${sentence}`;
+}
+
+/** Changes workout in place. `options` are those that its steps were built with. */
+export function annotateWorkout(workout, template, options) {
+  const { extraHardMin, easyLegs, strengthBlockMin, injuredSports } = options;
+  if (extraHardMin && workout.steps.some((step) => step.label === EXTRA_TEMPO.label)) {
+    workout.zone = Math.max(workout.zone, EXTRA_TEMPO.zone);
+    appendNote(workout, '+ tempo', 'This time, some of the easy minutes are at tempo.');
+  }
+  if (easyLegs?.length === 1 && template.isHard) {
+    const legName = BRICK_LEG_NAMES[easyLegs[0]];
+    appendNote(workout, `(easy ${legName})`, `This time, keep the whole ${legName} easy.`);
+  }
+  if (strengthBlockMin > 0)
+    appendNote(workout, '+ strength', 'Finish with a short bodyweight block.');
+  if (injuredSports && template.main?.some((entry) => loadsInjuredSport(entry, injuredSports))) {
+    appendNote(workout, '(adapted)', 'Exercises that load your niggle are swapped out.');
+  }
+}
