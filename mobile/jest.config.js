@@ -3,6 +3,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.js'],
+    // A file such as name.ios.test.js runs only on its own platform.
+    testPathIgnorePatterns: [platform === 'ios' ? '[.]android[.]test' : '[.]ios[.]test'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   };
 }

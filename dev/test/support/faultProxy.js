@@ -18,7 +18,7 @@ async function forwardRequest(url, { method, headers }, bodyText) {
 
 /**
  * Starts an HTTP proxy on loopback in front of serverUrl. It lists each request in `requests` as
- * `{ route, body, forward }` and answers it through the replaceable `interceptor`.
+ * `{ route, query, body, forward }` and answers it through the replaceable `interceptor`.
  */
 export async function startFaultProxy(serverUrl) {
   const proxy = { requests: [], interceptor: FAULTS.none };
@@ -28,6 +28,7 @@ export async function startFaultProxy(serverUrl) {
     const bodyText = await text(incoming);
     const request = {
       route: `${incoming.method} ${url.pathname}`,
+      query: Object.fromEntries(url.searchParams),
       body: bodyText ? JSON.parse(bodyText) : undefined,
       forward: (body) => {
         const { 'content-length': contentLength, ...headers } = incoming.headers;

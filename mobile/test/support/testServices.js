@@ -9,8 +9,10 @@ const TestDatePicker = ({ label, date, onChange }) => (
   <TextInput aria-label={label} value={date} onChangeText={onChange} />
 );
 
+/** A test can push to `workouts` later. */
 export function createTestHealthSource({ access = 'granted', workouts = [] } = {}) {
   return {
+    workouts,
     name: 'Apple Health',
     settingsHint: 'Allow Tercet to read workouts.',
     requestRead: jest.fn(async () => access),

@@ -43,5 +43,12 @@ export function createHealthIntegration({ store, services, getActiveAccountId })
     return readWorkouts(getConnection() ?? { connectedAt: now }, healthSource.requestRead);
   }
 
-  return { refresh, actions: { connectHealth, disconnectHealth: () => saveConnection(null) } };
+  return {
+    refresh,
+    actions: {
+      connectHealth,
+      disconnectHealth: () => saveConnection(null),
+      refreshHealth: refresh,
+    },
+  };
 }

@@ -60,8 +60,6 @@ export function createIntegrations({ store, api, services }) {
       ...strava.actions,
       ...reminders.actions,
       refreshActivities,
-      refreshHealth: health.refresh,
-      refreshStrava: strava.refresh,
     },
     start,
     stop,

@@ -23,6 +23,15 @@ function parseStatus({ isAvailable, isConnected, needsReconnect }) {
   return isConnected ? 'connected' : 'disconnected';
 }
 
+function isAutomaticReadDue({ nextReadAt }, now) {
+  return !nextReadAt || nextReadAt <= now;
+}
+
+// A request that Strava refuses with 429 still counts against its daily limit.
+function isRequestedReadDue(connection, now) {
+  return connection.failure?.status !== 429 || isAutomaticReadDue(connection, now);
+}
+
 /** Returns null when the athlete closed Strava's page or refused access on it. */
 function parseAuthorization(redirectUrl) {
   const parameters = redirectUrl ? Object.fromEntries(new URL(redirectUrl).searchParams) : {};
@@ -47,7 +56,7 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
   function applyStatus(status) {
     const { status: previousStatus, connectedAt } = getConnection();
     if (status === previousStatus) return;
-    if (status === 'disconnected' && connectedAt) {
+    if (status === 'disconnected') {
       getActions().removeSourceActivities({ source: 'strava' });
       // A later connection then reads from connectedAt, which restores the removed activities.
       updateConnection({ readAt: null });
@@ -69,43 +78,41 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
     cancelRetry();
   }
 
-  function handleFailure(error) {
-    if (getConnection().status !== 'connected') return;
+  function handleReadFailure(error) {
     if (error.code === 'stravaNotConnected') return applyStatus('needsReconnect');
-    updateConnection({ failure: pick(error, 'code', 'status'), nextReadAt: null });
+    const failure = pick(error, 'code', 'status');
     // With no network, the next reconnect or return to the foreground retries.
-    if (error.code === 'offline') return;
+    if (error.code === 'offline') return updateConnection({ failure, nextReadAt: null });
 
     const retryDelayMs = (error.retryAfterSec ?? DEFAULT_RETRY_AFTER_SEC) * 1000;
-    updateConnection({ nextReadAt: addMilliseconds(getNow(), retryDelayMs) });
+    updateConnection({ failure, nextReadAt: addMilliseconds(getNow(), retryDelayMs) });
     cancelRetry();
     retryTimer = setTimeout(() => refreshConnection(() => true), retryDelayMs);
   }
 
-  /** Updates the status, and reads activities when `shouldRead(connection)`. Never rejects. */
-  function refreshConnection(shouldRead) {
+  /** Updates the status, and reads activities if `isReadDue(connection, now)`. Never rejects. */
+  function refreshConnection(isReadDue) {
+    const shouldRead = () =>
+      getConnection().status === 'connected' && isReadDue(getConnection(), getNow());
     return mutex.runExclusive(async () => {
       const accountId = getActiveAccountId();
       if (!accountId || store.getState().isAuthExpired) return;
       try {
         applyStatus(parseStatus(await api.getStravaStatus()));
-        const connection = getConnection();
-        if (connection.status !== 'connected' || !shouldRead(connection)) return;
-        await readActivities(accountId);
+        if (shouldRead()) await readActivities(accountId);
       } catch (error) {
-        if (getActiveAccountId() === accountId) handleFailure(error);
+        if (getActiveAccountId() === accountId && shouldRead()) handleReadFailure(error);
       }
     });
   }
 
-  function refreshIfDue() {
-    return refreshConnection(({ nextReadAt }) => !nextReadAt || nextReadAt <= getNow());
+  function refresh() {
+    return refreshConnection(isRequestedReadDue);
   }
 
-  function refresh() {
-    return refreshConnection(
-      ({ failure, nextReadAt }) => failure?.status !== 429 || nextReadAt <= getNow(),
-    );
+  // Launch, foreground and reconnect often come together, and one refresh serves them all.
+  async function refreshIfDue() {
+    if (!mutex.isLocked()) await refreshConnection(isAutomaticReadDue);
   }
 
   async function connectStrava() {
@@ -131,5 +138,10 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
     });
   }
 
-  return { refresh, refreshIfDue, cancelRetry, actions: { connectStrava, disconnectStrava } };
+  return {
+    refresh,
+    refreshIfDue,
+    cancelRetry,
+    actions: { connectStrava, disconnectStrava, refreshStrava: refresh },
+  };
 }

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { getSession, listSessions } from '@tercet/engine';
+
+import { addStravaActivity, createFakeAuthSession } from '../../fakes/fakeAuthSession.js';
+import { createFakeHealthSource } from '../../fakes/fakeHealthSource.js';
+import { EMAIL, finishOnboarding, setClock, startSyncFixture, syncPhones } from './syncFixture.js';
+
+/**
+ * Resolves a phone with the fake health store and Strava, on the evening of the plan's first run.
+ * `addPhone` signs another such phone in to the same account.
+ */
+export async function startIntegrationFixture(testContext) {
+  const { launchPhone } = await startSyncFixture(testContext);
+
+  async function addPhone() {
+    const healthSource = createFakeHealthSource({ createId: randomUUID });
+    const newPhone = await launchPhone({ healthSource });
+    newPhone.services.openAuthSession = createFakeAuthSession(newPhone.services);
+    await newPhone.signIn(EMAIL);
+    await syncPhones(newPhone);
+    return newPhone;
+  }
+
+  const phone = await addPhone();
+  finishOnboarding(phone);
+  const session = listSessions(phone.training).find(({ sport }) => sport === 'run');
+  setClock(`${session.date}T20:00`);
+  await syncPhones(phone);
+
+  /** Returns a workout that matches session, unless fields say otherwise. */
+  function createWorkout(fields) {
+    const start = new Date(`${session.date}T07:00`).toISOString();
+    const durationSec = session.durationMin * 60;
+    return { sport: 'run', start, localDate: session.date, durationSec, ...fields };
+  }
+
+  function uploadToStrava(fields) {
+    return addStravaActivity(phone.services.apiUrl, createWorkout(fields));
+  }
+
+  const getRun = ({ training } = phone) => getSession(training, session.id);
+  return { phone, session, addPhone, createWorkout, uploadToStrava, getRun };
+}

@@ -1,0 +1,130 @@
+import {
+  createActivity,
+  DATE,
+  getDaySession,
+  RUN_STATE,
+} from '@tercet/engine/test/activities/builders.js';
+
+import { selectHealthStatus } from '../../src/store/integrations/health.js';
+import { emitEvent, launchSignedIn, launchStore } from '../support/launchStore.js';
+
+const RUN = createActivity('health:a');
+
+/** `workouts` is the content of the health store. */
+async function launchApp({ isConnected = true } = {}) {
+  jest.setSystemTime(new Date(`${DATE}T12:00Z`));
+  const app = await launchSignedIn({ training: RUN_STATE });
+  const { healthSource, subscribeToForeground } = app.services;
+  if (isConnected) await app.actions.connectHealth();
+  return {
+    ...app,
+    healthSource,
+    workouts: healthSource.workouts,
+    enterForeground: () => emitEvent(subscribeToForeground),
+  };
+}
+
+function getRunStatus({ getState }) {
+  return getDaySession(getState().training).status;
+}
+
+/** Makes the next read wait for the returned function, which takes its result. */
+function deferNextRead({ healthSource }) {
+  let resolveRead;
+  healthSource.listWorkouts.mockReturnValueOnce(new Promise((resolve) => (resolveRead = resolve)));
+  return resolveRead;
+}
+
+test('nothing is read before the athlete connects', async () => {
+  const app = await launchApp({ isConnected: false });
+  await app.enterForeground();
+  await app.actions.refreshActivities();
+  expect(app.healthSource.listWorkouts).not.toHaveBeenCalled();
+});
+
+test('connecting reads the last 14 days', async () => {
+  const app = await launchApp();
+  expect(app.healthSource.listWorkouts).toHaveBeenCalledWith('2027-02-16T12:00:00.000Z');
+});
+
+test('a launch imports a new workout', async () => {
+  const app = await launchApp();
+  await app.actions.stop();
+  app.workouts.push(RUN);
+  expect(getRunStatus(await launchStore(app.services))).toBe('done');
+});
+
+test('a return to the foreground imports a new workout', async () => {
+  const app = await launchApp();
+  app.workouts.push(RUN);
+  await app.enterForeground();
+  expect(getRunStatus(app)).toBe('done');
+});
+
+test('pull to refresh imports a new workout', async () => {
+  const app = await launchApp();
+  app.workouts.push(RUN);
+  await app.actions.refreshActivities();
+  expect(getRunStatus(app)).toBe('done');
+});
+
+test('weeks of failed reads lose no workout', async () => {
+  const app = await launchApp();
+  app.workouts.push(RUN);
+  for (const date of ['2027-03-20', '2027-04-10', '2027-05-01']) {
+    jest.setSystemTime(new Date(date));
+    app.healthSource.listWorkouts.mockResolvedValueOnce([]);
+    await app.enterForeground();
+  }
+  await app.enterForeground();
+  expect(getRunStatus(app)).toBe('done');
+});
+
+test('after an absence, a read starts 14 days before the last one that found workouts', async () => {
+  const app = await launchApp();
+  app.workouts.push(RUN);
+  for (const date of ['2027-03-20', '2027-06-01']) {
+    jest.setSystemTime(new Date(date));
+    await app.enterForeground();
+  }
+  expect(app.healthSource.listWorkouts).toHaveBeenLastCalledWith('2027-03-06T00:00:00.000Z');
+});
+
+test('allowing access in settings after a denial connects without another prompt', async () => {
+  const app = await launchApp({ isConnected: false });
+  app.healthSource.requestRead.mockResolvedValueOnce('denied');
+  await app.actions.connectHealth();
+  expect(selectHealthStatus(app.getState())).toBe('denied');
+  await app.enterForeground();
+  expect(selectHealthStatus(app.getState())).toBe('connected');
+});
+
+test('removing access in settings is noticed at the next read', async () => {
+  const app = await launchApp();
+  app.workouts.push(RUN);
+  await app.enterForeground();
+  app.healthSource.getAccess.mockResolvedValue('denied');
+  await app.enterForeground();
+  expect(selectHealthStatus(app.getState())).toBe('denied');
+});
+
+test('a read that ends after the athlete stopped reading is discarded', async () => {
+  const app = await launchApp();
+  const resolveRead = deferNextRead(app);
+  const refreshPromise = app.actions.refreshHealth();
+  app.actions.disconnectHealth();
+  resolveRead([RUN]);
+  await refreshPromise;
+  expect(getRunStatus(app)).toBe('planned');
+  expect(selectHealthStatus(app.getState())).toBe('disconnected');
+});
+
+test('a read that ends after sign-out is discarded', async () => {
+  const app = await launchApp();
+  const resolveRead = deferNextRead(app);
+  const refreshPromise = app.actions.refreshHealth();
+  await app.actions.signOut();
+  resolveRead([RUN]);
+  await expect(refreshPromise).resolves.toBeUndefined();
+  expect(app.getState().settings.health).toBeUndefined();
+});
