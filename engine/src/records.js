@@ -1,9 +1,12 @@
 // Reads and writes the record collections of a training state. A deleted record stays in its
 // collection with `deletedAt`, so that the deletion reaches other phones.
 import isNil from 'lodash/isNil.js';
+import keyBy from 'lodash/keyBy.js';
 import omitBy from 'lodash/omitBy.js';
+import pullAt from 'lodash/pullAt.js';
 import sortBy from 'lodash/sortBy.js';
 import sortedIndex from 'lodash/sortedIndex.js';
+import without from 'lodash/without.js';
 
 import { addMilliseconds } from './dates.js';
 
@@ -79,7 +82,7 @@ export function listAdjustmentsOfType(state, type) {
 /** Returns the record with recordId, or undefined when it is absent or deleted. */
 export function findRecord(state, collectionName, recordId) {
   const { records, ids } = getIndex(state, collectionName);
-  const record = records[ids.indexOf(recordId)];
+  const record = records[ids.lastIndexOf(recordId)];
   return record?.deletedAt ? undefined : record;
 }
 
@@ -97,18 +100,21 @@ export function saveRecords(state, collectionName, changedRecords, context) {
   const ids = previousIndex.ids.slice();
   const sortKeys = previousIndex.sortKeys.slice();
 
-  for (const record of changedRecords) {
-    const replacedIndex = ids.indexOf(record.id);
-    const updatedAt = getNextUpdatedAt(records[replacedIndex], context);
-    if (replacedIndex !== -1) {
-      for (const column of [records, ids, sortKeys]) column.splice(replacedIndex, 1);
-    }
+  const uniqueRecords = Object.values(keyBy(changedRecords, 'id'));
+  const previousIndexes = uniqueRecords.map((record) => previousIndex.ids.lastIndexOf(record.id));
+  for (const column of [records, ids, sortKeys]) pullAt(column, without(previousIndexes, -1));
+
+  uniqueRecords.forEach((record, changeIndex) => {
+    const updatedAt = getNextUpdatedAt(
+      previousIndex.records[previousIndexes[changeIndex]],
+      context,
+    );
     const sortKey = getSortKey(collectionName, record);
     const insertionIndex = sortedIndex(sortKeys, sortKey);
     records.splice(insertionIndex, 0, { ...record, updatedAt });
     ids.splice(insertionIndex, 0, record.id);
     sortKeys.splice(insertionIndex, 0, sortKey);
-  }
+  });
 
   indexesByCollection.set(records, { records, ids, sortKeys });
   return { ...state, [collectionName]: records };

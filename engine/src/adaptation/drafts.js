@@ -8,6 +8,7 @@ import { MAX_EASY_ZONE } from '../workouts/load.js';
 import { splitBrick } from '../workouts/replacements.js';
 
 export const EASED_FACTOR = 0.75;
+export const MAX_SWIM_DURATION_MIN = 90;
 
 const MIN_SESSION_DURATION_MIN = 10;
 const MIN_BRICK_LEG_DURATION_MIN = 5;

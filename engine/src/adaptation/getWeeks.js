@@ -8,6 +8,7 @@ import { applyInjuries } from './stages/injuries.js';
 import { listMovedDrafts } from './stages/moves.js';
 import { applyOutages, includeOutageStart } from './stages/outages.js';
 import { applyReturnRamp } from './stages/returnRamp.js';
+import { applyRunRebuild } from './stages/runRebuild.js';
 import { applyLogs, applySkips, readHistory } from './stages/skipsAndLogs.js';
 import { applySwimTests } from './stages/swimTests.js';
 import { applyTimeOff } from './stages/timeOff.js';
@@ -36,12 +37,14 @@ export function getWeeks(state, { fromDate, toDate } = {}) {
   drafts = applyInjuries(drafts, state, range);
   drafts = applyTimeOff(drafts, state, range);
   drafts = applyReturnRamp(drafts, state, range);
+  drafts = applyRunRebuild(drafts, state, range);
   drafts = applySwimTests(drafts, state);
   drafts = applyCoachChanges(drafts);
   drafts = applyFatigue(drafts, state.plan, history);
   drafts = applySkips(drafts);
   drafts = applyLogs(drafts, history);
 
+  // The last stage, the 80% rule, works on one week at a time.
   const logs = filterByRange(history.logs, weeksRange);
   return buildWeeks(baselineWeeks, filterByRange(drafts, weeksRange), logs);
 }

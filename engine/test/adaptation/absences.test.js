@@ -94,6 +94,20 @@ test("the ramp after a run injury shortens only a brick's run", () => {
   ]);
 });
 
+// The ramp gives 50 and 75 minutes; each later week adds 10%, rounded down.
+test('after a run injury of more than 14 days the long run grows by 10% a week', () => {
+  const state = createResolvedRunInjuryState('moderate', '2027-03-22');
+  const durations = listSessions(state, { fromDate: '2027-03-22', toDate: '2027-05-02' })
+    .filter(({ sport, isLong }) => sport === 'run' && isLong)
+    .map(({ durationMin }) => durationMin);
+  assert.deepEqual(durations, [50, 75, 82, 90, 99, 100]);
+});
+
+test('after a run injury of 14 days the long run is whole in the second week', () => {
+  const state = createResolvedRunInjuryState('moderate', '2027-03-15');
+  assert.equal(summarizeSession(state, '2027-03-28:run'), 'run 100 easy');
+});
+
 test('a mild injury is no absence', () => {
   const state = createResolvedRunInjuryState('mild', '2027-03-23');
   assert.equal(summarizeSession(state, '2027-03-23:run'), 'run 60 hard');

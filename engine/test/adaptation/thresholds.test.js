@@ -120,6 +120,16 @@ test('a faster swim test lengthens later swims', () => {
   assert.ok(getDistanceM(SWIM_TEST_STATE) > getDistanceM(FIXED_STATE));
 });
 
+test('a slower swim test leaves time for the whole of the next test', () => {
+  const weekPattern = [
+    { dayIndex: 0, sport: 'swim', templateId: 'swim-test', durationMin: 25 },
+    { dayIndex: 5, sport: 'bike', templateId: 'bike-long', durationMin: 120 },
+  ];
+  const testResult = { swim400Sec: 700, swim200Sec: 340 };
+  const state = logOnDate(createFixedState({ weekPattern }), '2027-03-01:swim', { testResult });
+  assert.equal(getSession(state, '2027-03-08:swim').testSport, 'swim');
+});
+
 test('a swim test leaves earlier swims alone', () => {
   const sessionId = '2027-03-04:swim';
   assert.deepEqual(getSession(SWIM_TEST_STATE, sessionId), getSession(FIXED_STATE, sessionId));

@@ -68,6 +68,12 @@ test('saveRecords replaces a record by id and sorts it by its new date', () => {
   assert.deepEqual(listIds(listRecords(state, 'logs')), ['b', 'c', 'd', 'a']);
 });
 
+test('saveRecords stores the last of two changes to one id', () => {
+  const changes = ['2027-03-08', '2027-03-09'].map((date) => ({ id: 'new', date }));
+  const { logs } = saveRecords({ logs: [] }, 'logs', changes, CONTEXT);
+  assert.deepEqual(logs, [{ id: 'new', date: '2027-03-09', updatedAt: CONTEXT.now }]);
+});
+
 test('saveRecords leaves the previous state readable as it was', () => {
   saveRecords(STATE, 'logs', [{ id: 'new', date: '2027-03-02' }], CONTEXT);
   assert.deepEqual(listIds(listRecords(STATE, 'logs')), ['a', 'b', 'c', 'd']);

@@ -10,6 +10,7 @@ import { getSubstitution } from '../../workouts/substitution.js';
 import {
   addReason,
   easeDraftBySport,
+  MAX_SWIM_DURATION_MIN,
   removeDraft,
   setPrescription,
   updatePrescription,
@@ -17,7 +18,6 @@ import {
 import { includesDate, listInjuryPeriods } from '../periods.js';
 
 const MILD_INJURY_FACTOR = 0.7;
-const MAX_REPLACEMENT_SWIM_MIN = 90;
 const BRICK_SPORTS = ['bike', 'run'];
 
 /** Returns the sport whose injuries affect sessions of `sport`. */
@@ -64,7 +64,7 @@ function createReplacement(draft, durationMin, severities, plan) {
   }
   if (severities.swim) return null;
   const swim = getSubstitution('swim', draft.equipment);
-  const swimMin = Math.min(durationMin, swim.maxDurationMin, MAX_REPLACEMENT_SWIM_MIN);
+  const swimMin = Math.min(durationMin, swim.maxDurationMin, MAX_SWIM_DURATION_MIN);
   const plannedSwim = findWeek(plan, draft.date).sessions.find(({ swimPaceSec }) => swimPaceSec);
   return createEasyPrescription(swim.sport, swimMin, { swimPaceSec: plannedSwim?.swimPaceSec });
 }

@@ -10,6 +10,7 @@ import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
 import {
   addReason,
   describeDurationChange,
+  hasReason,
   listStoredAdjustments,
   markApplied,
   setPrescription,
@@ -107,7 +108,7 @@ export function applyOutages(drafts, state, range) {
     const period = mergedOutages.find((merged) => includesDate(merged, date));
     if (!period) {
       // A moved session may have been planned with other equipment.
-      const isMoved = date !== plannedDraft.prescription.date;
+      const isMoved = hasReason(plannedDraft, 'move');
       return isMoved ? substituteDraft(plannedDraft, plan, []) : plannedDraft;
     }
     const templateIds = (usedTemplateIds[`${period.startDate} ${sport}`] ??= []);

@@ -25,7 +25,7 @@ const EASY_WEEK = { ...FIRST_WEEK, factor: 0.75 };
 const SECOND_WEEK = { code: 'returnRamp', cause: 'your second week back', factor: 0.75 };
 
 const SHORT_RAMP = [EASY_WEEK];
-const LONG_RAMP = [HALF_WEEK, SECOND_WEEK];
+export const LONG_RAMP = [HALF_WEEK, SECOND_WEEK];
 const EASINGS_BY_PRECEDENCE = [HALF_WEEK, EASY_WEEK, SECOND_WEEK];
 
 // Earlier days cannot change which ramp applies.
@@ -55,12 +55,17 @@ function listAbsences(plan, { timeOffPeriods, injuries, outages }, sport) {
   ]);
 }
 
-function listRampWeeks(absence) {
-  return selectRamp(countPeriodDays(absence)).map((easing, weekIndex) => ({
+/** Returns the period of the seven days that start weekIndex weeks after the return. */
+export function getReturnWeek(absence, weekIndex) {
+  return {
     startDate: addDays(absence.endDate, weekIndex * DAYS_PER_WEEK + 1),
     endDate: addDays(absence.endDate, (weekIndex + 1) * DAYS_PER_WEEK),
-    easing,
-  }));
+  };
+}
+
+function listRampWeeks(absence) {
+  const ramp = selectRamp(countPeriodDays(absence));
+  return ramp.map((easing, weekIndex) => ({ easing, ...getReturnWeek(absence, weekIndex) }));
 }
 
 /** Where the ramps of two absences overlap, the more cautious one applies. */

@@ -1,7 +1,14 @@
 // Stage: sizes the swims after a logged swim test for the CSS that the test measured.
 import { formatDayMonth } from '../../format.js';
 import { findWeek } from '../../plan/lookup.js';
-import { addReason, mapRemainingDrafts, updatePrescription } from '../drafts.js';
+import { getMinDurationMin } from '../../workouts/minDuration.js';
+import {
+  addReason,
+  describeDurationChange,
+  MAX_SWIM_DURATION_MIN,
+  mapRemainingDrafts,
+  updatePrescription,
+} from '../drafts.js';
 import { findTestAnchor, isAfterAnchor } from '../thresholds.js';
 
 /** The weeks after a later entry in the profile are already sized for that entry. */
@@ -11,14 +18,32 @@ function isSuperseded(test, { profile, plan }, date) {
   return findWeek(plan, date).startDate > entry.date;
 }
 
+/** A test or a race-distance swim keeps its distance, so a slower swimmer gets more time for it. */
+function resizeSwim(draft, test) {
+  const { prescription } = draft;
+  const swimPaceSec = test.value;
+  const testText = `your swim test of ${formatDayMonth(test.date)}`;
+  const requiredMin = getMinDurationMin({ ...prescription, swimPaceSec });
+  const needsMoreTime =
+    draft.status === 'planned' &&
+    requiredMin > Math.max(prescription.durationMin, getMinDurationMin(prescription)) &&
+    requiredMin <= MAX_SWIM_DURATION_MIN;
+  if (!needsMoreTime) {
+    const text = `Distances follow ${testText}`;
+    return addReason(updatePrescription(draft, { swimPaceSec }), 'swimTest', text);
+  }
+  const cause = `the distance takes longer at the pace of ${testText}`;
+  const text = describeDurationChange(prescription.durationMin, requiredMin, { cause });
+  const longerDraft = updatePrescription(draft, { swimPaceSec, durationMin: requiredMin });
+  return addReason(longerDraft, 'swimTest', text);
+}
+
 export function applySwimTests(drafts, state) {
   if (!findTestAnchor(state, 'swim')) return drafts;
   return mapRemainingDrafts(drafts, (draft) => {
     if (draft.sport !== 'swim') return draft;
     const test = findTestAnchor(state, 'swim', draft.date);
     if (!test || isSuperseded(test, state, draft.date)) return draft;
-    if (test.value === draft.prescription.swimPaceSec) return draft;
-    const text = `Distances follow your swim test of ${formatDayMonth(test.date)}`;
-    return addReason(updatePrescription(draft, { swimPaceSec: test.value }), 'swimTest', text);
+    return test.value === draft.prescription.swimPaceSec ? draft : resizeSwim(draft, test);
   });
 }
