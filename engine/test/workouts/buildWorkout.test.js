@@ -27,6 +27,10 @@ test('the zone of a workout is that of its main set', () => {
   assert.equal(buildTestWorkout('run-cruise-intervals', 60).zone, 4);
 });
 
+test('an easy run with strides is a zone 2 workout', () => {
+  assert.equal(buildTestWorkout('run-strides', 30).zone, 2);
+});
+
 test('repetitions rise with level from the first count to the second', () => {
   const repeatCounts = [0, 1, 5, 9].map(
     (level) =>

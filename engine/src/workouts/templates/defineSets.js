@@ -69,7 +69,7 @@ export function defineSets(entry) {
   );
   const filler = defineField('filler');
   return {
-    zone: getHighestZone([sets[0] ?? filler]),
+    zone: entry.zone ?? getHighestZone([sets[0] ?? filler]),
     isHard: getHighestZone(sets) > MAX_EASY_ZONE,
     warmUp: defineWarmUp(entry),
     leadSet: defineField('leadSet') ?? filler,

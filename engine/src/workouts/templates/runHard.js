@@ -104,6 +104,7 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     purpose: 'speed',
     title: 'Run-walk with pick-ups',
     description: 'Speed up smoothly for a few seconds, well short of a sprint.',
+    zone: 2,
     sets: [
       {
         label: 'Pick-up',
@@ -118,8 +119,9 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
   {
     id: 'run-strides',
     purpose: 'speed',
-    title: 'Run with strides',
+    title: 'Easy run with strides',
     description: 'Build to a fast, relaxed stride, hold it for a moment and coast down.',
+    zone: 2,
     durationsMin: [15, 75],
     warmUp: SHORT_WARM_UP,
     leadShare: 1,
