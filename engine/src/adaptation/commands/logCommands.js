@@ -90,7 +90,7 @@ export function addUnplannedLog(state, input, context) {
   return insertLog(state, createUnplannedLog(fields, getThresholds(state)), context);
 }
 
-/** Edits any log, as logSession does. Only one that the athlete added takes another date or sport. */
+/** Edits any log, as logSession does. Only a manual, unplanned one can change date or sport. */
 export function updateLog(state, input, context) {
   const { logId, ...fields } = parseInput(updateInputSchema, input);
   const log = requireRecord(state, 'logs', logId);
@@ -110,11 +110,6 @@ export function updateLog(state, input, context) {
 /** Deletes a log and its linked activities, which are then not imported again. */
 export function deleteLog(state, { logId }, context) {
   const log = requireRecord(state, 'logs', logId);
-  const activities = listLinkedActivities(state, log);
-  return deleteRecords(
-    deleteRecords(state, 'activities', activities, context),
-    'logs',
-    [log],
-    context,
-  );
+  const nextState = deleteRecords(state, 'activities', listLinkedActivities(state, log), context);
+  return deleteRecords(nextState, 'logs', [log], context);
 }
