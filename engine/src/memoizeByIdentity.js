@@ -1,8 +1,12 @@
-import memoize from 'lodash/memoize.js';
-
 /** Memoizes a function of one immutable object. A result is released with its argument. */
 export function memoizeByIdentity(calculateResult) {
-  const memoized = memoize(calculateResult);
-  memoized.cache = new WeakMap();
-  return memoized;
+  const results = new WeakMap();
+  return (argument) => {
+    let result = results.get(argument);
+    if (result === undefined) {
+      result = calculateResult(argument);
+      results.set(argument, result);
+    }
+    return result;
+  };
 }

@@ -17,6 +17,12 @@ export function countDaysToWeekday(fromWeekday, toWeekday) {
   return (toWeekday - fromWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
+/** Returns 0 to 3: the days between two weekdays, in the shorter direction. */
+export function countDaysApart(firstWeekday, secondWeekday) {
+  const dayCount = Math.abs(firstWeekday - secondWeekday);
+  return Math.min(dayCount, DAYS_PER_WEEK - dayCount);
+}
+
 /** Returns the first Sunday that ends a week of at least seven days from startDate. */
 export function getFitnessWeekEndDate(startDate) {
   const seventhDate = addDays(startDate, DAYS_PER_WEEK - 1);

@@ -1,6 +1,4 @@
 // The shortest and longest duration that each session may have.
-import mapValues from 'lodash/mapValues.js';
-
 import { addDays, countDaysBetween } from '../dates.js';
 import { isRideOrRun } from './slot.js';
 
@@ -43,20 +41,29 @@ function getLongDayShare(week) {
   return week.race ? RACE_WEEK_LONG_DAY_SHARE : LONG_DAY_SHARE;
 }
 
-/** Counts the 30 days from the week's end, so that the limit holds on each of its dates. */
+function getGrowthLimit(sport, fromDate, history) {
+  const sessions = history.sessionsBySport[sport];
+  let longestMin = 0;
+  for (
+    let index = sessions.length - 1;
+    index >= 0 && sessions[index].date >= fromDate;
+    index -= 1
+  ) {
+    if (sessions[index].durationMin > longestMin) longestMin = sessions[index].durationMin;
+  }
+  if (longestMin === 0) return Infinity;
+  return longestMin + Math.max(MAX_GROWTH_SHARE * longestMin, MAX_GROWTH_MIN[sport]);
+}
+
+/** Counts the 30 days from the week's end, so that the limits hold on each of its dates. */
 function getGrowthLimits({ endDate, history }) {
   const fromDate = addDays(endDate, -GROWTH_DAY_COUNT);
-  const longestMin = { swim: 0, bike: 0, run: 0 };
-  history.recentWeeks.forEach(({ sessions }) =>
-    sessions.forEach(({ date, sport: sessionSport, durationMin }) => {
-      const sport = sessionSport === 'brick' ? 'bike' : sessionSport;
-      if (durationMin > longestMin[sport] && date >= fromDate) longestMin[sport] = durationMin;
-    }),
-  );
-  return mapValues(longestMin, (durationMin, sport) => {
-    const growthMin = Math.max(MAX_GROWTH_SHARE * durationMin, MAX_GROWTH_MIN[sport]);
-    return durationMin === 0 ? Infinity : durationMin + growthMin;
-  });
+  return {
+    swim: getGrowthLimit('swim', fromDate, history),
+    bike: getGrowthLimit('bike', fromDate, history),
+    run: getGrowthLimit('run', fromDate, history),
+    strength: Infinity,
+  };
 }
 
 function getRaceWeekLimit(slot, raceDate) {
@@ -77,8 +84,7 @@ export function assignDurationLimits(slots, week) {
   const growthLimits = getGrowthLimits(week);
   for (const slot of slots) {
     const isShortRun = slot.sport === 'run' && !slot.isLong && !slot.isLongDay;
-    const growthLimitMin =
-      (growthLimits[slot.sport] ?? Infinity) * (isShortRun ? LONG_RUN_SHARE : 1);
+    const growthLimitMin = growthLimits[slot.sport] * (isShortRun ? LONG_RUN_SHARE : 1);
     const limitMin = Math.min(slot.maxDurationMin, getSessionTypeLimit(slot, week), growthLimitMin);
     slot.minDurationMin = ceilToStep(
       MIN_DURATION_MIN / (slot.isLongDay ? getLongDayShare(week) : 1),

@@ -2,7 +2,7 @@
 import isEqual from 'lodash/isEqual.js';
 
 import { listRecords } from '../records.js';
-import { addWeekToHistory, createHistory } from './history.js';
+import { createHistory, recordWeek } from './history.js';
 import { listWeeksInRange } from './lookup.js';
 import { outlineNextWeeks } from './outline.js';
 import { planWeek } from './planWeek.js';
@@ -27,7 +27,7 @@ export function appendWeeks(state, outlines, { fromDate = state.plan.startDate, 
   const loggedSessionIds = getLoggedSessionIds(state);
   const isKept = (session) => session.date < fromDate || loggedSessionIds.has(session.id);
   const weeks = [...state.plan.weeks];
-  let history = createHistory(weeks);
+  const history = createHistory(weeks);
 
   for (const outline of outlines) {
     const previousSessions = listPreviousSessions(replacedWeeks, outline);
@@ -36,7 +36,7 @@ export function appendWeeks(state, outlines, { fromDate = state.plan.startDate, 
     );
     const replacedWeek = replacedWeeks.find(({ index }) => index === week.index);
     weeks.push(isEqual(week, replacedWeek) ? replacedWeek : week);
-    history = addWeekToHistory(history, week);
+    recordWeek(history, week);
   }
   return { ...state, plan: { ...state.plan, weeks } };
 }

@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy.js';
 
 import { getWeekday } from '../dates.js';
-import { getMaxDuration, MIN_DURATION_MIN } from './durationLimits.js';
+import { getMaxDuration } from './durationLimits.js';
 import { canJoinDay, findBestWeekday } from './placement.js';
 
 /** Removes, for each kept session, the slot that would repeat it. */
@@ -51,7 +51,7 @@ export function mergeWithKeptSlots(slots, week) {
     if (slot.date) mergedSlots.push(slot);
   }
   for (const slot of newSlots) {
-    const maxDurationMin = Math.max(MIN_DURATION_MIN, getMaxDuration(slot, mergedSlots, week));
+    const maxDurationMin = Math.max(slot.minDurationMin, getMaxDuration(slot, mergedSlots, week));
     slot.durationMin = Math.min(slot.durationMin, maxDurationMin);
   }
   return mergedSlots;

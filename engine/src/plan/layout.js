@@ -18,25 +18,30 @@ function createLayout(week, sessionCount, requiredWeekday) {
   return slots;
 }
 
-function getLayout(week, sessionCount) {
-  const { schedule, dates } = week;
-  // The first day of a plan has a session.
-  if (dates[0] === week.planStartDate) {
-    return createLayout(week, sessionCount, getWeekday(dates[0]));
-  }
-  if (week.race || sessionCount < schedule.sessionsPerWeek) return createLayout(week, sessionCount);
-
+function getNormalLayout(week) {
+  const { schedule } = week;
   if (!normalLayoutsBySchedule.has(schedule)) {
-    normalLayoutsBySchedule.set(schedule, createLayout(week, sessionCount));
+    normalLayoutsBySchedule.set(schedule, createLayout(week, schedule.sessionsPerWeek));
   }
   return normalLayoutsBySchedule.get(schedule);
 }
 
+function getLayout(week, sessionCount) {
+  const isNormal = !week.race && sessionCount === week.schedule.sessionsPerWeek;
+  const layout = isNormal ? getNormalLayout(week) : createLayout(week, sessionCount);
+  if (week.dates[0] !== week.planStartDate) return layout;
+
+  // The first day of a plan has a session.
+  const startWeekday = getWeekday(week.planStartDate);
+  const hasStartSession = layout.some(({ weekday }) => weekday === startWeekday);
+  return hasStartSession ? layout : createLayout(week, sessionCount, startWeekday);
+}
+
 /** Returns new slots for the sessionCount most important sessions of a week's last seven days. */
 export function layOutWeek(week, sessionCount) {
-  return getLayout(week, sessionCount).map((entry) => {
-    const slot = createSlot(entry, week);
-    slot.date = week.datesByWeekday[slot.weekday];
-    return slot;
-  });
+  return getLayout(week, sessionCount).map((slot) => ({
+    ...slot,
+    date: week.datesByWeekday[slot.weekday],
+    level: week.level,
+  }));
 }

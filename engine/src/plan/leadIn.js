@@ -28,7 +28,6 @@ function createRepeatedSlot(session, date, week) {
   const slot = createSlotLike(session, week);
   slot.date = date;
   slot.isLong &&= isRideOrRun(slot);
-  slot.isLongDay &&= isRideOrRun(slot);
   slot.isBrick &&= isRideOrRun(slot);
   slot.durationMin = Math.min(slot.durationMin, slot.maxDurationMin);
   if (UNREPEATED_PURPOSES.includes(slot.purpose) || isSubstituted(slot))
@@ -37,7 +36,7 @@ function createRepeatedSlot(session, date, week) {
 }
 
 function listRepeatedSlots(date, week) {
-  return listFullWeekSessions(week.history.recentWeeks.at(-1))
+  return listFullWeekSessions(week.history.previousWeek)
     .filter((session) => getWeekday(session.date) === getWeekday(date))
     .map((session) => createRepeatedSlot(session, date, week));
 }
@@ -45,7 +44,7 @@ function listRepeatedSlots(date, week) {
 /** Training goes on as before, unless the volume starts again or the race is too near for it. */
 function repeatsPreviousWeek({ startingHours, history, race, goal }) {
   const startsVolume = (startingHours ?? history.startingHours) !== undefined;
-  if (startsVolume || history.recentWeeks.at(-1).phase === 'taper') return false;
+  if (startsVolume || history.previousWeek.phase === 'taper') return false;
   return !(race && goal.taperWeekCount > 1);
 }
 

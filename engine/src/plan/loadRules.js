@@ -1,8 +1,8 @@
 // Reduces a week's real sessions, one small step at a time, until they keep the load rules.
 import maxBy from 'lodash/maxBy.js';
-import partition from 'lodash/partition.js';
 
-import { addDays } from '../dates.js';
+import { countDaysBetween } from '../dates.js';
+import { countDaysApart } from './calendar.js';
 import { shortenOneSlot } from './durations.js';
 import { prescribeSlot, rebuildSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
@@ -72,33 +72,46 @@ function makeOneVeryEasy(slots, week) {
   return slot;
 }
 
-function isHardDay(date, hardSlots) {
+function hasHardRideOrRun(slot) {
+  return slot.hardMin > 0 && isRideOrRun(slot);
+}
+
+function isOnHardDay({ date }, hardSlots) {
   const daySlots = hardSlots.filter((slot) => slot.date === date);
   return sumSlots(daySlots, 'hardMin') >= HARD_DAY_MIN;
 }
 
-function isInHardDayPair(date, hardSlots) {
-  const isHardDayAt = (dayOffset) => isHardDay(addDays(date, dayOffset), hardSlots);
-  return isHardDay(date, hardSlots) && (isHardDayAt(-1) || isHardDayAt(1));
+function isOnConsecutiveHardDays(slot, hardSlots) {
+  return hardSlots.some(
+    (other) =>
+      // Weekdays are compared first because that is much faster than comparing dates.
+      countDaysApart(slot.weekday, other.weekday) === 1 &&
+      Math.abs(countDaysBetween(slot.date, other.date)) === 1 &&
+      isOnHardDay(slot, hardSlots) &&
+      isOnHardDay(other, hardSlots),
+  );
 }
 
 /** Makes a ride or run easy when both its day and the day before or after it are hard. */
 export function separateHardDays(slots, week) {
-  const hardSlots = [...week.previousDaySlots, ...week.keptLeadInSlots, ...slots].filter(
-    (slot) => slot.hardMin > 0 && isRideOrRun(slot),
-  );
+  const hardSlots = week.previousDaySlots
+    .concat(week.keptLeadInSlots, slots)
+    .filter(hasHardRideOrRun);
   // A long session gives way first, as it is still worth doing without its hard minutes.
-  for (const slot of partition(hardSlots, ({ isLong }) => isLong).flat()) {
-    if (slot.isKept || !isInHardDayPair(slot.date, hardSlots)) continue;
+  hardSlots.sort((first, second) => second.isLong - first.isLong);
+  for (const slot of hardSlots) {
+    if (slot.isKept || !isOnConsecutiveHardDays(slot, hardSlots)) continue;
     changePurpose(slot, getEasyPurpose(slot), slots, week);
   }
 }
 
+function isTooHard(slots) {
+  return sumSlots(slots, 'hardMin') > MAX_HARD_SHARE * sumSlots(slots, 'durationMin');
+}
+
 /** Cuts hard minutes to their share of the slots' minutes. Returns whether that was possible. */
 export function limitHardShare(slots, week) {
-  const isTooHard = () =>
-    sumSlots(slots, 'hardMin') > MAX_HARD_SHARE * sumSlots(slots, 'durationMin');
-  return reduceWhile(isTooHard, [lowerHardestLevel, makeHardestEasy], slots, week);
+  return reduceWhile(() => isTooHard(slots), [lowerHardestLevel, makeHardestEasy], slots, week);
 }
 
 /** Fits the slots of a week's last seven days to the rules. Returns whether they can be used. */
@@ -111,9 +124,12 @@ export function fitToLoadRules(slots, week) {
   const isLoadTooHigh = () => sumSlots(slots, 'load') > week.target.maxLoad;
 
   separateHardDays(slots, week);
-  limitHardShare(slots, week);
-  if (!reduceWhile(isLoadTooHigh, reductions, slots, week)) return false;
-  // Trimming can raise the hard share again. Without a test, only kept sessions can hold it too
-  // high, and fewer sessions would not help.
-  return limitHardShare(slots, week) || !hasTest;
+  let isHardShareKept;
+  // Trimming minutes can raise the hard share again, so the two rules take turns.
+  do {
+    isHardShareKept = limitHardShare(slots, week);
+    if (!reduceWhile(isLoadTooHigh, reductions, slots, week)) return false;
+  } while (isHardShareKept && isTooHard(slots));
+  // Without a test, only kept sessions can hold the share too high, and fewer would not help.
+  return isHardShareKept || !hasTest;
 }

@@ -3,10 +3,10 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAYS_PER_WEEK } from '../dates.js';
+import { countDaysApart } from './calendar.js';
 import { isRideOrRun } from './slot.js';
 
 const MAX_SESSIONS_PER_DAY = 2;
-const PLACEMENT_ORDER = ['run', 'bike', 'strength', 'swim'];
 
 // What a slot should avoid. The weekday with the least total cost wins.
 const COSTS = {
@@ -19,13 +19,8 @@ const COSTS = {
   consecutiveDays: 0.1,
 };
 
-function countDaysApart(firstWeekday, secondWeekday) {
-  const dayCount = Math.abs(firstWeekday - secondWeekday);
-  return Math.min(dayCount, DAYS_PER_WEEK - dayCount);
-}
-
 /** The long day's session and each sport's second session carry the hard riding and running. */
-function mayBeHard(slot) {
+export function mayBeHard(slot) {
   if (!isRideOrRun(slot)) return false;
   if (slot.isKept) return slot.hardMin > 0;
   return slot.preferredWeekday === undefined && (slot.isLongDay || slot.rank === 1);
@@ -117,16 +112,24 @@ function placeRemainingSlots(slots, placedCount, days) {
   return slot.weekday !== undefined;
 }
 
+/** The sessions whose day matters most choose first. */
+function getPlacementOrder(slot) {
+  const isRun = slot.sport === 'run';
+  return [
+    slot.isLongDay,
+    slot.preferredWeekday !== undefined,
+    isRun && mayBeHard(slot),
+    isDemanding(slot),
+    isRun,
+    slot.sport === 'bike',
+    true,
+  ].indexOf(true);
+}
+
 /**
  * Sets the weekday of each slot to one of days.weekdays. No day gets a second session while
  * another is empty, and days.requiredWeekday, when given, gets one.
  */
 export function placeSlots(slots, days) {
-  const orderedSlots = sortBy(slots, [
-    (slot) => !slot.isLongDay,
-    (slot) => !slot.isLong,
-    (slot) => !isDemanding(slot),
-    (slot) => (slot.preferredWeekday === undefined ? PLACEMENT_ORDER.indexOf(slot.sport) : -1),
-  ]);
-  placeRemainingSlots(orderedSlots, 0, days);
+  placeRemainingSlots(sortBy(slots, getPlacementOrder), 0, days);
 }

@@ -1,17 +1,29 @@
 // Gives each slot a workout template, and so a baseline session, a load and hard minutes.
 import { selectTemplate } from '../workouts/selectTemplate.js';
 import { substituteEquipment } from '../workouts/substitution.js';
-import { getRotationKey } from './history.js';
 import { getWorkout } from './workoutCache.js';
 
-/** Returns the templates of the sessions of slot's sport that come just before and after it. */
-function listAdjacentTemplateIds({ substituteSport, date }, sportSlots, week) {
-  const previousSlot = sportSlots.findLast((slot) => slot.date < date);
-  const nextSlot = sportSlots.find((slot) => slot.date > date);
-  return [
-    previousSlot?.session.templateId ?? week.history.lastTemplateIds[substituteSport],
-    nextSlot?.session.templateId,
-  ];
+/**
+ * Returns how many sessions of slot's kind have a template already, and the templates of the
+ * sessions just before and after it in its sport.
+ */
+function getRotation(slot, templateSport, slots, { history, keptLeadInSlots }) {
+  const { substituteSport, purpose, date } = slot;
+  let rotationIndex = history.sessionCounts[templateSport][purpose] ?? 0;
+  let previousSession = history.sessionsBySport[substituteSport].at(-1);
+  let nextSession;
+  const countSlot = (other) => {
+    if (other.substituteSport !== substituteSport || other === slot || !other.session) return;
+    if (other.purpose === purpose) rotationIndex += 1;
+    if (other.date < date) previousSession = other.session;
+    else nextSession ??= other.session;
+  };
+  keptLeadInSlots.forEach(countSlot);
+  slots.forEach(countSlot);
+  return {
+    rotationIndex,
+    excludedTemplateIds: [previousSession?.templateId, nextSession?.templateId],
+  };
 }
 
 function setSession(slot, session) {
@@ -41,13 +53,7 @@ function createSession(slot, templateId, week) {
 export function prescribeSlot(slot, slots, week) {
   const { purpose, level, durationMin } = slot;
   const sport = slot.isBrick ? 'brick' : slot.sport;
-  const sportSlots = week.keptLeadInSlots
-    .concat(slots)
-    .filter((other) => other !== slot && other.session?.sport === slot.substituteSport);
-  const rotationIndex =
-    (week.history.rotationCounts[getRotationKey({ sport, purpose })] ?? 0) +
-    sportSlots.filter((other) => other.purpose === purpose).length;
-  const excludedTemplateIds = listAdjacentTemplateIds(slot, sportSlots, week);
+  const rotation = getRotation(slot, sport, slots, week);
   const template = selectTemplate({
     sport,
     purpose,
@@ -55,11 +61,10 @@ export function prescribeSlot(slot, slots, week) {
     goal: week.goal.pacingGoals?.[sport] ?? week.goal.name,
     isBeginner: week.isBeginner,
     durationMin,
-    rotationIndex,
-    excludedTemplateIds,
+    rotationIndex: rotation.rotationIndex,
+    excludedTemplateIds: rotation.excludedTemplateIds,
   });
   const session = createSession(slot, template.id, week);
-  const rotation = { rotationIndex, excludedTemplateIds };
   setSession(slot, substituteEquipment(session, week.schedule.equipment, rotation));
 }
 

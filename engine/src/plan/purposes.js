@@ -1,5 +1,6 @@
 // Decides what each session of a week is for.
 import { isLoadingWeek } from './phases.js';
+import { mayBeHard } from './placement.js';
 
 const OPEN_WATER_WEEK_COUNT = 6;
 
@@ -90,6 +91,13 @@ function assignRaceRehearsal(slots, week) {
   else slot.purpose = 'longRacePace';
 }
 
+/** A hard long run on the week's last day would cost the next week its first hard session. */
+function easeLastDayLongRun(slots, { dates, endDate }) {
+  const longRun = slots.find((slot) => slot.purpose === 'longRacePace' && !slot.isLongDay);
+  if (longRun?.date !== endDate) return;
+  if (slots.some((slot) => slot.date === dates[0] && mayBeHard(slot))) longRun.purpose = 'long';
+}
+
 function assignOpenWater(slots, { weeksToRace, race, schedule: { equipment } }) {
   const isDue = !race && weeksToRace <= OPEN_WATER_WEEK_COUNT;
   const swim = slots.find((slot) => slot.sport === 'swim');
@@ -103,5 +111,6 @@ export function assignPurposes(slots, week) {
     if (slot.substituteSport === 'strength' && !isLoadingWeek(week)) slot.level = 0;
   }
   assignRaceRehearsal(slots, week);
+  easeLastDayLongRun(slots, week);
   assignOpenWater(slots, week);
 }

@@ -3,6 +3,7 @@
 import { getWeekday } from '../dates.js';
 import { getSubstitution } from '../workouts/substitution.js';
 import { getOriginalTemplate } from './history.js';
+import { getLongDaySport } from './sessionMix.js';
 import { getWorkout } from './workoutCache.js';
 
 /** Returns the slot of the rank-th most important session of sport, counted from 0. */
@@ -41,7 +42,8 @@ export function createSlotLike(session, week) {
   const sport = isBrick ? 'bike' : template.sport;
   const { date, isLong, level, durationMin } = session;
   const weekday = getWeekday(date);
-  const isLongDay = isLong && weekday === week.schedule.longDay;
+  const { longDay, equipment } = week.schedule;
+  const isLongDay = isLong && weekday === longDay && sport === getLongDaySport(equipment);
   const slot = createSlot({ sport, rank: 0, isLong, isLongDay, weekday }, week);
   return { ...slot, date, purpose: template.purpose, isBrick, level, durationMin };
 }

@@ -1,6 +1,4 @@
 // Schedules threshold tests: early in the plan, then about every eight weeks.
-import sortBy from 'lodash/sortBy.js';
-
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { reserveFixedLength } from './fixedLength.js';
 import { isLoadingWeek, WEEKS_PER_BLOCK } from './phases.js';
@@ -17,12 +15,12 @@ function isReadyForTest(sport, { isBeginner, index }) {
 /** Returns the sports whose test is due in week, the longest overdue first. */
 export function listDueTestSports(week) {
   if (!isLoadingWeek(week) || week.weeksToRace < MIN_WEEKS_TO_RACE) return [];
-  const getTestWeekIndex = (sport) => week.history.testWeekIndexes[sport] ?? -Infinity;
+  const getTestWeekIndex = (sport) => week.history.testWeekIndexes[sport] ?? -TEST_INTERVAL_WEEKS;
   const dueSports = TRIATHLON_SPORTS.filter(
     (sport) =>
       week.index - getTestWeekIndex(sport) >= TEST_INTERVAL_WEEKS && isReadyForTest(sport, week),
   );
-  return sortBy(dueSports, getTestWeekIndex);
+  return dueSports.sort((first, second) => getTestWeekIndex(first) - getTestWeekIndex(second));
 }
 
 /** Returns the sport's hard session, or its only session. */

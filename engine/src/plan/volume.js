@@ -1,6 +1,4 @@
 // Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
-import sumBy from 'lodash/sumBy.js';
-
 import { calculateIntensityLoad, INTENSITY_FACTORS } from '../workouts/load.js';
 import { listFullWeekSessions } from './lookup.js';
 import { isLoadingWeek } from './phases.js';
@@ -17,18 +15,20 @@ const FITNESS_WEEKLY_INCREASE_MIN = 15;
 const RECOVERY_LOAD_RATIO = 0.7;
 const TAPER_LOAD_RATIO = 0.6;
 const SECOND_TAPER_LOAD_RATIO = 0.4;
-// A reduced week is easier minute for minute, so it is planned this much above its share of the
-// minutes, then trimmed to its share of the load.
-const REDUCED_WEEK_MARGIN = 1.25;
+// A reduced week is planned this much above its share of the minutes, then trimmed to its load.
+const REDUCED_WEEK_MARGIN = 1.13;
 // The share of the starting volume in each recovery week after a race.
 const POST_RACE_DURATION_SCALES = [0.5, 0.6, 0.7];
 
-function getStoredVolume(week) {
-  const sessions = listFullWeekSessions(week);
-  return {
-    volumeMin: sumBy(sessions, (session) => session.durationMin),
-    load: sumBy(sessions, (session) => getWorkout(session).load),
-  };
+function getTotals(storedWeek) {
+  const totals = { volumeMin: 0, load: 0, hardMin: 0 };
+  listFullWeekSessions(storedWeek).forEach((session) => {
+    const { load, hardMin } = getWorkout(session);
+    totals.volumeMin += session.durationMin;
+    totals.load += load;
+    totals.hardMin += hardMin;
+  });
+  return totals;
 }
 
 /** Spreads the rise to the peak evenly over the loading weeks that remain before the peak phase. */
@@ -71,7 +71,10 @@ function getReducedTarget(week, startingMin, lastLoading) {
   // Race week has its own sessions. The other reduced weeks are a normal week, scaled down.
   if (week.race) return { ...target, volumeMin: loadRatio * volumeMin, durationScale: 1 };
   const postRaceScale = raceWeek && POST_RACE_DURATION_SCALES[week.index - raceWeek.index - 1];
-  return { ...target, durationScale: postRaceScale ?? loadRatio * REDUCED_WEEK_MARGIN };
+  if (postRaceScale) return { ...target, durationScale: postRaceScale };
+  // A hard minute has the load of about two easy ones.
+  const hardShare = lastLoading ? lastLoading.hardMin / lastLoading.volumeMin : 0;
+  return { ...target, durationScale: loadRatio * (REDUCED_WEEK_MARGIN + hardShare) };
 }
 
 /**
@@ -80,10 +83,9 @@ function getReducedTarget(week, startingMin, lastLoading) {
  * they lose hard minutes.
  */
 export function getWeekTarget(week) {
-  const { lastLoadingWeek } = week.history;
   const startingHours = week.startingHours ?? week.history.startingHours;
   const startingMin = startingHours && Math.min(startingHours * 60, week.peakVolumeMin);
-  const lastLoading = lastLoadingWeek && getStoredVolume(lastLoadingWeek);
+  const { lastLoadingWeek } = week.history;
   const getTarget = isLoadingWeek(week) ? getLoadingTarget : getReducedTarget;
-  return getTarget(week, startingMin, lastLoading);
+  return getTarget(week, startingMin, lastLoadingWeek && getTotals(lastLoadingWeek));
 }

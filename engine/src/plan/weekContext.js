@@ -62,7 +62,7 @@ export function createWeekContext(outline, state, { history, fromDate, previousS
     previousSessionCount: fullWeekSessions.length,
   };
   const createKeptSlots = (sessions) => sessions.map((session) => createKeptSlot(session, week));
-  const previousWeek = history.recentWeeks.at(-1);
+  const { previousWeek } = history;
   week.previousDaySlots = createKeptSlots(
     previousWeek?.sessions.filter((session) => session.date === previousWeek.endDate) ?? [],
   );

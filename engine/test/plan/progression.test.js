@@ -8,6 +8,7 @@ import { getTemplate } from '../../src/workouts/catalog.js';
 import { createTestState } from '../support/fixtures.js';
 import {
   createRace,
+  getPlanDate,
   getPurpose,
   isLoadingWeek,
   listSessions,
@@ -86,6 +87,17 @@ for (const [race, expectedDistanceM] of [
     assert.ok(steps.some(({ distanceM }) => distanceM === expectedDistanceM));
   });
 }
+
+test('bricks keep their race pace when a week ends between the long run and the long ride', () => {
+  const sessions = listPlanSessions({
+    race: { date: getPlanDate(24, 5) },
+    profile: { longDay: 0 },
+  });
+  assert.deepEqual(
+    new Set(listSportSessions(sessions, ['brick']).map(getPurpose)),
+    new Set(['longRacePace']),
+  );
+});
 
 test('tests come one a week from week 1, and again eight weeks later', () => {
   assert.deepEqual(listTests({ profile: { currentWeeklyHours: 8 } }), [
