@@ -36,7 +36,9 @@ describe('health store', () => {
 
   test('the screen says that workouts before the plan are left out', async () => {
     await openHealth();
-    expect(screen.getByText(/before your plan began on 1 March are left out/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/before 1 March, when your plan began, are left out/),
+    ).toBeOnTheScreen();
   });
 
   test('a 48-minute run in the health store completes the 45-minute run of today', async () => {

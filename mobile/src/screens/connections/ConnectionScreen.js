@@ -24,7 +24,7 @@ const ConnectionScreen = ({ title, facts, footer, children }) => {
             accessible
             icon="calendar-outline"
             title="Starts two weeks back"
-            detail={`Workouts from before your plan began on ${formatDayMonth(plan.startDate)} are left out.`}
+            detail={`Workouts before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.`}
           />
         </ListCard>
       </Section>

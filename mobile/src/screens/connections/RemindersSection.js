@@ -25,7 +25,7 @@ const RemindersSection = () => {
       <ListCard>
         <SwitchRow
           title="Training reminders"
-          detail="One notification on each training day"
+          detail="One on each training day"
           leading={<Icon name="notifications-outline" size={22} />}
           value={isEnabled}
           onChange={setRemindersEnabled}

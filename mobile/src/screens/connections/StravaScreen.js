@@ -25,7 +25,7 @@ const FACTS = [
   {
     icon: 'cloud-outline',
     title: 'Saved to your account',
-    detail: 'Only you see them. A workout that your phone has too counts once.',
+    detail: 'Only you see them. A workout counts once, even if it’s in your health app too.',
   },
 ];
 
