@@ -12,9 +12,13 @@ import {
   roundToStep,
 } from './durationLimits.js';
 import { SPORT_SHARES } from './goal.js';
+import { isLoadingWeek } from './phases.js';
 import { sumSlots } from './slot.js';
 
-const STRENGTH_SHARE = 0.07;
+// Shares of the week's minutes: each strength session by rank, and the least for a short ride.
+const STRENGTH_SHARES = [0.07, 0.03];
+const MIN_HARD_RIDE_SHARE = 0.06;
+const MIN_EASY_RIDE_SHARE = 0.035;
 // The limiter takes this share of the week from each other sport.
 const LIMITER_SHARE = 0.015;
 // The length of each sport's longest session, relative to each of its other sessions.
@@ -33,19 +37,28 @@ function getLongSessionMin(sport, { goal, weeksToRace, target }) {
   return sport === 'swim' ? Math.min(durationMin, goal.longSwimMin) : durationMin;
 }
 
+function getReservedMin({ sport, rank }, week) {
+  if (rank === 0) return getLongSessionMin(sport, week);
+  if (sport !== 'bike') return 0;
+  return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * week.target.volumeMin;
+}
+
 function getSportShare(sport, limiter) {
   return SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE);
 }
 
-function shareSportMinutes([longestSlot, ...otherSlots], sportMin, longSessionMin) {
-  const weight = LONGEST_SESSION_WEIGHTS[longestSlot.sport];
-  const weightedMin = (sportMin * weight) / (weight + otherSlots.length);
-  const longestMin = Math.min(Math.max(weightedMin, longSessionMin), longestSlot.maxDurationMin);
-  longestSlot.idealDurationMin = longestMin;
-  for (const slot of otherSlots) {
-    const evenShareMin = (sportMin - longestMin) / otherSlots.length;
-    slot.idealDurationMin = clamp(evenShareMin, MIN_DURATION_MIN, slot.maxDurationMin);
-  }
+/** Shares sportMin among the slots of one sport, which are sorted by rank. */
+function shareSportMinutes(sportSlots, sportMin, week) {
+  let remainingMin = sportMin;
+  sportSlots.forEach((slot, slotIndex) => {
+    const weight = slotIndex === 0 ? LONGEST_SESSION_WEIGHTS[slot.sport] : 1;
+    const weightedMin = (remainingMin * weight) / (weight + sportSlots.length - slotIndex - 1);
+    const idealMin = Math.max(weightedMin, getReservedMin(slot, week), MIN_DURATION_MIN);
+    const limitedMin = Math.min(idealMin, slot.maxDurationMin);
+    // A long session that its limit holds back keeps the higher ideal, so it is trimmed last.
+    slot.idealDurationMin = slot.isLong && isLoadingWeek(week) ? idealMin : limitedMin;
+    remainingMin -= limitedMin;
+  });
 }
 
 function assignIdealDurations(slots, week) {
@@ -53,7 +66,7 @@ function assignIdealDurations(slots, week) {
   const strengthSlots = slots.filter((slot) => slot.sport === 'strength');
   for (const slot of strengthSlots) {
     slot.idealDurationMin = clamp(
-      STRENGTH_SHARE * volumeMin,
+      STRENGTH_SHARES[slot.rank] * volumeMin,
       MIN_DURATION_MIN,
       slot.maxDurationMin,
     );
@@ -63,7 +76,7 @@ function assignIdealDurations(slots, week) {
     const sportSlots = slots.filter((slot) => slot.sport === sport);
     if (sportSlots.length === 0) continue;
     const sportMin = enduranceMin * getSportShare(sport, week.schedule.limiter);
-    shareSportMinutes(sportSlots, sportMin, getLongSessionMin(sport, week));
+    shareSportMinutes(sportSlots, sportMin, week);
   }
   for (const slot of slots) slot.idealDurationMin *= durationScale;
 }

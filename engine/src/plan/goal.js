@@ -27,7 +27,7 @@ const GOAL_TARGETS = {
   requiredRideMin: { fitness: 0, sprint: 45, olympic: 80, half: 150, full: 240 },
   requiredRunMin: { fitness: 0, sprint: 25, olympic: 50, half: 85, full: 120 },
   longSwimMin: { fitness: 30, sprint: 30, olympic: 45, half: 60, full: 90 },
-  peakLongRideShare: { fitness: 0.26, sprint: 0.26, olympic: 0.29, half: 0.32, full: 0.36 },
+  peakLongRideShare: { fitness: 0.26, sprint: 0.26, olympic: 0.29, half: 0.32, full: 0.38 },
   taperWeekCount: { fitness: 0, sprint: 1, olympic: 1, half: 2, full: 2 },
   postRaceWeekCount: { fitness: 0, sprint: 1, olympic: 1, half: 2, full: 3 },
 };

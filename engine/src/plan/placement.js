@@ -11,7 +11,8 @@ const MAX_SESSIONS_PER_DAY = 2;
 // What a slot should avoid. The weekday with the least total cost wins.
 const COSTS = {
   eachDayFromPreferredDay: 20,
-  sharesDayWithLongSession: 8,
+  sharesLongDay: 14,
+  sharesDayWithLongRun: 8,
   sameSportOnConsecutiveDays: { run: 5, bike: 2, swim: 3, strength: 4 },
   demandingOnConsecutiveDays: 4,
   strengthBeforeDemandingDay: 2,
@@ -62,7 +63,8 @@ function getConsecutiveDaysCost(earlier, later) {
 
 function getPairCost(slot, weekday, other) {
   if (other.weekday === weekday) {
-    return other.isLong ? COSTS.sharesDayWithLongSession : COSTS.sharesDay;
+    if (other.isLongDay) return COSTS.sharesLongDay;
+    return other.isLong ? COSTS.sharesDayWithLongRun : COSTS.sharesDay;
   }
   if (other.weekday === (weekday + 1) % DAYS_PER_WEEK) return getConsecutiveDaysCost(slot, other);
   if (weekday === (other.weekday + 1) % DAYS_PER_WEEK) return getConsecutiveDaysCost(other, slot);

@@ -27,12 +27,12 @@ const PURPOSE_CYCLES = {
   },
   build: {
     swim: [['endurance', 'raceDistance'], ['threshold', 'speed', 'threshold'], ['technique'], EASY],
-    onlySwim: ['threshold', 'raceDistance', 'speed'],
+    onlySwim: ['raceDistance', 'threshold', 'speed'],
     bike: [BUILD_LONG_RIDES, ['threshold', 'racePace', 'speed'], EASY, VERY_EASY],
     run: [BUILD_LONG_RUNS, ['threshold', 'speed', 'racePace'], EASY, VERY_EASY],
   },
   peak: {
-    swim: [['raceDistance', 'endurance'], ['threshold', 'raceDistance'], ['technique'], ['speed']],
+    swim: [['endurance', 'raceDistance'], ['threshold'], ['technique'], ['speed']],
     onlySwim: ['raceDistance', 'threshold'],
     bike: [['longRacePace'], ['racePace', 'threshold'], EASY, VERY_EASY],
     run: [['long'], ['threshold', 'racePace'], EASY, VERY_EASY],
@@ -100,8 +100,10 @@ function easeLastDayLongRun(slots, { dates, endDate }) {
 
 function assignOpenWater(slots, { weeksToRace, race, schedule: { equipment } }) {
   const isDue = !race && weeksToRace <= OPEN_WATER_WEEK_COUNT;
-  const swim = slots.find((slot) => slot.sport === 'swim');
-  if (isDue && swim && equipment.pool && equipment.openWater) swim.purpose = 'openWater';
+  if (!isDue || !equipment.pool || !equipment.openWater) return;
+  const swims = slots.filter((slot) => slot.sport === 'swim');
+  const swim = swims.find(({ purpose }) => purpose !== 'raceDistance') ?? swims[0];
+  if (swim) swim.purpose = 'openWater';
 }
 
 export function assignPurposes(slots, week) {

@@ -6,10 +6,11 @@ import { isSubstituted } from './slot.js';
 
 const TEST_INTERVAL_WEEKS = 8;
 const MIN_WEEKS_TO_RACE = 3;
+const RACE_SWIM_PURPOSES = ['openWater', 'raceDistance'];
 
-/** A beginner trains for one block before any all-out effort, and is still on run-walk. */
+/** A beginner takes only the short swim test, and only after one block of training. */
 function isReadyForTest(sport, { isBeginner, index }) {
-  return !isBeginner || (sport !== 'run' && index > WEEKS_PER_BLOCK);
+  return !isBeginner || (sport === 'swim' && index > WEEKS_PER_BLOCK);
 }
 
 /** Returns the sports whose test is due in week, the longest overdue first. */
@@ -23,11 +24,12 @@ export function listDueTestSports(week) {
   return dueSports.sort((first, second) => getTestWeekIndex(first) - getTestWeekIndex(second));
 }
 
-/** Returns the sport's hard session, or its only session. */
+/** Returns the sport's hard session, or its only session, unless that rehearses the race. */
 function findTestSlot(slots, sport) {
   const sportSlots = slots.filter((slot) => slot.sport === sport);
   const slot = sportSlots[1] ?? sportSlots[0];
-  const isTaken = !slot || isSubstituted(slot) || slot.isBrick || slot.purpose === 'openWater';
+  const isTaken =
+    !slot || isSubstituted(slot) || slot.isBrick || RACE_SWIM_PURPOSES.includes(slot.purpose);
   return isTaken ? undefined : slot;
 }
 

@@ -44,6 +44,11 @@ for (const { race, startHours, peakHours } of GOAL_CASES) {
   });
 }
 
+test('the long run of a 16-week Olympic plan passes an hour, although its weeks are trimmed', () => {
+  const sessions = listSessions(createWeeks({}, { currentWeeklyHours: null }));
+  assert.ok(getLongestMin(sessions, ['run']) > 60);
+});
+
 test('week 1 starts at currentWeeklyHours', () => {
   assert.equal(createWeeks({}, { currentWeeklyHours: 8.5 })[0].fullWeekDurationMin, 510);
 });
