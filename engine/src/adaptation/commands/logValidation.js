@@ -35,7 +35,7 @@ export function isPossibleSpeed(sport, distanceM, durationSec) {
 
 export function assertPossibleSpeed({ sport, distanceM, actualDurationSec }) {
   if (isPossibleSpeed(sport, distanceM, actualDurationSec)) return;
-  const message = `distanceM ${distanceM} in ${actualDurationSec} s is impossible for sport ${sport}`;
+  const message = `distanceM ${distanceM} in ${actualDurationSec} s is impossible for ${sport}`;
   throw new CommandError('impossibleSpeed', message, { field: 'distanceM', sport });
 }
 
