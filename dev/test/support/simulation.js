@@ -17,8 +17,8 @@ import {
 } from './syncFixture.js';
 
 const OPERATION_COUNT = 1000;
-// The simulation spans about six weeks, so both tokens expire in it.
 const OPERATION_INTERVAL_MS = 3_600_000;
+// The clock of the second phone is two hours slow.
 const CLOCK_OFFSETS_MS = [0, -2 * OPERATION_INTERVAL_MS];
 const UNHELD_ROUTE_PATTERN = /auth|strava/;
 
@@ -129,11 +129,12 @@ export async function runSimulation(testContext, { seed, databaseUrl }) {
     setClock(timeMs + CLOCK_OFFSETS_MS[operation.phoneIndex]);
     merge(expectedProfileFields, await runOperation(phone, operation));
     await waitUntilIdle(phone);
-    if (!phone.state.account || phone.state.isAuthExpired) await phone.signIn(email);
+    if (!phone.state.account) await phone.signIn(email);
     await waitUntilIdle(phone);
     trackLatestVersions(latestUpdatedAts, phone);
   }
 
+  // A new token cancels the request that the proxy still holds.
   for (const phone of phones) await phone.signIn(email).then(() => syncPhones(phone));
   // A pull can merge duplicate activities, which is a further change to pass on.
   for (const phone of [...phones, ...phones]) {

@@ -60,7 +60,7 @@ function applySeasonEvents(state, dayIndex, context) {
 }
 
 function startDay(state, dayIndex) {
-  const context = createTestContext(addDays(START_DATE, dayIndex));
+  const context = createTestContext(addDays(state.plan.startDate, dayIndex));
   return { state: applySeasonEvents(extendPlan(state, context), dayIndex, context), context };
 }
 
@@ -83,13 +83,15 @@ function completeDay({ state: initialState, context }, dayIndex) {
 /**
  * Returns `{ state, context }` after yearCount seasons of 52 weeks, each with a half-distance race
  * and 12 sessions a week. Every past session has a log and a Strava activity. `context.today` is
- * the Monday that starts the next season, and its sessions are not logged.
+ * the first day of the next season, by default a Monday, and its sessions are not logged.
  */
-export function createHistory({ yearCount }) {
+export function createHistory({ yearCount, today }) {
   const dayCount = yearCount * SEASON_DAY_COUNT;
+  const startDate = today ? addDays(today, -dayCount) : START_DATE;
   let state = createTestState({
     profile: { sessionsPerWeek: 12, currentWeeklyHours: 10 },
-    race: createRace(START_DATE),
+    race: createRace(startDate),
+    today: startDate,
   });
   // Each command copies the logs, so those of finished seasons stay out of the state until the end.
   const logs = [];

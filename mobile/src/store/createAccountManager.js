@@ -2,7 +2,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createRetryingTask } from '../sync/createRetryingTask.js';
-import { createReplica, extendReplicaPlan } from '../sync/replica.js';
+import { createReplica } from '../sync/replica.js';
 import { openAccount } from './openAccount.js';
 import { archiveUnreadableValues } from './storage/archiveUnreadableValues.js';
 import { createCredentialStorage } from './storage/createCredentialStorage.js';
@@ -25,7 +25,7 @@ export const SIGNED_OUT_STATE = {
 };
 
 export function createAccountManager(dependencies) {
-  const { store, api, services, getContext } = dependencies;
+  const { store, api, services } = dependencies;
   const credentialStorage = createCredentialStorage(services);
   const mutex = new Mutex();
   let openedAccount = null;
@@ -44,17 +44,12 @@ export function createAccountManager(dependencies) {
       if (!account) return store.setState(SIGNED_OUT_STATE);
       store.setState({ account, isAuthExpired: !authToken });
       api.setAuthToken(authToken);
-      openedAccount = await openAccount(dependencies, account.id);
+      openedAccount = await openAccount(dependencies, { accountId: account.id, profileExists });
     } catch {
       return store.setState({ status: 'unreadable' });
     }
-    openedAccount.replicaStore.setState((replica) => ({
-      ...extendReplicaPlan(replica, getContext()),
-      // With no plan on this phone, the sign-in reply decides between restore and onboarding.
-      needsRestore: replica.training.plan
-        ? replica.needsRestore
-        : (profileExists ?? replica.needsRestore),
-    }));
+    // Last, because a subscriber of the store may call an action at once.
+    openedAccount.publishReplica();
   }
 
   async function closeAccount() {

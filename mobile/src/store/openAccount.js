@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
 
 import { createRetryingTask } from '../sync/createRetryingTask.js';
-import { countPendingChanges, listRefusals } from '../sync/replica.js';
+import { countPendingChanges, extendReplicaPlan, listRefusals } from '../sync/replica.js';
 import { syncReplica } from '../sync/syncReplica.js';
 import { createReplicaWriter } from './storage/createReplicaWriter.js';
 import { buildReplica, readAccountValues } from './storage/readReplica.js';
@@ -27,14 +27,25 @@ function selectAppState(replica, previousSync) {
   };
 }
 
+// With no plan on this phone, the sign-in reply decides between a restore and onboarding.
+function prepareReplica(replica, profileExists, context) {
+  if (replica.training.plan) return extendReplicaPlan(replica, context);
+  return { ...replica, needsRestore: profileExists ?? replica.needsRestore };
+}
+
 /**
  * Loads one account's replica. From then until `close`, each change of `replicaStore` is shown in
  * store and written to storage. Rejects when a stored value is unreadable.
  */
-export async function openAccount({ store, api, services, getContext }, accountId) {
+export async function openAccount(
+  { store, api, services, getContext },
+  { accountId, profileExists },
+) {
   const values = await readAccountValues(services.storage, accountId);
   const writeReplica = createReplicaWriter(services, accountId, values);
-  const replicaStore = createStore(() => buildReplica(values, accountId));
+  const replicaStore = createStore(() =>
+    prepareReplica(buildReplica(values, accountId), profileExists, getContext()),
+  );
   let isClosed = false;
 
   function setSyncStatus(changes) {
@@ -63,10 +74,12 @@ export async function openAccount({ store, api, services, getContext }, accountI
     }
   });
 
-  const unsubscribe = replicaStore.subscribe((replica) => {
+  function handleChange(replica) {
     writeTask.request();
     store.setState(({ sync }) => selectAppState(replica, sync));
-  });
+  }
+
+  const unsubscribe = replicaStore.subscribe(handleChange);
 
   /** Resolves when no write is in progress. */
   function close() {
@@ -76,5 +89,11 @@ export async function openAccount({ store, api, services, getContext }, accountI
     return writeTask.stop();
   }
 
-  return { replicaStore, writeTask, syncTask, close };
+  return {
+    replicaStore,
+    writeTask,
+    syncTask,
+    close,
+    publishReplica: () => handleChange(replicaStore.getState()),
+  };
 }

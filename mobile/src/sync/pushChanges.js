@@ -6,7 +6,7 @@ import union from 'lodash/union.js';
 import { listChangedFields } from './editedFields.js';
 import { addRefusal, isPlanPending, isProfilePending, isRefused } from './replica.js';
 
-const MAX_BATCH_SIZE = 200;
+export const MAX_BATCH_SIZE = 200;
 // The same body would get the same reply, so it is not retried.
 const REFUSAL_STATUSES = [400, 413];
 

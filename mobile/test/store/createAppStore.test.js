@@ -2,7 +2,6 @@ import {
   createTestContext,
   createTestProfile,
   createTestRace,
-  createTestState,
 } from '@tercet/engine/test/support/fixtures.js';
 
 import {

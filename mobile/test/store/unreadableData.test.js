@@ -55,6 +55,18 @@ describe.each(Object.keys(DAMAGE_FUNCTIONS))('storage with %s', (damageName) => 
   });
 });
 
+test('weeks that the engine cannot extend are reported as unreadable', async () => {
+  const services = await createSignedInServices();
+  const { values } = services.storage;
+  const [weeksKey] = JSON.parse(values.get(PLAN_KEY)).data.weeksKeys;
+  values.set(weeksKey, values.get(weeksKey).replaceAll('"sessions":[', '"sessions":[null,'));
+  jest.setSystemTime(new Date('2027-09-01T09:00'));
+
+  const { getState } = await launchStore(services);
+
+  expect(getState().status).toBe('unreadable');
+});
+
 test('retryStorage opens the plan after a failed read', async () => {
   const services = await createSignedInServices();
   jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('SQLITE_IOERR'));

@@ -21,7 +21,9 @@ function getYear(item) {
  */
 export function createReplicaWriter({ storage, createId }, accountId, initialValues) {
   const storedValues = new Map(initialValues);
+  // What was last written, by identity, so that unchanged parts are not even compared.
   const storedCollections = new Map();
+  let storedPlan = null;
 
   function listStoredKeys(type) {
     return [...storedValues.keys()].filter((key) => parseKey(key).type === type);
@@ -50,27 +52,31 @@ export function createReplicaWriter({ storage, createId }, accountId, initialVal
 
   async function writeCollection(collectionName, records, queue) {
     const stored = storedCollections.get(collectionName);
-    if (stored?.records === records && isEqual(stored.queue, queue)) return;
+    const hasSameRecords = stored?.records === records;
+    if (hasSameRecords && isEqual(stored.queue, queue)) return;
+    const recordsByYear = hasSameRecords ? stored.recordsByYear : groupBy(records, assignYear);
     const queuesByYear = groupBy(queue, assignYear);
-    for (const [year, yearRecords] of Object.entries(groupBy(records, assignYear))) {
+    for (const [year, yearRecords] of Object.entries(recordsByYear)) {
       const pendingIds = (queuesByYear[year] ?? []).map((record) => record.id);
       const key = createKey(accountId, collectionName, year);
       await writeIfChanged(key, { records: yearRecords, pendingIds });
     }
-    storedCollections.set(collectionName, { records, queue });
+    storedCollections.set(collectionName, { records, queue, recordsByYear });
   }
 
   // Changed weeks go under new keys, and take effect only when the plan key lists them.
   async function writeWeeks(weeks) {
+    if (storedPlan?.weeks === weeks) return storedPlan.weeksKeys;
+    const storedKeys = listStoredKeys('weeks');
     const weeksKeys = [];
     for (const [year, yearWeeks] of Object.entries(groupBy(weeks, getYear))) {
       const isUnchanged = (key) => isEqual(storedValues.get(key), yearWeeks);
       const weeksKey =
-        listStoredKeys('weeks').find(isUnchanged) ??
-        createKey(accountId, 'weeks', year, createId());
+        storedKeys.find(isUnchanged) ?? createKey(accountId, 'weeks', year, createId());
       await writeIfChanged(weeksKey, yearWeeks);
       weeksKeys.push(weeksKey);
     }
+    storedPlan = { weeks, weeksKeys };
     return weeksKeys;
   }
 
