@@ -1,24 +1,30 @@
 // Turns a request into lowercase clauses without apostrophes, punctuation or filler words.
 import { createPhrasePattern } from './patterns.js';
+import { normalizeWord } from './spelling.js';
 
 // Applied in order. They leave one spelling for the phrase tables to match.
 const REPLACEMENTS = [
   [/['’‘`´ʼ]/g, ''],
   [/-+>|→/g, ' to '],
-  [/\s-+\s|[–—…\n]/g, ','],
+  // A dash, a line break or an emoji ends a clause.
+  [/\s-+\s|[–—…\n\uD800-\uDBFF]/g, ','],
   [/[^a-z0-9,.;!?]+/g, ' '],
   [
     /\b(please|pls|plz|kindly|hey|hi|hello|yo|ok|okay|coach|just|really|maybe|actually|honestly)\b/g,
     '',
   ],
   [/ +/g, ' '],
+  [/[a-z]+/g, normalizeWord],
+  [/\bwen?d?n?sday/g, 'wednesday'],
   [/\b(can ?not|unable to|not able to|wont be able to|not (going to|gonna) be able to)\b/g, 'cant'],
   [/\b(do not|does not|doesnt)\b/g, 'dont'],
   [/\b(will not|not going to|not gonna)\b/g, 'wont'],
   [/\b(is|are|was)nt\b/g, '$1 not'],
   [/\bwanna\b/g, 'want to'],
-  [/\b(tom+or+ow|tom+or+o|tomrrow|tmrw?|tmw|tomo|tomoz|2mor+ow?)s?\b/g, 'tomorrow'],
-  [/\b(today|2day|tdy|tonight|tonite|this (morning|afternoon|evening))s?\b/g, 'today'],
+  [/\bwouldnt mind\b/g, 'want'],
+  [/\b(rather|prefer) (you didnt|not to|to not|not)\b/g, 'dont want to'],
+  [/\b(tom+or+ow|tom+or+o|tmrw?|tmw|tomo|tomoz|2mor+ow?)s?\b/g, 'tomorrow'],
+  [/\b(today|2day|tdy|tonight|tonite|this (morning|afternoon|arvo|evening))s?\b/g, 'today'],
   // Idioms that would otherwise name a sport.
   [/\b(run ?down|running on (empty|fumes))\b/g, 'tired'],
   [/\b(running (late|behind)|(run|running) (out of|short on) time)\b/g, 'short on time'],
@@ -30,14 +36,14 @@ const REPLACEMENTS = [
 ];
 
 const CLAUSE_SEPARATOR =
-  /[,.;!?]|\b(?:but|because|since|though|so(?= (?:can|could|lets|i|im|make|skip|move)\b))\b/;
+  /[,.;!?]|\b(?:but|because|since|though|so(?= (?:can|could|lets|i|im|make|skip|move|bring|push|cut|shorten)\b))\b/;
 
 const QUESTION_START =
-  /^(why|whats?|whens?|wheres?|which|who|hows?|is|are|was|were|am i|does|did|do (i|you|we)|have i|has|should (i|we|today|my|the|it)|(will|would) (i|it|my|the|this|today|\w+ing)|(can you |could you )?(explain|tell me|show me))\b/;
+  /^(why|whats?|whens?|wheres?|which|who|hows?|is|are|was|were|am i|does|did|do (i|you|we)|have i|has|should (i|we|today|my|the|it)|(will|would)(?! (you|u|like|love|prefer|rather|be|appreciate|have|need|skip)\b)|(can you |could you )?(explain|tell me|show me)|if i (skip|miss|move))\b/;
 
 const REQUEST_AS_QUESTION = createPhrasePattern(
   '(how|what) about|why not|why dont (we|you)',
-  '(is it|would it be)( at all)? (possible|alright|fine|to|if)',
+  '(is|is it|would it be)( at all)? (possible|alright|all right|fine|cool|to|if)',
   'is there (a|an|any|some)(thing)?',
   'are you able|do you (think you could|mind|have (anything|something))',
 );

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 
 import { omitAbsentFields } from '../records.js';
 import { MAX_REQUEST_TEXT_LENGTH } from '../schemas/fields.js';
@@ -10,6 +11,7 @@ import {
   LONG_SESSION_PATTERN,
   MOVE_PATTERN,
   NO_CHANGE_PATTERN,
+  OTHER_PERSON_PATTERN,
   SPORT_PATTERNS,
   UNSUPPORTED_SUBJECT_PATTERN,
   WEEK_PATTERN,
@@ -17,13 +19,14 @@ import {
 
 const MOVE_RULE = { type: 'move', pattern: MOVE_PATTERN };
 
-/** Returns `{ type, clause, isNegated }` for each clause that one of rules matches. */
+/** Returns `{ type, clause, isNegated }` for each clause that a rule matches, in the rules' order. */
 function matchClauses(clauses, rules) {
-  return clauses.flatMap((clause) => {
-    const rule = rules.find(({ pattern }) => pattern.test(clause));
-    if (!rule) return [];
-    return { type: rule.type, clause, isNegated: isNegated(clause, clause.search(rule.pattern)) };
-  });
+  const matches = rules.flatMap(({ type, pattern }) =>
+    clauses
+      .filter((clause) => pattern.test(clause))
+      .map((clause) => ({ type, clause, isNegated: isNegated(clause, clause.search(pattern)) })),
+  );
+  return uniqBy(matches, 'clause');
 }
 
 /** Returns the match that says what the athlete wants: an instruction, or else a complaint. */
@@ -70,8 +73,9 @@ function resolveType(intentType, subject, today) {
  */
 export function parseCoachRequest(requestText, { today }) {
   if (requestText.length > MAX_REQUEST_TEXT_LENGTH) return null;
-  const clauses = splitClauses(requestText);
+  const clauses = splitClauses(requestText).filter((clause) => !OTHER_PERSON_PATTERN.test(clause));
   const fullText = clauses.join(', ');
+  if (listDateMentions(fullText, today).some(({ date }) => !date)) return null;
   const moveDates = parseMoveDates(fullText, today);
   const intent = findIntent(clauses, moveDates !== null);
   if (!intent) return null;
@@ -83,5 +87,6 @@ export function parseCoachRequest(requestText, { today }) {
   if (hasUnsupportedSubject(intent.clause, subject)) return null;
 
   const type = resolveType(intent.type, subject, today);
-  return omitAbsentFields({ type, ...subject, ...(type === 'move' && moveDates) });
+  const dates = type === 'move' && (parseMoveDates(intent.clause, today) ?? moveDates);
+  return omitAbsentFields({ type, ...subject, ...dates });
 }

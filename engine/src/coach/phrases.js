@@ -1,11 +1,18 @@
 // The vocabulary of requests, in the spelling that splitClauses produces.
+import { DAY_NAME } from './dateMentions.js';
 import { createPhrasePattern } from './patterns.js';
 
 const TRAIN = '(train|work ?out|exercise|swim|ride|bike|cycle|run|lift)';
 const TRAINING =
-  '(training|working out|work ?outs?|sessions?|exercis\\w+|swim\\w*|rid\\w+|bik\\w+|cycling|run\\w*|gym|strength)';
-const TOO = '(too|(way|bit|is|its) to)';
-const HARD = '(hard|tough|intense|demanding|difficult|heavy|challenging|strenuous|brutal|taxing)';
+  '(training|working out|workout|session|sesh|exercis\\w+|swim\\w*|rid\\w+|bik\\w+|cycling|run\\w*|gym|strength|brick)';
+const SESSION = `(it|today|this one|(the|my|this)( long)? ${TRAINING})`;
+const TOO = '(too( much)?|(way|bit|is|its) to)';
+const HARD =
+  '(hard|tough|intense|intensive|demanding|difficult|heavy|challenging|strenuous|brutal|taxing|full on|strong|spicy)';
+const EASY =
+  '(easy|light|gentle|chill\\w*|relaxed|mellow|soft|calm|cruisy|low key|manageable|comfortable|doable|simple)';
+const HARD_WORK =
+  '(intensity|efforts?|difficulty|intervals|reps|sets|series|sprints|hills|speed|watts|power|pace|load)';
 // Up to four words between a verb and its particle: "dial the run back".
 const OBJECT = '( \\w+){0,4}';
 
@@ -17,43 +24,47 @@ export const INSTRUCTION_RULES = [
   {
     type: 'harder',
     pattern: createPhrasePattern(
-      'harder|hardr|harden|tougher|toughen|intensify|spicier|heavier|less easy',
-      `more (${HARD}|intensity|effort|intervals|challenge|of a challenge|work|load|oomph)`,
-      `(step|ramp|crank|turn|dial|bump|kick|amp|spice|beef|level|pump|ratchet|scale)${OBJECT} up`,
-      '(push|challenge|test|stretch|punish|smash) (me|myself)',
-      `(increase|raise|boost|add|up|higher|extra)${OBJECT} (intensity|effort|difficulty|intervals|load|ante)`,
-      `(make|go)${OBJECT}(?<! (too|so|as|less)) ${HARD}|something ${HARD}|go faster|bring it on`,
-      '(a|bigger|real|proper) challenge|(give me|want|handle|do|take|ready for) (a bit )?more(?! (rest|recovery|time|easy))',
-      `(give me|want|need|like|fancy) an? ${HARD}`,
+      'harder|harden|tougher|tuffer|toughen|intensify|spicier|heavier|bigger|meatier|punchier|nastier|stiffer|less easy',
+      `more (${HARD}|${HARD_WORK}|challenge|of a challenge|work|oomph|bite|punch|grunt|sting|spice|pain)`,
+      `(step|ramp|crank|turn|dial|bump|kick|amp|spice|beef|level|pump|ratchet|scale|jack|juice)${OBJECT} up|up a (notch|gear|level)`,
+      '(push|challenge|test|stretch|punish|smash|flog|hurt|beast|destroy) (me|myself)',
+      'make (me|it|today) (work|sweat|suffer|hurt|earn|sting|count)|kick my|through my paces|bring (on )?the pain',
+      `increase|raise|boost|upgrade|pile${OBJECT} on|a stronger|(lift|add|up|higher|extra|throw|chuck)${OBJECT} (${HARD_WORK}|${HARD}|ante|bar|spice|sting)`,
+      `(make|go)${OBJECT}(?<! (too|so|as|less)) ${HARD}|something ${HARD}|${HARD} version|(go|make${OBJECT}) (faster|stronger)`,
+      '(a|some) challenge|an? (real|proper|serious) (challenge|test|workout|session)',
+      '(give me|want|handle|do|take|add|ready for) (a bit |a lot |way )?more(?=$| today| than| work)',
+      `(give me|want|need|like|fancy) (an?|the) ${HARD}`,
     ),
   },
   {
     type: 'skip',
     pattern: createPhrasePattern(
-      'skip+(ing)?|skp|cancel+(ing)?|scrap|scratch|ditch|bin|axe|nix|omit|scrub|bail(ing)?|pass on|ill pass',
-      `(drop|remove|delete|miss|forget|forget about|clear|kill) (it|today|(the|my|this)( long)? ${TRAINING})(?!${OBJECT} (intensity|effort|pace|down|zone|notch))`,
-      `(day|today|tomorrow|night|evening|morning) off|(take|call|write)${OBJECT} off(?= today|$)(?<!edge off)`,
-      `sit(ting)?${OBJECT} out|(count me|leave|opt|im) out(?! of)`,
-      '(a|an extra|full) rest|rest(ing)?( day)? (today|tomorrow|instead)|^rest( day)?$|(to|me) rest|a break',
+      'skipp?|skp|(as|if i) (skipped|missed|cancelled)|cancel|scrap|scratch|ditch|bin|axe|nix|omit|scrub|bail|sack|bag|pass on|ill pass|to pass(?=$| today)',
+      `(drop|remove|delete|erase|miss|forget|forget about|clear|kill|wipe|strike|dump|abandon|to can|lets can) ${SESSION}(?!${OBJECT} (${HARD_WORK}|down|back|zone|notch|gear|level|to)\\b)`,
+      `(day|today|tomorrow|night|evening|morning) off|(take|call|cross|blow)${OBJECT} off(?= today| (the|my) (plan|schedule|calendar)|$)(?<!(edge|bit|some|minutes|hour) off)`,
+      `(sit|sat|leave)${OBJECT} out|(count me|opt|duck|bow|pull|drop) out|im out(?=$| today| for today)|write ${SESSION}${OBJECT} off`,
+      `pull the (plug|pin)|give${OBJECT} (a miss|the flick|a swerve)|excuse me from`,
+      '(a|an extra|full) rest|rest(ing)?( day)? (today|tomorrow|instead)|^rest( day)?$|(to|me|rather|ill) rest|a (break|pause|zero)',
     ),
   },
   {
     type: 'shorter',
     pattern: createPhrasePattern(
-      'shorter|shorten|shortn|shortened|shortening|trim|cut|reduced?|shrink|shave|chop|halve|cap|decrease|smaller',
-      `(knock|take)${OBJECT} off|less (long|time|distance|volume|mileage)|fewer`,
+      'shorter|shorten|shortened|trim|trimmed|cut|reduce|shrink|shave|chop|lop|slash|halve|cap|limit|decrease|smaller',
+      'pare|condense|curtail|abbreviated?|downsize|briefer|(short|mini|quick|quicker) (version|one)',
+      `(knock|take|lose|drop|remove)${OBJECT} (off|out of|hours?|minutes|mins|km|miles)|less (long|time|distance|volume|mileage)|fewer`,
       `(make|keep)${OBJECT} short|not (so|as) (long|far)`,
     ),
   },
   {
     type: 'easier',
     pattern: createPhrasePattern(
-      'easier|easyer|eaiser|easir|esier|ease|lighter|lighten|gentler|softer|soften|slower|simpler|milder|deload',
-      `less|lower|lessen|not (so|as) ${HARD}|nothing (too )?${HARD}`,
-      `(dial|scale|tone|turn|pull|slow|take|knock|bring|step|drop|water)${OBJECT} (down|back)|back${OBJECT} off`,
-      `(go|take|taking|keep|make|want|need|do|give me|have|like|prefer|something|for|to|into)${OBJECT}(?<! too) (easy|light|gentle|chill|relaxed|mellow)`,
-      '^(an? )?(easy|light|gentle|chill)|recovery (day|session|spin|ride|run|jog|swim|pace|effort)',
-      `(drop|remove|no)${OBJECT} (intensity|intervals|effort)|low intensity|zone (1|2)`,
+      'easier|ease|lighter|lighten|gentler|softer|soften|slower|simpler|milder|kinder|calmer|cruisier|deload|downgrade|mercy',
+      `less|lower|lessen|more ${EASY}|not (so|as) ${HARD}|nothing (too )?${HARD}`,
+      `(dial|scale|tone|turn|pull|slow|take|knock|bring|step|drop|water|wind|peg|throttle)${OBJECT} (down|back)|back${OBJECT} off|rein${OBJECT} in`,
+      `(go|be|take|keep|make|want|need|do|give me|have|like|prefer|something|for|to|into)${OBJECT}(?<! too) ${EASY}`,
+      `^(an? )?${EASY}|recovery (day|session|spin|ride|run|jog|swim|pace|effort)`,
+      `(drop|remove|lose|take|no)${OBJECT} (${HARD_WORK}|notch|gear)|low intensity|zone (1|2)`,
     ),
   },
 ];
@@ -63,66 +74,78 @@ export const COMPLAINT_RULES = [
   {
     type: 'shorter',
     pattern: createPhrasePattern(
-      `${TOO} (long|far)|(short|tight|pressed|pushed) (on|of|for) time`,
-      'only (have|got|manage|do)|(not|dont have) (much|enough) time',
-      '(no time|dont have time|cant)( \\w+){1,3} (full|whole|entire|long|hours?)',
+      `${TOO} (long|far|big|many)|(short|tight|pressed|pushed) (on|of|for) time`,
+      'only (have|got|manage|do|spare|fit)|(not|dont have) (much|enough) time',
+      '(no time|(dont|wont) have( the)? time|cant)( \\w+){1,3} (full|whole|entire|all|long|hours?)',
     ),
   },
   {
     type: 'harder',
     pattern: createPhrasePattern(
-      `${TOO} (easy|light|gentle|soft|slow|short|little|tame)|not (${HARD}( me)? )?enough(?! (sleep|energy|rest))`,
-      `(feel|feels|feeling|legs are)( \\w+)? (great|strong|amazing|fresh|fantastic|awesome|energetic)|(full|lots|loads) of energy`,
+      `${TOO} (${EASY}|slow|short|little|tame)|not (${HARD}( me)? )?enough(?! (sleep|energy|rest))`,
+      '(feel|feels|feeling|legs are)( \\w+)? (great|strong|amazing|fresh|fantastic|awesome|energetic|powerful|unstoppable)',
+      '(full|lots|loads|heaps|tons|bags) of (energy|beans)|energy to burn|more in (me|the tank)',
+      'walk in the park|piece of cake|doddle|cakewalk',
     ),
   },
   {
     type: 'skip',
     pattern: createPhrasePattern(
-      `(cant|wont|dont want to) (${TRAIN}|make|fit|get to|be ${TRAINING}|be doing|do (it|today|anything|(the|my) ${TRAINING}))`,
-      `(not|no|dont feel like) (doing|${TRAINING})|not happening|wont happen`,
-      '(no|(dont|wont) have( the| any)?|havent got) time|too busy|sick|ill(?=$| today)|fever|flu',
+      `(cant|wont|dont|not|dont want to|no way i can) (${TRAIN}|make (it|today|the)|fit|get (to|out)|be ${TRAINING}|be doing|do (anything|${SESSION}))`,
+      `(not|no|dont feel like) (doing|make it|${TRAINING})|not happening|wont happen|no go|write off|(today|${TRAINING}) is off`,
+      '(no|(dont|wont) have( the| any)?|havent got) time|too busy|sick|crook|ill(?=$| today)|fever|flu',
     ),
   },
   {
     type: 'easier',
     pattern: createPhrasePattern(
-      `${TOO} (${HARD}|much|fast|ambitious)|a bit much|brutal|killing me|overkill`,
-      'tired|exhausted|knackered|shattered|wiped|wrecked|drained|fatigued|cooked|fried|toast|beat|spent|trashed|smashed|shot|destroyed',
-      'sore|achy|aching|stiff|sluggish|flat|dead|heavy|lead|jelly|rough|hungover|struggling|overtrained|(worn|burnt|burned) out',
+      `${TOO} (${HARD}|much|fast|ambitious)|a bit much|brutal|killing me|kill me|overkill|overdid|big ask`,
+      'tired|exhausted|knackered|shattered|wiped|wrecked|drained|fatigued|cooked|fried|toast|trashed|buggered|stuffed|pooped',
+      '(im|am|are|feel|feeling)( \\w+)? (beat|spent|smashed|shot|destroyed|flat)',
+      'sore|achy|aching|stiff|sluggish|dead|heavy|lead|jelly|concrete|rough|hungover|struggling|dragging|overtrained|(worn|burnt|burned) out',
       '(no|low|low on|zero|dont have( the| much| any)?) energy|(slept|sleep) (badly|poorly|terribly)|(barely|hardly) slept|(didnt|no|bad|poor) sleep',
-      '(not feeling|dont feel) (it|great|good|well|100|up|strong|fresh)|not up (to|for)|cant (handle|face|cope|manage)',
-      '(feel|feeling) (like )?(awful|terrible|crap|rubbish|bad|weak|off)|under the weather',
+      '(not feeling|dont feel) (it|great|good|well|100|up|strong|fresh)|not up (to|for)|cant (handle|face|cope|manage|hit|hold)',
+      '(feel|feeling) (like )?(awful|terrible|crap|rubbish|bad|weak|off)|under the weather|nothing (left )?in the (tank|legs)',
     ),
   },
 ];
 
+/** What marks a clause as a move, in a request that names a destination. */
 export const MOVE_PATTERN = createPhrasePattern(
-  'mov(e|ed|ing)|mv|shift(ed|ing)?|resched\\w*|postponed?|delay|defer|swap(ped|ping)?|switch|push(ed)?|bump|slide',
-  'put|bring|pull|change|transfer|shove|stick|save|leave|carry|roll|kick|punt|schedule|rearrange|instead|rather',
-  `(do|doing) (it|this|that|today|the|my)|(i|ill|we|lets|me|to) ${TRAIN}|works? better`,
+  'moved?|mv|shift(ed)?|resched\\w*|postpone|delay|defer|swap(ped)?|switch|push(ed)?|bump|slide|shunt|shuffle|slot|nudge',
+  'put|bring|pull|change|transfer|shove|stick|pop|chuck|park|save|leave|carry|roll|kick|punt|schedule|rearrange|rebook',
+  'instead|rather|rain check|wait|hold|works|suits?|(is|be) better',
+  `(do|doing|make) (it|this|that|today|the|my)|(i|ill|we|lets|me|to) ${TRAIN}`,
+  `(to|(it|go|happen) (on|for)) ${DAY_NAME}`,
 );
 
 export const NO_CHANGE_PATTERN = createPhrasePattern(
-  'dont (change|touch|alter)|no changes?|never ?mind|as (it is|is|planned)|the same|undo',
+  'dont (change|touch|alter)|no changes?|never ?mind|as (it is|is|planned)|(keep|leave|stays?) (\\w+ )?the same|undo',
+);
+
+/** The start of a statement about another person. */
+export const OTHER_PERSON_PATTERN = createPhrasePattern(
+  '^(my )?(training )?(he|she|they|wife|husband|partner|buddy|friend|sister|brother|son|daughter) (is|are|was|will|wants|\\w+ed)',
 );
 
 /** Subjects that are not one day's sessions. */
 export const UNSUPPORTED_SUBJECT_PATTERN = createPhrasePattern(
-  'race(?! pace)|account|subscription|membership|password|reminders?|notifications?|strava|app|ftp|css|zones',
-  '(whole|entire) plan|(my|the) (training )?plan(?!( for)? today)|every|always|from now on|months?|taper',
+  'account|subscription|membership|password|email|reminders?|notifications?|strava|app|font|text|tutorial|repl(y|ies)|answers?',
+  'race(?! pace)|ftp|css|zones|tips?|advice|weight|diet|breakfast|shoes|wetsuit',
+  '(whole|entire) plan|(?<!(off|from|on|in) )(my|the) (training )?plan(?!( for)? today)|every|always|from now on|months?|taper',
   'warm ?up|cool ?down|(my|the) rest day|(change|set) (my|the) long day|(per|a) week',
 );
 
 export const WEEK_PATTERN = createPhrasePattern('weeks?|weekly');
 
 export const LONG_SESSION_PATTERN = createPhrasePattern(
-  '(?<!(too|to|so|as|less|that|bit|had a) )long(?! day at)|longest|lsd|weekends?',
-  'big (one|day|ride|run|session|workout|bike|brick)',
+  '(?<!\\b(too|to|so|as|less|much|bit|for that|had a) )long(?! day at|$)|longest|lsd|lr|weekends?',
+  '(?<!too )big (\\w+ )?(one|day|ride|run|session|workout|bike|brick)',
 );
 
 export const SPORT_PATTERNS = {
   swim: createPhrasePattern('swim(s|ming)?|pool|dry ?land'),
   bike: createPhrasePattern('bik(e|ing)|rid(e|es|ing)|cycl(e|ing)|spin|turbo|trainer|brick'),
   run: createPhrasePattern('run(s|ning)?|jog(ging)?|treadmill'),
-  strength: createPhrasePattern('strength|gym|weights|lift(ing)?|bodyweight|circuit'),
+  strength: createPhrasePattern('strength|gym|weights|lifting|bodyweight|circuit'),
 };

@@ -29,6 +29,10 @@ const PHRASINGS_BY_TYPE = {
   ],
   skip: [
     'skip today',
+    'skpi today',
+    'delete the session for today',
+    'my legs are dead, I can’t train',
+    'mind dropping today’s workout?',
     'I can’t train today',
     'I’m exhausted, skip today',
     'I need a day off',
@@ -55,6 +59,9 @@ const DESTINATIONS_BY_PHRASING = {
   'I’d rather ride tomorrow instead of today': '2027-03-02',
   'postpone until the day after tomorrow': '2027-03-03',
   'push it back two days': '2027-03-03',
+  'move the ride to 6 March': '2027-03-06',
+  'mvoe my run to firday': '2027-03-05',
+  'on nights till Tuesday, so move today to Wednesday': '2027-03-03',
   'move today to Monday': '2027-03-08',
   'move tomorrow’s ride to today': '2027-03-01',
 };
@@ -77,6 +84,9 @@ const UNSUPPORTED_PHRASINGS = [
   'make this week easier',
   'swap my run for a swim',
   'move today',
+  'I’d rather you didn’t move my run to tomorrow',
+  'skip 20 June',
+  'my buddy is skipping today',
 ];
 
 for (const [type, phrasings] of Object.entries(PHRASINGS_BY_TYPE)) {
