@@ -8,11 +8,11 @@ import Icon from './Icon.js';
 import SportIcon from './SportIcon.js';
 import Touchable from './Touchable.js';
 
-// The title already shows a standing substitution, and the badge a skip.
-const IMPLIED_REASON_CODES = ['equipment', 'skip'];
+// The badge shows a skip, and the others would repeat on every row of a sport. The sheet has all.
+const OMITTED_REASON_CODES = ['skip', 'equipment', 'swimTest'];
 
 function listDetails({ figuresText, reasons }) {
-  const shownReasons = reasons.filter(({ code }) => !IMPLIED_REASON_CODES.includes(code));
+  const shownReasons = reasons.filter(({ code }) => !OMITTED_REASON_CODES.includes(code));
   return [figuresText, ...shownReasons.map((reason) => reason.text)].filter(Boolean);
 }
 

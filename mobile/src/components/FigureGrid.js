@@ -28,7 +28,7 @@ const FigureGrid = ({ figures, columnCount = 2 }) => (
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { paddingRight: SPACING.md },
+  cell: { paddingRight: SPACING.lg },
 });
 
 export default FigureGrid;

@@ -10,23 +10,26 @@ const BAR_GAP = 4;
 const MAX_ZONE = 5;
 const OPACITIES_BY_ZONE = { 1: 0.35, 2: 0.55, 3: 0.75, 4: 0.9, 5: 1 };
 
-function expandRepeats(steps) {
-  return steps.flatMap((step) =>
-    step.steps ? times(step.repeatCount, () => expandRepeats(step.steps)).flat() : step,
-  );
+/** Returns each repetition as a step with a `sport`, which differs between the legs of a brick. */
+function expandRepeats(steps, parentSport) {
+  return steps.flatMap((step) => {
+    const sport = step.sport ?? parentSport;
+    if (!step.steps) return { ...step, sport };
+    return times(step.repeatCount, () => expandRepeats(step.steps, sport)).flat();
+  });
 }
 
 function listBars(steps) {
   const widthPerSec = CHART_WIDTH / sumBy(steps, 'durationSec');
   const bars = [];
   let x = 0;
-  for (const { durationSec, targetZone, sport: legSport } of steps) {
+  for (const { durationSec, targetZone, sport } of steps) {
     const stepWidth = durationSec * widthPerSec;
     bars.push({
       x,
       width: Math.max(stepWidth - BAR_GAP, stepWidth / 2),
       zone: targetZone,
-      legSport,
+      sport,
     });
     x += stepWidth;
   }
@@ -46,15 +49,15 @@ const IntensityProfile = ({ steps, sport, height }) => {
         viewBox={`0 0 ${CHART_WIDTH} ${MAX_ZONE}`}
         preserveAspectRatio="none"
       >
-        {listBars(expandRepeats(steps)).map(({ x, width, zone, legSport }) => (
+        {listBars(expandRepeats(steps, sport)).map((bar) => (
           <Rect
-            key={x}
-            x={x}
-            y={MAX_ZONE - zone}
-            width={width}
-            height={zone}
-            fill={palette[legSport ?? sport]}
-            fillOpacity={OPACITIES_BY_ZONE[zone]}
+            key={bar.x}
+            x={bar.x}
+            y={MAX_ZONE - bar.zone}
+            width={bar.width}
+            height={bar.zone}
+            fill={palette[bar.sport]}
+            fillOpacity={OPACITIES_BY_ZONE[bar.zone]}
           />
         ))}
       </Svg>

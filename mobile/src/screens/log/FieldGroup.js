@@ -1,5 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+
 import AppText from '../../components/AppText.js';
 import Section from '../../components/Section.js';
+import { SPACING } from '../../theme/index.js';
 
 /** Fields under a heading and a line that says what they are for. */
 const FieldGroup = ({ title, hint, children }) => (
@@ -7,8 +10,12 @@ const FieldGroup = ({ title, hint, children }) => (
     <AppText variant="caption" color="secondaryText">
       {hint}
     </AppText>
-    {children}
+    <View style={styles.fields}>{children}</View>
   </Section>
 );
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+});
 
 export default FieldGroup;

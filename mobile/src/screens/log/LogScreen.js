@@ -1,4 +1,5 @@
 import { ACTIVITY_SPORTS, formatShortDate } from '@tercet/engine';
+import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
@@ -23,9 +24,11 @@ const SPORT_OPTIONS = createOptions(ACTIVITY_SPORTS, SPORT_LABELS);
 /** Logs or edits the session `sessionId`, edits the log `logId` or, with neither, adds a log. */
 const LogScreen = ({ navigation, route }) => {
   const actions = useActions();
-  const today = useToday();
   const { plan, logs } = useTraining();
-  const { session, log } = useRouteWorkout();
+  const { session: currentSession, log } = useRouteWorkout();
+  // The form keeps the session and date that it opened with, through a sync or midnight.
+  const [session] = useState(currentSession);
+  const [today] = useState(useToday());
   const storedLog = logs.find(({ id }) => id === log?.id);
   const isRecorded = Boolean(log) && (log.activities.length > 0 || !log.actualDurationMin);
   const testSport = session?.testSport;
@@ -38,7 +41,7 @@ const LogScreen = ({ navigation, route }) => {
   }
 
   const { control, isDirty, isSaved, errorMessage, submitForm } = useLogForm({
-    defaultValues: getLogFormValues({ session, storedLog, today }),
+    formValues: getLogFormValues({ session, storedLog, today }),
     schemaOptions: { testSport, isRecorded },
     saveLog,
   });

@@ -16,10 +16,12 @@ function resolveValues(values, schemaOptions, resolverOptions) {
 }
 
 /** Validates the log form and passes its fields to `saveLog`, at most once. */
-export function useLogForm({ defaultValues, schemaOptions, saveLog }) {
+export function useLogForm({ formValues, schemaOptions, saveLog }) {
   const { signalSuccess } = useServices();
   const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues,
+    // A recording that arrives while the form is open clears the prefilled duration.
+    values: formValues,
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
     context: schemaOptions,
     resolver: resolveValues,
   });

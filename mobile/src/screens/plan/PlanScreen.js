@@ -21,6 +21,12 @@ function describeGoal({ distance, date }, today) {
   return `${GOAL_LABELS[distance]} · ${formatDayMonth(date)}`;
 }
 
+function listUntrainedLegMessages(training) {
+  return getPlanWarnings(training)
+    .filter(({ type }) => type === 'untrainedLeg')
+    .map(getPlanWarningMessage);
+}
+
 /**
  * The plan's weeks. The current week leads one list and past weeks have their own, latest first, so
  * the screen opens at the current week without measuring the rows before it.
@@ -28,7 +34,7 @@ function describeGoal({ distance, date }, today) {
 const PlanScreen = () => {
   const today = useToday();
   const { plan, race } = useTraining();
-  const warningMessages = useTrainingQuery(getPlanWarnings).map(getPlanWarningMessage);
+  const warningMessages = useTrainingQuery(listUntrainedLegMessages);
   const [isShowingPast, setIsShowingPast] = useState(false);
   const [expandedIndexes, setExpandedIndexes] = useState([]);
   const [pastWeeks, remainingWeeks] = partition(plan.weeks, ({ endDate }) => endDate < today);
@@ -37,7 +43,6 @@ const PlanScreen = () => {
   const listSwitch = pastWeeks.length > 0 && (
     <Button
       variant="text"
-      icon={isShowingPast ? 'today-outline' : 'time-outline'}
       label={isShowingPast ? 'This week' : 'Past weeks'}
       onPress={() => setIsShowingPast(!isShowingPast)}
     />

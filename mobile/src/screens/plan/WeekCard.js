@@ -50,10 +50,11 @@ const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
           </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </View>
-        <AppText variant="caption" color="secondaryText">
-          {formatWeekDates(week, today)} · {formatDuration(week.fullWeekDurationMin)}
-        </AppText>
-        <LoadBar week={week} maxLoad={maxLoad} />
+        <LoadBar
+          week={week}
+          maxLoad={maxLoad}
+          caption={`${formatWeekDates(week, today)} · ${formatDuration(week.fullWeekDurationMin)}`}
+        />
       </Touchable>
       {isExpanded && <WeekDetails week={week} />}
     </Card>

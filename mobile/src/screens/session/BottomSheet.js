@@ -15,7 +15,8 @@ import { useSheetAnimation } from './useSheetAnimation.js';
 const BottomSheet = ({ header, footer, onClose, children }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { translateY, closeSheet, createSwipeGesture } = useSheetAnimation(onClose);
+  const { translateY, closeSheet, handleBackdropPress, createSwipeGesture } =
+    useSheetAnimation(onClose);
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
 
   const scrollGesture = Gesture.Native();
@@ -27,7 +28,12 @@ const BottomSheet = ({ header, footer, onClose, children }) => {
 
   return (
     <View style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
-      <Pressable testID="sheetBackdrop" aria-hidden style={styles.backdrop} onPress={closeSheet} />
+      <Pressable
+        testID="sheetBackdrop"
+        aria-hidden
+        style={styles.backdrop}
+        onPress={handleBackdropPress}
+      />
       <Animated.View
         role="dialog"
         aria-modal

@@ -3,9 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Pill from '../../components/Pill.js';
 import { SPACING } from '../../theme/index.js';
+import { SPORT_LABELS } from '../../utils/labels.js';
 
 /** One row of describeSteps: what to do and how hard, and for an exercise how to do it. */
-const StepRow = ({ step: { label, sport, text, zone, targetText, heartRateText, exercise } }) => (
+const StepRow = ({
+  step: { label, sport, text, zone, targetText, heartRateText, exercise },
+  isSportShown,
+}) => (
   <View accessible style={styles.row}>
     <View style={styles.heading}>
       <AppText
@@ -13,13 +17,13 @@ const StepRow = ({ step: { label, sport, text, zone, targetText, heartRateText, 
         color={exercise ? 'text' : 'secondaryText'}
         style={styles.label}
       >
-        {label}
+        {isSportShown ? `${SPORT_LABELS[sport]} · ${label}` : label}
       </AppText>
       {!exercise && <Pill label={`Zone ${zone}`} />}
     </View>
     <AppText variant={exercise ? 'body' : 'title'}>{text}</AppText>
     <View style={styles.targets}>
-      <AppText variant="strong" color={sport} style={styles.label}>
+      <AppText variant="strong" color={sport} style={styles.target}>
         {targetText}
       </AppText>
       {heartRateText && <AppText color="secondaryText">{heartRateText}</AppText>}
@@ -42,10 +46,10 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
+  target: { flexShrink: 1 },
   targets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });
 

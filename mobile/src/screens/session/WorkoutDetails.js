@@ -32,7 +32,7 @@ const WorkoutDetails = ({ session }) => {
       <Section title="Steps">
         <ListCard>
           {stepRows.map((step, stepIndex) => (
-            <StepRow key={stepIndex} step={step} />
+            <StepRow key={stepIndex} step={step} isSportShown={session.sport === 'brick'} />
           ))}
         </ListCard>
         <AppText variant="caption" color="secondaryText">

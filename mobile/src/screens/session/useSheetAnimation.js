@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing, useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
@@ -22,15 +22,23 @@ function createSlideAnimation(translateY, toValue) {
 export function useSheetAnimation(onClose) {
   const { height: windowHeight } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(windowHeight));
+  const isOpeningRef = useRef(true);
 
   useEffect(() => {
-    createSlideAnimation(translateY, 0).start();
+    createSlideAnimation(translateY, 0).start(() => {
+      isOpeningRef.current = false;
+    });
   }, [translateY]);
 
   function closeSheet() {
     createSlideAnimation(translateY, windowHeight).start(({ finished }) => {
       if (finished) onClose();
     });
+  }
+
+  // The second tap of the double tap that opened the sheet lands on its backdrop.
+  function handleBackdropPress() {
+    if (!isOpeningRef.current) closeSheet();
   }
 
   function endSwipe({ translationY, velocityY }, isCompleted) {
@@ -48,5 +56,5 @@ export function useSheetAnimation(onClose) {
       .onEnd(endSwipe);
   }
 
-  return { translateY, closeSheet, createSwipeGesture };
+  return { translateY, closeSheet, handleBackdropPress, createSwipeGesture };
 }

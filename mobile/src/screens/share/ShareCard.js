@@ -1,11 +1,12 @@
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
 import FigureGrid from '../../components/FigureGrid.js';
 import Logo from '../../components/Logo.js';
 import SportGlyph from '../../components/SportGlyph.js';
-import { SPACING, usePalette, useStyles } from '../../theme/index.js';
+import { SPACING, useStyles } from '../../theme/index.js';
+import { DARK_PALETTE } from '../../theme/palettes.js';
 import { listStravaActivities } from '../../utils/activitySources.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 import { getActualSport, listLogFigures } from '../../utils/logFigures.js';
@@ -13,31 +14,32 @@ import { getActualSport, listLogFigures } from '../../utils/logFigures.js';
 /** The picture of a resolved log that is shared. `ref` is the opaque view to capture. */
 const ShareCard = ({ ref, log }) => {
   const styles = useStyles(createStyles);
-  const palette = usePalette();
+  // In both themes the header is navy text on the dark palette's brighter sport colour.
+  const headerTextColor = useColorScheme() === 'dark' ? 'onBrand' : 'text';
   const sport = getActualSport(log);
   const [mainFigure, ...otherFigures] = listLogFigures(log);
   return (
     <View ref={ref} collapsable={false} testID="shareCard" style={styles.card}>
-      <View style={[styles.header, { backgroundColor: palette[sport] }]}>
+      <View style={[styles.header, { backgroundColor: DARK_PALETTE[sport] }]}>
         <View aria-hidden style={styles.watermark}>
-          <Logo size={190} color="onBrand" />
+          <Logo size={190} color={headerTextColor} />
         </View>
         <View style={styles.row}>
-          <SportGlyph sport={sport} color="onBrand" size={32} />
-          <AppText variant="heading" color="onBrand">
+          <SportGlyph sport={sport} color={headerTextColor} size={32} />
+          <AppText variant="heading" color={headerTextColor}>
             {SPORT_LABELS[sport]}
           </AppText>
         </View>
         <View>
           <AppText
             variant="display"
-            color="onBrand"
+            color={headerTextColor}
             allowFontScaling={false}
             style={styles.mainFigure}
           >
             {mainFigure?.text ?? 'Done'}
           </AppText>
-          <AppText variant="strong" color="onBrand">
+          <AppText variant="strong" color={headerTextColor}>
             {moment.utc(log.date).format('dddd D MMMM YYYY')}
           </AppText>
         </View>

@@ -13,7 +13,10 @@ const SessionCard = ({ summary }) => {
   const navigation = useNavigation();
   const { sport, figuresText, remainingSteps, reasons, routeParams } = summary;
   return (
-    <Card onPress={routeParams && (() => navigation.navigate('Session', routeParams))}>
+    <Card
+      style={!routeParams && styles.removed}
+      onPress={routeParams && (() => navigation.navigate('Session', routeParams))}
+    >
       <SummaryHeading
         summary={summary}
         trailing={routeParams && <Icon name="chevron-forward" size={18} />}
@@ -33,6 +36,7 @@ const SessionCard = ({ summary }) => {
 };
 
 const styles = StyleSheet.create({
+  removed: { backgroundColor: 'transparent', borderStyle: 'dashed' },
   reason: { flexDirection: 'row', gap: SPACING.xs },
   reasonText: { flex: 1 },
 });

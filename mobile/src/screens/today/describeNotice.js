@@ -1,6 +1,4 @@
 // The words and choices of each notice. Its `offer` is a command to run or a route to open.
-import { formatDuration } from '@tercet/engine';
-
 import { formatThreshold } from '../../utils/format.js';
 import { THRESHOLD_LABELS } from '../../utils/labels.js';
 
@@ -41,7 +39,7 @@ function describeTestSuggestion({ sport }) {
 function describeReplanOffer({ weeklyHours }) {
   return {
     title: 'Rebuild from where you are?',
-    message: `You’ve logged much less than planned lately. From next week, your plan can restart at about ${formatDuration(weeklyHours * 60)} a week. If you trained without logging, keep it as it is.`,
+    message: `You’ve logged much less than planned lately. From next week, your plan can restart at about ${weeklyHours} hours a week. If you trained without logging, keep it as it is.`,
     dismissLabel: 'Keep my plan',
     offer: {
       label: 'Replan',
