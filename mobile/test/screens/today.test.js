@@ -1,0 +1,177 @@
+import {
+  addDays,
+  addInjury,
+  addTimeOff,
+  formatDuration,
+  formatShortDate,
+  getUpNext,
+  skipSession,
+} from '@tercet/engine';
+import {
+  createTestContext,
+  createTestState,
+  listTestSessions,
+  START_DATE,
+} from '@tercet/engine/test/support/fixtures.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import escapeRegExp from 'lodash/escapeRegExp.js';
+import { RefreshControl } from 'react-native';
+
+import { flushUpdates, pressControl, renderApp } from '../support/renderApp.js';
+import { findSession, logTestSession } from '../support/sessionFixtures.js';
+
+const REST_DATE = '2027-03-05';
+const RACE_DATE = '2027-06-20';
+
+const training = createTestState();
+const [firstSession] = listTestSessions(training);
+const longRide = findSession(training, { sport: 'bike', isLong: true });
+const longRun = findSession(training, { sport: 'run', isLong: true });
+
+function getCard({ title }) {
+  return screen.getAllByRole('button', { name: title })[0];
+}
+
+function queryRow({ title, date }) {
+  return screen.queryByLabelText(new RegExp(`^${escapeRegExp(title)}, ${formatShortDate(date)}`));
+}
+
+describe('the week', () => {
+  test('Today shows the week number and phase', async () => {
+    await renderApp({ training, today: '2027-04-26' });
+    expect(screen.getByText('Week 9 of 16')).toBeOnTheScreen();
+    expect(screen.getByText('Build')).toBeOnTheScreen();
+  });
+
+  test('Today counts the days to the race', async () => {
+    await renderApp({ training });
+    expect(screen.getByText('111 days to your race')).toBeOnTheScreen();
+  });
+
+  test('a fitness plan has no countdown', async () => {
+    await renderApp({ training: createTestState({ race: { distance: 'fitness', date: null } }) });
+    expect(screen.queryByText(/to your race/)).toBeNull();
+  });
+
+  test('Today counts the finished sessions of the week', async () => {
+    await renderApp({ training: logTestSession(training, firstSession) });
+    expect(screen.getByText('1 of 9 sessions done')).toBeOnTheScreen();
+  });
+
+  test('the date changes at local midnight', async () => {
+    await renderApp({ training });
+    expect(screen.getByText('Monday 1 March')).toBeOnTheScreen();
+    jest.setSystemTime(new Date(`${START_DATE}T23:59:30`));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(screen.getByText('Tuesday 2 March')).toBeOnTheScreen();
+  });
+});
+
+describe('session cards', () => {
+  test('a planned card shows its duration and zone', async () => {
+    await renderApp({ training, today: longRide.date });
+    const expectedText = `${formatDuration(longRide.durationMin)} · Zone 2`;
+    expect(getCard(longRide)).toHaveTextContent(expectedText, { exact: false });
+  });
+
+  test('a finished card shows the actual figures', async () => {
+    const fields = { actualDurationMin: 52, distanceM: 10_000 };
+    await renderApp({ training: logTestSession(training, longRun, fields), today: longRun.date });
+    expect(getCard(longRun)).toHaveTextContent(/Done.*52 min · 10 km · 5:12\/km/);
+  });
+
+  test('an eased card gives its reason', async () => {
+    const today = addDays(START_DATE, 1);
+    await renderApp({ training: logTestSession(training, firstSession, { rough: true }), today });
+    const session = findSession(training, { date: today });
+    expect(getCard(session)).toHaveTextContent(/Eased.*min, was \d+: Monday was rough/);
+  });
+
+  test('a removed session gives its reason', async () => {
+    const injury = { sport: 'run', severity: 'severe' };
+    const injuredTraining = addInjury(training, injury, createTestContext(longRun.date));
+    await renderApp({ training: injuredTraining, today: longRun.date });
+    expect(screen.getByText('Removed')).toBeOnTheScreen();
+    expect(screen.getByText(/^Removed because of .*run/)).toBeOnTheScreen();
+  });
+});
+
+describe('other days', () => {
+  test('Up next lists the next five sessions', async () => {
+    await renderApp({ training });
+    const rows = getUpNext(training, createTestContext()).map(queryRow).filter(Boolean);
+    expect(rows).toHaveLength(5);
+  });
+
+  test('Up next omits a skipped session', async () => {
+    const context = createTestContext();
+    const [nextSession] = getUpNext(training, context);
+    await renderApp({ training: skipSession(training, { sessionId: nextSession.id }, context) });
+    expect(queryRow(nextSession)).toBeNull();
+  });
+
+  test('Today lists yesterday’s unlogged session', async () => {
+    await renderApp({ training, today: addDays(longRide.date, 1) });
+    expect(screen.getByText('Yesterday, not logged yet')).toBeOnTheScreen();
+    expect(queryRow(longRide)).toBeOnTheScreen();
+  });
+
+  test('Today omits yesterday’s session once it is logged', async () => {
+    const today = addDays(longRide.date, 1);
+    await renderApp({ training: logTestSession(training, longRide), today });
+    expect(queryRow(longRide)).toBeNull();
+  });
+});
+
+describe('days without a session', () => {
+  test('the rest day is named', async () => {
+    await renderApp({ training, today: REST_DATE });
+    expect(screen.getByRole('heading', { name: 'Rest day' })).toBeOnTheScreen();
+  });
+
+  test('time off is named', async () => {
+    const period = { startDate: START_DATE, endDate: REST_DATE };
+    await renderApp({ training: addTimeOff(training, period, createTestContext()) });
+    expect(screen.getByRole('heading', { name: 'Time off' })).toBeOnTheScreen();
+  });
+
+  test('race day shows each leg with its target', async () => {
+    await renderApp({ training, today: RACE_DATE });
+    // The Olympic bike leg is ridden at 82–90% of the 200 W FTP.
+    for (const text of ['Swim 1,500 m', 'Bike 40 km', '164–180 W', 'Run 10 km']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('the day after the race shows recovery', async () => {
+    await renderApp({ training, today: addDays(RACE_DATE, 1) });
+    expect(screen.getByRole('heading', { name: 'Time to recover' })).toBeOnTheScreen();
+  });
+});
+
+describe('actions', () => {
+  async function pullToRefresh() {
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await flushUpdates();
+  }
+
+  test('"Injury and time off" opens the Injury screen', async () => {
+    await renderApp({ training });
+    await pressControl('Injury and time off');
+    expect(screen.getByRole('button', { name: 'Add a niggle' })).toBeOnTheScreen();
+  });
+
+  test('pull to refresh syncs', async () => {
+    const { api } = await renderApp({ training });
+    api.requests.length = 0;
+    await pullToRefresh();
+    expect(api.requests.map((request) => request.route)).toContain('GET /changes');
+  });
+
+  test('pull to refresh reads the activities', async () => {
+    const { store } = await renderApp({ training });
+    const refreshActivities = jest.spyOn(store.getState().actions, 'refreshActivities');
+    await pullToRefresh();
+    expect(refreshActivities).toHaveBeenCalledTimes(1);
+  });
+});
