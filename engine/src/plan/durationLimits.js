@@ -33,7 +33,7 @@ export function roundToStep(durationMin) {
   return Math.round(durationMin / DURATION_STEP_MIN) * DURATION_STEP_MIN;
 }
 
-export function ceilToStep(durationMin) {
+function ceilToStep(durationMin) {
   return Math.ceil(durationMin / DURATION_STEP_MIN) * DURATION_STEP_MIN;
 }
 

@@ -14,7 +14,8 @@ const MAX_BORROWED_SHARE = 0.15;
 export function reserveFixedLength(slot, purpose, slots, week) {
   const [{ id: templateId, maxDurationMin }] = listTemplates(slot.sport, purpose);
   const { swimPaceSec, goal } = week;
-  const requiredMin = getMinDurationMin({ templateId, swimPaceSec, raceSwimM: goal.legs?.swimM });
+  const prescription = { templateId, swimPaceSec, raceSwimM: goal.legs?.swimM };
+  const requiredMin = Math.max(getMinDurationMin(prescription), slot.minDurationMin);
   const spareMin = sumSlots(slots, 'durationMin') - sumSlots(slots, 'minDurationMin');
   const affordableMin = slot.durationMin + MAX_BORROWED_SHARE * spareMin;
   if (requiredMin > Math.min(affordableMin, getMaxDuration(slot, slots, week))) return false;

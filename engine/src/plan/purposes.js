@@ -91,11 +91,16 @@ function assignRaceRehearsal(slots, week) {
   else slot.purpose = 'longRacePace';
 }
 
-/** A hard long run on the week's last day would cost the next week its first hard session. */
-function easeLastDayLongRun(slots, { dates, endDate }) {
+/** Tells whether slot ends the week, the day before a hard session of the next week. */
+export function precedesHardDay(slot, slots, { dates, endDate }) {
+  return (
+    slot.date === endDate && slots.some((other) => other.date === dates[0] && mayBeHard(other))
+  );
+}
+
+function easeLastDayLongRun(slots, week) {
   const longRun = slots.find((slot) => slot.purpose === 'longRacePace' && !slot.isLongDay);
-  if (longRun?.date !== endDate) return;
-  if (slots.some((slot) => slot.date === dates[0] && mayBeHard(slot))) longRun.purpose = 'long';
+  if (longRun && precedesHardDay(longRun, slots, week)) longRun.purpose = 'long';
 }
 
 function assignOpenWater(slots, { weeksToRace, race, schedule: { equipment } }) {

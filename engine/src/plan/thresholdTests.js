@@ -2,6 +2,7 @@
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { reserveFixedLength } from './fixedLength.js';
 import { isLoadingWeek, WEEKS_PER_BLOCK } from './phases.js';
+import { precedesHardDay } from './purposes.js';
 import { isSubstituted } from './slot.js';
 
 const TEST_INTERVAL_WEEKS = 8;
@@ -36,5 +37,6 @@ function findTestSlot(slots, sport) {
 /** Turns a session into the test of sport. Returns false when no session can hold the test. */
 export function assignTest(slots, sport, week) {
   const slot = findTestSlot(slots, sport);
-  return slot !== undefined && reserveFixedLength(slot, 'test', slots, week);
+  if (!slot || (sport === 'run' && precedesHardDay(slot, slots, week))) return false;
+  return reserveFixedLength(slot, 'test', slots, week);
 }

@@ -99,6 +99,15 @@ test('bricks keep their race pace when a week ends between the long run and the 
   );
 });
 
+test('a 100 m race-distance swim still lasts 15 minutes', () => {
+  const race = { ...createRace('custom', 7), customSwimM: 100, customBikeKm: 20, customRunKm: 5 };
+  const sessions = listPlanSessions({
+    race,
+    profile: { currentWeeklyHours: 2, sessionsPerWeek: 12, cssSecPer100m: 60 },
+  });
+  assert.equal(sessions.find((session) => getPurpose(session) === 'raceDistance').durationMin, 15);
+});
+
 test('tests come one a week from week 1, and again eight weeks later', () => {
   assert.deepEqual(listTests({ profile: { currentWeeklyHours: 8 } }), [
     '1 swim',

@@ -34,7 +34,7 @@ export const weeklyHoursArbitrary = fc.oneof(
   createDecimalArbitrary({ min: LIMITS.currentWeeklyHours.min, max: 5 }),
 );
 
-export const profileArbitrary = fc
+const profileArbitrary = fc
   .tuple(
     weekdaysArbitrary,
     fc.record({
