@@ -1,6 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+if (!executablePath) {
+  throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+}
+
 export default defineConfig({
   globalSetup: './support/startServers.js',
   fullyParallel: true,
@@ -12,6 +17,6 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'UTC',
     trace: 'retain-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath },
   },
 });
