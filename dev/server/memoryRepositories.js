@@ -40,9 +40,9 @@ function createAuthTokenRepository({ authTokens }) {
     async saveToken({ accountId, tokenHash, expiresAt }) {
       authTokens.set(tokenHash, { accountId, expiresAt });
     },
-    async findAccountId({ tokenHash, now }) {
-      const token = authTokens.get(tokenHash);
-      return token?.expiresAt > now ? token.accountId : undefined;
+    async findAccountIds({ tokenHashes, now }) {
+      const tokens = tokenHashes.map((tokenHash) => authTokens.get(tokenHash));
+      return tokens.map((token) => (token?.expiresAt > now ? token.accountId : undefined));
     },
     async deleteToken(tokenHash) {
       authTokens.delete(tokenHash);

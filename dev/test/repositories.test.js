@@ -51,7 +51,9 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
     });
 
     async function assertCredentialsAbsent(now) {
-      assert.equal(await authTokens.findAccountId({ tokenHash, now }), undefined);
+      assert.deepEqual(await authTokens.findAccountIds({ tokenHashes: [tokenHash], now }), [
+        undefined,
+      ]);
       assert.equal(await signInCodes.countAttempt({ email, now }), undefined);
       assert.equal(await strava.deleteState(accountId, { stateHash: 'hash', now }), false);
     }
@@ -82,10 +84,20 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
       await assertCredentialsAbsent(NOW);
     });
 
-    test('findAccountId resolves the account until deleteToken', async () => {
-      assert.equal(await authTokens.findAccountId({ tokenHash, now: NOW }), accountId);
+    test('findAccountIds resolves in the order of tokenHashes', async () => {
+      const tokenHashes = [tokenHash, 'unknown', tokenHash];
+
+      const accountIds = await authTokens.findAccountIds({ tokenHashes, now: NOW });
+
+      assert.deepEqual(accountIds, [accountId, undefined, accountId]);
+    });
+
+    test('deleteToken revokes the token', async () => {
       await authTokens.deleteToken(tokenHash);
-      assert.equal(await authTokens.findAccountId({ tokenHash, now: NOW }), undefined);
+
+      const accountIds = await authTokens.findAccountIds({ tokenHashes: [tokenHash], now: NOW });
+
+      assert.deepEqual(accountIds, [undefined]);
     });
 
     test('countAttempt gives each concurrent attempt its own count', async () => {

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { COLLECTION_NAMES } from '@tercet/engine';
+import times from 'lodash/times.js';
 
 import { readAccountData, saveAccountData } from './support/accountData.js';
-import { summarizeError } from './support/apiClient.js';
+import { getBody, summarizeError } from './support/apiClient.js';
 import {
   createTestProfile,
   createTestRaceAndPlan,
@@ -76,3 +77,14 @@ for (const [route, body] of Object.entries(WRITE_BODIES)) {
     assert.deepEqual(await readAccountData(firstAccount.api), expectedData);
   });
 }
+
+test('concurrent requests each act on the account of their own token', async (t) => {
+  const server = await startTestServer(t, database);
+  const accounts = await Promise.all(times(8, () => server.signIn()));
+  await Promise.all(accounts.map(({ api }) => api.put('/profile').send(createTestProfile())));
+
+  const profiles = await Promise.all(accounts.map(({ api }) => getBody(api, '/profile')));
+
+  const getAccountId = ({ accountId }) => accountId;
+  assert.deepEqual(profiles.map(getAccountId), accounts.map(getAccountId));
+});

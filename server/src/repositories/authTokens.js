@@ -7,14 +7,16 @@ export function createAuthTokenRepository(database) {
       );
     },
 
-    /** Resolves undefined when the token is unknown or expired. */
-    async findAccountId({ tokenHash, now }) {
+    /** Resolves the account id of each of tokenHashes; undefined when unknown or expired. */
+    async findAccountIds({ tokenHashes, now }) {
       const { rows } = await database.query({
-        name: 'find_account_id',
-        text: 'SELECT account_id FROM auth_tokens WHERE token_hash = $1 AND expires_at > $2',
-        values: [tokenHash, now],
+        name: 'find_account_ids',
+        text: `SELECT token_hash, account_id FROM auth_tokens
+               WHERE token_hash = ANY($1) AND expires_at > $2`,
+        values: [tokenHashes, now],
       });
-      return rows[0]?.account_id;
+      const accountIdsByHash = new Map(rows.map((row) => [row.token_hash, row.account_id]));
+      return tokenHashes.map((tokenHash) => accountIdsByHash.get(tokenHash));
     },
 
     async deleteToken(tokenHash) {

@@ -1,4 +1,5 @@
 import { addMilliseconds } from '@tercet/engine';
+import DataLoader from 'dataloader';
 
 import { HttpError } from '../errors.js';
 import { enforceRateLimit } from '../rateLimits.js';
@@ -34,6 +35,13 @@ export function createAuthService({
     rateLimiters.verificationsPerEmail,
     rateLimiters.dailyVerificationsPerEmail,
   ];
+
+  // Requests that arrive in one turn of the event loop share a query. Nothing is cached, so a
+  // revoked token fails at once.
+  const accountIdLoader = new DataLoader(
+    (tokenHashes) => authTokens.findAccountIds({ tokenHashes, now: getNow() }),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   function hashCode(email, code) {
     return hashText(`${email} ${code}`);
@@ -83,7 +91,7 @@ export function createAuthService({
   }
 
   function findAccountId(authToken) {
-    return authTokens.findAccountId({ tokenHash: hashText(authToken), now: getNow() });
+    return accountIdLoader.load(hashText(authToken));
   }
 
   function revokeToken(authToken) {
