@@ -5,7 +5,7 @@ import { listSessions } from '@tercet/engine';
 import {
   createDayState,
   DATE,
-  importTogether,
+  importBatch,
   listUnplannedLogs,
 } from '@tercet/engine/test/activities/builders.js';
 import { storeSignedInAccount } from '@tercet/mobile/test/support/storedAccount.js';
@@ -24,7 +24,7 @@ async function createFakes(testContext, training) {
 
 async function importCannedWorkouts(testContext, training) {
   const { healthSource } = await createFakes(testContext, training);
-  return importTogether(training, ...(await healthSource.listWorkouts(SINCE)));
+  return importBatch(training, ...(await healthSource.listWorkouts(SINCE)));
 }
 
 for (const [description, training] of Object.entries({

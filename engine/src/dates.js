@@ -38,6 +38,11 @@ export function getLocalDate(instant) {
   return moment(instant).format('YYYY-MM-DD');
 }
 
+/** Returns instant in UTC with milliseconds, the form in which instants compare as strings. */
+export function normalizeInstant(instant) {
+  return new Date(instant).toISOString();
+}
+
 export function addMilliseconds(instant, durationMs) {
   return new Date(Date.parse(instant) + durationMs).toISOString();
 }

@@ -1,14 +1,9 @@
 // Reads and writes the record collections of a training state. A deleted record stays in its
 // collection with `deletedAt`, so that the deletion reaches other phones.
-import isNil from 'lodash/isNil.js';
 import keyBy from 'lodash/keyBy.js';
-import omitBy from 'lodash/omitBy.js';
-import pullAt from 'lodash/pullAt.js';
-import sortBy from 'lodash/sortBy.js';
-import sortedIndex from 'lodash/sortedIndex.js';
-import without from 'lodash/without.js';
 
-import { addMilliseconds } from './dates.js';
+import { addMilliseconds, countSecondsBetween, normalizeInstant } from './dates.js';
+import { createSortedMap } from './sortedMap.js';
 
 const SORT_VALUE_GETTERS = {
   logs: (log) => log.date,
@@ -16,7 +11,7 @@ const SORT_VALUE_GETTERS = {
   injuries: (injury) => injury.startDate,
   // A sessionId begins with the baseline date of its session.
   adjustments: (adjustment) => adjustment.sessionId ?? adjustment.type,
-  proposals: (proposal) => proposal.createdAt,
+  proposals: (proposal) => normalizeInstant(proposal.createdAt),
 };
 
 export const COLLECTION_NAMES = Object.keys(SORT_VALUE_GETTERS);
@@ -35,11 +30,10 @@ function getSortKey(collectionName, record) {
 function getIndex(state, collectionName) {
   const collection = state[collectionName];
   if (!indexesByCollection.has(collection)) {
-    const records = sortBy(collection, (record) => getSortKey(collectionName, record));
     indexesByCollection.set(collection, {
-      records,
-      ids: records.map((record) => record.id),
-      sortKeys: records.map((record) => getSortKey(collectionName, record)),
+      bySortKey: createSortedMap(collection, (record) => getSortKey(collectionName, record)),
+      byId: createSortedMap(collection, (record) => record.id),
+      recordsByPredicate: new Map(),
     });
   }
   return indexesByCollection.get(collection);
@@ -50,20 +44,30 @@ function excludeDeleted(records) {
 }
 
 function listRecordsByKeyPrefix(state, collectionName, fromPrefix, toPrefix) {
-  const { records, sortKeys } = getIndex(state, collectionName);
-  const startIndex = sortedIndex(sortKeys, fromPrefix);
-  const endIndex = sortedIndex(sortKeys, toPrefix + MAX_KEY_CHARACTER);
-  return excludeDeleted(records.slice(startIndex, endIndex));
+  const { bySortKey } = getIndex(state, collectionName);
+  return excludeDeleted(bySortKey.listValues(fromPrefix, toPrefix + MAX_KEY_CHARACTER));
 }
 
 /** Returns the records that are not deleted, in the order of SORT_VALUE_GETTERS and then of id. */
 export function listRecords(state, collectionName) {
-  return excludeDeleted(getIndex(state, collectionName).records);
+  return excludeDeleted(getIndex(state, collectionName).bySortKey.values);
 }
 
 /** Returns those of listRecords that satisfy predicate, in one pass over the collection. */
 export function filterRecords(state, collectionName, predicate) {
-  return excludeDeleted(getIndex(state, collectionName).records.filter(predicate));
+  return excludeDeleted(getIndex(state, collectionName).bySortKey.values.filter(predicate));
+}
+
+/**
+ * Returns the result of filterRecords, as the same array until a write changes a record that
+ * satisfies predicate. The cache key is predicate itself, so it must be a module-level function.
+ */
+export function filterRecordsCached(state, collectionName, predicate) {
+  const { recordsByPredicate } = getIndex(state, collectionName);
+  if (!recordsByPredicate.has(predicate)) {
+    recordsByPredicate.set(predicate, filterRecords(state, collectionName, predicate));
+  }
+  return recordsByPredicate.get(predicate);
 }
 
 /**
@@ -79,45 +83,48 @@ export function listAdjustmentsOfType(state, type) {
   return listRecordsByKeyPrefix(state, 'adjustments', type, type);
 }
 
+/** Returns the record with recordId even when it is deleted, or undefined when it is absent. */
+export function findStoredRecord(state, collectionName, recordId) {
+  return getIndex(state, collectionName).byId.get(recordId);
+}
+
 /** Returns the record with recordId, or undefined when it is absent or deleted. */
 export function findRecord(state, collectionName, recordId) {
-  const { records, ids } = getIndex(state, collectionName);
-  const record = records[ids.lastIndexOf(recordId)];
+  const record = findStoredRecord(state, collectionName, recordId);
   return record?.deletedAt ? undefined : record;
 }
 
 /** Returns an `updatedAt` later than that of previousRecord, even when the clock is behind it. */
 export function getNextUpdatedAt(previousRecord, context) {
-  if (!previousRecord || previousRecord.updatedAt < context.now) return context.now;
-  return addMilliseconds(previousRecord.updatedAt, 1);
+  const isNowLater =
+    !previousRecord || countSecondsBetween(previousRecord.updatedAt, context.now) > 0;
+  return isNowLater ? context.now : addMilliseconds(previousRecord.updatedAt, 1);
 }
 
 /** Returns a state in which changedRecords are inserted or replaced by id, with new `updatedAt`. */
 export function saveRecords(state, collectionName, changedRecords, context) {
   if (changedRecords.length === 0) return state;
   const previousIndex = getIndex(state, collectionName);
-  const records = previousIndex.records.slice();
-  const ids = previousIndex.ids.slice();
-  const sortKeys = previousIndex.sortKeys.slice();
+  const bySortKey = previousIndex.bySortKey.copy();
+  const byId = previousIndex.byId.copy();
+  const affectedRecords = [...changedRecords];
 
-  const uniqueRecords = Object.values(keyBy(changedRecords, 'id'));
-  const previousIndexes = uniqueRecords.map((record) => previousIndex.ids.lastIndexOf(record.id));
-  for (const column of [records, ids, sortKeys]) pullAt(column, without(previousIndexes, -1));
+  for (const changedRecord of Object.values(keyBy(changedRecords, 'id'))) {
+    const previousRecord = byId.get(changedRecord.id);
+    if (previousRecord) {
+      bySortKey.delete(getSortKey(collectionName, previousRecord));
+      affectedRecords.push(previousRecord);
+    }
+    const record = { ...changedRecord, updatedAt: getNextUpdatedAt(previousRecord, context) };
+    bySortKey.set(getSortKey(collectionName, record), record);
+    byId.set(record.id, record);
+  }
 
-  uniqueRecords.forEach((record, changeIndex) => {
-    const updatedAt = getNextUpdatedAt(
-      previousIndex.records[previousIndexes[changeIndex]],
-      context,
-    );
-    const sortKey = getSortKey(collectionName, record);
-    const insertionIndex = sortedIndex(sortKeys, sortKey);
-    records.splice(insertionIndex, 0, { ...record, updatedAt });
-    ids.splice(insertionIndex, 0, record.id);
-    sortKeys.splice(insertionIndex, 0, sortKey);
-  });
-
-  indexesByCollection.set(records, { records, ids, sortKeys });
-  return { ...state, [collectionName]: records };
+  const recordsByPredicate = new Map(
+    [...previousIndex.recordsByPredicate].filter(([predicate]) => !affectedRecords.some(predicate)),
+  );
+  indexesByCollection.set(bySortKey.values, { bySortKey, byId, recordsByPredicate });
+  return { ...state, [collectionName]: bySortKey.values };
 }
 
 /** Returns a state in which each of records has `deletedAt`. */
@@ -128,7 +135,11 @@ export function deleteRecords(state, collectionName, records, context) {
 
 /** Removes null and undefined values: a stored record omits an optional field that is absent. */
 export function omitAbsentFields(fields) {
-  return omitBy(fields, isNil);
+  const presentFields = {};
+  for (const name in fields) {
+    if (fields[name] !== null && fields[name] !== undefined) presentFields[name] = fields[name];
+  }
+  return presentFields;
 }
 
 /** Tells whether a record identifies a health-store workout and so must never leave the phone. */

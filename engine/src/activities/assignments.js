@@ -3,17 +3,16 @@
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 
-import { createSessionLog, createUnplannedLog } from '../adaptation/logRecords.js';
+import {
+  createSessionLog,
+  createUnplannedLog,
+  ENTERED_FIELDS,
+  hasEnteredFields,
+} from '../adaptation/logRecords.js';
 import { getLinkedLogId } from '../adaptation/resolvedLogs.js';
 import { findRecord, saveRecords } from '../records.js';
 import { getOwnLogId } from './duplicateGroups.js';
-import {
-  deleteImportedRecords,
-  getEntries,
-  hasEntries,
-  listOrphanedLogs,
-  saveImportedRecords,
-} from './importedRecords.js';
+import { deleteImportedRecords, listOrphanedLogs, saveImportedRecords } from './importedRecords.js';
 
 const RATING_FIELDS = ['feel', 'rough'];
 
@@ -55,26 +54,36 @@ function listRelinkedActivities({ activities, link }) {
     .map(({ matchedSessionId, unplannedLogId, ...activity }) => ({ ...activity, ...link }));
 }
 
-/** Adds to log the entries of previousLog that it lacks. A leg's figures are not a brick's. */
-function inheritEntries(log, previousLog) {
-  const entries = getEntries(previousLog);
-  const inheritedEntries = log.sport === previousLog.sport ? entries : pick(entries, RATING_FIELDS);
-  return { ...log, ...inheritedEntries, ...getEntries(log) };
+function getEnteredFields(log) {
+  const fieldNames = ENTERED_FIELDS.filter((field) => log[field]);
+  return pick(log, fieldNames);
+}
+
+/** Adds to log the entered fields of previousLog that it lacks. A brick takes only a leg's rating. */
+function inheritEnteredFields(log, previousLog) {
+  const fields = getEnteredFields(previousLog);
+  const inheritedFields = log.sport === previousLog.sport ? fields : pick(fields, RATING_FIELDS);
+  return { ...log, ...inheritedFields, ...getEnteredFields(log) };
 }
 
 /** Returns the assignment's log when it is new or changed. */
 function listChangedLogs(state, { link, newLog }, orphanedLogs) {
   const storedLog = findRecord(state, 'logs', getLinkedLogId(link));
   if (!storedLog && !newLog) return [];
-  const log = orphanedLogs.filter(hasEntries).reduce(inheritEntries, storedLog ?? newLog);
+  const log = orphanedLogs
+    .filter(hasEnteredFields)
+    .reduce(inheritEnteredFields, storedLog ?? newLog);
   return log === storedLog ? [] : [log];
 }
 
-/** An imported log that loses its last activity is deleted, and its entries follow the activity. */
+function isApplied(state, { activities, link, newLog }) {
+  if (!activities.every((activity) => hasLink(activity, link))) return false;
+  return !newLog || findRecord(state, 'logs', newLog.id) !== undefined;
+}
+
+/** An imported log that loses its last activity is deleted. Its entered fields follow the activity. */
 export function applyAssignments(state, assignments, context) {
-  const changedAssignments = assignments.filter(({ activities, link }) =>
-    activities.some((activity) => !hasLink(activity, link)),
-  );
+  const changedAssignments = assignments.filter((assignment) => !isApplied(state, assignment));
   const activities = changedAssignments.flatMap(listRelinkedActivities);
   let nextState = saveImportedRecords(state, 'activities', activities);
 
@@ -86,7 +95,7 @@ export function applyAssignments(state, assignments, context) {
     deletedLogs.push(...orphanedLogs);
   }
 
-  const [enteredLogs, importedLogs] = partition(changedLogs, hasEntries);
+  const [enteredLogs, importedLogs] = partition(changedLogs, hasEnteredFields);
   nextState = deleteImportedRecords(nextState, 'logs', deletedLogs, context);
   nextState = saveImportedRecords(nextState, 'logs', importedLogs);
   return saveRecords(nextState, 'logs', enteredLogs, context);

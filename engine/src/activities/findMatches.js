@@ -17,7 +17,7 @@ function canCompleteAlone(sport, target) {
   return sport === target.sport;
 }
 
-function isRunOffTheBike([run], rideGroup) {
+function isRunAfterRide([run], rideGroup) {
   return rideGroup.some((ride) => {
     const offsetSec = countSecondsBetween(ride.start, run.start);
     return offsetSec > 0 && Math.abs(offsetSec - ride.durationSec) <= MAX_TRANSITION_SEC;
@@ -31,7 +31,7 @@ function listBrickLegs(groupsByDate, date) {
   const runGroups = [...listGroups('run', date), ...listGroups('run', addDays(date, 1))];
   return listGroups('bike', date).flatMap((rideGroup) =>
     runGroups
-      .filter((runGroup) => isRunOffTheBike(runGroup, rideGroup))
+      .filter((runGroup) => isRunAfterRide(runGroup, rideGroup))
       .map((runGroup) => [rideGroup, runGroup]),
   );
 }

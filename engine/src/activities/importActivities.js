@@ -5,10 +5,11 @@ import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 
+import { MEASUREMENT_FIELDS } from '../adaptation/logRecords.js';
 import { widenRange } from '../adaptation/ranges.js';
-import { MEASUREMENT_FIELDS } from '../adaptation/resolvedLogs.js';
 import { addDays } from '../dates.js';
 import { parseInput } from '../errors.js';
+import { findStoredRecord } from '../records.js';
 import { saveImportedRecords } from './importedRecords.js';
 import { matchActivities } from './matchActivities.js';
 import { mergeDuplicates } from './mergeDuplicates.js';
@@ -42,9 +43,8 @@ function getChangedRecord(activity, storedActivity) {
 }
 
 function saveActivities(state, activities) {
-  const storedById = new Map(state.activities.map((activity) => [activity.id, activity]));
   const records = activities.map((activity) =>
-    getChangedRecord(activity, storedById.get(activity.id)),
+    getChangedRecord(activity, findStoredRecord(state, 'activities', activity.id)),
   );
   return saveImportedRecords(state, 'activities', compact(records));
 }

@@ -1,10 +1,8 @@
 // Writes the records that an import creates and removes by itself.
 import compact from 'lodash/compact.js';
 import isEmpty from 'lodash/isEmpty.js';
-import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 
-import { ENTERED_FIELDS } from '../adaptation/commands/logCommands.js';
 import { getLinkedLogId, listLinkedActivities } from '../adaptation/resolvedLogs.js';
 import { findRecord, saveRecords } from '../records.js';
 
@@ -21,18 +19,6 @@ export function saveImportedRecords(state, collectionName, records) {
 export function deleteImportedRecords(state, collectionName, records, context) {
   const deletedRecords = records.map((record) => ({ ...record, deletedAt: context.now }));
   return saveImportedRecords(state, collectionName, deletedRecords);
-}
-
-/** Returns what the athlete entered in log: figures, feel, rough and a test result. */
-export function getEntries(log) {
-  return pick(
-    log,
-    ENTERED_FIELDS.filter((field) => log[field]),
-  );
-}
-
-export function hasEntries(log) {
-  return !isEmpty(getEntries(log));
 }
 
 /** Returns the imported logs that previousActivities were linked to and that now have no activity. */

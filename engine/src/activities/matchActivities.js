@@ -2,7 +2,7 @@ import { widenRange } from '../adaptation/ranges.js';
 import { getLinkedLogId, listResolvedLogs } from '../adaptation/resolvedLogs.js';
 import { listSessions } from '../adaptation/sessionQueries.js';
 import { getThresholds } from '../adaptation/thresholds.js';
-import { listRecordsInRange } from '../records.js';
+import { findStoredRecord, listRecordsInRange } from '../records.js';
 import {
   applyAssignments,
   createOwnLogAssignment,
@@ -27,9 +27,14 @@ function listTargets(state, range) {
   return [...sessions, ...addedLogs];
 }
 
-function isUnmatched(group) {
+/** A group is unmatched again when a phone that lacked its activities has deleted its log. */
+function isUnmatched(state, group) {
   const logId = getLinkedLogId(group[0]);
-  return !logId || logId === getOwnLogId(group);
+  if (!logId || logId === getOwnLogId(group)) return true;
+  const log = findStoredRecord(state, 'logs', logId);
+  if (!log?.deletedAt) return false;
+  // Health activities are not synced, so deleting the log that they created is what deletes them.
+  return [log, ...group].some(({ source }) => source !== 'health');
 }
 
 function canBeMatched([firstActivity]) {
@@ -46,7 +51,7 @@ function createMatchAssignment({ target, groups }, thresholds) {
 /** Links each unmatched group in range to its match, or else to an unplanned log of its own. */
 export function matchActivities(state, range, context) {
   const groups = listGroups(state, range);
-  const unmatchedGroups = groups.filter(isUnmatched);
+  const unmatchedGroups = groups.filter((group) => isUnmatched(state, group));
   if (unmatchedGroups.length === 0) return state;
 
   const matches = findMatches({

@@ -3,13 +3,15 @@
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 
-import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { getThresholds } from '../adaptation/thresholds.js';
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { applyAssignments, createOwnLogAssignment, hasLink } from './assignments.js';
 import { getOwnLogId, groupDuplicates, isOwnLogId } from './duplicateGroups.js';
 import { deleteImportedRecords, listOrphanedLogs } from './importedRecords.js';
 
-const isDeleted = (activity) => Boolean(activity.deletedAt);
+function isDeleted(activity) {
+  return Boolean(activity.deletedAt);
+}
 
 function isConsistent(group) {
   if (group.some(isDeleted)) return group.every(isDeleted);
@@ -41,7 +43,7 @@ function deleteGroups(state, groups, context) {
   return deleteImportedRecords(nextState, 'logs', listOrphanedLogs(nextState, activities), context);
 }
 
-/** Spreads a deletion, an unlinking or a match, in that order of precedence, to the whole group. */
+/** Propagates a deletion, an unlinking or a match, in that order of precedence, to the whole group. */
 export function mergeDuplicates(state, context) {
   const groups = listInconsistentGroups(state.activities);
   if (groups.length === 0) return state;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { getActivityDurationSec } from '../adaptation/activityFigures.js';
 import { isPossibleSpeed } from '../adaptation/commands/logValidation.js';
+import { normalizeInstant } from '../dates.js';
 import { omitAbsentFields } from '../records.js';
 import { activitySchema } from '../schemas/records.js';
 
@@ -22,7 +23,7 @@ const inputSchema = z.object({
   source: shape.source,
   sourceId: shape.sourceId.max(MAX_SOURCE_ID_LENGTH),
   sport: shape.sport,
-  start: shape.start.unwrap().transform((start) => new Date(start).toISOString()),
+  start: shape.start.unwrap().transform(normalizeInstant),
   localDate: shape.localDate,
   durationSec: createRoundedSchema('durationSec'),
   movingDurationSec: createOptionalFigureSchema('movingDurationSec'),

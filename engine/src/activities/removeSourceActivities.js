@@ -1,11 +1,12 @@
 import omit from 'lodash/omit.js';
 import * as z from 'zod';
 
-import { listLinkedActivities, MEASUREMENT_FIELDS } from '../adaptation/resolvedLogs.js';
+import { hasEnteredFields, MEASUREMENT_FIELDS } from '../adaptation/logRecords.js';
+import { listLinkedActivities } from '../adaptation/resolvedLogs.js';
 import { parseInput } from '../errors.js';
 import { filterRecords, saveRecords } from '../records.js';
 import { activitySchema } from '../schemas/records.js';
-import { deleteImportedRecords, hasEntries } from './importedRecords.js';
+import { deleteImportedRecords } from './importedRecords.js';
 import { mergeDuplicates } from './mergeDuplicates.js';
 
 const ERASED_FIELDS = ['start', 'durationSec', 'movingDurationSec', ...MEASUREMENT_FIELDS];
@@ -22,7 +23,7 @@ export function eraseActivity(activity, now) {
 
 function listEmptyUnplannedLogs(state, source) {
   return filterRecords(state, 'logs', (log) => log.source === source && log.sessionId === null)
-    .filter((log) => !hasEntries(log))
+    .filter((log) => !hasEnteredFields(log))
     .filter((log) => listLinkedActivities(state, log).length === 0);
 }
 

@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 
-// A shorter recording is a false start, whose figures do not describe the workout.
+// A shorter recording was aborted, so its figures do not describe the workout.
 const MIN_DUPLICATE_DURATION_SHARE = 0.9;
 
 /** Returns moving time for rides and runs where the source has it, and elapsed time otherwise. */
@@ -19,7 +19,7 @@ function getLegFigures(activity) {
 }
 
 /** Returns the longest recording, with the fields that only the others have. */
-function mergeDuplicates(duplicates) {
+function mergeRecordings(duplicates) {
   const recordings = orderBy(duplicates, 'durationSec', 'desc');
   const minDurationSec = MIN_DUPLICATE_DURATION_SHARE * getActivityDurationSec(recordings[0]);
   return defaults({}, ...recordings.filter(({ durationSec }) => durationSec >= minDurationSec));
@@ -44,6 +44,6 @@ function sumLegFigures(legs) {
  */
 export function combineActivityFigures(activities) {
   if (activities.length === 1) return getLegFigures(activities[0]);
-  const legs = Object.values(groupBy(activities, 'sport')).map(mergeDuplicates);
+  const legs = Object.values(groupBy(activities, 'sport')).map(mergeRecordings);
   return legs.length === 1 ? getLegFigures(legs[0]) : sumLegFigures(legs);
 }

@@ -1,4 +1,4 @@
-// A draft is a session on its way through the stages: it has a prescription but no steps yet.
+// A draft is the intermediate form of a session in getWeeks: it has a prescription but no steps yet.
 // Each function returns a changed copy.
 import isEqual from 'lodash/isEqual.js';
 import union from 'lodash/union.js';
@@ -39,7 +39,7 @@ export function isUnfinished({ status }) {
   return status === 'planned' || status === 'eased';
 }
 
-export function isTest(prescription) {
+function isTest(prescription) {
   return getTemplate(prescription.templateId).purpose === 'test';
 }
 

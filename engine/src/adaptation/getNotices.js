@@ -1,4 +1,4 @@
-import { findReplanOffer } from './replanOffer.js';
+import { findReplanNotice } from './replanOffer.js';
 import { listThresholdNotices } from './thresholdNotices.js';
 
 function findNextGoalOffer({ race }, context) {
@@ -8,6 +8,6 @@ function findNextGoalOffer({ race }, context) {
 
 /** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
 export function getNotices(state, context) {
-  const offers = [findReplanOffer(state, context), findNextGoalOffer(state, context)];
+  const offers = [findReplanNotice(state, context), findNextGoalOffer(state, context)];
   return [...listThresholdNotices(state, context), ...offers.filter(Boolean)];
 }

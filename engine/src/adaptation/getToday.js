@@ -4,7 +4,7 @@ import { isUnfinished } from './drafts.js';
 import { getWeeks } from './getWeeks.js';
 import { includesDate, isTimeOff } from './periods.js';
 import { createDayRange, filterByRange } from './ranges.js';
-import { getUpNext } from './sessionQueries.js';
+import { listNextSessions } from './sessionQueries.js';
 
 function isWeekAfterRace(plan, week) {
   return Boolean(findWeek(plan, addDays(week.startDate, -1))?.race);
@@ -37,7 +37,7 @@ export function getToday(state, context) {
     sessions,
     removedSessions: listOnDate('removedSessions', date),
     unplannedLogs: listOnDate('unplannedLogs', date),
-    upNext: getUpNext(state, context),
+    upNext: listNextSessions(state, date, weeks),
     unloggedYesterday: listOnDate('sessions', yesterday).filter(isUnfinished),
   };
 }

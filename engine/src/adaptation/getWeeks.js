@@ -1,14 +1,13 @@
 // Derives what the athlete sees from the stored baseline and the dated records.
 import { listWeeksInRange } from '../plan/lookup.js';
 import { buildWeeks } from './buildWeeks.js';
-import { filterByRange, MAX_DATE, MIN_DATE, prependDays } from './ranges.js';
+import { createDayRange, filterByRange, MAX_DATE, MIN_DATE, prependDays } from './ranges.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
 import { applyInjuries } from './stages/injuries.js';
 import { listMovedDrafts } from './stages/moves.js';
-import { applyOutages, includeOutageStart } from './stages/outages.js';
+import { applyOutages } from './stages/outages.js';
 import { applyReturnRamp } from './stages/returnRamp.js';
-import { applyRunRebuild } from './stages/runRebuild.js';
 import { applyLogs, applySkips, readHistory } from './stages/skipsAndLogs.js';
 import { applySwimTests } from './stages/swimTests.js';
 import { applyTimeOff } from './stages/timeOff.js';
@@ -32,12 +31,11 @@ export function getWeeks(state, { fromDate, toDate } = {}) {
   const range = prependDays(weeksRange, ROUGH_EASING_DAYS);
   const history = readHistory(state, range);
 
-  let drafts = listMovedDrafts(state, includeOutageStart(state, range));
+  let drafts = listMovedDrafts(state, range);
   drafts = applyOutages(drafts, state, range);
   drafts = applyInjuries(drafts, state, range);
   drafts = applyTimeOff(drafts, state, range);
   drafts = applyReturnRamp(drafts, state, range);
-  drafts = applyRunRebuild(drafts, state, range);
   drafts = applySwimTests(drafts, state);
   drafts = applyCoachChanges(drafts);
   drafts = applyFatigue(drafts, state.plan, history);
@@ -47,4 +45,9 @@ export function getWeeks(state, { fromDate, toDate } = {}) {
   // The last stage, the 80% rule, works on one week at a time.
   const logs = filterByRange(history.logs, weeksRange);
   return buildWeeks(baselineWeeks, filterByRange(drafts, weeksRange), logs);
+}
+
+/** Returns the week that holds date, or undefined when date is outside the plan. */
+export function getWeek(state, date) {
+  return getWeeks(state, createDayRange(date))[0];
 }

@@ -14,7 +14,7 @@ export { getNotices } from './getNotices.js';
 export { getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
-export { acceptReplan } from './replanOffer.js';
+export { acceptReplan, undoReplan } from './replanOffer.js';
 export { getLog } from './resolvedLogs.js';
 export { getSession, getUpNext, listSessions } from './sessionQueries.js';
 export { getThresholds } from './thresholds.js';

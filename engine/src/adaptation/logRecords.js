@@ -1,8 +1,13 @@
 // Creates the stored form of a log.
 import { omitAbsentFields } from '../records.js';
-import { logSchema } from '../schemas/records.js';
+import { prescriptionSchema } from '../schemas/prescription.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
+export const MEASUREMENT_FIELDS = ['distanceM', 'avgHr', 'avgPowerW'];
+export const FIGURE_FIELDS = ['actualDurationMin', ...MEASUREMENT_FIELDS];
+export const ENTERED_FIELDS = [...FIGURE_FIELDS, 'feel', 'rough', 'testResult'];
+
+const PRESCRIPTION_FIELDS = Object.keys(prescriptionSchema.shape);
 const LOG_DEFAULTS = { sessionId: null, actualDurationMin: null, rough: false, source: 'manual' };
 
 /** One id for each session, so that a repeated tap or a second phone gives the same log. */
@@ -10,7 +15,12 @@ export function getSessionLogId(sessionId) {
   return `log:${sessionId}`;
 }
 
-/** A brick is measured as a ride, which is most of it. */
+/** Tells whether the athlete entered a figure, a rating or a test result in a stored log. */
+export function hasEnteredFields(log) {
+  return ENTERED_FIELDS.some((field) => log[field]);
+}
+
+/** Returns the sport whose threshold applies to a log. A brick is mostly riding. */
 export function getThresholdSport(sport) {
   return sport === 'brick' ? 'bike' : sport;
 }
@@ -31,12 +41,16 @@ export function createUnplannedLog(fields, thresholds) {
   return applyLogChanges(getLogThresholds(fields.sport, thresholds), fields);
 }
 
+function createSnapshot({ prescription, zone, isLong, titlePrefix }) {
+  const snapshot = { zone, isLong, titlePrefix };
+  for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
+  return omitAbsentFields(snapshot);
+}
+
 /** Returns the log of a derived session, with a snapshot of the session as it is shown. */
 export function createSessionLog(session, fields, thresholds) {
-  const { id: sessionId, date, sport, prescription, zone, isLong, titlePrefix } = session;
-  const snapshot = logSchema.shape.snapshot.parse(
-    omitAbsentFields({ ...prescription, zone, isLong, titlePrefix }),
-  );
+  const { id: sessionId, date, sport } = session;
+  const snapshot = createSnapshot(session);
   const id = getSessionLogId(sessionId);
   const log = { id, sessionId, date, sport, snapshot, ...getLogThresholds(sport, thresholds) };
   return applyLogChanges(log, fields);

@@ -20,7 +20,9 @@ export function widenRange({ fromDate, toDate }, dayCount) {
 }
 
 /** Returns the items whose `date` is in the range. An absent bound is unlimited. */
-export function filterByRange(items, { fromDate = MIN_DATE, toDate = MAX_DATE }) {
+export function filterByRange(items, range) {
+  const fromDate = range.fromDate ?? MIN_DATE;
+  const toDate = range.toDate ?? MAX_DATE;
   return items.filter((item) => item.date >= fromDate && item.date <= toDate);
 }
 

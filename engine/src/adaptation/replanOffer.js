@@ -1,4 +1,5 @@
-// Offers to rebuild the plan from what was really done. It only asks: unlogged is not missed.
+// Offers a replan from the logged volume. It is never automatic, because the athlete may have
+// trained without logging.
 import clamp from 'lodash/clamp.js';
 import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
@@ -6,9 +7,10 @@ import sumBy from 'lodash/sumBy.js';
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { CommandError } from '../errors.js';
 import { findWeek, listWeeksInRange } from '../plan/lookup.js';
+import { finishReplan, replanLaterWeeks, updateWeek } from '../plan/replan.js';
 import { replanFromVolume } from '../plan/replanFromVolume.js';
 import { LIMITS } from '../schemas/fields.js';
-import { getWeeks } from './getWeeks.js';
+import { getWeek } from './getWeeks.js';
 import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
 import { listResolvedLogs } from './resolvedLogs.js';
 import { MIN_LONG_ABSENCE_DAYS } from './stages/returnRamp.js';
@@ -16,18 +18,19 @@ import { MIN_LONG_ABSENCE_DAYS } from './stages/returnRamp.js';
 const LOW_WEEK_COUNT = 2;
 const LOW_LOAD_SHARE = 0.6;
 const OFFER_DAYS_AFTER_TIME_OFF = 14;
-// Reaches back before a two- or three-week break, whose athlete has kept some fitness.
+// Includes training before time off of under four weeks, after which some fitness remains.
 const VOLUME_DAYS_AFTER_TIME_OFF = 28;
+
+function isLowWeek({ completedLoad, plannedLoad }) {
+  return completedLoad < LOW_LOAD_SHARE * plannedLoad;
+}
 
 /** Returns the period of the two weeks before `week` when both were far below their plan. */
 function findLowPeriod(state, week) {
   if (week.index <= LOW_WEEK_COUNT) return undefined;
-  const { startDate } = state.plan.weeks[week.index - 1 - LOW_WEEK_COUNT];
-  const endDate = addDays(week.startDate, -1);
-  const isLow = getWeeks(state, { fromDate: startDate, toDate: endDate }).every(
-    ({ completedLoad, plannedLoad }) => completedLoad < LOW_LOAD_SHARE * plannedLoad,
-  );
-  return isLow ? { startDate, endDate } : undefined;
+  const weeks = state.plan.weeks.slice(week.index - 1 - LOW_WEEK_COUNT, week.index - 1);
+  const isLow = weeks.every(({ endDate }) => isLowWeek(getWeek(state, endDate)));
+  return isLow ? { startDate: weeks[0].startDate, endDate: weeks.at(-1).endDate } : undefined;
 }
 
 function findRecentLongTimeOff(state, { today }) {
@@ -50,11 +53,15 @@ function calculateWeeklyHours(state, period) {
   return clamp(Math.round(weeklyHours * 2) / 2, limit.min, limit.max);
 }
 
-/** An accepted replan marks its first week with `startingHours`. */
-function isReplannedAfter(plan, date, nextWeek) {
-  return listWeeksInRange(plan, { fromDate: date, toDate: nextWeek.endDate }).some(
-    (week) => week.startingHours && week.startDate > date && week.index > 1,
+/** Tells whether a week that starts after fromDate, and by toDate, has `startingHours`. */
+function hasVolumeRestart(plan, fromDate, toDate) {
+  return listWeeksInRange(plan, { fromDate, toDate }).some(
+    (week) => week.startingHours && week.startDate > fromDate && week.index > 1,
   );
+}
+
+function createNotice(type, period, weeklyHours) {
+  return { id: `${type}:${period.endDate}`, type, weeklyHours };
 }
 
 function getVolumePeriodAfterTimeOff(plan, { endDate }) {
@@ -62,24 +69,39 @@ function getVolumePeriodAfterTimeOff(plan, { endDate }) {
   return { startDate, endDate };
 }
 
-export function findReplanOffer(state, context) {
+/** Returns the notice replanOffered or, for the rest of the week of acceptance, replanAccepted. */
+export function findReplanNotice(state, context) {
   const { plan } = state;
   const week = findWeek(plan, context.today);
   const nextWeek = plan.weeks[week?.index];
-  if (!nextWeek || nextWeek.phase === 'taper') return null;
+  if (!nextWeek || nextWeek.phase === 'taper' || week.race) return null;
 
   const timeOff = findRecentLongTimeOff(state, context);
   const period = timeOff ?? findLowPeriod(state, week);
-  if (!period || isReplannedAfter(plan, period.startDate, nextWeek)) return null;
+  if (!period || hasVolumeRestart(plan, period.startDate, week.endDate)) return null;
+  if (nextWeek.startingHours) {
+    return createNotice('replanAccepted', period, nextWeek.startingHours);
+  }
   const volumePeriod = timeOff ? getVolumePeriodAfterTimeOff(plan, timeOff) : period;
-  const weeklyHours = calculateWeeklyHours(state, volumePeriod);
-  return { id: `replanOffered:${period.endDate}`, type: 'replanOffered', weeklyHours };
+  return createNotice('replanOffered', period, calculateWeeklyHours(state, volumePeriod));
 }
 
 /** Regenerates the weeks after this one from the weekly hours of the current offer. */
 export function acceptReplan(state, _input, context) {
-  const offer = findReplanOffer(state, context);
-  if (!offer)
+  const notice = findReplanNotice(state, context);
+  if (notice?.type !== 'replanOffered') {
     throw new CommandError('replanNotOffered', `No replan is offered on ${context.today}`);
-  return replanFromVolume(state, { weeklyHours: offer.weeklyHours }, context);
+  }
+  return replanFromVolume(state, { weeklyHours: notice.weeklyHours }, context);
+}
+
+/** Undoes acceptReplan before its first week begins: the later weeks continue the earlier volume. */
+export function undoReplan(state, _input, context) {
+  if (findReplanNotice(state, context)?.type !== 'replanAccepted') {
+    const message = `No accepted replan starts after ${context.today}`;
+    throw new CommandError('replanNotUndoable', message);
+  }
+  const nextWeekIndex = findWeek(state.plan, context.today).index + 1;
+  const restoredState = updateWeek(state, nextWeekIndex, { startingHours: null });
+  return finishReplan(state, replanLaterWeeks(restoredState, context.today), context);
 }

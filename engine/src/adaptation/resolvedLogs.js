@@ -5,10 +5,8 @@ import groupBy from 'lodash/groupBy.js';
 import { findRecord, listRecordsInRange } from '../records.js';
 import { combineActivityFigures } from './activityFigures.js';
 import { calculateActualLoad } from './actualLoad.js';
-import { getSessionLogId } from './logRecords.js';
+import { getSessionLogId, hasEnteredFields, MEASUREMENT_FIELDS } from './logRecords.js';
 import { createDayRange, widenRange } from './ranges.js';
-
-export const MEASUREMENT_FIELDS = ['distanceM', 'avgHr', 'avgPowerW'];
 
 // A brick's run, or a second recording, can start on the other side of midnight.
 const MAX_ACTIVITY_OFFSET_DAYS = 1;
@@ -42,11 +40,12 @@ export function resolveLog(log, activities = []) {
   return resolvedLog;
 }
 
+/** Omits an empty unplanned log, which remains when another phone links its activity elsewhere. */
 export function listResolvedLogs(state, range) {
   const activitiesByLogId = groupActivitiesByLogId(state, range);
-  return listRecordsInRange(state, 'logs', range).map((log) =>
-    resolveLog(log, activitiesByLogId[log.id]),
-  );
+  return listRecordsInRange(state, 'logs', range)
+    .filter((log) => log.sessionId || activitiesByLogId[log.id] || hasEnteredFields(log))
+    .map((log) => resolveLog(log, activitiesByLogId[log.id]));
 }
 
 /** Returns the resolved log with logId, or undefined when it is absent or deleted. */

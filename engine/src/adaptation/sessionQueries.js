@@ -2,7 +2,7 @@ import { addDays } from '../dates.js';
 import { listWeeksInRange } from '../plan/lookup.js';
 import { findRecord } from '../records.js';
 import { isUnfinished } from './drafts.js';
-import { getWeeks } from './getWeeks.js';
+import { getWeek, getWeeks } from './getWeeks.js';
 import { getSessionLogId } from './logRecords.js';
 import { createDayRange, filterByRange } from './ranges.js';
 import { applyMove, getBaselineDate, listBaselineDrafts } from './stages/moves.js';
@@ -29,14 +29,20 @@ export function getSession(state, sessionId) {
   return date && listSessions(state, createDayRange(date)).find(({ id }) => id === sessionId);
 }
 
-/** Returns the next five unfinished sessions after today. */
-export function getUpNext(state, context) {
-  const tomorrow = addDays(context.today, 1);
+/** Returns the next five unfinished sessions after date. derivedWeeks are not derived again. */
+export function listNextSessions(state, date, derivedWeeks) {
+  const range = { fromDate: addDays(date, 1) };
   const sessions = [];
-  for (const week of listWeeksInRange(state.plan, { fromDate: tomorrow })) {
-    const fromDate = week.startDate > tomorrow ? week.startDate : tomorrow;
-    sessions.push(...listSessions(state, { fromDate, toDate: week.endDate }).filter(isUnfinished));
+  for (const { index, endDate } of listWeeksInRange(state.plan, range)) {
+    const week =
+      derivedWeeks.find((derivedWeek) => derivedWeek.index === index) ?? getWeek(state, endDate);
+    sessions.push(...filterByRange(week.sessions, range).filter(isUnfinished));
     if (sessions.length >= UP_NEXT_COUNT) break;
   }
   return sessions.slice(0, UP_NEXT_COUNT);
+}
+
+/** Returns the next five unfinished sessions after today. */
+export function getUpNext(state, context) {
+  return listNextSessions(state, context.today, []);
 }

@@ -10,7 +10,7 @@ import { getActivityDurationSec } from './activityFigures.js';
 import { createDayRange, prependDays } from './ranges.js';
 import { getCalibration, IMPROVEMENT_SIGNS, isAfterAnchor } from './thresholds.js';
 
-const CHANGE_NOTICE_DAYS = 7;
+export const CHANGE_NOTICE_DAYS = 7;
 const SUGGESTION_DAYS = 14;
 const MIN_RUN_DURATION_SEC = 30 * 60;
 const MIN_RIDE_DURATION_SEC = 20 * 60;

@@ -1,17 +1,18 @@
 // Derives the current thresholds. An anchor, `{ value, date, enteredAt }`, is the last value that
 // the athlete entered or tested; ratings of later zone 4 sessions move the threshold from there.
 import clamp from 'lodash/clamp.js';
+import dropWhile from 'lodash/dropWhile.js';
 import findLast from 'lodash/findLast.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
-import takeRightWhile from 'lodash/takeRightWhile.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
+import { countSecondsBetween } from '../dates.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
-import { filterRecords } from '../records.js';
+import { filterRecordsCached } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { calculateTestThreshold } from '../zones/thresholdTests.js';
-import { isTest } from './drafts.js';
 import { MAX_DATE, MIN_DATE } from './ranges.js';
 
 const THRESHOLD_ZONE = 4;
@@ -28,21 +29,25 @@ function isCalibrationLog(log) {
   return log.testResult || (log.snapshot?.zone === THRESHOLD_ZONE && log.feel);
 }
 
-// The history is read once for each version of the collection.
-const groupCalibrationLogs = memoizeByIdentity((logs) => {
-  const calibrationLogs = filterRecords({ logs }, 'logs', isCalibrationLog);
+const groupCalibrationLogs = memoizeByIdentity((calibrationLogs) => {
   const [tests, ratings] = partition(calibrationLogs, (log) => log.testResult);
   return { tests: groupBy(tests, 'sport'), ratings: groupBy(ratings, 'sport') };
 });
 
+/** Returns `{ tests, ratings }`. Each holds logs by sport, oldest first. */
+function getCalibrationLogs(state) {
+  return groupCalibrationLogs(filterRecordsCached(state, 'logs', isCalibrationLog));
+}
+
 /** Tells whether an event on date, recorded at instant, is later than anchor. */
 export function isAfterAnchor(date, instant, anchor) {
-  return date === anchor.date ? instant > anchor.enteredAt : date > anchor.date;
+  if (date !== anchor.date) return date > anchor.date;
+  return countSecondsBetween(anchor.enteredAt, instant) > 0;
 }
 
 /** Returns the anchor of the last test of sport that was logged before beforeDate, if any. */
 export function findTestAnchor(state, sport, beforeDate = MAX_DATE) {
-  const { tests } = groupCalibrationLogs(state.logs);
+  const { tests } = getCalibrationLogs(state);
   const test = findLast(tests[sport], (log) => log.date < beforeDate);
   if (!test) return undefined;
   const { value } = calculateTestThreshold(sport, test.testResult);
@@ -56,6 +61,14 @@ function getAnchor(state, sport, beforeDate) {
   return test && isAfterAnchor(test.date, test.enteredAt, entry) ? test : entry;
 }
 
+/** Returns the sport's rated zone 4 logs that are after anchor and before beforeDate. */
+function listRatedLogs(state, sport, anchor, beforeDate) {
+  const logs = getCalibrationLogs(state).ratings[sport] ?? [];
+  const findDateIndex = (date) => sortedIndexBy(logs, { date }, (log) => log.date);
+  const logsInRange = logs.slice(findDateIndex(anchor.date), findDateIndex(beforeDate));
+  return dropWhile(logsInRange, (log) => !isAfterAnchor(log.date, log.updatedAt, anchor));
+}
+
 /** Returns `{ log, direction }` for each rating that improves (1) or eases (-1) the threshold. */
 function listRatingSteps(ratedLogs) {
   const steps = [];
@@ -66,10 +79,7 @@ function listRatingSteps(ratedLogs) {
       steps.push({ log, direction: 1 });
       streakLength = 0;
     }
-    // A test is meant to feel very hard.
-    if (log.feel === VERY_HARD_FEEL && !isTest(log.snapshot)) {
-      steps.push({ log, direction: -1 });
-    }
+    if (log.feel === VERY_HARD_FEEL) steps.push({ log, direction: -1 });
   }
   return steps;
 }
@@ -86,12 +96,11 @@ function getDriftLimits(sport, anchorValue) {
  */
 export function getCalibration(state, sport, beforeDate = MAX_DATE) {
   const anchor = getAnchor(state, sport, beforeDate);
-  if (anchor.value === null)
+  if (anchor.value === null) {
     return { anchor, value: null, lastChange: null, isAtDriftLimit: false };
+  }
 
-  const ratedLogs = takeRightWhile(groupCalibrationLogs(state.logs).ratings[sport], (log) =>
-    isAfterAnchor(log.date, log.updatedAt, anchor),
-  ).filter((log) => log.date < beforeDate);
+  const ratedLogs = listRatedLogs(state, sport, anchor, beforeDate);
   const limits = getDriftLimits(sport, anchor.value);
   let { value } = anchor;
   let lastChange = null;

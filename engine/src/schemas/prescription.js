@@ -18,9 +18,9 @@ export const baselinePrescriptionSchema = z.object({
 
 /** A baseline prescription with the changes that adaptation can make. */
 export const prescriptionSchema = baselinePrescriptionSchema.extend({
-  // The workout gives way to its easy version.
+  // The workout is replaced by its easy version.
   maxZone: z.literal(2).optional(),
-  // Bricks only: the legs that give way to their easy version.
+  // Bricks only: the legs that are replaced by their easy version.
   easyLegs: z
     .array(z.enum(['bike', 'run']))
     .max(2)

@@ -8,8 +8,8 @@ import {
   createDayState,
   DATE,
   getDaySession,
-  importInTurn,
-  importTogether,
+  importEachActivity,
+  importBatch,
   listLinkedIds,
   listUnplannedIds,
 } from './builders.js';
@@ -28,9 +28,9 @@ function getBrick(state) {
 }
 
 for (const [order, state] of Object.entries({
-  together: importTogether(BRICK_STATE, RUN, RIDE),
-  'ride first': importInTurn(BRICK_STATE, RIDE, RUN),
-  'run first': importInTurn(BRICK_STATE, RUN, RIDE),
+  together: importBatch(BRICK_STATE, RUN, RIDE),
+  'ride first': importEachActivity(BRICK_STATE, RIDE, RUN),
+  'run first': importEachActivity(BRICK_STATE, RUN, RIDE),
 })) {
   test(`legs that arrive ${order} complete a brick and count once`, () => {
     assert.equal(getBrick(state).log.actualDurationMin, 120);
@@ -45,51 +45,48 @@ for (const [time, expectedStatus] of [
   ['09:10:01', 'planned'],
 ]) {
   test(`a ride from 07:00 to 08:40 and a run at ${time} leave a brick ${expectedStatus}`, () => {
-    assert.equal(
-      getBrick(importTogether(BRICK_STATE, RIDE, createRun(time))).status,
-      expectedStatus,
-    );
+    assert.equal(getBrick(importBatch(BRICK_STATE, RIDE, createRun(time))).status, expectedStatus);
   });
 }
 
 test('a ride alone does not complete a brick', () => {
-  assert.deepEqual(listUnplannedIds(importTogether(BRICK_STATE, RIDE)), [['health:ride']]);
+  assert.deepEqual(listUnplannedIds(importBatch(BRICK_STATE, RIDE)), [['health:ride']]);
 });
 
 test('legs under half of the planned duration do not complete a brick', () => {
-  const state = importTogether(createDayState({ brick: 245 }), RIDE, RUN);
+  const state = importBatch(createDayState({ brick: 245 }), RIDE, RUN);
   assert.equal(getBrick(state).status, 'planned');
 });
 
 test('a run after midnight completes the brick of the day before', () => {
   const ride = { ...RIDE, start: `${DATE}T22:15:00.000Z` };
   const run = createRun('00:05:00', { localDate: '2027-03-03' });
-  assert.equal(getBrick(importInTurn(BRICK_STATE, ride, run)).log.actualDurationMin, 120);
+  assert.equal(getBrick(importEachActivity(BRICK_STATE, ride, run)).log.actualDurationMin, 120);
 });
 
 test('a run that arrived first and completed a run session moves to the brick', () => {
-  const state = importInTurn(createDayState({ brick: 120, run: 30 }), RUN, RIDE);
+  const state = importEachActivity(createDayState({ brick: 120, run: 30 }), RUN, RIDE);
   assert.equal(getBrick(state).status, 'done');
   assert.equal(getDaySession(state, 'run').status, 'planned');
 });
 
 test('a brick inherits the rating of its first leg but not its typed distance', () => {
   const input = { logId: 'log:health:ride', feel: 4, distanceM: 45_000 };
-  const ratedState = updateLog(importTogether(BRICK_STATE, RIDE), input, CONTEXT);
-  const { log } = getBrick(importTogether(ratedState, RUN));
+  const ratedState = updateLog(importBatch(BRICK_STATE, RIDE), input, CONTEXT);
+  const { log } = getBrick(importBatch(ratedState, RUN));
   assert.deepEqual([log.feel, log.distanceM], [4, undefined]);
 });
 
 test('each leg joins a brick that the athlete logged as it arrives', () => {
   const input = { sessionId: `${DATE}:bike`, actualDurationMin: 120 };
-  const rideState = importTogether(logSession(BRICK_STATE, input, CONTEXT), RIDE);
+  const rideState = importBatch(logSession(BRICK_STATE, input, CONTEXT), RIDE);
   assert.deepEqual(listLinkedIds(getBrick(rideState).log), ['health:ride']);
-  const state = importTogether(rideState, RUN);
+  const state = importBatch(rideState, RUN);
   assert.deepEqual(listLinkedIds(getBrick(state).log), ['health:ride', 'health:run']);
 });
 
 test('unlinking one leg leaves the brick done by the other', () => {
-  const importedState = importTogether(BRICK_STATE, RIDE, RUN);
+  const importedState = importBatch(BRICK_STATE, RIDE, RUN);
   const state = unlinkActivity(importedState, { activityId: 'health:run' }, CONTEXT);
-  assert.deepEqual(listLinkedIds(getBrick(importTogether(state, RIDE, RUN)).log), ['health:ride']);
+  assert.deepEqual(listLinkedIds(getBrick(importBatch(state, RIDE, RUN)).log), ['health:ride']);
 });

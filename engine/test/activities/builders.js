@@ -36,12 +36,12 @@ export function createActivity(id, { time = '07:00:00', durationMin = 48, ...fie
   return { source, sourceId, sport: 'run', start, localDate, durationSec, ...fields };
 }
 
-export function importTogether(state, ...activities) {
+export function importBatch(state, ...activities) {
   return importActivities(state, activities, CONTEXT);
 }
 
-export function importInTurn(state, ...activities) {
-  return activities.reduce((nextState, activity) => importTogether(nextState, activity), state);
+export function importEachActivity(state, ...activities) {
+  return activities.reduce((nextState, activity) => importBatch(nextState, activity), state);
 }
 
 /** sport is the session's sport before substitution; a brick's is 'bike'. */

@@ -6,8 +6,8 @@ import {
   CONTEXT,
   createActivity,
   getDaySession,
-  importInTurn,
-  importTogether,
+  importEachActivity,
+  importBatch,
   listLinkedIds,
   listUnplannedIds,
   listUnplannedLogs,
@@ -25,25 +25,29 @@ function deleteRunLog(state) {
 
 for (const [kind, activity] of Object.entries({ matched: HEALTH_RUN, unmatched: HEALTH_RIDE })) {
   test(`importing a stored ${kind} activity again returns the same state`, () => {
-    const state = importTogether(RUN_STATE, activity);
-    assert.equal(importTogether(state, activity), state);
+    const state = importBatch(RUN_STATE, activity);
+    assert.equal(importBatch(state, activity), state);
   });
 }
 
 test('an id that a batch repeats is stored once', () => {
-  assert.equal(importTogether(RUN_STATE, HEALTH_RUN, HEALTH_RUN).activities.length, 1);
+  assert.equal(importBatch(RUN_STATE, HEALTH_RUN, HEALTH_RUN).activities.length, 1);
 });
 
 test('a later read adds an absent figure and changes no stored one', () => {
-  const state = importInTurn(RUN_STATE, HEALTH_RUN, { ...HEALTH_RUN, avgHr: 99, distanceM: 9000 });
+  const state = importEachActivity(RUN_STATE, HEALTH_RUN, {
+    ...HEALTH_RUN,
+    avgHr: 99,
+    distanceM: 9000,
+  });
   const { avgHr, distanceM } = getDaySession(state).log;
   assert.deepEqual([avgHr, distanceM], [151, 9000]);
 });
 
 for (const [order, state] of Object.entries({
-  together: importTogether(RUN_STATE, HEALTH_RUN, STRAVA_RUN),
-  'health first': importInTurn(RUN_STATE, HEALTH_RUN, STRAVA_RUN),
-  'Strava first': importInTurn(RUN_STATE, STRAVA_RUN, HEALTH_RUN),
+  together: importBatch(RUN_STATE, HEALTH_RUN, STRAVA_RUN),
+  'health first': importEachActivity(RUN_STATE, HEALTH_RUN, STRAVA_RUN),
+  'Strava first': importEachActivity(RUN_STATE, STRAVA_RUN, HEALTH_RUN),
 })) {
   test(`duplicates that arrive ${order} make one log with the figures of both`, () => {
     const { actualDurationMin, avgHr, distanceM } = getDaySession(state).log;
@@ -59,21 +63,21 @@ for (const [time, expectedIds] of [
   test(`rides of one source at 07:00:00 and ${time} make ${expectedIds.length} log(s)`, () => {
     const secondRide = createActivity('health:b', { sport: 'bike', time });
     assert.deepEqual(
-      listUnplannedIds(importInTurn(RUN_STATE, HEALTH_RIDE, secondRide)),
+      listUnplannedIds(importEachActivity(RUN_STATE, HEALTH_RIDE, secondRide)),
       expectedIds,
     );
   });
 }
 
 test('activities of different sports with one start are not duplicates', () => {
-  const state = importTogether(RUN_STATE, HEALTH_RIDE, STRAVA_RUN);
+  const state = importBatch(RUN_STATE, HEALTH_RIDE, STRAVA_RUN);
   assert.deepEqual(listLinkedIds(getDaySession(state).log), ['strava:1']);
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
 
 test('a false start does not keep the run that follows it from matching', () => {
   const falseStart = createActivity('health:a', { durationSec: 20 });
-  const state = importInTurn(
+  const state = importEachActivity(
     RUN_STATE,
     falseStart,
     createActivity('health:b', { time: '07:01:00' }),
@@ -84,25 +88,25 @@ test('a false start does not keep the run that follows it from matching', () => 
 
 test('an unplanned log keeps its rating when a duplicate arrives', () => {
   const input = { logId: 'log:health:a', feel: 5, rough: true };
-  const ratedState = updateLog(importTogether(RUN_STATE, HEALTH_RIDE), input, CONTEXT);
-  const state = importTogether(ratedState, { ...STRAVA_RUN, sport: 'bike' });
+  const ratedState = updateLog(importBatch(RUN_STATE, HEALTH_RIDE), input, CONTEXT);
+  const state = importBatch(ratedState, { ...STRAVA_RUN, sport: 'bike' });
   const ratings = listUnplannedLogs(state).map(({ feel, rough }) => ({ feel, rough }));
   assert.deepEqual(ratings, [{ feel: 5, rough: true }]);
 });
 
 test('a deleted activity is not imported again', () => {
-  const state = deleteRunLog(importTogether(RUN_STATE, HEALTH_RUN));
-  assert.equal(importTogether(state, HEALTH_RUN), state);
+  const state = deleteRunLog(importBatch(RUN_STATE, HEALTH_RUN));
+  assert.equal(importBatch(state, HEALTH_RUN), state);
 });
 
 test('the duplicate of a deleted activity is not imported', () => {
-  const state = importTogether(deleteRunLog(importTogether(RUN_STATE, HEALTH_RUN)), STRAVA_RUN);
+  const state = importBatch(deleteRunLog(importBatch(RUN_STATE, HEALTH_RUN)), STRAVA_RUN);
   assert.equal(getDaySession(state).status, 'planned');
   assert.deepEqual(listUnplannedIds(state), []);
 });
 
 test('another activity can complete a session whose log was deleted', () => {
-  const deletedState = deleteRunLog(importTogether(RUN_STATE, HEALTH_RUN));
-  const state = importTogether(deletedState, createActivity('health:b', { time: '18:00:00' }));
+  const deletedState = deleteRunLog(importBatch(RUN_STATE, HEALTH_RUN));
+  const state = importBatch(deletedState, createActivity('health:b', { time: '18:00:00' }));
   assert.deepEqual(listLinkedIds(getDaySession(state).log), ['health:b']);
 });

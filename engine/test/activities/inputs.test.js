@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { importActivities } from '../../src/index.js';
-import { CONTEXT, createActivity, importTogether, RUN_STATE } from './builders.js';
+import { CONTEXT, createActivity, importBatch, RUN_STATE } from './builders.js';
 
 function importRide(fields) {
   const ride = createActivity('health:a', { sport: 'bike', ...fields });
-  return importTogether(RUN_STATE, ride).activities[0];
+  return importBatch(RUN_STATE, ride).activities[0];
 }
 
 test('fractional figures are rounded', () => {
@@ -64,7 +64,7 @@ for (const [description, input] of Object.entries({
   'a date two days ahead': createActivity('health:b', { localDate: '2027-03-04' }),
 })) {
   test(`${description} is ignored without stopping the import`, () => {
-    const state = importTogether(RUN_STATE, input, createActivity('health:a'));
+    const state = importBatch(RUN_STATE, input, createActivity('health:a'));
     assert.deepEqual(
       state.activities.map(({ id }) => id),
       ['health:a'],

@@ -16,8 +16,8 @@ import {
   createDayState,
   DATE,
   getDaySession,
-  importInTurn,
-  importTogether,
+  importEachActivity,
+  importBatch,
   listLinkedIds,
   listUnplannedIds,
   listUnplannedLogs,
@@ -32,7 +32,7 @@ function logRun(fields) {
 }
 
 test('a 48-minute run completes a 45-minute run session', () => {
-  const session = getDaySession(importTogether(RUN_STATE, createActivity('health:a')));
+  const session = getDaySession(importBatch(RUN_STATE, createActivity('health:a')));
   assert.equal(session.status, 'done');
   assert.equal(session.log.actualDurationMin, 48);
 });
@@ -44,13 +44,13 @@ for (const [durationSec, expectedStatus] of [
   [4051, 'planned'],
 ]) {
   test(`a run of ${durationSec} s leaves a session of 2700 s ${expectedStatus}`, () => {
-    const state = importTogether(RUN_STATE, createActivity('health:a', { durationSec }));
+    const state = importBatch(RUN_STATE, createActivity('health:a', { durationSec }));
     assert.equal(getDaySession(state).status, expectedStatus);
   });
 }
 
 test('an activity of another sport becomes an unplanned log', () => {
-  const state = importTogether(RUN_STATE, createActivity('health:a', { sport: 'bike' }));
+  const state = importBatch(RUN_STATE, createActivity('health:a', { sport: 'bike' }));
   const [{ date, sport, actualDurationMin }] = listUnplannedLogs(state);
   assert.deepEqual([date, sport, actualDurationMin], [DATE, 'bike', 48]);
   assert.equal(getDaySession(state).status, 'planned');
@@ -58,30 +58,30 @@ test('an activity of another sport becomes an unplanned log', () => {
 
 test('localDate decides the day, not the UTC date of start', () => {
   const activity = createActivity('health:a', { start: '2027-03-02T20:30:00-05:00' });
-  assert.equal(getDaySession(importTogether(RUN_STATE, activity)).status, 'done');
+  assert.equal(getDaySession(importBatch(RUN_STATE, activity)).status, 'done');
 });
 
 test('a ride with 60 minutes moving and five hours elapsed completes a 60-minute session', () => {
   const fields = { sport: 'bike', durationMin: 300, movingDurationSec: 3600 };
-  const state = importTogether(createDayState({ bike: 60 }), createActivity('strava:1', fields));
+  const state = importBatch(createDayState({ bike: 60 }), createActivity('strava:1', fields));
   assert.equal(getDaySession(state, 'bike').log.actualDurationMin, 60);
 });
 
 test('a swim is matched on elapsed time, which includes its rests', () => {
   const fields = { sport: 'swim', durationMin: 60, movingDurationSec: 1500 };
-  const state = importTogether(createDayState({ swim: 60 }), createActivity('strava:1', fields));
+  const state = importBatch(createDayState({ swim: 60 }), createActivity('strava:1', fields));
   assert.equal(getDaySession(state, 'swim').log.actualDurationMin, 60);
 });
 
 test('the range follows the adapted duration of the session', () => {
   // 20 minutes are 44% of the planned 45, and 59% of the eased 34.
   const easedState = easeSession(RUN_STATE, { sessionId: RUN_SESSION_ID }, CONTEXT);
-  const state = importTogether(easedState, createActivity('health:a', { durationMin: 20 }));
+  const state = importBatch(easedState, createActivity('health:a', { durationMin: 20 }));
   assert.equal(getDaySession(state).status, 'done');
 });
 
 test('of several activities in a batch, the closest duration takes the session', () => {
-  const state = importTogether(
+  const state = importBatch(
     RUN_STATE,
     createActivity('health:a', { durationMin: 30 }),
     createActivity('health:b', { durationMin: 47, time: '18:00:00' }),
@@ -91,7 +91,7 @@ test('of several activities in a batch, the closest duration takes the session',
 });
 
 test('a later activity does not take a session that another one completed', () => {
-  const state = importInTurn(
+  const state = importEachActivity(
     RUN_STATE,
     createActivity('health:a', { durationMin: 30 }),
     createActivity('health:b', { durationMin: 47, time: '18:00:00' }),
@@ -100,7 +100,7 @@ test('a later activity does not take a session that another one completed', () =
 });
 
 test('of several sessions, an activity completes the one with the closest duration', () => {
-  const state = importTogether(
+  const state = importBatch(
     createDayState({ strength: 45, swim: 25 }, NO_POOL),
     createActivity('health:a', { sport: 'strength', durationMin: 28 }),
   );
@@ -109,7 +109,7 @@ test('of several sessions, an activity completes the one with the closest durati
 });
 
 test('at equal durations, strength completes a strength session before dryland', () => {
-  const state = importTogether(
+  const state = importBatch(
     createDayState({ swim: 30, strength: 30 }, NO_POOL),
     createActivity('health:a', { sport: 'strength', durationMin: 30 }),
   );
@@ -117,7 +117,7 @@ test('at equal durations, strength completes a strength session before dryland',
 });
 
 test('a real swim completes dryland even when it lasts twice as long', () => {
-  const state = importTogether(
+  const state = importBatch(
     createDayState({ swim: 30 }, NO_POOL),
     createActivity('health:a', { sport: 'swim', durationMin: 60 }),
   );
@@ -126,7 +126,7 @@ test('a real swim completes dryland even when it lasts twice as long', () => {
 
 test('a skipped session is not matched', () => {
   const skippedState = skipSession(RUN_STATE, { sessionId: RUN_SESSION_ID }, CONTEXT);
-  const state = importTogether(skippedState, createActivity('health:a'));
+  const state = importBatch(skippedState, createActivity('health:a'));
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
 
@@ -139,36 +139,36 @@ test('an activity uploaded 13 days late completes the session of its own date', 
 test('the next read matches an unplanned activity to a session that was moved to its day', () => {
   const activity = createActivity('health:a', { localDate: '2027-03-01' });
   const input = { sessionId: RUN_SESSION_ID, date: '2027-03-01' };
-  const movedState = moveSession(importTogether(RUN_STATE, activity), input, createTestContext());
-  const state = importTogether(movedState, activity);
+  const movedState = moveSession(importBatch(RUN_STATE, activity), input, createTestContext());
+  const state = importBatch(movedState, activity);
   assert.equal(getDaySession(state).status, 'done');
   assert.deepEqual(listUnplannedIds(state), []);
 });
 
 test('an activity adds its figures to a manual log without changing the stored log', () => {
   const loggedState = logRun({ actualDurationMin: 45, feel: 2 });
-  const state = importTogether(loggedState, createActivity('health:a', { avgHr: 151 }));
+  const state = importBatch(loggedState, createActivity('health:a', { avgHr: 151 }));
   assert.equal(state.logs, loggedState.logs);
   assert.equal(getDaySession(state).log.avgHr, 151);
 });
 
 test('an activity far above the plan joins a manual log of about its duration', () => {
   const activity = createActivity('health:a', { durationMin: 92 });
-  const state = importTogether(logRun({ actualDurationMin: 90 }), activity);
+  const state = importBatch(logRun({ actualDurationMin: 90 }), activity);
   assert.deepEqual(listLinkedIds(getDaySession(state).log), ['health:a']);
 });
 
 test('an activity joins an unplanned log that the athlete added', () => {
   const input = { date: DATE, sport: 'bike', actualDurationMin: 50 };
   const loggedState = addUnplannedLog(RUN_STATE, input, CONTEXT);
-  const state = importTogether(loggedState, createActivity('health:a', { sport: 'bike' }));
+  const state = importBatch(loggedState, createActivity('health:a', { sport: 'bike' }));
   assert.equal(state.logs, loggedState.logs);
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
 
 test('an imported log stores no figure and no health id', () => {
   const activity = createActivity('health:a', { distanceM: 9000, avgHr: 151 });
-  const [{ snapshot, ...log }] = importTogether(RUN_STATE, activity).logs;
+  const [{ snapshot, ...log }] = importBatch(RUN_STATE, activity).logs;
   assert.equal(snapshot.durationMin, 45);
   assert.deepEqual(log, {
     id: `log:${RUN_SESSION_ID}`,

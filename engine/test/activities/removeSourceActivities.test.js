@@ -7,7 +7,7 @@ import {
   createActivity,
   DATE,
   getDaySession,
-  importTogether,
+  importBatch,
   listUnplannedIds,
   listUnplannedLogs,
   RUN_SESSION_ID,
@@ -16,7 +16,7 @@ import {
 
 const RUN = createActivity('strava:1', { movingDurationSec: 2820, distanceM: 9000, avgHr: 151 });
 const RIDE = createActivity('strava:2', { sport: 'bike' });
-const IMPORTED_STATE = importTogether(RUN_STATE, RUN, RIDE);
+const IMPORTED_STATE = importBatch(RUN_STATE, RUN, RIDE);
 
 function removeStrava(state) {
   return removeSourceActivities(state, { source: 'strava' }, CONTEXT);
@@ -51,7 +51,7 @@ test('an unplanned log that the athlete rated stays', () => {
 });
 
 test('the health duplicate of a removed activity stays as an unplanned log', () => {
-  const mergedState = importTogether(IMPORTED_STATE, createActivity('health:a', { sport: 'bike' }));
+  const mergedState = importBatch(IMPORTED_STATE, createActivity('health:a', { sport: 'bike' }));
   assert.deepEqual(listUnplannedIds(removeStrava(mergedState)), [['health:a']]);
 });
 
@@ -61,17 +61,17 @@ test('a second removal returns the same state', () => {
 });
 
 test('removed activities are imported again after a reconnect', () => {
-  const state = importTogether(removeStrava(IMPORTED_STATE), RUN, RIDE);
+  const state = importBatch(removeStrava(IMPORTED_STATE), RUN, RIDE);
   assert.equal(getDaySession(state).log.distanceM, 9000);
   assert.deepEqual(listUnplannedIds(state), [['strava:2']]);
 });
 
 test('an activity that the athlete deleted stays deleted after a reconnect', () => {
   const state = removeStrava(deleteLog(IMPORTED_STATE, { logId: 'log:strava:2' }, CONTEXT));
-  assert.equal(importTogether(state, RIDE), state);
+  assert.equal(importBatch(state, RIDE), state);
 });
 
 test('an activity that the athlete unlinked stays unlinked after a reconnect', () => {
   const unlinkedState = unlinkActivity(IMPORTED_STATE, { activityId: 'strava:1' }, CONTEXT);
-  assert.equal(getDaySession(importTogether(removeStrava(unlinkedState), RUN)).status, 'planned');
+  assert.equal(getDaySession(importBatch(removeStrava(unlinkedState), RUN)).status, 'planned');
 });

@@ -14,6 +14,7 @@ import {
   logSession,
   RECORD_SCHEMAS,
   removeSourceActivities,
+  skipSession,
   unlinkActivity,
   updateLog,
 } from '../../src/index.js';
@@ -24,7 +25,7 @@ import {
   createActivity,
   createDayState,
   getDaySession,
-  importTogether,
+  importBatch,
   listLinkedIds,
   listUnplannedIds,
   RUN_SESSION_ID,
@@ -48,25 +49,25 @@ function pullRecords(state, remoteState) {
     const records = [...listSharedRecords(remoteState, name), ...state[name]];
     return [name, uniqBy(orderBy(records, 'updatedAt', 'desc'), 'id')];
   });
-  return importTogether({ ...state, ...Object.fromEntries(collections) });
+  return importBatch({ ...state, ...Object.fromEntries(collections) });
 }
 
 test('with nothing to merge, an empty import returns the same state', () => {
-  const state = importTogether(RUN_STATE, HEALTH_RUN, STRAVA_RUN);
-  assert.equal(importTogether(state), state);
+  const state = importBatch(RUN_STATE, HEALTH_RUN, STRAVA_RUN);
+  assert.equal(importBatch(state), state);
 });
 
 test('a synced Strava activity merges with its unplanned health duplicate', () => {
   const state = pullRecords(
-    importTogether(RUN_STATE, { ...HEALTH_RUN, sport: 'bike' }),
-    importTogether(RUN_STATE, { ...STRAVA_RUN, sport: 'bike' }),
+    importBatch(RUN_STATE, { ...HEALTH_RUN, sport: 'bike' }),
+    importBatch(RUN_STATE, { ...STRAVA_RUN, sport: 'bike' }),
   );
   assert.deepEqual(listUnplannedIds(state), [['health:a', 'strava:1']]);
 });
 
 test('a Strava activity joins the session that a health activity completed on another phone', () => {
-  const syncedState = pullRecords(RUN_STATE, importTogether(RUN_STATE, HEALTH_RUN));
-  const { log } = getDaySession(importTogether(syncedState, STRAVA_RUN));
+  const syncedState = pullRecords(RUN_STATE, importBatch(RUN_STATE, HEALTH_RUN));
+  const { log } = getDaySession(importBatch(syncedState, STRAVA_RUN));
   assert.deepEqual(listLinkedIds(log), ['strava:1']);
 });
 
@@ -74,23 +75,54 @@ test('an offline import does not overwrite a log that was typed on another phone
   const input = { sessionId: RUN_SESSION_ID, actualDurationMin: 45, feel: 2 };
   const state = pullRecords(
     logSession(RUN_STATE, input, CONTEXT),
-    importTogether(RUN_STATE, HEALTH_RUN),
+    importBatch(RUN_STATE, HEALTH_RUN),
   );
   assert.equal(getDaySession(state).log.feel, 2);
 });
 
 test('deleting a Strava activity deletes its health duplicate on another phone', () => {
   const input = { logId: `log:${RUN_SESSION_ID}` };
-  const remoteState = deleteLog(importTogether(RUN_STATE, STRAVA_RUN), input, CONTEXT);
-  const state = pullRecords(importTogether(RUN_STATE, HEALTH_RUN), remoteState);
+  const remoteState = deleteLog(importBatch(RUN_STATE, STRAVA_RUN), input, CONTEXT);
+  const state = pullRecords(importBatch(RUN_STATE, HEALTH_RUN), remoteState);
   assert.deepEqual(listRecords(state, 'activities'), []);
 });
 
 test('unlinking a Strava activity unlinks its health duplicate on another phone', () => {
   const input = { activityId: 'strava:1' };
-  const remoteState = unlinkActivity(importTogether(RUN_STATE, STRAVA_RUN), input, CONTEXT);
-  const state = pullRecords(importTogether(RUN_STATE, HEALTH_RUN), remoteState);
+  const remoteState = unlinkActivity(importBatch(RUN_STATE, STRAVA_RUN), input, CONTEXT);
+  const state = pullRecords(importBatch(RUN_STATE, HEALTH_RUN), remoteState);
   assert.deepEqual(listUnplannedIds(state), [['health:a', 'strava:1']]);
+});
+
+test('an activity that one phone matched and another left unplanned is shown once', () => {
+  const skippedState = skipSession(RUN_STATE, { sessionId: RUN_SESSION_ID }, CONTEXT);
+  const state = pullRecords(
+    importBatch(skippedState, STRAVA_RUN),
+    importBatch(RUN_STATE, STRAVA_RUN),
+  );
+  assert.deepEqual(listUnplannedIds(state), []);
+});
+
+/** Returns state after another phone, which has only the log of loggedState, deletes that log. */
+function pullLogDeletion(state, loggedState) {
+  const input = { logId: `log:${RUN_SESSION_ID}` };
+  return pullRecords(state, deleteLog({ ...loggedState, activities: [] }, input, CONTEXT));
+}
+
+test('an activity is matched again after another phone deletes a manual log of its session', () => {
+  const loggedState = logSession(
+    RUN_STATE,
+    { sessionId: RUN_SESSION_ID, actualDurationMin: 45 },
+    CONTEXT,
+  );
+  const state = pullLogDeletion(importBatch(RUN_STATE, HEALTH_RUN), loggedState);
+  assert.equal(getDaySession(importBatch(state, HEALTH_RUN)).log.actualDurationMin, 48);
+});
+
+test('a health activity stays hidden after another phone deletes the log that it created', () => {
+  const importedState = importBatch(RUN_STATE, HEALTH_RUN);
+  const state = pullLogDeletion(importedState, importedState);
+  assert.equal(importBatch(state, HEALTH_RUN), state);
 });
 
 const INITIAL_STATE = createDayState({ brick: 120, run: 30 });
@@ -113,7 +145,7 @@ function applyToRecord(command, collectionName, createInput) {
 }
 
 const OPERATIONS = {
-  import: (state, index) => importTogether(state, ACTIVITIES[index]),
+  import: (state, index) => importBatch(state, ACTIVITIES[index]),
   rate: applyToRecord(updateLog, 'logs', (logId) => ({ logId, feel: 3 })),
   delete: applyToRecord(deleteLog, 'logs', (logId) => ({ logId })),
   unlink: applyToRecord(unlinkActivity, 'activities', (activityId) => ({ activityId })),

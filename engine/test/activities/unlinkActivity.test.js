@@ -7,7 +7,7 @@ import {
   createActivity,
   DATE,
   getDaySession,
-  importTogether,
+  importBatch,
   listUnplannedIds,
   listUnplannedLogs,
   RUN_SESSION_ID,
@@ -17,7 +17,7 @@ import {
 const RUN = createActivity('health:a');
 const RIDE = createActivity('health:a', { sport: 'bike' });
 const DUPLICATE_RUN = createActivity('strava:1');
-const MATCHED_STATE = importTogether(RUN_STATE, RUN);
+const MATCHED_STATE = importBatch(RUN_STATE, RUN);
 
 function unlinkHealthActivity(state) {
   return unlinkActivity(state, { activityId: 'health:a' }, CONTEXT);
@@ -30,17 +30,17 @@ test('unlinking reopens the session and keeps the activity as an unplanned log',
 });
 
 test('unlinking an activity unlinks its duplicate', () => {
-  const state = unlinkHealthActivity(importTogether(MATCHED_STATE, DUPLICATE_RUN));
+  const state = unlinkHealthActivity(importBatch(MATCHED_STATE, DUPLICATE_RUN));
   assert.deepEqual(listUnplannedIds(state), [['health:a', 'strava:1']]);
 });
 
 test('an unlinked activity is not matched at the next read', () => {
   const state = unlinkHealthActivity(MATCHED_STATE);
-  assert.equal(importTogether(state, RUN), state);
+  assert.equal(importBatch(state, RUN), state);
 });
 
 test('a duplicate that arrives after unlinking is not matched', () => {
-  const state = importTogether(unlinkHealthActivity(MATCHED_STATE), DUPLICATE_RUN);
+  const state = importBatch(unlinkHealthActivity(MATCHED_STATE), DUPLICATE_RUN);
   assert.deepEqual(listUnplannedIds(state), [['health:a', 'strava:1']]);
 });
 
@@ -51,19 +51,19 @@ test('the rating of an imported session follows its unlinked activity', () => {
 
 test('a session that the athlete logged stays done after unlinking', () => {
   const input = { sessionId: RUN_SESSION_ID, actualDurationMin: 45 };
-  const state = unlinkHealthActivity(importTogether(logSession(RUN_STATE, input, CONTEXT), RUN));
+  const state = unlinkHealthActivity(importBatch(logSession(RUN_STATE, input, CONTEXT), RUN));
   assert.equal(getDaySession(state).log.actualDurationMin, 45);
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
 
 test('unlinking from an unplanned log that the athlete added leaves two logs', () => {
   const input = { date: DATE, sport: 'bike', actualDurationMin: 50 };
-  const mergedState = importTogether(addUnplannedLog(RUN_STATE, input, CONTEXT), RIDE);
+  const mergedState = importBatch(addUnplannedLog(RUN_STATE, input, CONTEXT), RIDE);
   assert.deepEqual(listUnplannedIds(unlinkHealthActivity(mergedState)), [[], ['health:a']]);
 });
 
 test('unlinking an unmatched activity returns the same state', () => {
-  const state = importTogether(RUN_STATE, RIDE);
+  const state = importBatch(RUN_STATE, RIDE);
   assert.equal(unlinkHealthActivity(state), state);
 });
 

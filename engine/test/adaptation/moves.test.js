@@ -54,6 +54,13 @@ test('the later of two moves wins, even at the same instant and with a lower id'
   assert.equal(getSession(state, RUN_ID).date, '2027-03-08');
 });
 
+test('the later of two moves wins when context.now has no milliseconds', () => {
+  const context = { ...TUESDAY_CONTEXT, now: '2027-03-02T08:00:00Z' };
+  const firstState = moveRun(FIXED_STATE, '2027-03-06', { ...context, createId: () => 'z' });
+  const state = moveRun(firstState, '2027-03-08', { ...context, createId: () => 'a' });
+  assert.equal(getSession(state, RUN_ID).date, '2027-03-08');
+});
+
 test('undoing the later of two moves returns to the earlier one', () => {
   const state = undoMove(moveRun(moveRun(FIXED_STATE, '2027-03-06'), '2027-03-08'), RUN_ID);
   assert.equal(getSession(state, RUN_ID).date, '2027-03-06');

@@ -1,4 +1,4 @@
-// A 24-week half-distance season, lived day by day. The athlete logs every session as it is shown.
+// A 24-week half-distance season, simulated day by day. The athlete logs every session as it is shown.
 import {
   addEquipmentOutage,
   addInjury,

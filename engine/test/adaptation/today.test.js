@@ -10,6 +10,7 @@ import {
   getWeeks,
   listSessions,
   skipSession,
+  undoReplan,
 } from '../../src/index.js';
 import { createTestContext, createTestState } from '../support/fixtures.js';
 import { addInjuries, FIXED_STATE, listNotices, logOnDate } from './fixedPlan.js';
@@ -80,6 +81,13 @@ test('getUpNext returns the next five sessions after today that are not skipped'
   ]);
 });
 
+test('listSessions reads a null bound as unlimited', () => {
+  assert.deepEqual(
+    listSessions(FIXED_STATE, { fromDate: null, toDate: null }),
+    listSessions(FIXED_STATE),
+  );
+});
+
 test('getUpNext looks past weeks of time off', () => {
   const state = createTimeOffState('2027-03-01', '2027-04-04');
   assert.equal(getUpNext(state, createTestContext())[0].id, '2027-04-05:swim');
@@ -143,5 +151,21 @@ test('an accepted replan is not offered again for weeks of the old plan', () => 
 test('acceptReplan is refused with no offer', () => {
   assert.throws(() => acceptReplan(FIXED_STATE, {}, createTestContext()), {
     code: 'replanNotOffered',
+  });
+});
+
+test('an accepted replan is announced until its first week begins', () => {
+  const countNotices = (date) => listNotices(REPLANNED_STATE, 'replanAccepted', date).length;
+  assert.deepEqual(['2027-03-15', '2027-03-21', '2027-03-22'].map(countNotices), [1, 1, 0]);
+});
+
+test('undoReplan restores the weeks of the plan', () => {
+  const state = undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-21'));
+  assert.deepEqual(state.plan.weeks, LOW_VOLUME_STATE.plan.weeks);
+});
+
+test('undoReplan is refused once the first replanned week has begun', () => {
+  assert.throws(() => undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-22')), {
+    code: 'replanNotUndoable',
   });
 });

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import {
   deleteRecords,
   filterRecords,
+  filterRecordsCached,
   findRecord,
   isLocalOnlyRecord,
   listAdjustmentsOfType,
@@ -45,6 +46,29 @@ test('filterRecords omits deleted records that satisfy the predicate', () => {
   assert.deepEqual(listIds(filterRecords(STATE, 'logs', (log) => log.date === '2027-03-02')), [
     'b',
   ]);
+});
+
+function isOnFirstDay(log) {
+  return log.date === '2027-03-01';
+}
+
+function filterAfterWrite(changedLog) {
+  const previousLogs = filterRecordsCached(STATE, 'logs', isOnFirstDay);
+  const state = saveRecords(STATE, 'logs', [changedLog], CONTEXT);
+  return { previousLogs, logs: filterRecordsCached(state, 'logs', isOnFirstDay) };
+}
+
+test('filterRecordsCached returns the same array after an unrelated write', () => {
+  const { previousLogs, logs } = filterAfterWrite({ id: 'new', date: '2027-03-09' });
+  assert.equal(logs, previousLogs);
+});
+
+test('filterRecordsCached includes a new record that satisfies the predicate', () => {
+  assert.deepEqual(listIds(filterAfterWrite({ id: 'new', date: '2027-03-01' }).logs), ['a', 'new']);
+});
+
+test('filterRecordsCached omits a record that no longer satisfies the predicate', () => {
+  assert.deepEqual(filterAfterWrite({ id: 'a', date: '2027-03-09' }).logs, []);
 });
 
 test('listRecordsInRange includes both ends', () => {
@@ -90,6 +114,11 @@ test('saveRecords returns the same state for no records', () => {
 
 test('saveRecords raises updatedAt even when the clock is behind', () => {
   const state = saveRecords(STATE, 'logs', [STATE.logs[0]], { now: '2027-01-01T00:00:00.000Z' });
+  assert.equal(findRecord(state, 'logs', 'c').updatedAt, '2027-03-05T08:00:00.001Z');
+});
+
+test('saveRecords compares an instant with an offset by time', () => {
+  const state = saveRecords(STATE, 'logs', [STATE.logs[0]], { now: '2027-03-05T09:00:00+02:00' });
   assert.equal(findRecord(state, 'logs', 'c').updatedAt, '2027-03-05T08:00:00.001Z');
 });
 

@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy.js';
 import { CommandError, parseInput } from '../../errors.js';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { hasReason } from '../drafts.js';
-import { getWeeks } from '../getWeeks.js';
+import { getWeek } from '../getWeeks.js';
 import { listInjuryPeriods } from '../periods.js';
 import { createDayRange } from '../ranges.js';
 import {
@@ -23,10 +23,6 @@ const REFUSAL_CODES_BY_PHASE = { recovery: 'recoveryWeek', taper: 'taperWeek' };
 function createRefusal(code, session, details) {
   const message = `Session ${session.id} cannot be made harder (${code})`;
   return new CommandError(code, message, { sessionId: session.id, ...details });
-}
-
-function getWeek(state, date) {
-  return getWeeks(state, createDayRange(date))[0];
 }
 
 /** A replacement has another sport, so the planned sport is read from the end of its id. */
@@ -54,7 +50,7 @@ function listTrimCandidates(week, harderSession, context) {
   return [...orderBy(easySessions, ['isLong', 'durationMin'], ['asc', 'desc']), harderSession];
 }
 
-/** Returns the least trim that removes excessLoad, or else the most that the session can give. */
+/** Returns the least trim that removes excessLoad, or else the session's maximum trim. */
 function calculateTrim({ prescription, durationMin, load, hardMin }, excessLoad) {
   const maxTrimMin = Math.min(durationMin * MAX_TRIM_SHARE, durationMin - MIN_TRIMMED_DURATION_MIN);
   let trim = { trimMin: 0, removedLoad: 0 };

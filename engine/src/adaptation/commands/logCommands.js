@@ -11,10 +11,12 @@ import {
   applyLogChanges,
   createSessionLog,
   createUnplannedLog,
+  ENTERED_FIELDS,
+  FIGURE_FIELDS,
   getLogThresholds,
   getSessionLogId,
 } from '../logRecords.js';
-import { listLinkedActivities, MEASUREMENT_FIELDS, resolveLog } from '../resolvedLogs.js';
+import { listLinkedActivities, resolveLog } from '../resolvedLogs.js';
 import { getThresholds } from '../thresholds.js';
 import {
   assertDuration,
@@ -25,8 +27,6 @@ import {
 import { requireRecord } from './requireRecord.js';
 import { requireSession } from './sessionAdjustments.js';
 
-const FIGURE_FIELDS = ['actualDurationMin', ...MEASUREMENT_FIELDS];
-export const ENTERED_FIELDS = [...FIGURE_FIELDS, 'feel', 'rough', 'testResult'];
 const UNPLANNED_FIELDS = ['date', 'sport'];
 const SPEED_FIELDS = ['sport', 'actualDurationMin', 'distanceM'];
 

@@ -39,7 +39,7 @@ function findSwappedSession(state, session, daySessions, context) {
   ])[0];
 }
 
-/** No session in fixedSessionIds is swapped. */
+/** Returns `{ date, swappedSession }` for each valid date. fixedSessionIds are never swapped. */
 function listSessionMoves(state, session, context, fixedSessionIds = []) {
   const range = widenRange(createDayRange(getBaselineDate(session.id)), MAX_MOVE_DAYS);
   const sessions = listSessions(state, range).filter(({ status }) => status !== 'skipped');

@@ -1,8 +1,8 @@
-// What the commands that adjust one session share.
+// Input schema, guards and storage for the commands that adjust one session.
 import max from 'lodash/max.js';
 import * as z from 'zod';
 
-import { addMilliseconds } from '../../dates.js';
+import { addMilliseconds, normalizeInstant } from '../../dates.js';
 import { CommandError } from '../../errors.js';
 import { listRecordsInRange, omitAbsentFields, saveRecords } from '../../records.js';
 import { idSchema } from '../../schemas/fields.js';
@@ -37,7 +37,7 @@ function getNextCreatedAt(state, sessionId, context) {
   const laterInstants = listRecordsInRange(state, 'adjustments', range)
     .filter((adjustment) => adjustment.sessionId === sessionId)
     .map((adjustment) => addMilliseconds(adjustment.createdAt, 1));
-  return max([context.now, ...laterInstants]);
+  return max([normalizeInstant(context.now), ...laterInstants]);
 }
 
 /** Stores an adjustment for each of changes, `{ type, sessionId, groupId?, ...fields }`. */

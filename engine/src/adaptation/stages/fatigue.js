@@ -9,7 +9,7 @@ import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
 import { includesDate } from '../periods.js';
 
 export const ROUGH_EASING_DAYS = 3;
-const OVERLOAD_EASING_DAYS = 2;
+export const OVERLOAD_EASING_DAYS = 2;
 const MIN_OVERLOAD_RATIO = 1.5;
 const MIN_OVERLOAD_POINTS = 40;
 
@@ -28,7 +28,7 @@ function createOverloadPeriod(date) {
   return createEasingPeriod(date, OVERLOAD_EASING_DAYS, { code: 'overload', cause });
 }
 
-// A skipped session counts as planned, so that training in its place is no overload.
+// A skipped session counts as planned, so that a workout done instead of it is not an overload.
 function isOverload(dayLogs, unloggedDayDrafts = []) {
   const prescriptions = [
     ...dayLogs.filter((log) => log.snapshot).map((log) => log.snapshot),

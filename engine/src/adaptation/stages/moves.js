@@ -11,7 +11,7 @@ import { listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
 import { compareByDate, filterByRange, widenRange } from '../ranges.js';
 
-/** The farthest that a session can be from its baseline date, however often it moves. */
+/** The most days between a session's date and its baseline date, after any number of moves. */
 export const MAX_MOVE_DAYS = 7;
 
 export function getBaselineDate(sessionId) {

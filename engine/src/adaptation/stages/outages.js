@@ -1,7 +1,7 @@
 // Stage: fits each session to the equipment of its date, which an outage reduces.
+import min from 'lodash/min.js';
 import upperFirst from 'lodash/upperFirst.js';
 
-import { addDays } from '../../dates.js';
 import { formatDayMonth } from '../../format.js';
 import { getSchedulePeriod } from '../../plan/lookup.js';
 import { createOpenWaterPrescription } from '../../workouts/replacements.js';
@@ -16,7 +16,8 @@ import {
   setPrescription,
 } from '../drafts.js';
 import { includesDate, listPeriods, mergePeriods } from '../periods.js';
-import { createDayRange, filterByRange } from '../ranges.js';
+import { MIN_DATE, widenRange } from '../ranges.js';
+import { listBaselineDrafts, MAX_MOVE_DAYS } from './moves.js';
 
 const EQUIPMENT_TEXTS = {
   pool: 'pool',
@@ -39,13 +40,6 @@ export function getAvailableEquipment(plan, outages, date) {
       includesDate(outage, date) ? { ...equipment, [outage.equipment]: false } : equipment,
     getSchedulePeriod(plan, date).equipment,
   );
-}
-
-/** Substitutes rotate from the first day of an outage, so a range must include that day. */
-export function includeOutageStart(state, range) {
-  const previousDay = createDayRange(addDays(range.fromDate, -1));
-  const [outage] = listPeriods(state, 'equipmentOutage', previousDay);
-  return outage ? includeOutageStart(state, { ...range, fromDate: outage.startDate }) : range;
 }
 
 /** Returns the outage that changed what the session is, or where it takes place. */
@@ -81,7 +75,7 @@ function substituteDraft(plannedDraft, plan, outages, rotation) {
   return addReason(draft, 'outage', text);
 }
 
-/** Tells whether a draft is dryland work in the place of a swim, with open water at hand. */
+/** Tells whether a draft is dryland work that replaces a swim, with open water available. */
 export function canSwimInOpenWater({ sport, prescription, equipment }) {
   return sport === 'dryland' && Boolean(prescription.replacedTemplateId) && equipment.openWater;
 }
@@ -95,30 +89,42 @@ function applyOpenWater(draft) {
   return markApplied(addReason(swimDraft, 'openWater', text), adjustments);
 }
 
-/** `drafts` cover includeOutageStart(range); the result covers range. */
-export function applyOutages(drafts, state, range) {
-  const { plan } = state;
-  const outages = listPeriods(state, 'equipmentOutage', includeOutageStart(state, range));
-  const mergedOutages = mergePeriods(outages);
-  // By outage and sport: the templates used so far, so that none follows itself.
-  const usedTemplateIds = {};
-
-  const equippedDrafts = drafts.map((plannedDraft) => {
-    const { date, sport } = plannedDraft;
-    const period = mergedOutages.find((merged) => includesDate(merged, date));
-    if (!period) {
-      // A moved session may have been planned with other equipment.
-      const isMoved = hasReason(plannedDraft, 'move');
-      return isMoved ? substituteDraft(plannedDraft, plan, []) : plannedDraft;
-    }
-    const templateIds = (usedTemplateIds[`${period.startDate} ${sport}`] ??= []);
+/**
+ * Returns `[sessionId, rotation]` for the sessions of an outage period up to toDate, so that no
+ * substitute template is used twice in a row. It reads the baseline, so a move changes no rotation.
+ */
+function listRotationEntries(state, outages, period, toDate) {
+  const range = { fromDate: period.startDate, toDate: min([period.endDate, toDate]) };
+  const templateIdsBySport = {};
+  return listBaselineDrafts(state, range).map(({ id, date, sport, prescription }) => {
+    const templateIds = (templateIdsBySport[sport] ??= []);
     const rotation = {
       rotationIndex: templateIds.length,
       excludedTemplateIds: templateIds.slice(-1),
     };
-    const draft = substituteDraft(plannedDraft, plan, outages, rotation);
-    templateIds.push(draft.prescription.templateId);
-    return draft;
+    const equipment = getAvailableEquipment(state.plan, outages, date);
+    templateIds.push(substituteEquipment(prescription, equipment, rotation).templateId);
+    return [id, rotation];
   });
-  return filterByRange(equippedDrafts, range).map(applyOpenWater);
+}
+
+function getRotationsBySessionId(state, range) {
+  const { fromDate, toDate } = widenRange(range, MAX_MOVE_DAYS);
+  const outages = listPeriods(state, 'equipmentOutage', { fromDate: MIN_DATE, toDate });
+  const periods = mergePeriods(outages).filter((period) => period.endDate >= fromDate);
+  return Object.fromEntries(
+    periods.flatMap((period) => listRotationEntries(state, outages, period, toDate)),
+  );
+}
+
+export function applyOutages(drafts, state, range) {
+  const outages = listPeriods(state, 'equipmentOutage', range);
+  const rotations = outages.length > 0 ? getRotationsBySessionId(state, range) : {};
+  const substitutedDrafts = drafts.map((draft) => {
+    // A moved session may have been planned with other equipment.
+    const isAffected =
+      hasReason(draft, 'move') || outages.some((outage) => includesDate(outage, draft.date));
+    return isAffected ? substituteDraft(draft, state.plan, outages, rotations[draft.id]) : draft;
+  });
+  return substitutedDrafts.map(applyOpenWater);
 }

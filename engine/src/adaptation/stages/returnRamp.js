@@ -25,7 +25,7 @@ const EASY_WEEK = { ...FIRST_WEEK, factor: 0.75 };
 const SECOND_WEEK = { code: 'returnRamp', cause: 'your second week back', factor: 0.75 };
 
 const SHORT_RAMP = [EASY_WEEK];
-export const LONG_RAMP = [HALF_WEEK, SECOND_WEEK];
+const LONG_RAMP = [HALF_WEEK, SECOND_WEEK];
 const EASINGS_BY_PRECEDENCE = [HALF_WEEK, EASY_WEEK, SECOND_WEEK];
 
 // Earlier days cannot change which ramp applies.
@@ -56,7 +56,7 @@ function listAbsences(plan, { timeOffPeriods, injuries, outages }, sport) {
 }
 
 /** Returns the period of the seven days that start weekIndex weeks after the return. */
-export function getReturnWeek(absence, weekIndex) {
+function getReturnWeek(absence, weekIndex) {
   return {
     startDate: addDays(absence.endDate, weekIndex * DAYS_PER_WEEK + 1),
     endDate: addDays(absence.endDate, (weekIndex + 1) * DAYS_PER_WEEK),
@@ -68,7 +68,7 @@ function listRampWeeks(absence) {
   return ramp.map((easing, weekIndex) => ({ easing, ...getReturnWeek(absence, weekIndex) }));
 }
 
-/** Where the ramps of two absences overlap, the more cautious one applies. */
+/** Where the ramps of two absences overlap, the greater reduction applies. */
 function findRampEasing(rampWeeks, date) {
   const easings = rampWeeks.filter((week) => includesDate(week, date)).map((week) => week.easing);
   return EASINGS_BY_PRECEDENCE.find((easing) => easings.includes(easing));

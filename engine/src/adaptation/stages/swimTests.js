@@ -1,6 +1,6 @@
 // Stage: sizes the swims after a logged swim test for the CSS that the test measured.
+import { countDaysBetween } from '../../dates.js';
 import { formatDayMonth } from '../../format.js';
-import { findWeek } from '../../plan/lookup.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import {
   addReason,
@@ -9,13 +9,14 @@ import {
   mapRemainingDrafts,
   updatePrescription,
 } from '../drafts.js';
+import { CHANGE_NOTICE_DAYS } from '../thresholdNotices.js';
 import { findTestAnchor, isAfterAnchor } from '../thresholds.js';
 
-/** The weeks after a later entry in the profile are already sized for that entry. */
-function isSuperseded(test, { profile, plan }, date) {
+/** Tells whether the baseline of date is sized for a CSS that the athlete entered after test. */
+function isSuperseded(test, profile, date) {
   const entry = profile.thresholdEntries.swim;
   if (!entry || isAfterAnchor(test.date, test.enteredAt, entry)) return false;
-  return findWeek(plan, date).startDate > entry.date;
+  return date >= entry.date;
 }
 
 /** A test or a race-distance swim keeps its distance, so a slower swimmer gets more time for it. */
@@ -28,14 +29,15 @@ function resizeSwim(draft, test) {
     draft.status === 'planned' &&
     requiredMin > Math.max(prescription.durationMin, getMinDurationMin(prescription)) &&
     requiredMin <= MAX_SWIM_DURATION_MIN;
-  if (!needsMoreTime) {
-    const text = `Distances follow ${testText}`;
-    return addReason(updatePrescription(draft, { swimPaceSec }), 'swimTest', text);
+  if (needsMoreTime) {
+    const cause = `the distance takes longer at the pace of ${testText}`;
+    const text = describeDurationChange(prescription.durationMin, requiredMin, { cause });
+    const longerDraft = updatePrescription(draft, { swimPaceSec, durationMin: requiredMin });
+    return addReason(longerDraft, 'swimTest', text);
   }
-  const cause = `the distance takes longer at the pace of ${testText}`;
-  const text = describeDurationChange(prescription.durationMin, requiredMin, { cause });
-  const longerDraft = updatePrescription(draft, { swimPaceSec, durationMin: requiredMin });
-  return addReason(longerDraft, 'swimTest', text);
+  const resizedDraft = updatePrescription(draft, { swimPaceSec });
+  if (countDaysBetween(test.date, draft.date) > CHANGE_NOTICE_DAYS) return resizedDraft;
+  return addReason(resizedDraft, 'swimTest', `Distances follow ${testText}`);
 }
 
 export function applySwimTests(drafts, state) {
@@ -43,7 +45,7 @@ export function applySwimTests(drafts, state) {
   return mapRemainingDrafts(drafts, (draft) => {
     if (draft.sport !== 'swim') return draft;
     const test = findTestAnchor(state, 'swim', draft.date);
-    if (!test || isSuperseded(test, state, draft.date)) return draft;
+    if (!test || isSuperseded(test, state.profile, draft.date)) return draft;
     return test.value === draft.prescription.swimPaceSec ? draft : resizeSwim(draft, test);
   });
 }
