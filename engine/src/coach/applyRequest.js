@@ -8,11 +8,12 @@ import {
 } from '../adaptation/commands/sessionCommands.js';
 import { isUnfinished } from '../adaptation/drafts.js';
 import { listSessions } from '../adaptation/sessionQueries.js';
-import { addDays } from '../dates.js';
+import { addDays, getWeekday } from '../dates.js';
 import { CommandError } from '../errors.js';
 
 /** How far ahead a request without a date looks for its session. */
-export const SEARCH_DAY_COUNT = 14;
+const SEARCH_DAY_COUNT = 14;
+const WEEKEND_WEEKDAYS = [6, 0];
 
 const COMMANDS_BY_TYPE = {
   easier: easeSession,
@@ -30,17 +31,19 @@ const SESSION_SPORTS_BY_NAMED_SPORT = {
 };
 
 /** Returns the unfinished sessions that a request is about, or throws `noMatchingSession`. */
-function requireSessions(state, request, context) {
-  const { type, sport } = request;
+export function requireSessions(state, request, context) {
+  const { type, sport, isWeekend } = request;
   const isLong = request.isLong || (type === 'shortenLong' && !request.date);
   // "My long ride" and "move my swim" mean the next one. Any other request means today.
-  const meansNextSession = !request.date && (isLong || (type === 'move' && Boolean(sport)));
+  const meansNextSession =
+    !request.date && (isLong || isWeekend || (type === 'move' && Boolean(sport)));
   const fromDate = request.date ?? context.today;
   const toDate = addDays(fromDate, meansNextSession ? SEARCH_DAY_COUNT : 0);
   const sessions = listSessions(state, { fromDate, toDate })
     .filter(isUnfinished)
     .filter((session) => !sport || SESSION_SPORTS_BY_NAMED_SPORT[sport].includes(session.sport))
-    .filter((session) => !isLong || session.isLong);
+    .filter((session) => !isLong || session.isLong)
+    .filter((session) => !isWeekend || WEEKEND_WEEKDAYS.includes(getWeekday(session.date)));
 
   if (sessions.length === 0) {
     const message = `No unfinished session from ${fromDate} to ${toDate} matches ${JSON.stringify(request)}`;
@@ -51,14 +54,14 @@ function requireSessions(state, request, context) {
 }
 
 /**
- * Returns the state after request, with its adjustments under groupId. Of two sessions, one may
- * accept a change that the other refuses; the refusal is thrown only when nothing changes.
+ * Returns the state after request is applied to sessions, with its adjustments under groupId. One
+ * session may accept a change that another refuses, so a refusal is thrown only if nothing changes.
  */
-export function applyRequest(state, { request, groupId }, context) {
+export function applyRequest(state, { request, sessions, groupId }, context) {
   const runCommand = COMMANDS_BY_TYPE[request.type];
   const refusals = [];
   let changedState = state;
-  for (const session of requireSessions(state, request, context)) {
+  for (const session of sessions) {
     try {
       const input = { sessionId: session.id, date: request.toDate, groupId };
       changedState = runCommand(changedState, input, context);

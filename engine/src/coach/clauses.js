@@ -6,6 +6,8 @@ import { normalizeWord } from './spelling.js';
 const REPLACEMENTS = [
   [/['’‘`´ʼ]/g, ''],
   [/-+>|→/g, ' to '],
+  // 5/3 is 5 March or 3 May, according to the country. The marker makes it unsupported.
+  [/(?<!zones? |by |to )\b(?!10\/10)(\d\d?\/\d\d?|\d{4}-\d\d-\d\d)\b/g, 'numericdate'],
   // A dash, a line break or an emoji ends a clause.
   [/\s-+\s|[–—…\n\uD800-\uDBFF]/g, ','],
   [/[^a-z0-9,.;!?]+/g, ' '],
@@ -23,20 +25,28 @@ const REPLACEMENTS = [
   [/\bwanna\b/g, 'want to'],
   [/\bwouldnt mind\b/g, 'want'],
   [/\b(rather|prefer) (you didnt|not to|to not|not)\b/g, 'dont want to'],
-  [/\b(tom+or+ow|tom+or+o|tmrw?|tmw|tomo|tomoz|2mor+ow?)s?\b/g, 'tomorrow'],
+  [/\b(tom+or+o?w?|tmrw?|tmw|tomo|tomoz|2mor+ow?)s?\b/g, 'tomorrow'],
   [/\b(today|2day|tdy|tonight|tonite|this (morning|afternoon|arvo|evening))s?\b/g, 'today'],
   // Idioms that would otherwise name a sport.
   [/\b(run ?down|running on (empty|fumes))\b/g, 'tired'],
   [/\b(running (late|behind)|(run|running) (out of|short on) time)\b/g, 'short on time'],
-  // A cause names another session than the request does.
-  [
-    /\b(from|after) (yesterdays?|last nights?|(the|my|that|\w+days)( long| big| hard)?) (swim|ride|run|brick|session|workout)\b/g,
-    '',
-  ],
+  // Words that would otherwise name a weekday or the long session.
+  [/\b((i|ive|been) sat|the sun)\b/g, ''],
+  [/(^ ?|\b(a|such|another) )(long|big) day\b|\b(long|big) day at\b/g, 'busy day'],
+  // "Since" would otherwise start a clause that names the day's next occurrence.
+  [/\bsince (?=(last )?\w+day\b|the weekend)/g, 'after '],
+  // Compounds that would otherwise name two sports.
+  [/\bgym (bike|pool)\b|\b(brick) run\b/g, '$1$2'],
+  [/\blong (ride|run|bike) (or )?(ride|run|bike)\b/g, 'long session'],
+  // "But" would otherwise end the clause.
+  [/\b(everything|all|anything) but\b/g, '$1 except'],
 ];
 
-const CLAUSE_SEPARATOR =
-  /[,.;!?]|\b(?:but|because|since|though|so(?= (?:can|could|lets|i|im|make|skip|move|bring|push|cut|shorten)\b))\b/;
+const CLAUSE_START =
+  '(?:can|cant|could|lets|i|im|ill|no|make|keep|skip|cancel|move|bring|push|pick|cut|shorten|(?:\\w+ ){1,3}(?:is|are))';
+const CLAUSE_SEPARATOR = new RegExp(
+  `[,.;!?]|\\b(?:but|because|since|though|(?:so|and|then)(?= ${CLAUSE_START}\\b))\\b`,
+);
 
 const QUESTION_START =
   /^(why|whats?|whens?|wheres?|which|who|hows?|is|are|was|were|am i|does|did|do (i|you|we)|have i|has|should (i|we|today|my|the|it)|(will|would)(?! (you|u|like|love|prefer|rather|be|appreciate|have|need|skip)\b)|(can you |could you )?(explain|tell me|show me)|if i (skip|miss|move))\b/;

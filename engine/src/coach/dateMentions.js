@@ -1,6 +1,8 @@
 // Finds the days that a request names.
 import { addDays, DAYS_PER_WEEK, getWeekdayName, listDates } from '../dates.js';
 import { formatDayMonth } from '../format.js';
+import { createPhrasePattern } from './patterns.js';
+import { SESSION_NOUN } from './sessionWords.js';
 
 const MAX_NAMED_DAY_COUNT = 14;
 const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1, 'day after tomorrow': 2 };
@@ -16,10 +18,16 @@ export const DAY_NAME = `(${Object.keys(DAY_OFFSETS).join('|')}|(?:${WEEKDAY} (?
 const DESTINATION_PREPOSITIONS = ['to', 'until', 'til', 'till', 'onto', 'into', 'with'];
 const PREPOSITION = `(${DESTINATION_PREPOSITIONS.join('|')}|from|instead of|rather than|not)`;
 const MENTION_PATTERN = new RegExp(
-  `\\b(?:${PREPOSITION} (?:the |this |next |coming )*)?${DAY_NAME}s?\\b`,
+  `\\b(?:${PREPOSITION} (?:the |this |coming )*)?(next )?${DAY_NAME}s?( (?:long )?${SESSION_NOUN})?\\b`,
   'g',
 );
 const DAY_SHIFT_PATTERN = /\b(a couple of|a|one|two|three|four|\d) days?\b(?! off)/;
+
+/** Dates and periods that listDateMentions would ignore or misread. */
+export const UNSUPPORTED_DATE_PATTERN = createPhrasePattern(
+  `(next|last|following) week(end)?s?|week (after|from)|last ${WEEKDAY}s?`,
+  `day (before|after) (the|my|${WEEKDAY})|day before (yesterday|tomorrow)`,
+);
 
 /** Tells whether dayName, such as "fri", "5th" or "march 5", describes date. */
 function describesDate(dayName, date) {
@@ -31,53 +39,60 @@ function describesDate(dayName, date) {
     .startsWith(`${Number(namedDay)} ${namedMonth}`);
 }
 
-function resolveDayName(dayName, today) {
+/** On a Monday, "Monday" is today and "next Monday" is a week later. */
+function resolveDayName(dayName, isNext, today) {
   if (dayName in DAY_OFFSETS) return addDays(today, DAY_OFFSETS[dayName]);
-  const dates = listDates(today, addDays(today, MAX_NAMED_DAY_COUNT));
+  const dates = listDates(addDays(today, isNext ? 1 : 0), addDays(today, MAX_NAMED_DAY_COUNT));
   return dates.find((date) => describesDate(dayName, date));
 }
 
 /**
- * Returns `{ date, dayName, preposition }` for each day in text. `date` is the day's next
- * occurrence, and is undefined when that is more than two weeks away.
+ * Returns `{ text, date, dayName, preposition, namesSession }` for each day in clause. `date` is the
+ * day's next occurrence, and is undefined when that is more than two weeks away.
  */
-export function listDateMentions(text, today) {
-  return [...text.matchAll(MENTION_PATTERN)].map(([, preposition, dayName]) => ({
-    date: resolveDayName(dayName, today),
+export function listDateMentions(clause, today) {
+  return [...clause.matchAll(MENTION_PATTERN)].map(([text, preposition, next, dayName, noun]) => ({
+    text,
+    date: resolveDayName(dayName, Boolean(next), today),
     dayName,
     preposition,
+    namesSession: Boolean(noun),
   }));
 }
 
-function isMarkedAsDestination({ preposition }) {
-  return DESTINATION_PREPOSITIONS.includes(preposition);
-}
-
-function parseDayShift(text) {
-  const countText = DAY_SHIFT_PATTERN.exec(text)?.[1];
-  if (!countText) return 0;
+function parseDayShift(clause) {
+  const [text, countText] = DAY_SHIFT_PATTERN.exec(clause) ?? [];
+  if (!text) return undefined;
   const dayCount = NUMBER_WORDS[countText] ?? Number(countText);
-  return /\b(earlier|sooner|forward)\b/.test(text) ? -dayCount : dayCount;
+  return { text, dayShift: /\b(earlier|sooner|forward)\b/.test(clause) ? -dayCount : dayCount };
 }
 
-/** Returns `{ date?, toDate }` for a move, or null when text names no destination. */
-export function parseMoveDates(text, today) {
-  const mentions = listDateMentions(text, today);
-  const markedDestination = mentions.findLast(isMarkedAsDestination);
-  const dayShift = parseDayShift(text);
-  if (!markedDestination && dayShift !== 0) {
-    const date = mentions[0]?.date ?? today;
-    return { date, toDate: addDays(date, dayShift) };
-  }
+/** Friday is the destination in "do the ride on Friday", but not in "move Friday's ride". */
+function isUnmarkedDestination({ preposition, dayName, namesSession }) {
+  return !preposition && !namesSession && dayName !== 'today';
+}
 
-  const destination =
-    markedDestination ??
-    mentions.findLast(({ preposition, dayName }) => !preposition && dayName !== 'today');
-  if (!destination) return null;
-  const date = mentions.find(
-    (mention) => mention.dayName !== destination.dayName && !isMarkedAsDestination(mention),
-  )?.date;
+/** Returns the destination of a move in clause, if any: a date mention or `{ text, dayShift }`. */
+export function findDestination(clause, today) {
+  const mentions = listDateMentions(clause, today);
+  return (
+    mentions.findLast(({ preposition }) => DESTINATION_PREPOSITIONS.includes(preposition)) ??
+    parseDayShift(clause) ??
+    mentions.findLast(isUnmarkedDestination)
+  );
+}
+
+/** Returns `{ date?, toDate }` of a move from sourceDate, which may be absent, to destination. */
+export function resolveMoveDates(sourceDate, destination, today) {
+  const date = sourceDate ?? today;
+  if ('dayShift' in destination) return { date, toDate: addDays(date, destination.dayShift) };
+  if (destination.dayName === 'today') {
+    // On a Wednesday, "move Tuesday's run to today" means the run that was just missed.
+    const yesterday = addDays(today, -1);
+    const namesYesterday = sourceDate === addDays(yesterday, DAYS_PER_WEEK);
+    return { date: namesYesterday ? yesterday : sourceDate, toDate: today };
+  }
   // On a Monday, "move today to Monday" means next Monday.
-  const isNextWeek = destination.dayName !== 'today' && destination.date === (date ?? today);
-  return { date, toDate: addDays(destination.date, isNextWeek ? DAYS_PER_WEEK : 0) };
+  const isNextWeek = destination.date === date && !(destination.dayName in DAY_OFFSETS);
+  return { date: sourceDate, toDate: addDays(destination.date, isNextWeek ? DAYS_PER_WEEK : 0) };
 }

@@ -1,15 +1,28 @@
 import keyBy from 'lodash/keyBy.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 
-import { listSessions } from '../adaptation/sessionQueries.js';
+import { getWeeks } from '../adaptation/getWeeks.js';
+import { OVERLOAD_EASING_DAYS } from '../adaptation/stages/fatigue.js';
+import { addDays } from '../dates.js';
 
 function getComparedFields({ date, sport, title, durationMin, zone, hardMin, status }) {
   return { date, sport, title, durationMin, zone, hardMin: Math.round(hardMin), status };
 }
 
-/** Returns `{ sessionId, field, from, to }` for each difference between two states within range. */
-export function diffSessions(state, changedState, range) {
-  const changedSessionsById = keyBy(listSessions(changedState, range), 'id');
-  return listSessions(state, range).flatMap((session) => {
+/**
+ * Returns the sessions that a change on changedDates can affect. Trims and the 80% rule apply to
+ * whole weeks, and a day's planned load decides whether its logs ease the following days.
+ */
+function listAffectedSessions(state, changedDates) {
+  const toDate = addDays(max(changedDates), OVERLOAD_EASING_DAYS);
+  return getWeeks(state, { fromDate: min(changedDates), toDate }).flatMap((week) => week.sessions);
+}
+
+/** Returns `{ sessionId, field, from, to }` for each difference that a change on changedDates made. */
+export function diffSessions(state, changedState, changedDates) {
+  const changedSessionsById = keyBy(listAffectedSessions(changedState, changedDates), 'id');
+  return listAffectedSessions(state, changedDates).flatMap((session) => {
     const before = getComparedFields(session);
     const changedSession = changedSessionsById[session.id] ?? { ...session, status: 'removed' };
     const after = getComparedFields(changedSession);

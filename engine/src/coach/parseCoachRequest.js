@@ -1,30 +1,31 @@
-import minBy from 'lodash/minBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import without from 'lodash/without.js';
 
 import { omitAbsentFields } from '../records.js';
 import { MAX_REQUEST_TEXT_LENGTH } from '../schemas/fields.js';
 import { isNegated, isQuestion, splitClauses } from './clauses.js';
-import { listDateMentions, parseMoveDates } from './dateMentions.js';
+import { findDestination, listDateMentions, resolveMoveDates } from './dateMentions.js';
 import {
+  AVAILABLE_DAY_PATTERN,
   COMPLAINT_RULES,
+  CORRECTION_PATTERN,
   INSTRUCTION_RULES,
-  LONG_SESSION_PATTERN,
   MOVE_PATTERN,
   NO_CHANGE_PATTERN,
   OTHER_PERSON_PATTERN,
-  SPORT_PATTERNS,
   UNSUPPORTED_SUBJECT_PATTERN,
   WEEK_PATTERN,
 } from './phrases.js';
+import { isPastTense, parseSubject } from './subjects.js';
 
 const MOVE_RULE = { type: 'move', pattern: MOVE_PATTERN };
 
-/** Returns `{ type, clause, isNegated }` for each clause that a rule matches, in the rules' order. */
+/** Returns `{ type, clause, phraseIndex }` for each clause that a rule matches, in the rules' order. */
 function matchClauses(clauses, rules) {
   const matches = rules.flatMap(({ type, pattern }) =>
     clauses
       .filter((clause) => pattern.test(clause))
-      .map((clause) => ({ type, clause, isNegated: isNegated(clause, clause.search(pattern)) })),
+      .map((clause) => ({ type, clause, phraseIndex: clause.search(pattern) })),
   );
   return uniqBy(matches, 'clause');
 }
@@ -38,55 +39,67 @@ function findIntent(clauses, canMove) {
   // Beside a question or a refusal, a complaint is only background.
   const isComplaintOnly = instructions.length === 0 && requests.length === clauses.length;
   const matches = isComplaintOnly ? matchClauses(requests, COMPLAINT_RULES) : instructions;
-  return matches.find((match) => !match.isNegated);
+  const intent = matches.find(({ clause, phraseIndex }) => !isNegated(clause, phraseIndex));
+  return intent && { ...intent, isComplaint: isComplaintOnly };
 }
 
-function findFirstSport(text) {
-  const sports = Object.keys(SPORT_PATTERNS).filter((sport) => SPORT_PATTERNS[sport].test(text));
-  return minBy(sports, (sport) => text.search(SPORT_PATTERNS[sport]));
-}
-
-/** Returns the `{ date?, sport?, isLong? }` that text names. */
-function parseSubject(text, today) {
-  return omitAbsentFields({
-    date: listDateMentions(text, today).find(({ date }) => date >= today)?.date,
-    sport: findFirstSport(text),
-    isLong: LONG_SESSION_PATTERN.test(text) || undefined,
-  });
-}
-
-function hasUnsupportedSubject(clause, subject) {
-  const isWholeWeek = WEEK_PATTERN.test(clause) && !subject.isLong && !subject.date;
-  return isWholeWeek || UNSUPPORTED_SUBJECT_PATTERN.test(clause);
+function hasUnsupportedSubject(clause, { type, date, sport, isLong, isWeekend }) {
+  const namesOneSession = date || isLong || type === 'shortenLong';
+  const namesSeveralDays = WEEK_PATTERN.test(clause) || (isWeekend && !sport);
+  return (namesSeveralDays && !namesOneSession) || UNSUPPORTED_SUBJECT_PATTERN.test(clause);
 }
 
 function resolveType(intentType, subject, today) {
   const isReduction = intentType === 'shorter' || intentType === 'easier';
   if (!isReduction) return intentType;
   const isLaterSessionShorter = intentType === 'shorter' && subject.date > today;
-  return subject.isLong || isLaterSessionShorter ? 'shortenLong' : 'easier';
+  return subject.isLong || subject.isWeekend || isLaterSessionShorter ? 'shortenLong' : 'easier';
+}
+
+function parseChange(intent, otherClauses, today) {
+  const { type, isComplaint } = intent;
+  // "Sunday's ride was too hard" asks for an easier today, and not for a change to Sunday.
+  const clause = isComplaint && isPastTense(intent.clause) ? '' : intent.clause;
+  const subject = parseSubject({ ...intent, clause }, otherClauses, today);
+  // A missed session can still be skipped, but not made easier or harder.
+  if (!subject || (subject.date < today && type !== 'skip')) return null;
+  return { type: resolveType(type, subject, today), ...subject };
+}
+
+/** Tells whether clause offers a day for a move that another clause asks for: "Friday works". */
+function offersDay(clause) {
+  return AVAILABLE_DAY_PATTERN.test(clause) && !isNegated(clause, clause.length);
+}
+
+function parseMove(intent, otherClauses, today) {
+  const destination = [intent.clause, ...otherClauses.filter(offersDay)]
+    .map((candidate) => findDestination(candidate, today))
+    .find(Boolean);
+  if (!destination) return null;
+  const sourceClauses = otherClauses.filter(
+    (other) => !listDateMentions(other, today).some(({ date }) => date === destination.date),
+  );
+  const clause = intent.clause.replace(destination.text, '');
+  const subject = parseSubject({ ...intent, clause }, sourceClauses, today);
+  if (!subject) return null;
+  const dates = resolveMoveDates(subject.date, destination, today);
+  return omitAbsentFields({ type: 'move', ...subject, ...dates });
 }
 
 /**
- * Returns `{ type, date?, sport?, isLong?, toDate? }`, or null when requestText is unsupported,
+ * Returns `{ type, toDate?, ...subject }`, or null when requestText is unsupported, ambiguous,
  * negated or a question. `type` is easier, harder, move, skip or shortenLong.
  */
 export function parseCoachRequest(requestText, { today }) {
   if (requestText.length > MAX_REQUEST_TEXT_LENGTH) return null;
   const clauses = splitClauses(requestText).filter((clause) => !OTHER_PERSON_PATTERN.test(clause));
   const fullText = clauses.join(', ');
-  if (listDateMentions(fullText, today).some(({ date }) => !date)) return null;
-  const moveDates = parseMoveDates(fullText, today);
-  const intent = findIntent(clauses, moveDates !== null);
+  const hasDistantDate = listDateMentions(fullText, today).some(({ date }) => !date);
+  if (hasDistantDate || CORRECTION_PATTERN.test(fullText)) return null;
+  const intent = findIntent(clauses, findDestination(fullText, today) !== undefined);
   if (!intent) return null;
 
-  // In "can't swim today, skip it", another clause names the session.
-  const clauseSubject = parseSubject(intent.clause, today);
-  const namesSession = clauseSubject.sport || clauseSubject.isLong || clauseSubject.date === today;
-  const subject = { ...(!namesSession && parseSubject(fullText, today)), ...clauseSubject };
-  if (hasUnsupportedSubject(intent.clause, subject)) return null;
-
-  const type = resolveType(intent.type, subject, today);
-  const dates = type === 'move' && (parseMoveDates(intent.clause, today) ?? moveDates);
-  return omitAbsentFields({ type, ...subject, ...dates });
+  const parseIntent = intent.type === 'move' ? parseMove : parseChange;
+  const request = parseIntent(intent, without(clauses, intent.clause), today);
+  return request && !hasUnsupportedSubject(intent.clause, request) ? request : null;
 }

@@ -52,7 +52,7 @@ export const INSTRUCTION_RULES = [
     pattern: createPhrasePattern(
       'shorter|shorten|shortened|trim|trimmed|cut|reduce|shrink|shave|chop|lop|slash|halve|cap|limit|decrease|smaller',
       'pare|condense|curtail|abbreviated?|downsize|briefer|(short|mini|quick|quicker) (version|one)',
-      `(knock|take|lose|drop|remove)${OBJECT} (off|out of|hours?|minutes|mins|km|miles)|less (long|time|distance|volume|mileage)|fewer`,
+      `(knock|take|lose|drop|remove)${OBJECT} (off|out of|hours?|minutes|mins?|km|miles)|less (long|time|distance|volume|mileage)|fewer`,
       `(make|keep)${OBJECT} short|not (so|as) (long|far)`,
     ),
   },
@@ -114,10 +114,24 @@ export const COMPLAINT_RULES = [
 export const MOVE_PATTERN = createPhrasePattern(
   'moved?|mv|shift(ed)?|resched\\w*|postpone|delay|defer|swap(ped)?|switch|push(ed)?|bump|slide|shunt|shuffle|slot|nudge',
   'put|bring|pull|change|transfer|shove|stick|pop|chuck|park|save|leave|carry|roll|kick|punt|schedule|rearrange|rebook',
-  'instead|rather|rain check|wait|hold|works|suits?|(is|be) better',
+  'instead|rather|rain check|wait|hold|works|suits?|(is|be) better|(how|what) about|can do',
   `(do|doing|make) (it|this|that|today|the|my)|(i|ill|we|lets|me|to) ${TRAIN}`,
   `(to|(it|go|happen) (on|for)) ${DAY_NAME}`,
 );
+
+/** What marks the day of a clause as one that the athlete can train on. */
+export const AVAILABLE_DAY_PATTERN = createPhrasePattern(
+  MOVE_PATTERN.source,
+  `free|good|fine|ideal|better|best|possible|^(on |say |try )?${DAY_NAME}(?= morning| evening| then|$)`,
+);
+
+/** What marks the day or sport of a clause as one that the athlete cannot do. */
+export const OBSTACLE_PATTERN = createPhrasePattern(
+  'busy|away|travell?ing|trip|working|wedding|party|family|closed|shut|broken|flat|forgot|no',
+);
+
+/** What marks a request whose writer has changed their mind. */
+export const CORRECTION_PATTERN = createPhrasePattern('no wait|wait no|i meant');
 
 export const NO_CHANGE_PATTERN = createPhrasePattern(
   'dont (change|touch|alter)|no changes?|never ?mind|as (it is|is|planned)|(keep|leave|stays?) (\\w+ )?the same|undo',
@@ -137,15 +151,3 @@ export const UNSUPPORTED_SUBJECT_PATTERN = createPhrasePattern(
 );
 
 export const WEEK_PATTERN = createPhrasePattern('weeks?|weekly');
-
-export const LONG_SESSION_PATTERN = createPhrasePattern(
-  '(?<!\\b(too|to|so|as|less|much|bit|for that|had a) )long(?! day at|$)|longest|lsd|lr|weekends?',
-  '(?<!too )big (\\w+ )?(one|day|ride|run|session|workout|bike|brick)',
-);
-
-export const SPORT_PATTERNS = {
-  swim: createPhrasePattern('swim(s|ming)?|pool|dry ?land'),
-  bike: createPhrasePattern('bik(e|ing)|rid(e|es|ing)|cycl(e|ing)|spin|turbo|trainer|brick'),
-  run: createPhrasePattern('run(s|ning)?|jog(ging)?|treadmill'),
-  strength: createPhrasePattern('strength|gym|weights|lifting|bodyweight|circuit'),
-};

@@ -1,18 +1,17 @@
+import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
+import * as z from 'zod';
 
 import { requireRecord } from '../adaptation/commands/requireRecord.js';
-import { createDayRange, widenRange } from '../adaptation/ranges.js';
 import { CommandError, parseInput } from '../errors.js';
-import { deleteRecords, listRecords, saveRecords } from '../records.js';
-import { proposalSchema } from '../schemas/records.js';
-import { applyRequest, SEARCH_DAY_COUNT } from './applyRequest.js';
+import { deleteRecords, filterRecords, saveRecords } from '../records.js';
+import { createTextSchema } from '../schemas/fields.js';
+import { applyRequest, requireSessions } from './applyRequest.js';
 import { diffSessions } from './diffSessions.js';
 import { parseCoachRequest } from './parseCoachRequest.js';
 
-// Covers the furthest session that a request can name, a move from there, and the rest of its week.
-const DIFF_DAY_COUNT = 2 * SEARCH_DAY_COUNT;
-
-const proposalInputSchema = proposalSchema.pick({ requestText: true });
+// Text that is too long is refused by the parser, as unsupportedRequest.
+const proposalInputSchema = z.object({ requestText: createTextSchema(Infinity) });
 
 /** Returns the state after a proposal's request, and its differences from state as `actions`. */
 function previewProposal(state, { id, requestText }, context) {
@@ -21,9 +20,9 @@ function previewProposal(state, { id, requestText }, context) {
     const message = `requestText of ${requestText.length} characters is not a supported request`;
     throw new CommandError('unsupportedRequest', message);
   }
-  const changedState = applyRequest(state, { request, groupId: id }, context);
-  const range = widenRange(createDayRange(context.today), DIFF_DAY_COUNT);
-  const actions = diffSessions(state, changedState, range);
+  const sessions = requireSessions(state, request, context);
+  const changedState = applyRequest(state, { request, sessions, groupId: id }, context);
+  const actions = diffSessions(state, changedState, compact([sessions[0].date, request.toDate]));
   if (actions.length === 0) {
     throw new CommandError('nothingToChange', `The ${request.type} request changes no session`);
   }
@@ -36,7 +35,7 @@ function saveProposal(state, proposal, context) {
 
 /** Returns the adjustments that a proposal added and that have not been undone. */
 export function listProposalAdjustments(state, proposalId) {
-  return listRecords(state, 'adjustments').filter(({ groupId }) => groupId === proposalId);
+  return filterRecords(state, 'adjustments', ({ groupId }) => groupId === proposalId);
 }
 
 export function isProposalExpired(proposal, context) {
@@ -45,9 +44,9 @@ export function isProposalExpired(proposal, context) {
 
 /** Stores a pending proposal with the changes that requestText would make. The plan is unchanged. */
 export function createProposal(state, input, context) {
-  const id = context.createId();
-  const { actions } = previewProposal(state, { id, requestText: input.requestText }, context);
   const { requestText } = parseInput(proposalInputSchema, input);
+  const id = context.createId();
+  const { actions } = previewProposal(state, { id, requestText }, context);
   const { today: date, now: createdAt } = context;
   return saveProposal(
     state,

@@ -89,6 +89,68 @@ const UNSUPPORTED_PHRASINGS = [
   'my buddy is skipping today',
 ];
 
+// Each names several days or sports, or a day or session that could be misread.
+const AMBIGUOUS_PHRASINGS = [
+  'skip Thursday and Friday',
+  'skip the swim and the run',
+  'make today easier and tomorrow harder',
+  'skip everything but the run',
+  'make the other one easier',
+  'skip the second session',
+  'skip the yoga',
+  'skip Thursday next week',
+  'shorten next week’s long ride',
+  'move last Saturday’s ride to today',
+  'skip the ride in two days',
+  'make the next 3 days easier',
+  'skip until Friday',
+  'skip the day before Saturday',
+  'skip this weekend',
+  'skip 5/3',
+  'make yesterday easier',
+  'move Friday’s ride',
+  'move the ride to Wednesday or Thursday',
+  'skip the session after tomorrow',
+  'I’m busy Thursday, move it',
+  'I race on Saturday, skip the run',
+  'skip Tuesday’s ride, no wait, Thursday’s',
+];
+
+const REQUESTS_BY_PHRASING = {
+  'skip tomorrow': { type: 'skip', date: '2027-03-02' },
+  'skip next Monday': { type: 'skip', date: '2027-03-08' },
+  'skip yesterday’s run': { type: 'skip', date: '2027-02-28', sport: 'run' },
+  'keep the swim and skip the run': { type: 'skip', sport: 'run' },
+  'skip the run not the swim': { type: 'skip', sport: 'run' },
+  'skip the bkie': { type: 'skip', sport: 'bike' },
+  'I’m away tomorrow, skip the run': { type: 'skip', date: '2027-03-02', sport: 'run' },
+  'had no time for the swim today': { type: 'skip', date: '2027-03-01', sport: 'swim' },
+  'sick since Saturday, skip it': { type: 'skip' },
+  'running late, skip it': { type: 'skip' },
+  'it’s been a long week, skip it': { type: 'skip' },
+  'wrecked from yesterday’s ride': { type: 'easier' },
+  'legs are dead from Sunday': { type: 'easier' },
+  'Saturday’s ride was too hard': { type: 'easier' },
+  'long ride tomorrow, take it easy': { type: 'easier' },
+  'make today easier before Saturday’s long ride': { type: 'easier', date: '2027-03-01' },
+  'I sat all day, make it harder': { type: 'harder' },
+  'cut an hour from my long ride': { type: 'shortenLong', sport: 'bike', isLong: true },
+  'make this weekend shorter': { type: 'shortenLong', isWeekend: true },
+  'Move Thursday’s swim to Sunday': {
+    type: 'move',
+    date: '2027-03-04',
+    sport: 'swim',
+    toDate: '2027-03-07',
+  },
+  'can’t train tomorrow, move it to Friday': {
+    type: 'move',
+    date: '2027-03-02',
+    toDate: '2027-03-05',
+  },
+  'move it to Friday not Thursday': { type: 'move', toDate: '2027-03-05' },
+  'move Sunday to today': { type: 'move', date: '2027-02-28', toDate: '2027-03-01' },
+};
+
 for (const [type, phrasings] of Object.entries(PHRASINGS_BY_TYPE)) {
   for (const requestText of phrasings) {
     test(`"${requestText}" parses as ${type}`, () => {
@@ -103,35 +165,17 @@ for (const [requestText, toDate] of Object.entries(DESTINATIONS_BY_PHRASING)) {
   });
 }
 
-for (const requestText of UNSUPPORTED_PHRASINGS) {
+for (const requestText of [...UNSUPPORTED_PHRASINGS, ...AMBIGUOUS_PHRASINGS]) {
   test(`"${requestText}" parses as null`, () => {
     assert.equal(parseCoachRequest(requestText, CONTEXT), null);
   });
 }
 
-test('a move names its session by date and sport', () => {
-  assert.deepEqual(parseCoachRequest('Move Thursday’s swim to Sunday', CONTEXT), {
-    type: 'move',
-    date: '2027-03-04',
-    sport: 'swim',
-    toDate: '2027-03-07',
+for (const [requestText, expectedRequest] of Object.entries(REQUESTS_BY_PHRASING)) {
+  test(`"${requestText}" parses as ${JSON.stringify(expectedRequest)}`, () => {
+    assert.deepEqual(parseCoachRequest(requestText, CONTEXT), expectedRequest);
   });
-});
-
-test('a request for another day carries that date', () => {
-  assert.deepEqual(parseCoachRequest('skip tomorrow', CONTEXT), {
-    type: 'skip',
-    date: '2027-03-02',
-  });
-});
-
-test('the sport of a cause is not the sport of the request', () => {
-  assert.deepEqual(parseCoachRequest('wrecked from yesterday’s ride', CONTEXT), { type: 'easier' });
-});
-
-test('an idiom about running names no sport', () => {
-  assert.deepEqual(parseCoachRequest('running late, skip it', CONTEXT), { type: 'skip' });
-});
+}
 
 test('text of 500 characters is parsed', () => {
   assert.equal(parseCoachRequest('skip today'.padEnd(500, '!'), CONTEXT).type, 'skip');

@@ -17,6 +17,7 @@ import {
   undoAdjustment,
   undoProposal,
 } from '../../src/index.js';
+import { createFixedState } from '../adaptation/fixedPlan.js';
 import {
   createTestContext,
   createTestState,
@@ -151,6 +152,28 @@ test('harder is refused for an injured sport', () => {
 
 test('unsupported text is refused', () => {
   assert.throws(() => proposeChange('what is FTP?'), { code: 'unsupportedRequest' });
+});
+
+test('a missing requestText is refused', () => {
+  assert.throws(() => createProposal(initialState, {}, context), { code: 'invalidInput' });
+});
+
+test('text of 501 characters is refused as unsupported', () => {
+  assert.throws(() => proposeChange('skip today'.padEnd(501, '!')), { code: 'unsupportedRequest' });
+});
+
+test('a request for the weekend leaves out a long session on a weekday', () => {
+  const weekPattern = [
+    { dayIndex: 2, sport: 'bike', templateId: 'bike-long', durationMin: 120, isLong: true },
+    { dayIndex: 6, sport: 'run', templateId: 'run-long', durationMin: 80, isLong: true },
+  ];
+  const { proposal } = proposeChange('cut the weekend', createFixedState({ weekPattern }));
+  assert.deepEqual(listChangedSessionIds(proposal), ['2027-03-07:run']);
+});
+
+test('a move to the next week shows the new date', () => {
+  const { actions } = proposeChange('move today to Monday').proposal;
+  assert.equal(actions.find(({ field }) => field === 'date').to, addDays(START_DATE, 7));
 });
 
 test('a request for a day without a session is refused', () => {
