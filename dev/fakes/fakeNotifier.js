@@ -2,7 +2,7 @@
 export function createFakeNotifier({ createId }) {
   const reminders = new Map();
 
-  async function schedule(localTime, text) {
+  async function scheduleReminder(localTime, text) {
     const id = createId();
     reminders.set(id, { localTime, text });
     return id;
@@ -12,7 +12,7 @@ export function createFakeNotifier({ createId }) {
     reminders,
     requestPermission: async () => {},
     hasPermission: async () => true,
-    schedule,
+    schedule: scheduleReminder,
     cancel: async (id) => void reminders.delete(id),
     listScheduledIds: async () => [...reminders.keys()],
     openSettings: async () => {},

@@ -7,8 +7,9 @@ const CHANNEL = { name: 'Training reminders', importance: Notifications.AndroidI
 
 async function requestPermission() {
   // Android 13 shows no prompt until a channel exists.
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, CHANNEL);
+  }
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
 
@@ -18,7 +19,7 @@ async function hasPermission() {
 }
 
 /** Resolves the reminder's id. localTime is 'YYYY-MM-DDTHH:mm' in the phone's time zone. */
-function schedule(localTime, text) {
+function scheduleReminder(localTime, text) {
   return Notifications.scheduleNotificationAsync({
     content: { title: 'Today’s training', body: text, sound: true },
     trigger: {
@@ -39,7 +40,7 @@ export function createNotifier() {
   return {
     requestPermission,
     hasPermission,
-    schedule,
+    schedule: scheduleReminder,
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     listScheduledIds,
     openSettings: () => Linking.openSettings(),

@@ -104,6 +104,25 @@ test.each([undefined, 'Not/AZone'])('time zone %s gives the date on the phone', 
   expect(activity.localDate).toBe('2027-03-01');
 });
 
+test('a date text in an unexpected format gives the date on the phone', async () => {
+  const startDate = new Date('2027-03-01T23:30');
+  startDate.toLocaleDateString = () => 'Mar 1, 2027';
+  const [activity] = await readWorkout({ startDate, metadata: { HKTimeZone: 'Europe/Paris' } });
+  expect(activity.localDate).toBe('2027-03-01');
+});
+
+test.each([
+  ["the workout's own samples", 150, 150],
+  ['all samples of its time when it has none', undefined, 90],
+])('heart rate is the average of %s', async (description, workoutHr, expectedHr) => {
+  native.queryStatisticsForQuantity.mockImplementation(async (_type, _statistics, { filter }) => {
+    const quantity = filter.workout ? workoutHr : 90;
+    return quantity ? { averageQuantity: { quantity } } : {};
+  });
+  const [activity] = await readWorkout();
+  expect(activity.avgHr).toBe(expectedHr);
+});
+
 test('a multisport workout gives each leg with its own distance, and no transition', async () => {
   native.queryStatisticsForQuantity.mockImplementation(async (type) => ({
     sumQuantity: { quantity: type.endsWith('DistanceCycling') ? 45_000 : 4000, unit: 'm' },

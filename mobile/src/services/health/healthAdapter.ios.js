@@ -52,21 +52,30 @@ function getDateInTimeZone(startDate, timeZone) {
   if (!timeZone) return getLocalDate(startDate);
   try {
     const dateText = startDate.toLocaleDateString('en-US', { timeZone });
-    return moment(dateText, 'M/D/YYYY').format('YYYY-MM-DD');
+    // Hermes formats with the system's locale data, so the text is parsed strictly.
+    const date = moment(dateText, 'M/D/YYYY', true);
+    return date.isValid() ? date.format('YYYY-MM-DD') : getLocalDate(startDate);
   } catch {
     return getLocalDate(startDate);
   }
 }
 
-// A figure that cannot be read, such as cycling power before iOS 17, must not cost the workout.
+// A figure that cannot be read, such as cycling power before iOS 17, must not fail the whole read.
 function queryStatistic(quantityType, statistic, options) {
   return queryStatisticsForQuantity(quantityType, [statistic], options).catch(() => ({}));
 }
 
-async function queryAverage(quantityType, unit, { startDate, endDate }) {
-  const options = { unit, filter: { date: { startDate, endDate } } };
-  const { averageQuantity } = await queryStatistic(quantityType, 'discreteAverage', options);
-  return averageQuantity?.quantity;
+/**
+ * Averages the workout's own samples, which leave out its pauses. Some apps save their samples
+ * separately, and then all samples from the time of the leg are used.
+ */
+async function queryAverage(workout, { startDate, endDate }, quantityType, unit) {
+  const date = { startDate, endDate };
+  async function queryWithFilter(filter) {
+    const statistic = await queryStatistic(quantityType, 'discreteAverage', { unit, filter });
+    return statistic.averageQuantity?.quantity;
+  }
+  return (await queryWithFilter({ workout, date })) ?? queryWithFilter({ date });
 }
 
 async function queryDistanceM(workout, { startDate, endDate }, sport) {
@@ -99,8 +108,8 @@ async function convertLeg(workout, leg) {
     // HealthKit's duration leaves out pauses.
     movingDurationSec: leg.duration,
     distanceM: await queryDistanceM(workout, leg, sport),
-    avgHr: await queryAverage(HEART_RATE_TYPE, 'count/min', leg),
-    avgPowerW: sport === 'bike' ? await queryAverage(POWER_TYPE, 'W', leg) : undefined,
+    avgHr: await queryAverage(workout, leg, HEART_RATE_TYPE, 'count/min'),
+    avgPowerW: sport === 'bike' ? await queryAverage(workout, leg, POWER_TYPE, 'W') : undefined,
   };
 }
 
