@@ -21,13 +21,11 @@ import { createPrintingMailer } from './printingMailer.js';
 const DEV_AUTH_SECRET = 'development-only-auth-secret-0123456789';
 
 function createMemoryRateLimiters(rateLimits) {
-  return mapValues(RATE_LIMITS, ({ duration }, name) => {
-    return new RateLimiterMemory({
-      points: Number.MAX_SAFE_INTEGER,
-      duration,
-      ...rateLimits[name],
-    });
-  });
+  return mapValues(
+    RATE_LIMITS,
+    ({ duration }, name) =>
+      new RateLimiterMemory({ points: Number.MAX_SAFE_INTEGER, duration, ...rateLimits[name] }),
+  );
 }
 
 /** Wraps the API with CORS for the browser preview and a route that controls the fake Strava. */
@@ -86,10 +84,10 @@ export async function startDevServer({
   });
   httpServer.server.on('request', createDevApp(app, fakeStrava));
 
-  async function stop() {
+  async function stopServers() {
     await Promise.all([httpServer.stop(), fakeStrava.stop()]);
     await pool?.end();
   }
 
-  return { url, fakeStrava, stop };
+  return { url, fakeStrava, stop: stopServers };
 }

@@ -118,13 +118,15 @@ for (const [errorName, expectedError, expectedRetryAfter] of [
   });
 }
 
-test("an account's requests to Strava are limited", async (t) => {
-  const rateLimits = { stravaRequestsPerAccount: { points: 2 } };
-  const { api } = await startWithConnectedAccount(t, { rateLimits });
-  await requestActivities(api).expect(200);
+for (const limitName of ['stravaRequestsPerAccount', 'dailyStravaRequestsPerAccount']) {
+  test(`a read past ${limitName} returns 429`, async (t) => {
+    const rateLimits = { [limitName]: { points: 2 } };
+    const { api } = await startWithConnectedAccount(t, { rateLimits });
+    await requestActivities(api).expect(200);
 
-  assert.equal(summarizeError(await requestActivities(api)), '429 rateLimited');
-});
+    assert.equal(summarizeError(await requestActivities(api)), '429 rateLimited');
+  });
+}
 
 test('POST /dev/strava/activities adds an activity to the fake', async (t) => {
   const { api } = await startWithConnectedAccount(t);

@@ -9,7 +9,7 @@ export async function startHttpServer({ app, host, port }) {
   await once(server, 'listening');
 
   /** Refuses new connections and gives requests in progress timeoutMs to finish. */
-  async function stop({ timeoutMs = 0 } = {}) {
+  async function stopServer({ timeoutMs = 0 } = {}) {
     // close() alone would wait for each keep-alive connection that is busy now to time out.
     const interval = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     const timeout = setTimeout(() => server.closeAllConnections(), timeoutMs);
@@ -18,5 +18,5 @@ export async function startHttpServer({ app, host, port }) {
     clearTimeout(timeout);
   }
 
-  return { server, port: server.address().port, stop };
+  return { server, port: server.address().port, stop: stopServer };
 }

@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   verificationsPerEmail: { points: 5, duration: QUARTER_HOUR_SEC },
   dailyVerificationsPerEmail: { points: 30, duration: DAY_SEC },
   stravaRequestsPerAccount: { points: 10, duration: QUARTER_HOUR_SEC },
+  dailyStravaRequestsPerAccount: { points: 100, duration: DAY_SEC },
 };
 
 /** Returns a limiter for each of rateLimits. All instances on one database share the counters. */

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-// nodemailer's defaults wait for minutes, long after the phone has given up.
+// nodemailer's default timeouts are minutes long, and the app's request times out after 30 s.
 const TIMEOUT_MS = 8000;
 
 /** Returns a mailer with `sendMail({ to, subject, text })`. */

@@ -4,7 +4,7 @@ const QUARTER_HOUR_SEC = 15 * 60;
 const DAY_SEC = 24 * 3600;
 const FAILURE_RETRY_AFTER_SEC = 60;
 
-// An error on any other resource, such as Application, is not the athlete's to fix.
+// An error on any other resource, such as Application, is not caused by the athlete's grant.
 const CREDENTIAL_RESOURCES = ['AccessToken', 'Athlete', 'AuthorizationCode', 'RefreshToken'];
 
 /** Strava refused the athlete's authorization code, access token or refresh token. */
@@ -26,7 +26,7 @@ function calculateRetryAfterSec(headers, nowSec) {
   return windowSec - (nowSec % windowSec);
 }
 
-/** Returns the error of a failure that is worth a retry and leaves the athlete connected. */
+/** Returns the error of a retryable failure, which leaves the athlete connected. */
 export function createStravaFailure(message) {
   return new HttpError(503, 'stravaFailed', message, { retryAfterSec: FAILURE_RETRY_AFTER_SEC });
 }

@@ -34,9 +34,11 @@ export function createStravaService({
     throw new HttpError(503, 'stravaUnavailable', 'The server has no Strava settings');
   }
 
-  // All athletes share Strava's quota, so no account may use it up.
-  function enforceAccountQuota(accountId) {
-    return enforceRateLimit(rateLimiters.stravaRequestsPerAccount, keyring.hashText(accountId));
+  // All athletes share Strava's 15-minute and daily quotas, so one account must not exhaust them.
+  async function enforceAccountQuota(accountId) {
+    const accountHash = keyring.hashText(accountId);
+    await enforceRateLimit(rateLimiters.stravaRequestsPerAccount, accountHash);
+    await enforceRateLimit(rateLimiters.dailyStravaRequestsPerAccount, accountHash);
   }
 
   async function getStatus(accountId) {
