@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { test } from 'node:test';
 
+import times from 'lodash/times.js';
+
 import { migrateDatabase } from '../src/migrations.js';
 import { createPostgresRepositories } from '../src/repositories/index.js';
 import { saveAccountData } from './support/accountData.js';
 import { createTestEmail, getBody, summarizeError } from './support/apiClient.js';
 import { createTestRaceAndPlan } from './support/entities.js';
 import { ENTRY_POINT_PATH, startServerProcess } from './support/serverProcess.js';
-import { setUpDatabase } from './support/testServer.js';
+import { setUpDatabase, WRONG_CODE } from './support/testServer.js';
 
 const database = await setUpDatabase();
 
@@ -44,6 +46,21 @@ for (const timeZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
     assert.deepEqual(await getBody(api, '/plan'), createTestRaceAndPlan());
   });
 }
+
+test('with TRUSTED_PROXY_COUNT, one client at its limit does not block another', async (t) => {
+  const environment = { TRUSTED_PROXY_COUNT: '1' };
+  const { api } = await startServerProcess(t, database, { environment });
+  const sendWrongCode = (clientAddress) =>
+    api
+      .post('/auth/verify')
+      .set('X-Forwarded-For', clientAddress)
+      .send({ email: createTestEmail(), code: WRONG_CODE });
+
+  await Promise.all(times(60, () => sendWrongCode('192.0.2.1')));
+
+  await sendWrongCode('192.0.2.1').expect(429);
+  await sendWrongCode('192.0.2.2').expect(401);
+});
 
 test('SIGTERM lets a request in progress finish, then exits with 0', async (t) => {
   let exitCodePromise;

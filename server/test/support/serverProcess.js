@@ -36,11 +36,11 @@ export async function startServerProcess(testContext, database, { environment, s
   }
 
   /** Sends SIGTERM and resolves the exit code. */
-  function stop() {
+  function stopProcess() {
     child.kill('SIGTERM');
     return exitCodePromise;
   }
-  testContext.after(stop);
+  testContext.after(stopProcess);
 
   const { port } = await waitForLogEntry('Server listening');
   const api = agent(`http://127.0.0.1:${port}`);
@@ -53,5 +53,5 @@ export async function startServerProcess(testContext, database, { environment, s
     api.auth(body.token, { type: 'bearer' });
   }
 
-  return { api, signIn, waitForLogEntry, stop };
+  return { api, signIn, waitForLogEntry, stop: stopProcess };
 }

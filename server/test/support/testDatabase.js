@@ -38,20 +38,28 @@ export async function createTestDatabase() {
     throw new Error(`Cannot create a test database (${reason}). ${SETUP_INSTRUCTION}`);
   }
 
+  function terminateConnections() {
+    return queryDatabase(
+      serverUrl,
+      `SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name, CONNECTION_TIMEOUT_MS],
+    );
+  }
+
+  // WITH (FORCE) fails for an ordinary role while an autovacuum worker is in the database.
+  async function dropDatabase() {
+    await terminateConnections();
+    await queryDatabase(serverUrl, `DROP DATABASE ${name}`);
+  }
+
   const databaseUrl = new URL(serverUrl);
   databaseUrl.pathname = name;
   return {
     databaseUrl: databaseUrl.href,
-    drop: () => queryDatabase(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
-
-    /** With setAcceptsConnections, imitates a restart of PostgreSQL for this database alone. */
-    terminateConnections: () =>
-      queryDatabase(
-        serverUrl,
-        `SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity
-         WHERE datname = $1 AND usename = current_user`,
-        [name, CONNECTION_TIMEOUT_MS],
-      ),
+    drop: dropDatabase,
+    // Together, these two imitate a restart of PostgreSQL for this database alone.
+    terminateConnections,
     setAcceptsConnections: (isAccepting) =>
       queryDatabase(serverUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAccepting}`),
   };
