@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { getToday } from '@tercet/engine';
 
 import { startIntegrationFixture } from './support/integrationFixture.js';
-import { setClock, syncPhones } from './support/syncFixture.js';
+import { disconnectPhone, setClock, syncPhones } from './support/syncFixture.js';
 
 async function startConnectedFixture(testContext) {
   const fixture = await startIntegrationFixture(testContext);
@@ -66,4 +66,22 @@ test('a deleted activity stays deleted after a disconnect and reconnect', async 
   await phone.actions.connectStrava();
   assert.equal(getRun().status, 'planned');
   assert.deepEqual(getToday(phone.training, phone.actions.getContext()).unplannedLogs, []);
+});
+
+test('an activity that joined a log which another phone deleted is matched again', async (testContext) => {
+  const { phone, addPhone, session, uploadToStrava, getRun } =
+    await startIntegrationFixture(testContext);
+  const otherPhone = await addPhone();
+  phone.actions.logSession({ sessionId: session.id, actualDurationMin: session.durationMin });
+  await syncPhones(phone, otherPhone);
+  disconnectPhone(otherPhone);
+  otherPhone.actions.deleteLog({ logId: getRun().log.id });
+  await uploadToStrava({ distanceM: 5000 });
+  await phone.actions.connectStrava();
+  await syncPhones(otherPhone, phone);
+
+  await phone.actions.refreshActivities();
+  await syncPhones(phone, otherPhone);
+
+  assert.equal(getRun(otherPhone).log.distanceM, 5000);
 });

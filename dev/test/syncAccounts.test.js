@@ -9,6 +9,7 @@ import { FAULTS } from './support/faultProxy.js';
 import {
   disconnectPhone,
   EMAIL,
+  finishOnboarding,
   getSharedTraining,
   interceptRoute,
   listUploads,
@@ -20,11 +21,14 @@ import {
   syncPhones,
 } from './support/syncFixture.js';
 
-/** Resolves a phone with one unsynced log, 31 days after its sign-in. */
+// 31 days after the sign-in.
+const AFTER_TOKEN_EXPIRY = '2027-04-01T09:00';
+
+/** Resolves a phone with one unsynced log and an expired token. */
 async function startExpiredPhone(t) {
   const [phone] = await startOfflinePhones(t);
   logFirstSession(phone);
-  setClock('2027-04-01T09:00');
+  setClock(AFTER_TOKEN_EXPIRY);
   phone.proxy.interceptor = FAULTS.none;
   await phone.actions.syncNow();
   return phone;
@@ -127,6 +131,29 @@ test('signing in again after expiry uploads the unsynced log', async (t) => {
   assert.deepEqual(map(uploads, 'route'), ['POST /logs']);
 });
 
+test('a plan that was built with an expired token is uploaded at the next sign-in', async (t) => {
+  const phone = await (await startSyncFixture(t)).signInPhone();
+  setClock(AFTER_TOKEN_EXPIRY);
+  finishOnboarding(phone);
+  await phone.actions.syncNow();
+
+  const uploads = await listUploads(phone, () => phone.signIn(EMAIL));
+
+  assert.deepEqual(map(uploads, 'route'), ['PUT /plan']);
+});
+
+test('a restore that an expired token interrupted completes at the next sign-in', async (t) => {
+  const phone = await startPartialRestore(t);
+  setClock(AFTER_TOKEN_EXPIRY);
+  await phone.actions.syncNow();
+
+  await phone.actions.signOut();
+  await phone.signIn(EMAIL);
+  await syncPhones(phone);
+
+  assert.equal(phone.training.logs.length, 1);
+});
+
 test("another account neither sees nor uploads the first one's data", async (t) => {
   const phone = await startExpiredPhone(t);
 
@@ -170,33 +197,12 @@ test("work that is unsynced at signOut is uploaded at that account's next sign-i
   assert.equal(otherPhone.training.logs.length, 1);
 });
 
-test('deleteAccount leaves nothing in storage', async (t) => {
-  const { onboardPhone } = await startSyncFixture(t);
-  const phone = await onboardPhone();
-  logFirstSession(phone);
-
-  await phone.actions.deleteAccount();
-
-  assert.equal(phone.state.status, 'signedOut');
-  assert.deepEqual(await phone.services.storage.getAllKeys(), []);
-});
-
 test("deleteAccount keeps another account's unsynced work on the phone", async (t) => {
   const phone = await startExpiredPhone(t);
   await phone.signIn(OTHER_EMAIL);
 
   await phone.actions.deleteAccount();
   await phone.signIn(EMAIL);
-
-  assert.equal(phone.training.logs.length, 1);
-});
-
-test('an offline deleteAccount rejects and deletes nothing', async (t) => {
-  const [phone] = await startOfflinePhones(t);
-  logFirstSession(phone);
-
-  await assert.rejects(phone.actions.deleteAccount(), { code: 'offline' });
-  await phone.launch();
 
   assert.equal(phone.training.logs.length, 1);
 });

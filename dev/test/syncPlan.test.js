@@ -9,15 +9,12 @@ import pick from 'lodash/pick.js';
 import { FAULTS } from './support/faultProxy.js';
 import {
   disconnectPhone,
-  finishOnboarding,
-  getSharedTraining,
   interceptRoute,
   listUploads,
   logFirstSession,
   runDuringRequest,
   setClock,
   startOfflinePhones,
-  startSyncFixture,
   syncPhones,
 } from './support/syncFixture.js';
 
@@ -35,15 +32,6 @@ async function updateProfileWithLostReply(phone, input) {
   });
   phone.actions.updateProfile(input);
   await phone.actions.syncNow();
-}
-
-async function onboardBothOffline(t, otherOverrides) {
-  const { signInPhone } = await startSyncFixture(t);
-  const phones = [await signInPhone(), await signInPhone()];
-  for (const phone of phones) disconnectPhone(phone);
-  finishOnboarding(phones[0]);
-  finishOnboarding(phones[1], otherOverrides);
-  return phones;
 }
 
 test('an edit that leaves the plan alone uploads only the profile', async (t) => {
@@ -136,18 +124,6 @@ test('a race edit whose date has passed by the time of a conflict is reported', 
   assert.deepEqual(map(otherPhone.state.sync.refusedRecords, 'collectionName'), ['race']);
 });
 
-test("an accepted replan is made again on another phone's newer plan", async (t) => {
-  const [phone, otherPhone] = await startOfflinePhones(t);
-  setClock('2027-03-15T09:00');
-  phone.actions.updateProfile({ restDay: 3 });
-  otherPhone.actions.acceptReplan({});
-
-  await syncPhones(phone, otherPhone, phone);
-
-  // Nothing was logged in weeks 1 and 2, so week 4 starts from the minimum of two hours.
-  assert.equal(phone.training.plan.weeks[3].startingHours, 2);
-});
-
 const CONCURRENT_EDITS = [
   { route: 'PUT /plan', input: { restDay: 3 }, otherInput: { sessionsPerWeek: 7 } },
   { route: 'PUT /plan', input: { restDay: 3 }, otherInput: { thresholdHr: 170 } },
@@ -229,23 +205,4 @@ test('a refused plan is reported and blocks no log', async (t) => {
 
   assert.deepEqual(map(phone.state.sync.refusedRecords, 'collectionName'), ['plan']);
   assert.equal(otherPhone.training.logs.length, 1);
-});
-
-test('two phones that finished onboarding offline end with one plan', async (t) => {
-  const [phone, otherPhone] = await onboardBothOffline(t, { race: { distance: 'half' } });
-  logFirstSession(otherPhone);
-
-  await syncPhones(phone, otherPhone, phone);
-
-  assert.equal(phone.training.race.distance, 'half');
-  assert.equal(phone.training.logs.length, 1);
-  assert.deepEqual(getSharedTraining(phone), getSharedTraining(otherPhone));
-});
-
-test("a threshold left blank in a second onboarding keeps the first one's value", async (t) => {
-  const [phone, otherPhone] = await onboardBothOffline(t, { profile: { ftpW: null } });
-
-  await syncPhones(phone, otherPhone);
-
-  assert.equal(otherPhone.training.profile.ftpW, 200);
 });

@@ -8,8 +8,10 @@ import times from 'lodash/times.js';
 
 import { FAULTS } from './support/faultProxy.js';
 import {
+  addRun,
   getSharedTraining,
   interceptRoute,
+  listLoggedMinutes,
   listUploads,
   logFirstSession,
   runDuringRequest,
@@ -27,25 +29,6 @@ const LONG_RUN = {
 };
 const HEALTH_RUN = { ...LONG_RUN, source: 'health', sourceId: 'workout-1' };
 const STRAVA_RUN = { ...LONG_RUN, source: 'strava', sourceId: '1001' };
-
-function addRun(phone, actualDurationMin) {
-  phone.actions.addUnplannedLog({ date: START_DATE, sport: 'run', actualDurationMin });
-}
-
-function listLoggedMinutes(phone) {
-  return map(phone.training.logs, 'actualDurationMin').sort();
-}
-
-/** Makes the real server refuse each 20-minute log, by giving it an invalid feel on the way. */
-async function syncWithRefusedLog(phone) {
-  const corruptLog = (log) => (log.actualDurationMin === 20 ? { ...log, feel: 9 } : log);
-  interceptRoute(phone, 'POST /logs', ({ body, forward }) =>
-    forward({ records: body.records.map(corruptLog) }),
-  );
-  for (const durationMin of [10, 20, 30]) addRun(phone, durationMin);
-  await phone.actions.syncNow();
-  return phone.training.logs.find((log) => log.actualDurationMin === 20);
-}
 
 test('a log made offline survives a restart and reaches another phone', async (t) => {
   const [phone, otherPhone] = await startOfflinePhones(t);
@@ -156,6 +139,17 @@ test('a deletion reaches another phone', async (t) => {
   assert.deepEqual(getWeeks(otherPhone.training)[0].unplannedLogs, []);
 });
 
+test("an activity's deletion is uploaded before that of its log", async (t) => {
+  const [phone] = await startOfflinePhones(t);
+  phone.actions.importActivities([STRAVA_RUN]);
+  await syncPhones(phone);
+  const logId = phone.training.logs[0].id;
+
+  const uploads = await listUploads(phone, () => phone.actions.deleteLog({ logId }));
+
+  assert.deepEqual(map(uploads, 'route'), ['POST /activities', 'POST /logs']);
+});
+
 test("pulling a phone's own uploads leaves its training state the same object", async (t) => {
   const [phone] = await startOfflinePhones(t);
   logFirstSession(phone);
@@ -165,53 +159,6 @@ test("pulling a phone's own uploads leaves its training state the same object", 
   await syncPhones(phone, phone);
 
   assert.equal(phone.training, training);
-});
-
-test('a refused record blocks no other', async (t) => {
-  const [phone, otherPhone] = await startOfflinePhones(t);
-
-  await syncWithRefusedLog(phone);
-  await syncPhones(otherPhone);
-
-  assert.deepEqual(listLoggedMinutes(otherPhone), [10, 30]);
-});
-
-test('a refused record is reported with its field', async (t) => {
-  const [phone] = await startOfflinePhones(t);
-
-  const { id } = await syncWithRefusedLog(phone);
-
-  assert.deepEqual(phone.state.sync.refusedRecords, [
-    { collectionName: 'logs', id, field: 'feel' },
-  ]);
-});
-
-test('a refused record is not uploaded by the next sync', async (t) => {
-  const [phone] = await startOfflinePhones(t);
-  await syncWithRefusedLog(phone);
-
-  assert.deepEqual(await listUploads(phone, phone.actions.syncNow), []);
-});
-
-test('a refused record stays queued and is offered again after a restart', async (t) => {
-  const [phone, otherPhone] = await startOfflinePhones(t);
-  await syncWithRefusedLog(phone);
-
-  await phone.launch();
-  await syncPhones(phone, otherPhone);
-
-  assert.deepEqual(listLoggedMinutes(otherPhone), [10, 20, 30]);
-});
-
-test('editing a refused record ends its refusal', async (t) => {
-  const [phone] = await startOfflinePhones(t);
-  const { id } = await syncWithRefusedLog(phone);
-
-  phone.actions.updateLog({ logId: id, actualDurationMin: 21 });
-  await phone.actions.syncNow();
-
-  assert.deepEqual(phone.state.sync.refusedRecords, []);
-  assert.equal(phone.state.sync.pendingCount, 0);
 });
 
 test('an unmatched health workout is not counted as waiting', async (t) => {

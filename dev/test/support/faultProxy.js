@@ -47,9 +47,12 @@ export async function startFaultProxy(serverUrl) {
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function stop() {
+  function stopProxy() {
     server.close().closeAllConnections();
   }
 
-  return Object.assign(proxy, { url: `http://127.0.0.1:${server.address().port}`, stop });
+  return Object.assign(proxy, {
+    url: `http://127.0.0.1:${server.address().port}`,
+    stop: stopProxy,
+  });
 }

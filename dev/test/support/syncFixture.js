@@ -7,6 +7,7 @@ import {
   createTestRace,
   START_DATE,
 } from '@tercet/engine/test/support/fixtures.js';
+import map from 'lodash/map.js';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -120,4 +121,12 @@ export function getSharedTraining(phone) {
     const records = value.filter((record) => !isLocalOnlyRecord(name, record));
     return sortBy(records, 'id');
   });
+}
+
+export function addRun(phone, actualDurationMin) {
+  phone.actions.addUnplannedLog({ date: START_DATE, sport: 'run', actualDurationMin });
+}
+
+export function listLoggedMinutes(phone) {
+  return map(phone.training.logs, 'actualDurationMin').sort();
 }

@@ -19,13 +19,20 @@ function readBody(response) {
 /** `onUnauthorized` is called when the server refuses the token given to `setAuthToken`. */
 export function createApi({ apiUrl, onUnauthorized }) {
   const client = createClient({ baseURL: apiUrl, timeout: TIMEOUT_MS });
-  client.interceptors.response.use(readBody, (error) => Promise.reject(new ApiError(error)));
   let headers = {};
   let abortController = new AbortController();
 
-  async function sendAuthorized(method, url, config) {
+  async function sendRequest(method, url, config) {
+    const startMs = Date.now();
+    const response = await client({ method, url, ...config }).catch((error) => {
+      throw new ApiError(error, Date.now() - startMs);
+    });
+    return readBody(response);
+  }
+
+  async function sendWithToken(method, url, config) {
     try {
-      return await client({ method, url, headers, signal: abortController.signal, ...config });
+      return await sendRequest(method, url, { headers, signal: abortController.signal, ...config });
     } catch (error) {
       if (error.status === 401) onUnauthorized();
       throw error;
@@ -39,27 +46,41 @@ export function createApi({ apiUrl, onUnauthorized }) {
     headers = createAuthHeaders(authToken);
   }
 
+  /**
+   * Rejects with `offline` only when the deletion was never sent. A network error does not show
+   * that, so the connection is checked first, and a later one counts as `timeout`.
+   */
+  async function deleteAccount() {
+    await sendRequest('get', '/health');
+    try {
+      await sendWithToken('delete', '/account');
+    } catch (error) {
+      if (error.code === 'offline') error.code = 'timeout';
+      throw error;
+    }
+  }
+
   return {
     setAuthToken,
 
-    requestCode: (email) => client.post('/auth/request-code', { email }),
-    verifyCode: (email, code) => client.post('/auth/verify', { email, code }),
+    requestCode: (email) => sendRequest('post', '/auth/request-code', { data: { email } }),
+    verifyCode: (email, code) => sendRequest('post', '/auth/verify', { data: { email, code } }),
     revokeAuthToken: (authToken) =>
-      client.post('/auth/sign-out', {}, { headers: createAuthHeaders(authToken) }),
-    deleteAccount: () => sendAuthorized('delete', '/account'),
+      sendRequest('post', '/auth/sign-out', { data: {}, headers: createAuthHeaders(authToken) }),
+    deleteAccount,
 
-    listChanges: (cursor) => sendAuthorized('get', '/changes', { params: { cursor } }),
-    getPlan: () => sendAuthorized('get', '/plan'),
-    savePlan: (data) => sendAuthorized('put', '/plan', { data }),
-    saveProfile: (data, params) => sendAuthorized('put', '/profile', { data, params }),
+    listChanges: (cursor) => sendWithToken('get', '/changes', { params: { cursor } }),
+    getPlan: () => sendWithToken('get', '/plan'),
+    savePlan: (data) => sendWithToken('put', '/plan', { data }),
+    saveProfile: (data, params) => sendWithToken('put', '/profile', { data, params }),
     saveRecords: (collectionName, records) =>
-      sendAuthorized('post', `/${collectionName}`, { data: { records } }),
+      sendWithToken('post', `/${collectionName}`, { data: { records } }),
 
-    getStravaStatus: () => sendAuthorized('get', '/strava'),
-    createStravaAuthorization: () => sendAuthorized('post', '/strava/authorization', { data: {} }),
-    createStravaConnection: (data) => sendAuthorized('post', '/strava/connection', { data }),
+    getStravaStatus: () => sendWithToken('get', '/strava'),
+    createStravaAuthorization: () => sendWithToken('post', '/strava/authorization', { data: {} }),
+    createStravaConnection: (data) => sendWithToken('post', '/strava/connection', { data }),
     listStravaActivities: (since) =>
-      sendAuthorized('get', '/strava/activities', { params: { since } }),
-    deleteStravaConnection: () => sendAuthorized('delete', '/strava'),
+      sendWithToken('get', '/strava/activities', { params: { since } }),
+    deleteStravaConnection: () => sendWithToken('delete', '/strava'),
   };
 }

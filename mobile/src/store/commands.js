@@ -26,6 +26,7 @@ export {
   swimInOpenWater,
   undoAdjustment,
   undoProposal,
+  undoReplan,
   unlinkActivity,
   updateLog,
   updateProfile,
@@ -40,8 +41,4 @@ export function createTrainingState(training, input, context) {
   }
   const { profile, race, plan } = engine.createTrainingState(input, context);
   return { ...training, profile, race, plan };
-}
-
-export function extendPlan(training, input, context) {
-  return engine.extendPlan(training, context);
 }

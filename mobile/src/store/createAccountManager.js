@@ -6,6 +6,7 @@ import { createReplica } from '../sync/replica.js';
 import { openAccount } from './openAccount.js';
 import { archiveUnreadableValues } from './storage/archiveUnreadableValues.js';
 import { createCredentialStorage } from './storage/createCredentialStorage.js';
+import { registerAccount } from './storage/registerAccount.js';
 import { removeAccountValues, StorageError } from './storage/storedValues.js';
 
 export const SIGNED_OUT_STATE = {
@@ -59,27 +60,30 @@ export function createAccountManager(dependencies) {
     await closingAccount?.close();
   }
 
-  async function start() {
+  async function startManager() {
     revocationTask = createRetryingTask(() => credentialStorage.revokeDiscardedTokens(api));
     await loadAccount();
   }
 
-  async function stop() {
-    revocationTask?.stop();
-    await openedAccount?.writeTask.run();
+  async function stopManager() {
+    revocationTask?.stopAttempts();
+    await openedAccount?.writeTask.forceAttempt();
     await closeAccount();
   }
 
-  // The open account, if any, is the one that signs in: its token had expired.
   async function signIn({ account, authToken, profileExists }) {
+    const previousAccount = store.getState().account;
+    if (previousAccount && previousAccount.id !== account.id) await signOut();
+    await registerAccount(services.storage, account);
     await credentialStorage.saveCredentials({ account, authToken });
     if (!openedAccount) return loadAccount({ profileExists });
+    // The account is already open: only its token had expired.
     api.setAuthToken(authToken);
     store.setState({ isAuthExpired: false });
   }
 
   async function signOut() {
-    if (openedAccount && !(await openedAccount.writeTask.run())) {
+    if (openedAccount && !(await openedAccount.writeTask.forceAttempt())) {
       throw new Error('The open account has changes that could not be written');
     }
     await credentialStorage.removeCredentials();
@@ -96,7 +100,7 @@ export function createAccountManager(dependencies) {
 
   async function retryStorage() {
     if (store.getState().status === 'unreadable') await loadAccount();
-    await openedAccount?.writeTask.run();
+    await openedAccount?.writeTask.forceAttempt();
   }
 
   async function restoreFromServer() {
@@ -111,9 +115,21 @@ export function createAccountManager(dependencies) {
     credentialStorage.removeAuthToken();
   }
 
+  /** Syncs, unless the server has asked for a delay. */
+  function requestSync() {
+    return Promise.all([
+      revocationTask?.requestAttempt(),
+      openedAccount?.syncTask.requestAttempt(),
+    ]);
+  }
+
+  function syncNow() {
+    return Promise.all([revocationTask?.forceAttempt(), openedAccount?.syncTask.forceAttempt()]);
+  }
+
   return {
-    start: () => runTransition(start),
-    stop: () => runTransition(stop),
+    start: () => runTransition(startManager),
+    stop: () => runTransition(stopManager),
     signIn: (credentials) => runTransition(() => signIn(credentials)),
     signOut: () => runTransition(signOut),
     eraseAccount: (accountId) => runTransition(() => eraseAccount(accountId)),
@@ -121,8 +137,7 @@ export function createAccountManager(dependencies) {
     restoreFromServer: () => runTransition(restoreFromServer),
     expireAuthToken,
     getReplicaStore: () => openedAccount?.replicaStore,
-    /** Syncs, unless the server has asked for a delay. */
-    requestSync: () => Promise.all([revocationTask?.request(), openedAccount?.syncTask.request()]),
-    syncNow: () => Promise.all([revocationTask?.run(), openedAccount?.syncTask.run()]),
+    requestSync,
+    syncNow,
   };
 }

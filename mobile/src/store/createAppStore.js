@@ -71,7 +71,7 @@ export function createAppStore(services) {
     if (getContext().today !== store.getState().today) refreshAndSync();
   }
 
-  async function start() {
+  async function startStore() {
     unsubscribeFunctions = [
       subscribeToMinutes(checkDate),
       services.subscribeToForeground(refreshAndSync),
@@ -82,7 +82,7 @@ export function createAppStore(services) {
     refreshAndSync();
   }
 
-  async function stop() {
+  async function stopStore() {
     for (const unsubscribe of unsubscribeFunctions.splice(0)) unsubscribe();
     integrations.stop();
     await accountManager.stop();
@@ -91,8 +91,6 @@ export function createAppStore(services) {
   async function verifyCode(email, code) {
     const { token, accountId, profileExists } = await api.verifyCode(email, code);
     const account = { id: accountId, email: email.trim().toLowerCase() };
-    const previousAccount = store.getState().account;
-    if (previousAccount && previousAccount.id !== accountId) await signOut();
     await accountManager.signIn({ account, authToken: token, profileExists });
     accountManager.requestSync();
   }
@@ -100,13 +98,17 @@ export function createAppStore(services) {
   async function signOut() {
     await accountManager.signOut();
     accountManager.requestSync();
-    await integrations.clear();
   }
 
   async function deleteAccount() {
     const { account } = store.getState();
     await api.deleteAccount();
-    await accountManager.eraseAccount(account.id).finally(integrations.clear);
+    await accountManager.eraseAccount(account.id);
+  }
+
+  /** Clears the phone without the server, whose 401 does not tell a deletion from an expiry. */
+  function removeLocalData() {
+    return accountManager.eraseAccount(store.getState().account.id);
   }
 
   async function retryStorage() {
@@ -123,12 +125,13 @@ export function createAppStore(services) {
     actions: {
       ...mapValues(COMMANDS, (command, commandName) => (input) => runCommand(commandName, input)),
       ...integrations.actions,
-      start,
-      stop,
+      start: startStore,
+      stop: stopStore,
       requestCode: api.requestCode,
       verifyCode,
       signOut,
       deleteAccount,
+      removeLocalData,
       syncNow: accountManager.syncNow,
       retryStorage,
       restoreFromServer,

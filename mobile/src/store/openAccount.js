@@ -75,25 +75,25 @@ export async function openAccount(
   });
 
   function handleChange(replica) {
-    writeTask.request();
+    writeTask.requestAttempt();
     store.setState(({ sync }) => selectAppState(replica, sync));
   }
 
   const unsubscribe = replicaStore.subscribe(handleChange);
 
   /** Resolves when no write is in progress. */
-  function close() {
+  function closeAccount() {
     isClosed = true;
     unsubscribe();
-    syncTask.stop();
-    return writeTask.stop();
+    syncTask.stopAttempts();
+    return writeTask.stopAttempts();
   }
 
   return {
     replicaStore,
     writeTask,
     syncTask,
-    close,
+    close: closeAccount,
     publishReplica: () => handleChange(replicaStore.getState()),
   };
 }

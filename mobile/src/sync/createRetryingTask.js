@@ -13,7 +13,7 @@ function calculateBackoffMs(failureCount) {
 
 /**
  * Wraps the async function runAttempt so that its calls never overlap and a failure is retried with
- * exponential backoff. `run` and `request` never reject: they resolve whether the attempt succeeded.
+ * exponential backoff. The returned functions never reject: they resolve whether it succeeded.
  */
 export function createRetryingTask(runAttempt) {
   let latestAttempt = Promise.resolve(true);
@@ -27,7 +27,7 @@ export function createRetryingTask(runAttempt) {
     failureCount += 1;
     isDeferredByServer = retryAfterSec > 0;
     const retryAfterMs = Math.min(retryAfterSec, MAX_RETRY_AFTER_SEC) * 1000;
-    retryTimer = setTimeout(run, Math.max(calculateBackoffMs(failureCount), retryAfterMs));
+    retryTimer = setTimeout(forceAttempt, Math.max(calculateBackoffMs(failureCount), retryAfterMs));
   }
 
   async function startAttempt() {
@@ -44,25 +44,25 @@ export function createRetryingTask(runAttempt) {
     }
   }
 
-  /** Queues one attempt after the current one, unless an error's `retryAfterSec` is running. */
-  function request() {
+  /** Queues one attempt after the current one, unless the last `retryAfterSec` has not passed. */
+  function requestAttempt() {
     if (!isQueued) latestAttempt = latestAttempt.then(startAttempt);
     isQueued = true;
     return latestAttempt;
   }
 
-  /** As `request`, but does not wait for an earlier `retryAfterSec`. */
-  function run() {
+  /** As requestAttempt, but does not wait for an earlier `retryAfterSec`. */
+  function forceAttempt() {
     isDeferredByServer = false;
-    return request();
+    return requestAttempt();
   }
 
   /** Starts no further attempt. Resolves when the current one has ended. */
-  function stop() {
+  function stopAttempts() {
     isStopped = true;
     clearTimeout(retryTimer);
     return latestAttempt;
   }
 
-  return { request, run, stop };
+  return { requestAttempt, forceAttempt, stopAttempts };
 }

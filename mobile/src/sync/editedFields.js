@@ -1,6 +1,7 @@
 // An edited field is a path in the training state: `profile.equipment.pool`, `race.date`.
 import { EQUIPMENT_NAMES, profileInputSchema, raceInputSchema } from '@tercet/engine';
 import get from 'lodash/get.js';
+import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 
 const PROFILE_FIELDS = [
@@ -10,8 +11,8 @@ const PROFILE_FIELDS = [
 
 export const RACE_FIELDS = Object.keys(raceInputSchema.shape).map((field) => `race.${field}`);
 
-/** Stands for an accepted replan, the one edit that changes no profile or race field. */
-export const REPLAN_FIELD = 'plan.replan';
+/** The edited field of each command that changes the plan but no profile or race field. */
+export const REPLAN_FIELDS = { acceptReplan: 'plan.acceptReplan', undoReplan: 'plan.undoReplan' };
 
 // Entering the stored threshold again is an edit too: it discards the recalibration since then.
 const ENTRY_TIME_FIELDS = {
@@ -26,4 +27,13 @@ export function listChangedFields(previousTraining, training) {
   return [...PROFILE_FIELDS, ...RACE_FIELDS].filter(
     (field) => isChanged(field) || isChanged(ENTRY_TIME_FIELDS[field] ?? field),
   );
+}
+
+/** Returns the replica's editedFields after commandName has resulted in training. */
+export function addEditedFields(replica, training, commandName) {
+  const { editedFields } = replica;
+  const replanField = REPLAN_FIELDS[commandName];
+  // Each replan command reverses the other, so only the last one is kept.
+  if (replanField) return [...without(editedFields, ...Object.values(REPLAN_FIELDS)), replanField];
+  return union(editedFields, listChangedFields(replica.training, training));
 }

@@ -1,10 +1,11 @@
 // Profile, race and plan depend on each other, so they are not merged as records. The phone adopts
 // the server's and makes its own unconfirmed edits again, through the engine.
-import { acceptReplan, CommandError, updateProfile, updateRace } from '@tercet/engine';
+import { acceptReplan, CommandError, undoReplan, updateProfile, updateRace } from '@tercet/engine';
+import findKey from 'lodash/findKey.js';
 import intersection from 'lodash/intersection.js';
 import pick from 'lodash/pick.js';
 
-import { listChangedFields, RACE_FIELDS, REPLAN_FIELD } from './editedFields.js';
+import { listChangedFields, RACE_FIELDS, REPLAN_FIELDS } from './editedFields.js';
 import { addRefusal, applyLocalChange, extendReplicaPlan } from './replica.js';
 
 // `dependentFields` are valid only in combination. When the edits of two phones make an invalid
@@ -17,6 +18,8 @@ const ENTITIES = [
   },
   { name: 'race', update: updateRace, dependentFields: RACE_FIELDS },
 ];
+
+const REPLAN_COMMANDS = { acceptReplan, undoReplan };
 
 /** Returns `{ training, error? }`. A refused command leaves training as it was. */
 function attemptCommand(command, training, input, context) {
@@ -47,10 +50,12 @@ function replayEdits(
   return addRefusal(replica, { collectionName: name, record: replica.training[name], field });
 }
 
-// Refused when another phone has replanned already, or has logged the missing sessions.
-function replayReplan(replica, context) {
-  const { training } = attemptCommand(acceptReplan, replica.training, {}, context);
-  return applyLocalChange(replica, training, 'acceptReplan');
+// The engine refuses it when another phone has done the same, or has logged the missing sessions.
+function replayReplan(replica, editedFields, context) {
+  const commandName = findKey(REPLAN_FIELDS, (field) => editedFields.includes(field));
+  if (!commandName) return replica;
+  const { training } = attemptCommand(REPLAN_COMMANDS[commandName], replica.training, {}, context);
+  return applyLocalChange(replica, training, commandName);
 }
 
 /** Returns a replica that holds serverCopy, `{ profile, race, plan }`, with local edits replayed. */
@@ -71,5 +76,5 @@ export function mergePlan(replica, serverCopy, context) {
   for (const entity of ENTITIES) {
     merged = replayEdits(merged, entity, { localTraining, fields }, context);
   }
-  return editedFields.includes(REPLAN_FIELD) ? replayReplan(merged, context) : merged;
+  return replayReplan(merged, editedFields, context);
 }

@@ -9,6 +9,8 @@ import { addRefusal, isPlanPending, isProfilePending, isRefused } from './replic
 export const MAX_BATCH_SIZE = 200;
 // The same body would get the same reply, so it is not retried.
 const REFUSAL_STATUSES = [400, 413];
+// Another phone that received a log's deletion before that of its activity would match it again.
+const UPLOAD_ORDER = union(['activities'], COLLECTION_NAMES);
 
 // A record that was edited during the request is another object, so it stays in the queue.
 function dequeueRecords({ retryQueue }, collectionName, sentRecords) {
@@ -93,6 +95,6 @@ async function pushProfileAndPlan({ api, replicaStore }) {
 
 /** Sends what the server has not confirmed. The small records go before the large plan. */
 export async function pushChanges(dependencies) {
-  for (const collectionName of COLLECTION_NAMES) await pushCollection(dependencies, collectionName);
+  for (const collectionName of UPLOAD_ORDER) await pushCollection(dependencies, collectionName);
   await pushProfileAndPlan(dependencies);
 }

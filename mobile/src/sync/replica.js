@@ -3,9 +3,8 @@ import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord } from '@tercet/engine'
 import differenceBy from 'lodash/differenceBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
-import union from 'lodash/union.js';
 
-import { listChangedFields, REPLAN_FIELD } from './editedFields.js';
+import { addEditedFields } from './editedFields.js';
 
 function createEmptyCollections() {
   return Object.fromEntries(COLLECTION_NAMES.map((collectionName) => [collectionName, []]));
@@ -17,7 +16,7 @@ export function createReplica() {
     settings: { dismissedNoticeIds: [] },
     // The records that the server has not confirmed, by collection name.
     retryQueue: createEmptyCollections(),
-    // `{ collectionName, record, field }`. Not stored, so each launch offers them once more.
+    // `{ collectionName, record, field }`. Not stored, so each launch uploads them once more.
     refusals: [],
     // The profile and race fields that were edited here and that the server has not confirmed.
     editedFields: [],
@@ -44,15 +43,13 @@ function enqueueChanges(queue, collectionName, previousRecords, records) {
 /** Returns a replica that holds training, the result of a command, with its changes queued. */
 export function applyLocalChange(replica, training, commandName) {
   if (training === replica.training) return replica;
-  const changedFields =
-    commandName === 'acceptReplan' ? [REPLAN_FIELD] : listChangedFields(replica.training, training);
   return {
     ...replica,
     training,
     retryQueue: mapValues(replica.retryQueue, (queue, name) =>
       enqueueChanges(queue, name, replica.training[name], training[name]),
     ),
-    editedFields: union(replica.editedFields, changedFields),
+    editedFields: addEditedFields(replica, training, commandName),
   };
 }
 

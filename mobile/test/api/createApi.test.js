@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { createApi } from '../../src/api/createApi.js';
 import { stubApi } from '../support/stubApi.js';
 
@@ -26,8 +28,22 @@ test("an error has the server's code, field and status", async () => {
   await expect(api.requestCode('athlete')).rejects.toMatchObject({ ...error, status: 400 });
 });
 
-test('a request with no reply rejects with the code offline', async () => {
+test('a network error rejects with the code offline', async () => {
   await expect(createStubbedApi().api.getPlan()).rejects.toMatchObject({ code: 'offline' });
+});
+
+test('a timeout rejects with the code timeout', async () => {
+  const timeoutError = new AxiosError('timeout of 30000ms exceeded', AxiosError.ECONNABORTED);
+  const { api } = createStubbedApi({ 'GET /plan': () => Promise.reject(timeoutError) });
+
+  await expect(api.getPlan()).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('a network error after 30 s, as Android reports a timeout, has the code timeout', async () => {
+  jest.useFakeTimers();
+  const { api } = createStubbedApi({ 'GET /plan': () => void jest.advanceTimersByTime(30_000) });
+
+  await expect(api.getPlan()).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test("a proxy's error page rejects with the code serverError", async () => {

@@ -96,6 +96,16 @@ test('turning reminders off cancels them', async () => {
 test('sign-out cancels reminders', async () => {
   const app = await launchApp();
   await app.actions.signOut();
+  await flushPromises();
+  expect(app.listTimes()).toEqual([]);
+});
+
+test('reminders that a sign-out failed to cancel are cancelled at the next launch', async () => {
+  const app = await launchApp();
+  app.notifier.cancel.mockRejectedValueOnce(new Error('Cancellation failed'));
+  await app.actions.signOut();
+  await flushPromises();
+  await launchStore(app.services);
   expect(app.listTimes()).toEqual([]);
 });
 

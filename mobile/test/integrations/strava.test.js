@@ -6,7 +6,8 @@ import {
 } from '@tercet/engine/test/activities/builders.js';
 
 import { selectStravaConnection } from '../../src/store/integrations/strava.js';
-import { emitEvent, launchSignedIn, launchStore } from '../support/launchStore.js';
+import { emitEvent, flushPromises, launchSignedIn, launchStore } from '../support/launchStore.js';
+import { TEST_ACCOUNT } from '../support/storedAccount.js';
 import {
   createErrorReply,
   createStravaRoutes,
@@ -128,6 +129,14 @@ test('a status request that fails offline does not end the Retry-After of a 429'
 test('a read that failed offline is retried on reconnect', async () => {
   const app = await launchApp({ failure: null });
   await emitEvent(app.services.subscribeToReconnect);
+  expect(app.getRun().status).toBe('done');
+});
+
+test('a read that failed on an expired sign-in is repeated at the next sign-in', async () => {
+  const app = await launchApp({ failure: createErrorReply(401, 'unauthorized') });
+  app.api.routes['POST /auth/verify'] = { data: { token: 'token-2', accountId: TEST_ACCOUNT.id } };
+  await app.actions.verifyCode(TEST_ACCOUNT.email, '123456');
+  await flushPromises();
   expect(app.getRun().status).toBe('done');
 });
 

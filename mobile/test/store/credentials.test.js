@@ -7,6 +7,7 @@ import {
 } from '../support/launchStore.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { TEST_ACCOUNT, TEST_AUTH_TOKEN } from '../support/storedAccount.js';
+import { createDeletionRoutes } from '../support/syncRoutes.js';
 
 const OTHER_ACCOUNT_REPLY = {
   data: { token: 'auth-token-2', accountId: 'account-2', profileExists: false },
@@ -116,7 +117,7 @@ test("a 401 for the previous account does not expire the new account's token", a
 });
 
 test('deleteAccount keeps the data when the server fails', async () => {
-  const app = await launchSignedIn({ routes: { 'DELETE /account': { status: 503 } } });
+  const app = await launchSignedIn({ routes: createDeletionRoutes({ status: 503 }) });
   const expectedValues = new Map(app.services.storage.values);
 
   await expect(app.actions.deleteAccount()).rejects.toMatchObject({ status: 503 });

@@ -3,6 +3,7 @@ import { createTestState } from '@tercet/engine/test/support/fixtures.js';
 import { emitEvent, launchStore } from '../support/launchStore.js';
 import { storeSignedInAccount } from '../support/storedAccount.js';
 import { stubApi } from '../support/stubApi.js';
+import { createDeletionRoutes } from '../support/syncRoutes.js';
 import { createTestServices } from '../support/testServices.js';
 
 const PLAN_KEY = 'tercet:account-1:plan';
@@ -108,7 +109,7 @@ test('restoreFromServer leads to sign-in when the account key is damaged', async
 });
 
 test('deleteAccount removes the archived values too', async () => {
-  const routes = { 'DELETE /account': { status: 204 } };
+  const routes = createDeletionRoutes({ status: 204 });
   const services = await createDamagedServices('truncated JSON', routes);
   const { actions } = await launchStore(services);
   await actions.restoreFromServer();

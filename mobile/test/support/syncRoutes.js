@@ -10,3 +10,8 @@ export function createSyncRoutes(training) {
     'GET /plan': { data: { race, plan } },
   };
 }
+
+/** Returns the routes of a reachable server that answers DELETE /account with reply. */
+export function createDeletionRoutes(reply) {
+  return { 'GET /health': { status: 204 }, 'DELETE /account': reply };
+}

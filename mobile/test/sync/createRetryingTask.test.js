@@ -21,7 +21,8 @@ test.each([
   [20, 300_000],
 ])('after %i failures, the retry waits 75 to 100%% of %i ms', async (failureCount, maxDelayMs) => {
   const { task } = createFailingTask();
-  for (let attemptIndex = 0; attemptIndex < failureCount; attemptIndex += 1) await task.request();
+  for (let attemptIndex = 0; attemptIndex < failureCount; attemptIndex += 1)
+    await task.requestAttempt();
 
   const delayMs = await measureRetryDelayMs();
 
@@ -31,11 +32,11 @@ test.each([
 
 test('a success resets the backoff', async () => {
   const { runAttempt, task } = createFailingTask();
-  await task.request();
+  await task.requestAttempt();
   runAttempt.mockResolvedValueOnce();
-  await task.request();
+  await task.requestAttempt();
 
-  await task.request();
+  await task.requestAttempt();
 
   expect(await measureRetryDelayMs()).toBeLessThanOrEqual(2000);
 });
@@ -46,11 +47,11 @@ test('requests during an attempt share one attempt after it', async () => {
     startTimesMs.push(Date.now());
     return new Promise((resolve) => setTimeout(resolve, 100));
   });
-  task.request();
+  task.requestAttempt();
   await jest.advanceTimersByTimeAsync(10);
 
-  task.request();
-  task.request();
+  task.requestAttempt();
+  task.requestAttempt();
   await jest.runAllTimersAsync();
 
   expect(startTimesMs).toEqual([0, 100]);

@@ -1,4 +1,5 @@
 import { createTestState } from '@tercet/engine/test/support/fixtures.js';
+import { AxiosError } from 'axios';
 
 import {
   createChangesReply,
@@ -27,6 +28,7 @@ async function launchWithFailedUpload(reply) {
 
 test.each([
   ['offline', undefined],
+  ['timeout', () => Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED))],
   ['serverError', { status: 503 }],
   ['rateLimited', RATE_LIMIT_REPLY],
 ])('a log stays queued after the error %s', async (errorCode, reply) => {

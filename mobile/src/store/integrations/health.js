@@ -24,6 +24,7 @@ export function createHealthIntegration({ store, services, getActiveAccountId })
     const canRead = access === 'granted' || access === 'unknown';
     const since = getReadWindowStart(connection, now);
     const workouts = canRead ? await healthSource.listWorkouts(since) : [];
+    // The athlete may have signed out or disconnected during the read.
     if (getActiveAccountId() !== accountId || (wasConnected && !getConnection())) return;
 
     actions.importActivities(workouts);
@@ -33,7 +34,7 @@ export function createHealthIntegration({ store, services, getActiveAccountId })
   }
 
   // Access is checked at each read, because the athlete can change it in the system's settings.
-  async function refresh() {
+  async function refreshHealth() {
     if (!getActiveAccountId() || !getConnection()) return;
     await readWorkouts(getConnection(), healthSource.getAccess);
   }
@@ -44,11 +45,10 @@ export function createHealthIntegration({ store, services, getActiveAccountId })
   }
 
   return {
-    refresh,
     actions: {
       connectHealth,
       disconnectHealth: () => saveConnection(null),
-      refreshHealth: refresh,
+      refreshHealth,
     },
   };
 }

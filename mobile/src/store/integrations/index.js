@@ -17,41 +17,45 @@ export function createIntegrations({ store, api, services }) {
     return isStarted && training ? account.id : null;
   }
 
-  function refreshAll() {
-    health.refresh();
+  function refreshIntegrations() {
+    health.actions.refreshHealth();
     strava.refreshIfDue();
     reminders.refresh();
   }
 
-  function handleStateChange({ training, today }, previousState) {
+  function handleSignOut() {
+    strava.cancelRetry();
+    reminders.cancelAll();
+  }
+
+  function handleStateChange({ status, isAuthExpired, training, today }, previousState) {
+    // Also at a signed-out launch, in case the app was killed during the sign-out.
+    if (status === 'signedOut' && previousState.status !== 'signedOut') handleSignOut();
     if (!training) return;
-    if (!previousState.training) refreshAll();
-    else if (training !== previousState.training || today !== previousState.today) {
+    const isAuthRenewed = previousState.isAuthExpired && !isAuthExpired;
+    if (!previousState.training || isAuthRenewed) {
+      refreshIntegrations();
+    } else if (training !== previousState.training || today !== previousState.today) {
       reminders.refresh();
     }
   }
 
-  function start() {
+  function startIntegrations() {
     unsubscribeFunctions = [
       store.subscribe(handleStateChange),
-      services.subscribeToForeground(refreshAll),
+      services.subscribeToForeground(refreshIntegrations),
       services.subscribeToReconnect(strava.refreshIfDue),
     ];
   }
 
-  function stop() {
+  function stopIntegrations() {
     for (const unsubscribe of unsubscribeFunctions.splice(0)) unsubscribe();
     strava.cancelRetry();
   }
 
-  async function clear() {
-    strava.cancelRetry();
-    await reminders.clear();
-  }
-
   /** Reads both sources at the athlete's request. Never rejects. */
   async function refreshActivities() {
-    await Promise.all([health.refresh(), strava.refresh()]);
+    await Promise.all([health.actions.refreshHealth(), strava.actions.refreshStrava()]);
   }
 
   return {
@@ -61,8 +65,7 @@ export function createIntegrations({ store, api, services }) {
       ...reminders.actions,
       refreshActivities,
     },
-    start,
-    stop,
-    clear,
+    start: startIntegrations,
+    stop: stopIntegrations,
   };
 }

@@ -42,7 +42,7 @@ export function createReminderIntegration({ store, services, getActiveAccountId 
     if (results.every(({ status }) => status === 'fulfilled')) appliedSchedule = schedule;
   }
 
-  function refresh() {
+  function refreshReminders() {
     return runSilently(async () => {
       if (!store.getState().settings.reminders) return;
       const hasPermission = await notifier.hasPermission();
@@ -60,17 +60,17 @@ export function createReminderIntegration({ store, services, getActiveAccountId 
   async function setRemindersEnabled(isEnabled) {
     updateSettings({ isEnabled });
     if (isEnabled) await runSilently(notifier.requestPermission);
-    await refresh();
+    await refreshReminders();
   }
 
   function setReminderTime(time) {
     updateSettings({ time });
-    return refresh();
+    return refreshReminders();
   }
 
   return {
-    refresh,
-    clear: () => runSilently(() => replaceReminders([])),
+    refresh: refreshReminders,
+    cancelAll: () => runSilently(() => replaceReminders([])),
     actions: { setRemindersEnabled, setReminderTime },
   };
 }

@@ -1,5 +1,5 @@
 // Connects Strava through the API and imports its activities. The server owns the connection, and
-// `settings.strava` is this phone's last view of it:
+// `settings.strava` is this phone's cached copy of it:
 // `{ status, connectedAt?, readAt?, nextReadAt?, failure?: { code, status } }`.
 import { addMilliseconds } from '@tercet/engine';
 import { Mutex } from 'async-mutex';
@@ -80,6 +80,8 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
 
   function handleReadFailure(error) {
     if (error.code === 'stravaNotConnected') return applyStatus('needsReconnect');
+    // Tercet's own token has expired, which is no failure of Strava. The next sign-in reads again.
+    if (error.status === 401) return;
     const failure = pick(error, 'code', 'status');
     // With no network, the next reconnect or return to the foreground retries.
     if (error.code === 'offline') return updateConnection({ failure, nextReadAt: null });
@@ -106,7 +108,7 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
     });
   }
 
-  function refresh() {
+  function refreshStrava() {
     return refreshConnection(isRequestedReadDue);
   }
 
@@ -128,7 +130,7 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
       if (error.code === 'stravaUnavailable') return applyStatus('unavailable');
       throw error;
     }
-    await refresh();
+    await refreshStrava();
   }
 
   function disconnectStrava() {
@@ -139,9 +141,8 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
   }
 
   return {
-    refresh,
     refreshIfDue,
     cancelRetry,
-    actions: { connectStrava, disconnectStrava, refreshStrava: refresh },
+    actions: { connectStrava, disconnectStrava, refreshStrava },
   };
 }

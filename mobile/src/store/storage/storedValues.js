@@ -23,8 +23,8 @@ export function createKey(accountId, type, ...segments) {
 }
 
 export function parseKey(key) {
-  const [, , type, year] = key.split(':');
-  return { type, year };
+  const [, accountId, type, year] = key.split(':');
+  return { accountId, type, year };
 }
 
 export async function listAccountKeys(storage, accountId) {

@@ -1,5 +1,5 @@
 // The data under each type of key. Records and weeks were validated when they were made, and a full
-// check of years of them would delay every launch, so only their outline is checked here.
+// check of years of them would delay every launch, so only their required fields are checked here.
 import { COLLECTION_NAMES, planSchema, profileSchema, raceSchema } from '@tercet/engine';
 import * as z from 'zod';
 
@@ -29,6 +29,7 @@ export const VALUE_SCHEMAS = {
     serverPlanVersion: z.int(),
     serverProfileUpdatedAt: z.string().nullable(),
   }),
+  email: z.string(),
   settings: z.looseObject({ dismissedNoticeIds: stringsSchema }),
   sync: z.object({
     cursor: z.string().nullable(),
