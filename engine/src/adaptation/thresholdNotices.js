@@ -6,6 +6,7 @@ import { countDaysBetween } from '../dates.js';
 import { listRecordsInRange } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
+import { FTP_SHARE_OF_TEST_POWER } from '../zones/thresholdTests.js';
 import { getActivityDurationSec } from './activityFigures.js';
 import { createDayRange, prependDays } from './ranges.js';
 import { getCalibration, IMPROVEMENT_SIGNS, isAfterAnchor } from './thresholds.js';
@@ -14,7 +15,6 @@ export const CHANGE_NOTICE_DAYS = 7;
 const SUGGESTION_DAYS = 14;
 const MIN_RUN_DURATION_SEC = 30 * 60;
 const MIN_RIDE_DURATION_SEC = 20 * 60;
-const FTP_SHARE_OF_POWER = 0.95;
 
 function findLastChange(state, sport, { anchor, lastChange }) {
   if (lastChange || !anchor.logId) return lastChange;
@@ -43,7 +43,7 @@ function estimateThreshold(activity) {
     return Math.round((durationSec * 1000) / distanceM);
   }
   if (sport === 'bike' && avgPowerW && durationSec >= MIN_RIDE_DURATION_SEC) {
-    return Math.round(avgPowerW * FTP_SHARE_OF_POWER);
+    return Math.round(avgPowerW * FTP_SHARE_OF_TEST_POWER);
   }
   return null;
 }

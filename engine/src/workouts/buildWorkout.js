@@ -20,11 +20,6 @@ const STEP_BUILDERS = {
 const BRICK_LEG_COUNT = 2;
 const STRENGTH_BLOCK_STARTS_MIN = [10, 35];
 
-function getStrengthBlockMin(template, { hasStrengthBlock, durationMin }) {
-  const hasBlock = hasStrengthBlock && STEP_BUILDERS[template.sport] !== buildExerciseSteps;
-  return hasBlock ? calculateSecondPartMin(durationMin, STRENGTH_BLOCK_STARTS_MIN) : 0;
-}
-
 function createWorkout(template, steps) {
   const { sport, title, description } = template;
   const { load, hardSec, distanceM } = calculateTotals(steps);
@@ -37,24 +32,28 @@ function createWorkout(template, steps) {
 
 // Returns null when the template is above maxZone or its main set does not fit.
 function buildFromTemplate(template, prescription) {
-  const isEasyOnly = prescription.maxZone || prescription.easyLegs?.length === BRICK_LEG_COUNT;
+  const { durationMin, easyLegs } = prescription;
+  const isEasyOnly = prescription.maxZone || easyLegs?.length === BRICK_LEG_COUNT;
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
 
-  const strengthBlockMin = getStrengthBlockMin(template, prescription);
+  const strengthBlockMin =
+    prescription.hasStrengthBlock && template.sport !== 'dryland'
+      ? calculateSecondPartMin(durationMin, STRENGTH_BLOCK_STARTS_MIN)
+      : 0;
   const options = {
-    durationSec: (prescription.durationMin - strengthBlockMin) * 60,
+    durationSec: (durationMin - strengthBlockMin) * 60,
     strengthBlockMin,
     level: prescription.level,
     swimPaceSec: prescription.swimPaceSec,
     raceSwimM: prescription.raceSwimM,
     brickRunMin: prescription.brickRunMin,
-    easyLegs: prescription.easyLegs,
+    easyLegs,
     extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,
     injuredSports: prescription.injuredSports,
   };
   const steps = STEP_BUILDERS[template.sport](template, options);
   if (!steps) return null;
-  if (strengthBlockMin > 0) steps.push(...buildStrengthBlockSteps(strengthBlockMin, options));
+  if (strengthBlockMin > 0) steps.push(...buildStrengthBlockSteps(template, options));
 
   const workout = createWorkout(template, steps);
   annotateWorkout(workout, template, options);
@@ -63,7 +62,7 @@ function buildFromTemplate(template, prescription) {
 
 /**
  * Returns `{ sport, title, description, zone, steps, load, hardMin, distanceM?, testSport? }`.
- * A template that maxZone or durationMin rules out gives way to its easy template, title included.
+ * A template that maxZone or durationMin rules out falls back to its easy template, title included.
  */
 export function buildWorkout(prescription) {
   const template = getTemplate(prescription.templateId);

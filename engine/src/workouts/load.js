@@ -14,7 +14,7 @@ export function calculateIntensityLoad(durationSec, intensityFactor) {
 const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
 
 function addSteps(totals, steps, repeatCount) {
-  // An indexed loop is several times faster than for...of on a runtime with no JIT.
+  // An indexed loop is faster than for...of on a runtime with no JIT.
   for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
     const step = steps[stepIndex];
     if (step.steps) {
@@ -34,13 +34,4 @@ function addSteps(totals, steps, repeatCount) {
 /** Returns `{ durationSec, hardSec, distanceM, load }`, unrounded. */
 export function calculateTotals(steps) {
   return addSteps({ durationSec: 0, hardSec: 0, distanceM: 0, load: 0 }, steps, 1);
-}
-
-export function calculateLoad(steps) {
-  return calculateTotals(steps).load;
-}
-
-/** Returns the minutes in zones 3 to 5. */
-export function calculateHardMin(steps) {
-  return calculateTotals(steps).hardSec / 60;
 }

@@ -47,8 +47,15 @@ export function selectTemplate(request) {
   const { sport, purpose, goal } = request;
   const hasNoRacePace = purpose === 'racePace' && goal === 'fitness';
   const templates = listTemplates(sport, hasNoRacePace ? 'tempo' : purpose);
-  const penalties = templates.map((template) => calculatePenalty(template, request));
-  const minPenalty = Math.min(...penalties);
-  const bestTemplates = templates.filter((_, index) => penalties[index] === minPenalty);
+  let minPenalty = Infinity;
+  let bestTemplates;
+  templates.forEach((template) => {
+    const penalty = calculatePenalty(template, request);
+    if (penalty === minPenalty) bestTemplates.push(template);
+    if (penalty < minPenalty) {
+      minPenalty = penalty;
+      bestTemplates = [template];
+    }
+  });
   return rotateTemplates(bestTemplates, request);
 }

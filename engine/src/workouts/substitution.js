@@ -1,9 +1,8 @@
 // Replaces a workout that needs equipment which the athlete lacks.
-import isEqual from 'lodash/isEqual.js';
+import groupBy from 'lodash/groupBy.js';
 
 import { getTemplate, listTemplates } from './catalog.js';
 import { rotateTemplates } from './selectTemplate.js';
-import { RIDE_EQUIPMENT } from './templates/enduranceDefaults.js';
 
 const MAX_DURATIONS_MIN = { dryland: 30, bodyweight: 30, trainer: 240, gymBike: 180, circuit: 40 };
 
@@ -20,30 +19,30 @@ const DRYLAND_PURPOSES = {
   opener: 'speed',
 };
 
-function createSubstitution(sport, maxDurationMin = Infinity, missingEquipment = []) {
-  return { sport, maxDurationMin, missingEquipment };
-}
+const bodyweightTemplatesByPatterns = groupBy(listTemplates('strength', 'bodyweight'), (template) =>
+  template.movementPatterns.join(),
+);
 
 function isRide(sport) {
   return sport === 'bike' || sport === 'brick';
 }
 
 function getRideSubstitution(sport, { trainer, gym }) {
-  if (trainer) return createSubstitution(sport, MAX_DURATIONS_MIN.trainer, ['bike']);
-  if (gym) return createSubstitution(sport, MAX_DURATIONS_MIN.gymBike, ['bike', 'trainer']);
-  return createSubstitution('strength', MAX_DURATIONS_MIN.circuit, RIDE_EQUIPMENT);
+  if (trainer) return { sport, maxDurationMin: MAX_DURATIONS_MIN.trainer };
+  if (gym) return { sport, maxDurationMin: MAX_DURATIONS_MIN.gymBike };
+  return { sport: 'strength', maxDurationMin: MAX_DURATIONS_MIN.circuit };
 }
 
-/** Returns `{ sport, maxDurationMin, missingEquipment }`: what sport becomes with equipment. */
+/** Returns `{ sport, maxDurationMin }`: what sport becomes with equipment. */
 export function getSubstitution(sport, equipment) {
-  if (isRide(sport) && !equipment.bike) return getRideSubstitution(sport, equipment);
-  if (sport === 'swim' && !equipment.pool) {
-    return createSubstitution('dryland', MAX_DURATIONS_MIN.dryland, ['pool']);
+  if (!equipment.bike && isRide(sport)) return getRideSubstitution(sport, equipment);
+  if (!equipment.pool && sport === 'swim') {
+    return { sport: 'dryland', maxDurationMin: MAX_DURATIONS_MIN.dryland };
   }
-  if (sport === 'strength' && !equipment.gym) {
-    return createSubstitution(sport, MAX_DURATIONS_MIN.bodyweight, ['gym']);
+  if (!equipment.gym && sport === 'strength') {
+    return { sport, maxDurationMin: MAX_DURATIONS_MIN.bodyweight };
   }
-  return createSubstitution(sport);
+  return { sport, maxDurationMin: Infinity };
 }
 
 // Returns the templates that can replace template, or null when it needs no replacement.
@@ -54,9 +53,7 @@ function listReplacements(template, substitution, equipment) {
     return needsPool ? listTemplates('swim', 'poolSighting') : null;
   }
   if (template.purpose === 'strength' && !equipment.gym) {
-    return listTemplates('strength', 'bodyweight').filter(({ movementPatterns }) =>
-      isEqual(movementPatterns, template.movementPatterns),
-    );
+    return bodyweightTemplatesByPatterns[template.movementPatterns.join()];
   }
   return substitution.sport === template.sport ? null : listTemplates('strength', 'legCircuit');
 }
@@ -73,9 +70,14 @@ export function substituteEquipment(prescription, equipment, rotation = {}) {
   const replacements = listReplacements(template, substitution, equipment);
   if (replacements) {
     const templateId = rotateTemplates(replacements, rotation).id;
-    return { ...prescription, templateId, durationMin, replacedTemplateId: template.id };
+    // In V8, a spread that adds a field gives each copy its own hidden class, which is slow.
+    return Object.assign({}, prescription, {
+      templateId,
+      durationMin,
+      replacedTemplateId: template.id,
+    });
   }
-  const isCappedRide = isRide(template.sport) && durationMin < prescription.durationMin;
+  const isCappedRide = durationMin < prescription.durationMin && isRide(template.sport);
   return isCappedRide ? { ...prescription, durationMin } : prescription;
 }
 

@@ -1,3 +1,2 @@
-export { describeTarget } from './describeTarget.js';
 export { calculateTestThreshold } from './thresholdTests.js';
 export { getZoneRanges } from './zoneRanges.js';

@@ -2,7 +2,7 @@ import { CommandError } from '../errors.js';
 import { LIMITS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
-const FTP_SHARE_OF_TEST_POWER = 0.95;
+export const FTP_SHARE_OF_TEST_POWER = 0.95;
 
 // Each formula returns NaN when testResult is impossible or belongs to another sport.
 const THRESHOLD_FORMULAS = {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import uniq from 'lodash/uniq.js';
 
 import { buildWorkout } from '../../src/workouts/buildWorkout.js';
-import { calculateHardMin } from '../../src/workouts/load.js';
+import { calculateTotals } from '../../src/workouts/load.js';
 import { splitBrick } from '../../src/workouts/replacements.js';
 import {
   ADAPTATION_ARBITRARIES,
@@ -42,7 +42,7 @@ for (const [easySport, otherSport] of [
   const easedBrick = { ...BRICK, easyLegs: [easySport] };
 
   test(`an easy ${easySport} leg has no hard minutes`, () => {
-    assert.equal(calculateHardMin(listLegSteps(easedBrick, easySport)), 0);
+    assert.equal(calculateTotals(listLegSteps(easedBrick, easySport)).hardSec, 0);
   });
 
   test(`an easy ${easySport} leg leaves the ${otherSport} leg as it is`, () => {

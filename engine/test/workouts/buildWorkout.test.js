@@ -4,7 +4,13 @@ import { test } from 'node:test';
 import round from 'lodash/round.js';
 
 import { getMinDurationMin } from '../../src/workouts/minDuration.js';
-import { buildTestWorkout, filterTemplates, findStep, sumDurationMin } from './support.js';
+import {
+  buildTestWorkout,
+  filterTemplates,
+  findStep,
+  listExercises,
+  sumDurationMin,
+} from './support.js';
 
 function listStepMinutes({ steps }) {
   return steps.map((step) => sumDurationMin([step]));
@@ -122,11 +128,19 @@ test('a strength block takes the last ten minutes from 40 minutes up', () => {
   assert.deepEqual(listStepMinutes(workout), [5, 20, 5, 2, 2, 2, 2, 2]);
 });
 
+test('the strength block of a leg circuit has no leg exercise', () => {
+  const { steps } = buildTestWorkout('leg-circuit-endurance', 30, { hasStrengthBlock: true });
+  const movementPatterns = listExercises(steps.slice(-5)).map(
+    (exercise) => exercise.movementPattern,
+  );
+  assert.deepEqual(new Set(movementPatterns), new Set(['push', 'pull', 'core']));
+});
+
 test('the bike test is 20 hard minutes', () => {
   assert.equal(buildTestWorkout('bike-test', 60).hardMin, 20);
 });
 
-test('a test in a long session starts on fresh legs', () => {
+test('a test in a long session follows at most 15 minutes of steady riding', () => {
   assert.deepEqual(listStepMinutes(buildTestWorkout('bike-test', 180)), [5, 5, 15, 20, 130, 5]);
 });
 

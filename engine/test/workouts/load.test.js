@@ -3,11 +3,7 @@ import { test } from 'node:test';
 
 import round from 'lodash/round.js';
 
-import {
-  calculateHardMin,
-  calculateIntensityLoad,
-  calculateLoad,
-} from '../../src/workouts/load.js';
+import { calculateIntensityLoad, calculateTotals } from '../../src/workouts/load.js';
 
 const INTERVAL_STEPS = [
   { durationSec: 1800, targetZone: 2 },
@@ -21,8 +17,8 @@ const INTERVAL_STEPS = [
 ];
 
 test('an hour in each zone has a load of 100 × intensityFactor²', () => {
-  const loads = [1, 2, 3, 4, 5].map((targetZone) =>
-    calculateLoad([{ durationSec: 3600, targetZone }]),
+  const loads = [1, 2, 3, 4, 5].map(
+    (targetZone) => calculateTotals([{ durationSec: 3600, targetZone }]).load,
   );
   assert.deepEqual(
     loads.map((load) => round(load, 6)),
@@ -30,13 +26,13 @@ test('an hour in each zone has a load of 100 × intensityFactor²', () => {
   );
 });
 
-test('calculateLoad counts each repetition of a repeat', () => {
+test('load counts each repetition of a repeat', () => {
   // 0.5 × 49 + 0.5 × 72.25 + 0.1 × 30.25
-  assert.equal(round(calculateLoad(INTERVAL_STEPS), 6), 63.65);
+  assert.equal(round(calculateTotals(INTERVAL_STEPS).load, 6), 63.65);
 });
 
-test('calculateHardMin counts zones 3 to 5', () => {
-  assert.equal(calculateHardMin(INTERVAL_STEPS), 30);
+test('hardSec counts zones 3 to 5', () => {
+  assert.equal(calculateTotals(INTERVAL_STEPS).hardSec, 3 * 600);
 });
 
 test('calculateIntensityLoad takes a measured intensityFactor', () => {

@@ -120,7 +120,7 @@ test('swim distances are multiples of 25 m', () => {
   });
 });
 
-test('a swim ends at the wall where it began', () => {
+test('the distance of a swim is a multiple of 50 m', () => {
   assertForTemplates(SWIM_TEMPLATES, (prescription) => {
     assert.equal(buildWorkout(prescription).distanceM % 50, 0);
   });

@@ -2,13 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
-import { getPacingGoal, RACE_GOALS } from '../../src/workouts/goals.js';
-import {
-  describeSteps,
-  getNearestGoal,
-  getRacePacing,
-  STANDARD_RACE_LEGS,
-} from '../../src/workouts/index.js';
+import { getNearestGoal, getPacingGoal, RACE_GOALS } from '../../src/workouts/goals.js';
+import { describeSteps, getRacePacing, STANDARD_RACE_LEGS } from '../../src/workouts/index.js';
 import { buildTestWorkout, TEST_THRESHOLDS } from './support.js';
 
 test('the card has the distance and target of each leg', () => {

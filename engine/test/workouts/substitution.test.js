@@ -45,7 +45,7 @@ const SUBSTITUTIONS = [
 for (const [plannedSport, missingEquipment, sport, maxDurationMin] of SUBSTITUTIONS) {
   test(`${plannedSport} without ${missingEquipment.join(', ')} is ${sport} up to ${maxDurationMin} min`, () => {
     const substitution = getSubstitution(plannedSport, createEquipmentWithout(...missingEquipment));
-    assert.deepEqual(substitution, { sport, maxDurationMin, missingEquipment });
+    assert.deepEqual(substitution, { sport, maxDurationMin });
   });
 }
 
@@ -53,7 +53,6 @@ test('a run needs no equipment', () => {
   assert.deepEqual(getSubstitution('run', EQUIPMENT_SETS[0]), {
     sport: 'run',
     maxDurationMin: Infinity,
-    missingEquipment: [],
   });
 });
 

@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { LIMITS, TRIATHLON_SPORTS } from '../../src/schemas/fields.js';
+import { describeTarget } from '../../src/zones/describeTarget.js';
 import { findZone } from '../../src/zones/findZone.js';
-import { describeTarget, getZoneRanges } from '../../src/zones/index.js';
+import { getZoneRanges } from '../../src/zones/index.js';
 import { THRESHOLD_FIELDS } from '../../src/zones/thresholdFields.js';
 import { assertProperty, TEST_THRESHOLDS } from '../workouts/support.js';
 

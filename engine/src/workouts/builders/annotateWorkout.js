@@ -20,8 +20,9 @@ export function annotateWorkout(workout, template, options) {
     const legName = BRICK_LEG_NAMES[easyLegs[0]];
     appendNote(workout, `(easy ${legName})`, `This time, keep the whole ${legName} easy.`);
   }
-  if (strengthBlockMin > 0)
+  if (strengthBlockMin > 0) {
     appendNote(workout, '+ strength', 'Finish with a short bodyweight block.');
+  }
   if (injuredSports && template.main?.some((entry) => loadsInjuredSport(entry, injuredSports))) {
     appendNote(workout, '(adapted)', 'Exercises that load your niggle are swapped out.');
   }

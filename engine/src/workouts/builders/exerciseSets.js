@@ -1,7 +1,6 @@
 // Turns a template's exercise entry into one set at a level. A set always takes the entry's
 // `setSec`: its work lasts as long as its repetitions need, and the remainder is rest.
-import memoize from 'lodash/memoize.js';
-
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { roundToNearest } from './durations.js';
@@ -55,11 +54,11 @@ function createExerciseSet(entry, level) {
   return createSet(workStep.label, [workStep, restStep]);
 }
 
-// A plan builds each entry many times at the same level.
+// A plan builds each list of entries many times at the same level.
 const SET_GETTERS_BY_LEVEL = RANGE_POSITIONS.map((_, level) =>
-  memoize((entry) => createExerciseSet(entry, level)),
+  memoizeByIdentity((entries) => entries.map((entry) => createExerciseSet(entry, level))),
 );
 
 export function getExerciseSets(entries, level) {
-  return entries.map((entry) => SET_GETTERS_BY_LEVEL[level](entry));
+  return SET_GETTERS_BY_LEVEL[level](entries);
 }

@@ -1,8 +1,9 @@
 // Builds the steps of a strength or dryland session: mobility, main exercises, core and a stretch.
 import range from 'lodash/range.js';
 
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getExercise } from '../exerciseCatalog.js';
-import { STRENGTH_BLOCK } from '../templates/exerciseBlocks.js';
+import { STRENGTH_BLOCK, UPPER_BODY_BLOCK } from '../templates/exerciseBlocks.js';
 import { getExerciseSets } from './exerciseSets.js';
 import { replaceInjuredExercises } from './injuredExercises.js';
 import { appendSet, fitUnits } from './sets.js';
@@ -27,10 +28,14 @@ const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
   ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
 ]);
 
-function createMobilityStep({ exerciseId }) {
-  const label = `Warm-up: ${getExercise(exerciseId).name}`;
-  return { label, durationSec: MOBILITY_EXERCISE_SEC, targetZone: 1, exerciseId };
-}
+const getMobilitySteps = memoizeByIdentity((entries) =>
+  entries.map(({ exerciseId }) => ({
+    label: `Warm-up: ${getExercise(exerciseId).name}`,
+    durationSec: MOBILITY_EXERCISE_SEC,
+    targetZone: 1,
+    exerciseId,
+  })),
+);
 
 /** Appends as many sets of entries as fit in maxSec, and returns their duration. */
 function appendExercises(steps, entries, { level, maxSec, maxSetCount }) {
@@ -59,7 +64,7 @@ export function buildExerciseSteps(template, { durationSec, level, injuredSports
     : template;
 
   const mobilityCount = Math.floor((durationSec * MAX_MOBILITY_SHARE) / MOBILITY_EXERCISE_SEC);
-  const steps = mobility.slice(0, mobilityCount).map(createMobilityStep);
+  const steps = getMobilitySteps(mobility).slice(0, mobilityCount);
   let remainingSec = durationSec - steps.length * MOBILITY_EXERCISE_SEC;
   remainingSec -= appendExercises(steps, main, {
     level,
@@ -76,13 +81,12 @@ export function buildExerciseSteps(template, { durationSec, level, injuredSports
 }
 
 /** Returns the bodyweight block that ends an easy session. Each minute holds one set. */
-export function buildStrengthBlockSteps(blockMin, { level, injuredSports }) {
-  const entries = injuredSports
-    ? replaceInjuredExercises({ main: STRENGTH_BLOCK }, injuredSports).main
-    : STRENGTH_BLOCK;
+export function buildStrengthBlockSteps(template, { strengthBlockMin, level, injuredSports }) {
+  const main = template.purpose === 'legCircuit' ? UPPER_BODY_BLOCK : STRENGTH_BLOCK;
+  const entries = injuredSports ? replaceInjuredExercises({ main }, injuredSports).main : main;
   const steps = [];
   getExerciseSets(entries, level).forEach((set, setIndex) => {
-    appendSet(steps, set, Math.ceil((blockMin - setIndex) / entries.length));
+    appendSet(steps, set, Math.ceil((strengthBlockMin - setIndex) / entries.length));
   });
   return steps;
 }

@@ -8,7 +8,7 @@ export function loadsInjuredSport({ exerciseId }, injuredSports) {
 
 /**
  * Returns the mobility, main and core entries of blocks. Each entry that loads an injured sport
- * gives way to the next unused replacement, or is dropped when none is left.
+ * is swapped for the next unused replacement, or is dropped when none is left.
  */
 export function replaceInjuredExercises({ mobility = [], main, core = [] }, injuredSports) {
   const usedIds = [...mobility, ...main, ...core].map((entry) => entry.exerciseId);

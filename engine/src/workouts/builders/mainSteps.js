@@ -7,10 +7,10 @@ const LIGHTENED_UNIT_SHARE = 0.6;
 const LEAD_INCREMENT_SEC = 300;
 const TEMPO_LEAD_SHARE = 0.5;
 
-/** Less easy time than this is not worth a step of its own. */
+/** Easy time below this is added to the cool-down, and gets no step of its own. */
 export const MIN_FILLER_SEC = 180;
 
-// Easy time beyond this goes to the long filler, if there is one, so that no set is endless.
+// Easy time beyond this goes to the long filler, if there is one, which needs fewer repetitions.
 const MAX_FILLER_SEC = 900;
 
 /** The greatest share of a session in zones 3 to 5, by level. */
@@ -35,13 +35,26 @@ function getTempoSec({ durationSec, hardSec }, extraHardMin, maxSec) {
   return Math.min(requestedSec, roundDown(Math.max(0, maxSec), durationSec));
 }
 
+// Appends filler within easySec, and returns the seconds left over.
+function appendEasySteps(steps, { longFiller, filler }, easySec) {
+  const fillerSec = longFiller
+    ? easySec - appendFiller(steps, longFiller, easySec - MAX_FILLER_SEC)
+    : easySec;
+  return fillerSec < MIN_FILLER_SEC
+    ? fillerSec
+    : fillerSec - appendFiller(steps, filler, fillerSec);
+}
+
 /**
  * Appends easy lead time, the main sets, any extra tempo and easy filler, within availableSec.
  * Returns the seconds left over, or null when not one unit of the main sets fits.
  */
 export function appendMainSteps(steps, template, availableSec, options) {
-  const { sets, leadSet, tempoSet, longFiller, filler } = template;
+  const { sets, tempoSet } = template;
   const { level, extraHardMin, durationSec, hardShareFactor = 1 } = options;
+  if (sets.length === 0 && template.leadShare === 0 && !extraHardMin) {
+    return appendEasySteps(steps, template, availableSec);
+  }
 
   // Extra tempo may displace easy sets, but never hard ones.
   const reservedSec =
@@ -58,9 +71,8 @@ export function appendMainSteps(steps, template, availableSec, options) {
   easySec -= tempoSec;
   const leadShare = Math.max(template.leadShare, tempoSec > 0 ? TEMPO_LEAD_SHARE : 0);
   const leadSec = Math.min(template.maxLeadSec, roundDown(easySec * leadShare, LEAD_INCREMENT_SEC));
-  easySec -= appendFiller(steps, leadSet, leadSec);
+  easySec -= appendFiller(steps, template.leadSet, leadSec);
   sets.forEach((set, setIndex) => appendSet(steps, set, main.unitCounts[setIndex]));
-  appendFiller(steps, tempoSet, tempoSec);
-  if (longFiller) easySec -= appendFiller(steps, longFiller, easySec - MAX_FILLER_SEC);
-  return easySec < MIN_FILLER_SEC ? easySec : easySec - appendFiller(steps, filler, easySec);
+  if (tempoSec > 0) appendFiller(steps, tempoSet, tempoSec);
+  return appendEasySteps(steps, template, easySec);
 }

@@ -1,6 +1,7 @@
 // Swims are written as distances. This module times them for one swimmer's CSS.
 import memoize from 'lodash/memoize.js';
 
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { createSet } from './sets.js';
 
 const DEFAULT_CSS_SEC = 120;
@@ -52,7 +53,9 @@ function paceTemplate(template, cssSec) {
 }
 
 // A plan builds each template many times at the same CSS.
-const getTemplatePacer = memoize((cssSec) => memoize((template) => paceTemplate(template, cssSec)));
+const getTemplatePacer = memoize((cssSec) =>
+  memoizeByIdentity((template) => paceTemplate(template, cssSec)),
+);
 
 /** Returns template with a warm-up, a cool-down and a duration on every step. */
 export function getPacedTemplate(template, { swimPaceSec, raceSwimM }) {

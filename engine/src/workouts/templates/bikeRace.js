@@ -1,4 +1,4 @@
-// Rides at the effort of the athlete's race, and race-week openers.
+// Rides at the effort of the athlete's race, and the rides of race week.
 import { RACE_GOALS } from '../goals.js';
 import { BIKE_WARM_UP, FUELLED_RIDING, FUELLING_NOTE } from './bikeSets.js';
 import { defineEnduranceTemplates } from './defineTemplates.js';
@@ -119,6 +119,25 @@ export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
   },
   {
     ...LONG_RIDE,
+    id: 'bike-long-steady-full',
+    goal: 'full',
+    title: 'Long ride at a steady race effort',
+    description: `Settle in for the day, and lift the effort only for the rises. ${FUELLING_NOTE}`,
+    durationsMin: [45, 360],
+    levels: [7, 9],
+    sets: [
+      {
+        label: 'Race effort with rises',
+        counts: [3, 9],
+        efforts: [
+          { ...RACE_EFFORT, workMin: 27 },
+          { label: 'Rise', workMin: 3, zone: 3 },
+        ],
+      },
+    ],
+  },
+  {
+    ...LONG_RIDE,
     id: 'bike-long-tempo-finish',
     title: 'Long ride with a tempo finish',
     description: `Ride patiently, then finish stronger than you started. ${FUELLING_NOTE}`,
@@ -142,7 +161,7 @@ export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     purpose: 'opener',
     goal,
     title: 'Bike openers',
-    description: 'Short reminders of race effort, and a last check of your race kit.',
+    description: 'Short reminders of race effort, in your race position. Finish wanting more.',
     durationsMin: [15, 40],
     warmUp: SHORT_WARM_UP,
     leadShare: 0.7,
@@ -151,4 +170,16 @@ export const BIKE_RACE_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
       { label: 'Pick-ups', counts: [2, 3], workSec: 20, zone: 4, restSec: 40 },
     ],
   })),
+  {
+    id: 'bike-check',
+    purpose: 'bikeCheck',
+    title: 'Easy spin and bike check',
+    description: 'Try every gear and both brakes, check your tyres, then put your feet up.',
+    durationsMin: [15, 40],
+    easyTemplateId: 'bike-recovery',
+    zone: 1,
+    warmUp: SHORT_WARM_UP,
+    sets: [{ label: 'Pick-ups', counts: [2, 4], workSec: 30, zone: 3, restSec: 90 }],
+    filler: { label: 'Light spinning', workMin: 1, zone: 1 },
+  },
 ]);

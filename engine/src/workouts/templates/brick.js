@@ -75,8 +75,8 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     id: 'brick-full',
     purpose: 'longRacePace',
     goal: 'full',
-    title: 'Full-distance race rehearsal',
-    description: `Race kit, race food and race patience. ${FUELLING_NOTE}`,
+    title: 'Full-distance race-pace brick',
+    description: `Ride so that race pace on the run feels like holding back. ${FUELLING_NOTE}`,
     durationsMin: [40, 360],
     rideTemplateId: 'bike-long-full',
     run: {
@@ -104,4 +104,17 @@ export const BRICK_TEMPLATES = defineBrickTemplates(RIDE_TEMPLATES, [
     rideTemplateId: `bike-long-finish-${goal}`,
     run: { sets: [{ ...RACE_PACE, counts: [1, 3], workMin: 5 }] },
   })),
+  {
+    id: 'brick-rehearsal-full',
+    purpose: 'longRacePace',
+    goal: 'full',
+    title: 'Dress-rehearsal brick',
+    description: `Wear your race kit, and walk to drink as at an aid station. ${FUELLING_NOTE}`,
+    durationsMin: [55, 360],
+    levels: [7, 9],
+    rideTemplateId: 'bike-long-steady-full',
+    run: {
+      sets: [{ ...RACE_PACE, counts: [2, 3], workMin: 7, restMin: 1, restLabel: 'Walk and drink' }],
+    },
+  },
 ]);

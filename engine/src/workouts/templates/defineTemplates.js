@@ -6,8 +6,8 @@ import { MAX_EASY_ZONE } from '../load.js';
 import { defineSets } from './defineSets.js';
 import { BRICK_DEFAULTS, BRICK_RUN_DEFAULTS, ENDURANCE_DEFAULTS } from './enduranceDefaults.js';
 
-// Returns the fields that every template has.
-function createTemplateHeader(entry) {
+// Returns the fields that every template has, followed by the content that its builder reads.
+function createTemplate(entry, content) {
   const { id, sport, purpose, title, description, goal, audience, easyTemplateId } = entry;
   const { equipment = [], anyOfEquipment = [], levels = [0, 9], durationsMin } = entry;
   return {
@@ -26,6 +26,7 @@ function createTemplateHeader(entry) {
     maxLevel: levels[1],
     minDurationMin: durationsMin[0],
     maxDurationMin: durationsMin[1],
+    ...content,
   };
 }
 
@@ -33,7 +34,7 @@ function createTemplateHeader(entry) {
 export function defineEnduranceTemplates(sharedFields, entries) {
   return entries.map((ownFields) => {
     const entry = { ...ENDURANCE_DEFAULTS[sharedFields.sport], ...sharedFields, ...ownFields };
-    return { ...createTemplateHeader(entry), ...defineSets(entry) };
+    return createTemplate(entry, defineSets(entry));
   });
 }
 
@@ -42,13 +43,15 @@ export function defineBrickTemplates(rideTemplates, entries) {
   return entries.map((entry) => {
     const ride = rideTemplates.find(({ id }) => id === entry.rideTemplateId);
     const runEntry = { ...BRICK_RUN_DEFAULTS, goal: entry.goal, ...entry.run };
-    const run = { ...defineSets(runEntry), easyTemplateId: runEntry.easyTemplateId };
-    return {
-      ...createTemplateHeader({ ...BRICK_DEFAULTS, ...entry }),
-      zone: ride.zone,
-      isHard: ride.isHard || run.isHard,
-      legs: { bike: ride, run },
-    };
+    const run = { easyTemplateId: runEntry.easyTemplateId, ...defineSets(runEntry) };
+    return createTemplate(
+      { ...BRICK_DEFAULTS, ...entry },
+      {
+        zone: ride.zone,
+        isHard: ride.isHard || run.isHard,
+        legs: { bike: ride, run },
+      },
+    );
   });
 }
 
@@ -60,14 +63,16 @@ export function defineExerciseTemplates(sharedFields, entries) {
     const exercises = [...main, ...core].map(({ exerciseId }) => getExercise(exerciseId));
     const equipment = uniq(exercises.flatMap((exercise) => exercise.equipment));
     const zone = Math.max(...main.map((exerciseEntry) => exerciseEntry.zone ?? MAX_EASY_ZONE));
-    return {
-      ...createTemplateHeader({ ...entry, equipment }),
-      zone,
-      isHard: zone > MAX_EASY_ZONE,
-      movementPatterns: uniq(exercises.map((exercise) => exercise.movementPattern)).sort(),
-      mobility,
-      main,
-      core,
-    };
+    return createTemplate(
+      { ...entry, equipment },
+      {
+        zone,
+        isHard: zone > MAX_EASY_ZONE,
+        movementPatterns: uniq(exercises.map((exercise) => exercise.movementPattern)).sort(),
+        mobility,
+        main,
+        core,
+      },
+    );
   });
 }

@@ -54,6 +54,15 @@ export const STRENGTH_BLOCK = [
   { exerciseId: 'plank', holdSec: [25, 45], setSec: 60 },
 ];
 
+/** Takes the place of STRENGTH_BLOCK after a leg circuit. */
+export const UPPER_BODY_BLOCK = [
+  { exerciseId: 'push-up', repetitions: [8, 12], setSec: 60 },
+  { exerciseId: 'prone-pulldown', repetitions: [8, 12], setSec: 60 },
+  { exerciseId: 'pike-push-up', repetitions: [6, 10], setSec: 60 },
+  { exerciseId: 'snow-angel', repetitions: [6, 10], setSec: 60 },
+  { exerciseId: 'curl-up', repetitions: [8, 12], setSec: 60 },
+];
+
 /** In order of preference, for exercises that load an injured sport. The last six load no sport. */
 export const INJURY_REPLACEMENTS = [
   { exerciseId: 'push-up', repetitions: [8, 12], setSec: 60 },
