@@ -1,6 +1,5 @@
 // Shares a week's minutes among its sessions, the long ones first.
 import clamp from 'lodash/clamp.js';
-import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
@@ -17,8 +16,8 @@ import { sumSlots } from './slot.js';
 
 // Shares of the week's minutes: each strength session by rank, and the least for a short ride.
 const STRENGTH_SHARES = [0.07, 0.03];
-const MIN_HARD_RIDE_SHARE = 0.06;
-const MIN_EASY_RIDE_SHARE = 0.035;
+const MIN_HARD_RIDE_SHARE = 0.075;
+const MIN_EASY_RIDE_SHARE = 0.05;
 // The limiter takes this share of the week from each other sport.
 const LIMITER_SHARE = 0.015;
 // The length of each sport's longest session, relative to each of its other sessions.
@@ -30,7 +29,7 @@ const GROWTH_WEEKS_TO_RACE = { first: 24, last: 4 };
 
 function getLongSessionMin(sport, { goal, weeksToRace, target }) {
   const { first, last } = GROWTH_WEEKS_TO_RACE;
-  const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
+  const progress = Math.min(1, Math.max(0, first - weeksToRace) / (first - last));
   const earlyShare = EARLY_LONG_SHARES[sport];
   const peakShare = sport === 'bike' ? goal.peakLongRideShare : PEAK_LONG_SHARES[sport];
   const durationMin = target.volumeMin * (earlyShare + progress * (peakShare - earlyShare));
@@ -81,16 +80,17 @@ function assignIdealDurations(slots, week) {
   for (const slot of slots) slot.idealDurationMin *= durationScale;
 }
 
-function getShareOfIdeal(slot, addedMin) {
-  return (slot.durationMin + addedMin) / slot.idealDurationMin;
-}
-
-/** Takes five minutes from the slot that needs them least. Returns it, or undefined if none can. */
+/** Takes five minutes from the slot furthest above its ideal. Returns that slot, if any. */
 export function shortenOneSlot(slots, week) {
-  const shortenedSlot = maxBy(
-    slots.filter((slot) => canShorten(slot, slots, week)),
-    (slot) => getShareOfIdeal(slot, -DURATION_STEP_MIN / 2),
-  );
+  let shortenedSlot;
+  let maxShare = 0;
+  slots.forEach((slot) => {
+    const share = (slot.durationMin - DURATION_STEP_MIN / 2) / slot.idealDurationMin;
+    if (share > maxShare && canShorten(slot, slots, week)) {
+      maxShare = share;
+      shortenedSlot = slot;
+    }
+  });
   if (shortenedSlot) shortenedSlot.durationMin -= DURATION_STEP_MIN;
   return shortenedSlot;
 }
@@ -98,14 +98,14 @@ export function shortenOneSlot(slots, week) {
 function lengthenOneSlot(slots, week) {
   const lengthenedSlot = minBy(
     slots.filter((slot) => slot.durationMin < getMaxDuration(slot, slots, week)),
-    (slot) => getShareOfIdeal(slot, DURATION_STEP_MIN / 2),
+    (slot) => (slot.durationMin + DURATION_STEP_MIN / 2) / slot.idealDurationMin,
   );
   if (lengthenedSlot) lengthenedSlot.durationMin += DURATION_STEP_MIN;
   return lengthenedSlot;
 }
 
 /** Brings the slots' total to the week's target, as far as their limits allow. */
-export function balanceDurations(slots, week) {
+function balanceDurations(slots, week) {
   const { volumeMin, durationScale } = week.target;
   const missingMin = roundToStep(volumeMin * durationScale) - sumSlots(slots, 'durationMin');
   const resizeOneSlot = missingMin > 0 ? lengthenOneSlot : shortenOneSlot;
@@ -123,5 +123,12 @@ export function assignDurations(slots, week) {
     );
     slot.durationMin = Math.max(durationMin, slot.minDurationMin);
   }
+  balanceDurations(slots, week);
+}
+
+/** Keeps slot at requiredMin or longer. Any added minutes come from the other slots. */
+export function reserveDuration(slot, requiredMin, slots, week) {
+  slot.minDurationMin = Math.max(slot.minDurationMin, requiredMin);
+  slot.durationMin = clamp(slot.durationMin, slot.minDurationMin, slot.maxDurationMin);
   balanceDurations(slots, week);
 }

@@ -1,10 +1,8 @@
 // A threshold test and a race-distance swim cannot be shortened, so their time is reserved.
-import clamp from 'lodash/clamp.js';
-
 import { listTemplates } from '../workouts/catalog.js';
 import { getMinDurationMin } from '../workouts/minDuration.js';
 import { getMaxDuration } from './durationLimits.js';
-import { balanceDurations } from './durations.js';
+import { reserveDuration } from './durations.js';
 import { isSubstituted, sumSlots } from './slot.js';
 
 // The share of the week's minutes above their minimums that one session may take from the others.
@@ -15,17 +13,15 @@ export function reserveFixedLength(slot, purpose, slots, week) {
   const [{ id: templateId, maxDurationMin }] = listTemplates(slot.sport, purpose);
   const { swimPaceSec, goal } = week;
   const prescription = { templateId, swimPaceSec, raceSwimM: goal.legs?.swimM };
-  const requiredMin = Math.max(getMinDurationMin(prescription), slot.minDurationMin);
+  const requiredMin = getMinDurationMin(prescription);
   const spareMin = sumSlots(slots, 'durationMin') - sumSlots(slots, 'minDurationMin');
   const affordableMin = slot.durationMin + MAX_BORROWED_SHARE * spareMin;
   if (requiredMin > Math.min(affordableMin, getMaxDuration(slot, slots, week))) return false;
 
   slot.purpose = purpose;
-  slot.minDurationMin = requiredMin;
   // The long day's session must stay the longest.
   if (!slot.isLongDay) slot.maxDurationMin = Math.min(slot.maxDurationMin, maxDurationMin);
-  slot.durationMin = clamp(slot.durationMin, requiredMin, slot.maxDurationMin);
-  balanceDurations(slots, week);
+  reserveDuration(slot, requiredMin, slots, week);
   return true;
 }
 
@@ -34,6 +30,7 @@ export function fitRaceDistanceSwim(slots, week) {
   const slot = slots.find(({ purpose }) => purpose === 'raceDistance');
   if (!slot) return;
   const isPossible = week.goal.legs && !isSubstituted(slot);
-  if (!isPossible || !reserveFixedLength(slot, 'raceDistance', slots, week))
+  if (!isPossible || !reserveFixedLength(slot, 'raceDistance', slots, week)) {
     slot.purpose = 'endurance';
+  }
 }

@@ -35,7 +35,10 @@ export function appendWeeks(state, outlines, { fromDate = state.plan.startDate, 
       createWeekContext(outline, state, { history, fromDate, previousSessions, isKept }),
     );
     const replacedWeek = replacedWeeks.find(({ index }) => index === week.index);
-    weeks.push(isEqual(week, replacedWeek) ? replacedWeek : week);
+    // Most changed weeks differ in load, which is much faster to compare than the sessions.
+    const isUnchanged =
+      week.plannedLoad === replacedWeek?.plannedLoad && isEqual(week, replacedWeek);
+    weeks.push(isUnchanged ? replacedWeek : week);
     recordWeek(history, week);
   }
   return { ...state, plan: { ...state.plan, weeks } };

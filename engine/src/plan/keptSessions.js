@@ -4,16 +4,16 @@ import minBy from 'lodash/minBy.js';
 import { getWeekday } from '../dates.js';
 import { getMaxDuration } from './durationLimits.js';
 import { canJoinDay, findBestWeekday } from './placement.js';
+import { getEasyPurpose } from './purposes.js';
 
-/** Removes, for each kept session, the slot that would repeat it. */
+/** Removes, for each kept session, one slot of its kind: that on its date, or else the earliest. */
 function removeRepeatedSlots(slots, keptSlots) {
   return keptSlots.reduce((remainingSlots, keptSlot) => {
-    const repeatedSlot = minBy(
-      remainingSlots.filter(
-        ({ sport, isLong }) => sport === keptSlot.sport && isLong === keptSlot.isLong,
-      ),
-      ({ date }) => (date === keptSlot.date ? '' : date),
+    const sameKindSlots = remainingSlots.filter(
+      ({ sport, isLong }) => sport === keptSlot.sport && isLong === keptSlot.isLong,
     );
+    const repeatedSlot =
+      sameKindSlots.find(({ date }) => date === keptSlot.date) ?? minBy(sameKindSlots, 'date');
     return remainingSlots.filter((slot) => slot !== repeatedSlot);
   }, slots);
 }
@@ -32,6 +32,21 @@ function listRemainingWeekdays({ dates, fromDate, schedule, race }) {
 }
 
 /**
+ * Moves slot to a remaining date, as an easy session where it would adjoin a hard day. Returns
+ * false when no date has room.
+ */
+function moveSlot(slot, otherSlots, week) {
+  const weekdays = listRemainingWeekdays(week);
+  if (findBestWeekday(slot, weekdays, otherSlots) === undefined) {
+    slot.mayBeHard = false;
+    slot.purpose = getEasyPurpose(slot);
+  }
+  slot.weekday = findBestWeekday(slot, weekdays, otherSlots);
+  slot.date = week.datesByWeekday[slot.weekday];
+  return slot.date !== undefined;
+}
+
+/**
  * Returns the kept slots of a week's last seven days, and the new slots that fit around them. A
  * slot whose date has passed moves to a later one, while the week has fewer sessions than before.
  */
@@ -46,9 +61,7 @@ export function mergeWithKeptSlots(slots, week) {
   }
   for (const slot of newSlots) {
     if (mergedSlots.includes(slot) || mergedSlots.length >= week.previousSessionCount) continue;
-    slot.weekday = findBestWeekday(slot, listRemainingWeekdays(week), mergedSlots);
-    slot.date = week.datesByWeekday[slot.weekday];
-    if (slot.date) mergedSlots.push(slot);
+    if (moveSlot(slot, mergedSlots, week)) mergedSlots.push(slot);
   }
   for (const slot of newSlots) {
     const maxDurationMin = Math.max(slot.minDurationMin, getMaxDuration(slot, mergedSlots, week));

@@ -30,8 +30,9 @@ function createRepeatedSlot(session, date, week) {
   slot.isLong &&= isRideOrRun(slot);
   slot.isBrick &&= isRideOrRun(slot);
   slot.durationMin = Math.min(slot.durationMin, slot.maxDurationMin);
-  if (UNREPEATED_PURPOSES.includes(slot.purpose) || isSubstituted(slot))
+  if (UNREPEATED_PURPOSES.includes(slot.purpose) || isSubstituted(slot)) {
     slot.purpose = getEasyPurpose(slot);
+  }
   return slot;
 }
 
@@ -41,7 +42,7 @@ function listRepeatedSlots(date, week) {
     .map((session) => createRepeatedSlot(session, date, week));
 }
 
-/** Training goes on as before, unless the volume starts again or the race is too near for it. */
+/** False when the volume restarts, after a taper week, and in race week of a two-week taper. */
 function repeatsPreviousWeek({ startingHours, history, race, goal }) {
   const startsVolume = (startingHours ?? history.startingHours) !== undefined;
   if (startsVolume || history.previousWeek.phase === 'taper') return false;
@@ -72,8 +73,9 @@ export function createLeadInSlots(fullWeekSlots, week) {
   const slots = [];
   for (const slot of candidates) {
     const isExcluded = week.race && slot.substituteSport === 'strength';
-    if (!isExcluded && isDateAvailable(slot, [...week.keptLeadInSlots, ...slots], week))
+    if (!isExcluded && isDateAvailable(slot, [...week.keptLeadInSlots, ...slots], week)) {
       slots.push(slot);
+    }
   }
   limitToLongDay(slots, [...week.keptLeadInSlots, ...slots, ...fullWeekSlots], week);
   return slots;

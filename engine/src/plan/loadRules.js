@@ -6,11 +6,12 @@ import { countDaysApart } from './calendar.js';
 import { shortenOneSlot } from './durations.js';
 import { prescribeSlot, rebuildSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
-import { isRideOrRun, sumSlots } from './slot.js';
+import { isHardRideOrRun, isRideOrRun, sumSlots } from './slot.js';
 
 // Below the rule's 20%, so that a skipped easy session does not break the rule at once.
 const MAX_HARD_SHARE = 0.17;
 const HARD_DAY_MIN = 10;
+const HARD_PHASES = ['build', 'peak', 'taper'];
 
 /** Applies each of reductions in turn, for as long as it changes a slot and the rule is broken. */
 function reduceWhile(isRuleBroken, reductions, slots, week) {
@@ -39,7 +40,7 @@ function changePurpose(slot, purpose, slots, week) {
 
 function trimMinutes(slots, week) {
   const slot = shortenOneSlot(slots, week);
-  if (slot) rebuildSlot(slot);
+  if (slot) rebuildSlot(slot, slots, week);
   return slot;
 }
 
@@ -48,15 +49,15 @@ function trimAddedMinutes(slots, week) {
   return hasAddedMinutes ? trimMinutes(slots, week) : undefined;
 }
 
-function lowerHardestLevel(slots) {
+function lowerHardestLevel(slots, week) {
   const slot = findHardestSlot(slots.filter(({ level }) => level > 1));
   if (!slot) return undefined;
   slot.level -= 1;
-  rebuildSlot(slot);
+  rebuildSlot(slot, slots, week);
   return slot;
 }
 
-function makeHardestEasy(slots, week) {
+function easeHardestSlot(slots, week) {
   const slot = findHardestSlot(
     slots.filter((other) => !['openWater', getEasyPurpose(other)].includes(other.purpose)),
   );
@@ -64,16 +65,12 @@ function makeHardestEasy(slots, week) {
   return slot;
 }
 
-function makeOneVeryEasy(slots, week) {
+function lowerEasySlotToZone1(slots, week) {
   const slot = slots.find(
     (other) => isRideOrRun(other) && other.purpose === 'endurance' && !other.isKept,
   );
   if (slot) changePurpose(slot, 'recovery', slots, week);
   return slot;
-}
-
-function hasHardRideOrRun(slot) {
-  return slot.hardMin > 0 && isRideOrRun(slot);
 }
 
 function isOnHardDay({ date }, hardSlots) {
@@ -94,10 +91,10 @@ function isOnConsecutiveHardDays(slot, hardSlots) {
 
 /** Makes a ride or run easy when both its day and the day before or after it are hard. */
 export function separateHardDays(slots, week) {
-  const hardSlots = week.previousDaySlots
+  const hardSlots = week.previousDayHardSlots
     .concat(week.keptLeadInSlots, slots)
-    .filter(hasHardRideOrRun);
-  // A long session gives way first, as it is still worth doing without its hard minutes.
+    .filter(isHardRideOrRun);
+  // A long session is made easy first, as it is still worth doing without its hard minutes.
   hardSlots.sort((first, second) => second.isLong - first.isLong);
   for (const slot of hardSlots) {
     if (slot.isKept || !isOnConsecutiveHardDays(slot, hardSlots)) continue;
@@ -111,25 +108,51 @@ function isTooHard(slots) {
 
 /** Cuts hard minutes to their share of the slots' minutes. Returns whether that was possible. */
 export function limitHardShare(slots, week) {
-  return reduceWhile(() => isTooHard(slots), [lowerHardestLevel, makeHardestEasy], slots, week);
+  return reduceWhile(() => isTooHard(slots), [lowerHardestLevel, easeHardestSlot], slots, week);
+}
+
+function listLoadReductions({ phase }, hasTest) {
+  const firstReductions = [trimAddedMinutes, lowerHardestLevel];
+  // A test may take the place of other hard work, but it is deferred before it costs volume.
+  if (hasTest) return [...firstReductions, easeHardestSlot];
+  // A taper loses a session before it loses its race-pace efforts.
+  if (phase === 'taper') return [...firstReductions, trimMinutes];
+  return [...firstReductions, trimMinutes, easeHardestSlot, lowerEasySlotToZone1];
+}
+
+/** Cuts the load to the week's limit with reductions. Returns whether that was possible. */
+function limitLoad(reductions, slots, week) {
+  return reduceWhile(() => sumSlots(slots, 'load') > week.target.maxLoad, reductions, slots, week);
+}
+
+/** Adds strides to a week of HARD_PHASES with no hard minutes. Returns whether its load fits. */
+function ensureHardMinutes(slots, week) {
+  if (!HARD_PHASES.includes(week.phase) || slots.some((slot) => slot.hardMin > 0)) return true;
+  const runs = slots.filter(
+    (slot) => slot.sport === 'run' && !slot.isKept && !slot.hasStrengthBlock,
+  );
+  if (runs.length === 0) return true;
+  const run = runs.find((slot) => !slot.isLong) ?? runs[0];
+  // At level 1 a speed run stays below HARD_DAY_MIN, so any day can hold it.
+  run.purpose = 'speed';
+  run.level = 1;
+  prescribeSlot(run, slots, week);
+  return limitLoad([trimMinutes, lowerEasySlotToZone1], slots, week);
 }
 
 /** Fits the slots of a week's last seven days to the rules. Returns whether they can be used. */
 export function fitToLoadRules(slots, week) {
   const hasTest = slots.some((slot) => slot.purpose === 'test' && !slot.isKept);
-  // A test may take the place of other hard work, but it is deferred before it costs volume.
-  const reductions = hasTest
-    ? [trimAddedMinutes, lowerHardestLevel, makeHardestEasy]
-    : [trimAddedMinutes, lowerHardestLevel, trimMinutes, makeHardestEasy, makeOneVeryEasy];
-  const isLoadTooHigh = () => sumSlots(slots, 'load') > week.target.maxLoad;
+  const reductions = listLoadReductions(week, hasTest);
 
   separateHardDays(slots, week);
   let isHardShareKept;
-  // Trimming minutes can raise the hard share again, so the two rules take turns.
+  // Trimming minutes can raise the hard share again, so the two limits are applied alternately.
   do {
     isHardShareKept = limitHardShare(slots, week);
-    if (!reduceWhile(isLoadTooHigh, reductions, slots, week)) return false;
+    if (!limitLoad(reductions, slots, week)) return false;
   } while (isHardShareKept && isTooHard(slots));
   // Without a test, only kept sessions can hold the share too high, and fewer would not help.
-  return isHardShareKept || !hasTest;
+  if (hasTest && !isHardShareKept) return false;
+  return ensureHardMinutes(slots, week);
 }

@@ -20,15 +20,21 @@ const COSTS = {
   consecutiveDays: 0.1,
 };
 
-/** The long day's session and each sport's second session carry the hard riding and running. */
-export function mayBeHard(slot) {
-  if (!isRideOrRun(slot)) return false;
-  if (slot.isKept) return slot.hardMin > 0;
-  return slot.preferredWeekday === undefined && (slot.isLongDay || slot.rank === 1);
-}
+// The slots whose weekday matters most are placed first. The technique swim matches no entry, so in
+// a full week it is the session that shares the long day.
+const PLACEMENT_ORDER = [
+  (slot) => slot.isLongDay,
+  (slot) => slot.preferredWeekday !== undefined,
+  (slot) => slot.sport === 'run' && slot.mayBeHard,
+  isDemanding,
+  (slot) => slot.sport === 'run',
+  (slot) => slot.sport === 'bike',
+  (slot) => slot.sport === 'swim' && slot.rank <= 1,
+  (slot) => slot.sport === 'strength',
+];
 
 function isDemanding(slot) {
-  return mayBeHard(slot) || slot.isLong;
+  return slot.mayBeHard || slot.isLong;
 }
 
 function canShareDay(slot, other) {
@@ -46,8 +52,8 @@ export function canJoinDay(slot, daySlots) {
 
 function canUseWeekday(slot, weekday, placedSlots) {
   const daySlots = placedSlots.filter((other) => other.weekday === weekday);
-  const isBesideHardDay = (other) => mayBeHard(other) && countDaysApart(other.weekday, weekday) < 2;
-  return canJoinDay(slot, daySlots) && !(mayBeHard(slot) && placedSlots.some(isBesideHardDay));
+  const isBesideHardDay = (other) => other.mayBeHard && countDaysApart(other.weekday, weekday) < 2;
+  return canJoinDay(slot, daySlots) && !(slot.mayBeHard && placedSlots.some(isBesideHardDay));
 }
 
 function getConsecutiveDaysCost(earlier, later) {
@@ -114,18 +120,9 @@ function placeRemainingSlots(slots, placedCount, days) {
   return slot.weekday !== undefined;
 }
 
-/** The sessions whose day matters most choose first. */
 function getPlacementOrder(slot) {
-  const isRun = slot.sport === 'run';
-  return [
-    slot.isLongDay,
-    slot.preferredWeekday !== undefined,
-    isRun && mayBeHard(slot),
-    isDemanding(slot),
-    isRun,
-    slot.sport === 'bike',
-    true,
-  ].indexOf(true);
+  const index = PLACEMENT_ORDER.findIndex((isMatch) => isMatch(slot));
+  return index === -1 ? PLACEMENT_ORDER.length : index;
 }
 
 /**

@@ -26,7 +26,7 @@ function draftFullWeek(week, { sessionCount, testSport }) {
   return fitToLoadRules(slots, week) ? slots : undefined;
 }
 
-/** Returns the first draft that keeps the rules: with a due test, without, or with fewer sessions. */
+/** Returns the first valid draft: with a due test, without a test, or with fewer sessions. */
 function planFullWeek(week) {
   const { sessionsPerWeek } = week.schedule;
   for (const testSport of listDueTestSports(week)) {
@@ -42,7 +42,7 @@ function planFullWeek(week) {
 
 function addLeadIn(fullWeekSlots, week) {
   if (week.startDate === week.dates[0]) return fullWeekSlots;
-  // The last seven days are final, so only the lead-in gives way to a rule.
+  // The last seven days are final, so the rules may change only the lead-in.
   const finalSlots = fullWeekSlots.map((slot) => ({ ...slot, isKept: true }));
   const plannedSlots = [...createLeadInSlots(finalSlots, week), ...finalSlots];
   prescribeSlots(plannedSlots, week);

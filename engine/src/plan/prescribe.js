@@ -1,7 +1,8 @@
 // Gives each slot a workout template, and so a baseline session, a load and hard minutes.
 import { selectTemplate } from '../workouts/selectTemplate.js';
 import { substituteEquipment } from '../workouts/substitution.js';
-import { getWorkout } from './workoutCache.js';
+import { getOriginalTemplate } from './history.js';
+import { setSession } from './slot.js';
 
 /**
  * Returns how many sessions of slot's kind have a template already, and the templates of the
@@ -24,18 +25,6 @@ function getRotation(slot, templateSport, slots, { history, keptLeadInSlots }) {
     rotationIndex,
     excludedTemplateIds: [previousSession?.templateId, nextSession?.templateId],
   };
-}
-
-function setSession(slot, session) {
-  const { load, hardMin } = getWorkout(session);
-  slot.session = session;
-  slot.load = load;
-  slot.hardMin = hardMin;
-}
-
-/** Brings slot's session, load and hard minutes up to date with its duration and level. */
-export function rebuildSlot(slot) {
-  setSession(slot, { ...slot.session, durationMin: slot.durationMin, level: slot.level });
 }
 
 function createSession(slot, templateId, week) {
@@ -72,4 +61,11 @@ export function prescribeSlots(slots, week) {
   for (const slot of slots) {
     if (!slot.session) prescribeSlot(slot, slots, week);
   }
+}
+
+/** Applies slot's reduced duration or level. Its template stays unless it no longer fits. */
+export function rebuildSlot(slot, slots, week) {
+  const { session, durationMin, level } = slot;
+  if (durationMin < getOriginalTemplate(session).minDurationMin) prescribeSlot(slot, slots, week);
+  else setSession(slot, { ...session, durationMin, level });
 }

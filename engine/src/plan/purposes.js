@@ -1,6 +1,5 @@
 // Decides what each session of a week is for.
 import { isLoadingWeek } from './phases.js';
-import { mayBeHard } from './placement.js';
 
 const OPEN_WATER_WEEK_COUNT = 6;
 
@@ -52,12 +51,13 @@ const PURPOSE_CYCLES = {
   raceWeek: {
     swim: [['opener'], ['technique']],
     onlySwim: ['opener'],
-    bike: [['opener'], ['opener']],
+    bike: [['bikeCheck'], ['opener']],
     run: [['opener'], EASY],
   },
 };
 
-const BRICK_CYCLES = { build: [true, false], peak: [true] };
+// Whether the long day rehearses the race.
+const REHEARSAL_CYCLES = { build: [true, false], peak: [true] };
 
 function getCycleValue(cycle, { phase, history }) {
   const weekOffset = phase === history.lastLoadingWeek?.phase ? history.phaseWeekCount : 0;
@@ -84,18 +84,17 @@ export function getEasyPurpose(slot) {
 
 /** In build and peak the long day rehearses the race: with a brick, or by running at race pace. */
 function assignRaceRehearsal(slots, week) {
-  const cycle = BRICK_CYCLES[week.phase];
+  const cycle = REHEARSAL_CYCLES[week.phase];
   if (!cycle) return;
+  const isRehearsal = getCycleValue(cycle, week);
   const slot = slots.find(({ isLongDay }) => isLongDay);
-  if (slot.sport === 'bike') slot.isBrick = getCycleValue(cycle, week);
-  else slot.purpose = 'longRacePace';
+  if (slot.sport === 'bike') slot.isBrick = isRehearsal;
+  else slot.purpose = isRehearsal ? 'longRacePace' : 'long';
 }
 
 /** Tells whether slot ends the week, the day before a hard session of the next week. */
 export function precedesHardDay(slot, slots, { dates, endDate }) {
-  return (
-    slot.date === endDate && slots.some((other) => other.date === dates[0] && mayBeHard(other))
-  );
+  return slot.date === endDate && slots.some((other) => other.date === dates[0] && other.mayBeHard);
 }
 
 function easeLastDayLongRun(slots, week) {

@@ -48,6 +48,7 @@ export function listSessionMix(schedule) {
   const entries = Object.entries(getSessionCounts(schedule)).flatMap(([sport, sessionCount]) =>
     times(sessionCount, (rank) => createEntry(sport, rank, schedule)),
   );
+  // Strength work ranks one below the swim, ride or run of the same rank.
   return sortBy(entries, [
     (entry) => !entry.isLongDay,
     (entry) => (entry.sport === 'strength' ? entry.rank + 1 : entry.rank),

@@ -9,7 +9,7 @@ import { getWorkout } from './workoutCache.js';
 /** Returns the slot of the rank-th most important session of sport, counted from 0. */
 export function createSlot({ sport, rank, isLong, isLongDay, weekday, preferredWeekday }, week) {
   const substitution = getSubstitution(sport, week.schedule.equipment);
-  return {
+  const slot = {
     // swim, bike, run or strength, before substitution.
     sport,
     substituteSport: substitution.sport,
@@ -17,6 +17,8 @@ export function createSlot({ sport, rank, isLong, isLongDay, weekday, preferredW
     isLong,
     isLongDay,
     preferredWeekday,
+    // A ride or run that may hold hard minutes. No two are placed on consecutive days.
+    mayBeHard: false,
     weekday,
     date: undefined,
     purpose: undefined,
@@ -33,6 +35,9 @@ export function createSlot({ sport, rank, isLong, isLongDay, weekday, preferredW
     load: 0,
     hardMin: 0,
   };
+  // The long day's session and each sport's second session carry the hard riding and running.
+  slot.mayBeHard = isRideOrRun(slot) && preferredWeekday === undefined && (isLongDay || rank === 1);
+  return slot;
 }
 
 /** Returns a slot with the sport, weekday, purpose and duration of a stored session. */
@@ -45,19 +50,32 @@ export function createSlotLike(session, week) {
   const { longDay, equipment } = week.schedule;
   const isLongDay = isLong && weekday === longDay && sport === getLongDaySport(equipment);
   const slot = createSlot({ sport, rank: 0, isLong, isLongDay, weekday }, week);
-  return { ...slot, date, purpose: template.purpose, isBrick, level, durationMin };
+  return Object.assign(slot, { date, purpose: template.purpose, isBrick, level, durationMin });
+}
+
+export function setSession(slot, session) {
+  const { load, hardMin } = getWorkout(session);
+  slot.session = session;
+  slot.load = load;
+  slot.hardMin = hardMin;
 }
 
 export function createKeptSlot(session, week) {
-  const { load, hardMin } = getWorkout(session);
   const slot = createSlotLike(session, week);
-  const substituteSport = slot.isBrick ? 'bike' : session.sport;
-  return { ...slot, substituteSport, isKept: true, session, load, hardMin };
+  setSession(slot, session);
+  slot.substituteSport = slot.isBrick ? 'bike' : session.sport;
+  slot.mayBeHard = isHardRideOrRun(slot);
+  slot.isKept = true;
+  return slot;
 }
 
 /** Tells whether a slot is a ride, brick or run after substitution. */
 export function isRideOrRun({ substituteSport }) {
   return substituteSport === 'bike' || substituteSport === 'run';
+}
+
+export function isHardRideOrRun(slot) {
+  return slot.hardMin > 0 && isRideOrRun(slot);
 }
 
 export function isSubstituted(slot) {

@@ -15,8 +15,9 @@ const FITNESS_WEEKLY_INCREASE_MIN = 15;
 const RECOVERY_LOAD_RATIO = 0.7;
 const TAPER_LOAD_RATIO = 0.6;
 const SECOND_TAPER_LOAD_RATIO = 0.4;
-// A reduced week is planned this much above its share of the minutes, then trimmed to its load.
-const REDUCED_WEEK_MARGIN = 1.13;
+// A reduced week starts with these extra minutes for each session, and is then trimmed to its load.
+// They make up for its greater share of zone 1: warm-ups, cool-downs and recovery sessions.
+const REDUCED_SESSION_MARGIN_MIN = 4;
 // The share of the starting volume in each recovery week after a race.
 const POST_RACE_DURATION_SCALES = [0.5, 0.6, 0.7];
 
@@ -67,14 +68,20 @@ function getReducedTarget(week, startingMin, lastLoading) {
   const referenceLoad =
     lastLoading?.load ?? calculateIntensityLoad(startingMin * 60, INTENSITY_FACTORS[2]);
   const volumeMin = startingMin ?? lastLoading.volumeMin;
-  const target = { volumeMin, minVolumeMin: 0, maxLoad: loadRatio * referenceLoad };
+  const target = {
+    volumeMin,
+    minVolumeMin: 0,
+    durationScale: 1,
+    maxLoad: loadRatio * referenceLoad,
+  };
   // Race week has its own sessions. The other reduced weeks are a normal week, scaled down.
-  if (week.race) return { ...target, volumeMin: loadRatio * volumeMin, durationScale: 1 };
+  if (week.race) return { ...target, volumeMin: loadRatio * volumeMin };
   const postRaceScale = raceWeek && POST_RACE_DURATION_SCALES[week.index - raceWeek.index - 1];
   if (postRaceScale) return { ...target, durationScale: postRaceScale };
   // A hard minute has the load of about two easy ones.
   const hardShare = lastLoading ? lastLoading.hardMin / lastLoading.volumeMin : 0;
-  return { ...target, durationScale: loadRatio * (REDUCED_WEEK_MARGIN + hardShare) };
+  const marginShare = (REDUCED_SESSION_MARGIN_MIN * week.schedule.sessionsPerWeek) / volumeMin;
+  return { ...target, durationScale: loadRatio * (1 + hardShare) + marginShare };
 }
 
 /**

@@ -1,14 +1,16 @@
 // Gathers everything that the steps of planWeek read. They call this object `week`.
 import partition from 'lodash/partition.js';
 
-import { addDays, DAYS_PER_WEEK, getWeekday, listDates } from '../dates.js';
+import { addDays, DAYS_PER_WEEK, getWeekday } from '../dates.js';
 import { countWeeksBetween } from './calendar.js';
 import { getGoal, getStartingHours } from './goal.js';
-import { getFullWeekStartDate, getSchedulePeriod } from './lookup.js';
+import { getSchedulePeriod } from './lookup.js';
 import { isRaceAhead } from './raceDate.js';
 import { createKeptSlot } from './slot.js';
 import { getWeekTarget } from './volume.js';
+import { getWorkout } from './workoutCache.js';
 
+const DAYS_TO_WEEK_END = [6, 5, 4, 3, 2, 1, 0];
 const MAX_BEGINNER_HOURS = 3;
 const BEGINNER_WEEK_COUNT = 8;
 const POST_RACE_EMPTY_DAY_COUNT = 3;
@@ -25,6 +27,10 @@ function getFirstPlannedDate(fromDate, { raceWeek }) {
   return returnDate > fromDate ? returnDate : fromDate;
 }
 
+function listLastDayHardSessions({ sessions = [], endDate } = {}) {
+  return sessions.filter((session) => session.date === endDate && getWorkout(session).hardMin > 0);
+}
+
 /**
  * Returns the context of an outline. Sessions are planned from `fromDate`. `previousSessions` are
  * those that the outline's dates had before a replan, and `isKept` tells which of them stay.
@@ -34,7 +40,7 @@ export function createWeekContext(outline, state, { history, fromDate, previousS
   const hasRaceAhead = isRaceAhead(state.race, startDate);
   const goal = getGoal(hasRaceAhead ? state.race : { distance: 'fitness' });
   const baseHours = getStartingHours(state);
-  const dates = listDates(getFullWeekStartDate(outline), endDate);
+  const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
   const [leadInSessions, fullWeekSessions] = partition(
     previousSessions,
     (session) => session.date < dates[0],
@@ -62,10 +68,7 @@ export function createWeekContext(outline, state, { history, fromDate, previousS
     previousSessionCount: fullWeekSessions.length,
   };
   const createKeptSlots = (sessions) => sessions.map((session) => createKeptSlot(session, week));
-  const { previousWeek } = history;
-  week.previousDaySlots = createKeptSlots(
-    previousWeek?.sessions.filter((session) => session.date === previousWeek.endDate) ?? [],
-  );
+  week.previousDayHardSlots = createKeptSlots(listLastDayHardSessions(history.previousWeek));
   week.keptLeadInSlots = createKeptSlots(leadInSessions.filter(isKept));
   week.keptSlots = createKeptSlots(fullWeekSessions.filter(isKept));
   week.target = getWeekTarget(week);

@@ -12,7 +12,13 @@ import {
 } from '../../src/index.js';
 import { listRecords } from '../../src/records.js';
 import { createTestState, listTestSessions } from '../support/fixtures.js';
-import { createPlanContext, getPlanDate, listSportSessions, NO_BIKE } from './planQueries.js';
+import {
+  createPlanContext,
+  getLongestMin,
+  getPlanDate,
+  listSportSessions,
+  NO_BIKE,
+} from './planQueries.js';
 
 const MONDAY = createPlanContext(6, 0);
 const WEDNESDAY = createPlanContext(6, 2);
@@ -95,6 +101,23 @@ test('a new rest day does not repeat or lose a long session of the current week'
   const { plan } = updateProfile(createStartedState(), { restDay: 0 }, WEDNESDAY);
   const longSessions = plan.weeks[5].sessions.filter(({ isLong }) => isLong);
   assert.deepEqual(longSessions.map(({ sport }) => sport).sort(), ['bike', 'run']);
+});
+
+test('a hard session that a new rest day displaces beside a hard day stays, as an easy one', () => {
+  const state = createTestState({ profile: { sessionsPerWeek: 5 } });
+  const { sessions } = getWeeks(updateProfile(state, { restDay: 4 }, createPlanContext(6, 3)))[5];
+  const shortRides = listSportSessions(sessions, ['bike']).filter(({ isLong }) => !isLong);
+  assert.deepEqual(
+    shortRides.map(({ hardMin }) => hardMin),
+    [0],
+  );
+});
+
+test('removing every bike lengthens the long run by at most five minutes', () => {
+  const state = createTestState({ profile: { sessionsPerWeek: 12, currentWeeklyHours: 2 } });
+  const { weeks } = updateProfile(state, { equipment: NO_BIKE }, createPlanContext(2)).plan;
+  const [firstMin, secondMin] = weeks.map(({ sessions }) => getLongestMin(sessions, ['run']));
+  assert.ok(secondMin <= firstMin + 5);
 });
 
 test('once a session is logged, a new session count applies from next week', () => {

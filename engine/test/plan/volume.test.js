@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, getDefaultWeeklyHours, getPlanWarnings, getWeeks } from '../../src/index.js';
@@ -61,9 +62,17 @@ test('week 1 starts at the maximum of the goal when currentWeeklyHours is above 
   assert.equal(week.fullWeekDurationMin, 12 * 60);
 });
 
-test('12 sessions on 2 hours last 11 × 15 minutes, plus a long ride of 25', () => {
+test('12 sessions on 2 hours last 10 × 15 minutes, plus a long run of 20 and a long ride of 30', () => {
   const [week] = createWeeks({}, { currentWeeklyHours: 2, sessionsPerWeek: 12 });
-  assert.equal(week.fullWeekDurationMin, 190);
+  assert.equal(week.fullWeekDurationMin, 200);
+});
+
+test('no ride of a 14-hour week lasts under 40 minutes', () => {
+  const profile = { currentWeeklyHours: 7, sessionsPerWeek: 12, limiter: 'bike' };
+  const rides = listSportSessions(createWeeks(createRace('full', 34), profile)[30].sessions, [
+    'bike',
+  ]);
+  assert.ok(minBy(rides, 'durationMin').durationMin >= 40);
 });
 
 test('a 52-week plan is still below its peak at half way', () => {

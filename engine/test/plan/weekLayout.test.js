@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, getWeeks } from '../../src/index.js';
+import { getWeekday, getWeeks, TRIATHLON_SPORTS } from '../../src/index.js';
 import { createTestState } from '../support/fixtures.js';
 import { getPurpose, listSportSessions, NO_BIKE } from './planQueries.js';
 
@@ -74,3 +74,12 @@ test('race week has short race-pace efforts in each sport', () => {
   );
   assert.deepEqual(new Set(openers.map(({ sport }) => sport)), new Set(['swim', 'bike', 'run']));
 });
+
+for (const limiter of TRIATHLON_SPORTS) {
+  test(`with 12 sessions and a ${limiter} limiter, an easy swim shares the long day`, () => {
+    const { sport, hardMin } = listWeekSessions({ sessionsPerWeek: 12, limiter }).find(
+      ({ date, isLong }) => getWeekday(date) === 6 && !isLong,
+    );
+    assert.deepEqual({ sport, hardMin }, { sport: 'swim', hardMin: 0 });
+  });
+}

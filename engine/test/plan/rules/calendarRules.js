@@ -42,10 +42,10 @@ export const CALENDAR_RULES = {
     }
   },
 
-  'nothing in the two days before the race passes 40 minutes': ({ weeks }) => {
+  'nothing in the two days before the race passes 30 minutes': ({ weeks }) => {
     for (const { endDate, sessions } of weeks.filter(({ race }) => race)) {
       const lateSessions = sessions.filter(({ date }) => date >= addDays(endDate, -2));
-      for (const { id, durationMin } of lateSessions) assertAtMost(durationMin, 40, id);
+      for (const { id, durationMin } of lateSessions) assertAtMost(durationMin, 30, id);
     }
   },
 };

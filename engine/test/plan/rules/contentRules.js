@@ -2,10 +2,15 @@ import assert from 'node:assert/strict';
 
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 
 import { getTemplate } from '../../../src/workouts/catalog.js';
 import { getLongestMin, getPurpose, listSessions, listSportSessions } from '../planQueries.js';
-import { assertAtMost, canRide } from './assertions.js';
+import { assertAtMost, canRide, findLastLoadingWeek } from './assertions.js';
+
+function getLongRunMin({ sessions }) {
+  return sessions.find(({ sport, isLong }) => sport === 'run' && isLong).durationMin;
+}
 
 export const CONTENT_RULES = {
   'bricks appear in build and peak, when there is something to ride': ({ state, weeks }) => {
@@ -50,6 +55,38 @@ export const CONTENT_RULES = {
   'a threshold test is long enough to hold the whole test': ({ weeks }) => {
     for (const session of listSessions(weeks).filter((other) => getPurpose(other) === 'test')) {
       assert.equal(session.testSport, getTemplate(session.templateId).sport, session.id);
+    }
+  },
+
+  'threshold tests are only in base and build weeks': ({ weeks }) => {
+    const otherWeeks = weeks.filter(({ phase }) => phase !== 'base' && phase !== 'build');
+    assert.deepEqual(
+      listSessions(otherWeeks).filter(({ testSport }) => testSport),
+      [],
+    );
+  },
+
+  'a test leaves the long run two thirds of its minutes of the last loading week': ({ weeks }) => {
+    const testWeeks = weeks
+      .slice(1)
+      .filter(({ sessions }) => sessions.some(({ testSport }) => testSport));
+    for (const week of testWeeks) {
+      const previousMin = getLongRunMin(findLastLoadingWeek(weeks, week));
+      assert.ok(getLongRunMin(week) >= (previousMin * 2) / 3, `week ${week.index}`);
+    }
+  },
+
+  'race week repeats no workout': ({ weeks }) => {
+    const sessions = listSessions(weeks.filter(({ race }) => race));
+    assert.deepEqual(uniqBy(sessions, 'title'), sessions);
+  },
+
+  'no race-week swim outlasts a swim of the last peak week': ({ weeks }) => {
+    for (const week of weeks.filter(({ race }) => race)) {
+      const peakSwims = listSportSessions(findLastLoadingWeek(weeks, week).sessions, ['swim']);
+      for (const { durationMin } of peakSwims) {
+        assertAtMost(getLongestMin(week.sessions, ['swim']), durationMin, 'longest race-week swim');
+      }
     }
   },
 

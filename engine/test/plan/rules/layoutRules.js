@@ -4,8 +4,13 @@ import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { getWeekday } from '../../../src/index.js';
-import { isLoadingWeek, listFullWeekSessions, listRidesAndRuns } from '../planQueries.js';
-import { assertAtMost, canRide } from './assertions.js';
+import {
+  isLoadingWeek,
+  listFullWeekSessions,
+  listRidesAndRuns,
+  listSessions,
+} from '../planQueries.js';
+import { assertAtMost } from './assertions.js';
 
 export const LAYOUT_RULES = {
   'a loading week has sessionsPerWeek sessions': ({ state, weeks }) => {
@@ -22,8 +27,6 @@ export const LAYOUT_RULES = {
     state,
     weeks,
   }) => {
-    // Leg circuits are strength work, so a week without an easy run or swim needs no block.
-    if (!canRide(state.profile.equipment)) return;
     const expectedHardMinutes = state.profile.sessionsPerWeek < 7 ? [0] : [];
     for (const { index, sessions } of weeks.filter(isLoadingWeek)) {
       const blockSessions = sessions.filter(({ prescription }) => prescription.hasStrengthBlock);
@@ -32,6 +35,12 @@ export const LAYOUT_RULES = {
         expectedHardMinutes,
         `week ${index}`,
       );
+    }
+  },
+
+  'a session with a strength block lasts at least 20 minutes': ({ weeks }) => {
+    for (const { id, durationMin, prescription } of listSessions(weeks)) {
+      if (prescription.hasStrengthBlock) assert.ok(durationMin >= 20, id);
     }
   },
 

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 
 import findLast from 'lodash/findLast.js';
 import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
@@ -14,13 +15,24 @@ import {
   profileSchema,
   raceSchema,
 } from '../../../src/index.js';
-import { isLoadingWeek, listRidesAndRuns, listSessions } from '../planQueries.js';
+import { splitBrick } from '../../../src/workouts/replacements.js';
+import {
+  isLoadingWeek,
+  listRidesAndRuns,
+  listSessions,
+  listSportSessions,
+} from '../planQueries.js';
 import {
   assertAtMost,
   assertLoadRatio,
   findLastLoadingWeek,
   LOAD_TOLERANCE,
 } from './assertions.js';
+
+function getRunMin(session) {
+  if (session.sport === 'brick') return splitBrick(session.prescription).run.durationMin;
+  return session.durationMin;
+}
 
 export const PERMANENT_RULES = {
   'week indexes run from 1 without a gap': ({ weeks }) => {
@@ -50,6 +62,19 @@ export const PERMANENT_RULES = {
   'load rises at most 8% over the last loading week': ({ weeks }) => {
     for (const week of weeks.filter(isLoadingWeek).slice(1)) {
       assertLoadRatio(week, findLastLoadingWeek(weeks, week), 1.08);
+    }
+  },
+
+  'from week 3 no run passes the longest of 30 days by over 10% or 5 minutes': ({ weeks }) => {
+    const runs = listSportSessions(listSessions(weeks), ['run', 'brick']).map((session) => ({
+      ...session,
+      runMin: getRunMin(session),
+    }));
+    for (const run of runs.filter(({ weekIndex }) => weekIndex >= 3)) {
+      const fromDate = addDays(run.date, -30);
+      const recentRuns = runs.filter(({ date }) => date >= fromDate && date < run.date);
+      const longestMin = maxBy(recentRuns, 'runMin').runMin;
+      assertAtMost(run.runMin, longestMin + Math.max(5, longestMin / 10), run.id);
     }
   },
 
