@@ -8,8 +8,8 @@ import Icon from './Icon.js';
 import SportIcon from './SportIcon.js';
 import Touchable from './Touchable.js';
 
-// The badge shows a skip, and the others would repeat on every row of a sport. The sheet has all.
-const OMITTED_REASON_CODES = ['skip', 'equipment', 'swimTest'];
+// These would repeat on every row of a sport. The Session sheet shows them.
+const OMITTED_REASON_CODES = ['equipment', 'swimTest'];
 
 function listDetails({ figuresText, reasons }) {
   const shownReasons = reasons.filter(({ code }) => !OMITTED_REASON_CODES.includes(code));

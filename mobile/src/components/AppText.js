@@ -1,15 +1,13 @@
 import { Text } from 'react-native';
 
-import { TEXT_VARIANTS, usePalette } from '../theme/index.js';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALES, TEXT_VARIANTS, usePalette } from '../theme/index.js';
 
 /** Text in one of TEXT_VARIANTS. `color` is a palette key. */
 const AppText = ({ variant = 'body', color = 'text', style, ...textProps }) => {
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       style={[TEXT_VARIANTS[variant], { color: palette[color] }, style]}
       {...textProps}
     />

@@ -1,6 +1,13 @@
 import { StyleSheet, TextInput } from 'react-native';
 
-import { FONT_FAMILIES, RADII, SPACING, usePalette, useStyles } from '../theme/index.js';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALES,
+  RADII,
+  SPACING,
+  usePalette,
+  useStyles,
+} from '../theme/index.js';
 
 /** A TextInput in the app's style. */
 const AppTextInput = ({ isInvalid, style, ...inputProps }) => {
@@ -8,6 +15,7 @@ const AppTextInput = ({ isInvalid, style, ...inputProps }) => {
   const palette = usePalette();
   return (
     <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALES.content}
       placeholderTextColor={palette.secondaryText}
       cursorColor={palette.brand}
       style={[styles.input, isInvalid && styles.invalid, style]}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, usePalette } from '../theme/index.js';
+import { useAnnouncement } from '../utils/useAnnouncement.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';
@@ -17,6 +18,7 @@ const TONES = {
 const Banner = ({ tone = 'info', title, message, actions = [] }) => {
   const palette = usePalette();
   const { icon, color, borderColor } = TONES[tone];
+  useAnnouncement(tone === 'error' && [title, message].filter(Boolean).join('. '));
   return (
     <Card style={[styles.banner, { borderColor: palette[borderColor] }]}>
       <View style={styles.content}>

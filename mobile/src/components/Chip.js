@@ -9,7 +9,7 @@ const Chip = ({ label, isSelected, style, ...touchableProps }) => {
   const styles = useStyles(createStyles);
   return (
     <Touchable style={[styles.chip, isSelected && styles.selected, style]} {...touchableProps}>
-      <AppText variant="strong" color={isSelected ? 'onBrand' : 'text'}>
+      <AppText variant="strong" color={isSelected ? 'onBrand' : 'text'} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -19,9 +19,7 @@ const Chip = ({ label, isSelected, style, ...touchableProps }) => {
 const createStyles = (palette) =>
   StyleSheet.create({
     chip: {
-      alignItems: 'center',
       justifyContent: 'center',
-      maxWidth: '100%',
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,
       backgroundColor: palette.surface,
@@ -30,6 +28,7 @@ const createStyles = (palette) =>
       borderWidth: 1,
     },
     selected: { backgroundColor: palette.brand, borderColor: palette.brand },
+    label: { textAlign: 'center' },
   });
 
 export default Chip;

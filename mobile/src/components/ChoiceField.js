@@ -1,34 +1,45 @@
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import chunk from 'lodash/chunk.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '../theme/index.js';
+import { useFormField } from '../utils/useFormField.js';
 import Chip from './Chip.js';
 import Field from './Field.js';
 
-/**
- * One choice among `options` of `{ value, label, accessibilityLabel? }`, for a form `control`.
- * `isCompact` fits seven short labels in one row.
- */
-const ChoiceField = ({ control, name, label, hint, options, rules, isCompact }) => {
-  const { field, fieldState } = useController({ control, name, rules });
+// Above this font scale, a row holds half as many options.
+const LARGE_FONT_SCALE = 1.15;
+// A row with more options than this has narrow gaps, so that seven touch targets fit in 360 points.
+const MAX_SPACED_COLUMN_COUNT = 4;
+
+/** One choice in a grid of `options`, `{ value, label, accessibilityLabel? }`, for a form `control`. */
+const ChoiceField = ({ control, name, rules, label, hint, options, columnCount = 3 }) => {
+  const { value, errorMessage, fieldRef, onChange } = useFormField({ control, name, rules });
+  const { fontScale } = useWindowDimensions();
+  const rowLength = fontScale > LARGE_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
+  const rowStyle = [styles.row, rowLength > MAX_SPACED_COLUMN_COUNT && styles.narrowGaps];
+
+  function renderOption(option) {
+    return (
+      <Chip
+        key={option.value}
+        role="radio"
+        aria-label={option.accessibilityLabel ?? option.label}
+        aria-checked={option.value === value}
+        label={option.label}
+        isSelected={option.value === value}
+        style={styles.option}
+        onPress={() => onChange(option.value)}
+      />
+    );
+  }
+
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[styles.options, isCompact && styles.compactOptions]}
-      >
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            aria-label={option.accessibilityLabel ?? option.label}
-            aria-checked={option.value === field.value}
-            label={option.label}
-            isSelected={option.value === field.value}
-            style={isCompact && styles.compactChip}
-            onPress={() => field.onChange(option.value)}
-          />
+    <Field ref={fieldRef} label={label} hint={hint} errorMessage={errorMessage}>
+      <View role="radiogroup" aria-label={label} style={styles.rows}>
+        {chunk(options, rowLength).map((rowOptions) => (
+          <View key={rowOptions[0].value} style={rowStyle}>
+            {rowOptions.map(renderOption)}
+          </View>
         ))}
       </View>
     </Field>
@@ -36,14 +47,10 @@ const ChoiceField = ({ control, name, label, hint, options, rules, isCompact }) 
 };
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  compactOptions: { columnGap: 3 },
-  compactChip: {
-    flexGrow: 1,
-    maxWidth: '24%',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.control,
-  },
+  rows: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  narrowGaps: { gap: 3 },
+  option: { flex: 1, paddingHorizontal: 0, borderRadius: RADII.control },
 });
 
 export default ChoiceField;

@@ -1,10 +1,12 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, useStyles } from '../theme/index.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import ButtonRow from './ButtonRow.js';
 import Card from './Card.js';
+import Overlay from './Overlay.js';
 
 /** A modal question, shown while it is mounted. Android's back button cancels it. */
 const ConfirmDialog = ({
@@ -19,10 +21,15 @@ const ConfirmDialog = ({
   children,
 }) => {
   const styles = useStyles(createStyles);
+  // An open keyboard would cover the buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.backdrop}>
-        <Card role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
+    <Overlay onHardwareBack={onCancel}>
+      <View style={styles.backdrop} onAccessibilityEscape={onCancel}>
+        <Card role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText variant="heading" role="heading">
               {title}
@@ -41,7 +48,7 @@ const ConfirmDialog = ({
           </ButtonRow>
         </Card>
       </View>
-    </Modal>
+    </Overlay>
   );
 };
 

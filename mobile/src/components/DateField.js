@@ -1,20 +1,24 @@
-import { useController } from 'react-hook-form';
-
 import { useServices } from '../store/hooks.js';
+import { useFormField } from '../utils/useFormField.js';
 import Field from './Field.js';
 
 /** The date field `name` of a form `control`. Every date is a `YYYY-MM-DD` string. */
-const DateField = ({ control, name, label, hint, minDate, maxDate }) => {
+const DateField = ({ control, name, rules, label, hint, minDate, maxDate }) => {
   const { DatePicker } = useServices();
-  const { field, fieldState } = useController({ control, name });
+  const { value, errorMessage, fieldRef, onChange, scrollIntoView } = useFormField({
+    control,
+    name,
+    rules,
+  });
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field ref={fieldRef} label={label} hint={hint} errorMessage={errorMessage}>
       <DatePicker
         label={label}
-        date={field.value}
+        date={value}
         minDate={minDate}
         maxDate={maxDate}
-        onChange={field.onChange}
+        onChange={onChange}
+        onExpand={scrollIntoView}
       />
     </Field>
   );

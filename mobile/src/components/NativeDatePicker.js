@@ -2,13 +2,16 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { getLocalDate } from '@tercet/engine';
 import moment from 'moment';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { usePalette } from '../theme/index.js';
 import Button from './Button.js';
 
-/** A button that opens the platform's calendar: a dialog on Android, inline on iOS. */
-const NativeDatePicker = ({ label, date, minDate, maxDate, onChange }) => {
+/**
+ * A button that opens the platform's calendar: a dialog on Android, inline on iOS. `onExpand` is
+ * called once the inline calendar has its height.
+ */
+const NativeDatePicker = ({ label, date, minDate, maxDate, onChange, onExpand }) => {
   const palette = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
   const dateText = moment(date).format('dddd D MMMM YYYY');
@@ -22,6 +25,7 @@ const NativeDatePicker = ({ label, date, minDate, maxDate, onChange }) => {
   };
 
   function openCalendar() {
+    Keyboard.dismiss();
     if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerProps);
     else setIsExpanded(!isExpanded);
   }
@@ -36,7 +40,9 @@ const NativeDatePicker = ({ label, date, minDate, maxDate, onChange }) => {
         onPress={openCalendar}
       />
       {isExpanded && (
-        <DateTimePicker display="inline" accentColor={palette.brand} {...pickerProps} />
+        <View onLayout={onExpand}>
+          <DateTimePicker display="inline" accentColor={palette.brand} {...pickerProps} />
+        </View>
       )}
     </>
   );

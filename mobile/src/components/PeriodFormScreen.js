@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useActions } from '../store/hooks.js';
 import { getCommandErrorMessage } from '../utils/commandErrorMessages.js';
@@ -24,13 +24,21 @@ const PeriodFormScreen = ({
 }) => {
   const navigation = useNavigation();
   const actions = useActions();
-  const { control, formState, handleSubmit, setError } = useForm({ defaultValues });
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
+    defaultValues,
+  });
+  const startDate = useWatch({ control, name: 'startDate' });
+
+  function clampEndDate() {
+    const values = getValues();
+    if (values.endDate < values.startDate) setValue('endDate', values.startDate);
+  }
 
   function savePeriod(values) {
     try {
       actions[commandName](values);
     } catch (error) {
-      setError('endDate', { message: getCommandErrorMessage(error) });
+      setError('endDate', { message: getCommandErrorMessage(error) }, { shouldFocus: true });
     }
   }
 
@@ -41,8 +49,14 @@ const PeriodFormScreen = ({
     >
       <AppText color="secondaryText">{description}</AppText>
       {renderFields?.(control)}
-      <DateField control={control} name="startDate" label="First day" minDate={minDate} />
-      <DateField control={control} name="endDate" label="Last day" minDate={minDate} />
+      <DateField
+        control={control}
+        name="startDate"
+        label="First day"
+        minDate={minDate}
+        rules={{ onChange: clampEndDate }}
+      />
+      <DateField control={control} name="endDate" label="Last day" minDate={startDate} />
       <DiscardGuard isDirty={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
     </Screen>
   );

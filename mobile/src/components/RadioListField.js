@@ -1,6 +1,6 @@
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useFormField } from '../utils/useFormField.js';
 import Field from './Field.js';
 import Icon from './Icon.js';
 import ListCard from './ListCard.js';
@@ -12,9 +12,9 @@ const UNSELECTED_ICON = <Icon name="ellipse-outline" color="controlBorder" size=
 
 /** One choice among rows of `{ value, label, detail?, leading? }`, for a form `control`. */
 const RadioListField = ({ control, name, label, options }) => {
-  const { field, fieldState } = useController({ control, name });
+  const { value, errorMessage, fieldRef, onChange } = useFormField({ control, name });
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field ref={fieldRef} label={label} errorMessage={errorMessage}>
       <View role="radiogroup" aria-label={label}>
         <ListCard>
           {options.map((option) => (
@@ -22,15 +22,15 @@ const RadioListField = ({ control, name, label, options }) => {
               key={option.value}
               role="radio"
               aria-label={option.label}
-              aria-checked={option.value === field.value}
+              aria-checked={option.value === value}
               accessibilityHint={option.detail}
-              onPress={() => field.onChange(option.value)}
+              onPress={() => onChange(option.value)}
             >
               <ListRow
                 title={option.label}
                 detail={option.detail}
                 leading={option.leading}
-                trailing={option.value === field.value ? SELECTED_ICON : UNSELECTED_ICON}
+                trailing={option.value === value ? SELECTED_ICON : UNSELECTED_ICON}
               />
             </Touchable>
           ))}

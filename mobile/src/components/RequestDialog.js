@@ -1,13 +1,14 @@
+import { getRequestErrorTitle } from '../utils/requestErrorMessages.js';
 import { useRequest } from '../utils/useRequest.js';
 import Banner from './Banner.js';
 import ConfirmDialog from './ConfirmDialog.js';
 
 /**
  * A ConfirmDialog that calls the async `requestFunction` when confirmed. It closes on success. A
- * failure replaces `message`, under `errorTitle`.
+ * failure replaces `message`, under `errorTitle` when the request is known to have changed nothing.
  */
 const RequestDialog = ({ message, requestFunction, errorTitle, onClose, ...dialogProps }) => {
-  const { sendRequest, isPending, errorMessage } = useRequest(requestFunction);
+  const { sendRequest, isPending, errorCode, errorMessage } = useRequest(requestFunction);
 
   async function confirmRequest() {
     if (await sendRequest()) onClose();
@@ -26,7 +27,13 @@ const RequestDialog = ({ message, requestFunction, errorTitle, onClose, ...dialo
       onCancel={cancelDialog}
       {...dialogProps}
     >
-      {errorMessage && <Banner tone="error" title={errorTitle} message={errorMessage} />}
+      {errorMessage && (
+        <Banner
+          tone="error"
+          title={getRequestErrorTitle(errorCode, errorTitle)}
+          message={errorMessage}
+        />
+      )}
     </ConfirmDialog>
   );
 };

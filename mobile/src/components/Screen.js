@@ -1,20 +1,28 @@
 import { ScrollView } from 'react-native';
 
 import { SCROLL_CONTENT_STYLE } from '../theme/index.js';
+import { FieldScrollingContext, useFieldScrolling } from '../utils/useFieldScrolling.js';
 import Footer from './Footer.js';
 import ScreenFrame from './ScreenFrame.js';
 
 /** A screen whose children scroll between a fixed `header` and `footer`. */
-const Screen = ({ header, footer, contentStyle, ...scrollViewProps }) => (
-  <ScreenFrame>
-    {header}
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[SCROLL_CONTENT_STYLE, contentStyle]}
-      {...scrollViewProps}
-    />
-    {footer && <Footer>{footer}</Footer>}
-  </ScreenFrame>
-);
+const Screen = ({ header, footer, contentStyle, refreshControl, children }) => {
+  const { scrollViewRef, scrollToField, handleLayout } = useFieldScrolling();
+  return (
+    <ScreenFrame>
+      {header}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[SCROLL_CONTENT_STYLE, contentStyle]}
+        refreshControl={refreshControl}
+        onLayout={handleLayout}
+      >
+        <FieldScrollingContext value={scrollToField}>{children}</FieldScrollingContext>
+      </ScrollView>
+      {footer && <Footer>{footer}</Footer>}
+    </ScreenFrame>
+  );
+};
 
 export default Screen;

@@ -12,7 +12,12 @@ const ScreenFrame = ({ children }) => {
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise stay as a gap above it.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.frame}
+    >
       <View style={[styles.frame, safeArea]}>{children}</View>
     </KeyboardAvoidingView>
   );

@@ -1,9 +1,6 @@
-import { useState } from 'react';
-
 import { useActions, useAppStore } from '../store/hooks.js';
 import { formatCount } from '../utils/format.js';
-import Button from './Button.js';
-import RequestDialog from './RequestDialog.js';
+import RequestButton from './RequestButton.js';
 
 function selectSignOutMessage({ account, training, sync }) {
   if (sync.pendingCount > 0) {
@@ -16,26 +13,21 @@ function selectSignOutMessage({ account, training, sync }) {
 }
 
 /** Signs out after a confirmation that says what is not saved yet. */
-const SignOutButton = ({ variant = 'secondary' }) => {
+const SignOutButton = ({ variant }) => {
   const { signOut } = useActions();
   const message = useAppStore(selectSignOutMessage);
   const hasPendingChanges = useAppStore((state) => state.sync.pendingCount > 0);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button variant={variant} label="Sign out" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <RequestDialog
-          title={hasPendingChanges ? 'Sign out before syncing?' : 'Sign out?'}
-          message={message}
-          confirmLabel="Sign out"
-          isDestructive={hasPendingChanges}
-          errorTitle="You’re still signed in"
-          requestFunction={signOut}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <RequestButton
+      variant={variant}
+      label="Sign out"
+      title={hasPendingChanges ? 'Sign out before syncing?' : 'Sign out?'}
+      message={message}
+      confirmLabel="Sign out"
+      isDestructive={hasPendingChanges}
+      errorTitle="You’re still signed in"
+      requestFunction={signOut}
+    />
   );
 };
 

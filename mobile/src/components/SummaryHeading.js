@@ -1,14 +1,11 @@
 import { formatShortDate } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../theme/index.js';
+import { MAX_FONT_SCALES, SPACING } from '../theme/index.js';
 import { SPORT_LABELS } from '../utils/labels.js';
 import AppText from './AppText.js';
 import Pill from './Pill.js';
 import SportIcon from './SportIcon.js';
-
-// The title is already large, and in a sheet it does not scroll.
-const MAX_FONT_SCALE = 1.3;
 
 /** A summary's sport, status and title, followed by a `trailing` element. */
 const SummaryHeading = ({ summary: { date, sport, title, badge }, isDateShown, trailing }) => (
@@ -16,13 +13,13 @@ const SummaryHeading = ({ summary: { date, sport, title, badge }, isDateShown, t
     <SportIcon sport={sport} />
     <View style={styles.text}>
       <View style={styles.overline}>
-        <AppText variant="label" color={sport} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="label" color={sport} maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
           {SPORT_LABELS[sport]}
           {isDateShown && ` · ${formatShortDate(date)}`}
         </AppText>
         {badge && <Pill {...badge} />}
       </View>
-      <AppText variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
         {title}
       </AppText>
     </View>

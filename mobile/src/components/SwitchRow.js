@@ -12,6 +12,7 @@ const SwitchRow = ({ title, detail, leading, value, onChange }) => {
       <Switch
         value={value}
         thumbColor="white"
+        ios_backgroundColor={palette.controlBorder}
         trackColor={{ true: palette.brand, false: palette.controlBorder }}
       />
     </View>

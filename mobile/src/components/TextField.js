@@ -1,20 +1,22 @@
-import { useController } from 'react-hook-form';
-
+import { useFormField } from '../utils/useFormField.js';
 import AppTextInput from './AppTextInput.js';
 import Field from './Field.js';
 
 /** The text field `name` of a react-hook-form `control`. */
 const TextField = ({ control, name, label, hint, ...inputProps }) => {
-  const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange, onBlur } = field;
+  const { value, errorMessage, fieldRef, inputRef, onChange, onBlur, scrollIntoView } =
+    useFormField({ control, name });
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field ref={fieldRef} label={label} hint={hint} errorMessage={errorMessage}>
       <AppTextInput
-        ref={ref}
+        ref={inputRef}
         aria-label={label}
         value={value}
-        isInvalid={fieldState.invalid}
+        isInvalid={Boolean(errorMessage)}
+        // Without a returnKeyType, an iOS number pad has no key that dismisses it.
+        returnKeyType="done"
         onChangeText={onChange}
+        onFocus={scrollIntoView}
         onBlur={onBlur}
         {...inputProps}
       />

@@ -1,13 +1,15 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AppText from '../components/AppText.js';
 import Icon from '../components/Icon.js';
 import StorageErrorBanner from '../components/StorageErrorBanner.js';
 import CoachScreen from '../screens/coach/CoachScreen.js';
 import PlanScreen from '../screens/plan/PlanScreen.js';
 import ProfileScreen from '../screens/profile/ProfileScreen.js';
 import TodayScreen from '../screens/today/TodayScreen.js';
-import { FONT_FAMILIES, usePalette } from '../theme/index.js';
+import { MAX_FONT_SCALES } from '../theme/index.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -20,15 +22,25 @@ const TABS = [
   { name: 'Profile', component: ProfileScreen, icon: 'person' },
 ];
 
+function getTabColor(isFocused) {
+  return isFocused ? 'brand' : 'secondaryText';
+}
+
 function createTabOptions({ name, icon }) {
   return {
     tabBarAccessibilityLabel: name,
     tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        color={focused ? 'brand' : 'secondaryText'}
-        size={24}
-      />
+      <Icon name={focused ? icon : `${icon}-outline`} color={getTabColor(focused)} size={24} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant="strong"
+        color={getTabColor(focused)}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+        style={styles.label}
+      >
+        {name}
+      </AppText>
     ),
   };
 }
@@ -44,19 +56,13 @@ function renderTabBar(tabBarProps) {
 
 /** The four main screens. */
 const TabNavigator = () => {
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: palette.secondaryText,
-        tabBarLabelStyle: {
-          fontFamily: FONT_FAMILIES.semiBold,
-          fontSize: 12,
-          fontWeight: 'normal',
-        },
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -71,5 +77,9 @@ const TabNavigator = () => {
     </Tab.Navigator>
   );
 };
+
+const styles = StyleSheet.create({
+  label: { fontSize: 12, lineHeight: 15 },
+});
 
 export default TabNavigator;

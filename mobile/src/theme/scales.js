@@ -4,6 +4,9 @@ export const RADII = { control: 12, card: 16, sheet: 24, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** How far the phone's text size setting enlarges text, in scrolling content and outside it. */
+export const MAX_FONT_SCALES = { content: 2, fixed: 1.3 };
+
 export const FONT_FAMILIES = {
   regular: 'Barlow_400Regular',
   semiBold: 'Barlow_600SemiBold',
@@ -31,6 +34,6 @@ export const SCROLL_CONTENT_STYLE = {
   flexGrow: 1,
   gap: SPACING.lg,
   paddingHorizontal: SPACING.lg,
-  paddingTop: SPACING.sm,
+  paddingTop: SPACING.md,
   paddingBottom: SPACING.xl,
 };

@@ -59,6 +59,7 @@ const MESSAGES = {
   injuryNotFound: 'That niggle has been removed.',
   activityNotFound: 'That workout is no longer on this phone.',
   replanNotOffered: 'Your plan already matches your recent training.',
+  replanNotUndoable: 'Your rebuilt plan has already begun, so it can’t be undone.',
   proposalNotFound: 'That suggestion is no longer available. Ask the coach again.',
   unsupportedRequest: 'The coach can’t make that change.',
 };

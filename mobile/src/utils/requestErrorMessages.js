@@ -5,6 +5,7 @@ const SERVER_ERROR_MESSAGE = 'Tercet’s server had a problem. Try again in a fe
 
 const MESSAGES_BY_CODE = {
   offline: 'Tercet can’t be reached. Check your connection and try again.',
+  timeout: 'Tercet’s server took too long to answer. Check your connection and try again.',
   cancelled: 'That was interrupted. Try again.',
   storageError: 'Tercet couldn’t use this phone’s storage. Free up some space and try again.',
   unauthorized: 'Your sign-in has expired. Sign in again first.',
@@ -25,6 +26,9 @@ const RATE_LIMIT_MESSAGES_BY_CODE = {
   stravaRateLimited: 'Strava is busy.',
 };
 
+// After these, the server may or may not have applied the request.
+const UNKNOWN_OUTCOME_CODES = ['timeout', 'cancelled', 'serverError'];
+
 function formatRetryTime(retryAfterSec) {
   if (!retryAfterSec) return 'later';
   const delayMin = Math.ceil(retryAfterSec / 60);
@@ -41,4 +45,11 @@ export function getRequestErrorMessage({ code, retryAfterSec }) {
   const rateLimitMessage = RATE_LIMIT_MESSAGES_BY_CODE[code];
   if (rateLimitMessage) return `${rateLimitMessage} Try again ${formatRetryTime(retryAfterSec)}.`;
   return MESSAGES_BY_CODE[code] ?? SERVER_ERROR_MESSAGE;
+}
+
+/** Returns failureTitle, which says that nothing changed, only for a code that shows this. */
+export function getRequestErrorTitle(code, failureTitle) {
+  // An earlier attempt whose reply was lost may have deleted the account, and with it the token.
+  if (code === 'unauthorized') return null;
+  return UNKNOWN_OUTCOME_CODES.includes(code) ? 'Tercet can’t tell if that worked' : failureTitle;
 }

@@ -38,7 +38,8 @@ export function summarizeSession(session) {
     badge: STATUS_BADGES[status],
     figuresText: log ? formatActualFigures(log) : formatPlannedFigures(session),
     remainingSteps: log || status === 'skipped' ? undefined : session.steps,
-    reasons,
+    // The badge already shows a skip.
+    reasons: reasons.filter(({ code }) => code !== 'skip'),
     routeParams: { sessionId: id },
   };
 }

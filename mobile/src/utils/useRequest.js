@@ -7,27 +7,28 @@ import { getRequestErrorMessage } from './requestErrorMessages.js';
  * whether the request succeeded. While one call is pending, another does nothing.
  */
 export function useRequest(requestFunction) {
-  const [status, setStatus] = useState({ isPending: false, errorMessage: null });
+  const [{ isPending, error }, setStatus] = useState({ isPending: false });
   // A second tap can arrive before the render that disables its button.
   const isPendingRef = useRef(false);
 
-  function updateStatus(isPending, errorMessage = null) {
-    isPendingRef.current = isPending;
-    setStatus({ isPending, errorMessage });
+  function updateStatus(status) {
+    isPendingRef.current = status.isPending;
+    setStatus(status);
   }
 
   async function sendRequest(...requestArguments) {
     if (isPendingRef.current) return false;
-    updateStatus(true);
+    updateStatus({ isPending: true });
     try {
       await requestFunction(...requestArguments);
-      updateStatus(false);
+      updateStatus({ isPending: false });
       return true;
-    } catch (error) {
-      updateStatus(false, getRequestErrorMessage(error));
+    } catch (requestError) {
+      updateStatus({ isPending: false, error: requestError });
       return false;
     }
   }
 
-  return { sendRequest, ...status };
+  const errorMessage = error && getRequestErrorMessage(error);
+  return { sendRequest, isPending, errorCode: error?.code, errorMessage };
 }

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import NativeDatePicker from '../../src/components/NativeDatePicker.js';
@@ -10,20 +10,22 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-/** Opens the calendar and returns the props that the platform's picker received. */
-function openCalendar(onChange) {
-  render(<NativeDatePicker label="Race date" date="2027-06-13" onChange={onChange} />);
+/** Opens the calendar and resolves the props that the platform's picker received. */
+async function openCalendar(onChange) {
+  await renderAsync(<NativeDatePicker label="Race date" date="2027-06-13" onChange={onChange} />);
   fireEvent.press(screen.getByRole('button', { name: 'Race date: Sunday 13 June 2027' }));
   return Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open }).mock
     .lastCall[0];
 }
 
-test('the calendar opens at the local date', () => {
-  expect(openCalendar(jest.fn()).value).toEqual(new Date(2027, 5, 13, 12));
+test('the calendar opens at the local date', async () => {
+  const { value } = await openCalendar(jest.fn());
+  expect(value).toEqual(new Date(2027, 5, 13, 12));
 });
 
-test('a selection late in the evening keeps its local date', () => {
+test('a selection late in the evening keeps its local date', async () => {
   const onChange = jest.fn();
-  openCalendar(onChange).onValueChange({}, new Date(2027, 5, 20, 23, 30));
+  const { onValueChange } = await openCalendar(onChange);
+  onValueChange({}, new Date(2027, 5, 20, 23, 30));
   expect(onChange).toHaveBeenCalledWith('2027-06-20');
 });

@@ -72,6 +72,11 @@ test('text over 500 characters gets the limit', async () => {
   expect(screen.getByText(/only read 500 characters/)).toBeOnTheScreen();
 });
 
+test('a bubble shows at most 500 characters', async () => {
+  await sendRequest('a'.repeat(5000));
+  expect(screen.getByText(`${'a'.repeat(497)}...`)).toBeOnTheScreen();
+});
+
 test('a move to the rest day offers the nearest valid day', async () => {
   await sendRequest('move today to Friday');
   expect(screen.getByText(/rest day.*nearest day that works is Saturday/)).toBeOnTheScreen();

@@ -59,6 +59,22 @@ test('Back asks before it discards a typed note', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('Discard closes the form', async () => {
+  await openInjuryScreen(healthyTraining);
+  await pressControl('Add a niggle');
+  await enterText('Note', 'Left calf');
+  await pressControl('Back');
+  await pressControl('Discard');
+  expect(screen.queryByLabelText('Note')).toBeNull();
+});
+
+test('a confirmed deletion removes the injury', async () => {
+  await openInjuryScreen(injuredTraining);
+  await pressControl('Delete Severe run niggle');
+  await pressControl('Delete');
+  expect(screen.getByText(/^No niggles/)).toBeOnTheScreen();
+});
+
 test('a severe injury suggests a clinician', async () => {
   await openInjuryScreen(injuredTraining);
   expect(screen.getByText(/Please see a physio or doctor/)).toBeOnTheScreen();
@@ -87,6 +103,13 @@ test('time off that ends before it starts gets a message', async () => {
   await openInjuryScreen(healthyTraining);
   await submitTimeOff('2027-03-05', '2027-03-04');
   expect(screen.getByText('The last day can’t be before the first day.')).toBeOnTheScreen();
+});
+
+test('a first day after the last day moves the last day', async () => {
+  await openInjuryScreen(healthyTraining);
+  await pressControl('Add time off');
+  await enterText('First day', '2027-04-10');
+  expect(screen.getByLabelText('Last day')).toHaveDisplayValue('2027-04-10');
 });
 
 test('End now makes yesterday the last day off', async () => {

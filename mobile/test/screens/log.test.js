@@ -50,6 +50,12 @@ describe('a planned session', () => {
     expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
 
+  test('a sign-out while the form is open shows sign-in', async () => {
+    const { store } = await renderLogForm(run);
+    await act(() => store.getState().actions.signOut());
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+
   test('yesterday’s session is logged on its own date', async () => {
     const { store } = await renderLogForm(run, { today: addDays(run.date, 1) });
     await pressControl('Save');

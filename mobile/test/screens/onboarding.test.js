@@ -77,6 +77,12 @@ describe('steps', () => {
     expect(screen.getByText('Your week')).toBeOnTheScreen();
   });
 
+  test('choosing Fitness changes the step count at once', async () => {
+    await renderApp();
+    await pressControl('Fitness', 'radio');
+    expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
+  });
+
   test('Fitness saves a race with no date', async () => {
     const { store } = await renderApp();
     await pressControl('Fitness', 'radio');
@@ -159,6 +165,14 @@ describe('fields', () => {
     await chooseOption('Rest day', 'Saturday');
     await pressControl('Next');
     expect(screen.getByRole('alert')).toHaveTextContent(/rest day can’t be your long day/);
+  });
+
+  test('invalid hours and equal days are reported together', async () => {
+    await renderStep('Your week');
+    await enterText('Current weekly hours', '40');
+    await chooseOption('Rest day', 'Saturday');
+    await pressControl('Next');
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
 
   test('changing the long day clears the message of the rest day', async () => {

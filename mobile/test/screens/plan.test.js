@@ -102,6 +102,12 @@ test('lead-in days have their own heading, and the week reads as seven days', as
   expect(screen.getByText(/^1 Mar – 7 Mar/)).toBeOnTheScreen();
 });
 
+test('a week whose seven days are still ahead is marked as in its lead-in', async () => {
+  const today = '2027-02-25';
+  await renderPlan({ training: createTestState({ today }), today });
+  expect(screen.getByText('Now in the lead-in')).toBeOnTheScreen();
+});
+
 test('race week ends with the race and its pacing', async () => {
   await renderPlan({ today: '2027-06-14' });
   await pressControl('Week 16 of 16');

@@ -1,10 +1,12 @@
 import { addEquipmentOutage } from '@tercet/engine';
 import { createTestContext, createTestState } from '@tercet/engine/test/support/fixtures.js';
 import { act, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { pressDialogButton } from '../support/formControls.js';
 import { enterText, flushUpdates, openTab, pressControl, renderApp } from '../support/renderApp.js';
-import { createSyncRoutes } from '../support/syncRoutes.js';
+import { TEST_ACCOUNT } from '../support/storedAccount.js';
+import { createDeletionRoutes, createSyncRoutes } from '../support/syncRoutes.js';
 
 const TRAINING = createTestState();
 
@@ -17,6 +19,16 @@ async function renderProfile(options) {
 async function addInjury(store) {
   await act(async () => store.getState().actions.addInjury({ sport: 'run', severity: 'mild' }));
   await flushUpdates();
+}
+
+async function renderRefusedInjury() {
+  const refusal = {
+    status: 400,
+    data: { error: { code: 'invalidInput', field: 'records.0.note' } },
+  };
+  const routes = { ...createSyncRoutes(TRAINING), 'POST /injuries': refusal };
+  const { store } = await renderProfile({ routes });
+  await addInjury(store);
 }
 
 function createPoolOutageState(startDate) {
@@ -84,13 +96,7 @@ describe('sync', () => {
   });
 
   test('reports a refused record', async () => {
-    const refusal = {
-      status: 400,
-      data: { error: { code: 'invalidInput', field: 'records.0.note' } },
-    };
-    const routes = { ...createSyncRoutes(TRAINING), 'POST /injuries': refusal };
-    const { store } = await renderProfile({ routes });
-    await addInjury(store);
+    await renderRefusedInjury();
     expect(screen.getByText('The server didn’t accept 1 niggle')).toBeOnTheScreen();
   });
 });
@@ -102,6 +108,12 @@ describe('account', () => {
     await pressControl('Sign out');
     expect(screen.getByText(/1 unsynced change/)).toBeOnTheScreen();
     expect(store.getState().status).toBe('ready');
+  });
+
+  test('Sign out counts a refused record as unsynced', async () => {
+    await renderRefusedInjury();
+    await pressControl('Sign out');
+    expect(screen.getByText(/1 unsynced change/)).toBeOnTheScreen();
   });
 
   test('a confirmed sign-out opens sign-in', async () => {
@@ -119,10 +131,30 @@ describe('account', () => {
   });
 
   test('a confirmed deletion opens sign-in', async () => {
-    await renderProfile({ routes: { 'DELETE /account': { status: 204 } } });
+    await renderProfile({ routes: createDeletionRoutes({ status: 204 }) });
     await pressControl('Delete account');
     await pressControl('Delete');
     expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+  });
+
+  test('a deletion that times out is reported as unconfirmed', async () => {
+    const timeoutError = new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
+    await renderProfile({ routes: createDeletionRoutes(() => Promise.reject(timeoutError)) });
+    await pressControl('Delete account');
+    await pressControl('Delete');
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Tercet can’t tell.*took too long/);
+  });
+
+  test('with an expired token, the account’s data can be removed from the phone', async () => {
+    const { services } = await renderProfile({ routes: { 'GET /changes': { status: 401 } } });
+    await pressControl('Remove from this phone');
+    await pressControl('Remove');
+    expect([...services.storage.values.keys()].join()).not.toContain(TEST_ACCOUNT.id);
+  });
+
+  test('with a valid token, removal from the phone is not offered', async () => {
+    await renderProfile();
+    expect(screen.queryByText('Remove from this phone')).toBeNull();
   });
 
   test('a deletion offline says that nothing was deleted', async () => {

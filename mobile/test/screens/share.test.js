@@ -1,5 +1,5 @@
 import { createTestState } from '@tercet/engine/test/support/fixtures.js';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../support/renderApp.js';
 import {
@@ -64,4 +64,11 @@ test('a failure to share is reported', async () => {
   await renderShareCard(logTestSession(training, run), run, { services: { shareView } });
   await pressControl('Share image');
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be shared/);
+});
+
+test('the screen says so when its log is deleted', async () => {
+  const { store } = await renderShareCard(logTestSession(training, run), run);
+  const [log] = store.getState().training.logs;
+  await act(async () => store.getState().actions.deleteLog({ logId: log.id }));
+  expect(screen.getByText('This log was deleted.')).toBeOnTheScreen();
 });

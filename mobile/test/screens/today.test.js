@@ -87,6 +87,13 @@ describe('session cards', () => {
     expect(getCard(session)).toHaveTextContent(/Eased.*min, was \d+: Monday was rough/);
   });
 
+  test('a skipped card does not repeat its badge as a reason', async () => {
+    await renderApp({
+      training: skipSession(training, { sessionId: firstSession.id }, createTestContext()),
+    });
+    expect(screen.getAllByText(/skipped/i)).toHaveLength(1);
+  });
+
   test('a removed session gives its reason', async () => {
     const injury = { sport: 'run', severity: 'severe' };
     const injuredTraining = addInjury(training, injury, createTestContext(longRun.date));

@@ -29,6 +29,12 @@ test('a suggested threshold applies when it is confirmed', async () => {
   expect(getThresholds(store.getState().training).runThresholdSecPerKm).toBe(280);
 });
 
+test('an applied suggestion is replaced by a confirmation', async () => {
+  await renderFastRun();
+  await pressControl('Use 4:40/km');
+  expect(screen.getByText('Your targets now follow 4:40/km.')).toBeOnTheScreen();
+});
+
 test('a dismissed suggestion leaves the threshold as it was', async () => {
   const { store } = await renderFastRun();
   await pressControl('Not now');
@@ -55,11 +61,17 @@ test('Replan restarts next week from the offered hours', async () => {
   expect(store.getState().training.plan.weeks[3].startingHours).toBe(2);
 });
 
-test('an accepted offer is replaced by a confirmation', async () => {
+test('Undo after Replan restores the offer', async () => {
   await renderApp({ training, today: WEEK_3_START_DATE });
   await pressControl('Replan');
-  expect(screen.queryByText('Rebuild from where you are?')).toBeNull();
-  expect(screen.getByText('Your plan is rebuilt from next week.')).toBeOnTheScreen();
+  await pressControl('Undo');
+  expect(screen.getByText('Rebuild from where you are?')).toBeOnTheScreen();
+});
+
+test('a notice comes before the day’s sessions', async () => {
+  await renderApp({ training, today: WEEK_3_START_DATE });
+  const [firstButton] = screen.getAllByRole('button');
+  expect(firstButton).toHaveAccessibleName('Keep my plan');
 });
 
 test('a dismissed notice is hidden', async () => {

@@ -1,4 +1,7 @@
-import { getRequestErrorMessage } from '../../src/utils/requestErrorMessages.js';
+import {
+  getRequestErrorMessage,
+  getRequestErrorTitle,
+} from '../../src/utils/requestErrorMessages.js';
 
 test.each([
   [undefined, 'later'],
@@ -14,4 +17,13 @@ test.each([
 
 test('an unknown code is reported as a server problem', () => {
   expect(getRequestErrorMessage({ code: 'databaseUnavailable' })).toMatch(/server had a problem/);
+});
+
+test.each([
+  ['offline', 'Nothing was deleted'],
+  ['timeout', 'Tercet can’t tell if that worked'],
+  ['serverError', 'Tercet can’t tell if that worked'],
+  ['unauthorized', null],
+])('code %s has the title %p', (code, expectedTitle) => {
+  expect(getRequestErrorTitle(code, 'Nothing was deleted')).toBe(expectedTitle);
 });

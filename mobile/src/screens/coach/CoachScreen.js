@@ -1,7 +1,8 @@
 import { listProposals, MAX_REQUEST_TEXT_LENGTH } from '@tercet/engine';
 import sortBy from 'lodash/sortBy.js';
+import truncate from 'lodash/truncate.js';
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
@@ -26,7 +27,10 @@ function getRefusalText(error, requestText) {
 function renderExchange({ item: exchange }) {
   return (
     <View style={styles.exchange}>
-      <ChatBubble text={exchange.requestText} isFromAthlete />
+      <ChatBubble
+        text={truncate(exchange.requestText, { length: MAX_REQUEST_TEXT_LENGTH })}
+        isFromAthlete
+      />
       {exchange.refusalText ? (
         <ChatBubble text={exchange.refusalText} />
       ) : (
@@ -53,6 +57,8 @@ const CoachScreen = () => {
       const refusalText = getRefusalText(error, requestText);
       setRefusals([...refusals, { id: createId(), createdAt, requestText, refusalText }]);
     }
+    // On a small phone, a proposal does not fit above the keyboard.
+    Keyboard.dismiss();
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -66,7 +72,7 @@ const CoachScreen = () => {
           data={exchanges}
           renderItem={renderExchange}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[SCROLL_CONTENT_STYLE, styles.content]}
+          contentContainerStyle={SCROLL_CONTENT_STYLE}
         />
       ) : (
         <CoachIntroduction onSend={sendRequest} />
@@ -77,7 +83,6 @@ const CoachScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.lg },
   exchange: { gap: SPACING.sm },
 });
 

@@ -32,13 +32,19 @@ const ProposalCard = ({ proposal }) => {
   return (
     <Card style={styles.card}>
       <View>
-        <AppText variant="label" color={HEADINGS[status].color} role="heading" aria-live="polite">
+        <AppText
+          variant="label"
+          color={HEADINGS[status].color}
+          role="heading"
+          accessibilityLiveRegion="polite"
+        >
           {HEADINGS[status].text}
         </AppText>
         {changes.map(({ sessionId, session, actions }) => (
           <SessionChange key={sessionId} session={session} actions={actions} />
         ))}
       </View>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
       {status === 'pending' && (
         <>
           {isConfirmed && (
@@ -47,7 +53,6 @@ const ProposalCard = ({ proposal }) => {
               message="Your plan has changed since you asked, so nothing was applied. Check this new version."
             />
           )}
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
           <ButtonRow>
             <Button
               variant="secondary"

@@ -27,7 +27,7 @@ function renderAction({ field, from, to }) {
       aria-label={`${label}: from ${formatValue(from)} to ${formatValue(to)}`}
       style={styles.action}
     >
-      <AppText color="secondaryText" style={styles.label}>
+      <AppText variant="label" color="secondaryText" style={styles.label}>
         {label}
       </AppText>
       <View style={styles.values}>
@@ -52,8 +52,13 @@ const SessionChange = ({ session, actions }) => (
 );
 
 const styles = StyleSheet.create({
-  action: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.xs },
-  label: { minWidth: '26%' },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  label: { minWidth: '28%' },
   values: {
     flex: 1,
     flexDirection: 'row',

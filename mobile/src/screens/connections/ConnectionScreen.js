@@ -6,7 +6,7 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import Section from '../../components/Section.js';
 import { useTraining } from '../../store/hooks.js';
-import IconRow from '../profile/IconRow.js';
+import IconRow from '../../components/IconRow.js';
 
 /** The screen of one source: its status as children, then `facts` of `{ icon, title, detail }`. */
 const ConnectionScreen = ({ title, facts, footer, children }) => {
@@ -23,8 +23,8 @@ const ConnectionScreen = ({ title, facts, footer, children }) => {
           <IconRow
             accessible
             icon="calendar-outline"
-            title="Starts two weeks back"
-            detail={`Workouts before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.`}
+            title="Catches up on two weeks"
+            detail={`Older workouts, and any before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.`}
           />
         </ListCard>
       </Section>

@@ -5,7 +5,7 @@ import Section from '../../components/Section.js';
 import { useAppStore, useServices } from '../../store/hooks.js';
 import { selectHealthStatus } from '../../store/integrations/health.js';
 import { selectStravaConnection } from '../../store/integrations/strava.js';
-import IconRow from '../profile/IconRow.js';
+import IconRow from '../../components/IconRow.js';
 import RemindersSection from './RemindersSection.js';
 import { STATUS_LABELS } from './statusLabels.js';
 

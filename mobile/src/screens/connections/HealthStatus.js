@@ -4,7 +4,7 @@ import { useActions, useServices } from '../../store/hooks.js';
 import { useRequest } from '../../utils/useRequest.js';
 import { STATUS_LABELS } from './statusLabels.js';
 
-/** Where the connection to the health store stands, and what to do next. */
+/** The status of the health store's connection, with its actions. */
 const HealthStatus = ({ status }) => {
   const { name, settingsHint, openSettings } = useServices().healthSource;
   const refresh = useRequest(useActions().refreshHealth);

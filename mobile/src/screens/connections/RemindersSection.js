@@ -37,6 +37,7 @@ const RemindersSection = () => {
               name="time"
               label="Remind me at"
               options={TIME_OPTIONS}
+              columnCount={4}
               rules={{ onChange: (event) => setReminderTime(event.target.value) }}
             />
           </View>

@@ -1,12 +1,11 @@
-import { useState } from 'react';
-
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
-import RequestDialog from '../../components/RequestDialog.js';
+import RequestButton from '../../components/RequestButton.js';
 import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
 import { useActions, useAppStore } from '../../store/hooks.js';
 import { selectStravaConnection } from '../../store/integrations/strava.js';
+import { getRequestErrorTitle } from '../../utils/requestErrorMessages.js';
 import { useRequest } from '../../utils/useRequest.js';
 import ConnectionScreen from './ConnectionScreen.js';
 import StravaStatus from './StravaStatus.js';
@@ -34,16 +33,19 @@ const StravaScreen = () => {
   const { connectStrava, disconnectStrava } = useActions();
   const connection = useAppStore(selectStravaConnection);
   const connect = useRequest(connectStrava);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { status } = connection;
 
   const footer = status !== 'unavailable' && (
     <ButtonRow>
       {status !== 'disconnected' && (
-        <Button
-          variant="secondary"
+        <RequestButton
           label="Disconnect Strava"
-          onPress={() => setIsDialogOpen(true)}
+          title="Disconnect Strava?"
+          message="Strava’s workouts and their figures are removed from Tercet. Sessions that they completed stay done, and nothing changes on Strava."
+          confirmLabel="Disconnect"
+          isDestructive
+          errorTitle="Strava wasn’t disconnected"
+          requestFunction={disconnectStrava}
         />
       )}
       {status !== 'connected' && (
@@ -60,17 +62,10 @@ const StravaScreen = () => {
       <SignInExpiredBanner />
       <StravaStatus connection={connection} />
       {connect.errorMessage && (
-        <Banner tone="error" title="Strava wasn’t connected" message={connect.errorMessage} />
-      )}
-      {isDialogOpen && (
-        <RequestDialog
-          isDestructive
-          title="Disconnect Strava?"
-          message="Strava’s workouts and their figures are removed from Tercet. Sessions that they completed stay done, and nothing changes on Strava."
-          confirmLabel="Disconnect"
-          errorTitle="Strava wasn’t disconnected"
-          requestFunction={disconnectStrava}
-          onClose={() => setIsDialogOpen(false)}
+        <Banner
+          tone="error"
+          title={getRequestErrorTitle(connect.errorCode, 'Strava wasn’t connected')}
+          message={connect.errorMessage}
         />
       )}
     </ConnectionScreen>

@@ -11,7 +11,7 @@ function describeLastRead({ readAt, failure }, today) {
   return readAt ? `Last checked ${formatRecentTime(readAt, today)}.` : 'Looking for workouts…';
 }
 
-/** Where the connection to Strava stands, and what to do next. */
+/** The status of the Strava connection, with its actions. */
 const StravaStatus = ({ connection }) => {
   const today = useToday();
   const refresh = useRequest(useActions().refreshStrava);

@@ -60,6 +60,7 @@ const AddInjuryScreen = ({ navigation }) => {
         hint={`Optional, up to ${MAX_NOTE_LENGTH} characters.`}
         placeholder="Left calf, tight on hills"
         multiline
+        submitBehavior="blurAndSubmit"
       />
       <DiscardGuard isDirty={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
     </Screen>

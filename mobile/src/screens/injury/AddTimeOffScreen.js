@@ -10,7 +10,7 @@ const AddTimeOffScreen = () => {
   return (
     <PeriodFormScreen
       title="Add time off"
-      description="Ill or travelling? Sessions on these days are removed, and never made up. After a week or more, you’ll ease back in. Days that have passed count too."
+      description="Unwell or travelling? Sessions on these days are removed, and never made up. After a week or more, you’ll ease back in. You can add past days too."
       commandName="addTimeOff"
       defaultValues={{ startDate: today, endDate: addDays(today, 2) }}
       minDate={plan.startDate}

@@ -23,6 +23,18 @@ const InjuryCard = ({ injury }) => {
   const input = { injuryId: injury.id };
   const title = `${SEVERITY_LABELS[injury.severity]} ${injury.sport} niggle`;
 
+  // Undo is not at the position of Resolved, so that a double tap does not reopen the injury.
+  const trailingButton = injury.resolvedDate ? (
+    <Button variant="text" label="Undo" onPress={() => runCommand('reopenInjury', input)} />
+  ) : (
+    <IconButton
+      icon="trash-outline"
+      label={`Delete ${title}`}
+      color="secondaryText"
+      onPress={() => setIsDeleting(true)}
+    />
+  );
+
   return (
     <Card style={styles.card}>
       <View>
@@ -32,28 +44,14 @@ const InjuryCard = ({ injury }) => {
             injury.resolvedDate ? 'Resolved today' : `Since ${formatDayMonth(injury.startDate)}`
           }
           leading={<SportIcon sport={injury.sport} />}
-          trailing={
-            <IconButton
-              icon="trash-outline"
-              label={`Delete ${title}`}
-              color="secondaryText"
-              onPress={() => setIsDeleting(true)}
-            />
-          }
+          trailing={trailingButton}
         />
         {Boolean(injury.note) && <AppText>{injury.note}</AppText>}
         <AppText color="secondaryText">
           {injury.resolvedDate ? RESOLVED_TEXT : SEVERITY_EFFECTS[injury.severity]}
         </AppText>
       </View>
-      {injury.resolvedDate ? (
-        <Button
-          variant="secondary"
-          icon="arrow-undo"
-          label="Undo"
-          onPress={() => runCommand('reopenInjury', input)}
-        />
-      ) : (
+      {!injury.resolvedDate && (
         <Button
           variant="secondary"
           icon="checkmark"

@@ -48,11 +48,11 @@ const LogScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      keyboardDismissMode="on-drag"
       header={
         <ScreenHeader
           title={session?.title ?? 'Unplanned workout'}
           overline={session ? `Log · ${formatShortDate(session.date)}` : 'Log'}
+          backIcon="close"
           onBack={navigation.goBack}
         />
       }
@@ -65,7 +65,13 @@ const LogScreen = ({ navigation, route }) => {
     >
       {!session && !isRecorded && (
         <>
-          <ChoiceField control={control} name="sport" label="Sport" options={SPORT_OPTIONS} />
+          <ChoiceField
+            control={control}
+            name="sport"
+            label="Sport"
+            options={SPORT_OPTIONS}
+            columnCount={4}
+          />
           <DateField
             control={control}
             name="date"

@@ -1,23 +1,18 @@
 import { getPlanWarnings, getRaceDateRange } from '@tercet/engine';
-import without from 'lodash/without.js';
 import { useState } from 'react';
 
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import { useToday } from '../../store/hooks.js';
 import { getDefaultFormValues } from '../planForm/formValues.js';
-import PlanWarnings from '../planForm/PlanWarnings.js';
+import PlanWarnings from '../../components/PlanWarnings.js';
 import {
   createSectionsSchema,
+  listSectionNames,
   PROFILE_SECTION_NAMES,
   RACE_SECTION_NAMES,
 } from '../planForm/sections.js';
 import { useReviewedCommand } from '../planForm/useReviewedCommand.js';
 import OnboardingStep from './OnboardingStep.js';
-
-function listSectionNames({ distance }) {
-  const sectionNames = [...RACE_SECTION_NAMES, ...PROFILE_SECTION_NAMES];
-  return distance === 'fitness' ? without(sectionNames, 'raceDate') : sectionNames;
-}
 
 function createWarningReview(training) {
   const warnings = getPlanWarnings(training);
@@ -31,7 +26,7 @@ const OnboardingScreen = () => {
   const [stepIndex, setStepIndex] = useState(0);
   const command = useReviewedCommand('createTrainingState', createWarningReview);
   const raceDateRange = getRaceDateRange({ today });
-  const sectionNames = listSectionNames(values);
+  const sectionNames = listSectionNames(values.distance);
   const isLastStep = stepIndex === sectionNames.length - 1;
 
   function goBack(stepValues) {
@@ -60,7 +55,6 @@ const OnboardingScreen = () => {
         key={stepIndex}
         sectionName={sectionNames[stepIndex]}
         stepIndex={stepIndex}
-        stepCount={sectionNames.length}
         defaultValues={values}
         raceDateRange={raceDateRange}
         errorMessage={command.errorMessage}

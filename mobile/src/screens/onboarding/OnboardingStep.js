@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
@@ -8,7 +8,7 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import SignOutButton from '../../components/SignOutButton.js';
 import { useHardwareBack } from '../../utils/useHardwareBack.js';
-import { SECTIONS } from '../planForm/sections.js';
+import { listSectionNames, SECTIONS } from '../planForm/sections.js';
 import StepProgress from './StepProgress.js';
 
 const TITLES = {
@@ -24,7 +24,6 @@ const TITLES = {
 const OnboardingStep = ({
   sectionName,
   stepIndex,
-  stepCount,
   defaultValues,
   raceDateRange,
   errorMessage,
@@ -36,6 +35,7 @@ const OnboardingStep = ({
     resolver: zodResolver(createSchema({ raceDateRange })),
     defaultValues,
   });
+  const stepCount = listSectionNames(useWatch({ control, name: 'distance' })).length;
   const goBack = stepIndex > 0 ? () => onBack(getValues()) : undefined;
   useHardwareBack(goBack);
 

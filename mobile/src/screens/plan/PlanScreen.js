@@ -2,18 +2,17 @@ import { formatDayMonth, getPlanWarnings } from '@tercet/engine';
 import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
 import xor from 'lodash/xor.js';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.js';
-import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useToday, useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SCROLL_CONTENT_STYLE, SPACING } from '../../theme/index.js';
 import { GOAL_LABELS } from '../../utils/labels.js';
-import { getPlanWarningMessage } from '../../utils/planWarningMessages.js';
+import PlanWarnings from '../../components/PlanWarnings.js';
 import WeekCard from './WeekCard.js';
 
 function describeGoal({ distance, date }, today) {
@@ -21,10 +20,8 @@ function describeGoal({ distance, date }, today) {
   return `${GOAL_LABELS[distance]} · ${formatDayMonth(date)}`;
 }
 
-function listUntrainedLegMessages(training) {
-  return getPlanWarnings(training)
-    .filter(({ type }) => type === 'untrainedLeg')
-    .map(getPlanWarningMessage);
+function listUntrainedLegWarnings(training) {
+  return getPlanWarnings(training).filter(({ type }) => type === 'untrainedLeg');
 }
 
 /**
@@ -34,11 +31,15 @@ function listUntrainedLegMessages(training) {
 const PlanScreen = () => {
   const today = useToday();
   const { plan, race } = useTraining();
-  const warningMessages = useTrainingQuery(listUntrainedLegMessages);
+  const warnings = useTrainingQuery(listUntrainedLegWarnings);
   const [isShowingPast, setIsShowingPast] = useState(false);
   const [expandedIndexes, setExpandedIndexes] = useState([]);
   const [pastWeeks, remainingWeeks] = partition(plan.weeks, ({ endDate }) => endDate < today);
   const maxLoad = maxBy(plan.weeks, 'plannedLoad').plannedLoad;
+  const toggleWeek = useCallback(
+    (weekIndex) => setExpandedIndexes((indexes) => xor(indexes, [weekIndex])),
+    [],
+  );
 
   const listSwitch = pastWeeks.length > 0 && (
     <Button
@@ -49,8 +50,7 @@ const PlanScreen = () => {
   );
   const listHeader = (
     <>
-      {!isShowingPast &&
-        warningMessages.map((message) => <Banner key={message} tone="warning" message={message} />)}
+      {!isShowingPast && <PlanWarnings warnings={warnings} />}
       <AppText variant="caption" color="secondaryText">
         Load combines time and intensity: an easy hour is about 50, and an all-out hour is 100.
       </AppText>
@@ -78,7 +78,7 @@ const PlanScreen = () => {
             startDate={baselineWeek.startDate}
             maxLoad={maxLoad}
             isExpanded={expandedIndexes.includes(baselineWeek.index)}
-            onToggle={() => setExpandedIndexes(xor(expandedIndexes, [baselineWeek.index]))}
+            onToggle={toggleWeek}
           />
         )}
       />

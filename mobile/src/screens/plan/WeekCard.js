@@ -1,6 +1,6 @@
 import { formatDuration, getWeeks } from '@tercet/engine';
 import moment from 'moment';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
@@ -31,11 +31,16 @@ const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
     [training, startDate],
   );
   const isCurrent = startDate <= today && today <= week.endDate;
-  const overline = [isCurrent && 'This week', week.race && 'Race week'].filter(Boolean).join(' · ');
+  const currentText = today < week.fullWeekStartDate ? 'Now in the lead-in' : 'This week';
+  const overline = [isCurrent && currentText, week.race && 'Race week'].filter(Boolean).join(' · ');
 
   return (
     <Card style={[styles.card, isCurrent && styles.current]}>
-      <Touchable aria-expanded={isExpanded} style={styles.summary} onPress={onToggle}>
+      <Touchable
+        aria-expanded={isExpanded}
+        style={styles.summary}
+        onPress={() => onToggle(week.index)}
+      >
         {Boolean(overline) && (
           <AppText variant="label" color="brand">
             {overline}
@@ -76,4 +81,4 @@ const createStyles = (palette) =>
     },
   });
 
-export default WeekCard;
+export default memo(WeekCard);

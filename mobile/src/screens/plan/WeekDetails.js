@@ -28,6 +28,9 @@ const WeekDetails = ({ week }) => {
       {leadInSummaries.length > 0 ? (
         <>
           <Section title="Lead-in">
+            <AppText variant="caption" color="secondaryText">
+              Extra days before this week’s seven. Its hours and load leave them out.
+            </AppText>
             <Agenda summaries={leadInSummaries} />
           </Section>
           <Section title={`Week ${week.index}`}>{fullWeekAgenda}</Section>

@@ -1,4 +1,4 @@
-import { getDefaultWeeklyHours, WEEKDAY_NAMES } from '@tercet/engine';
+import { DAYS_PER_WEEK, getDefaultWeeklyHours, WEEKDAY_NAMES } from '@tercet/engine';
 import { useWatch } from 'react-hook-form';
 
 import ChoiceField from '../../components/ChoiceField.js';
@@ -21,7 +21,7 @@ const ScheduleFields = ({ control }) => {
         control={control}
         name="currentWeeklyHours"
         label="Current weekly hours"
-        hint={`How much you train now. Leave it empty to start at ${defaultHours} hours.`}
+        hint={`How much you train now. If empty, we use ${defaultHours}.`}
         placeholder={String(defaultHours)}
         keyboardType="decimal-pad"
       />
@@ -31,16 +31,16 @@ const ScheduleFields = ({ control }) => {
         name="restDay"
         label="Rest day"
         options={WEEKDAY_OPTIONS}
-        isCompact
+        columnCount={DAYS_PER_WEEK}
       />
       <ChoiceField
         control={control}
         name="longDay"
         label="Long day"
-        hint="It holds your longest session."
+        hint="The day for your longest ride or run."
         options={WEEKDAY_OPTIONS}
         rules={{ deps: 'restDay' }}
-        isCompact
+        columnCount={DAYS_PER_WEEK}
       />
     </>
   );

@@ -14,7 +14,7 @@ const SessionCountField = ({ control }) => {
   const styles = useStyles(createStyles);
   const { field } = useController({ control, name: 'sessionsPerWeek' });
   return (
-    <Field label="Sessions per week" hint="From seven, some days have two.">
+    <Field label="Sessions per week" hint="With seven or more, some days have two.">
       <View style={styles.stepper}>
         <IconButton
           icon="remove"
@@ -23,7 +23,11 @@ const SessionCountField = ({ control }) => {
           style={styles.button}
           onPress={() => field.onChange(field.value - 1)}
         />
-        <AppText variant="heading" aria-live="polite" aria-label={`${field.value} sessions a week`}>
+        <AppText
+          variant="heading"
+          accessibilityLiveRegion="polite"
+          aria-label={`${field.value} sessions a week`}
+        >
           {field.value}
         </AppText>
         <IconButton

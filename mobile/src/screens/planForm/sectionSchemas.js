@@ -60,6 +60,8 @@ export const scheduleSchema = z
     // The message appears between the two fields, so it is in view whichever one changed.
     path: ['restDay'],
     error: 'Your rest day can’t be your long day. Change one of them.',
+    // By default, invalid hours would skip this check.
+    when: () => true,
   });
 
 export const equipmentSectionSchema = z.object({ equipment: equipmentSchema });

@@ -1,4 +1,5 @@
 // The sections of the plan form. Onboarding shows one a step; Profile edits them later.
+import without from 'lodash/without.js';
 import * as z from 'zod';
 
 import EquipmentFields from './EquipmentFields.js';
@@ -28,6 +29,12 @@ export const SECTIONS = {
 
 export const RACE_SECTION_NAMES = ['goal', 'raceDate'];
 export const PROFILE_SECTION_NAMES = ['schedule', 'equipment', 'limiter', 'thresholds'];
+
+/** Returns the sections that a goal of this distance needs, in order. */
+export function listSectionNames(distance) {
+  const sectionNames = [...RACE_SECTION_NAMES, ...PROFILE_SECTION_NAMES];
+  return distance === 'fitness' ? without(sectionNames, 'raceDate') : sectionNames;
+}
 
 /** Returns one schema for the named sections. dateOptions are those of createRaceDateSchema. */
 export function createSectionsSchema(sectionNames, dateOptions) {

@@ -1,20 +1,18 @@
-import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 
-import Button from '../../components/Button.js';
 import ListCard from '../../components/ListCard.js';
-import RequestDialog from '../../components/RequestDialog.js';
+import RequestButton from '../../components/RequestButton.js';
 import Section from '../../components/Section.js';
 import SignOutButton from '../../components/SignOutButton.js';
 import { useActions, useAppStore } from '../../store/hooks.js';
-import IconRow from './IconRow.js';
+import IconRow from '../../components/IconRow.js';
 
 /** The signed-in address and the appearance, with Sign out and Delete account. */
 const AccountSection = () => {
-  const { deleteAccount } = useActions();
+  const { deleteAccount, removeLocalData } = useActions();
   const email = useAppStore((state) => state.account?.email);
   const isDark = useColorScheme() === 'dark';
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isAuthExpired = useAppStore((state) => state.isAuthExpired);
   return (
     <Section title="App and account">
       <ListCard>
@@ -27,20 +25,26 @@ const AccountSection = () => {
         <IconRow accessible icon="mail-outline" title="Signed in as" detail={email} />
       </ListCard>
       <SignOutButton />
-      <Button
+      <RequestButton
         variant="danger"
         label="Delete account"
-        onPress={() => setIsConfirmingDeletion(true)}
+        title="Delete your account?"
+        message="Your plan, logs and everything else in your account will be removed from Tercet’s server and this phone. This can’t be undone."
+        confirmLabel="Delete"
+        isDestructive
+        errorTitle="Nothing was deleted"
+        requestFunction={deleteAccount}
       />
-      {isConfirmingDeletion && (
-        <RequestDialog
-          title="Delete your account?"
-          message="Your plan, logs and everything else in your account will be removed from Tercet’s server and this phone. This can’t be undone."
-          confirmLabel="Delete"
+      {/* To this phone, a deleted account looks like an expired auth token. */}
+      {isAuthExpired && (
+        <RequestButton
+          variant="danger"
+          label="Remove from this phone"
+          title="Remove from this phone?"
+          message="If your account has been deleted, this removes its copy from this phone. Changes that haven’t synced are lost. It doesn’t delete an account that still exists."
+          confirmLabel="Remove"
           isDestructive
-          errorTitle="Nothing was deleted"
-          requestFunction={deleteAccount}
-          onClose={() => setIsConfirmingDeletion(false)}
+          requestFunction={removeLocalData}
         />
       )}
     </Section>

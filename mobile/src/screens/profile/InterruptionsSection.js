@@ -4,7 +4,7 @@ import { listActivePeriods } from '@tercet/engine';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useTraining, useTrainingQuery } from '../../store/hooks.js';
-import IconRow from './IconRow.js';
+import IconRow from '../../components/IconRow.js';
 import OutageRow from './OutageRow.js';
 
 function listOutages(training, context) {

@@ -18,6 +18,7 @@ const OutageEquipmentField = ({ control, equipment }) => {
       label="What can’t you use?"
       hint={describeEquipment(missingName, { ...equipment, [missingName]: false })}
       options={createOptions(listOwnedEquipment(equipment), EQUIPMENT_LABELS)}
+      columnCount={2}
     />
   );
 };

@@ -4,7 +4,7 @@ import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
-import IconRow from './IconRow.js';
+import IconRow from '../../components/IconRow.js';
 import {
   getSectionTitle,
   summarizeEquipment,

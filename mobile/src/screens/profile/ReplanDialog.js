@@ -3,7 +3,7 @@ import { formatDayMonth, getWeekdayName } from '@tercet/engine';
 import AppText from '../../components/AppText.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import { useToday } from '../../store/hooks.js';
-import PlanWarnings from '../planForm/PlanWarnings.js';
+import PlanWarnings from '../../components/PlanWarnings.js';
 
 function formatWeekPosition({ index, weekCount }) {
   return `Week ${index} of ${weekCount}`;
@@ -26,11 +26,11 @@ const ReplanDialog = ({ review, onConfirm, onCancel }) => {
   return (
     <ConfirmDialog
       title="Update your plan?"
-      message={<AppText variant="strong">{describeNumbering(review)}</AppText>}
       confirmLabel="Update plan"
       onConfirm={onConfirm}
       onCancel={onCancel}
     >
+      <AppText variant="strong">{describeNumbering(review)}</AppText>
       <AppText color="secondaryText">{describeFirstChange(review.firstChangedDate, today)}</AppText>
       <PlanWarnings warnings={review.warnings} />
     </ConfirmDialog>

@@ -7,7 +7,7 @@ import Section from '../../components/Section.js';
 import { useActions, useAppStore, useToday } from '../../store/hooks.js';
 import { formatCount, formatRecentTime } from '../../utils/format.js';
 import { getRequestErrorMessage, selectSyncErrorCode } from '../../utils/requestErrorMessages.js';
-import IconRow from './IconRow.js';
+import IconRow from '../../components/IconRow.js';
 
 const RECORD_NOUNS = {
   plan: 'plan change',

@@ -8,7 +8,7 @@ import Section from '../../components/Section.js';
 import { useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SPACING } from '../../theme/index.js';
 import { formatThreshold } from '../../utils/format.js';
-import IconRow from './IconRow.js';
+import IconRow from '../../components/IconRow.js';
 
 const SHORT_LABELS = {
   cssSecPer100m: 'Swim CSS',

@@ -36,14 +36,13 @@ const BottomSheet = ({ header, footer, onClose, children }) => {
       />
       <Animated.View
         role="dialog"
-        aria-modal
         style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
         onAccessibilityEscape={closeSheet}
       >
         <GestureDetector gesture={headerGesture}>
           <View collapsable={false}>
             <View style={styles.handle} />
-            <View style={[styles.header, !isScrolledToTop && styles.headerDivider]}>
+            <View style={styles.header}>
               <View style={styles.title}>{header}</View>
               <IconButton icon="close" label="Close" onPress={closeSheet} />
             </View>
@@ -94,10 +93,9 @@ const createStyles = (palette) =>
       paddingLeft: SPACING.lg,
       paddingRight: SPACING.xs,
       paddingVertical: SPACING.sm,
-      borderBottomColor: 'transparent',
+      borderBottomColor: palette.border,
       borderBottomWidth: 1,
     },
-    headerDivider: { borderBottomColor: palette.border },
     title: { flex: 1 },
     content: { flexShrink: 1 },
   });

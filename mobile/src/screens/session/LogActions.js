@@ -12,7 +12,7 @@ import { SPORT_LABELS } from '../../utils/labels.js';
 import { useCommand } from '../../utils/useCommand.js';
 import { useRequest } from '../../utils/useRequest.js';
 
-function createUnlinkQuestion(activity) {
+function createUnlinkDialog(activity) {
   return {
     title: 'Unlink this recording?',
     message: 'It becomes an unplanned workout, and won’t be matched again.',
@@ -22,7 +22,7 @@ function createUnlinkQuestion(activity) {
   };
 }
 
-function createDeleteQuestion(log) {
+function createDeleteDialog(log) {
   const effects = [
     log.sessionId ? 'The session will no longer be done.' : 'It will no longer count as training.',
     log.activities.length > 0 && 'Its recording won’t be imported again.',
@@ -42,20 +42,20 @@ function listMatchedActivities({ sessionId, source, activities }) {
   return sessionId || source === 'manual' ? uniqBy(activities, 'sport') : [];
 }
 
-/** View on Strava, Unlink and Delete for a resolved log. The last two ask first. */
+/** View on Strava, Unlink and Delete for a resolved log. The last two need a confirmation. */
 const LogActions = ({ log, onDeleted }) => {
   const { runCommand, errorMessage } = useCommand();
   const urlRequest = useRequest(useServices().openUrl);
-  const [question, setQuestion] = useState(null);
+  const [dialog, setDialog] = useState(null);
 
   function getLegLabel({ sport }) {
     return log.sport === 'brick' ? SPORT_LABELS[sport] : undefined;
   }
 
-  function confirmQuestion() {
-    setQuestion(null);
-    const isAccepted = runCommand(question.commandName, question.input);
-    if (isAccepted && question.commandName === 'deleteLog') onDeleted?.();
+  function confirmDialog() {
+    setDialog(null);
+    const isAccepted = runCommand(dialog.commandName, dialog.input);
+    if (isAccepted && dialog.commandName === 'deleteLog') onDeleted?.();
   }
 
   return (
@@ -77,23 +77,19 @@ const LogActions = ({ log, onDeleted }) => {
             title="Unlink a wrong match"
             detail={getLegLabel(activity)}
             leading={<Icon name="unlink-outline" />}
-            onPress={() => setQuestion(createUnlinkQuestion(activity))}
+            onPress={() => setDialog(createUnlinkDialog(activity))}
           />
         ))}
         <ListRow
           title="Delete log"
           leading={<Icon name="trash-outline" color="danger" />}
-          onPress={() => setQuestion(createDeleteQuestion(log))}
+          onPress={() => setDialog(createDeleteDialog(log))}
         />
       </ListCard>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       {urlRequest.errorMessage && <Banner tone="error" message="Strava couldn’t be opened." />}
-      {question && (
-        <ConfirmDialog
-          {...question}
-          onConfirm={confirmQuestion}
-          onCancel={() => setQuestion(null)}
-        />
+      {dialog && (
+        <ConfirmDialog {...dialog} onConfirm={confirmDialog} onCancel={() => setDialog(null)} />
       )}
     </>
   );

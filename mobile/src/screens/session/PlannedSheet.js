@@ -20,20 +20,23 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
   const isSkipped = session.status === 'skipped';
   const canBeLogged = session.date <= today;
 
-  const footer = (canBeLogged || !isSkipped) && (
-    <ButtonRow>
-      {!isSkipped && (
-        <Button
-          variant="secondary"
-          label="Skip"
-          onPress={() => runCommand('skipSession', { sessionId })}
-        />
-      )}
-      {!isSkipped && <Button variant="secondary" label="Swap day" onPress={onMove} />}
-      {canBeLogged && (
-        <Button label="Mark done" onPress={() => navigation.navigate('Log', { sessionId })} />
-      )}
-    </ButtonRow>
+  const footer = (canBeLogged || !isSkipped || errorMessage) && (
+    <>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      <ButtonRow>
+        {!isSkipped && (
+          <Button
+            variant="secondary"
+            label="Skip"
+            onPress={() => runCommand('skipSession', { sessionId })}
+          />
+        )}
+        {!isSkipped && <Button variant="secondary" label="Swap day" onPress={onMove} />}
+        {canBeLogged && (
+          <Button label="Mark done" onPress={() => navigation.navigate('Log', { sessionId })} />
+        )}
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -42,7 +45,6 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
       footer={footer}
       onClose={onClose}
     >
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
       <ReasonList
         reasons={session.reasons}
         onUndo={(adjustmentId) => runCommand('undoAdjustment', { adjustmentId })}

@@ -32,7 +32,9 @@ const ShareScreen = ({ navigation }) => {
 
   return (
     <Screen
-      header={<ScreenHeader title="Share your workout" onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader title="Share your workout" backIcon="close" onBack={navigation.goBack} />
+      }
       footer={footer}
       contentStyle={styles.content}
     >

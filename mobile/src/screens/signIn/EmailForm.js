@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@tercet/engine';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import Banner from '../../components/Banner.js';
@@ -17,7 +17,6 @@ const resolver = zodResolver(z.object({ email: emailSchema }), {
 
 /** Asks for an address, below `children`, and has a sign-in code sent to it. */
 const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
-  const scrollViewRef = useRef(null);
   const { requestCode } = useActions();
   const { sendRequest, isPending, errorMessage } = useRequest(requestCode);
   const { control, handleSubmit } = useForm({
@@ -26,13 +25,10 @@ const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
   });
 
   const submitEmail = handleSubmit(async ({ email }) => {
+    // The code form's KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     if (await sendRequest(email)) onCodeSent(email);
   });
-
-  // The keyboard shrinks the scroll view, and the field is its last child.
-  function scrollToField() {
-    scrollViewRef.current?.scrollToEnd();
-  }
 
   const footer = (
     <>
@@ -41,7 +37,7 @@ const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
     </>
   );
   return (
-    <Screen header={header} footer={footer} ref={scrollViewRef} onLayout={scrollToField}>
+    <Screen header={header} footer={footer}>
       {children}
       <TextField
         control={control}

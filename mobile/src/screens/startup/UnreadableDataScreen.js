@@ -3,7 +3,7 @@ import { useState } from 'react';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import MessageScreen from '../../components/MessageScreen.js';
-import RequestDialog from '../../components/RequestDialog.js';
+import RequestButton from '../../components/RequestButton.js';
 import { useActions } from '../../store/hooks.js';
 import { useRequest } from '../../utils/useRequest.js';
 
@@ -12,7 +12,6 @@ const UnreadableDataScreen = () => {
   const actions = useActions();
   const { sendRequest: retryStorage, isPending } = useRequest(actions.retryStorage);
   const [hasRetried, setHasRetried] = useState(false);
-  const [isConfirmingRestore, setIsConfirmingRestore] = useState(false);
 
   // A successful retry changes the navigator's stage, which removes this screen.
   async function retryReading() {
@@ -33,21 +32,14 @@ const UnreadableDataScreen = () => {
         />
       )}
       <Button label="Try again" isBusy={isPending} onPress={retryReading} />
-      <Button
-        variant="secondary"
+      <RequestButton
         label="Restore from my account"
-        onPress={() => setIsConfirmingRestore(true)}
+        title="Restore from your account?"
+        message="You’ll get everything up to your last sync. Changes made on this phone since then won’t appear."
+        confirmLabel="Restore"
+        errorTitle="Nothing was restored"
+        requestFunction={actions.restoreFromServer}
       />
-      {isConfirmingRestore && (
-        <RequestDialog
-          title="Restore from your account?"
-          message="You’ll get everything up to your last sync. Changes made on this phone since then won’t appear."
-          confirmLabel="Restore"
-          errorTitle="Nothing was restored"
-          requestFunction={actions.restoreFromServer}
-          onClose={() => setIsConfirmingRestore(false)}
-        />
-      )}
     </MessageScreen>
   );
 };

@@ -19,7 +19,7 @@ import RaceDayCard from './RaceDayCard.js';
 import SessionCard from './SessionCard.js';
 import WeekProgressCard from './WeekProgressCard.js';
 
-/** The day's sessions, where the week stands, what needs an answer and what comes next. */
+/** The Today tab: the week's progress, notices, the day's sessions and the next ones. */
 const TodayScreen = () => {
   const navigation = useNavigation();
   const palette = usePalette();
@@ -47,10 +47,10 @@ const TodayScreen = () => {
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
       {dayType === 'race' && <RaceDayCard race={week.race} />}
       {dayType !== 'race' && dayType !== 'training' && <DayOffCard dayType={dayType} />}
+      <Notices />
       {listSummaries(day).map((summary) => (
         <SessionCard key={summary.id} summary={summary} />
       ))}
-      <Notices />
       <AgendaSection title="Yesterday, not logged yet" sessions={day.unloggedYesterday} />
       <AgendaSection title="Up next" sessions={day.upNext} />
       <ListCard>

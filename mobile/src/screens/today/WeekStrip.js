@@ -9,15 +9,19 @@ import { RADII, SPACING, useStyles } from '../../theme/index.js';
 const MARKER_SIZE = 16;
 
 function renderWorkoutMarker({ id, sport, status }) {
-  if (status === 'done')
+  if (status === 'done') {
     return <Icon key={id} name="checkmark-circle" color={sport} size={MARKER_SIZE} />;
+  }
   if (status === 'skipped') return <Icon key={id} name="close" size={MARKER_SIZE} />;
-  return <SportGlyph key={id} sport={sport} size={MARKER_SIZE} />;
+  // A day is too narrow for both glyphs of a brick beside another session.
+  const glyphSport = sport === 'brick' ? 'bike' : sport;
+  return <SportGlyph key={id} sport={glyphSport} color={sport} size={MARKER_SIZE} />;
 }
 
 function renderDayMarkers(week, date) {
-  if (week.race && date === week.endDate)
+  if (week.race && date === week.endDate) {
     return <Icon name="flag" color="brand" size={MARKER_SIZE} />;
+  }
   const unplannedLogs = week.unplannedLogs.map((log) => ({ ...log, status: 'done' }));
   const workouts = [...week.sessions, ...unplannedLogs].filter((workout) => workout.date === date);
   if (workouts.length === 0) return <Icon name="remove" color="controlBorder" size={MARKER_SIZE} />;

@@ -41,12 +41,17 @@ function describeReplanOffer({ weeklyHours }) {
     title: 'Rebuild from where you are?',
     message: `You’ve logged much less than planned lately. From next week, your plan can restart at about ${weeklyHours} hours a week. If you trained without logging, keep it as it is.`,
     dismissLabel: 'Keep my plan',
-    offer: {
-      label: 'Replan',
-      commandName: 'acceptReplan',
-      input: {},
-      confirmation: 'Your plan is rebuilt from next week.',
-    },
+    offer: { label: 'Replan', commandName: 'acceptReplan', input: {} },
+  };
+}
+
+function describeAcceptedReplan({ weeklyHours }) {
+  return {
+    tone: 'success',
+    title: 'Your plan is rebuilt',
+    message: `From next week, it restarts at about ${weeklyHours} hours a week.`,
+    dismissLabel: 'Got it',
+    offer: { label: 'Undo', commandName: 'undoReplan', input: {} },
   };
 }
 
@@ -64,6 +69,7 @@ const DESCRIBERS_BY_TYPE = {
   thresholdSuggested: describeThresholdSuggestion,
   testSuggested: describeTestSuggestion,
   replanOffered: describeReplanOffer,
+  replanAccepted: describeAcceptedReplan,
   nextGoalOffered: describeNextGoalOffer,
 };
 

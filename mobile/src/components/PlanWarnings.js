@@ -1,5 +1,5 @@
-import Banner from '../../components/Banner.js';
-import { getPlanWarningMessage } from '../../utils/planWarningMessages.js';
+import Banner from './Banner.js';
+import { getPlanWarningMessage } from '../utils/planWarningMessages.js';
 
 /** A banner for each of the engine's `warnings` about a plan. */
 const PlanWarnings = ({ warnings }) =>

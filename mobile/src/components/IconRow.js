@@ -1,5 +1,5 @@
-import Icon from '../../components/Icon.js';
-import ListRow from '../../components/ListRow.js';
+import Icon from './Icon.js';
+import ListRow from './ListRow.js';
 
 /** A ListRow that starts with the Ionicons glyph `icon`. */
 const IconRow = ({ icon, ...rowProps }) => (
