@@ -40,7 +40,11 @@ function changePurpose(slot, purpose, slots, week) {
 
 function trimMinutes(slots, week) {
   const slot = shortenOneSlot(slots, week);
-  if (slot) rebuildSlot(slot, slots, week);
+  if (!slot) return undefined;
+  const previousHardMin = slot.hardMin;
+  rebuildSlot(slot, slots, week);
+  // A template for shorter sessions can have more hard minutes than the one that it replaces.
+  if (slot.hardMin > previousHardMin) separateHardDays(slots, week);
   return slot;
 }
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getWeekday, getWeeks, TRIATHLON_SPORTS } from '../../src/index.js';
-import { createTestState } from '../support/fixtures.js';
-import { getPurpose, listSportSessions, NO_BIKE } from './planQueries.js';
+import { createTestState, listTestSessions } from '../support/fixtures.js';
+import { getPurpose, listRidesAndRuns, listSportSessions, NO_BIKE } from './planQueries.js';
 
 function listWeekSessions(profile) {
   return getWeeks(createTestState({ profile }))[1].sessions;
@@ -83,3 +83,26 @@ for (const limiter of TRIATHLON_SPORTS) {
     assert.deepEqual({ sport, hardMin }, { sport: 'swim', hardMin: 0 });
   });
 }
+
+test('a ride that is trimmed into a harder template does not adjoin a hard long run', () => {
+  const state = createTestState({
+    today: '2027-01-26',
+    profile: {
+      restDay: 0,
+      longDay: 3,
+      limiter: 'bike',
+      currentWeeklyHours: 2.5,
+      cssSecPer100m: 76,
+      equipment: { gym: false },
+    },
+    race: {
+      distance: 'custom',
+      date: '2028-01-25',
+      customSwimM: 3700,
+      customBikeKm: 193,
+      customRunKm: 10,
+    },
+  });
+  const sessions = listTestSessions(state, { fromDate: '2027-11-12', toDate: '2027-11-13' });
+  assert.equal(listRidesAndRuns(sessions).filter(({ hardMin }) => hardMin >= 10).length, 1);
+});

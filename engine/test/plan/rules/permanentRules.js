@@ -15,6 +15,7 @@ import {
   profileSchema,
   raceSchema,
 } from '../../../src/index.js';
+import { buildWorkout } from '../../../src/workouts/buildWorkout.js';
 import { splitBrick } from '../../../src/workouts/replacements.js';
 import {
   isLoadingWeek,
@@ -78,9 +79,9 @@ export const PERMANENT_RULES = {
     }
   },
 
-  'plannedLoad is the sum of the sessions': ({ state, weeks }) => {
-    for (const { index, plannedLoad } of state.plan.weeks) {
-      const difference = Math.abs(plannedLoad - sumBy(weeks[index - 1].sessions, 'load'));
+  'plannedLoad is the sum of the baseline sessions': ({ state }) => {
+    for (const { index, plannedLoad, sessions } of state.plan.weeks) {
+      const difference = Math.abs(plannedLoad - sumBy(sessions.map(buildWorkout), 'load'));
       assertAtMost(difference, LOAD_TOLERANCE, `plannedLoad error of week ${index}`);
     }
   },
