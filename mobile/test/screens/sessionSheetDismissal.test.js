@@ -39,6 +39,11 @@ function isSheetOpen() {
   return screen.queryByText('Steps') !== null;
 }
 
+function isResponderCaptured() {
+  const [sheet] = screen.UNSAFE_getAllByProps({ role: 'dialog' });
+  return sheet.props.onMoveShouldSetResponderCapture();
+}
+
 beforeEach(() => renderSessionSheet(training, session));
 
 test('Close dismisses the sheet', async () => {
@@ -76,6 +81,17 @@ test('a short, fast swipe dismisses the sheet', async () => {
 test('a short, slow swipe leaves the sheet open', async () => {
   await swipeDown('sheetHeaderSwipe', { translationY: 40 });
   expect(isSheetOpen()).toBe(true);
+});
+
+test('an active swipe takes the touch from a pressed row', () => {
+  // fireGestureHandler always ends the gesture.
+  getByGestureTestId('sheetContentSwipe').handlers.onStart();
+  expect(isResponderCaptured()).toBe(true);
+});
+
+test('after a swipe, rows keep their touches', async () => {
+  await swipeDown('sheetContentSwipe', { translationY: 40 });
+  expect(isResponderCaptured()).toBe(false);
 });
 
 test('a cancelled swipe leaves the sheet open', async () => {

@@ -15,8 +15,13 @@ import { useSheetAnimation } from './useSheetAnimation.js';
 const BottomSheet = ({ header, footer, onClose, children }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { translateY, closeSheet, handleBackdropPress, createSwipeGesture } =
-    useSheetAnimation(onClose);
+  const {
+    translateY,
+    closeSheet,
+    handleBackdropPress,
+    shouldCaptureResponder,
+    createSwipeGesture,
+  } = useSheetAnimation(onClose);
   const [isScrolledToTop, setIsScrolledToTop] = useState(true);
 
   const scrollGesture = Gesture.Native();
@@ -38,6 +43,7 @@ const BottomSheet = ({ header, footer, onClose, children }) => {
         role="dialog"
         style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
         onAccessibilityEscape={closeSheet}
+        onMoveShouldSetResponderCapture={shouldCaptureResponder}
       >
         <GestureDetector gesture={headerGesture}>
           <View collapsable={false}>

@@ -23,6 +23,7 @@ export function useSheetAnimation(onClose) {
   const { height: windowHeight } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(windowHeight));
   const isOpeningRef = useRef(true);
+  const isSwipingRef = useRef(false);
 
   useEffect(() => {
     createSlideAnimation(translateY, 0).start(() => {
@@ -41,7 +42,18 @@ export function useSheetAnimation(onClose) {
     if (!isOpeningRef.current) closeSheet();
   }
 
+  // In an iOS modal screen a gesture does not cancel presses, so a swipe that starts on a row would
+  // also press it. Capturing the responder cancels the press.
+  function shouldCaptureResponder() {
+    return isSwipingRef.current;
+  }
+
+  function startSwipe() {
+    isSwipingRef.current = true;
+  }
+
   function endSwipe({ translationY, velocityY }, isCompleted) {
+    isSwipingRef.current = false;
     const projectedDistance = translationY + velocityY * SWIPE_PROJECTION_SEC;
     if (isCompleted && projectedDistance > SWIPE_CLOSE_DISTANCE) closeSheet();
     else createSlideAnimation(translateY, 0).start();
@@ -52,9 +64,16 @@ export function useSheetAnimation(onClose) {
       .runOnJS(true)
       .activeOffsetY(SWIPE_ACTIVATION_DISTANCE)
       .failOffsetY(-SWIPE_ACTIVATION_DISTANCE)
+      .onStart(startSwipe)
       .onUpdate(({ translationY }) => translateY.setValue(Math.max(0, translationY)))
       .onEnd(endSwipe);
   }
 
-  return { translateY, closeSheet, handleBackdropPress, createSwipeGesture };
+  return {
+    translateY,
+    closeSheet,
+    handleBackdropPress,
+    shouldCaptureResponder,
+    createSwipeGesture,
+  };
 }
