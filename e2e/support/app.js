@@ -17,7 +17,7 @@ export async function openTab(page, name) {
 }
 
 /** Opens a fresh install at noon on today. */
-export async function launchApp(page, today = START_DATE) {
+async function launchApp(page, today = START_DATE) {
   await page.clock.setSystemTime(new Date(`${today}T12:00:00Z`));
   await page.goto(process.env.E2E_PREVIEW_URL);
   await page.evaluate(() => globalThis.tercetServices.setCannedWorkoutsEnabled(false));

@@ -38,7 +38,7 @@ const measurementFields = {
 const swimTimeSchema = z.int().min(1).max(3600);
 
 /** The result of a swim, bike or run threshold test. */
-export const testResultSchema = z.union([
+const testResultSchema = z.union([
   z.object({ swim400Sec: swimTimeSchema, swim200Sec: swimTimeSchema }),
   z.object({ avgPowerW: createIntegerSchema(LIMITS.avgPowerW) }),
   z.object({ avgPaceSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm) }),
@@ -118,7 +118,7 @@ const periodAdjustmentSchema = baseAdjustmentSchema.extend({
   endDate: dateSchema,
 });
 
-export const adjustmentSchema = z.discriminatedUnion('type', [
+const adjustmentSchema = z.discriminatedUnion('type', [
   sessionAdjustmentSchema.extend({
     type: z.enum(['skip', 'easier', 'harder', 'shorter', 'openWater']),
   }),
