@@ -79,7 +79,7 @@ export function listRecordsInRange(state, collectionName, { fromDate, toDate }) 
 }
 
 /** Returns the adjustments of a type that has no sessionId: timeOff or equipmentOutage. */
-export function listAdjustmentsOfType(state, type) {
+export function listPeriodAdjustments(state, type) {
   return listRecordsByKeyPrefix(state, 'adjustments', type, type);
 }
 

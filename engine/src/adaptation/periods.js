@@ -2,7 +2,7 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { addDays, countDaysBetween } from '../dates.js';
-import { listAdjustmentsOfType, listRecords } from '../records.js';
+import { listPeriodAdjustments, listRecords } from '../records.js';
 import { createDayRange, MAX_DATE } from './ranges.js';
 
 export function includesDate(period, date) {
@@ -29,7 +29,7 @@ export function mergePeriods(periods) {
 
 /** Returns the timeOff or equipmentOutage adjustments that overlap fromDate to toDate. */
 export function listPeriods(state, type, { fromDate, toDate = MAX_DATE }) {
-  return listAdjustmentsOfType(state, type).filter(
+  return listPeriodAdjustments(state, type).filter(
     (period) => period.endDate >= fromDate && period.startDate <= toDate,
   );
 }

@@ -1,7 +1,8 @@
 // Plans consecutive weeks, each from the history of those before it.
 import isEqual from 'lodash/isEqual.js';
+import sortBy from 'lodash/sortBy.js';
 
-import { listRecords } from '../records.js';
+import { filterRecords, listRecords } from '../records.js';
 import { createHistory, recordWeek } from './history.js';
 import { listWeeksInRange } from './lookup.js';
 import { outlineNextWeeks } from './outline.js';
@@ -12,6 +13,12 @@ export function getLoggedSessionIds(state) {
   return new Set(listRecords(state, 'logs').map((log) => log.sessionId));
 }
 
+/** Returns the date of each moved session's latest move, by session id. */
+function getMoveDates(state) {
+  const moves = filterRecords(state, 'adjustments', ({ type }) => type === 'move');
+  return new Map(sortBy(moves, 'createdAt').map(({ sessionId, date }) => [sessionId, date]));
+}
+
 function listPreviousSessions(previousWeeks, { startDate, endDate }) {
   return listWeeksInRange({ weeks: previousWeeks }, { fromDate: startDate, toDate: endDate })
     .flatMap((week) => week.sessions)
@@ -20,12 +27,19 @@ function listPreviousSessions(previousWeeks, { startDate, endDate }) {
 
 /**
  * Returns state with a week appended to its plan for each of outlines. They take the place of
- * replacedWeeks, whose sessions stay when they are logged or dated before fromDate.
+ * replacedWeeks, whose sessions stay when they are logged, dated before fromDate or moved to a
+ * date before today.
  */
-export function appendWeeks(state, outlines, { fromDate = state.plan.startDate, replacedWeeks }) {
+export function appendWeeks(
+  state,
+  outlines,
+  { today, fromDate = state.plan.startDate, replacedWeeks },
+) {
   if (outlines.length === 0) return state;
   const loggedSessionIds = getLoggedSessionIds(state);
-  const isKept = (session) => session.date < fromDate || loggedSessionIds.has(session.id);
+  const moveDates = getMoveDates(state);
+  const isKept = ({ id, date }) =>
+    date < fromDate || loggedSessionIds.has(id) || moveDates.get(id) < today;
   const weeks = [...state.plan.weeks];
   const history = createHistory(weeks);
 
@@ -46,5 +60,8 @@ export function appendWeeks(state, outlines, { fromDate = state.plan.startDate, 
 
 /** Returns state with the weeks that its plan lacks on today, in place of replacedWeeks. */
 export function appendNextWeeks(state, today, replacedWeeks = []) {
-  return appendWeeks(state, outlineNextWeeks(state, today, replacedWeeks), { replacedWeeks });
+  return appendWeeks(state, outlineNextWeeks(state, today, replacedWeeks), {
+    today,
+    replacedWeeks,
+  });
 }

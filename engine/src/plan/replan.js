@@ -33,7 +33,7 @@ export function replanCurrentWeek(state, today, { outline, earliestDate = today 
   const { weeks } = state.plan;
   const replacedWeeks = weeks.slice(outline.index - 1);
   const shortenedState = updatePlan(state, { weeks: weeks.slice(0, outline.index - 1) });
-  const currentState = appendWeeks(shortenedState, [outline], { fromDate, replacedWeeks });
+  const currentState = appendWeeks(shortenedState, [outline], { today, fromDate, replacedWeeks });
   return appendNextWeeks(currentState, today, replacedWeeks);
 }
 

@@ -23,7 +23,7 @@ import {
   undoAdjustment,
 } from '../../src/index.js';
 import { getSchedulePeriod } from '../../src/plan/lookup.js';
-import { listAdjustmentsOfType, listRecords } from '../../src/records.js';
+import { listPeriodAdjustments, listRecords } from '../../src/records.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
 import { PROPERTY_SEED } from '../support/arbitraries.js';
 import { flattenSteps } from './fixedPlan.js';
@@ -76,13 +76,13 @@ testProperty('an injured sport has no session unless the injury is mild', ({ sta
 });
 
 testProperty('time off holds no unlogged session', ({ state }) => {
-  for (const { startDate, endDate } of listAdjustmentsOfType(state, 'timeOff')) {
+  for (const { startDate, endDate } of listPeriodAdjustments(state, 'timeOff')) {
     assert.deepEqual(listUnloggedSessions(state, { fromDate: startDate, toDate: endDate }), []);
   }
 });
 
 testProperty('no session needs equipment during its outage', ({ state }) => {
-  for (const outage of listAdjustmentsOfType(state, 'equipmentOutage')) {
+  for (const outage of listPeriodAdjustments(state, 'equipmentOutage')) {
     const range = { fromDate: outage.startDate, toDate: outage.endDate };
     for (const { id, templateId } of listUnloggedSessions(state, range)) {
       assert.ok(!getTemplate(templateId).equipment.includes(outage.equipment), id);

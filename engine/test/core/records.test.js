@@ -7,7 +7,7 @@ import {
   filterRecordsCached,
   findRecord,
   isLocalOnlyRecord,
-  listAdjustmentsOfType,
+  listPeriodAdjustments,
   listRecords,
   listRecordsInRange,
   omitAbsentFields,
@@ -79,8 +79,8 @@ test('listRecordsInRange selects adjustments by the baseline date of their sessi
   assert.deepEqual(listIds(listRecordsInRange(STATE, 'adjustments', RANGE)), ['earlySkip']);
 });
 
-test('listAdjustmentsOfType returns only that type', () => {
-  assert.deepEqual(listIds(listAdjustmentsOfType(STATE, 'equipmentOutage')), ['outage']);
+test('listPeriodAdjustments returns only that type', () => {
+  assert.deepEqual(listIds(listPeriodAdjustments(STATE, 'equipmentOutage')), ['outage']);
 });
 
 test('findRecord returns undefined for a deleted record', () => {

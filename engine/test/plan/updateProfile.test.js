@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import {
   findFirstChangedDate,
+  getSession,
   getWeekday,
   getWeeks,
   logSession,
@@ -194,6 +195,30 @@ test('a move to what is now the rest day is deleted', () => {
     listRecords(updateProfile(movedState, { restDay: 0 }, WEDNESDAY), 'adjustments'),
     [],
   );
+});
+
+test('an edit leaves a session that was moved into a past week unchanged', () => {
+  const state = createStartedState();
+  const sunday = createPlanContext(5, 6);
+  const swim = listTestSessions(state, { fromDate: MONDAY.today }).find(
+    ({ sport }) => sport === 'swim',
+  );
+  const movedState = moveSession(state, { sessionId: swim.id, date: sunday.today }, sunday);
+  const pastRange = { toDate: sunday.today };
+  assert.deepEqual(
+    getWeeks(updateProfile(movedState, NO_POOL, MONDAY), pastRange),
+    getWeeks(movedState, pastRange),
+  );
+});
+
+test('an equipment edit applies to a session that was moved from a past day to a later one', () => {
+  const state = createStartedState();
+  const swim = listTestSessions(state, { fromDate: MONDAY.today }).find(
+    ({ sport }) => sport === 'swim',
+  );
+  const sunday = createPlanContext(6, 6);
+  const movedState = moveSession(state, { sessionId: swim.id, date: sunday.today }, MONDAY);
+  assert.equal(getSession(updateProfile(movedState, NO_POOL, sunday), swim.id).sport, 'dryland');
 });
 
 test('findFirstChangedDate gives the first day that an edit changes', () => {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { addDays } from '../../dates.js';
 import { CommandError, parseInput } from '../../errors.js';
-import { deleteRecords, listAdjustmentsOfType, saveRecords } from '../../records.js';
+import { deleteRecords, listPeriodAdjustments, saveRecords } from '../../records.js';
 import { dateSchema, EQUIPMENT_NAMES } from '../../schemas/fields.js';
 import { countPeriodDays } from '../periods.js';
 import { requireRecord } from './requireRecord.js';
@@ -29,7 +29,7 @@ function assertValidPeriod(period) {
 /** Adding the same period again changes nothing. */
 function addPeriod(state, type, fields, context) {
   assertValidPeriod(fields);
-  if (listAdjustmentsOfType(state, type).some((period) => isMatch(period, fields))) return state;
+  if (listPeriodAdjustments(state, type).some((period) => isMatch(period, fields))) return state;
   const adjustment = { id: context.createId(), type, ...fields, createdAt: context.now };
   return saveRecords(state, 'adjustments', [adjustment], context);
 }
