@@ -32,6 +32,7 @@ CREATE TABLE logs (
   test_result_swim_200_sec positive_integer,
   test_result_avg_power_w positive_integer,
   test_result_avg_pace_sec_per_km positive_integer,
+  calibrated_at timestamptz,
   sport_threshold positive_integer,
   threshold_hr positive_integer,
   -- An unplanned log of a health-store workout never leaves the phone.

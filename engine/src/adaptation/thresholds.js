@@ -25,8 +25,14 @@ const MAX_DRIFT_PERCENT = 6;
 /** The sign of an improvement: more watts, but fewer seconds. */
 export const IMPROVEMENT_SIGNS = { swim: -1, bike: 1, run: -1 };
 
-function isCalibrationLog(log) {
-  return log.testResult || (log.snapshot?.zone === THRESHOLD_ZONE && log.feel);
+/** Returns what in a log can change a threshold: its test result or zone 4 rating, if any. */
+export function getCalibrationInput({ testResult, snapshot, feel }) {
+  return testResult ?? (snapshot?.zone === THRESHOLD_ZONE ? feel : undefined);
+}
+
+// A rating that followed its activity from another log has no calibratedAt.
+function getCalibratedAt(log) {
+  return log.calibratedAt ?? log.updatedAt;
 }
 
 const groupCalibrationLogs = memoizeByIdentity((calibrationLogs) => {
@@ -36,7 +42,7 @@ const groupCalibrationLogs = memoizeByIdentity((calibrationLogs) => {
 
 /** Returns `{ tests, ratings }`. Each holds logs by sport, oldest first. */
 function getCalibrationLogs(state) {
-  return groupCalibrationLogs(filterRecordsCached(state, 'logs', isCalibrationLog));
+  return groupCalibrationLogs(filterRecordsCached(state, 'logs', getCalibrationInput));
 }
 
 /** Tells whether an event on date, recorded at instant, is later than anchor. */
@@ -51,7 +57,7 @@ export function findTestAnchor(state, sport, beforeDate = MAX_DATE) {
   const test = findLast(tests[sport], (log) => log.date < beforeDate);
   if (!test) return undefined;
   const { value } = calculateTestThreshold(sport, test.testResult);
-  return { value, date: test.date, enteredAt: test.updatedAt, logId: test.id };
+  return { value, date: test.date, enteredAt: getCalibratedAt(test), logId: test.id };
 }
 
 function getAnchor(state, sport, beforeDate) {
@@ -66,7 +72,7 @@ function listRatedLogs(state, sport, anchor, beforeDate) {
   const logs = getCalibrationLogs(state).ratings[sport] ?? [];
   const findDateIndex = (date) => sortedIndexBy(logs, { date }, (log) => log.date);
   const logsInRange = logs.slice(findDateIndex(anchor.date), findDateIndex(beforeDate));
-  return dropWhile(logsInRange, (log) => !isAfterAnchor(log.date, log.updatedAt, anchor));
+  return dropWhile(logsInRange, (log) => !isAfterAnchor(log.date, getCalibratedAt(log), anchor));
 }
 
 /** Returns `{ log, direction }` for each rating that improves (1) or eases (-1) the threshold. */

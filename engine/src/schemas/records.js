@@ -64,6 +64,8 @@ export const logSchema = recordSchema.extend({
   feel: createIntegerSchema(LIMITS.feel).optional(),
   rough: z.boolean(),
   testResult: testResultSchema.optional(),
+  // When the test result or the zone 4 rating was entered. Other edits leave it unchanged.
+  calibratedAt: instantSchema.optional(),
   // The thresholds when the log was created, so that later changes leave its load as it was.
   // sportThreshold is the CSS, FTP or threshold pace, according to sport.
   sportThreshold: z.int().min(1).max(1000).optional(),

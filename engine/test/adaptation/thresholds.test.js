@@ -7,6 +7,7 @@ import {
   getSession,
   getThresholds,
   listSessions,
+  updateLog,
   updateProfile,
 } from '../../src/index.js';
 import { createTestContext } from '../support/fixtures.js';
@@ -214,4 +215,29 @@ test('a suggestion changes no threshold until it is confirmed', () => {
 test('an activity from before the last entry suggests nothing', () => {
   const state = updateProfile(STRONG_RIDE_STATE, { ftpW: 190 }, createTestContext('2027-03-03'));
   assert.deepEqual(listNotices(state, 'thresholdSuggested', '2027-03-03'), []);
+});
+
+/** Logs a zone 4 ride, enters an FTP of 230 W that evening, and edits the log the next day. */
+function editLogAfterEntry(loggedFields, editedFields) {
+  const loggedState = logOnDate(FIXED_STATE, '2027-03-04:bike', loggedFields);
+  const state = updateProfile(loggedState, { ftpW: 230 }, createTestContext('2027-03-04', '22:00'));
+  const input = { logId: state.logs[0].id, ...editedFields };
+  return updateLog(state, input, createTestContext('2027-03-05'));
+}
+
+test('rating a logged test keeps a threshold that was entered after the test', () => {
+  const state = editLogAfterEntry({ testResult: { avgPowerW: 300 } }, { feel: 4 });
+  assert.equal(getThresholds(state).ftpW, 230);
+});
+
+test('adding a figure to a rated log keeps a threshold that was entered after the rating', () => {
+  assert.equal(getThresholds(editLogAfterEntry({ feel: 5 }, { avgHr: 150 })).ftpW, 230);
+});
+
+test('a corrected test result replaces a threshold that was entered on its day', () => {
+  const state = editLogAfterEntry(
+    { testResult: { avgPowerW: 300 } },
+    { testResult: { avgPowerW: 260 } },
+  );
+  assert.equal(getThresholds(state).ftpW, 247);
 });

@@ -87,6 +87,7 @@ export const RECORD_TABLES = {
       'feel',
       'rough',
       ...nestFields('testResult', ['swim400Sec', 'swim200Sec', 'avgPowerW', 'avgPaceSecPerKm']),
+      'calibratedAt',
       'sportThreshold',
       'thresholdHr',
       'source',

@@ -17,7 +17,7 @@ import {
   getSessionLogId,
 } from '../logRecords.js';
 import { listLinkedActivities, resolveLog } from '../resolvedLogs.js';
-import { getThresholds } from '../thresholds.js';
+import { getCalibrationInput, getThresholds } from '../thresholds.js';
 import {
   assertDuration,
   assertLogDate,
@@ -40,12 +40,20 @@ const sessionLogInputSchema = enteredFieldsSchema.extend({ sessionId: idSchema }
 const unplannedLogInputSchema = enteredFieldsSchema.extend(pick(logSchema.shape, UNPLANNED_FIELDS));
 const updateInputSchema = unplannedLogInputSchema.partial().extend({ logId: idSchema });
 
+/** Stores log, with a new `calibratedAt` when its test result or zone 4 rating has changed. */
+function saveLog(state, log, context) {
+  const input = getCalibrationInput(log);
+  const storedInput = getCalibrationInput(findRecord(state, 'logs', log.id) ?? {});
+  const changes = isEqual(input, storedInput) ? {} : { calibratedAt: input && context.now };
+  return saveRecords(state, 'logs', [applyLogChanges(log, changes)], context);
+}
+
 function insertLog(state, log, context) {
   assertLogDate(state, log.date, context);
   assertDuration(log);
   assertPossibleSpeed(resolveLog(log));
   assertPossibleTestResult(log);
-  return saveRecords(state, 'logs', [log], context);
+  return saveLog(state, log, context);
 }
 
 /**
@@ -73,7 +81,7 @@ function editLog(state, log, changes, context) {
   if (isChanged('actualDurationMin')) assertDuration(resolvedLog);
   if (SPEED_FIELDS.some(isChanged)) assertPossibleSpeed(resolvedLog);
   assertPossibleTestResult(editedLog);
-  return saveRecords(state, 'logs', [editedLog], context);
+  return saveLog(state, editedLog, context);
 }
 
 /** Finishes a session, or edits its log: a field left out of input is kept, and null clears it. */
