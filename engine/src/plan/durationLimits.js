@@ -30,6 +30,8 @@ const SHORT_RUN_SHARE = 0.85;
 const GROWTH_DAY_COUNT = 30;
 const MAX_GROWTH_SHARE = 0.1;
 const MAX_GROWTH_MIN = { swim: 15, bike: 20, run: 5 };
+// The limit of a sport with no session in those days, as when its equipment is new.
+const FIRST_SESSION_MAX_MIN = { swim: 45, bike: 90, run: 45 };
 
 // Absorbs floating-point error, as in 0.7 × 150 = 104.99999999999999.
 const TOLERANCE_MIN = 1e-6;
@@ -54,7 +56,7 @@ function getGrowthLimit(sport, fromDate, history) {
   const sessions = history.sessionsBySport[sport];
   const recentSessions = sessions.slice(sessions.findLastIndex(({ date }) => date < fromDate) + 1);
   const longestMin = Math.max(0, ...recentSessions.map((session) => session.durationMin));
-  if (longestMin === 0) return Infinity;
+  if (longestMin === 0) return history.previousWeek ? FIRST_SESSION_MAX_MIN[sport] : Infinity;
   return longestMin + Math.max(MAX_GROWTH_SHARE * longestMin, MAX_GROWTH_MIN[sport]);
 }
 

@@ -250,3 +250,15 @@ for (const [input, field] of INVALID_EDITS) {
     assert.deepEqual(state, expectedState);
   });
 }
+
+test('the first ride after getting a bike in week 11 lasts 90 minutes', () => {
+  const race = { distance: 'half', date: getPlanDate(24, 6) };
+  const state = createTestState({ race, profile: { equipment: NO_BIKE } });
+  const context = createPlanContext(11, 0);
+  const editedState = updateProfile(state, { equipment: { bike: true } }, context);
+  const sessions = listTestSessions(editedState, {
+    fromDate: context.today,
+    toDate: getPlanDate(11, 6),
+  });
+  assert.equal(getLongestMin(sessions, ['bike', 'brick']), 90);
+});
