@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { CommandError } from '../errors.js';
+import { getStartingHours } from '../plan/goal.js';
 import { findWeek, listWeeksInRange } from '../plan/lookup.js';
 import { finishReplan, replanLaterWeeks, updateWeek } from '../plan/replan.js';
 import { replanFromVolume } from '../plan/replanFromVolume.js';
@@ -79,11 +80,12 @@ export function findReplanNotice(state, context) {
   const timeOff = findRecentLongTimeOff(state, context);
   const period = timeOff ?? findLowPeriod(state, week);
   if (!period || hasVolumeRestart(plan, period.startDate, week.endDate)) return null;
-  if (nextWeek.startingHours) {
-    return createNotice('replanAccepted', period, nextWeek.startingHours);
-  }
   const volumePeriod = timeOff ? getVolumePeriodAfterTimeOff(plan, timeOff) : period;
-  return createNotice('replanOffered', period, calculateWeeklyHours(state, volumePeriod));
+  const offeredHours = calculateWeeklyHours(state, volumePeriod);
+  const { startingHours } = nextWeek;
+  if (!startingHours) return createNotice('replanOffered', period, offeredHours);
+  const isProfileEdit = startingHours === getStartingHours(state) && startingHours !== offeredHours;
+  return isProfileEdit ? null : createNotice('replanAccepted', period, startingHours);
 }
 
 /** Regenerates the weeks after this one from the weekly hours of the current offer. */

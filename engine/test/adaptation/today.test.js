@@ -11,6 +11,7 @@ import {
   listSessions,
   skipSession,
   undoReplan,
+  updateProfile,
 } from '../../src/index.js';
 import { createTestContext, createTestState } from '../support/fixtures.js';
 import { addInjuries, FIXED_STATE, listNotices, logOnDate } from './fixedPlan.js';
@@ -168,4 +169,10 @@ test('undoReplan is refused once the first replanned week has begun', () => {
   assert.throws(() => undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-22')), {
     code: 'replanNotUndoable',
   });
+});
+
+test('an edit of currentWeeklyHours is not announced as an accepted replan', () => {
+  const context = createTestContext('2027-03-15');
+  const state = updateProfile(LOW_VOLUME_STATE, { currentWeeklyHours: 5 }, context);
+  assert.deepEqual(listNotices(state, 'replanAccepted', context.today), []);
 });
