@@ -4,6 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { fetchSessionSports } from './support/account.js';
 import { completeOnboarding, openTab, pressButton, readWeekSessions } from './support/app.js';
 
 function sumEasySeconds(steps) {
@@ -43,11 +44,7 @@ test('acceptance 2: the rest day is empty and the long day has the longest sessi
 
 test('acceptance 3: with the pool off, every swim shows as dryland', async ({ page }) => {
   const account = await completeOnboarding(page);
-  const listSports = async () =>
-    getWeeks(await account.fetchTraining()).flatMap((week) =>
-      week.sessions.map(({ sport }) => sport),
-    );
-  expect(await listSports()).toContain('swim');
+  expect(await fetchSessionSports(account)).toContain('swim');
 
   await openTab(page, 'Profile');
   await pressButton(page, /^Equipment/);
@@ -57,7 +54,7 @@ test('acceptance 3: with the pool off, every swim shows as dryland', async ({ pa
 
   const sessions = await readWeekSessions(page, 2);
   expect(sessions.filter(({ title }) => /dryland/i.test(title))).toHaveLength(2);
-  await expect.poll(listSports).not.toContain('swim');
+  await expect.poll(() => fetchSessionSports(account)).not.toContain('swim');
 });
 
 test('acceptance 4: at least 80% of each week is in zones 1 and 2', async ({ page }) => {

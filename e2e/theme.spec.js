@@ -13,7 +13,6 @@ const PROFILE_ROW_NAMES = [
   /zones/i,
   /test result/i,
   /outage/i,
-  /^Injury/,
   /^Health/,
   /^Strava/,
 ];
@@ -25,7 +24,9 @@ function formatAsRgb(hexColor) {
     .join(', ')})`;
 }
 
-async function expectDarkScreen(page) {
+/** Checks the screen once `landmark`, a locator that only this screen has, is visible. */
+async function expectDarkScreen(page, landmark) {
+  await expect(landmark).toBeVisible();
   const backgroundColors = await page
     .locator('#root *:not([aria-hidden="true"] *)')
     .evaluateAll((elements) =>
@@ -36,34 +37,49 @@ async function expectDarkScreen(page) {
   expect(backgroundColors).not.toContain(formatAsRgb(LIGHT_PALETTE.surface));
 }
 
-async function expectDarkSessionScreens(page) {
-  await getTodayCard(page, 'Run').click();
-  for (const buttonName of ['Mark done', 'Save', 'Share', 'Back', 'Close']) {
-    await expectDarkScreen(page);
-    await pressButton(page, buttonName);
+/** Presses each of buttonNames in turn, and checks the screen that shows it. */
+async function expectDarkPath(page, buttonNames) {
+  for (const name of buttonNames) {
+    await expectDarkScreen(page, page.getByRole('button', { name, exact: true }));
+    await pressButton(page, name);
   }
+}
+
+async function expectDarkTodayScreens(page) {
+  await getTodayCard(page, 'Run').click();
+  await expectDarkPath(page, [
+    'Mark done',
+    'Save',
+    'Share',
+    'Back',
+    'Close',
+    'Injury and time off',
+  ]);
+  for (const formName of ['Add a niggle', 'Add time off']) {
+    await expectDarkPath(page, [formName]);
+    await expectDarkScreen(page, page.getByRole('heading', { name: formName }));
+    await pressButton(page, 'Back');
+  }
+  await pressButton(page, 'Back');
 }
 
 async function expectDarkTabsAndProfileScreens(page) {
   for (const tabName of ['Today', 'Plan', 'Coach', 'Profile']) {
     await openTab(page, tabName);
-    await expectDarkScreen(page);
+    await expectDarkScreen(page, page.getByRole('heading', { name: tabName, exact: true }));
   }
-  for (const rowName of PROFILE_ROW_NAMES) {
-    await pressButton(page, rowName);
-    await expectDarkScreen(page);
-    await pressButton(page, 'Back');
-  }
+  for (const rowName of PROFILE_ROW_NAMES) await expectDarkPath(page, [rowName, 'Back']);
 }
 
 async function expectDarkSignInAndOnboarding(page) {
   await page.evaluate(() => localStorage.clear());
   await page.reload();
-  await expect(page.getByLabel('Email address')).toBeVisible();
-  await expectDarkScreen(page);
+  await expectDarkScreen(page, page.getByLabel('Email address'));
   await signIn(page, await createAccount());
-  await expect(page.getByText('Step 1 of 6')).toBeVisible();
-  await expectDarkScreen(page);
+  for (const stepNumber of [1, 2, 3, 4, 5, 6]) {
+    if (stepNumber > 1) await pressButton(page, 'Next');
+    await expectDarkScreen(page, page.getByText(`Step ${stepNumber} of 6`));
+  }
 }
 
 async function expectDarkLaunchScreen(page) {
@@ -76,8 +92,7 @@ async function expectDarkLaunchScreen(page) {
     });
   });
   await page.reload();
-  await expect(page.getByRole('img', { name: 'Tercet' })).toBeVisible();
-  await expectDarkScreen(page);
+  await expectDarkScreen(page, page.getByRole('img', { name: 'Tercet' }));
 }
 
 test('acceptance 11: in dark mode every screen is dark, the launch screen included', async ({
@@ -90,7 +105,7 @@ test('acceptance 11: in dark mode every screen is dark, the launch screen includ
     formatAsRgb(DARK_PALETTE.surface),
   );
 
-  await expectDarkSessionScreens(page);
+  await expectDarkTodayScreens(page);
   await expectDarkTabsAndProfileScreens(page);
   await expectDarkSignInAndOnboarding(page);
   await expectDarkLaunchScreen(page);

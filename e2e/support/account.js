@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { TEST_CODE } from '@tercet/dev/server/testLogin.js';
+import { listSessions } from '@tercet/engine';
 import { createApi } from '@tercet/mobile/src/api/createApi.js';
 
 /** Creates an account with no data, and resolves `{ email, savePlan, fetchTraining }`. */
@@ -16,4 +17,9 @@ export async function createAccount() {
       api.savePlan({ replacesVersion: 0, profile, race, plan }),
     fetchTraining: async () => ({ ...(await api.listChanges()), ...(await api.getPlan()) }),
   };
+}
+
+/** Resolves the sport of every session in the plan that the app has synced. */
+export async function fetchSessionSports(account) {
+  return listSessions(await account.fetchTraining()).map((session) => session.sport);
 }

@@ -1,9 +1,9 @@
 // What an athlete does in the app, and what they read from it.
 import { expect } from '@playwright/test';
 import { TEST_CODE } from '@tercet/dev/server/testLogin.js';
-import { START_DATE } from '@tercet/engine/test/support/fixtures.js';
 
 import { createAccount } from './account.js';
+import { TEST_INSTANT } from './testInstant.js';
 
 const SESSION_ROW_LABEL =
   /^(?<title>.+), (?<dateText>\w{3} \d+ \w{3}), (?:(?<status>[A-Za-z]+), )?(?:(?<hours>\d+) h ?)?(?:(?<minutes>\d+) min)?/;
@@ -16,9 +16,8 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
 
-/** Opens a fresh install at noon on today. */
-async function launchApp(page, today = START_DATE) {
-  await page.clock.setSystemTime(new Date(`${today}T12:00:00Z`));
+async function launchApp(page) {
+  await page.clock.setSystemTime(TEST_INSTANT);
   await page.goto(process.env.E2E_PREVIEW_URL);
   await page.evaluate(() => globalThis.tercetServices.setCannedWorkoutsEnabled(false));
 }
@@ -30,10 +29,10 @@ export async function signIn(page, { email }) {
 }
 
 /** Opens Today on a phone that has restored the plan of training. Resolves the account. */
-export async function openWithPlan(page, training, today) {
+export async function openWithPlan(page, training) {
   const account = await createAccount();
   await account.savePlan(training);
-  await launchApp(page, today);
+  await launchApp(page);
   await signIn(page, account);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
   return account;

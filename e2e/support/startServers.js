@@ -11,6 +11,8 @@ import { startHttpServer } from '@tercet/server/src/httpServer.js';
 import { createTestDatabase } from '@tercet/server/test/support/testDatabase.js';
 import express, { static as serveStatic } from 'express';
 
+import { TEST_INSTANT } from './testInstant.js';
+
 function exportPreview(apiUrl, outputDirectory) {
   // Metro's cache would keep the API address of an earlier run.
   const options = ['--platform', 'web', '--clear', '--output-dir', outputDirectory];
@@ -23,7 +25,12 @@ function exportPreview(apiUrl, outputDirectory) {
 export default async function startServers() {
   const { databaseUrl, drop: dropDatabase } = await createTestDatabase();
   const mailer = { sendMail() {} };
-  const apiServer = await startDevServer({ databaseUrl, fixedCode: TEST_CODE, mailer });
+  const apiServer = await startDevServer({
+    databaseUrl,
+    fixedCode: TEST_CODE,
+    mailer,
+    getNow: () => TEST_INSTANT,
+  });
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'tercet-preview-'));
   await exportPreview(apiServer.url, outputDirectory);
   const previewServer = await startHttpServer({ host: '127.0.0.1', port: 0 });
