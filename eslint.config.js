@@ -47,6 +47,13 @@ export default defineConfig([
     files: ['engine/src/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: '[callee.name=/^(Date|moment)$/][arguments.length=0]',
+          message: 'Use context.now.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Use context.now.' },
