@@ -1,11 +1,11 @@
 import { addDays } from '../dates.js';
-import { listWeeksInRange } from '../plan/lookup.js';
+import { getBaselineDate, listWeeksInRange } from '../plan/lookup.js';
 import { findRecord } from '../records.js';
 import { isUnfinished } from './drafts.js';
 import { getWeek, getWeeks } from './getWeeks.js';
 import { getSessionLogId } from './logRecords.js';
 import { createDayRange, filterByRange } from './ranges.js';
-import { applyMove, getBaselineDate, listBaselineDrafts } from './stages/moves.js';
+import { applyMove, listBaselineDrafts } from './stages/moves.js';
 
 const UP_NEXT_COUNT = 5;
 

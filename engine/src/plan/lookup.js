@@ -40,3 +40,8 @@ export function listFullWeekSessions(week) {
 export function getNearestWeek(plan, date) {
   return findWeek(plan, date) ?? plan.weeks.at(date < plan.startDate ? 0 : -1);
 }
+
+/** Returns the date that a session was planned for, before any move. */
+export function getBaselineDate(sessionId) {
+  return sessionId.split(':')[0];
+}

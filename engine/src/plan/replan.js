@@ -2,10 +2,16 @@
 import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
 
-import { getWeekday } from '../dates.js';
-import { deleteRecords, listRecords, omitAbsentFields } from '../records.js';
+import { addDays, getWeekday } from '../dates.js';
+import { deleteRecords, listRecords, omitAbsentFields, saveRecords } from '../records.js';
 import { appendNextWeeks, appendWeeks, getLoggedSessionIds } from './generateWeeks.js';
-import { findWeek, getNearestWeek, getSchedulePeriod, listWeeksInRange } from './lookup.js';
+import {
+  findWeek,
+  getBaselineDate,
+  getNearestWeek,
+  getSchedulePeriod,
+  listWeeksInRange,
+} from './lookup.js';
 
 export function updatePlan(state, changes) {
   return { ...state, plan: { ...state.plan, ...changes } };
@@ -46,16 +52,32 @@ function isTrainingDate({ plan, race }, date) {
   return findWeek(plan, date) !== undefined && date !== race.date && !isRestDay;
 }
 
-/** Returns the adjustments of sessions that are gone, and moves to a day that now holds none. */
-function listObsoleteAdjustments(previousState, state, today) {
-  const previousSessionIds = new Set(listSessionIds(previousState.plan, today));
-  const sessionIds = new Set(listSessionIds(state.plan, today));
+function deleteRemovedSessionAdjustments(previousState, state, context) {
+  const previousSessionIds = new Set(listSessionIds(previousState.plan, context.today));
+  const sessionIds = new Set(listSessionIds(state.plan, context.today));
+  const adjustments = listRecords(state, 'adjustments').filter(
+    ({ sessionId }) => previousSessionIds.has(sessionId) && !sessionIds.has(sessionId),
+  );
+  return deleteRecords(state, 'adjustments', adjustments, context);
+}
+
+/** Returns move deleted, or on an adjacent day when deletion would put its session in the past. */
+function resolveInvalidMove(state, move, { today, now }) {
+  const date = [addDays(move.date, -1), addDays(move.date, 1)].find(
+    (adjacentDate) => adjacentDate >= today && isTrainingDate(state, adjacentDate),
+  );
+  const isRedirected = date && getBaselineDate(move.sessionId) < today;
+  return isRedirected ? { ...move, date } : { ...move, deletedAt: now };
+}
+
+/** Resolves the moves to a day that now holds no sessions. */
+function resolveInvalidMoves(state, context) {
   const loggedSessionIds = getLoggedSessionIds(state);
-  return listRecords(state, 'adjustments').filter(({ type, sessionId, date }) => {
-    if (previousSessionIds.has(sessionId) && !sessionIds.has(sessionId)) return true;
-    const isOpenMove = type === 'move' && date >= today && !loggedSessionIds.has(sessionId);
-    return isOpenMove && !isTrainingDate(state, date);
-  });
+  const moves = listRecords(state, 'adjustments')
+    .filter(({ type, sessionId }) => type === 'move' && !loggedSessionIds.has(sessionId))
+    .filter(({ date }) => date >= context.today && !isTrainingDate(state, date))
+    .map((move) => resolveInvalidMove(state, move, context));
+  return saveRecords(state, 'adjustments', moves, context);
 }
 
 /** Ends a command: raises the version once if the plan or its race differs from previousState's. */
@@ -64,7 +86,7 @@ export function finishReplan(previousState, state, context) {
   if (state.race === race && isEqual(state.plan, plan)) {
     return state.profile === previousState.profile ? previousState : { ...state, plan };
   }
-  const obsoleteAdjustments = listObsoleteAdjustments(previousState, state, context.today);
   const versionedState = updatePlan(state, { version: plan.version + 1 });
-  return deleteRecords(versionedState, 'adjustments', obsoleteAdjustments, context);
+  const prunedState = deleteRemovedSessionAdjustments(previousState, versionedState, context);
+  return resolveInvalidMoves(prunedState, context);
 }

@@ -146,7 +146,7 @@ test('a finished session cannot move', () => {
 
 test('a move to what has become the rest day no longer applies', () => {
   const movedState = moveRun(FIXED_STATE, '2027-03-07');
-  const state = updateProfile(movedState, { restDay: 0 }, createTestContext('2027-03-03'));
+  const state = updateProfile(movedState, { restDay: 0 }, TUESDAY_CONTEXT);
   assert.equal(getSession(state, RUN_ID).date, '2027-03-02');
 });
 

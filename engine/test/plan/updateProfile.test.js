@@ -183,18 +183,21 @@ test('a skip is deleted with its session', () => {
   );
 });
 
-test('a move to what is now the rest day is deleted', () => {
+/** Returns a state in which the first session of MONDAY is moved to that week's Sunday. */
+function createMovedState() {
   const state = createStartedState();
-  const date = getPlanDate(6, 6);
-  const movedState = moveSession(
-    state,
-    { sessionId: findSessionId(state, MONDAY.today), date },
-    MONDAY,
-  );
-  assert.deepEqual(
-    listRecords(updateProfile(movedState, { restDay: 0 }, WEDNESDAY), 'adjustments'),
-    [],
-  );
+  const sessionId = findSessionId(state, MONDAY.today);
+  return moveSession(state, { sessionId, date: getPlanDate(6, 6) }, MONDAY);
+}
+
+test('a move to what is now the rest day is deleted', () => {
+  const state = updateProfile(createMovedState(), { restDay: 0 }, MONDAY);
+  assert.deepEqual(listRecords(state, 'adjustments'), []);
+});
+
+test('a move from a past day to what is now the rest day goes to the day before', () => {
+  const state = updateProfile(createMovedState(), { restDay: 0 }, WEDNESDAY);
+  assert.equal(getSession(state, state.adjustments[0].sessionId).date, getPlanDate(6, 5));
 });
 
 test('an edit leaves a session that was moved into a past week unchanged', () => {

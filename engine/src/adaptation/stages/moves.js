@@ -6,17 +6,18 @@ import sortBy from 'lodash/sortBy.js';
 
 import { countDaysBetween, getWeekday, getWeekdayName } from '../../dates.js';
 import { formatDayMonth } from '../../format.js';
-import { findWeek, getSchedulePeriod, listWeeksInRange } from '../../plan/lookup.js';
+import {
+  findWeek,
+  getBaselineDate,
+  getSchedulePeriod,
+  listWeeksInRange,
+} from '../../plan/lookup.js';
 import { listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
 import { compareByDate, filterByRange, widenRange } from '../ranges.js';
 
 /** The most days between a session's date and its baseline date, after any number of moves. */
 export const MAX_MOVE_DAYS = 7;
-
-export function getBaselineDate(sessionId) {
-  return sessionId.split(':')[0];
-}
 
 /** Returns the code of the reason why the plan cannot hold the session on date, or null. */
 export function findMoveConflict(plan, sessionId, date) {
