@@ -144,9 +144,10 @@ test('a finished session cannot move', () => {
   assert.throws(() => moveRun(state, '2027-03-06'), { code: 'sessionFinished' });
 });
 
-test('a move to what has become the rest day no longer applies', () => {
+test('a move from another phone to what has become the rest day is ignored', () => {
   const movedState = moveRun(FIXED_STATE, '2027-03-07');
-  const state = updateProfile(movedState, { restDay: 0 }, TUESDAY_CONTEXT);
+  const editedState = updateProfile(FIXED_STATE, { restDay: 0 }, createTestContext('2027-03-03'));
+  const state = { ...editedState, adjustments: movedState.adjustments };
   assert.equal(getSession(state, RUN_ID).date, '2027-03-02');
 });
 
