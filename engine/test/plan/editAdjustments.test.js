@@ -1,0 +1,70 @@
+// What a profile edit does to skips and moves.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { getSession, getWeeks, moveSession, skipSession, updateProfile } from '../../src/index.js';
+import { listRecords } from '../../src/records.js';
+import { listTestSessions } from '../support/fixtures.js';
+import { createStartedState, MONDAY, NO_POOL, WEDNESDAY } from './editFixtures.js';
+import { createPlanContext, getPlanDate } from './planQueries.js';
+
+function findSessionId(state, date) {
+  return listTestSessions(state, { fromDate: date, toDate: date })[0].id;
+}
+
+function findNextSwim(state) {
+  return listTestSessions(state, { fromDate: MONDAY.today }).find(({ sport }) => sport === 'swim');
+}
+
+/** Returns a state in which the first session of the day after WEDNESDAY is skipped. */
+function createSkippedState() {
+  const state = createStartedState();
+  return skipSession(state, { sessionId: findSessionId(state, getPlanDate(6, 3)) }, WEDNESDAY);
+}
+
+test('a skip stays when its session remains', () => {
+  const state = createSkippedState();
+  assert.equal(updateProfile(state, NO_POOL, WEDNESDAY).adjustments, state.adjustments);
+});
+
+test('a skip is deleted with its session', () => {
+  const state = updateProfile(createSkippedState(), { restDay: 4 }, WEDNESDAY);
+  assert.deepEqual(listRecords(state, 'adjustments'), []);
+});
+
+/** Returns a state in which the first session of MONDAY is moved to that week's Sunday. */
+function createMovedState() {
+  const state = createStartedState();
+  const sessionId = findSessionId(state, MONDAY.today);
+  return moveSession(state, { sessionId, date: getPlanDate(6, 6) }, MONDAY);
+}
+
+test('a move to what is now the rest day is deleted', () => {
+  const state = updateProfile(createMovedState(), { restDay: 0 }, MONDAY);
+  assert.deepEqual(listRecords(state, 'adjustments'), []);
+});
+
+test('a move from a past day to what is now the rest day goes to the day before', () => {
+  const state = updateProfile(createMovedState(), { restDay: 0 }, WEDNESDAY);
+  assert.equal(getSession(state, state.adjustments[0].sessionId).date, getPlanDate(6, 5));
+});
+
+test('an edit leaves a session that was moved into a past week unchanged', () => {
+  const state = createStartedState();
+  const sunday = createPlanContext(5, 6);
+  const swim = findNextSwim(state);
+  const movedState = moveSession(state, { sessionId: swim.id, date: sunday.today }, sunday);
+  const pastRange = { toDate: sunday.today };
+  assert.deepEqual(
+    getWeeks(updateProfile(movedState, NO_POOL, MONDAY), pastRange),
+    getWeeks(movedState, pastRange),
+  );
+});
+
+test('an equipment edit applies to a session that was moved from a past day to a later one', () => {
+  const state = createStartedState();
+  const swim = findNextSwim(state);
+  const sunday = createPlanContext(6, 6);
+  const movedState = moveSession(state, { sessionId: swim.id, date: sunday.today }, MONDAY);
+  assert.equal(getSession(updateProfile(movedState, NO_POOL, sunday), swim.id).sport, 'dryland');
+});
