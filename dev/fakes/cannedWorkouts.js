@@ -8,7 +8,7 @@ const START_TIMES = ['06:00', '17:00'];
 const EXTRA_DURATION_MIN = 3;
 const BRICK_RUN_SHARE = 0.2;
 const REST_DAY_SESSION = { sport: 'run', durationMin: 20 };
-const FIGURES_BY_SPORT = {
+const METRICS_BY_SPORT = {
   swim: { speedMPerSec: 0.75, avgHr: 132 },
   bike: { speedMPerSec: 7.5, avgHr: 136, avgPowerW: 140 },
   run: { speedMPerSec: 2.75, avgHr: 144 },
@@ -16,7 +16,7 @@ const FIGURES_BY_SPORT = {
 };
 
 function createWorkout(sport, start, durationSec) {
-  const { speedMPerSec, ...averages } = FIGURES_BY_SPORT[sport];
+  const { speedMPerSec, ...averages } = METRICS_BY_SPORT[sport];
   return {
     sourceId: `${sport}-${Date.parse(start)}`,
     sport,

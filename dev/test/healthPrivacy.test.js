@@ -43,10 +43,10 @@ const STEPS = {
     else phone.actions.addUnplannedLog({ ...input, ...pick(session, 'date', 'sport') });
   },
   rateLog: ({ phone }) => phone.actions.updateLog({ logId: findHealthLog(phone).id, feel: 4 }),
-  saveShownFigures({ phone }) {
+  saveShownMetrics({ phone }) {
     const log = findHealthLog(phone);
-    const figures = pick(log, 'actualDurationMin', 'distanceM', 'avgHr');
-    phone.actions.updateLog({ logId: log.id, ...figures, rough: true });
+    const metrics = pick(log, 'actualDurationMin', 'distanceM', 'avgHr');
+    phone.actions.updateLog({ logId: log.id, ...metrics, rough: true });
   },
   unlinkActivity: ({ phone }) => phone.actions.unlinkActivity({ activityId: ACTIVITY_ID }),
   deleteLog: ({ phone }) => phone.actions.deleteLog({ logId: findHealthLog(phone).id }),
@@ -55,11 +55,11 @@ const STEPS = {
 };
 
 const SCENARIOS = [
-  ['readHealth', 'rateLog', 'saveShownFigures', 'restartApp'],
+  ['readHealth', 'rateLog', 'saveShownMetrics', 'restartApp'],
   ['readHealth', 'rateLog', 'unlinkActivity', 'deleteLog', 'readStrava'],
-  ['readHealth', 'saveShownFigures', 'readStrava', 'saveShownFigures', 'disconnectStrava'],
-  ['readStrava', 'readHealth', 'unlinkActivity', 'saveShownFigures', 'deleteLog'],
-  ['logByHand', 'readHealth', 'saveShownFigures', 'unlinkActivity', 'rateLog'],
+  ['readHealth', 'saveShownMetrics', 'readStrava', 'saveShownMetrics', 'disconnectStrava'],
+  ['readStrava', 'readHealth', 'unlinkActivity', 'saveShownMetrics', 'deleteLog'],
+  ['logByHand', 'readHealth', 'saveShownMetrics', 'unlinkActivity', 'rateLog'],
 ];
 
 /** Resolves the health workout and the requests that were sent from the first step on. */

@@ -184,7 +184,7 @@ for (const [description, id] of [
   });
 }
 
-test('an activity uploaded after a reconnect keeps its figures', async (t) => {
+test('an activity uploaded after a reconnect keeps its metrics', async (t) => {
   const api = await startAfterDisconnect(t);
   await connectStrava(api);
   const activity = { ...ACTIVITY, updatedAt: LATER };

@@ -48,7 +48,7 @@ test('a disconnect reaches another phone, where the session stays done', async (
   assert.deepEqual([status, log.distanceM], ['done', undefined]);
 });
 
-test('a reconnect three weeks later restores the figures on every phone', async (testContext) => {
+test('a reconnect three weeks later restores the metrics on every phone', async (testContext) => {
   const { phone, addPhone, getRun } = await startConnectedFixture(testContext);
   await phone.actions.disconnectStrava();
   setClock('2027-03-28T09:00');

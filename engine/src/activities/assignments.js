@@ -8,8 +8,8 @@ import {
   createUnplannedLog,
   ENTERED_FIELDS,
   hasEnteredFields,
-} from '../adaptation/logRecords.js';
-import { getLinkedLogId } from '../adaptation/resolvedLogs.js';
+} from '../logs/logRecords.js';
+import { getLinkedLogId } from '../logs/resolvedLogs.js';
 import { findRecord, saveRecords } from '../records.js';
 import { getOwnLogId } from './duplicateGroups.js';
 import { deleteImportedRecords, listOrphanedLogs, saveImportedRecords } from './importedRecords.js';

@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { combineActivityFigures } from '../adaptation/activityFigures.js';
+import { combineActivityMetrics } from '../logs/activityMetrics.js';
 import { addDays, countSecondsBetween } from '../dates.js';
 
 const MIN_DURATION_RATIO = 0.5;
@@ -37,7 +37,7 @@ function listBrickLegs(groupsByDate, date) {
 }
 
 function createCandidate(target, groups) {
-  const durationMin = combineActivityFigures(groups.flat()).durationSec / 60;
+  const durationMin = combineActivityMetrics(groups.flat()).durationSec / 60;
   return { target, groups, durationMin, sport: groups[0][0].sport };
 }
 

@@ -5,8 +5,8 @@ import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 
-import { MEASUREMENT_FIELDS } from '../adaptation/logRecords.js';
-import { widenRange } from '../adaptation/ranges.js';
+import { MEASUREMENT_FIELDS } from '../logs/logRecords.js';
+import { widenRange } from '../ranges.js';
 import { addDays } from '../dates.js';
 import { parseInput } from '../errors.js';
 import { findStoredRecord } from '../records.js';

@@ -3,7 +3,7 @@ import compact from 'lodash/compact.js';
 import isEmpty from 'lodash/isEmpty.js';
 import uniq from 'lodash/uniq.js';
 
-import { getLinkedLogId, listLinkedActivities } from '../adaptation/resolvedLogs.js';
+import { getLinkedLogId, listLinkedActivities } from '../logs/resolvedLogs.js';
 import { findRecord, saveRecords } from '../records.js';
 
 const EPOCH_CONTEXT = { now: '1970-01-01T00:00:00.000Z' };

@@ -1,5 +1,5 @@
-import { widenRange } from '../adaptation/ranges.js';
-import { getLinkedLogId, listResolvedLogs } from '../adaptation/resolvedLogs.js';
+import { widenRange } from '../ranges.js';
+import { getLinkedLogId, listResolvedLogs } from '../logs/resolvedLogs.js';
 import { listSessions } from '../adaptation/sessionQueries.js';
 import { getThresholds } from '../adaptation/thresholds.js';
 import { findStoredRecord, listRecordsInRange } from '../records.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { getActivityDurationSec } from '../adaptation/activityFigures.js';
+import { getActivityDurationSec } from '../logs/activityMetrics.js';
 import { isPossibleSpeed } from '../adaptation/commands/logValidation.js';
 import { normalizeInstant } from '../dates.js';
 import { omitAbsentFields } from '../records.js';
@@ -15,7 +15,7 @@ function createRoundedSchema(field) {
   return z.number().overwrite(Math.round).pipe(shape[field].unwrap());
 }
 
-function createOptionalFigureSchema(field) {
+function createOptionalMetricSchema(field) {
   return createRoundedSchema(field).nullish().catch(null);
 }
 
@@ -26,14 +26,14 @@ const inputSchema = z.object({
   start: shape.start.unwrap().transform(normalizeInstant),
   localDate: shape.localDate,
   durationSec: createRoundedSchema('durationSec'),
-  movingDurationSec: createOptionalFigureSchema('movingDurationSec'),
-  distanceM: createOptionalFigureSchema('distanceM'),
-  avgHr: createOptionalFigureSchema('avgHr'),
-  avgPowerW: createOptionalFigureSchema('avgPowerW'),
+  movingDurationSec: createOptionalMetricSchema('movingDurationSec'),
+  distanceM: createOptionalMetricSchema('distanceM'),
+  avgHr: createOptionalMetricSchema('avgHr'),
+  avgPowerW: createOptionalMetricSchema('avgPowerW'),
 });
 
 /**
- * Returns the record for an input of importActivities, without the optional figures that are
+ * Returns the record for an input of importActivities, without the optional metrics that are
  * implausible. Returns undefined when the sport is unknown or a required field is invalid.
  */
 export function parseActivity(input) {

@@ -1,8 +1,8 @@
 import omit from 'lodash/omit.js';
 import * as z from 'zod';
 
-import { hasEnteredFields, MEASUREMENT_FIELDS } from '../adaptation/logRecords.js';
-import { listLinkedActivities } from '../adaptation/resolvedLogs.js';
+import { hasEnteredFields, MEASUREMENT_FIELDS } from '../logs/logRecords.js';
+import { listLinkedActivities } from '../logs/resolvedLogs.js';
 import { parseInput } from '../errors.js';
 import { filterRecords, saveRecords } from '../records.js';
 import { activitySchema } from '../schemas/records.js';
@@ -13,7 +13,7 @@ const ERASED_FIELDS = ['start', 'durationSec', 'movingDurationSec', ...MEASUREME
 
 const inputSchema = z.object({ source: activitySchema.shape.source });
 
-/** Returns activity as deleted and without its figures, or activity itself when it already is. */
+/** Returns activity as deleted and without its metrics, or activity itself when it already is. */
 export function eraseActivity(activity, now) {
   if (!ERASED_FIELDS.some((field) => field in activity)) return activity;
   const erasedActivity = omit(activity, ERASED_FIELDS);

@@ -1,5 +1,5 @@
-import { requireRecord } from '../adaptation/commands/requireRecord.js';
-import { createDayRange, widenRange } from '../adaptation/ranges.js';
+import { requireRecord } from '../requireRecord.js';
+import { createDayRange, widenRange } from '../ranges.js';
 import { getThresholds } from '../adaptation/thresholds.js';
 import { listRecordsInRange, saveRecords } from '../records.js';
 import { applyAssignments, createOwnLogAssignment } from './assignments.js';

@@ -1,11 +1,11 @@
 // The end of the pipeline: groups drafts into weeks, applies the 80% rule and builds the steps.
 import sumBy from 'lodash/sumBy.js';
 
-import { getFullWeekStartDate } from '../plan/lookup.js';
-import { getWorkout } from '../plan/workoutCache.js';
+import { getFullWeekStartDate } from '../schedule/lookup.js';
+import { getWorkout } from '../workouts/workoutCache.js';
 import { describeSubstitution } from '../workouts/substitution.js';
 import { isUnfinished } from './drafts.js';
-import { filterByRange } from './ranges.js';
+import { filterByRange } from '../ranges.js';
 import { applyEasyShare } from './stages/easyShare.js';
 import { canSwimInOpenWater } from './stages/outages.js';
 

@@ -1,9 +1,9 @@
 import { addDays, getWeekday } from '../dates.js';
-import { findWeek, getSchedulePeriod } from '../plan/lookup.js';
+import { findWeek, getSchedulePeriod } from '../schedule/lookup.js';
 import { isUnfinished } from './drafts.js';
 import { getWeeks } from './getWeeks.js';
 import { includesDate, isTimeOff } from './periods.js';
-import { createDayRange, filterByRange } from './ranges.js';
+import { createDayRange, filterByRange } from '../ranges.js';
 import { listNextSessions } from './sessionQueries.js';
 
 function isWeekAfterRace(plan, week) {

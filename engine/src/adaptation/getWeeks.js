@@ -1,7 +1,7 @@
 // Derives what the athlete sees from the stored baseline and the dated records.
-import { listWeeksInRange } from '../plan/lookup.js';
+import { listWeeksInRange } from '../schedule/lookup.js';
 import { buildWeeks } from './buildWeeks.js';
-import { createDayRange, filterByRange, MAX_DATE, MIN_DATE, prependDays } from './ranges.js';
+import { createDayRange, filterByRange, MAX_DATE, MIN_DATE, prependDays } from '../ranges.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
 import { applyInjuries } from './stages/injuries.js';

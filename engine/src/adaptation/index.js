@@ -15,6 +15,6 @@ export { getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
 export { acceptReplan, undoReplan } from './replanOffer.js';
-export { getLog } from './resolvedLogs.js';
+export { getLog } from '../logs/resolvedLogs.js';
 export { getSession, getUpNext, listSessions } from './sessionQueries.js';
 export { getThresholds } from './thresholds.js';

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { addDays, countDaysBetween } from '../dates.js';
 import { listPeriodAdjustments, listRecords } from '../records.js';
-import { createDayRange, MAX_DATE } from './ranges.js';
+import { createDayRange, MAX_DATE } from '../ranges.js';
 
 export function includesDate(period, date) {
   return period.startDate <= date && date <= period.endDate;

@@ -6,14 +6,14 @@ import sumBy from 'lodash/sumBy.js';
 
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { CommandError } from '../errors.js';
-import { getStartingHours } from '../plan/goal.js';
-import { findWeek, listWeeksInRange } from '../plan/lookup.js';
-import { finishReplan, replanLaterWeeks, updateWeek } from '../plan/replan.js';
-import { replanFromVolume } from '../plan/replanFromVolume.js';
+import { getStartingHours } from '../plan/outline/goal.js';
+import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
+import { finishReplan, replanLaterWeeks, updateWeek } from '../plan/commands/replan.js';
+import { replanFromVolume } from '../plan/commands/replanFromVolume.js';
 import { LIMITS } from '../schemas/fields.js';
 import { getWeek } from './getWeeks.js';
 import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
-import { listResolvedLogs } from './resolvedLogs.js';
+import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { MIN_LONG_ABSENCE_DAYS } from './stages/returnRamp.js';
 
 const LOW_WEEK_COUNT = 2;

@@ -1,10 +1,10 @@
 import { addDays } from '../dates.js';
-import { getBaselineDate, listWeeksInRange } from '../plan/lookup.js';
+import { getBaselineDate, listWeeksInRange } from '../schedule/lookup.js';
 import { findRecord } from '../records.js';
 import { isUnfinished } from './drafts.js';
 import { getWeek, getWeeks } from './getWeeks.js';
-import { getSessionLogId } from './logRecords.js';
-import { createDayRange, filterByRange } from './ranges.js';
+import { getSessionLogId } from '../logs/logRecords.js';
+import { createDayRange, filterByRange } from '../ranges.js';
 import { applyMove, listBaselineDrafts } from './stages/moves.js';
 
 const UP_NEXT_COUNT = 5;

@@ -7,8 +7,8 @@ import { listRecordsInRange } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { FTP_SHARE_OF_TEST_POWER } from '../zones/thresholdTests.js';
-import { getActivityDurationSec } from './activityFigures.js';
-import { createDayRange, prependDays } from './ranges.js';
+import { getActivityDurationSec } from '../logs/activityMetrics.js';
+import { createDayRange, prependDays } from '../ranges.js';
 import { getCalibration, IMPROVEMENT_SIGNS, isAfterAnchor } from './thresholds.js';
 
 export const CHANGE_NOTICE_DAYS = 7;

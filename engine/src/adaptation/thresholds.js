@@ -13,7 +13,7 @@ import { filterRecordsCached } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { calculateTestThreshold } from '../zones/thresholdTests.js';
-import { MAX_DATE, MIN_DATE } from './ranges.js';
+import { MAX_DATE, MIN_DATE } from '../ranges.js';
 
 const THRESHOLD_ZONE = 4;
 const VERY_EASY_FEEL = 1;

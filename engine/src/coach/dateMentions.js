@@ -1,6 +1,6 @@
 // Finds the days that a request names.
 import { addDays, DAYS_PER_WEEK, getWeekdayName, listDates } from '../dates.js';
-import { formatDayMonth } from '../format.js';
+import { formatDayMonth } from '../units/format.js';
 import { createPhrasePattern } from './patterns.js';
 import { SESSION_NOUN } from './sessionWords.js';
 

@@ -2,7 +2,7 @@ import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import * as z from 'zod';
 
-import { requireRecord } from '../adaptation/commands/requireRecord.js';
+import { requireRecord } from '../requireRecord.js';
 import { CommandError, parseInput } from '../errors.js';
 import { deleteRecords, filterRecords, saveRecords } from '../records.js';
 import { createTextSchema } from '../schemas/fields.js';

@@ -3,11 +3,11 @@ import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { filterRecords, listRecords } from '../records.js';
-import { createHistory, recordWeek } from './history.js';
-import { listWeeksInRange } from './lookup.js';
-import { outlineNextWeeks } from './outline.js';
-import { planWeek } from './planWeek.js';
-import { createWeekContext } from './weekContext.js';
+import { createHistory, recordWeek } from './week/history.js';
+import { listWeeksInRange } from '../schedule/lookup.js';
+import { outlineNextWeeks } from './outline/outline.js';
+import { planWeek } from './week/planWeek.js';
+import { createWeekContext } from './week/weekContext.js';
 
 export function getLoggedSessionIds(state) {
   return new Set(listRecords(state, 'logs').map((log) => log.sessionId));

@@ -1,8 +1,8 @@
-export { createTrainingState } from './createTrainingState.js';
-export { extendPlan } from './extendPlan.js';
-export { getDefaultWeeklyHours } from './goal.js';
+export { createTrainingState } from './commands/createTrainingState.js';
+export { extendPlan } from './commands/extendPlan.js';
+export { getDefaultWeeklyHours } from './outline/goal.js';
 export { findFirstChangedDate, getWeekPosition } from './queries.js';
-export { getRaceDateRange } from './raceDate.js';
-export { updateProfile } from './updateProfile.js';
-export { updateRace } from './updateRace.js';
+export { getRaceDateRange } from './outline/raceDate.js';
+export { updateProfile } from './commands/updateProfile.js';
+export { updateRace } from './commands/updateRace.js';
 export { getPlanWarnings } from './warnings.js';

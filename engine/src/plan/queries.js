@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import min from 'lodash/min.js';
 
-import { getNearestWeek } from './lookup.js';
+import { getNearestWeek } from '../schedule/lookup.js';
 
 /** Returns the N and M of "Week N of M". A date outside the plan gives the nearest week. */
 export function getWeekPosition({ plan }, date) {

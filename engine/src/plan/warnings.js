@@ -2,8 +2,8 @@
 import max from 'lodash/max.js';
 
 import { getSubstitution } from '../workouts/substitution.js';
-import { getGoal } from './goal.js';
-import { getLongDaySport } from './sessionMix.js';
+import { getGoal } from './outline/goal.js';
+import { getLongDaySport } from './week/sessionMix.js';
 
 function getLongestMin(sessions, sports) {
   const sportSessions = sessions.filter((session) => sports.includes(session.sport));

@@ -58,7 +58,7 @@ export const logSchema = recordSchema.extend({
   sport: z.enum(SESSION_SPORTS),
   // With date and sport, the session as it was shown when it was logged.
   snapshot: snapshotSchema.optional(),
-  // Null when only a linked activity has the figures.
+  // Null when only a linked activity has the metrics.
   actualDurationMin: createIntegerSchema(LIMITS.actualDurationMin).nullable(),
   ...measurementFields,
   feel: createIntegerSchema(LIMITS.feel).optional(),

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { formatDistance, formatDuration, formatMinutesSeconds } from '../format.js';
+import { formatDistance, formatDuration, formatMinutesSeconds } from '../units/format.js';
 import { describeTarget } from '../zones/describeTarget.js';
 import { getZoneRange } from '../zones/zoneRanges.js';
 import { calculateSwimSec } from './builders/swimPacing.js';

@@ -1,6 +1,6 @@
 // A scale converts an intensity relative to a threshold into a value that the athlete can read.
 // `boundaries` are the four relative intensities between the five zones, easiest first.
-import { formatMinutesSeconds } from '../format.js';
+import { formatMinutesSeconds } from '../units/format.js';
 import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
 function multiplyThreshold(threshold, factor) {

@@ -34,7 +34,7 @@ test('an id that a batch repeats is stored once', () => {
   assert.equal(importBatch(RUN_STATE, HEALTH_RUN, HEALTH_RUN).activities.length, 1);
 });
 
-test('a later read adds an absent figure and changes no stored one', () => {
+test('a later read adds an absent metric and changes no stored one', () => {
   const state = importEachActivity(RUN_STATE, HEALTH_RUN, {
     ...HEALTH_RUN,
     avgHr: 99,
@@ -49,7 +49,7 @@ for (const [order, state] of Object.entries({
   'health first': importEachActivity(RUN_STATE, HEALTH_RUN, STRAVA_RUN),
   'Strava first': importEachActivity(RUN_STATE, STRAVA_RUN, HEALTH_RUN),
 })) {
-  test(`duplicates that arrive ${order} make one log with the figures of both`, () => {
+  test(`duplicates that arrive ${order} make one log with the metrics of both`, () => {
     const { actualDurationMin, avgHr, distanceM } = getDaySession(state).log;
     assert.deepEqual([actualDurationMin, avgHr, distanceM], [48, 151, 9000]);
     assert.equal(state.logs.length, 1);

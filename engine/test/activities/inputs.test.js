@@ -9,7 +9,7 @@ function importRide(fields) {
   return importBatch(RUN_STATE, ride).activities[0];
 }
 
-test('fractional figures are rounded', () => {
+test('fractional metrics are rounded', () => {
   const { durationSec, movingDurationSec, distanceM, avgHr, avgPowerW } = importRide({
     durationSec: 3600.4,
     movingDurationSec: 3499.5,

@@ -145,7 +145,7 @@ test('the next read matches an unplanned activity to a session that was moved to
   assert.deepEqual(listUnplannedIds(state), []);
 });
 
-test('an activity adds its figures to a manual log without changing the stored log', () => {
+test('an activity adds its metrics to a manual log without changing the stored log', () => {
   const loggedState = logRun({ actualDurationMin: 45, feel: 2 });
   const state = importBatch(loggedState, createActivity('health:a', { avgHr: 151 }));
   assert.equal(state.logs, loggedState.logs);
@@ -166,7 +166,7 @@ test('an activity joins an unplanned log that the athlete added', () => {
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
 
-test('an imported log stores no figure and no health id', () => {
+test('an imported log stores no metric and no health id', () => {
   const activity = createActivity('health:a', { distanceM: 9000, avgHr: 151 });
   const [{ snapshot, ...log }] = importBatch(RUN_STATE, activity).logs;
   assert.equal(snapshot.durationMin, 45);

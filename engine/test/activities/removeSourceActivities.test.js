@@ -36,7 +36,7 @@ test('a removed activity keeps no start, duration or measurement', () => {
   });
 });
 
-test('a session stays done, without figures', () => {
+test('a session stays done, without metrics', () => {
   const { status, log } = getDaySession(removeStrava(IMPORTED_STATE));
   assert.deepEqual([status, log.actualDurationMin, log.distanceM], ['done', null, undefined]);
 });

@@ -22,7 +22,7 @@ import {
   RECORD_SCHEMAS,
   undoAdjustment,
 } from '../../src/index.js';
-import { getSchedulePeriod } from '../../src/plan/lookup.js';
+import { getSchedulePeriod } from '../../src/schedule/lookup.js';
 import { listPeriodAdjustments, listRecords } from '../../src/records.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
 import { PROPERTY_SEED } from '../support/arbitraries.js';

@@ -230,7 +230,7 @@ test('rating a logged test keeps a threshold that was entered after the test', (
   assert.equal(getThresholds(state).ftpW, 230);
 });
 
-test('adding a figure to a rated log keeps a threshold that was entered after the rating', () => {
+test('adding a metric to a rated log keeps a threshold that was entered after the rating', () => {
   assert.equal(getThresholds(editLogAfterEntry({ feel: 5 }, { avgHr: 150 })).ftpW, 230);
 });
 

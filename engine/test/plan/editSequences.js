@@ -11,7 +11,7 @@ import {
   updateProfile,
   updateRace,
 } from '../../src/index.js';
-import { replanFromVolume } from '../../src/plan/replanFromVolume.js';
+import { replanFromVolume } from '../../src/plan/commands/replanFromVolume.js';
 import {
   createRaceChoiceArbitrary,
   createRaceInput,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getWeeks, updateRace } from '../../src/index.js';
-import { replanFromVolume } from '../../src/plan/replanFromVolume.js';
+import { replanFromVolume } from '../../src/plan/commands/replanFromVolume.js';
 import { createTestState } from '../support/fixtures.js';
 import { createPlanContext, createRace } from './planQueries.js';
 

@@ -11,9 +11,9 @@ import Touchable from './Touchable.js';
 // These would repeat on every row of a sport. The Session sheet shows them.
 const OMITTED_REASON_CODES = ['equipment', 'swimTest'];
 
-function listDetails({ figuresText, reasons }) {
+function listDetails({ metricsText, reasons }) {
   const shownReasons = reasons.filter(({ code }) => !OMITTED_REASON_CODES.includes(code));
-  return [figuresText, ...shownReasons.map((reason) => reason.text)].filter(Boolean);
+  return [metricsText, ...shownReasons.map((reason) => reason.text)].filter(Boolean);
 }
 
 /** One summary of an Agenda. It opens the Session sheet, unless its session was removed. */

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, usePalette } from '../theme/index.js';
-import { useAnnouncement } from '../utils/useAnnouncement.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';

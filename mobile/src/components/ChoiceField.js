@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '../theme/index.js';
-import { useFormField } from '../utils/useFormField.js';
+import { useFormField } from '../hooks/useFormField.js';
 import Chip from './Chip.js';
 import Field from './Field.js';
 

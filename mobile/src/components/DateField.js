@@ -1,5 +1,5 @@
 import { useServices } from '../store/hooks.js';
-import { useFormField } from '../utils/useFormField.js';
+import { useFormField } from '../hooks/useFormField.js';
 import Field from './Field.js';
 
 /** The date field `name` of a form `control`. Every date is a `YYYY-MM-DD` string. */

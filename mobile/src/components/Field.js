@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/index.js';
-import { useAnnouncement } from '../utils/useAnnouncement.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 
 /** The label, hint and error message around a form control. */

@@ -1,17 +1,17 @@
 import { useServices } from '../store/hooks.js';
 import { describeLogSource } from '../utils/activitySources.js';
-import { listLogFigures } from '../utils/logFigures.js';
+import { listLogMetrics } from '../utils/logMetrics.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
-import FigureGrid from './FigureGrid.js';
+import MetricGrid from './MetricGrid.js';
 
-/** The actual figures of a resolved log, any `extraFigures`, and their source. */
-const LogCard = ({ log, extraFigures = [] }) => {
+/** The actual metrics of a resolved log, any `extraMetrics`, and their source. */
+const LogCard = ({ log, extraMetrics = [] }) => {
   const { healthSource } = useServices();
-  const figures = [...listLogFigures(log), ...extraFigures];
+  const metrics = [...listLogMetrics(log), ...extraMetrics];
   return (
     <Card>
-      {figures.length > 0 && <FigureGrid figures={figures} />}
+      {metrics.length > 0 && <MetricGrid metrics={metrics} />}
       <AppText variant="caption" color="secondaryText">
         {describeLogSource(log, healthSource.name)}
       </AppText>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useFormField } from '../utils/useFormField.js';
+import { useFormField } from '../hooks/useFormField.js';
 import Field from './Field.js';
 import Icon from './Icon.js';
 import ListCard from './ListCard.js';

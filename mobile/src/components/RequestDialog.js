@@ -1,5 +1,5 @@
 import { getRequestErrorTitle } from '../utils/requestErrorMessages.js';
-import { useRequest } from '../utils/useRequest.js';
+import { useRequest } from '../hooks/useRequest.js';
 import Banner from './Banner.js';
 import ConfirmDialog from './ConfirmDialog.js';
 

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import { SCROLL_CONTENT_STYLE } from '../theme/index.js';
-import { FieldScrollingContext, useFieldScrolling } from '../utils/useFieldScrolling.js';
+import { FieldScrollingContext, useFieldScrolling } from '../hooks/useFieldScrolling.js';
 import Footer from './Footer.js';
 import ScreenFrame from './ScreenFrame.js';
 

@@ -1,4 +1,4 @@
-import { useFormField } from '../utils/useFormField.js';
+import { useFormField } from '../hooks/useFormField.js';
 import AppTextInput from './AppTextInput.js';
 import Field from './Field.js';
 

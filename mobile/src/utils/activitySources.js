@@ -1,4 +1,4 @@
-// Where the figures of a resolved log came from.
+// Where the metrics of a resolved log came from.
 import uniq from 'lodash/uniq.js';
 
 /** Returns a text such as "Recorded in Apple Health and Strava". */

@@ -1,11 +1,11 @@
 // What a card, a row or a sheet header shows of a session, a removed session or an unplanned log:
-// `{ id, date, sport, title, badge?, figuresText?, remainingSteps?, reasons, routeParams? }`.
+// `{ id, date, sport, title, badge?, metricsText?, remainingSteps?, reasons, routeParams? }`.
 import { formatDistance, formatDuration } from '@tercet/engine';
 
 import { SPORT_LABELS } from './labels.js';
-import { listLogFigures } from './logFigures.js';
+import { listLogMetrics } from './logMetrics.js';
 
-const MAX_FIGURE_COUNT = 3;
+const MAX_METRIC_COUNT = 3;
 
 // `color` is a palette key. A planned session has no badge.
 const STATUS_BADGES = {
@@ -15,17 +15,17 @@ const STATUS_BADGES = {
   removed: { label: 'Removed', color: 'secondaryText' },
 };
 
-function joinFigures(texts) {
-  return texts.filter(Boolean).slice(0, MAX_FIGURE_COUNT).join(' · ');
+function joinMetrics(texts) {
+  return texts.filter(Boolean).slice(0, MAX_METRIC_COUNT).join(' · ');
 }
 
-function formatActualFigures(log) {
-  return joinFigures(listLogFigures(log).map((figure) => figure.text));
+function formatActualMetrics(log) {
+  return joinMetrics(listLogMetrics(log).map((metric) => metric.text));
 }
 
-function formatPlannedFigures({ durationMin, zone, distanceM, sport }) {
+function formatPlannedMetrics({ durationMin, zone, distanceM, sport }) {
   const distanceText = distanceM && formatDistance(distanceM, sport);
-  return joinFigures([formatDuration(durationMin), `Zone ${zone}`, distanceText]);
+  return joinMetrics([formatDuration(durationMin), `Zone ${zone}`, distanceText]);
 }
 
 export function summarizeSession(session) {
@@ -36,7 +36,7 @@ export function summarizeSession(session) {
     sport,
     title,
     badge: STATUS_BADGES[status],
-    figuresText: log ? formatActualFigures(log) : formatPlannedFigures(session),
+    metricsText: log ? formatActualMetrics(log) : formatPlannedMetrics(session),
     remainingSteps: log || status === 'skipped' ? undefined : session.steps,
     // The badge already shows a skip.
     reasons: reasons.filter(({ code }) => code !== 'skip'),
@@ -52,7 +52,7 @@ export function summarizeUnplannedLog(log) {
     sport,
     title: `Unplanned ${SPORT_LABELS[sport].toLowerCase()}`,
     badge: STATUS_BADGES.done,
-    figuresText: formatActualFigures(log),
+    metricsText: formatActualMetrics(log),
     reasons: [],
     routeParams: { logId: id },
   };

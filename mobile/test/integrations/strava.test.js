@@ -140,7 +140,7 @@ test('a read that failed on an expired sign-in is repeated at the next sign-in',
   expect(app.getRun().status).toBe('done');
 });
 
-test('a refused token asks for a reconnect and keeps the imported figures', async () => {
+test('a refused token asks for a reconnect and keeps the imported metrics', async () => {
   const app = await launchApp();
   app.api.routes[READ_ROUTE] = createErrorReply(409, 'stravaNotConnected');
   await app.actions.refreshActivities();

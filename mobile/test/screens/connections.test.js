@@ -128,7 +128,7 @@ describe('Strava', () => {
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
-  test('a confirmed disconnect removes the figures and leaves the session done', async () => {
+  test('a confirmed disconnect removes the metrics and leaves the session done', async () => {
     const app = await openStrava({ isConnected: true });
     await pressControl('Disconnect Strava');
     await pressControl('Disconnect');

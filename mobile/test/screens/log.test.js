@@ -90,7 +90,7 @@ describe('a planned session', () => {
     expect(getThresholds(store.getState().training).ftpW).toBe(228);
   });
 
-  test('an edit changes one figure and keeps the others', async () => {
+  test('an edit changes one metric and keeps the others', async () => {
     const fields = { distanceM: 10_123, avgHr: 150, feel: 2 };
     const { store } = await renderSessionSheet(logTestSession(training, run, fields), run);
     await pressControl('Edit');
@@ -179,7 +179,7 @@ describe('an unplanned workout', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/still in the future/);
   });
 
-  test('a change of sport clears a figure that the new sport lacks', async () => {
+  test('a change of sport clears a metric that the new sport lacks', async () => {
     const input = { date: START_DATE, sport: 'run', actualDurationMin: 20, distanceM: 4000 };
     const { store } = await renderApp({
       training: addUnplannedLog(training, input, createTestContext()),
@@ -201,12 +201,12 @@ describe('a health workout', () => {
     return app;
   }
 
-  test('the form shows its figures', async () => {
+  test('the form shows its metrics', async () => {
     await renderRatingForm();
     expect(screen.getByText('9.87 km')).toBeOnTheScreen();
   });
 
-  test('rating it passes none of its figures to the command', async () => {
+  test('rating it passes none of its metrics to the command', async () => {
     const { store } = await renderRatingForm();
     const logSession = jest.spyOn(store.getState().actions, 'logSession');
     await pressControl('Easy', 'radio');
@@ -216,7 +216,7 @@ describe('a health workout', () => {
     );
   });
 
-  test('a correction stores only the typed figure', async () => {
+  test('a correction stores only the typed metric', async () => {
     const { store } = await renderRatingForm();
     await enterText('Distance (km)', '10');
     await pressControl('Save');

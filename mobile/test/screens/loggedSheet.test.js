@@ -28,7 +28,7 @@ function getRunStatus(store) {
   return getSession(store.getState().training, run.id).status;
 }
 
-test('a finished session shows its actual figures and feel', async () => {
+test('a finished session shows its actual metrics and feel', async () => {
   await renderSessionSheet(loggedTraining, run);
   for (const text of ['52 min', '10 km', '5:12/km', 'Hard', 'Logged by you']) {
     expect(screen.getByText(text)).toBeOnTheScreen();

@@ -13,7 +13,7 @@ const training = createTestState();
 const run = findSession(training, { sport: 'run', isLong: true });
 const swim = findSession(training, { sport: 'swim' });
 const ride = findSession(training, { sport: 'bike', isLong: true });
-const RUN_FIGURES = { durationSec: 2996, distanceM: 10_000, avgHr: 151 };
+const RUN_METRICS = { durationSec: 2996, distanceM: 10_000, avgHr: 151 };
 
 async function renderShareCard(loggedTraining, session, appOptions) {
   const app = await renderSessionSheet(loggedTraining, session, appOptions);
@@ -30,7 +30,7 @@ test('the card shows the sport, the actual duration and the date', async () => {
 });
 
 test('the card shows the distance, pace and heart rate of a recording', async () => {
-  const { card } = await renderShareCard(importTestActivity(training, run, RUN_FIGURES), run);
+  const { card } = await renderShareCard(importTestActivity(training, run, RUN_METRICS), run);
   expect(card).toHaveTextContent(/10 km.*5:00\/km.*151 bpm/);
 });
 

@@ -74,7 +74,7 @@ describe('session cards', () => {
     expect(getCard(longRide)).toHaveTextContent(expectedText, { exact: false });
   });
 
-  test('a finished card shows the actual figures', async () => {
+  test('a finished card shows the actual metrics', async () => {
     const fields = { actualDurationMin: 52, distanceM: 10_000 };
     await renderApp({ training: logTestSession(training, longRun, fields), today: longRun.date });
     expect(getCard(longRun)).toHaveTextContent(/Done.*52 min · 10 km · 5:12\/km/);

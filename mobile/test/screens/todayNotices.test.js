@@ -12,8 +12,8 @@ const training = createTestState();
 
 function renderFastRun() {
   const run = findSession(training, { sport: 'run', isLong: true });
-  const figures = { durationSec: 2800, distanceM: 10_000 };
-  return renderApp({ training: importTestActivity(training, run, figures), today: run.date });
+  const metrics = { durationSec: 2800, distanceM: 10_000 };
+  return renderApp({ training: importTestActivity(training, run, metrics), today: run.date });
 }
 
 test('a changed threshold is announced with its old and new value', async () => {

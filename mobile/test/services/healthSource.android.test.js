@@ -76,7 +76,7 @@ test('access is unavailable when Health Connect needs an update', async () => {
   expect(await healthSource.requestRead()).toBe('unavailable');
 });
 
-test('a ride is converted with its figures and the date of its own offset', async () => {
+test('a ride is converted with its metrics and the date of its own offset', async () => {
   setAggregates({ inMeters: 30_000, bpm: 141, inWatts: 180 });
   expect(await readWorkout()).toEqual([
     {
@@ -107,19 +107,19 @@ test('moving time leaves out pause segments', async () => {
   expect(activity.movingDurationSec).toBe(3600);
 });
 
-test('a figure of 0 is absent', async () => {
+test('a metric of 0 is absent', async () => {
   const [{ distanceM, avgHr, avgPowerW }] = await readWorkout();
   expect([distanceM, avgHr, avgPowerW]).toEqual([undefined, undefined, undefined]);
 });
 
-test('figures come only from the app that recorded the workout', async () => {
+test('metrics come only from the app that recorded the workout', async () => {
   await readWorkout();
   expect(native.aggregateRecord).toHaveBeenLastCalledWith(
     expect.objectContaining({ dataOriginFilter: ['com.example.watch'] }),
   );
 });
 
-test('a workout is kept when its figures are denied', async () => {
+test('a workout is kept when its metrics are denied', async () => {
   native.aggregateRecord.mockRejectedValue(new Error('PERMISSION_ERROR'));
   expect(await readWorkout()).toMatchObject([{ sourceId: 'a1', avgHr: undefined }]);
 });

@@ -77,7 +77,7 @@ test('listWorkouts queries every workout from since, with no limit', async () =>
   );
 });
 
-test('a ride is converted with its figures and the date of its own time zone', async () => {
+test('a ride is converted with its metrics and the date of its own time zone', async () => {
   native.queryStatisticsForQuantity.mockImplementation(async (_type, _statistics, { unit }) => ({
     averageQuantity: { quantity: { 'count/min': 141, W: 180 }[unit], unit },
   }));
@@ -148,7 +148,7 @@ test('a walk is left out', async () => {
   expect(await readWorkout({ workoutActivityType: ACTIVITY_TYPES.walk })).toEqual([]);
 });
 
-test('a workout is kept when its figures cannot be read', async () => {
+test('a workout is kept when its metrics cannot be read', async () => {
   native.queryStatisticsForQuantity.mockRejectedValue(new Error('Unrecognized quantityType'));
   expect(await readWorkout()).toMatchObject([{ sourceId: 'A1', avgPowerW: undefined }]);
 });

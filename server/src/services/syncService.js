@@ -71,7 +71,7 @@ export function createSyncService({ repositories, getNow }) {
     });
   }
 
-  // A phone that was offline during a disconnect still uploads Strava's figures.
+  // A phone that was offline during a disconnect still uploads Strava's metrics.
   function saveActivities(accountId, activities) {
     return runWithAccountLock(repositories, accountId, async (transaction) => {
       const isDisconnected = await hasStravaStatus(transaction, accountId, 'disconnected');

@@ -5,7 +5,7 @@ import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { hasReason } from '../drafts.js';
 import { getWeek } from '../getWeeks.js';
 import { listInjuryPeriods } from '../periods.js';
-import { createDayRange } from '../ranges.js';
+import { createDayRange } from '../../ranges.js';
 import {
   addSessionAdjustments,
   assertUnfinished,

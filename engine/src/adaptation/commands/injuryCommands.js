@@ -5,7 +5,7 @@ import { parseInput } from '../../errors.js';
 import { deleteRecords, saveRecords } from '../../records.js';
 import { injurySchema } from '../../schemas/records.js';
 import { listActiveInjuries } from '../periods.js';
-import { requireRecord } from './requireRecord.js';
+import { requireRecord } from '../../requireRecord.js';
 
 const injuryInputSchema = injurySchema.pick({ sport: true, severity: true, note: true });
 

@@ -12,11 +12,11 @@ import {
   createSessionLog,
   createUnplannedLog,
   ENTERED_FIELDS,
-  FIGURE_FIELDS,
+  METRIC_FIELDS,
   getLogThresholds,
   getSessionLogId,
-} from '../logRecords.js';
-import { listLinkedActivities, resolveLog } from '../resolvedLogs.js';
+} from '../../logs/logRecords.js';
+import { listLinkedActivities, resolveLog } from '../../logs/resolvedLogs.js';
 import { getCalibrationInput, getThresholds } from '../thresholds.js';
 import {
   assertDuration,
@@ -24,7 +24,7 @@ import {
   assertPossibleSpeed,
   assertPossibleTestResult,
 } from './logValidation.js';
-import { requireRecord } from './requireRecord.js';
+import { requireRecord } from '../../requireRecord.js';
 import { requireSession } from './sessionAdjustments.js';
 
 const UNPLANNED_FIELDS = ['date', 'sport'];
@@ -57,14 +57,14 @@ function insertLog(state, log, context) {
 }
 
 /**
- * A form that was prefilled from linked activities sends their figures back. They stay out of the
- * log, which is synced, because a figure from the health store must not leave the phone.
+ * A form that was prefilled from linked activities sends their metrics back. They stay out of the
+ * log, which is synced, because a metric from the health store must not leave the phone.
  */
-function clearActivityFigures(changes, log, activities) {
+function clearActivityMetrics(changes, log, activities) {
   if (activities.length === 0) return changes;
   const recorded = resolveLog({ sport: log.sport, actualDurationMin: null }, activities);
   return mapValues(changes, (value, field) => {
-    if (!FIGURE_FIELDS.includes(field) || value === log[field]) return value;
+    if (!METRIC_FIELDS.includes(field) || value === log[field]) return value;
     const tolerance = field === 'distanceM' ? DISTANCE_ROUNDING_M : 0;
     return Math.abs(value - recorded[field]) <= tolerance ? null : value;
   });
@@ -72,10 +72,10 @@ function clearActivityFigures(changes, log, activities) {
 
 function editLog(state, log, changes, context) {
   const activities = listLinkedActivities(state, log);
-  const editedLog = applyLogChanges(log, clearActivityFigures(changes, log, activities));
+  const editedLog = applyLogChanges(log, clearActivityMetrics(changes, log, activities));
   if (isEqual(editedLog, log)) return state;
 
-  // Only changed figures are checked, so a faulty or missing recording can still be rated.
+  // Only changed metrics are checked, so a faulty or missing recording can still be rated.
   const resolvedLog = resolveLog(editedLog, activities);
   const isChanged = (field) => editedLog[field] !== log[field];
   if (isChanged('actualDurationMin')) assertDuration(resolvedLog);

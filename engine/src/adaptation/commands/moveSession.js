@@ -2,12 +2,12 @@ import sortBy from 'lodash/sortBy.js';
 
 import { countDaysBetween, listDates } from '../../dates.js';
 import { CommandError, parseInput } from '../../errors.js';
-import { getBaselineDate } from '../../plan/lookup.js';
+import { getBaselineDate } from '../../schedule/lookup.js';
 import { filterRecords } from '../../records.js';
 import { dateSchema } from '../../schemas/fields.js';
 import { isUnfinished } from '../drafts.js';
 import { isTimeOff } from '../periods.js';
-import { createDayRange, widenRange } from '../ranges.js';
+import { createDayRange, widenRange } from '../../ranges.js';
 import { getSession, listSessions } from '../sessionQueries.js';
 import { findMoveConflict, MAX_MOVE_DAYS } from '../stages/moves.js';
 import {

@@ -6,7 +6,7 @@ import { CommandError, parseInput } from '../../errors.js';
 import { deleteRecords, listPeriodAdjustments, saveRecords } from '../../records.js';
 import { dateSchema, EQUIPMENT_NAMES } from '../../schemas/fields.js';
 import { countPeriodDays } from '../periods.js';
-import { requireRecord } from './requireRecord.js';
+import { requireRecord } from '../../requireRecord.js';
 
 const MAX_PERIOD_DAYS = 365;
 

@@ -4,10 +4,10 @@ import * as z from 'zod';
 
 import { addMilliseconds, normalizeInstant } from '../../dates.js';
 import { CommandError } from '../../errors.js';
-import { getBaselineDate } from '../../plan/lookup.js';
+import { getBaselineDate } from '../../schedule/lookup.js';
 import { listRecordsInRange, omitAbsentFields, saveRecords } from '../../records.js';
 import { idSchema } from '../../schemas/fields.js';
-import { createDayRange } from '../ranges.js';
+import { createDayRange } from '../../ranges.js';
 import { getSession } from '../sessionQueries.js';
 
 const REFUSAL_CODES_BY_STATUS = { done: 'sessionFinished', skipped: 'sessionSkipped' };

@@ -2,7 +2,7 @@ import isMatch from 'lodash/isMatch.js';
 
 import { CommandError, parseInput } from '../../errors.js';
 import { deleteRecords, filterRecords } from '../../records.js';
-import { requireRecord } from './requireRecord.js';
+import { requireRecord } from '../../requireRecord.js';
 import {
   addSessionAdjustments,
   assertUnfinished,

@@ -1,7 +1,7 @@
 // Stage: applies the changes that the athlete asked for, with a button or through the coach.
 import sumBy from 'lodash/sumBy.js';
 
-import { getWorkout } from '../../plan/workoutCache.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 import {
   addReason,
   EASED_FACTOR,

@@ -3,7 +3,7 @@ import findLast from 'lodash/findLast.js';
 import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { getWorkout } from '../../plan/workoutCache.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { addReason, hasReason, isUnfinished } from '../drafts.js';
 

@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
-import { getWorkout } from '../../plan/workoutCache.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
 import { includesDate } from '../periods.js';
 

@@ -2,8 +2,8 @@
 import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { findWeek } from '../../plan/lookup.js';
-import { getWorkout } from '../../plan/workoutCache.js';
+import { findWeek } from '../../schedule/lookup.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 import { INJURY_SEVERITIES, TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { createEasyPrescription, splitBrick } from '../../workouts/replacements.js';
 import { getSubstitution } from '../../workouts/substitution.js';

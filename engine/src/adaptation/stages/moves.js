@@ -5,16 +5,16 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { countDaysBetween, getWeekday, getWeekdayName } from '../../dates.js';
-import { formatDayMonth } from '../../format.js';
+import { formatDayMonth } from '../../units/format.js';
 import {
   findWeek,
   getBaselineDate,
   getSchedulePeriod,
   listWeeksInRange,
-} from '../../plan/lookup.js';
+} from '../../schedule/lookup.js';
 import { listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
-import { compareByDate, filterByRange, widenRange } from '../ranges.js';
+import { compareByDate, filterByRange, widenRange } from '../../ranges.js';
 
 /** The most days between a session's date and its baseline date, after any number of moves. */
 export const MAX_MOVE_DAYS = 7;

@@ -2,8 +2,8 @@
 import min from 'lodash/min.js';
 import upperFirst from 'lodash/upperFirst.js';
 
-import { formatDayMonth } from '../../format.js';
-import { getSchedulePeriod } from '../../plan/lookup.js';
+import { formatDayMonth } from '../../units/format.js';
+import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { createOpenWaterPrescription } from '../../workouts/replacements.js';
 import { describeSubstitution, substituteEquipment } from '../../workouts/substitution.js';
 import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
@@ -16,7 +16,7 @@ import {
   setPrescription,
 } from '../drafts.js';
 import { includesDate, listPeriods, mergePeriods } from '../periods.js';
-import { MIN_DATE, widenRange } from '../ranges.js';
+import { MIN_DATE, widenRange } from '../../ranges.js';
 import { listBaselineDrafts, MAX_MOVE_DAYS } from './moves.js';
 
 const EQUIPMENT_TEXTS = {

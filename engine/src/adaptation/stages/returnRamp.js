@@ -12,7 +12,7 @@ import {
   listPeriods,
   mergePeriods,
 } from '../periods.js';
-import { prependDays } from '../ranges.js';
+import { prependDays } from '../../ranges.js';
 import { getInjurySport, preventsTraining } from './injuries.js';
 import { getAvailableEquipment } from './outages.js';
 

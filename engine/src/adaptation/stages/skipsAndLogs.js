@@ -9,8 +9,8 @@ import {
   mapRemainingDrafts,
   markApplied,
 } from '../drafts.js';
-import { compareByDate, widenRange } from '../ranges.js';
-import { listResolvedLogs } from '../resolvedLogs.js';
+import { compareByDate, widenRange } from '../../ranges.js';
+import { listResolvedLogs } from '../../logs/resolvedLogs.js';
 import { MAX_MOVE_DAYS } from './moves.js';
 
 /** Returns the resolved logs of range, and the id of each logged session that can fall in it. */

@@ -1,6 +1,6 @@
 // Stage: sizes the swims after a logged swim test for the CSS that the test measured.
 import { countDaysBetween } from '../../dates.js';
-import { formatDayMonth } from '../../format.js';
+import { formatDayMonth } from '../../units/format.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import {
   addReason,

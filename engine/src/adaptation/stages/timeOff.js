@@ -1,5 +1,5 @@
 // Stage: removes the sessions that fall in time off. They are not made up later.
-import { formatDayMonth } from '../../format.js';
+import { formatDayMonth } from '../../units/format.js';
 import { removeDraft } from '../drafts.js';
 import { includesDate, listPeriods } from '../periods.js';
 

@@ -25,7 +25,7 @@ export const LOAD_RULES = {
     });
   },
 
-  'a reduced week is trimmed no further than its figure calls for': ({ weeks }) => {
+  'a reduced week is trimmed no further than its metric calls for': ({ weeks }) => {
     for (const week of weeks.filter((other) => !isLoadingWeek(other) && !other.race)) {
       const ratio = week.phase === 'recovery' ? 0.7 : 0.6;
       const shortfall = ratio * weeks[week.index - 2].fullWeekLoad - week.fullWeekLoad;

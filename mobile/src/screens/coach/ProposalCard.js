@@ -9,7 +9,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { SPACING } from '../../theme/index.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import SessionChange from './SessionChange.js';
 
 const HEADINGS = {

@@ -1,7 +1,7 @@
 import Button from '../../components/Button.js';
 import { useActions, useAppStore, useServices } from '../../store/hooks.js';
 import { selectHealthStatus } from '../../store/integrations/health.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import ConnectionScreen from './ConnectionScreen.js';
 import HealthStatus from './HealthStatus.js';
 

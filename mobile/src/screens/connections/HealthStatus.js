@@ -1,7 +1,7 @@
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import { useActions, useServices } from '../../store/hooks.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import { STATUS_LABELS } from './statusLabels.js';
 
 /** The status of the health store's connection, with its actions. */

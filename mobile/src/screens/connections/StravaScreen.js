@@ -6,7 +6,7 @@ import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
 import { useActions, useAppStore } from '../../store/hooks.js';
 import { selectStravaConnection } from '../../store/integrations/strava.js';
 import { getRequestErrorTitle } from '../../utils/requestErrorMessages.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import ConnectionScreen from './ConnectionScreen.js';
 import StravaStatus from './StravaStatus.js';
 

@@ -2,7 +2,7 @@ import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import { useActions, useToday } from '../../store/hooks.js';
 import { formatRecentTime } from '../../utils/format.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import { STATUS_LABELS } from './statusLabels.js';
 
 function describeLastRead({ readAt, failure }, today) {

@@ -10,7 +10,7 @@ import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
 import SportIcon from '../../components/SportIcon.js';
 import { SPACING } from '../../theme/index.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import { SEVERITY_EFFECTS, SEVERITY_LABELS } from './severities.js';
 
 const RESOLVED_TEXT =

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import Section from '../../components/Section.js';
 import { useToday, useTrainingQuery } from '../../store/hooks.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import InjuryCard from './InjuryCard.js';
 
 function listTimeOff(training, context) {

@@ -12,10 +12,10 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import TestResultFields from '../../components/TestResultFields.js';
 import { useActions, useToday, useTraining } from '../../store/hooks.js';
 import { createOptions, SPORT_LABELS } from '../../utils/labels.js';
-import { useRouteWorkout } from '../../utils/useRouteWorkout.js';
+import { useRouteWorkout } from '../../hooks/useRouteWorkout.js';
 import FeelFields from './FeelFields.js';
 import FieldGroup from './FieldGroup.js';
-import FigureFields from './FigureFields.js';
+import MetricFields from './MetricFields.js';
 import { getLogFormValues } from './logForm.js';
 import { useLogForm } from './useLogForm.js';
 
@@ -81,7 +81,7 @@ const LogScreen = ({ navigation, route }) => {
           />
         </>
       )}
-      {isRecorded ? <LogCard log={log} /> : <FigureFields control={control} isDurationRequired />}
+      {isRecorded ? <LogCard log={log} /> : <MetricFields control={control} isDurationRequired />}
       {testSport && (
         <FieldGroup
           title="Test result"
@@ -93,7 +93,7 @@ const LogScreen = ({ navigation, route }) => {
       <FeelFields control={control} />
       {isRecorded && (
         <FieldGroup title="Corrections" hint="A figure that you enter replaces the recorded one.">
-          <FigureFields control={control} />
+          <MetricFields control={control} />
         </FieldGroup>
       )}
       <DiscardGuard isDirty={isDirty} isSaved={isSaved} />

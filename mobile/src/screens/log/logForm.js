@@ -13,7 +13,7 @@ const DEFAULT_SPORT = 'run';
 export const DISTANCE_UNITS = { swim: 'm', bike: 'km', run: 'km', brick: 'km' };
 export const POWER_SPORTS = ['bike', 'brick'];
 
-// Clears a figure that the chosen sport does not have.
+// Clears a metric that the chosen sport does not have.
 const hiddenFieldSchema = z.string().transform(() => null);
 
 const DISTANCE_SCHEMAS_BY_UNIT = {
@@ -25,7 +25,7 @@ const DISTANCE_SCHEMAS_BY_UNIT = {
   }).transform((distanceKm) => distanceKm && Math.round(distanceKm * METRES_PER_KM)),
 };
 
-function createFigureSchema(field, unit, isOptional = true) {
+function createMetricSchema(field, unit, isOptional = true) {
   return createIntegerTextSchema({ limit: LIMITS[field], unit, isOptional });
 }
 
@@ -36,7 +36,7 @@ function formatDistanceValue(distanceM, sport) {
 
 /**
  * Returns the form's initial values. storedLog must be the stored record, not the resolved log:
- * whatever the form holds is saved and synced, and a health workout's figures never may be.
+ * whatever the form holds is saved and synced, and a health workout's metrics never may be.
  */
 export function getLogFormValues({ session, storedLog, today }) {
   const log = storedLog ?? {
@@ -63,11 +63,11 @@ export function createLogFormSchema({ sport, testSport, isRecorded }) {
     omitAbsentFields({
       sport: z.string(),
       date: z.string(),
-      actualDurationMin: createFigureSchema('actualDurationMin', 'min', isRecorded),
+      actualDurationMin: createMetricSchema('actualDurationMin', 'min', isRecorded),
       distanceM: DISTANCE_SCHEMAS_BY_UNIT[DISTANCE_UNITS[sport]] ?? hiddenFieldSchema,
-      avgHr: createFigureSchema('avgHr', 'bpm'),
+      avgHr: createMetricSchema('avgHr', 'bpm'),
       avgPowerW: POWER_SPORTS.includes(sport)
-        ? createFigureSchema('avgPowerW', 'W')
+        ? createMetricSchema('avgPowerW', 'W')
         : hiddenFieldSchema,
       feel: z.number().nullable(),
       rough: z.boolean(),

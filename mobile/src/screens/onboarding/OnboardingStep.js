@@ -7,7 +7,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import SignOutButton from '../../components/SignOutButton.js';
-import { useHardwareBack } from '../../utils/useHardwareBack.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { listSectionNames, SECTIONS } from '../planForm/sections.js';
 import StepProgress from './StepProgress.js';
 

@@ -4,7 +4,7 @@ import Button from '../../components/Button.js';
 import Icon from '../../components/Icon.js';
 import ListRow from '../../components/ListRow.js';
 import { useToday } from '../../store/hooks.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import { EQUIPMENT_LABELS } from '../planForm/equipmentTexts.js';
 
 /** A current or future equipment outage, with the button that ends it early. */

@@ -15,7 +15,7 @@ import TestResultFields from '../../components/TestResultFields.js';
 import { formatThreshold } from '../../utils/format.js';
 import { createOptions, SPORT_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import { createTestResultSchema, getTestResultValues } from '../../utils/testResultForm.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 
 const SPORT_OPTIONS = createOptions(TRIATHLON_SPORTS, SPORT_LABELS);
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getThresholds } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
-import FigureGrid from '../../components/FigureGrid.js';
+import MetricGrid from '../../components/MetricGrid.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useTraining, useTrainingQuery } from '../../store/hooks.js';
@@ -17,7 +17,7 @@ const SHORT_LABELS = {
   thresholdHr: 'Heart rate',
 };
 
-function listFigures(thresholds, profile) {
+function listMetrics(thresholds, profile) {
   return Object.entries(SHORT_LABELS).map(([field, label]) => {
     const isRecalibrated = profile[field] !== null && profile[field] !== thresholds[field];
     return {
@@ -36,8 +36,8 @@ const ThresholdsSection = () => {
   return (
     <Section title="Thresholds">
       <ListCard>
-        <View style={styles.figures}>
-          <FigureGrid figures={listFigures(thresholds, profile)} />
+        <View style={styles.metrics}>
+          <MetricGrid metrics={listMetrics(thresholds, profile)} />
         </View>
         <IconRow
           icon="create-outline"
@@ -60,7 +60,7 @@ const ThresholdsSection = () => {
 };
 
 const styles = StyleSheet.create({
-  figures: { paddingVertical: SPACING.lg },
+  metrics: { paddingVertical: SPACING.lg },
 });
 
 export default ThresholdsSection;

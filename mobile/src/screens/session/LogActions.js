@@ -9,8 +9,8 @@ import ListRow from '../../components/ListRow.js';
 import { useServices } from '../../store/hooks.js';
 import { getStravaActivityUrl, listStravaActivities } from '../../utils/activitySources.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
-import { useCommand } from '../../utils/useCommand.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useCommand } from '../../hooks/useCommand.js';
+import { useRequest } from '../../hooks/useRequest.js';
 
 function createUnlinkDialog(activity) {
   return {

@@ -14,15 +14,15 @@ import BottomSheet from './BottomSheet.js';
 import LogActions from './LogActions.js';
 import WorkoutDetails from './WorkoutDetails.js';
 
-function getTestFigure({ sport, testResult }) {
+function getTestMetric({ sport, testResult }) {
   const { field, value } = calculateTestThreshold(sport, testResult);
   return { label: THRESHOLD_LABELS[field], text: formatThreshold(field, value) };
 }
 
-function listExtraFigures(log) {
+function listExtraMetrics(log) {
   return [
     log.feel && { label: 'Felt', text: FEEL_LABELS[log.feel] },
-    log.testResult && getTestFigure(log),
+    log.testResult && getTestMetric(log),
   ].filter(Boolean);
 }
 
@@ -53,7 +53,7 @@ const LoggedSheet = ({ log, session, onClose }) => {
       footer={footer}
       onClose={onClose}
     >
-      <LogCard log={log} extraFigures={listExtraFigures(log)} />
+      <LogCard log={log} extraMetrics={listExtraMetrics(log)} />
       {log.rough && <Banner message="You marked this rough, which eases the next three days." />}
       <LogActions log={log} onDeleted={session ? undefined : onClose} />
       {session && (

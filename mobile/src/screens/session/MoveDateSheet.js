@@ -8,8 +8,8 @@ import ListRow from '../../components/ListRow.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
-import { useCommand } from '../../utils/useCommand.js';
-import { useHardwareBack } from '../../utils/useHardwareBack.js';
+import { useCommand } from '../../hooks/useCommand.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import BottomSheet from './BottomSheet.js';
 
 function describeMove(swappedSession, daySessions = []) {

@@ -6,7 +6,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
 import { useToday } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import BottomSheet from './BottomSheet.js';
 import ReasonList from './ReasonList.js';
 import WorkoutDetails from './WorkoutDetails.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import EmptyState from '../../components/EmptyState.js';
-import { useRouteWorkout } from '../../utils/useRouteWorkout.js';
+import { useRouteWorkout } from '../../hooks/useRouteWorkout.js';
 import BottomSheet from './BottomSheet.js';
 import LoggedSheet from './LoggedSheet.js';
 import MoveDateSheet from './MoveDateSheet.js';

@@ -2,7 +2,7 @@ import { describeSteps, formatDistance, formatDuration, getThresholds } from '@t
 
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import FigureGrid from '../../components/FigureGrid.js';
+import MetricGrid from '../../components/MetricGrid.js';
 import IntensityProfile from '../../components/IntensityProfile.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
@@ -10,7 +10,7 @@ import { useTrainingQuery } from '../../store/hooks.js';
 import { RPE_EXPLANATION, ZONES_EXPLANATION } from '../../utils/zoneExplanations.js';
 import StepRow from './StepRow.js';
 
-function listPlannedFigures({ durationMin, distanceM, sport, zone }) {
+function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
   return [
     { label: 'Duration', text: formatDuration(durationMin) },
     distanceM && { label: 'Distance', text: formatDistance(distanceM, sport) },
@@ -25,7 +25,7 @@ const WorkoutDetails = ({ session }) => {
   return (
     <>
       <Card>
-        <FigureGrid figures={listPlannedFigures(session)} columnCount={3} />
+        <MetricGrid metrics={listPlannedMetrics(session)} columnCount={3} />
         <IntensityProfile steps={session.steps} sport={session.sport} height={48} />
         <AppText color="secondaryText">{session.description}</AppText>
       </Card>

@@ -2,14 +2,14 @@ import moment from 'moment';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
-import FigureGrid from '../../components/FigureGrid.js';
+import MetricGrid from '../../components/MetricGrid.js';
 import Logo from '../../components/Logo.js';
 import SportGlyph from '../../components/SportGlyph.js';
 import { SPACING, useStyles } from '../../theme/index.js';
 import { DARK_PALETTE } from '../../theme/palettes.js';
 import { listStravaActivities } from '../../utils/activitySources.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
-import { getActualSport, listLogFigures } from '../../utils/logFigures.js';
+import { getActualSport, listLogMetrics } from '../../utils/logMetrics.js';
 
 /** The picture of a resolved log that is shared. `ref` is the opaque view to capture. */
 const ShareCard = ({ ref, log }) => {
@@ -17,7 +17,7 @@ const ShareCard = ({ ref, log }) => {
   // In both themes the header is navy text on the dark palette's brighter sport colour.
   const headerTextColor = useColorScheme() === 'dark' ? 'onBrand' : 'text';
   const sport = getActualSport(log);
-  const [mainFigure, ...otherFigures] = listLogFigures(log);
+  const [mainMetric, ...otherMetrics] = listLogMetrics(log);
   return (
     <View ref={ref} collapsable={false} testID="shareCard" style={styles.card}>
       <View style={[styles.header, { backgroundColor: DARK_PALETTE[sport] }]}>
@@ -35,18 +35,18 @@ const ShareCard = ({ ref, log }) => {
             variant="display"
             color={headerTextColor}
             allowFontScaling={false}
-            style={styles.mainFigure}
+            style={styles.mainMetric}
           >
-            {mainFigure?.text ?? 'Done'}
+            {mainMetric?.text ?? 'Done'}
           </AppText>
           <AppText variant="strong" color={headerTextColor}>
             {moment.utc(log.date).format('dddd D MMMM YYYY')}
           </AppText>
         </View>
       </View>
-      {otherFigures.length > 0 && (
-        <View style={styles.figures}>
-          <FigureGrid figures={otherFigures} />
+      {otherMetrics.length > 0 && (
+        <View style={styles.metrics}>
+          <MetricGrid metrics={otherMetrics} />
         </View>
       )}
       <View style={styles.footer}>
@@ -75,8 +75,8 @@ const createStyles = (palette) =>
     },
     watermark: { position: 'absolute', top: -50, right: -40, opacity: 0.12 },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    mainFigure: { fontSize: 52, lineHeight: 62 },
-    figures: {
+    mainMetric: { fontSize: 52, lineHeight: 62 },
+    metrics: {
       marginHorizontal: SPACING.xl,
       paddingVertical: SPACING.xl,
       borderBottomColor: palette.border,

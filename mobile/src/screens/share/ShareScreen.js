@@ -8,8 +8,8 @@ import EmptyState from '../../components/EmptyState.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useServices } from '../../store/hooks.js';
-import { useRequest } from '../../utils/useRequest.js';
-import { useRouteWorkout } from '../../utils/useRouteWorkout.js';
+import { useRequest } from '../../hooks/useRequest.js';
+import { useRouteWorkout } from '../../hooks/useRouteWorkout.js';
 import ShareCard from './ShareCard.js';
 
 /** Previews the card of the log `logId` and hands it to the system share sheet. */

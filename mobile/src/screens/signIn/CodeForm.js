@@ -13,8 +13,8 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import TextField from '../../components/TextField.js';
 import { useActions } from '../../store/hooks.js';
 import { FONT_FAMILIES } from '../../theme/index.js';
-import { useHardwareBack } from '../../utils/useHardwareBack.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useRequest } from '../../hooks/useRequest.js';
 
 const resolver = zodResolver(z.object({ code: signInCodeSchema }), {
   error: () => 'Enter the six digits from the email.',

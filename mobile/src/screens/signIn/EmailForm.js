@@ -9,7 +9,7 @@ import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
 import { useActions } from '../../store/hooks.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 
 const resolver = zodResolver(z.object({ email: emailSchema }), {
   error: () => 'Enter an email address, like name@example.com.',

@@ -6,7 +6,7 @@ import MessageScreen from '../../components/MessageScreen.js';
 import { useActions, useAppStore } from '../../store/hooks.js';
 import { usePalette } from '../../theme/index.js';
 import { getRequestErrorMessage, selectSyncErrorCode } from '../../utils/requestErrorMessages.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 
 /** Shown after sign-in, until the account's plan and logs are on this phone. */
 const RestoreScreen = () => {

@@ -5,7 +5,7 @@ import Button from '../../components/Button.js';
 import MessageScreen from '../../components/MessageScreen.js';
 import RequestButton from '../../components/RequestButton.js';
 import { useActions } from '../../store/hooks.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 
 /** Reports stored data that cannot be read. Neither of its actions overwrites that data. */
 const UnreadableDataScreen = () => {

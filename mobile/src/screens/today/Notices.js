@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
 import { useActions, useAppStore, useTrainingQuery } from '../../store/hooks.js';
-import { useCommand } from '../../utils/useCommand.js';
+import { useCommand } from '../../hooks/useCommand.js';
 import { describeNotice } from './describeNotice.js';
 
 /** A banner for each notice that the athlete has not dismissed. */

@@ -11,7 +11,7 @@ import { SPACING } from '../../theme/index.js';
 /** One of today's summaries. It opens the Session sheet, unless its session was removed. */
 const SessionCard = ({ summary }) => {
   const navigation = useNavigation();
-  const { sport, figuresText, remainingSteps, reasons, routeParams } = summary;
+  const { sport, metricsText, remainingSteps, reasons, routeParams } = summary;
   return (
     <Card
       style={!routeParams && styles.removed}
@@ -21,7 +21,7 @@ const SessionCard = ({ summary }) => {
         summary={summary}
         trailing={routeParams && <Icon name="chevron-forward" size={18} />}
       />
-      {Boolean(figuresText) && <AppText variant="title">{figuresText}</AppText>}
+      {Boolean(metricsText) && <AppText variant="title">{metricsText}</AppText>}
       {remainingSteps && <IntensityProfile steps={remainingSteps} sport={sport} height={30} />}
       {reasons.map(({ text }) => (
         <View key={text} style={styles.reason}>

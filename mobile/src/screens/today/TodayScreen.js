@@ -11,7 +11,7 @@ import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
 import { useActions, useTrainingQuery } from '../../store/hooks.js';
 import { usePalette } from '../../theme/index.js';
 import { listSummaries } from '../../utils/sessionSummary.js';
-import { useRequest } from '../../utils/useRequest.js';
+import { useRequest } from '../../hooks/useRequest.js';
 import AgendaSection from './AgendaSection.js';
 import DayOffCard from './DayOffCard.js';
 import Notices from './Notices.js';

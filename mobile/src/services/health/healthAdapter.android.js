@@ -54,8 +54,8 @@ async function readWorkoutRecords(since, pageToken) {
   return [...page.records, ...laterRecords];
 }
 
-/** Resolves undefined on an error, because the athlete can allow workouts and deny a figure. */
-function aggregateFigure(recordType, { startTime, endTime, metadata }) {
+/** Resolves undefined on an error, because the athlete can allow workouts and deny a metric. */
+function aggregateMetric(recordType, { startTime, endTime, metadata }) {
   return aggregateRecord({
     recordType,
     timeRangeFilter: { operator: 'between', startTime, endTime },
@@ -83,9 +83,9 @@ function getRecordDate({ startTime, startZoneOffset }) {
 
 async function convertRecord(record) {
   const sport = SPORTS_BY_TYPE[record.exerciseType];
-  const distance = await aggregateFigure('Distance', record);
-  const heartRate = await aggregateFigure('HeartRate', record);
-  const power = sport === 'bike' ? await aggregateFigure('Power', record) : undefined;
+  const distance = await aggregateMetric('Distance', record);
+  const heartRate = await aggregateMetric('HeartRate', record);
+  const power = sport === 'bike' ? await aggregateMetric('Power', record) : undefined;
   return {
     source: 'health',
     sourceId: record.metadata.id,

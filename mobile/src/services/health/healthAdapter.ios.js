@@ -60,7 +60,7 @@ function getDateInTimeZone(startDate, timeZone) {
   }
 }
 
-// A figure that cannot be read, such as cycling power before iOS 17, must not fail the whole read.
+// A metric that cannot be read, such as cycling power before iOS 17, must not fail the whole read.
 function queryStatistic(quantityType, statistic, options) {
   return queryStatisticsForQuantity(quantityType, [statistic], options).catch(() => ({}));
 }

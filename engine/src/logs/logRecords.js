@@ -1,0 +1,57 @@
+// Creates the stored form of a log.
+import { omitAbsentFields } from '../records.js';
+import { prescriptionSchema } from '../schemas/prescription.js';
+import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
+
+export const MEASUREMENT_FIELDS = ['distanceM', 'avgHr', 'avgPowerW'];
+export const METRIC_FIELDS = ['actualDurationMin', ...MEASUREMENT_FIELDS];
+export const ENTERED_FIELDS = [...METRIC_FIELDS, 'feel', 'rough', 'testResult'];
+
+const PRESCRIPTION_FIELDS = Object.keys(prescriptionSchema.shape);
+const LOG_DEFAULTS = { sessionId: null, actualDurationMin: null, rough: false, source: 'manual' };
+
+/** One id for each session, so that a repeated tap or a second phone gives the same log. */
+export function getSessionLogId(sessionId) {
+  return `log:${sessionId}`;
+}
+
+/** Tells whether the athlete entered a metric, a rating or a test result in a stored log. */
+export function hasEnteredFields(log) {
+  return ENTERED_FIELDS.some((field) => log[field]);
+}
+
+/** Returns the sport whose threshold applies to a log. A brick is mostly riding. */
+export function getThresholdSport(sport) {
+  return sport === 'brick' ? 'bike' : sport;
+}
+
+/** Returns the fields that keep the thresholds against which a log's load is measured. */
+export function getLogThresholds(sport, thresholds) {
+  const field = THRESHOLD_FIELDS[getThresholdSport(sport)];
+  return { sportThreshold: thresholds[field], thresholdHr: thresholds.thresholdHr };
+}
+
+/** Returns log with changes applied. A null or undefined value resets its field. */
+export function applyLogChanges(log, changes) {
+  return { ...LOG_DEFAULTS, ...omitAbsentFields({ ...log, ...changes }) };
+}
+
+/** `fields` holds at least id, date and sport. `thresholds` is the result of getThresholds. */
+export function createUnplannedLog(fields, thresholds) {
+  return applyLogChanges(getLogThresholds(fields.sport, thresholds), fields);
+}
+
+function createSnapshot({ prescription, zone, isLong, titlePrefix }) {
+  const snapshot = { zone, isLong, titlePrefix };
+  for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
+  return omitAbsentFields(snapshot);
+}
+
+/** Returns the log of a derived session, with a snapshot of the session as it is shown. */
+export function createSessionLog(session, fields, thresholds) {
+  const { id: sessionId, date, sport } = session;
+  const snapshot = createSnapshot(session);
+  const id = getSessionLogId(sessionId);
+  const log = { id, sessionId, date, sport, snapshot, ...getLogThresholds(sport, thresholds) };
+  return applyLogChanges(log, fields);
+}

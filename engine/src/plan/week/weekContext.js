@@ -1,0 +1,76 @@
+// Gathers everything that the steps of planWeek read. They call this object `week`.
+import partition from 'lodash/partition.js';
+
+import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
+import { countWeeksBetween } from '../outline/calendar.js';
+import { getGoal, getStartingHours } from '../outline/goal.js';
+import { getSchedulePeriod } from '../../schedule/lookup.js';
+import { isRaceAhead } from '../outline/raceDate.js';
+import { createKeptSlot } from './slot.js';
+import { getWeekTarget } from '../outline/volume.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+
+const DAYS_TO_WEEK_END = [6, 5, 4, 3, 2, 1, 0];
+const MAX_BEGINNER_HOURS = 3;
+const BEGINNER_WEEK_COUNT = 8;
+const POST_RACE_EMPTY_DAY_COUNT = 3;
+
+/** Returns seven consecutive dates in weekday order, Sunday first. */
+function indexByWeekday(dates) {
+  const sundayIndex = (DAYS_PER_WEEK - getWeekday(dates[0])) % DAYS_PER_WEEK;
+  return [...dates.slice(sundayIndex), ...dates.slice(0, sundayIndex)];
+}
+
+function getFirstPlannedDate(fromDate, { raceWeek }) {
+  if (!raceWeek) return fromDate;
+  const returnDate = addDays(raceWeek.endDate, POST_RACE_EMPTY_DAY_COUNT + 1);
+  return returnDate > fromDate ? returnDate : fromDate;
+}
+
+function listLastDayHardSessions({ sessions = [], endDate } = {}) {
+  return sessions.filter((session) => session.date === endDate && getWorkout(session).hardMin > 0);
+}
+
+/**
+ * Returns the context of an outline. Sessions are planned from `fromDate`. `previousSessions` are
+ * those that the outline's dates had before a replan, and `isKept` tells which of them stay.
+ */
+export function createWeekContext(outline, state, { history, fromDate, previousSessions, isKept }) {
+  const { index, startDate, endDate, phase, level, race, startingHours } = outline;
+  const hasRaceAhead = isRaceAhead(state.race, startDate);
+  const goal = getGoal(hasRaceAhead ? state.race : { distance: 'fitness' });
+  const baseHours = getStartingHours(state);
+  const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
+  const [leadInSessions, fullWeekSessions] = partition(
+    previousSessions,
+    (session) => session.date < dates[0],
+  );
+  const week = {
+    index,
+    startDate,
+    endDate,
+    phase,
+    level,
+    race,
+    startingHours,
+    // The last seven days.
+    dates,
+    datesByWeekday: indexByWeekday(dates),
+    planStartDate: state.plan.startDate,
+    fromDate: getFirstPlannedDate(fromDate, history),
+    weeksToRace: hasRaceAhead ? countWeeksBetween(endDate, state.race.date) : Infinity,
+    goal,
+    peakVolumeMin: Math.min(baseHours + goal.addedHours, goal.maxHours) * 60,
+    schedule: getSchedulePeriod(state.plan, endDate),
+    isBeginner: baseHours <= MAX_BEGINNER_HOURS && index <= BEGINNER_WEEK_COUNT,
+    swimPaceSec: state.profile.cssSecPer100m,
+    history,
+    previousSessionCount: fullWeekSessions.length,
+  };
+  const createKeptSlots = (sessions) => sessions.map((session) => createKeptSlot(session, week));
+  week.previousDayHardSlots = createKeptSlots(listLastDayHardSessions(history.previousWeek));
+  week.keptLeadInSlots = createKeptSlots(leadInSessions.filter(isKept));
+  week.keptSlots = createKeptSlots(fullWeekSessions.filter(isKept));
+  week.target = getWeekTarget(week);
+  return week;
+}
