@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getWeeks } from '@tercet/engine';
+import { getTestWeeks } from '@tercet/engine/test/support/fixtures.js';
 import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
@@ -60,7 +60,7 @@ test('acceptance 3: with the pool off, every swim shows as dryland', async ({ pa
 test('acceptance 4: at least 80% of each week is in zones 1 and 2', async ({ page }) => {
   const account = await completeOnboarding(page);
 
-  const easyShares = getWeeks(await account.fetchTraining()).map(
+  const easyShares = getTestWeeks(await account.fetchTraining()).map(
     ({ sessions }) =>
       sumBy(sessions, ({ steps }) => sumEasySeconds(steps)) / (60 * sumBy(sessions, 'durationMin')),
   );

@@ -54,7 +54,7 @@ export async function listCannedWorkouts(services) {
   if (!training?.plan) return [];
 
   const today = getLocalDate(new Date());
-  const sessions = listSessions(training, { fromDate: today, toDate: today });
+  const sessions = listSessions(training, { fromDate: today, toDate: today }, { today });
   return (sessions.length > 0 ? sessions : [REST_DAY_SESSION])
     .slice(0, START_TIMES.length)
     .flatMap((session, index) => {

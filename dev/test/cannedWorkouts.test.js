@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { listSessions } from '@tercet/engine';
 import {
   createDayState,
   DATE,
   importBatch,
   listUnplannedLogs,
 } from '@tercet/engine/test/activities/builders.js';
+import { listTestSessions } from '@tercet/engine/test/support/fixtures.js';
 import { storeSignedInAccount } from '@tercet/mobile/test/support/storedAccount.js';
 
 import { createFakeServices } from '../fakes/fakeServices.js';
@@ -34,7 +34,7 @@ for (const [description, training] of Object.entries({
 })) {
   test(`canned workouts complete a day with ${description}`, async (testContext) => {
     const state = await importCannedWorkouts(testContext, training);
-    const sessions = listSessions(state, { fromDate: DATE, toDate: DATE });
+    const sessions = listTestSessions(state, { fromDate: DATE, toDate: DATE });
     assert.deepEqual(
       sessions.map(({ status }) => status),
       ['done', 'done'],

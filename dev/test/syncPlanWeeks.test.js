@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, listSessions } from '@tercet/engine';
-import { START_DATE } from '@tercet/engine/test/support/fixtures.js';
+import { getWeekday } from '@tercet/engine';
+import { listTestSessions, START_DATE } from '@tercet/engine/test/support/fixtures.js';
 import map from 'lodash/map.js';
 
 import {
@@ -60,7 +60,7 @@ test("a session that one phone logged stays done after the other's replan remove
 
   await syncPhones(phone, otherPhone, phone);
 
-  const sessions = listSessions(phone.training, { fromDate: START_DATE, toDate: START_DATE });
+  const sessions = listTestSessions(phone.training, { fromDate: START_DATE, toDate: START_DATE });
   assert.deepEqual(map(sessions, 'status'), ['done']);
 });
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeeks } from '@tercet/engine';
-import { START_DATE } from '@tercet/engine/test/support/fixtures.js';
+import { getTestWeeks, START_DATE } from '@tercet/engine/test/support/fixtures.js';
 import map from 'lodash/map.js';
 import times from 'lodash/times.js';
 
@@ -136,7 +135,7 @@ test('a deletion reaches another phone', async (t) => {
   phone.actions.deleteLog({ logId: phone.training.logs[0].id });
   await syncPhones(phone, otherPhone);
 
-  assert.deepEqual(getWeeks(otherPhone.training)[0].unplannedLogs, []);
+  assert.deepEqual(getTestWeeks(otherPhone.training)[0].unplannedLogs, []);
 });
 
 test("an activity's deletion is uploaded before that of its log", async (t) => {
@@ -186,5 +185,5 @@ test("a health workout and another phone's Strava copy of it become one log", as
 
   await syncPhones(otherPhone, phone);
 
-  assert.deepEqual(map(getWeeks(phone.training)[0].unplannedLogs, 'activities.length'), [2]);
+  assert.deepEqual(map(getTestWeeks(phone.training)[0].unplannedLogs, 'activities.length'), [2]);
 });

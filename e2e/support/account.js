@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { TEST_CODE } from '@tercet/dev/server/testLogin.js';
-import { listSessions } from '@tercet/engine';
+import { listTestSessions } from '@tercet/engine/test/support/fixtures.js';
 import { createApi } from '@tercet/mobile/src/api/createApi.js';
 
 /** Creates an account with no data, and resolves `{ email, savePlan, fetchTraining }`. */
@@ -21,5 +21,5 @@ export async function createAccount() {
 
 /** Resolves the sport of every session in the plan that the app has synced. */
 export async function fetchSessionSports(account) {
-  return listSessions(await account.fetchTraining()).map((session) => session.sport);
+  return listTestSessions(await account.fetchTraining()).map((session) => session.sport);
 }

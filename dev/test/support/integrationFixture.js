@@ -1,6 +1,5 @@
+import { getTestSession, listTestSessions } from '@tercet/engine/test/support/fixtures.js';
 import { randomUUID } from 'node:crypto';
-
-import { getSession, listSessions } from '@tercet/engine';
 
 import { addStravaActivity, createFakeAuthSession } from '../../fakes/fakeAuthSession.js';
 import { createFakeHealthSource } from '../../fakes/fakeHealthSource.js';
@@ -24,7 +23,7 @@ export async function startIntegrationFixture(testContext) {
 
   const phone = await addPhone();
   finishOnboarding(phone);
-  const session = listSessions(phone.training).find(({ sport }) => sport === 'run');
+  const session = listTestSessions(phone.training).find(({ sport }) => sport === 'run');
   setClock(`${session.date}T20:00`);
   await syncPhones(phone);
 
@@ -39,6 +38,6 @@ export async function startIntegrationFixture(testContext) {
     return addStravaActivity(phone.services.apiUrl, createWorkout(fields));
   }
 
-  const getRun = ({ training } = phone) => getSession(training, session.id);
+  const getRun = ({ training } = phone) => getTestSession(training, session.id);
   return { phone, session, addPhone, createWorkout, uploadToStrava, getRun };
 }

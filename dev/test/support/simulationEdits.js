@@ -1,6 +1,7 @@
 // What the athlete does in the sync simulation. Each edit is `(phone, { value, phoneIndex })`, where
 // value is a random integer that selects its target and input.
-import { addDays, listSessions } from '@tercet/engine';
+import { addDays } from '@tercet/engine';
+import { listTestSessions } from '@tercet/engine/test/support/fixtures.js';
 
 function selectItem(items, value) {
   return items[value % items.length];
@@ -12,7 +13,10 @@ function selectRecordId(records, value) {
 
 function selectSessionId({ training, actions }, value, dayOffset) {
   const fromDate = addDays(actions.getContext().today, dayOffset);
-  return selectRecordId(listSessions(training, { fromDate, toDate: addDays(fromDate, 2) }), value);
+  return selectRecordId(
+    listTestSessions(training, { fromDate, toDate: addDays(fromDate, 2) }),
+    value,
+  );
 }
 
 // A day has one workout for each sport, so both phones and both sources import the same ones.

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { mock } from 'node:test';
 
-import { COLLECTION_NAMES, isLocalOnlyRecord, listSessions } from '@tercet/engine';
+import { COLLECTION_NAMES, isLocalOnlyRecord } from '@tercet/engine';
 import {
   createTestProfile,
   createTestRace,
+  listTestSessions,
   START_DATE,
 } from '@tercet/engine/test/support/fixtures.js';
 import map from 'lodash/map.js';
@@ -110,7 +111,7 @@ export async function listUploads(phone, callback) {
 }
 
 export function logFirstSession(phone, fields) {
-  const [session] = listSessions(phone.training, { fromDate: START_DATE, toDate: START_DATE });
+  const [session] = listTestSessions(phone.training, { fromDate: START_DATE, toDate: START_DATE });
   phone.actions.logSession({ sessionId: session.id, actualDurationMin: 40, ...fields });
 }
 

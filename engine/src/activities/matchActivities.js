@@ -19,8 +19,8 @@ function listGroups(state, range) {
   );
 }
 
-function listTargets(state, range) {
-  const sessions = listSessions(state, range).filter(({ status }) => status !== 'skipped');
+function listTargets(state, range, context) {
+  const sessions = listSessions(state, range, context).filter(({ status }) => status !== 'skipped');
   const addedLogs = listResolvedLogs(state, range)
     .filter(({ sessionId, source }) => sessionId === null && source === 'manual')
     .map((log) => ({ date: log.date, sport: log.sport, durationMin: log.actualDurationMin, log }));
@@ -55,7 +55,7 @@ export function matchActivities(state, range, context) {
   if (unmatchedGroups.length === 0) return state;
 
   const matches = findMatches({
-    targets: listTargets(state, range),
+    targets: listTargets(state, range, context),
     groups: groups.filter(canBeMatched),
     unmatchedGroups: unmatchedGroups.filter(canBeMatched),
   });

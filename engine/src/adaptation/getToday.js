@@ -22,7 +22,7 @@ function getDayType(state, { date, week, sessions }) {
 export function getToday(state, context) {
   const date = context.today;
   const yesterday = addDays(date, -1);
-  const weeks = getWeeks(state, { fromDate: yesterday, toDate: date });
+  const weeks = getWeeks(state, { fromDate: yesterday, toDate: date }, context);
   const listOnDate = (field, listedDate) => {
     const items = weeks.flatMap((candidate) => candidate[field]);
     return filterByRange(items, createDayRange(listedDate));
@@ -37,7 +37,7 @@ export function getToday(state, context) {
     sessions,
     removedSessions: listOnDate('removedSessions', date),
     unplannedLogs: listOnDate('unplannedLogs', date),
-    upNext: listNextSessions(state, date, weeks),
+    upNext: listNextSessions(state, weeks, context),
     unloggedYesterday: listOnDate('sessions', yesterday).filter(isUnfinished),
   };
 }

@@ -24,7 +24,7 @@ function getWeeksRange(plan, weeks) {
  * Returns the whole weeks that overlap fromDate to toDate; by default, every week. Each stage reads
  * only the records that can reach those weeks, so the cost follows the range and not the history.
  */
-export function getWeeks(state, { fromDate, toDate } = {}) {
+export function getWeeks(state, { fromDate, toDate }, context) {
   const baselineWeeks = listWeeksInRange(state.plan, { fromDate, toDate });
   if (baselineWeeks.length === 0) return [];
   const weeksRange = getWeeksRange(state.plan, baselineWeeks);
@@ -48,6 +48,6 @@ export function getWeeks(state, { fromDate, toDate } = {}) {
 }
 
 /** Returns the week that holds date, or undefined when date is outside the plan. */
-export function getWeek(state, date) {
-  return getWeeks(state, createDayRange(date))[0];
+export function getWeek(state, date, context) {
+  return getWeeks(state, createDayRange(date), context)[0];
 }

@@ -27,10 +27,10 @@ function isLowWeek({ completedLoad, plannedLoad }) {
 }
 
 /** Returns the period of the two weeks before `week` when both were far below their plan. */
-function findLowPeriod(state, week) {
+function findLowPeriod(state, week, context) {
   if (week.index <= LOW_WEEK_COUNT) return undefined;
   const weeks = state.plan.weeks.slice(week.index - 1 - LOW_WEEK_COUNT, week.index - 1);
-  const isLow = weeks.every(({ endDate }) => isLowWeek(getWeek(state, endDate)));
+  const isLow = weeks.every(({ endDate }) => isLowWeek(getWeek(state, endDate, context)));
   return isLow ? { startDate: weeks[0].startDate, endDate: weeks.at(-1).endDate } : undefined;
 }
 
@@ -78,7 +78,7 @@ export function findReplanNotice(state, context) {
   if (!nextWeek || nextWeek.phase === 'taper' || week.race) return null;
 
   const timeOff = findRecentLongTimeOff(state, context);
-  const period = timeOff ?? findLowPeriod(state, week);
+  const period = timeOff ?? findLowPeriod(state, week, context);
   if (!period || hasVolumeRestart(plan, period.startDate, week.endDate)) return null;
   const volumePeriod = timeOff ? getVolumePeriodAfterTimeOff(plan, timeOff) : period;
   const offeredHours = calculateWeeklyHours(state, volumePeriod);

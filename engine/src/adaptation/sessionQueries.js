@@ -10,8 +10,8 @@ import { applyMove, listBaselineDrafts } from './stages/moves.js';
 const UP_NEXT_COUNT = 5;
 
 /** Returns the sessions from fromDate to toDate inclusive; by default, all of them. */
-export function listSessions(state, range = {}) {
-  const sessions = getWeeks(state, range).flatMap((week) => week.sessions);
+export function listSessions(state, range, context) {
+  const sessions = getWeeks(state, range, context).flatMap((week) => week.sessions);
   return filterByRange(sessions, range);
 }
 
@@ -24,18 +24,21 @@ function findSessionDate(state, sessionId) {
 }
 
 /** Returns the session with sessionId, or undefined when it is absent or removed. */
-export function getSession(state, sessionId) {
+export function getSession(state, sessionId, context) {
   const date = findSessionDate(state, sessionId);
-  return date && listSessions(state, createDayRange(date)).find(({ id }) => id === sessionId);
+  return (
+    date && listSessions(state, createDayRange(date), context).find(({ id }) => id === sessionId)
+  );
 }
 
-/** Returns the next five unfinished sessions after date. derivedWeeks are not derived again. */
-export function listNextSessions(state, date, derivedWeeks) {
-  const range = { fromDate: addDays(date, 1) };
+/** Returns the next five unfinished sessions after today. derivedWeeks are not derived again. */
+export function listNextSessions(state, derivedWeeks, context) {
+  const range = { fromDate: addDays(context.today, 1) };
   const sessions = [];
   for (const { index, endDate } of listWeeksInRange(state.plan, range)) {
     const week =
-      derivedWeeks.find((derivedWeek) => derivedWeek.index === index) ?? getWeek(state, endDate);
+      derivedWeeks.find((derivedWeek) => derivedWeek.index === index) ??
+      getWeek(state, endDate, context);
     sessions.push(...filterByRange(week.sessions, range).filter(isUnfinished));
     if (sessions.length >= UP_NEXT_COUNT) break;
   }
@@ -44,5 +47,5 @@ export function listNextSessions(state, date, derivedWeeks) {
 
 /** Returns the next five unfinished sessions after today. */
 export function getUpNext(state, context) {
-  return listNextSessions(state, context.today, []);
+  return listNextSessions(state, [], context);
 }

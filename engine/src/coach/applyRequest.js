@@ -39,7 +39,7 @@ export function requireSessions(state, request, context) {
     !request.date && (isLong || isWeekend || (type === 'move' && Boolean(sport)));
   const fromDate = request.date ?? context.today;
   const toDate = addDays(fromDate, meansNextSession ? SEARCH_DAY_COUNT : 0);
-  const sessions = listSessions(state, { fromDate, toDate })
+  const sessions = listSessions(state, { fromDate, toDate }, context)
     .filter(isUnfinished)
     .filter((session) => !sport || SESSION_SPORTS_BY_NAMED_SPORT[sport].includes(session.sport))
     .filter((session) => !isLong || session.isLong)

@@ -14,15 +14,20 @@ function getComparedFields({ date, sport, title, durationMin, zone, hardMin, sta
  * Returns the sessions that a change on changedDates can affect. Trims and the 80% rule apply to
  * whole weeks, and a day's planned load decides whether its logs ease the following days.
  */
-function listAffectedSessions(state, changedDates) {
+function listAffectedSessions(state, changedDates, context) {
   const toDate = addDays(max(changedDates), OVERLOAD_EASING_DAYS);
-  return getWeeks(state, { fromDate: min(changedDates), toDate }).flatMap((week) => week.sessions);
+  return getWeeks(state, { fromDate: min(changedDates), toDate }, context).flatMap(
+    (week) => week.sessions,
+  );
 }
 
 /** Returns `{ sessionId, field, from, to }` for each difference that a change on changedDates made. */
-export function diffSessions(state, changedState, changedDates) {
-  const changedSessionsById = keyBy(listAffectedSessions(changedState, changedDates), 'id');
-  return listAffectedSessions(state, changedDates).flatMap((session) => {
+export function diffSessions(state, changedState, changedDates, context) {
+  const changedSessionsById = keyBy(
+    listAffectedSessions(changedState, changedDates, context),
+    'id',
+  );
+  return listAffectedSessions(state, changedDates, context).flatMap((session) => {
     const before = getComparedFields(session);
     const changedSession = changedSessionsById[session.id] ?? { ...session, status: 'removed' };
     const after = getComparedFields(changedSession);

@@ -22,7 +22,12 @@ function previewProposal(state, { id, requestText }, context) {
   }
   const sessions = requireSessions(state, request, context);
   const changedState = applyRequest(state, { request, sessions, groupId: id }, context);
-  const actions = diffSessions(state, changedState, compact([sessions[0].date, request.toDate]));
+  const actions = diffSessions(
+    state,
+    changedState,
+    compact([sessions[0].date, request.toDate]),
+    context,
+  );
   if (actions.length === 0) {
     throw new CommandError('nothingToChange', `The ${request.type} request changes no session`);
   }

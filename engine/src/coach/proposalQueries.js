@@ -23,7 +23,11 @@ function getProposalStatus(state, proposal, context) {
 export function describeProposal(state, proposal, context) {
   const status = getProposalStatus(state, proposal, context);
   const changes = Object.entries(groupBy(proposal.actions, 'sessionId')).map(
-    ([sessionId, actions]) => ({ sessionId, session: getSession(state, sessionId), actions }),
+    ([sessionId, actions]) => ({
+      sessionId,
+      session: getSession(state, sessionId, context),
+      actions,
+    }),
   );
   const hasOpenSession = changes.some(
     ({ session }) => session?.date >= context.today && session.status !== 'done',

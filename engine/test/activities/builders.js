@@ -1,7 +1,7 @@
 // Builders for a plan whose Tuesdays hold known sessions, and for activities on the first of them.
-import { getSession, getWeeks, importActivities } from '../../src/index.js';
+import { importActivities } from '../../src/index.js';
 import { createFixedState } from '../adaptation/fixedPlan.js';
-import { createTestContext } from '../support/fixtures.js';
+import { createTestContext, getTestSession, getTestWeeks } from '../support/fixtures.js';
 
 export const DATE = '2027-03-02';
 export const CONTEXT = createTestContext(DATE, '20:00');
@@ -46,7 +46,7 @@ export function importEachActivity(state, ...activities) {
 
 /** sport is the session's sport before substitution; a brick's is 'bike'. */
 export function getDaySession(state, sport = 'run') {
-  return getSession(state, `${DATE}:${sport}`);
+  return getTestSession(state, `${DATE}:${sport}`);
 }
 
 export function listLinkedIds(log) {
@@ -54,7 +54,7 @@ export function listLinkedIds(log) {
 }
 
 export function listUnplannedLogs(state) {
-  return getWeeks(state, { fromDate: DATE, toDate: DATE })[0].unplannedLogs;
+  return getTestWeeks(state, { fromDate: DATE, toDate: DATE })[0].unplannedLogs;
 }
 
 /** Returns the activity ids of each unplanned log in the week of DATE. */

@@ -9,7 +9,6 @@ import uniqBy from 'lodash/uniqBy.js';
 
 import {
   deleteLog,
-  getWeeks,
   isLocalOnlyRecord,
   logSession,
   RECORD_SCHEMAS,
@@ -20,6 +19,7 @@ import {
 } from '../../src/index.js';
 import { listRecords } from '../../src/records.js';
 import { PROPERTY_SEED } from '../support/arbitraries.js';
+import { getTestWeeks } from '../support/fixtures.js';
 import {
   CONTEXT,
   createActivity,
@@ -210,7 +210,7 @@ test('after any operations, every record parses unchanged', () => {
 
 test('after any operations on one phone, each kept activity is shown in exactly one log', () => {
   checkProperty({ phoneCount: 1 }, ([state]) => {
-    const [{ sessions, unplannedLogs }] = getWeeks(state, { toDate: CONTEXT.today });
+    const [{ sessions, unplannedLogs }] = getTestWeeks(state, { toDate: CONTEXT.today });
     const logs = [...sessions.flatMap(({ log }) => log ?? []), ...unplannedLogs];
     const expectedIds = listRecords(state, 'activities').map(({ id }) => id);
     assert.deepEqual(logs.flatMap(listLinkedIds).sort(), expectedIds);

@@ -7,15 +7,17 @@ import {
   addEquipmentOutage,
   addTimeOff,
   endPeriod,
-  getSession,
-  getWeeks,
   listActivePeriods,
-  listSessions,
   moveSession,
   resolveInjury,
   updateProfile,
 } from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import {
+  createTestContext,
+  getTestSession,
+  getTestWeeks,
+  listTestSessions,
+} from '../support/fixtures.js';
 import {
   addInjuries,
   createFixedState,
@@ -43,19 +45,19 @@ const TIME_OFF_INPUT = { adjustmentId: TIME_OFF_STATE.adjustments[0].id };
 const CLOSED_POOL_STATE = addOutageDates(FIXED_STATE, 'pool', '2027-03-01', '2027-03-21');
 
 test('time off removes the sessions from startDate to endDate inclusive', () => {
-  const dates = getWeeks(TIME_OFF_STATE)[0].sessions.map(({ date }) => date);
+  const dates = getTestWeeks(TIME_OFF_STATE)[0].sessions.map(({ date }) => date);
   assert.deepEqual(dates, ['2027-03-01', '2027-03-06', '2027-03-07']);
 });
 
 test('a session that time off removed is listed with its reason', () => {
-  const [removedSession] = getWeeks(TIME_OFF_STATE)[0].removedSessions;
+  const [removedSession] = getTestWeeks(TIME_OFF_STATE)[0].removedSessions;
   assert.deepEqual(listReasonTexts(removedSession), ['Time off until 4 March']);
 });
 
 test('backdated time off keeps finished sessions', () => {
   const loggedState = logOnDate(FIXED_STATE, '2027-03-02:run');
   const state = addTimeOffDates(loggedState, '2027-03-01', '2027-03-04');
-  assert.equal(getSession(state, '2027-03-02:run').status, 'done');
+  assert.equal(getTestSession(state, '2027-03-02:run').status, 'done');
 });
 
 // [days off from 1 March, sessionId, expected summary]
@@ -82,7 +84,7 @@ for (const [dayCount, sessionId, expectedSummary] of RAMP_CASES) {
 
 test('after an injury the ramp starts on resolvedDate', () => {
   const state = createResolvedRunInjuryState('moderate', '2027-03-09');
-  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-09:run')), [
+  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-09:run')), [
     '45 min in zones 1–2, was 60: your first week back',
   ]);
 });
@@ -94,14 +96,14 @@ test('the ramp after an injury leaves the other sports unchanged', () => {
 
 test("the ramp after a run injury shortens only a brick's run", () => {
   const state = createResolvedRunInjuryState('severe', '2027-03-09');
-  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-13:bike')), [
+  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-13:bike')), [
     'Run 19 min in zones 1–2, was 25: your first week back',
   ]);
 });
 
 test('after a run injury of more than 14 days the long run lasts 50%, 75% and 100%', () => {
   const state = createResolvedRunInjuryState('moderate', '2027-03-22');
-  const durations = listSessions(state, { fromDate: '2027-03-22', toDate: '2027-04-11' })
+  const durations = listTestSessions(state, { fromDate: '2027-03-22', toDate: '2027-04-11' })
     .filter(({ sport, isLong }) => sport === 'run' && isLong)
     .map(({ durationMin }) => durationMin);
   assert.deepEqual(durations, [50, 75, 100]);
@@ -139,7 +141,7 @@ test('a day off during a ramp does not end it', () => {
 });
 
 test('a closed pool gives dryland that says what it replaces and until when', () => {
-  assert.deepEqual(listReasonTexts(getSession(CLOSED_POOL_STATE, '2027-03-01:swim')), [
+  assert.deepEqual(listReasonTexts(getTestSession(CLOSED_POOL_STATE, '2027-03-01:swim')), [
     'Replaces Threshold 100s: you have no pool',
     '30 min, was 45: no pool until 21 March',
   ]);
@@ -155,7 +157,9 @@ test('no dryland template follows itself during an outage', () => {
     '2027-03-01',
     '2027-03-21',
   );
-  const templateIds = listSessions(state, { toDate: '2027-03-21' }).map((swim) => swim.templateId);
+  const templateIds = listTestSessions(state, { toDate: '2027-03-21' }).map(
+    (swim) => swim.templateId,
+  );
   assert.ok(templateIds.every((templateId, index) => templateId !== templateIds[index - 1]));
 });
 
@@ -170,8 +174,8 @@ test('moving a swim out of an outage leaves the other substitutes unchanged', ()
   const input = { sessionId: '2027-03-08:swim', date: '2027-03-07' };
   const range = { fromDate: '2027-03-09', toDate: '2027-04-04' };
   assert.deepEqual(
-    listSessions(moveSession(state, input, createTestContext()), range),
-    listSessions(state, range),
+    listTestSessions(moveSession(state, input, createTestContext()), range),
+    listTestSessions(state, range),
   );
 });
 
@@ -187,7 +191,7 @@ test('dryland follows the ramp after time off while the pool is still closed', (
 const NO_BIKE_STATE = addOutageDates(FIXED_STATE, 'bike', '2027-03-01', '2027-03-21');
 
 test('a bike outage moves rides to the trainer', () => {
-  const session = getSession(NO_BIKE_STATE, '2027-03-03:bike');
+  const session = getTestSession(NO_BIKE_STATE, '2027-03-03:bike');
   assert.equal(session.title, 'Trainer: Easy ride');
   assert.equal(listReasonTexts(session).at(-1), 'No bike until 21 March');
 });
@@ -208,7 +212,7 @@ test('a finished trainer ride keeps its title when the athlete gets a bike that 
   const loggedState = logOnDate(trainerState, '2027-03-03:bike');
   const context = createTestContext('2027-03-03', '20:00');
   const state = updateProfile(loggedState, { equipment: { bike: true } }, context);
-  assert.equal(getSession(state, '2027-03-03:bike').title, 'Trainer: Easy ride');
+  assert.equal(getTestSession(state, '2027-03-03:bike').title, 'Trainer: Easy ride');
 });
 
 test('endPeriod makes today normal and keeps the days that have passed', () => {
@@ -219,7 +223,7 @@ test('endPeriod makes today normal and keeps the days that have passed', () => {
 
 test('endPeriod deletes a period that starts today', () => {
   const state = endPeriod(TIME_OFF_STATE, TIME_OFF_INPUT, createTestContext('2027-03-02'));
-  assert.deepEqual(getWeeks(state), getWeeks(FIXED_STATE));
+  assert.deepEqual(getTestWeeks(state), getTestWeeks(FIXED_STATE));
 });
 
 test('endPeriod does not lengthen a period that is over', () => {

@@ -5,16 +5,8 @@ import { test } from 'node:test';
 import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
 
-import {
-  addUnplannedLog,
-  deleteLog,
-  getLog,
-  getSession,
-  getWeeks,
-  logSession,
-  updateProfile,
-} from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import { addUnplannedLog, deleteLog, getLog, logSession, updateProfile } from '../../src/index.js';
+import { createTestContext, getTestSession, getTestWeeks } from '../support/fixtures.js';
 import { FIXED_STATE, logOnDate, storeActivities } from './fixedPlan.js';
 
 const RUN_ID = '2027-03-02:run';
@@ -35,7 +27,7 @@ function createImportedState(sessionId, activities) {
 }
 
 function getMetrics(state, sessionId = RUN_ID) {
-  return pick(getSession(state, sessionId).log, METRIC_FIELDS);
+  return pick(getTestSession(state, sessionId).log, METRIC_FIELDS);
 }
 
 const IMPORTED_STATE = createImportedState(RUN_ID, [RUN_ACTIVITY]);
@@ -102,7 +94,7 @@ test('deleteLog deletes the linked activities', () => {
 });
 
 test('without its activity, a log has no duration and counts its planned load', () => {
-  const { log, load } = getSession(createImportedState(RUN_ID, []), RUN_ID);
+  const { log, load } = getTestSession(createImportedState(RUN_ID, []), RUN_ID);
   assert.deepEqual([log.actualDurationSec, log.actualLoad], [null, load]);
 });
 
@@ -136,11 +128,11 @@ for (const [description, fields, expectedLoad] of LOAD_CASES) {
 
 test('half of a session completes half of its planned load', () => {
   const state = logOnDate(FIXED_STATE, RUN_ID, { actualDurationMin: 30 });
-  assert.equal(getWeeks(state)[0].completedLoad, getSession(state, RUN_ID).load / 2);
+  assert.equal(getTestWeeks(state)[0].completedLoad, getTestSession(state, RUN_ID).load / 2);
 });
 
 test('a later threshold does not change the load of a log', () => {
   const loggedState = logOnDate(FIXED_STATE, '2027-03-03:bike', { avgPowerW: 200 });
   const state = updateProfile(loggedState, { ftpW: 250 }, CONTEXT);
-  assert.equal(getSession(state, '2027-03-03:bike').log.actualLoad, 100);
+  assert.equal(getTestSession(state, '2027-03-03:bike').log.actualLoad, 100);
 });

@@ -1,10 +1,15 @@
 // A plan that repeats one known week, so that expected values do not depend on the planner.
 import omit from 'lodash/omit.js';
 
-import { addDays, addInjury, getNotices, getSession, logSession } from '../../src/index.js';
+import { addDays, addInjury, getNotices, logSession } from '../../src/index.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
 import { substituteEquipment } from '../../src/workouts/substitution.js';
-import { createTestContext, createTestState, START_DATE } from '../support/fixtures.js';
+import {
+  createTestContext,
+  createTestState,
+  getTestSession,
+  START_DATE,
+} from '../support/fixtures.js';
 
 // Week 1 runs from Monday 1 March to Sunday 7 March. Friday is the rest day.
 const WEEK_PATTERN = [
@@ -45,7 +50,7 @@ export const FIXED_STATE = createFixedState();
 
 /** Logs a session on its own date, at its planned duration unless fields give another. */
 export function logOnDate(state, sessionId, fields = {}) {
-  const { date, durationMin } = getSession(state, sessionId);
+  const { date, durationMin } = getTestSession(state, sessionId);
   const input = { sessionId, actualDurationMin: durationMin, ...fields };
   return logSession(state, input, createTestContext(date, '18:00'));
 }
@@ -82,7 +87,7 @@ export function flattenSteps(steps) {
 
 /** Returns a session's sport, minutes and intensity, such as "run 60 hard", or "removed". */
 export function summarizeSession(state, sessionId) {
-  const session = getSession(state, sessionId);
+  const session = getTestSession(state, sessionId);
   if (!session) return 'removed';
   return `${session.sport} ${session.durationMin} ${session.hardMin > 0 ? 'hard' : 'easy'}`;
 }

@@ -7,14 +7,12 @@ import {
   addEquipmentOutage,
   addInjury,
   deleteInjury,
-  getSession,
-  getWeeks,
   listActiveInjuries,
   listCurrentInjuries,
   reopenInjury,
   resolveInjury,
 } from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import { createTestContext, getTestSession, getTestWeeks } from '../support/fixtures.js';
 import {
   addInjuries,
   createFixedState,
@@ -31,7 +29,7 @@ const NO_RIDING = { bike: false, trainer: false, gym: false };
 
 function summarizeBrickLeg(state, sport) {
   const steps = flattenSteps(
-    getSession(state, BRICK_ID).steps.filter((step) => step.sport === sport),
+    getTestSession(state, BRICK_ID).steps.filter((step) => step.sport === sport),
   );
   const isEasy = steps.every((step) => step.targetZone <= 2);
   return `${sumBy(steps, 'durationSec') / 60} ${isEasy ? 'easy' : 'hard'}`;
@@ -145,21 +143,21 @@ test('a replacement respects an equipment outage', () => {
 
 test('a shorter replacement shows its shortfall', () => {
   const state = addInjuries(createFixedState({ equipment: NO_RIDING }), { run: 'moderate' });
-  assert.deepEqual(listReasonTexts(getSession(state, LONG_RUN_ID)), [
+  assert.deepEqual(listReasonTexts(getTestSession(state, LONG_RUN_ID)), [
     'Replaces Long run because of your run niggle, 10 min short of the planned 100',
   ]);
 });
 
 test('a session that a severe injury removed suggests a clinician', () => {
-  const [week] = getWeeks(addInjuries(FIXED_STATE, { run: 'severe' }));
+  const [week] = getTestWeeks(addInjuries(FIXED_STATE, { run: 'severe' }));
   assert.deepEqual(listReasonTexts(week.removedSessions[0]), [
     'Removed because of your run niggle: please see a clinician',
   ]);
 });
 
 test('strength leaves out exercises that load the injured sport', () => {
-  const session = getSession(addInjuries(FIXED_STATE, { run: 'mild' }), '2027-03-03:strength');
-  assert.notDeepEqual(session.steps, getSession(FIXED_STATE, session.id).steps);
+  const session = getTestSession(addInjuries(FIXED_STATE, { run: 'mild' }), '2027-03-03:strength');
+  assert.notDeepEqual(session.steps, getTestSession(FIXED_STATE, session.id).steps);
   assert.deepEqual(listReasonTexts(session), ['Leaves out exercises that load your run niggle']);
 });
 
@@ -190,7 +188,7 @@ test('listCurrentInjuries lists a resolved injury on its resolvedDate only', () 
 
 test('reopenInjury undoes resolveInjury', () => {
   const state = reopenInjury(RESOLVED_STATE, INJURY_INPUT, SUNDAY_CONTEXT);
-  assert.deepEqual(getWeeks(state), getWeeks(INJURED_STATE));
+  assert.deepEqual(getTestWeeks(state), getTestWeeks(INJURED_STATE));
 });
 
 test('resolving an injury again keeps its first resolvedDate', () => {

@@ -6,14 +6,17 @@ import pick from 'lodash/pick.js';
 import {
   addUnplannedLog,
   getLog,
-  getSession,
-  getWeeks,
   logSession,
   moveSession,
   skipSession,
   updateLog,
 } from '../../src/index.js';
-import { createTestContext, createTestState } from '../support/fixtures.js';
+import {
+  createTestContext,
+  createTestState,
+  getTestSession,
+  getTestWeeks,
+} from '../support/fixtures.js';
 import { createFixedState, FIXED_STATE, logOnDate } from './fixedPlan.js';
 
 const RUN_ID = '2027-03-02:run';
@@ -31,7 +34,7 @@ const UNPLANNED_STATE = addUnplannedLog(FIXED_STATE, UNPLANNED_INPUT, CONTEXT);
 const UNPLANNED_LOG_ID = UNPLANNED_STATE.logs[0].id;
 
 test('a logged session is done, and keeps its planned and its actual duration', () => {
-  const { status, durationMin, log } = getSession(LOGGED_STATE, RUN_ID);
+  const { status, durationMin, log } = getTestSession(LOGGED_STATE, RUN_ID);
   assert.deepEqual([status, durationMin, log.actualDurationMin], ['done', 60, 52]);
 });
 
@@ -60,7 +63,7 @@ test('the duration of a log with no activity cannot be cleared', () => {
 
 test('a skipped session can still be logged', () => {
   const state = logOnDate(skipSession(FIXED_STATE, { sessionId: RUN_ID }, CONTEXT), RUN_ID);
-  assert.equal(getSession(state, RUN_ID).status, 'done');
+  assert.equal(getTestSession(state, RUN_ID).status, 'done');
 });
 
 test("tomorrow's session cannot be logged", () => {
@@ -103,7 +106,7 @@ for (const [sessionId, distanceM] of IMPOSSIBLE_DISTANCES) {
 }
 
 test('an unplanned log is listed in its week', () => {
-  const [week] = getWeeks(UNPLANNED_STATE);
+  const [week] = getTestWeeks(UNPLANNED_STATE);
   assert.deepEqual(week.unplannedLogs, [getLog(UNPLANNED_STATE, UNPLANNED_LOG_ID)]);
 });
 
@@ -139,12 +142,12 @@ test("updateLog refuses another date for a session's log", () => {
 
 test('a finished session stays as it was when the baseline no longer has it', () => {
   const state = { ...LOGGED_STATE, plan: createFixedState({ weekPattern: [] }).plan };
-  assert.deepEqual(getWeeks(state)[0].sessions, [getSession(LOGGED_STATE, RUN_ID)]);
+  assert.deepEqual(getTestWeeks(state)[0].sessions, [getTestSession(LOGGED_STATE, RUN_ID)]);
 });
 
 test("a log from before the start of another phone's plan is shown in week 1", () => {
   const state = { ...LOGGED_STATE, plan: createTestState({ today: '2027-04-05' }).plan };
-  assert.deepEqual(getWeeks(state)[0].sessions[0].log, getLog(LOGGED_STATE, RUN_LOG_ID));
+  assert.deepEqual(getTestWeeks(state)[0].sessions[0].log, getLog(LOGGED_STATE, RUN_LOG_ID));
 });
 
 test('a session that one phone logged and another moved is shown once, where it was logged', () => {
@@ -153,5 +156,5 @@ test('a session that one phone logged and another moved is shown once, where it 
     { sessionId: RUN_ID, date: '2027-03-08' },
     CONTEXT,
   );
-  assert.deepEqual(getWeeks({ ...LOGGED_STATE, adjustments }), getWeeks(LOGGED_STATE));
+  assert.deepEqual(getTestWeeks({ ...LOGGED_STATE, adjustments }), getTestWeeks(LOGGED_STATE));
 });

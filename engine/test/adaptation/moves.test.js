@@ -3,16 +3,18 @@ import { test } from 'node:test';
 
 import {
   addTimeOff,
-  getSession,
-  getWeeks,
   listMoveDates,
-  listSessions,
   moveSession,
   skipSession,
   undoAdjustment,
   updateProfile,
 } from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import {
+  createTestContext,
+  getTestSession,
+  getTestWeeks,
+  listTestSessions,
+} from '../support/fixtures.js';
 import { FIXED_STATE, listReasonTexts, logOnDate } from './fixedPlan.js';
 
 const RUN_ID = '2027-03-02:run';
@@ -23,22 +25,22 @@ function moveRun(state, date, context = TUESDAY_CONTEXT) {
 }
 
 function undoMove(state, sessionId) {
-  const [{ adjustmentId }] = getSession(state, sessionId).reasons;
+  const [{ adjustmentId }] = getTestSession(state, sessionId).reasons;
   return undoAdjustment(state, { adjustmentId }, TUESDAY_CONTEXT);
 }
 
 function listSessionIds(state, date) {
-  return listSessions(state, { fromDate: date, toDate: date }).map(({ id }) => id);
+  return listTestSessions(state, { fromDate: date, toDate: date }).map(({ id }) => id);
 }
 
 test('a moved session keeps its id and says where it came from', () => {
-  const session = getSession(moveRun(FIXED_STATE, '2027-03-06'), RUN_ID);
+  const session = getTestSession(moveRun(FIXED_STATE, '2027-03-06'), RUN_ID);
   assert.equal(session.date, '2027-03-06');
   assert.deepEqual(listReasonTexts(session), ['Moved from Tuesday 2 March']);
 });
 
 test('a session that moves to the next week belongs to that week only', () => {
-  const weeks = getWeeks(moveRun(FIXED_STATE, '2027-03-08'), { toDate: '2027-03-08' });
+  const weeks = getTestWeeks(moveRun(FIXED_STATE, '2027-03-08'), { toDate: '2027-03-08' });
   assert.deepEqual(
     weeks.map((week) => week.sessions.length),
     [7, 9],
@@ -51,24 +53,24 @@ test('the later of two moves wins, even at the same instant and with a lower id'
     createId: () => 'z',
   });
   const state = moveRun(firstState, '2027-03-08', { ...TUESDAY_CONTEXT, createId: () => 'a' });
-  assert.equal(getSession(state, RUN_ID).date, '2027-03-08');
+  assert.equal(getTestSession(state, RUN_ID).date, '2027-03-08');
 });
 
 test('the later of two moves wins when context.now has no milliseconds', () => {
   const context = { ...TUESDAY_CONTEXT, now: '2027-03-02T08:00:00Z' };
   const firstState = moveRun(FIXED_STATE, '2027-03-06', { ...context, createId: () => 'z' });
   const state = moveRun(firstState, '2027-03-08', { ...context, createId: () => 'a' });
-  assert.equal(getSession(state, RUN_ID).date, '2027-03-08');
+  assert.equal(getTestSession(state, RUN_ID).date, '2027-03-08');
 });
 
 test('undoing the later of two moves returns to the earlier one', () => {
   const state = undoMove(moveRun(moveRun(FIXED_STATE, '2027-03-06'), '2027-03-08'), RUN_ID);
-  assert.equal(getSession(state, RUN_ID).date, '2027-03-06');
+  assert.equal(getTestSession(state, RUN_ID).date, '2027-03-06');
 });
 
 test('moving back to the planned date restores the plan', () => {
   const state = moveRun(moveRun(FIXED_STATE, '2027-03-06'), '2027-03-02');
-  assert.deepEqual(getWeeks(state), getWeeks(FIXED_STATE));
+  assert.deepEqual(getTestWeeks(state), getTestWeeks(FIXED_STATE));
 });
 
 test('moving to the current date returns the same state', () => {
@@ -88,7 +90,7 @@ test('moving to a day with two sessions swaps with the one of similar length', (
 
 test('undoing either half of a swap restores both sessions', () => {
   const state = undoMove(moveRun(FIXED_STATE, '2027-03-03'), '2027-03-03:bike');
-  assert.deepEqual(getWeeks(state), getWeeks(FIXED_STATE));
+  assert.deepEqual(getTestWeeks(state), getTestWeeks(FIXED_STATE));
 });
 
 test('two moves of one group to a full day exchange the whole days', () => {
@@ -148,14 +150,14 @@ test('a move from another phone to what has become the rest day is ignored', () 
   const movedState = moveRun(FIXED_STATE, '2027-03-07');
   const editedState = updateProfile(FIXED_STATE, { restDay: 0 }, createTestContext('2027-03-03'));
   const state = { ...editedState, adjustments: movedState.adjustments };
-  assert.equal(getSession(state, RUN_ID).date, '2027-03-02');
+  assert.equal(getTestSession(state, RUN_ID).date, '2027-03-02');
 });
 
 test('a swim that moves to a day with no pool becomes dryland', () => {
   const noPoolState = updateProfile(FIXED_STATE, { equipment: { pool: false } }, TUESDAY_CONTEXT);
   const input = { sessionId: '2027-03-01:swim', date: '2027-03-06' };
   const state = moveSession(noPoolState, input, TUESDAY_CONTEXT);
-  assert.equal(getSession(state, input.sessionId).sport, 'dryland');
+  assert.equal(getTestSession(state, input.sessionId).sport, 'dryland');
 });
 
 test('listMoveDates lists each valid date with the session that would swap', () => {

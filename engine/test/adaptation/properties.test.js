@@ -15,10 +15,8 @@ import {
   deleteInjury,
   deleteLog,
   getWeekday,
-  getWeeks,
   getNotices,
   getThresholds,
-  listSessions,
   RECORD_SCHEMAS,
   undoAdjustment,
 } from '../../src/index.js';
@@ -26,6 +24,7 @@ import { getSchedulePeriod } from '../../src/schedule/lookup.js';
 import { listPeriodAdjustments, listRecords } from '../../src/records.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
 import { PROPERTY_SEED } from '../support/arbitraries.js';
+import { getTestWeeks, listTestSessions } from '../support/fixtures.js';
 import { flattenSteps } from './fixedPlan.js';
 import {
   createScenario,
@@ -50,11 +49,11 @@ function testProperty(name, assertProperty, arbitraries = []) {
 }
 
 function listUnloggedSessions(state, range) {
-  return listSessions(state, range).filter(({ status }) => status !== 'done');
+  return listTestSessions(state, range).filter(({ status }) => status !== 'done');
 }
 
 function getView({ state, context }) {
-  return [getWeeks(state), getThresholds(state), getNotices(state, context)];
+  return [getTestWeeks(state), getThresholds(state), getNotices(state, context)];
 }
 
 testProperty('no unlogged session falls on the rest day or on race day', ({ state }) => {
@@ -91,14 +90,14 @@ testProperty('no session needs equipment during its outage', ({ state }) => {
 });
 
 testProperty('steps sum to the duration, which is at least ten minutes', ({ state }) => {
-  for (const { id, steps, durationMin } of listSessions(state)) {
+  for (const { id, steps, durationMin } of listTestSessions(state)) {
     assert.equal(sumBy(flattenSteps(steps), 'durationSec'), durationMin * 60, id);
     assert.ok(durationMin >= 10, id);
   }
 });
 
 testProperty('a week is 80% easy, or has no hard session left to change', ({ state }) => {
-  for (const week of getWeeks(state)) {
+  for (const week of getTestWeeks(state)) {
     const sessions = week.sessions.filter(({ status }) => status !== 'skipped');
     const isEasy = 5 * sumBy(sessions, 'hardMin') <= sumBy(sessions, 'durationMin') + 1e-9;
     assert.ok(isEasy || sessions.every(({ log, hardMin }) => log || hardMin === 0), week.startDate);
@@ -107,7 +106,7 @@ testProperty('a week is 80% easy, or has no hard session left to change', ({ sta
 
 testProperty('a session that differs from the baseline has a reason of its own', ({ state }) => {
   const baselineState = { ...state, logs: [], injuries: [], adjustments: [] };
-  const baselineSessions = keyBy(listSessions(baselineState), 'id');
+  const baselineSessions = keyBy(listTestSessions(baselineState), 'id');
   // A swim's steps follow the last swim test, whose reason is shown for a week only.
   const getContent = (session) =>
     pick(
@@ -125,7 +124,7 @@ testProperty('a session that differs from the baseline has a reason of its own',
 });
 
 testProperty('each baseline session is listed once, as a session or as removed', ({ state }) => {
-  const ids = getWeeks(state)
+  const ids = getTestWeeks(state)
     .flatMap((week) => [...week.sessions, ...week.removedSessions])
     .map(({ id }) => id);
   const baselineIds = state.plan.weeks.flatMap((week) => week.sessions).map(({ id }) => id);
@@ -134,7 +133,7 @@ testProperty('each baseline session is listed once, as a session or as removed',
 });
 
 testProperty('each log is shown once', ({ state }) => {
-  const shownLogs = getWeeks(state).flatMap((week) => [
+  const shownLogs = getTestWeeks(state).flatMap((week) => [
     ...week.sessions.flatMap(({ log }) => log ?? []),
     ...week.unplannedLogs,
   ]);
@@ -145,10 +144,10 @@ testProperty('each log is shown once', ({ state }) => {
 testProperty(
   'a finished session never changes',
   (scenario, laterSteps) => {
-    const laterSessions = keyBy(listSessions(laterSteps.reduce(runStep, scenario).state), 'id');
+    const laterSessions = keyBy(listTestSessions(laterSteps.reduce(runStep, scenario).state), 'id');
     // The log can be edited, and a race edit can change which days of its week are lead-in days.
     const getContent = (session) => omit(session, 'log', 'isLeadIn');
-    for (const session of listSessions(scenario.state).filter(({ log }) => log)) {
+    for (const session of listTestSessions(scenario.state).filter(({ log }) => log)) {
       assert.deepEqual(getContent(laterSessions[session.id]), getContent(session));
     }
   },
@@ -158,9 +157,11 @@ testProperty(
 testProperty(
   'a session is finished exactly as it was shown',
   (scenario, step) => {
-    const shownSessions = keyBy(listSessions(scenario.state), 'id');
+    const shownSessions = keyBy(listTestSessions(scenario.state), 'id');
     const getContent = (session) => pick(session, 'date', 'sport', 'title', 'zone', 'steps');
-    for (const session of listSessions(runStep(scenario, step).state).filter(({ log }) => log)) {
+    for (const session of listTestSessions(runStep(scenario, step).state).filter(
+      ({ log }) => log,
+    )) {
       assert.deepEqual(getContent(session), getContent(shownSessions[session.id]));
     }
   },
@@ -205,11 +206,11 @@ testProperty(
 );
 
 testProperty('a range query returns the same weeks as the full query', ({ state }) => {
-  const weeks = getWeeks(state);
+  const weeks = getTestWeeks(state);
   for (const [index, week] of weeks.entries()) {
     const expectedWeeks = weeks.slice(index, index + 1 + (index % 2));
     const range = { fromDate: week.endDate, toDate: expectedWeeks.at(-1).endDate };
-    assert.deepEqual(getWeeks(state, range), expectedWeeks);
+    assert.deepEqual(getTestWeeks(state, range), expectedWeeks);
   }
 });
 

@@ -1,14 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  addUnplannedLog,
-  easeSession,
-  getSession,
-  listSessions,
-  logSession,
-} from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import { addUnplannedLog, easeSession, logSession } from '../../src/index.js';
+import { createTestContext, getTestSession, listTestSessions } from '../support/fixtures.js';
 import {
   addInjuries,
   createFixedState,
@@ -20,7 +14,7 @@ import {
 const ROUGH_MONDAY_STATE = logOnDate(FIXED_STATE, '2027-03-01:swim', { rough: true });
 
 function listEasedDates(state) {
-  const sessions = listSessions(state).filter(({ status }) => status === 'eased');
+  const sessions = listTestSessions(state).filter(({ status }) => status === 'eased');
   return [...new Set(sessions.map(({ date }) => date))];
 }
 
@@ -33,19 +27,19 @@ test('a rough session eases the next three days only', () => {
 });
 
 test('an eased session lasts 75% and says why', () => {
-  const session = getSession(ROUGH_MONDAY_STATE, '2027-03-02:run');
+  const session = getTestSession(ROUGH_MONDAY_STATE, '2027-03-02:run');
   assert.equal(session.durationMin, 45);
   assert.deepEqual(listReasonTexts(session), ['45 min, was 60: Monday was rough']);
 });
 
 test('the load of an eased session is about 75%', () => {
-  const { load } = getSession(ROUGH_MONDAY_STATE, '2027-03-03:bike');
-  assert.ok(Math.abs(load / getSession(FIXED_STATE, '2027-03-03:bike').load - 0.75) < 0.03);
+  const { load } = getTestSession(ROUGH_MONDAY_STATE, '2027-03-03:bike');
+  assert.ok(Math.abs(load / getTestSession(FIXED_STATE, '2027-03-03:bike').load - 0.75) < 0.03);
 });
 
 test('a rough Sunday eases the start of the next week', () => {
   const state = logOnDate(FIXED_STATE, '2027-03-07:run', { rough: true });
-  assert.equal(getSession(state, '2027-03-08:swim').durationMin, 34);
+  assert.equal(getTestSession(state, '2027-03-08:swim').durationMin, 34);
 });
 
 test('the three days count from the session, not from the day on which it is logged', () => {
@@ -57,7 +51,7 @@ test('the three days count from the session, not from the day on which it is log
 test('overlapping rough periods stay at 75%', () => {
   const state = logOnDate(ROUGH_MONDAY_STATE, '2027-03-02:run', { rough: true });
   const expectedTexts = ['45 min, was 60: Tuesday was rough'];
-  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-03:bike')), expectedTexts);
+  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-03:bike')), expectedTexts);
 });
 
 test('a rough unplanned log eases the next days', () => {
@@ -72,7 +66,7 @@ test('clearing rough restores the next days', () => {
 
 test('different causes multiply, each with its reason', () => {
   const state = addInjuries(ROUGH_MONDAY_STATE, { run: 'mild' });
-  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-02:run')), [
+  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-02:run')), [
     '42 min in zones 1–2, was 60: your run niggle',
     '32 min, was 42: Monday was rough',
   ]);
@@ -82,14 +76,14 @@ test('causes multiply down to ten minutes and no further', () => {
   const weekPattern = [{ dayIndex: 1, sport: 'run', templateId: 'run-easy', durationMin: 15 }];
   const injuredState = addInjuries(createFixedState({ weekPattern }), { run: 'mild' });
   const state = easeSession(injuredState, { sessionId: '2027-03-02:run' }, createTestContext());
-  assert.equal(getSession(state, '2027-03-02:run').durationMin, 10);
+  assert.equal(getTestSession(state, '2027-03-02:run').durationMin, 10);
 });
 
 test('a threshold test after a rough day becomes an easy session', () => {
   const weekPattern = [{ dayIndex: 1, sport: 'bike', templateId: 'bike-test', durationMin: 80 }];
   const fields = { date: '2027-03-01', actualDurationMin: 20, rough: true };
   const state = addRide(createFixedState({ weekPattern }), fields);
-  const { hardMin, testSport } = getSession(state, '2027-03-02:bike');
+  const { hardMin, testSport } = getTestSession(state, '2027-03-02:bike');
   assert.deepEqual({ hardMin, testSport }, { hardMin: 0, testSport: undefined });
 });
 
@@ -111,7 +105,7 @@ test('a long day that is 40 points but under 50% above its plan eases nothing', 
 
 test('a session of twice its planned length eases the next day, with its reason', () => {
   const state = logOnDate(FIXED_STATE, '2027-03-02:run', { actualDurationMin: 120 });
-  assert.deepEqual(listReasonTexts(getSession(state, '2027-03-03:bike')), [
+  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-03:bike')), [
     '45 min, was 60: you did much more than planned on Tuesday',
   ]);
 });
@@ -123,5 +117,5 @@ test('training in the place of an unlogged session eases nothing', () => {
 
 test('a day that was both rough and far above its plan eases once', () => {
   const state = logOnDate(FIXED_STATE, '2027-03-02:run', { actualDurationMin: 120, rough: true });
-  assert.equal(getSession(state, '2027-03-03:bike').durationMin, 45);
+  assert.equal(getTestSession(state, '2027-03-03:bike').durationMin, 45);
 });

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import * as engine from '../../src/index.js';
 import { listRecords } from '../../src/records.js';
 import { createStateFromInput, planInputArbitrary } from '../support/arbitraries.js';
-import { createTestContext } from '../support/fixtures.js';
+import { createTestContext, listTestSessions } from '../support/fixtures.js';
 
 const { addDays, CommandError, EQUIPMENT_NAMES, INJURY_SEVERITIES, TRIATHLON_SPORTS } = engine;
 
@@ -20,7 +20,7 @@ function selectItem(items, selector) {
 
 function selectSession(state, { today, selector }, [fromOffset, toOffset]) {
   const range = { fromDate: addDays(today, fromOffset), toDate: addDays(today, toOffset) };
-  return selectItem(engine.listSessions(state, range), selector);
+  return selectItem(listTestSessions(state, range), selector);
 }
 
 function selectRecordId(state, collectionName, { selector }) {

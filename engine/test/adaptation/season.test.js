@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import uniq from 'lodash/uniq.js';
 
-import { addDays, getNotices, getToday, getWeeks, listSessions } from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import { addDays, getNotices, getToday } from '../../src/index.js';
+import { createTestContext, getTestWeeks, listTestSessions } from '../support/fixtures.js';
 import {
   CALF_RESOLVED_DATE,
   CLOSED_POOL,
@@ -21,15 +21,15 @@ const FINAL_STATE = STATES_BY_DATE[MOVED_RACE_DATE];
 const BASELINE_STATE = { ...FINAL_STATE, logs: [], injuries: [], adjustments: [] };
 
 function listDurations(state, range, factor = 1) {
-  return listSessions(state, range).map(({ durationMin }) => Math.round(factor * durationMin));
+  return listTestSessions(state, range).map(({ durationMin }) => Math.round(factor * durationMin));
 }
 
 function listSports(range) {
-  return uniq(listSessions(FINAL_STATE, range).map(({ sport }) => sport)).sort();
+  return uniq(listTestSessions(FINAL_STATE, range).map(({ sport }) => sport)).sort();
 }
 
 function listRunDurations(state, range) {
-  const runs = listSessions(state, range).filter(({ sport }) => sport === 'run');
+  const runs = listTestSessions(state, range).filter(({ sport }) => sport === 'run');
   return runs.map(({ durationMin }) => durationMin);
 }
 
@@ -55,7 +55,7 @@ test('dryland takes the place of swimming while the pool is closed', () => {
 
 test('the week after the flu is 75% of its plan, with nothing hard and nothing made up', () => {
   const range = { fromDate: addDays(FLU.toDate, 1), toDate: addDays(FLU.toDate, 7) };
-  const sessions = listSessions(FINAL_STATE, { ...range, fromDate: FLU.fromDate });
+  const sessions = listTestSessions(FINAL_STATE, { ...range, fromDate: FLU.fromDate });
   assert.deepEqual(
     sessions.map(({ durationMin, hardMin }) => [durationMin, hardMin]),
     listDurations(BASELINE_STATE, range, 0.75).map((durationMin) => [durationMin, 0]),
@@ -90,9 +90,9 @@ test('moving the race turns week 19 of 24 into week 19 of 27', () => {
 });
 
 test('each week still reads as it did on its last day', () => {
-  for (const week of getWeeks(FINAL_STATE)) {
+  for (const week of getTestWeeks(FINAL_STATE)) {
     const range = { fromDate: week.startDate, toDate: week.endDate };
-    assert.deepEqual(getWeeks(STATES_BY_DATE[week.endDate], range), [week]);
+    assert.deepEqual(getTestWeeks(STATES_BY_DATE[week.endDate], range), [week]);
   }
 });
 

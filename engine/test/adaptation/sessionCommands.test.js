@@ -3,15 +3,13 @@ import { test } from 'node:test';
 
 import {
   easeSession,
-  getSession,
-  getWeeks,
   hardenSession,
   shortenSession,
   skipSession,
   swimInOpenWater,
   undoAdjustment,
 } from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import { createTestContext, getTestSession, getTestWeeks } from '../support/fixtures.js';
 import {
   addInjuries,
   createFixedState,
@@ -37,13 +35,13 @@ function skipSessions(state, sessionIds) {
 }
 
 test('skipSession marks the session skipped', () => {
-  assert.equal(getSession(skipSessions(FIXED_STATE, [RUN_ID]), RUN_ID).status, 'skipped');
+  assert.equal(getTestSession(skipSessions(FIXED_STATE, [RUN_ID]), RUN_ID).status, 'skipped');
 });
 
 test('easeSession gives 75% of the duration in zones 1–2, with status eased', () => {
   const state = runCommand(easeSession, FIXED_STATE, RUN_ID);
   assert.equal(summarizeSession(state, RUN_ID), 'run 45 easy');
-  assert.equal(getSession(state, RUN_ID).status, 'eased');
+  assert.equal(getTestSession(state, RUN_ID).status, 'eased');
 });
 
 test('shortenSession gives 75% of the duration and keeps the hard work', () => {
@@ -82,7 +80,7 @@ test('a session that two phones made easier is eased once', () => {
 });
 
 test('one undo restores a session that two phones made easier', () => {
-  const [{ adjustmentId }] = getSession(EASED_ON_TWO_PHONES_STATE, RUN_ID).reasons;
+  const [{ adjustmentId }] = getTestSession(EASED_ON_TWO_PHONES_STATE, RUN_ID).reasons;
   const state = undoAdjustment(EASED_ON_TWO_PHONES_STATE, { adjustmentId }, createTestContext());
   assert.equal(summarizeSession(state, RUN_ID), 'run 60 hard');
 });
@@ -90,7 +88,7 @@ test('one undo restores a session that two phones made easier', () => {
 test('swimInOpenWater turns dryland into a swim', () => {
   const noPoolState = createFixedState({ equipment: { pool: false } });
   assert.equal(
-    getSession(runCommand(swimInOpenWater, noPoolState, SWIM_ID), SWIM_ID).sport,
+    getTestSession(runCommand(swimInOpenWater, noPoolState, SWIM_ID), SWIM_ID).sport,
     'swim',
   );
 });
@@ -105,19 +103,20 @@ test('swimInOpenWater is refused without open water', () => {
 const HARDER_STATE = runCommand(hardenSession, FIXED_STATE, EASY_RIDE_ID);
 
 test('hardenSession turns ten easy minutes into hard ones', () => {
-  const { durationMin, hardMin } = getSession(HARDER_STATE, EASY_RIDE_ID);
+  const { durationMin, hardMin } = getTestSession(HARDER_STATE, EASY_RIDE_ID);
   assert.deepEqual({ durationMin, hardMin }, { durationMin: 60, hardMin: 10 });
 });
 
 test("hardenSession keeps the week's load, to within five easy minutes", () => {
-  const change = getWeeks(HARDER_STATE)[0].plannedLoad - getWeeks(FIXED_STATE)[0].plannedLoad;
+  const change =
+    getTestWeeks(HARDER_STATE)[0].plannedLoad - getTestWeeks(FIXED_STATE)[0].plannedLoad;
   assert.ok(change <= 0 && change > -4.1, `plannedLoad changed by ${change}`);
 });
 
 // Ten minutes from zone 2 to zone 3 add 3.9 points, and five minutes in zone 2 are 4.1.
 test('hardenSession trims the longest easy session that is not a long one, and says why', () => {
   const state = runCommand(hardenSession, FIXED_STATE, RUN_ID);
-  assert.deepEqual(listReasonTexts(getSession(state, EASY_RIDE_ID)), [
+  assert.deepEqual(listReasonTexts(getTestSession(state, EASY_RIDE_ID)), [
     '55 min, was 60: this offsets the harder work you asked for',
   ]);
 });
@@ -133,7 +132,7 @@ test("hardenSession trims the session itself on the week's last day", () => {
 });
 
 test('an injury puts harder work on hold, and says so', () => {
-  const session = getSession(addInjuries(HARDER_STATE, { bike: 'moderate' }), EASY_RIDE_ID);
+  const session = getTestSession(addInjuries(HARDER_STATE, { bike: 'moderate' }), EASY_RIDE_ID);
   assert.equal(session.hardMin, 0);
   assert.equal(listReasonTexts(session).at(-1), 'The harder work you asked for is on hold');
 });
@@ -172,7 +171,7 @@ test('a week under 80% easy makes only its latest hard session easy', () => {
 });
 
 test('a session that the 80% rule changed says why', () => {
-  const session = getSession(skipSessions(FIXED_STATE, HARD_WEEK_SKIP_IDS), HARD_RIDE_ID);
+  const session = getTestSession(skipSessions(FIXED_STATE, HARD_WEEK_SKIP_IDS), HARD_RIDE_ID);
   assert.deepEqual(listReasonTexts(session), [
     'Zones 1–2 instead: this keeps 80% of your week easy',
   ]);
@@ -186,5 +185,8 @@ test('the 80% rule passes over a finished session', () => {
 
 test('the 80% rule changes a session that the athlete made harder last', () => {
   const harderState = runCommand(hardenSession, FIXED_STATE, HARD_RIDE_ID);
-  assert.equal(getSession(skipSessions(harderState, HARD_WEEK_SKIP_IDS), HARD_RIDE_ID).hardMin, 22);
+  assert.equal(
+    getTestSession(skipSessions(harderState, HARD_WEEK_SKIP_IDS), HARD_RIDE_ID).hardMin,
+    22,
+  );
 });

@@ -1,16 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  addDays,
-  deleteLog,
-  getSession,
-  getThresholds,
-  listSessions,
-  updateLog,
-  updateProfile,
-} from '../../src/index.js';
-import { createTestContext } from '../support/fixtures.js';
+import { addDays, deleteLog, getThresholds, updateLog, updateProfile } from '../../src/index.js';
+import { createTestContext, getTestSession, listTestSessions } from '../support/fixtures.js';
 import {
   createFixedState,
   FIXED_STATE,
@@ -121,7 +113,7 @@ for (const sessionId of ['2027-03-02:run', '2027-03-03:strength']) {
 const SWIM_TEST_STATE = logOnDate(FIXED_STATE, '2027-03-08:swim', SWIM_TEST);
 
 test('a faster swim test lengthens later swims', () => {
-  const getDistanceM = (state) => getSession(state, '2027-03-11:swim').distanceM;
+  const getDistanceM = (state) => getTestSession(state, '2027-03-11:swim').distanceM;
   assert.ok(getDistanceM(SWIM_TEST_STATE) > getDistanceM(FIXED_STATE));
 });
 
@@ -132,11 +124,11 @@ test('a slower swim test leaves time for the whole of the next test', () => {
   ];
   const testResult = { swim400Sec: 700, swim200Sec: 340 };
   const state = logOnDate(createFixedState({ weekPattern }), '2027-03-01:swim', { testResult });
-  assert.equal(getSession(state, '2027-03-08:swim').testSport, 'swim');
+  assert.equal(getTestSession(state, '2027-03-08:swim').testSport, 'swim');
 });
 
 test('a swim test is a reason for the swims of the next seven days only', () => {
-  const swims = listSessions(SWIM_TEST_STATE).filter(
+  const swims = listTestSessions(SWIM_TEST_STATE).filter(
     ({ reasons }) => reasons[0]?.code === 'swimTest',
   );
   assert.deepEqual(
@@ -147,13 +139,16 @@ test('a swim test is a reason for the swims of the next seven days only', () => 
 
 test('a swim test leaves earlier swims alone', () => {
   const sessionId = '2027-03-04:swim';
-  assert.deepEqual(getSession(SWIM_TEST_STATE, sessionId), getSession(FIXED_STATE, sessionId));
+  assert.deepEqual(
+    getTestSession(SWIM_TEST_STATE, sessionId),
+    getTestSession(FIXED_STATE, sessionId),
+  );
 });
 
 test('a CSS entered after a swim test sizes the swims from that day', () => {
   const context = createTestContext('2027-03-09');
   const state = updateProfile(SWIM_TEST_STATE, { cssSecPer100m: 130 }, context);
-  const swim = listSessions(state, { fromDate: '2027-03-09' }).find(
+  const swim = listTestSessions(state, { fromDate: '2027-03-09' }).find(
     ({ sport }) => sport === 'swim',
   );
   assert.equal(swim.prescription.swimPaceSec, 130);

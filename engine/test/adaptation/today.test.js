@@ -7,13 +7,16 @@ import {
   extendPlan,
   getToday,
   getUpNext,
-  getWeeks,
-  listSessions,
   skipSession,
   undoReplan,
   updateProfile,
 } from '../../src/index.js';
-import { createTestContext, createTestState } from '../support/fixtures.js';
+import {
+  createTestContext,
+  createTestState,
+  getTestWeeks,
+  listTestSessions,
+} from '../support/fixtures.js';
 import { addInjuries, FIXED_STATE, listNotices, logOnDate } from './fixedPlan.js';
 
 function createTimeOffState(startDate, endDate, state = FIXED_STATE) {
@@ -26,7 +29,7 @@ function listIds(sessions) {
 
 /** Logs a share of each session's minutes, from the start of the plan to toDate. */
 function logShare(state, share, toDate) {
-  return listSessions(state, { toDate }).reduce(
+  return listTestSessions(state, { toDate }).reduce(
     (nextState, { id, durationMin }) =>
       logOnDate(nextState, id, { actualDurationMin: Math.round(share * durationMin) }),
     state,
@@ -84,8 +87,8 @@ test('getUpNext returns the next five sessions after today that are not skipped'
 
 test('listSessions reads a null bound as unlimited', () => {
   assert.deepEqual(
-    listSessions(FIXED_STATE, { fromDate: null, toDate: null }),
-    listSessions(FIXED_STATE),
+    listTestSessions(FIXED_STATE, { fromDate: null, toDate: null }),
+    listTestSessions(FIXED_STATE),
   );
 });
 
@@ -139,7 +142,9 @@ const REPLANNED_STATE = acceptReplan(LOW_VOLUME_STATE, {}, createTestContext('20
 
 test('acceptReplan restarts the next loading week near the offered hours', () => {
   const [{ weeklyHours }] = listNotices(LOW_VOLUME_STATE, 'replanOffered', '2027-03-15');
-  const week = getWeeks(REPLANNED_STATE).find(({ index, phase }) => index > 3 && phase === 'base');
+  const week = getTestWeeks(REPLANNED_STATE).find(
+    ({ index, phase }) => index > 3 && phase === 'base',
+  );
   assert.ok(Math.abs(week.fullWeekDurationMin / 60 - weeklyHours) <= 0.5);
 });
 

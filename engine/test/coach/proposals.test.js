@@ -9,9 +9,7 @@ import {
   createProposal,
   describeProposal,
   easeSession,
-  getSession,
   getWeekdayName,
-  getWeeks,
   proposalSchema,
   shortenSession,
   undoAdjustment,
@@ -21,6 +19,8 @@ import { createFixedState } from '../adaptation/fixedPlan.js';
 import {
   createTestContext,
   createTestState,
+  getTestSession,
+  getTestWeeks,
   listTestSessions,
   START_DATE,
 } from '../support/fixtures.js';
@@ -51,8 +51,8 @@ function listChangedSessionIds(proposal) {
 
 test('createProposal leaves the plan unchanged', () => {
   assert.deepEqual(
-    getWeeks(proposeChange('make today easier').pendingState),
-    getWeeks(initialState),
+    getTestWeeks(proposeChange('make today easier').pendingState),
+    getTestWeeks(initialState),
   );
 });
 
@@ -78,7 +78,7 @@ test('applyProposal gives the same plan as the command of the button', () => {
   const { appliedState } = applyChange('make today easier');
   const sameIdContext = { ...context, createId: () => appliedState.adjustments[0].id };
   const expectedState = easeSession(initialState, { sessionId: todaySession.id }, sameIdContext);
-  assert.deepEqual(getWeeks(appliedState), getWeeks(expectedState));
+  assert.deepEqual(getTestWeeks(appliedState), getTestWeeks(expectedState));
 });
 
 test('a second applyProposal changes nothing', () => {
@@ -108,7 +108,7 @@ function confirmStaleProposal() {
 
 test('a stale proposal applies nothing', () => {
   const { changedState, confirmedState } = confirmStaleProposal();
-  assert.deepEqual(getWeeks(confirmedState), getWeeks(changedState));
+  assert.deepEqual(getTestWeeks(confirmedState), getTestWeeks(changedState));
 });
 
 test('a stale proposal takes the new difference', () => {
@@ -119,7 +119,10 @@ test('a stale proposal takes the new difference', () => {
 
 test('undoProposal restores the plan', () => {
   const { appliedState, input } = applyChange('move today to Wednesday');
-  assert.deepEqual(getWeeks(undoProposal(appliedState, input, context)), getWeeks(initialState));
+  assert.deepEqual(
+    getTestWeeks(undoProposal(appliedState, input, context)),
+    getTestWeeks(initialState),
+  );
 });
 
 test('a proposal whose adjustment is undone has the status undone', () => {
@@ -208,7 +211,7 @@ test('moving a day of two sessions to a full day moves both', () => {
   const date = addDays(START_DATE, 2);
   const { appliedState } = applyChange(`move today to ${getWeekdayName(date)}`, doubledState);
   assert.deepEqual(
-    doubledSessions.map(({ id }) => getSession(appliedState, id).date),
+    doubledSessions.map(({ id }) => getTestSession(appliedState, id).date),
     [date, date],
   );
 });

@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addDays, getRaceDateRange, getWeekPosition, getWeeks } from '../../src/index.js';
-import { createTestContext, createTestState, START_DATE } from '../support/fixtures.js';
+import { addDays, getRaceDateRange, getWeekPosition } from '../../src/index.js';
+import {
+  createTestContext,
+  createTestState,
+  getTestWeeks,
+  START_DATE,
+} from '../support/fixtures.js';
 import { createRace, formatPhases, getPlanDate } from './planQueries.js';
 
 test('a race 112 days away gives 16 weeks, whatever the weekday', () => {
@@ -14,7 +19,7 @@ test('a race 112 days away gives 16 weeks, whatever the weekday', () => {
 });
 
 test('week 1 takes the days that are left over as its lead-in', () => {
-  const [week] = getWeeks(createTestState({ today: '2027-03-03' }));
+  const [week] = getTestWeeks(createTestState({ today: '2027-03-03' }));
   assert.deepEqual(
     [week.startDate, week.fullWeekStartDate, week.endDate],
     ['2027-03-03', '2027-03-08', '2027-03-14'],

@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getSession, getWeeks, moveSession, skipSession, updateProfile } from '../../src/index.js';
+import { moveSession, skipSession, updateProfile } from '../../src/index.js';
 import { listRecords } from '../../src/records.js';
-import { listTestSessions } from '../support/fixtures.js';
+import { getTestSession, getTestWeeks, listTestSessions } from '../support/fixtures.js';
 import { createStartedState, MONDAY, NO_POOL, WEDNESDAY } from './editFixtures.js';
 import { createPlanContext, getPlanDate } from './planQueries.js';
 
@@ -46,7 +46,7 @@ test('a move to what is now the rest day is deleted', () => {
 
 test('a move from a past day to what is now the rest day goes to the day before', () => {
   const state = updateProfile(createMovedState(), { restDay: 0 }, WEDNESDAY);
-  assert.equal(getSession(state, state.adjustments[0].sessionId).date, getPlanDate(6, 5));
+  assert.equal(getTestSession(state, state.adjustments[0].sessionId).date, getPlanDate(6, 5));
 });
 
 test('an edit leaves a session that was moved into a past week unchanged', () => {
@@ -56,8 +56,8 @@ test('an edit leaves a session that was moved into a past week unchanged', () =>
   const movedState = moveSession(state, { sessionId: swim.id, date: sunday.today }, sunday);
   const pastRange = { toDate: sunday.today };
   assert.deepEqual(
-    getWeeks(updateProfile(movedState, NO_POOL, MONDAY), pastRange),
-    getWeeks(movedState, pastRange),
+    getTestWeeks(updateProfile(movedState, NO_POOL, MONDAY), pastRange),
+    getTestWeeks(movedState, pastRange),
   );
 });
 
@@ -66,5 +66,8 @@ test('an equipment edit applies to a session that was moved from a past day to a
   const swim = findNextSwim(state);
   const sunday = createPlanContext(6, 6);
   const movedState = moveSession(state, { sessionId: swim.id, date: sunday.today }, MONDAY);
-  assert.equal(getSession(updateProfile(movedState, NO_POOL, sunday), swim.id).sport, 'dryland');
+  assert.equal(
+    getTestSession(updateProfile(movedState, NO_POOL, sunday), swim.id).sport,
+    'dryland',
+  );
 });

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import memoize from 'lodash/memoize.js';
 
-import { getWeeks } from '../../src/index.js';
 import { PROPERTY_SEED } from '../support/arbitraries.js';
+import { getTestWeeks } from '../support/fixtures.js';
 import { editSequenceArbitrary, playEditSequence } from './editSequences.js';
 import { PERMANENT_RULES } from './rules/permanentRules.js';
 import { TRANSITION_RULES } from './rules/transitionRules.js';
@@ -15,7 +15,7 @@ const RUN_COUNT = 15;
 const playOnce = memoize((sequence) => {
   const transitions = playEditSequence(sequence);
   const { state } = transitions.at(-1);
-  return { transitions, state, weeks: getWeeks(state) };
+  return { transitions, state, weeks: getTestWeeks(state) };
 }, JSON.stringify);
 
 function assertForAllSequences(assertResult) {

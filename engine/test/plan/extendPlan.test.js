@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { extendPlan, getPlanWarnings, getWeekPosition, getWeeks } from '../../src/index.js';
-import { createTestContext, createTestState } from '../support/fixtures.js';
+import { extendPlan, getPlanWarnings, getWeekPosition } from '../../src/index.js';
+import { createTestContext, createTestState, getTestWeeks } from '../support/fixtures.js';
 import {
   createPlanContext,
   createRace,
@@ -33,7 +33,7 @@ test('extendPlan raises the version by one', () => {
 });
 
 test('a fitness plan levels off 2.5 hours above its start', () => {
-  const weeks = getWeeks(extendPlan(createTestState(FITNESS), createPlanContext(60)));
+  const weeks = getTestWeeks(extendPlan(createTestState(FITNESS), createPlanContext(60)));
   assert.equal(Math.max(...weeks.map((week) => week.fullWeekDurationMin)), 8.5 * 60);
 });
 
@@ -54,7 +54,7 @@ test('the three days after a race are empty', () => {
 });
 
 test('the fitness blocks after a race start at currentWeeklyHours', () => {
-  const weeks = getWeeks(extendPlan(createTestState(), createPlanContext(17)));
+  const weeks = getTestWeeks(extendPlan(createTestState(), createPlanContext(17)));
   assert.equal(weeks[17].fullWeekDurationMin, 6 * 60);
 });
 

@@ -3,9 +3,8 @@ import { test } from 'node:test';
 
 import uniqBy from 'lodash/uniqBy.js';
 
-import { getWeeks } from '../../src/index.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
-import { createTestState } from '../support/fixtures.js';
+import { createTestState, getTestWeeks } from '../support/fixtures.js';
 import {
   createRace,
   getPlanDate,
@@ -16,7 +15,7 @@ import {
 } from './planQueries.js';
 
 function listPlanSessions(overrides) {
-  return listSessions(getWeeks(createTestState(overrides)));
+  return listSessions(getTestWeeks(createTestState(overrides)));
 }
 
 function listTests(overrides) {
@@ -45,7 +44,7 @@ for (const [distance, weekCount, minTemplateCount] of [
 }
 
 test('levels rise through 1–3 in base, 4–6 in build and 7–9 in peak', () => {
-  const sessions = listSessions(getWeeks(createTestState()).filter(isLoadingWeek));
+  const sessions = listSessions(getTestWeeks(createTestState()).filter(isLoadingWeek));
   assert.deepEqual(
     listSportSessions(sessions, ['strength']).map(({ prescription }) => prescription.level),
     [1, 1, 1, 2, 2, 3, 4, 4, 5, 6, 7, 9],
@@ -53,7 +52,7 @@ test('levels rise through 1–3 in base, 4–6 in build and 7–9 in peak', () =
 });
 
 test('a recovery week is prescribed at the lightened level', () => {
-  const { sessions } = getWeeks(createTestState())[3];
+  const { sessions } = getTestWeeks(createTestState())[3];
   assert.deepEqual(new Set(sessions.map(({ prescription }) => prescription.level)), new Set([0]));
 });
 
@@ -68,7 +67,7 @@ test('the long ride grows from each block to the next', () => {
 
 test('both peak weeks have a race-pace brick', () => {
   const peakSessions = listSessions(
-    getWeeks(createTestState()).filter(({ phase }) => phase === 'peak'),
+    getTestWeeks(createTestState()).filter(({ phase }) => phase === 'peak'),
   );
   assert.deepEqual(listSportSessions(peakSessions, ['brick']).map(getPurpose), [
     'longRacePace',
@@ -126,7 +125,7 @@ test('a plan without a pool has no swim test', () => {
 for (const currentWeeklyHours of [2, 3]) {
   test(`an athlete on ${currentWeeklyHours} hours starts with beginner swims and runs`, () => {
     const profile = { currentWeeklyHours, sessionsPerWeek: 5 };
-    const [{ sessions }] = getWeeks(createTestState({ race: { distance: 'sprint' }, profile }));
+    const [{ sessions }] = getTestWeeks(createTestState({ race: { distance: 'sprint' }, profile }));
     assert.deepEqual(listSportSessions(sessions, ['swim', 'run']).map(isForBeginners), [
       true,
       true,
@@ -149,7 +148,9 @@ test('a beginner takes the first test after one block', () => {
 
 test('a beginner still has walk breaks in the long runs of the first build weeks', () => {
   const profile = { currentWeeklyHours: 2, sessionsPerWeek: 4, limiter: 'swim' };
-  const { sessions } = getWeeks(createTestState({ race: createRace('sprint', 12), profile }))[5];
+  const { sessions } = getTestWeeks(
+    createTestState({ race: createRace('sprint', 12), profile }),
+  )[5];
   assert.deepEqual(listSportSessions(sessions, ['run']).map(isForBeginners), [true]);
 });
 
@@ -159,7 +160,7 @@ test('a peak week whose brick is too short for race pace gets its hard minutes f
     sessionsPerWeek: 4,
     limiter: 'swim',
   };
-  const { sessions } = getWeeks(createTestState({ race: createRace('half', 7), profile }))[3];
+  const { sessions } = getTestWeeks(createTestState({ race: createRace('half', 7), profile }))[3];
   const hardSessions = sessions.filter(({ hardMin }) => hardMin > 0);
   assert.deepEqual(
     hardSessions.map(({ sport }) => sport),
@@ -168,13 +169,13 @@ test('a peak week whose brick is too short for race pace gets its hard minutes f
 });
 
 test('the two peak weeks of a full have different bricks', () => {
-  const weeks = getWeeks(createTestState({ race: createRace('full', 34) }));
+  const weeks = getTestWeeks(createTestState({ race: createRace('full', 34) }));
   const bricks = listSportSessions(listSessions(weeks.slice(30, 32)), ['brick']);
   assert.equal(uniqBy(bricks, 'title').length, 2);
 });
 
 test('the last peak week of a full stops at a 240-minute brick and a 120-minute run', () => {
-  const { sessions } = getWeeks(createTestState({ race: createRace('full', 34) }))[31];
+  const { sessions } = getTestWeeks(createTestState({ race: createRace('full', 34) }))[31];
   const longSessions = sessions.filter(({ isLong }) => isLong);
   assert.deepEqual(
     longSessions.map(({ durationMin }) => durationMin),

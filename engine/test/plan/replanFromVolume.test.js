@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeeks, updateRace } from '../../src/index.js';
+import { updateRace } from '../../src/index.js';
 import { replanFromVolume } from '../../src/plan/commands/replanFromVolume.js';
-import { createTestState } from '../support/fixtures.js';
+import { createTestState, getTestWeeks } from '../support/fixtures.js';
 import { createPlanContext, createRace } from './planQueries.js';
 
 function replanInWeek(weekIndex, weeklyHours) {
@@ -12,15 +12,15 @@ function replanInWeek(weekIndex, weeklyHours) {
 }
 
 test('replanFromVolume starts next week at weeklyHours', () => {
-  assert.equal(getWeeks(replanInWeek(5, 3.5))[5].fullWeekDurationMin, 210);
+  assert.equal(getTestWeeks(replanInWeek(5, 3.5))[5].fullWeekDurationMin, 210);
 });
 
 test('replanFromVolume starts at 2 hours when less was done', () => {
-  assert.equal(getWeeks(replanInWeek(5, 0))[5].fullWeekDurationMin, 120);
+  assert.equal(getTestWeeks(replanInWeek(5, 0))[5].fullWeekDurationMin, 120);
 });
 
 test('when a recovery week comes next, the loading week after it starts at weeklyHours', () => {
-  assert.equal(getWeeks(replanInWeek(7, 3.5))[8].fullWeekDurationMin, 210);
+  assert.equal(getTestWeeks(replanInWeek(7, 3.5))[8].fullWeekDurationMin, 210);
 });
 
 test('a race edit in the same week keeps the replanned volume', () => {
@@ -29,7 +29,7 @@ test('a race edit in the same week keeps the replanned volume', () => {
     createRace('olympic', 20),
     createPlanContext(5, 3),
   );
-  assert.equal(getWeeks(state)[5].fullWeekDurationMin, 210);
+  assert.equal(getTestWeeks(state)[5].fullWeekDurationMin, 210);
 });
 
 test('replanFromVolume changes nothing in race week', () => {

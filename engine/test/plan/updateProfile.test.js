@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { findFirstChangedDate, getWeekday, getWeeks, updateProfile } from '../../src/index.js';
-import { createTestState, listTestSessions } from '../support/fixtures.js';
+import { findFirstChangedDate, getWeekday, updateProfile } from '../../src/index.js';
+import { createTestState, getTestWeeks, listTestSessions } from '../support/fixtures.js';
 import { createStartedState, MONDAY, NO_POOL, WEDNESDAY } from './editFixtures.js';
 import {
   createPlanContext,
@@ -82,7 +82,9 @@ test('a new rest day does not repeat or lose a long session of the current week'
 
 test('a hard session that a new rest day displaces beside a hard day stays, as an easy one', () => {
   const state = createTestState({ profile: { sessionsPerWeek: 5 } });
-  const { sessions } = getWeeks(updateProfile(state, { restDay: 4 }, createPlanContext(6, 3)))[5];
+  const { sessions } = getTestWeeks(
+    updateProfile(state, { restDay: 4 }, createPlanContext(6, 3)),
+  )[5];
   const shortRides = listSportSessions(sessions, ['bike']).filter(({ isLong }) => !isLong);
   assert.deepEqual(
     shortRides.map(({ hardMin }) => hardMin),
@@ -129,7 +131,9 @@ test('an edit on the first day gives the plan that onboarding would', () => {
 });
 
 test('lower weekly hours restart the volume next week', () => {
-  const weeks = getWeeks(updateProfile(createStartedState(), { currentWeeklyHours: 4 }, WEDNESDAY));
+  const weeks = getTestWeeks(
+    updateProfile(createStartedState(), { currentWeeklyHours: 4 }, WEDNESDAY),
+  );
   assert.equal(weeks[6].fullWeekDurationMin, 4 * 60);
 });
 

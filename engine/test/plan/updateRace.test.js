@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, getWeekPosition, getWeeks, moveSession, updateRace } from '../../src/index.js';
+import { getWeekday, getWeekPosition, moveSession, updateRace } from '../../src/index.js';
 import { listRecords } from '../../src/records.js';
-import { createTestState } from '../support/fixtures.js';
+import { createTestState, getTestWeeks } from '../support/fixtures.js';
 import { createPlanContext, createRace, formatPhases, getPlanDate } from './planQueries.js';
 
 test('moving the race three weeks turns week 14 of 24 into week 14 of 27', () => {
@@ -32,7 +32,7 @@ test('a moved race lays its phases over the whole preparation', () => {
 });
 
 test('after a race edit, volume continues from the last loading week', () => {
-  const weeks = getWeeks(
+  const weeks = getTestWeeks(
     updateRace(createTestState(), createRace('olympic', 20), createPlanContext(5)),
   );
   assert.ok(weeks[5].fullWeekDurationMin > weeks[4].fullWeekDurationMin);
@@ -40,7 +40,7 @@ test('after a race edit, volume continues from the last loading week', () => {
 
 test('the lead-in after a race edit repeats the sessions of the previous week', () => {
   const state = updateRace(createTestState(), { date: getPlanDate(20, 5) }, createPlanContext(5));
-  const [previousWeek, week] = getWeeks(state).slice(4);
+  const [previousWeek, week] = getTestWeeks(state).slice(4);
   const describeSession = ({ date, sport, durationMin }) => [getWeekday(date), sport, durationMin];
   assert.deepEqual(
     week.sessions.filter(({ isLeadIn }) => isLeadIn).map(describeSession),

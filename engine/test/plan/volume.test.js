@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { addDays, getDefaultWeeklyHours, getPlanWarnings, getWeeks } from '../../src/index.js';
-import { createTestState, START_DATE } from '../support/fixtures.js';
+import { addDays, getDefaultWeeklyHours, getPlanWarnings } from '../../src/index.js';
+import { createTestState, getTestWeeks, START_DATE } from '../support/fixtures.js';
 import {
   createRace,
   getLongestMin,
@@ -15,7 +15,7 @@ import {
 } from './planQueries.js';
 
 function createWeeks(race, profile) {
-  return getWeeks(createTestState({ race, profile }));
+  return getTestWeeks(createTestState({ race, profile }));
 }
 
 function getPeakHours(weeks) {
@@ -113,7 +113,7 @@ test('a plan is within 5 points of 20% swim, 48% bike and 32% run', () => {
 
 test('a full in 6 weeks is too short, and the warning gives its longest ride and run', () => {
   const state = createTestState({ race: { distance: 'full', date: addDays(START_DATE, 42) } });
-  const sessions = listSessions(getWeeks(state));
+  const sessions = listSessions(getTestWeeks(state));
   const longestRideMin = getLongestMin(sessions, ['bike', 'brick']);
   const longestRunMin = getLongestMin(sessions, ['run']);
   assert.deepEqual(getPlanWarnings(state), [{ type: 'tooShort', longestRideMin, longestRunMin }]);

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, getWeeks, TRIATHLON_SPORTS } from '../../src/index.js';
-import { createTestState, listTestSessions } from '../support/fixtures.js';
+import { getWeekday, TRIATHLON_SPORTS } from '../../src/index.js';
+import { createTestState, getTestWeeks, listTestSessions } from '../support/fixtures.js';
 import { getPurpose, listRidesAndRuns, listSportSessions, NO_BIKE } from './planQueries.js';
 
 function listWeekSessions(profile) {
-  return getWeeks(createTestState({ profile }))[1].sessions;
+  return getTestWeeks(createTestState({ profile }))[1].sessions;
 }
 
 function getLongWeekday(sessions, sport) {
@@ -68,7 +68,7 @@ test('two runs a week are never on consecutive days, for any rest and long day',
 });
 
 test('race week has short race-pace efforts in each sport', () => {
-  const { sessions } = getWeeks(createTestState()).at(-1);
+  const { sessions } = getTestWeeks(createTestState()).at(-1);
   const openers = sessions.filter(
     (session) => getPurpose(session) === 'opener' && session.hardMin > 0,
   );

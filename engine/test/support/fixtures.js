@@ -1,5 +1,5 @@
 // Builders for the inputs that engine tests share.
-import { addDays, createTrainingState, getWeeks } from '../../src/index.js';
+import { addDays, createTrainingState, getSession, getWeeks } from '../../src/index.js';
 
 /** A Monday. */
 export const START_DATE = '2027-03-01';
@@ -44,9 +44,19 @@ export function createTestState({ profile, race, today = START_DATE } = {}) {
   return createTrainingState(input, createTestContext(today));
 }
 
-/** Returns the derived sessions from fromDate to toDate inclusive; by default, all of them. */
-export function listTestSessions(state, { fromDate, toDate } = {}) {
-  return getWeeks(state, { fromDate, toDate })
+/** Returns the weeks of range as they are seen on today; by default, all of them on the first day. */
+export function getTestWeeks(state, range = {}, today = state.plan.startDate) {
+  return getWeeks(state, range, createTestContext(today));
+}
+
+/** Returns the sessions of getTestWeeks from fromDate to toDate inclusive. */
+export function listTestSessions(state, { fromDate, toDate } = {}, today = undefined) {
+  return getTestWeeks(state, { fromDate, toDate }, today)
     .flatMap((week) => week.sessions)
     .filter(({ date }) => date >= (fromDate ?? date) && date <= (toDate ?? date));
+}
+
+/** Returns the session with sessionId as it is seen on today. */
+export function getTestSession(state, sessionId, today = state.plan.startDate) {
+  return getSession(state, sessionId, createTestContext(today));
 }

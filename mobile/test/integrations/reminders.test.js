@@ -1,4 +1,3 @@
-import { listSessions } from '@tercet/engine';
 import {
   createDayState,
   DATE,
@@ -6,7 +5,7 @@ import {
   RUN_SESSION_ID,
   RUN_STATE,
 } from '@tercet/engine/test/activities/builders.js';
-import { createTestState } from '@tercet/engine/test/support/fixtures.js';
+import { createTestState, listTestSessions } from '@tercet/engine/test/support/fixtures.js';
 import uniq from 'lodash/uniq.js';
 
 import { emitEvent, flushPromises, launchSignedIn, launchStore } from '../support/launchStore.js';
@@ -35,7 +34,7 @@ test('reminders are off, with no prompt, until the athlete turns them on', async
 
 test('each training day of the next 60 has one reminder, unless its time has passed', async () => {
   const training = createTestState({ profile: { sessionsPerWeek: 12 } });
-  const sessions = listSessions(training, { fromDate: '2027-03-02', toDate: '2027-04-29' });
+  const sessions = listTestSessions(training, { fromDate: '2027-03-02', toDate: '2027-04-29' });
   const app = await launchApp({ training });
   expect(app.listTimes()).toEqual(uniq(sessions.map(({ date }) => `${date}T07:00`)));
 });

@@ -1,5 +1,8 @@
-import { getSession } from '@tercet/engine';
-import { createTestState, listTestSessions } from '@tercet/engine/test/support/fixtures.js';
+import {
+  createTestState,
+  getTestSession,
+  listTestSessions,
+} from '@tercet/engine/test/support/fixtures.js';
 import { act, screen } from '@testing-library/react-native';
 
 import { SUPPORTED_REQUESTS } from '../../src/screens/coach/supportedRequests.js';
@@ -19,7 +22,7 @@ async function sendRequest(requestText) {
 }
 
 function getTodayStatus(store) {
-  return getSession(store.getState().training, todaySession.id).status;
+  return getTestSession(store.getState().training, todaySession.id).status;
 }
 
 test('a proposal shows the duration before and after', async () => {

@@ -1,7 +1,8 @@
-import { addUnplannedLog, getSession, getToday } from '@tercet/engine';
+import { addUnplannedLog, getToday } from '@tercet/engine';
 import {
   createTestContext,
   createTestState,
+  getTestSession,
   START_DATE,
 } from '@tercet/engine/test/support/fixtures.js';
 import { screen } from '@testing-library/react-native';
@@ -25,7 +26,7 @@ const healthTraining = importTestActivity(training, run);
 const stravaTraining = importTestActivity(training, run, { source: 'strava' });
 
 function getRunStatus(store) {
-  return getSession(store.getState().training, run.id).status;
+  return getTestSession(store.getState().training, run.id).status;
 }
 
 test('a finished session shows its actual metrics and feel', async () => {

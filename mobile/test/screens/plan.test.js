@@ -1,7 +1,8 @@
-import { addDays, extendPlan, formatDuration, getWeeks } from '@tercet/engine';
+import { addDays, extendPlan, formatDuration } from '@tercet/engine';
 import {
   createTestContext,
   createTestState,
+  getTestWeeks,
   START_DATE,
 } from '@tercet/engine/test/support/fixtures.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -13,7 +14,7 @@ const WEEK_3_START_DATE = '2027-03-15';
 const SESSION_ROW_LABEL = /, \w{3} \d+ \w{3}, /;
 
 const training = createTestState();
-const [firstWeek] = getWeeks(training);
+const [firstWeek] = getTestWeeks(training);
 
 async function renderPlan(appOptions) {
   const app = await renderApp({ training, ...appOptions });

@@ -1,13 +1,8 @@
-import {
-  describeSteps,
-  formatDistance,
-  getSession,
-  getThresholds,
-  listMoveDates,
-} from '@tercet/engine';
+import { describeSteps, formatDistance, getThresholds, listMoveDates } from '@tercet/engine';
 import {
   createTestContext,
   createTestState,
+  getTestSession,
   START_DATE,
 } from '@tercet/engine/test/support/fixtures.js';
 import { act, screen } from '@testing-library/react-native';
@@ -27,7 +22,7 @@ const firstSession = findSession(training, { date: START_DATE });
 const longRide = findSession(training, { sport: 'bike', isLong: true });
 
 function getStoredSession(store, { id }) {
-  return getSession(store.getState().training, id);
+  return getTestSession(store.getState().training, id);
 }
 
 describe('steps', () => {

@@ -1,6 +1,9 @@
 // Runs the real store with no screens, on fake timers and a stubbed API.
-import { listSessions } from '@tercet/engine';
-import { createTestState, START_DATE } from '@tercet/engine/test/support/fixtures.js';
+import {
+  createTestState,
+  listTestSessions,
+  START_DATE,
+} from '@tercet/engine/test/support/fixtures.js';
 
 import { createAppStore } from '../../src/store/createAppStore.js';
 import { createReplica } from '../../src/sync/replica.js';
@@ -54,6 +57,6 @@ export function createChangesReply({ profile, plan }, overrides) {
 
 export function logTodaysSession({ getState, actions }) {
   const { training, today } = getState();
-  const [session] = listSessions(training, { fromDate: today, toDate: today });
+  const [session] = listTestSessions(training, { fromDate: today, toDate: today });
   actions.logSession({ sessionId: session.id, actualDurationMin: 40 });
 }

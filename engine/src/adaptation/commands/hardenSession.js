@@ -87,15 +87,15 @@ function assertEasyShare(week, session) {
  */
 export function hardenSession(state, input, context) {
   const { sessionId, groupId: inputGroupId } = parseInput(sessionInputSchema, input);
-  const session = requireSession(state, sessionId);
+  const session = requireSession(state, sessionId, context);
   assertUnfinished(session);
-  assertCanHarden(state, session, getWeek(state, session.date));
+  assertCanHarden(state, session, getWeek(state, session.date, context));
   if (hasAdjustment(session, 'harder')) return state;
 
   const groupId = inputGroupId ?? context.createId();
   const harder = { type: 'harder', sessionId, groupId };
   const harderState = addSessionAdjustments(state, [harder], context);
-  const harderWeek = getWeek(harderState, session.date);
+  const harderWeek = getWeek(harderState, session.date, context);
   assertEasyShare(harderWeek, session);
   const harderSession = harderWeek.sessions.find(({ id }) => id === sessionId);
   if (harderSession.hardMin < session.hardMin + MIN_ADDED_HARD_MIN) {
@@ -107,6 +107,6 @@ export function hardenSession(state, input, context) {
   if (!trims) throw createRefusal('weekTooHard', session);
   const groupTrims = trims.map((trim) => ({ ...trim, groupId }));
   const trimmedState = addSessionAdjustments(harderState, groupTrims, context);
-  assertEasyShare(getWeek(trimmedState, session.date), session);
+  assertEasyShare(getWeek(trimmedState, session.date, context), session);
   return trimmedState;
 }

@@ -89,7 +89,7 @@ export function logSession(state, input, context) {
   const { sessionId, ...fields } = parseInput(sessionLogInputSchema, input);
   const log = findRecord(state, 'logs', getSessionLogId(sessionId));
   if (log) return editLog(state, log, fields, context);
-  const session = requireSession(state, sessionId);
+  const session = requireSession(state, sessionId, context);
   return insertLog(state, createSessionLog(session, fields, getThresholds(state)), context);
 }
 

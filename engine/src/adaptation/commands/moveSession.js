@@ -43,7 +43,7 @@ function findSwappedSession(state, session, daySessions, context) {
 /** Returns `{ date, swappedSession }` for each valid date. fixedSessionIds are never swapped. */
 function listSessionMoves(state, session, context, fixedSessionIds = []) {
   const range = widenRange(createDayRange(getBaselineDate(session.id)), MAX_MOVE_DAYS);
-  const sessions = listSessions(state, range).filter(({ status }) => status !== 'skipped');
+  const sessions = listSessions(state, range, context).filter(({ status }) => status !== 'skipped');
   return listDates(range.fromDate, range.toDate)
     .filter((date) => date !== session.date && !findRefusalCode(state, session.id, date, context))
     .flatMap((date) => {
@@ -57,7 +57,7 @@ function listSessionMoves(state, session, context, fixedSessionIds = []) {
 
 /** Returns `{ date, swappedSession }` for each date that moveSession accepts, earliest first. */
 export function listMoveDates(state, { sessionId }, context) {
-  const session = getSession(state, sessionId);
+  const session = getSession(state, sessionId, context);
   return session && isUnfinished(session) ? listSessionMoves(state, session, context) : [];
 }
 
@@ -73,7 +73,7 @@ function findNearestDate(moves, date) {
 /** Moves a session to date. When that day already has two sessions, one of them swaps with it. */
 export function moveSession(state, input, context) {
   const { sessionId, date, groupId } = parseInput(moveInputSchema, input);
-  const session = requireSession(state, sessionId);
+  const session = requireSession(state, sessionId, context);
   assertUnfinished(session);
   if (date === session.date) return state;
 

@@ -15,8 +15,8 @@ const REFUSAL_CODES_BY_STATUS = { done: 'sessionFinished', skipped: 'sessionSkip
 export const sessionInputSchema = z.object({ sessionId: idSchema, groupId: idSchema.nullish() });
 
 /** Returns the session with sessionId, or throws `sessionNotFound`. */
-export function requireSession(state, sessionId) {
-  const session = getSession(state, sessionId);
+export function requireSession(state, sessionId, context) {
+  const session = getSession(state, sessionId, context);
   if (session) return session;
   throw new CommandError('sessionNotFound', `No session has id ${sessionId}`, { sessionId });
 }

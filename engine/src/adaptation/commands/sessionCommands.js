@@ -16,7 +16,7 @@ const IDEMPOTENT_TYPES = ['skip', 'easier', 'harder', 'shorter', 'openWater'];
 /** A session has each type of adjustment once, so a repeated command changes nothing. */
 function adjustSession(state, type, input, context) {
   const { sessionId, groupId } = parseInput(sessionInputSchema, input);
-  const session = requireSession(state, sessionId);
+  const session = requireSession(state, sessionId, context);
   if (hasAdjustment(session, type)) return state;
   assertUnfinished(session);
   if (type === 'openWater' && !session.canSwimInOpenWater) {

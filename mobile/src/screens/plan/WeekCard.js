@@ -27,8 +27,8 @@ const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
   const today = useToday();
   const training = useTraining();
   const [week] = useMemo(
-    () => getWeeks(training, { fromDate: startDate, toDate: startDate }),
-    [training, startDate],
+    () => getWeeks(training, { fromDate: startDate, toDate: startDate }, { today }),
+    [training, startDate, today],
   );
   const isCurrent = startDate <= today && today <= week.endDate;
   const currentText = today < week.fullWeekStartDate ? 'Now in the lead-in' : 'This week';

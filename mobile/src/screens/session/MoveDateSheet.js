@@ -22,7 +22,9 @@ function listMoveOptions(training, sessionId, today) {
   const moves = listMoveDates(training, { sessionId }, { today });
   if (moves.length === 0) return [];
   const range = { fromDate: moves[0].date, toDate: moves.at(-1).date };
-  const sessions = listSessions(training, range).filter(({ status }) => status !== 'skipped');
+  const sessions = listSessions(training, range, { today }).filter(
+    ({ status }) => status !== 'skipped',
+  );
   const sessionsByDate = groupBy(sessions, 'date');
   return moves.map(({ date, swappedSession }) => ({
     date,

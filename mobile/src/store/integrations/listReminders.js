@@ -12,7 +12,7 @@ function describeSession({ title, durationMin }) {
 /** Returns `{ localTime, text }` for each coming day with an unfinished session. time is 'HH:mm'. */
 export function listReminders(training, time, { today, now }) {
   const range = { fromDate: today, toDate: addDays(today, REMINDER_DAY_COUNT - 1) };
-  const sessions = listSessions(training, range).filter(
+  const sessions = listSessions(training, range, { today }).filter(
     ({ status }) => !FINISHED_STATUSES.includes(status),
   );
   return Object.entries(groupBy(sessions, 'date'))
