@@ -9,14 +9,14 @@ import { filterByRange } from '../ranges.js';
 import { applyEasyShare } from './stages/easyShare.js';
 import { canSwimInOpenWater } from './stages/outages.js';
 
-function buildSession(draft, week, fullWeekStartDate) {
+function buildSession(draft, weekIndex, fullWeekStartDate) {
   const { prescription, log } = draft;
   const workout = getWorkout(prescription);
   const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
   const titlePrefix = (log ? prescription : substitution)?.titlePrefix ?? null;
   return {
     id: draft.id,
-    weekIndex: week.index,
+    weekIndex,
     date: draft.date,
     sport: workout.sport,
     title: titlePrefix ? `${titlePrefix}: ${workout.title}` : workout.title,
@@ -47,14 +47,14 @@ function buildRemovedSession({ id, date, sport, prescription, reasons }) {
   return { id, date, sport, title: getWorkout(prescription).title, reasons };
 }
 
-function buildWeek(week, weekDrafts, logs) {
-  const { index, phase, startDate, endDate } = week;
-  const fullWeekStartDate = getFullWeekStartDate(week);
+function buildWeek(baselineWeek, weekDrafts, logs) {
+  const { index, phase, startDate, endDate } = baselineWeek;
+  const fullWeekStartDate = getFullWeekStartDate(baselineWeek);
   let drafts = weekDrafts.filter((draft) => draft.status !== 'removed');
   drafts = applyEasyShare(drafts, fullWeekStartDate);
   if (startDate < fullWeekStartDate) drafts = applyEasyShare(drafts, startDate);
 
-  const sessions = drafts.map((draft) => buildSession(draft, week, fullWeekStartDate));
+  const sessions = drafts.map((draft) => buildSession(draft, index, fullWeekStartDate));
   const fullWeekSessions = sessions.filter((session) => !session.isLeadIn);
   const sumActualLoad = (fromDate) =>
     sumBy(filterByRange(logs, { fromDate, toDate: endDate }), 'actualLoad');
@@ -69,7 +69,7 @@ function buildWeek(week, weekDrafts, logs) {
     fullWeekDurationMin: sumBy(fullWeekSessions, 'durationMin'),
     completedLoad: sumActualLoad(startDate),
     fullWeekCompletedLoad: sumActualLoad(fullWeekStartDate),
-    race: week.race ?? null,
+    race: baselineWeek.race ?? null,
     sessions,
     removedSessions: weekDrafts
       .filter(({ status }) => status === 'removed')
@@ -92,7 +92,7 @@ function splitByWeek(items, weeks) {
 export function buildWeeks(baselineWeeks, drafts, logs) {
   const draftsByWeek = splitByWeek(drafts, baselineWeeks);
   const logsByWeek = splitByWeek(logs, baselineWeeks);
-  return baselineWeeks.map((week, index) =>
-    buildWeek(week, draftsByWeek[index], logsByWeek[index]),
+  return baselineWeeks.map((baselineWeek, index) =>
+    buildWeek(baselineWeek, draftsByWeek[index], logsByWeek[index]),
   );
 }

@@ -8,7 +8,7 @@ import { applyInjuries } from './stages/injuries.js';
 import { listMovedDrafts } from './stages/moves.js';
 import { applyOutages } from './stages/outages.js';
 import { applyReturnRamp } from './stages/returnRamp.js';
-import { applyLogs, applySkips, readHistory } from './stages/skipsAndLogs.js';
+import { applyLogs, applySkips, readRangeLogs } from './stages/skipsAndLogs.js';
 import { applySwimTests } from './stages/swimTests.js';
 import { applyTimeOff } from './stages/timeOff.js';
 
@@ -22,14 +22,14 @@ function getWeeksRange(plan, weeks) {
 
 /**
  * Returns the whole weeks that overlap fromDate to toDate; by default, every week. Each stage reads
- * only the records that can reach those weeks, so the cost follows the range and not the history.
+ * only the records that can reach those weeks, so the cost follows the range and not the log count.
  */
 export function getWeeks(state, { fromDate, toDate }, context) {
   const baselineWeeks = listWeeksInRange(state.plan, { fromDate, toDate });
   if (baselineWeeks.length === 0) return [];
   const weeksRange = getWeeksRange(state.plan, baselineWeeks);
   const range = prependDays(weeksRange, ROUGH_EASING_DAYS);
-  const history = readHistory(state, range);
+  const rangeLogs = readRangeLogs(state, range);
 
   let drafts = listMovedDrafts(state, range);
   drafts = applyOutages(drafts, state, range);
@@ -38,12 +38,12 @@ export function getWeeks(state, { fromDate, toDate }, context) {
   drafts = applyReturnRamp(drafts, state, range);
   drafts = applySwimTests(drafts, state);
   drafts = applyCoachChanges(drafts);
-  drafts = applyFatigue(drafts, state.plan, history);
+  drafts = applyFatigue(drafts, state.plan, rangeLogs);
   drafts = applySkips(drafts);
-  drafts = applyLogs(drafts, history);
+  drafts = applyLogs(drafts, rangeLogs);
 
   // The last stage, the 80% rule, works on one week at a time.
-  const logs = filterByRange(history.logs, weeksRange);
+  const logs = filterByRange(rangeLogs.logs, weeksRange);
   return buildWeeks(baselineWeeks, filterByRange(drafts, weeksRange), logs);
 }
 

@@ -9,17 +9,17 @@ import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { FTP_SHARE_OF_TEST_POWER } from '../zones/thresholdTests.js';
 import { getActivityDurationSec } from '../logs/activityMetrics.js';
 import { createDayRange, prependDays } from '../ranges.js';
-import { getCalibration, IMPROVEMENT_SIGNS, isAfterAnchor } from './thresholds.js';
+import { getCalibration, IMPROVEMENT_SIGNS, isAfterReference } from './thresholds.js';
 
 export const CHANGE_NOTICE_DAYS = 7;
 const SUGGESTION_DAYS = 14;
 const MIN_RUN_DURATION_SEC = 30 * 60;
 const MIN_RIDE_DURATION_SEC = 20 * 60;
 
-function findLastChange(state, sport, { anchor, lastChange }) {
-  if (lastChange || !anchor.logId) return lastChange;
-  const from = getCalibration(state, sport, anchor.date).value;
-  return from === anchor.value ? null : { logId: anchor.logId, date: anchor.date, from };
+function findLastChange(state, sport, { reference, lastChange }) {
+  if (lastChange || !reference.logId) return lastChange;
+  const from = getCalibration(state, sport, reference.date).value;
+  return from === reference.value ? null : { logId: reference.logId, date: reference.date, from };
 }
 
 /** `from` is null when a test set the sport's first threshold. */
@@ -48,13 +48,13 @@ function estimateThreshold(activity) {
   return null;
 }
 
-function findSuggestionNotice(state, sport, { anchor, value }, context) {
+function findSuggestionNotice(state, sport, { reference, value }, context) {
   if (value === null) return null;
   const field = THRESHOLD_FIELDS[sport];
   const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
   const estimates = listRecordsInRange(state, 'activities', range)
     .filter((activity) => activity.sport === sport)
-    .filter((activity) => isAfterAnchor(activity.localDate, activity.start, anchor))
+    .filter((activity) => isAfterReference(activity.localDate, activity.start, reference))
     .map(estimateThreshold)
     .filter((estimate) => inRange(estimate, LIMITS[field].min, LIMITS[field].max + 1));
   const to = maxBy([value, ...estimates], (estimate) => estimate * IMPROVEMENT_SIGNS[sport]);

@@ -1,4 +1,4 @@
-// Derives the current thresholds. An anchor, `{ value, date, enteredAt }`, is the last value that
+// Derives the current thresholds. A reference, `{ value, date, enteredAt }`, is the last value that
 // the athlete entered or tested; ratings of later zone 4 sessions move the threshold from there.
 import clamp from 'lodash/clamp.js';
 import dropWhile from 'lodash/dropWhile.js';
@@ -45,14 +45,14 @@ function getCalibrationLogs(state) {
   return groupCalibrationLogs(filterRecordsCached(state, 'logs', getCalibrationInput));
 }
 
-/** Tells whether an event on date, recorded at instant, is later than anchor. */
-export function isAfterAnchor(date, instant, anchor) {
-  if (date !== anchor.date) return date > anchor.date;
-  return countSecondsBetween(anchor.enteredAt, instant) > 0;
+/** Tells whether an event on date, recorded at instant, is later than reference. */
+export function isAfterReference(date, instant, reference) {
+  if (date !== reference.date) return date > reference.date;
+  return countSecondsBetween(reference.enteredAt, instant) > 0;
 }
 
-/** Returns the anchor of the last test of sport that was logged before beforeDate, if any. */
-export function findTestAnchor(state, sport, beforeDate = MAX_DATE) {
+/** Returns the reference of the last test of sport that was logged before beforeDate, if any. */
+export function findTestReference(state, sport, beforeDate = MAX_DATE) {
   const { tests } = getCalibrationLogs(state);
   const test = findLast(tests[sport], (log) => log.date < beforeDate);
   if (!test) return undefined;
@@ -60,19 +60,22 @@ export function findTestAnchor(state, sport, beforeDate = MAX_DATE) {
   return { value, date: test.date, enteredAt: getCalibratedAt(test), logId: test.id };
 }
 
-function getAnchor(state, sport, beforeDate) {
+function getReferenceThreshold(state, sport, beforeDate) {
   const { thresholdEntries, [THRESHOLD_FIELDS[sport]]: value } = state.profile;
   const entry = { value, date: MIN_DATE, ...thresholdEntries[sport] };
-  const test = findTestAnchor(state, sport, beforeDate);
-  return test && isAfterAnchor(test.date, test.enteredAt, entry) ? test : entry;
+  const test = findTestReference(state, sport, beforeDate);
+  return test && isAfterReference(test.date, test.enteredAt, entry) ? test : entry;
 }
 
-/** Returns the sport's rated zone 4 logs that are after anchor and before beforeDate. */
-function listRatedLogs(state, sport, anchor, beforeDate) {
+/** Returns the sport's rated zone 4 logs that are after reference and before beforeDate. */
+function listRatedLogs(state, sport, reference, beforeDate) {
   const logs = getCalibrationLogs(state).ratings[sport] ?? [];
   const findDateIndex = (date) => sortedIndexBy(logs, { date }, (log) => log.date);
-  const logsInRange = logs.slice(findDateIndex(anchor.date), findDateIndex(beforeDate));
-  return dropWhile(logsInRange, (log) => !isAfterAnchor(log.date, getCalibratedAt(log), anchor));
+  const logsInRange = logs.slice(findDateIndex(reference.date), findDateIndex(beforeDate));
+  return dropWhile(
+    logsInRange,
+    (log) => !isAfterReference(log.date, getCalibratedAt(log), reference),
+  );
 }
 
 /** Returns `{ log, direction }` for each rating that improves (1) or eases (-1) the threshold. */
@@ -90,25 +93,25 @@ function listRatingSteps(ratedLogs) {
   return steps;
 }
 
-function getDriftLimits(sport, anchorValue) {
-  const maxDrift = Math.floor((anchorValue * MAX_DRIFT_PERCENT) / 100);
+function getDriftLimits(sport, referenceValue) {
+  const maxDrift = Math.floor((referenceValue * MAX_DRIFT_PERCENT) / 100);
   const { min, max } = LIMITS[THRESHOLD_FIELDS[sport]];
-  return [Math.max(min, anchorValue - maxDrift), Math.min(max, anchorValue + maxDrift)];
+  return [Math.max(min, referenceValue - maxDrift), Math.min(max, referenceValue + maxDrift)];
 }
 
 /**
- * Returns `{ anchor, value, lastChange, isAtDriftLimit }` from the logs before beforeDate.
+ * Returns `{ reference, value, lastChange, isAtDriftLimit }` from the logs before beforeDate.
  * `lastChange` is `{ logId, date, from }` of the last rating that changed the value, or null.
  */
 export function getCalibration(state, sport, beforeDate = MAX_DATE) {
-  const anchor = getAnchor(state, sport, beforeDate);
-  if (anchor.value === null) {
-    return { anchor, value: null, lastChange: null, isAtDriftLimit: false };
+  const reference = getReferenceThreshold(state, sport, beforeDate);
+  if (reference.value === null) {
+    return { reference, value: null, lastChange: null, isAtDriftLimit: false };
   }
 
-  const ratedLogs = listRatedLogs(state, sport, anchor, beforeDate);
-  const limits = getDriftLimits(sport, anchor.value);
-  let { value } = anchor;
+  const ratedLogs = listRatedLogs(state, sport, reference, beforeDate);
+  const limits = getDriftLimits(sport, reference.value);
+  let { value } = reference;
   let lastChange = null;
   for (const { log, direction } of listRatingSteps(ratedLogs)) {
     const percent = 100 + direction * IMPROVEMENT_SIGNS[sport] * STEP_PERCENT;
@@ -116,8 +119,8 @@ export function getCalibration(state, sport, beforeDate = MAX_DATE) {
     if (nextValue !== value) lastChange = { logId: log.id, date: log.date, from: value };
     value = nextValue;
   }
-  const isAtDriftLimit = value !== anchor.value && limits.includes(value);
-  return { anchor, value, lastChange, isAtDriftLimit };
+  const isAtDriftLimit = value !== reference.value && limits.includes(value);
+  return { reference, value, lastChange, isAtDriftLimit };
 }
 
 /** Returns the profile's four threshold fields, after tests and recalibration. */

@@ -53,11 +53,11 @@ function listOverloadDates(drafts, plan, { logs, loggedSessionIds }) {
   );
 }
 
-export function applyFatigue(drafts, plan, history) {
-  if (history.logs.length === 0) return drafts;
+export function applyFatigue(drafts, plan, rangeLogs) {
+  if (rangeLogs.logs.length === 0) return drafts;
   const periods = [
-    ...listOverloadDates(drafts, plan, history).map(createOverloadPeriod),
-    ...history.logs.filter((log) => log.rough).map((log) => createRoughPeriod(log.date)),
+    ...listOverloadDates(drafts, plan, rangeLogs).map(createOverloadPeriod),
+    ...rangeLogs.logs.filter((log) => log.rough).map((log) => createRoughPeriod(log.date)),
   ];
   return mapRemainingDrafts(drafts, (draft) => {
     // Overlapping periods ease a session once.

@@ -14,7 +14,7 @@ import { listResolvedLogs } from '../../logs/resolvedLogs.js';
 import { MAX_MOVE_DAYS } from './moves.js';
 
 /** Returns the resolved logs of range, and the id of each logged session that can fall in it. */
-export function readHistory(state, range) {
+export function readRangeLogs(state, range) {
   // A session can be logged at one end of its move window and then moved to the other end.
   const nearbyLogs = listRecordsInRange(state, 'logs', widenRange(range, 2 * MAX_MOVE_DAYS));
   return {

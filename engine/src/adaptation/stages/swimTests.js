@@ -10,12 +10,12 @@ import {
   updatePrescription,
 } from '../drafts.js';
 import { CHANGE_NOTICE_DAYS } from '../thresholdNotices.js';
-import { findTestAnchor, isAfterAnchor } from '../thresholds.js';
+import { findTestReference, isAfterReference } from '../thresholds.js';
 
 /** Tells whether the baseline of date is sized for a CSS that the athlete entered after test. */
 function isSuperseded(test, profile, date) {
   const entry = profile.thresholdEntries.swim;
-  if (!entry || isAfterAnchor(test.date, test.enteredAt, entry)) return false;
+  if (!entry || isAfterReference(test.date, test.enteredAt, entry)) return false;
   return date >= entry.date;
 }
 
@@ -41,10 +41,10 @@ function resizeSwim(draft, test) {
 }
 
 export function applySwimTests(drafts, state) {
-  if (!findTestAnchor(state, 'swim')) return drafts;
+  if (!findTestReference(state, 'swim')) return drafts;
   return mapRemainingDrafts(drafts, (draft) => {
     if (draft.sport !== 'swim') return draft;
-    const test = findTestAnchor(state, 'swim', draft.date);
+    const test = findTestReference(state, 'swim', draft.date);
     if (!test || isSuperseded(test, state.profile, draft.date)) return draft;
     return test.value === draft.prescription.swimPaceSec ? draft : resizeSwim(draft, test);
   });
