@@ -8,6 +8,7 @@ export const EQUIPMENT_NAMES = ['pool', 'openWater', 'bike', 'trainer', 'gym'];
 export const RACE_DISTANCES = ['sprint', 'olympic', 'half', 'full', 'fitness', 'custom'];
 export const PHASES = ['base', 'build', 'peak', 'taper', 'recovery'];
 export const INJURY_SEVERITIES = ['mild', 'moderate', 'severe'];
+export const TIME_OFF_CAUSES = ['illness', 'break'];
 
 /** Inclusive range of each number that the athlete enters. */
 export const LIMITS = {
@@ -25,6 +26,7 @@ export const LIMITS = {
   avgHr: { min: 30, max: 230 },
   avgPowerW: { min: 1, max: 1000 },
   feel: { min: 1, max: 5 },
+  dayLimitMin: { min: 10, max: 600 },
 };
 
 export const MAX_NOTE_LENGTH = 200;

@@ -14,6 +14,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_REQUEST_TEXT_LENGTH,
   SESSION_SPORTS,
+  TIME_OFF_CAUSES,
   TRIATHLON_SPORTS,
   zoneSchema,
 } from './fields.js';
@@ -111,7 +112,7 @@ export const injurySchema = recordSchema.extend({
 
 const baseAdjustmentSchema = recordSchema.extend({
   createdAt: instantSchema,
-  // Adjustments that are undone together: both moves of a swap, or all changes of a proposal.
+  // Adjustments that are undone together: a swap's moves, a proposal's changes or a trip's outages.
   groupId: idSchema.optional(),
 });
 const sessionAdjustmentSchema = baseAdjustmentSchema.extend({ sessionId: idSchema });
@@ -127,7 +128,17 @@ const adjustmentSchema = z.discriminatedUnion('type', [
   sessionAdjustmentSchema.extend({ type: z.literal('move'), date: dateSchema }),
   // Easy minutes removed to offset the load of the `harder` adjustment in the same group.
   sessionAdjustmentSchema.extend({ type: z.literal('trim'), trimMin: z.int().min(1).max(600) }),
-  periodAdjustmentSchema.extend({ type: z.literal('timeOff') }),
+  // Applies to whichever sessions fall on date.
+  baseAdjustmentSchema.extend({
+    type: z.literal('dayLimit'),
+    date: dateSchema,
+    maxMinutes: createIntegerSchema(LIMITS.dayLimitMin),
+  }),
+  periodAdjustmentSchema.extend({
+    type: z.literal('timeOff'),
+    // Absent means 'break'.
+    cause: z.enum(TIME_OFF_CAUSES).optional(),
+  }),
   periodAdjustmentSchema.extend({
     type: z.literal('equipmentOutage'),
     equipment: z.enum(EQUIPMENT_NAMES),

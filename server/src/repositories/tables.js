@@ -126,6 +126,8 @@ export const RECORD_TABLES = {
       'endDate',
       'equipment',
       'trimMin',
+      'cause',
+      'maxMinutes',
       'createdAt',
     ],
   }),

@@ -4,14 +4,17 @@ import * as z from 'zod';
 import { addDays } from '../../dates.js';
 import { CommandError, parseInput } from '../../errors.js';
 import { deleteRecords, listPeriodAdjustments, saveRecords } from '../../records.js';
-import { dateSchema, EQUIPMENT_NAMES } from '../../schemas/fields.js';
+import { dateSchema, EQUIPMENT_NAMES, TIME_OFF_CAUSES } from '../../schemas/fields.js';
 import { countPeriodDays } from '../periods.js';
 import { requireRecord } from '../../requireRecord.js';
 
 const MAX_PERIOD_DAYS = 365;
 
-const timeOffInputSchema = z.object({ startDate: dateSchema, endDate: dateSchema });
-const outageInputSchema = timeOffInputSchema.extend({ equipment: z.enum(EQUIPMENT_NAMES) });
+const periodInputSchema = z.object({ startDate: dateSchema, endDate: dateSchema });
+const timeOffInputSchema = periodInputSchema.extend({
+  cause: z.enum(TIME_OFF_CAUSES).default('break'),
+});
+const outageInputSchema = periodInputSchema.extend({ equipment: z.enum(EQUIPMENT_NAMES) });
 
 function assertValidPeriod(period) {
   const dayCount = countPeriodDays(period);
