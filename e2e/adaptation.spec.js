@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { fetchSessionSports } from './support/account.js';
-import { getTodayCard, openTab, pressButton, readWeekSessions } from './support/app.js';
+import { getTodayCard, openTab, pressButton, readWeekSessions, tapControl } from './support/app.js';
 import { openRunDay } from './support/runDay.js';
 
 async function openInjuryScreen(page) {
@@ -14,9 +14,9 @@ test('acceptance 5: a rough session eases the next three days to 75%', async ({ 
   const [, ...plannedSessions] = await readWeekSessions(page, 1);
 
   await openTab(page, 'Today');
-  await getTodayCard(page, 'Run').click();
+  await tapControl(getTodayCard(page, 'Run'));
   await pressButton(page, 'Mark done');
-  await page.getByRole('switch', { name: 'Rough' }).click();
+  await tapControl(page.getByRole('switch', { name: 'Rough' }));
   await pressButton(page, 'Save');
   await pressButton(page, 'Close');
 
@@ -39,8 +39,8 @@ test('acceptance 6: a moderate run injury replaces runs at equal minutes until i
 
   await openInjuryScreen(page);
   await pressButton(page, 'Add a niggle');
-  await page.getByRole('radio', { name: 'Run' }).click();
-  await page.getByRole('radio', { name: 'Moderate' }).click();
+  await tapControl(page.getByRole('radio', { name: 'Run' }));
+  await tapControl(page.getByRole('radio', { name: 'Moderate' }));
   await pressButton(page, 'Save');
   await expect(page.getByText('Moderate run niggle')).toBeVisible();
   await pressButton(page, 'Back');

@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
 
-import { getTodayCard, openTab, pressButton } from './support/app.js';
+import { getTodayCard, openTab, pressButton, tapControl } from './support/app.js';
 import { openRunDay } from './support/runDay.js';
 
 async function logTodayRun(page, durationMin) {
-  await getTodayCard(page, 'Run').click();
+  await tapControl(getTodayCard(page, 'Run'));
   await pressButton(page, 'Mark done');
   await page.getByLabel('Duration (min)').fill(String(durationMin));
   await pressButton(page, 'Save');
@@ -44,7 +44,7 @@ test('acceptance 12: a log made offline survives a restart and syncs when online
 
 test('a swipe down dismisses the Session sheet', async ({ page }) => {
   await openRunDay(page);
-  await getTodayCard(page, 'Run').click();
+  await tapControl(getTodayCard(page, 'Run'));
 
   await page.getByRole('dialog').getByRole('heading').first().hover();
   await page.mouse.down();

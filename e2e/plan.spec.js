@@ -5,7 +5,13 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { fetchSessionSports } from './support/account.js';
-import { completeOnboarding, openTab, pressButton, readWeekSessions } from './support/app.js';
+import {
+  completeOnboarding,
+  openTab,
+  pressButton,
+  readWeekSessions,
+  tapControl,
+} from './support/app.js';
 
 function sumEasySeconds(steps) {
   return sumBy(steps, (step) => {
@@ -48,7 +54,7 @@ test('acceptance 3: with the pool off, every swim shows as dryland', async ({ pa
 
   await openTab(page, 'Profile');
   await pressButton(page, /^Equipment/);
-  await page.getByRole('switch', { name: 'Pool' }).click();
+  await tapControl(page.getByRole('switch', { name: 'Pool' }));
   await pressButton(page, 'Save');
   await pressButton(page, 'Update plan');
 

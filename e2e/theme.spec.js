@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@tercet/mobile/src/theme/palettes.js';
 
 import { createAccount } from './support/account.js';
-import { getTodayCard, openTab, pressButton, signIn } from './support/app.js';
+import { getTodayCard, openTab, pressButton, signIn, tapControl } from './support/app.js';
 import { openRunDay } from './support/runDay.js';
 
 const PROFILE_ROW_NAMES = [
@@ -46,7 +46,7 @@ async function expectDarkPath(page, buttonNames) {
 }
 
 async function expectDarkTodayScreens(page) {
-  await getTodayCard(page, 'Run').click();
+  await tapControl(getTodayCard(page, 'Run'));
   await expectDarkPath(page, [
     'Mark done',
     'Save',

@@ -1,6 +1,7 @@
 // What an athlete does in the app, and what they read from it.
 import { expect } from '@playwright/test';
 import { TEST_CODE } from '@tercet/dev/server/testLogin.js';
+import { DOUBLE_TAP_INTERVAL_MS } from '@tercet/mobile/src/utils/doubleTaps.js';
 
 import { createAccount } from './account.js';
 import { TEST_INSTANT } from './testInstant.js';
@@ -8,12 +9,17 @@ import { TEST_INSTANT } from './testInstant.js';
 const SESSION_ROW_LABEL =
   /^(?<title>.+), (?<dateText>\w{3} \d+ \w{3}), (?:(?<status>[A-Za-z]+), )?(?:(?<hours>\d+) h ?)?(?:(?<minutes>\d+) min)?/;
 
+/** Taps locator slowly enough that it is not the second tap of a double tap. */
+export async function tapControl(locator) {
+  await locator.click({ delay: DOUBLE_TAP_INTERVAL_MS });
+}
+
 export async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await tapControl(page.getByRole('button', { name, exact: true }));
 }
 
 export async function openTab(page, name) {
-  await page.getByRole('tab', { name }).click();
+  await tapControl(page.getByRole('tab', { name }));
 }
 
 async function launchApp(page) {
@@ -46,12 +52,12 @@ export async function completeOnboarding(page) {
   const account = await createAccount();
   await launchApp(page);
   await signIn(page, account);
-  await page.getByRole('radio', { name: 'Olympic' }).click();
+  await tapControl(page.getByRole('radio', { name: 'Olympic' }));
   await pressButton(page, 'Next');
   await page.getByLabel('Race date').fill('2027-06-21');
   await pressButton(page, 'Next');
-  await page.getByLabel('Rest day').getByRole('radio', { name: 'Friday' }).click();
-  await page.getByLabel('Long day').getByRole('radio', { name: 'Sunday' }).click();
+  await tapControl(page.getByLabel('Rest day').getByRole('radio', { name: 'Friday' }));
+  await tapControl(page.getByLabel('Long day').getByRole('radio', { name: 'Sunday' }));
   for (const stepNumber of [4, 5, 6]) {
     await pressButton(page, 'Next');
     await expect(page.getByText(`Step ${stepNumber} of 6`)).toBeVisible();
@@ -71,12 +77,12 @@ export function getTodayCard(page, sportLabel) {
 export async function readWeekSessions(page, weekIndex) {
   await openTab(page, 'Plan');
   const weekButton = page.getByRole('button', { name: `Week ${weekIndex} of` });
-  await weekButton.click();
+  await tapControl(weekButton);
   await expect(weekButton).toHaveAttribute('aria-expanded', 'true');
   const labels = await page
     .getByRole('button', { name: /, \w{3} \d+ \w{3}, / })
     .evaluateAll((rows) => rows.map((row) => row.ariaLabel));
-  await weekButton.click();
+  await tapControl(weekButton);
   return labels.map((label) => {
     const { hours = 0, minutes = 0, ...texts } = SESSION_ROW_LABEL.exec(label).groups;
     return { ...texts, durationMin: hours * 60 + Number(minutes) };

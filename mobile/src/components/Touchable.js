@@ -1,13 +1,25 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../theme/index.js';
+import { ignoreSecondTap } from '../utils/doubleTaps.js';
 
-/** The base of every control: a role, the minimum touch size and feedback when pressed. */
-const Touchable = ({ role = 'button', disabled = false, style, ...pressableProps }) => (
+/**
+ * The base of every control: a role, the minimum touch size and feedback when pressed. A double tap
+ * calls `onPress` once, unless the control `isRepeatable`, as a stepper's buttons are.
+ */
+const Touchable = ({
+  role = 'button',
+  disabled = false,
+  isRepeatable = false,
+  onPress,
+  style,
+  ...pressableProps
+}) => (
   <Pressable
     role={role}
     disabled={disabled}
     style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+    onPress={isRepeatable ? onPress : ignoreSecondTap(onPress)}
     {...pressableProps}
   />
 );

@@ -20,6 +20,7 @@ const SessionCountField = ({ control }) => {
           icon="remove"
           label="Fewer sessions"
           disabled={field.value <= min}
+          isRepeatable
           style={styles.button}
           onPress={() => field.onChange(field.value - 1)}
         />
@@ -34,6 +35,7 @@ const SessionCountField = ({ control }) => {
           icon="add"
           label="More sessions"
           disabled={field.value >= max}
+          isRepeatable
           style={styles.button}
           onPress={() => field.onChange(field.value + 1)}
         />
