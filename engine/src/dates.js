@@ -33,11 +33,6 @@ export function listDates(fromDate, toDate) {
   return Array.from({ length }, (_, dayIndex) => addDays(fromDate, dayIndex));
 }
 
-/** Returns the date of an instant in the time zone of the device. */
-export function getLocalDate(instant) {
-  return moment(instant).format('YYYY-MM-DD');
-}
-
 /** Returns instant in UTC with milliseconds, the form in which instants compare as strings. */
 export function normalizeInstant(instant) {
   return new Date(instant).toISOString();

@@ -6,7 +6,6 @@ import {
   addMilliseconds,
   countDaysBetween,
   countSecondsBetween,
-  getLocalDate,
   getWeekday,
   getWeekdayName,
   listDates,
@@ -42,10 +41,6 @@ test('getWeekdayName names the weekday', () => {
 test('listDates includes both ends', () => {
   const expectedDates = ['2027-02-27', '2027-02-28', '2027-03-01'];
   assert.deepEqual(listDates('2027-02-27', '2027-03-01'), expectedDates);
-});
-
-test('getLocalDate returns 2 March at 20:30 on 2 March in New York', () => {
-  assert.equal(getLocalDate('2027-03-03T01:30:00.000Z'), '2027-03-02');
 });
 
 test('addMilliseconds carries into the next day', () => {

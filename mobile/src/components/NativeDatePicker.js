@@ -1,11 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { getLocalDate } from '@tercet/engine';
+import { convertLocalTimeToInstant, getLocalDate } from '@tercet/engine';
+import min from 'lodash/min.js';
 import moment from 'moment';
 import { useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 
 import { usePalette } from '../theme/index.js';
 import Button from './Button.js';
+
+function createPickerValue(date, time) {
+  return new Date(convertLocalTimeToInstant(`${date}T${time}`));
+}
 
 /**
  * A button that opens the platform's calendar: a dialog on Android, inline on iOS. `onExpand` is
@@ -18,9 +23,10 @@ const NativeDatePicker = ({ label, date, minDate, maxDate, onChange, onExpand })
   const pickerProps = {
     mode: 'date',
     // Noon exists on every local date; daylight saving time can skip midnight.
-    value: moment(date).hour(12).toDate(),
-    minimumDate: minDate && moment(minDate).toDate(),
-    maximumDate: maxDate && moment(maxDate).endOf('day').toDate(),
+    value: createPickerValue(date, '12:00'),
+    // The native picker crashes when minimumDate is after maximumDate.
+    minimumDate: minDate && createPickerValue(min([minDate, maxDate]), '12:00'),
+    maximumDate: maxDate && createPickerValue(maxDate, '23:59'),
     onValueChange: (_event, selectedInstant) => onChange(getLocalDate(selectedInstant)),
   };
 

@@ -1,4 +1,5 @@
 // Schedules notifications on the phone itself. No push token is requested.
+import { convertLocalTimeToInstant } from '@tercet/engine';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
@@ -24,7 +25,7 @@ function scheduleReminder(localTime, text) {
     content: { title: 'Today’s training', body: text, sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: new Date(localTime),
+      date: new Date(convertLocalTimeToInstant(localTime)),
       channelId: CHANNEL_ID,
     },
   });

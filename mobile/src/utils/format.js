@@ -1,4 +1,4 @@
-import { formatMinutesSeconds } from '@tercet/engine';
+import { formatMinutesSeconds, getLocalTime } from '@tercet/engine';
 import moment from 'moment';
 
 const THRESHOLD_FORMATTERS = {
@@ -20,7 +20,8 @@ export function formatCount(count, noun) {
 
 /** Formats an instant as "today at 09:05" or "3 Mar at 09:05". */
 export function formatRecentTime(instant, today) {
-  const time = moment(instant);
-  const dayText = time.isSame(today, 'day') ? 'today' : time.format('D MMM');
+  const localTime = getLocalTime(instant);
+  const time = moment.utc(localTime);
+  const dayText = localTime.startsWith(today) ? 'today' : time.format('D MMM');
   return `${dayText} at ${time.format('HH:mm')}`;
 }

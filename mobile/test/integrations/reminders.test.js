@@ -125,3 +125,15 @@ test('after a denial, reminders start once the system settings allow them', asyn
   await app.enterForeground();
   expect(app.listTimes()).toHaveLength(TUESDAY_COUNT);
 });
+
+test('entering the foreground with another UTC offset schedules every reminder again', async () => {
+  const app = await launchApp();
+  app.notifier.schedule.mockClear();
+  const formatSpy = jest.spyOn(Date.prototype, 'toLocaleString');
+  formatSpy.mockReturnValue('3/1/2027, 3:00:00 PM');
+
+  await app.enterForeground();
+  formatSpy.mockRestore();
+
+  expect(app.notifier.schedule).toHaveBeenCalledTimes(TUESDAY_COUNT);
+});

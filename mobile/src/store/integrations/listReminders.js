@@ -1,4 +1,4 @@
-import { addDays, formatDuration, listSessions } from '@tercet/engine';
+import { addDays, formatDuration, getLocalTime, listSessions } from '@tercet/engine';
 import groupBy from 'lodash/groupBy.js';
 
 // iOS keeps at most 64 pending notifications, and a day has at most one reminder.
@@ -11,6 +11,7 @@ function describeSession({ title, durationMin }) {
 
 /** Returns `{ localTime, text }` for each coming day with an unfinished session. time is 'HH:mm'. */
 export function listReminders(training, time, { today, now }) {
+  const currentLocalTime = getLocalTime(now);
   const range = { fromDate: today, toDate: addDays(today, REMINDER_DAY_COUNT - 1) };
   const sessions = listSessions(training, range, { today }).filter(
     ({ status }) => !FINISHED_STATUSES.includes(status),
@@ -20,5 +21,5 @@ export function listReminders(training, time, { today, now }) {
       localTime: `${date}T${time}`,
       text: daySessions.map(describeSession).join('\n'),
     }))
-    .filter(({ localTime }) => new Date(localTime) > new Date(now));
+    .filter(({ localTime }) => localTime > currentLocalTime);
 }

@@ -1,4 +1,5 @@
 // Keeps the phone's scheduled notifications equal to the plan's training days.
+import { getUtcOffsetMin } from '@tercet/engine';
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
@@ -31,7 +32,7 @@ export function createReminderIntegration({ store, services, getActiveAccountId 
 
   async function replaceReminders(reminders) {
     // A notification is scheduled for an instant, so another time zone needs new ones.
-    const schedule = { reminders, timezoneOffsetMin: new Date().getTimezoneOffset() };
+    const schedule = { reminders, utcOffsetMin: getUtcOffsetMin(Date.now()) };
     if (isEqual(schedule, appliedSchedule)) return;
     appliedSchedule = null;
 
