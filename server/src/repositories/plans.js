@@ -1,72 +1,78 @@
-import groupBy from 'lodash/groupBy.js';
+import { deleteRace, insertRace, selectRace } from './races.js';
+import { insertSchedulePeriods, selectSchedulePeriods } from './schedulePeriods.js';
+import { insertSessions, selectSessionsByWeekIndex } from './sessions.js';
+import { insertWeeks, selectWeeks } from './weeks.js';
 
-import {
-  PLAN_TABLE,
-  RACE_TABLE,
-  SCHEDULE_PERIOD_TABLE,
-  SESSION_TABLE,
-  WEEK_TABLE,
-} from './tables.js';
+const COLUMNS = `
+  id, race_id, start_date, version, preparation_start_index`;
 
-// `position` and `weekIndex` record where an element belongs in the plan's nested arrays.
-function addRowKeys(entities, weekIndex) {
-  return entities.map((entity, position) => ({ ...entity, position, weekIndex }));
+function convertToRow(plan) {
+  return {
+    id: plan.id,
+    race_id: plan.raceId,
+    start_date: plan.startDate,
+    version: plan.version,
+    preparation_start_index: plan.preparationStartIndex,
+  };
 }
 
-function omitRowKeys({ position, weekIndex, ...entity }) {
-  return entity;
+function parseRow(row) {
+  return {
+    id: row.id,
+    raceId: row.race_id,
+    startDate: row.start_date,
+    version: row.version,
+    preparationStartIndex: row.preparation_start_index,
+  };
+}
+
+async function selectPlan(database, accountId) {
+  const { rows } = await database.query(
+    `SELECT ${COLUMNS} FROM plans
+     WHERE account_id = $1`,
+    [accountId],
+  );
+  return rows.map(parseRow)[0];
+}
+
+async function insertPlan(database, accountId, plan) {
+  await database.query(
+    `INSERT INTO plans (account_id, ${COLUMNS})
+     SELECT $1, ${COLUMNS} FROM json_populate_record(NULL::plans, $2)`,
+    [accountId, JSON.stringify(convertToRow(plan))],
+  );
 }
 
 /** A plan spans several tables, so findPlan and savePlan need the account's lock. */
 export function createPlanRepository(database) {
-  async function selectEntities(table, accountId, orderColumn = 'id') {
-    const { rows } = await database.query(
-      `SELECT ${table.columnList} FROM ${table.name} WHERE account_id = $1 ORDER BY ${orderColumn}`,
-      [accountId],
-    );
-    return rows.map(table.parseRow);
-  }
-
-  async function insertEntities(table, accountId, entities) {
-    await database.query(
-      `INSERT INTO ${table.name} (account_id, ${table.columnList})
-       SELECT $1, ${table.columnList} FROM json_populate_recordset(NULL::${table.name}, $2)`,
-      [accountId, table.serializeRows(entities)],
-    );
-  }
-
   return {
     /** Resolves 0 when the account has no plan. */
     async getPlanVersion(accountId) {
-      const [plan] = await selectEntities(PLAN_TABLE, accountId);
-      return plan?.version ?? 0;
+      return (await selectPlan(database, accountId))?.version ?? 0;
     },
 
     /** Resolves `{ race, plan }`, or undefined. */
     async findPlan(accountId) {
-      const [plan] = await selectEntities(PLAN_TABLE, accountId);
+      const plan = await selectPlan(database, accountId);
       if (!plan) return undefined;
 
-      const [race] = await selectEntities(RACE_TABLE, accountId);
-      const periods = await selectEntities(SCHEDULE_PERIOD_TABLE, accountId, 'position');
-      const weeks = await selectEntities(WEEK_TABLE, accountId, 'index');
-      const sessions = await selectEntities(SESSION_TABLE, accountId, 'position');
-      const sessionsByWeekIndex = groupBy(sessions, 'weekIndex');
-      for (const week of weeks) {
-        week.sessions = (sessionsByWeekIndex[week.index] ?? []).map(omitRowKeys);
-      }
-      return { race, plan: { ...plan, schedulePeriods: periods.map(omitRowKeys), weeks } };
+      const race = await selectRace(database, accountId);
+      const schedulePeriods = await selectSchedulePeriods(database, accountId);
+      const sessionsByWeekIndex = await selectSessionsByWeekIndex(database, accountId);
+      const weeks = (await selectWeeks(database, accountId)).map((week) => ({
+        ...week,
+        sessions: sessionsByWeekIndex[week.index] ?? [],
+      }));
+      return { race, plan: { ...plan, schedulePeriods, weeks } };
     },
 
     async savePlan(accountId, { race, plan }) {
-      const sessions = plan.weeks.flatMap((week) => addRowKeys(week.sessions, week.index));
-      // The deletion cascades to the plan, its schedule periods, weeks and sessions.
-      await database.query('DELETE FROM races WHERE account_id = $1', [accountId]);
-      await insertEntities(RACE_TABLE, accountId, [race]);
-      await insertEntities(PLAN_TABLE, accountId, [plan]);
-      await insertEntities(SCHEDULE_PERIOD_TABLE, accountId, addRowKeys(plan.schedulePeriods));
-      await insertEntities(WEEK_TABLE, accountId, plan.weeks);
-      await insertEntities(SESSION_TABLE, accountId, sessions);
+      await deleteRace(database, accountId);
+      await insertRace(database, accountId, race);
+      await insertPlan(database, accountId, plan);
+      await insertSchedulePeriods(database, accountId, plan.schedulePeriods);
+      await insertWeeks(database, accountId, plan.weeks);
+      await insertSessions(database, accountId, plan.weeks);
     },
   };
 }

@@ -1,26 +1,120 @@
-import { PROFILE_TABLE } from './tables.js';
+import { createOptionalObject, omitNulls } from './rows.js';
+
+const COLUMNS = `
+  id, sessions_per_week, rest_day, long_day, limiter, equipment_pool, equipment_open_water,
+  equipment_bike, equipment_trainer, equipment_gym, current_weekly_hours,
+  run_threshold_sec_per_km, ftp_w, css_sec_per_100_m, threshold_hr, threshold_entries_swim_date,
+  threshold_entries_swim_entered_at, threshold_entries_bike_date,
+  threshold_entries_bike_entered_at, threshold_entries_run_date, threshold_entries_run_entered_at,
+  created_at, updated_at`;
+
+const selectStatement = `SELECT ${COLUMNS} FROM profiles WHERE account_id = $1`;
+
+const upsertStatement = `
+  INSERT INTO profiles (account_id, ${COLUMNS})
+  SELECT $1, ${COLUMNS} FROM json_populate_record(NULL::profiles, $2)
+  ON CONFLICT (account_id) DO UPDATE SET
+    id = excluded.id,
+    sessions_per_week = excluded.sessions_per_week,
+    rest_day = excluded.rest_day,
+    long_day = excluded.long_day,
+    limiter = excluded.limiter,
+    equipment_pool = excluded.equipment_pool,
+    equipment_open_water = excluded.equipment_open_water,
+    equipment_bike = excluded.equipment_bike,
+    equipment_trainer = excluded.equipment_trainer,
+    equipment_gym = excluded.equipment_gym,
+    current_weekly_hours = excluded.current_weekly_hours,
+    run_threshold_sec_per_km = excluded.run_threshold_sec_per_km,
+    ftp_w = excluded.ftp_w,
+    css_sec_per_100_m = excluded.css_sec_per_100_m,
+    threshold_hr = excluded.threshold_hr,
+    threshold_entries_swim_date = excluded.threshold_entries_swim_date,
+    threshold_entries_swim_entered_at = excluded.threshold_entries_swim_entered_at,
+    threshold_entries_bike_date = excluded.threshold_entries_bike_date,
+    threshold_entries_bike_entered_at = excluded.threshold_entries_bike_entered_at,
+    threshold_entries_run_date = excluded.threshold_entries_run_date,
+    threshold_entries_run_entered_at = excluded.threshold_entries_run_entered_at,
+    created_at = excluded.created_at,
+    updated_at = excluded.updated_at
+  WHERE excluded.updated_at > profiles.updated_at`;
+
+function convertToRow(profile) {
+  return {
+    id: profile.id,
+    sessions_per_week: profile.sessionsPerWeek,
+    rest_day: profile.restDay,
+    long_day: profile.longDay,
+    limiter: profile.limiter,
+    equipment_pool: profile.equipment.pool,
+    equipment_open_water: profile.equipment.openWater,
+    equipment_bike: profile.equipment.bike,
+    equipment_trainer: profile.equipment.trainer,
+    equipment_gym: profile.equipment.gym,
+    current_weekly_hours: profile.currentWeeklyHours,
+    run_threshold_sec_per_km: profile.runThresholdSecPerKm,
+    ftp_w: profile.ftpW,
+    css_sec_per_100_m: profile.cssSecPer100m,
+    threshold_hr: profile.thresholdHr,
+    threshold_entries_swim_date: profile.thresholdEntries.swim?.date,
+    threshold_entries_swim_entered_at: profile.thresholdEntries.swim?.enteredAt,
+    threshold_entries_bike_date: profile.thresholdEntries.bike?.date,
+    threshold_entries_bike_entered_at: profile.thresholdEntries.bike?.enteredAt,
+    threshold_entries_run_date: profile.thresholdEntries.run?.date,
+    threshold_entries_run_entered_at: profile.thresholdEntries.run?.enteredAt,
+    created_at: profile.createdAt,
+    updated_at: profile.updatedAt,
+  };
+}
+
+function parseRow(row) {
+  return {
+    id: row.id,
+    sessionsPerWeek: row.sessions_per_week,
+    restDay: row.rest_day,
+    longDay: row.long_day,
+    limiter: row.limiter,
+    equipment: {
+      pool: row.equipment_pool,
+      openWater: row.equipment_open_water,
+      bike: row.equipment_bike,
+      trainer: row.equipment_trainer,
+      gym: row.equipment_gym,
+    },
+    currentWeeklyHours: row.current_weekly_hours,
+    runThresholdSecPerKm: row.run_threshold_sec_per_km,
+    ftpW: row.ftp_w,
+    cssSecPer100m: row.css_sec_per_100_m,
+    thresholdHr: row.threshold_hr,
+    thresholdEntries: omitNulls({
+      swim: createOptionalObject({
+        date: row.threshold_entries_swim_date,
+        enteredAt: row.threshold_entries_swim_entered_at,
+      }),
+      bike: createOptionalObject({
+        date: row.threshold_entries_bike_date,
+        enteredAt: row.threshold_entries_bike_entered_at,
+      }),
+      run: createOptionalObject({
+        date: row.threshold_entries_run_date,
+        enteredAt: row.threshold_entries_run_entered_at,
+      }),
+    }),
+    createdAt: row.created_at,
+    updatedAt: row.updated_at,
+  };
+}
 
 export function createProfileRepository(database) {
-  const { columnList, assignmentList, parseRow, serializeRows } = PROFILE_TABLE;
-
   return {
     async findProfile(accountId) {
-      const { rows } = await database.query(
-        `SELECT ${columnList} FROM profiles WHERE account_id = $1`,
-        [accountId],
-      );
-      return rows[0] && { thresholdEntries: {}, ...parseRow(rows[0]) };
+      const { rows } = await database.query(selectStatement, [accountId]);
+      return rows.map(parseRow)[0];
     },
 
     /** Replaces the stored profile only when profile has a greater updatedAt. */
     async saveProfile(accountId, profile) {
-      await database.query(
-        `INSERT INTO profiles (account_id, ${columnList})
-         SELECT $1, ${columnList} FROM json_populate_recordset(NULL::profiles, $2)
-         ON CONFLICT (account_id) DO UPDATE SET ${assignmentList}
-         WHERE excluded.updated_at > profiles.updated_at`,
-        [accountId, serializeRows([profile])],
-      );
+      await database.query(upsertStatement, [accountId, JSON.stringify(convertToRow(profile))]);
     },
   };
 }
