@@ -59,7 +59,8 @@ export const logSchema = recordSchema.extend({
   sport: z.enum(SESSION_SPORTS),
   // With date and sport, the session as it was shown when it was logged.
   snapshot: snapshotSchema.optional(),
-  // Null when only a linked activity has the metrics.
+  // Null unless the athlete typed it. A linked activity then gives the duration; without one, a
+  // manual log of a session has the snapshot's.
   actualDurationMin: createIntegerSchema(LIMITS.actualDurationMin).nullable(),
   ...measurementFields,
   feel: createIntegerSchema(LIMITS.feel).optional(),
@@ -78,7 +79,7 @@ export const logSchema = recordSchema.extend({
 
 const activityDurationSchema = z.int().min(1).max(MAX_ACTIVITY_DURATION_SEC);
 
-/** An activity erased by a disconnect keeps no start, duration or measurement. */
+/** An erased activity keeps no start, duration or measurement. */
 export const activitySchema = recordSchema
   .extend({
     source: z.enum(['health', 'strava']),
@@ -89,13 +90,18 @@ export const activitySchema = recordSchema
     durationSec: activityDurationSchema.optional(),
     movingDurationSec: activityDurationSchema.optional(),
     ...measurementFields,
+    // A generic or interval workout. Its sport is strength, and it counts only when it is matched.
+    isGeneric: z.literal(true).optional(),
     matchedSessionId: idSchema.optional(),
     // Set instead of matchedSessionId when the activity belongs to an unplanned log.
     unplannedLogId: idSchema.optional(),
     // The athlete removed a match, so the activity is not matched again.
     isUnlinked: z.literal(true).optional(),
-    // A disconnect set deletedAt, not the athlete, so the activity can be imported again.
+    // The athlete chose the session, so a closer activity does not take it.
+    isManuallyLinked: z.literal(true).optional(),
+    // The causes of an erasure. The athlete did not set deletedAt, so a later read can restore it.
     isRemovedByDisconnect: z.literal(true).optional(),
+    isDeletedAtSource: z.literal(true).optional(),
   })
   .refine((activity) => activity.deletedAt || (activity.start && activity.durationSec), {
     path: ['start'],
@@ -134,6 +140,8 @@ const adjustmentSchema = z.discriminatedUnion('type', [
     date: dateSchema,
     maxMinutes: createIntegerSchema(LIMITS.dayLimitMin),
   }),
+  // Syncs `rough` of a log that is local-only.
+  baseAdjustmentSchema.extend({ type: z.literal('roughDay'), date: dateSchema }),
   periodAdjustmentSchema.extend({
     type: z.literal('timeOff'),
     // Absent means 'break'.

@@ -1,7 +1,7 @@
 // Builds a session's content from its prescription. The result depends on nothing else.
 import { annotateWorkout } from './builders/annotateWorkout.js';
 import { buildBrickSteps } from './builders/brickSteps.js';
-import { calculateSecondPartMin } from './builders/durations.js';
+import { getStrengthBlockMin } from './builders/durations.js';
 import { buildExerciseSteps, buildStrengthBlockSteps } from './builders/exerciseSteps.js';
 import { buildSwimSteps } from './builders/swimSteps.js';
 import { buildTimedSteps } from './builders/timedSteps.js';
@@ -18,7 +18,6 @@ const STEP_BUILDERS = {
 };
 
 const BRICK_LEG_COUNT = 2;
-const STRENGTH_BLOCK_STARTS_MIN = [10, 35];
 
 function createWorkout(template, steps) {
   const { sport, title, description } = template;
@@ -36,10 +35,7 @@ function buildFromTemplate(template, prescription) {
   const isEasyOnly = prescription.maxZone || easyLegs?.length === BRICK_LEG_COUNT;
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
 
-  const strengthBlockMin =
-    prescription.hasStrengthBlock && template.sport !== 'dryland'
-      ? calculateSecondPartMin(durationMin, STRENGTH_BLOCK_STARTS_MIN)
-      : 0;
+  const strengthBlockMin = getStrengthBlockMin(prescription, template.sport);
   const options = {
     durationSec: (durationMin - strengthBlockMin) * 60,
     strengthBlockMin,

@@ -4,7 +4,7 @@ import { omitNulls } from './rows.js';
 const COLUMNS = `
   id, updated_at, deleted_at, source, source_id, sport, local_date, start, duration_sec,
   moving_duration_sec, distance_m, avg_hr, avg_power_w, matched_session_id, unplanned_log_id,
-  is_unlinked, is_removed_by_disconnect`;
+  is_generic, is_unlinked, is_manually_linked, is_removed_by_disconnect, is_deleted_at_source`;
 
 const selectStatement = `
   SELECT change_number, ${COLUMNS} FROM activities
@@ -32,8 +32,11 @@ const upsertStatement = `
     avg_power_w = excluded.avg_power_w,
     matched_session_id = excluded.matched_session_id,
     unplanned_log_id = excluded.unplanned_log_id,
+    is_generic = excluded.is_generic,
     is_unlinked = excluded.is_unlinked,
-    is_removed_by_disconnect = excluded.is_removed_by_disconnect
+    is_manually_linked = excluded.is_manually_linked,
+    is_removed_by_disconnect = excluded.is_removed_by_disconnect,
+    is_deleted_at_source = excluded.is_deleted_at_source
   WHERE excluded.updated_at > activities.updated_at`;
 
 function convertToRow(activity) {
@@ -53,8 +56,11 @@ function convertToRow(activity) {
     avg_power_w: activity.avgPowerW,
     matched_session_id: activity.matchedSessionId,
     unplanned_log_id: activity.unplannedLogId,
+    is_generic: activity.isGeneric,
     is_unlinked: activity.isUnlinked,
+    is_manually_linked: activity.isManuallyLinked,
     is_removed_by_disconnect: activity.isRemovedByDisconnect,
+    is_deleted_at_source: activity.isDeletedAtSource,
   };
 }
 
@@ -75,8 +81,11 @@ function parseRow(row) {
     avgPowerW: row.avg_power_w,
     matchedSessionId: row.matched_session_id,
     unplannedLogId: row.unplanned_log_id,
+    isGeneric: row.is_generic,
     isUnlinked: row.is_unlinked,
+    isManuallyLinked: row.is_manually_linked,
     isRemovedByDisconnect: row.is_removed_by_disconnect,
+    isDeletedAtSource: row.is_deleted_at_source,
   });
 }
 

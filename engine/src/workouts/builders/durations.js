@@ -1,4 +1,5 @@
 const INCREMENT_MIN = 5;
+const STRENGTH_BLOCK_STARTS_MIN = [10, 35];
 
 export function roundDown(value, increment) {
   return value - (value % increment);
@@ -18,4 +19,10 @@ export function calculateSecondPartMin(durationMin, startsMin) {
     (totalMin, startMin) => totalMin + Math.max(0, Math.min(INCREMENT_MIN, durationMin - startMin)),
     0,
   );
+}
+
+/** Returns the minutes of the bodyweight block that ends a session of sport, or 0. */
+export function getStrengthBlockMin({ hasStrengthBlock, durationMin }, sport) {
+  if (!hasStrengthBlock || sport === 'dryland') return 0;
+  return calculateSecondPartMin(durationMin, STRENGTH_BLOCK_STARTS_MIN);
 }
