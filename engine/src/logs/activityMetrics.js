@@ -1,49 +1,127 @@
-// Combines the metrics of the activities that are linked to one log.
+// The timing of an activity, and the combined metrics of the activities that are linked to one log.
 import defaults from 'lodash/defaults.js';
 import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
 import orderBy from 'lodash/orderBy.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
-// A shorter recording was aborted, so its metrics do not describe the workout.
-const MIN_DUPLICATE_DURATION_SHARE = 0.9;
+// The `start` that Strava reports when the athlete hides the start time.
+const HIDDEN_START_SUFFIX = 'T00:00:01.000Z';
+const MAX_DUPLICATE_OFFSET_SEC = 120;
+const MIN_DUPLICATE_OVERLAP_SHARE = 0.5;
+// A longer pause means that the recording was left running.
+const MAX_PAUSES_SEC = { swim: 2 * 3600, strength: 2 * 3600, bike: 12 * 3600, run: 12 * 3600 };
+// The share of a workout's duration that a recording must cover for its metrics to describe it.
+const MIN_COVERED_SHARE = 0.9;
+const MIN_AVERAGED_SHARE = 0.5;
+
+/** Returns durationSec, or movingDurationSec when the difference exceeds MAX_PAUSES_SEC. */
+export function getElapsedSec({ sport, durationSec, movingDurationSec }) {
+  return durationSec - movingDurationSec > MAX_PAUSES_SEC[sport] ? movingDurationSec : durationSec;
+}
 
 /** Returns moving time for rides and runs where the source has it, and elapsed time otherwise. */
-export function getActivityDurationSec({ sport, durationSec, movingDurationSec }) {
+export function getActivityDurationSec(activity) {
+  const { sport, durationSec, movingDurationSec } = activity;
   const usesMovingTime = sport === 'bike' || sport === 'run';
-  return usesMovingTime ? (movingDurationSec ?? durationSec) : durationSec;
+  return usesMovingTime ? (movingDurationSec ?? durationSec) : getElapsedSec(activity);
 }
 
-function getLegMetrics(activity) {
-  const { distanceM, avgHr, avgPowerW } = activity;
-  return { durationSec: getActivityDurationSec(activity), distanceM, avgHr, avgPowerW };
+export function hasKnownStart({ source, start }) {
+  return source !== 'strava' || !start.endsWith(HIDDEN_START_SUFFIX);
 }
 
-/** Returns the longest recording, with the fields that only the others have. */
-function mergeRecordings(duplicates) {
-  const recordings = orderBy(duplicates, 'durationSec', 'desc');
-  const minDurationSec = MIN_DUPLICATE_DURATION_SHARE * getActivityDurationSec(recordings[0]);
-  return defaults({}, ...recordings.filter(({ durationSec }) => durationSec >= minDurationSec));
+/** Returns `{ startSec, endSec }` in epoch seconds. activity has a known start. */
+export function getInterval(activity) {
+  const startSec = Date.parse(activity.start) / 1000;
+  return { startSec, endSec: startSec + getElapsedSec(activity) };
 }
 
-/** A metric that one leg lacks is absent from the total. Power is the ride's. */
-function sumLegMetrics(legs) {
-  const durationSec = sumBy(legs, getActivityDurationSec);
-  const isInEveryLeg = (field) => legs.every((leg) => leg[field] !== undefined);
-  const getWeightedHr = (leg) => (leg.avgHr * getActivityDurationSec(leg)) / durationSec;
+/** Tells whether two activities of one sport, with known starts, record the same minutes. */
+export function isDuplicate(firstActivity, secondActivity) {
+  const [first, second] = [firstActivity, secondActivity].map(getInterval);
+  if (Math.abs(first.startSec - second.startSec) <= MAX_DUPLICATE_OFFSET_SEC) return true;
+  const overlapSec =
+    Math.min(first.endSec, second.endSec) - Math.max(first.startSec, second.startSec);
+  const shorterSec = Math.min(getElapsedSec(firstActivity), getElapsedSec(secondActivity));
+  return overlapSec >= MIN_DUPLICATE_OVERLAP_SHARE * shorterSec;
+}
+
+/** Returns the parts that have field, or null when they last under minShare of all parts. */
+function listCoveringParts(parts, field, minShare) {
+  const coveringParts = parts.filter((part) => part[field] !== undefined);
+  const minDurationSec = minShare * sumBy(parts, getActivityDurationSec);
+  return sumBy(coveringParts, getActivityDurationSec) >= minDurationSec ? coveringParts : null;
+}
+
+function calculateAverage(parts, field) {
+  const coveringParts = listCoveringParts(parts, field, MIN_AVERAGED_SHARE);
+  if (!coveringParts) return undefined;
+  const weightedSum = sumBy(coveringParts, (part) => part[field] * getActivityDurationSec(part));
+  return Math.round(weightedSum / sumBy(coveringParts, getActivityDurationSec));
+}
+
+function sumDistances(parts) {
+  const coveringParts = listCoveringParts(parts, 'distanceM', MIN_COVERED_SHARE);
+  return coveringParts ? sumBy(coveringParts, 'distanceM') : undefined;
+}
+
+/** Returns consecutive parts of one sport as one recording. */
+function sumParts(parts) {
+  if (parts.length === 1) return parts[0];
+  const hasMovingTime = parts.some((part) => part.movingDurationSec);
   return {
-    durationSec,
-    distanceM: isInEveryLeg('distanceM') ? sumBy(legs, 'distanceM') : undefined,
-    avgHr: isInEveryLeg('avgHr') ? Math.round(sumBy(legs, getWeightedHr)) : undefined,
-    avgPowerW: legs.find((leg) => leg.sport === 'bike')?.avgPowerW,
+    sport: parts[0].sport,
+    durationSec: sumBy(parts, getElapsedSec),
+    movingDurationSec: hasMovingTime ? sumBy(parts, getActivityDurationSec) : undefined,
+    distanceM: sumDistances(parts),
+    avgHr: calculateAverage(parts, 'avgHr'),
+    avgPowerW: calculateAverage(parts, 'avgPowerW'),
   };
 }
 
+function sortLongestFirst(recordings) {
+  return orderBy(recordings, [getElapsedSec, 'id'], ['desc', 'asc']);
+}
+
+/** Returns recording with the fields that only its shorter duplicate has. */
+function addMissingMetrics(recording, duplicate) {
+  const minDurationSec = MIN_COVERED_SHARE * getActivityDurationSec(recording);
+  return duplicate.durationSec >= minDurationSec ? defaults({}, recording, duplicate) : recording;
+}
+
+/** Returns one recording for each set of duplicates among activities, which have known starts. */
+function listParts(activities) {
+  if (activities.length <= 1) return activities;
+  const [longest, ...others] = sortLongestFirst(activities);
+  const [duplicates, remaining] = partition(others, (other) => isDuplicate(longest, other));
+  const part =
+    duplicates.length > 0 ? addMissingMetrics(longest, sumParts(listParts(duplicates))) : longest;
+  return [part, ...listParts(remaining)];
+}
+
+/** Returns the activities of one workout as one recording. Parts add up; duplicates count once. */
+export function mergeActivities(activities) {
+  if (activities.length === 1) return activities[0];
+  const [timedActivities, untimedActivities] = partition(activities, hasKnownStart);
+  const partLists = [listParts(timedActivities), untimedActivities];
+  const recordings = partLists.filter((parts) => parts.length > 0).map(sumParts);
+  return sortLongestFirst(recordings).reduce(addMissingMetrics);
+}
+
 /**
- * Returns `{ durationSec, distanceM, avgHr, avgPowerW }` of one or more activities. Those of one
- * sport are recordings of the same workout; different sports are the legs of a brick.
+ * Returns `{ durationSec, durationSecBySport, distanceM, avgHr, avgPowerW }` of one or more
+ * activities. Different sports are the legs of a brick, whose power is the ride's.
  */
 export function combineActivityMetrics(activities) {
-  if (activities.length === 1) return getLegMetrics(activities[0]);
-  const legs = Object.values(groupBy(activities, 'sport')).map(mergeRecordings);
-  return legs.length === 1 ? getLegMetrics(legs[0]) : sumLegMetrics(legs);
+  const legsBySport = mapValues(groupBy(activities, 'sport'), mergeActivities);
+  const legs = Object.values(legsBySport);
+  return {
+    durationSec: sumBy(legs, getActivityDurationSec),
+    durationSecBySport: mapValues(legsBySport, getActivityDurationSec),
+    distanceM: sumDistances(legs),
+    avgHr: calculateAverage(legs, 'avgHr'),
+    avgPowerW: legsBySport.bike?.avgPowerW,
+  };
 }

@@ -19,7 +19,7 @@ function measureIntensityFactor(log) {
     return Math.min(avgPowerW / sportThreshold, INTENSITY_FACTORS[5]);
   }
   if (PACE_DISTANCES_M[sport] && sportThreshold && distanceM) {
-    const paceSec = (log.actualDurationSec * PACE_DISTANCES_M[sport]) / distanceM;
+    const paceSec = (log.sportDurationSec * PACE_DISTANCES_M[sport]) / distanceM;
     return INTENSITY_FACTORS[findZone(sport, paceSec, sportThreshold)];
   }
   if (avgHr && findHeartRateScale(sport, log)) {

@@ -1,12 +1,15 @@
 // A resolved log is a stored log plus the metrics of its linked activities. They are combined on
 // read, so that no synced record ever holds a metric from the health store.
 import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+import sum from 'lodash/sum.js';
 
+import { createDayRange, widenRange } from '../ranges.js';
 import { findRecord, listRecordsInRange } from '../records.js';
 import { combineActivityMetrics } from './activityMetrics.js';
 import { calculateActualLoad } from './actualLoad.js';
 import { getSessionLogId, hasEnteredFields, MEASUREMENT_FIELDS } from './logRecords.js';
-import { createDayRange, widenRange } from '../ranges.js';
+import { getActualSecBySport } from './sportDurations.js';
 
 // A brick's run, or a second recording, can start on the other side of midnight.
 const MAX_ACTIVITY_OFFSET_DAYS = 1;
@@ -24,17 +27,44 @@ export function listLinkedActivities(state, log) {
   return groupActivitiesByLogId(state, createDayRange(log.date))[log.id] ?? [];
 }
 
-/** Adds the metrics of activities to log. A metric that the athlete typed wins. */
+function convertToMinutes(durationSec) {
+  return Math.max(1, Math.round(durationSec / 60));
+}
+
+/** A real swim, which has a recording or a distance, can complete a dryland session. */
+function getActualSport({ sport, distanceM }, activities) {
+  const isSwim = sport === 'dryland' && (distanceM || activities[0]?.sport === 'swim');
+  return isSwim ? 'swim' : sport;
+}
+
+/** Returns null for an imported log whose activity is on another phone, or was erased. */
+function getActualDurationSec(log, activities, sportDurationSec) {
+  if (log.actualDurationMin !== null) return log.actualDurationMin * 60;
+  if (activities.length > 0) return sportDurationSec;
+  return log.source === 'manual' && log.snapshot ? log.snapshot.durationMin * 60 : null;
+}
+
+/**
+ * Adds the metrics of activities to log. A metric that the athlete typed wins. `durationMinBySport`
+ * and its total, `sportDurationSec`, leave out a strength block.
+ */
 export function resolveLog(log, activities = []) {
-  const typedDurationSec = log.actualDurationMin === null ? null : log.actualDurationMin * 60;
-  const resolvedLog = { ...log, actualDurationSec: typedDurationSec, activities };
-  if (activities.length > 0) {
-    const metrics = combineActivityMetrics(activities);
-    resolvedLog.actualDurationSec ??= metrics.durationSec;
-    resolvedLog.actualDurationMin ??= Math.max(1, Math.round(metrics.durationSec / 60));
-    for (const field of MEASUREMENT_FIELDS) {
-      if (metrics[field] !== undefined) resolvedLog[field] ??= metrics[field];
-    }
+  const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
+  const actualSport = getActualSport(log, activities);
+  const secondsBySport = getActualSecBySport(log, actualSport, recordedMetrics);
+  const sportDurationSec = sum(Object.values(secondsBySport));
+  const actualDurationSec = getActualDurationSec(log, activities, sportDurationSec);
+  const resolvedLog = {
+    ...log,
+    activities,
+    actualSport,
+    actualDurationSec,
+    actualDurationMin: actualDurationSec && convertToMinutes(actualDurationSec),
+    sportDurationSec,
+    durationMinBySport: mapValues(secondsBySport, convertToMinutes),
+  };
+  for (const field of MEASUREMENT_FIELDS) {
+    if (recordedMetrics?.[field] !== undefined) resolvedLog[field] ??= recordedMetrics[field];
   }
   resolvedLog.actualLoad = calculateActualLoad(resolvedLog);
   return resolvedLog;

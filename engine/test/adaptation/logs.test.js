@@ -56,9 +56,14 @@ test('null clears an optional field', () => {
   assert.equal('distanceM' in logs[0], false);
 });
 
-test('the duration of a log with no activity cannot be cleared', () => {
-  const input = { logId: RUN_LOG_ID, actualDurationMin: null };
-  assert.throws(() => updateLog(LOGGED_STATE, input, CONTEXT), { code: 'invalidInput' });
+test('a session logged without actualDurationMin resolves to its durationMin', () => {
+  const state = logSession(FIXED_STATE, { sessionId: RUN_ID }, CONTEXT);
+  assert.equal(getLog(state, RUN_LOG_ID).actualDurationMin, 60);
+});
+
+test('actualDurationMin of an unplanned log with no activity cannot be cleared', () => {
+  const input = { logId: UNPLANNED_LOG_ID, actualDurationMin: null };
+  assert.throws(() => updateLog(UNPLANNED_STATE, input, CONTEXT), { code: 'invalidInput' });
 });
 
 test('a skipped session can still be logged', () => {
@@ -72,7 +77,6 @@ test("tomorrow's session cannot be logged", () => {
 });
 
 const INVALID_VALUES = [
-  ['actualDurationMin', null],
   ['actualDurationMin', -5],
   ['actualDurationMin', NaN],
   ['actualDurationMin', 1441],

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
 
@@ -50,8 +51,9 @@ function saveLog(state, log, context) {
 
 function insertLog(state, log, context) {
   assertLogDate(state, log.date, context);
-  assertDuration(log);
-  assertPossibleSpeed(resolveLog(log));
+  const resolvedLog = resolveLog(log);
+  assertDuration(resolvedLog);
+  assertPossibleSpeed(resolvedLog);
   assertPossibleTestResult(log);
   return saveLog(state, log, context);
 }
@@ -62,11 +64,11 @@ function insertLog(state, log, context) {
  */
 function clearActivityMetrics(changes, log, activities) {
   if (activities.length === 0) return changes;
-  const recorded = resolveLog({ sport: log.sport, actualDurationMin: null }, activities);
+  const recordedLog = resolveLog(applyLogChanges(omit(log, METRIC_FIELDS), {}), activities);
   return mapValues(changes, (value, field) => {
     if (!METRIC_FIELDS.includes(field) || value === log[field]) return value;
     const tolerance = field === 'distanceM' ? DISTANCE_ROUNDING_M : 0;
-    return Math.abs(value - recorded[field]) <= tolerance ? null : value;
+    return Math.abs(value - recordedLog[field]) <= tolerance ? null : value;
   });
 }
 
@@ -84,7 +86,10 @@ function editLog(state, log, changes, context) {
   return saveLog(state, editedLog, context);
 }
 
-/** Finishes a session, or edits its log: a field left out of input is kept, and null clears it. */
+/**
+ * Finishes a session, or edits its log: a field left out of input is kept, and null clears it.
+ * Without actualDurationMin, the log has the prescribed duration until an activity is linked.
+ */
 export function logSession(state, input, context) {
   const { sessionId, ...fields } = parseInput(sessionLogInputSchema, input);
   const log = findRecord(state, 'logs', getSessionLogId(sessionId));

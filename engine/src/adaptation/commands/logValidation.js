@@ -22,7 +22,7 @@ export function assertLogDate(state, date, context) {
 
 export function assertDuration({ actualDurationMin }) {
   if (actualDurationMin !== null) return;
-  const message = 'actualDurationMin is required unless an activity is linked, received null';
+  const message = 'actualDurationMin is required without a session or an activity, received null';
   throw new CommandError('invalidInput', message, { field: 'actualDurationMin' });
 }
 
@@ -33,9 +33,9 @@ export function isPossibleSpeed(sport, distanceM, durationSec) {
   return speed >= MIN_SPEED_M_PER_SEC && speed <= maxSpeed;
 }
 
-export function assertPossibleSpeed({ sport, distanceM, actualDurationSec }) {
-  if (isPossibleSpeed(sport, distanceM, actualDurationSec)) return;
-  const message = `distanceM ${distanceM} in ${actualDurationSec} s is impossible for ${sport}`;
+export function assertPossibleSpeed({ actualSport: sport, distanceM, sportDurationSec }) {
+  if (isPossibleSpeed(sport, distanceM, sportDurationSec)) return;
+  const message = `distanceM ${distanceM} in ${sportDurationSec} s is impossible for ${sport}`;
   throw new CommandError('impossibleSpeed', message, { field: 'distanceM', sport });
 }
 
