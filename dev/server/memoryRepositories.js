@@ -15,22 +15,49 @@ function isNewer(entity, storedEntity) {
   return !storedEntity || entity.updatedAt > storedEntity.updatedAt;
 }
 
+function addRevision(account, revisionId) {
+  account.revisionId = revisionId;
+  account.revisionIds.add(revisionId);
+}
+
 function createAccountRepository({ accounts, authTokens, signInCodes }) {
   return {
     async upsertAccount(email) {
       const storedAccount = [...accounts.values()].find((account) => account.email === email);
       if (storedAccount) return storedAccount.id;
       const id = randomUUID();
-      accounts.set(id, { id, email, changes: new Map(), lastChangeNumber: 0 });
+      const account = {
+        id,
+        email,
+        changes: new Map(),
+        lastChangeNumber: 0,
+        revisionIds: new Set(),
+      };
+      addRevision(account, randomUUID());
+      accounts.set(id, account);
       return id;
     },
     async lockAccount(accountId) {
-      return accounts.has(accountId);
+      if (!accounts.has(accountId)) return undefined;
+      const { revisionId, lastChangeNumber } = accounts.get(accountId);
+      // Only PostgreSQL measures what an account stores.
+      return { revisionId, lastChangeNumber, storedByteCount: 0 };
     },
     async deleteAccount(accountId) {
       signInCodes.delete(accounts.get(accountId)?.email);
       deleteEntries(authTokens, (token) => token.accountId === accountId);
       accounts.delete(accountId);
+    },
+  };
+}
+
+function createRevisionRepository({ accounts }) {
+  return {
+    async addRevision(accountId, revisionId) {
+      addRevision(accounts.get(accountId), revisionId);
+    },
+    async hasRevision(accountId, revisionId) {
+      return accounts.get(accountId).revisionIds.has(revisionId);
     },
   };
 }
@@ -98,6 +125,9 @@ function createPlanRepository({ accounts }) {
     async getPlanVersion(accountId) {
       return accounts.get(accountId)?.raceAndPlan?.plan.version ?? 0;
     },
+    async findPlanRevisionId(accountId) {
+      return accounts.get(accountId)?.raceAndPlan?.revisionId;
+    },
     async findPlan(accountId) {
       return accounts.get(accountId)?.raceAndPlan;
     },
@@ -114,9 +144,11 @@ function createRecordRepository({ accounts }) {
   }
 
   return {
-    async saveRecords(accountId, collectionName, records) {
+    async saveRecords(accountId, collectionName, records, { revisionId, replacesRevisionId }) {
       const account = accounts.get(accountId);
-      if (!account) return;
+      if (!account) return false;
+      if (replacesRevisionId && replacesRevisionId !== account.revisionId) return false;
+      addRevision(account, revisionId);
       for (const record of records) {
         const key = `${collectionName} ${record.id}`;
         if (!isNewer(record, account.changes.get(key)?.record)) continue;
@@ -127,6 +159,7 @@ function createRecordRepository({ accounts }) {
           record,
         });
       }
+      return true;
     },
     async listRecords(accountId, collectionName) {
       const isInCollection = (change) => change.collectionName === collectionName;
@@ -169,6 +202,7 @@ export function createMemoryRepositories() {
     plans: createPlanRepository(maps),
     profiles: createProfileRepository(maps),
     records: createRecordRepository(maps),
+    revisions: createRevisionRepository(maps),
     signInCodes: createSignInCodeRepository(maps),
     strava: createStravaRepository(maps),
   };

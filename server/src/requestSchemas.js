@@ -1,6 +1,9 @@
 // Schemas of request bodies and query strings, built on the engine's entity schemas.
+import { randomUUID } from 'node:crypto';
+
 import {
   emailSchema,
+  idSchema,
   instantSchema,
   isLocalOnlyRecord,
   planSchema,
@@ -80,6 +83,11 @@ export const codeRequestBodySchema = z.object({ email: emailSchema });
 
 export const verificationBodySchema = z.object({ email: emailSchema, code: signInCodeSchema });
 
+export const revisionQuerySchema = z.object({
+  revisionId: idSchema.default(() => randomUUID()),
+  replacesRevisionId: idSchema.optional(),
+});
+
 export const profileBodySchema = withUtcInstants(profileSchema);
 
 export const profileQuerySchema = z.object({
@@ -89,7 +97,7 @@ export const profileQuerySchema = z.object({
 
 export const planBodySchema = z
   .object({
-    replacesVersion: z.int32().min(0),
+    replacesVersion: z.int32().min(0).optional(),
     race: withUtcInstants(raceSchema),
     plan: planSchema
       .safeExtend({ weeks: stopAtFirstInvalidItem(planSchema.shape.weeks) })
@@ -97,7 +105,7 @@ export const planBodySchema = z
     profile: profileBodySchema.optional(),
     replacesProfileUpdatedAt: utcInstantSchema.optional(),
   })
-  .refine((body) => body.plan.version > body.replacesVersion, {
+  .refine((body) => body.plan.version > (body.replacesVersion ?? 0), {
     path: ['plan', 'version'],
     error: 'must be greater than replacesVersion',
   });
@@ -119,6 +127,7 @@ export function parseBatch(collectionName, body) {
 }
 
 export const changesQuerySchema = z.object({
+  revisionId: idSchema.optional(),
   cursor: integerParameterSchema.default(0),
   limit: integerParameterSchema.pipe(z.int().min(1).max(MAX_PAGE_SIZE)).default(MAX_PAGE_SIZE),
 });

@@ -1,31 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { COLLECTION_NAMES } from '@tercet/engine';
 import times from 'lodash/times.js';
 
 import { readAccountData, saveAccountData } from './support/accountData.js';
 import { getBody, summarizeError } from './support/apiClient.js';
-import {
-  createTestProfile,
-  createTestRaceAndPlan,
-  createTestRecord,
-  LATER,
-} from './support/entities.js';
+import { createTestProfile } from './support/entities.js';
 import { setUpDatabase, startTestServer } from './support/testServer.js';
+import { sendRequest, UPLOAD_BODIES } from './support/uploads.js';
 
 const database = await setUpDatabase();
 
 // Each body has the ids of the first account's data, and would win against it.
 const WRITE_BODIES = {
-  'PUT /profile': createTestProfile({ updatedAt: LATER }),
-  'PUT /plan': { replacesVersion: 0, ...createTestRaceAndPlan({ version: 2 }) },
-  ...Object.fromEntries(
-    COLLECTION_NAMES.map((name) => [
-      `POST /${name}`,
-      { records: [createTestRecord(name, { updatedAt: LATER })] },
-    ]),
-  ),
+  ...UPLOAD_BODIES,
   'POST /auth/sign-out': {},
   'DELETE /strava': {},
   'DELETE /account': {},
@@ -38,11 +26,6 @@ const STRAVA_ROUTES = [
   'POST /strava/connection',
   'GET /strava/activities',
 ];
-
-function sendRequest(api, route, body) {
-  const [method, path] = route.split(' ');
-  return api[method.toLowerCase()](path).send(body);
-}
 
 for (const route of [...READ_ROUTES, ...Object.keys(WRITE_BODIES), ...STRAVA_ROUTES]) {
   test(`${route} returns 401 without a token`, async (t) => {

@@ -6,7 +6,7 @@ import { COLLECTION_NAMES } from '@tercet/engine';
 import { createPostgresRepositories } from '../src/repositories/index.js';
 import { createRecordRepository } from '../src/repositories/records.js';
 import { getBody, saveRecords, summarizeError } from './support/apiClient.js';
-import { createTestRecord, createTestRecords, LATER } from './support/entities.js';
+import { createTestRecord, createTestRecords, LATER, REVISION } from './support/entities.js';
 import { setUpDatabase, startSignedInApi, startTestServer } from './support/testServer.js';
 
 const database = await setUpDatabase();
@@ -18,7 +18,10 @@ function listRecordIds(changes) {
 test('a new account has no changes', async (t) => {
   const api = await startSignedInApi(t, database);
 
-  assert.deepEqual(await getBody(api, '/changes'), {
+  const { revisionId, ...changes } = await getBody(api, '/changes');
+
+  assert.deepEqual(changes, {
+    planRevisionId: null,
     profile: null,
     planVersion: 0,
     stravaConnected: false,
@@ -83,10 +86,15 @@ test('a write cannot commit ahead of an earlier write of the account', async (t)
   await client.query("SET lock_timeout = '10ms'");
 
   await createPostgresRepositories(database.pool).runInTransaction(async ({ records }) => {
-    await records.saveRecords(accountId, 'logs', [createTestRecord('logs')]);
+    await records.saveRecords(accountId, 'logs', [createTestRecord('logs')], REVISION);
 
     const injuries = [createTestRecord('injuries')];
-    const laterWrite = createRecordRepository(client).saveRecords(accountId, 'injuries', injuries);
+    const laterWrite = createRecordRepository(client).saveRecords(
+      accountId,
+      'injuries',
+      injuries,
+      REVISION,
+    );
     await assert.rejects(laterWrite, /lock timeout/);
   });
 });

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
 
-import { getBody, summarizeError } from './support/apiClient.js';
+import { getBody, getRaceAndPlan, summarizeError } from './support/apiClient.js';
 import {
   createTestProfile,
   createTestRaceAndPlan,
@@ -33,7 +33,7 @@ test('PUT /plan replaces the version that it names', async (t) => {
 
   await putPlan(api, { version: 4 }, { replacesVersion: 1 }).expect(204);
 
-  assert.deepEqual(await getBody(api, '/plan'), createTestRaceAndPlan({ version: 4 }));
+  assert.deepEqual(await getRaceAndPlan(api), createTestRaceAndPlan({ version: 4 }));
 });
 
 test('PUT /plan stores nothing when replacesVersion is stale', async (t) => {

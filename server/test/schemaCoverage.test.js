@@ -13,7 +13,7 @@ import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { getBody, saveRecords } from './support/apiClient.js';
+import { getBody, getRaceAndPlan, saveRecords } from './support/apiClient.js';
 import { createSchemaArbitrary } from './support/schemaArbitraries.js';
 import { setUpDatabase, startSignedInApi } from './support/testServer.js';
 
@@ -58,6 +58,6 @@ test('generated races and plans read back equal', async (t) => {
 
     await api.put('/plan').send({ replacesVersion, race, plan }).expect(204);
 
-    assert.deepEqual(await getBody(api, '/plan'), { race, plan });
+    assert.deepEqual(await getRaceAndPlan(api), { race, plan });
   }
 });

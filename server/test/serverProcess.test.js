@@ -7,7 +7,7 @@ import times from 'lodash/times.js';
 import { migrateDatabase } from '../src/migrations.js';
 import { createPostgresRepositories } from '../src/repositories/index.js';
 import { saveAccountData } from './support/accountData.js';
-import { createTestEmail, getBody, summarizeError } from './support/apiClient.js';
+import { createTestEmail, getRaceAndPlan, summarizeError } from './support/apiClient.js';
 import { createTestRaceAndPlan } from './support/entities.js';
 import { ENTRY_POINT_PATH, startServerProcess } from './support/serverProcess.js';
 import { setUpDatabase, WRONG_CODE } from './support/testServer.js';
@@ -43,7 +43,7 @@ for (const timeZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
 
     await saveAccountData(api);
 
-    assert.deepEqual(await getBody(api, '/plan'), createTestRaceAndPlan());
+    assert.deepEqual(await getRaceAndPlan(api), createTestRaceAndPlan());
   });
 }
 

@@ -3,21 +3,32 @@ export function createAccountRepository(database) {
     /** Resolves the id of the account of email, which it creates when there is none. */
     async upsertAccount(email) {
       const { rows } = await database.query(
-        `INSERT INTO accounts (email) VALUES ($1)
-         ON CONFLICT (email) DO UPDATE SET email = excluded.email
-         RETURNING id`,
+        `WITH account AS (
+           INSERT INTO accounts (email) VALUES ($1)
+           ON CONFLICT (email) DO UPDATE SET email = excluded.email
+           RETURNING id, revision_id
+         ), revision AS (
+           INSERT INTO account_revisions (account_id, id) SELECT id, revision_id FROM account
+           ON CONFLICT DO NOTHING
+         )
+         SELECT id FROM account`,
         [email],
       );
       return rows[0].id;
     },
 
-    /** Locks the account until the transaction ends. Resolves false when it does not exist. */
+    /**
+     * Locks the account until the transaction ends. Resolves
+     * `{ revisionId, lastChangeNumber, storedByteCount }`, or undefined when it does not exist.
+     */
     async lockAccount(accountId) {
-      const { rowCount } = await database.query(
-        'SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE',
+      const { rows } = await database.query(
+        `SELECT revision_id AS "revisionId", last_change_number AS "lastChangeNumber",
+           stored_byte_count AS "storedByteCount"
+         FROM accounts WHERE id = $1 FOR NO KEY UPDATE`,
         [accountId],
       );
-      return rowCount === 1;
+      return rows[0];
     },
 
     // A sign-in code can precede its account, so it has no foreign key to cascade through.

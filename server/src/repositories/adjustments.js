@@ -1,4 +1,3 @@
-import { RESERVE_CHANGE_NUMBERS } from './changeNumbers.js';
 import { omitNulls } from './rows.js';
 
 const COLUMNS = `
@@ -10,8 +9,8 @@ const selectStatement = `
   WHERE account_id = $1 AND change_number > $2
   ORDER BY change_number LIMIT $3`;
 
+// Part of the statement in records.js, which defines `account`.
 const upsertStatement = `
-  WITH account AS (${RESERVE_CHANGE_NUMBERS})
   INSERT INTO adjustments (account_id, change_number, ${COLUMNS})
   SELECT $1, previous_change_number + ordinality, ${COLUMNS}
   FROM account, json_populate_recordset(NULL::adjustments, $2) WITH ORDINALITY

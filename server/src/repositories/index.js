@@ -4,6 +4,7 @@ import { createMaintenanceRepository } from './maintenance.js';
 import { createPlanRepository } from './plans.js';
 import { createProfileRepository } from './profiles.js';
 import { createRecordRepository } from './records.js';
+import { createRevisionRepository } from './revisions.js';
 import { createSignInCodeRepository } from './signInCodes.js';
 import { createStravaRepository } from './strava.js';
 
@@ -16,6 +17,7 @@ function createRepositories(database) {
     plans: createPlanRepository(database),
     profiles: createProfileRepository(database),
     records: createRecordRepository(database),
+    revisions: createRevisionRepository(database),
     signInCodes: createSignInCodeRepository(database),
     strava: createStravaRepository(database),
   };

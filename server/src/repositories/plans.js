@@ -4,10 +4,11 @@ import { insertSessions, selectSessionsByWeekIndex } from './sessions.js';
 import { insertWeeks, selectWeeks } from './weeks.js';
 
 const COLUMNS = `
-  id, race_id, start_date, version, preparation_start_index`;
+  id, race_id, start_date, version, preparation_start_index, revision_id`;
 
-function convertToRow(plan) {
+function convertToRow(plan, revisionId) {
   return {
+    revision_id: revisionId,
     id: plan.id,
     race_id: plan.raceId,
     start_date: plan.startDate,
@@ -32,14 +33,14 @@ async function selectPlan(database, accountId) {
      WHERE account_id = $1`,
     [accountId],
   );
-  return rows.map(parseRow)[0];
+  return rows.map((row) => ({ plan: parseRow(row), revisionId: row.revision_id }))[0];
 }
 
-async function insertPlan(database, accountId, plan) {
+async function insertPlan(database, accountId, { plan, revisionId }) {
   await database.query(
     `INSERT INTO plans (account_id, ${COLUMNS})
      SELECT $1, ${COLUMNS} FROM json_populate_record(NULL::plans, $2)`,
-    [accountId, JSON.stringify(convertToRow(plan))],
+    [accountId, JSON.stringify(convertToRow(plan, revisionId))],
   );
 }
 
@@ -48,12 +49,17 @@ export function createPlanRepository(database) {
   return {
     /** Resolves 0 when the account has no plan. */
     async getPlanVersion(accountId) {
-      return (await selectPlan(database, accountId))?.version ?? 0;
+      return (await selectPlan(database, accountId))?.plan.version ?? 0;
     },
 
-    /** Resolves `{ race, plan }`, or undefined. */
+    /** Resolves the id of the revision that wrote the plan, or undefined. */
+    async findPlanRevisionId(accountId) {
+      return (await selectPlan(database, accountId))?.revisionId;
+    },
+
+    /** Resolves `{ race, plan, revisionId }`, or undefined. */
     async findPlan(accountId) {
-      const plan = await selectPlan(database, accountId);
+      const { plan, revisionId } = (await selectPlan(database, accountId)) ?? {};
       if (!plan) return undefined;
 
       const race = await selectRace(database, accountId);
@@ -63,13 +69,13 @@ export function createPlanRepository(database) {
         ...week,
         sessions: sessionsByWeekIndex[week.index] ?? [],
       }));
-      return { race, plan: { ...plan, schedulePeriods, weeks } };
+      return { race, plan: { ...plan, schedulePeriods, weeks }, revisionId };
     },
 
-    async savePlan(accountId, { race, plan }) {
+    async savePlan(accountId, { race, plan, revisionId }) {
       await deleteRace(database, accountId);
       await insertRace(database, accountId, race);
-      await insertPlan(database, accountId, plan);
+      await insertPlan(database, accountId, { plan, revisionId });
       await insertSchedulePeriods(database, accountId, plan.schedulePeriods);
       await insertWeeks(database, accountId, plan.weeks);
       await insertSessions(database, accountId, plan.weeks);

@@ -9,6 +9,7 @@ import {
   planBodySchema,
   profileBodySchema,
   profileQuerySchema,
+  revisionQuerySchema,
 } from '../requestSchemas.js';
 
 export function createSyncRouter({ syncService }) {
@@ -20,8 +21,9 @@ export function createSyncRouter({ syncService }) {
 
   router.put('/profile', readSmallBody, async (request, response) => {
     const preconditions = parseRequest(profileQuerySchema, request.query);
+    const revision = parseRequest(revisionQuerySchema, request.query);
     const profile = parseRequest(profileBodySchema, request.body);
-    await syncService.saveProfile(request.accountId, { profile, ...preconditions });
+    await syncService.saveProfile(request.accountId, { profile, ...preconditions }, revision);
     response.status(204).end();
   });
 
@@ -30,14 +32,17 @@ export function createSyncRouter({ syncService }) {
   });
 
   router.put('/plan', readPlanBody, async (request, response) => {
-    await syncService.savePlan(request.accountId, parseRequest(planBodySchema, request.body));
+    const revision = parseRequest(revisionQuerySchema, request.query);
+    const upload = parseRequest(planBodySchema, request.body);
+    await syncService.savePlan(request.accountId, upload, revision);
     response.status(204).end();
   });
 
   for (const collectionName of COLLECTION_NAMES) {
     router.post(`/${collectionName}`, readBatchBody, async (request, response) => {
+      const revision = parseRequest(revisionQuerySchema, request.query);
       const records = parseBatch(collectionName, request.body);
-      await syncService.saveRecords(request.accountId, collectionName, records);
+      await syncService.saveRecords(request.accountId, collectionName, records, revision);
       response.status(204).end();
     });
   }

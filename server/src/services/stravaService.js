@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addMilliseconds } from '@tercet/engine';
 
 import { StravaCredentialError } from '../clients/stravaErrors.js';
@@ -115,7 +117,8 @@ export function createStravaService({
 
       const activities = await records.listRecords(accountId, 'activities');
       const erasedActivities = eraseActivities(activities, getNow());
-      await records.saveRecords(accountId, 'activities', erasedActivities);
+      const revision = { revisionId: randomUUID() };
+      await records.saveRecords(accountId, 'activities', erasedActivities, revision);
       return previousConnection;
     });
     await revokeConnection(accountId, connection);

@@ -5,6 +5,7 @@ import maxBy from 'lodash/maxBy.js';
 import { HttpError } from '../errors.js';
 import { runWithAccountLock } from './accountLock.js';
 import { eraseActivities } from './activityErasure.js';
+import { MAX_STORED_BYTE_COUNT, runUpload } from './uploads.js';
 
 async function checkPlanVersion({ plans }, accountId, expectedVersion) {
   if (expectedVersion === undefined) return;
@@ -20,6 +21,13 @@ async function checkProfileVersion({ profiles }, accountId, expectedUpdatedAt) {
   if (storedUpdatedAt === expectedUpdatedAt) return;
   const message = `The stored updatedAt is ${storedUpdatedAt}, received ${expectedUpdatedAt}`;
   throw new HttpError(409, 'staleProfile', message);
+}
+
+/** Throws when the client has seen a write that the database lacks, as after a restore. */
+async function checkClientPosition({ revisions }, accountId, account, { cursor, revisionId }) {
+  const isKnownRevision = !revisionId || (await revisions.hasRevision(accountId, revisionId));
+  if (isKnownRevision && cursor <= account.lastChangeNumber) return;
+  throw new HttpError(409, 'unknownRevision', 'revisionId or cursor is not in the database');
 }
 
 async function hasStravaStatus({ strava }, accountId, status) {
@@ -45,10 +53,11 @@ export function createSyncService({ repositories, getNow }) {
     return { ...profile, accountId, stravaConnected };
   }
 
-  function saveProfile(accountId, { profile, planVersion, replacesProfileUpdatedAt }) {
-    return runWithAccountLock(repositories, accountId, async (transaction) => {
+  function saveProfile(accountId, { profile, planVersion, replacesProfileUpdatedAt }, revision) {
+    return runUpload(repositories, accountId, revision, async (transaction) => {
       await checkPlanVersion(transaction, accountId, planVersion);
       await checkProfileVersion(transaction, accountId, replacesProfileUpdatedAt);
+      await transaction.revisions.addRevision(accountId, revision.revisionId);
       await transaction.profiles.saveProfile(accountId, profile);
     });
   }
@@ -61,38 +70,49 @@ export function createSyncService({ repositories, getNow }) {
     });
   }
 
-  function savePlan(accountId, upload) {
+  function savePlan(accountId, upload, revision) {
     const { race, plan, profile, replacesVersion, replacesProfileUpdatedAt } = upload;
-    return runWithAccountLock(repositories, accountId, async (transaction) => {
+    const { revisionId } = revision;
+    return runUpload(repositories, accountId, revision, async (transaction) => {
       await checkPlanVersion(transaction, accountId, replacesVersion);
       await checkProfileVersion(transaction, accountId, replacesProfileUpdatedAt);
-      await transaction.plans.savePlan(accountId, { race, plan });
+      await transaction.revisions.addRevision(accountId, revisionId);
+      await transaction.plans.savePlan(accountId, { race, plan, revisionId });
       if (profile) await transaction.profiles.saveProfile(accountId, profile);
     });
   }
 
   // A phone that was offline during a disconnect still uploads Strava's metrics.
-  function saveActivities(accountId, activities) {
-    return runWithAccountLock(repositories, accountId, async (transaction) => {
+  function saveActivities(accountId, activities, revision) {
+    return runUpload(repositories, accountId, revision, async (transaction) => {
       const isDisconnected = await hasStravaStatus(transaction, accountId, 'disconnected');
       const records = isDisconnected ? eraseActivities(activities, getNow()) : activities;
-      await transaction.records.saveRecords(accountId, 'activities', records);
+      await transaction.records.saveRecords(accountId, 'activities', records, revision);
     });
   }
 
-  function saveRecords(accountId, collectionName, batch) {
+  async function saveRecords(accountId, collectionName, batch, revision) {
     const records = selectLatestVersions(batch);
-    if (collectionName === 'activities') return saveActivities(accountId, records);
-    return repositories.records.saveRecords(accountId, collectionName, records);
+    if (collectionName === 'activities') return saveActivities(accountId, records, revision);
+
+    const options = { ...revision, maxByteCount: MAX_STORED_BYTE_COUNT };
+    const saveBatch = (target) =>
+      target.records.saveRecords(accountId, collectionName, records, options);
+    // The usual upload is one statement. Only a refused one takes the lock, to report its cause.
+    const isSaved = await saveBatch(repositories);
+    if (!isSaved) await runUpload(repositories, accountId, revision, saveBatch);
   }
 
-  function listChanges(accountId, { cursor, limit }) {
-    return runWithAccountLock(repositories, accountId, async (transaction) => {
+  function listChanges(accountId, { cursor, limit, revisionId }) {
+    return runWithAccountLock(repositories, accountId, async (transaction, account) => {
+      await checkClientPosition(transaction, accountId, account, { cursor, revisionId });
       const range = { afterChangeNumber: cursor, limit: limit + 1 };
       const changes = await transaction.records.listChanges(accountId, range);
       const page = changes.slice(0, limit);
       return {
         profile: (await transaction.profiles.findProfile(accountId)) ?? null,
+        revisionId: account.revisionId,
+        planRevisionId: (await transaction.plans.findPlanRevisionId(accountId)) ?? null,
         planVersion: await transaction.plans.getPlanVersion(accountId),
         stravaConnected: await hasStravaStatus(transaction, accountId, 'connected'),
         ...groupByCollection(page),

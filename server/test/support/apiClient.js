@@ -17,6 +17,11 @@ export async function getBody(api, path) {
   return (await api.get(path).expect(200)).body;
 }
 
+export async function getRaceAndPlan(api) {
+  const { race, plan } = await getBody(api, '/plan');
+  return { race, plan };
+}
+
 export async function saveRecords(api, collectionName, records) {
   await api.post(`/${collectionName}`).send({ records }).expect(204);
 }

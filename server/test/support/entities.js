@@ -3,6 +3,8 @@ export const NOW = '2027-03-01T08:00:00.000Z';
 export const EARLIER = '2027-03-01T07:00:00.000Z';
 export const LATER = '2027-03-01T09:00:00.000Z';
 
+export const REVISION = { revisionId: 'revision-1' };
+
 const DATE = '2027-03-01';
 const SESSION_ID = `${DATE}:run`;
 const SCHEDULE = {
