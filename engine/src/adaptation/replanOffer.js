@@ -50,7 +50,7 @@ function calculateWeeklyHours(state, period) {
   const logs = listResolvedLogs(state, { fromDate: period.startDate, toDate: period.endDate });
   const totalMin = sumBy(logs, (log) => log.actualDurationMin ?? log.snapshot?.durationMin ?? 0);
   const weeklyHours = totalMin / 60 / (countPeriodDays(period) / DAYS_PER_WEEK);
-  const limit = LIMITS.currentWeeklyHours;
+  const limit = LIMITS.startingHours;
   return clamp(Math.round(weeklyHours * 2) / 2, limit.min, limit.max);
 }
 

@@ -13,7 +13,13 @@ export const TIME_OFF_CAUSES = ['illness', 'break'];
 /** Inclusive range of each number that the athlete enters. */
 export const LIMITS = {
   sessionsPerWeek: { min: 4, max: 12 },
-  currentWeeklyHours: { min: 2, max: 20 },
+  currentWeeklyHours: { min: 0, max: 20 },
+  startingHours: { min: 2, max: 20 },
+  maxWeeklyHours: { min: 2, max: 25 },
+  maxDayMinutes: { min: 0, max: 600 },
+  longestSwimM: { min: 0, max: 10_000 },
+  longestRideMin: { min: 0, max: 600 },
+  longestRunMin: { min: 0, max: 600 },
   runThresholdSecPerKm: { min: 150, max: 720 },
   ftpW: { min: 40, max: 600 },
   cssSecPer100m: { min: 55, max: 240 },
@@ -28,6 +34,9 @@ export const LIMITS = {
   feel: { min: 1, max: 5 },
   dayLimitMin: { min: 10, max: 600 },
 };
+
+/** The least that maxMinutesByWeekday may allow on longDay: the shortest long ride. */
+export const MIN_LONG_DAY_MINUTES = 30;
 
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_REQUEST_TEXT_LENGTH = 500;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { CALENDAR_SHAPE } from './calendar.js';
 import {
   createIntegerSchema,
   createNumberSchema,
@@ -36,7 +37,21 @@ const raceLegsSchema = z.object({
   swimM: createIntegerSchema(LIMITS.customSwimM),
   bikeKm: createNumberSchema(LIMITS.customBikeKm),
   runKm: createNumberSchema(LIMITS.customRunKm),
+  // The legs that the athlete began the preparation unable to do. They are paced easily.
+  beginnerSports: z.array(z.enum(TRIATHLON_SPORTS)).min(1).max(3).optional(),
 });
+
+// The values from which the plan starts, or starts again, in a week.
+const WEEK_START_SHAPE = {
+  startingHours: createNumberSchema(LIMITS.startingHours).optional(),
+  startingSwimM: createIntegerSchema(LIMITS.longestSwimM).optional(),
+  startingRideMin: createIntegerSchema(LIMITS.longestRideMin).optional(),
+  startingRunMin: createIntegerSchema(LIMITS.longestRunMin).optional(),
+  // Weekly hours that the athlete has held before. Up to them, volume rises as fast as load may.
+  regainHours: createNumberSchema(LIMITS.startingHours).optional(),
+};
+
+export const WEEK_START_FIELDS = Object.keys(WEEK_START_SHAPE);
 
 const baselineWeekSchema = z.object({
   index: weekIndexSchema,
@@ -44,8 +59,7 @@ const baselineWeekSchema = z.object({
   startDate: dateSchema,
   endDate: dateSchema,
   plannedLoad: z.number().min(0).max(100_000),
-  // The weekly volume from which the plan starts, or starts again, in this week.
-  startingHours: createNumberSchema(LIMITS.currentWeeklyHours).optional(),
+  ...WEEK_START_SHAPE,
   // Race week only: the race on endDate.
   race: raceLegsSchema.optional(),
   sessions: z.array(baselineSessionSchema).max(MAX_SESSIONS_PER_STORED_WEEK),
@@ -59,6 +73,7 @@ const schedulePeriodSchema = z.object({
   longDay: weekdaySchema,
   limiter: z.enum(TRIATHLON_SPORTS),
   equipment: equipmentSchema,
+  ...CALENDAR_SHAPE,
 });
 
 /** The stored baseline. */

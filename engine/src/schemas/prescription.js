@@ -12,6 +12,8 @@ export const baselinePrescriptionSchema = z.object({
   swimPaceSec: createIntegerSchema(LIMITS.cssSecPer100m).optional(),
   // Race-distance swims only: the length of the race's swim leg.
   raceSwimM: createIntegerSchema(LIMITS.customSwimM).optional(),
+  // Swims of the purpose continuous only: the distance that is swum without stopping.
+  continuousSwimM: z.int().min(1).max(LIMITS.longestSwimM.max).optional(),
   // The last minutes of durationMin are a bodyweight block.
   hasStrengthBlock: z.literal(true).optional(),
 });

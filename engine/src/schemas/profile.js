@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { CALENDAR_SHAPE } from './calendar.js';
 import {
   createIntegerSchema,
   createNumberSchema,
@@ -8,12 +9,17 @@ import {
   idSchema,
   instantSchema,
   LIMITS,
+  MIN_LONG_DAY_MINUTES,
   TRIATHLON_SPORTS,
   weekdaySchema,
 } from './fields.js';
 
-function createThresholdSchema(field) {
+function createNullableIntegerSchema(field) {
   return createIntegerSchema(LIMITS[field]).nullable().default(null);
+}
+
+function hasTimeOnLongDay({ maxMinutesByWeekday, longDay }) {
+  return (maxMinutesByWeekday?.[longDay] ?? Infinity) >= MIN_LONG_DAY_MINUTES;
 }
 
 /** The profile fields that the athlete enters. */
@@ -23,16 +29,25 @@ export const profileInputSchema = z
     restDay: weekdaySchema,
     longDay: weekdaySchema,
     currentWeeklyHours: createNumberSchema(LIMITS.currentWeeklyHours).nullable().default(null),
+    // What the athlete can do now, the swim without stopping. 0 is "not yet".
+    longestSwimM: createNullableIntegerSchema('longestSwimM'),
+    longestRideMin: createNullableIntegerSchema('longestRideMin'),
+    longestRunMin: createNullableIntegerSchema('longestRunMin'),
+    ...CALENDAR_SHAPE,
     limiter: z.enum(TRIATHLON_SPORTS),
     equipment: equipmentSchema,
-    runThresholdSecPerKm: createThresholdSchema('runThresholdSecPerKm'),
-    ftpW: createThresholdSchema('ftpW'),
-    cssSecPer100m: createThresholdSchema('cssSecPer100m'),
-    thresholdHr: createThresholdSchema('thresholdHr'),
+    runThresholdSecPerKm: createNullableIntegerSchema('runThresholdSecPerKm'),
+    ftpW: createNullableIntegerSchema('ftpW'),
+    cssSecPer100m: createNullableIntegerSchema('cssSecPer100m'),
+    thresholdHr: createNullableIntegerSchema('thresholdHr'),
   })
   .refine((profile) => profile.restDay !== profile.longDay, {
     path: ['longDay'],
     error: 'longDay must differ from restDay',
+  })
+  .refine(hasTimeOnLongDay, {
+    path: ['maxMinutesByWeekday'],
+    error: `maxMinutesByWeekday must be at least ${MIN_LONG_DAY_MINUTES} on longDay`,
   });
 
 const thresholdEntrySchema = z.object({ date: dateSchema, enteredAt: instantSchema });

@@ -30,8 +30,8 @@ export const weekdaysArbitrary = fc
 
 /** Weekly hours, half of them low: rounding and minimum durations matter most there. */
 export const weeklyHoursArbitrary = fc.oneof(
-  createDecimalArbitrary(LIMITS.currentWeeklyHours),
-  createDecimalArbitrary({ min: LIMITS.currentWeeklyHours.min, max: 5 }),
+  createDecimalArbitrary(LIMITS.startingHours),
+  createDecimalArbitrary({ min: LIMITS.startingHours.min, max: 5 }),
 );
 
 const profileArbitrary = fc

@@ -1,6 +1,7 @@
 const COLUMNS = `
-  position, start_date, sessions_per_week, rest_day, long_day, limiter, equipment_pool,
-  equipment_open_water, equipment_bike, equipment_trainer, equipment_gym`;
+  position, start_date, sessions_per_week, rest_day, long_day, limiter, max_minutes_by_weekday,
+  pool_weekdays, max_weekly_hours, equipment_pool, equipment_open_water, equipment_bike,
+  equipment_trainer, equipment_gym`;
 
 function convertToRow(period, position) {
   return {
@@ -10,6 +11,9 @@ function convertToRow(period, position) {
     rest_day: period.restDay,
     long_day: period.longDay,
     limiter: period.limiter,
+    max_minutes_by_weekday: period.maxMinutesByWeekday,
+    pool_weekdays: period.poolWeekdays,
+    max_weekly_hours: period.maxWeeklyHours,
     equipment_pool: period.equipment.pool,
     equipment_open_water: period.equipment.openWater,
     equipment_bike: period.equipment.bike,
@@ -25,6 +29,9 @@ function parseRow(row) {
     restDay: row.rest_day,
     longDay: row.long_day,
     limiter: row.limiter,
+    maxMinutesByWeekday: row.max_minutes_by_weekday,
+    poolWeekdays: row.pool_weekdays,
+    maxWeeklyHours: row.max_weekly_hours,
     equipment: {
       pool: row.equipment_pool,
       openWater: row.equipment_open_water,

@@ -5,7 +5,7 @@ import { omitNulls } from './rows.js';
 
 const COLUMNS = `
   week_index, position, id, date, sport, is_long, replaced_template_id, template_id, duration_min,
-  level, swim_pace_sec, race_swim_m, has_strength_block`;
+  level, swim_pace_sec, race_swim_m, continuous_swim_m, has_strength_block`;
 
 function convertToRow(session, weekIndex, position) {
   return {
@@ -21,6 +21,7 @@ function convertToRow(session, weekIndex, position) {
     level: session.level,
     swim_pace_sec: session.swimPaceSec,
     race_swim_m: session.raceSwimM,
+    continuous_swim_m: session.continuousSwimM,
     has_strength_block: session.hasStrengthBlock,
   };
 }
@@ -37,6 +38,7 @@ function parseRow(row) {
     level: row.level,
     swimPaceSec: row.swim_pace_sec,
     raceSwimM: row.race_swim_m,
+    continuousSwimM: row.continuous_swim_m,
     hasStrengthBlock: row.has_strength_block,
   });
 }

@@ -1,8 +1,9 @@
 import { createOptionalObject, omitNulls } from './rows.js';
 
 const COLUMNS = `
-  index, phase, start_date, end_date, planned_load, starting_hours, race_distance, race_swim_m,
-  race_bike_km, race_run_km`;
+  index, phase, start_date, end_date, planned_load, starting_hours, starting_swim_m,
+  starting_ride_min, starting_run_min, regain_hours, race_beginner_sports, race_distance,
+  race_swim_m, race_bike_km, race_run_km`;
 
 function convertToRow(week) {
   return {
@@ -12,10 +13,15 @@ function convertToRow(week) {
     end_date: week.endDate,
     planned_load: week.plannedLoad,
     starting_hours: week.startingHours,
+    starting_swim_m: week.startingSwimM,
+    starting_ride_min: week.startingRideMin,
+    starting_run_min: week.startingRunMin,
+    regain_hours: week.regainHours,
     race_distance: week.race?.distance,
     race_swim_m: week.race?.swimM,
     race_bike_km: week.race?.bikeKm,
     race_run_km: week.race?.runKm,
+    race_beginner_sports: week.race?.beginnerSports,
   };
 }
 
@@ -27,11 +33,16 @@ function parseRow(row) {
     endDate: row.end_date,
     plannedLoad: row.planned_load,
     startingHours: row.starting_hours,
+    startingSwimM: row.starting_swim_m,
+    startingRideMin: row.starting_ride_min,
+    startingRunMin: row.starting_run_min,
+    regainHours: row.regain_hours,
     race: createOptionalObject({
       distance: row.race_distance,
       swimM: row.race_swim_m,
       bikeKm: row.race_bike_km,
       runKm: row.race_run_km,
+      beginnerSports: row.race_beginner_sports,
     }),
   });
 }

@@ -13,6 +13,9 @@ const SCHEDULE = {
   longDay: 6,
   limiter: 'run',
   equipment: { pool: true, openWater: false, bike: true, trainer: false, gym: true },
+  maxMinutesByWeekday: [null, 45, 60, 45, 60, 0, 180],
+  poolWeekdays: [2, 4],
+  maxWeeklyHours: null,
 };
 
 export function createTestProfile(overrides) {
@@ -20,6 +23,9 @@ export function createTestProfile(overrides) {
     id: 'profile-1',
     ...SCHEDULE,
     currentWeeklyHours: 4.5,
+    longestSwimM: 400,
+    longestRideMin: null,
+    longestRunMin: 0,
     runThresholdSecPerKm: 300,
     ftpW: null,
     cssSecPer100m: null,

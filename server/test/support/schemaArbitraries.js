@@ -24,10 +24,10 @@ const ARBITRARY_FACTORIES = {
   integer: ({ minimum, maximum }) => fc.integer({ min: minimum, max: maximum }),
   number: ({ minimum, maximum }) =>
     fc.double({ min: minimum, max: maximum, noNaN: true, noDefaultInfinity: true }),
-  array: ({ items, minItems, maxItems = Infinity }) =>
+  array: ({ items, minItems = 0, maxItems = Infinity }) =>
     fc.array(convertJsonSchema(items), {
       minLength: minItems,
-      maxLength: Math.min(maxItems, MAX_ARRAY_LENGTH),
+      maxLength: Math.max(minItems, Math.min(maxItems, MAX_ARRAY_LENGTH)),
     }),
   object: ({ properties, required = [], propertyNames, additionalProperties }) =>
     properties

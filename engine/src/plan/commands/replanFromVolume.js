@@ -11,7 +11,7 @@ const inputSchema = z.object({ weeklyHours: z.number().min(0) });
 
 /** Regenerates the weeks after the current one, so that the volume builds from weeklyHours. */
 export function replanFromVolume(state, input, context) {
-  const { min, max } = LIMITS.currentWeeklyHours;
+  const { min, max } = LIMITS.startingHours;
   const startingHours = clamp(parseInput(inputSchema, input).weeklyHours, min, max);
   const extendedState = extendPlan(state, context);
   const nextWeekIndex = getNearestWeek(extendedState.plan, context.today).index + 1;

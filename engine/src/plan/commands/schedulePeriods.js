@@ -2,7 +2,16 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
-const SCHEDULE_FIELDS = ['sessionsPerWeek', 'restDay', 'longDay', 'limiter', 'equipment'];
+const SCHEDULE_FIELDS = [
+  'sessionsPerWeek',
+  'restDay',
+  'longDay',
+  'limiter',
+  'equipment',
+  'maxMinutesByWeekday',
+  'poolWeekdays',
+  'maxWeeklyHours',
+];
 
 /** Compares the schedule fields of two profiles or schedule periods. */
 export function isSameSchedule(first, second) {

@@ -3,7 +3,8 @@ import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
+import { omitAbsentFields } from '../../records.js';
+import { LIMITS, TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import {
   getNearestGoal,
   getPacingGoal,
@@ -91,5 +92,16 @@ export function getDefaultWeeklyHours(race) {
 }
 
 export function getStartingHours({ profile, race }) {
-  return profile.currentWeeklyHours ?? getDefaultWeeklyHours(race);
+  const hours = profile.currentWeeklyHours ?? getDefaultWeeklyHours(race);
+  return Math.max(hours, LIMITS.startingHours.min);
+}
+
+/** Returns the WEEK_START_FIELDS that the profile states. */
+export function getProfileStart({ profile, race }) {
+  return omitAbsentFields({
+    startingHours: getStartingHours({ profile, race }),
+    startingSwimM: profile.longestSwimM,
+    startingRideMin: profile.longestRideMin,
+    startingRunMin: profile.longestRunMin,
+  });
 }
