@@ -1,8 +1,23 @@
 export { hardenSession } from './commands/hardenSession.js';
-export { addInjury, deleteInjury, reopenInjury, resolveInjury } from './commands/injuryCommands.js';
+export {
+  addInjury,
+  deleteInjury,
+  reopenInjury,
+  resolveInjury,
+  restoreInjury,
+  updateInjury,
+} from './commands/injuryCommands.js';
 export { addUnplannedLog, deleteLog, logSession, updateLog } from './commands/logCommands.js';
 export { listMoveDates, moveSession } from './commands/moveSession.js';
-export { addEquipmentOutage, addTimeOff, endPeriod } from './commands/periodCommands.js';
+export {
+  addEquipmentOutage,
+  addTimeOff,
+  addTrip,
+  deletePeriod,
+  endPeriod,
+  restorePeriod,
+  updatePeriod,
+} from './commands/periodCommands.js';
 export {
   easeSession,
   shortenSession,
@@ -13,6 +28,7 @@ export {
 export { getNotices } from './getNotices.js';
 export { getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
+export { listInterruptions } from './listInterruptions.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
 export { acceptReplan, undoReplan } from './replanOffer.js';
 export { getLog } from '../logs/resolvedLogs.js';

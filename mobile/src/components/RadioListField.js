@@ -11,8 +11,8 @@ const SELECTED_ICON = <Icon name="checkmark-circle" color="brand" size={26} />;
 const UNSELECTED_ICON = <Icon name="ellipse-outline" color="controlBorder" size={26} />;
 
 /** One choice among rows of `{ value, label, detail?, leading? }`, for a form `control`. */
-const RadioListField = ({ control, name, label, options }) => {
-  const { value, errorMessage, fieldRef, onChange } = useFormField({ control, name });
+const RadioListField = ({ control, name, rules, label, options }) => {
+  const { value, errorMessage, fieldRef, onChange } = useFormField({ control, name, rules });
   return (
     <Field ref={fieldRef} label={label} errorMessage={errorMessage}>
       <View role="radiogroup" aria-label={label}>

@@ -4,12 +4,12 @@ import { useColorScheme } from 'react-native';
 
 import HealthConnectScreen from '../screens/connections/HealthConnectScreen.js';
 import StravaScreen from '../screens/connections/StravaScreen.js';
-import AddInjuryScreen from '../screens/injury/AddInjuryScreen.js';
-import AddTimeOffScreen from '../screens/injury/AddTimeOffScreen.js';
+import InjuryFormScreen from '../screens/injury/InjuryFormScreen.js';
 import InjuryScreen from '../screens/injury/InjuryScreen.js';
+import OutageFormScreen from '../screens/injury/OutageFormScreen.js';
+import TimeOffFormScreen from '../screens/injury/TimeOffFormScreen.js';
 import LogScreen from '../screens/log/LogScreen.js';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen.js';
-import AddOutageScreen from '../screens/profile/AddOutageScreen.js';
 import EditProfileScreen from '../screens/profile/EditProfileScreen.js';
 import TestResultScreen from '../screens/profile/TestResultScreen.js';
 import ZonesScreen from '../screens/profile/ZonesScreen.js';
@@ -41,10 +41,10 @@ const SCREENS_BY_STAGE = {
     { name: 'Log', component: LogScreen, options: MODAL_OPTIONS },
     { name: 'Share', component: ShareScreen, options: MODAL_OPTIONS },
     { name: 'Injury', component: InjuryScreen },
-    { name: 'AddInjury', component: AddInjuryScreen },
-    { name: 'AddTimeOff', component: AddTimeOffScreen },
+    { name: 'InjuryForm', component: InjuryFormScreen },
+    { name: 'TimeOffForm', component: TimeOffFormScreen },
+    { name: 'OutageForm', component: OutageFormScreen },
     { name: 'EditProfile', component: EditProfileScreen },
-    { name: 'AddOutage', component: AddOutageScreen },
     { name: 'TestResult', component: TestResultScreen },
     { name: 'Zones', component: ZonesScreen },
     { name: 'HealthConnect', component: HealthConnectScreen },

@@ -56,6 +56,8 @@ const MESSAGES = {
   periodEndsBeforeStart: 'The last day can’t be before the first day.',
   periodTooLong: ({ maxDayCount }) => `Choose at most ${maxDayCount} days.`,
   adjustmentNotFound: 'That change has already been undone.',
+  injuryInFuture: 'Choose today or an earlier day.',
+  injuryResolvedBeforeStart: 'It can’t be resolved before it started.',
   injuryNotFound: 'That niggle has been removed.',
   activityNotFound: 'That workout is no longer on this phone.',
   replanNotOffered: 'Your plan already matches your recent training.',

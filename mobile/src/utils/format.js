@@ -25,3 +25,15 @@ export function formatRecentTime(instant, today) {
   const dayText = localTime.startsWith(today) ? 'today' : time.format('D MMM');
   return `${dayText} at ${time.format('HH:mm')}`;
 }
+
+/** Formats "29 Mar – 4 Apr", or "4 Apr" for one day, with the year when it is not that of today. */
+export function formatDateRange(startDate, endDate, today) {
+  const end = moment.utc(endDate);
+  const endText = end.format(end.isSame(moment.utc(today), 'year') ? 'D MMM' : 'D MMM YYYY');
+  return startDate === endDate ? endText : `${moment.utc(startDate).format('D MMM')} – ${endText}`;
+}
+
+/** Formats (['pool', 'bike', 'gym'], 'or') as "pool, bike or gym". */
+export function joinWords(words, conjunction) {
+  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { pressDialogButton } from '../support/formControls.js';
-import { enterText, flushUpdates, openTab, pressControl, renderApp } from '../support/renderApp.js';
+import { flushUpdates, openTab, pressControl, renderApp } from '../support/renderApp.js';
 import { TEST_ACCOUNT } from '../support/storedAccount.js';
 import { createDeletionRoutes, createSyncRoutes } from '../support/syncRoutes.js';
 
@@ -31,11 +31,6 @@ async function renderRefusedInjury() {
   await addInjury(store);
 }
 
-function createPoolOutageState(startDate) {
-  const outage = { equipment: 'pool', startDate, endDate: '2027-03-21' };
-  return addEquipmentOutage(TRAINING, outage, createTestContext());
-}
-
 describe('summary', () => {
   test.each([
     ['race', 'Olympic · Sun 20 Jun 2027'],
@@ -53,30 +48,10 @@ describe('summary', () => {
   });
 });
 
-describe('equipment outages', () => {
-  test('an added outage is listed with its last day', async () => {
-    await renderProfile();
-    await pressControl('Add an equipment outage');
-    await enterText('Last day', '2027-03-21');
-    await pressControl('Save');
-    expect(screen.getByText('No pool until 21 March')).toBeOnTheScreen();
-  });
-
-  test('only owned equipment is offered', async () => {
-    await renderProfile({ training: createTestState({ profile: { equipment: { gym: false } } }) });
-    await pressControl('Add an equipment outage');
-    expect(screen.getAllByRole('radio')).toHaveLength(4);
-    expect(screen.queryByRole('radio', { name: 'Gym' })).toBeNull();
-  });
-
-  test.each([
-    ['End', '2027-03-01'],
-    ['Remove', '2027-03-15'],
-  ])('%s takes an outage from %s off the list', async (buttonLabel, startDate) => {
-    await renderProfile({ training: createPoolOutageState(startDate), today: '2027-03-10' });
-    await pressControl(`${buttonLabel} the pool outage`);
-    expect(screen.queryByText('No pool until 21 March')).toBeNull();
-  });
+test('a current outage is listed with its dates', async () => {
+  const outage = { equipment: 'pool', startDate: '2027-03-01', endDate: '2027-03-21' };
+  await renderProfile({ training: addEquipmentOutage(TRAINING, outage, createTestContext()) });
+  expect(screen.getByRole('button', { name: 'No pool' })).toHaveTextContent(/1 Mar – 21 Mar/);
 });
 
 describe('sync', () => {

@@ -1,23 +1,58 @@
 import isMatch from 'lodash/isMatch.js';
 import omit from 'lodash/omit.js';
 
-import { parseInput } from '../../errors.js';
-import { deleteRecords, saveRecords } from '../../records.js';
-import { injurySchema } from '../../schemas/records.js';
-import { listActiveInjuries } from '../periods.js';
+import { CommandError, parseInput } from '../../errors.js';
+import { MAX_DATE } from '../../ranges.js';
+import { deleteRecords, listRecords, omitAbsentFields, saveRecords } from '../../records.js';
 import { requireRecord } from '../../requireRecord.js';
+import { dateSchema } from '../../schemas/fields.js';
+import { injurySchema } from '../../schemas/records.js';
+import { restoreRecords } from './restoreRecords.js';
 
-const injuryInputSchema = injurySchema.pick({ sport: true, severity: true, note: true });
+const injuryInputSchema = injurySchema
+  .pick({ sport: true, severity: true, note: true, startDate: true })
+  .extend({ resolvedDate: dateSchema.nullish() });
 
-/** Adds an injury that starts today. Adding an active one again changes nothing. */
-export function addInjury(state, input, context) {
-  const fields = parseInput(injuryInputSchema, { ...input, note: input.note ?? '' });
-  if (listActiveInjuries(state, context).some((injury) => isMatch(injury, fields))) return state;
-  const injury = { id: context.createId(), ...fields, startDate: context.today };
-  return saveRecords(state, 'injuries', [injury], context);
+function parseInjury(input, { today }) {
+  const injury = parseInput(injuryInputSchema, input);
+  const field = ['startDate', 'resolvedDate'].find((name) => injury[name] && injury[name] > today);
+  if (field) {
+    const message = `${field} ${injury[field]} is after today, ${today}`;
+    throw new CommandError('injuryInFuture', message, { field });
+  }
+  if (injury.resolvedDate && injury.resolvedDate < injury.startDate) {
+    const message = `resolvedDate ${injury.resolvedDate} is before startDate ${injury.startDate}`;
+    throw new CommandError('injuryResolvedBeforeStart', message, { field: 'resolvedDate' });
+  }
+  return injury;
 }
 
-/** Ends an injury, so that its sport returns today. */
+/** Tells whether a stored injury has the other fields and covers startDate to resolvedDate. */
+function hasInjury(state, { startDate, resolvedDate = MAX_DATE, ...fields }) {
+  return listRecords(state, 'injuries').some(
+    (injury) =>
+      isMatch(injury, fields) &&
+      injury.startDate <= startDate &&
+      (injury.resolvedDate ?? MAX_DATE) >= resolvedDate,
+  );
+}
+
+/** Adds an injury from startDate, by default today, to the optional resolvedDate. */
+export function addInjury(state, input, context) {
+  const defaults = { note: '', startDate: context.today };
+  const fields = parseInjury({ ...defaults, ...omitAbsentFields(input) }, context);
+  if (hasInjury(state, fields)) return state;
+  return saveRecords(state, 'injuries', [{ id: context.createId(), ...fields }], context);
+}
+
+/** Changes any of the fields that addInjury takes. A null resolvedDate reopens the injury. */
+export function updateInjury(state, { injuryId, ...changes }, context) {
+  const injury = requireRecord(state, 'injuries', injuryId);
+  const fields = parseInjury({ ...injury, ...changes }, context);
+  return saveRecords(state, 'injuries', [omitAbsentFields({ ...injury, ...fields })], context);
+}
+
+/** Sets resolvedDate to today, so that the injury's sport returns today. */
 export function resolveInjury(state, { injuryId }, context) {
   const injury = requireRecord(state, 'injuries', injuryId);
   if (injury.resolvedDate && injury.resolvedDate <= context.today) return state;
@@ -31,7 +66,12 @@ export function reopenInjury(state, { injuryId }, context) {
   return saveRecords(state, 'injuries', [omit(injury, 'resolvedDate')], context);
 }
 
-/** Removes an injury as if it had never been added. */
+/** Deletes an injury with its past days. */
 export function deleteInjury(state, { injuryId }, context) {
   return deleteRecords(state, 'injuries', [requireRecord(state, 'injuries', injuryId)], context);
+}
+
+/** Undoes deleteInjury. */
+export function restoreInjury(state, { injuryId }, context) {
+  return restoreRecords(state, 'injuries', [injuryId], context);
 }

@@ -1,83 +1,101 @@
-import { formatShortDate, listActivePeriods, listCurrentInjuries } from '@tercet/engine';
+import { listInterruptions } from '@tercet/engine';
+import { useState } from 'react';
 
 import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
-import ListCard from '../../components/ListCard.js';
-import ListRow from '../../components/ListRow.js';
+import ButtonRow from '../../components/ButtonRow.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import Section from '../../components/Section.js';
-import { useToday, useTrainingQuery } from '../../store/hooks.js';
 import { useCommand } from '../../hooks/useCommand.js';
-import InjuryCard from './InjuryCard.js';
+import { useTraining, useTrainingQuery } from '../../store/hooks.js';
+import { listOwnedEquipment } from '../planForm/equipmentTexts.js';
+import InterruptionCard from './InterruptionCard.js';
 
-function listTimeOff(training, context) {
-  return listActivePeriods(training, { type: 'timeOff' }, context);
-}
+const EMPTY_TEXTS_BY_TYPE = {
+  injury: 'No niggles. If something starts to hurt, add it and your plan will train around it.',
+  timeOff: 'No time off planned. Add the days when you’re ill or can’t train.',
+  equipmentOutage: 'Travelling, or is the pool closed? Keep training with what you have.',
+};
 
-function formatPeriod({ startDate, endDate }) {
-  const startText = formatShortDate(startDate);
-  return startDate === endDate ? startText : `${startText} to ${formatShortDate(endDate)}`;
-}
-
-/** The active injuries, and the current and future time off. */
+/** The injuries, time off and outages: current and future ones by type, then the past ones. */
 const InjuryScreen = ({ navigation }) => {
-  const today = useToday();
-  const { runCommand } = useCommand();
-  const injuries = useTrainingQuery(listCurrentInjuries);
-  const periods = useTrainingQuery(listTimeOff);
+  const { equipment } = useTraining().profile;
+  const { current, past } = useTrainingQuery(listInterruptions);
+  const { runCommand, errorMessage } = useCommand();
+  // The descriptions of what was deleted on this screen, latest first.
+  const [deletions, setDeletions] = useState([]);
+  const [lastDeletion, ...earlierDeletions] = deletions;
 
-  function renderPeriod(period) {
-    const label = period.startDate < today ? 'End now' : 'Remove';
+  function undoDeletion() {
+    if (runCommand(...lastDeletion.restoreCommand)) setDeletions(earlierDeletions);
+  }
+
+  function renderCard(interruption) {
     return (
-      <ListRow
-        key={period.id}
-        title={formatPeriod(period)}
-        detail={period.startDate <= today ? 'Now' : 'Coming up'}
-        trailing={
-          <Button
-            variant="text"
-            label={label}
-            aria-label={`${label}: ${formatPeriod(period)}`}
-            onPress={() => runCommand('endPeriod', { adjustmentId: period.id })}
-          />
-        }
+      <InterruptionCard
+        key={interruption.id}
+        interruption={interruption}
+        onDeleted={(description) => setDeletions([description, ...deletions])}
       />
     );
   }
 
+  function renderCurrentCards(type) {
+    const interruptions = current.filter((interruption) => interruption.type === type);
+    if (interruptions.length > 0) return interruptions.map(renderCard);
+    return <AppText color="secondaryText">{EMPTY_TEXTS_BY_TYPE[type]}</AppText>;
+  }
+
+  const footer = lastDeletion && (
+    <Banner
+      tone={errorMessage ? 'error' : 'info'}
+      title={`Deleted: ${lastDeletion.title}`}
+      message={errorMessage ?? lastDeletion.deletionAdvice ?? lastDeletion.detail}
+      actions={[{ label: 'Undo', 'aria-label': 'Undo the deletion', onPress: undoDeletion }]}
+    />
+  );
+
   return (
-    <Screen header={<ScreenHeader title="Injury and time off" onBack={navigation.goBack} />}>
+    <Screen
+      header={<ScreenHeader title="Injury and time off" onBack={navigation.goBack} />}
+      footer={footer}
+    >
       <Section title="Niggles">
-        {injuries.map((injury) => (
-          <InjuryCard key={injury.id} injury={injury} />
-        ))}
-        {injuries.length === 0 && (
-          <AppText color="secondaryText">
-            No niggles. If something starts to hurt, add it and your plan will train around it.
-          </AppText>
-        )}
+        {renderCurrentCards('injury')}
         <Button
           icon="bandage-outline"
           label="Add a niggle"
-          onPress={() => navigation.navigate('AddInjury')}
+          onPress={() => navigation.navigate('InjuryForm')}
         />
       </Section>
       <Section title="Time off">
-        {periods.length > 0 ? (
-          <ListCard>{periods.map(renderPeriod)}</ListCard>
-        ) : (
-          <AppText color="secondaryText">
-            No time off planned. Add the days when you’re ill or away.
-          </AppText>
-        )}
+        {renderCurrentCards('timeOff')}
         <Button
           variant="secondary"
-          icon="calendar-outline"
           label="Add time off"
-          onPress={() => navigation.navigate('AddTimeOff')}
+          onPress={() => navigation.navigate('TimeOffForm')}
         />
       </Section>
+      <Section title="Trips and equipment">
+        {renderCurrentCards('equipmentOutage')}
+        {listOwnedEquipment(equipment).length > 0 && (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label="Add a trip"
+              onPress={() => navigation.navigate('OutageForm', { isTrip: true })}
+            />
+            <Button
+              variant="secondary"
+              label="Add an outage"
+              onPress={() => navigation.navigate('OutageForm')}
+            />
+          </ButtonRow>
+        )}
+      </Section>
+      {past.length > 0 && <Section title="Past">{past.map(renderCard)}</Section>}
     </Screen>
   );
 };

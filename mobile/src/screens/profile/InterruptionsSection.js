@@ -1,43 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { listActivePeriods } from '@tercet/engine';
+import { listInterruptions } from '@tercet/engine';
 
+import IconRow from '../../components/IconRow.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
-import { useTraining, useTrainingQuery } from '../../store/hooks.js';
-import IconRow from '../../components/IconRow.js';
-import OutageRow from './OutageRow.js';
+import { useToday, useTrainingQuery } from '../../store/hooks.js';
+import { describeInterruption } from '../injury/describeInterruption.js';
 
-function listOutages(training, context) {
-  return listActivePeriods(training, { type: 'equipmentOutage' }, context);
-}
-
-/** What changes the plan for a while: injuries, time off and equipment outages. */
+/** The current and future injuries, time off and outages. Each row opens the Injury screen. */
 const InterruptionsSection = () => {
   const navigation = useNavigation();
-  const { profile } = useTraining();
-  const outages = useTrainingQuery(listOutages);
-  const hasEquipment = Object.values(profile.equipment).includes(true);
+  const today = useToday();
+  const { current } = useTrainingQuery(listInterruptions);
+
+  function openInjuryScreen() {
+    navigation.navigate('Injury');
+  }
+
+  function renderRow(interruption) {
+    const { title, detail, icon = 'bandage-outline' } = describeInterruption(interruption, today);
+    return (
+      <IconRow
+        key={interruption.id}
+        icon={icon}
+        title={title}
+        detail={detail}
+        onPress={openInjuryScreen}
+      />
+    );
+  }
+
   return (
     <Section title="Interruptions">
       <ListCard>
         <IconRow
-          icon="bandage-outline"
+          icon="calendar-outline"
           title="Injury and time off"
           aria-label="Injury and time off"
-          detail="Niggles, illness and travel"
-          onPress={() => navigation.navigate('Injury')}
+          detail="Niggles, illness, trips and a closed pool"
+          onPress={openInjuryScreen}
         />
-        {hasEquipment && (
-          <IconRow
-            icon="construct-outline"
-            title="Add an equipment outage"
-            detail="A closed pool, a bike being repaired"
-            onPress={() => navigation.navigate('AddOutage')}
-          />
-        )}
-        {outages.map((outage) => (
-          <OutageRow key={outage.id} outage={outage} />
-        ))}
+        {current.map(renderRow)}
       </ListCard>
     </Section>
   );

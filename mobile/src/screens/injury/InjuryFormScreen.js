@@ -2,15 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { INJURY_SEVERITIES, injurySchema, MAX_NOTE_LENGTH, TRIATHLON_SPORTS } from '@tercet/engine';
 import { useForm } from 'react-hook-form';
 
-import Button from '../../components/Button.js';
 import ChoiceField from '../../components/ChoiceField.js';
-import DiscardGuard from '../../components/DiscardGuard.js';
+import CommandFormScreen from '../../components/CommandFormScreen.js';
 import RadioListField from '../../components/RadioListField.js';
-import Screen from '../../components/Screen.js';
-import ScreenHeader from '../../components/ScreenHeader.js';
 import TextField from '../../components/TextField.js';
-import { useActions } from '../../store/hooks.js';
+import { useToday } from '../../store/hooks.js';
 import { createOptions, SPORT_LABELS } from '../../utils/labels.js';
+import InjuryDateFields from './InjuryDateFields.js';
 import { SEVERITY_EFFECTS, SEVERITY_LABELS } from './severities.js';
 
 const ERROR_MESSAGES = {
@@ -19,42 +17,45 @@ const ERROR_MESSAGES = {
   note: `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
 };
 
-const resolver = zodResolver(injurySchema.pick({ sport: true, severity: true, note: true }), {
-  error: (issue) => ERROR_MESSAGES[issue.path[0]],
-});
+const resolver = zodResolver(
+  injurySchema.pick({ sport: true, severity: true, note: true }),
+  { error: (issue) => ERROR_MESSAGES[issue.path[0]] },
+  { raw: true },
+);
 
 const SEVERITY_OPTIONS = createOptions(INJURY_SEVERITIES, SEVERITY_LABELS).map((option) => ({
   ...option,
   detail: SEVERITY_EFFECTS[option.value],
 }));
 
-/** Adds an injury that starts today. */
-const AddInjuryScreen = ({ navigation }) => {
-  const actions = useActions();
-  const { control, formState, handleSubmit } = useForm({
+/** Adds an injury or, with `injuryId`, corrects it. The route's params are the initial values. */
+const InjuryFormScreen = ({ route: { params = {} } }) => {
+  const dates = { startDate: useToday(), resolvedDate: null };
+  const form = useForm({
     resolver,
-    defaultValues: { sport: null, severity: null, note: '' },
+    defaultValues: { sport: null, severity: null, note: '', ...dates, ...params },
   });
 
   return (
-    <Screen
-      header={<ScreenHeader title="Add a niggle" onBack={navigation.goBack} />}
-      footer={<Button label="Save" onPress={handleSubmit(actions.addInjury)} />}
+    <CommandFormScreen
+      title={params.injuryId ? 'Edit niggle' : 'Add a niggle'}
+      commandName={params.injuryId ? 'updateInjury' : 'addInjury'}
+      form={form}
     >
       <ChoiceField
-        control={control}
+        control={form.control}
         name="sport"
         label="Which sport does it affect?"
         options={createOptions(TRIATHLON_SPORTS, SPORT_LABELS)}
       />
       <RadioListField
-        control={control}
+        control={form.control}
         name="severity"
         label="How bad is it?"
         options={SEVERITY_OPTIONS}
       />
       <TextField
-        control={control}
+        control={form.control}
         name="note"
         label="Note"
         hint={`Optional, up to ${MAX_NOTE_LENGTH} characters.`}
@@ -62,9 +63,9 @@ const AddInjuryScreen = ({ navigation }) => {
         multiline
         submitBehavior="blurAndSubmit"
       />
-      <DiscardGuard isDirty={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
-    </Screen>
+      <InjuryDateFields form={form} />
+    </CommandFormScreen>
   );
 };
 
-export default AddInjuryScreen;
+export default InjuryFormScreen;
