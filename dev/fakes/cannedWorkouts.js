@@ -1,7 +1,8 @@
 // Workouts that complete today's sessions. Both fakes return the same ones, as one watch would.
 import { addMilliseconds, getLocalDate, listSessions } from '@tercet/engine';
 import { createCredentialStorage } from '@tercet/mobile/src/store/storage/createCredentialStorage.js';
-import { buildReplica, readAccountValues } from '@tercet/mobile/src/store/storage/readReplica.js';
+import { buildReplica } from '@tercet/mobile/src/store/storage/readReplica.js';
+import { readReplicaValues } from '@tercet/mobile/src/store/storage/storedValues.js';
 
 const DISABLED_KEY = 'dev:cannedWorkoutsDisabled';
 const START_TIMES = ['06:00', '17:00'];
@@ -44,7 +45,7 @@ function createSessionWorkouts({ sport, durationMin }, start) {
 async function readStoredTraining(services) {
   const { account } = await createCredentialStorage(services).readCredentials();
   if (!account) return undefined;
-  return buildReplica(await readAccountValues(services.storage, account.id), account.id).training;
+  return buildReplica(await readReplicaValues(services.storage, account.id), account.id).training;
 }
 
 /** Resolves inputs of importActivities without `source`. A day with no session gets a short run. */

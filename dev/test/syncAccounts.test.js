@@ -47,10 +47,10 @@ async function startPartialRestore(t) {
   return phone;
 }
 
-async function launchWithDamagedValue(phone, keySuffix) {
+async function launchWithDamagedValue(phone, keyType) {
   await phone.actions.stop();
   const { values } = phone.services.storage;
-  const damagedKey = [...values.keys()].find((key) => key.endsWith(keySuffix));
+  const damagedKey = [...values.keys()].find((key) => key.includes(`:${keyType}`));
   values.set(damagedKey, '{"formatVersion":1,"da');
   await phone.launch();
 }
@@ -207,15 +207,15 @@ test("deleteAccount keeps another account's unsynced work on the phone", async (
   assert.equal(phone.training.logs.length, 1);
 });
 
-for (const keySuffix of [':plan', ':logs:2027']) {
-  test(`restoreFromServer replaces a damaged ${keySuffix} and keeps unsynced work`, async (t) => {
+for (const keyType of ['logs', 'weeks', 'manifest']) {
+  test(`restoreFromServer replaces a damaged ${keyType} and keeps unsynced work`, async (t) => {
     const [phone] = await startOfflinePhones(t);
     logFirstSession(phone);
     await syncPhones(phone, phone);
     disconnectPhone(phone);
     phone.actions.addInjury({ sport: 'run', severity: 'mild' });
     const expectedTraining = getSharedTraining(phone);
-    await launchWithDamagedValue(phone, keySuffix);
+    await launchWithDamagedValue(phone, keyType);
     phone.proxy.interceptor = FAULTS.none;
 
     await phone.actions.restoreFromServer();

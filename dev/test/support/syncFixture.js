@@ -32,12 +32,16 @@ export async function startSyncFixture(testContext, serverOptions) {
     mock.timers.reset();
   });
 
-  async function launchPhone(serviceOverrides) {
-    const proxy = await startFaultProxy(server.url);
+  async function launchPhone(serviceOverrides, interceptor = FAULTS.none) {
+    const proxy = Object.assign(await startFaultProxy(server.url), { interceptor });
     const phone = Object.assign(createTestPhone(proxy.url, serviceOverrides), { proxy });
     phones.push(phone);
     await phone.launch();
     return phone;
+  }
+
+  function launchOfflinePhone(serviceOverrides) {
+    return launchPhone(serviceOverrides, FAULTS.droppedRequest);
   }
 
   async function signInPhone() {
@@ -54,7 +58,7 @@ export async function startSyncFixture(testContext, serverOptions) {
     return phone;
   }
 
-  return { launchPhone, signInPhone, onboardPhone };
+  return { launchPhone, launchOfflinePhone, signInPhone, onboardPhone };
 }
 
 /** Resolves two phones that hold the same synced plan and are both offline. */

@@ -23,6 +23,7 @@ export function createTestPhone(apiUrl, serviceOverrides) {
     storage: createMemoryStorage(),
     secureStore: createMemorySecureStore(),
     createId: randomUUID,
+    reportError: console.error,
     subscribeToReconnect: () => noop,
     subscribeToForeground: () => noop,
     healthSource: {},

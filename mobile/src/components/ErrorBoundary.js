@@ -1,14 +1,21 @@
 import { Component } from 'react';
 
+import { AppContext } from '../store/hooks.js';
 import Button from './Button.js';
 import MessageScreen from './MessageScreen.js';
 
-/** Replaces its children with a recovery screen after a render error. */
+/** Reports a render error of its children, and replaces them with a recovery screen. */
 export default class ErrorBoundary extends Component {
+  static contextType = AppContext;
+
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.context.services.reportError(error);
   }
 
   render() {

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { useServices } from '../store/hooks.js';
+import { reportUnexpectedError } from '../store/reportUnexpectedError.js';
 import { getRequestErrorMessage } from '../utils/requestErrorMessages.js';
 
 /**
@@ -7,6 +9,7 @@ import { getRequestErrorMessage } from '../utils/requestErrorMessages.js';
  * whether the request succeeded. While one call is pending, another does nothing.
  */
 export function useRequest(requestFunction) {
+  const services = useServices();
   const [{ isPending, error }, setStatus] = useState({ isPending: false });
   // A second tap can arrive before the render that disables its button.
   const isPendingRef = useRef(false);
@@ -24,6 +27,7 @@ export function useRequest(requestFunction) {
       updateStatus({ isPending: false });
       return true;
     } catch (requestError) {
+      reportUnexpectedError(services, requestError);
       updateStatus({ isPending: false, error: requestError });
       return false;
     }

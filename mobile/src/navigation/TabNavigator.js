@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../components/AppText.js';
+import ErrorBoundary from '../components/ErrorBoundary.js';
 import Icon from '../components/Icon.js';
 import StorageErrorBanner from '../components/StorageErrorBanner.js';
 import CoachScreen from '../screens/coach/CoachScreen.js';
@@ -54,12 +55,17 @@ function renderTabBar(tabBarProps) {
   );
 }
 
+function renderScreenLayout({ children }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
 /** The four main screens. */
 const TabNavigator = () => {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -32,6 +32,8 @@ export function createDeviceServices(apiUrl) {
     storage: AsyncStorage,
     secureStore: SecureStore,
     createId: randomUUID,
+    // Writes to the device's log. Nothing is sent anywhere.
+    reportError: (error) => console.error(error),
     subscribeToReconnect,
     subscribeToForeground,
     openAuthSession,

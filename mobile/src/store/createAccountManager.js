@@ -4,8 +4,9 @@ import { Mutex } from 'async-mutex';
 import { createRetryingTask } from '../sync/createRetryingTask.js';
 import { createReplica } from '../sync/replica.js';
 import { openAccount } from './openAccount.js';
-import { archiveUnreadableValues } from './storage/archiveUnreadableValues.js';
+import { reportUnexpectedError } from './reportUnexpectedError.js';
 import { createCredentialStorage } from './storage/createCredentialStorage.js';
+import { recoverAccountKey, recoverReplica } from './storage/recoverStorage.js';
 import { registerAccount } from './storage/registerAccount.js';
 import { removeAccountValues, StorageError } from './storage/storedValues.js';
 
@@ -29,12 +30,14 @@ export function createAccountManager(dependencies) {
   const { store, api, services } = dependencies;
   const credentialStorage = createCredentialStorage(services);
   const mutex = new Mutex();
+  const reportError = (error) => reportUnexpectedError(services, error);
   let openedAccount = null;
   let revocationTask = null;
 
-  // Transitions make no request, so any failure in one is a failure of storage.
+  // A transition makes no request, so its failure is shown as a StorageError.
   function runTransition(transition) {
     return mutex.runExclusive(transition).catch((error) => {
+      reportError(error);
       throw new StorageError(error.message);
     });
   }
@@ -46,7 +49,8 @@ export function createAccountManager(dependencies) {
       store.setState({ account, isAuthExpired: !authToken });
       api.setAuthToken(authToken);
       openedAccount = await openAccount(dependencies, { accountId: account.id, profileExists });
-    } catch {
+    } catch (error) {
+      reportError(error);
       return store.setState({ status: 'unreadable' });
     }
     // Last, because a subscriber of the store may call an action at once.
@@ -61,7 +65,10 @@ export function createAccountManager(dependencies) {
   }
 
   async function startManager() {
-    revocationTask = createRetryingTask(() => credentialStorage.revokeDiscardedTokens(api));
+    revocationTask = createRetryingTask(
+      () => credentialStorage.revokeDiscardedTokens(api),
+      reportError,
+    );
     await loadAccount();
   }
 
@@ -84,7 +91,7 @@ export function createAccountManager(dependencies) {
 
   async function signOut() {
     if (openedAccount && !(await openedAccount.writeTask.forceAttempt())) {
-      throw new Error('The open account has changes that could not be written');
+      throw new StorageError('The open account has changes that could not be written');
     }
     await credentialStorage.removeCredentials();
     await closeAccount();
@@ -106,7 +113,7 @@ export function createAccountManager(dependencies) {
   async function restoreFromServer() {
     const { status, account } = store.getState();
     if (status !== 'unreadable') return;
-    await archiveUnreadableValues(services, account?.id);
+    await (account ? recoverReplica(services, account.id) : recoverAccountKey(services));
     await loadAccount();
   }
 

@@ -9,6 +9,7 @@ import { applyLocalChange, extendReplicaPlan } from '../sync/replica.js';
 import * as commands from './commands.js';
 import { createAccountManager, SIGNED_OUT_STATE } from './createAccountManager.js';
 import { createIntegrations } from './integrations/index.js';
+import { reportUnexpectedError } from './reportUnexpectedError.js';
 import { subscribeToMinutes } from './subscribeToMinutes.js';
 
 const COMMANDS = { ...commands };
@@ -33,10 +34,16 @@ export function createAppStore(services) {
     return { today: getLocalDate(now), now, createId: services.createId };
   }
 
+  // Screens catch a command's error to show it, so an unexpected one is reported here.
   function previewCommand(commandName, input) {
     const replicaStore = accountManager.getReplicaStore();
     if (!replicaStore) throw new CommandError('signedOut', `${commandName} needs an open account`);
-    return COMMANDS[commandName](replicaStore.getState().training, input, getContext());
+    try {
+      return COMMANDS[commandName](replicaStore.getState().training, input, getContext());
+    } catch (error) {
+      reportUnexpectedError(services, error);
+      throw error;
+    }
   }
 
   function updateReplica(update) {

@@ -4,8 +4,10 @@ import { createStore } from 'zustand/vanilla';
 import { createRetryingTask } from '../sync/createRetryingTask.js';
 import { countPendingChanges, extendReplicaPlan, listRefusals } from '../sync/replica.js';
 import { syncReplica } from '../sync/syncReplica.js';
+import { reportUnexpectedError } from './reportUnexpectedError.js';
 import { createReplicaWriter } from './storage/createReplicaWriter.js';
-import { buildReplica, readAccountValues } from './storage/readReplica.js';
+import { buildReplica } from './storage/readReplica.js';
+import { readReplicaValues } from './storage/storedValues.js';
 
 function describeRefusal({ collectionName, record, field }) {
   return { collectionName, id: record.id, field };
@@ -41,11 +43,12 @@ export async function openAccount(
   { store, api, services, getContext },
   { accountId, profileExists },
 ) {
-  const values = await readAccountValues(services.storage, accountId);
+  const values = await readReplicaValues(services.storage, accountId);
   const writeReplica = createReplicaWriter(services, accountId, values);
   const replicaStore = createStore(() =>
     prepareReplica(buildReplica(values, accountId), profileExists, getContext()),
   );
+  const reportError = (error) => reportUnexpectedError(services, error);
   let isClosed = false;
 
   function setSyncStatus(changes) {
@@ -60,7 +63,7 @@ export async function openAccount(
       store.setState({ hasStorageError: true });
       throw error;
     }
-  });
+  }, reportError);
 
   const syncTask = createRetryingTask(async () => {
     if (store.getState().isAuthExpired) return;
@@ -72,7 +75,7 @@ export async function openAccount(
       setSyncStatus({ isSyncing: false, errorCode: error.code ?? 'serverError' });
       throw error;
     }
-  });
+  }, reportError);
 
   function handleChange(replica) {
     writeTask.requestAttempt();

@@ -13,9 +13,10 @@ function calculateBackoffMs(failureCount) {
 
 /**
  * Wraps the async function runAttempt so that its calls never overlap and a failure is retried with
- * exponential backoff. The returned functions never reject: they resolve whether it succeeded.
+ * exponential backoff, after onError has received it. The returned functions never reject: they
+ * resolve whether the attempt succeeded.
  */
-export function createRetryingTask(runAttempt) {
+export function createRetryingTask(runAttempt, onError) {
   let latestAttempt = Promise.resolve(true);
   let isQueued = false;
   let isStopped = false;
@@ -39,6 +40,7 @@ export function createRetryingTask(runAttempt) {
       failureCount = 0;
       return true;
     } catch (error) {
+      onError(error);
       if (!isStopped) scheduleRetry(error);
       return false;
     }

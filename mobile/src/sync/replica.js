@@ -53,6 +53,14 @@ export function applyLocalChange(replica, training, commandName) {
   };
 }
 
+/** Queues every record that may leave the phone. A pull dequeues those that the server has. */
+export function enqueueAllRecords(replica) {
+  const retryQueue = mapValues(replica.retryQueue, (queue, name) =>
+    enqueueChanges([], name, [], replica.training[name]),
+  );
+  return { ...replica, retryQueue };
+}
+
 export function extendReplicaPlan(replica, context) {
   if (!replica.training.plan) return replica;
   return applyLocalChange(replica, extendPlan(replica.training, context));

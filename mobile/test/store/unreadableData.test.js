@@ -1,4 +1,5 @@
-import { createTestState } from '@tercet/engine/test/support/fixtures.js';
+import { addInjury } from '@tercet/engine';
+import { createTestContext, createTestState } from '@tercet/engine/test/support/fixtures.js';
 
 import { emitEvent, launchStore } from '../support/launchStore.js';
 import { storeSignedInAccount } from '../support/storedAccount.js';
@@ -6,27 +7,35 @@ import { stubApi } from '../support/stubApi.js';
 import { createDeletionRoutes } from '../support/syncRoutes.js';
 import { createTestServices } from '../support/testServices.js';
 
-const PLAN_KEY = 'tercet:account-1:plan';
-const LOGS_KEY = 'tercet:account-1:logs:2027';
-const TRUNCATED_TEXT = '{"formatVersion":1,"data":{"rec';
+const TRUNCATED_TEXT = '{"formatVersion":2,"data":[{"id';
+
+function findKey(values, type) {
+  return [...values.keys()].find((key) => key.startsWith(`tercet:account-1:${type}`));
+}
+
+function replaceText(values, type, searchText, replacement) {
+  const key = findKey(values, type);
+  values.set(key, values.get(key).replaceAll(searchText, replacement));
+}
 
 const DAMAGE_FUNCTIONS = {
-  'truncated JSON': (values) => values.set(LOGS_KEY, TRUNCATED_TEXT),
-  'a null record': (values) =>
-    values.set(LOGS_KEY, '{"formatVersion":1,"data":{"records":[null],"pendingIds":[]}}'),
+  'truncated JSON': (values) => values.set(findKey(values, 'injuries'), TRUNCATED_TEXT),
+  'a null record': (values) => replaceText(values, 'injuries', '"data":[', '"data":[null,'),
   'a newer format version': (values) =>
-    values.set(PLAN_KEY, values.get(PLAN_KEY).replace('"formatVersion":1', '"formatVersion":2')),
-  'a key of an unknown type': (values) =>
-    values.set('tercet:account-1:shoes', '{"formatVersion":1,"data":[]}'),
-  'a missing weeks key': (values) =>
-    values.delete(JSON.parse(values.get(PLAN_KEY)).data.weeksKeys[0]),
+    replaceText(values, 'manifest', '"formatVersion":2', '"formatVersion":3'),
+  'a profile without restDay': (values) => replaceText(values, 'manifest', '"restDay":5,', ''),
+  'a missing weeks key': (values) => values.delete(findKey(values, 'weeks')),
+  'a missing collection key': (values) => values.delete(findKey(values, 'injuries')),
+  'a missing manifest key': (values) => values.delete(findKey(values, 'manifest')),
   'a damaged account key': (values) => values.set('tercet:account', TRUNCATED_TEXT),
 };
 
 async function createSignedInServices(routes) {
   stubApi(routes);
-  const services = createTestServices();
-  await storeSignedInAccount(services, { training: createTestState() });
+  const services = createTestServices({ reportError: jest.fn() });
+  const injury = { sport: 'run', severity: 'mild' };
+  const training = addInjury(createTestState(), injury, createTestContext());
+  await storeSignedInAccount(services, { training });
   return services;
 }
 
@@ -58,9 +67,7 @@ describe.each(Object.keys(DAMAGE_FUNCTIONS))('storage with %s', (damageName) => 
 
 test('weeks that the engine cannot extend are reported as unreadable', async () => {
   const services = await createSignedInServices();
-  const { values } = services.storage;
-  const [weeksKey] = JSON.parse(values.get(PLAN_KEY)).data.weeksKeys;
-  values.set(weeksKey, values.get(weeksKey).replaceAll('"sessions":[', '"sessions":[null,'));
+  replaceText(services.storage.values, 'weeks', '"sessions":[', '"sessions":[null,');
   jest.setSystemTime(new Date('2027-09-01T09:00'));
 
   const { getState } = await launchStore(services);
@@ -81,11 +88,12 @@ test('retryStorage opens the plan after a failed read', async () => {
 
 test('restoreFromServer keeps the unreadable text under another key', async () => {
   const services = await createDamagedServices('truncated JSON');
+  const damagedKey = findKey(services.storage.values, 'injuries');
   const { actions } = await launchStore({ ...services, createId: () => 'archive-1' });
 
   await actions.restoreFromServer();
 
-  expect(services.storage.values.get(`unreadable:archive-1:${LOGS_KEY}`)).toBe(TRUNCATED_TEXT);
+  expect(services.storage.values.get(`unreadable:archive-1:${damagedKey}`)).toBe(TRUNCATED_TEXT);
 });
 
 test('an offline restoreFromServer waits for the server and does not lead to onboarding', async () => {

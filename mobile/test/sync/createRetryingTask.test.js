@@ -5,7 +5,7 @@ afterEach(() => jest.useRealTimers());
 
 function createFailingTask() {
   const runAttempt = jest.fn().mockRejectedValue(new Error('Network Error'));
-  return { runAttempt, task: createRetryingTask(runAttempt) };
+  return { runAttempt, task: createRetryingTask(runAttempt, jest.fn()) };
 }
 
 async function measureRetryDelayMs() {

@@ -1,104 +1,80 @@
-// Only the write of a single key is atomic on both platforms. So keys are written one by one, in an
-// order that leaves a consistent replica when the app is killed between any two of them.
+// Only the write of a single key is atomic on both platforms. Changed records and weeks therefore
+// go under new chunk keys, and take effect together when the manifest key lists them.
 import { COLLECTION_NAMES } from '@tercet/engine';
 import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
+import map from 'lodash/map.js';
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
 
-import { createKey, parseKey, writeValue } from './storedValues.js';
+import { FORMAT_VERSION } from './migrations.js';
+import { createKey, writeValue } from './storedValues.js';
 
-const PLAN_SYNC_FIELDS = ['editedFields', 'serverPlanVersion', 'serverProfileUpdatedAt'];
-const SYNC_FIELDS = ['cursor', 'lastSyncedAt', 'needsRestore'];
+function getYear({ createdAt, date, localDate, startDate, updatedAt }) {
+  return (createdAt ?? date ?? localDate ?? startDate ?? updatedAt).slice(0, 4);
+}
 
-function getYear(item) {
-  return (item.createdAt ?? item.date ?? item.localDate ?? item.startDate).slice(0, 4);
+function createManifest({ training, retryQueue, refusals, ...fields }, chunkKeys) {
+  const plan = training.plan && omit(training.plan, 'weeks');
+  return {
+    ...fields,
+    training: { ...omit(training, COLLECTION_NAMES), plan },
+    pendingIds: mapValues(retryQueue, (records) => map(records, 'id')),
+    chunkKeys,
+  };
 }
 
 /**
- * Returns `writeReplica(replica)`, which writes the keys that changed. Its calls must not overlap.
- * initialValues is the result of readAccountValues.
+ * Returns `writeReplica(replica)`, which commits what changed. Its calls must not overlap.
+ * initialValues is the result of readReplicaValues.
  */
 export function createReplicaWriter({ storage, createId }, accountId, initialValues) {
+  const manifestKey = createKey(accountId, 'manifest');
   const storedValues = new Map(initialValues);
-  // What was last written, by identity, so that unchanged parts are not even compared.
-  const storedCollections = new Map();
-  let storedPlan = null;
+  // `{ items, keys }` by type, so that an array that is unchanged by identity is not compared.
+  const writtenLists = new Map();
 
-  function listStoredKeys(type) {
-    return [...storedValues.keys()].filter((key) => parseKey(key).type === type);
+  function isStored(key, data) {
+    return isEqual(storedValues.get(key), { formatVersion: FORMAT_VERSION, data });
   }
 
-  // A record stays under the year of its first write. If an edited date moved it to another key, a
-  // crash between the two writes would lose or duplicate it.
-  const yearsByRecordId = new Map();
-  for (const key of COLLECTION_NAMES.flatMap(listStoredKeys)) {
-    const { year } = parseKey(key);
-    for (const record of storedValues.get(key).records) yearsByRecordId.set(record.id, year);
-  }
-
-  function assignYear(record) {
-    if (!yearsByRecordId.has(record.id)) yearsByRecordId.set(record.id, getYear(record));
-    return yearsByRecordId.get(record.id);
-  }
-
-  async function writeIfChanged(key, data) {
-    if (isEqual(data, storedValues.get(key))) return;
+  async function writeKey(key, data) {
     // After a failed write, the content of the key is unknown.
     storedValues.set(key, undefined);
     await writeValue(storage, key, data);
-    storedValues.set(key, data);
+    storedValues.set(key, { formatVersion: FORMAT_VERSION, data });
+    return key;
   }
 
-  async function writeCollection(collectionName, records, queue) {
-    const stored = storedCollections.get(collectionName);
-    const hasSameRecords = stored?.records === records;
-    if (hasSameRecords && isEqual(stored.queue, queue)) return;
-    const recordsByYear = hasSameRecords ? stored.recordsByYear : groupBy(records, assignYear);
-    const queuesByYear = groupBy(queue, assignYear);
-    for (const [year, yearRecords] of Object.entries(recordsByYear)) {
-      const pendingIds = (queuesByYear[year] ?? []).map((record) => record.id);
-      const key = createKey(accountId, collectionName, year);
-      await writeIfChanged(key, { records: yearRecords, pendingIds });
+  /** Resolves the keys of items, one for each year. */
+  async function writeChunks(type, items) {
+    if (writtenLists.get(type)?.items === items) return writtenLists.get(type).keys;
+    const keys = [];
+    for (const [year, yearItems] of Object.entries(groupBy(items, getYear))) {
+      const keyPrefix = createKey(accountId, type, year, '');
+      const storedKey = [...storedValues.keys()].find(
+        (key) => key.startsWith(keyPrefix) && isStored(key, yearItems),
+      );
+      keys.push(storedKey ?? (await writeKey(keyPrefix + createId(), yearItems)));
     }
-    storedCollections.set(collectionName, { records, queue, recordsByYear });
+    writtenLists.set(type, { items, keys });
+    return keys;
   }
 
-  // Changed weeks go under new keys, and take effect only when the plan key lists them.
-  async function writeWeeks(weeks) {
-    if (storedPlan?.weeks === weeks) return storedPlan.weeksKeys;
-    const storedKeys = listStoredKeys('weeks');
-    const weeksKeys = [];
-    for (const [year, yearWeeks] of Object.entries(groupBy(weeks, getYear))) {
-      const isUnchanged = (key) => isEqual(storedValues.get(key), yearWeeks);
-      const weeksKey =
-        storedKeys.find(isUnchanged) ?? createKey(accountId, 'weeks', year, createId());
-      await writeIfChanged(weeksKey, yearWeeks);
-      weeksKeys.push(weeksKey);
+  return async function writeReplica(replica) {
+    const { training } = replica;
+    const chunkKeys = [...(await writeChunks('weeks', training.plan?.weeks ?? []))];
+    for (const name of COLLECTION_NAMES) {
+      chunkKeys.push(...(await writeChunks(name, training[name])));
     }
-    storedPlan = { weeks, weeksKeys };
-    return weeksKeys;
-  }
 
-  async function writePlan(replica) {
-    const { profile, race } = replica.training;
-    const { weeks, ...plan } = replica.training.plan;
-    const weeksKeys = await writeWeeks(weeks);
-    const data = { profile, race, plan, weeksKeys, ...pick(replica, PLAN_SYNC_FIELDS) };
-    await writeIfChanged(createKey(accountId, 'plan'), data);
-    for (const obsoleteKey of difference(listStoredKeys('weeks'), weeksKeys)) {
+    const manifest = createManifest(replica, chunkKeys);
+    if (!isStored(manifestKey, manifest)) await writeKey(manifestKey, manifest);
+
+    for (const obsoleteKey of difference([...storedValues.keys()], chunkKeys, [manifestKey])) {
       storedValues.delete(obsoleteKey);
       await storage.removeItem(obsoleteKey);
     }
-  }
-
-  // The settings and the cursor record what has been imported and pulled, so they come last.
-  return async function writeReplica(replica) {
-    for (const name of COLLECTION_NAMES) {
-      await writeCollection(name, replica.training[name], replica.retryQueue[name]);
-    }
-    if (replica.training.plan) await writePlan(replica);
-    await writeIfChanged(createKey(accountId, 'settings'), replica.settings);
-    await writeIfChanged(createKey(accountId, 'sync'), pick(replica, SYNC_FIELDS));
   };
 }

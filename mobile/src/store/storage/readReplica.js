@@ -1,55 +1,93 @@
 import { COLLECTION_NAMES } from '@tercet/engine';
-import union from 'lodash/union.js';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 
-import { createReplica } from '../../sync/replica.js';
-import { createKey, listAccountKeys, parseKey, parseValue, StorageError } from './storedValues.js';
-import { VALUE_SCHEMAS } from './valueSchemas.js';
+import { createReplica, enqueueAllRecords } from '../../sync/replica.js';
+import { convertFormat1Layout } from './convertFormat1Layout.js';
+import { FORMAT_VERSION, migrateReplica } from './migrations.js';
+import { createKey, parseKey, StorageError } from './storedValues.js';
+import { manifestSchema, recordsSchema, replicaSchema } from './valueSchemas.js';
 
-/** Returns the keys of damaged or newer values. The plan and its weeks are readable only together. */
-export function listUnreadableKeys(values, accountId) {
-  const planKey = createKey(accountId, 'plan');
-  const keys = [...values.keys()];
-  const weeksKeys = keys.filter((key) => parseKey(key).type === 'weeks');
-  const invalidKeys = keys.filter((key) => !values.get(key));
-  const isPlanReadable =
-    !values.has(planKey) || values.get(planKey)?.weeksKeys.every((key) => values.get(key));
-  return isPlanReadable ? invalidKeys : union(weeksKeys, invalidKeys, [planKey]);
+/** Returns `{ values, manifest, formatVersion }`. A missing or damaged manifest is undefined. */
+function parseLayout(storedValues, accountId) {
+  const values = convertFormat1Layout(storedValues, accountId);
+  const envelope = values.get(createKey(accountId, 'manifest'));
+  const manifest = manifestSchema.safeParse(envelope?.data).data;
+  return { values, manifest, formatVersion: envelope?.formatVersion };
 }
 
-/** Resolves the data of an account's keys as a Map. An unreadable key has the value undefined. */
-export async function readAccountValues(storage, accountId) {
-  const keys = await listAccountKeys(storage, accountId);
-  const entries = await storage.multiGet(keys.sort());
-  return new Map(
-    entries.map(([key, text]) => [key, parseValue(text, VALUE_SCHEMAS[parseKey(key).type])]),
-  );
+function isRecordsKey(key) {
+  return COLLECTION_NAMES.includes(parseKey(key).type);
 }
 
-function listPendingRecords({ records, pendingIds }) {
-  const pendingIdSet = new Set(pendingIds);
-  return records.filter((record) => pendingIdSet.has(record.id));
+function isChunkReadable(values, key) {
+  const items = values.get(key)?.data;
+  return isRecordsKey(key) ? recordsSchema.safeParse(items).success : Array.isArray(items);
 }
 
-/** Builds the replica from the result of readAccountValues, or throws a StorageError. */
-export function buildReplica(values, accountId) {
-  const unreadableKeys = listUnreadableKeys(values, accountId);
-  if (unreadableKeys.length > 0) {
-    throw new StorageError(`Unreadable values under ${unreadableKeys.join(', ')}`);
+/** Joins, migrates and validates the replica. Returns undefined when any part is unreadable. */
+function parseReplica({ values, manifest, formatVersion }) {
+  if (!manifest?.chunkKeys.every((key) => isChunkReadable(values, key))) return undefined;
+  const { chunkKeys, pendingIds, ...fields } = manifest;
+  const listItems = (type) =>
+    chunkKeys.filter((key) => parseKey(key).type === type).flatMap((key) => values.get(key).data);
+
+  const { plan } = fields.training;
+  const training = { ...fields.training, plan: plan && { ...plan, weeks: listItems('weeks') } };
+  const retryQueue = {};
+  for (const name of COLLECTION_NAMES) {
+    const pendingIdSet = new Set(pendingIds[name]);
+    training[name] = listItems(name);
+    retryQueue[name] = training[name].filter(({ id }) => pendingIdSet.has(id));
   }
-  const replica = { ...createReplica(), ...values.get(createKey(accountId, 'sync')) };
-  Object.assign(replica.settings, values.get(createKey(accountId, 'settings')));
 
-  for (const [key, value] of values) {
-    const { type } = parseKey(key);
-    if (COLLECTION_NAMES.includes(type)) {
-      replica.training[type] = replica.training[type].concat(value.records);
-      replica.retryQueue[type] = replica.retryQueue[type].concat(listPendingRecords(value));
-    } else if (type === 'plan') {
-      const { profile, race, plan, weeksKeys, ...planSyncFields } = value;
-      const weeks = weeksKeys.flatMap((weeksKey) => values.get(weeksKey));
-      Object.assign(replica.training, { profile, race, plan: { ...plan, weeks } });
-      Object.assign(replica, planSyncFields);
-    }
-  }
+  const storedReplica = { ...createReplica(), ...fields, training, retryQueue };
+  const replica = migrateReplica(storedReplica, formatVersion);
+  return replicaSchema.safeParse(replica).success ? replica : undefined;
+}
+
+/** Builds the replica from storedValues, the result of readReplicaValues, or throws a StorageError. */
+export function buildReplica(storedValues, accountId) {
+  if (storedValues.size === 0) return createReplica();
+  const replica = parseReplica(parseLayout(storedValues, accountId));
+  if (!replica) throw new StorageError(`A value of account ${accountId} is missing or unreadable`);
   return replica;
+}
+
+/** With no manifest to select them, the chunks of an interrupted write can repeat a record. */
+function removeOlderVersions(replica) {
+  const training = { ...replica.training };
+  for (const name of COLLECTION_NAMES) {
+    const versionLists = Object.values(groupBy(training[name], 'id'));
+    training[name] = versionLists.map((versions) => maxBy(versions, 'updatedAt'));
+  }
+  return { ...replica, training };
+}
+
+/**
+ * Builds a replica from the readable records of storedValues, with the plan and settings where
+ * they are readable too. Its next sync pulls everything and uploads what the server lacks.
+ */
+export function salvageReplica(storedValues, accountId) {
+  const { values, manifest, formatVersion } = parseLayout(storedValues, accountId);
+  const keys = manifest?.chunkKeys ?? [...values.keys()];
+  const recordsKeys = keys.filter((key) => isRecordsKey(key) && isChunkReadable(values, key));
+  const weeksKeys = keys.filter((key) => !isRecordsKey(key));
+  const recordsOnly = {
+    training: createReplica().training,
+    pendingIds: {},
+    chunkKeys: recordsKeys,
+  };
+  const parsePart = (partialManifest) =>
+    parseReplica({
+      values,
+      manifest: partialManifest,
+      formatVersion: formatVersion ?? values.get(recordsKeys[0])?.formatVersion ?? FORMAT_VERSION,
+    });
+
+  const replica =
+    parsePart(manifest && { ...manifest, chunkKeys: [...recordsKeys, ...weeksKeys] }) ??
+    parsePart({ ...recordsOnly, settings: manifest?.settings }) ??
+    parsePart(recordsOnly);
+  return { ...enqueueAllRecords(removeOlderVersions(replica)), cursor: null, needsRestore: true };
 }

@@ -5,7 +5,7 @@ import {
   removeAccountValues,
   writeValue,
 } from './storedValues.js';
-import { VALUE_SCHEMAS } from './valueSchemas.js';
+import { emailValueSchema } from './valueSchemas.js';
 
 /**
  * Stores the email of account, and removes the values of any other account id with that email. An
@@ -16,7 +16,7 @@ export async function registerAccount(storage, account) {
   const keys = await storage.getAllKeys();
   const otherEmailKeys = keys.filter((key) => parseKey(key).type === 'email' && key !== emailKey);
   for (const [key, text] of await storage.multiGet(otherEmailKeys)) {
-    if (parseValue(text, VALUE_SCHEMAS.email) !== account.email) continue;
+    if (parseValue(text, emailValueSchema) !== account.email) continue;
     await removeAccountValues(storage, parseKey(key).accountId);
   }
   await writeValue(storage, emailKey, account.email);

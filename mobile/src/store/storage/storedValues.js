@@ -1,12 +1,16 @@
 // The key names and the envelope of every value in AsyncStorage.
+import attempt from 'lodash/attempt.js';
 import * as z from 'zod';
 
-const FORMAT_VERSION = 1;
+import { FORMAT_VERSION } from './migrations.js';
 
 /** Holds the signed-in account. A reinstall removes it, unlike the secure store's values. */
 export const ACCOUNT_KEY = 'tercet:account';
 
-const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), data: z.unknown() });
+const envelopeSchema = z.object({
+  formatVersion: z.int().min(1).max(FORMAT_VERSION),
+  data: z.unknown(),
+});
 
 /** A value that cannot be read or written. */
 export class StorageError extends Error {
@@ -17,28 +21,33 @@ export class StorageError extends Error {
   }
 }
 
-/** Returns `tercet:<accountId>:<type>`, followed by the further segments. */
+/** Returns `tercet:<accountId>:<type>`, followed by segments. */
 export function createKey(accountId, type, ...segments) {
   return ['tercet', accountId, type, ...segments].join(':');
 }
 
 export function parseKey(key) {
-  const [, accountId, type, year] = key.split(':');
-  return { accountId, type, year };
+  const [, accountId, type, , chunkId] = key.split(':');
+  return { accountId, type, chunkId };
 }
 
-export async function listAccountKeys(storage, accountId) {
-  const keys = await storage.getAllKeys();
-  return keys.filter((key) => key.startsWith(createKey(accountId, '')));
+/** Returns `{ formatVersion, data }`, or undefined when text is damaged or of a newer format. */
+function parseEnvelope(text) {
+  return envelopeSchema.safeParse(attempt(JSON.parse, text)).data;
 }
 
-/** Returns the data in text, or undefined when it is not JSON of this format version and schema. */
+/** Returns the data in text, or undefined when text is unreadable or does not satisfy schema. */
 export function parseValue(text, schema) {
-  try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
-  } catch {
-    return undefined;
-  }
+  return schema.safeParse(parseEnvelope(text)?.data).data;
+}
+
+/** Resolves a Map from each key of an account's replica to the result of parseEnvelope. */
+export async function readReplicaValues(storage, accountId) {
+  const keys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(createKey(accountId, '')) && parseKey(key).type !== 'email',
+  );
+  const entries = await storage.multiGet(keys.sort());
+  return new Map(entries.map(([key, text]) => [key, parseEnvelope(text)]));
 }
 
 export function writeValue(storage, key, data) {

@@ -1,0 +1,31 @@
+// Upgrades a replica that an earlier release stored. Each migration is a pure function, and its
+// result is committed by the next manifest write, so an interrupted launch runs it again.
+
+// The fields that format 2 adds, with the values that format 1 implied.
+const FORMAT_2_PROFILE_FIELDS = {};
+const FORMAT_2_SCHEDULE_PERIOD_FIELDS = {};
+
+function migrateToFormat2(replica) {
+  const { profile, plan } = replica.training;
+  if (!plan) return replica;
+  const schedulePeriods = plan.schedulePeriods.map((period) => ({
+    ...FORMAT_2_SCHEDULE_PERIOD_FIELDS,
+    ...period,
+  }));
+  const training = {
+    ...replica.training,
+    profile: { ...FORMAT_2_PROFILE_FIELDS, ...profile },
+    plan: { ...plan, schedulePeriods },
+  };
+  return { ...replica, training };
+}
+
+// The migration at index N reads formatVersion N + 1. Never edit one that has been released.
+const MIGRATIONS = [migrateToFormat2];
+
+export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+/** Returns replica, which was stored in formatVersion, in FORMAT_VERSION. */
+export function migrateReplica(replica, formatVersion) {
+  return MIGRATIONS.slice(formatVersion - 1).reduce((result, migrate) => migrate(result), replica);
+}
