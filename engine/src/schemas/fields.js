@@ -4,7 +4,7 @@ import * as z from 'zod';
 export const TRIATHLON_SPORTS = ['swim', 'bike', 'run'];
 export const ACTIVITY_SPORTS = [...TRIATHLON_SPORTS, 'strength'];
 export const SESSION_SPORTS = [...ACTIVITY_SPORTS, 'dryland', 'brick'];
-export const EQUIPMENT_NAMES = ['pool', 'openWater', 'bike', 'trainer', 'gym'];
+export const EQUIPMENT_NAMES = ['pool', 'openWater', 'bike', 'trainer', 'gym', 'band'];
 export const RACE_DISTANCES = ['sprint', 'olympic', 'half', 'full', 'fitness', 'custom'];
 export const PHASES = ['base', 'build', 'peak', 'taper', 'recovery'];
 export const INJURY_SEVERITIES = ['mild', 'moderate', 'severe'];
@@ -68,6 +68,7 @@ export const dateSchema = z.iso.date().regex(SUPPORTED_YEARS);
 export const instantSchema = z.iso.datetime({ offset: true }).regex(SUPPORTED_YEARS);
 export const weekdaySchema = z.int().min(0).max(6);
 export const zoneSchema = z.int().min(1).max(5);
-export const equipmentSchema = z.object(
-  Object.fromEntries(EQUIPMENT_NAMES.map((name) => [name, z.boolean()])),
-);
+export const equipmentSchema = z.object({
+  ...Object.fromEntries(EQUIPMENT_NAMES.map((name) => [name, z.boolean()])),
+  band: z.boolean().default(true),
+});

@@ -2,6 +2,17 @@ import * as z from 'zod';
 
 import { createIntegerSchema, idSchema, LIMITS, TRIATHLON_SPORTS } from './fields.js';
 
+/** Below 1 is a movement's easier variation, 1 to 3 its first, and 4 to 9 its harder one. */
+export const EXERCISE_LEVEL_LIMITS = { min: -2, max: 9 };
+
+/** Replaces a movement with another, or with itself at an easier variation. */
+export const exerciseSwapSchema = z.object({
+  movementId: idSchema,
+  replacementMovementId: idSchema,
+  // The hardest variation to prescribe: 0 is the easier one and 1 the first. Absent is no limit.
+  maxVariationIndex: z.int().min(0).max(1).optional(),
+});
+
 /** What the baseline stores to build a session's steps on demand. */
 export const baselinePrescriptionSchema = z.object({
   templateId: idSchema,
@@ -33,4 +44,11 @@ export const prescriptionSchema = baselinePrescriptionSchema.extend({
   extraHardMin: z.int().min(1).max(60).optional(),
   // Exercises that load these sports are dropped.
   injuredSports: z.array(z.enum(TRIATHLON_SPORTS)).max(3).optional(),
+  // Sets the variation and repetitions of exercises. Without it, they are the legacy exercises.
+  exerciseLevel: createIntegerSchema(EXERCISE_LEVEL_LIMITS).optional(),
+  // Selects the warm-up movements and stretches.
+  mobilityIndex: z.int().min(0).max(100).optional(),
+  // Each band exercise is replaced by its no-band exercise.
+  hasNoBand: z.literal(true).optional(),
+  exerciseSwaps: z.array(exerciseSwapSchema).max(30).optional(),
 });

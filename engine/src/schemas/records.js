@@ -18,7 +18,7 @@ import {
   TRIATHLON_SPORTS,
   zoneSchema,
 } from './fields.js';
-import { prescriptionSchema } from './prescription.js';
+import { exerciseSwapSchema, prescriptionSchema } from './prescription.js';
 
 const MAX_ACTIVITY_DURATION_SEC = 7 * 24 * 3600;
 const MAX_PROPOSAL_ACTION_COUNT = 100;
@@ -50,6 +50,8 @@ const snapshotSchema = prescriptionSchema.extend({
   isLong: z.boolean(),
   // Where an indoor ride took place, such as "Trainer".
   titlePrefix: createTextSchema(MAX_TITLE_PREFIX_LENGTH).optional(),
+  // Bricks only: the run leg's threshold. The log's sportThreshold is the ride's.
+  runThresholdSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm).optional(),
 });
 
 export const logSchema = recordSchema.extend({
@@ -150,6 +152,14 @@ const adjustmentSchema = z.discriminatedUnion('type', [
   periodAdjustmentSchema.extend({
     type: z.literal('equipmentOutage'),
     equipment: z.enum(EQUIPMENT_NAMES),
+  }),
+  // Dryland sessions in the period are open-water swims.
+  periodAdjustmentSchema.extend({ type: z.literal('openWaterPeriod') }),
+  // Applies to sessions from date on, until a later swap of the same movementId.
+  baseAdjustmentSchema.extend({
+    type: z.literal('exerciseSwap'),
+    date: dateSchema,
+    ...exerciseSwapSchema.shape,
   }),
 ]);
 

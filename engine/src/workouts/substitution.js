@@ -104,3 +104,8 @@ export function describeSubstitution({ templateId, replacedTemplateId }, equipme
   }
   return { text: 'On a gym bike: you have no bike or trainer', titlePrefix: 'Gym bike' };
 }
+
+/** Tells whether `equipment.band` changes any session, given the rest of equipment. */
+export function isBandRelevant({ pool, gym }) {
+  return !pool || !gym;
+}

@@ -4,7 +4,14 @@ import { addDays, createTrainingState, getSession, getWeeks } from '../../src/in
 /** A Monday. */
 export const START_DATE = '2027-03-01';
 
-export const ALL_EQUIPMENT = { pool: true, openWater: true, bike: true, trainer: true, gym: true };
+export const ALL_EQUIPMENT = {
+  pool: true,
+  openWater: true,
+  bike: true,
+  trainer: true,
+  gym: true,
+  band: true,
+};
 
 let idCount = 0;
 

@@ -2,7 +2,8 @@ import { omitNulls } from './rows.js';
 
 const COLUMNS = `
   id, updated_at, deleted_at, type, group_id, session_id, date, start_date, end_date, equipment,
-  trim_min, cause, max_minutes, created_at`;
+  trim_min, cause, max_minutes, movement_id, replacement_movement_id, max_variation_index,
+  created_at`;
 
 const selectStatement = `
   SELECT change_number, ${COLUMNS} FROM adjustments
@@ -28,6 +29,9 @@ const upsertStatement = `
     trim_min = excluded.trim_min,
     cause = excluded.cause,
     max_minutes = excluded.max_minutes,
+    movement_id = excluded.movement_id,
+    replacement_movement_id = excluded.replacement_movement_id,
+    max_variation_index = excluded.max_variation_index,
     created_at = excluded.created_at
   WHERE excluded.updated_at > adjustments.updated_at`;
 
@@ -46,6 +50,9 @@ function convertToRow(adjustment) {
     trim_min: adjustment.trimMin,
     cause: adjustment.cause,
     max_minutes: adjustment.maxMinutes,
+    movement_id: adjustment.movementId,
+    replacement_movement_id: adjustment.replacementMovementId,
+    max_variation_index: adjustment.maxVariationIndex,
     created_at: adjustment.createdAt,
   };
 }
@@ -65,6 +72,9 @@ function parseRow(row) {
     trimMin: row.trim_min,
     cause: row.cause,
     maxMinutes: row.max_minutes,
+    movementId: row.movement_id,
+    replacementMovementId: row.replacement_movement_id,
+    maxVariationIndex: row.max_variation_index,
     createdAt: row.created_at,
   });
 }

@@ -2,7 +2,7 @@ import { createOptionalObject, omitNulls } from './rows.js';
 
 const COLUMNS = `
   id, sessions_per_week, rest_day, long_day, limiter, equipment_pool, equipment_open_water,
-  equipment_bike, equipment_trainer, equipment_gym, current_weekly_hours, longest_swim_m,
+  equipment_bike, equipment_trainer, equipment_gym, equipment_band, current_weekly_hours, longest_swim_m,
   longest_ride_min, longest_run_min, max_minutes_by_weekday, pool_weekdays, max_weekly_hours,
   run_threshold_sec_per_km, ftp_w, css_sec_per_100_m, threshold_hr, threshold_entries_swim_date,
   threshold_entries_swim_entered_at, threshold_entries_bike_date,
@@ -25,6 +25,7 @@ const upsertStatement = `
     equipment_bike = excluded.equipment_bike,
     equipment_trainer = excluded.equipment_trainer,
     equipment_gym = excluded.equipment_gym,
+    equipment_band = excluded.equipment_band,
     current_weekly_hours = excluded.current_weekly_hours,
     longest_swim_m = excluded.longest_swim_m,
     longest_ride_min = excluded.longest_ride_min,
@@ -58,6 +59,7 @@ function convertToRow(profile) {
     equipment_bike: profile.equipment.bike,
     equipment_trainer: profile.equipment.trainer,
     equipment_gym: profile.equipment.gym,
+    equipment_band: profile.equipment.band,
     current_weekly_hours: profile.currentWeeklyHours,
     longest_swim_m: profile.longestSwimM,
     longest_ride_min: profile.longestRideMin,
@@ -93,6 +95,7 @@ function parseRow(row) {
       bike: row.equipment_bike,
       trainer: row.equipment_trainer,
       gym: row.equipment_gym,
+      band: row.equipment_band,
     },
     currentWeeklyHours: row.current_weekly_hours,
     longestSwimM: row.longest_swim_m,

@@ -1,7 +1,7 @@
 const COLUMNS = `
   position, start_date, sessions_per_week, rest_day, long_day, limiter, max_minutes_by_weekday,
   pool_weekdays, max_weekly_hours, equipment_pool, equipment_open_water, equipment_bike,
-  equipment_trainer, equipment_gym`;
+  equipment_trainer, equipment_gym, equipment_band`;
 
 function convertToRow(period, position) {
   return {
@@ -19,6 +19,7 @@ function convertToRow(period, position) {
     equipment_bike: period.equipment.bike,
     equipment_trainer: period.equipment.trainer,
     equipment_gym: period.equipment.gym,
+    equipment_band: period.equipment.band,
   };
 }
 
@@ -38,6 +39,7 @@ function parseRow(row) {
       bike: row.equipment_bike,
       trainer: row.equipment_trainer,
       gym: row.equipment_gym,
+      band: row.equipment_band,
     },
   };
 }

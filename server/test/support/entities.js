@@ -12,7 +12,7 @@ const SCHEDULE = {
   restDay: 5,
   longDay: 6,
   limiter: 'run',
-  equipment: { pool: true, openWater: false, bike: true, trainer: false, gym: true },
+  equipment: { pool: true, openWater: false, bike: true, trainer: false, gym: true, band: true },
   maxMinutesByWeekday: [null, 45, 60, 45, 60, 0, 180],
   poolWeekdays: [2, 4],
   maxWeeklyHours: null,

@@ -7,6 +7,7 @@ export const EQUIPMENT_LABELS = {
   bike: 'Bike',
   trainer: 'Indoor trainer',
   gym: 'Gym',
+  band: 'Resistance band',
 };
 
 export function listOwnedEquipment(equipment) {
@@ -21,6 +22,7 @@ function describeUses({ pool, bike, trainer }) {
     trainer: 'For rides when you have no bike.',
     gym:
       bike || trainer ? 'For strength work with weights.' : 'For weights, and rides on its bike.',
+    band: 'For swim pulls and rows at home.',
   };
 }
 
@@ -38,6 +40,7 @@ function describeSubstitutions(equipment) {
     bike: ridesText,
     trainer: equipment.bike ? 'Rides stay outdoors.' : ridesText,
     gym: equipment.bike || equipment.trainer ? strengthText : `${strengthText} ${ridesText}`,
+    band: 'Exercises use the floor, a chair and two water bottles instead.',
   };
 }
 

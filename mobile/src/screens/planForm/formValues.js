@@ -10,7 +10,7 @@ const DEFAULT_CHOICES = {
   sessionsPerWeek: 6,
   restDay: 1,
   longDay: 6,
-  equipment: { pool: true, openWater: false, bike: true, trainer: false, gym: false },
+  equipment: { pool: true, openWater: false, bike: true, trainer: false, gym: false, band: true },
   limiter: 'swim',
 };
 

@@ -5,16 +5,20 @@
 const FORMAT_2_PROFILE_FIELDS = {};
 const FORMAT_2_SCHEDULE_PERIOD_FIELDS = {};
 
+function addBand(schedule) {
+  return { ...schedule, equipment: { ...schedule.equipment, band: true } };
+}
+
 function migrateToFormat2(replica) {
   const { profile, plan } = replica.training;
   if (!plan) return replica;
   const schedulePeriods = plan.schedulePeriods.map((period) => ({
     ...FORMAT_2_SCHEDULE_PERIOD_FIELDS,
-    ...period,
+    ...addBand(period),
   }));
   const training = {
     ...replica.training,
-    profile: { ...FORMAT_2_PROFILE_FIELDS, ...profile },
+    profile: { ...FORMAT_2_PROFILE_FIELDS, ...addBand(profile) },
     plan: { ...plan, schedulePeriods },
   };
   return { ...replica, training };
