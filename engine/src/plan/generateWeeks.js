@@ -1,11 +1,11 @@
-// Plans consecutive weeks, each from the history of those before it.
+// Plans consecutive weeks, each from a summary of those before it.
 import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { filterRecords, listRecords } from '../records.js';
-import { createHistory, recordWeek } from './week/history.js';
 import { listWeeksInRange } from '../schedule/lookup.js';
 import { outlineNextWeeks } from './outline/outline.js';
+import { EMPTY_SUMMARY, extendSummary } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
 import { createWeekContext } from './week/weekContext.js';
 
@@ -41,19 +41,19 @@ export function appendWeeks(
   const isKept = ({ id, date }) =>
     date < fromDate || loggedSessionIds.has(id) || moveDates.get(id) < today;
   const weeks = [...state.plan.weeks];
-  const history = createHistory(weeks);
+  let summary = extendSummary(EMPTY_SUMMARY, weeks);
 
   for (const outline of outlines) {
     const previousSessions = listPreviousSessions(replacedWeeks, outline);
     const week = planWeek(
-      createWeekContext(outline, state, { history, fromDate, previousSessions, isKept }),
+      createWeekContext(outline, state, { summary, fromDate, previousSessions, isKept }),
     );
     const replacedWeek = replacedWeeks.find(({ index }) => index === week.index);
     // Most changed weeks differ in load, which is much faster to compare than the sessions.
     const isUnchanged =
       week.plannedLoad === replacedWeek?.plannedLoad && isEqual(week, replacedWeek);
     weeks.push(isUnchanged ? replacedWeek : week);
-    recordWeek(history, week);
+    summary = extendSummary(summary, [week]);
   }
   return { ...state, plan: { ...state.plan, weeks } };
 }

@@ -1,10 +1,10 @@
 // Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
-import { calculateIntensityLoad, INTENSITY_FACTORS } from '../../workouts/load.js';
+import { MAX_LOAD_RATIO } from '../../rules/growth.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
-import { isLoadingWeek } from './phases.js';
+import { calculateIntensityLoad, INTENSITY_FACTORS } from '../../workouts/load.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
+import { isLoadingWeek } from './phases.js';
 
-const MAX_LOAD_RATIO = 1.08;
 // Minutes may rise faster than load in a week that is less intense than the last.
 const MAX_VOLUME_RATIO = 1.15;
 // Hard work may displace this share of the last loading week's minutes, and no more.
@@ -21,9 +21,10 @@ const REDUCED_SESSION_MARGIN_MIN = 4;
 // The share of the starting volume in each recovery week after a race.
 const POST_RACE_DURATION_SCALES = [0.5, 0.6, 0.7];
 
-function getTotals(storedWeek) {
+/** Counts removedSessions too, so that an edit's lack of room does not lower the later weeks. */
+function getTotals(week) {
   const totals = { volumeMin: 0, load: 0, hardMin: 0 };
-  listFullWeekSessions(storedWeek).forEach((session) => {
+  [...listFullWeekSessions(week), ...(week.removedSessions ?? [])].forEach((session) => {
     const { load, hardMin } = getWorkout(session);
     totals.volumeMin += session.durationMin;
     totals.load += load;
@@ -33,20 +34,20 @@ function getTotals(storedWeek) {
 }
 
 /** Spreads the rise to the peak evenly over the loading weeks that remain before the peak phase. */
-function getNextVolumeMin(week, lastVolumeMin) {
-  if (week.weeksToRace === Infinity) return lastVolumeMin + FITNESS_WEEKLY_INCREASE_MIN;
-  const weeksToPeak = Math.max(0, week.weeksToRace - week.goal.taperWeekCount - 1);
+function getNextVolumeMin(weekContext, lastVolumeMin) {
+  if (weekContext.weeksToRace === Infinity) return lastVolumeMin + FITNESS_WEEKLY_INCREASE_MIN;
+  const weeksToPeak = Math.max(0, weekContext.weeksToRace - weekContext.goal.taperWeekCount - 1);
   const increaseCount = 1 + Math.floor(weeksToPeak * RISING_WEEK_SHARE);
-  return lastVolumeMin + (week.peakVolumeMin - lastVolumeMin) / increaseCount;
+  return lastVolumeMin + (weekContext.peakVolumeMin - lastVolumeMin) / increaseCount;
 }
 
-function getLoadingTarget(week, startingMin, lastLoading) {
+function getLoadingTarget(weekContext, startingMin, lastLoading) {
   if (!lastLoading) {
     return { volumeMin: startingMin, minVolumeMin: 0, durationScale: 1, maxLoad: Infinity };
   }
   const volumeMin = Math.min(
-    startingMin ?? getNextVolumeMin(week, lastLoading.volumeMin),
-    week.peakVolumeMin,
+    startingMin ?? getNextVolumeMin(weekContext, lastLoading.volumeMin),
+    weekContext.peakVolumeMin,
     MAX_VOLUME_RATIO * lastLoading.volumeMin,
   );
   return {
@@ -62,9 +63,9 @@ function getReducedLoadRatio({ phase, race, goal }) {
   return race && goal.taperWeekCount > 1 ? SECOND_TAPER_LOAD_RATIO : TAPER_LOAD_RATIO;
 }
 
-function getReducedTarget(week, startingMin, lastLoading) {
-  const { raceWeek } = week.history;
-  const loadRatio = getReducedLoadRatio(week);
+function getReducedTarget(weekContext, startingMin, lastLoading) {
+  const { raceWeek } = weekContext.summary;
+  const loadRatio = getReducedLoadRatio(weekContext);
   const referenceLoad =
     lastLoading?.load ?? calculateIntensityLoad(startingMin * 60, INTENSITY_FACTORS[2]);
   const volumeMin = startingMin ?? lastLoading.volumeMin;
@@ -75,12 +76,14 @@ function getReducedTarget(week, startingMin, lastLoading) {
     maxLoad: loadRatio * referenceLoad,
   };
   // Race week has its own sessions. The other reduced weeks are a normal week, scaled down.
-  if (week.race) return { ...target, volumeMin: loadRatio * volumeMin };
-  const postRaceScale = raceWeek && POST_RACE_DURATION_SCALES[week.index - raceWeek.index - 1];
+  if (weekContext.race) return { ...target, volumeMin: loadRatio * volumeMin };
+  const postRaceScale =
+    raceWeek && POST_RACE_DURATION_SCALES[weekContext.index - raceWeek.index - 1];
   if (postRaceScale) return { ...target, durationScale: postRaceScale };
   // A hard minute has the load of about two easy ones.
   const hardShare = lastLoading ? lastLoading.hardMin / lastLoading.volumeMin : 0;
-  const marginShare = (REDUCED_SESSION_MARGIN_MIN * week.schedule.sessionsPerWeek) / volumeMin;
+  const marginShare =
+    (REDUCED_SESSION_MARGIN_MIN * weekContext.schedule.sessionsPerWeek) / volumeMin;
   return { ...target, durationScale: loadRatio * (1 + hardShare) + marginShare };
 }
 
@@ -89,10 +92,10 @@ function getReducedTarget(week, startingMin, lastLoading) {
  * multiplied by durationScale. To keep maxLoad they are trimmed as far as minVolumeMin before
  * they lose hard minutes.
  */
-export function getWeekTarget(week) {
-  const startingHours = week.startingHours ?? week.history.startingHours;
-  const startingMin = startingHours && Math.min(startingHours * 60, week.peakVolumeMin);
-  const { lastLoadingWeek } = week.history;
-  const getTarget = isLoadingWeek(week) ? getLoadingTarget : getReducedTarget;
-  return getTarget(week, startingMin, lastLoadingWeek && getTotals(lastLoadingWeek));
+export function getWeekTarget(weekContext) {
+  const startingHours = weekContext.startingHours ?? weekContext.summary.startingHours;
+  const startingMin = startingHours && Math.min(startingHours * 60, weekContext.peakVolumeMin);
+  const { lastLoadingWeek } = weekContext.summary;
+  const getTarget = isLoadingWeek(weekContext) ? getLoadingTarget : getReducedTarget;
+  return getTarget(weekContext, startingMin, lastLoadingWeek && getTotals(lastLoadingWeek));
 }

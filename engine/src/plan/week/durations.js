@@ -2,17 +2,11 @@
 import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
 
-import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
-import {
-  canShorten,
-  DURATION_STEP_MIN,
-  getMaxDuration,
-  MIN_DURATION_MIN,
-  roundToStep,
-} from './durationLimits.js';
+import { DURATION_STEP_MIN, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
 import { SPORT_SHARES } from '../outline/goal.js';
 import { isLoadingWeek } from '../outline/phases.js';
-import { sumSlots } from './slot.js';
+import { canShorten, getMaxDuration, listDurationLimits } from './durationLimits.js';
+import { createSlot, replaceSlot, sumDurationMin } from './slot.js';
 
 // Shares of the week's minutes: each strength session by rank, and the least for a short ride.
 const STRENGTH_SHARES = [0.07, 0.03];
@@ -36,99 +30,110 @@ function getLongSessionMin(sport, { goal, weeksToRace, target }) {
   return sport === 'swim' ? Math.min(durationMin, goal.longSwimMin) : durationMin;
 }
 
-function getReservedMin({ sport, rank }, week) {
-  if (rank === 0) return getLongSessionMin(sport, week);
-  if (sport !== 'bike') return 0;
-  return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * week.target.volumeMin;
+function getReservedMin({ plannedSport, rank }, weekContext) {
+  if (rank === 0) return getLongSessionMin(plannedSport, weekContext);
+  if (plannedSport !== 'bike') return 0;
+  return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * weekContext.target.volumeMin;
 }
 
-function getSportShare(sport, limiter) {
-  return SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE);
+function getStrengthMin({ rank }, { maxDurationMin }, { volumeMin }) {
+  return clamp(STRENGTH_SHARES[rank] * volumeMin, MIN_DURATION_MIN, maxDurationMin);
 }
 
-/** Shares sportMin among the slots of one sport, which are sorted by rank. */
-function shareSportMinutes(sportSlots, sportMin, week) {
-  let remainingMin = sportMin;
-  sportSlots.forEach((slot, slotIndex) => {
-    const weight = slotIndex === 0 ? LONGEST_SESSION_WEIGHTS[slot.sport] : 1;
-    const weightedMin = (remainingMin * weight) / (weight + sportSlots.length - slotIndex - 1);
-    const idealMin = Math.max(weightedMin, getReservedMin(slot, week), MIN_DURATION_MIN);
-    const limitedMin = Math.min(idealMin, slot.maxDurationMin);
-    // A long session that its limit holds back keeps the higher ideal, so it is trimmed last.
-    slot.idealDurationMin = slot.isLong && isLoadingWeek(week) ? idealMin : limitedMin;
-    remainingMin -= limitedMin;
+/** Returns the minutes of swim, bike and run that the strength sessions leave. */
+function getSportMinutes(placements, limits, { target, schedule: { limiter } }) {
+  const strengthMin = placements.reduce(
+    (totalMin, placement, index) =>
+      placement.plannedSport === 'strength'
+        ? totalMin + getStrengthMin(placement, limits[index], target)
+        : totalMin,
+    0,
+  );
+  const getSportMin = (sport) =>
+    Math.max(0, target.volumeMin - strengthMin) *
+    (SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE));
+  return { swim: getSportMin('swim'), bike: getSportMin('bike'), run: getSportMin('run') };
+}
+
+/** Returns the unrounded minutes of each of placements. The first of a sport is its longest. */
+function listIdealDurations(placements, limits, weekContext) {
+  const remainingMinutes = getSportMinutes(placements, limits, weekContext);
+  const sports = placements.map(({ plannedSport }) => plannedSport);
+  return placements.map((placement, index) => {
+    const { plannedSport: sport, isLong } = placement;
+    if (sport === 'strength') return getStrengthMin(placement, limits[index], weekContext.target);
+    const weight = sports.indexOf(sport) === index ? LONGEST_SESSION_WEIGHTS[sport] : 1;
+    const remainingCount = sports.slice(index).filter((other) => other === sport).length;
+    const weightedMin = (remainingMinutes[sport] * weight) / (weight + remainingCount - 1);
+    const reservedMin = getReservedMin(placement, weekContext);
+    const idealMin = Math.max(weightedMin, reservedMin, MIN_DURATION_MIN);
+    const limitedMin = Math.min(idealMin, limits[index].maxDurationMin);
+    remainingMinutes[sport] -= limitedMin;
+    // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
+    return isLong && isLoadingWeek(weekContext) ? idealMin : limitedMin;
   });
 }
 
-function assignIdealDurations(slots, week) {
-  const { volumeMin, durationScale } = week.target;
-  const strengthSlots = slots.filter((slot) => slot.sport === 'strength');
-  for (const slot of strengthSlots) {
-    slot.idealDurationMin = clamp(
-      STRENGTH_SHARES[slot.rank] * volumeMin,
-      MIN_DURATION_MIN,
-      slot.maxDurationMin,
-    );
-  }
-  const enduranceMin = Math.max(0, volumeMin - sumSlots(strengthSlots, 'idealDurationMin'));
-  for (const sport of TRIATHLON_SPORTS) {
-    const sportSlots = slots.filter((slot) => slot.sport === sport);
-    if (sportSlots.length === 0) continue;
-    const sportMin = enduranceMin * getSportShare(sport, week.schedule.limiter);
-    shareSportMinutes(sportSlots, sportMin, week);
-  }
-  for (const slot of slots) slot.idealDurationMin *= durationScale;
-}
-
-/** Takes five minutes from the slot furthest above its ideal. Returns that slot, if any. */
-export function shortenOneSlot(slots, week) {
-  let shortenedSlot;
+/** Returns the slot whose durationMin most exceeds its idealDurationMin and can be reduced. */
+export function findSlotToShorten(slots, weekContext) {
+  let longestSlot;
   let maxShare = 0;
   slots.forEach((slot) => {
-    const share = (slot.durationMin - DURATION_STEP_MIN / 2) / slot.idealDurationMin;
-    if (share > maxShare && canShorten(slot, slots, week)) {
+    if (slot.isKept) return;
+    const share = (slot.durationMin - DURATION_STEP_MIN / 2) / slot.bounds.idealDurationMin;
+    if (share > maxShare && canShorten(slot, slots, weekContext)) {
       maxShare = share;
-      shortenedSlot = slot;
+      longestSlot = slot;
     }
   });
-  if (shortenedSlot) shortenedSlot.durationMin -= DURATION_STEP_MIN;
-  return shortenedSlot;
+  return longestSlot;
 }
 
-function lengthenOneSlot(slots, week) {
-  const lengthenedSlot = minBy(
-    slots.filter((slot) => slot.durationMin < getMaxDuration(slot, slots, week)),
-    (slot) => (slot.durationMin + DURATION_STEP_MIN / 2) / slot.idealDurationMin,
+function findSlotToLengthen(slots, weekContext) {
+  return minBy(
+    slots.filter((slot) => slot.durationMin < getMaxDuration(slot, slots, weekContext)),
+    (slot) => (slot.durationMin + DURATION_STEP_MIN / 2) / slot.bounds.idealDurationMin,
   );
-  if (lengthenedSlot) lengthenedSlot.durationMin += DURATION_STEP_MIN;
-  return lengthenedSlot;
 }
 
-/** Brings the slots' total to the week's target, as far as their limits allow. */
-function balanceDurations(slots, week) {
-  const { volumeMin, durationScale } = week.target;
-  const missingMin = roundToStep(volumeMin * durationScale) - sumSlots(slots, 'durationMin');
-  const resizeOneSlot = missingMin > 0 ? lengthenOneSlot : shortenOneSlot;
-  let stepCount = Math.abs(missingMin) / DURATION_STEP_MIN;
-  while (stepCount > 0 && resizeOneSlot(slots, week)) stepCount -= 1;
+/** Returns slots with the total durationMin of the week's target, as far as their bounds allow. */
+function balanceDurations(slots, weekContext) {
+  const { volumeMin, durationScale } = weekContext.target;
+  const missingMin = roundToStep(volumeMin * durationScale) - sumDurationMin(slots);
+  if (missingMin === 0) return slots;
+  const slot = (missingMin > 0 ? findSlotToLengthen : findSlotToShorten)(slots, weekContext);
+  if (!slot) return slots;
+  const durationMin = slot.durationMin + Math.sign(missingMin) * DURATION_STEP_MIN;
+  return balanceDurations(replaceSlot(slots, slot, { ...slot, durationMin }), weekContext);
 }
 
-/** Sets each slot's durationMin. The long day's slot must come first, as it limits the others. */
-export function assignDurations(slots, week) {
-  assignIdealDurations(slots, week);
-  for (const slot of slots) {
-    const durationMin = Math.min(
-      roundToStep(slot.idealDurationMin),
-      getMaxDuration(slot, slots, week),
-    );
-    slot.durationMin = Math.max(durationMin, slot.minDurationMin);
-  }
-  balanceDurations(slots, week);
+/** Returns a slot for each of placements. The long day's is the first, as it limits the others. */
+export function allocateDurations(placements, intents, weekContext) {
+  const limits = listDurationLimits(placements, intents, weekContext);
+  const slots = [];
+  listIdealDurations(placements, limits, weekContext).forEach((unscaledMin, index) => {
+    const placement = placements[index];
+    const { minDurationMin, maxDurationMin } = limits[index];
+    const idealDurationMin = unscaledMin * weekContext.target.durationScale;
+    const bounds = { minDurationMin, maxDurationMin, idealDurationMin };
+    const limitMin = getMaxDuration({ placement, bounds }, slots, weekContext);
+    const durationMin = Math.max(Math.min(roundToStep(idealDurationMin), limitMin), minDurationMin);
+    const date = weekContext.datesByWeekday[placement.weekday];
+    slots.push(createSlot({ date, placement, intent: intents[index], bounds, durationMin }));
+  });
+  return balanceDurations(slots, weekContext);
 }
 
-/** Keeps slot at requiredMin or longer. Any added minutes come from the other slots. */
-export function reserveDuration(slot, requiredMin, slots, week) {
-  slot.minDurationMin = Math.max(slot.minDurationMin, requiredMin);
-  slot.durationMin = clamp(slot.durationMin, slot.minDurationMin, slot.maxDurationMin);
-  balanceDurations(slots, week);
+/**
+ * Returns slots with newSlot instead of slot, lasting requiredMin or more. Any added minutes come
+ * from the other slots.
+ */
+export function reserveDuration(slots, { slot, newSlot, requiredMin }, weekContext) {
+  const minDurationMin = Math.max(newSlot.bounds.minDurationMin, requiredMin);
+  const reservedSlot = {
+    ...newSlot,
+    bounds: { ...newSlot.bounds, minDurationMin },
+    durationMin: clamp(newSlot.durationMin, minDurationMin, newSlot.bounds.maxDurationMin),
+  };
+  return balanceDurations(replaceSlot(slots, slot, reservedSlot), weekContext);
 }

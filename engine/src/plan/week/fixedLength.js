@@ -1,36 +1,41 @@
-// A threshold test and a race-distance swim cannot be shortened, so their time is reserved.
+// A threshold test and a race-distance swim cannot be shortened, so their minutes are reserved.
+import sumBy from 'lodash/sumBy.js';
+
 import { listTemplates } from '../../workouts/catalog.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { getMaxDuration } from './durationLimits.js';
 import { reserveDuration } from './durations.js';
-import { isSubstituted, sumSlots } from './slot.js';
+import { replaceSlot, updateBounds, updateIntent } from './slot.js';
 
 // The share of the week's minutes above their minimums that one session may take from the others.
 const MAX_BORROWED_SHARE = 0.15;
 
-/** Gives slot the time for a fixed-length purpose. Returns false when the week cannot spare it. */
-export function reserveFixedLength(slot, purpose, slots, week) {
-  const [{ id: templateId, maxDurationMin }] = listTemplates(slot.sport, purpose);
-  const { swimPaceSec, goal } = week;
-  const prescription = { templateId, swimPaceSec, raceSwimM: goal.legs?.swimM };
+/** Returns slots with a fixed-length purpose in slot, or undefined when its minutes do not fit. */
+export function reserveFixedLength(slots, { slot, purpose }, weekContext) {
+  const { plannedSport, isLongDay } = slot.placement;
+  const [template] = listTemplates(plannedSport, purpose);
+  const { swimPaceSec, goal } = weekContext;
+  const prescription = { templateId: template.id, swimPaceSec, raceSwimM: goal.legs?.swimM };
   const requiredMin = getMinDurationMin(prescription);
-  const spareMin = sumSlots(slots, 'durationMin') - sumSlots(slots, 'minDurationMin');
-  const affordableMin = slot.durationMin + MAX_BORROWED_SHARE * spareMin;
-  if (requiredMin > Math.min(affordableMin, getMaxDuration(slot, slots, week))) return false;
+  const spareMin = sumBy(slots, (other) => other.durationMin - other.bounds.minDurationMin);
+  const maxReservableMin = slot.durationMin + MAX_BORROWED_SHARE * spareMin;
+  if (requiredMin > Math.min(maxReservableMin, getMaxDuration(slot, slots, weekContext))) {
+    return undefined;
+  }
 
-  slot.purpose = purpose;
   // The long day's session must stay the longest.
-  if (!slot.isLongDay) slot.maxDurationMin = Math.min(slot.maxDurationMin, maxDurationMin);
-  reserveDuration(slot, requiredMin, slots, week);
-  return true;
+  const templateMaxMin = isLongDay ? Infinity : template.maxDurationMin;
+  const maxDurationMin = Math.min(slot.bounds.maxDurationMin, templateMaxMin);
+  const newSlot = updateBounds(updateIntent(slot, { purpose }), { maxDurationMin });
+  return reserveDuration(slots, { slot, newSlot, requiredMin }, weekContext);
 }
 
-/** Makes room for the week's race-distance swim, or turns it into an endurance swim. */
-export function fitRaceDistanceSwim(slots, week) {
-  const slot = slots.find(({ purpose }) => purpose === 'raceDistance');
-  if (!slot) return;
-  const isPossible = week.goal.legs && !isSubstituted(slot);
-  if (!isPossible || !reserveFixedLength(slot, 'raceDistance', slots, week)) {
-    slot.purpose = 'endurance';
-  }
+/** Returns slots with the minutes of the race-distance swim reserved, or its purpose endurance. */
+export function fitRaceDistanceSwim(slots, weekContext) {
+  const slot = slots.find(({ intent }) => intent.purpose === 'raceDistance');
+  if (!slot) return slots;
+  const isPossible = weekContext.goal.legs && slot.placement.sport === 'swim';
+  const reservedSlots =
+    isPossible && reserveFixedLength(slots, { slot, purpose: 'raceDistance' }, weekContext);
+  return reservedSlots || replaceSlot(slots, slot, updateIntent(slot, { purpose: 'endurance' }));
 }

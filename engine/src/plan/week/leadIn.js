@@ -2,81 +2,92 @@
 import max from 'lodash/max.js';
 
 import { addDays, getWeekday, listDates } from '../../dates.js';
-import { getLongDayLimit, isLimitedByLongDay, MIN_DURATION_MIN } from './durationLimits.js';
-import { isDateAvailable } from './keptSessions.js';
+import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
+import { isRideOrRun } from '../../schedule/placementConflict.js';
+import { getLongDayLimit, isLimitedByLongDay } from './durationLimits.js';
+import { canJoinDate } from './keptSessions.js';
 import { getEasyPurpose } from './purposes.js';
-import { createSlot, createSlotLike, isRideOrRun, isSubstituted } from './slot.js';
+import {
+  createIntent,
+  createPlacement,
+  createSlot,
+  createSlotFromSession,
+  updateIntent,
+} from './slot.js';
 
 const MAX_EASY_DURATION_MIN = 30;
 // These sessions are due on a schedule of their own, so a lead-in does not repeat them.
 const UNREPEATED_PURPOSES = ['test', 'raceDistance', 'openWater'];
 
-/** Returns a short easy session in the sport that the week has on the same weekday. */
-function createEasySlot(date, fullWeekSlots, week) {
+/** Returns a short easy slot in the sport that fullWeekSlots have on the weekday of date. */
+function createEasySlot(date, fullWeekSlots, { planStartDate, schedule }) {
   const weekday = getWeekday(date);
-  const enduranceSlots = fullWeekSlots.filter((slot) => slot.substituteSport !== 'strength');
-  const sameWeekdaySlot = enduranceSlots.findLast((slot) => slot.weekday === weekday);
-  const model = sameWeekdaySlot ?? (date === week.planStartDate && enduranceSlots[0]);
-  if (!model) return [];
-  const entry = { sport: model.sport, rank: 0, isLong: false, isLongDay: false, weekday };
-  const durationMin = Math.min(model.durationMin, MAX_EASY_DURATION_MIN);
-  return [{ ...createSlot(entry, week), date, purpose: 'endurance', level: 0, durationMin }];
+  const enduranceSlots = fullWeekSlots.filter(({ placement }) => placement.sport !== 'strength');
+  const sameWeekdaySlot = enduranceSlots.findLast(({ placement }) => placement.weekday === weekday);
+  const sourceSlot = sameWeekdaySlot ?? (date === planStartDate && enduranceSlots[0]);
+  if (!sourceSlot) return [];
+  const { plannedSport } = sourceSlot.placement;
+  const entry = { plannedSport, rank: 0, isLong: false, isLongDay: false };
+  return createSlot({
+    date,
+    placement: createPlacement(entry, weekday, schedule.equipment),
+    intent: createIntent('endurance', 0),
+    durationMin: Math.min(sourceSlot.durationMin, MAX_EASY_DURATION_MIN),
+  });
 }
 
-function createRepeatedSlot(session, date, week) {
-  const slot = createSlotLike(session, week);
-  slot.date = date;
-  slot.isLong &&= isRideOrRun(slot);
-  slot.isBrick &&= isRideOrRun(slot);
-  slot.durationMin = Math.min(slot.durationMin, slot.maxDurationMin);
-  if (UNREPEATED_PURPOSES.includes(slot.purpose) || isSubstituted(slot)) {
-    slot.purpose = getEasyPurpose(slot);
-  }
-  return slot;
+function createRepeatedSlot(session, date, { schedule }) {
+  const { placement, intent, durationMin } = createSlotFromSession(session, schedule);
+  const slot = createSlot({
+    date,
+    placement: { ...placement, isLong: placement.isLong && isRideOrRun(placement) },
+    intent: { ...intent, isBrick: intent.isBrick && isRideOrRun(placement) },
+    durationMin: Math.min(durationMin, placement.maxDurationMin),
+  });
+  const keepsPurpose =
+    placement.sport === placement.plannedSport && !UNREPEATED_PURPOSES.includes(intent.purpose);
+  return keepsPurpose ? slot : updateIntent(slot, { purpose: getEasyPurpose(slot) });
 }
 
-function listRepeatedSlots(date, week) {
-  return listFullWeekSessions(week.history.previousWeek)
+function listRepeatedSlots(date, weekContext) {
+  return listFullWeekSessions(weekContext.summary.previousWeek)
     .filter((session) => getWeekday(session.date) === getWeekday(date))
-    .map((session) => createRepeatedSlot(session, date, week));
+    .map((session) => createRepeatedSlot(session, date, weekContext));
 }
 
 /** False when the volume restarts, after a taper week, and in race week of a two-week taper. */
-function repeatsPreviousWeek({ startingHours, history, race, goal }) {
-  const startsVolume = (startingHours ?? history.startingHours) !== undefined;
-  if (startsVolume || history.previousWeek.phase === 'taper') return false;
+function repeatsPreviousWeek({ startingHours, summary, race, goal }) {
+  const startsVolume = (startingHours ?? summary.startingHours) !== undefined;
+  if (startsVolume || summary.previousWeek.phase === 'taper') return false;
   return !(race && goal.taperWeekCount > 1);
 }
 
-/** Keeps the longest ride or run of the whole week on the long day. */
-function limitToLongDay(leadInSlots, weekSlots, week) {
+/** Returns leadInSlots shortened, so that the longest ride or run of weekSlots is on the long day. */
+function limitToLongDay(leadInSlots, weekSlots, weekContext) {
   const longDayMin = max(
-    weekSlots.filter((slot) => slot.isLongDay).map((slot) => slot.durationMin),
+    weekSlots.filter(({ placement }) => placement.isLongDay).map((slot) => slot.durationMin),
   );
-  const limitMin = Math.max(MIN_DURATION_MIN, getLongDayLimit(longDayMin ?? Infinity, week));
-  for (const slot of leadInSlots.filter(isLimitedByLongDay)) {
-    slot.durationMin = Math.min(slot.durationMin, limitMin);
-  }
+  const limitMin = Math.max(MIN_DURATION_MIN, getLongDayLimit(longDayMin ?? Infinity, weekContext));
+  return leadInSlots.map((slot) =>
+    isLimitedByLongDay(slot)
+      ? { ...slot, durationMin: Math.min(slot.durationMin, limitMin) }
+      : slot,
+  );
 }
 
 /** Returns the new slots of a week's lead-in days. */
-export function createLeadInSlots(fullWeekSlots, week) {
-  const dates = listDates(week.startDate, addDays(week.dates[0], -1)).filter(
-    (date) => getWeekday(date) !== week.schedule.restDay,
-  );
-  const candidates = dates.flatMap((date) =>
-    repeatsPreviousWeek(week)
-      ? listRepeatedSlots(date, week)
-      : createEasySlot(date, fullWeekSlots, week),
+export function createLeadInSlots(fullWeekSlots, weekContext) {
+  const { startDate, dates, race, keptLeadInSlots } = weekContext;
+  const candidates = listDates(startDate, addDays(dates[0], -1)).flatMap((date) =>
+    repeatsPreviousWeek(weekContext)
+      ? listRepeatedSlots(date, weekContext)
+      : createEasySlot(date, fullWeekSlots, weekContext),
   );
   const slots = [];
   for (const slot of candidates) {
-    const isExcluded = week.race && slot.substituteSport === 'strength';
-    if (!isExcluded && isDateAvailable(slot, [...week.keptLeadInSlots, ...slots], week)) {
-      slots.push(slot);
-    }
+    if (race && slot.placement.sport === 'strength') continue;
+    if (canJoinDate(slot, [...keptLeadInSlots, ...slots], weekContext)) slots.push(slot);
   }
-  limitToLongDay(slots, [...week.keptLeadInSlots, ...slots, ...fullWeekSlots], week);
-  return slots;
+  return limitToLongDay(slots, [...keptLeadInSlots, ...slots, ...fullWeekSlots], weekContext);
 }

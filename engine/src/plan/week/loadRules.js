@@ -1,162 +1,153 @@
-// Reduces a week's real sessions, one small step at a time, until they keep the load rules.
+// Reduces a week's prescribed slots, one small step at a time, until they keep the load rules.
 import maxBy from 'lodash/maxBy.js';
 
-import { countDaysBetween } from '../../dates.js';
-import { countDaysApart } from '../outline/calendar.js';
-import { shortenOneSlot } from './durations.js';
+import { DURATION_STEP_MIN } from '../../rules/durations.js';
+import { findAdjacentHardDate, MAX_PLANNED_HARD_SHARE } from '../../rules/intensity.js';
+import { isRideOrRun } from '../../schedule/placementConflict.js';
+import { findSlotToShorten } from './durations.js';
 import { prescribeSlot, rebuildSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
-import { isHardRideOrRun, isRideOrRun, sumSlots } from './slot.js';
+import { replaceSlot, sumDurationMin, sumHardMin, sumLoad, updateIntent } from './slot.js';
 
-// Below the rule's 20%, so that a skipped easy session does not break the rule at once.
-const MAX_HARD_SHARE = 0.17;
-const HARD_DAY_MIN = 10;
 const HARD_PHASES = ['build', 'peak', 'taper'];
 
-/** Applies each of reductions in turn, for as long as it changes a slot and the rule is broken. */
-function reduceWhile(isRuleBroken, reductions, slots, week) {
-  for (const applyReduction of reductions) {
-    do {
-      if (!isRuleBroken()) return true;
-    } while (applyReduction(slots, week));
-  }
-  return !isRuleBroken();
+/** Applies each of reductions in turn, for as long as it returns slots and isRuleBroken. */
+function reduceWhile(isRuleBroken, reductions, slots, weekContext) {
+  if (reductions.length === 0 || !isRuleBroken(slots, weekContext)) return slots;
+  const reducedSlots = reductions[0](slots, weekContext);
+  return reducedSlots
+    ? reduceWhile(isRuleBroken, reductions, reducedSlots, weekContext)
+    : reduceWhile(isRuleBroken, reductions.slice(1), slots, weekContext);
 }
 
 function findHardestSlot(slots) {
   return maxBy(
-    slots.filter((slot) => slot.hardMin > 0 && !slot.isKept && slot.purpose !== 'test'),
-    (slot) => slot.hardMin,
+    slots.filter(
+      ({ workout, isKept, intent }) => workout.hardMin > 0 && !isKept && intent.purpose !== 'test',
+    ),
+    (slot) => slot.workout.hardMin,
   );
 }
 
-function changePurpose(slot, purpose, slots, week) {
-  slot.purpose = purpose;
-  slot.level = week.level;
-  prescribeSlot(slot, slots, week);
+function changeIntent(slots, slot, changes, weekContext) {
+  const changedSlot = updateIntent(slot, { level: weekContext.level, ...changes });
+  return replaceSlot(slots, slot, prescribeSlot(changedSlot, slots, weekContext));
 }
 
-// Each reduction changes one slot and returns it, or returns undefined when it can change none.
+function easeSlot(slots, slot, weekContext) {
+  return changeIntent(slots, slot, { purpose: getEasyPurpose(slot) }, weekContext);
+}
 
-function trimMinutes(slots, week) {
-  const slot = shortenOneSlot(slots, week);
+// Each reduction returns slots with one of them changed, or undefined when it can change none.
+
+function trimMinutes(slots, weekContext) {
+  const slot = findSlotToShorten(slots, weekContext);
   if (!slot) return undefined;
-  const previousHardMin = slot.hardMin;
-  rebuildSlot(slot, slots, week);
+  const durationMin = slot.durationMin - DURATION_STEP_MIN;
+  const trimmedSlot = rebuildSlot({ ...slot, durationMin }, slots, weekContext);
+  const trimmedSlots = replaceSlot(slots, slot, trimmedSlot);
   // A template for shorter sessions can have more hard minutes than the one that it replaces.
-  if (slot.hardMin > previousHardMin) separateHardDays(slots, week);
-  return slot;
+  const isHarder = trimmedSlot.workout.hardMin > slot.workout.hardMin;
+  return isHarder ? separateHardDays(trimmedSlots, weekContext) : trimmedSlots;
 }
 
-function trimAddedMinutes(slots, week) {
-  const hasAddedMinutes = sumSlots(slots, 'durationMin') > week.target.minVolumeMin;
-  return hasAddedMinutes ? trimMinutes(slots, week) : undefined;
+function trimAddedMinutes(slots, weekContext) {
+  const hasAddedMinutes = sumDurationMin(slots) > weekContext.target.minVolumeMin;
+  return hasAddedMinutes ? trimMinutes(slots, weekContext) : undefined;
 }
 
-function lowerHardestLevel(slots, week) {
-  const slot = findHardestSlot(slots.filter(({ level }) => level > 1));
+function lowerHardestLevel(slots, weekContext) {
+  const slot = findHardestSlot(slots.filter(({ intent }) => intent.level > 1));
   if (!slot) return undefined;
-  slot.level -= 1;
-  rebuildSlot(slot, slots, week);
-  return slot;
+  const loweredSlot = updateIntent(slot, { level: slot.intent.level - 1 });
+  return replaceSlot(slots, slot, rebuildSlot(loweredSlot, slots, weekContext));
 }
 
-function easeHardestSlot(slots, week) {
+function easeHardestSlot(slots, weekContext) {
   const slot = findHardestSlot(
-    slots.filter((other) => !['openWater', getEasyPurpose(other)].includes(other.purpose)),
+    slots.filter((other) => !['openWater', getEasyPurpose(other)].includes(other.intent.purpose)),
   );
-  if (slot) changePurpose(slot, getEasyPurpose(slot), slots, week);
-  return slot;
+  return slot && easeSlot(slots, slot, weekContext);
 }
 
-function lowerEasySlotToZone1(slots, week) {
+function lowerEasySlotToZone1(slots, weekContext) {
   const slot = slots.find(
-    (other) => isRideOrRun(other) && other.purpose === 'endurance' && !other.isKept,
+    ({ placement, intent, isKept }) =>
+      isRideOrRun(placement) && intent.purpose === 'endurance' && !isKept,
   );
-  if (slot) changePurpose(slot, 'recovery', slots, week);
-  return slot;
+  return slot && changeIntent(slots, slot, { purpose: 'recovery' }, weekContext);
 }
 
-function isOnHardDay({ date }, hardSlots) {
-  const daySlots = hardSlots.filter((slot) => slot.date === date);
-  return sumSlots(daySlots, 'hardMin') >= HARD_DAY_MIN;
-}
-
-function isOnConsecutiveHardDays(slot, hardSlots) {
-  return hardSlots.some(
-    (other) =>
-      // Weekdays are compared first because that is much faster than comparing dates.
-      countDaysApart(slot.weekday, other.weekday) === 1 &&
-      Math.abs(countDaysBetween(slot.date, other.date)) === 1 &&
-      isOnHardDay(slot, hardSlots) &&
-      isOnHardDay(other, hardSlots),
+/** Returns slots without hard minutes in a ride or run whose day and an adjacent day are hard. */
+export function separateHardDays(slots, weekContext) {
+  const hardSlots = weekContext.previousDayHardSlots
+    .concat(weekContext.keptLeadInSlots, slots)
+    .filter(({ placement, workout }) => workout.hardMin > 0 && isRideOrRun(placement));
+  const hardSessions = hardSlots.map(({ date, placement: { sport }, workout: { hardMin } }) => ({
+    date,
+    sport,
+    hardMin,
+  }));
+  const adjacentSlots = hardSlots.filter(
+    ({ date, isKept }) => !isKept && findAdjacentHardDate(date, hardSessions),
   );
-}
-
-/** Makes a ride or run easy when both its day and the day before or after it are hard. */
-export function separateHardDays(slots, week) {
-  const hardSlots = week.previousDayHardSlots
-    .concat(week.keptLeadInSlots, slots)
-    .filter(isHardRideOrRun);
   // A long session is made easy first, as it is still worth doing without its hard minutes.
-  hardSlots.sort((first, second) => second.isLong - first.isLong);
-  for (const slot of hardSlots) {
-    if (slot.isKept || !isOnConsecutiveHardDays(slot, hardSlots)) continue;
-    changePurpose(slot, getEasyPurpose(slot), slots, week);
-  }
+  const slot = adjacentSlots.find(({ placement }) => placement.isLong) ?? adjacentSlots[0];
+  return slot ? separateHardDays(easeSlot(slots, slot, weekContext), weekContext) : slots;
 }
 
 function isTooHard(slots) {
-  return sumSlots(slots, 'hardMin') > MAX_HARD_SHARE * sumSlots(slots, 'durationMin');
+  return sumHardMin(slots) > MAX_PLANNED_HARD_SHARE * sumDurationMin(slots);
 }
 
-/** Cuts hard minutes to their share of the slots' minutes. Returns whether that was possible. */
-export function limitHardShare(slots, week) {
-  return reduceWhile(() => isTooHard(slots), [lowerHardestLevel, easeHardestSlot], slots, week);
+function isOverloaded(slots, { target }) {
+  return sumLoad(slots) > target.maxLoad;
+}
+
+/** Returns slots with their hard minutes cut to MAX_PLANNED_HARD_SHARE, as far as possible. */
+export function limitHardShare(slots, weekContext) {
+  return reduceWhile(isTooHard, [lowerHardestLevel, easeHardestSlot], slots, weekContext);
 }
 
 function listLoadReductions({ phase }, hasTest) {
   const firstReductions = [trimAddedMinutes, lowerHardestLevel];
-  // A test may take the place of other hard work, but it is deferred before it costs volume.
+  // A test may replace other hard work, but it is deferred before it costs volume.
   if (hasTest) return [...firstReductions, easeHardestSlot];
   // A taper loses a session before it loses its race-pace efforts.
   if (phase === 'taper') return [...firstReductions, trimMinutes];
   return [...firstReductions, trimMinutes, easeHardestSlot, lowerEasySlotToZone1];
 }
 
-/** Cuts the load to the week's limit with reductions. Returns whether that was possible. */
-function limitLoad(reductions, slots, week) {
-  return reduceWhile(() => sumSlots(slots, 'load') > week.target.maxLoad, reductions, slots, week);
-}
-
-/** Adds strides to a week of HARD_PHASES with no hard minutes. Returns whether its load fits. */
-function ensureHardMinutes(slots, week) {
-  if (!HARD_PHASES.includes(week.phase) || slots.some((slot) => slot.hardMin > 0)) return true;
+/** Returns slots with strides in one run, when a week of HARD_PHASES has no hard minutes. */
+function ensureHardMinutes(slots, weekContext) {
+  if (!HARD_PHASES.includes(weekContext.phase) || sumHardMin(slots) > 0) return slots;
   const runs = slots.filter(
-    (slot) => slot.sport === 'run' && !slot.isKept && !slot.hasStrengthBlock,
+    ({ placement, intent, isKept }) =>
+      placement.sport === 'run' && !isKept && !intent.hasStrengthBlock,
   );
-  if (runs.length === 0) return true;
-  const run = runs.find((slot) => !slot.isLong) ?? runs[0];
+  if (runs.length === 0) return slots;
+  const run = runs.find(({ placement }) => !placement.isLong) ?? runs[0];
   // At level 1 a speed run stays below HARD_DAY_MIN, so any day can hold it.
-  run.purpose = 'speed';
-  run.level = 1;
-  prescribeSlot(run, slots, week);
-  return limitLoad([trimMinutes, lowerEasySlotToZone1], slots, week);
+  const hardSlots = changeIntent(slots, run, { purpose: 'speed', level: 1 }, weekContext);
+  return reduceWhile(isOverloaded, [trimMinutes, lowerEasySlotToZone1], hardSlots, weekContext);
 }
 
-/** Fits the slots of a week's last seven days to the rules. Returns whether they can be used. */
-export function fitToLoadRules(slots, week) {
-  const hasTest = slots.some((slot) => slot.purpose === 'test' && !slot.isKept);
-  const reductions = listLoadReductions(week, hasTest);
+/** Returns the slots of a week's last seven days within the rules, or undefined if impossible. */
+export function fitToLoadRules(slots, weekContext) {
+  const hasTest = slots.some(({ intent, isKept }) => intent.purpose === 'test' && !isKept);
+  const reductions = listLoadReductions(weekContext, hasTest);
 
-  separateHardDays(slots, week);
+  let fittedSlots = separateHardDays(slots, weekContext);
   let isHardShareKept;
   // Trimming minutes can raise the hard share again, so the two limits are applied alternately.
   do {
-    isHardShareKept = limitHardShare(slots, week);
-    if (!limitLoad(reductions, slots, week)) return false;
-  } while (isHardShareKept && isTooHard(slots));
+    fittedSlots = limitHardShare(fittedSlots, weekContext);
+    isHardShareKept = !isTooHard(fittedSlots);
+    fittedSlots = reduceWhile(isOverloaded, reductions, fittedSlots, weekContext);
+    if (isOverloaded(fittedSlots, weekContext)) return undefined;
+  } while (isHardShareKept && isTooHard(fittedSlots));
   // Without a test, only kept sessions can hold the share too high, and fewer would not help.
-  if (hasTest && !isHardShareKept) return false;
-  return ensureHardMinutes(slots, week);
+  if (hasTest && !isHardShareKept) return undefined;
+  fittedSlots = ensureHardMinutes(fittedSlots, weekContext);
+  return isOverloaded(fittedSlots, weekContext) ? undefined : fittedSlots;
 }

@@ -1,134 +1,128 @@
-// Gives each slot a weekday. Weeks repeat, so Sunday and Monday count as consecutive days.
-import minBy from 'lodash/minBy.js';
+// Gives each entry of a session mix a weekday. Weeks repeat, so Saturday and Sunday are consecutive
+// wherever the week ends.
+import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
+import { findPlacementConflict } from '../../schedule/placementConflict.js';
 import { countDaysApart } from '../outline/calendar.js';
-import { isRideOrRun } from './slot.js';
+import { createPlacement } from './slot.js';
 
-const MAX_SESSIONS_PER_DAY = 2;
+const WEEKDAYS = range(DAYS_PER_WEEK);
 
-// What a slot should avoid. The weekday with the least total cost wins.
+// The weekday with the least total cost is tried first.
 const COSTS = {
   eachDayFromPreferredDay: 20,
   sharesLongDay: 14,
   sharesDayWithLongRun: 8,
   sameSportOnConsecutiveDays: { run: 5, bike: 2, swim: 3, strength: 4 },
-  demandingOnConsecutiveDays: 4,
-  strengthBeforeDemandingDay: 2,
+  hardOrLongOnConsecutiveDays: 4,
+  strengthBeforeHardOrLongDay: 2,
   sharesDay: 2,
   consecutiveDays: 0.1,
 };
 
-// The slots whose weekday matters most are placed first. The technique swim matches no entry, so in
-// a full week it is the session that shares the long day.
+// The entries whose weekday matters most are placed first. The technique swim matches no predicate,
+// so with twelve sessions it is the one that shares the long day.
 const PLACEMENT_ORDER = [
-  (slot) => slot.isLongDay,
-  (slot) => slot.preferredWeekday !== undefined,
-  (slot) => slot.sport === 'run' && slot.mayBeHard,
-  isDemanding,
-  (slot) => slot.sport === 'run',
-  (slot) => slot.sport === 'bike',
-  (slot) => slot.sport === 'swim' && slot.rank <= 1,
-  (slot) => slot.sport === 'strength',
+  ({ isLongDay }) => isLongDay,
+  ({ preferredWeekday }) => preferredWeekday !== undefined,
+  ({ plannedSport, mayBeHard }) => plannedSport === 'run' && mayBeHard,
+  isHardOrLong,
+  ({ plannedSport }) => plannedSport === 'run',
+  ({ plannedSport }) => plannedSport === 'bike',
+  ({ plannedSport, rank }) => plannedSport === 'swim' && rank <= 1,
+  ({ plannedSport }) => plannedSport === 'strength',
 ];
 
-function isDemanding(slot) {
-  return slot.mayBeHard || slot.isLong;
+function isHardOrLong({ mayBeHard, isLong }) {
+  return mayBeHard || isLong;
 }
 
-function canShareDay(slot, other) {
-  if (slot.sport === other.sport || slot.substituteSport === other.substituteSport) return false;
-  const hasLongSession = slot.isLong || other.isLong;
-  return !(hasLongSession && isRideOrRun(slot) && isRideOrRun(other));
-}
-
-/** Tells whether a day that holds daySlots has room for slot. */
-export function canJoinDay(slot, daySlots) {
-  return (
-    daySlots.length < MAX_SESSIONS_PER_DAY && daySlots.every((other) => canShareDay(slot, other))
-  );
-}
-
-function canUseWeekday(slot, weekday, placedSlots) {
-  const daySlots = placedSlots.filter((other) => other.weekday === weekday);
+function canPlace(placement, placements, availability) {
+  const { weekday, mayBeHard } = placement;
+  const dayPlacements = placements.filter((other) => other.weekday === weekday);
+  if (findPlacementConflict(placement, dayPlacements, availability)) return false;
   const isBesideHardDay = (other) => other.mayBeHard && countDaysApart(other.weekday, weekday) < 2;
-  return canJoinDay(slot, daySlots) && !(slot.mayBeHard && placedSlots.some(isBesideHardDay));
+  return !(mayBeHard && placements.some(isBesideHardDay));
 }
 
 function getConsecutiveDaysCost(earlier, later) {
   let cost = COSTS.consecutiveDays;
-  if (earlier.substituteSport === later.substituteSport) {
-    cost += COSTS.sameSportOnConsecutiveDays[later.sport];
-  }
-  if (!isDemanding(later)) return cost;
-  if (isDemanding(earlier)) cost += COSTS.demandingOnConsecutiveDays;
-  if (earlier.substituteSport === 'strength') cost += COSTS.strengthBeforeDemandingDay;
+  if (earlier.sport === later.sport) cost += COSTS.sameSportOnConsecutiveDays[later.plannedSport];
+  if (!isHardOrLong(later)) return cost;
+  if (isHardOrLong(earlier)) cost += COSTS.hardOrLongOnConsecutiveDays;
+  if (earlier.sport === 'strength') cost += COSTS.strengthBeforeHardOrLongDay;
   return cost;
 }
 
-function getPairCost(slot, weekday, other) {
-  if (other.weekday === weekday) {
-    if (other.isLongDay) return COSTS.sharesLongDay;
-    return other.isLong ? COSTS.sharesDayWithLongRun : COSTS.sharesDay;
-  }
-  if (other.weekday === (weekday + 1) % DAYS_PER_WEEK) return getConsecutiveDaysCost(slot, other);
-  if (weekday === (other.weekday + 1) % DAYS_PER_WEEK) return getConsecutiveDaysCost(other, slot);
-  return 0;
+function getPairCost(placement, other) {
+  const dayCount = (other.weekday - placement.weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  if (dayCount === 1) return getConsecutiveDaysCost(placement, other);
+  if (dayCount === DAYS_PER_WEEK - 1) return getConsecutiveDaysCost(other, placement);
+  if (dayCount > 0) return 0;
+  if (other.isLongDay) return COSTS.sharesLongDay;
+  return other.isLong ? COSTS.sharesDayWithLongRun : COSTS.sharesDay;
 }
 
-function getWeekdayCost(slot, weekday, placedSlots) {
-  const preferenceCost =
-    COSTS.eachDayFromPreferredDay * countDaysApart(weekday, slot.preferredWeekday ?? weekday);
-  return placedSlots.reduce(
-    (total, other) => total + getPairCost(slot, weekday, other),
-    preferenceCost,
+function getCost(placement, placements) {
+  const { weekday, preferredWeekday = weekday } = placement;
+  const preferenceCost = COSTS.eachDayFromPreferredDay * countDaysApart(weekday, preferredWeekday);
+  return placements.reduce((total, other) => total + getPairCost(placement, other), preferenceCost);
+}
+
+/** Returns those of candidates that may join placements, the least costly first. */
+export function rankPlacements(candidates, placements, availabilities) {
+  return sortBy(
+    candidates.filter((placement) =>
+      canPlace(placement, placements, availabilities[placement.weekday]),
+    ),
+    (placement) => getCost(placement, placements),
   );
 }
 
-/** Returns the best of weekdays for slot beside placedSlots, or undefined when none has room. */
-export function findBestWeekday(slot, weekdays, placedSlots) {
-  return minBy(
-    weekdays.filter((weekday) => canUseWeekday(slot, weekday, placedSlots)),
-    (weekday) => getWeekdayCost(slot, weekday, placedSlots),
-  );
-}
-
-/** Returns the weekdays that leave enough of remainingCount slots for the days still empty. */
-function listOpenWeekdays(placedSlots, remainingCount, { weekdays, requiredWeekday }) {
+/** Returns the weekdays that leave enough of remainingCount entries for the days still empty. */
+function listOpenWeekdays(placements, remainingCount, { availabilities, requiredWeekday }) {
+  const weekdays = WEEKDAYS.filter((weekday) => !availabilities[weekday].conflictCode);
   const emptyWeekdays = weekdays.filter((weekday) =>
-    placedSlots.every((slot) => slot.weekday !== weekday),
+    placements.every((placement) => placement.weekday !== weekday),
   );
   if (remainingCount === 1 && emptyWeekdays.includes(requiredWeekday)) return [requiredWeekday];
   return remainingCount > emptyWeekdays.length ? weekdays : emptyWeekdays;
 }
 
-/** Places slots from placedCount on, each on its best weekday that leaves room for the rest. */
-function placeRemainingSlots(slots, placedCount, days) {
-  if (placedCount === slots.length) return true;
-  const slot = slots[placedCount];
-  const placedSlots = slots.slice(0, placedCount);
-  let weekdays = slot.isLongDay
-    ? [days.longDay]
-    : listOpenWeekdays(placedSlots, slots.length - placedCount, days);
-
-  slot.weekday = findBestWeekday(slot, weekdays, placedSlots);
-  while (slot.weekday !== undefined && !placeRemainingSlots(slots, placedCount + 1, days)) {
-    weekdays = weekdays.filter((weekday) => weekday !== slot.weekday);
-    slot.weekday = findBestWeekday(slot, weekdays, placedSlots);
+/** Returns placements with one more for each later entry, or undefined when that is impossible. */
+function placeRemainingEntries(entries, placements, days) {
+  const entry = entries[placements.length];
+  if (!entry) return placements;
+  const { availabilities, longDay } = days;
+  const weekdays = entry.isLongDay
+    ? [longDay]
+    : listOpenWeekdays(placements, entries.length - placements.length, days);
+  const candidates = weekdays.map((weekday) =>
+    createPlacement(entry, weekday, availabilities[weekday].equipment),
+  );
+  for (const placement of rankPlacements(candidates, placements, availabilities)) {
+    const allPlacements = placeRemainingEntries(entries, [...placements, placement], days);
+    if (allPlacements) return allPlacements;
   }
-  return slot.weekday !== undefined;
+  return undefined;
 }
 
-function getPlacementOrder(slot) {
-  const index = PLACEMENT_ORDER.findIndex((isMatch) => isMatch(slot));
+function getPlacementOrder(placement) {
+  const index = PLACEMENT_ORDER.findIndex((isMatch) => isMatch(placement));
   return index === -1 ? PLACEMENT_ORDER.length : index;
 }
 
 /**
- * Sets the weekday of each slot to one of days.weekdays. No day gets a second session while
- * another is empty, and days.requiredWeekday, when given, gets one.
+ * Returns a placement for each of entries, or undefined when one has no weekday. No day gets a
+ * second session while another is empty, and days.requiredWeekday, when given, gets one.
  */
-export function placeSlots(slots, days) {
-  placeRemainingSlots(sortBy(slots, getPlacementOrder), 0, days);
+export function placeEntries(entries, days) {
+  const { equipment } = days.availabilities[days.longDay];
+  const orderedEntries = sortBy(entries, (entry) =>
+    getPlacementOrder(createPlacement(entry, days.longDay, equipment)),
+  );
+  const placements = placeRemainingEntries(orderedEntries, [], days);
+  return placements && entries.map((entry) => placements[orderedEntries.indexOf(entry)]);
 }

@@ -1,21 +1,22 @@
-// Gives each slot a workout template, and so a baseline session, a load and hard minutes.
+// Selects each slot's workout template, which gives its session and workout.
 import { selectTemplate } from '../../workouts/selectTemplate.js';
 import { substituteEquipment } from '../../workouts/substitution.js';
-import { getOriginalTemplate } from './history.js';
-import { setSession } from './slot.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import { getOriginalTemplate } from './slot.js';
 
 /**
- * Returns how many sessions of slot's kind have a template already, and the templates of the
- * sessions just before and after it in its sport.
+ * Returns `{ rotationIndex, excludedTemplateIds }`: the count of prescribed sessions with slot's
+ * sport and purpose, and the templates of the previous and the next session of that sport.
  */
-function getRotation(slot, templateSport, slots, { history, keptLeadInSlots }) {
-  const { substituteSport, purpose, date } = slot;
-  let rotationIndex = history.sessionCounts[templateSport][purpose] ?? 0;
-  let previousSession = history.sessionsBySport[substituteSport].at(-1);
+function getRotation(slot, templateSport, slots, { summary, keptLeadInSlots }) {
+  const { placement, intent, date } = slot;
+  let rotationIndex = summary.sessionCounts[templateSport][intent.purpose] ?? 0;
+  let previousSession = summary.recentSessions[placement.sport].at(-1);
   let nextSession;
   const countSlot = (other) => {
-    if (other.substituteSport !== substituteSport || other === slot || !other.session) return;
-    if (other.purpose === purpose) rotationIndex += 1;
+    if (other.placement.sport !== placement.sport) return;
+    if (other.placement === placement || !other.session) return;
+    if (other.intent.purpose === intent.purpose) rotationIndex += 1;
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
   };
@@ -27,45 +28,55 @@ function getRotation(slot, templateSport, slots, { history, keptLeadInSlots }) {
   };
 }
 
-function createSession(slot, templateId, week) {
-  const { date, isLong, durationMin, level } = slot;
-  const id = `${date}:${slot.sport}`;
-  const sport = slot.isBrick ? 'brick' : slot.substituteSport;
-  const session = { id, date, sport, isLong, templateId, durationMin, level };
-  if (slot.sport === 'swim' && week.swimPaceSec) session.swimPaceSec = week.swimPaceSec;
-  if (slot.purpose === 'raceDistance') session.raceSwimM = week.goal.legs.swimM;
-  if (slot.hasStrengthBlock) session.hasStrengthBlock = true;
+function createSession({ date, placement, intent, durationMin }, templateId, weekContext) {
+  const { plannedSport, isLong } = placement;
+  const { swimPaceSec, goal } = weekContext;
+  const id = `${date}:${plannedSport}`;
+  const sport = intent.isBrick ? 'brick' : placement.sport;
+  const session = { id, date, sport, isLong, templateId, durationMin, level: intent.level };
+  if (plannedSport === 'swim' && swimPaceSec) session.swimPaceSec = swimPaceSec;
+  if (intent.purpose === 'raceDistance') session.raceSwimM = goal.legs.swimM;
+  if (intent.hasStrengthBlock) session.hasStrengthBlock = true;
   return session;
 }
 
-/** Selects slot's template, one that its neighbours do not use. slots are sorted by date. */
-export function prescribeSlot(slot, slots, week) {
-  const { purpose, level, durationMin } = slot;
-  const sport = slot.isBrick ? 'brick' : slot.sport;
-  const rotation = getRotation(slot, sport, slots, week);
+function setSession(slot, session) {
+  return { ...slot, session, workout: getWorkout(session) };
+}
+
+/** Returns slot with a session whose template its neighbours in slots, sorted by date, do not use. */
+export function prescribeSlot(slot, slots, weekContext) {
+  const { purpose, level, isBrick } = slot.intent;
+  const { goal, isBeginner, schedule } = weekContext;
+  const sport = isBrick ? 'brick' : slot.placement.plannedSport;
+  const rotation = getRotation(slot, sport, slots, weekContext);
   const template = selectTemplate({
     sport,
     purpose,
     level,
-    goal: week.goal.pacingGoals?.[sport] ?? week.goal.name,
-    isBeginner: week.isBeginner,
-    durationMin,
+    goal: goal.pacingGoals?.[sport] ?? goal.name,
+    isBeginner,
+    durationMin: slot.durationMin,
     rotationIndex: rotation.rotationIndex,
     excludedTemplateIds: rotation.excludedTemplateIds,
   });
-  const session = createSession(slot, template.id, week);
-  setSession(slot, substituteEquipment(session, week.schedule.equipment, rotation));
+  const session = createSession(slot, template.id, weekContext);
+  return setSession(slot, substituteEquipment(session, schedule.equipment, rotation));
 }
 
-export function prescribeSlots(slots, week) {
-  for (const slot of slots) {
-    if (!slot.session) prescribeSlot(slot, slots, week);
-  }
+/** Returns slots, each with a session. */
+export function prescribeSlots(slots, weekContext) {
+  const prescribedSlots = slots.slice();
+  slots.forEach((slot, index) => {
+    if (!slot.session) prescribedSlots[index] = prescribeSlot(slot, prescribedSlots, weekContext);
+  });
+  return prescribedSlots;
 }
 
-/** Applies slot's reduced duration or level. Its template stays unless it no longer fits. */
-export function rebuildSlot(slot, slots, week) {
-  const { session, durationMin, level } = slot;
-  if (durationMin < getOriginalTemplate(session).minDurationMin) prescribeSlot(slot, slots, week);
-  else setSession(slot, { ...session, durationMin, level });
+/** Returns slot with its durationMin and level in its session. The template stays while it fits. */
+export function rebuildSlot(slot, slots, weekContext) {
+  const { session, durationMin, intent } = slot;
+  return durationMin < getOriginalTemplate(session).minDurationMin
+    ? prescribeSlot(slot, slots, weekContext)
+    : setSession(slot, { ...session, durationMin, level: intent.level });
 }

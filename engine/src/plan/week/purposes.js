@@ -1,5 +1,6 @@
 // Decides what each session of a week is for.
 import { isLoadingWeek } from '../outline/phases.js';
+import { createIntent } from './slot.js';
 
 const OPEN_WATER_WEEK_COUNT = 6;
 
@@ -59,8 +60,8 @@ const PURPOSE_CYCLES = {
 // Whether the long day rehearses the race.
 const REHEARSAL_CYCLES = { build: [true, false], peak: [true] };
 
-function getCycleValue(cycle, { phase, history }) {
-  const weekOffset = phase === history.lastLoadingWeek?.phase ? history.phaseWeekCount : 0;
+function getCycleValue(cycle, { phase, summary }) {
+  const weekOffset = phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount : 0;
   return cycle[weekOffset % cycle.length];
 }
 
@@ -69,54 +70,55 @@ function getWeekKind({ race, phase, isBeginner }) {
   return phase === 'base' && isBeginner ? 'beginnerBase' : phase;
 }
 
-function getPurpose(slot, week, swimCount) {
-  if (slot.sport === 'strength') return 'strength';
-  const cycles = PURPOSE_CYCLES[getWeekKind(week)];
-  const isOnlySwim = slot.sport === 'swim' && swimCount === 1;
-  return getCycleValue(isOnlySwim ? cycles.onlySwim : cycles[slot.sport][slot.rank], week);
-}
-
 /** Returns the purpose that a slot has when it holds no hard minutes. */
-export function getEasyPurpose(slot) {
-  if (slot.sport === 'strength') return 'strength';
-  return slot.isLong || slot.isBrick ? 'long' : 'endurance';
+export function getEasyPurpose({ placement, intent }) {
+  if (placement.plannedSport === 'strength') return 'strength';
+  return placement.isLong || intent.isBrick ? 'long' : 'endurance';
 }
 
-/** In build and peak the long day rehearses the race: with a brick, or by running at race pace. */
-function assignRaceRehearsal(slots, week) {
-  const cycle = REHEARSAL_CYCLES[week.phase];
-  if (!cycle) return;
-  const isRehearsal = getCycleValue(cycle, week);
-  const slot = slots.find(({ isLongDay }) => isLongDay);
-  if (slot.sport === 'bike') slot.isBrick = isRehearsal;
-  else slot.purpose = isRehearsal ? 'longRacePace' : 'long';
+/** Tells whether placement is on endDate, the day before a hard session of the next week. */
+export function precedesHardDay(placement, placements, { datesByWeekday, dates, endDate }) {
+  return (
+    datesByWeekday[placement.weekday] === endDate &&
+    placements.some((other) => other.mayBeHard && datesByWeekday[other.weekday] === dates[0])
+  );
 }
 
-/** Tells whether slot ends the week, the day before a hard session of the next week. */
-export function precedesHardDay(slot, slots, { dates, endDate }) {
-  return slot.date === endDate && slots.some((other) => other.date === dates[0] && other.mayBeHard);
-}
+function chooseIntent(placement, placements, weekContext) {
+  const { plannedSport, sport, rank, isLongDay } = placement;
+  const level = sport === 'strength' && !isLoadingWeek(weekContext) ? 0 : weekContext.level;
+  if (plannedSport === 'strength') return createIntent('strength', level);
 
-function easeLastDayLongRun(slots, week) {
-  const longRun = slots.find((slot) => slot.purpose === 'longRacePace' && !slot.isLongDay);
-  if (longRun && precedesHardDay(longRun, slots, week)) longRun.purpose = 'long';
-}
-
-function assignOpenWater(slots, { weeksToRace, race, schedule: { equipment } }) {
-  const isDue = !race && weeksToRace <= OPEN_WATER_WEEK_COUNT;
-  if (!isDue || !equipment.pool || !equipment.openWater) return;
-  const swims = slots.filter((slot) => slot.sport === 'swim');
-  const swim = swims.find(({ purpose }) => purpose !== 'raceDistance') ?? swims[0];
-  if (swim) swim.purpose = 'openWater';
-}
-
-export function assignPurposes(slots, week) {
-  const swimCount = slots.filter((slot) => slot.sport === 'swim').length;
-  for (const slot of slots) {
-    slot.purpose = getPurpose(slot, week, swimCount);
-    if (slot.substituteSport === 'strength' && !isLoadingWeek(week)) slot.level = 0;
+  const cycles = PURPOSE_CYCLES[getWeekKind(weekContext)];
+  const isOnlySwim =
+    plannedSport === 'swim' &&
+    !placements.some((other) => other.plannedSport === 'swim' && other !== placement);
+  const cycle = isOnlySwim ? cycles.onlySwim : cycles[plannedSport][rank];
+  const purpose = getCycleValue(cycle, weekContext);
+  const rehearsalCycle = REHEARSAL_CYCLES[weekContext.phase];
+  if (isLongDay && rehearsalCycle) {
+    const isRehearsal = getCycleValue(rehearsalCycle, weekContext);
+    if (plannedSport === 'bike') return createIntent(purpose, level, isRehearsal);
+    return createIntent(isRehearsal ? 'longRacePace' : 'long', level);
   }
-  assignRaceRehearsal(slots, week);
-  easeLastDayLongRun(slots, week);
-  assignOpenWater(slots, week);
+  const isEased = purpose === 'longRacePace' && precedesHardDay(placement, placements, weekContext);
+  return createIntent(isEased ? 'long' : purpose, level);
+}
+
+/** Returns the index of the swim that is in open water this week, or -1. */
+function findOpenWaterIndex(placements, intents, { weeksToRace, race, schedule }) {
+  if (race || weeksToRace > OPEN_WATER_WEEK_COUNT || !schedule.equipment.openWater) return -1;
+  const swimIndex = placements.findIndex(
+    ({ sport }, index) => sport === 'swim' && intents[index].purpose !== 'raceDistance',
+  );
+  return swimIndex === -1 ? placements.findIndex(({ sport }) => sport === 'swim') : swimIndex;
+}
+
+/** Returns the intent of each of placements. */
+export function chooseIntents(placements, weekContext) {
+  const intents = placements.map((placement) => chooseIntent(placement, placements, weekContext));
+  const openWaterIndex = findOpenWaterIndex(placements, intents, weekContext);
+  return intents.map((intent, index) =>
+    index === openWaterIndex ? { ...intent, purpose: 'openWater' } : intent,
+  );
 }

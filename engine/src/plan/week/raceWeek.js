@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { DAYS_PER_WEEK, getWeekday } from '../../dates.js';
+import { DAYS_PER_WEEK } from '../../dates.js';
 import { countDaysToWeekday } from '../outline/calendar.js';
 import { getLongDaySport } from './sessionMix.js';
 
@@ -16,9 +16,8 @@ const RACE_WEEK_SESSIONS = [
   { sport: 'swim', rank: 1, daysToRace: 6 },
 ];
 
-/** Returns the sessions of race week, as input of createSlot, the most important first. */
-export function listRaceWeekMix({ schedule, endDate }) {
-  const raceWeekday = getWeekday(endDate);
+/** Returns the entries of race week for createPlacement, the most important first. */
+export function listRaceWeekMix(schedule, raceWeekday) {
   const longDaySport = getLongDaySport(schedule.equipment);
   // Without anything to ride, a ride would become strength work, which race week excludes.
   const sessions = RACE_WEEK_SESSIONS.filter(
@@ -31,7 +30,7 @@ export function listRaceWeekMix({ schedule, endDate }) {
     ({ daysToRace }) => Math.abs(daysToRace - longDayToRace),
   );
   const entries = sessions.map((session) => ({
-    sport: session.sport,
+    plannedSport: session.sport,
     rank: session.rank,
     isLong: false,
     isLongDay: session === longDaySession,

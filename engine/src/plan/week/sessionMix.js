@@ -40,10 +40,10 @@ function createEntry(sport, rank, { equipment, longDay, restDay }) {
   const isLong = isLongDay || (rank === 0 && sport === 'run');
   const weekendDay = OTHER_WEEKEND_DAYS[longDay];
   const preferredWeekday = isLong && !isLongDay && weekendDay !== restDay ? weekendDay : undefined;
-  return { sport, rank, isLong, isLongDay, preferredWeekday };
+  return { plannedSport: sport, rank, isLong, isLongDay, preferredWeekday };
 }
 
-/** Returns the sessions of a normal week, as input of createSlot, the most important first. */
+/** Returns the entries of a normal week for createPlacement, the most important first. */
 export function listSessionMix(schedule) {
   const entries = Object.entries(getSessionCounts(schedule)).flatMap(([sport, sessionCount]) =>
     times(sessionCount, (rank) => createEntry(sport, rank, schedule)),
@@ -51,6 +51,6 @@ export function listSessionMix(schedule) {
   // Strength work ranks one below the swim, ride or run of the same rank.
   return sortBy(entries, [
     (entry) => !entry.isLongDay,
-    (entry) => (entry.sport === 'strength' ? entry.rank + 1 : entry.rank),
+    (entry) => (entry.plannedSport === 'strength' ? entry.rank + 1 : entry.rank),
   ]);
 }

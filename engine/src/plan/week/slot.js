@@ -1,95 +1,107 @@
-// A slot is a session while it is planned. Each step of planWeek fills in some of its fields, in
-// place: slots never leave the planner, and copying them at every step is slow without a JIT.
+// A slot is a session while it is planned. It is immutable, and joins the results of the steps:
+// - placement, from layOutWeek: `{ plannedSport, sport, rank, isLong, isLongDay, weekday, … }`;
+// - intent, from chooseIntents: `{ purpose, level, isBrick, hasStrengthBlock }`;
+// - bounds `{ minDurationMin, maxDurationMin, idealDurationMin }` and durationMin, from
+//   allocateDurations;
+// - session and workout, from prescribeSlots.
+// A slot with isKept holds a stored session that no step may change.
 import { getWeekday } from '../../dates.js';
+import { MIN_DURATION_MIN } from '../../rules/durations.js';
+import { isRideOrRun } from '../../schedule/placementConflict.js';
+import { getTemplate } from '../../workouts/catalog.js';
 import { getSubstitution } from '../../workouts/substitution.js';
-import { getOriginalTemplate } from './history.js';
-import { getLongDaySport } from './sessionMix.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
+import { getLongDaySport } from './sessionMix.js';
 
-/** Returns the slot of the rank-th most important session of sport, counted from 0. */
-export function createSlot({ sport, rank, isLong, isLongDay, weekday, preferredWeekday }, week) {
-  const substitution = getSubstitution(sport, week.schedule.equipment);
-  const slot = {
-    // swim, bike, run or strength, before substitution.
-    sport,
-    substituteSport: substitution.sport,
+/** Returns the template that a baseline session had before equipment substitution. */
+export function getOriginalTemplate(session) {
+  return getTemplate(session.replacedTemplateId ?? session.templateId, session.sport);
+}
+
+/** Returns the placement of an entry of the session mix on weekday, which has equipment. */
+export function createPlacement(entry, weekday, equipment) {
+  const { plannedSport, rank, isLong, isLongDay, preferredWeekday } = entry;
+  const substitution = getSubstitution(plannedSport, equipment);
+  return {
+    plannedSport,
+    sport: substitution.sport,
     rank,
     isLong,
     isLongDay,
     preferredWeekday,
-    // A ride or run that may hold hard minutes. No two are placed on consecutive days.
-    mayBeHard: false,
+    // The long day's session and each sport's second session carry the hard riding and running.
+    mayBeHard:
+      isRideOrRun(substitution) && preferredWeekday === undefined && (isLongDay || rank === 1),
     weekday,
-    date: undefined,
-    purpose: undefined,
-    isBrick: false,
-    hasStrengthBlock: false,
-    level: week.level,
-    minDurationMin: 0,
+    durationMin: MIN_DURATION_MIN,
     maxDurationMin: substitution.maxDurationMin,
-    idealDurationMin: 0,
-    durationMin: 0,
-    // A stored session that the planner may not change.
+  };
+}
+
+export function createIntent(purpose, level, isBrick = false) {
+  return { purpose, level, isBrick, hasStrengthBlock: false };
+}
+
+export function createSlot({ date, placement, intent, bounds, durationMin }) {
+  return {
+    date,
+    placement,
+    intent,
+    bounds,
+    durationMin,
     isKept: false,
     session: undefined,
-    load: 0,
-    hardMin: 0,
+    workout: undefined,
   };
-  // The long day's session and each sport's second session carry the hard riding and running.
-  slot.mayBeHard = isRideOrRun(slot) && preferredWeekday === undefined && (isLongDay || rank === 1);
-  return slot;
 }
 
-/** Returns a slot with the sport, weekday, purpose and duration of a stored session. */
-export function createSlotLike(session, week) {
-  const template = getOriginalTemplate(session);
-  const isBrick = template.sport === 'brick';
-  const sport = isBrick ? 'bike' : template.sport;
+/** Returns a slot with the sport, date, purpose and durationMin of a stored session. */
+export function createSlotFromSession(session, { longDay, equipment }) {
   const { date, isLong, level, durationMin } = session;
+  const template = getOriginalTemplate(session);
+  const plannedSport = session.id.split(':')[1];
   const weekday = getWeekday(date);
-  const { longDay, equipment } = week.schedule;
-  const isLongDay = isLong && weekday === longDay && sport === getLongDaySport(equipment);
-  const slot = createSlot({ sport, rank: 0, isLong, isLongDay, weekday }, week);
-  return Object.assign(slot, { date, purpose: template.purpose, isBrick, level, durationMin });
+  const isLongDay = isLong && weekday === longDay && plannedSport === getLongDaySport(equipment);
+  return createSlot({
+    date,
+    placement: createPlacement({ plannedSport, rank: 0, isLong, isLongDay }, weekday, equipment),
+    intent: createIntent(template.purpose, level, template.sport === 'brick'),
+    durationMin,
+  });
 }
 
-export function setSession(slot, session) {
-  const { load, hardMin } = getWorkout(session);
-  slot.session = session;
-  slot.load = load;
-  slot.hardMin = hardMin;
+export function createKeptSlot(session, schedule) {
+  const slot = createSlotFromSession(session, schedule);
+  const workout = getWorkout(session);
+  const sport = slot.intent.isBrick ? 'bike' : session.sport;
+  const mayBeHard = workout.hardMin > 0 && isRideOrRun({ sport });
+  const placement = { ...slot.placement, sport, mayBeHard };
+  return { ...slot, placement, isKept: true, session, workout };
 }
 
-export function createKeptSlot(session, week) {
-  const slot = createSlotLike(session, week);
-  setSession(slot, session);
-  slot.substituteSport = slot.isBrick ? 'bike' : session.sport;
-  slot.mayBeHard = isHardRideOrRun(slot);
-  slot.isKept = true;
-  return slot;
+export function updateIntent(slot, changes) {
+  return { ...slot, intent: { ...slot.intent, ...changes } };
 }
 
-/** Tells whether a slot is a ride, brick or run after substitution. */
-export function isRideOrRun({ substituteSport }) {
-  return substituteSport === 'bike' || substituteSport === 'run';
+export function updateBounds(slot, changes) {
+  return { ...slot, bounds: { ...slot.bounds, ...changes } };
 }
 
-export function isHardRideOrRun(slot) {
-  return slot.hardMin > 0 && isRideOrRun(slot);
+/** Returns a copy of slots with newSlot at the index of slot. */
+export function replaceSlot(slots, slot, newSlot) {
+  const newSlots = slots.slice();
+  newSlots[slots.indexOf(slot)] = newSlot;
+  return newSlots;
 }
 
-export function isSubstituted(slot) {
-  return slot.substituteSport !== slot.sport;
+export function sumDurationMin(slots) {
+  return slots.reduce((totalMin, slot) => totalMin + slot.durationMin, 0);
 }
 
-/** Returns slots in date order, the slots of one day in their present order. */
-export function sortByDate(slots) {
-  return [...slots].sort(
-    (first, second) => Number(first.date > second.date) - Number(first.date < second.date),
-  );
+export function sumLoad(slots) {
+  return slots.reduce((totalLoad, slot) => totalLoad + slot.workout.load, 0);
 }
 
-/** Sums a numeric field of slots. */
-export function sumSlots(slots, field) {
-  return slots.reduce((total, slot) => total + slot[field], 0);
+export function sumHardMin(slots) {
+  return slots.reduce((totalMin, slot) => totalMin + slot.workout.hardMin, 0);
 }

@@ -1,41 +1,46 @@
 // A week with too few sessions for a strength session gets a short bodyweight block instead.
+import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getMaxDuration } from './durationLimits.js';
 import { reserveDuration } from './durations.js';
 import { getEasyPurpose } from './purposes.js';
-import { isRideOrRun, isSubstituted } from './slot.js';
+import { updateIntent } from './slot.js';
 
 const MIN_SESSIONS_FOR_STRENGTH_SESSION = 7;
 // The shortest session, plus the five-minute block.
 const MIN_DURATION_WITH_BLOCK_MIN = 20;
 const EASY_PURPOSES = ['recovery', 'endurance', 'long', 'technique'];
 
-const isEasy = (slot) => EASY_PURPOSES.includes(slot.purpose);
-const isShortRideOrRun = (slot) => isRideOrRun(slot) && !slot.isLong;
-const isLegCircuit = (slot) => slot.sport === 'bike' && isSubstituted(slot);
+const isEasy = ({ intent }) => EASY_PURPOSES.includes(intent.purpose);
+const isShortRideOrRun = ({ placement }) => isRideOrRun(placement) && !placement.isLong;
+const isLegCircuit = ({ placement }) =>
+  placement.plannedSport === 'bike' && placement.sport === 'strength';
 
 // The long run comes last: a block in some weeks only would make its running minutes jump.
 const PREFERENCES = [
   isLegCircuit,
   (slot) => isEasy(slot) && isShortRideOrRun(slot),
-  (slot) => isEasy(slot) && slot.sport !== 'run',
+  (slot) => isEasy(slot) && slot.placement.plannedSport !== 'run',
   // The long day already rehearses race pace.
-  (slot) => slot.purpose === 'racePace',
+  (slot) => slot.intent.purpose === 'racePace',
   isShortRideOrRun,
   isEasy,
 ];
 
-function canHoldBlock(slot, slots, week) {
-  if (slot.isBrick || slot.substituteSport === 'dryland' || slot.purpose === 'test') return false;
-  return getMaxDuration(slot, slots, week) >= MIN_DURATION_WITH_BLOCK_MIN;
+function canHoldBlock(slot, slots, weekContext) {
+  const { placement, intent } = slot;
+  if (intent.isBrick || intent.purpose === 'test' || placement.sport === 'dryland') return false;
+  return getMaxDuration(slot, slots, weekContext) >= MIN_DURATION_WITH_BLOCK_MIN;
 }
 
-/** Ends one easy session with the block. Where no session is easy, one becomes easy. */
-export function assignStrengthBlock(slots, week) {
-  if (week.race || week.schedule.sessionsPerWeek >= MIN_SESSIONS_FOR_STRENGTH_SESSION) return;
-  const candidates = slots.filter((slot) => canHoldBlock(slot, slots, week));
+/** Returns slots with hasStrengthBlock in one easy slot. Where none is easy, one becomes easy. */
+export function addStrengthBlock(slots, weekContext) {
+  const { race, schedule } = weekContext;
+  if (race || schedule.sessionsPerWeek >= MIN_SESSIONS_FOR_STRENGTH_SESSION) return slots;
+  const candidates = slots.filter((slot) => canHoldBlock(slot, slots, weekContext));
   const [slot] = PREFERENCES.flatMap((isPreferred) => candidates.filter(isPreferred));
-  if (!slot) return;
-  if (!isEasy(slot)) slot.purpose = getEasyPurpose(slot);
-  slot.hasStrengthBlock = true;
-  reserveDuration(slot, MIN_DURATION_WITH_BLOCK_MIN, slots, week);
+  if (!slot) return slots;
+  const purpose = isEasy(slot) ? slot.intent.purpose : getEasyPurpose(slot);
+  const newSlot = updateIntent(slot, { purpose, hasStrengthBlock: true });
+  const reservation = { slot, newSlot, requiredMin: MIN_DURATION_WITH_BLOCK_MIN };
+  return reserveDuration(slots, reservation, weekContext);
 }

@@ -1,10 +1,11 @@
 // Schedules threshold tests: early in the plan, then about every eight weeks.
+import { roundToStep } from '../../rules/durations.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { getSubstitution } from '../../workouts/substitution.js';
-import { roundToStep } from './durationLimits.js';
-import { reserveFixedLength } from './fixedLength.js';
 import { WEEKS_PER_BLOCK } from '../outline/phases.js';
+import { reserveFixedLength } from './fixedLength.js';
 import { precedesHardDay } from './purposes.js';
+import { replaceSlot, updateBounds } from './slot.js';
 
 const TEST_INTERVAL_WEEKS = 8;
 const TEST_PHASES = ['base', 'build'];
@@ -21,36 +22,40 @@ function canTakeTest(sport, { isBeginner, index, schedule, target }) {
   return !isBeginner && target.volumeMin >= MIN_VOLUME_FOR_RIDE_OR_RUN_TEST_MIN;
 }
 
-/** Returns the sports whose test is due in week, the longest overdue first. */
-export function listDueTestSports(week) {
-  if (!TEST_PHASES.includes(week.phase)) return [];
-  const getTestWeekIndex = (sport) => week.history.testWeekIndexes[sport] ?? -TEST_INTERVAL_WEEKS;
+/** Returns the sports whose test is due in the week, the longest overdue first. */
+export function listDueTestSports(weekContext) {
+  const { phase, index, summary } = weekContext;
+  if (!TEST_PHASES.includes(phase)) return [];
+  const getTestWeekIndex = (sport) => summary.testWeekIndexes[sport] ?? -TEST_INTERVAL_WEEKS;
   const dueSports = TRIATHLON_SPORTS.filter(
     (sport) =>
-      week.index - getTestWeekIndex(sport) >= TEST_INTERVAL_WEEKS && canTakeTest(sport, week),
+      index - getTestWeekIndex(sport) >= TEST_INTERVAL_WEEKS && canTakeTest(sport, weekContext),
   );
   return dueSports.sort((first, second) => getTestWeekIndex(first) - getTestWeekIndex(second));
 }
 
-/** Returns the sport's hard session, or its only session, unless that rehearses the race. */
+/** Returns the sport's hard slot, or its only slot, unless that rehearses the race. */
 function findTestSlot(slots, sport) {
-  const sportSlots = slots.filter((slot) => slot.sport === sport);
+  const sportSlots = slots.filter(({ placement }) => placement.plannedSport === sport);
   const slot = sportSlots[1] ?? sportSlots[0];
-  const isRehearsal = slot.isBrick || RACE_SWIM_PURPOSES.includes(slot.purpose);
+  const isRehearsal = slot.intent.isBrick || RACE_SWIM_PURPOSES.includes(slot.intent.purpose);
   return isRehearsal ? undefined : slot;
 }
 
-/** Without this limit, a week of short sessions takes all of a test's minutes from the long run. */
-function protectLongRun(slots) {
-  const longRun = slots.find((slot) => slot.sport === 'run' && slot.isLong);
-  const protectedMin = roundToStep(MIN_LONG_RUN_SHARE * longRun.durationMin);
-  longRun.minDurationMin = Math.max(longRun.minDurationMin, protectedMin);
+/** Without this minimum, a week of short sessions takes all of a test's minutes from the long run. */
+function raiseLongRunMinimum(slots) {
+  const longRun = slots.find(({ placement }) => placement.sport === 'run' && placement.isLong);
+  const keptMin = roundToStep(MIN_LONG_RUN_SHARE * longRun.durationMin);
+  const minDurationMin = Math.max(longRun.bounds.minDurationMin, keptMin);
+  return replaceSlot(slots, longRun, updateBounds(longRun, { minDurationMin }));
 }
 
-/** Turns a session into the test of sport. Returns false when no session can hold the test. */
-export function assignTest(slots, sport, week) {
-  const slot = findTestSlot(slots, sport);
-  if (!slot || (sport === 'run' && precedesHardDay(slot, slots, week))) return false;
-  protectLongRun(slots);
-  return reserveFixedLength(slot, 'test', slots, week);
+/** Returns slots with the test of sport in one of them, or undefined when none can hold it. */
+export function addTest(slots, sport, weekContext) {
+  const boundedSlots = raiseLongRunMinimum(slots);
+  const slot = findTestSlot(boundedSlots, sport);
+  if (!slot) return undefined;
+  const placements = slots.map(({ placement }) => placement);
+  if (sport === 'run' && precedesHardDay(slot.placement, placements, weekContext)) return undefined;
+  return reserveFixedLength(boundedSlots, { slot, purpose: 'test' }, weekContext);
 }

@@ -1,14 +1,14 @@
-// Gathers everything that the steps of planWeek read. They call this object `week`.
+// Builds the weekContext: everything that the steps of planWeek read.
 import partition from 'lodash/partition.js';
 
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
+import { getSchedulePeriod } from '../../schedule/lookup.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 import { countWeeksBetween } from '../outline/calendar.js';
 import { getGoal, getStartingHours } from '../outline/goal.js';
-import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { isRaceAhead } from '../outline/raceDate.js';
-import { createKeptSlot } from './slot.js';
 import { getWeekTarget } from '../outline/volume.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
+import { createKeptSlot } from './slot.js';
 
 const DAYS_TO_WEEK_END = [6, 5, 4, 3, 2, 1, 0];
 const MAX_BEGINNER_HOURS = 3;
@@ -32,20 +32,25 @@ function listLastDayHardSessions({ sessions = [], endDate } = {}) {
 }
 
 /**
- * Returns the context of an outline. Sessions are planned from `fromDate`. `previousSessions` are
- * those that the outline's dates had before a replan, and `isKept` tells which of them stay.
+ * Returns the weekContext of an outline, whose earlier weeks are in summary. Sessions are planned
+ * from fromDate. previousSessions are those that the outline's dates had before a replan, and
+ * isKept tells which of them stay.
  */
-export function createWeekContext(outline, state, { history, fromDate, previousSessions, isKept }) {
+export function createWeekContext(outline, state, { summary, fromDate, previousSessions, isKept }) {
   const { index, startDate, endDate, phase, level, race, startingHours } = outline;
   const hasRaceAhead = isRaceAhead(state.race, startDate);
   const goal = getGoal(hasRaceAhead ? state.race : { distance: 'fitness' });
   const baseHours = getStartingHours(state);
+  const schedule = getSchedulePeriod(state.plan, endDate);
   const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
   const [leadInSessions, fullWeekSessions] = partition(
     previousSessions,
     (session) => session.date < dates[0],
   );
-  const week = {
+  const createKeptSlots = (sessions) =>
+    sessions.map((session) => createKeptSlot(session, schedule));
+  const weekContext = {
+    outline,
     index,
     startDate,
     endDate,
@@ -57,20 +62,19 @@ export function createWeekContext(outline, state, { history, fromDate, previousS
     dates,
     datesByWeekday: indexByWeekday(dates),
     planStartDate: state.plan.startDate,
-    fromDate: getFirstPlannedDate(fromDate, history),
+    fromDate: getFirstPlannedDate(fromDate, summary),
     weeksToRace: hasRaceAhead ? countWeeksBetween(endDate, state.race.date) : Infinity,
     goal,
     peakVolumeMin: Math.min(baseHours + goal.addedHours, goal.maxHours) * 60,
-    schedule: getSchedulePeriod(state.plan, endDate),
+    schedule,
     isBeginner: baseHours <= MAX_BEGINNER_HOURS && index <= BEGINNER_WEEK_COUNT,
     swimPaceSec: state.profile.cssSecPer100m,
-    history,
+    summary,
     previousSessionCount: fullWeekSessions.length,
+    previousDayHardSlots: createKeptSlots(listLastDayHardSessions(summary.previousWeek)),
+    keptLeadInSlots: createKeptSlots(leadInSessions.filter(isKept)),
+    keptSlots: createKeptSlots(fullWeekSessions.filter(isKept)),
+    target: undefined,
   };
-  const createKeptSlots = (sessions) => sessions.map((session) => createKeptSlot(session, week));
-  week.previousDayHardSlots = createKeptSlots(listLastDayHardSessions(history.previousWeek));
-  week.keptLeadInSlots = createKeptSlots(leadInSessions.filter(isKept));
-  week.keptSlots = createKeptSlots(fullWeekSessions.filter(isKept));
-  week.target = getWeekTarget(week);
-  return week;
+  return { ...weekContext, target: getWeekTarget(weekContext) };
 }
