@@ -4,7 +4,12 @@ import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { formatDistance, formatDuration, formatMinutesSeconds } from '../units/format.js';
+import {
+  formatDistance,
+  formatDuration,
+  formatMinutesSeconds,
+  formatSeconds,
+} from '../units/format.js';
 import { describeTarget } from '../zones/describeTarget.js';
 import { getZoneRange } from '../zones/zoneRanges.js';
 import { calculateSwimSec } from './builders/swimPacing.js';
@@ -13,25 +18,17 @@ import { calculateTotals } from './load.js';
 
 const MAX_CLOCKED_SWIM_M = 400;
 
-/** Formats 45 as "45 s", 90 as "90 s", 120 as "2 min" and 150 as "2 min 30 s". */
-function formatStepDuration(durationSec) {
-  const seconds = durationSec % 60;
-  if (seconds === 0) return formatDuration(durationSec / 60);
-  if (durationSec < 120) return `${durationSec} s`;
-  return `${formatDuration((durationSec - seconds) / 60)} ${seconds} s`;
-}
-
 function describeExerciseAmount({ exerciseId, repetitionCount, durationSec }) {
   if (!getExercise(exerciseId).isPerSide) {
-    return String(repetitionCount ?? formatStepDuration(durationSec));
+    return String(repetitionCount ?? formatSeconds(durationSec));
   }
-  return `${repetitionCount ?? formatStepDuration(durationSec / 2)} each side`;
+  return `${repetitionCount ?? formatSeconds(durationSec / 2)} each side`;
 }
 
 function describeAmount(step) {
   if (step.exerciseId) return describeExerciseAmount(step);
   if (step.distanceM) return formatDistance(step.distanceM, 'swim');
-  return formatStepDuration(step.durationSec);
+  return formatSeconds(step.durationSec);
 }
 
 // A paced swim shows the time to swim its distance in, from the current CSS.

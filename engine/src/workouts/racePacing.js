@@ -1,19 +1,20 @@
 // The race-day card: a target and advice for each leg.
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
+import { convertRaceLegsToMetres } from '../units/convert.js';
 import { describeTarget } from '../zones/describeTarget.js';
 import { RACE_EFFORTS } from '../zones/raceEfforts.js';
 import { getPacingGoal } from './goals.js';
 
 const ADVICE = {
   sprint: {
-    swim: 'Start wide if you are nervous, settle within 100 m and sight every 6 to 8 strokes.',
+    swim: 'Start wide if you are nervous, settle within two minutes and sight every 6 to 8 strokes.',
     bike: 'Ride hard but evenly. Sip a drink, and spin a lighter gear for the last two minutes.',
     run: 'Take short, quick steps until your legs come round, then build to the line.',
   },
   olympic: {
-    swim: 'Keep the first 200 m controlled, find feet to follow and sight every 6 to 8 strokes.',
+    swim: 'Keep the first few minutes controlled, find feet to follow and sight every 6 to 8 strokes.',
     bike: 'Hold back for ten minutes and on the climbs. Take 30 to 60 g of carbohydrate an hour.',
-    run: 'Run the first 2 km at the easy end of your target, and push only in the last quarter.',
+    run: 'Run the first ten minutes at the easy end of your target, and push only in the last quarter.',
   },
   half: {
     swim: 'Swim long and relaxed, and sight often. You should leave the water feeling fresh.',
@@ -29,12 +30,7 @@ const ADVICE = {
 
 /** Returns `{ sport, distanceM, targetText, advice }` for the swim, bike and run of raceLegs. */
 export function getRacePacing(raceLegs, thresholds) {
-  const { swimM, bikeKm, runKm } = raceLegs;
-  const distancesM = {
-    swim: swimM,
-    bike: Math.round(bikeKm * 1000),
-    run: Math.round(runKm * 1000),
-  };
+  const distancesM = convertRaceLegsToMetres(raceLegs);
   return TRIATHLON_SPORTS.map((sport) => {
     const raceGoal = getPacingGoal(raceLegs, sport);
     const { zone } = RACE_EFFORTS[raceGoal][sport];

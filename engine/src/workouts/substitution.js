@@ -1,61 +1,101 @@
 // Replaces a workout that needs equipment which the athlete lacks.
-import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
 
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { getTemplate, listTemplates } from './catalog.js';
 import { rotateTemplates } from './selectTemplate.js';
 
-const MAX_DURATIONS_MIN = { dryland: 30, bodyweight: 30, trainer: 240, gymBike: 180, circuit: 40 };
+const RIDE_SPORTS = ['bike', 'brick'];
 
-/** The purpose of the dryland session that replaces a swim, by the swim's purpose. */
+/** The purpose of the dryland that replaces a swim, by the swim's purpose. Others are endurance. */
 const DRYLAND_PURPOSES = {
   technique: 'technique',
-  endurance: 'endurance',
-  raceDistance: 'endurance',
-  openWater: 'endurance',
-  poolSighting: 'endurance',
+  learnToSwim: 'technique',
   threshold: 'threshold',
   test: 'threshold',
   speed: 'speed',
   opener: 'speed',
 };
 
-const bodyweightTemplatesByPatterns = groupBy(listTemplates('strength', 'bodyweight'), (template) =>
-  template.movementPatterns.join(),
+const listBodyweightTemplates = memoizeByIdentity((gymTemplate) =>
+  listTemplates('strength', 'bodyweight').filter(({ movementPatterns }) =>
+    isEqual(movementPatterns, gymTemplate.movementPatterns),
+  ),
 );
 
-function isRide(sport) {
-  return sport === 'bike' || sport === 'brick';
-}
+// The first row that fits applies: the template has one of `sports` and any `purpose`, and all of
+// `missing` is unavailable. `listSubstitutes` returns its replacements, which have the fields of
+// `substitute`. A row without them keeps the template and moves it to `location`.
+const SUBSTITUTIONS = [
+  {
+    sports: ['swim'],
+    missing: ['pool'],
+    missingText: 'pool',
+    maxDurationMin: 30,
+    substitute: { sport: 'dryland' },
+    listSubstitutes: ({ purpose }) =>
+      listTemplates('dryland', DRYLAND_PURPOSES[purpose] ?? 'endurance'),
+  },
+  {
+    sports: ['swim'],
+    purpose: 'openWater',
+    missing: ['openWater'],
+    missingText: 'open water',
+    maxDurationMin: Infinity,
+    substitute: { sport: 'swim', purpose: 'poolSighting' },
+    listSubstitutes: () => listTemplates('swim', 'poolSighting'),
+  },
+  {
+    sports: ['strength'],
+    purpose: 'strength',
+    missing: ['gym'],
+    missingText: 'gym',
+    maxDurationMin: 30,
+    substitute: { sport: 'strength', purpose: 'bodyweight' },
+    listSubstitutes: listBodyweightTemplates,
+  },
+  {
+    sports: RIDE_SPORTS,
+    missing: ['bike', 'trainer', 'gym'],
+    missingText: 'bike, trainer or gym',
+    maxDurationMin: 40,
+    substitute: { sport: 'strength', purpose: 'legCircuit' },
+    listSubstitutes: () => listTemplates('strength', 'legCircuit'),
+  },
+  {
+    sports: RIDE_SPORTS,
+    missing: ['bike', 'trainer'],
+    missingText: 'bike or trainer',
+    maxDurationMin: 180,
+    location: { titlePrefix: 'Gym bike', text: 'On a gym bike' },
+  },
+  {
+    sports: RIDE_SPORTS,
+    missing: ['bike'],
+    missingText: 'bike',
+    maxDurationMin: 240,
+    location: { titlePrefix: 'Trainer', text: 'On the trainer' },
+  },
+];
 
-function getRideSubstitution(sport, { trainer, gym }) {
-  if (trainer) return { sport, maxDurationMin: MAX_DURATIONS_MIN.trainer };
-  if (gym) return { sport, maxDurationMin: MAX_DURATIONS_MIN.gymBike };
-  return { sport: 'strength', maxDurationMin: MAX_DURATIONS_MIN.circuit };
+/** Without purpose, a row of any purpose fits. */
+function findSubstitution({ sport, purpose }, equipment) {
+  return SUBSTITUTIONS.find(
+    (row) =>
+      row.sports.includes(sport) &&
+      (!purpose || !row.purpose || row.purpose === purpose) &&
+      row.missing.every((name) => !equipment[name]),
+  );
 }
 
 /** Returns `{ sport, maxDurationMin }`: what sport becomes with equipment. */
 export function getSubstitution(sport, equipment) {
-  if (!equipment.bike && isRide(sport)) return getRideSubstitution(sport, equipment);
-  if (!equipment.pool && sport === 'swim') {
-    return { sport: 'dryland', maxDurationMin: MAX_DURATIONS_MIN.dryland };
-  }
-  if (!equipment.gym && sport === 'strength') {
-    return { sport, maxDurationMin: MAX_DURATIONS_MIN.bodyweight };
-  }
-  return { sport, maxDurationMin: Infinity };
-}
-
-// Returns the templates that can replace template, or null when it needs no replacement.
-function listReplacements(template, substitution, equipment) {
-  if (template.sport === 'swim') {
-    if (!equipment.pool) return listTemplates('dryland', DRYLAND_PURPOSES[template.purpose]);
-    const needsPool = template.purpose === 'openWater' && !equipment.openWater;
-    return needsPool ? listTemplates('swim', 'poolSighting') : null;
-  }
-  if (template.purpose === 'strength' && !equipment.gym) {
-    return bodyweightTemplatesByPatterns[template.movementPatterns.join()];
-  }
-  return substitution.sport === template.sport ? null : listTemplates('strength', 'legCircuit');
+  const row = findSubstitution({ sport }, equipment);
+  return {
+    sport: row?.substitute?.sport ?? sport,
+    maxDurationMin: row?.maxDurationMin ?? Infinity,
+  };
 }
 
 /**
@@ -64,45 +104,37 @@ function listReplacements(template, substitution, equipment) {
  * `rotation` is `{ rotationIndex, excludedTemplateIds }`.
  */
 export function substituteEquipment(prescription, equipment, rotation = {}) {
-  const template = getTemplate(prescription.templateId);
-  const substitution = getSubstitution(template.sport, equipment);
-  const durationMin = Math.min(prescription.durationMin, substitution.maxDurationMin);
-  const replacements = listReplacements(template, substitution, equipment);
-  if (replacements) {
-    const templateId = rotateTemplates(replacements, rotation).id;
-    // In V8, a spread that adds a field gives each copy its own hidden class, which is slow.
-    return Object.assign({}, prescription, {
-      templateId,
-      durationMin,
-      replacedTemplateId: template.id,
-    });
+  const template = getTemplate(prescription.templateId, prescription.sport);
+  const row = findSubstitution(template, equipment);
+  if (!row) return prescription;
+  const durationMin = Math.min(prescription.durationMin, row.maxDurationMin);
+  if (row.location) {
+    return durationMin < prescription.durationMin ? { ...prescription, durationMin } : prescription;
   }
-  const isCappedRide = durationMin < prescription.durationMin && isRide(template.sport);
-  return isCappedRide ? { ...prescription, durationMin } : prescription;
-}
-
-function describeMissingEquipment({ sport, purpose }) {
-  if (sport === 'dryland') return 'pool';
-  if (sport === 'swim') return 'open water';
-  return purpose === 'legCircuit' ? 'bike, trainer or gym' : 'gym';
-}
-
-function isSubstitute({ sport, purpose }) {
-  return sport === 'dryland' || ['poolSighting', 'bodyweight', 'legCircuit'].includes(purpose);
+  // In V8, a spread that adds a field gives each copy its own hidden class, which is slow.
+  return Object.assign({}, prescription, {
+    templateId: rotateTemplates(row.listSubstitutes(template), rotation).id,
+    durationMin,
+    replacedTemplateId: template.id,
+  });
 }
 
 /** Returns `{ text, titlePrefix? }` saying what a session replaces and why, or null. */
 export function describeSubstitution({ templateId, replacedTemplateId }, equipment) {
   const template = getTemplate(templateId);
-  if (replacedTemplateId && isSubstitute(template)) {
-    const { title } = getTemplate(replacedTemplateId);
-    return { text: `Replaces ${title}: you have no ${describeMissingEquipment(template)}` };
+  const appliedRow =
+    replacedTemplateId &&
+    SUBSTITUTIONS.find(({ substitute }) => substitute && isMatch(template, substitute));
+  if (appliedRow) {
+    const { title } = getTemplate(replacedTemplateId, appliedRow.sports[0]);
+    return { text: `Replaces ${title}: you have no ${appliedRow.missingText}` };
   }
-  if (!isRide(template.sport) || equipment.bike) return null;
-  if (equipment.trainer) {
-    return { text: 'On the trainer: you have no bike', titlePrefix: 'Trainer' };
-  }
-  return { text: 'On a gym bike: you have no bike or trainer', titlePrefix: 'Gym bike' };
+  const { location, missingText } = findSubstitution(template, equipment) ?? {};
+  if (!location) return null;
+  return {
+    text: `${location.text}: you have no ${missingText}`,
+    titlePrefix: location.titlePrefix,
+  };
 }
 
 /** Tells whether `equipment.band` changes any session, given the rest of equipment. */

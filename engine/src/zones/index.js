@@ -1,2 +1,3 @@
+export { formatThreshold } from './scales.js';
 export { calculateTestThreshold } from './thresholdTests.js';
 export { getZoneRanges } from './zoneRanges.js';

@@ -1,6 +1,6 @@
 // A scale converts an intensity relative to a threshold into a value that the athlete can read.
 // `boundaries` are the four relative intensities between the five zones, easiest first.
-import { formatMinutesSeconds } from '../units/format.js';
+import { formatPaceRange } from '../units/format.js';
 import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
 function multiplyThreshold(threshold, factor) {
@@ -9,14 +9,12 @@ function multiplyThreshold(threshold, factor) {
 
 const PACE_SCALE = {
   metric: 'pace',
-  formatValue: formatMinutesSeconds,
   easiestPrefix: 'Slower than',
   hardestPrefix: 'Faster than',
 };
 
 const OUTPUT_SCALE = {
   calculateValue: multiplyThreshold,
-  formatValue: String,
   easiestPrefix: 'Under',
   hardestPrefix: 'Over',
 };
@@ -26,7 +24,7 @@ export const SPORT_SCALES = {
   swim: {
     ...PACE_SCALE,
     field: THRESHOLD_FIELDS.swim,
-    unit: '/100 m',
+    formatValues: (pacesSec) => formatPaceRange(pacesSec, 'swim'),
     boundaries: [15, 8, 3, -2],
     calculateValue: (cssSecPer100m, offsetSec) => cssSecPer100m + offsetSec,
   },
@@ -35,14 +33,14 @@ export const SPORT_SCALES = {
     ...OUTPUT_SCALE,
     metric: 'power',
     field: THRESHOLD_FIELDS.bike,
-    unit: ' W',
+    formatValues: (powersW) => `${powersW.join('–')} W`,
     boundaries: [0.56, 0.76, 0.91, 1.05],
   },
   // Multiples of threshold pace.
   run: {
     ...PACE_SCALE,
     field: THRESHOLD_FIELDS.run,
-    unit: '/km',
+    formatValues: (pacesSec) => formatPaceRange(pacesSec, 'run'),
     boundaries: [1.29, 1.14, 1.06, 0.99],
     calculateValue: multiplyThreshold,
   },
@@ -52,7 +50,7 @@ export const HEART_RATE_SCALE = {
   ...OUTPUT_SCALE,
   metric: 'heartRate',
   field: 'thresholdHr',
-  unit: ' bpm',
+  formatValues: (heartRates) => `${heartRates.join('–')} bpm`,
   boundaries: [0.81, 0.9, 0.94, 1],
 };
 
@@ -68,12 +66,16 @@ export function findHeartRateScale(sport, thresholds) {
   return isMeasurable && thresholds.thresholdHr ? HEART_RATE_SCALE : undefined;
 }
 
-function formatRange(scale, easyValue, hardValue) {
-  const { formatValue, unit } = scale;
-  if (easyValue === null) return `${scale.easiestPrefix} ${formatValue(hardValue)}${unit}`;
-  if (hardValue === null) return `${scale.hardestPrefix} ${formatValue(easyValue)}${unit}`;
-  const minText = formatValue(Math.min(easyValue, hardValue));
-  return `${minText}–${formatValue(Math.max(easyValue, hardValue))}${unit}`;
+/** Formats the value of a profile's threshold field with its unit. */
+export function formatThreshold(field, value) {
+  const scales = [...Object.values(SPORT_SCALES), HEART_RATE_SCALE];
+  return scales.find((scale) => scale.field === field).formatValues([value]);
+}
+
+function formatRange({ formatValues, easiestPrefix, hardestPrefix }, easyValue, hardValue) {
+  if (easyValue === null) return `${easiestPrefix} ${formatValues([hardValue])}`;
+  if (hardValue === null) return `${hardestPrefix} ${formatValues([easyValue])}`;
+  return formatValues([Math.min(easyValue, hardValue), Math.max(easyValue, hardValue)]);
 }
 
 /** Returns the values between two relative intensities. An undefined intensity is an open end. */

@@ -56,7 +56,7 @@ test('a run needs no equipment', () => {
   });
 });
 
-test('in all 32 equipment sets, no template or exercise needs what the athlete lacks', () => {
+test('in all 64 equipment sets, no template or exercise needs what the athlete lacks', () => {
   for (const equipment of EQUIPMENT_SETS) {
     const isOwned = (name) => equipment[name];
     for (const { id } of WORKOUT_TEMPLATES) {

@@ -165,8 +165,7 @@ export const SWIM_EASY_TEMPLATES = defineEnduranceTemplates({ sport: 'swim' }, [
     purpose: 'endurance',
     title: 'Long aerobic repeats',
     audience: 'experienced',
-    description:
-      'Think about one part of your stroke for each 100 m to keep your form from fading.',
+    description: 'Think about one part of your stroke at a time to keep your form from fading.',
     durationsMin: [55, 90],
     levels: [3, 9],
     warmUp: [DRILL_WARM_UP],
