@@ -1,43 +1,99 @@
-import { addDays, getWeekday } from '../dates.js';
-import { findWeek, getSchedulePeriod } from '../schedule/lookup.js';
+import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { addDays } from '../dates.js';
+import { createDayRange, filterByRange } from '../ranges.js';
+import { getDayAvailability } from '../schedule/dayAvailability.js';
+import { findWeek } from '../schedule/lookup.js';
 import { isUnfinished } from './drafts.js';
 import { getWeeks } from './getWeeks.js';
-import { includesDate, isTimeOff } from './periods.js';
-import { createDayRange, filterByRange } from '../ranges.js';
-import { listNextSessions } from './sessionQueries.js';
+import { includesDate, listPeriods } from './periods.js';
+import { findSessionDate, getSession, listNextSessions } from './sessionQueries.js';
+import { listDayLimits, sumFinishedMinutes } from './stages/dayLimit.js';
+import { listAssignedSessionIds } from './stages/moves.js';
+
+const DAY_TYPES_BY_CONFLICT = { timeOff: 'timeOff', restDay: 'rest' };
+
+/** The values of maxMinutes that the athlete chooses from. */
+const DAY_LIMIT_CHOICES_MIN = [15, 20, 30, 45, 60, 75, 90, 120, 150, 180, 240];
 
 function isWeekAfterRace(plan, week) {
   return Boolean(findWeek(plan, addDays(week.startDate, -1))?.race);
 }
 
-function getDayType(state, { date, week, sessions }) {
+function getDayType(state, { date, week, sessions, movedSessions, removedSessions }) {
   if (week?.race && week.endDate === date) return 'race';
   if (sessions.length > 0) return 'training';
-  if (isTimeOff(state, date)) return 'timeOff';
-  if (week && isWeekAfterRace(state.plan, week)) return 'postRace';
-  return getSchedulePeriod(state.plan, date).restDay === getWeekday(date) ? 'rest' : 'free';
+  const timeOffPeriods = listPeriods(state, 'timeOff', createDayRange(date));
+  const { conflictCode } = getDayAvailability(state.plan, date, { timeOffPeriods });
+  if (conflictCode !== 'timeOff') {
+    if (movedSessions.length > 0) return 'moved';
+    if (removedSessions.length > 0 && !conflictCode) return 'removed';
+    if (week && isWeekAfterRace(state.plan, week)) return 'postRace';
+  }
+  return DAY_TYPES_BY_CONFLICT[conflictCode] ?? 'free';
 }
 
-/** Returns everything that the Today screen shows. `week` is null outside the plan's dates. */
-export function getToday(state, context) {
-  const date = context.today;
-  const yesterday = addDays(date, -1);
-  const weeks = getWeeks(state, { fromDate: yesterday, toDate: date }, context);
-  const listOnDate = (field, listedDate) => {
-    const items = weeks.flatMap((candidate) => candidate[field]);
-    return filterByRange(items, createDayRange(listedDate));
-  };
-  const week = weeks.find((candidate) => includesDate(candidate, date)) ?? null;
-  const sessions = listOnDate('sessions', date);
+/** Returns the sessions that date once held and that are now on another date. */
+function listMovedSessions(state, date, context) {
+  return listAssignedSessionIds(state, date)
+    .filter((sessionId) => findSessionDate(state, sessionId) !== date)
+    .map((sessionId) => getSession(state, sessionId, context))
+    .filter(Boolean);
+}
+
+/**
+ * Returns `{ remainingMin, choicesMin }`: the minutes that the limit of date leaves for unfinished
+ * sessions, or null with no limit, and the limits that the athlete can choose.
+ */
+function describeDayLimit(state, { date, sessions }, context) {
+  const limit = listDayLimits(state, createDayRange(date)).at(-1);
+  const remainingMin = limit ? Math.max(0, limit.maxMinutes - sumFinishedMinutes(sessions)) : null;
+  const unfinishedMin =
+    date < context.today ? 0 : sumBy(sessions.filter(isUnfinished), 'durationMin');
+  const choicesMin = DAY_LIMIT_CHOICES_MIN.filter((choiceMin) => choiceMin < unfinishedMin);
+  return { remainingMin, choicesMin };
+}
+
+function listDayWorkouts(weeks, date) {
+  const listOnDate = (field) =>
+    filterByRange(
+      weeks.flatMap((week) => week[field]),
+      createDayRange(date),
+    );
   return {
+    sessions: listOnDate('sessions'),
+    removedSessions: listOnDate('removedSessions'),
+    unplannedLogs: listOnDate('unplannedLogs'),
+  };
+}
+
+function createDay(state, weeks, date, context) {
+  const day = {
     date,
-    week,
+    week: weeks.find((week) => includesDate(week, date)) ?? null,
+    ...listDayWorkouts(weeks, date),
+    movedSessions: listMovedSessions(state, date, context),
+  };
+  return { ...day, dayType: getDayType(state, day), limit: describeDayLimit(state, day, context) };
+}
+
+/**
+ * Returns `{ date, week, dayType, sessions, removedSessions, movedSessions, unplannedLogs, limit }`.
+ * `week` is null outside the plan's dates.
+ */
+export function getDay(state, { date }, context) {
+  return createDay(state, getWeeks(state, createDayRange(date), context), date, context);
+}
+
+/** Returns getDay for today, with `weekCount`, `upNext` and the workouts of `yesterday`. */
+export function getToday(state, context) {
+  const yesterday = addDays(context.today, -1);
+  const weeks = getWeeks(state, { fromDate: yesterday, toDate: context.today }, context);
+  return {
+    ...createDay(state, weeks, context.today, context),
     weekCount: state.plan.weeks.length,
-    dayType: getDayType(state, { date, week, sessions }),
-    sessions,
-    removedSessions: listOnDate('removedSessions', date),
-    unplannedLogs: listOnDate('unplannedLogs', date),
     upNext: listNextSessions(state, weeks, context),
-    unloggedYesterday: listOnDate('sessions', yesterday).filter(isUnfinished),
+    yesterday: pick(listDayWorkouts(weeks, yesterday), ['sessions', 'unplannedLogs']),
   };
 }

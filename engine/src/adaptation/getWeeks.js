@@ -3,6 +3,7 @@ import { listWeeksInRange } from '../schedule/lookup.js';
 import { buildWeeks } from './buildWeeks.js';
 import { createDayRange, filterByRange, MAX_DATE, MIN_DATE, prependDays } from '../ranges.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
+import { applyDayLimits } from './stages/dayLimit.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
 import { applyInjuries } from './stages/injuries.js';
 import { listMovedDrafts } from './stages/moves.js';
@@ -41,6 +42,7 @@ export function getWeeks(state, { fromDate, toDate }, context) {
   drafts = applyFatigue(drafts, state.plan, rangeLogs);
   drafts = applySkips(drafts);
   drafts = applyLogs(drafts, rangeLogs);
+  drafts = applyDayLimits(drafts, state, range);
 
   // The last stage, the 80% rule, works on one week at a time.
   const logs = filterByRange(rangeLogs.logs, weeksRange);

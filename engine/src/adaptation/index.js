@@ -1,3 +1,5 @@
+export { listChangeWarnings } from './commands/changeWarnings.js';
+export { limitDayMinutes, removeDayLimit } from './commands/dayLimitCommands.js';
 export { hardenSession } from './commands/hardenSession.js';
 export {
   addInjury,
@@ -23,10 +25,11 @@ export {
   shortenSession,
   skipSession,
   swimInOpenWater,
-  undoAdjustment,
 } from './commands/sessionCommands.js';
+export { switchDays } from './commands/switchDays.js';
+export { undoAdjustment } from './commands/undoAdjustments.js';
 export { getNotices } from './getNotices.js';
-export { getToday } from './getToday.js';
+export { getDay, getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
 export { listInterruptions } from './listInterruptions.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';

@@ -15,7 +15,8 @@ export function listSessions(state, range, context) {
   return filterByRange(sessions, range);
 }
 
-function findSessionDate(state, sessionId) {
+/** Returns the date of a session's log or latest move, or else its baseline date. */
+export function findSessionDate(state, sessionId) {
   const log = findRecord(state, 'logs', getSessionLogId(sessionId));
   if (log) return log.date;
   const drafts = listBaselineDrafts(state, createDayRange(getBaselineDate(sessionId)));

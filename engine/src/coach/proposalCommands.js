@@ -2,9 +2,10 @@ import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import * as z from 'zod';
 
+import { undoAdjustments } from '../adaptation/commands/undoAdjustments.js';
 import { requireRecord } from '../requireRecord.js';
 import { CommandError, parseInput } from '../errors.js';
-import { deleteRecords, filterRecords, saveRecords } from '../records.js';
+import { filterRecords, saveRecords } from '../records.js';
 import { createTextSchema } from '../schemas/fields.js';
 import { applyRequest, requireSessions } from './applyRequest.js';
 import { diffSessions } from './diffSessions.js';
@@ -83,11 +84,11 @@ export function cancelProposal(state, { proposalId }, context) {
   return saveProposal(state, { ...proposal, state: 'cancelled' }, context);
 }
 
-/** Deletes the adjustments of an applied proposal. */
+/** Undoes the adjustments of an applied proposal, with the refusals of undoAdjustments. */
 export function undoProposal(state, { proposalId }, context) {
   const proposal = requireRecord(state, 'proposals', proposalId);
   if (proposal.state !== 'applied') return state;
   const adjustments = listProposalAdjustments(state, proposalId);
-  const restoredState = deleteRecords(state, 'adjustments', adjustments, context);
+  const restoredState = undoAdjustments(state, adjustments, context);
   return saveProposal(restoredState, { ...proposal, state: 'undone' }, context);
 }

@@ -6,6 +6,9 @@ export const MIN_DURATION_MIN = 15;
 /** By sport. The long ride and the long run have the maximums of their goal instead. */
 export const MAX_DURATIONS_MIN = { swim: 90, bike: 120, run: 75, strength: 45 };
 
+/** The most for a session in the last days before a race. */
+export const MAX_RACE_WEEK_DURATION_MIN = 40;
+
 // Absorbs floating-point error, as in 0.7 × 150 = 104.99999999999999.
 const TOLERANCE_MIN = 1e-6;
 

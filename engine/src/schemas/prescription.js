@@ -40,6 +40,8 @@ export const prescriptionSchema = baselinePrescriptionSchema.extend({
     .optional(),
   // Bricks only: the run's part of durationMin, instead of the default for that duration.
   brickRunMin: z.int().min(1).max(60).optional(),
+  // The durationMin before a day limit. It sizes the main set, so that easy minutes are cut first.
+  fullDurationMin: z.int().min(1).max(600).optional(),
   // Easy minutes that become tempo, as far as they fit.
   extraHardMin: z.int().min(1).max(60).optional(),
   // Exercises that load these sports are dropped.

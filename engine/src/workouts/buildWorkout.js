@@ -40,6 +40,7 @@ function buildFromTemplate(template, prescription) {
     durationSec: (durationMin - strengthBlockMin) * 60,
     strengthBlockMin,
     level: prescription.level,
+    hardShareFactor: (prescription.fullDurationMin ?? durationMin) / durationMin,
     swimPaceSec: prescription.swimPaceSec,
     raceSwimM: prescription.raceSwimM,
     brickRunMin: prescription.brickRunMin,

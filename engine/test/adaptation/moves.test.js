@@ -15,7 +15,7 @@ import {
   getTestWeeks,
   listTestSessions,
 } from '../support/fixtures.js';
-import { FIXED_STATE, listReasonTexts, logOnDate } from './fixedPlan.js';
+import { createFixedState, FIXED_STATE, listReasonTexts, logOnDate } from './fixedPlan.js';
 
 const RUN_ID = '2027-03-02:run';
 const TUESDAY_CONTEXT = createTestContext('2027-03-02');
@@ -173,4 +173,34 @@ test('listMoveDates lists each valid date with the session that would swap', () 
       ['2027-03-09', undefined],
     ],
   );
+});
+
+test("yesterday's unfinished session can move to today", () => {
+  const input = { sessionId: '2027-03-01:swim', date: '2027-03-02' };
+  const state = moveSession(FIXED_STATE, input, TUESDAY_CONTEXT);
+  assert.deepEqual(listSessionIds(state, '2027-03-02'), [input.sessionId, RUN_ID]);
+});
+
+test('a swap takes the session that fits maxMinutesByWeekday', () => {
+  const state = createFixedState({ maxMinutesByWeekday: [null, null, 45, null, null, null, null] });
+  assert.deepEqual(listSessionIds(moveRun(state, '2027-03-03'), '2027-03-02'), [
+    '2027-03-03:strength',
+  ]);
+});
+
+test('a swap sends no swim outside poolWeekdays', () => {
+  const input = { sessionId: '2027-03-03:strength', date: '2027-03-04' };
+  const state = moveSession(createFixedState({ poolWeekdays: [1, 4] }), input, TUESDAY_CONTEXT);
+  assert.equal(getTestSession(state, '2027-03-04:bike').date, '2027-03-03');
+});
+
+test('moves from two phones to one date leave it two sessions', () => {
+  const adjustments = ['2027-03-03:bike', '2027-03-03:strength'].flatMap(
+    (sessionId) =>
+      moveSession(FIXED_STATE, { sessionId, date: '2027-03-02' }, TUESDAY_CONTEXT).adjustments,
+  );
+  assert.deepEqual(listSessionIds({ ...FIXED_STATE, adjustments }, '2027-03-02'), [
+    RUN_ID,
+    '2027-03-03:bike',
+  ]);
 });

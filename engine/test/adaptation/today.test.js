@@ -7,6 +7,7 @@ import {
   extendPlan,
   getToday,
   getUpNext,
+  moveSession,
   skipSession,
   undoReplan,
   updateProfile,
@@ -17,7 +18,7 @@ import {
   getTestWeeks,
   listTestSessions,
 } from '../support/fixtures.js';
-import { addInjuries, FIXED_STATE, listNotices, logOnDate } from './fixedPlan.js';
+import { addInjuries, createFixedState, FIXED_STATE, listNotices, logOnDate } from './fixedPlan.js';
 
 function createTimeOffState(startDate, endDate, state = FIXED_STATE) {
   return addTimeOff(state, { startDate, endDate }, createTestContext());
@@ -38,13 +39,21 @@ function logShare(state, share, toDate) {
 
 const POST_RACE_STATE = extendPlan(createTestState(), createTestContext('2027-06-21'));
 
+const MOVED_STATE = moveSession(
+  FIXED_STATE,
+  { sessionId: '2027-03-02:run', date: '2027-03-08' },
+  createTestContext(),
+);
+
 const DAY_TYPE_CASES = [
   ['training', FIXED_STATE, '2027-03-02'],
   ['rest', FIXED_STATE, '2027-03-05'],
   ['race', FIXED_STATE, '2027-06-20'],
   ['timeOff', createTimeOffState('2027-03-02', '2027-03-05'), '2027-03-02'],
   ['postRace', POST_RACE_STATE, '2027-06-21'],
-  ['free', addInjuries(FIXED_STATE, { run: 'severe' }), '2027-03-02'],
+  ['free', createFixedState({ weekPattern: [] }), '2027-03-02'],
+  ['moved', MOVED_STATE, '2027-03-02'],
+  ['removed', addInjuries(FIXED_STATE, { run: 'severe' }), '2027-03-02'],
 ];
 
 for (const [dayType, state, date] of DAY_TYPE_CASES) {
@@ -58,15 +67,15 @@ test("getToday returns the day's sessions and the week's position", () => {
   assert.deepEqual([listIds(sessions), week.index, weekCount], [['2027-03-08:swim'], 2, 16]);
 });
 
-test('getToday lists only the unlogged sessions of yesterday', () => {
+test('getToday lists the logged and unlogged sessions of yesterday', () => {
   const state = logOnDate(FIXED_STATE, '2027-03-03:bike');
-  const { unloggedYesterday } = getToday(state, createTestContext('2027-03-04'));
-  assert.deepEqual(listIds(unloggedYesterday), ['2027-03-03:strength']);
+  const { yesterday } = getToday(state, createTestContext('2027-03-04'));
+  assert.deepEqual(listIds(yesterday.sessions), ['2027-03-03:bike', '2027-03-03:strength']);
 });
 
 test("getToday finds yesterday's session in the previous week", () => {
-  const { unloggedYesterday } = getToday(FIXED_STATE, createTestContext('2027-03-08'));
-  assert.deepEqual(listIds(unloggedYesterday), ['2027-03-07:run']);
+  const { yesterday } = getToday(FIXED_STATE, createTestContext('2027-03-08'));
+  assert.deepEqual(listIds(yesterday.sessions), ['2027-03-07:run']);
 });
 
 test('getToday has no week before the plan starts', () => {

@@ -19,6 +19,8 @@ import SignInScreen from '../screens/signIn/SignInScreen.js';
 import LaunchScreen from '../screens/startup/LaunchScreen.js';
 import RestoreScreen from '../screens/startup/RestoreScreen.js';
 import UnreadableDataScreen from '../screens/startup/UnreadableDataScreen.js';
+import DayLimitScreen from '../screens/today/DayLimitScreen.js';
+import DayScreen from '../screens/today/DayScreen.js';
 import { useAppStore } from '../store/hooks.js';
 import { usePalette } from '../theme/index.js';
 import TabNavigator from './TabNavigator.js';
@@ -37,6 +39,8 @@ const SCREENS_BY_STAGE = {
   onboarding: [{ name: 'Onboarding', component: OnboardingScreen }],
   ready: [
     { name: 'Tabs', component: TabNavigator },
+    { name: 'Day', component: DayScreen },
+    { name: 'DayLimit', component: DayLimitScreen, options: SHEET_OPTIONS },
     { name: 'Session', component: SessionScreen, options: SHEET_OPTIONS },
     { name: 'Log', component: LogScreen, options: MODAL_OPTIONS },
     { name: 'Share', component: ShareScreen, options: MODAL_OPTIONS },

@@ -1,6 +1,8 @@
 // The athlete's words for each code with which the engine refuses a command.
 import { formatDayMonth, getWeekdayName } from '@tercet/engine';
 
+import { formatWeekdayDate } from './format.js';
+
 const DEFAULT_MESSAGE = 'That didn’t work, so nothing was changed. Please try again.';
 
 function formatDate(date) {
@@ -10,7 +12,7 @@ function formatDate(date) {
 function createMoveMessage(reason) {
   return ({ nearestDate }) =>
     nearestDate
-      ? `${reason} The nearest day that works is ${getWeekdayName(nearestDate)} ${formatDayMonth(nearestDate)}.`
+      ? `${reason} The nearest day that works is ${formatWeekdayDate(nearestDate)}.`
       : reason;
 }
 
@@ -39,6 +41,13 @@ const MESSAGES = {
   moveOutsidePlan: createMoveMessage('That day is outside your plan.'),
   moveTooFar: createMoveMessage('A session can move up to seven days from its planned day.'),
   dayFull: createMoveMessage('That day already has two sessions that can’t be swapped.'),
+  undoToPast: ({ date }) =>
+    `${formatWeekdayDate(date)} has passed, so a session can’t go back to it. Swap its day or skip it instead.`,
+  undoToFullDay: ({ date }) =>
+    `${formatWeekdayDate(date)} already has two other sessions. Move or skip one of them first.`,
+  undoToDayOff: ({ date }) =>
+    `${formatWeekdayDate(date)} is no longer a training day, so a session can’t go back to it.`,
+  dayLimitInPast: 'That day has already passed.',
 
   sportInjured: ({ sport }) => `You have a ${sport} niggle, so that session shouldn’t get harder.`,
   sessionEased: 'That session was eased to help you recover, so it shouldn’t get harder.',

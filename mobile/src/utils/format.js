@@ -1,4 +1,4 @@
-import { formatMinutesSeconds, getLocalTime } from '@tercet/engine';
+import { formatDayMonth, formatMinutesSeconds, getLocalTime, getWeekdayName } from '@tercet/engine';
 import moment from 'moment';
 
 const THRESHOLD_FORMATTERS = {
@@ -24,6 +24,11 @@ export function formatRecentTime(instant, today) {
   const time = moment.utc(localTime);
   const dayText = localTime.startsWith(today) ? 'today' : time.format('D MMM');
   return `${dayText} at ${time.format('HH:mm')}`;
+}
+
+/** Formats '2027-03-06' as "Saturday 6 March". */
+export function formatWeekdayDate(date) {
+  return `${getWeekdayName(date)} ${formatDayMonth(date)}`;
 }
 
 /** Formats "29 Mar – 4 Apr", or "4 Apr" for one day, with the year when it is not that of today. */

@@ -8,12 +8,18 @@ import { listLogMetrics } from './logMetrics.js';
 const MAX_METRIC_COUNT = 3;
 
 // `color` is a palette key. A planned session has no badge.
-const STATUS_BADGES = {
+export const STATUS_BADGES = {
   done: { label: 'Done', color: 'success' },
   eased: { label: 'Eased', color: 'warning' },
   skipped: { label: 'Skipped', color: 'secondaryText' },
+  missed: { label: 'Not logged', color: 'danger' },
   removed: { label: 'Removed', color: 'secondaryText' },
 };
+
+/** Returns the status of a session, or 'missed' for an unfinished one before today. */
+export function getDisplayStatus({ status, isMissed }) {
+  return isMissed ? 'missed' : status;
+}
 
 function joinMetrics(texts) {
   return texts.filter(Boolean).slice(0, MAX_METRIC_COUNT).join(' · ');
@@ -35,7 +41,7 @@ export function summarizeSession(session) {
     date,
     sport,
     title,
-    badge: STATUS_BADGES[status],
+    badge: STATUS_BADGES[getDisplayStatus(session)],
     metricsText: log ? formatActualMetrics(log) : formatPlannedMetrics(session),
     remainingSteps: log || status === 'skipped' ? undefined : session.steps,
     // The badge already shows a skip.
@@ -58,7 +64,7 @@ export function summarizeUnplannedLog(log) {
   };
 }
 
-export function listSummaries({ sessions, unplannedLogs, removedSessions }) {
+export function listSummaries({ sessions, unplannedLogs, removedSessions = [] }) {
   return [
     ...sessions.map(summarizeSession),
     ...unplannedLogs.map(summarizeUnplannedLog),

@@ -2,9 +2,11 @@ import {
   addDays,
   addInjury,
   addTimeOff,
+  addUnplannedLog,
   formatDuration,
   formatShortDate,
   getUpNext,
+  moveSession,
   skipSession,
 } from '@tercet/engine';
 import {
@@ -118,15 +120,45 @@ describe('other days', () => {
   });
 
   test('Today lists yesterday’s unlogged session', async () => {
-    await renderApp({ training, today: addDays(longRide.date, 1) });
-    expect(screen.getByText('Yesterday, not logged yet')).toBeOnTheScreen();
-    expect(queryRow(longRide)).toBeOnTheScreen();
+    await renderApp({ training, today: addDays(START_DATE, 1) });
+    expect(queryRow(firstSession)).toBeOnTheScreen();
   });
 
-  test('Today omits yesterday’s session once it is logged', async () => {
-    const today = addDays(longRide.date, 1);
-    await renderApp({ training: logTestSession(training, longRide), today });
-    expect(queryRow(longRide)).toBeNull();
+  test('Today lists yesterday’s finished session', async () => {
+    const today = addDays(START_DATE, 1);
+    await renderApp({ training: logTestSession(training, firstSession), today });
+    expect(queryRow(firstSession)).toHaveTextContent(/Done/);
+  });
+
+  test('Today lists yesterday’s unplanned log', async () => {
+    const log = { date: START_DATE, sport: 'bike', actualDurationMin: 20 };
+    const loggedTraining = addUnplannedLog(training, log, createTestContext());
+    await renderApp({ training: loggedTraining, today: addDays(START_DATE, 1) });
+    expect(queryRow({ title: 'Unplanned bike', date: START_DATE })).toBeOnTheScreen();
+  });
+
+  test('a day of the week strip opens its sessions', async () => {
+    await renderApp({ training });
+    await pressControl(/^Sunday: Run/);
+    expect(screen.getByRole('heading', { name: longRun.title })).toBeOnTheScreen();
+  });
+});
+
+describe('a time limit', () => {
+  beforeEach(async () => {
+    await renderApp({ training });
+    await pressControl(/^Saturday: /);
+    await pressControl('Short on time?');
+    await pressControl('30 min');
+  });
+
+  test('shortens the day’s session', () => {
+    expect(screen.getByText(/^30 min, was \d+: you only have 30 minutes$/)).toBeOnTheScreen();
+  });
+
+  test('is removed by Undo', async () => {
+    await pressControl('Undo the time limit');
+    expect(screen.queryByText(/you only have/)).toBeNull();
   });
 });
 
@@ -134,6 +166,14 @@ describe('days without a session', () => {
   test('the rest day is named', async () => {
     await renderApp({ training, today: REST_DATE });
     expect(screen.getByRole('heading', { name: 'Rest day' })).toBeOnTheScreen();
+  });
+
+  test('a day whose session was moved names the new date', async () => {
+    const move = { sessionId: longRide.id, date: '2027-03-07' };
+    const movedTraining = moveSession(training, move, createTestContext());
+    await renderApp({ training: movedTraining, today: longRide.date });
+    expect(screen.getByText('Moved to Sunday 7 March')).toBeOnTheScreen();
+    expect(screen.queryByText(/part of the plan/)).toBeNull();
   });
 
   test('time off is named', async () => {

@@ -70,7 +70,8 @@ test('Undo after Replan restores the offer', async () => {
 
 test('a notice comes before the day’s sessions', async () => {
   await renderApp({ training, today: WEEK_3_START_DATE });
-  const [firstButton] = screen.getAllByRole('button');
+  // The week strip has the first seven buttons.
+  const firstButton = screen.getAllByRole('button')[7];
   expect(firstButton).toHaveAccessibleName('Keep my plan');
 });
 

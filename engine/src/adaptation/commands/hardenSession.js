@@ -43,11 +43,12 @@ function assertCanHarden(state, session, week) {
 
 /** Returns the week's remaining easy sessions, long ones last, and then harderSession itself. */
 function listTrimCandidates(week, harderSession, context) {
-  const easySessions = week.sessions.filter(
-    ({ date, status, sport, hardMin }) =>
-      date >= context.today && status === 'planned' && sport !== 'strength' && hardMin === 0,
-  );
-  return [...orderBy(easySessions, ['isLong', 'durationMin'], ['asc', 'desc']), harderSession];
+  const easySessions = week.sessions
+    .filter(({ date, status }) => date >= context.today && status === 'planned')
+    .filter(({ sport, hardMin }) => sport !== 'strength' && hardMin === 0);
+  const sortedSessions = orderBy(easySessions, ['isLong', 'durationMin'], ['asc', 'desc']);
+  // A dayLimit sets the duration of its sessions, so a trim would remove nothing from them.
+  return [...sortedSessions, harderSession].filter((session) => !hasReason(session, 'dayLimit'));
 }
 
 /** Returns the least trim that removes excessLoad, or else the session's maximum trim. */

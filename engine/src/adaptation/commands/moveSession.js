@@ -1,15 +1,18 @@
 import sortBy from 'lodash/sortBy.js';
+import without from 'lodash/without.js';
 
 import { countDaysBetween, listDates } from '../../dates.js';
 import { CommandError, parseInput } from '../../errors.js';
-import { getBaselineDate } from '../../schedule/lookup.js';
+import { createDayRange, filterByRange, widenRange } from '../../ranges.js';
 import { filterRecords } from '../../records.js';
+import { getDayAvailability } from '../../schedule/dayAvailability.js';
+import { getBaselineDate } from '../../schedule/lookup.js';
+import { findPlacementConflict, getRemainingMinutes } from '../../schedule/placementConflict.js';
 import { dateSchema } from '../../schemas/fields.js';
 import { isUnfinished } from '../drafts.js';
-import { isTimeOff } from '../periods.js';
-import { createDayRange, widenRange } from '../../ranges.js';
-import { getSession, listSessions } from '../sessionQueries.js';
-import { findMoveConflict, MAX_MOVE_DAYS } from '../stages/moves.js';
+import { getSession } from '../sessionQueries.js';
+import { MAX_MOVE_DAYS } from '../stages/moves.js';
+import { findMoveRefusal, listUnskippedSessions } from './moveRules.js';
 import {
   addSessionAdjustments,
   assertUnfinished,
@@ -17,21 +20,27 @@ import {
   sessionInputSchema,
 } from './sessionAdjustments.js';
 
-const MAX_SESSIONS_PER_DAY = 2;
-
 const moveInputSchema = sessionInputSchema.extend({ date: dateSchema });
 
-function findRefusalCode(state, sessionId, date, context) {
-  if (date < context.today) return 'moveToPast';
-  if (isTimeOff(state, date)) return 'moveToTimeOff';
-  return findMoveConflict(state.plan, sessionId, date);
+/** Tells whether session respects the pool days and, with daySessions, the minutes of date. */
+function fitsCalendar(plan, session, date, daySessions) {
+  const availability = getDayAvailability(plan, date);
+  const maxMinutes = getRemainingMinutes(daySessions, availability);
+  return !findPlacementConflict(session, [], { ...availability, maxMinutes });
 }
 
-/** Leaves a long session on its day if it can; then prefers the same sport and a similar length. */
-function findSwappedSession(state, session, daySessions, context) {
-  const candidates = daySessions.filter(
+/**
+ * Returns the one of targetSessions that takes session.date, beside sourceSessions. The athlete did
+ * not choose it, so the calendar binds it. The order of preference is: not long, then the sport of
+ * session, then the nearest durationMin.
+ */
+function findSwappedSession(state, { session, sourceSessions, targetSessions }, context) {
+  const { date } = session;
+  const candidates = targetSessions.filter(
     (candidate) =>
-      isUnfinished(candidate) && !findRefusalCode(state, candidate.id, session.date, context),
+      isUnfinished(candidate) &&
+      !findMoveRefusal(state, { session: candidate, date, daySessions: sourceSessions }, context) &&
+      fitsCalendar(state.plan, candidate, date, sourceSessions),
   );
   return sortBy(candidates, [
     (candidate) => candidate.isLong && !session.isLong,
@@ -43,16 +52,19 @@ function findSwappedSession(state, session, daySessions, context) {
 /** Returns `{ date, swappedSession }` for each valid date. fixedSessionIds are never swapped. */
 function listSessionMoves(state, session, context, fixedSessionIds = []) {
   const range = widenRange(createDayRange(getBaselineDate(session.id)), MAX_MOVE_DAYS);
-  const sessions = listSessions(state, range, context).filter(({ status }) => status !== 'skipped');
-  return listDates(range.fromDate, range.toDate)
-    .filter((date) => date !== session.date && !findRefusalCode(state, session.id, date, context))
-    .flatMap((date) => {
-      const daySessions = sessions.filter((candidate) => candidate.date === date);
-      if (daySessions.length < MAX_SESSIONS_PER_DAY) return [{ date, swappedSession: null }];
-      const movableSessions = daySessions.filter(({ id }) => !fixedSessionIds.includes(id));
-      const swappedSession = findSwappedSession(state, session, movableSessions, context);
-      return swappedSession ? [{ date, swappedSession }] : [];
-    });
+  const sessions = listUnskippedSessions(state, range, context).filter(
+    ({ id }) => id !== session.id,
+  );
+  const sourceSessions = filterByRange(sessions, createDayRange(session.date));
+  return without(listDates(range.fromDate, range.toDate), session.date).flatMap((date) => {
+    const daySessions = filterByRange(sessions, createDayRange(date));
+    const code = findMoveRefusal(state, { session, date, daySessions }, context);
+    if (code !== 'dayFull') return code ? [] : [{ date, swappedSession: null }];
+    const targetSessions = daySessions.filter(({ id }) => !fixedSessionIds.includes(id));
+    const swap = { session, sourceSessions, targetSessions };
+    const swappedSession = findSwappedSession(state, swap, context);
+    return swappedSession ? [{ date, swappedSession }] : [];
+  });
 }
 
 /** Returns `{ date, swappedSession }` for each date that moveSession accepts, earliest first. */
@@ -77,7 +89,7 @@ export function moveSession(state, input, context) {
   assertUnfinished(session);
   if (date === session.date) return state;
 
-  // A swap must not send back a session that the same group has just moved.
+  // A swap must not reverse an earlier move with the same groupId.
   const group = groupId
     ? filterRecords(state, 'adjustments', (other) => other.groupId === groupId)
     : [];
@@ -85,7 +97,7 @@ export function moveSession(state, input, context) {
   const moves = listSessionMoves(state, session, context, groupSessionIds);
   const move = moves.find((candidate) => candidate.date === date);
   if (!move) {
-    const code = findRefusalCode(state, sessionId, date, context) ?? 'dayFull';
+    const code = findMoveRefusal(state, { session, date, daySessions: [] }, context) ?? 'dayFull';
     const details = { date, nearestDate: findNearestDate(moves, date) };
     throw new CommandError(code, `Session ${sessionId} cannot move to ${date} (${code})`, details);
   }

@@ -31,20 +31,24 @@ export function hasAdjustment(session, type) {
   return session.adjustments.some((adjustment) => adjustment.type === type);
 }
 
-/** The latest move wins, so `createdAt` rises for each session even when the clock does not. */
-function getNextCreatedAt(state, sessionId, context) {
-  const range = createDayRange(getBaselineDate(sessionId));
-  const laterInstants = listRecordsInRange(state, 'adjustments', range)
-    .filter((adjustment) => adjustment.sessionId === sessionId)
-    .map((adjustment) => addMilliseconds(adjustment.createdAt, 1));
+/** Returns context.now, or a later instant when that does not follow every one of adjustments. */
+export function getNextCreatedAt(adjustments, context) {
+  const laterInstants = adjustments.map(({ createdAt }) => addMilliseconds(createdAt, 1));
   return max([normalizeInstant(context.now), ...laterInstants]);
+}
+
+function listSessionAdjustments(state, sessionId) {
+  const range = createDayRange(getBaselineDate(sessionId));
+  return listRecordsInRange(state, 'adjustments', range).filter(
+    (adjustment) => adjustment.sessionId === sessionId,
+  );
 }
 
 /** Stores an adjustment for each of changes, `{ type, sessionId, groupId?, ...fields }`. */
 export function addSessionAdjustments(state, changes, context) {
   const adjustments = changes.map((change) => ({
     id: context.createId(),
-    createdAt: getNextCreatedAt(state, change.sessionId, context),
+    createdAt: getNextCreatedAt(listSessionAdjustments(state, change.sessionId), context),
     ...omitAbsentFields(change),
   }));
   return saveRecords(state, 'adjustments', adjustments, context);

@@ -1,8 +1,4 @@
-import isMatch from 'lodash/isMatch.js';
-
 import { CommandError, parseInput } from '../../errors.js';
-import { deleteRecords, filterRecords } from '../../records.js';
-import { requireRecord } from '../../requireRecord.js';
 import {
   addSessionAdjustments,
   assertUnfinished,
@@ -10,8 +6,6 @@ import {
   requireSession,
   sessionInputSchema,
 } from './sessionAdjustments.js';
-
-const IDEMPOTENT_TYPES = ['skip', 'easier', 'harder', 'shorter', 'openWater'];
 
 /** A session has each type of adjustment once, so a repeated command changes nothing. */
 function adjustSession(state, type, input, context) {
@@ -43,15 +37,4 @@ export function shortenSession(state, input, context) {
 /** Turns a dryland session into an open-water swim. */
 export function swimInOpenWater(state, input, context) {
   return adjustSession(state, 'openWater', input, context);
-}
-
-/** Deletes an adjustment, with the others of its group and any copy that another phone made. */
-export function undoAdjustment(state, { adjustmentId }, context) {
-  const { groupId, type, sessionId } = requireRecord(state, 'adjustments', adjustmentId);
-  const adjustments = filterRecords(state, 'adjustments', (other) => {
-    const isInGroup = groupId !== undefined && other.groupId === groupId;
-    const isCopy = IDEMPOTENT_TYPES.includes(type) && isMatch(other, { type, sessionId });
-    return other.id === adjustmentId || isInGroup || isCopy;
-  });
-  return deleteRecords(state, 'adjustments', adjustments, context);
 }

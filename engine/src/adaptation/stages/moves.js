@@ -3,31 +3,22 @@ import findLast from 'lodash/findLast.js';
 import flatMap from 'lodash/flatMap.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 
-import { countDaysBetween, getWeekday, getWeekdayName } from '../../dates.js';
+import { countDaysBetween, getWeekdayName } from '../../dates.js';
 import { formatDayMonth } from '../../units/format.js';
-import {
-  findWeek,
-  getBaselineDate,
-  getSchedulePeriod,
-  listWeeksInRange,
-} from '../../schedule/lookup.js';
+import { getDayAvailability } from '../../schedule/dayAvailability.js';
+import { getBaselineDate, getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
 import { listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
-import { compareByDate, filterByRange, widenRange } from '../../ranges.js';
+import { compareByDate, createDayRange, filterByRange, widenRange } from '../../ranges.js';
 
 /** The most days between a session's date and its baseline date, after any number of moves. */
 export const MAX_MOVE_DAYS = 7;
 
-/** Returns the code of the reason why the plan cannot hold the session on date, or null. */
-export function findMoveConflict(plan, sessionId, date) {
-  const dayCount = Math.abs(countDaysBetween(getBaselineDate(sessionId), date));
-  if (dayCount > MAX_MOVE_DAYS) return 'moveTooFar';
-  const week = findWeek(plan, date);
-  if (!week) return 'moveOutsidePlan';
-  if (week.race && week.endDate === date) return 'moveToRaceDay';
-  if (getSchedulePeriod(plan, date).restDay === getWeekday(date)) return 'moveToRestDay';
-  return null;
+/** Tells whether date is within MAX_MOVE_DAYS of the baseline date of sessionId. */
+export function isInMoveWindow(sessionId, date) {
+  return Math.abs(countDaysBetween(getBaselineDate(sessionId), date)) <= MAX_MOVE_DAYS;
 }
 
 /** Applies the latest move, ignoring those to what has since become a rest day or race day. */
@@ -36,7 +27,7 @@ export function applyMove(draft, plan) {
   if (moves.length === 0) return draft;
   const move = findLast(
     sortBy(moves, 'createdAt'),
-    ({ date }) => !findMoveConflict(plan, draft.id, date),
+    ({ date }) => isInMoveWindow(draft.id, date) && !getDayAvailability(plan, date).conflictCode,
   );
   if (!move || move.date === draft.date) return draft;
   const text = `Moved from ${getWeekdayName(draft.date)} ${formatDayMonth(draft.date)}`;
@@ -63,4 +54,16 @@ export function listMovedDrafts(state, range) {
     applyMove(draft, state.plan),
   );
   return filterByRange(drafts, range).sort(compareByDate);
+}
+
+/** Returns the ids of the sessions that the baseline or any move, even a replaced one, put on date. */
+export function listAssignedSessionIds(state, date) {
+  const range = createDayRange(date);
+  const moves = listRecordsInRange(state, 'adjustments', widenRange(range, MAX_MOVE_DAYS)).filter(
+    (adjustment) => adjustment.type === 'move' && adjustment.date === date,
+  );
+  return union(
+    listBaselineDrafts(state, range).map((draft) => draft.id),
+    moves.map((move) => move.sessionId),
+  );
 }

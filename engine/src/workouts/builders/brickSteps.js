@@ -29,6 +29,7 @@ export function buildBrickSteps(template, options) {
     durationSec: durationSec - runSec,
     level,
     easyLegs,
+    hardShareFactor: options.hardShareFactor,
     extraHardMin: easyLegs?.includes('bike') ? 0 : options.extraHardMin,
   });
   const runSteps = buildLeg(template, 'run', {

@@ -1,15 +1,17 @@
-import { formatDayMonth, getWeekdayName, listMoveDates, listSessions } from '@tercet/engine';
+import { listMoveDates, listSessions } from '@tercet/engine';
 import groupBy from 'lodash/groupBy.js';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
-import { useToday, useTraining } from '../../store/hooks.js';
-import { summarizeSession } from '../../utils/sessionSummary.js';
-import { useCommand } from '../../hooks/useCommand.js';
+import { useCheckedCommand } from '../../hooks/useCheckedCommand.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useToday, useTraining } from '../../store/hooks.js';
+import { formatWeekdayDate } from '../../utils/format.js';
+import { summarizeSession } from '../../utils/sessionSummary.js';
 import BottomSheet from './BottomSheet.js';
 
 function describeMove(swappedSession, daySessions = []) {
@@ -28,19 +30,19 @@ function listMoveOptions(training, sessionId, today) {
   const sessionsByDate = groupBy(sessions, 'date');
   return moves.map(({ date, swappedSession }) => ({
     date,
-    title: date === today ? 'Today' : `${getWeekdayName(date)} ${formatDayMonth(date)}`,
+    title: date === today ? 'Today' : formatWeekdayDate(date),
     detail: describeMove(swappedSession, sessionsByDate[date]),
   }));
 }
 
-/** The days that a session can move to. Choosing one moves it. */
+/** The days that a session can move to. Choosing one moves it, after any warnings. */
 const MoveDateSheet = ({ session, onClose }) => {
-  const { runCommand, errorMessage } = useCommand();
+  const { runCommand, confirmation, errorMessage } = useCheckedCommand(onClose);
   const options = listMoveOptions(useTraining(), session.id, useToday());
   useHardwareBack(onClose);
 
   function moveSession(date) {
-    if (runCommand('moveSession', { sessionId: session.id, date })) onClose();
+    runCommand('moveSession', { sessionId: session.id, date });
   }
 
   return (
@@ -60,6 +62,9 @@ const MoveDateSheet = ({ session, onClose }) => {
         </ListCard>
       ) : (
         <Banner message="No day is open. A session can move up to seven days from its planned day, and not into the past." />
+      )}
+      {confirmation && (
+        <ConfirmDialog title="Move it anyway?" confirmLabel="Move it" {...confirmation} />
       )}
     </BottomSheet>
   );

@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
+import { useCheckedCommand } from '../../hooks/useCheckedCommand.js';
 import { useToday } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
-import { useCommand } from '../../hooks/useCommand.js';
 import BottomSheet from './BottomSheet.js';
+import EffortButtons from './EffortButtons.js';
 import ReasonList from './ReasonList.js';
 import WorkoutDetails from './WorkoutDetails.js';
 
@@ -15,7 +17,7 @@ import WorkoutDetails from './WorkoutDetails.js';
 const PlannedSheet = ({ session, onMove, onClose }) => {
   const navigation = useNavigation();
   const today = useToday();
-  const { runCommand, errorMessage } = useCommand();
+  const { runCommand, confirmation, errorMessage } = useCheckedCommand();
   const sessionId = session.id;
   const isSkipped = session.status === 'skipped';
   const canBeLogged = session.date <= today;
@@ -45,6 +47,12 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
       footer={footer}
       onClose={onClose}
     >
+      {!isSkipped && session.date >= today && (
+        <EffortButtons
+          session={session}
+          onPress={(commandName) => runCommand(commandName, { sessionId })}
+        />
+      )}
       <ReasonList
         reasons={session.reasons}
         onUndo={(adjustmentId) => runCommand('undoAdjustment', { adjustmentId })}
@@ -58,6 +66,13 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
         />
       )}
       <WorkoutDetails session={session} />
+      {confirmation && (
+        <ConfirmDialog
+          title="Make it harder anyway?"
+          confirmLabel="Make it harder"
+          {...confirmation}
+        />
+      )}
     </BottomSheet>
   );
 };

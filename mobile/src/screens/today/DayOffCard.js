@@ -17,18 +17,24 @@ const EMPTY_STATES_BY_DAY_TYPE = {
     title: 'Time to recover',
     message: 'Your race is behind you. Walk, eat and sleep, and leave training for another day.',
   },
+  moved: {
+    icon: 'swap-horizontal-outline',
+    title: 'Moved to another day',
+    message: 'This day’s training has a new date, so nothing is left to do here.',
+  },
   free: {
     icon: 'cafe-outline',
-    title: 'No training today',
+    title: 'No training planned',
     message: 'Enjoy the day off. It’s part of the plan.',
   },
 };
 
-/** Says why a day has no session. */
-const DayOffCard = ({ dayType }) => (
-  <Card>
-    <EmptyState {...EMPTY_STATES_BY_DAY_TYPE[dayType]} />
-  </Card>
-);
+/** Says why a day has no session. Any other `dayType` has cards of its own. */
+const DayOffCard = ({ dayType }) =>
+  dayType in EMPTY_STATES_BY_DAY_TYPE && (
+    <Card>
+      <EmptyState {...EMPTY_STATES_BY_DAY_TYPE[dayType]} />
+    </Card>
+  );
 
 export default DayOffCard;

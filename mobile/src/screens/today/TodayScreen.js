@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDayMonth, getToday, getWeekdayName } from '@tercet/engine';
+import { getToday } from '@tercet/engine';
 import { RefreshControl } from 'react-native';
 
 import Icon from '../../components/Icon.js';
@@ -10,13 +10,12 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
 import { useActions, useTrainingQuery } from '../../store/hooks.js';
 import { usePalette } from '../../theme/index.js';
-import { listSummaries } from '../../utils/sessionSummary.js';
+import { formatWeekdayDate } from '../../utils/format.js';
+import { listSummaries, summarizeSession } from '../../utils/sessionSummary.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import AgendaSection from './AgendaSection.js';
-import DayOffCard from './DayOffCard.js';
+import DayWorkouts from './DayWorkouts.js';
 import Notices from './Notices.js';
-import RaceDayCard from './RaceDayCard.js';
-import SessionCard from './SessionCard.js';
 import WeekProgressCard from './WeekProgressCard.js';
 
 /** The Today tab: the week's progress, notices, the day's sessions and the next ones. */
@@ -25,14 +24,12 @@ const TodayScreen = () => {
   const palette = usePalette();
   const actions = useActions();
   const day = useTrainingQuery(getToday);
-  const { date, week, weekCount, dayType } = day;
+  const { date, week, weekCount } = day;
   const refresh = useRequest(() => Promise.all([actions.refreshActivities(), actions.syncNow()]));
 
   return (
     <Screen
-      header={
-        <ScreenHeader title="Today" overline={`${getWeekdayName(date)} ${formatDayMonth(date)}`} />
-      }
+      header={<ScreenHeader title="Today" overline={formatWeekdayDate(date)} />}
       refreshControl={
         <RefreshControl
           refreshing={refresh.isPending}
@@ -45,14 +42,10 @@ const TodayScreen = () => {
     >
       <SignInExpiredBanner />
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
-      {dayType === 'race' && <RaceDayCard race={week.race} />}
-      {dayType !== 'race' && dayType !== 'training' && <DayOffCard dayType={dayType} />}
       <Notices />
-      {listSummaries(day).map((summary) => (
-        <SessionCard key={summary.id} summary={summary} />
-      ))}
-      <AgendaSection title="Yesterday, not logged yet" sessions={day.unloggedYesterday} />
-      <AgendaSection title="Up next" sessions={day.upNext} />
+      <DayWorkouts day={day} />
+      <AgendaSection title="Yesterday" summaries={listSummaries(day.yesterday)} />
+      <AgendaSection title="Up next" summaries={day.upNext.map(summarizeSession)} />
       <ListCard>
         <ListRow
           title="Log an unplanned workout"

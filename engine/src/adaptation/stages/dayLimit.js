@@ -1,0 +1,129 @@
+// Stage: keeps a day within MAX_SESSIONS_PER_DAY and within the maxMinutes of its dayLimit.
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { filterByRange } from '../../ranges.js';
+import { listPeriodAdjustments } from '../../records.js';
+import { ceilToStep, DURATION_STEP_MIN, MIN_DURATION_MIN } from '../../rules/durations.js';
+import { MAX_SESSIONS_PER_DAY } from '../../schedule/placementConflict.js';
+import { LIMITS } from '../../schemas/fields.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import {
+  hasReason,
+  isUnfinished,
+  markApplied,
+  removeDraft,
+  shortenDraft,
+  updatePrescription,
+} from '../drafts.js';
+
+/** Returns the dayLimit adjustments of range, oldest first. The last one of a date applies. */
+export function listDayLimits(state, range) {
+  return sortBy(filterByRange(listPeriodAdjustments(state, 'dayLimit'), range), 'createdAt');
+}
+
+function getDurationMin({ prescription }) {
+  return prescription.durationMin;
+}
+
+/** Returns the prescribed minutes of the finished ones of drafts or sessions. */
+export function sumFinishedMinutes(drafts) {
+  return sumBy(drafts, (draft) => (draft.status === 'done' ? getDurationMin(draft) : 0));
+}
+
+/** Sorts long sessions first, then by hardMin, with strength after endurance, then by durationMin. */
+function sortByImportance(drafts) {
+  return sortBy(drafts, [
+    (draft) => !draft.isLong,
+    (draft) => -getWorkout(draft.prescription).hardMin,
+    (draft) => draft.sport === 'strength',
+    (draft) => -getDurationMin(draft),
+  ]);
+}
+
+/** Shortens draft to targetMin. The easy minutes go first, because fullDurationMin sizes the main set. */
+function shortenEasyMinutes(draft, targetMin, cause) {
+  const sizedDraft = updatePrescription(draft, { fullDurationMin: getDurationMin(draft) });
+  return shortenDraft(sizedDraft, targetMin, { code: 'dayLimit', cause });
+}
+
+/** Returns the least durationMin that keeps all the hard minutes of draft, or 0 when it has none. */
+function getMainSetMin(draft) {
+  const { hardMin } = getWorkout(draft.prescription);
+  if (hardMin === 0) return 0;
+  let durationMin = MIN_DURATION_MIN;
+  while (getWorkout(shortenEasyMinutes(draft, durationMin).prescription).hardMin < hardMin) {
+    durationMin += DURATION_STEP_MIN;
+  }
+  return Math.min(durationMin, getDurationMin(draft));
+}
+
+/**
+ * Returns the part of availableMin for first, the more important of two drafts: its main set, and a
+ * share of what both main sets leave, in proportion to their easy minutes.
+ */
+function calculateFirstShareMin(first, second, availableMin) {
+  const firstMainMin = Math.max(getMainSetMin(first), MIN_DURATION_MIN);
+  const firstEasyMin = getDurationMin(first) - firstMainMin;
+  if (firstEasyMin <= 0) return getDurationMin(first);
+  const secondMainMin = getMainSetMin(second);
+  const spareMin = Math.max(0, availableMin - firstMainMin - secondMainMin);
+  const easyRatio = spareMin / (firstEasyMin + getDurationMin(second) - secondMainMin);
+  return firstMainMin + Math.min(firstEasyMin, spareMin, ceilToStep(easyRatio * firstEasyMin));
+}
+
+/** Returns the most minutes for each of one or two drafts, sorted by importance; 0 removes it. */
+function allocateMinutes([first, second], availableMin) {
+  if (!second) return [availableMin];
+  const firstMin = calculateFirstShareMin(first, second, availableMin);
+  const secondMin = availableMin - firstMin;
+  const hasRoom = secondMin >= Math.min(MIN_DURATION_MIN, getDurationMin(second));
+  return hasRoom ? [firstMin, secondMin] : [availableMin, 0];
+}
+
+/** Fits unfinishedDrafts, sorted by importance, into what finishedMin leaves of limit.maxMinutes. */
+function fitMinutes(unfinishedDrafts, limit, finishedMin) {
+  const availableMin = Math.max(0, limit.maxMinutes - finishedMin);
+  const allocations = allocateMinutes(unfinishedDrafts, availableMin);
+  const cause = `you only have ${availableMin} minutes${finishedMin > 0 ? ' left' : ''}`;
+  const minDurationMin = finishedMin > 0 ? MIN_DURATION_MIN : LIMITS.dayLimitMin.min;
+  return unfinishedDrafts.map((draft, index) => {
+    const maxMin = allocations[index];
+    if (getDurationMin(draft) <= maxMin) return draft;
+    const limitedDraft =
+      maxMin < minDurationMin
+        ? removeDraft(draft, 'dayLimit', 'Removed to fit the time that you have')
+        : shortenEasyMinutes(draft, maxMin, cause);
+    return markApplied(limitedDraft, [limit]);
+  });
+}
+
+function limitDay(dayDrafts, limit) {
+  const unfinishedDrafts = sortByImportance(dayDrafts.filter(isUnfinished));
+  const finishedCount = dayDrafts.filter(({ status }) => status === 'done').length;
+  const keptCount = Math.max(0, MAX_SESSIONS_PER_DAY - finishedCount);
+  const keptDrafts = unfinishedDrafts.slice(0, keptCount);
+  const changedDrafts = [
+    ...(limit ? fitMinutes(keptDrafts, limit, sumFinishedMinutes(dayDrafts)) : keptDrafts),
+    ...unfinishedDrafts
+      .slice(keptCount)
+      .map((draft) => removeDraft(draft, 'dayFull', 'Removed: this day has two other sessions')),
+  ];
+  const changedDraftsById = keyBy(changedDrafts, 'id');
+  return dayDrafts.map((draft) => changedDraftsById[draft.id] ?? draft);
+}
+
+/**
+ * Applies to days with a dayLimit or a moved session. The day of a move can gain a third session
+ * later, from another phone, a plan edit or a resolved injury.
+ */
+export function applyDayLimits(drafts, state, range) {
+  const limitsByDate = keyBy(listDayLimits(state, range), 'date');
+  const isAffected = (draft) => draft.date in limitsByDate || hasReason(draft, 'move');
+  if (!drafts.some(isAffected)) return drafts;
+  return Object.entries(groupBy(drafts, 'date')).flatMap(([date, dayDrafts]) =>
+    dayDrafts.some(isAffected) ? limitDay(dayDrafts, limitsByDate[date]) : dayDrafts,
+  );
+}
