@@ -4,12 +4,36 @@ import globals from 'globals';
 
 const TOOLING_DIRECTORIES = ['./dev', './e2e', './benchmarks'];
 
+// Each directory of engine/src imports only those after it, and the files beside them.
+const ENGINE_DIRECTORIES = [
+  'coach',
+  'activities',
+  'adaptation',
+  'plan',
+  'logs',
+  'rules',
+  'schedule',
+  'workouts',
+  'zones',
+  'units',
+  'schemas',
+];
+const PLAN_DIRECTORIES = ['plan/commands', 'plan/week', 'plan/outline'];
+
+/** Returns the zones that forbid each of directories to import those before it. */
+function createOrderZones(directories) {
+  const paths = directories.map((directory) => `./engine/src/${directory}`);
+  return paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
+}
+
 // Imports point one way: dev → mobile, server → engine.
 const IMPORT_ZONES = [
   { target: './engine', from: ['./mobile', './server', ...TOOLING_DIRECTORIES] },
   { target: './mobile', from: ['./server', ...TOOLING_DIRECTORIES] },
   { target: './server', from: ['./mobile', ...TOOLING_DIRECTORIES] },
   { target: ['./mobile/src', './server/src'], from: './engine', except: ['./src/index.js'] },
+  ...createOrderZones(ENGINE_DIRECTORIES),
+  ...createOrderZones(PLAN_DIRECTORIES),
 ];
 
 export default defineConfig([

@@ -4,15 +4,9 @@ import { test } from 'node:test';
 import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { addDays, getDefaultWeeklyHours, getPlanWarnings } from '../../src/index.js';
-import { createTestState, getTestWeeks, START_DATE } from '../support/fixtures.js';
-import {
-  createRace,
-  getLongestMin,
-  listSessions,
-  listSportSessions,
-  NO_BIKE,
-} from './planQueries.js';
+import { getDefaultWeeklyHours, getPlanWarnings } from '../../src/index.js';
+import { createTestState, getTestWeeks } from '../support/fixtures.js';
+import { createRace, getLongestMin, listSessions, listSportSessions } from './planQueries.js';
 
 function createWeeks(race, profile) {
   return getTestWeeks(createTestState({ race, profile }));
@@ -109,32 +103,4 @@ test('a plan is within 5 points of 20% swim, 48% bike and 32% run', () => {
   [0.2, 0.48, 0.32].forEach((expectedShare, sportIndex) => {
     assert.ok(Math.abs(minutes[sportIndex] / sumBy(minutes) - expectedShare) <= 0.05);
   });
-});
-
-test('a full in 6 weeks is too short, and the warning gives its longest ride and run', () => {
-  const state = createTestState({ race: { distance: 'full', date: addDays(START_DATE, 42) } });
-  const sessions = listSessions(getTestWeeks(state));
-  const longestRideMin = getLongestMin(sessions, ['bike', 'brick']);
-  const longestRunMin = getLongestMin(sessions, ['run']);
-  assert.deepEqual(getPlanWarnings(state), [{ type: 'tooShort', longestRideMin, longestRunMin }]);
-});
-
-test('a full is not too short when only the gym bike limits its rides', () => {
-  const profile = { equipment: { bike: false, trainer: false } };
-  assert.deepEqual(getPlanWarnings(createTestState({ race: createRace('full', 34), profile })), []);
-});
-
-test('a race plan with no water warns that the swim is untrained', () => {
-  const state = createTestState({ profile: { equipment: { pool: false, openWater: false } } });
-  assert.deepEqual(getPlanWarnings(state), [{ type: 'untrainedLeg', sport: 'swim' }]);
-});
-
-test('a race plan with nothing to ride warns that the bike is untrained', () => {
-  const state = createTestState({ profile: { equipment: NO_BIKE } });
-  assert.deepEqual(getPlanWarnings(state), [{ type: 'untrainedLeg', sport: 'bike' }]);
-});
-
-test('a fitness plan has no warnings', () => {
-  const state = createTestState({ race: { distance: 'fitness' }, profile: { equipment: NO_BIKE } });
-  assert.deepEqual(getPlanWarnings(state), []);
 });

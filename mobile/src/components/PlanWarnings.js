@@ -1,10 +1,10 @@
 import Banner from './Banner.js';
-import { getPlanWarningMessage } from '../utils/planWarningMessages.js';
+import { listPlanWarningMessages } from '../utils/planWarningMessages.js';
 
 /** A banner for each of the engine's `warnings` about a plan. */
 const PlanWarnings = ({ warnings }) =>
-  warnings
-    .map((warning) => getPlanWarningMessage(warning))
-    .map((message) => <Banner key={message} tone="warning" message={message} />);
+  listPlanWarningMessages(warnings).map((message) => (
+    <Banner key={message} tone="warning" message={message} />
+  ));
 
 export default PlanWarnings;

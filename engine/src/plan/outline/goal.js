@@ -39,8 +39,11 @@ const STANDARD_GOALS = mapValues(GOAL_TARGETS.defaultHours, (_, name) => ({
   ...mapValues(GOAL_TARGETS, (values) => values[name]),
 }));
 
-/** Interpolates a target between the two standard distances around the length of sport's leg. */
-function interpolateTarget(targetName, legs, sport) {
+/**
+ * Interpolates a target between the two standard distances around the length of sport's leg. Past
+ * the full distance the target stays at that distance's, unless isExtrapolated.
+ */
+function interpolateTarget(targetName, legs, sport, { isExtrapolated = false } = {}) {
   const legLength = legs[LEG_FIELDS[sport]];
   const points = RACE_GOALS.map((distance) => ({
     legLength: STANDARD_RACE_LEGS[distance][LEG_FIELDS[sport]],
@@ -49,7 +52,9 @@ function interpolateTarget(targetName, legs, sport) {
   const shorterCount = points.filter((point) => point.legLength < legLength).length;
   const [lower, upper] = points.slice(clamp(shorterCount, 1, points.length - 1) - 1);
   const fraction = (legLength - lower.legLength) / (upper.legLength - lower.legLength);
-  return lower.value + clamp(fraction, 0, 1) * (upper.value - lower.value);
+  return (
+    lower.value + clamp(fraction, 0, isExtrapolated ? Infinity : 1) * (upper.value - lower.value)
+  );
 }
 
 function interpolateHours(targetName, legs) {
@@ -73,8 +78,8 @@ function getCustomGoal(legs) {
     maxHours: interpolateHours('maxHours', legs),
     maxRideMin: interpolateTarget('maxRideMin', legs, 'bike'),
     maxRunMin: interpolateTarget('maxRunMin', legs, 'run'),
-    requiredRideMin: interpolateTarget('requiredRideMin', legs, 'bike'),
-    requiredRunMin: interpolateTarget('requiredRunMin', legs, 'run'),
+    requiredRideMin: interpolateTarget('requiredRideMin', legs, 'bike', { isExtrapolated: true }),
+    requiredRunMin: interpolateTarget('requiredRunMin', legs, 'run', { isExtrapolated: true }),
     longSwimMin: interpolateTarget('longSwimMin', legs, 'swim'),
     peakLongRideShare: interpolateTarget('peakLongRideShare', legs, 'bike'),
   };

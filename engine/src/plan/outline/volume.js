@@ -1,4 +1,5 @@
 // Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
+import { floorToStep } from '../../rules/durations.js';
 import { MAX_LOAD_RATIO } from '../../rules/growth.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
 import { calculateIntensityLoad, INTENSITY_FACTORS } from '../../workouts/load.js';
@@ -20,6 +21,11 @@ const SECOND_TAPER_LOAD_RATIO = 0.4;
 const REDUCED_SESSION_MARGIN_MIN = 4;
 // The share of the starting volume in each recovery week after a race.
 const POST_RACE_DURATION_SCALES = [0.5, 0.6, 0.7];
+
+/** Returns the limit that maxWeeklyHours puts on a week's minutes, or Infinity. */
+export function getMaxVolumeMin({ maxWeeklyHours }) {
+  return floorToStep((maxWeeklyHours ?? Infinity) * 60);
+}
 
 /** Counts removedSessions too, so that an edit's lack of room does not lower the later weeks. */
 function getTotals(week) {

@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { createSet } from './sets.js';
 
-const DEFAULT_CSS_SEC = 120;
+export const DEFAULT_CSS_SEC = 120;
 const BEGINNER_CSS_SEC = 150;
 
 /** Seconds per 100 m added to CSS, by zone. Each also lies within the race efforts of its zone. */

@@ -2,8 +2,14 @@
 // result is committed by the next manifest write, so an interrupted launch runs it again.
 
 // The fields that format 2 adds, with the values that format 1 implied.
-const FORMAT_2_PROFILE_FIELDS = {};
-const FORMAT_2_SCHEDULE_PERIOD_FIELDS = {};
+const NO_CALENDAR = { maxMinutesByWeekday: null, poolWeekdays: null, maxWeeklyHours: null };
+const FORMAT_2_PROFILE_FIELDS = {
+  ...NO_CALENDAR,
+  longestSwimM: null,
+  longestRideMin: null,
+  longestRunMin: null,
+};
+const FORMAT_2_SCHEDULE_PERIOD_FIELDS = NO_CALENDAR;
 
 function addBand(schedule) {
   return { ...schedule, equipment: { ...schedule.equipment, band: true } };

@@ -1,0 +1,98 @@
+// Where the baseline differs from the hours and sessions that the athlete asked for, and why.
+import max from 'lodash/max.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { getWeekday } from '../dates.js';
+import { floorToStep } from '../rules/durations.js';
+import { getWeekdayAvailability } from '../schedule/dayAvailability.js';
+import { getSchedulePeriod, listFullWeekSessions } from '../schedule/lookup.js';
+import { getRemainingMinutes } from '../schedule/placementConflict.js';
+import { getGoal } from './outline/goal.js';
+import { isLoadingWeek } from './outline/phases.js';
+import { getMaxVolumeMin } from './outline/volume.js';
+import { getLongDayLimit } from './week/durationLimits.js';
+
+const MAX_UNEXPLAINED_HOURS_SHARE = 0.2;
+
+function getVolumeMin(week) {
+  return sumBy(listFullWeekSessions(week), 'durationMin');
+}
+
+/** Returns the most that session may last beside the other sessions of its day. */
+function getAvailableMin(session, sessions, schedule) {
+  const daySessions = sessions.filter((other) => other.date === session.date && other !== session);
+  const availability = getWeekdayAvailability(schedule, getWeekday(session.date));
+  return floorToStep(getRemainingMinutes(daySessions, availability));
+}
+
+/** Returns the last loading week that was planned whole with the latest schedule period. */
+function findLastScheduledWeek({ weeks, schedulePeriods }) {
+  const { startDate } = schedulePeriods.at(-1);
+  return weeks.findLast((week) => week.startDate >= startDate && isLoadingWeek(week));
+}
+
+/** Returns `noPool`, `calendar` or `maxWeeklyHours` when that keeps a leg below its requiredMin. */
+export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
+  const week = findLastScheduledWeek(plan);
+  if (!week) return undefined;
+  const schedule = plan.schedulePeriods.at(-1);
+  const sessions = listFullWeekSessions(week);
+  const legSessions = sessions.filter(
+    (session) => session.id.endsWith(sport) && session.sport !== 'dryland',
+  );
+  if (sport === 'swim' && !schedule.equipment.pool) return 'noPool';
+
+  const longDayMin = getWeekdayAvailability(schedule, schedule.longDay).maxMinutes;
+  const limitsMin = legSessions.map((session) => {
+    const isUnlimited = sport === 'swim' || getWeekday(session.date) === schedule.longDay;
+    const limitMin = isUnlimited ? Infinity : getLongDayLimit(longDayMin, week);
+    return Math.min(limitMin, getAvailableMin(session, sessions, schedule));
+  });
+  const maxMin = max(limitsMin) ?? 0;
+  if (maxMin < requiredMin || maxMin <= longestMin) return 'calendar';
+  return getVolumeMin(week) >= getMaxVolumeMin(schedule) ? 'maxWeeklyHours' : undefined;
+}
+
+function findLowerHoursCause(week, { plan, race }) {
+  const schedule = getSchedulePeriod(plan, week.endDate);
+  const sessions = listFullWeekSessions(week);
+  const volumeMin = getVolumeMin(week);
+  if (volumeMin >= getMaxVolumeMin(schedule)) return 'maxWeeklyHours';
+  if (volumeMin >= getGoal(race).maxHours * 60) return 'goal';
+  const fillsDay = (session) => session.durationMin >= getAvailableMin(session, sessions, schedule);
+  if (sessions.some(fillsDay) || sessions.length < schedule.sessionsPerWeek) return 'calendar';
+  return (week.startingRideMin ?? week.startingRunMin) === undefined ? 'sessionCount' : 'ability';
+}
+
+/** Only a first week or a restart takes its startingHours at once; an edit reaches them later. */
+function listStartingHoursWarnings(state, today) {
+  const week = state.plan.weeks.findLast(({ startingHours }) => startingHours);
+  const isStart = week && (week.index === 1 || week.restartDate);
+  if (!isStart || week.endDate < today || !isLoadingWeek(week)) return [];
+  const profileHours = week.restartDate ? undefined : state.profile.currentWeeklyHours;
+  const statedMin = Math.round((profileHours ?? week.startingHours) * 60);
+  const plannedMin = getVolumeMin(week);
+  if (Math.abs(plannedMin - statedMin) <= MAX_UNEXPLAINED_HOURS_SHARE * statedMin) return [];
+  const cause = plannedMin > statedMin ? 'minimum' : findLowerHoursCause(week, state);
+  return [{ type: 'startingHoursDiffer', statedMin, plannedMin, cause }];
+}
+
+function listCalendarWarnings(plan) {
+  const week = findLastScheduledWeek(plan);
+  if (!week) return [];
+  const { sessionsPerWeek, maxMinutesByWeekday, maxWeeklyHours, equipment } =
+    plan.schedulePeriods.at(-1);
+  const sessions = listFullWeekSessions(week);
+  const drylandCount = sessions.filter(({ sport }) => sport === 'dryland').length;
+  const warnings = [];
+  if (sessions.length < sessionsPerWeek && (maxMinutesByWeekday || maxWeeklyHours)) {
+    warnings.push({ type: 'sessionsDoNotFit', sessionCount: sessions.length, sessionsPerWeek });
+  }
+  if (drylandCount > 0 && equipment.pool) warnings.push({ type: 'swimsWithoutPool', drylandCount });
+  return warnings;
+}
+
+/** Returns the warnings `sessionsDoNotFit`, `swimsWithoutPool` and `startingHoursDiffer`. */
+export function listScheduleWarnings(state, today) {
+  return [...listCalendarWarnings(state.plan), ...listStartingHoursWarnings(state, today)];
+}

@@ -1,0 +1,18 @@
+// How fast the distance that is swum without stopping may grow.
+
+const GROWTH_RATIO = 1.5;
+const MIN_GROWTH_M = 50;
+
+/** Returns the greatest distanceM of one step, or 0 when steps have no distance. */
+export function getLongestStepM(steps) {
+  return steps.reduce(
+    (maxM, step) =>
+      Math.max(maxM, step.steps ? getLongestStepM(step.steps) : (step.distanceM ?? 0)),
+    0,
+  );
+}
+
+/** Returns the longest step that may follow a longest continuous swim of longestM. */
+export function getMaxContinuousSwimM(longestM) {
+  return Math.max(GROWTH_RATIO * longestM, longestM + MIN_GROWTH_M);
+}

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { getLegReadiness, listPlanWarnings } from '../../src/plan/warnings.js';
+import { createTestState } from '../support/fixtures.js';
+import { createRace, getLongestMin, getPlanDate, listSessions, NO_BIKE } from './planQueries.js';
+
+function listBaselineWarnings(state) {
+  return listPlanWarnings(state, state.plan.weeks);
+}
+
+function listCauses(overrides) {
+  const warnings = listBaselineWarnings(createTestState(overrides));
+  return warnings.map(({ type, sport, cause }) => `${sport ?? type} ${cause}`);
+}
+
+function createCustomRace(legs) {
+  const olympicLegs = { customSwimM: 1500, customBikeKm: 40, customRunKm: 10 };
+  return { ...createRace('custom', 40), ...olympicLegs, ...legs };
+}
+
+test('getLegReadiness gives the longestMin of each leg, with a brick as a ride', () => {
+  const state = createTestState();
+  const sessions = listSessions(state.plan.weeks);
+  assert.deepEqual(
+    getLegReadiness(state, state.plan.weeks).map(({ longestMin }) => longestMin),
+    [['swim'], ['bike', 'brick'], ['run']].map((sports) => getLongestMin(sessions, sports)),
+  );
+});
+
+test('the requiredMin of a 1,500 m swim at a CSS of 110 is 15 × 120 seconds', () => {
+  const state = createTestState();
+  assert.equal(getLegReadiness(state, state.plan.weeks)[0].requiredMin, 30);
+});
+
+test('a full in 7 weeks is tooShort in each leg', () => {
+  const causes = listCauses({ race: createRace('full', 7) });
+  assert.deepEqual(causes, ['swim time', 'bike time', 'run time']);
+});
+
+for (const [legs, expectedCause] of [
+  [{ customSwimM: 5000 }, 'swim distance'],
+  [{ customBikeKm: 360 }, 'bike distance'],
+  [{ customRunKm: 100 }, 'run distance'],
+]) {
+  test(`a custom race with ${JSON.stringify(legs)} is tooShort for its distance`, () => {
+    assert.deepEqual(listCauses({ race: createCustomRace(legs) }), [expectedCause]);
+  });
+}
+
+test('open water without a pool is tooShort until the athlete swims in it', () => {
+  assert.deepEqual(listCauses({ profile: { equipment: { pool: false } } }), ['swim noPool']);
+});
+
+for (const [profile, expectedCause] of [
+  [{ currentWeeklyHours: 15, sessionsPerWeek: 6 }, 'sessionCount'],
+  [{ currentWeeklyHours: 0, sessionsPerWeek: 4 }, 'minimum'],
+  [{ currentWeeklyHours: 20, sessionsPerWeek: 12 }, 'goal'],
+]) {
+  test(`${JSON.stringify(profile)} has startingHoursDiffer with cause ${expectedCause}`, () => {
+    const causes = listCauses({ race: { distance: 'fitness' }, profile });
+    assert.deepEqual(causes, [`startingHoursDiffer ${expectedCause}`]);
+  });
+}
+
+test('startingHoursDiffer ends with week 1', () => {
+  const state = createTestState({ profile: { currentWeeklyHours: 15, sessionsPerWeek: 6 } });
+  assert.deepEqual(listPlanWarnings(state, state.plan.weeks, getPlanDate(2)), []);
+});
+
+test('a full is not too short when only the gym bike limits its rides', () => {
+  const profile = { equipment: { bike: false, trainer: false } };
+  assert.deepEqual(
+    listBaselineWarnings(createTestState({ race: createRace('full', 34), profile })),
+    [],
+  );
+});
+
+test('a race plan with no water warns that the swim is untrained', () => {
+  const state = createTestState({ profile: { equipment: { pool: false, openWater: false } } });
+  assert.deepEqual(listBaselineWarnings(state), [{ type: 'untrainedLeg', sport: 'swim' }]);
+});
+
+test('a race plan with nothing to ride warns that the bike is untrained', () => {
+  const state = createTestState({ profile: { equipment: NO_BIKE } });
+  assert.deepEqual(listBaselineWarnings(state), [{ type: 'untrainedLeg', sport: 'bike' }]);
+});
+
+test('a fitness plan has no warnings', () => {
+  const state = createTestState({ race: { distance: 'fitness' }, profile: { equipment: NO_BIKE } });
+  assert.deepEqual(listBaselineWarnings(state), []);
+});
