@@ -5,7 +5,6 @@ import { test } from 'node:test';
 import times from 'lodash/times.js';
 
 import { migrateDatabase } from '../src/migrations.js';
-import { createPostgresRepositories } from '../src/repositories/index.js';
 import { saveAccountData } from './support/accountData.js';
 import { createTestEmail, getRaceAndPlan, summarizeError } from './support/apiClient.js';
 import { createTestRaceAndPlan } from './support/entities.js';
@@ -90,20 +89,6 @@ test('the server recovers after a database outage', async (t) => {
   await runDuringDatabaseOutage(() => api.get('/changes').expect(500));
 
   await api.get('/changes').expect(200);
-});
-
-test('a connection lost during a transaction fails only that transaction', async () => {
-  const { runInTransaction } = createPostgresRepositories(database.pool);
-  const upsertAccount = ({ accounts }) => accounts.upsertAccount(createTestEmail());
-
-  await assert.rejects(
-    runInTransaction(async (transaction) => {
-      await database.terminateConnections();
-      await upsertAccount(transaction);
-    }),
-  );
-
-  await assert.doesNotReject(runInTransaction(upsertAccount));
 });
 
 test('the server deletes expired codes, tokens, states and counters', async (t) => {

@@ -1,3 +1,4 @@
+import { runTransaction } from '../database.js';
 import { createAccountRepository } from './accounts.js';
 import { createAuthTokenRepository } from './authTokens.js';
 import { createMaintenanceRepository } from './maintenance.js';
@@ -25,19 +26,8 @@ function createRepositories(database) {
 
 export function createPostgresRepositories(pool) {
   /** Calls operation with repositories that share one transaction. */
-  async function runInTransaction(operation) {
-    const client = await pool.connect();
-    try {
-      await client.query('BEGIN');
-      const result = await operation(createRepositories(client));
-      await client.query('COMMIT');
-      return result;
-    } catch (error) {
-      await client.query('ROLLBACK');
-      throw error;
-    } finally {
-      client.release();
-    }
+  function runInTransaction(operation) {
+    return runTransaction(pool, (client) => operation(createRepositories(client)));
   }
 
   return { ...createRepositories(pool), runInTransaction };
