@@ -2,10 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+// Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 120_000;
 
 /** Listens on host and port, and resolves `{ server, port, stop }`. Port 0 takes a free port. */
 export async function startHttpServer({ app, host, port }) {
-  const server = createServer(app).listen(port, host);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
   await once(server, 'listening');
 
   /** Refuses new connections and gives requests in progress timeoutMs to finish. */

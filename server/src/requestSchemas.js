@@ -100,7 +100,10 @@ export const planBodySchema = z
     replacesVersion: z.int32().min(0).optional(),
     race: withUtcInstants(raceSchema),
     plan: planSchema
-      .safeExtend({ weeks: stopAtFirstInvalidItem(planSchema.shape.weeks) })
+      .safeExtend({
+        schedulePeriods: stopAtFirstInvalidItem(planSchema.shape.schedulePeriods),
+        weeks: stopAtFirstInvalidItem(planSchema.shape.weeks),
+      })
       .superRefine(checkPlanKeys),
     profile: profileBodySchema.optional(),
     replacesProfileUpdatedAt: utcInstantSchema.optional(),

@@ -28,6 +28,12 @@ test('replies carry security headers', async (t) => {
     .expect('X-Content-Type-Options', 'nosniff');
 });
 
+test('an idle connection is kept for 120 seconds', async (t) => {
+  const { api } = await startTestServer(t, database);
+
+  await api.get('/health').set('Connection', 'keep-alive').expect('Keep-Alive', 'timeout=120');
+});
+
 test('an unknown route returns a JSON 404', async (t) => {
   const api = await startSignedInApi(t, database);
 
@@ -37,7 +43,7 @@ test('an unknown route returns a JSON 404', async (t) => {
 for (const [description, contentType, body] of [
   ['malformed JSON', 'application/json', '{"records": ['],
   ['an array', 'application/json', '[]'],
-  ['deeply nested arrays', 'application/json', '['.repeat(100_000) + ']'.repeat(100_000)],
+  ['UTF-16', 'application/json; charset=utf-16le', '{\0}\0'],
   ['an unsupported charset', 'application/json; charset=latin1', '{}'],
   ['another content type', 'text/plain', 'records'],
 ]) {
@@ -62,5 +68,27 @@ for (const [method, path, limitKb] of [
     const response = await api[method](path).send({ padding: 'a'.repeat(limitKb * 1024) });
 
     assert.equal(summarizeError(response), '413 bodyTooLarge');
+  });
+}
+
+// No body here is valid JSON, so one that reaches the parser returns 400.
+const ARRAY_OF_3999 = JSON.stringify(Array(3999).fill(0));
+for (const [description, body, expectedError] of [
+  ['16 nested arrays', '['.repeat(16), '400 invalidInput body'],
+  ['17 nested arrays', '['.repeat(17), '413 bodyTooComplex'],
+  ['17 nested objects', '{"a":'.repeat(17), '413 bodyTooComplex'],
+  ['5,000 values in an array', `[${Array(5000).fill('[]')}`, '400 invalidInput body'],
+  ['5,001 values in an array', `[${Array(5001).fill('[]')}`, '413 bodyTooComplex'],
+  ['400,000 values', `[${Array(100).fill(ARRAY_OF_3999)}`, '400 invalidInput body'],
+  ['400,001 values', `[0,${Array(100).fill(ARRAY_OF_3999)}`, '413 bodyTooComplex'],
+  ['17 brackets after an escaped quote', `["\\"${'['.repeat(17)}"`, '400 invalidInput body'],
+  ['17 arrays after an escaped backslash', `["\\\\",${'['.repeat(17)}`, '413 bodyTooComplex'],
+]) {
+  test(`a body with ${description} returns ${expectedError}`, async (t) => {
+    const api = await startSignedInApi(t, database);
+
+    const response = await api.put('/plan').type('json').send(body);
+
+    assert.equal(summarizeError(response), expectedError);
   });
 }
