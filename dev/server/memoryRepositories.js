@@ -2,7 +2,9 @@
 // and dev/test/repositories.test.js holds both implementations to one contract.
 import { randomUUID } from 'node:crypto';
 
+import maxBy from 'lodash/maxBy.js';
 import noop from 'lodash/noop.js';
+import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 
 function deleteEntries(map, predicate) {
@@ -44,7 +46,7 @@ function createAccountRepository({ accounts, authTokens, signInCodes }) {
       return { revisionId, lastChangeNumber, storedByteCount: 0 };
     },
     async deleteAccount(accountId) {
-      signInCodes.delete(accounts.get(accountId)?.email);
+      deleteEntries(signInCodes, (code) => code.email === accounts.get(accountId)?.email);
       deleteEntries(authTokens, (token) => token.accountId === accountId);
       accounts.delete(accountId);
     },
@@ -67,9 +69,12 @@ function createAuthTokenRepository({ authTokens }) {
     async saveToken({ accountId, tokenHash, expiresAt }) {
       authTokens.set(tokenHash, { accountId, expiresAt });
     },
-    async findAccountIds({ tokenHashes, now }) {
+    async findTokens({ tokenHashes, now }) {
       const tokens = tokenHashes.map((tokenHash) => authTokens.get(tokenHash));
-      return tokens.map((token) => (token?.expiresAt > now ? token.accountId : undefined));
+      return tokens.map((token) => (token?.expiresAt > now ? token : undefined));
+    },
+    async renewToken({ tokenHash, expiresAt }) {
+      if (authTokens.has(tokenHash)) authTokens.get(tokenHash).expiresAt = expiresAt;
     },
     async deleteToken(tokenHash) {
       authTokens.delete(tokenHash);
@@ -79,17 +84,27 @@ function createAuthTokenRepository({ authTokens }) {
 
 function createSignInCodeRepository({ signInCodes }) {
   return {
-    async saveCode({ email, codeHash, expiresAt }) {
-      signInCodes.set(email, { codeHash, expiresAt, attemptCount: 0 });
+    async saveCode(code) {
+      signInCodes.set(`${code.email} ${code.clientHash}`, { ...code, attemptCount: 0 });
     },
-    async countAttempt({ email, now }) {
-      const code = signInCodes.get(email);
-      if (!code || code.expiresAt <= now) return undefined;
+    async findCode({ email, clientHash, now }) {
+      const codes = [...signInCodes.values()].filter(
+        (code) => code.email === email && code.expiresAt > now,
+      );
+      const storedCode =
+        codes.find((code) => code.clientHash === clientHash) ?? maxBy(codes, 'expiresAt');
+      return storedCode && omit(storedCode, 'expiresAt');
+    },
+    async countAttempt({ email, clientHash, codeHash }, maxAttemptCount) {
+      const code = signInCodes.get(`${email} ${clientHash}`);
+      if (code?.codeHash !== codeHash || code.attemptCount >= maxAttemptCount) return undefined;
       code.attemptCount += 1;
       return code.attemptCount;
     },
-    async deleteCode({ email, codeHash }) {
-      return signInCodes.get(email)?.codeHash === codeHash && signInCodes.delete(email);
+    async deleteCodes(email) {
+      const codes = [...signInCodes.values()].filter((code) => code.email === email);
+      deleteEntries(signInCodes, (code) => codes.includes(code));
+      return codes.map((code) => code.codeHash);
     },
   };
 }

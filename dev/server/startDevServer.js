@@ -80,6 +80,7 @@ export async function startDevServer({
     generateCode: fixedCode ? () => fixedCode : generateCode,
     getNow,
     authSecret: DEV_AUTH_SECRET,
+    trustedProxyCount: 0,
     appRedirectUrl,
   });
   httpServer.server.on('request', createDevApp(app, fakeStrava));

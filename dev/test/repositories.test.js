@@ -28,6 +28,7 @@ const IMPLEMENTATIONS = {
   PostgreSQL: createPostgresRepositories(pool),
   'in-memory': createMemoryRepositories(),
 };
+const CODE = { clientHash: 'client', codeHash: 'hash' };
 const UPDATE_CASES = [
   { description: 'replaces on a greater updatedAt', updatedAt: LATER, isReplaced: true },
   { description: 'ignores an equal updatedAt', updatedAt: NOW, isReplaced: false },
@@ -51,15 +52,13 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
       accountId = await accounts.upsertAccount(email);
       tokenHash = `hash-${accountId}`;
       await authTokens.saveToken({ accountId, tokenHash, expiresAt: LATER });
-      await signInCodes.saveCode({ email, codeHash: 'hash', expiresAt: LATER });
+      await signInCodes.saveCode({ email, ...CODE, expiresAt: LATER });
       await strava.saveState(accountId, { stateHash: 'hash', expiresAt: LATER });
     });
 
     async function assertCredentialsAbsent(now) {
-      assert.deepEqual(await authTokens.findAccountIds({ tokenHashes: [tokenHash], now }), [
-        undefined,
-      ]);
-      assert.equal(await signInCodes.countAttempt({ email, now }), undefined);
+      assert.deepEqual(await authTokens.findTokens({ tokenHashes: [tokenHash], now }), [undefined]);
+      assert.equal(await signInCodes.findCode({ email, ...CODE, now }), undefined);
       assert.equal(await strava.deleteState(accountId, { stateHash: 'hash', now }), false);
     }
 
@@ -89,34 +88,43 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
       await assertCredentialsAbsent(NOW);
     });
 
-    test('findAccountIds resolves in the order of tokenHashes', async () => {
+    test('findTokens resolves in the order of tokenHashes', async () => {
       const tokenHashes = [tokenHash, 'unknown', tokenHash];
 
-      const accountIds = await authTokens.findAccountIds({ tokenHashes, now: NOW });
+      const tokens = await authTokens.findTokens({ tokenHashes, now: NOW });
 
-      assert.deepEqual(accountIds, [accountId, undefined, accountId]);
+      const expectedToken = { accountId, expiresAt: LATER };
+      assert.deepEqual(tokens, [expectedToken, undefined, expectedToken]);
     });
 
-    test('deleteToken revokes the token', async () => {
+    test('renewToken does not restore a deleted token', async () => {
       await authTokens.deleteToken(tokenHash);
 
-      const accountIds = await authTokens.findAccountIds({ tokenHashes: [tokenHash], now: NOW });
+      await authTokens.renewToken({ tokenHash, expiresAt: LATER });
 
-      assert.deepEqual(accountIds, [undefined]);
+      const tokens = await authTokens.findTokens({ tokenHashes: [tokenHash], now: NOW });
+      assert.deepEqual(tokens, [undefined]);
     });
 
-    test('countAttempt gives each concurrent attempt its own count', async () => {
+    test("findCode prefers the client's own code, then the latest", async () => {
+      await signInCodes.saveCode({ email, clientHash: 'own', codeHash: 'older', expiresAt: NOW });
+      const findCode = (clientHash) => signInCodes.findCode({ email, clientHash, now: EARLIER });
+
+      assert.equal((await findCode('own')).codeHash, 'older');
+      assert.deepEqual(await findCode('other'), { email, ...CODE, attemptCount: 0 });
+    });
+
+    test('countAttempt counts concurrent attempts up to maxAttemptCount', async () => {
       const counts = await Promise.all(
-        times(4, () => signInCodes.countAttempt({ email, now: NOW })),
+        times(4, () => signInCodes.countAttempt({ email, ...CODE }, 3)),
       );
 
-      assert.deepEqual(counts.sort(), [1, 2, 3, 4]);
+      assert.deepEqual(counts.sort(), [1, 2, 3, undefined]);
     });
 
-    test('deleteCode succeeds once, for the matching hash', async () => {
-      assert.equal(await signInCodes.deleteCode({ email, codeHash: 'other' }), false);
-      assert.equal(await signInCodes.deleteCode({ email, codeHash: 'hash' }), true);
-      assert.equal(await signInCodes.deleteCode({ email, codeHash: 'hash' }), false);
+    test('deleteCodes resolves each hash once', async () => {
+      assert.deepEqual(await signInCodes.deleteCodes(email), ['hash']);
+      assert.deepEqual(await signInCodes.deleteCodes(email), []);
     });
 
     test('deleteState succeeds once, for the matching hash', async () => {

@@ -16,7 +16,11 @@ const serverSettingsSchema = databaseSettingsSchema.extend({
   AUTH_SECRET: z.string().min(MIN_AUTH_SECRET_LENGTH),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(MAX_PORT).default(3000),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z
+    .string()
+    .trim()
+    .regex(/^\d+$/, 'expected a non-negative integer')
+    .transform(Number),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

@@ -2,6 +2,7 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { createRequestLogger } from './logger.js';
+import { createAccountRateLimit } from './middleware/accountRateLimit.js';
 import { createAuthentication } from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { rejectUnknownRoute, sendError } from './middleware/errors.js';
@@ -12,12 +13,13 @@ import { createStravaCallbackRouter, createStravaRouter } from './routes/strava.
 import { createSyncRouter } from './routes/sync.js';
 import { createKeyring } from './secrets.js';
 import { createAccountService } from './services/accountService.js';
-import { createAuthService } from './services/authService.js';
+import { createAuthTokenService } from './services/authTokenService.js';
+import { createSignInService } from './services/signInService.js';
 import { createStravaService } from './services/stravaService.js';
 import { createSyncService } from './services/syncService.js';
 
 /**
- * Builds the API from everything that touches the outside world.
+ * Returns the Express app. Its I/O, clock and sign-in codes are passed in.
  * stravaClient is absent when Strava is not configured. getNow returns an ISO instant.
  */
 export function createApp({
@@ -29,11 +31,17 @@ export function createApp({
   generateCode,
   getNow,
   authSecret,
-  trustedProxyCount = 0,
+  trustedProxyCount,
   appRedirectUrl = 'tercet://strava',
 }) {
   const dependencies = { repositories, rateLimiters, getNow, keyring: createKeyring(authSecret) };
-  const authService = createAuthService({ ...dependencies, mailer, generateCode });
+  const authTokenService = createAuthTokenService(dependencies);
+  const signInService = createSignInService({
+    ...dependencies,
+    authTokenService,
+    mailer,
+    generateCode,
+  });
   const stravaService = createStravaService({ ...dependencies, stravaClient, logger });
   const syncService = createSyncService({ repositories, getNow });
   const accountService = createAccountService({ repositories, stravaService });
@@ -45,12 +53,16 @@ export function createApp({
   app.use(helmet(), disableCaching);
 
   app.use(createHealthRouter({ repositories }));
-  app.use('/auth', createSignInRouter({ authService }));
+  app.use('/auth', createSignInRouter({ signInService }));
   app.use('/strava', createStravaCallbackRouter({ appRedirectUrl }));
 
-  app.use(createAuthentication({ authService }));
+  app.use(createAuthentication({ authTokenService }));
+  // An account at its rate limit can still sign out and be deleted.
+  app.use(createAccountRouter({ accountService, authTokenService }));
+
+  app.use(createAccountRateLimit(rateLimiters.requestsPerAccount));
+  app.use('/plan', createAccountRateLimit(rateLimiters.planRequestsPerAccount));
   app.use(createSyncRouter({ syncService }));
-  app.use(createAccountRouter({ accountService, authService }));
   app.use('/strava', createStravaRouter({ stravaService }));
 
   app.use(rejectUnknownRoute, sendError);

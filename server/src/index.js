@@ -9,7 +9,7 @@ import { createApp } from './createApp.js';
 import { createPool } from './database.js';
 import { startHttpServer } from './httpServer.js';
 import { createLogger } from './logger.js';
-import { createPostgresRateLimiters } from './rateLimits.js';
+import { createRateLimiters } from './rateLimits.js';
 import { createPostgresRepositories } from './repositories/index.js';
 import { generateCode } from './secrets.js';
 
@@ -23,7 +23,7 @@ const repositories = createPostgresRepositories(pool);
 
 const app = createApp({
   repositories,
-  rateLimiters: createPostgresRateLimiters(pool),
+  rateLimiters: createRateLimiters(pool),
   mailer: createSmtpMailer(config.mail),
   stravaClient: config.strava && createStravaClient({ ...config.strava, getNow }),
   logger,

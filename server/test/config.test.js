@@ -8,6 +8,7 @@ const ENVIRONMENT = {
   SMTP_URL: 'smtps://user:password@smtp.example.com',
   MAIL_FROM: 'Tercet <sign-in@example.com>',
   AUTH_SECRET: 'a'.repeat(32),
+  TRUSTED_PROXY_COUNT: '0',
 };
 
 for (const name of Object.keys(ENVIRONMENT)) {
@@ -23,6 +24,7 @@ for (const [name, value] of [
   ['SMTP_URL', 'https://user:password@smtp.example.com'],
   ['PORT', '70000'],
   ['TRUSTED_PROXY_COUNT', 'true'],
+  ['TRUSTED_PROXY_COUNT', '\t'],
 ]) {
   test(`readConfig names an invalid ${name} without its value`, () => {
     assert.throws(
@@ -32,7 +34,7 @@ for (const [name, value] of [
   });
 }
 
-test('readConfig trusts no proxy by default', () => {
+test('readConfig accepts a TRUSTED_PROXY_COUNT of 0', () => {
   assert.equal(readConfig(ENVIRONMENT).trustedProxyCount, 0);
 });
 

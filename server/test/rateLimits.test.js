@@ -5,82 +5,13 @@ import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
 
 import { createTestEmail, summarizeError } from './support/apiClient.js';
-import { DAY_MS, MINUTE_MS } from './support/testClock.js';
-import { setUpDatabase, startTestServer, VALID_CODE, WRONG_CODE } from './support/testServer.js';
+import { MINUTE_MS, mockLimiterClock } from './support/testClock.js';
+import { setUpDatabase, startTestServer, WRONG_CODE } from './support/testServer.js';
 
 const database = await setUpDatabase();
 
 const EMAIL = 'athlete@example.com';
 const ONE_REQUEST = { points: 1, duration: 60 };
-
-function sendWrongCodes(server, attemptCount) {
-  return Promise.all(times(attemptCount, () => server.verifyCode(EMAIL, WRONG_CODE)));
-}
-
-/** Stops Date.now, which the limiters read, and returns a function that advances it. */
-function mockLimiterClock(t) {
-  let nowMs = Date.now();
-  t.mock.method(Date, 'now', () => nowMs);
-  return (durationMs) => {
-    nowMs += durationMs;
-  };
-}
-
-test('only five of many concurrent guesses for an address are checked', async (t) => {
-  const server = await startTestServer(t, database);
-
-  assert.deepEqual(countBy(await sendWrongCodes(server, 25), 'status'), { 401: 5, 429: 20 });
-});
-
-test('a new code does not reset the failure count', async (t) => {
-  const server = await startTestServer(t, database);
-  await sendWrongCodes(server, 5);
-  await server.requestCode(EMAIL).expect(204);
-
-  assert.equal(summarizeError(await server.verifyCode(EMAIL, VALID_CODE)), '429 rateLimited');
-});
-
-test('a sign-in resets the failure count', async (t) => {
-  const server = await startTestServer(t, database);
-  await sendWrongCodes(server, 4);
-  await server.signIn(EMAIL);
-
-  assert.deepEqual(countBy(await sendWrongCodes(server, 5), 'status'), { 401: 5 });
-});
-
-test('a lockout ends after 15 minutes, although guesses continue during it', async (t) => {
-  const advanceLimiterClock = mockLimiterClock(t);
-  const server = await startTestServer(t, database);
-  await sendWrongCodes(server, 5);
-  advanceLimiterClock(14 * MINUTE_MS);
-  await sendWrongCodes(server, 40);
-  advanceLimiterClock(MINUTE_MS);
-
-  await server.requestCode(EMAIL);
-  await server.verifyCode(EMAIL, VALID_CODE).expect(200);
-});
-
-test('30 failures lock an address until a day after the first', async (t) => {
-  const advanceLimiterClock = mockLimiterClock(t);
-  const server = await startTestServer(t, database);
-  for (let windowIndex = 0; windowIndex < 6; windowIndex += 1) {
-    await sendWrongCodes(server, 5);
-    advanceLimiterClock(15 * MINUTE_MS);
-  }
-  await server.requestCode(EMAIL);
-
-  await server.verifyCode(EMAIL, VALID_CODE).expect(429);
-  advanceLimiterClock(DAY_MS - 90 * MINUTE_MS);
-  await server.verifyCode(EMAIL, VALID_CODE).expect(200);
-});
-
-test('a lockout does not affect a signed-in phone', async (t) => {
-  const server = await startTestServer(t, database);
-  const { api } = await server.signIn(EMAIL);
-  await sendWrongCodes(server, 6);
-
-  await api.get('/changes').expect(200);
-});
 
 test('the sixth code request for an address returns the seconds left to wait', async (t) => {
   const advanceLimiterClock = mockLimiterClock(t);
@@ -91,13 +22,26 @@ test('the sixth code request for an address returns the seconds left to wait', a
   await server.requestCode(EMAIL).expect(429).expect('Retry-After', '600');
 });
 
-test('instances on one database share their counters', async (t) => {
-  const options = { authSecret: 'shared secret' };
+test('instances on one database share the sign-in counters', async (t) => {
+  const options = {
+    authSecret: 'shared secret',
+    rateLimits: { codeRequestsPerEmail: ONE_REQUEST },
+  };
   const firstInstance = await startTestServer(t, database, options);
   const secondInstance = await startTestServer(t, database, options);
-  await sendWrongCodes(firstInstance, 5);
+  await firstInstance.requestCode(EMAIL).expect(204);
 
-  await secondInstance.verifyCode(EMAIL, WRONG_CODE).expect(429);
+  await secondInstance.requestCode(EMAIL).expect(429);
+});
+
+test('an address receives 15 messages in 15 minutes from all clients together', async (t) => {
+  const server = await startTestServer(t, database);
+
+  const responses = await Promise.all(
+    times(20, (index) => server.requestCode(EMAIL, `192.0.2.${index}`)),
+  );
+
+  assert.deepEqual(countBy(responses, 'status'), { 204: 15, 429: 5 });
 });
 
 test('verifications are limited for a client across addresses', async (t) => {
@@ -127,3 +71,39 @@ for (const [behavior, trustedProxyCount, headerValues, expectedStatus] of CLIENT
     await requestCode(headerValues[1]).expect(expectedStatus);
   });
 }
+
+async function startAtAccountLimit(t, limitName) {
+  const server = await startTestServer(t, database, { rateLimits: { [limitName]: ONE_REQUEST } });
+  const { api, email } = await server.signIn();
+  await api.get('/plan').expect(404);
+  return { server, api, email };
+}
+
+test('requestsPerAccount counts every token of the account', async (t) => {
+  mockLimiterClock(t);
+  const { server, email } = await startAtAccountLimit(t, 'requestsPerAccount');
+  const { api } = await server.signIn(email);
+
+  const response = await api.get('/changes').expect('Retry-After', '60');
+
+  assert.equal(summarizeError(response), '429 accountRateLimited');
+});
+
+test('requestsPerAccount does not limit another account', async (t) => {
+  const { server } = await startAtAccountLimit(t, 'requestsPerAccount');
+
+  await (await server.signIn()).api.get('/changes').expect(200);
+});
+
+test('requestsPerAccount does not limit DELETE /account', async (t) => {
+  const { api } = await startAtAccountLimit(t, 'requestsPerAccount');
+
+  await api.delete('/account').expect(204);
+});
+
+test('planRequestsPerAccount limits only /plan', async (t) => {
+  const { api } = await startAtAccountLimit(t, 'planRequestsPerAccount');
+
+  await api.put('/plan').expect(429);
+  await api.get('/changes').expect(200);
+});

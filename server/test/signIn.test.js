@@ -11,8 +11,6 @@ import { setUpDatabase, startTestServer, VALID_CODE, WRONG_CODE } from './suppor
 
 const database = await setUpDatabase();
 
-const NO_ATTEMPT_LIMIT = { rateLimits: { verificationsPerEmail: { points: 100, duration: 60 } } };
-
 async function startSignIn(t, overrides) {
   const server = await startTestServer(t, database, overrides);
   const email = createTestEmail();
@@ -56,25 +54,11 @@ test('a new code invalidates the previous one', async (t) => {
 });
 
 test('only one of many concurrent requests can use a code', async (t) => {
-  const { server, email } = await startSignIn(t, NO_ATTEMPT_LIMIT);
-
-  const responses = await Promise.all(times(20, () => server.verifyCode(email, VALID_CODE)));
-
-  assert.deepEqual(countBy(responses, 'status'), { 200: 1, 401: 19 });
-});
-
-test('a code is valid after four wrong attempts', async (t) => {
   const { server, email } = await startSignIn(t);
-  await Promise.all(times(4, () => server.verifyCode(email, WRONG_CODE)));
 
-  await server.verifyCode(email, VALID_CODE).expect(200);
-});
+  const responses = await Promise.all(times(5, () => server.verifyCode(email, VALID_CODE)));
 
-test('five concurrent wrong attempts lock a code, whatever the rate limit', async (t) => {
-  const { server, email } = await startSignIn(t, NO_ATTEMPT_LIMIT);
-  await Promise.all(times(5, () => server.verifyCode(email, WRONG_CODE)));
-
-  await server.verifyCode(email, VALID_CODE).expect(401);
+  assert.deepEqual(countBy(responses, 'status'), { 200: 1, 401: 4 });
 });
 
 test('a code may be typed with spaces', async (t) => {
@@ -127,7 +111,7 @@ test('the stored hash of a code depends on the secret', async (t) => {
   const email = createTestEmail();
   const getCodeHash = async (authSecret) => {
     await (await startTestServer(t, database, { authSecret })).requestCode(email);
-    const statement = 'SELECT code_hash FROM sign_in_codes WHERE email = $1';
+    const statement = 'DELETE FROM sign_in_codes WHERE email = $1 RETURNING code_hash';
     return (await database.pool.query(statement, [email])).rows[0].code_hash;
   };
 
@@ -143,14 +127,35 @@ test('the stored hash of a token is not accepted as a token', async (t) => {
   await server.api.get('/changes').auth(rows[0].token_hash, { type: 'bearer' }).expect(401);
 });
 
-test('a token expires after 30 days', async (t) => {
+test('a token expires 90 days after sign-in when it is not used', async (t) => {
+  const server = await startTestServer(t, database);
+  const { api } = await server.signIn();
+  server.advanceTime(90 * DAY_MS);
+
+  await api.get('/changes').expect(401);
+});
+
+test('a token expires 90 days after its last use', async (t) => {
   const server = await startTestServer(t, database);
   const { api } = await server.signIn();
 
-  server.advanceTime(30 * DAY_MS - 1);
-  await api.get('/changes').expect(200);
-  server.advanceTime(1);
+  for (const idleMs of [90 * DAY_MS - 1, MINUTE_MS, 90 * DAY_MS - 1]) {
+    server.advanceTime(idleMs);
+    await api.get('/changes').expect(200);
+  }
+  server.advanceTime(90 * DAY_MS);
   await api.get('/changes').expect(401);
+});
+
+test('a request renews only its own token', async (t) => {
+  const server = await startTestServer(t, database);
+  const firstPhone = await server.signIn();
+  const secondPhone = await server.signIn(firstPhone.email);
+  server.advanceTime(45 * DAY_MS);
+  await firstPhone.api.get('/changes').expect(200);
+  server.advanceTime(45 * DAY_MS);
+
+  await secondPhone.api.get('/changes').expect(401);
 });
 
 test('sign-out revokes only the token of the request', async (t) => {

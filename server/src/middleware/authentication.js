@@ -3,10 +3,10 @@ import { createUnauthorizedError } from '../errors.js';
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 /** Returns middleware that requires a valid token and sets request.accountId and authToken. */
-export function createAuthentication({ authService }) {
+export function createAuthentication({ authTokenService }) {
   return async (request, response, next) => {
     const authToken = request.get('Authorization')?.match(BEARER_PATTERN)?.[1];
-    const accountId = authToken && (await authService.findAccountId(authToken));
+    const accountId = authToken && (await authTokenService.authenticateToken(authToken));
     if (!accountId) throw createUnauthorizedError();
 
     request.authToken = authToken;

@@ -7,16 +7,26 @@ export function createAuthTokenRepository(database) {
       );
     },
 
-    /** Resolves the account id of each of tokenHashes; undefined when unknown or expired. */
-    async findAccountIds({ tokenHashes, now }) {
+    /** Resolves `{ accountId, expiresAt }` for each of tokenHashes; undefined if unknown or expired. */
+    async findTokens({ tokenHashes, now }) {
       const { rows } = await database.query({
-        name: 'find_account_ids',
-        text: `SELECT token_hash, account_id FROM auth_tokens
+        name: 'find_tokens',
+        text: `SELECT token_hash, account_id, expires_at FROM auth_tokens
                WHERE token_hash = ANY($1) AND expires_at > $2`,
         values: [tokenHashes, now],
       });
-      const accountIdsByHash = new Map(rows.map((row) => [row.token_hash, row.account_id]));
-      return tokenHashes.map((tokenHash) => accountIdsByHash.get(tokenHash));
+      const tokensByHash = new Map(
+        rows.map((row) => [
+          row.token_hash,
+          { accountId: row.account_id, expiresAt: row.expires_at },
+        ]),
+      );
+      return tokenHashes.map((tokenHash) => tokensByHash.get(tokenHash));
+    },
+
+    async renewToken({ tokenHash, expiresAt }) {
+      const statement = 'UPDATE auth_tokens SET expires_at = $2 WHERE token_hash = $1';
+      await database.query(statement, [tokenHash, expiresAt]);
     },
 
     async deleteToken(tokenHash) {

@@ -1,10 +1,10 @@
 import { Router } from 'express';
 
-export function createAccountRouter({ accountService, authService }) {
+export function createAccountRouter({ accountService, authTokenService }) {
   const router = Router();
 
   router.post('/auth/sign-out', async (request, response) => {
-    await authService.revokeToken(request.authToken);
+    await authTokenService.revokeToken(request.authToken);
     response.status(204).end();
   });
 

@@ -14,18 +14,18 @@ function getClientId({ ip }) {
   return address.parts.slice(0, IPV6_PREFIX_PART_COUNT).join(':');
 }
 
-export function createSignInRouter({ authService }) {
+export function createSignInRouter({ signInService }) {
   const router = Router();
 
   router.post('/request-code', readSmallBody, async (request, response) => {
     const { email } = parseRequest(codeRequestBodySchema, request.body);
-    await authService.requestCode({ email, clientId: getClientId(request) });
+    await signInService.requestCode({ email, clientId: getClientId(request) });
     response.status(204).end();
   });
 
   router.post('/verify', readSmallBody, async (request, response) => {
     const { email, code } = parseRequest(verificationBodySchema, request.body);
-    response.json(await authService.verifyCode({ email, code, clientId: getClientId(request) }));
+    response.json(await signInService.verifyCode({ email, code, clientId: getClientId(request) }));
   });
 
   return router;

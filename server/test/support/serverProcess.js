@@ -20,6 +20,7 @@ export async function startServerProcess(testContext, database, { environment, s
       SMTP_URL: smtpUrl,
       MAIL_FROM: 'sign-in@example.com',
       AUTH_SECRET: 'a'.repeat(32),
+      TRUSTED_PROXY_COUNT: '0',
       HOST: '127.0.0.1',
       PORT: '0',
       ...environment,

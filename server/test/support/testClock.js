@@ -15,3 +15,12 @@ export function createTestClock() {
     },
   };
 }
+
+/** Mocks Date.now, which the rate limiters read, and returns a function that advances it. */
+export function mockLimiterClock(testContext) {
+  let nowMs = Date.now();
+  testContext.mock.method(Date, 'now', () => nowMs);
+  return (durationMs) => {
+    nowMs += durationMs;
+  };
+}

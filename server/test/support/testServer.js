@@ -7,7 +7,7 @@ import { createPool } from '../../src/database.js';
 import { startHttpServer } from '../../src/httpServer.js';
 import { createLogger } from '../../src/logger.js';
 import { migrateDatabase } from '../../src/migrations.js';
-import { createPostgresRateLimiters, RATE_LIMITS } from '../../src/rateLimits.js';
+import { createRateLimiters, RATE_LIMITS } from '../../src/rateLimits.js';
 import { createPostgresRepositories } from '../../src/repositories/index.js';
 import { generateToken } from '../../src/secrets.js';
 import { signInWithCode } from './apiClient.js';
@@ -38,12 +38,13 @@ export async function startTestServer(testContext, database, { rateLimits, ...ov
   const logLines = [];
   const app = createApp({
     repositories: createPostgresRepositories(database.pool),
-    rateLimiters: createPostgresRateLimiters(database.pool, { ...RATE_LIMITS, ...rateLimits }),
+    rateLimiters: createRateLimiters(database.pool, { ...RATE_LIMITS, ...rateLimits }),
     mailer: { async sendMail() {} },
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     generateCode: () => VALID_CODE,
     getNow,
     authSecret: generateToken(),
+    trustedProxyCount: 1,
     ...overrides,
   });
   const { port, stop } = await startHttpServer({ app, host: '127.0.0.1', port: 0 });
@@ -51,12 +52,16 @@ export async function startTestServer(testContext, database, { rateLimits, ...ov
 
   const url = `http://127.0.0.1:${port}`;
   const api = agent(url);
+  const postFromClient = (path, clientAddress = '127.0.0.1') =>
+    api.post(path).set('X-Forwarded-For', clientAddress);
   return {
     api,
     logLines,
     advanceTime,
-    requestCode: (email) => api.post('/auth/request-code').send({ email }),
-    verifyCode: (email, code) => api.post('/auth/verify').send({ email, code }),
+    requestCode: (email, clientAddress) =>
+      postFromClient('/auth/request-code', clientAddress).send({ email }),
+    verifyCode: (email, code, clientAddress) =>
+      postFromClient('/auth/verify', clientAddress).send({ email, code }),
     signIn: (email) => signInWithCode(url, VALID_CODE, email),
   };
 }
