@@ -1,4 +1,7 @@
 // Creates the stored form of a log.
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+
 import { omitAbsentFields } from '../records.js';
 import { prescriptionSchema } from '../schemas/prescription.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
@@ -18,6 +21,10 @@ export function getSessionLogId(sessionId) {
 /** Tells whether the athlete entered a metric, a rating or a test result in a stored log. */
 export function hasEnteredFields(log) {
   return ENTERED_FIELDS.some((field) => log[field]);
+}
+
+export function getEnteredFields(log) {
+  return pickBy(pick(log, ENTERED_FIELDS));
 }
 
 /** Returns the sport whose threshold applies to a log. A brick is mostly riding. */
