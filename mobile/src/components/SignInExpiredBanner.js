@@ -12,7 +12,7 @@ const SignInExpiredBanner = () => {
     <Banner
       tone="warning"
       title="Sign in again to sync"
-      message="Your plan still works, and your changes are kept on this phone."
+      message="Your sign-in has expired, or your account has been deleted. Your plan still works, on this phone only."
       actions={[{ label: 'Sign in', onPress: () => navigation.navigate('Reauthenticate') }]}
     />
   );

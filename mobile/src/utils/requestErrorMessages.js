@@ -8,9 +8,14 @@ const MESSAGES_BY_CODE = {
   timeout: 'Tercet’s server took too long to answer. Check your connection and try again.',
   cancelled: 'That was interrupted. Try again.',
   storageError: 'Tercet couldn’t use this phone’s storage. Free up some space and try again.',
-  unauthorized: 'Your sign-in has expired. Sign in again first.',
+  unauthorized: 'This phone is no longer signed in. Sign in again first.',
   invalidInput: 'Tercet’s server didn’t accept that. Check what you entered and try again.',
   invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  codeAttemptsExhausted: 'That code has had too many wrong tries. Tap Resend code for a new one.',
+  storageLimitReached:
+    'Your account has reached its storage limit, so new changes stay on this phone only. Contact Tercet at the address under Privacy.',
+  clockBehind:
+    'This phone’s date is earlier than your latest training. Correct it, then try again.',
   mailFailed: 'The email couldn’t be sent. Check the address, or try again in a few minutes.',
   stravaUnavailable: 'Strava isn’t available in Tercet at the moment.',
   stravaFailed: 'Strava isn’t responding. Try again in a few minutes.',
@@ -23,6 +28,7 @@ const MESSAGES_BY_CODE = {
 // Each of these is followed by when to try again.
 const RATE_LIMIT_MESSAGES_BY_CODE = {
   rateLimited: 'Too many attempts.',
+  accountRateLimited: 'Your account has sent too many requests.',
   stravaRateLimited: 'Strava is busy.',
 };
 

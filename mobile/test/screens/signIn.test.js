@@ -104,6 +104,12 @@ describe('code form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/wrong or has expired/);
   });
 
+  test('says when the attempts of a code are used up', async () => {
+    await renderCodeForm({ [VERIFY_ROUTE]: createErrorReply(401, 'codeAttemptsExhausted') });
+    await enterText('Sign-in code', '000000');
+    expect(screen.getByRole('alert')).toHaveTextContent(/too many wrong tries.*Resend code/);
+  });
+
   test('Resend code requests another code', async () => {
     const { api } = await renderCodeForm();
     await pressControl('Resend code');
@@ -168,10 +174,19 @@ describe('Reauthenticate', () => {
     expect(store.getState().isAuthExpired).toBe(false);
   });
 
-  test('another address opens that account', async () => {
+  test('another address sends no code before the switch is confirmed', async () => {
+    const { api } = await renderReauthenticate();
+    await requestCode('second@example.com');
+    expect(screen.getByText('Switch to another account?')).toBeOnTheScreen();
+    await pressControl('Cancel');
+    expect(listBodies(api, REQUEST_CODE_ROUTE)).toEqual([]);
+  });
+
+  test('a confirmed switch opens the other account', async () => {
     const data = { token: 'new-token', accountId: 'account-2', profileExists: false };
     await renderReauthenticate({ [VERIFY_ROUTE]: { data } });
     await requestCode('second@example.com');
+    await pressControl('Switch');
     await enterText('Sign-in code', '123456');
     expect(screen.getByText('Step 1 of 6')).toBeOnTheScreen();
   });

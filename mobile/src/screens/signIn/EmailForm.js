@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@tercet/engine';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
 import { useActions } from '../../store/hooks.js';
@@ -15,20 +17,29 @@ const resolver = zodResolver(z.object({ email: emailSchema }), {
   error: () => 'Enter an email address, like name@example.com.',
 });
 
-/** Asks for an address, below `children`, and has a sign-in code sent to it. */
-const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
+/**
+ * Asks for an address, between `children` and `links`, and has a sign-in code sent to it. An address
+ * other than `openAccountEmail` needs a confirmation.
+ */
+const EmailForm = ({ header, defaultEmail, openAccountEmail, onCodeSent, links, children }) => {
   const { requestCode } = useActions();
   const { sendRequest, isPending, errorMessage } = useRequest(requestCode);
   const { control, handleSubmit } = useForm({
     resolver,
     defaultValues: { email: defaultEmail },
   });
+  const [otherEmail, setOtherEmail] = useState(null);
 
-  const submitEmail = handleSubmit(async ({ email }) => {
+  async function sendCode(email) {
+    setOtherEmail(null);
     // The code form's KeyboardAvoidingView ignores a keyboard that was open before it mounted.
     Keyboard.dismiss();
     if (await sendRequest(email)) onCodeSent(email);
-  });
+  }
+
+  const submitEmail = handleSubmit(({ email }) =>
+    openAccountEmail && email !== openAccountEmail ? setOtherEmail(email) : sendCode(email),
+  );
 
   const footer = (
     <>
@@ -52,6 +63,16 @@ const EmailForm = ({ header, defaultEmail, onCodeSent, children }) => {
         returnKeyType="send"
         onSubmitEditing={submitEmail}
       />
+      {links}
+      {otherEmail && (
+        <ConfirmDialog
+          title="Switch to another account?"
+          message={`This phone has the training of ${openAccountEmail}. Signing in as ${otherEmail} signs that account out. Its unsynced changes wait here until it signs in again.`}
+          confirmLabel="Switch"
+          onConfirm={() => sendCode(otherEmail)}
+          onCancel={() => setOtherEmail(null)}
+        />
+      )}
     </Screen>
   );
 };

@@ -34,12 +34,14 @@ const SignInScreen = ({ navigation, route }) => {
         isReauthenticating && <ScreenHeader title="Sign in again" onBack={navigation.goBack} />
       }
       defaultEmail={email}
+      openAccountEmail={account?.email}
       onCodeSent={showCodeForm}
     >
       {isReauthenticating ? (
         <AppText color="secondaryText">
-          Your sign-in has expired. Your changes are safe on this phone, and will sync once you sign
-          in with the same address.
+          Your sign-in has expired, or your account has been deleted. Sign in with the same address
+          to sync again. If the account is gone, you can choose whether to keep the training on this
+          phone.
         </AppText>
       ) : (
         <BrandHeader />
