@@ -5,12 +5,13 @@ import { runner } from 'node-pg-migrate';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../sql', import.meta.url));
 
-/** Applies the pending migrations in one transaction and resolves their names. */
-export async function migrateDatabase(databaseUrl) {
+/** Applies up to maxCount pending migrations in one transaction and resolves their names. */
+export async function migrateDatabase(databaseUrl, maxCount = Infinity) {
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
+    count: maxCount,
     migrationsTable: 'migrations',
     singleTransaction: true,
     advisoryLockMode: 'wait',

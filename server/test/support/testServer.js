@@ -18,14 +18,14 @@ export const VALID_CODE = '731942';
 export const WRONG_CODE = '555000';
 
 /** Creates a migrated database with a pool, and drops it after the tests of the calling file. */
-export async function setUpDatabase() {
+export async function setUpDatabase({ migrationCount } = {}) {
   const database = await createTestDatabase();
   const pool = createPool(database.databaseUrl, createLogger('silent'));
   after(async () => {
     await pool.end();
     await database.drop();
   });
-  await migrateDatabase(database.databaseUrl);
+  await migrateDatabase(database.databaseUrl, migrationCount);
   return { ...database, pool };
 }
 
