@@ -30,7 +30,7 @@ function createWorkout(template, steps) {
 }
 
 // Returns null when the template is above maxZone or its main set does not fit.
-function buildFromTemplate(template, prescription) {
+function buildFromTemplate(template, prescription, defaultExerciseLevel) {
   const { durationMin, easyLegs } = prescription;
   const isEasyOnly = prescription.maxZone || easyLegs?.length === BRICK_LEG_COUNT;
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
@@ -47,6 +47,10 @@ function buildFromTemplate(template, prescription) {
     easyLegs,
     extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,
     injuredSports: prescription.injuredSports,
+    exerciseLevel: prescription.exerciseLevel ?? defaultExerciseLevel,
+    mobilityIndex: prescription.mobilityIndex,
+    hasNoBand: prescription.hasNoBand,
+    exerciseSwaps: prescription.exerciseSwaps,
   };
   const steps = STEP_BUILDERS[template.sport](template, options);
   if (!steps) return null;
@@ -60,11 +64,12 @@ function buildFromTemplate(template, prescription) {
 /**
  * Returns `{ sport, title, description, zone, steps, load, hardMin, distanceM?, testSport? }`.
  * A template that maxZone or durationMin rules out falls back to its easy template, title included.
+ * With neither exerciseLevel nor defaultExerciseLevel, exercises are the legacy ones.
  */
-export function buildWorkout(prescription) {
+export function buildWorkout(prescription, defaultExerciseLevel) {
   const template = getTemplate(prescription.templateId);
   return (
-    buildFromTemplate(template, prescription) ??
-    buildWorkout({ ...prescription, templateId: template.easyTemplateId })
+    buildFromTemplate(template, prescription, defaultExerciseLevel) ??
+    buildWorkout({ ...prescription, templateId: template.easyTemplateId }, defaultExerciseLevel)
   );
 }

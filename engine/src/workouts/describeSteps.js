@@ -13,16 +13,16 @@ import {
 import { describeTarget } from '../zones/describeTarget.js';
 import { getZoneRange } from '../zones/zoneRanges.js';
 import { calculateSwimSec } from './builders/swimPacing.js';
-import { getExercise } from './exerciseCatalog.js';
+import { findExercise } from './exerciseCatalog.js';
+import { getLegacyExercise } from './legacy/legacyExercises.js';
 import { calculateTotals } from './load.js';
 
 const MAX_CLOCKED_SWIM_M = 400;
 
-function describeExerciseAmount({ exerciseId, repetitionCount, durationSec }) {
-  if (!getExercise(exerciseId).isPerSide) {
-    return String(repetitionCount ?? formatSeconds(durationSec));
-  }
-  return `${repetitionCount ?? formatSeconds(durationSec / 2)} each side`;
+function describeExerciseAmount({ exerciseId, repetitionCount, holdSec, durationSec }) {
+  const { isPerSide } = getLegacyExercise(exerciseId);
+  const amount = repetitionCount ?? formatSeconds(holdSec ?? durationSec / (isPerSide ? 2 : 1));
+  return isPerSide ? `${amount} each side` : String(amount);
 }
 
 function describeAmount(step) {
@@ -52,20 +52,24 @@ function describeWork({ repeatCount }, efforts, thresholds) {
     return repeatCount > 1 ? `${repeatCount} × (${text})` : text;
   }
   const text = describeEffort(effort, thresholds);
-  return repeatCount > 1 || effort.repetitionCount ? `${repeatCount} × ${text}` : text;
+  if (effort.exerciseId && repeatCount) {
+    return `${repeatCount} ${repeatCount > 1 ? 'sets' : 'set'} of ${text}`;
+  }
+  return repeatCount > 1 ? `${repeatCount} × ${text}` : text;
 }
 
-function describeExerciseTarget({ exerciseId, repetitionCount, targetZone }) {
-  const { movementPattern, noBandAlternative } = getExercise(exerciseId);
+function describeExerciseTarget({ exerciseId, repetitionCount, targetZone: zone }, sport) {
+  const { movementPattern } = getLegacyExercise(exerciseId);
   if (movementPattern === 'mobility') return 'Slow and gentle';
-  if (noBandAlternative) return describeTarget({ sport: 'dryland', zone: targetZone }, {});
+  if (movementPattern === 'stretch') return 'A mild stretch, never pain';
   const isLift = repetitionCount && movementPattern !== 'core';
+  if (isLift && sport === 'dryland') return describeTarget({ sport, zone }, {});
   return isLift ? 'Finish with 2 or 3 repetitions to spare' : 'Stop if your form slips';
 }
 
 function describeStepTarget(step, sport, thresholds) {
   if (step.targetText) return step.targetText;
-  if (step.exerciseId) return describeExerciseTarget(step);
+  if (step.exerciseId) return describeExerciseTarget(step, sport);
   return describeTarget({ sport, zone: step.targetZone, raceGoal: step.raceGoal }, thresholds);
 }
 
@@ -82,10 +86,8 @@ function describeTargets(efforts, sport, thresholds) {
 }
 
 function describeDetails(efforts, sport, thresholds) {
-  const [{ exerciseId, targetText, targetZone: zone }] = efforts;
-  if (exerciseId) {
-    return { exercise: pick(getExercise(exerciseId), ['name', 'cue', 'noBandAlternative']) };
-  }
+  const [{ exerciseId, movementId, targetText, targetZone: zone }] = efforts;
+  if (exerciseId) return { exerciseId, movementId, exercise: findExercise(exerciseId) };
   if (targetText || efforts.some((step) => step.targetZone !== zone)) return {};
   return pick(getZoneRange({ sport, zone }, thresholds), 'heartRateText');
 }
@@ -106,8 +108,9 @@ function describeStep(step, sport, thresholds) {
 }
 
 /**
- * Returns `{ label, sport, text, zone, targetText, durationSec, heartRateText?, exercise? }` for
- * each top-level step or repeat of session.
+ * Returns `{ label, sport, text, zone, targetText, durationSec, heartRateText? }` for each top-level
+ * step or repeat of session. An exercise's row also has `exerciseId`, `movementId` if it can be
+ * swapped, and its catalog entry as `exercise` unless it is retired.
  */
 export function describeSteps(session, thresholds) {
   return session.steps.map((step) => describeStep(step, step.sport ?? session.sport, thresholds));

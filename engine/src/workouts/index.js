@@ -1,4 +1,6 @@
 export { describeSteps } from './describeSteps.js';
+export { listEquipmentNeeds, listExerciseSteps } from './equipmentNeeds.js';
+export { EXERCISES, getExercise } from './exerciseCatalog.js';
 export { STANDARD_RACE_LEGS } from './goals.js';
 export { getRacePacing } from './racePacing.js';
 export { isBandRelevant } from './substitution.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { describeSteps } from '../../src/workouts/index.js';
+import { describeSteps, getExercise } from '../../src/workouts/index.js';
 import { buildTestWorkout, TEST_THRESHOLDS } from './support.js';
 
 function findRow(workout, label, thresholds = TEST_THRESHOLDS) {
@@ -17,10 +17,10 @@ const ROW_TEXTS = [
   ['bike-surges', 'Surge', '5 × 30 s, 90 s easy spin'],
   ['run-progression', 'Progression', '2 × (3 min tempo, 3 min threshold), 2 min easy jog'],
   ['run-walk-4-1', 'Easy running', '7 × 4 min, 1 min walk'],
-  ['gym-foundations', 'Goblet squat', '5 × 8, 90 s rest'],
-  ['gym-foundations', 'Front plank', '3 × 25 s, 35 s rest'],
-  ['gym-foundations', 'Dead bug', '3 × 5 each side, 35 s rest'],
-  ['gym-stride', 'Side plank', '3 × 15 s each side, 1 min rest'],
+  ['gym-foundations', 'Goblet squat', '5 sets of 8, 90 s rest'],
+  ['gym-foundations', 'Front plank', '3 sets of 25 s, 35 s rest'],
+  ['gym-foundations', 'Dead bug', '3 sets of 5 each side, 35 s rest'],
+  ['gym-stride', 'Side plank', '3 sets of 15 s each side, 1 min rest'],
 ];
 
 for (const [templateId, label, expectedText] of ROW_TEXTS) {
@@ -80,12 +80,15 @@ test('the run of a brick has a pace target', () => {
   );
 });
 
-test('a band exercise has its cue and its no-band alternative', () => {
-  assert.deepEqual(findRow(buildTestWorkout('dryland-endurance-steady', 30), 'Band row').exercise, {
-    name: 'Band row',
-    cue: 'Draw your elbows back and keep your shoulders away from your ears.',
-    noBandAlternative: 'Hinge forwards and row a loaded backpack to your ribs.',
-  });
+test('the row of an exercise has its catalog entry', () => {
+  const { exercise } = findRow(buildTestWorkout('dryland-endurance-steady', 30), 'Band row');
+  assert.equal(exercise, getExercise('band-row'));
+});
+
+test('the row of a retired exercise has its sets and no catalog entry', () => {
+  const workout = buildTestWorkout('gym-stride', 30, { level: 7, zone: 2 });
+  const { text, exercise } = findRow(workout, 'Bulgarian split squat');
+  assert.deepEqual([text, exercise], ['3 sets of 6 each side, 85 s rest', undefined]);
 });
 
 test('a lightened lift asks for a light effort, not a heavier weight', () => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import sumBy from 'lodash/sumBy.js';
 
-import { buildWorkout } from '../../src/workouts/buildWorkout.js';
+import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { describeSteps } from '../../src/workouts/describeSteps.js';
 import { findZone } from '../../src/zones/findZone.js';
@@ -22,13 +22,13 @@ const ENDURANCE_TEMPLATES = ['swim', 'bike', 'run'].flatMap((sport) => filterTem
 function assertForAdaptedWorkouts(predicate) {
   assertForTemplates(
     WORKOUT_TEMPLATES,
-    (prescription, template) => predicate(buildWorkout(prescription), prescription, template),
+    (prescription, template) => predicate(getWorkout(prescription), prescription, template),
     ADAPTATION_ARBITRARIES,
   );
 }
 
 function listSwimSteps(prescription) {
-  return expandSteps(buildWorkout(prescription).steps).filter((step) => step.distanceM);
+  return expandSteps(getWorkout(prescription).steps).filter((step) => step.distanceM);
 }
 
 test('steps sum to durationMin', () => {
@@ -60,7 +60,7 @@ test('no exercise loads an injured sport', () => {
 
 test('maxZone caps the zone of the workout and of every step', () => {
   assertForAdaptedWorkouts((_, prescription) => {
-    const { zone, steps } = buildWorkout({ ...prescription, maxZone: 2 });
+    const { zone, steps } = getWorkout({ ...prescription, maxZone: 2 });
     assert.ok(Math.max(zone, ...expandSteps(steps).map((step) => step.targetZone)) <= 2);
   });
 });
@@ -78,39 +78,35 @@ test('every row is complete, with and without thresholds', () => {
 test('hard minutes never fall as level rises', () => {
   assertForTemplates(WORKOUT_TEMPLATES, (prescription) => {
     const level = Math.min(9, prescription.level + 1);
-    assert.ok(
-      buildWorkout({ ...prescription, level }).hardMin >= buildWorkout(prescription).hardMin,
-    );
+    assert.ok(getWorkout({ ...prescription, level }).hardMin >= getWorkout(prescription).hardMin);
   });
 });
 
 test('load never falls as durationMin rises', () => {
   assertForTemplates(WORKOUT_TEMPLATES, (prescription) => {
     const durationMin = prescription.durationMin + 1;
-    assert.ok(
-      buildWorkout({ ...prescription, durationMin }).load >= buildWorkout(prescription).load,
-    );
+    assert.ok(getWorkout({ ...prescription, durationMin }).load >= getWorkout(prescription).load);
   });
 });
 
 test('outside tests, hard minutes are at most 40% of a session and 45% of a brick', () => {
   const templates = WORKOUT_TEMPLATES.filter(({ purpose }) => purpose !== 'test');
   assertForTemplates(templates, (prescription, { sport }) => {
-    const hardShare = buildWorkout(prescription).hardMin / prescription.durationMin;
+    const hardShare = getWorkout(prescription).hardMin / prescription.durationMin;
     assert.ok(hardShare <= (sport === 'brick' ? 0.45 : 0.4));
   });
 });
 
 test('a swim, ride or run lies between a warm-up and a cool-down', () => {
   assertForTemplates(ENDURANCE_TEMPLATES, (prescription) => {
-    const { steps } = buildWorkout(prescription);
+    const { steps } = getWorkout(prescription);
     assert.deepEqual([steps[0].label, steps.at(-1).label], ['Warm-up', 'Cool-down']);
   });
 });
 
 test('a cool-down lasts under eight minutes', () => {
   assertForTemplates(ENDURANCE_TEMPLATES, (prescription) => {
-    assert.ok(buildWorkout(prescription).steps.at(-1).durationSec < 8 * 60);
+    assert.ok(getWorkout(prescription).steps.at(-1).durationSec < 8 * 60);
   });
 });
 
@@ -122,14 +118,14 @@ test('swim distances are multiples of 25 m', () => {
 
 test('the distance of a swim is a multiple of 50 m', () => {
   assertForTemplates(SWIM_TEMPLATES, (prescription) => {
-    assert.equal(buildWorkout(prescription).distanceM % 50, 0);
+    assert.equal(getWorkout(prescription).distanceM % 50, 0);
   });
 });
 
 test('the distance of a swim is the sum of its steps', () => {
   assertForTemplates(SWIM_TEMPLATES, (prescription) => {
     assert.equal(
-      buildWorkout(prescription).distanceM,
+      getWorkout(prescription).distanceM,
       sumBy(listSwimSteps(prescription), 'distanceM'),
     );
   });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildWorkout } from '../../src/workouts/buildWorkout.js';
+import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { getTemplate, WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
+import { listRequiredEquipment } from '../../src/workouts/exerciseCatalog.js';
 import {
   createEasyPrescription,
   createOpenWaterPrescription,
@@ -26,7 +27,7 @@ function substituteTemplate(templateId, equipment, rotation) {
 
 function getMovementPatterns(prescription) {
   return new Set(
-    listExercises(buildWorkout(prescription).steps).map((exercise) => exercise.movementPattern),
+    listExercises(getWorkout(prescription).steps).map((exercise) => exercise.movementPattern),
   );
 }
 
@@ -62,8 +63,9 @@ test('in all 64 equipment sets, no template or exercise needs what the athlete l
     for (const { id } of WORKOUT_TEMPLATES) {
       const prescription = substituteTemplate(id, equipment);
       const template = getTemplate(prescription.templateId);
-      const declarations = [template, ...listExercises(buildWorkout(prescription).steps)];
-      assert.ok(declarations.flatMap((declaration) => declaration.equipment).every(isOwned), id);
+      const { steps } = getWorkout({ ...prescription, hasNoBand: !equipment.band });
+      const exerciseEquipment = listExercises(steps).flatMap(listRequiredEquipment);
+      assert.ok([...template.equipment, ...exerciseEquipment].every(isOwned), id);
       assert.ok(template.anyOfEquipment.length === 0 || template.anyOfEquipment.some(isOwned), id);
     }
   }
@@ -110,7 +112,7 @@ for (const purpose of ['technique', 'endurance', 'threshold', 'speed']) {
 }
 
 test('without a pool, an open-water swim is dryland', () => {
-  assert.equal(buildWorkout(substituteTemplate('swim-open-water-easy', NO_POOL)).sport, 'dryland');
+  assert.equal(getWorkout(substituteTemplate('swim-open-water-easy', NO_POOL)).sport, 'dryland');
 });
 
 test('without open water, sighting is practised in the pool', () => {
@@ -182,7 +184,7 @@ for (const [templateId, missingNames, expectedDescription] of DESCRIPTIONS) {
 
 for (const sport of ['swim', 'bike', 'run', 'dryland']) {
   test(`createEasyPrescription gives a zone 2 ${sport} session`, () => {
-    const workout = buildWorkout(createEasyPrescription(sport, 30));
+    const workout = getWorkout(createEasyPrescription(sport, 30));
     assert.deepEqual([workout.sport, workout.zone, workout.hardMin], [sport, 2, 0]);
   });
 }

@@ -2,9 +2,10 @@
 import * as fc from 'fast-check';
 
 import { EQUIPMENT_NAMES, LIMITS, TRIATHLON_SPORTS } from '../../src/schemas/fields.js';
-import { buildWorkout } from '../../src/workouts/buildWorkout.js';
+import { EXERCISE_LEVEL_LIMITS } from '../../src/schemas/prescription.js';
 import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { getExercise } from '../../src/workouts/exerciseCatalog.js';
+import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { PROPERTY_SEED } from '../support/arbitraries.js';
 
 export const TEST_THRESHOLDS = {
@@ -44,6 +45,9 @@ export const ADAPTATION_ARBITRARIES = {
   brickRunMin: fc.integer({ min: 1, max: 60 }),
   extraHardMin: fc.integer({ min: 1, max: 60 }),
   injuredSports: fc.subarray(TRIATHLON_SPORTS),
+  exerciseLevel: fc.integer(EXERCISE_LEVEL_LIMITS),
+  mobilityIndex: fc.nat(11),
+  hasNoBand: fc.constant(true),
 };
 
 /** Checks predicate on random prescriptions of each template, which may have optionalFields. */
@@ -66,7 +70,7 @@ export function assertForTemplates(templates, predicate, optionalFields = {}) {
 }
 
 export function buildTestWorkout(templateId, durationMin, fields = {}) {
-  return buildWorkout({ templateId, durationMin, level: 1, ...fields });
+  return getWorkout({ templateId, durationMin, level: 1, ...fields });
 }
 
 /** Returns the steps in the order in which the athlete does them, with repeats written out. */

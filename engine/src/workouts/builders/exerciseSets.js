@@ -1,64 +1,73 @@
-// Turns a template's exercise entry into one set at a level. A set always takes the entry's
-// `setSec`: its work lasts as long as its repetitions need, and the remainder is rest.
-import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+// Turns a template's exercise entry into one set. A set always takes the entry's `setSec`: work,
+// then rest. The work time depends only on the entry and the levels, so neither a swap nor a
+// missing band changes a session's load.
+import clamp from 'lodash/clamp.js';
+
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
-import { roundToNearest } from './durations.js';
+import { getVariationIndex, selectExercise, VARIATION_LEVELS } from '../selectExercise.js';
+import { roundDown, roundToNearest } from './durations.js';
 import { createRestStep, createSet } from './sets.js';
 
-const HARDER_VARIATION_LEVEL = 7;
-const LIGHTENED_SHARE = 0.75;
+export const LIGHTENED_SHARE = 0.75;
+
 const LIGHTENED_TARGET = 'Light this week: finish with plenty to spare';
 const WORK_INCREMENT_SEC = 5;
+const MIN_REPETITION_COUNT = 3;
 
-/** The position within an entry's range, by level. It restarts with the harder variation. */
-const RANGE_POSITIONS = [0, 0, 0.2, 0.4, 0.6, 0.8, 1, 0, 0.25, 0.5];
-
-function interpolateRange(range, level, isHard) {
-  if (level === 0) return range[0] * LIGHTENED_SHARE;
-  // Hard minutes must not fall as the level rises, so a hard set does not restart.
-  if (isHard && level >= HARDER_VARIATION_LEVEL) return range[1];
-  return range[0] + (range[1] - range[0]) * RANGE_POSITIONS[level];
-}
-
-function roundWorkSec(durationSec) {
-  return roundToNearest(durationSec, WORK_INCREMENT_SEC);
-}
+// Hard minutes must not fall as the level rises, so a hard set does not restart with a variation.
+const HARD_SET_LEVELS = { min: 1, max: 6 };
 
 // Long sets are counted in twos or fives.
-function roundRepetitions(count) {
+export function roundRepetitions(count) {
   if (count > 20) return roundToNearest(count, 5);
   return roundToNearest(count, count > 15 ? 2 : 1);
 }
 
-function createWorkStep(entry, level) {
-  const baseExercise = getExercise(entry.exerciseId);
-  const exercise = level >= HARDER_VARIATION_LEVEL ? baseExercise.harderVariation : baseExercise;
-  const { id: exerciseId, name: label } = exercise;
-  const sideCount = exercise.isPerSide ? 2 : 1;
-  const targetZone = entry.zone ?? MAX_EASY_ZONE;
-  const range = entry.holdSec ?? entry.repetitions;
-  const amount = interpolateRange(range, level, targetZone > MAX_EASY_ZONE);
-  if (entry.holdSec) {
-    return { label, durationSec: sideCount * roundWorkSec(amount), targetZone, exerciseId };
+function countSides({ isPerSide }) {
+  return isPerSide ? 2 : 1;
+}
+
+/** Returns the seconds of work, unrounded, that entry's own exercise takes at the levels. */
+function calculateWorkSec(entry, { level, exerciseLevel }) {
+  const exercise = getExercise(entry.exerciseId);
+  const unitSec = countSides(exercise) * (entry.holdSec ? 1 : exercise.repetitionSec);
+  const [minAmount, maxAmount] = entry.holdSec ?? entry.repetitions;
+  if (level === 0) return unitSec * minAmount * LIGHTENED_SHARE;
+  const levels = entry.zone ? HARD_SET_LEVELS : VARIATION_LEVELS[getVariationIndex(exerciseLevel)];
+  const position = clamp((exerciseLevel - levels.min) / (levels.max - levels.min), 0, 1);
+  return unitSec * (minAmount + (maxAmount - minAmount) * position);
+}
+
+/** Returns a step of about workSec. Its `holdSec` or `repetitionCount` is for one side. */
+export function createExerciseStep(exercise, workSec, targetZone) {
+  const { id: exerciseId, name: label, isHold, repetitionSec } = exercise;
+  const sideCount = countSides(exercise);
+  const durationSec = roundToNearest(workSec, WORK_INCREMENT_SEC);
+  const step = { label, durationSec, targetZone, exerciseId, sideCount };
+  if (isHold) {
+    step.holdSec = roundDown(durationSec / sideCount, WORK_INCREMENT_SEC);
+  } else {
+    const count = roundRepetitions(workSec / sideCount / repetitionSec);
+    step.repetitionCount = Math.max(MIN_REPETITION_COUNT, count);
   }
-  const repetitionCount = roundRepetitions(amount);
-  const durationSec = roundWorkSec(sideCount * repetitionCount * exercise.repetitionSec);
-  return { label, durationSec, targetZone, exerciseId, repetitionCount };
+  return step;
 }
 
-function createExerciseSet(entry, level) {
-  const workStep = createWorkStep(entry, level);
-  if (level === 0 && workStep.targetZone <= MAX_EASY_ZONE) workStep.targetText = LIGHTENED_TARGET;
-  const restStep = createRestStep('Rest', entry.setSec - workStep.durationSec);
-  return createSet(workStep.label, [workStep, restStep]);
+export function createExerciseSet(entry, workStep, level) {
+  const isLightened = level === 0 && !entry.zone;
+  return createSet(workStep.label, [
+    isLightened ? { ...workStep, targetText: LIGHTENED_TARGET } : workStep,
+    createRestStep('Rest', entry.setSec - workStep.durationSec),
+  ]);
 }
 
-// A plan builds each list of entries many times at the same level.
-const SET_GETTERS_BY_LEVEL = RANGE_POSITIONS.map((_, level) =>
-  memoizeByIdentity((entries) => entries.map((entry) => createExerciseSet(entry, level))),
-);
-
-export function getExerciseSets(entries, level) {
-  return SET_GETTERS_BY_LEVEL[level](entries);
+export function listSets(entries, options) {
+  return entries.map((entry) => {
+    const { exercise } = selectExercise(entry.exerciseId, options);
+    const workSec = calculateWorkSec(entry, options);
+    const workStep = createExerciseStep(exercise, workSec, entry.zone ?? MAX_EASY_ZONE);
+    workStep.movementId = entry.exerciseId;
+    return createExerciseSet(entry, workStep, options.level);
+  });
 }

@@ -1,21 +1,22 @@
-// Builds the steps of a strength or dryland session: mobility, main exercises, core and a stretch.
+// Builds the steps of a strength or dryland session: warm-up, main exercises, core and stretches.
 import range from 'lodash/range.js';
 
-import { memoizeByIdentity } from '../../memoizeByIdentity.js';
-import { getExercise } from '../exerciseCatalog.js';
+import { LEGACY_STEP_BUILDERS } from '../legacy/legacySteps.js';
 import { STRENGTH_BLOCK, UPPER_BODY_BLOCK } from '../templates/exerciseBlocks.js';
-import { getExerciseSets } from './exerciseSets.js';
+import { listSets } from './exerciseSets.js';
 import { replaceInjuredExercises } from './injuredExercises.js';
+import { listCoolDownSteps, listWarmUpSteps, MOBILITY_STEP_SEC } from './mobilitySteps.js';
 import { appendSet, fitUnits } from './sets.js';
 
-const MOBILITY_EXERCISE_SEC = 60;
-const MAX_MOBILITY_SHARE = 0.25;
-const MAX_STRETCH_SEC = 600;
-const LONG_SESSION_STRETCH_SEC = 300;
+const MAX_WARM_UP_SHARE = 0.25;
+const MAX_WARM_UP_SEC = 300;
 const MAX_EXERCISE_COUNT = 6;
 const MAX_SET_COUNT = 6;
+const MIN_SEC_FOR_EXTRA_STRETCH = 25 * 60;
 
-// `mainShare` is the main exercises' share of the time after mobility.
+const STEP_BUILDERS = { listWarmUpSteps, listSets, listCoolDownSteps, extraStretchSec: 60 };
+
+// `mainShare` is the main exercises' share of the time after the warm-up.
 const LAYOUTS = {
   strength: { mainShare: 0.75, maxMainSetCount: 5, maxCoreSetCount: 3, minStretchSec: 60 },
   dryland: { mainShare: 0.72, maxMainSetCount: 6, maxCoreSetCount: 4, minStretchSec: 0 },
@@ -28,65 +29,49 @@ const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
   ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
 ]);
 
-const getMobilitySteps = memoizeByIdentity((entries) =>
-  entries.map(({ exerciseId }) => ({
-    label: `Warm-up: ${getExercise(exerciseId).name}`,
-    durationSec: MOBILITY_EXERCISE_SEC,
-    targetZone: 1,
-    exerciseId,
-  })),
-);
+function getStepBuilders({ exerciseLevel }) {
+  return exerciseLevel === undefined ? LEGACY_STEP_BUILDERS : STEP_BUILDERS;
+}
 
-/** Appends as many sets of entries as fit in maxSec, and returns their duration. */
-function appendExercises(steps, entries, { level, maxSec, maxSetCount }) {
-  const sets = getExerciseSets(entries, level);
+/** Appends as many units of sets as fit in maxSec, and returns their duration. */
+function appendSets(steps, sets, { maxSec, maxSetCount }) {
   const limits = { unitCount: sets.length * maxSetCount, maxSec, maxHardSec: Infinity };
   const { unitCounts, durationSec } = fitUnits(sets, SET_ORDERS[sets.length], limits);
   sets.forEach((set, setIndex) => appendSet(steps, set, unitCounts[setIndex]));
   return durationSec;
 }
 
-function appendCoolDown(steps, durationSec) {
-  const stretchSec = durationSec > MAX_STRETCH_SEC ? LONG_SESSION_STRETCH_SEC : durationSec;
-  if (durationSec > stretchSec) {
-    const label = 'Gentle movement of your choice';
-    steps.push({ label, durationSec: durationSec - stretchSec, targetZone: 1 });
-  }
-  if (stretchSec > 0)
-    steps.push({ label: 'Cool-down stretch', durationSec: stretchSec, targetZone: 1 });
-}
-
 /** Returns steps that last durationSec. */
-export function buildExerciseSteps(template, { durationSec, level, injuredSports }) {
+export function buildExerciseSteps(plannedTemplate, options) {
+  const { durationSec, injuredSports } = options;
+  const template = replaceInjuredExercises(plannedTemplate, injuredSports);
   const { mainShare, maxMainSetCount, maxCoreSetCount, minStretchSec } = LAYOUTS[template.sport];
-  const { mobility, main, core } = injuredSports
-    ? replaceInjuredExercises(template, injuredSports)
-    : template;
+  const builders = getStepBuilders(options);
 
-  const mobilityCount = Math.floor((durationSec * MAX_MOBILITY_SHARE) / MOBILITY_EXERCISE_SEC);
-  const steps = getMobilitySteps(mobility).slice(0, mobilityCount);
-  let remainingSec = durationSec - steps.length * MOBILITY_EXERCISE_SEC;
-  remainingSec -= appendExercises(steps, main, {
-    level,
+  const warmUpSec = Math.min(MAX_WARM_UP_SEC, durationSec * MAX_WARM_UP_SHARE);
+  const warmUpStepCount = Math.floor(warmUpSec / MOBILITY_STEP_SEC);
+  const steps = builders.listWarmUpSteps(template, warmUpStepCount, options);
+  let remainingSec = durationSec - steps.length * MOBILITY_STEP_SEC;
+  remainingSec -= appendSets(steps, builders.listSets(template.main, options), {
     maxSec: remainingSec * mainShare,
     maxSetCount: maxMainSetCount,
   });
-  remainingSec -= appendExercises(steps, core, {
-    level,
-    maxSec: remainingSec - minStretchSec,
+  const extraStretchSec = durationSec >= MIN_SEC_FOR_EXTRA_STRETCH ? builders.extraStretchSec : 0;
+  remainingSec -= appendSets(steps, builders.listSets(template.core, options), {
+    maxSec: remainingSec - minStretchSec - extraStretchSec,
     maxSetCount: maxCoreSetCount,
   });
-  appendCoolDown(steps, remainingSec);
-  return steps;
+  return steps.concat(builders.listCoolDownSteps(template, remainingSec, options));
 }
 
 /** Returns the bodyweight block that ends an easy session. Each minute holds one set. */
-export function buildStrengthBlockSteps(template, { strengthBlockMin, level, injuredSports }) {
+export function buildStrengthBlockSteps(template, options) {
   const main = template.purpose === 'legCircuit' ? UPPER_BODY_BLOCK : STRENGTH_BLOCK;
-  const entries = injuredSports ? replaceInjuredExercises({ main }, injuredSports).main : main;
+  const entries = replaceInjuredExercises({ main }, options.injuredSports).main;
+  const sets = getStepBuilders(options).listSets(entries, options);
   const steps = [];
-  getExerciseSets(entries, level).forEach((set, setIndex) => {
-    appendSet(steps, set, Math.ceil((strengthBlockMin - setIndex) / entries.length));
+  sets.forEach((set, setIndex) => {
+    appendSet(steps, set, Math.ceil((options.strengthBlockMin - setIndex) / entries.length));
   });
   return steps;
 }

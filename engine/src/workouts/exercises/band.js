@@ -1,117 +1,136 @@
-// Swim-specific pulls with a light resistance band, anchored at about waist height.
+// Swim-specific pulls with a resistance band.
+import { addResistanceVariations } from './variations.js';
 
-export const BAND_EXERCISES = [
+const ANCHOR_SETUP =
+  'Loop the middle of the band round a post or firm railing at waist height, and tug it to check that it holds.';
+const HINGED_SETUP = `${ANCHOR_SETUP} Face it with an end in each hand, and bend forwards from the hips with a flat back and your arms straight ahead.`;
+
+const ANCHORED_RESISTANCES = {
+  light: { sentence: 'Stand where the band is only just taut.' },
+  normal: { sentence: 'Stand half a step back from where the band becomes taut.' },
+  heavy: { sentence: 'Stand a full step back from where the band becomes taut.' },
+};
+
+const HELD_RESISTANCES = {
+  light: { sentence: 'Leave the band a little slack.' },
+  normal: { sentence: 'Shorten the band until it is just taut.' },
+  heavy: { sentence: 'Use the band folded double, just taut.' },
+};
+
+const ANCHORED_EXERCISES = [
   {
     id: 'band-double-pull',
     name: 'Double-arm band pull',
+    movementPattern: 'stroke',
     repetitionSec: 2,
-    cue: 'Hinge forwards, keep your elbows high and press back to your thighs.',
-    noBandAlternative:
-      'Lie face down and sweep both arms from overhead to your hips, just off the floor.',
-    harder: {
-      name: 'Double-arm band pull, a step further back',
-      cue: 'Add tension, and keep the elbows as high as before.',
-    },
+    setup: HINGED_SETUP,
+    movement:
+      'Tip both forearms down, then press your hands back to your thighs. Let them return slowly.',
+    cue: 'Your elbows stay higher than your hands.',
   },
   {
     id: 'band-freestyle-pull',
     name: 'Alternating freestyle band pull',
+    movementPattern: 'stroke',
     repetitionSec: 1.5,
-    cue: 'Hinge forwards and pull one arm at a time; each arm counts as one.',
-    noBandAlternative:
-      'Hinge forwards and swim freestyle in the air with a full bottle in each hand.',
-    harder: {
-      name: 'Freestyle band pull, a step further back',
-      cue: 'Add tension and roll your hips with each pull.',
-    },
+    setup: HINGED_SETUP,
+    movement:
+      'Pull one hand under your body to your thigh. As it returns, pull with the other. Each arm counts as one.',
+    cue: 'Keep your head still and your elbows high.',
   },
   {
     id: 'band-catch',
     name: 'High-elbow band catch',
+    movementPattern: 'stroke',
     repetitionSec: 3,
-    cue: 'Keep the upper arm still and tip your forearm down.',
-    noBandAlternative:
-      'Hinge with your palms on a table and press down for two seconds, elbows high.',
-    harder: {
-      name: 'High-elbow band catch with a pause',
-      cue: 'Hold the vertical forearm for a second each time.',
-    },
+    setup: HINGED_SETUP,
+    movement:
+      'Bend only your elbows, until your fingers point at the floor. Straighten them again.',
+    cue: 'Your upper arms stay beside your ears.',
   },
   {
     id: 'band-single-pull',
     name: 'Single-arm band pull',
+    movementPattern: 'stroke',
     isPerSide: true,
     repetitionSec: 2,
-    cue: 'Watch your hand travel straight back, under your shoulder.',
-    noBandAlternative: "Lean on a chair and trace one arm's stroke with a full bottle.",
-    harder: {
-      name: 'Single-arm band pull on one leg',
-      cue: 'Stand on the opposite leg and keep your hips square.',
-    },
+    setup: `${ANCHOR_SETUP} Face it with both ends in one hand, and bend forwards with that arm straight ahead and the other hand on your thigh.`,
+    movement: 'Tip your forearm down and press the hand back to your thigh. Let it return slowly.',
+    cue: 'Your hand travels straight back, under your shoulder.',
   },
   {
     id: 'band-finish',
     name: 'Band triceps finish',
+    movementPattern: 'stroke',
     repetitionSec: 1.5,
-    cue: 'Pin your elbows to your ribs and push past your hips.',
-    noBandAlternative:
-      'Hinge forwards and straighten your arms behind you with a full bottle in each hand.',
-    harder: {
-      name: 'Band triceps finish, a step further back',
-      cue: 'Add tension and still straighten the arms fully.',
-    },
+    setup: `${ANCHOR_SETUP} Face it with an end in each hand, and bend forwards with your elbows at your ribs and your forearms hanging down.`,
+    movement: 'Straighten your arms behind you, past your hips. Bend your elbows to return.',
+    cue: 'Your elbows stay pinned to your ribs.',
   },
   {
     id: 'band-row',
     name: 'Band row',
+    movementPattern: 'pull',
     repetitionSec: 2,
-    cue: 'Draw your elbows back and keep your shoulders away from your ears.',
-    noBandAlternative: 'Hinge forwards and row a loaded backpack to your ribs.',
-    harder: { name: 'Wide band row', cue: 'Row with your elbows just below shoulder height.' },
-  },
-  {
-    id: 'band-pull-apart',
-    name: 'Band pull-apart',
-    repetitionSec: 2.5,
-    cue: 'With straight arms, stretch the band across your chest.',
-    noBandAlternative: 'Lie face down with your arms in a T and lift them, thumbs up.',
-    harder: {
-      name: 'Diagonal band pull-apart',
-      cue: 'Pull one hand high and one low, and swap each time.',
-    },
-  },
-  {
-    id: 'band-external-rotation',
-    name: 'Band outward rotation',
-    isPerSide: true,
-    repetitionSec: 2,
-    cue: 'Keep the elbow at your side and turn your forearm outwards.',
-    noBandAlternative: 'Lie on your side and rotate a full bottle upwards, elbow on your ribs.',
-    harder: {
-      name: 'Raised band outward rotation',
-      cue: 'Hold the elbow at shoulder height and rotate upwards.',
-    },
+    setup: `${ANCHOR_SETUP} Stand tall facing it, with an end in each hand and your arms straight.`,
+    movement:
+      'Draw your elbows back until your hands reach your ribs. Straighten your arms slowly.',
+    cue: 'Keep your shoulders away from your ears.',
   },
   {
     id: 'band-sprint-pull',
     name: 'Fast alternating band pull',
+    movementPattern: 'fastStroke',
+    pictureId: 'band-freestyle-pull',
     repetitionSec: 0.75,
-    cue: 'Short, quick strokes with a still head; each arm counts as one.',
-    noBandAlternative: 'Hinge forwards and swim fast freestyle in the air with empty hands.',
-    harder: {
-      name: 'Fast band pull, a step further back',
-      cue: 'Add tension without losing any stroke rate.',
-    },
+    setup: HINGED_SETUP,
+    movement:
+      'Pull one hand to your thigh as the other returns, as quickly as you can stay tidy. Each arm counts as one.',
+    cue: 'Quick arms, still head.',
   },
   {
     id: 'band-power-pull',
     name: 'Explosive double-arm band pull',
+    movementPattern: 'fastStroke',
+    pictureId: 'band-double-pull',
     repetitionSec: 1.5,
-    cue: 'Snap back to your thighs, then return under control.',
-    noBandAlternative: 'Swing a rolled towel from overhead down to your thighs, fast.',
-    harder: {
-      name: 'Explosive band pull, a step further back',
-      cue: 'Add tension and accelerate all the way through.',
-    },
+    setup: HINGED_SETUP,
+    movement: 'Drive both hands back to your thighs as fast as you can. Return under control.',
+    cue: 'Speed up all the way to your thighs.',
   },
+];
+
+const HELD_EXERCISES = [
+  {
+    id: 'band-pull-apart',
+    name: 'Band pull-apart',
+    movementPattern: 'pull',
+    repetitionSec: 2.5,
+    setup:
+      'Stand holding the band in front of your chest, arms straight and hands shoulder-width apart.',
+    movement:
+      'Open your straight arms out to the sides until the band meets your chest. Return slowly.',
+    cue: 'Squeeze your shoulder blades together.',
+  },
+  {
+    id: 'band-external-rotation',
+    name: 'Band outward rotation',
+    movementPattern: 'pull',
+    isPerSide: true,
+    repetitionSec: 2,
+    setup:
+      'Stand holding the band between your hands in front of your waist, elbows bent and at your sides.',
+    movement:
+      'Keep one hand still and swing the other forearm outwards like a gate. Return slowly.',
+    cue: 'The elbow stays against your ribs.',
+  },
+];
+
+export const BAND_EXERCISES = [
+  ...ANCHORED_EXERCISES.flatMap((entry) =>
+    addResistanceVariations({ ...entry, equipment: ['band', 'waistAnchor'] }, ANCHORED_RESISTANCES),
+  ),
+  ...HELD_EXERCISES.flatMap((entry) =>
+    addResistanceVariations({ ...entry, equipment: ['band'] }, HELD_RESISTANCES),
+  ),
 ];

@@ -1,108 +1,158 @@
-// Trunk exercises that need only a floor.
+// Core exercises that are done lying or sitting.
+
+const BACK_SETUP = 'Lie on your back with your knees bent and feet flat';
+const TABLETOP_SETUP =
+  'Lie on your back, arms by your sides, with your knees above your hips and your shins level.';
+const SINGLE_LEG = { isPerSide: true, repetitionSec: 2.5 };
+const FLUTTER_KICK = {
+  loadedSports: ['run'],
+  isHold: true,
+  movement: 'Kick your straight legs past each other, small and quick, until the time is up.',
+  cue: 'Keep your lower back pressed to the floor.',
+};
+const TWIST = {
+  isPerSide: true,
+  repetitionSec: 2,
+  movement: 'Turn your chest and hands to one side, then back to the middle.',
+  cue: 'Turn your ribs, not only your arms.',
+};
 
 export const CORE_EXERCISES = [
   {
-    id: 'plank',
-    name: 'Front plank',
-    loadedSports: ['swim'],
-    cue: 'Squeeze your glutes and keep a line from ears to heels.',
-    harder: {
-      name: 'Long-lever plank',
-      cue: 'Walk your elbows ahead of your shoulders; do not sag.',
-    },
+    ...SINGLE_LEG,
+    id: 'heel-slide',
+    name: 'Heel slide',
+    setup: `${BACK_SETUP}, arms by your sides.`,
+    movement: 'Slide one heel along the floor until the leg is straight, then slide it back.',
+    cue: 'Tighten your stomach so that your back does not arch.',
   },
   {
-    id: 'side-plank',
-    name: 'Side plank',
-    loadedSports: ['swim'],
-    isPerSide: true,
-    cue: 'Elbow under shoulder, hips high.',
-    harder: {
-      name: 'Side plank with leg lift',
-      cue: 'Raise the top leg without letting your hips drop.',
-    },
-  },
-  {
+    ...SINGLE_LEG,
     id: 'dead-bug',
     name: 'Dead bug',
-    loadedSports: [],
-    isPerSide: true,
-    repetitionSec: 2.5,
-    cue: 'On your back, lower one leg at a time with your lower back flat.',
-    harder: {
-      name: 'Straight-leg dead bug',
-      cue: 'Keep the moving leg straight and stop just above the floor.',
-    },
+    setup: TABLETOP_SETUP,
+    movement: 'Keeping the knee bent, lower one heel to tap the floor. Bring it back up.',
+    cue: 'Keep your lower back pressed to the floor.',
   },
   {
-    id: 'bird-dog',
-    name: 'Bird dog',
-    loadedSports: ['swim'],
-    isPerSide: true,
-    repetitionSec: 2.5,
-    cue: 'On all fours, reach an arm and the opposite leg, hips level.',
-    harder: {
-      name: 'Bird dog with elbow to knee',
-      cue: 'Touch elbow to knee under your body between reaches.',
-    },
+    ...SINGLE_LEG,
+    id: 'straight-leg-dead-bug',
+    name: 'Straight-leg dead bug',
+    setup: TABLETOP_SETUP,
+    movement: 'Straighten one leg until it hovers just above the floor. Bring it back up.',
+    cue: 'Go only as low as your back stays flat.',
+  },
+  {
+    id: 'tabletop-hold',
+    name: 'Tabletop hold',
+    isHold: true,
+    setup: `${BACK_SETUP}, arms by your sides.`,
+    movement:
+      'Lift your knees above your hips with your shins level, and hold. Your head stays down.',
+    cue: 'Keep your lower back pressed to the floor.',
   },
   {
     id: 'hollow-hold',
     name: 'Tucked hollow hold',
-    loadedSports: [],
-    cue: 'On your back, lift your shoulders and bent knees, ribs down.',
-    harder: {
-      name: 'Hollow hold',
-      cue: 'Straighten your legs only as far as your back stays flat.',
-    },
+    isHold: true,
+    setup: TABLETOP_SETUP,
+    movement: 'Lift your head, shoulders and arms off the floor, reach past your hips, and hold.',
+    cue: 'Keep your lower back pressed to the floor.',
   },
   {
+    id: 'straight-leg-hollow-hold',
+    name: 'Hollow hold',
+    isHold: true,
+    setup: 'Lie on your back with your legs straight and your arms by your sides.',
+    movement: 'Lift your head, shoulders, arms and straight legs into a shallow dish, and hold.',
+    cue: 'Raise your legs higher if your lower back lifts.',
+  },
+  {
+    ...FLUTTER_KICK,
+    id: 'high-flutter-kick',
+    name: 'High flutter kicks',
+    setup:
+      'Lie on your back, hands under your hips, with your legs pointing almost at the ceiling.',
+  },
+  {
+    ...FLUTTER_KICK,
     id: 'flutter-kick',
     name: 'Flutter kicks',
-    loadedSports: ['run'],
-    cue: 'On your back, kick small and quick from the hips.',
-    harder: {
-      name: 'Flutter kicks, shoulders lifted',
-      cue: 'Lift your shoulder blades and keep your lower back down.',
-    },
+    setup: 'Lie on your back, hands under your hips, and lift your heels to about knee height.',
+  },
+  {
+    ...FLUTTER_KICK,
+    id: 'lifted-flutter-kick',
+    name: 'Flutter kicks, shoulders lifted',
+    setup: 'Lie on your back and lift your head, shoulders, arms and heels just off the floor.',
+  },
+  {
+    id: 'low-back-extension',
+    name: 'Face-down shoulder lift',
+    setup: 'Lie face down with your arms by your sides and your forehead on the floor.',
+    movement: 'Lift only your forehead and shoulders just clear of the floor. Lower them slowly.',
+    cue: 'Keep looking at the floor.',
   },
   {
     id: 'back-extension',
     name: 'Floor back extension',
-    loadedSports: [],
-    cue: 'Lie face down, arms by your sides, and lift your chest a little.',
-    harder: {
-      name: 'Back extension with leg lift',
-      cue: 'Lift chest and thighs together, eyes on the floor.',
-    },
+    setup: 'Lie face down with your arms by your sides and your forehead on the floor.',
+    movement: 'Lift your head and chest off the floor, leaving your feet down. Lower slowly.',
+    pause: 'Hold the top for a slow count of two each time.',
+    cue: 'Keep looking at the floor.',
+  },
+  {
+    id: 'head-lift',
+    name: 'Small curl-up',
+    setup: `${BACK_SETUP}, hands on your thighs.`,
+    movement:
+      'Breathe out, lift only your head and slide your hands a little up your thighs. Lower.',
+    cue: 'Tighten your stomach before your head moves.',
   },
   {
     id: 'curl-up',
     name: 'Curl-up',
-    loadedSports: [],
-    cue: 'With one knee bent, lift your head and shoulders as one piece.',
-    harder: { name: 'Curl-up with a pause', cue: 'Hold the top for a full breath out.' },
+    setup:
+      'Lie on your back with one knee bent, the other leg straight and your hands on your chest.',
+    movement: 'Lift your head and shoulder blades off the floor as one piece. Lower slowly.',
+    pause: 'Hold the top for a slow count of two each time.',
+    cue: 'Look at the ceiling; do not poke your chin forwards.',
+  },
+  {
+    id: 'knee-tuck',
+    name: 'Lying knee tuck',
+    setup: `${BACK_SETUP}, arms by your sides.`,
+    movement:
+      'Lift both knees towards your chest, then lower your feet slowly. Your hips stay down.',
+    cue: 'Do not let your back arch as your feet come down.',
   },
   {
     id: 'reverse-crunch',
     name: 'Reverse crunch',
-    loadedSports: [],
-    cue: 'Curl your hips off the floor without swinging your legs.',
-    harder: {
-      name: 'Long-leg reverse crunch',
-      cue: 'Keep your legs nearly straight and lower them with control.',
-    },
+    setup: TABLETOP_SETUP,
+    movement: 'Curl your knees towards your chest until your hips leave the floor. Lower slowly.',
+    pause: 'Hold the top for a slow count of two each time.',
+    cue: 'Lift with your stomach; do not swing your legs.',
   },
   {
+    ...TWIST,
+    id: 'upright-twist',
+    name: 'Upright seated twist',
+    setup:
+      'Sit tall on the floor, knees bent and feet flat, with your hands together at your chest.',
+  },
+  {
+    ...TWIST,
     id: 'seated-twist',
     name: 'Seated twist',
-    loadedSports: [],
-    isPerSide: true,
-    repetitionSec: 2,
-    cue: 'Lean back a little and turn your ribs, not only your arms.',
-    harder: {
-      name: 'Seated twist, feet lifted',
-      cue: 'Balance with your feet off the floor and your back long.',
-    },
+    setup:
+      'Sit on the floor, knees bent and feet flat. Lean back a little, hands together at your chest.',
+  },
+  {
+    ...TWIST,
+    id: 'balanced-twist',
+    name: 'Seated twist, feet lifted',
+    setup:
+      'Sit on the floor with your knees bent. Lean back and lift your feet, hands together at your chest.',
   },
 ];

@@ -1,162 +1,191 @@
 // Strength exercises with weights or machines.
+import { createVariation } from './variations.js';
 
-export const GYM_EXERCISES = [
+const LEGS = { loadedSports: ['bike', 'run'] };
+const ARMS = { loadedSports: ['swim'] };
+const LOW_PAUSE = 'Hold the lowest position for a slow count of two each time.';
+const TOP_PAUSE = 'Hold the top for a slow count of two each time.';
+const PULL_PAUSE = 'Hold the end of each pull for a slow count of two.';
+
+const LIFTS = [
   {
+    ...LEGS,
     id: 'goblet-squat',
     name: 'Goblet squat',
     movementPattern: 'squat',
-    loadedSports: ['bike', 'run'],
+    equipment: ['dumbbells'],
     repetitionSec: 4,
-    cue: 'Hold the weight at your chest and sit between your heels.',
-    harder: {
-      name: 'Two-dumbbell front squat',
-      cue: 'Rest the weights on your shoulders and keep your elbows up.',
-    },
+    setup: 'Stand with your feet shoulder-width apart, holding one dumbbell upright at your chest.',
+    movement: 'Sit down between your heels until your thighs are level, then stand up.',
+    pause: LOW_PAUSE,
+    cue: 'Keep your chest up and your heels down.',
   },
   {
+    ...LEGS,
     id: 'leg-press',
     name: 'Leg press',
     movementPattern: 'squat',
-    loadedSports: ['bike', 'run'],
+    equipment: ['legPress'],
     repetitionSec: 4,
+    setup: 'Sit in the leg press with your feet shoulder-width apart in the middle of the plate.',
+    movement: 'Bend your knees to a right angle, then press until your legs are nearly straight.',
+    pause: LOW_PAUSE,
     cue: 'Keep your lower back on the pad and your knees unlocked.',
-    harder: { name: 'Paused leg press', cue: 'Stop for two seconds at the bottom, then drive.' },
   },
   {
+    ...LEGS,
     id: 'romanian-deadlift',
     name: 'Dumbbell Romanian deadlift',
     movementPattern: 'hinge',
-    loadedSports: ['bike', 'run'],
+    equipment: ['dumbbells'],
     repetitionSec: 4,
-    cue: 'Push your hips back and slide the weights down your thighs.',
-    harder: {
-      name: 'Barbell Romanian deadlift',
-      cue: 'Go heavier, with the bar close and your back flat.',
-    },
+    setup: 'Stand with soft knees and a dumbbell in each hand, in front of your thighs.',
+    movement:
+      'Push your hips back and slide the weights to just below your knees, then stand tall.',
+    pause: LOW_PAUSE,
+    cue: 'Your back stays flat and the weights stay close.',
   },
   {
+    ...LEGS,
     id: 'hip-thrust',
     name: 'Hip thrust',
     movementPattern: 'hinge',
-    loadedSports: ['bike', 'run'],
-    cue: 'Shoulders on a bench, chin tucked; lift until your hips are level.',
-    harder: {
-      name: 'Paused barbell hip thrust',
-      cue: 'Hold the top for two seconds without arching your back.',
-    },
+    equipment: ['dumbbells', 'bench'],
+    setup:
+      'Sit on the floor with your shoulder blades against a bench, knees bent and a dumbbell across your hips.',
+    movement: 'Lift your hips until your body is level from shoulders to knees, then lower them.',
+    pause: TOP_PAUSE,
+    cue: 'Tuck your chin and do not arch your back.',
   },
   {
+    ...LEGS,
     id: 'dumbbell-lunge',
     name: 'Dumbbell reverse lunge',
     movementPattern: 'lunge',
-    loadedSports: ['bike', 'run'],
+    equipment: ['dumbbells'],
     isPerSide: true,
-    cue: 'Step back and keep your front heel planted.',
-    harder: {
-      name: 'Bulgarian split squat',
-      cue: 'Rest the back foot on a bench and sink straight down.',
-    },
+    setup: 'Stand tall with a dumbbell in each hand, arms by your sides.',
+    movement: 'Take a long step back and lower that knee almost to the floor. Step up to standing.',
+    cue: 'Keep your front heel planted.',
   },
   {
+    ...LEGS,
     id: 'box-step-up',
     name: 'Dumbbell step-up',
     movementPattern: 'lunge',
-    loadedSports: ['bike', 'run'],
+    equipment: ['dumbbells', 'box'],
     isPerSide: true,
-    cue: 'Put your whole foot on the box and stand tall.',
-    harder: {
-      name: 'Dumbbell step-up with knee drive',
-      cue: 'Finish balanced, with the free knee at hip height.',
-    },
+    setup: 'Hold a dumbbell in each hand and put one whole foot on a knee-high box.',
+    movement: 'Step up until that leg is straight, then lower the other foot back to the floor.',
+    cue: 'Let the top leg do the work.',
   },
   {
+    ...ARMS,
     id: 'bench-press',
     name: 'Dumbbell bench press',
     movementPattern: 'push',
-    loadedSports: ['swim'],
-    cue: 'Set your shoulder blades and lower to chest level.',
-    harder: {
-      name: 'Incline dumbbell press with a pause',
-      cue: 'Stop just above your chest before each press.',
-    },
+    equipment: ['dumbbells', 'bench'],
+    setup: 'Lie on a bench, feet on the floor, with a dumbbell in each hand above your shoulders.',
+    movement: 'Lower the weights to the sides of your chest, then press them up.',
+    pause: LOW_PAUSE,
+    cue: 'Keep your shoulder blades squeezed against the bench.',
   },
   {
+    ...ARMS,
     id: 'overhead-press',
     name: 'Seated dumbbell press',
     movementPattern: 'push',
-    loadedSports: ['swim'],
+    equipment: ['dumbbells', 'bench'],
+    setup: 'Sit tall on a bench with a dumbbell in each hand, beside your shoulders.',
+    movement: 'Press the weights overhead until your arms are straight, then lower them slowly.',
+    pause: LOW_PAUSE,
     cue: 'Keep your ribs down and press slightly in front of you.',
-    harder: {
-      name: 'Standing dumbbell press',
-      cue: 'Squeeze your glutes so that your back does not arch.',
-    },
   },
   {
+    ...ARMS,
     id: 'lat-pulldown',
     name: 'Lat pulldown',
     movementPattern: 'pull',
-    loadedSports: ['swim'],
+    equipment: ['cableMachine'],
+    setup:
+      'Sit with your thighs under the pads and hold the bar a little wider than your shoulders.',
+    movement: 'Pull the bar down to the top of your chest, then let it rise slowly.',
+    pause: PULL_PAUSE,
     cue: 'Pull your elbows to your ribs without leaning back.',
-    harder: {
-      name: 'Pull-up, assisted if needed',
-      cue: 'Start from straight arms and lower under control.',
-    },
   },
   {
+    ...ARMS,
     id: 'cable-row',
     name: 'Seated cable row',
     movementPattern: 'pull',
-    loadedSports: ['swim'],
+    equipment: ['cableMachine'],
+    setup: 'Sit at the low pulley with your feet braced, holding the handle with straight arms.',
+    movement: 'Pull the handle to your lower ribs, then straighten your arms slowly.',
+    pause: PULL_PAUSE,
     cue: 'Sit tall and finish with your shoulder blades together.',
-    harder: {
-      name: 'Inverted row',
-      cue: 'Hang under a bar and pull your chest to it, body straight.',
-    },
   },
   {
+    ...ARMS,
     id: 'straight-arm-pulldown',
     name: 'Straight-arm pulldown',
     movementPattern: 'pull',
-    loadedSports: ['swim'],
-    cue: 'Sweep the bar to your thighs, like the end of a stroke.',
-    harder: {
-      name: 'Hinged straight-arm pulldown',
-      cue: 'Lean forwards for a longer reach overhead.',
-    },
+    equipment: ['cableMachine'],
+    setup:
+      'Face a high pulley, lean forwards a little and hold the bar at head height, arms straight.',
+    movement: 'Sweep the bar down to your thighs with straight arms, then let it rise slowly.',
+    pause: PULL_PAUSE,
+    cue: 'Your trunk stays still.',
   },
   {
     id: 'weighted-calf-raise',
     name: 'Weighted calf raise',
     movementPattern: 'calf',
     loadedSports: ['run'],
-    cue: 'Use your full range and pause at the top.',
-    harder: {
-      name: 'Weighted calf raise, lowering on one leg',
-      cue: 'Go up on both feet and down on one, swapping each time.',
-    },
+    equipment: ['dumbbells'],
+    setup: 'Stand with your legs straight and a dumbbell in each hand.',
+    movement: 'Rise on to the balls of both feet, then lower your heels slowly.',
+    pause: TOP_PAUSE,
+    cue: 'Rise over your big toes.',
   },
   {
     id: 'seated-calf-raise',
     name: 'Seated calf raise',
     movementPattern: 'calf',
     loadedSports: ['run'],
+    equipment: ['dumbbells', 'bench'],
+    setup: 'Sit on a bench with your feet flat, holding a dumbbell upright on each knee.',
+    movement: 'Lift both heels as high as you can, then lower them slowly.',
+    pause: TOP_PAUSE,
     cue: 'Press through your big toes without bouncing.',
-    harder: {
-      name: 'Paused seated calf raise',
-      cue: 'Go heavier and stop for a second at each end.',
-    },
   },
   {
     id: 'cable-abduction',
     name: 'Cable side leg raise',
     movementPattern: 'hipStability',
     loadedSports: ['run'],
+    equipment: ['cableMachine'],
     isPerSide: true,
     repetitionSec: 2,
-    cue: 'Stand tall and move the leg out and slightly back.',
-    harder: {
-      name: 'Cable side leg raise, hands free',
-      cue: 'Balance on the standing leg with your hips level.',
-    },
+    setup: 'Stand side-on to a low pulley, holding the frame, with its cuff on your outer ankle.',
+    movement: 'Lift that leg out to the side and slightly back, then lower it slowly.',
+    pause: TOP_PAUSE,
+    cue: 'Stand tall; do not lean away.',
   },
 ];
+
+function createLightVariation(lift) {
+  const setup = `${lift.setup} Use about half your usual weight.`;
+  return createVariation(lift, 'Light', { setup, pause: undefined });
+}
+
+// A pause would leave too few repetitions on each side, so these progress by weight instead.
+function createHeavyVariation(lift) {
+  const setup = `${lift.setup} Use the next size up from your usual weight.`;
+  return createVariation(lift, 'Heavy', { setup });
+}
+
+export const GYM_EXERCISES = [
+  ...LIFTS,
+  ...LIFTS.map(createLightVariation),
+  ...LIFTS.filter((lift) => !lift.pause).map(createHeavyVariation),
+].map((exercise) => ({ ...exercise, pictureId: null }));

@@ -1,18 +1,11 @@
 // Strength without a gym. One replaces a gym template that has the same movement patterns.
 import { defineExerciseTemplates } from './defineTemplates.js';
-import {
-  BACK_CORE,
-  BRACING_CORE,
-  FULL_BODY_MOBILITY,
-  ROTATION_CORE,
-  STREAMLINE_CORE,
-} from './exerciseBlocks.js';
+import { BACK_CORE, BRACING_CORE, ROTATION_CORE, STREAMLINE_CORE } from './exerciseBlocks.js';
 
 const SHARED_FIELDS = {
   sport: 'strength',
   purpose: 'bodyweight',
   durationsMin: [15, 30],
-  mobility: FULL_BODY_MOBILITY,
 };
 
 export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
@@ -55,7 +48,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'bodyweight-hills',
     title: 'Bodyweight strength for hills',
-    description: 'Climbing strength from hips to ankles. You need one stair or a sturdy step.',
+    description: 'Climbing strength from hips to ankles.',
     main: [
       { exerciseId: 'stair-step-up', repetitions: [8, 12], setSec: 90 },
       { exerciseId: 'snow-angel', repetitions: [6, 10], setSec: 60 },
@@ -91,7 +84,7 @@ export const BODYWEIGHT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'bodyweight-back-and-hips',
     title: 'Bodyweight strength for back and hips',
-    description: 'A stronger upper back and steadier hips, with no equipment.',
+    description: 'A stronger upper back and steadier hips.',
     main: [
       { exerciseId: 'prone-pulldown', repetitions: [10, 16], setSec: 90 },
       { exerciseId: 'squat', repetitions: [12, 18], setSec: 90 },

@@ -55,24 +55,19 @@ export function defineBrickTemplates(rideTemplates, entries) {
   });
 }
 
-/** Defines strength or dryland templates. Equipment and movement patterns follow the exercises. */
+/** Defines strength or dryland templates. Movement patterns follow the exercises. */
 export function defineExerciseTemplates(sharedFields, entries) {
   return entries.map((ownFields) => {
     const entry = { ...sharedFields, ...ownFields };
-    const { mobility, main, core } = entry;
+    const { main, core } = entry;
     const exercises = [...main, ...core].map(({ exerciseId }) => getExercise(exerciseId));
-    const equipment = uniq(exercises.flatMap((exercise) => exercise.equipment));
     const zone = Math.max(...main.map((exerciseEntry) => exerciseEntry.zone ?? MAX_EASY_ZONE));
-    return createTemplate(
-      { ...entry, equipment },
-      {
-        zone,
-        isHard: zone > MAX_EASY_ZONE,
-        movementPatterns: uniq(exercises.map((exercise) => exercise.movementPattern)).sort(),
-        mobility,
-        main,
-        core,
-      },
-    );
+    return createTemplate(entry, {
+      zone,
+      isHard: zone > MAX_EASY_ZONE,
+      movementPatterns: uniq(exercises.map((exercise) => exercise.movementPattern)).sort(),
+      main,
+      core,
+    });
   });
 }

@@ -1,12 +1,11 @@
 // Dryland replaces a swim of the same purpose: shoulder mobility, band pulls, then core.
 import { defineExerciseTemplates } from './defineTemplates.js';
-import { BACK_CORE, BRACING_CORE, SHOULDER_MOBILITY, STREAMLINE_CORE } from './exerciseBlocks.js';
+import { BACK_CORE, BRACING_CORE, STREAMLINE_CORE } from './exerciseBlocks.js';
 
 const SHARED_FIELDS = {
   sport: 'dryland',
   easyTemplateId: 'dryland-endurance-steady',
   durationsMin: [15, 30],
-  mobility: SHOULDER_MOBILITY,
 };
 
 export const DRYLAND_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
@@ -14,8 +13,7 @@ export const DRYLAND_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
     id: 'dryland-technique-catch',
     purpose: 'technique',
     title: 'Dryland technique: the catch',
-    description:
-      'Slow, exact pulls with light tension. Use a mirror to check that your elbow stays high.',
+    description: 'Slow, exact strokes. Use a mirror to check that your elbow stays high.',
     main: [
       { exerciseId: 'band-catch', repetitions: [8, 13], setSec: 60 },
       { exerciseId: 'band-single-pull', repetitions: [6, 10], setSec: 60 },
@@ -54,7 +52,7 @@ export const DRYLAND_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
     id: 'dryland-endurance-steady',
     purpose: 'endurance',
     title: 'Dryland endurance: steady pulls',
-    description: 'Long, light sets at your swimming rhythm. Breathe as you would in the water.',
+    description: 'Long, even sets at your swimming rhythm. Breathe as you would in the water.',
     main: [
       { exerciseId: 'band-freestyle-pull', repetitions: [40, 60], setSec: 120 },
       { exerciseId: 'band-double-pull', repetitions: [15, 20], setSec: 60 },
@@ -67,7 +65,7 @@ export const DRYLAND_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
     purpose: 'endurance',
     title: 'Dryland endurance: long sets',
     description:
-      'Each long set is like an easy 100 m or more. Use less tension if your elbows drop.',
+      'Each long set is like a few easy lengths. Pause if your elbows drop or your back tires.',
     main: [
       { exerciseId: 'band-freestyle-pull', repetitions: [70, 100], setSec: 180 },
       { exerciseId: 'band-pull-apart', repetitions: [10, 15], setSec: 60 },

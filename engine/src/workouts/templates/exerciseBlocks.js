@@ -1,29 +1,5 @@
 // Groups of exercises that several strength and dryland templates share.
 
-export const SHOULDER_MOBILITY = [
-  { exerciseId: 'arm-circles' },
-  { exerciseId: 'wall-slide' },
-  { exerciseId: 'open-book' },
-  { exerciseId: 'shoulder-blade-push-up' },
-  { exerciseId: 'thread-the-needle' },
-];
-
-export const FULL_BODY_MOBILITY = [
-  { exerciseId: 'leg-swing' },
-  { exerciseId: 'arm-circles' },
-  { exerciseId: 'cat-cow' },
-  { exerciseId: 'hip-circle' },
-  { exerciseId: 'lunge-and-reach' },
-];
-
-export const LEG_MOBILITY = [
-  { exerciseId: 'leg-swing' },
-  { exerciseId: 'hip-circle' },
-  { exerciseId: 'ankle-rock' },
-  { exerciseId: 'cat-cow' },
-  { exerciseId: 'lunge-and-reach' },
-];
-
 export const BRACING_CORE = [
   { exerciseId: 'plank', holdSec: [25, 45], setSec: 60 },
   { exerciseId: 'dead-bug', repetitions: [5, 8], setSec: 60 },
@@ -76,12 +52,4 @@ export const INJURY_REPLACEMENTS = [
   { exerciseId: 'curl-up', repetitions: [8, 12], setSec: 60 },
   { exerciseId: 'hollow-hold', holdSec: [20, 40], setSec: 60 },
   { exerciseId: 'reverse-crunch', repetitions: [8, 12], setSec: 60 },
-];
-
-export const MOBILITY_REPLACEMENTS = [
-  { exerciseId: 'trunk-turn' },
-  { exerciseId: 'pelvic-tilt' },
-  { exerciseId: 'knee-roll' },
-  { exerciseId: 'cat-cow' },
-  { exerciseId: 'belly-breathing' },
 ];

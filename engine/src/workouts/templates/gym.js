@@ -1,19 +1,13 @@
 // Gym strength. Each needs two templates with the same movement patterns in bodyweight.js.
 // Entries that share patterns are an odd number apart, so that a rotation reaches both substitutes.
 import { defineExerciseTemplates } from './defineTemplates.js';
-import {
-  BACK_CORE,
-  BRACING_CORE,
-  FULL_BODY_MOBILITY,
-  ROTATION_CORE,
-  STREAMLINE_CORE,
-} from './exerciseBlocks.js';
+import { BACK_CORE, BRACING_CORE, ROTATION_CORE, STREAMLINE_CORE } from './exerciseBlocks.js';
 
 const SHARED_FIELDS = {
   sport: 'strength',
   purpose: 'strength',
   durationsMin: [15, 55],
-  mobility: FULL_BODY_MOBILITY,
+  equipment: ['gym'],
 };
 
 export const GYM_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [

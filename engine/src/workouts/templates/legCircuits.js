@@ -1,26 +1,18 @@
 // Leg circuits replace rides when the athlete has nothing to ride.
 import { defineExerciseTemplates } from './defineTemplates.js';
-import {
-  BACK_CORE,
-  BRACING_CORE,
-  LEG_MOBILITY,
-  ROTATION_CORE,
-  STREAMLINE_CORE,
-} from './exerciseBlocks.js';
+import { BACK_CORE, BRACING_CORE, ROTATION_CORE, STREAMLINE_CORE } from './exerciseBlocks.js';
 
 const SHARED_FIELDS = {
   sport: 'strength',
   purpose: 'legCircuit',
   durationsMin: [15, 40],
-  mobility: LEG_MOBILITY,
 };
 
 export const LEG_CIRCUIT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'leg-circuit-endurance',
     title: 'Leg circuit: endurance',
-    description:
-      'Work the cycling muscles at an even rhythm. Do one set of each exercise, then go round again.',
+    description: 'Work the cycling muscles at an even rhythm. Keep moving during the rests.',
     main: [
       { exerciseId: 'squat', repetitions: [12, 18], setSec: 90 },
       { exerciseId: 'glute-bridge', repetitions: [12, 18], setSec: 90 },
@@ -33,8 +25,7 @@ export const LEG_CIRCUIT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'leg-circuit-climbing',
     title: 'Leg circuit: climbing',
-    description:
-      'Slow, steady pushes, like a long climb. Do one set of each exercise, then go round again.',
+    description: 'Slow, steady pushes, like a long climb. Keep moving during the rests.',
     main: [
       { exerciseId: 'stair-step-up', repetitions: [10, 16], setSec: 120 },
       { exerciseId: 'single-leg-hinge', repetitions: [6, 10], setSec: 90 },
@@ -47,7 +38,7 @@ export const LEG_CIRCUIT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'leg-circuit-single-leg',
     title: 'Leg circuit: one leg at a time',
-    description: 'Even out left and right. Do one set of each exercise, then go round again.',
+    description: 'Even out left and right. Keep moving during the rests.',
     main: [
       { exerciseId: 'split-squat', repetitions: [6, 10], setSec: 90 },
       { exerciseId: 'single-leg-hinge', repetitions: [6, 10], setSec: 90 },
@@ -60,7 +51,7 @@ export const LEG_CIRCUIT_TEMPLATES = defineExerciseTemplates(SHARED_FIELDS, [
   {
     id: 'leg-circuit-hips',
     title: 'Leg circuit: hips and hamstrings',
-    description: 'A lighter day for your thighs. Do one set of each exercise, then go round again.',
+    description: 'A lighter day for your thighs. Keep moving during the rests.',
     main: [
       { exerciseId: 'glute-bridge', repetitions: [12, 18], setSec: 90 },
       { exerciseId: 'clamshell', repetitions: [10, 15], setSec: 90 },

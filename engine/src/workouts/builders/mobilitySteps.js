@@ -1,0 +1,81 @@
+// Chooses a session's warm-up movements and stretches for the limbs that its main exercises load.
+import sortBy from 'lodash/sortBy.js';
+import zip from 'lodash/zip.js';
+
+import { getExercise, loadsAnySport } from '../exerciseCatalog.js';
+import { roundDown } from './durations.js';
+import { createExerciseStep } from './exerciseSets.js';
+
+/** The number of values of `mobilityIndex` that give different selections. */
+export const MOBILITY_INDEX_COUNT = 12;
+export const MOBILITY_STEP_SEC = 60;
+
+const MAX_STRETCH_SEC = 120;
+const STRETCH_INCREMENT_SEC = 30;
+const BREATHING = getExercise('belly-breathing');
+
+const WARM_UP_IDS = {
+  legs: ['march', 'leg-swing', 'knee-hug', 'heel-flick', 'lunge-and-reach', 'ankle-rock'],
+  arms: [
+    'arm-circles',
+    'wall-slide',
+    'arm-swing',
+    'goalpost-rotation',
+    'streamline-reach',
+    'rock-back',
+  ],
+  trunk: ['cat-cow', 'side-bend', 'seated-back-roll', 'pelvic-tilt'],
+};
+
+const STRETCH_IDS = {
+  legs: ['quad-stretch', 'hamstring-stretch', 'calf-stretch', 'hip-flexor-stretch'],
+  arms: ['wall-lat-stretch', 'shoulder-stretch', 'triceps-stretch'],
+  trunk: ['knees-to-chest'],
+};
+
+/** Returns the suitable exercises, best first: legs and arms in turn, with the trunk third. */
+function listSuitableExercises(idsByRegion, { main }, { mobilityIndex = 0, injuredSports }) {
+  const isLoaded = (sport) =>
+    main.some(({ exerciseId }) => getExercise(exerciseId).loadedSports.includes(sport));
+  const [legs, arms, trunk] = [
+    isLoaded('run') ? idsByRegion.legs : [],
+    isLoaded('swim') ? idsByRegion.arms : [],
+    idsByRegion.trunk,
+  ].map((ids) =>
+    ids
+      .map((_, offset) => getExercise(ids[(mobilityIndex + offset) % ids.length]))
+      .filter((exercise) => !loadsAnySport(exercise, injuredSports)),
+  );
+  const limbs = zip(legs, arms).flat().filter(Boolean);
+  return [...limbs.slice(0, 2), trunk[0], ...limbs.slice(2), ...trunk.slice(1)];
+}
+
+function createMobilityStep(prefix, exercise, durationSec) {
+  const step = createExerciseStep(exercise, durationSec, 1);
+  step.label = `${prefix}: ${exercise.name}`;
+  return step;
+}
+
+/** Returns stepCount steps of one minute, the standing movements first. */
+export function listWarmUpSteps(template, stepCount, options) {
+  const exercises = [...listSuitableExercises(WARM_UP_IDS, template, options), BREATHING];
+  return sortBy(exercises.slice(0, stepCount), ({ isOnFloor }) => Boolean(isOnFloor)).map(
+    (exercise) => createMobilityStep('Warm-up', exercise, MOBILITY_STEP_SEC),
+  );
+}
+
+/** Returns stretches that last durationSec. Time that they cannot use is for breathing. */
+export function listCoolDownSteps(template, durationSec, options) {
+  if (durationSec === 0) return [];
+  const maxCount = Math.max(1, Math.floor(durationSec / MOBILITY_STEP_SEC));
+  const stretches = listSuitableExercises(STRETCH_IDS, template, options).slice(0, maxCount);
+  const equalShareSec = roundDown(
+    Math.floor(durationSec / stretches.length),
+    STRETCH_INCREMENT_SEC,
+  );
+  const stretchSec = Math.min(MAX_STRETCH_SEC, equalShareSec);
+  const steps = stretches.map((stretch) => createMobilityStep('Cool-down', stretch, stretchSec));
+  const remainderSec = durationSec - stretches.length * stretchSec;
+  if (remainderSec > 0) steps.push(createMobilityStep('Cool-down', BREATHING, remainderSec));
+  return steps;
+}

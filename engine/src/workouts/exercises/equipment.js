@@ -1,0 +1,20 @@
+// What exercises use, in the order in which it is listed for the athlete. `requires` is the field
+// of `profile.equipment` that provides it; the others are assumed to be in any home.
+
+export const EXERCISE_EQUIPMENT = {
+  band: { text: 'a light resistance band', requires: 'band' },
+  waistAnchor: {
+    text: 'a post or firm railing at waist height to loop it round',
+    requires: 'band',
+  },
+  dumbbells: { text: 'dumbbells', requires: 'gym' },
+  bench: { text: 'a bench', requires: 'gym' },
+  box: { text: 'a knee-high box', requires: 'gym' },
+  cableMachine: { text: 'a cable machine', requires: 'gym' },
+  legPress: { text: 'a leg-press machine', requires: 'gym' },
+  bottles: { text: 'two half-litre water bottles' },
+  largeBottles: { text: 'two one-litre water bottles' },
+  chair: { text: 'a sturdy chair' },
+  stair: { text: 'a stair or firm step' },
+  wall: { text: 'a wall' },
+};

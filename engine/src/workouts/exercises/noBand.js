@@ -1,0 +1,138 @@
+// Swim-specific exercises for an athlete with no band.
+import { addResistanceVariations, createVariation } from './variations.js';
+
+const HINGED_SETUP =
+  'Hold a bottle in each hand. Soften your knees and bend forwards from the hips with a flat back';
+
+const BOTTLE_RESISTANCES = {
+  light: { sentence: 'Use the half-litre size, half full.', equipment: ['bottles'] },
+  normal: { sentence: 'Use the half-litre size, full.', equipment: ['bottles'] },
+  heavy: { sentence: 'Use the one-litre size, full.', equipment: ['largeBottles'] },
+};
+
+const PRESS_RESISTANCES = {
+  light: { sentence: 'You will press gently.' },
+  normal: { sentence: 'You will press with about half your strength.' },
+  heavy: { sentence: 'You will press hard enough to take weight off your knees.' },
+};
+
+const BOTTLE_EXERCISES = [
+  {
+    id: 'bottle-double-pull',
+    name: 'Double-arm bottle sweep',
+    movementPattern: 'stroke',
+    repetitionSec: 2.5,
+    setup: `${HINGED_SETUP}, arms hanging down.`,
+    movement: 'Sweep both straight arms back and up, just past your hips. Lower them slowly.',
+    cue: 'Lift with your back; do not swing.',
+  },
+  {
+    id: 'bottle-freestyle',
+    name: 'Bottle freestyle',
+    movementPattern: 'stroke',
+    repetitionSec: 2,
+    setup: `${HINGED_SETUP}, one arm reaching ahead and the other back by your hip.`,
+    movement:
+      'Sweep the front hand down and back to your hip as the other swings under you to the front. Each arm counts as one.',
+    cue: 'Keep your head still and your back flat.',
+  },
+  {
+    id: 'bottle-single-pull',
+    name: 'Single-arm bottle stroke',
+    movementPattern: 'stroke',
+    isPerSide: true,
+    repetitionSec: 2,
+    setup:
+      'Bend forwards from the hips with one hand on your thigh. Hold a bottle straight ahead in the other.',
+    movement:
+      'Tip your forearm down, then press the bottle back past your hip. Return the same way.',
+    cue: 'Your elbow stays higher than your hand.',
+  },
+  {
+    id: 'bottle-kickback',
+    name: 'Bottle triceps finish',
+    movementPattern: 'stroke',
+    repetitionSec: 2,
+    setup: `${HINGED_SETUP}, elbows at your ribs and forearms hanging down.`,
+    movement: 'Straighten your arms behind you, past your hips. Bend your elbows to return.',
+    cue: 'Only your forearms move.',
+  },
+  {
+    id: 'bottle-row',
+    name: 'Bent-over bottle row',
+    movementPattern: 'pull',
+    repetitionSec: 2,
+    setup: `${HINGED_SETUP}, arms hanging down.`,
+    movement: 'Draw your elbows up until the bottles reach your ribs. Lower them slowly.',
+    cue: 'Squeeze your shoulder blades together at the top.',
+  },
+  {
+    id: 'bottle-reverse-fly',
+    name: 'Bent-over bottle fly',
+    movementPattern: 'pull',
+    repetitionSec: 2.5,
+    setup: `${HINGED_SETUP}, arms hanging down.`,
+    movement:
+      'Raise both arms out to the sides, like wings, to shoulder height. Lower them slowly.',
+    cue: 'Keep your elbows slightly bent and your neck long.',
+  },
+  {
+    id: 'bottle-external-rotation',
+    name: 'Side-lying bottle rotation',
+    movementPattern: 'pull',
+    isPerSide: true,
+    repetitionSec: 2,
+    setup:
+      'Lie on your side with a bottle in your top hand, that elbow bent on your ribs and the forearm across your belly.',
+    movement: 'Turn the forearm up until it points at the ceiling. Lower it slowly.',
+    cue: 'The elbow stays on your ribs.',
+  },
+  {
+    id: 'bottle-power-pull',
+    name: 'Explosive bottle sweep',
+    movementPattern: 'fastStroke',
+    pictureId: 'bottle-double-pull',
+    repetitionSec: 1.5,
+    setup: `${HINGED_SETUP}, arms hanging down.`,
+    movement: 'Drive both straight arms back past your hips, fast. Lower them under control.',
+    cue: 'Stop the bottles yourself; do not let them fly.',
+  },
+];
+
+const CHAIR_CATCH = {
+  id: 'chair-catch',
+  name: 'High-elbow chair press',
+  movementPattern: 'stroke',
+  equipment: ['chair'],
+  repetitionSec: 3,
+  setup:
+    'Kneel an arm’s length from a chair. Lean forwards and put your palms on the seat, elbows bent and lifted.',
+  movement: 'Press your palms down into the seat for two seconds, then relax.',
+  cue: 'Your elbows stay higher than your hands.',
+};
+
+const AIR_FREESTYLE = {
+  id: 'air-freestyle',
+  name: 'Air freestyle sprint',
+  movementPattern: 'fastStroke',
+  repetitionSec: 0.75,
+  setup:
+    'With empty hands, bend forwards from the hips, one arm reaching ahead and the other back by your hip.',
+  movement:
+    'Sweep the front hand down and back as the other swings under you to the front, quickly. Each arm counts as one.',
+  cue: 'Quick arms, still head.',
+};
+
+export const NO_BAND_EXERCISES = [
+  ...BOTTLE_EXERCISES.flatMap((entry) => addResistanceVariations(entry, BOTTLE_RESISTANCES)),
+  ...addResistanceVariations(CHAIR_CATCH, PRESS_RESISTANCES),
+  createVariation(AIR_FREESTYLE, 'Relaxed', {
+    repetitionSec: 1,
+    movement: `${AIR_FREESTYLE.movement} Take about one stroke a second.`,
+  }),
+  AIR_FREESTYLE,
+  createVariation(AIR_FREESTYLE, 'Flat-out', {
+    repetitionSec: 0.5,
+    movement: `${AIR_FREESTYLE.movement} Take about two strokes a second.`,
+  }),
+];
