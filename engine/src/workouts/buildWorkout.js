@@ -66,10 +66,10 @@ function buildFromTemplate(template, prescription, defaultExerciseLevel) {
  * A template that maxZone or durationMin rules out falls back to its easy template, title included.
  * With neither exerciseLevel nor defaultExerciseLevel, exercises are the legacy ones.
  */
-export function buildWorkout(prescription, defaultExerciseLevel) {
+export function buildWorkout(prescription, { defaultExerciseLevel } = {}) {
   const template = getTemplate(prescription.templateId);
   return (
     buildFromTemplate(template, prescription, defaultExerciseLevel) ??
-    buildWorkout({ ...prescription, templateId: template.easyTemplateId }, defaultExerciseLevel)
+    buildWorkout({ ...prescription, templateId: template.easyTemplateId }, { defaultExerciseLevel })
   );
 }

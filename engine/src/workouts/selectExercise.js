@@ -1,5 +1,10 @@
 // Chooses the exercise that fills a template's entry for one athlete.
-import { findMovement, getExercise, loadsAnySport } from './exerciseCatalog.js';
+import {
+  findMovement,
+  getExercise,
+  listRequiredEquipment,
+  loadsAnySport,
+} from './exerciseCatalog.js';
 import { NO_BAND_MOVEMENT_IDS } from './exercises/movements.js';
 
 /** The exercise levels of the easier, first and harder variations. Repetitions rise within each. */
@@ -18,24 +23,24 @@ export function getPlannedExerciseLevel({ level }) {
   return Math.max(1, level);
 }
 
-/**
- * Returns `{ exercise, movement, variationIndex, swap }` for the template's movementId. A swap is
- * ignored when its replacement is unknown or loads one of injuredSports.
- */
-export function selectExercise(movementId, prescription) {
-  const { exerciseLevel, exerciseSwaps, hasNoBand, injuredSports } = prescription;
-  const swap = exerciseSwaps?.find(
-    (candidate) =>
-      candidate.movementId === movementId &&
-      findMovement(candidate.replacementMovementId) &&
-      !loadsAnySport(getExercise(candidate.replacementMovementId), injuredSports),
+/** Tells whether movementId is known, needs only what equipment has and loads no injured sport. */
+export function isMovementAllowed(movementId, equipment, injuredSports) {
+  if (!findMovement(movementId)) return false;
+  const exercise = getExercise(movementId);
+  return (
+    listRequiredEquipment(exercise).every((name) => equipment[name]) &&
+    !loadsAnySport(exercise, injuredSports)
   );
-  const chosenId = swap?.replacementMovementId ?? movementId;
-  const movement = findMovement((hasNoBand && NO_BAND_MOVEMENT_IDS[chosenId]) || chosenId);
+}
+
+/** Returns `{ exercise, movement, variationIndex }` for the movementId of a template's entry. */
+export function selectExercise(movementId, { exerciseLevel, exerciseSwaps, hasNoBand }) {
+  const swap = exerciseSwaps?.find((candidate) => candidate.movementId === movementId);
+  const plannedId = (hasNoBand && NO_BAND_MOVEMENT_IDS[movementId]) || movementId;
+  const movement = findMovement(swap?.replacementMovementId) ?? findMovement(plannedId);
   const variationIndex = Math.min(
     getVariationIndex(exerciseLevel),
     swap?.maxVariationIndex ?? Infinity,
   );
-  const exercise = getExercise(movement.variationIds[variationIndex]);
-  return { exercise, movement, variationIndex, swap };
+  return { exercise: getExercise(movement.variationIds[variationIndex]), movement, variationIndex };
 }

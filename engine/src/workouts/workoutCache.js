@@ -14,6 +14,6 @@ function isSnapshot(prescription) {
 export const getWorkout = memoizeByIdentity((prescription) =>
   buildWorkout(
     prescription,
-    isSnapshot(prescription) ? undefined : getPlannedExerciseLevel(prescription),
+    isSnapshot(prescription) ? {} : { defaultExerciseLevel: getPlannedExerciseLevel(prescription) },
   ),
 );

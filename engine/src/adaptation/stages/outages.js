@@ -3,6 +3,7 @@ import min from 'lodash/min.js';
 import upperFirst from 'lodash/upperFirst.js';
 
 import { formatDayMonth } from '../../units/format.js';
+import { getDayEquipment } from '../../schedule/dayAvailability.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { createOpenWaterPrescription } from '../../workouts/replacements.js';
 import { describeSubstitution, substituteEquipment } from '../../workouts/substitution.js';
@@ -34,12 +35,16 @@ const EQUIPMENT_BY_SPORT = {
   strength: ['gym'],
 };
 
-export function getAvailableEquipment(plan, outages, date) {
+export function removeOutageEquipment(plannedEquipment, outages, date) {
   return outages.reduce(
     (equipment, outage) =>
       includesDate(outage, date) ? { ...equipment, [outage.equipment]: false } : equipment,
-    getSchedulePeriod(plan, date).equipment,
+    plannedEquipment,
   );
+}
+
+export function getAvailableEquipment(plan, outages, date) {
+  return removeOutageEquipment(getDayEquipment(plan, date), outages, date);
 }
 
 /** Returns the outage that changed what the session is, or where it takes place. */

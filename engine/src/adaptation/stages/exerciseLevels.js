@@ -1,0 +1,135 @@
+// The exerciseLevel of dryland and of strength: the baseline's, moved by the athlete's ratings and
+// at most one step above what they have completed. A strength block counts as strength.
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+
+import { addDays } from '../../dates.js';
+import { filterByRange } from '../../ranges.js';
+import { listRecordsInRange } from '../../records.js';
+import { getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
+import { LIMITS } from '../../schemas/fields.js';
+import { EXERCISE_LEVEL_LIMITS } from '../../schemas/prescription.js';
+import { getPlannedExerciseLevel } from '../../workouts/selectExercise.js';
+import { listPeriods } from '../periods.js';
+import { removeOutageEquipment } from './outages.js';
+
+const COMPLETION_DAY_COUNT = 56;
+const RATING_DAY_COUNT = 182;
+const EASY_STREAK_LENGTH = 2;
+
+// Repetitions are not timed, so a brisk athlete completes every set in less than durationMin.
+const MIN_COMPLETED_SHARE = 2 / 3;
+
+/** Returns 'dryland' or 'strength', or null for a session with no exercises. */
+export function getExerciseSport(sport, { hasStrengthBlock }) {
+  if (sport === 'dryland' || sport === 'strength') return sport;
+  return hasStrengthBlock ? 'strength' : null;
+}
+
+function getLoggedLevel({ snapshot }) {
+  return snapshot.exerciseLevel ?? getPlannedExerciseLevel(snapshot);
+}
+
+function isCompleted({ actualDurationMin, snapshot: { durationMin } }) {
+  return (actualDurationMin ?? durationMin) >= MIN_COMPLETED_SHARE * durationMin;
+}
+
+/** Returns the levels that the ratings of logs, oldest first, add to the baseline's. */
+function calculateRatingOffset(logs) {
+  let offset = 0;
+  let streakLength = 0;
+  for (const log of logs) {
+    // Less than offset when the session was limited, or was at the highest level.
+    const loggedOffset = getLoggedLevel(log) - getPlannedExerciseLevel(log.snapshot);
+    const isTooHard = log.rough || log.feel === LIMITS.feel.max;
+    streakLength = log.feel === LIMITS.feel.min && !isTooHard ? streakLength + 1 : 0;
+    if (isTooHard) offset = loggedOffset - 1;
+    if (streakLength === EASY_STREAK_LENGTH) {
+      offset = Math.max(offset, loggedOffset + 1);
+      streakLength = 0;
+    }
+  }
+  return offset;
+}
+
+/** Returns `{ offset, completedLevel, plannedLevel }` from the logs and sessions before date. */
+function calculateProgress({ sport, logs, baselineSessions }, date) {
+  const getRange = (dayCount) => ({
+    fromDate: addDays(date, -dayCount),
+    toDate: addDays(date, -1),
+  });
+  const recentRange = getRange(COMPLETION_DAY_COUNT);
+  const completedLogs = filterByRange(logs, recentRange).filter(isCompleted);
+  // The rating of a session that ends with a strength block is that of its swim, ride or run.
+  const ratedLogs = filterByRange(logs, getRange(RATING_DAY_COUNT)).filter(
+    (log) => log.sport === sport,
+  );
+  return {
+    offset: calculateRatingOffset(ratedLogs),
+    completedLevel: max(completedLogs.map(getLoggedLevel)) ?? 0,
+    plannedLevel:
+      max(filterByRange(baselineSessions, recentRange).map(getPlannedExerciseLevel)) ?? 0,
+  };
+}
+
+function calculateLevel({ offset, completedLevel, plannedLevel }, { level, isPoolLost }) {
+  const baselineLevel = getPlannedExerciseLevel({ level });
+  const ratedLevel = Math.max(EXERCISE_LEVEL_LIMITS.min, baselineLevel + offset);
+  // Where the baseline itself rises by more than one, that rise is the step. The first dryland
+  // after the loss of a pool has the level of the swims, which is no such rise.
+  const baselineRise = isPoolLost && plannedLevel === 0 ? 0 : baselineLevel - plannedLevel;
+  const maxLevel = completedLevel + Math.max(1, baselineRise);
+  return {
+    exerciseLevel: Math.min(ratedLevel, maxLevel, EXERCISE_LEVEL_LIMITS.max),
+    isLimited: maxLevel < ratedLevel,
+  };
+}
+
+/** Returns `{ date, progress }` after each of sessions, each taken as done as prescribed. */
+function projectProgress(initialProgress, sessions) {
+  let progress = initialProgress;
+  return sessions.map((session) => {
+    const { exerciseLevel } = calculateLevel(progress, session);
+    progress = {
+      offset: progress.offset,
+      completedLevel: Math.max(progress.completedLevel, exerciseLevel),
+      plannedLevel: Math.max(progress.plannedLevel, getPlannedExerciseLevel(session)),
+    };
+    return { date: session.date, progress };
+  });
+}
+
+/** Returns a function that gives `{ exerciseLevel, isLimited }` for a draft of sport in range. */
+export function createLevelCalculator(state, sport, { fromDate, toDate }, { today }) {
+  const range = { fromDate: addDays(min([fromDate, today]), -RATING_DAY_COUNT), toDate };
+  const outages = listPeriods(state, 'equipmentOutage', range);
+  const isPoolLostOn = (date) =>
+    sport === 'dryland' &&
+    !removeOutageEquipment(getSchedulePeriod(state.plan, date).equipment, outages, date).pool;
+  const logs = listRecordsInRange(state, 'logs', range).filter(
+    (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
+  );
+  const baselineSessions = listWeeksInRange(state.plan, range)
+    .flatMap((week) => week.sessions)
+    .filter(
+      (session) =>
+        getExerciseSport(session.sport, session) === sport ||
+        (session.sport === 'swim' && isPoolLostOn(session.date)),
+    )
+    .map(({ date, level }) => ({ date, level, isPoolLost: isPoolLostOn(date) }));
+  const sources = { sport, logs, baselineSessions };
+
+  const firstProjectedDate = logs.some((log) => log.date === today) ? addDays(today, 1) : today;
+  const currentProgress = calculateProgress(sources, firstProjectedDate);
+  const upcomingSessions = filterByRange(baselineSessions, { fromDate: firstProjectedDate });
+  const projections = projectProgress(currentProgress, upcomingSessions);
+
+  function getProgress(date) {
+    if (date < firstProjectedDate) return calculateProgress(sources, date);
+    return (
+      projections.findLast((projection) => projection.date < date)?.progress ?? currentProgress
+    );
+  }
+  return ({ date, prescription: { level } }) =>
+    calculateLevel(getProgress(date), { level, isPoolLost: isPoolLostOn(date) });
+}

@@ -1,0 +1,99 @@
+// Stage: fits the exercises of each session to the athlete's level, band, injuries and swaps.
+import keyBy from 'lodash/keyBy.js';
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { countDaysBetween } from '../../dates.js';
+import { getSessionLogId } from '../../logs/logRecords.js';
+import { MIN_DATE } from '../../ranges.js';
+import { findRecord, listPeriodAdjustments, omitAbsentFields } from '../../records.js';
+import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
+import { MOBILITY_INDEX_COUNT } from '../../workouts/builders/mobilitySteps.js';
+import { listExerciseSteps } from '../../workouts/equipmentNeeds.js';
+import {
+  getPlannedExerciseLevel,
+  isMovementAllowed,
+  selectExercise,
+} from '../../workouts/selectExercise.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import { addReason, mapRemainingDrafts, markApplied, updatePrescription } from '../drafts.js';
+import { includesDate, listInjuryPeriods } from '../periods.js';
+import { createLevelCalculator, getExerciseSport } from './exerciseLevels.js';
+
+/** A dryland session that remains with a swim injury is an eased one, and keeps its strokes. */
+function listInjuredSports({ date, sport }, injuries) {
+  const injuredSports = TRIATHLON_SPORTS.filter(
+    (injuredSport) =>
+      (sport !== 'dryland' || injuredSport !== 'swim') &&
+      injuries.some((injury) => injury.sport === injuredSport && includesDate(injury, date)),
+  );
+  return injuredSports.length > 0 ? injuredSports : undefined;
+}
+
+function describeLevelChange(levelChange, { isLimited, sport }) {
+  const countText = `${Math.abs(levelChange)} ${Math.abs(levelChange) > 1 ? 'levels' : 'level'}`;
+  if (levelChange > 0) return `Exercises ${countText} harder: you rated ${sport} very easy`;
+  const cause = isLimited
+    ? `they build on the ${sport} work that you have done lately`
+    : `you found a ${sport} session very hard`;
+  return `Exercises ${countText} easier: ${cause}`;
+}
+
+/** Applies each swap of an exercise that the draft has, if its replacement is allowed. */
+function applySwaps(plannedDraft, swaps) {
+  const { date, equipment, prescription } = plannedDraft;
+  const latestSwaps = keyBy(
+    swaps.filter((swap) => swap.date <= date),
+    'movementId',
+  );
+  return listExerciseSteps(getWorkout(prescription)).reduce((draft, { movementId, label }) => {
+    const swap = latestSwaps[movementId];
+    if (!swap) return draft;
+    const { replacementMovementId, maxVariationIndex } = swap;
+    if (!isMovementAllowed(replacementMovementId, equipment, prescription.injuredSports))
+      return draft;
+    const exerciseSwaps = [
+      ...(draft.prescription.exerciseSwaps ?? []),
+      omitAbsentFields({ movementId, replacementMovementId, maxVariationIndex }),
+    ];
+    const swappedDraft = updatePrescription(draft, { exerciseSwaps });
+    const { name } = selectExercise(movementId, swappedDraft.prescription).exercise;
+    if (name === label) return draft;
+    const text = `You swapped ${label} for ${name}`;
+    return markApplied(addReason(swappedDraft, 'exerciseSwap', text), [swap]);
+  }, plannedDraft);
+}
+
+/** drafts are sorted by date. */
+export function applyExercises(drafts, state, context) {
+  if (drafts.length === 0) return drafts;
+  const range = { fromDate: drafts[0].date, toDate: drafts.at(-1).date };
+  const injuries = listInjuryPeriods(state, range);
+  const swaps = sortBy(listPeriodAdjustments(state, 'exerciseSwap'), 'createdAt');
+  const getLevelCalculator = memoize((sport) =>
+    createLevelCalculator(state, sport, range, context),
+  );
+
+  return mapRemainingDrafts(drafts, (plannedDraft) => {
+    const { id, date, equipment, prescription } = plannedDraft;
+    const sport = getExerciseSport(plannedDraft.sport, prescription);
+    if (!sport || findRecord(state, 'logs', getSessionLogId(id))) return plannedDraft;
+
+    const { exerciseLevel, isLimited } = getLevelCalculator(sport)(plannedDraft);
+    let draft = updatePrescription(
+      plannedDraft,
+      omitAbsentFields({
+        exerciseLevel,
+        mobilityIndex: countDaysBetween(MIN_DATE, date) % MOBILITY_INDEX_COUNT,
+        hasNoBand: equipment.band ? undefined : true,
+        injuredSports: listInjuredSports(plannedDraft, injuries),
+      }),
+    );
+    const levelChange = exerciseLevel - getPlannedExerciseLevel(prescription);
+    if (levelChange !== 0) {
+      const text = describeLevelChange(levelChange, { isLimited, sport });
+      draft = addReason(draft, 'exerciseLevel', text);
+    }
+    return swaps.length > 0 ? applySwaps(draft, swaps) : draft;
+  });
+}
