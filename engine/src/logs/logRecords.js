@@ -4,6 +4,8 @@ import pickBy from 'lodash/pickBy.js';
 
 import { omitAbsentFields } from '../records.js';
 import { prescriptionSchema } from '../schemas/prescription.js';
+import { listExerciseSteps } from '../workouts/equipmentNeeds.js';
+import { getPlannedExerciseLevel } from '../workouts/selectExercise.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
 export const MEASUREMENT_FIELDS = ['distanceM', 'avgHr', 'avgPowerW'];
@@ -48,16 +50,21 @@ export function createUnplannedLog(fields, thresholds) {
   return applyLogChanges(getLogThresholds(fields.sport, thresholds), fields);
 }
 
-function createSnapshot({ prescription, zone, isLong, titlePrefix }) {
+function createSnapshot(session, thresholds) {
+  const { prescription, sport, zone, isLong, titlePrefix } = session;
   const snapshot = { zone, isLong, titlePrefix };
   for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
+  if (sport === 'brick') snapshot.runThresholdSecPerKm = thresholds.runThresholdSecPerKm;
+  if (listExerciseSteps(session).some((step) => step.movementId)) {
+    snapshot.exerciseLevel ??= getPlannedExerciseLevel(prescription);
+  }
   return omitAbsentFields(snapshot);
 }
 
 /** Returns the log of a derived session, with a snapshot of the session as it is shown. */
 export function createSessionLog(session, fields, thresholds) {
   const { id: sessionId, date, sport } = session;
-  const snapshot = createSnapshot(session);
+  const snapshot = createSnapshot(session, thresholds);
   const id = getSessionLogId(sessionId);
   const log = { id, sessionId, date, sport, snapshot, ...getLogThresholds(sport, thresholds) };
   return applyLogChanges(log, fields);
