@@ -47,6 +47,15 @@ function buildRemovedSession({ id, date, sport, prescription, reasons }) {
   return { id, date, sport, title: getWorkout(prescription).title, reasons };
 }
 
+/** Returns the removed sessions of weekDrafts, and those that a plan edit left no room for. */
+function listRemovedSessions({ removedSessions = [] }, weekDrafts) {
+  const reasons = [{ code: 'planEdit', text: 'No room this week after your schedule changed' }];
+  return [
+    ...weekDrafts.filter(({ status }) => status === 'removed'),
+    ...removedSessions.map((session) => ({ ...session, prescription: session, reasons })),
+  ].map(buildRemovedSession);
+}
+
 function buildWeek(baselineWeek, weekDrafts, logs) {
   const { index, phase, startDate, endDate } = baselineWeek;
   const fullWeekStartDate = getFullWeekStartDate(baselineWeek);
@@ -71,9 +80,7 @@ function buildWeek(baselineWeek, weekDrafts, logs) {
     fullWeekCompletedLoad: sumActualLoad(fullWeekStartDate),
     race: baselineWeek.race ?? null,
     sessions,
-    removedSessions: weekDrafts
-      .filter(({ status }) => status === 'removed')
-      .map(buildRemovedSession),
+    removedSessions: listRemovedSessions(baselineWeek, weekDrafts),
     unplannedLogs: logs.filter((log) => !log.snapshot),
   };
 }

@@ -28,6 +28,7 @@ export {
 } from './commands/sessionCommands.js';
 export { switchDays } from './commands/switchDays.js';
 export { undoAdjustment } from './commands/undoAdjustments.js';
+export { getEditEffect } from './editEffect.js';
 export { getNotices } from './getNotices.js';
 export { getDay, getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';

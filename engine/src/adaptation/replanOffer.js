@@ -6,10 +6,8 @@ import sumBy from 'lodash/sumBy.js';
 
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { CommandError } from '../errors.js';
-import { getStartingHours } from '../plan/outline/goal.js';
 import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
-import { finishReplan, replanLaterWeeks, updateWeek } from '../plan/commands/replan.js';
-import { replanFromVolume } from '../plan/commands/replanFromVolume.js';
+import { canUndoRestart, restartPlan, undoRestart } from '../plan/commands/restartPlan.js';
 import { LIMITS } from '../schemas/fields.js';
 import { getWeek } from './getWeeks.js';
 import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
@@ -54,10 +52,10 @@ function calculateWeeklyHours(state, period) {
   return clamp(Math.round(weeklyHours * 2) / 2, limit.min, limit.max);
 }
 
-/** Tells whether a week that starts after fromDate, and by toDate, has `startingHours`. */
+/** Tells whether a week from fromDate to toDate has `startingHours`. */
 function hasVolumeRestart(plan, fromDate, toDate) {
   return listWeeksInRange(plan, { fromDate, toDate }).some(
-    (week) => week.startingHours && week.startDate > fromDate && week.index > 1,
+    (week) => week.startingHours && week.endDate > fromDate && week.index > 1,
   );
 }
 
@@ -70,40 +68,33 @@ function getVolumePeriodAfterTimeOff(plan, { endDate }) {
   return { startDate, endDate };
 }
 
-/** Returns the notice replanOffered or, for the rest of the week of acceptance, replanAccepted. */
+/** Returns the notice replanOffered or, on the day of acceptance, replanAccepted. */
 export function findReplanNotice(state, context) {
   const { plan } = state;
   const week = findWeek(plan, context.today);
   const nextWeek = plan.weeks[week?.index];
   if (!nextWeek || nextWeek.phase === 'taper' || week.race) return null;
 
+  if (canUndoRestart(state, context)) {
+    return createNotice('replanAccepted', { endDate: context.today }, week.startingHours);
+  }
+
   const timeOff = findRecentLongTimeOff(state, context);
   const period = timeOff ?? findLowPeriod(state, week, context);
   if (!period || hasVolumeRestart(plan, period.startDate, week.endDate)) return null;
   const volumePeriod = timeOff ? getVolumePeriodAfterTimeOff(plan, timeOff) : period;
   const offeredHours = calculateWeeklyHours(state, volumePeriod);
-  const { startingHours } = nextWeek;
-  if (!startingHours) return createNotice('replanOffered', period, offeredHours);
-  const isProfileEdit = startingHours === getStartingHours(state) && startingHours !== offeredHours;
-  return isProfileEdit ? null : createNotice('replanAccepted', period, startingHours);
+  return nextWeek.startingHours ? null : createNotice('replanOffered', period, offeredHours);
 }
 
-/** Regenerates the weeks after this one from the weekly hours of the current offer. */
+/** Restarts the plan today from the weekly hours of the current offer. */
 export function acceptReplan(state, _input, context) {
   const notice = findReplanNotice(state, context);
   if (notice?.type !== 'replanOffered') {
     throw new CommandError('replanNotOffered', `No replan is offered on ${context.today}`);
   }
-  return replanFromVolume(state, { weeklyHours: notice.weeklyHours }, context);
+  return restartPlan(state, { currentWeeklyHours: notice.weeklyHours }, context);
 }
 
-/** Undoes acceptReplan before its first week begins: the later weeks continue the earlier volume. */
-export function undoReplan(state, _input, context) {
-  if (findReplanNotice(state, context)?.type !== 'replanAccepted') {
-    const message = `No accepted replan starts after ${context.today}`;
-    throw new CommandError('replanNotUndoable', message);
-  }
-  const nextWeekIndex = findWeek(state.plan, context.today).index + 1;
-  const restoredState = updateWeek(state, nextWeekIndex, { startingHours: null });
-  return finishReplan(state, replanLaterWeeks(restoredState, context.today), context);
-}
+/** Undoes acceptReplan on its day. */
+export const undoReplan = undoRestart;

@@ -1,12 +1,17 @@
 // Plans consecutive weeks, each from a summary of those before it.
 import isEqual from 'lodash/isEqual.js';
+import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { filterRecords, listRecords } from '../records.js';
-import { listWeeksInRange } from '../schedule/lookup.js';
-import { outlineNextWeeks } from './outline/outline.js';
+import { getNearestWeek, listWeeksInRange } from '../schedule/lookup.js';
+import { getProfileStart } from './outline/goal.js';
+import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
+import { getPostRaceStart, getPreparationStartIndex } from './outline/postRace.js';
+import { isRaceAhead } from './outline/raceDate.js';
 import { EMPTY_SUMMARY, extendSummary } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
+import { addRemovedSessions } from './week/removedSessions.js';
 import { createWeekContext } from './week/weekContext.js';
 
 export function getLoggedSessionIds(state) {
@@ -25,43 +30,86 @@ function listPreviousSessions(previousWeeks, { startDate, endDate }) {
     .filter(({ date }) => date >= startDate && date <= endDate);
 }
 
-/**
- * Returns state with a week appended to its plan for each of outlines. They take the place of
- * replacedWeeks, whose sessions stay when they are logged, dated before fromDate or moved to a
- * date before today.
- */
-export function appendWeeks(
-  state,
-  outlines,
-  { today, fromDate = state.plan.startDate, replacedWeeks },
-) {
-  if (outlines.length === 0) return state;
+/** Returns a predicate of the sessions that are logged, before fromDate or moved to before today. */
+function createKeptPredicate(state, { today, fromDate }) {
   const loggedSessionIds = getLoggedSessionIds(state);
   const moveDates = getMoveDates(state);
-  const isKept = ({ id, date }) =>
-    date < fromDate || loggedSessionIds.has(id) || moveDates.get(id) < today;
-  const weeks = [...state.plan.weeks];
-  let summary = extendSummary(EMPTY_SUMMARY, weeks);
-
-  for (const outline of outlines) {
-    const previousSessions = listPreviousSessions(replacedWeeks, outline);
-    const week = planWeek(
-      createWeekContext(outline, state, { summary, fromDate, previousSessions, isKept }),
-    );
-    const replacedWeek = replacedWeeks.find(({ index }) => index === week.index);
-    // Most changed weeks differ in load, which is much faster to compare than the sessions.
-    const isUnchanged =
-      week.plannedLoad === replacedWeek?.plannedLoad && isEqual(week, replacedWeek);
-    weeks.push(isUnchanged ? replacedWeek : week);
-    summary = extendSummary(summary, [week]);
-  }
-  return { ...state, plan: { ...state.plan, weeks } };
+  return ({ id, date }) => date < fromDate || loggedSessionIds.has(id) || moveDates.get(id) < today;
 }
 
-/** Returns state with the weeks that its plan lacks on today, in place of replacedWeeks. */
-export function appendNextWeeks(state, today, replacedWeeks = []) {
-  return appendWeeks(state, outlineNextWeeks(state, today, replacedWeeks), {
-    today,
-    replacedWeeks,
+/** Returns replacedWeek when it equals week, so that storage and caches see no change. */
+function reuseEqualWeek(week, replacedWeek) {
+  // Most changed weeks differ in plannedLoad, which is much faster to compare than the sessions.
+  const isUnchanged = week.plannedLoad === replacedWeek?.plannedLoad && isEqual(week, replacedWeek);
+  return isUnchanged ? replacedWeek : week;
+}
+
+export function updatePlan(state, changes) {
+  return { ...state, plan: { ...state.plan, ...changes } };
+}
+
+/**
+ * Returns state with its last week planned again as outline, from fromDate. Like the week's
+ * own sessions, addedSessions stay when they are on outline's dates and are kept.
+ */
+export function replanLastWeek(state, outline, { today, fromDate, addedSessions }) {
+  const earlierWeeks = state.plan.weeks.slice(0, -1);
+  const replacedWeek = state.plan.weeks.at(-1);
+  const sessions = [...replacedWeek.sessions, ...addedSessions];
+  const weekContext = createWeekContext(outline, state, {
+    summary: extendSummary(EMPTY_SUMMARY, earlierWeeks),
+    fromDate,
+    previousSessions: listPreviousSessions([{ ...outline, sessions }], outline),
+    isKept: createKeptPredicate(state, { today, fromDate }),
   });
+  const week = addRemovedSessions(planWeek(weekContext), replacedWeek, weekContext);
+  return updatePlan(state, { weeks: [...earlierWeeks, reuseEqualWeek(week, replacedWeek)] });
+}
+
+/**
+ * Returns state with the weeks that its plan lacks on today. They take the place of replacedWeeks,
+ * and the first of them gets the start fields in start.
+ */
+export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} } = {}) {
+  const outlines = outlineNextWeeks(state, today);
+  if (outlines.length === 0) return state;
+  const weeks = [...state.plan.weeks];
+  const previousStart = weeks.length === 0 ? getProfileStart(state) : getStart(replacedWeeks[0]);
+  outlines[0] = addStart({ ...outlines[0], ...previousStart }, start);
+  const fromDate = state.plan.startDate;
+  const isKept = createKeptPredicate(state, { today, fromDate });
+  let summary = extendSummary(EMPTY_SUMMARY, weeks);
+
+  for (const [weekOffset, outline] of outlines.entries()) {
+    const startedOutline = { ...getPostRaceStart(state, weeks, outline), ...outline };
+    const previousSessions = listPreviousSessions(replacedWeeks, outline);
+    const week = planWeek(
+      createWeekContext(startedOutline, state, { summary, fromDate, previousSessions, isKept }),
+    );
+    weeks.push(reuseEqualWeek(week, replacedWeeks[weekOffset]));
+    summary = extendSummary(summary, [week]);
+  }
+  return updatePlan(state, { weeks });
+}
+
+/** Returns how many weeks the plan has on today: up to the race, or eight weeks ahead in blocks. */
+function countRequiredWeeks(state, today) {
+  const { plan, race } = state;
+  if (isRaceAhead(race, today)) return getNearestWeek(plan, race.date).index;
+  const weeks = plan.weeks.slice(0, getNearestWeek(plan, today).index);
+  return weeks.length + outlineNextWeeks(updatePlan(state, { weeks }), today).length;
+}
+
+/** Returns state with the weeks that today calls for, and without those of a later date. */
+export function fitWeeksToDate(state, today) {
+  const { weeks, startDate } = state.plan;
+  const weekCount = countRequiredWeeks(state, max([today, startDate]));
+  if (weekCount === weeks.length) return state;
+  if (weekCount > weeks.length) return appendNextWeeks(state, today);
+  // The first release moved preparationStartIndex past the race when it added weeks after it.
+  const preparationStartIndex =
+    state.plan.preparationStartIndex > weekCount + 1
+      ? getPreparationStartIndex({ ...state.plan, weeks: weeks.slice(0, weekCount - 1) })
+      : state.plan.preparationStartIndex;
+  return updatePlan(state, { weeks: weeks.slice(0, weekCount), preparationStartIndex });
 }

@@ -1,7 +1,10 @@
 export { createTrainingState } from './commands/createTrainingState.js';
 export { extendPlan } from './commands/extendPlan.js';
 export { getDefaultWeeklyHours } from './outline/goal.js';
-export { findFirstChangedDate, getWeekPosition } from './queries.js';
+export { getLastRestart, getPlanWeeklyHours, getWeekPosition, listWeekVolumes } from './queries.js';
+export { isDatePlausible } from './commands/deviceDate.js';
+export { canUndoRestart, restartPlan, undoRestart } from './commands/restartPlan.js';
+export { canUndoPlanEdits, undoPlanEdits } from './commands/undoPlanEdits.js';
 export { getRaceDateRange } from './outline/raceDate.js';
 export { updateProfile } from './commands/updateProfile.js';
 export { updateRace } from './commands/updateRace.js';

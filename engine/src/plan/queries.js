@@ -1,30 +1,53 @@
-// Answers the app's questions about the baseline plan.
-import isEqual from 'lodash/isEqual.js';
-import keyBy from 'lodash/keyBy.js';
-import min from 'lodash/min.js';
+// Queries of the baseline plan.
+import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
 
-import { getNearestWeek } from '../schedule/lookup.js';
+import { omitAbsentFields } from '../records.js';
+import { getNearestWeek, getSchedulePeriod, listFullWeekSessions } from '../schedule/lookup.js';
+import { START_FIELDS_BY_PROFILE_FIELD } from '../schemas/plan.js';
+import { isLoadingWeek } from './outline/phases.js';
 
 /** Returns the N and M of "Week N of M". A date outside the plan gives the nearest week. */
 export function getWeekPosition({ plan }, date) {
   return { index: getNearestWeek(plan, date).index, weekCount: plan.weeks.length };
 }
 
-/** Returns, by id, the sessions of plan's weeks that otherPlan does not share. */
-function getUnsharedSessions(plan, otherPlan) {
-  const weeks = plan.weeks.filter((week, weekOffset) => week !== otherPlan.weeks[weekOffset]);
-  return keyBy(
-    weeks.flatMap((week) => week.sessions),
-    (session) => session.id,
-  );
+/** Returns the minutes of a baseline week's last seven days, with those that an edit removed. */
+function getWeekVolumeMin(week) {
+  return sumBy([...listFullWeekSessions(week), ...(week.removedSessions ?? [])], 'durationMin');
 }
 
-/** Returns the earliest date whose baseline sessions differ between two states, or null. */
-export function findFirstChangedDate(previousState, state) {
-  const previousSessions = getUnsharedSessions(previousState.plan, state.plan);
-  const sessions = getUnsharedSessions(state.plan, previousState.plan);
-  const changedSessions = Object.values({ ...previousSessions, ...sessions }).filter(
-    ({ id }) => !isEqual(previousSessions[id], sessions[id]),
-  );
-  return min(changedSessions.map((session) => session.date)) ?? null;
+/** Returns `{ index, phase, durationMin }` of each baseline week from today's on. */
+export function listWeekVolumes({ plan }, { today }) {
+  return plan.weeks.slice(getNearestWeek(plan, today).index - 1).map((week) => ({
+    index: week.index,
+    phase: week.phase,
+    durationMin: getWeekVolumeMin(week),
+  }));
+}
+
+/**
+ * Returns the weekly hours that the plan is at: those of its latest loading week, or the later
+ * startingHours from which it starts again by next week.
+ */
+export function getPlanWeeklyHours({ plan }, { today }) {
+  const currentWeek = getNearestWeek(plan, today);
+  const nextHours = !currentWeek.race && plan.weeks[currentWeek.index]?.startingHours;
+  if (nextHours) return nextHours;
+  const week = plan.weeks
+    .slice(0, currentWeek.index)
+    .findLast((candidate) => candidate.startingHours || isLoadingWeek(candidate));
+  if (week.restartDate || !isLoadingWeek(week)) return week.startingHours;
+  return Math.min(getWeekVolumeMin(week) / 60, week.startingHours ?? Infinity);
+}
+
+/** Returns `{ date, input }` of the latest restartPlan, or null. */
+export function getLastRestart({ plan }) {
+  const week = plan.weeks.findLast(({ restartDate }) => restartDate);
+  if (!week) return null;
+  const input = omitAbsentFields({
+    ...mapValues(START_FIELDS_BY_PROFILE_FIELD, (weekField) => week[weekField]),
+    sessionsPerWeek: getSchedulePeriod(plan, week.restartDate).sessionsPerWeek,
+  });
+  return { date: week.restartDate, input };
 }

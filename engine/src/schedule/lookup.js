@@ -25,9 +25,13 @@ export function getSchedulePeriod({ schedulePeriods }, date) {
   return schedulePeriods.findLast((period) => period.startDate <= date) ?? schedulePeriods[0];
 }
 
-/** Returns the first of a week's last seven days. Earlier days are lead-in days. */
-export function getFullWeekStartDate(week) {
-  return addDays(week.endDate, 1 - DAYS_PER_WEEK);
+/**
+ * Returns the first of a week's last seven days; earlier days are lead-in days. For a race week that
+ * an edit has cut short, returns startDate.
+ */
+export function getFullWeekStartDate({ startDate, endDate }) {
+  const date = addDays(endDate, 1 - DAYS_PER_WEEK);
+  return date < startDate ? startDate : date;
 }
 
 /** Returns the baseline sessions of a week's last seven days. */

@@ -15,10 +15,13 @@ import {
   weekdaySchema,
 } from './fields.js';
 import { baselinePrescriptionSchema } from './prescription.js';
+import { profileInputSchema } from './profile.js';
+import { raceInputSchema } from './race.js';
 
 const MAX_WEEK_COUNT = 3000;
 // Each postponement of an imminent race by a few days lengthens race week.
 const MAX_SESSIONS_PER_STORED_WEEK = 1000;
+const MAX_UPCOMING_ADJUSTMENT_COUNT = 3000;
 
 const weekIndexSchema = z.int().min(1).max(MAX_WEEK_COUNT);
 
@@ -53,6 +56,16 @@ const WEEK_START_SHAPE = {
 
 export const WEEK_START_FIELDS = Object.keys(WEEK_START_SHAPE);
 
+/** The field of a week that holds each of the profile's hours and lengths when the athlete states it. */
+export const START_FIELDS_BY_PROFILE_FIELD = {
+  currentWeeklyHours: 'startingHours',
+  longestSwimM: 'startingSwimM',
+  longestRideMin: 'startingRideMin',
+  longestRunMin: 'startingRunMin',
+};
+
+const sessionsSchema = z.array(baselineSessionSchema).max(MAX_SESSIONS_PER_STORED_WEEK);
+
 const baselineWeekSchema = z.object({
   index: weekIndexSchema,
   phase: z.enum(PHASES),
@@ -60,14 +73,17 @@ const baselineWeekSchema = z.object({
   endDate: dateSchema,
   plannedLoad: z.number().min(0).max(100_000),
   ...WEEK_START_SHAPE,
+  // The date on which restartPlan stated the start fields.
+  restartDate: dateSchema.optional(),
   // Race week only: the race on endDate.
   race: raceLegsSchema.optional(),
-  sessions: z.array(baselineSessionSchema).max(MAX_SESSIONS_PER_STORED_WEEK),
+  sessions: sessionsSchema,
+  // Sessions that an edit left no room for. Later weeks build on them as if they had stayed.
+  removedSessions: sessionsSchema.optional(),
 });
 
-// The schedule and equipment that sessions were planned with, from startDate to the next period.
-const schedulePeriodSchema = z.object({
-  startDate: dateSchema,
+/** The profile fields that decide which sessions a week has, and on which days. */
+export const scheduleSchema = z.object({
   sessionsPerWeek: createIntegerSchema(LIMITS.sessionsPerWeek),
   restDay: weekdaySchema,
   longDay: weekdaySchema,
@@ -76,14 +92,37 @@ const schedulePeriodSchema = z.object({
   ...CALENDAR_SHAPE,
 });
 
+// The schedule that sessions were planned with, from startDate to the next period.
+const schedulePeriodSchema = scheduleSchema.extend({ startDate: dateSchema });
+
+const EDITABLE_PLAN_SHAPE = {
+  // The first week of the preparation for the last goal that the athlete set.
+  preparationStartIndex: weekIndexSchema,
+  schedulePeriods: z.array(schedulePeriodSchema).min(1).max(MAX_WEEK_COUNT),
+  weeks: z.array(baselineWeekSchema).min(1).max(MAX_WEEK_COUNT),
+};
+
+// What the edits of `date` replaced. weeks start with the week of `date`. editPlan.js describes
+// statedFields, isRestart and hasLogs, and editAdjustments.js describes adjustments.
+const checkpointSchema = z.object({
+  date: dateSchema,
+  profile: profileInputSchema,
+  race: raceInputSchema,
+  ...EDITABLE_PLAN_SHAPE,
+  statedFields: z.array(z.enum(Object.keys(START_FIELDS_BY_PROFILE_FIELD))).max(4),
+  isRestart: z.boolean(),
+  hasLogs: z.boolean(),
+  adjustments: z
+    .array(z.object({ id: idSchema, date: dateSchema.optional() }))
+    .max(MAX_UPCOMING_ADJUSTMENT_COUNT),
+});
+
 /** The stored baseline. */
 export const planSchema = z.object({
   id: idSchema,
   raceId: idSchema,
   startDate: dateSchema,
   version: z.int32().min(1),
-  // The first week of the preparation for the current goal.
-  preparationStartIndex: weekIndexSchema,
-  schedulePeriods: z.array(schedulePeriodSchema).min(1).max(MAX_WEEK_COUNT),
-  weeks: z.array(baselineWeekSchema).min(1).max(MAX_WEEK_COUNT),
+  ...EDITABLE_PLAN_SHAPE,
+  checkpoint: checkpointSchema.optional(),
 });

@@ -18,7 +18,7 @@ function createNullableIntegerSchema(field) {
   return createIntegerSchema(LIMITS[field]).nullable().default(null);
 }
 
-function hasTimeOnLongDay({ maxMinutesByWeekday, longDay }) {
+export function hasTimeOnLongDay({ maxMinutesByWeekday, longDay }) {
   return (maxMinutesByWeekday?.[longDay] ?? Infinity) >= MIN_LONG_DAY_MINUTES;
 }
 

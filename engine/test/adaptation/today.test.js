@@ -169,17 +169,17 @@ test('acceptReplan is refused with no offer', () => {
   });
 });
 
-test('an accepted replan is announced until its first week begins', () => {
+test('an accepted replan is announced on its day', () => {
   const countNotices = (date) => listNotices(REPLANNED_STATE, 'replanAccepted', date).length;
-  assert.deepEqual(['2027-03-15', '2027-03-21', '2027-03-22'].map(countNotices), [1, 1, 0]);
+  assert.deepEqual(['2027-03-15', '2027-03-21', '2027-03-22'].map(countNotices), [1, 0, 0]);
 });
 
 test('undoReplan restores the weeks of the plan', () => {
-  const state = undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-21'));
+  const state = undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-15'));
   assert.deepEqual(state.plan.weeks, LOW_VOLUME_STATE.plan.weeks);
 });
 
-test('undoReplan is refused once the first replanned week has begun', () => {
+test('undoReplan is refused after the day of the replan', () => {
   assert.throws(() => undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-22')), {
     code: 'replanNotUndoable',
   });

@@ -86,8 +86,8 @@ test('onboarding accepts a race from 6 to 52 weeks ahead', () => {
   assert.deepEqual(range, { minDate: '2027-04-12', maxDate: '2028-02-28' });
 });
 
-test('an edit accepts a race from one week ahead', () => {
-  assert.equal(getRaceDateRange(createTestContext(), { isEdit: true }).minDate, '2027-03-08');
+test('an edit accepts a race from tomorrow', () => {
+  assert.equal(getRaceDateRange(createTestContext(), { isEdit: true }).minDate, '2027-03-02');
 });
 
 for (const date of ['2027-04-11', '2028-02-29']) {

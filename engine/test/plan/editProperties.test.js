@@ -22,7 +22,7 @@ function assertForAllSequences(assertResult) {
   const property = fc.property(editSequenceArbitrary, (sequence) =>
     assertResult(playOnce(sequence)),
   );
-  fc.assert(property, { seed: PROPERTY_SEED, numRuns: RUN_COUNT });
+  fc.assert(property, { seed: PROPERTY_SEED, numRuns: RUN_COUNT, endOnFailure: true });
 }
 
 for (const [ruleName, assertRule] of Object.entries(PERMANENT_RULES)) {

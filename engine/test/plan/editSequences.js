@@ -7,11 +7,11 @@ import {
   getWeekPosition,
   LIMITS,
   logSession,
+  restartPlan,
   TRIATHLON_SPORTS,
   updateProfile,
   updateRace,
 } from '../../src/index.js';
-import { replanFromVolume } from '../../src/plan/commands/replanFromVolume.js';
 import {
   createRaceChoiceArbitrary,
   createRaceInput,
@@ -67,7 +67,7 @@ function logTodaysSession(state, context) {
 function applyAction(state, { profileChange, raceChoice, weeklyHours }, context) {
   if (profileChange) return updateProfile(state, profileChange, context);
   if (raceChoice) return updateRace(state, createRaceInput(raceChoice, context.today), context);
-  return weeklyHours ? replanFromVolume(state, { weeklyHours }, context) : state;
+  return weeklyHours ? restartPlan(state, { currentWeeklyHours: weeklyHours }, context) : state;
 }
 
 /** Plays three years, and returns a `{ today, previousState, state }` for each step. */

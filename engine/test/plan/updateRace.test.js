@@ -151,8 +151,8 @@ test('a race edit deletes a move to what is now race day', () => {
   );
 });
 
-test('updateRace refuses a date six days ahead', () => {
-  const input = { date: getPlanDate(3, 6) };
+test('updateRace refuses a date of today', () => {
+  const input = { date: getPlanDate(3) };
   assert.throws(() => updateRace(createTestState(), input, createPlanContext(3)), {
     code: 'raceDateOutOfRange',
   });

@@ -21,6 +21,9 @@ const MESSAGES = {
   invalidInput: 'One of those values isn’t valid. Check them and try again.',
   raceDateOutOfRange: ({ minDate, maxDate }) =>
     `Choose a race date from ${formatDate(minDate)} to ${formatDate(maxDate)}.`,
+  dateImplausible: ({ today }) =>
+    `Your phone says it’s ${formatDate(today)}, which doesn’t fit your plan and logs. Correct its date, or delete any workouts logged on a wrong one.`,
+  editsNotUndoable: 'Edits can only be undone on the day you make them.',
 
   sessionNotFound: 'That session is no longer in your plan.',
   sessionFinished: 'That session is already done.',
@@ -70,7 +73,7 @@ const MESSAGES = {
   injuryNotFound: 'That niggle has been removed.',
   activityNotFound: 'That workout is no longer on this phone.',
   replanNotOffered: 'Your plan already matches your recent training.',
-  replanNotUndoable: 'Your rebuilt plan has already begun, so it can’t be undone.',
+  replanNotUndoable: 'A rebuilt plan can only be undone on the same day.',
   proposalNotFound: 'That suggestion is no longer available. Ask the coach again.',
   unsupportedRequest: 'The coach can’t make that change.',
 };

@@ -66,22 +66,22 @@ describe('race', () => {
     expect(screen.getByText(/longest ride/)).toBeOnTheScreen();
   });
 
-  test('a date under a week away is refused', async () => {
+  test('a date of today is refused', async () => {
     const { getTraining } = await openProfileRow('Race');
-    await enterText('Race date', '2027-03-20');
+    await enterText('Race date', TODAY);
     await pressControl('Save');
-    expect(screen.getByRole('alert')).toHaveTextContent(/from 24 March 2027/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/from 18 March 2027/);
     expect(getTraining().race.date).toBe('2027-06-20');
   });
 
   test('an edit that the engine refuses leaves the plan unchanged', async () => {
     const { getTraining } = await openProfileRow('Race');
-    await enterText('Race date', '2027-03-24');
+    await enterText('Race date', '2027-03-18');
     await pressControl('Save');
-    // After midnight the date is six days away.
+    // After midnight the date is today.
     jest.setSystemTime(new Date('2027-03-18T00:00'));
     await pressControl('Update plan');
-    expect(screen.getByRole('alert')).toHaveTextContent(/hasn’t changed.*from 25 March 2027/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/hasn’t changed.*from 19 March 2027/);
     expect(getTraining().race.date).toBe('2027-06-20');
   });
 
@@ -97,7 +97,7 @@ describe('race', () => {
     await pressControl('Custom', 'radio');
     await enterText('Swim (m)', '750');
     await enterText('Bike (km)', '20');
-    await enterText('Race date', '2027-03-20');
+    await enterText('Race date', TODAY);
     await pressControl('Save');
     expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
@@ -162,7 +162,7 @@ describe('profile', () => {
   });
 
   test('Back asks before an edit is discarded', async () => {
-    await openProfileRow('Schedule');
+    await openProfileRow('Hours and ability');
     await enterText('Current weekly hours', '8');
     await pressControl('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

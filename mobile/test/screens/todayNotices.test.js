@@ -55,10 +55,10 @@ test('a suggested test opens the test result form', async () => {
   expect(screen.getByLabelText('20-minute average power (W)')).toBeOnTheScreen();
 });
 
-test('Replan restarts next week from the offered hours', async () => {
+test('Replan restarts this week from the offered hours', async () => {
   const { store } = await renderApp({ training, today: WEEK_3_START_DATE });
   await pressControl('Replan');
-  expect(store.getState().training.plan.weeks[3].startingHours).toBe(2);
+  expect(store.getState().training.plan.weeks[2].startingHours).toBe(2);
 });
 
 test('Undo after Replan restores the offer', async () => {

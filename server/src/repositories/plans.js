@@ -1,10 +1,11 @@
 import { deleteRace, insertRace, selectRace } from './races.js';
+import { omitNulls } from './rows.js';
 import { insertSchedulePeriods, selectSchedulePeriods } from './schedulePeriods.js';
 import { insertSessions, selectSessionsByWeekIndex } from './sessions.js';
 import { insertWeeks, selectWeeks } from './weeks.js';
 
 const COLUMNS = `
-  id, race_id, start_date, version, preparation_start_index, revision_id`;
+  id, race_id, start_date, version, preparation_start_index, checkpoint, revision_id`;
 
 function convertToRow(plan, revisionId) {
   return {
@@ -14,17 +15,19 @@ function convertToRow(plan, revisionId) {
     start_date: plan.startDate,
     version: plan.version,
     preparation_start_index: plan.preparationStartIndex,
+    checkpoint: plan.checkpoint,
   };
 }
 
 function parseRow(row) {
-  return {
+  return omitNulls({
     id: row.id,
     raceId: row.race_id,
     startDate: row.start_date,
     version: row.version,
     preparationStartIndex: row.preparation_start_index,
-  };
+    checkpoint: row.checkpoint,
+  });
 }
 
 async function selectPlan(database, accountId) {

@@ -1,18 +1,48 @@
-import { appendNextWeeks } from '../generateWeeks.js';
-import { getGoal } from '../outline/goal.js';
-import { isRaceAhead } from '../outline/raceDate.js';
-import { finishReplan, updatePlan } from './replan.js';
+import mapValues from 'lodash/mapValues.js';
 
-/** Returns the index of the first week after the recovery from the race that ends state.plan. */
-export function getPostRacePreparationIndex({ plan, race }) {
-  return plan.weeks.length + getGoal(race).postRaceWeekCount + 1;
+import { addDays, countSecondsBetween } from '../../dates.js';
+import { fitWeeksToDate } from '../generateWeeks.js';
+import { getRaceDateRange } from '../outline/raceDate.js';
+import { isDatePlausible } from './deviceDate.js';
+import { editPlan, raiseVersion } from './editPlan.js';
+import { getRestartReversal } from './restartPlan.js';
+import { updateEntity } from './updateEntity.js';
+
+/** Dates each threshold entry that is later than context at context, so that later tests count. */
+function redateThresholdEntries(state, context) {
+  const { today, now } = context;
+  const { profile } = state;
+  const isFuture = ({ date, enteredAt }) => date > today && countSecondsBetween(now, enteredAt) > 0;
+  if (!Object.values(profile.thresholdEntries).some(isFuture)) return state;
+  const thresholdEntries = mapValues(profile.thresholdEntries, (entry) =>
+    isFuture(entry) ? { date: today, enteredAt: now } : entry,
+  );
+  return { ...state, profile: updateEntity(profile, { thresholdEntries }, context) };
 }
 
-/** Adds the weeks that passing time calls for: recovery after a race, then fitness blocks. */
+/**
+ * Applies the edits of a later date from today instead. A restart is dropped, since it answered an
+ * absence that did not happen, and so is a race that is over 52 weeks from today.
+ */
+function redateEdits(state, context) {
+  const { maxDate } = getRaceDateRange(context, { isEdit: true });
+  const race =
+    state.race.date > maxDate
+      ? updateEntity(state.race, state.plan.checkpoint.race, context)
+      : state.race;
+  return editPlan(state, { race, ...getRestartReversal(state, context) }, context);
+}
+
+/**
+ * Fits the plan to context.today. It adds the weeks that passing time calls for, and reverts what
+ * was done under a later date. An implausible date changes nothing.
+ */
 export function extendPlan(state, context) {
-  if (isRaceAhead(state.race, context.today)) return state;
-  const preparedState = state.plan.weeks.at(-1).race
-    ? updatePlan(state, { preparationStartIndex: getPostRacePreparationIndex(state) })
-    : state;
-  return finishReplan(state, appendNextWeeks(preparedState, context.today), context);
+  const { today } = context;
+  if (today < state.plan.startDate || !isDatePlausible(state, context)) return state;
+  const redatedState = redateThresholdEntries(state, context);
+  // An edit can be dated tomorrow by another time zone.
+  if (state.plan.checkpoint?.date > addDays(today, 1)) return redateEdits(redatedState, context);
+  const fittedState = fitWeeksToDate(redatedState, today);
+  return fittedState === redatedState ? redatedState : raiseVersion(state, fittedState);
 }

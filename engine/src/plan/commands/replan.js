@@ -1,92 +1,122 @@
 // Regenerates the part of a plan that an edit may change. Past weeks are never touched.
-import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
 import max from 'lodash/max.js';
+import omit from 'lodash/omit.js';
 
-import { addDays, getWeekday } from '../../dates.js';
-import { deleteRecords, listRecords, omitAbsentFields, saveRecords } from '../../records.js';
-import { appendNextWeeks, appendWeeks, getLoggedSessionIds } from '../generateWeeks.js';
-import {
-  findWeek,
-  getBaselineDate,
-  getNearestWeek,
-  getSchedulePeriod,
-  listWeeksInRange,
-} from '../../schedule/lookup.js';
+import { getFullWeekStartDate, getNearestWeek, getSchedulePeriod } from '../../schedule/lookup.js';
+import { raceInputSchema } from '../../schemas/race.js';
+import { appendNextWeeks, replanLastWeek, updatePlan } from '../generateWeeks.js';
+import { countWeeksBetween } from '../outline/calendar.js';
+import { getRaceWeekOutline, getWeekOutline } from '../outline/outline.js';
+import { countBlockWeeks } from '../outline/phases.js';
+import { getPreparationStartIndex } from '../outline/postRace.js';
+import { isRaceAhead } from '../outline/raceDate.js';
+import { editSchedulePeriods, isSameSchedule } from './schedulePeriods.js';
+import { applyStatedStart, getStatedStart, listStatedFields } from './statedStart.js';
 
-export function updatePlan(state, changes) {
-  return { ...state, plan: { ...state.plan, ...changes } };
+export function isSameRace(first, second) {
+  return isMatch(first, raceInputSchema.parse(second));
 }
 
-/** Returns state with changes made to the week with weekIndex. A null value removes its field. */
-export function updateWeek(state, weekIndex, changes) {
-  const weeks = state.plan.weeks.map((week) =>
-    week.index === weekIndex ? omitAbsentFields({ ...week, ...changes }) : week,
+/** Tells whether edit changes state's race, schedule, hours or lengths. */
+export function changesPlanInput(state, edit) {
+  return (
+    !isSameRace(state.race, edit.race) ||
+    !isSameSchedule(state.profile, edit.profile) ||
+    listStatedFields(state.profile, edit).length > 0
   );
-  return updatePlan(state, { weeks });
 }
 
-/** Returns state with the weeks after the current one planned again. */
-export function replanLaterWeeks(state, today) {
-  const { weeks } = state.plan;
-  const keptWeekCount = getNearestWeek(state.plan, today).index;
-  const shortenedState = updatePlan(state, { weeks: weeks.slice(0, keptWeekCount) });
-  return appendNextWeeks(shortenedState, today, weeks.slice(keptWeekCount));
+/** Swim distances are sized for the CSS. The other thresholds only change targets. */
+function changesSwimPace(state, edit) {
+  return state.profile.cssSecPer100m !== edit.profile.cssSecPer100m;
 }
 
-/** Returns state with the current week planned again as outline, and the later weeks. */
-export function replanCurrentWeek(state, today, { outline, earliestDate = today }) {
-  const fromDate = max([today, earliestDate]);
-  const { weeks } = state.plan;
-  const replacedWeeks = weeks.slice(outline.index - 1);
-  const shortenedState = updatePlan(state, { weeks: weeks.slice(0, outline.index - 1) });
-  const currentState = appendWeeks(shortenedState, [outline], { today, fromDate, replacedWeeks });
-  return appendNextWeeks(currentState, today, replacedWeeks);
+export function affectsPlan(state, edit) {
+  return changesPlanInput(state, edit) || changesSwimPace(state, edit);
 }
 
-function listSessionIds(plan, fromDate) {
-  return listWeeksInRange(plan, { fromDate }).flatMap((week) => week.sessions.map(({ id }) => id));
+function getEditedPreparationStartIndex(plan, { isRaceMoved, hasRace }) {
+  // A moved race keeps its preparation, and fitness blocks continue.
+  if (isRaceMoved === hasRace) return plan.preparationStartIndex;
+  // Fitness blocks count the loading weeks just done, so that their recovery week is not delayed.
+  return plan.weeks.length + 1 - (hasRace ? 0 : countBlockWeeks(plan.weeks));
 }
 
-function isTrainingDate({ plan, race }, date) {
-  const isRestDay = getWeekday(date) === getSchedulePeriod(plan, date).restDay;
-  return findWeek(plan, date) !== undefined && date !== race.date && !isRestDay;
+/**
+ * Returns `{ state, raceOutline }` with race in place of state.race. state.plan ends with the
+ * current week. raceOutline is defined when that week must end with the race.
+ */
+function replaceRace(state, race, today) {
+  const week = state.plan.weeks.at(-1);
+  const hasRace = isRaceAhead(race, today);
+  const isRaceWeek = hasRace && countWeeksBetween(week.endDate, race.date) <= 0;
+  // A race on today counts as raced, unless the new date is so near that it is a correction.
+  const isRaceMoved = state.race.date > today || (state.race.date === today && isRaceWeek);
+  const weeks = [
+    ...state.plan.weeks.slice(0, -1),
+    isRaceMoved && week.race ? omit(week, 'race') : week,
+  ];
+  const plan = { ...state.plan, weeks };
+  const preparationStartIndex = getPreparationStartIndex({
+    weeks,
+    preparationStartIndex: getEditedPreparationStartIndex(plan, { isRaceMoved, hasRace }),
+  });
+  return {
+    state: { ...state, race, plan: { ...plan, preparationStartIndex } },
+    raceOutline: isRaceWeek ? getRaceWeekOutline(week, race) : undefined,
+  };
 }
 
-function deleteRemovedSessionAdjustments(previousState, state, context) {
-  const previousSessionIds = new Set(listSessionIds(previousState.plan, context.today));
-  const sessionIds = new Set(listSessionIds(state.plan, context.today));
-  const adjustments = listRecords(state, 'adjustments').filter(
-    ({ sessionId }) => previousSessionIds.has(sessionId) && !sessionIds.has(sessionId),
+/**
+ * Returns baseState with the profile and race of edit, and the weeks that they call for on today.
+ * addedSessions are logged sessions that baseState lacks; they stay in the current week.
+ */
+export function replan(baseState, edit, { today, addedSessions }) {
+  const { plan } = baseState;
+  const week = getNearestWeek(plan, today);
+  const fromDate = max([today, plan.startDate]);
+  const shortenedState = updatePlan(
+    { ...baseState, profile: edit.profile },
+    { weeks: plan.weeks.slice(0, week.index) },
   );
-  return deleteRecords(state, 'adjustments', adjustments, context);
-}
+  const { state: raceState, raceOutline } = isSameRace(baseState.race, edit.race)
+    ? { state: { ...shortenedState, race: edit.race } }
+    : replaceRace(shortenedState, edit.race, today);
 
-/** Returns move deleted, or on an adjacent day when deletion would put its session in the past. */
-function resolveInvalidMove(state, move, { today, now }) {
-  const date = [addDays(move.date, -1), addDays(move.date, 1)].find(
-    (adjacentDate) => adjacentDate >= today && isTrainingDate(state, adjacentDate),
-  );
-  const isRedirected = date && getBaselineDate(move.sessionId) < today;
-  return isRedirected ? { ...move, date } : { ...move, deletedAt: now };
-}
+  const outline = raceOutline ?? getWeekOutline(raceState.plan.weeks.at(-1));
+  const appliesToday = edit.isRestart || !edit.hasLogs;
+  const schedulePeriods = editSchedulePeriods(plan, edit.profile, {
+    fromDate,
+    weekEndDate: outline.endDate,
+    appliesToday,
+  });
+  let state = updatePlan(raceState, { schedulePeriods });
 
-/** Resolves the moves to a day that now holds no sessions. */
-function resolveInvalidMoves(state, context) {
-  const loggedSessionIds = getLoggedSessionIds(state);
-  const moves = listRecords(state, 'adjustments')
-    .filter(({ type, sessionId }) => type === 'move' && !loggedSessionIds.has(sessionId))
-    .filter(({ date }) => date >= context.today && !isTrainingDate(state, date))
-    .map((move) => resolveInvalidMove(state, move, context));
-  return saveRecords(state, 'adjustments', moves, context);
-}
-
-/** Ends a command: raises the version once if the plan or its race differs from previousState's. */
-export function finishReplan(previousState, state, context) {
-  const { plan, race } = previousState;
-  if (state.race === race && isEqual(state.plan, plan)) {
-    return state.profile === previousState.profile ? previousState : { ...state, plan };
+  const start = getStatedStart(baseState, edit, fromDate);
+  const startsToday = appliesToday && listStatedFields(baseState.profile, edit).length > 0;
+  const changesToday =
+    startsToday ||
+    addedSessions.length > 0 ||
+    changesSwimPace(baseState, edit) ||
+    !isSameSchedule(getSchedulePeriod(plan, fromDate), getSchedulePeriod(state.plan, fromDate));
+  const fullWeekStartDate = getFullWeekStartDate(outline);
+  if (changesToday || raceOutline) {
+    state = replanLastWeek(state, startsToday ? applyStatedStart(outline, start, edit) : outline, {
+      today,
+      // The lead-in of a week that becomes race week keeps its sessions.
+      fromDate: changesToday ? fromDate : max([fromDate, fullWeekStartDate]),
+      // A week that is extended to the race takes the next week's logged sessions.
+      addedSessions: [
+        ...addedSessions,
+        ...((raceOutline && plan.weeks[week.index]?.sessions) ?? []),
+      ],
+    });
   }
-  const versionedState = updatePlan(state, { version: plan.version + 1 });
-  const prunedState = deleteRemovedSessionAdjustments(previousState, versionedState, context);
-  return resolveInvalidMoves(prunedState, context);
+  // The totals of a week that is partly past are not those of start, so the next week has it too.
+  const isStartComplete = startsToday && fromDate <= fullWeekStartDate;
+  return appendNextWeeks(state, today, {
+    replacedWeeks: plan.weeks.slice(week.index),
+    start: isStartComplete ? {} : start,
+  });
 }

@@ -1,34 +1,38 @@
-// An outline is a week before it has sessions: `{ index, startDate, endDate, phase, level }`,
-// with `race` in race week and `startingHours` where the volume starts again.
+// An outline is a week before it has sessions: `{ index, startDate, endDate, phase, level }`, with
+// `race` in race week. Its start is the optional WEEK_START_FIELDS and `restartDate`.
 import max from 'lodash/max.js';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import takeRight from 'lodash/takeRight.js';
 import times from 'lodash/times.js';
 
 import { addDays } from '../../dates.js';
-import { addWeeks, countWeeksBetween, getFitnessWeekEndDate, listWeekRanges } from './calendar.js';
-import { getGoal, getStartingHours } from './goal.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
+import { WEEK_START_FIELDS } from '../../schemas/plan.js';
+import { addWeeks, countWeeksBetween, getFitnessWeekEndDate, listWeekRanges } from './calendar.js';
+import { getGoal } from './goal.js';
 import {
   assignRecoveryWeeks,
-  listFitnessStages,
-  listRaceStages,
-  RECOVERY_STAGE,
-  TAPER_STAGE,
+  listFitnessPhaseLevels,
+  listRacePhaseLevels,
+  RECOVERY_PHASE_LEVEL,
+  TAPER_PHASE_LEVEL,
   WEEKS_PER_BLOCK,
 } from './phases.js';
+import { getPreparationStartIndex } from './postRace.js';
 import { isRaceAhead } from './raceDate.js';
 
 const MIN_FITNESS_WEEKS_AHEAD = 8;
 
 /** Returns the length of the current preparation once plan has addedWeekCount more weeks. */
 function countPreparationWeeks(plan, addedWeekCount) {
-  return plan.weeks.length + addedWeekCount - plan.preparationStartIndex + 1;
+  return plan.weeks.length + addedWeekCount - getPreparationStartIndex(plan) + 1;
 }
 
-/** Returns the stages of the added weeks. Those before the preparation recover from a race. */
-function takeAddedStages(preparationStages, addedWeekCount) {
-  const postRaceStages = times(addedWeekCount - preparationStages.length, () => RECOVERY_STAGE);
-  return [...postRaceStages, ...takeRight(preparationStages, addedWeekCount)];
+/** Returns the phase levels of the added weeks. Those before the preparation are recovery weeks. */
+function takeAddedPhaseLevels(preparation, addedWeekCount) {
+  const recovery = times(addedWeekCount - preparation.length, () => RECOVERY_PHASE_LEVEL);
+  return [...recovery, ...takeRight(preparation, addedWeekCount)];
 }
 
 function getRaceLegs(race) {
@@ -39,12 +43,12 @@ function outlineRaceWeeks({ plan, race }, startDate) {
   const goal = getGoal(race);
   const weekCount = countWeeksBetween(addDays(startDate, -1), race.date);
   const preparationWeekCount = Math.max(1, countPreparationWeeks(plan, weekCount));
-  const preparationStages = listRaceStages(preparationWeekCount, goal.taperWeekCount);
-  const stages = assignRecoveryWeeks(takeAddedStages(preparationStages, weekCount), plan.weeks);
+  const preparation = listRacePhaseLevels(preparationWeekCount, goal.taperWeekCount);
+  const phaseLevels = assignRecoveryWeeks(takeAddedPhaseLevels(preparation, weekCount), plan.weeks);
   const ranges = listWeekRanges(startDate, addWeeks(race.date, 1 - weekCount), weekCount);
   return ranges.map((range, weekOffset) => ({
     ...range,
-    ...stages[weekOffset],
+    ...phaseLevels[weekOffset],
     race: range.endDate === race.date ? getRaceLegs(race) : undefined,
   }));
 }
@@ -53,23 +57,15 @@ function outlineFitnessWeeks({ plan }, startDate, today) {
   const firstEndDate = getFitnessWeekEndDate(startDate);
   const minWeekCount = 1 + MIN_FITNESS_WEEKS_AHEAD - countWeeksBetween(today, firstEndDate);
   const blockCount = Math.ceil(countPreparationWeeks(plan, minWeekCount) / WEEKS_PER_BLOCK);
-  const preparationStages = listFitnessStages(blockCount * WEEKS_PER_BLOCK);
-  const weekCount = preparationStages.length - countPreparationWeeks(plan, 0);
-  const stages = takeAddedStages(preparationStages, weekCount);
+  const preparation = listFitnessPhaseLevels(blockCount * WEEKS_PER_BLOCK);
+  const weekCount = preparation.length - countPreparationWeeks(plan, 0);
+  const phaseLevels = takeAddedPhaseLevels(preparation, weekCount);
   const ranges = listWeekRanges(startDate, firstEndDate, weekCount);
-  return ranges.map((range, weekOffset) => ({ ...range, ...stages[weekOffset] }));
+  return ranges.map((range, weekOffset) => ({ ...range, ...phaseLevels[weekOffset] }));
 }
 
-/** The volume starts with the plan, after each race, and where a replaced week restarted it. */
-function getNextStartingHours(state, replacedWeeks) {
-  const { weeks } = state.plan;
-  const replacedWeek = replacedWeeks.find(({ index }) => index === weeks.length + 1);
-  if (replacedWeek?.startingHours) return replacedWeek.startingHours;
-  return weeks.length === 0 || weeks.at(-1).race ? getStartingHours(state) : undefined;
-}
-
-/** Returns the outlines of the weeks that state.plan lacks: up to the race, or far enough ahead. */
-export function outlineNextWeeks(state, today, replacedWeeks) {
+/** Returns the outlines of the weeks that state.plan lacks: up to the race, or eight weeks ahead. */
+export function outlineNextWeeks(state, today) {
   const { weeks } = state.plan;
   const lastWeek = weeks.at(-1);
   const startDate = lastWeek ? addDays(lastWeek.endDate, 1) : state.plan.startDate;
@@ -77,20 +73,32 @@ export function outlineNextWeeks(state, today, replacedWeeks) {
     ? outlineRaceWeeks(state, startDate)
     : outlineFitnessWeeks(state, startDate, today);
   return outlines.map((outline, weekOffset) => ({
-    ...outline,
     index: weeks.length + 1 + weekOffset,
-    startingHours: weekOffset === 0 ? getNextStartingHours(state, replacedWeeks) : undefined,
+    ...outline,
   }));
+}
+
+export function getStart(week) {
+  return pick(week, WEEK_START_FIELDS, 'restartDate');
+}
+
+/** Returns outline with the fields of start. New startingHours end an earlier regainHours. */
+export function addStart(outline, start) {
+  return { ...(start.startingHours ? omit(outline, 'regainHours') : outline), ...start };
 }
 
 /** Returns the outline from which a stored week was planned. */
 export function getWeekOutline(week) {
-  const { index, startDate, endDate, phase, race, startingHours } = week;
   const level = max(listFullWeekSessions(week).map((session) => session.level)) ?? 0;
-  return { index, startDate, endDate, phase, level, race, startingHours };
+  return { ...omit(week, 'plannedLoad', 'sessions', 'removedSessions'), level };
 }
 
 /** Returns the outline of a stored week that is to end with race. */
 export function getRaceWeekOutline(week, race) {
-  return { ...getWeekOutline(week), ...TAPER_STAGE, endDate: race.date, race: getRaceLegs(race) };
+  return {
+    ...getWeekOutline(week),
+    ...TAPER_PHASE_LEVEL,
+    endDate: race.date,
+    race: getRaceLegs(race),
+  };
 }

@@ -1,4 +1,4 @@
-// Gives each week a stage: its phase, and the level at which its workouts are prescribed.
+// A phase level is a week's `{ phase, level }`; its workouts are prescribed at that level.
 import takeRight from 'lodash/takeRight.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import times from 'lodash/times.js';
@@ -6,15 +6,15 @@ import times from 'lodash/times.js';
 const BUILD_SHARE = 0.4;
 const LEVELS_PER_PHASE = 3;
 const FIRST_LEVELS = { base: 1, build: 4 };
-const PEAK_STAGES = [
+const PEAK_PHASE_LEVELS = [
   { phase: 'peak', level: 7 },
   { phase: 'peak', level: 9 },
 ];
-export const TAPER_STAGE = { phase: 'taper', level: 4 };
+export const TAPER_PHASE_LEVEL = { phase: 'taper', level: 4 };
 const LOADING_WEEKS_PER_BLOCK = 3;
 
 export const WEEKS_PER_BLOCK = LOADING_WEEKS_PER_BLOCK + 1;
-export const RECOVERY_STAGE = { phase: 'recovery', level: 0 };
+export const RECOVERY_PHASE_LEVEL = { phase: 'recovery', level: 0 };
 
 export function isLoadingWeek({ phase }) {
   return phase !== 'recovery' && phase !== 'taper';
@@ -25,7 +25,7 @@ export function countBlockWeeks(weeks) {
   return takeRightWhile(weeks.slice(-LOADING_WEEKS_PER_BLOCK), isLoadingWeek).length;
 }
 
-function listRisingStages(phase, weekCount) {
+function listRisingPhaseLevels(phase, weekCount) {
   return times(weekCount, (weekOffset) => ({
     phase,
     level: FIRST_LEVELS[phase] + Math.floor((LEVELS_PER_PHASE * weekOffset) / weekCount),
@@ -33,35 +33,37 @@ function listRisingStages(phase, weekCount) {
 }
 
 const FITNESS_CYCLE = [
-  ...listRisingStages('base', LOADING_WEEKS_PER_BLOCK),
-  RECOVERY_STAGE,
-  ...listRisingStages('build', LOADING_WEEKS_PER_BLOCK),
-  RECOVERY_STAGE,
+  ...listRisingPhaseLevels('base', LOADING_WEEKS_PER_BLOCK),
+  RECOVERY_PHASE_LEVEL,
+  ...listRisingPhaseLevels('build', LOADING_WEEKS_PER_BLOCK),
+  RECOVERY_PHASE_LEVEL,
 ];
 
-export function listFitnessStages(weekCount) {
+export function listFitnessPhaseLevels(weekCount) {
   return times(weekCount, (weekOffset) => FITNESS_CYCLE[weekOffset % FITNESS_CYCLE.length]);
 }
 
-/** Returns the stages of a whole race preparation, without its recovery weeks. */
-export function listRaceStages(weekCount, taperWeekCount) {
-  const remainder = Math.max(0, weekCount - taperWeekCount - PEAK_STAGES.length);
+/** Returns the phase levels of a whole race preparation, without its recovery weeks. */
+export function listRacePhaseLevels(weekCount, taperWeekCount) {
+  const remainder = Math.max(0, weekCount - taperWeekCount - PEAK_PHASE_LEVELS.length);
   const buildWeekCount = Math.round(BUILD_SHARE * remainder);
-  const stages = [
-    ...listRisingStages('base', remainder - buildWeekCount),
-    ...listRisingStages('build', buildWeekCount),
-    ...PEAK_STAGES,
-    ...times(taperWeekCount, () => TAPER_STAGE),
+  const phaseLevels = [
+    ...listRisingPhaseLevels('base', remainder - buildWeekCount),
+    ...listRisingPhaseLevels('build', buildWeekCount),
+    ...PEAK_PHASE_LEVELS,
+    ...times(taperWeekCount, () => TAPER_PHASE_LEVEL),
   ];
-  return takeRight(stages, weekCount);
+  return takeRight(phaseLevels, weekCount);
 }
 
 /** Turns each base or build week that follows three loading weeks into a recovery week. */
-export function assignRecoveryWeeks(stages, previousWeeks) {
-  const allStages = [...previousWeeks];
-  for (const stage of stages) {
-    const isDue = countBlockWeeks(allStages) === LOADING_WEEKS_PER_BLOCK;
-    allStages.push(isDue && stage.phase in FIRST_LEVELS ? RECOVERY_STAGE : stage);
+export function assignRecoveryWeeks(phaseLevels, previousWeeks) {
+  const allPhaseLevels = [...previousWeeks];
+  for (const phaseLevel of phaseLevels) {
+    const isDue = countBlockWeeks(allPhaseLevels) === LOADING_WEEKS_PER_BLOCK;
+    allPhaseLevels.push(
+      isDue && phaseLevel.phase in FIRST_LEVELS ? RECOVERY_PHASE_LEVEL : phaseLevel,
+    );
   }
-  return allStages.slice(previousWeeks.length);
+  return allPhaseLevels.slice(previousWeeks.length);
 }

@@ -1,9 +1,9 @@
 // The dates on which a race may be set.
+import { addDays } from '../../dates.js';
 import { CommandError } from '../../errors.js';
 import { addWeeks } from './calendar.js';
 
 const MIN_WEEKS_AHEAD = 6;
-const MIN_WEEKS_AHEAD_IN_EDIT = 1;
 const MAX_WEEKS_AHEAD = 52;
 
 /** Tells whether the race is today or later. A fitness goal has no race. */
@@ -14,7 +14,7 @@ export function isRaceAhead(race, today) {
 /** Returns the inclusive range of race dates, for onboarding or for an edit. */
 export function getRaceDateRange({ today }, { isEdit = false } = {}) {
   return {
-    minDate: addWeeks(today, isEdit ? MIN_WEEKS_AHEAD_IN_EDIT : MIN_WEEKS_AHEAD),
+    minDate: isEdit ? addDays(today, 1) : addWeeks(today, MIN_WEEKS_AHEAD),
     maxDate: addWeeks(today, MAX_WEEKS_AHEAD),
   };
 }

@@ -1,5 +1,7 @@
 // Fits a replanned week around its kept sessions: those that are past or logged.
-import minBy from 'lodash/minBy.js';
+import filter from 'lodash/filter.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 
 import { getWeekday } from '../../dates.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
@@ -9,17 +11,23 @@ import { rankPlacements } from './placement.js';
 import { getEasyPurpose } from './purposes.js';
 import { updateIntent } from './slot.js';
 
-/** Removes, for each kept slot, one slot of its kind: that on its date, or else the earliest. */
+/** Returns slots without one for each of keptSlots that has the same sport and isLong. */
 function removeRepeatedSlots(slots, keptSlots) {
-  return keptSlots.reduce((remainingSlots, keptSlot) => {
+  const pairs = keptSlots.flatMap((keptSlot) => {
     const { plannedSport, isLong } = keptSlot.placement;
-    const sameKindSlots = remainingSlots.filter(
-      ({ placement }) => placement.plannedSport === plannedSport && placement.isLong === isLong,
-    );
-    const repeatedSlot =
-      sameKindSlots.find(({ date }) => date === keptSlot.date) ?? minBy(sameKindSlots, 'date');
-    return remainingSlots.filter((slot) => slot !== repeatedSlot);
-  }, slots);
+    return filter(slots, { placement: { plannedSport, isLong } }).map((slot) => [keptSlot, slot]);
+  });
+  // The most similar pairs come first, so that no hard session or test is lost or repeated.
+  const sortedPairs = sortBy(pairs, [
+    ([keptSlot, slot]) => keptSlot.intent.purpose !== slot.intent.purpose,
+    ([keptSlot, slot]) => keptSlot.date !== slot.date,
+    ([keptSlot, slot]) => Math.abs(keptSlot.durationMin - slot.durationMin),
+  ]);
+  const pairedSlots = [];
+  for (const pair of sortedPairs) {
+    if (!pair.some((slot) => pairedSlots.includes(slot))) pairedSlots.push(...pair);
+  }
+  return slots.filter((slot) => !pairedSlots.includes(slot));
 }
 
 /** Returns the availability of a date of the planned week. Dates before fromDate are `past`. */
@@ -60,25 +68,39 @@ function limitDuration(slot, slots, weekContext) {
 }
 
 /**
- * Returns the kept slots of a week's last seven days, and those of slots that fit around them. A
- * slot whose date has no room moves, while the week has fewer than previousSessionCount sessions.
- * It becomes easy where it would adjoin a hard day.
+ * Returns placedSlots and those of slots that fit around them. A slot whose date has no room moves,
+ * while the week has fewer than previousSessionCount sessions. It becomes easy where it would adjoin
+ * a hard day.
  */
-export function mergeWithKeptSlots(slots, weekContext) {
-  const { keptSlots, fromDate, dates, previousSessionCount } = weekContext;
-  if (keptSlots.length === 0 && fromDate <= dates[0]) return slots;
-
-  const newSlots = removeRepeatedSlots(slots, keptSlots);
-  const mergedSlots = [...keptSlots];
-  for (const slot of newSlots) {
+function addSlots(placedSlots, slots, weekContext) {
+  const mergedSlots = [...placedSlots];
+  for (const slot of slots) {
     if (canJoinDate(slot, mergedSlots, weekContext)) mergedSlots.push(slot);
   }
-  for (const slot of newSlots) {
-    if (mergedSlots.includes(slot) || mergedSlots.length >= previousSessionCount) continue;
+  for (const slot of slots) {
+    if (mergedSlots.includes(slot) || mergedSlots.length >= weekContext.previousSessionCount)
+      continue;
     const movedSlot =
       moveSlot(slot, mergedSlots, weekContext) ??
       moveSlot(createEasySlot(slot), mergedSlots, weekContext);
     if (movedSlot) mergedSlots.push(movedSlot);
   }
+  return mergedSlots;
+}
+
+/** Returns the kept slots of a week's last seven days and those of slots that fit, long ones first. */
+export function mergeWithKeptSlots(slots, weekContext) {
+  const { keptSlots, fromDate, dates } = weekContext;
+  if (keptSlots.length === 0 && fromDate <= dates[0]) return slots;
+
+  const [longSlots, otherSlots] = partition(
+    removeRepeatedSlots(slots, keptSlots),
+    'placement.isLong',
+  );
+  const mergedSlots = addSlots(
+    addSlots(keptSlots, longSlots, weekContext),
+    otherSlots,
+    weekContext,
+  );
   return mergedSlots.map((slot) => limitDuration(slot, mergedSlots, weekContext));
 }

@@ -1,78 +1,60 @@
-import { getPlanWarnings, getRaceDateRange } from '@tercet/engine';
-import { useState } from 'react';
+import { getRaceDateRange } from '@tercet/engine';
+import cloneDeep from 'lodash/cloneDeep.js';
+import { useCallback } from 'react';
 
-import ConfirmDialog from '../../components/ConfirmDialog.js';
-import { useToday } from '../../store/hooks.js';
+import { useCommand } from '../../hooks/useCommand.js';
+import { useActions, useAppStore, useToday } from '../../store/hooks.js';
 import { getDefaultFormValues } from '../planForm/formValues.js';
-import PlanWarnings from '../../components/PlanWarnings.js';
-import {
-  createSectionsSchema,
-  listSectionNames,
-  PROFILE_SECTION_NAMES,
-  RACE_SECTION_NAMES,
-} from '../planForm/sections.js';
-import { useReviewedCommand } from '../planForm/useReviewedCommand.js';
 import OnboardingStep from './OnboardingStep.js';
+import { createPlanInput } from './planInput.js';
+import { listSteps } from './steps.js';
 
-function createWarningReview(training) {
-  const warnings = getPlanWarnings(training);
-  return warnings.length > 0 ? { warnings } : null;
-}
-
-/** Collects the race and profile one step at a time, then builds the first plan. */
+/**
+ * Collects the race and profile one step at a time, then builds the first plan. The answers and the
+ * step are kept in `settings.onboarding`, so that they survive a restart.
+ */
 const OnboardingScreen = () => {
   const today = useToday();
-  const [values, setValues] = useState(() => getDefaultFormValues(today));
-  const [stepIndex, setStepIndex] = useState(0);
-  const command = useReviewedCommand('createTrainingState', createWarningReview);
+  const { updateSettings } = useActions();
+  const progress = useAppStore((state) => state.settings.onboarding);
+  const { runCommand, errorMessage } = useCommand();
+  const values = { ...getDefaultFormValues(today), ...progress?.values };
   const raceDateRange = getRaceDateRange({ today });
-  const sectionNames = listSectionNames(values.distance);
-  const isLastStep = stepIndex === sectionNames.length - 1;
+  const steps = listSteps(values.distance, raceDateRange);
+  // An earlier answer can become invalid: the race date gets nearer while the app is closed.
+  const stepIndex = steps.findIndex(
+    ({ schema }, index) =>
+      index === (progress?.stepIndex ?? 0) || !schema.safeParse(values).success,
+  );
+  const isLastStep = stepIndex === steps.length - 1;
 
-  function goBack(stepValues) {
-    setValues(stepValues);
-    setStepIndex(stepIndex - 1);
-    command.cancelReview();
+  const saveValues = useCallback(
+    (newValues) => updateSettings({ onboarding: { stepIndex, values: cloneDeep(newValues) } }),
+    [updateSettings, stepIndex],
+  );
+
+  function openStep(newStepIndex) {
+    updateSettings({ onboarding: { stepIndex: newStepIndex, values } });
   }
 
-  function goForward(stepValues) {
-    setValues(stepValues);
-    setStepIndex(stepIndex + 1);
-  }
-
-  function buildPlan(finalValues) {
-    // The date passed its own step. If midnight has made it too near since, the engine says so.
-    const dateOptions = { raceDateRange, acceptedDate: finalValues.date };
-    command.submitInput({
-      race: createSectionsSchema(RACE_SECTION_NAMES, dateOptions).parse(finalValues),
-      profile: createSectionsSchema(PROFILE_SECTION_NAMES).parse(finalValues),
-    });
+  function buildPlan() {
+    if (runCommand('createTrainingState', createPlanInput(values)))
+      updateSettings({ onboarding: null });
   }
 
   return (
-    <>
-      <OnboardingStep
-        key={stepIndex}
-        sectionName={sectionNames[stepIndex]}
-        stepIndex={stepIndex}
-        defaultValues={values}
-        raceDateRange={raceDateRange}
-        errorMessage={command.errorMessage}
-        onBack={goBack}
-        onNext={isLastStep ? buildPlan : goForward}
-      />
-      {command.review && (
-        <ConfirmDialog
-          title="Before you start"
-          confirmLabel="Build anyway"
-          cancelLabel="Go back"
-          onConfirm={command.confirmReview}
-          onCancel={command.cancelReview}
-        >
-          <PlanWarnings warnings={command.review.warnings} />
-        </ConfirmDialog>
-      )}
-    </>
+    <OnboardingStep
+      key={stepIndex}
+      step={steps[stepIndex]}
+      stepIndex={stepIndex}
+      stepCount={steps.length}
+      defaultValues={values}
+      raceDateRange={raceDateRange}
+      errorMessage={isLastStep && errorMessage}
+      onChange={saveValues}
+      onBack={stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined}
+      onNext={isLastStep ? buildPlan : () => openStep(stepIndex + 1)}
+    />
   );
 };
 

@@ -7,11 +7,13 @@ import EmptyState from '../../components/EmptyState.js';
 import { useToday } from '../../store/hooks.js';
 import { formatCount } from '../../utils/format.js';
 
-/** Formats 115 as "16 weeks and 3 days". */
+/** Formats 115 as "16 weeks and 3 days", 14 as "2 weeks" and 1 as "1 day". */
 function formatWeeksAndDays(dayCount) {
-  const weeksText = formatCount(Math.floor(dayCount / DAYS_PER_WEEK), 'week');
-  const extraDayCount = dayCount % DAYS_PER_WEEK;
-  return extraDayCount ? `${weeksText} and ${formatCount(extraDayCount, 'day')}` : weeksText;
+  const counts = { week: Math.floor(dayCount / DAYS_PER_WEEK), day: dayCount % DAYS_PER_WEEK };
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => formatCount(count, unit))
+    .join(' and ');
 }
 
 /** The race date, with the time that it leaves. A fitness goal has none. */

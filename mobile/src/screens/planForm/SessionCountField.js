@@ -1,60 +1,32 @@
 import { LIMITS } from '@tercet/engine';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText.js';
 import Field from '../../components/Field.js';
-import IconButton from '../../components/IconButton.js';
-import { RADII, useStyles } from '../../theme/index.js';
+import Stepper from './Stepper.js';
 
 const { min, max } = LIMITS.sessionsPerWeek;
 
 /** A stepper for `sessionsPerWeek`. */
 const SessionCountField = ({ control }) => {
-  const styles = useStyles(createStyles);
-  const { field } = useController({ control, name: 'sessionsPerWeek' });
+  const { value, onChange } = useController({ control, name: 'sessionsPerWeek' }).field;
   return (
     <Field label="Sessions per week" hint="With seven or more, some days have two.">
-      <View style={styles.stepper}>
-        <IconButton
-          icon="remove"
-          label="Fewer sessions"
-          disabled={field.value <= min}
-          isRepeatable
-          style={styles.button}
-          onPress={() => field.onChange(field.value - 1)}
-        />
-        <AppText
-          variant="heading"
-          accessibilityLiveRegion="polite"
-          aria-label={`${field.value} sessions a week`}
-        >
-          {field.value}
-        </AppText>
-        <IconButton
-          icon="add"
-          label="More sessions"
-          disabled={field.value >= max}
-          isRepeatable
-          style={styles.button}
-          onPress={() => field.onChange(field.value + 1)}
-        />
-      </View>
+      <Stepper
+        text={value}
+        valueLabel={`${value} sessions a week`}
+        decrease={{
+          label: 'Fewer sessions',
+          disabled: value <= min,
+          onPress: () => onChange(value - 1),
+        }}
+        increase={{
+          label: 'More sessions',
+          disabled: value >= max,
+          onPress: () => onChange(value + 1),
+        }}
+      />
     </Field>
   );
 };
-
-const createStyles = (palette) =>
-  StyleSheet.create({
-    stepper: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      backgroundColor: palette.surface,
-      borderColor: palette.controlBorder,
-      borderRadius: RADII.control,
-      borderWidth: 1,
-    },
-    button: { flex: 1 },
-  });
 
 export default SessionCountField;

@@ -1,5 +1,5 @@
 // The athlete's words for equipment, and for what the plan does without each piece.
-import { EQUIPMENT_NAMES } from '@tercet/engine';
+import { EQUIPMENT_NAMES, isBandRelevant } from '@tercet/engine';
 
 export const EQUIPMENT_LABELS = {
   pool: 'Pool',
@@ -12,6 +12,12 @@ export const EQUIPMENT_LABELS = {
 
 export function listOwnedEquipment(equipment) {
   return EQUIPMENT_NAMES.filter((name) => equipment[name]);
+}
+
+/** Omits the band unless it changes a session. With poolWeekdays, some swims can be dryland. */
+export function listRelevantEquipment({ equipment, poolWeekdays }) {
+  const needsBand = isBandRelevant(equipment) || poolWeekdays?.length > 0;
+  return EQUIPMENT_NAMES.filter((name) => name !== 'band' || needsBand);
 }
 
 function describeUses({ pool, bike, trainer }) {
@@ -35,7 +41,7 @@ function describeSubstitutions(equipment) {
   const ridesText = describeRidesWithoutBike(equipment);
   const strengthText = 'Strength uses your bodyweight.';
   return {
-    pool: 'Swims become dryland sessions: band pulls and core.',
+    pool: `Swims become dryland sessions: ${equipment.band ? 'band pulls' : 'shoulder work'} and core.`,
     openWater: 'No open-water swims are planned.',
     bike: ridesText,
     trainer: equipment.bike ? 'Rides stay outdoors.' : ridesText,

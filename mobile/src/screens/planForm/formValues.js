@@ -1,5 +1,11 @@
 // The plan form's values: the race and profile fields in one object, with typed numbers as text.
-import { addDays, DAYS_PER_WEEK, formatMinutesSeconds, getThresholds } from '@tercet/engine';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  formatMinutesSeconds,
+  getPlanWeeklyHours,
+  getThresholds,
+} from '@tercet/engine';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 
@@ -12,13 +18,22 @@ const DEFAULT_CHOICES = {
   longDay: 6,
   equipment: { pool: true, openWater: false, bike: true, trainer: false, gym: false, band: true },
   limiter: 'swim',
+  longestSwimM: null,
+  longestRideMin: null,
+  longestRunMin: null,
 };
+
+/** Formats 7 as "7" and 7.5 as "7:30". */
+function formatHoursText(hours) {
+  return formatMinutesSeconds(hours * 60).replace(':00', '');
+}
 
 const TEXT_FORMATTERS = {
   customSwimM: String,
   customBikeKm: String,
   customRunKm: String,
-  currentWeeklyHours: String,
+  currentWeeklyHours: formatHoursText,
+  maxWeeklyHours: formatHoursText,
   cssSecPer100m: formatMinutesSeconds,
   ftpW: String,
   runThresholdSecPerKm: formatMinutesSeconds,
@@ -30,6 +45,8 @@ export function createFormValues(fields, today) {
   return {
     ...pick(fields, Object.keys(DEFAULT_CHOICES)),
     ...mapValues(TEXT_FORMATTERS, (format, name) => (fields[name] ? format(fields[name]) : '')),
+    maxMinutesByWeekday: fields.maxMinutesByWeekday ?? Array(DAYS_PER_WEEK).fill(null),
+    poolWeekdays: fields.poolWeekdays ?? [],
     date:
       fields.date && fields.date > today
         ? fields.date
@@ -41,7 +58,12 @@ export function getDefaultFormValues(today) {
   return createFormValues(DEFAULT_CHOICES, today);
 }
 
-/** Returns the race and profile fields in force, with the thresholds as recalibrated. */
-export function getSavedFields(training) {
-  return { ...training.race, ...training.profile, ...getThresholds(training) };
+/** Returns the current race and profile fields: recalibrated thresholds, and the plan's hours. */
+export function getSavedFields(training, today) {
+  return {
+    ...training.race,
+    ...training.profile,
+    ...getThresholds(training),
+    currentWeeklyHours: getPlanWeeklyHours(training, { today }),
+  };
 }

@@ -1,12 +1,15 @@
 // Each schema parses one section's part of the form's values as input for the engine.
 import {
-  createIntegerSchema,
   equipmentSchema,
+  hasTimeOnLongDay,
   LIMITS,
+  MIN_LONG_DAY_MINUTES,
+  profileInputSchema,
   RACE_DISTANCES,
   TRIATHLON_SPORTS,
   weekdaySchema,
 } from '@tercet/engine';
+import pick from 'lodash/pick.js';
 import * as z from 'zod';
 
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
@@ -32,36 +35,55 @@ export const goalSchema = z
   ])
   .transform((goal) => ({ ...NO_CUSTOM_LEGS, ...goal }));
 
-/** Accepts a date in raceDateRange, or the already acceptedDate. Fitness gets a null date. */
-export function createRaceDateSchema({ raceDateRange, acceptedDate }) {
+/** Accepts a date in raceDateRange. Fitness gets a null date. */
+export function createRaceDateSchema(raceDateRange) {
   const { minDate, maxDate } = raceDateRange;
   const error = getCommandErrorMessage({ code: 'raceDateOutOfRange', details: raceDateRange });
   return z
     .object({ distance: distanceSchema, date: z.string() })
     .transform(({ distance, date }) => ({ date: distance === 'fitness' ? null : date }))
-    .refine(
-      ({ date }) => date === null || date === acceptedDate || (date >= minDate && date <= maxDate),
-      { path: ['date'], error },
-    );
+    .refine(({ date }) => date === null || (date >= minDate && date <= maxDate), {
+      path: ['date'],
+      error,
+    });
 }
+
+function createHoursSchema(limit) {
+  return createDecimalTextSchema({ limit, unit: 'hours', isOptional: true });
+}
+
+function pickProfileSchemas(...fields) {
+  return pick(profileInputSchema.shape, fields);
+}
+
+export const abilitySchema = z.object({
+  currentWeeklyHours: createHoursSchema(LIMITS.currentWeeklyHours),
+  ...pickProfileSchemas('longestSwimM', 'longestRideMin', 'longestRunMin'),
+});
+
+export const maxHoursSchema = z.object({
+  maxWeeklyHours: createHoursSchema(LIMITS.maxWeeklyHours),
+});
 
 export const scheduleSchema = z
   .object({
-    sessionsPerWeek: createIntegerSchema(LIMITS.sessionsPerWeek),
-    restDay: weekdaySchema,
-    longDay: weekdaySchema,
-    currentWeeklyHours: createDecimalTextSchema({
-      limit: LIMITS.currentWeeklyHours,
-      unit: 'hours',
-      isOptional: true,
-    }),
+    ...pickProfileSchemas('sessionsPerWeek', 'restDay', 'longDay'),
+    maxMinutesByWeekday: profileInputSchema.shape.maxMinutesByWeekday.transform((limits) =>
+      limits.some((limit) => limit !== null) ? limits : null,
+    ),
+    poolWeekdays: z
+      .array(weekdaySchema)
+      .transform((weekdays) => (weekdays.length > 0 ? weekdays : null)),
   })
   .refine(({ restDay, longDay }) => restDay !== longDay, {
     // The message appears between the two fields, so it is in view whichever one changed.
     path: ['restDay'],
     error: 'Your rest day can’t be your long day. Change one of them.',
-    // By default, invalid hours would skip this check.
-    when: () => true,
+  })
+  .refine(hasTimeOnLongDay, {
+    // The calendar's fields may be collapsed.
+    path: ['longDay'],
+    error: `Your long day needs at least ${MIN_LONG_DAY_MINUTES} minutes. Pick another day, or raise its time limit below.`,
   });
 
 export const equipmentSectionSchema = z.object({ equipment: equipmentSchema });
@@ -86,3 +108,8 @@ export const thresholdsSchema = z.object({
     isOptional: true,
   }),
 });
+
+/** Returns one schema with the fields and messages of all schemas. */
+export function combineSchemas(...schemas) {
+  return schemas.reduce((combinedSchema, schema) => z.intersection(combinedSchema, schema));
+}

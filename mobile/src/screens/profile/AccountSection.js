@@ -1,5 +1,6 @@
 import { useColorScheme } from 'react-native';
 
+import DeleteAccountButton from '../../components/DeleteAccountButton.js';
 import ListCard from '../../components/ListCard.js';
 import RequestButton from '../../components/RequestButton.js';
 import Section from '../../components/Section.js';
@@ -9,7 +10,7 @@ import IconRow from '../../components/IconRow.js';
 
 /** The signed-in address and the appearance, with Sign out and Delete account. */
 const AccountSection = () => {
-  const { deleteAccount, removeLocalData } = useActions();
+  const { removeLocalData } = useActions();
   const email = useAppStore((state) => state.account?.email);
   const isDark = useColorScheme() === 'dark';
   const isAuthExpired = useAppStore((state) => state.isAuthExpired);
@@ -25,16 +26,7 @@ const AccountSection = () => {
         <IconRow accessible icon="mail-outline" title="Signed in as" detail={email} />
       </ListCard>
       <SignOutButton />
-      <RequestButton
-        variant="danger"
-        label="Delete account"
-        title="Delete your account?"
-        message="Your plan, logs and everything else in your account will be removed from Tercet’s server and this phone. This can’t be undone."
-        confirmLabel="Delete"
-        isDestructive
-        errorTitle="Nothing was deleted"
-        requestFunction={deleteAccount}
-      />
+      <DeleteAccountButton />
       {/* To this phone, a deleted account looks like an expired auth token. */}
       {isAuthExpired && (
         <RequestButton

@@ -1,24 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import { canUndoPlanEdits } from '@tercet/engine';
 
+import IconRow from '../../components/IconRow.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
-import IconRow from '../../components/IconRow.js';
 import {
   getSectionTitle,
   summarizeEquipment,
   summarizeRace,
   summarizeSchedule,
+  summarizeVolume,
 } from './profileTexts.js';
+import UndoEditsBanner from './UndoEditsBanner.js';
 
 /** What the plan is built from. Each row opens its edit screen. */
 const PlanSection = () => {
   const navigation = useNavigation();
-  const { race, profile } = useTraining();
+  const training = useTraining();
+  const { race, profile } = training;
   const today = useToday();
   const rows = [
     { section: 'race', icon: 'flag-outline', detail: summarizeRace(race, today) },
+    { section: 'volume', icon: 'time-outline', detail: summarizeVolume(training, today) },
     { section: 'schedule', icon: 'calendar-outline', detail: summarizeSchedule(profile) },
     { section: 'equipment', icon: 'bicycle-outline', detail: summarizeEquipment(profile) },
     { section: 'limiter', icon: 'trending-up-outline', detail: SPORT_LABELS[profile.limiter] },
@@ -36,6 +41,7 @@ const PlanSection = () => {
           />
         ))}
       </ListCard>
+      {canUndoPlanEdits(training, { today }) && <UndoEditsBanner />}
     </Section>
   );
 };

@@ -1,38 +1,54 @@
-import { formatDayMonth, getWeekdayName } from '@tercet/engine';
-
 import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
-import { useToday } from '../../store/hooks.js';
+import MetricGrid from '../../components/MetricGrid.js';
 import PlanWarnings from '../../components/PlanWarnings.js';
+import Section from '../../components/Section.js';
+import { useToday } from '../../store/hooks.js';
+import {
+  describeFirstChange,
+  describeLostAdjustment,
+  describeLostSession,
+  describeNumbering,
+  describeReplacedRace,
+  listHourMetrics,
+} from './replanTexts.js';
 
-function formatWeekPosition({ index, weekCount }) {
-  return `Week ${index} of ${weekCount}`;
-}
-
-function describeNumbering({ previousPosition, position }) {
-  const [previousText, text] = [previousPosition, position].map(formatWeekPosition);
-  return text === previousText ? `You stay in ${text}.` : `${previousText} becomes ${text}.`;
-}
-
-function describeFirstChange(date, today) {
-  if (!date) return 'Your planned sessions stay as they are.';
-  const dateText = date === today ? 'today' : `${getWeekdayName(date)} ${formatDayMonth(date)}`;
-  return `Sessions change from ${dateText}. Past weeks and your logs stay as they are.`;
+function renderList(title, lines) {
+  if (lines.length === 0) return null;
+  return (
+    <Section title={title}>
+      {lines.map((line) => (
+        <AppText key={line}>{line}</AppText>
+      ))}
+    </Section>
+  );
 }
 
 /** Shows the `review` of an edit that changes the plan, before it is saved. */
-const ReplanDialog = ({ review, onConfirm, onCancel }) => {
+const ReplanDialog = ({ review, isUndo, onConfirm, onCancel }) => {
   const today = useToday();
   return (
     <ConfirmDialog
-      title="Update your plan?"
-      confirmLabel="Update plan"
+      title={isUndo ? 'Undo today’s edits?' : 'Update your plan?'}
+      confirmLabel={isUndo ? 'Undo edits' : 'Update plan'}
       onConfirm={onConfirm}
       onCancel={onCancel}
     >
       <AppText variant="strong">{describeNumbering(review)}</AppText>
       <AppText color="secondaryText">{describeFirstChange(review.firstChangedDate, today)}</AppText>
+      <MetricGrid metrics={listHourMetrics(review)} />
+      {review.replacedRace && !isUndo && (
+        <Banner message={describeReplacedRace(review.replacedRace)} />
+      )}
+      {renderList('Sessions that go', review.lostSessions.map(describeLostSession))}
+      {renderList('Your changes that go', review.lostAdjustments.map(describeLostAdjustment))}
       <PlanWarnings warnings={review.warnings} />
+      {!isUndo && (
+        <AppText variant="caption" color="secondaryText">
+          You can undo this until midnight.
+        </AppText>
+      )}
     </ConfirmDialog>
   );
 };

@@ -1,12 +1,22 @@
 // The titles and one-line summaries of what Profile can edit.
+import {
+  formatDistance,
+  formatDuration,
+  formatShortDate,
+  getPlanWeeklyHours,
+  listWeekVolumes,
+} from '@tercet/engine';
 import capitalize from 'lodash/capitalize.js';
-import moment from 'moment';
+import max from 'lodash/max.js';
 
 import { GOAL_LABELS } from '../../utils/labels.js';
-import { EQUIPMENT_LABELS, listOwnedEquipment } from '../planForm/equipmentTexts.js';
+import { summarizeCalendar } from '../planForm/calendarTexts.js';
+import { EQUIPMENT_LABELS, listRelevantEquipment } from '../planForm/equipmentTexts.js';
+import { formatShortWeekday } from '../planForm/weekdays.js';
 
 const SECTION_TITLES = {
   race: 'Race',
+  volume: 'Hours and ability',
   schedule: 'Schedule',
   equipment: 'Equipment',
   limiter: 'Limiter',
@@ -24,18 +34,38 @@ export function getSectionTitle(section, race, today) {
     : SECTION_TITLES[section];
 }
 
+function summarizeCustomLegs({ customSwimM, customBikeKm, customRunKm }) {
+  const distancesM = { swim: customSwimM, bike: customBikeKm * 1000, run: customRunKm * 1000 };
+  return Object.entries(distancesM)
+    .map(([sport, distanceM]) => `${formatDistance(distanceM, sport)} ${sport}`)
+    .join(' · ');
+}
+
 export function summarizeRace(race, today) {
   if (race.distance === 'fitness') return 'Fitness, with no race';
-  const dateText = moment(race.date).format('ddd D MMM YYYY');
+  const dateText = `${formatShortDate(race.date)} ${race.date.slice(0, 4)}`;
   if (isRaceDateReached(race, today)) return `Choose what follows your race on ${dateText}`;
-  return `${GOAL_LABELS[race.distance]} · ${dateText}`;
+  const raceText = `${GOAL_LABELS[race.distance]} · ${dateText}`;
+  return race.distance === 'custom' ? `${raceText}\n${summarizeCustomLegs(race)}` : raceText;
 }
 
-export function summarizeSchedule({ sessionsPerWeek, restDay, longDay }) {
-  return `${sessionsPerWeek} sessions · ${moment.weekdaysShort(restDay)} off · ${moment.weekdaysShort(longDay)} long`;
+export function summarizeVolume(training, today) {
+  const currentMin = Math.round(getPlanWeeklyHours(training, { today }) * 60);
+  const laterWeeks = listWeekVolumes(training, { today }).slice(1);
+  const peakMin = max(laterWeeks.map((week) => week.durationMin));
+  const currentText = `${formatDuration(currentMin)} a week`;
+  return peakMin > currentMin
+    ? `${currentText} · rising to ${formatDuration(peakMin)}`
+    : currentText;
 }
 
-export function summarizeEquipment({ equipment }) {
-  const labels = listOwnedEquipment(equipment).map((name) => EQUIPMENT_LABELS[name]);
-  return capitalize(labels.join(', ')) || 'None';
+export function summarizeSchedule(profile) {
+  const { sessionsPerWeek, restDay, longDay } = profile;
+  const daysText = `${formatShortWeekday(restDay)} off · ${formatShortWeekday(longDay)} long`;
+  return `${sessionsPerWeek} sessions · ${daysText}\n${summarizeCalendar(profile)}`.trim();
+}
+
+export function summarizeEquipment(profile) {
+  const names = listRelevantEquipment(profile).filter((name) => profile.equipment[name]);
+  return capitalize(names.map((name) => EQUIPMENT_LABELS[name]).join(', ')) || 'None';
 }

@@ -1,0 +1,31 @@
+import TextField from '../../components/TextField.js';
+import AbilityFields from '../planForm/AbilityFields.js';
+import FormSection from '../planForm/FormSection.js';
+import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
+
+/** The hours that the plan is at, their maximum, and what the athlete can do in each sport. */
+const VolumeFields = ({ control }) => (
+  <>
+    <WeeklyHoursField
+      control={control}
+      hint="Where your plan is now. Fewer hours take effect next week; more arrive as fast as is safe."
+    />
+    <TextField
+      control={control}
+      name="maxWeeklyHours"
+      label="Most hours in a week"
+      hint="Optional. No week goes above it."
+      placeholder="No limit"
+      keyboardType="numbers-and-punctuation"
+    />
+    <FormSection
+      title="What you can do"
+      description="Your plan has built up from these. Change one and that sport starts again from it."
+      hasDivider
+    >
+      <AbilityFields control={control} />
+    </FormSection>
+  </>
+);
+
+export default VolumeFields;
