@@ -15,7 +15,7 @@ import {
   profileSchema,
   raceSchema,
 } from '../../../src/index.js';
-import { buildWorkout } from '../../../src/workouts/buildWorkout.js';
+import { getWorkout } from '../../../src/workouts/workoutCache.js';
 import { splitBrick } from '../../../src/workouts/replacements.js';
 import {
   isLoadingWeek,
@@ -66,7 +66,7 @@ export const PERMANENT_RULES = {
       if (state.plan.weeks.slice(index, week.index).some(({ restartDate }) => restartDate))
         continue;
       const { removedSessions = [] } = state.plan.weeks[index - 1];
-      const removedLoad = sumBy(removedSessions.map(buildWorkout), 'load');
+      const removedLoad = sumBy(removedSessions.map(getWorkout), 'load');
       assertLoadRatio(week, { fullWeekLoad: fullWeekLoad + removedLoad }, 1.08);
     }
   },
@@ -86,7 +86,7 @@ export const PERMANENT_RULES = {
 
   'plannedLoad is the sum of the baseline sessions': ({ state }) => {
     for (const { index, plannedLoad, sessions } of state.plan.weeks) {
-      const difference = Math.abs(plannedLoad - sumBy(sessions.map(buildWorkout), 'load'));
+      const difference = Math.abs(plannedLoad - sumBy(sessions.map(getWorkout), 'load'));
       assertAtMost(difference, LOAD_TOLERANCE, `plannedLoad error of week ${index}`);
     }
   },

@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import memoize from 'lodash/memoize.js';
 
-import { PROPERTY_SEED } from '../support/arbitraries.js';
-import { getTestWeeks } from '../support/fixtures.js';
+import { PROPERTY_SEED } from '../../support/arbitraries.js';
+import { getTestWeeks } from '../../support/fixtures.js';
 import { editSequenceArbitrary, playEditSequence } from './editSequences.js';
-import { PERMANENT_RULES } from './rules/permanentRules.js';
-import { TRANSITION_RULES } from './rules/transitionRules.js';
+import { PERMANENT_RULES } from '../rules/permanentRules.js';
+import { TRANSITION_RULES } from '../rules/transitionRules.js';
 
 const RUN_COUNT = 15;
 

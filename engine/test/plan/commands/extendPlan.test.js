@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { extendPlan, getPlanWarnings, getWeekPosition } from '../../src/index.js';
-import { createTestContext, createTestState, getTestWeeks } from '../support/fixtures.js';
+import { extendPlan, getPlanWarnings, getWeekPosition } from '../../../src/index.js';
+import { createTestContext, createTestState, getTestWeeks } from '../../support/fixtures.js';
 import {
   createPlanContext,
   createRace,
   formatPhases,
   getPlanDate,
   NO_BIKE,
-} from './planQueries.js';
+} from '../planQueries.js';
 
 const FITNESS = { race: { distance: 'fitness' } };
 

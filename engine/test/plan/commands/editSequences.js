@@ -11,7 +11,7 @@ import {
   TRIATHLON_SPORTS,
   updateProfile,
   updateRace,
-} from '../../src/index.js';
+} from '../../../src/index.js';
 import {
   createRaceChoiceArbitrary,
   createRaceInput,
@@ -20,8 +20,8 @@ import {
   planInputArbitrary,
   weekdaysArbitrary,
   weeklyHoursArbitrary,
-} from '../support/arbitraries.js';
-import { createTestContext } from '../support/fixtures.js';
+} from '../../support/arbitraries.js';
+import { createTestContext } from '../../support/fixtures.js';
 
 const SEQUENCE_DAY_COUNT = 3 * 365;
 

@@ -1,7 +1,7 @@
 // The state, dates and input that tests of profile edits share.
-import { logSession } from '../../src/index.js';
-import { createTestState } from '../support/fixtures.js';
-import { createPlanContext } from './planQueries.js';
+import { logSession } from '../../../src/index.js';
+import { createTestState } from '../../support/fixtures.js';
+import { createPlanContext } from '../planQueries.js';
 
 export const MONDAY = createPlanContext(6, 0);
 export const WEDNESDAY = createPlanContext(6, 2);

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, getWeekPosition, moveSession, updateRace } from '../../src/index.js';
-import { listRecords } from '../../src/records.js';
-import { createTestState, getTestWeeks } from '../support/fixtures.js';
-import { createPlanContext, createRace, formatPhases, getPlanDate } from './planQueries.js';
+import { getWeekday, getWeekPosition, moveSession, updateRace } from '../../../src/index.js';
+import { listRecords } from '../../../src/records.js';
+import { createTestState, getTestWeeks } from '../../support/fixtures.js';
+import { createPlanContext, createRace, formatPhases, getPlanDate } from '../planQueries.js';
 
 test('moving the race three weeks turns week 14 of 24 into week 14 of 27', () => {
   const context = createPlanContext(14, 2);

@@ -2,11 +2,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { moveSession, skipSession, updateProfile } from '../../src/index.js';
-import { listRecords } from '../../src/records.js';
-import { getTestSession, getTestWeeks, listTestSessions } from '../support/fixtures.js';
+import { moveSession, skipSession, updateProfile } from '../../../src/index.js';
+import { listRecords } from '../../../src/records.js';
+import { getTestSession, getTestWeeks, listTestSessions } from '../../support/fixtures.js';
 import { createStartedState, MONDAY, NO_POOL, WEDNESDAY } from './editFixtures.js';
-import { createPlanContext, getPlanDate } from './planQueries.js';
+import { createPlanContext, getPlanDate } from '../planQueries.js';
 
 function findSessionId(state, date) {
   return listTestSessions(state, { fromDate: date, toDate: date })[0].id;

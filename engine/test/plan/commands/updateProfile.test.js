@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, updateProfile } from '../../src/index.js';
-import { createTestState, getTestWeeks, listTestSessions } from '../support/fixtures.js';
+import { getWeekday, updateProfile } from '../../../src/index.js';
+import { createTestState, getTestWeeks, listTestSessions } from '../../support/fixtures.js';
 import { createStartedState, MONDAY, NO_POOL, WEDNESDAY } from './editFixtures.js';
 import {
   createPlanContext,
@@ -10,7 +10,7 @@ import {
   getPlanDate,
   listSportSessions,
   NO_BIKE,
-} from './planQueries.js';
+} from '../planQueries.js';
 
 test('a threshold edit leaves the plan as it is', () => {
   const state = createTestState();
