@@ -71,8 +71,13 @@ for (const [method, path, limitKb] of [
   });
 }
 
-// No body here is valid JSON, so one that reaches the parser returns 400.
+function createFields(fieldCount) {
+  return Array.from({ length: fieldCount }, (_, index) => `"field${index}" : 0`);
+}
+
 const ARRAY_OF_3999 = JSON.stringify(Array(3999).fill(0));
+
+// No body here is valid JSON, so one that reaches the parser returns 400.
 for (const [description, body, expectedError] of [
   ['16 nested arrays', '['.repeat(16), '400 invalidInput body'],
   ['17 nested arrays', '['.repeat(17), '413 bodyTooComplex'],
@@ -81,6 +86,8 @@ for (const [description, body, expectedError] of [
   ['5,001 values in an array', `[${Array(5001).fill('[]')}`, '413 bodyTooComplex'],
   ['400,000 values', `[${Array(100).fill(ARRAY_OF_3999)}`, '400 invalidInput body'],
   ['400,001 values', `[0,${Array(100).fill(ARRAY_OF_3999)}`, '413 bodyTooComplex'],
+  ['1,000 field names', `{${createFields(1000)}`, '400 invalidInput body'],
+  ['1,001 field names', `{${createFields(1001)}`, '413 bodyTooComplex'],
   ['17 brackets after an escaped quote', `["\\"${'['.repeat(17)}"`, '400 invalidInput body'],
   ['17 arrays after an escaped backslash', `["\\\\",${'['.repeat(17)}`, '413 bodyTooComplex'],
 ]) {
