@@ -1,6 +1,6 @@
 import { createTestState, START_DATE } from '@tercet/engine/test/support/fixtures.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -36,20 +36,39 @@ function pressBackdrop() {
 }
 
 function isSheetOpen() {
-  return screen.queryByText('Steps') !== null;
+  return screen.queryByText('Mark done', { includeHiddenElements: true }) !== null;
+}
+
+function getSheet() {
+  return screen.UNSAFE_getAllByProps({ role: 'dialog' }).at(-1);
 }
 
 function isResponderCaptured() {
-  const [sheet] = screen.UNSAFE_getAllByProps({ role: 'dialog' });
-  return sheet.props.onMoveShouldSetResponderCapture();
+  return getSheet().props.onMoveShouldSetResponderCapture();
 }
 
-beforeEach(() => renderSessionSheet(training, session));
+beforeEach(async () => {
+  await renderSessionSheet(training, session);
+  expect(isSheetOpen()).toBe(true);
+});
 
 test('Close dismisses the sheet', async () => {
   await pressControl('Close');
   await finishAnimation();
   expect(isSheetOpen()).toBe(false);
+});
+
+test('the escape gesture of a screen reader dismisses the sheet', async () => {
+  fireEvent(getSheet(), 'accessibilityEscape');
+  await finishAnimation();
+  expect(isSheetOpen()).toBe(false);
+});
+
+test('translateY follows the translationY of a swipe', () => {
+  act(() => getByGestureTestId('sheetHeaderSwipe').handlers.onUpdate({ translationY: 60 }));
+  const [animatedSheet] = screen.UNSAFE_getAllByProps({ role: 'dialog' });
+  const [{ translateY }] = StyleSheet.flatten(animatedSheet.props.style).transform;
+  expect(translateY.toJSON()).toBe(60);
 });
 
 test('a press on the backdrop dismisses the sheet', async () => {
@@ -83,13 +102,13 @@ test('a short, slow swipe leaves the sheet open', async () => {
   expect(isSheetOpen()).toBe(true);
 });
 
-test('an active swipe takes the touch from a pressed row', () => {
+test('the sheet captures the responder during a swipe', () => {
   // fireGestureHandler always ends the gesture.
   getByGestureTestId('sheetContentSwipe').handlers.onStart();
   expect(isResponderCaptured()).toBe(true);
 });
 
-test('after a swipe, rows keep their touches', async () => {
+test('the sheet does not capture the responder after a swipe', async () => {
   await swipeDown('sheetContentSwipe', { translationY: 40 });
   expect(isResponderCaptured()).toBe(false);
 });
