@@ -1,4 +1,4 @@
-// An interruption is an injury, time off or the outages of one trip, as the athlete entered it.
+// An interruption is an injury, time off, an open-water period or the outages of one trip.
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
@@ -36,6 +36,7 @@ export function listInterruptions(state, context) {
     ...listRecords(state, 'injuries').map((injury) => ({ ...injury, type: 'injury' })),
     ...listPeriodAdjustments(state, 'timeOff').map(summarizeTimeOff),
     ...Object.values(outageGroups).map(summarizeOutages),
+    ...listPeriodAdjustments(state, 'openWaterPeriod').map((period) => summarizePeriod([period])),
   ];
   const [past, current] = partition(
     sortBy(interruptions, 'startDate'),

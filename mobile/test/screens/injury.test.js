@@ -204,3 +204,18 @@ test('an outage with no missing equipment gets a message', async () => {
   await pressControl('Save');
   expect(screen.getByText(/^Switch off what you can’t use/)).toBeOnTheScreen();
 });
+
+test('an outage of the pool asks about the band', async () => {
+  await openInjuryScreen(healthyTraining);
+  await pressControl('Add an outage');
+  await pressControl('Resistance band', 'switch');
+  await pressControl('Save');
+  expect(screen.getByText('No pool or resistance band')).toBeOnTheScreen();
+});
+
+test('an outage that leaves the pool and the gym does not ask about the band', async () => {
+  await openInjuryScreen(healthyTraining);
+  await pressControl('Add an outage');
+  await pressControl('Pool', 'switch');
+  expect(screen.queryByRole('switch', { name: 'Resistance band' })).toBeNull();
+});

@@ -42,10 +42,10 @@ const InjuryScreen = ({ navigation }) => {
     );
   }
 
-  function renderCurrentCards(type) {
-    const interruptions = current.filter((interruption) => interruption.type === type);
+  function renderCurrentCards(types) {
+    const interruptions = current.filter((interruption) => types.includes(interruption.type));
     if (interruptions.length > 0) return interruptions.map(renderCard);
-    return <AppText color="secondaryText">{EMPTY_TEXTS_BY_TYPE[type]}</AppText>;
+    return <AppText color="secondaryText">{EMPTY_TEXTS_BY_TYPE[types[0]]}</AppText>;
   }
 
   const footer = lastDeletion && (
@@ -63,7 +63,7 @@ const InjuryScreen = ({ navigation }) => {
       footer={footer}
     >
       <Section title="Niggles">
-        {renderCurrentCards('injury')}
+        {renderCurrentCards(['injury'])}
         <Button
           icon="bandage-outline"
           label="Add a niggle"
@@ -71,7 +71,7 @@ const InjuryScreen = ({ navigation }) => {
         />
       </Section>
       <Section title="Time off">
-        {renderCurrentCards('timeOff')}
+        {renderCurrentCards(['timeOff'])}
         <Button
           variant="secondary"
           label="Add time off"
@@ -79,7 +79,7 @@ const InjuryScreen = ({ navigation }) => {
         />
       </Section>
       <Section title="Trips and equipment">
-        {renderCurrentCards('equipmentOutage')}
+        {renderCurrentCards(['equipmentOutage', 'openWaterPeriod'])}
         {listOwnedEquipment(equipment).length > 0 && (
           <ButtonRow>
             <Button

@@ -9,9 +9,15 @@ import { SEVERITY_EFFECTS, SEVERITY_LABELS } from './severities.js';
 const RESOLVED_TEXT =
   'This sport is back from today. After some days without it, it starts gently.';
 
-const TIME_OFF_DESCRIPTIONS = {
+const TIME_OFF_HEADINGS = {
   illness: { title: 'Illness', icon: 'thermometer-outline' },
   break: { title: 'Break', icon: 'pause-outline' },
+};
+
+const FORM_ROUTE_NAMES = {
+  timeOff: 'TimeOffForm',
+  equipmentOutage: 'OutageForm',
+  openWaterPeriod: 'OpenWaterForm',
 };
 
 function describeInjuryStatus({ id: injuryId, severity, startDate, resolvedDate }, today) {
@@ -44,23 +50,25 @@ function describeInjury(injury, today) {
   };
 }
 
-function describeOutages({ missingEquipment }) {
+function getPeriodHeading({ type, cause, missingEquipment }) {
+  if (type === 'timeOff') return TIME_OFF_HEADINGS[cause];
+  if (type === 'openWaterPeriod')
+    return { title: 'Open water instead of dryland', icon: 'water-outline' };
   const labels = missingEquipment.map((name) => EQUIPMENT_LABELS[name].toLowerCase());
   return { title: `No ${joinWords(labels, 'or')}`, icon: 'briefcase-outline' };
 }
 
 function describePeriod(period, today) {
   const { id: adjustmentId, adjustmentIds, type, startDate, endDate } = period;
-  const isTimeOff = type === 'timeOff';
   const datesText = formatDateRange(startDate, endDate, today);
   const statusText = startDate > today ? 'Coming up' : 'Now';
   const canEnd = startDate < today && today <= endDate;
   const values = pick(period, ['startDate', 'endDate', 'cause', 'missingEquipment']);
   return {
-    ...(isTimeOff ? TIME_OFF_DESCRIPTIONS[period.cause] : describeOutages(period)),
+    ...getPeriodHeading(period),
     detail: endDate < today ? datesText : `${statusText} · ${datesText}`,
     action: canEnd ? { label: 'End now', command: ['endPeriod', { adjustmentId }] } : null,
-    route: [isTimeOff ? 'TimeOffForm' : 'OutageForm', { adjustmentId, ...values }],
+    route: [FORM_ROUTE_NAMES[type], { adjustmentId, ...values }],
     deleteCommand: ['deletePeriod', { adjustmentId }],
     restoreCommand: ['restorePeriod', { adjustmentIds }],
   };
