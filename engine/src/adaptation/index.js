@@ -32,6 +32,7 @@ export { getEditEffect } from './editEffect.js';
 export { getNotices } from './getNotices.js';
 export { getDay, getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
+export { getWeekTotals } from './getWeekTotals.js';
 export { listInterruptions } from './listInterruptions.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
 export { acceptReplan, undoReplan } from './replanOffer.js';

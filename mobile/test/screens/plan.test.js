@@ -103,6 +103,21 @@ test('lead-in days have their own heading, and the week reads as seven days', as
   expect(screen.getByText(/^1 Mar – 7 Mar/)).toBeOnTheScreen();
 });
 
+test('a week’s dates include its lead-in days', async () => {
+  const today = '2027-02-25';
+  await renderPlan({ training: createTestState({ today }), today });
+  expect(screen.getByRole('button', { name: 'Week 1 of 16' })).toHaveTextContent(/25 Feb – 7 Mar/);
+});
+
+test('a log on a lead-in day counts in the load of its week', async () => {
+  const today = '2027-02-25';
+  const leadInTraining = createTestState({ today });
+  const [{ sessions, plannedLoad }] = getTestWeeks(leadInTraining);
+  await renderPlan({ training: logTestSession(leadInTraining, sessions[0]), today });
+  const expectedText = `Load ${Math.round(sessions[0].load)} of ${Math.round(plannedLoad)}`;
+  expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('a week whose seven days are still ahead is marked as in its lead-in', async () => {
   const today = '2027-02-25';
   await renderPlan({ training: createTestState({ today }), today });

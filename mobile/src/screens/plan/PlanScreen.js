@@ -1,6 +1,5 @@
-import { formatDayMonth, getPlanWarnings } from '@tercet/engine';
+import { formatDayMonth, getPlanWarnings, getWeeks } from '@tercet/engine';
 import maxBy from 'lodash/maxBy.js';
-import partition from 'lodash/partition.js';
 import xor from 'lodash/xor.js';
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { useToday, useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SCROLL_CONTENT_STYLE, SPACING } from '../../theme/index.js';
 import { GOAL_LABELS } from '../../utils/labels.js';
 import PlanWarnings from '../../components/PlanWarnings.js';
+import PastWeekCard from './PastWeekCard.js';
 import WeekCard from './WeekCard.js';
 
 function describeGoal({ distance, date }, today) {
@@ -22,6 +22,11 @@ function describeGoal({ distance, date }, today) {
 
 function listUntrainedLegWarnings(training) {
   return getPlanWarnings(training).filter(({ type }) => type === 'untrainedLeg');
+}
+
+// A future week depends on those before it, so they are derived together.
+function getRemainingWeeks(training, context) {
+  return getWeeks(training, { fromDate: context.today }, context);
 }
 
 /**
@@ -34,12 +39,23 @@ const PlanScreen = () => {
   const warnings = useTrainingQuery(listUntrainedLegWarnings);
   const [isShowingPast, setIsShowingPast] = useState(false);
   const [expandedIndexes, setExpandedIndexes] = useState([]);
-  const [pastWeeks, remainingWeeks] = partition(plan.weeks, ({ endDate }) => endDate < today);
+  const remainingWeeks = useTrainingQuery(getRemainingWeeks);
+  const pastWeeks = plan.weeks.filter(({ endDate }) => endDate < today);
   const maxLoad = maxBy(plan.weeks, 'plannedLoad').plannedLoad;
   const toggleWeek = useCallback(
     (weekIndex) => setExpandedIndexes((indexes) => xor(indexes, [weekIndex])),
     [],
   );
+
+  function renderWeek({ item: week }) {
+    const cardProps = {
+      maxLoad,
+      isExpanded: expandedIndexes.includes(week.index),
+      onToggle: toggleWeek,
+    };
+    if (isShowingPast) return <PastWeekCard startDate={week.startDate} {...cardProps} />;
+    return <WeekCard week={week} {...cardProps} />;
+  }
 
   const listSwitch = pastWeeks.length > 0 && (
     <Button
@@ -73,14 +89,7 @@ const PlanScreen = () => {
         contentContainerStyle={[SCROLL_CONTENT_STYLE, styles.rows]}
         ListHeaderComponent={listHeader}
         ListHeaderComponentStyle={styles.rows}
-        renderItem={({ item: baselineWeek }) => (
-          <WeekCard
-            startDate={baselineWeek.startDate}
-            maxLoad={maxLoad}
-            isExpanded={expandedIndexes.includes(baselineWeek.index)}
-            onToggle={toggleWeek}
-          />
-        )}
+        renderItem={renderWeek}
       />
     </ScreenFrame>
   );

@@ -1,6 +1,4 @@
-import { formatDuration, getWeeks } from '@tercet/engine';
-import moment from 'moment';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
@@ -11,26 +9,15 @@ import Touchable from '../../components/Touchable.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { SPACING, useStyles } from '../../theme/index.js';
 import { PHASE_BADGES } from '../../utils/labels.js';
-import LoadBar from './LoadBar.js';
 import WeekDetails from './WeekDetails.js';
+import WeekTotals from './WeekTotals.js';
 
-/** Formats "29 Mar – 4 Apr", with the year when it is not today's. */
-function formatWeekDates({ fullWeekStartDate, endDate }, today) {
-  const end = moment.utc(endDate);
-  const endFormat = end.isSame(moment.utc(today), 'year') ? 'D MMM' : 'D MMM YYYY';
-  return `${moment.utc(fullWeekStartDate).format('D MMM')} – ${end.format(endFormat)}`;
-}
-
-/** The week that begins on `startDate`, derived when the list renders it. */
-const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
+/** A `week` of getWeeks, which expands to its sessions. */
+const WeekCard = ({ week, maxLoad, isExpanded, onToggle }) => {
   const styles = useStyles(createStyles);
   const today = useToday();
   const training = useTraining();
-  const [week] = useMemo(
-    () => getWeeks(training, { fromDate: startDate, toDate: startDate }, { today }),
-    [training, startDate, today],
-  );
-  const isCurrent = startDate <= today && today <= week.endDate;
+  const isCurrent = week.startDate <= today && today <= week.endDate;
   const currentText = today < week.fullWeekStartDate ? 'Now in the lead-in' : 'This week';
   const overline = [isCurrent && currentText, week.race && 'Race week'].filter(Boolean).join(' · ');
 
@@ -55,11 +42,7 @@ const WeekCard = ({ startDate, maxLoad, isExpanded, onToggle }) => {
           </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </View>
-        <LoadBar
-          week={week}
-          maxLoad={maxLoad}
-          caption={`${formatWeekDates(week, today)} · ${formatDuration(week.fullWeekDurationMin)}`}
-        />
+        <WeekTotals week={week} maxLoad={maxLoad} />
       </Touchable>
       {isExpanded && <WeekDetails week={week} />}
     </Card>

@@ -1,4 +1,4 @@
-import { formatShortDate } from '@tercet/engine';
+import { formatShortDate, getWeekTotals } from '@tercet/engine';
 import partition from 'lodash/partition.js';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,38 +6,43 @@ import Agenda from '../../components/Agenda.js';
 import AppText from '../../components/AppText.js';
 import RacePacing from '../../components/RacePacing.js';
 import Section from '../../components/Section.js';
+import { useToday } from '../../store/hooks.js';
 import { SPACING, useStyles } from '../../theme/index.js';
+import { formatDateRange } from '../../utils/format.js';
 import { listSummaries } from '../../utils/sessionSummary.js';
 
 /** An expanded week: its lead-in days, its last seven days and its race. */
 const WeekDetails = ({ week }) => {
   const styles = useStyles(createStyles);
+  const today = useToday();
+  const { leadIn, fullWeek } = getWeekTotals(week);
   const [leadInSummaries, fullWeekSummaries] = partition(
     listSummaries(week),
-    ({ date }) => date < week.fullWeekStartDate,
+    ({ date }) => leadIn && date <= leadIn.endDate,
   );
-  const fullWeekAgenda =
-    fullWeekSummaries.length > 0 ? (
-      <Agenda summaries={fullWeekSummaries} />
-    ) : (
-      <AppText color="secondaryText">No sessions this week.</AppText>
+
+  function renderAgenda(summaries) {
+    if (summaries.length > 0) return <Agenda summaries={summaries} />;
+    return <AppText color="secondaryText">No sessions.</AppText>;
+  }
+
+  function renderSection(title, { startDate, endDate }, summaries) {
+    return (
+      <Section title={title}>
+        <AppText variant="caption" color="secondaryText">
+          {formatDateRange(startDate, endDate, today)}
+        </AppText>
+        {renderAgenda(summaries)}
+      </Section>
     );
+  }
 
   return (
     <View style={styles.details}>
-      {leadInSummaries.length > 0 ? (
-        <>
-          <Section title="Lead-in">
-            <AppText variant="caption" color="secondaryText">
-              Extra days before this week’s seven. Its hours and load leave them out.
-            </AppText>
-            <Agenda summaries={leadInSummaries} />
-          </Section>
-          <Section title={`Week ${week.index}`}>{fullWeekAgenda}</Section>
-        </>
-      ) : (
-        fullWeekAgenda
-      )}
+      {leadIn && renderSection('Lead-in', leadIn, leadInSummaries)}
+      {leadIn
+        ? renderSection('Full week', fullWeek, fullWeekSummaries)
+        : renderAgenda(fullWeekSummaries)}
       {week.race && (
         <View style={styles.race}>
           <Section title={`Race day · ${formatShortDate(week.endDate)}`}>

@@ -1,0 +1,41 @@
+import Svg, { Rect } from 'react-native-svg';
+
+import { usePalette } from '../../theme/index.js';
+
+const BAR_HEIGHT = 10;
+const OUTLINE_WIDTH = 1;
+const PLANNED_OPACITY = 0.25;
+
+/** A solid `completedValue` over an outlined `plannedValue`. The full width is `maxValue` or more. */
+const ProgressBar = ({ plannedValue = 0, completedValue = 0, maxValue, color }) => {
+  const palette = usePalette();
+  const fullWidthValue = Math.max(maxValue, plannedValue, completedValue, 1);
+
+  function getRectProps(value) {
+    return {
+      x: OUTLINE_WIDTH / 2,
+      y: OUTLINE_WIDTH / 2,
+      width: `${(100 * value) / fullWidthValue}%`,
+      height: BAR_HEIGHT - OUTLINE_WIDTH,
+      rx: BAR_HEIGHT / 2,
+    };
+  }
+
+  return (
+    <Svg width="100%" height={BAR_HEIGHT}>
+      <Rect {...getRectProps(fullWidthValue)} fill={palette.raisedSurface} />
+      {plannedValue > 0 && (
+        <Rect
+          {...getRectProps(plannedValue)}
+          fill={palette[color]}
+          fillOpacity={PLANNED_OPACITY}
+          stroke={palette[color]}
+          strokeWidth={OUTLINE_WIDTH}
+        />
+      )}
+      <Rect {...getRectProps(completedValue)} fill={palette[color]} />
+    </Svg>
+  );
+};
+
+export default ProgressBar;
