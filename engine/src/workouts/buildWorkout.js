@@ -43,6 +43,7 @@ function buildFromTemplate(template, prescription, defaultExerciseLevel) {
     hardShareFactor: (prescription.fullDurationMin ?? durationMin) / durationMin,
     swimPaceSec: prescription.swimPaceSec,
     raceSwimM: prescription.raceSwimM,
+    continuousSwimM: prescription.continuousSwimM,
     brickRunMin: prescription.brickRunMin,
     easyLegs,
     extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,

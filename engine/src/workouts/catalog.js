@@ -10,11 +10,15 @@ import { BRICK_TEMPLATES } from './templates/brick.js';
 import { DRYLAND_TEMPLATES } from './templates/dryland.js';
 import { GYM_TEMPLATES } from './templates/gym.js';
 import { LEG_CIRCUIT_TEMPLATES } from './templates/legCircuits.js';
+import { PICK_UP_TEMPLATES } from './templates/pickUps.js';
+import { RACE_REHEARSAL_TEMPLATES } from './templates/raceRehearsals.js';
 import { RUN_EASY_TEMPLATES } from './templates/runEasy.js';
 import { RUN_HARD_TEMPLATES } from './templates/runHard.js';
 import { RUN_RACE_TEMPLATES } from './templates/runRace.js';
+import { RUN_WALK_TEMPLATES } from './templates/runWalkLadder.js';
 import { SWIM_EASY_TEMPLATES } from './templates/swimEasy.js';
 import { SWIM_HARD_TEMPLATES } from './templates/swimHard.js';
+import { SWIM_LADDER_TEMPLATES } from './templates/swimLadder.js';
 import { SWIM_RACE_TEMPLATES } from './templates/swimRace.js';
 
 export const WORKOUT_TEMPLATES = [
@@ -28,6 +32,10 @@ export const WORKOUT_TEMPLATES = [
   ...RUN_HARD_TEMPLATES,
   ...RUN_RACE_TEMPLATES,
   ...BRICK_TEMPLATES,
+  ...SWIM_LADDER_TEMPLATES,
+  ...RUN_WALK_TEMPLATES,
+  ...PICK_UP_TEMPLATES,
+  ...RACE_REHEARSAL_TEMPLATES,
   ...GYM_TEMPLATES,
   ...BODYWEIGHT_TEMPLATES,
   ...LEG_CIRCUIT_TEMPLATES,

@@ -4,6 +4,7 @@ import { convertRaceLegsToMetres } from '../units/convert.js';
 import { describeTarget } from '../zones/describeTarget.js';
 import { RACE_EFFORTS } from '../zones/raceEfforts.js';
 import { getPacingGoal } from './goals.js';
+import { MAX_EASY_ZONE } from './load.js';
 
 const ADVICE = {
   sprint: {
@@ -28,17 +29,27 @@ const ADVICE = {
   },
 };
 
+// For the legs in the race's beginnerSports.
+const BEGINNER_ADVICE = {
+  swim: 'Start at the back and to the side. Use any stroke, and float on your back whenever you need to.',
+  bike: 'Ride at an effort where you could chat, in a light gear, and drink on the straight parts.',
+  run: 'Finishing is the goal. Run slowly, and take walk breaks from the start, before you need them.',
+};
+
 /** Returns `{ sport, distanceM, targetText, advice }` for the swim, bike and run of raceLegs. */
 export function getRacePacing(raceLegs, thresholds) {
   const distancesM = convertRaceLegsToMetres(raceLegs);
   return TRIATHLON_SPORTS.map((sport) => {
     const raceGoal = getPacingGoal(raceLegs, sport);
-    const { zone } = RACE_EFFORTS[raceGoal][sport];
+    const isBeginner = raceLegs.beginnerSports?.includes(sport);
+    const target = isBeginner
+      ? { sport, zone: MAX_EASY_ZONE }
+      : { sport, zone: RACE_EFFORTS[raceGoal][sport].zone, raceGoal };
     return {
       sport,
       distanceM: distancesM[sport],
-      targetText: describeTarget({ sport, zone, raceGoal }, thresholds),
-      advice: ADVICE[raceGoal][sport],
+      targetText: describeTarget(target, thresholds),
+      advice: (isBeginner ? BEGINNER_ADVICE : ADVICE[raceGoal])[sport],
     };
   });
 }

@@ -89,8 +89,10 @@ test('load never falls as durationMin rises', () => {
   });
 });
 
-test('outside tests, hard minutes are at most 40% of a session and 45% of a brick', () => {
-  const templates = WORKOUT_TEMPLATES.filter(({ purpose }) => purpose !== 'test');
+test('outside tests and rehearsals, hard minutes are at most 40% of a session and 45% of a brick', () => {
+  const templates = WORKOUT_TEMPLATES.filter(
+    ({ purpose }) => !['test', 'raceRehearsal'].includes(purpose),
+  );
   assertForTemplates(templates, (prescription, { sport }) => {
     const hardShare = getWorkout(prescription).hardMin / prescription.durationMin;
     assert.ok(hardShare <= (sport === 'brick' ? 0.45 : 0.4));

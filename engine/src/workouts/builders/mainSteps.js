@@ -61,7 +61,7 @@ export function appendMainSteps(steps, template, availableSec, options) {
     extraHardMin && !template.isHard ? getTempoSec(tempoSet, extraHardMin, availableSec) : 0;
   const main = fitUnits(sets, template.unitOrder, {
     unitCount: getUnitCount(template, level),
-    maxSec: availableSec - reservedSec,
+    maxSec: Math.min(availableSec - reservedSec, template.maxSetShare * durationSec),
     maxHardSec: getMaxHardSec(template, level, durationSec * hardShareFactor),
   });
   if (sets.length > 0 && main.durationSec === 0) return null;

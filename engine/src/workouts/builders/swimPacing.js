@@ -42,11 +42,14 @@ function paceTemplate(template, cssSec) {
     template.audience === 'beginner' ? 100 : Math.floor(MAX_WARM_UP_SEC / easyPaceSec) * 100;
   const coolDownM = easyPaceSec > MAX_COOL_DOWN_SEC ? 50 : 100;
   const easySwim = { label: 'Warm-up', targetZone: 1, distanceM: warmUpM };
+  // A template for learners has its own timed warm-up and cool-down.
+  const isTimed = template.coolDown.durationSec > 0;
+  const { warmUp, coolDown } = template;
   const pacedTemplate = {
     ...template,
-    warmUp: paceSet({ steps: [easySwim, ...template.warmUp.steps] }, cssSec),
+    warmUp: isTimed ? warmUp : paceSet({ steps: [easySwim, ...warmUp.steps] }, cssSec),
     sets: template.sets.map((set) => paceSet(set, cssSec)),
-    coolDown: paceStep({ ...template.coolDown, distanceM: coolDownM }, cssSec),
+    coolDown: isTimed ? coolDown : paceStep({ ...coolDown, distanceM: coolDownM }, cssSec),
   };
   for (const field of SET_FIELDS) pacedTemplate[field] &&= paceSet(template[field], cssSec);
   return pacedTemplate;
@@ -58,13 +61,15 @@ const getTemplatePacer = memoize((cssSec) =>
 );
 
 /** Returns template with a warm-up, a cool-down and a duration on every step. */
-export function getPacedTemplate(template, { swimPaceSec, raceSwimM }) {
+export function getPacedTemplate(template, { swimPaceSec, raceSwimM, continuousSwimM }) {
   const cssSec =
     swimPaceSec ?? (template.audience === 'beginner' ? BEGINNER_CSS_SEC : DEFAULT_CSS_SEC);
   const pacedTemplate = getTemplatePacer(cssSec)(template);
-  if (template.purpose !== 'raceDistance' || !raceSwimM) return pacedTemplate;
+  const fixedM =
+    template.purpose === 'raceDistance' ? raceSwimM : template.isContinuous && continuousSwimM;
+  if (!fixedM) return pacedTemplate;
 
   const [raceSet] = template.sets;
-  const raceStep = { ...raceSet.steps[0], distanceM: Math.ceil(raceSwimM / 50) * 50 };
+  const raceStep = { ...raceSet.steps[0], distanceM: Math.ceil(fixedM / 50) * 50 };
   return { ...pacedTemplate, sets: [paceSet({ ...raceSet, steps: [raceStep] }, cssSec)] };
 }

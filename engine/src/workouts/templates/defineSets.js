@@ -77,6 +77,10 @@ export function defineSets(entry) {
     leadShare: sets.length > 0 || entry.leadSet ? entry.leadShare : 0,
     maxLeadSec: (entry.maxLeadMin ?? Infinity) * 60,
     sets,
+    // The greatest share of the session that the sets take.
+    maxSetShare: entry.maxSetShare ?? 1,
+    // A swim whose first set takes its distance from the prescription's continuousSwimM.
+    isContinuous: Boolean(entry.isContinuous),
     unitOrder: createUnitOrder(unitCounts),
     baseUnitCount: sumBy(unitCounts, ([baseCount]) => baseCount),
     tempoSet: defineField('tempoSet'),

@@ -3,7 +3,7 @@ import { RACE_GOALS } from '../goals.js';
 import { defineEnduranceTemplates } from './defineTemplates.js';
 import { BEGINNER_SWIM, DRILL } from './swimSets.js';
 
-const SAFETY_NOTE =
+export const SAFETY_NOTE =
   'Never swim alone: go with a partner or group, in a bright cap, near the shore.';
 
 const SIGHTING_SET = {
@@ -13,7 +13,7 @@ const SIGHTING_SET = {
   restSec: 20,
 };
 
-const OPEN_WATER = {
+export const OPEN_WATER = {
   purpose: 'openWater',
   equipment: ['openWater'],
   easyTemplateId: 'swim-open-water-easy',
