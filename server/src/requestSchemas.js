@@ -13,6 +13,7 @@ import {
   signInCodeSchema,
 } from '@tercet/engine';
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
+import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 
@@ -49,13 +50,23 @@ function withUtcInstants(entitySchema) {
   return entitySchema.transform(normalizeInstants).pipe(entitySchema);
 }
 
-// zod collects every issue, which takes gigabytes for a large body of nothing but invalid items.
-function stopAtFirstInvalidItem(arraySchema) {
-  return z.preprocess((items) => {
-    if (!Array.isArray(items)) return items;
-    const invalidIndex = items.findIndex((item) => !arraySchema.element.validate(item));
-    return invalidIndex === -1 ? items : items.slice(0, invalidIndex + 1);
-  }, arraySchema);
+/**
+ * Returns value with each array cut after its first invalid item. zod collects every issue, which
+ * takes gigabytes for a large body of nothing but invalid items.
+ */
+function truncateInvalidArrays(schema, value) {
+  if (schema.validate(value)) return value;
+  if (schema instanceof z.ZodOptional) return truncateInvalidArrays(schema.unwrap(), value);
+  if (schema instanceof z.ZodObject && isPlainObject(value)) {
+    return mapValues(schema.shape, (fieldSchema, field) =>
+      truncateInvalidArrays(fieldSchema, value[field]),
+    );
+  }
+  if (schema instanceof z.ZodArray && Array.isArray(value)) {
+    const invalidIndex = value.findIndex((item) => !schema.element.validate(item));
+    if (invalidIndex !== -1) return value.slice(0, invalidIndex + 1);
+  }
+  return value;
 }
 
 function checkPlanKeys(plan, refinement) {
@@ -99,12 +110,10 @@ export const planBodySchema = z
   .object({
     replacesVersion: z.int32().min(0).optional(),
     race: withUtcInstants(raceSchema),
-    plan: planSchema
-      .safeExtend({
-        schedulePeriods: stopAtFirstInvalidItem(planSchema.shape.schedulePeriods),
-        weeks: stopAtFirstInvalidItem(planSchema.shape.weeks),
-      })
-      .superRefine(checkPlanKeys),
+    plan: z.preprocess(
+      (plan) => truncateInvalidArrays(planSchema, plan),
+      planSchema.superRefine(checkPlanKeys),
+    ),
     profile: profileBodySchema.optional(),
     replacesProfileUpdatedAt: utcInstantSchema.optional(),
   })

@@ -42,3 +42,14 @@ for (const collectionName of COLLECTION_NAMES) {
     assertEachFieldValidated((body) => parseBatch(collectionName, body), batch);
   });
 }
+
+for (const path of ['plan.weeks', 'plan.schedulePeriods', 'plan.checkpoint.weeks']) {
+  test(`planBodySchema collects the issues of only the first invalid item of ${path}`, () => {
+    const countIssues = (itemCount) => {
+      const upload = set(createTestRaceAndPlan(), path, Array(itemCount).fill({}));
+      return planBodySchema.safeParse(upload).error.issues.length;
+    };
+
+    assert.equal(countIssues(100), countIssues(1));
+  });
+}
