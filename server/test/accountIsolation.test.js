@@ -11,7 +11,7 @@ import { sendRequest, UPLOAD_BODIES } from './support/uploads.js';
 
 const database = await setUpDatabase();
 
-// Each body has the ids of the first account's data, and would win against it.
+// Each body has the ids of the first account's data, with a greater updatedAt.
 const WRITE_BODIES = {
   ...UPLOAD_BODIES,
   'POST /auth/sign-out': {},

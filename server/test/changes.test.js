@@ -60,7 +60,7 @@ test('a record that was deleted after the cursor is returned', async (t) => {
   assert.deepEqual((await getBody(api, `/changes?cursor=${cursor}`)).logs, [deletedLog]);
 });
 
-test('a retried upload leaves the cursor where it was', async (t) => {
+test('a repeated upload does not advance the cursor', async (t) => {
   const api = await startSignedInApi(t, database);
   await saveRecords(api, 'logs', [createTestRecord('logs')]);
   const { cursor } = await getBody(api, '/changes');

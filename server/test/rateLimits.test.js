@@ -13,7 +13,7 @@ const database = await setUpDatabase();
 const EMAIL = 'athlete@example.com';
 const ONE_REQUEST = { points: 1, duration: 60 };
 
-test('the sixth code request for an address returns the seconds left to wait', async (t) => {
+test("a client's sixth code request for an address returns 429 with Retry-After", async (t) => {
   const advanceLimiterClock = mockLimiterClock(t);
   const server = await startTestServer(t, database);
   await Promise.all(times(5, () => server.requestCode(EMAIL).expect(204)));

@@ -98,7 +98,7 @@ test('replies before sign-in are the same with and without an account', async (t
   assert.deepEqual(await collectReplies(account.email), await collectReplies(createTestEmail()));
 });
 
-test('profileExists tells whether the account has a profile', async (t) => {
+test('profileExists is true only after PUT /profile', async (t) => {
   const server = await startTestServer(t, database);
   const { api, email, profileExists } = await server.signIn();
   await api.put('/profile').send(createTestProfile());

@@ -4,7 +4,7 @@ import { HttpError } from '../errors.js';
 
 const MAX_DEPTH = 16;
 const MAX_CONTAINER_LENGTH = 5000;
-// A plan that fills the largest body has about 260,000 values.
+// A plan that fills the largest body has about 320,000 values.
 const MAX_VALUE_COUNT = 400_000;
 // V8 allocates a hidden class for each new field name.
 const MAX_FIELD_NAME_COUNT = 1000;
