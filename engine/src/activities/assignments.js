@@ -1,102 +1,113 @@
-// An assignment, `{ activities, link, newLog? }`, links activities to a log. `link` holds the
-// activity fields that name the log, and newLog is saved unless that log exists.
-import partition from 'lodash/partition.js';
+// An assignment, `{ activities, link, newLog? }`, links activities to a log. `link` holds their
+// LINK_FIELDS, and newLog is saved unless that log exists.
+import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
 import {
+  applyLogChanges,
   createSessionLog,
   createUnplannedLog,
-  ENTERED_FIELDS,
+  getEnteredFields,
   hasEnteredFields,
 } from '../logs/logRecords.js';
 import { getLinkedLogId } from '../logs/resolvedLogs.js';
 import { findRecord, saveRecords } from '../records.js';
-import { getOwnLogId } from './duplicateGroups.js';
+import { getGroupDate, getOwnLogId } from './activityGroups.js';
 import { deleteImportedRecords, listOrphanedLogs, saveImportedRecords } from './importedRecords.js';
+
+export const LINK_FIELDS = ['matchedSessionId', 'unplannedLogId', 'isUnlinked', 'isManuallyLinked'];
 
 const RATING_FIELDS = ['feel', 'rough'];
 
-// A log is synced, so it never names a health activity.
-function getSourceFields(activities) {
+/** Returns the log fields that name the source of activities. They never name a health activity. */
+export function getSourceFields(activities) {
   const stravaActivity = activities.find(({ source }) => source === 'strava');
   if (!stravaActivity) return { source: 'health' };
   return { source: 'strava', sourceActivityId: stravaActivity.id };
 }
 
-export function createSessionAssignment(activities, session, thresholds) {
+export function createTargetAssignment({ target, groups, isManual }, thresholds) {
+  const activities = groups.flat();
+  const { link, session } = target;
   return {
     activities,
-    link: { matchedSessionId: session.id },
-    newLog: createSessionLog(session, getSourceFields(activities), thresholds),
+    link: { ...link, ...(isManual && { isManuallyLinked: true }) },
+    newLog: session && createSessionLog(session, getSourceFields(activities), thresholds),
   };
 }
 
-export function createOwnLogAssignment(group, thresholds) {
-  const [{ localDate: date, sport }] = group;
-  const id = getOwnLogId(group);
-  const isUnlinked = group.some((activity) => activity.isUnlinked);
+/** A generic workout that matches nothing gets no log, unless the athlete unlinked it. */
+export function createOwnLogAssignment({ group, isUnlinked }, thresholds) {
+  if (!isUnlinked && group.every(({ isGeneric }) => isGeneric)) {
+    return { activities: group, link: {} };
+  }
+  const fields = { id: getOwnLogId(group), date: getGroupDate(group), sport: group[0].sport };
   return {
     activities: group,
-    link: { unplannedLogId: id, ...(isUnlinked && { isUnlinked }) },
-    newLog: createUnplannedLog({ id, date, sport, ...getSourceFields(group) }, thresholds),
+    link: { unplannedLogId: fields.id, ...(isUnlinked && { isUnlinked }) },
+    newLog: createUnplannedLog({ ...fields, ...getSourceFields(group) }, thresholds),
   };
 }
 
 export function hasLink(activity, link) {
-  return (
-    getLinkedLogId(activity) === getLinkedLogId(link) && activity.isUnlinked === link.isUnlinked
-  );
+  return LINK_FIELDS.every((field) => activity[field] === link[field]);
+}
+
+export function replaceLink(activity, link) {
+  return { ...omit(activity, LINK_FIELDS), ...link };
 }
 
 function listRelinkedActivities({ activities, link }) {
   return activities
     .filter((activity) => !hasLink(activity, link))
-    .map(({ matchedSessionId, unplannedLogId, ...activity }) => ({ ...activity, ...link }));
+    .map((activity) => replaceLink(activity, link));
 }
 
-function getEnteredFields(log) {
-  const fieldNames = ENTERED_FIELDS.filter((field) => log[field]);
-  return pick(log, fieldNames);
+/** Returns storedLog with the fields of newLog that follow the activities. */
+function refreshImportedLog(storedLog, newLog) {
+  if (!storedLog || !newLog || storedLog.source === 'manual') return storedLog ?? newLog;
+  const { source, sourceActivityId, date, sport, sportThreshold } = newLog;
+  const sportFields = sport !== storedLog.sport && { sport, sportThreshold };
+  return applyLogChanges(storedLog, { source, sourceActivityId, date, ...sportFields });
 }
 
-/** Adds to log the entered fields of previousLog that it lacks. A brick takes only a leg's rating. */
+/** Adds to log the entered fields of previousLog that it lacks. A brick and a leg share no metric. */
 function inheritEnteredFields(log, previousLog) {
   const fields = getEnteredFields(previousLog);
-  const inheritedFields = log.sport === previousLog.sport ? fields : pick(fields, RATING_FIELDS);
+  const isBrickAndLeg = (log.sport === 'brick') !== (previousLog.sport === 'brick');
+  const inheritedFields = isBrickAndLeg ? pick(fields, RATING_FIELDS) : fields;
   return { ...log, ...inheritedFields, ...getEnteredFields(log) };
 }
 
-/** Returns the assignment's log when it is new or changed. */
-function listChangedLogs(state, { link, newLog }, orphanedLogs) {
-  const storedLog = findRecord(state, 'logs', getLinkedLogId(link));
-  if (!storedLog && !newLog) return [];
-  const log = orphanedLogs
-    .filter(hasEnteredFields)
-    .reduce(inheritEnteredFields, storedLog ?? newLog);
-  return log === storedLog ? [] : [log];
+function canReplaceLog(log, previousLog) {
+  if (!log) return !hasEnteredFields(previousLog);
+  return !previousLog.testResult || previousLog.sport === log.sport;
 }
 
-function isApplied(state, { activities, link, newLog }) {
-  if (!activities.every((activity) => hasLink(activity, link))) return false;
-  return !newLog || findRecord(state, 'logs', newLog.id) !== undefined;
+/** state has the assignment's links already, and its `activities` have their previous ones. */
+function saveAssignedLog(state, { activities, link, newLog }, context) {
+  const logId = getLinkedLogId(link);
+  const storedLog = logId && findRecord(state, 'logs', logId);
+  const log = refreshImportedLog(storedLog, newLog);
+  const movedActivities = activities.filter((activity) => getLinkedLogId(activity) !== logId);
+  const replacedLogs = listOrphanedLogs(state, movedActivities).filter((previousLog) =>
+    canReplaceLog(log, previousLog),
+  );
+  const nextState = deleteImportedRecords(state, 'logs', replacedLogs, context);
+
+  if (replacedLogs.some(hasEnteredFields)) {
+    const inheritingLog = replacedLogs.reduce(inheritEnteredFields, log);
+    return saveRecords(nextState, 'logs', [inheritingLog], context);
+  }
+  return isEqual(log, storedLog) ? nextState : saveImportedRecords(nextState, 'logs', [log]);
 }
 
 /** An imported log that loses its last activity is deleted. Its entered fields follow the activity. */
 export function applyAssignments(state, assignments, context) {
-  const changedAssignments = assignments.filter((assignment) => !isApplied(state, assignment));
-  const activities = changedAssignments.flatMap(listRelinkedActivities);
-  let nextState = saveImportedRecords(state, 'activities', activities);
-
-  const changedLogs = [];
-  const deletedLogs = [];
-  for (const assignment of changedAssignments) {
-    const orphanedLogs = listOrphanedLogs(nextState, assignment.activities);
-    changedLogs.push(...listChangedLogs(nextState, assignment, orphanedLogs));
-    deletedLogs.push(...orphanedLogs);
-  }
-
-  const [enteredLogs, importedLogs] = partition(changedLogs, hasEnteredFields);
-  nextState = deleteImportedRecords(nextState, 'logs', deletedLogs, context);
-  nextState = saveImportedRecords(nextState, 'logs', importedLogs);
-  return saveRecords(nextState, 'logs', enteredLogs, context);
+  const activities = assignments.flatMap(listRelinkedActivities);
+  return assignments.reduce(
+    (nextState, assignment) => saveAssignedLog(nextState, assignment, context),
+    saveImportedRecords(state, 'activities', activities),
+  );
 }

@@ -1,100 +1,139 @@
-// Decides which groups complete which targets. A target is a session, or an unplanned log that the
-// athlete added, as `{ date, sport, durationMin, log }`. A match is `{ target, groups }`.
-import groupBy from 'lodash/groupBy.js';
+// Decides which groups of one day complete which targets. A candidate pairs a target with one group,
+// or a brick with a ride group and a run group.
+import isMatch from 'lodash/isMatch.js';
+import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { combineActivityMetrics } from '../logs/activityMetrics.js';
-import { addDays, countSecondsBetween } from '../dates.js';
+import { combineActivityMetrics, getInterval, hasKnownStart } from '../logs/activityMetrics.js';
+import { hasEnteredFields } from '../logs/logRecords.js';
+import {
+  isMatchingDuration,
+  isMatchingSport,
+  selectDisjointCandidates,
+} from '../logs/matchRules.js';
+import { getLinkedLogId } from '../logs/resolvedLogs.js';
+import { isLocalOnlyRecord } from '../records.js';
+import { getOwnerActivityId, getOwnLogId, isUnlinkedGroup } from './activityGroups.js';
+import { getSourceFields } from './assignments.js';
 
-const MIN_DURATION_RATIO = 0.5;
-const MAX_DURATION_RATIO = 1.5;
 const MAX_TRANSITION_SEC = 30 * 60;
 
-function canCompleteAlone(sport, target) {
-  if (target.sport === 'dryland') return sport === 'strength' || sport === 'swim';
-  // A ride does not finish a brick, but it is part of one that the athlete has logged.
-  if (target.sport === 'brick') return sport === 'bike' && Boolean(target.log);
-  return sport === target.sport;
+/** A leg with no known start is taken to be adjacent to any other leg of its date. */
+function isRunAfterRide(runGroup, rideGroup) {
+  const run = minBy(runGroup.filter(hasKnownStart), 'start');
+  const rides = rideGroup.filter(hasKnownStart);
+  if (!run || rides.length === 0) return runGroup[0].localDate === rideGroup[0].localDate;
+  const runStartSec = getInterval(run).startSec;
+  return rides
+    .map(getInterval)
+    .some(
+      ({ startSec, endSec }) =>
+        runStartSec > startSec && Math.abs(runStartSec - endSec) <= MAX_TRANSITION_SEC,
+    );
 }
 
-function isRunAfterRide([run], rideGroup) {
-  return rideGroup.some((ride) => {
-    const offsetSec = countSecondsBetween(ride.start, run.start);
-    return offsetSec > 0 && Math.abs(offsetSec - ride.durationSec) <= MAX_TRANSITION_SEC;
-  });
+/** Returns each `[rideGroup, runGroup]`. The run may be one of nextDayGroups. */
+function listBrickLegs(groups, nextDayGroups) {
+  const runGroups = [...groups, ...nextDayGroups].filter(([{ sport }]) => sport === 'run');
+  return groups
+    .filter(([{ sport }]) => sport === 'bike')
+    .flatMap((rideGroup) =>
+      runGroups
+        .filter((runGroup) => isRunAfterRide(runGroup, rideGroup))
+        .map((runGroup) => [rideGroup, runGroup]),
+    );
 }
 
-/** Returns each `[rideGroup, runGroup]` whose ride is on date. The run may start after midnight. */
-function listBrickLegs(groupsByDate, date) {
-  const listGroups = (sport, groupDate) =>
-    (groupsByDate[groupDate] ?? []).filter((group) => group[0].sport === sport);
-  const runGroups = [...listGroups('run', date), ...listGroups('run', addDays(date, 1))];
-  return listGroups('bike', date).flatMap((rideGroup) =>
-    runGroups
-      .filter((runGroup) => isRunAfterRide(runGroup, rideGroup))
-      .map((runGroup) => [rideGroup, runGroup]),
-  );
+function isLinked(activity, { log }) {
+  return Boolean(log) && getLinkedLogId(activity) === log.id;
 }
 
-function createCandidate(target, groups) {
-  const durationMin = combineActivityMetrics(groups.flat()).durationSec / 60;
-  return { target, groups, durationMin, sport: groups[0][0].sport };
+function isImportedLog(log) {
+  return Boolean(log) && log.source !== 'manual';
 }
 
-/** A log that has other activities belongs to another workout. */
-function isTargetFree({ target, groups }) {
+function createCandidate(target, groups, hasChanges) {
   const activities = groups.flat();
-  return (target.log?.activities ?? []).every((activity) => activities.includes(activity));
+  const isCurrent = groups.every((group) => group.some((member) => isLinked(member, target)));
+  const isRated = isImportedLog(target.log) && hasEnteredFields(target.log);
+  return {
+    target,
+    groups,
+    sport: activities[0].sport,
+    durationMin: combineActivityMetrics(activities).durationSec / 60,
+    isManual: activities.some((member) => member.isManuallyLinked && isLinked(member, target)),
+    isKept: isCurrent && (isRated || !hasChanges),
+  };
 }
 
-function getLoggedOrPlannedMin(target) {
+function isAllowed({ target, groups, sport, isManual, isKept }) {
+  const isSynced = getSourceFields(groups.flat()).source !== 'health';
+  if (isSynced && target.log && isLocalOnlyRecord('logs', target.log)) return false;
+  if (groups.some(isUnlinkedGroup) && !getOwnerActivityId(target.link.unplannedLogId)) return false;
+  // The ride of a brick can be unlinked, or be on another phone.
+  const isRunLeg = (isManual || isKept) && target.sport === 'brick' && sport === 'run';
+  return isRunLeg || isMatchingSport(sport, target.sport);
+}
+
+function getTypedOrPlannedMin(target) {
   return target.log?.actualDurationMin ?? target.durationMin;
 }
 
-function isDurationInRange({ target, durationMin, sport }) {
-  // Dryland is shorter than the swim that it replaces, so a real swim may be of any length above it.
-  const maxRatio = target.sport === 'dryland' && sport === 'swim' ? Infinity : MAX_DURATION_RATIO;
-  return [target.durationMin, getLoggedOrPlannedMin(target)]
-    .map((targetMin) => durationMin / targetMin)
-    .some((ratio) => ratio >= MIN_DURATION_RATIO && ratio <= maxRatio);
-}
-
-// Both legs of a brick come first, then the closest duration. The rest only break ties.
-const CANDIDATE_ORDER = [
-  ({ groups }) => -groups.length,
-  ({ target, durationMin }) => Math.abs(durationMin - getLoggedOrPlannedMin(target)),
-  ({ target, sport }) => target.sport !== sport,
-  ({ groups }) => groups[0][0].start,
-];
-
-/** Takes the best candidates, using each target and each group once. */
-function selectMatches(candidates) {
-  const matches = [];
-  const usedParts = new Set();
-  for (const candidate of sortBy(candidates, CANDIDATE_ORDER)) {
-    const parts = [candidate.target, ...candidate.groups];
-    if (parts.some((part) => usedParts.has(part))) continue;
-    for (const part of parts) usedParts.add(part);
-    matches.push(candidate);
-  }
-  return matches;
+function hasMatchingDuration(candidate) {
+  const { target, groups } = candidate;
+  // A ride does not finish a brick, but it is part of one that the athlete has logged.
+  const isIncompleteBrick = target.sport === 'brick' && groups.length === 1;
+  if (isIncompleteBrick && target.log?.source !== 'manual') return false;
+  if (target.durationMin === null) return true;
+  return [target.durationMin, getTypedOrPlannedMin(target)].some((durationMin) =>
+    isMatchingDuration(candidate, { sport: target.sport, durationMin }),
+  );
 }
 
 /**
- * unmatchedGroups is a subset of groups. Only a brick takes a group that is already matched, because
- * the leg that arrives first may have completed another session of that day.
+ * An imported log with no activity was completed by one that is erased or on another phone. A group
+ * that already has its own log is another workout, unless it has that log's source fields.
  */
-export function findMatches({ targets, groups, unmatchedGroups }) {
-  const getGroupDate = (group) => group[0].localDate;
-  const groupsByDate = groupBy(groups, getGroupDate);
-  const unmatchedGroupsByDate = groupBy(unmatchedGroups, getGroupDate);
+function isTakenByAbsentActivity({ target, groups }, dayActivities) {
+  if (!isImportedLog(target.log)) return false;
+  if (dayActivities.some((activity) => isLinked(activity, target))) return false;
+  if (isMatch(target.log, getSourceFields(groups.flat()))) return false;
+  return groups.every((group) => getLinkedLogId(group[0]) === getOwnLogId(group));
+}
 
-  const candidates = targets.flatMap((target) => {
-    const singleGroups = (unmatchedGroupsByDate[target.date] ?? [])
-      .filter((group) => canCompleteAlone(group[0].sport, target))
-      .map((group) => [group]);
-    const brickLegs = target.sport === 'brick' ? listBrickLegs(groupsByDate, target.date) : [];
-    return [...brickLegs, ...singleGroups].map((legs) => createCandidate(target, legs));
-  });
-  return selectMatches(candidates.filter(isTargetFree).filter(isDurationInRange));
+// The last three only break ties, so that the result does not depend on the order of arrival.
+const CANDIDATE_ORDER = [
+  ({ isManual }) => !isManual,
+  ({ groups }) => -groups.length,
+  ({ isKept }) => !isKept,
+  // Every phone has the link of a Strava activity, which is first in its group.
+  ({ isKept, groups, target }) => isKept && !isLinked(groups[0][0], target),
+  ({ target, durationMin }) => Math.abs(durationMin - (getTypedOrPlannedMin(target) ?? Infinity)),
+  ({ target, sport }) => target.sport !== sport,
+  ({ groups }) => groups[0][0].start,
+  ({ groups }) => groups.map(getOwnLogId).join(),
+];
+
+/**
+ * Returns the best candidates, using each target and each group once. A current match is reviewed
+ * only when the day's activities have changed (hasChanges) and the athlete has not rated it.
+ */
+export function findMatches({ targets, groups, nextDayGroups, hasChanges }) {
+  const dayActivities = groups.flat();
+  const candidates = targets
+    .flatMap((target) => {
+      const brickLegs = target.sport === 'brick' ? listBrickLegs(groups, nextDayGroups) : [];
+      return [...brickLegs, ...groups.map((group) => [group])].map((legs) =>
+        createCandidate(target, legs, hasChanges),
+      );
+    })
+    .filter(isAllowed)
+    .filter((candidate) => {
+      if (candidate.isManual || candidate.isKept) return true;
+      return hasMatchingDuration(candidate) && !isTakenByAbsentActivity(candidate, dayActivities);
+    });
+  return selectDisjointCandidates(sortBy(candidates, CANDIDATE_ORDER), (candidate) => [
+    candidate.target,
+    ...candidate.groups,
+  ]);
 }

@@ -1,18 +1,18 @@
-import compact from 'lodash/compact.js';
-import max from 'lodash/max.js';
-import min from 'lodash/min.js';
+import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 
-import { MEASUREMENT_FIELDS } from '../logs/logRecords.js';
-import { widenRange } from '../ranges.js';
 import { addDays } from '../dates.js';
 import { parseInput } from '../errors.js';
+import { MEASUREMENT_FIELDS } from '../logs/logRecords.js';
+import { updateRoughDays } from '../logs/roughDays.js';
 import { findStoredRecord } from '../records.js';
-import { saveImportedRecords } from './importedRecords.js';
-import { matchActivities } from './matchActivities.js';
-import { mergeDuplicates } from './mergeDuplicates.js';
+import { listAdjacentDates } from './activityGroups.js';
+import { LINK_FIELDS } from './assignments.js';
+import { deleteDuplicatesOfDeleted } from './deletedDuplicates.js';
+import { findLinkedLog, saveImportedRecords } from './importedRecords.js';
+import { listInconsistentDates, matchActivities } from './matchActivities.js';
 import { parseActivity } from './parseActivity.js';
 
 const inputsSchema = z.array(z.unknown());
@@ -27,39 +27,49 @@ function parseActivities(state, inputs, context) {
   return uniqBy(activities, 'id');
 }
 
-/** Returns the record to save, if any. A stored id is never counted again, even once deleted. */
-function getChangedRecord(activity, storedActivity) {
-  if (!storedActivity) return activity;
-  if (storedActivity.isRemovedByDisconnect) {
-    return { ...activity, ...pick(storedActivity, 'isUnlinked') };
-  }
-  if (storedActivity.deletedAt) return undefined;
-
-  // A watch can deliver its heart rate after the workout itself.
-  const addedFields = MEASUREMENT_FIELDS.filter(
-    (field) => field in activity && !(field in storedActivity),
-  );
-  return addedFields.length > 0 ? { ...storedActivity, ...pick(activity, addedFields) } : undefined;
+/** An activity that the athlete deleted stays deleted. An erased one returns to its log, if any. */
+function restoreActivity(state, activity, storedActivity) {
+  const { isRemovedByDisconnect, isDeletedAtSource } = storedActivity;
+  if (!isRemovedByDisconnect && !isDeletedAtSource) return storedActivity;
+  const linkFields = findLinkedLog(state, storedActivity) ? LINK_FIELDS : ['isUnlinked'];
+  return { ...activity, ...pick(storedActivity, linkFields) };
 }
 
-function saveActivities(state, activities) {
-  const records = activities.map((activity) =>
-    getChangedRecord(activity, findStoredRecord(state, 'activities', activity.id)),
-  );
-  return saveImportedRecords(state, 'activities', compact(records));
+/** Returns the source's version of storedActivity. */
+function mergeStoredActivity(state, activity, storedActivity) {
+  if (!storedActivity) return activity;
+  if (storedActivity.deletedAt) return restoreActivity(state, activity, storedActivity);
+  // A measurement can be unreadable in one read, but none is valid after an edit of the recording.
+  const isEdited = ['sport', 'durationSec'].some((key) => activity[key] !== storedActivity[key]);
+  const keptFields = ['updatedAt', ...LINK_FIELDS, ...(isEdited ? [] : MEASUREMENT_FIELDS)];
+  return { ...pick(storedActivity, keptFields), ...activity };
+}
+
+/** Returns `{ activity, storedActivity? }` for each of activities that is new or has changed. */
+function listChanges(state, activities) {
+  return activities
+    .map((activity) => {
+      const storedActivity = findStoredRecord(state, 'activities', activity.id);
+      return { activity: mergeStoredActivity(state, activity, storedActivity), storedActivity };
+    })
+    .filter(({ activity, storedActivity }) => !isEqual(activity, storedActivity));
 }
 
 /**
- * Stores the new activities among inputs and matches the unmatched ones around their dates. With no
- * inputs, it only merges stored duplicates. Returns state itself when nothing changes.
+ * Stores the new and edited activities among inputs, and matches those around their dates. With no
+ * inputs, it only repairs the links after a sync. Returns state itself when nothing changes.
  */
 export function importActivities(state, inputs, context) {
   const activities = parseActivities(state, inputs, context);
-  if (activities.length === 0) return mergeDuplicates(state, context);
+  const changes = listChanges(state, activities);
+  const changedActivities = changes.map(({ activity }) => activity);
+  const previousActivities = changes.flatMap(({ storedActivity }) => storedActivity ?? []);
 
-  const mergedState = mergeDuplicates(saveActivities(state, activities), context);
-  const dates = activities.map(({ localDate }) => localDate);
-  // The legs of a brick can be on either side of midnight.
-  const range = widenRange({ fromDate: min(dates), toDate: max(dates) }, 1);
-  return matchActivities(mergedState, range, context);
+  let nextState = saveImportedRecords(state, 'activities', changedActivities);
+  nextState = deleteDuplicatesOfDeleted(nextState, context);
+  const dates =
+    activities.length > 0 ? listAdjacentDates(activities) : listInconsistentDates(nextState);
+  const changedDates = listAdjacentDates([...changedActivities, ...previousActivities]);
+  nextState = matchActivities(nextState, { dates, changedDates }, context);
+  return updateRoughDays(nextState, state, context);
 }

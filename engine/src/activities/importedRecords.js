@@ -1,10 +1,14 @@
 // Writes the records that an import creates and removes by itself.
 import compact from 'lodash/compact.js';
 import isEmpty from 'lodash/isEmpty.js';
+import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 
+import { MEASUREMENT_FIELDS } from '../logs/logRecords.js';
 import { getLinkedLogId, listLinkedActivities } from '../logs/resolvedLogs.js';
 import { findRecord, saveRecords } from '../records.js';
+
+export const ERASED_FIELDS = ['start', 'durationSec', 'movingDurationSec', ...MEASUREMENT_FIELDS];
 
 const EPOCH_CONTEXT = { now: '1970-01-01T00:00:00.000Z' };
 
@@ -21,9 +25,24 @@ export function deleteImportedRecords(state, collectionName, records, context) {
   return saveImportedRecords(state, collectionName, deletedRecords);
 }
 
+/** Tells whether the athlete deleted record. An import's deletion has a lower updatedAt. */
+export function isDeletedByAthlete(record) {
+  return record.updatedAt >= record.deletedAt;
+}
+
+export function omitMetrics(activity) {
+  return omit(activity, ERASED_FIELDS);
+}
+
+/** Returns the log that activity is linked to, or undefined when it is absent or deleted. */
+export function findLinkedLog(state, activity) {
+  const logId = getLinkedLogId(activity);
+  return logId && findRecord(state, 'logs', logId);
+}
+
 /** Returns the imported logs that previousActivities were linked to and that now have no activity. */
 export function listOrphanedLogs(state, previousActivities) {
-  return uniq(compact(previousActivities.map(getLinkedLogId)))
-    .map((logId) => findRecord(state, 'logs', logId))
-    .filter((log) => log && log.source !== 'manual' && isEmpty(listLinkedActivities(state, log)));
+  return uniq(compact(previousActivities.map((activity) => findLinkedLog(state, activity)))).filter(
+    (log) => log.source !== 'manual' && isEmpty(listLinkedActivities(state, log)),
+  );
 }

@@ -1,71 +1,135 @@
-import { widenRange } from '../ranges.js';
-import { getLinkedLogId, listResolvedLogs } from '../logs/resolvedLogs.js';
-import { listSessions } from '../adaptation/sessionQueries.js';
+// Links each group to its match, or else to an unplanned log of its own.
+import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
+import union from 'lodash/union.js';
+
 import { getThresholds } from '../adaptation/thresholds.js';
+import { addDays } from '../dates.js';
+import { getLinkedLogId } from '../logs/resolvedLogs.js';
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { findStoredRecord, listRecordsInRange } from '../records.js';
+import {
+  getGroupDate,
+  getOwnerActivityId,
+  getOwnLogId,
+  groupActivities,
+  isUnlinkedGroup,
+} from './activityGroups.js';
 import {
   applyAssignments,
   createOwnLogAssignment,
-  createSessionAssignment,
+  createTargetAssignment,
+  hasLink,
 } from './assignments.js';
-import { getOwnLogId, groupDuplicates } from './duplicateGroups.js';
 import { findMatches } from './findMatches.js';
+import { findLinkedLog, isDeletedByAthlete } from './importedRecords.js';
+import { isRetainedLog, listTargets } from './targets.js';
 
-/** Returns the whole groups whose first member is in range. A duplicate can be a day outside it. */
-function listGroups(state, range) {
-  const activities = listRecordsInRange(state, 'activities', widenRange(range, 1));
-  return groupDuplicates(activities).filter(
-    ([{ localDate }]) => localDate >= range.fromDate && localDate <= range.toDate,
+/** Health activities are not synced, so another phone hides them by deleting the log that they made. */
+function isHidden(state, group) {
+  return group.every((activity) => {
+    if (activity.source !== 'health' || !activity.matchedSessionId) return false;
+    const log = findStoredRecord(state, 'logs', getLinkedLogId(activity));
+    return log?.source === 'health' && isDeletedByAthlete(log);
+  });
+}
+
+/** A run after midnight belongs to the date of the brick that it is linked to. */
+function getMatchDate(state, group) {
+  const date = getGroupDate(group);
+  const logs = group.map((activity) => findLinkedLog(state, activity));
+  const brickLog = logs.find((log) => log?.sport === 'brick');
+  return brickLog && addDays(brickLog.date, 1) === date ? brickLog.date : date;
+}
+
+/** Returns the `groups` of date and the `nextDayGroups`. A member can be a day outside its group. */
+function listDayGroups(state, date) {
+  const nextDate = addDays(date, 1);
+  const range = { fromDate: addDays(date, -1), toDate: addDays(nextDate, 1) };
+  const nearbyGroups = groupActivities(listRecordsInRange(state, 'activities', range));
+  const groupsByDate = groupBy(
+    nearbyGroups.filter((group) => !isHidden(state, group)),
+    (group) => getMatchDate(state, group),
+  );
+  return { groups: groupsByDate[date] ?? [], nextDayGroups: groupsByDate[nextDate] ?? [] };
+}
+
+/** Returns the groups whose members have different links, or that share a log within their sport. */
+function listInconsistentGroups(state, groups) {
+  const getLegKey = ([activity]) => `${getLinkedLogId(activity) ?? activity.id} ${activity.sport}`;
+  const groupCountsByLeg = countBy(groups, getLegKey);
+  return groups.filter((group) => {
+    const [firstActivity] = group;
+    if (groupCountsByLeg[getLegKey(group)] > 1) return true;
+    if (!group.every((activity) => hasLink(activity, firstActivity))) return true;
+    const { unplannedLogId } = firstActivity;
+    if (!getOwnerActivityId(unplannedLogId) || unplannedLogId === getOwnLogId(group)) return false;
+    const log = findLinkedLog(state, firstActivity);
+    return !log || !isRetainedLog(state, log);
+  });
+}
+
+function isFullyMatched(state, groups) {
+  const isMatched = (group) =>
+    findLinkedLog(state, group[0]) && group[0].unplannedLogId !== getOwnLogId(group);
+  return groups.every(isMatched) && listInconsistentGroups(state, groups).length === 0;
+}
+
+/**
+ * On a day with no changes, only a sync can have put two groups on one session. The displaced one is
+ * unlinked, or a phone that lacks the closer health activity would match it again.
+ */
+function isDisplaced([{ source, matchedSessionId }], matches) {
+  if (source === 'health' || !matchedSessionId) return false;
+  return matches.some(
+    ({ target, groups }) =>
+      target.session?.id === matchedSessionId &&
+      groups.some(([first]) => first.source === 'health'),
   );
 }
 
-function listTargets(state, range, context) {
-  const sessions = listSessions(state, range, context).filter(({ status }) => status !== 'skipped');
-  const addedLogs = listResolvedLogs(state, range)
-    .filter(({ sessionId, source }) => sessionId === null && source === 'manual')
-    .map((log) => ({ date: log.date, sport: log.sport, durationMin: log.actualDurationMin, log }));
-  return [...sessions, ...addedLogs];
-}
+function matchDay(state, { date, hasChanges }, context) {
+  const { groups, nextDayGroups } = listDayGroups(state, date);
+  if (groups.length === 0 || (!hasChanges && isFullyMatched(state, groups))) return state;
 
-/** A group is unmatched again when a phone that lacked its activities has deleted its log. */
-function isUnmatched(state, group) {
-  const logId = getLinkedLogId(group[0]);
-  if (!logId || logId === getOwnLogId(group)) return true;
-  const log = findStoredRecord(state, 'logs', logId);
-  if (!log?.deletedAt) return false;
-  // Health activities are not synced, so deleting the log that they created is what deletes them.
-  return [log, ...group].some(({ source }) => source !== 'health');
-}
-
-function canBeMatched([firstActivity]) {
-  return !firstActivity.isUnlinked;
-}
-
-function createMatchAssignment({ target, groups }, thresholds) {
-  const activities = groups.flat();
-  const isAddedLog = target.log?.sessionId === null;
-  if (isAddedLog) return { activities, link: { unplannedLogId: target.log.id } };
-  return createSessionAssignment(activities, target, thresholds);
-}
-
-/** Links each unmatched group in range to its match, or else to an unplanned log of its own. */
-export function matchActivities(state, range, context) {
-  const groups = listGroups(state, range);
-  const unmatchedGroups = groups.filter((group) => isUnmatched(state, group));
-  if (unmatchedGroups.length === 0) return state;
-
-  const matches = findMatches({
-    targets: listTargets(state, range, context),
-    groups: groups.filter(canBeMatched),
-    unmatchedGroups: unmatchedGroups.filter(canBeMatched),
-  });
+  const targets = listTargets(state, date, context);
+  const matches = findMatches({ targets, groups, nextDayGroups, hasChanges });
   const matchedGroups = new Set(matches.flatMap((match) => match.groups));
-  const remainingGroups = unmatchedGroups.filter((group) => !matchedGroups.has(group));
-
   const thresholds = getThresholds(state);
   const assignments = [
-    ...matches.map((match) => createMatchAssignment(match, thresholds)),
-    ...remainingGroups.map((group) => createOwnLogAssignment(group, thresholds)),
+    ...matches.map((match) => createTargetAssignment(match, thresholds)),
+    ...groups
+      .filter((group) => !matchedGroups.has(group))
+      .map((group) => {
+        const isUnlinked = isUnlinkedGroup(group) || (!hasChanges && isDisplaced(group, matches));
+        return createOwnLogAssignment({ group, isUnlinked }, thresholds);
+      }),
   ];
   return applyAssignments(state, assignments, context);
+}
+
+/**
+ * Retries the unmatched groups of dates, and reviews every group of changedDates. The days are
+ * matched oldest first, because a session's duration depends on the logs before it.
+ */
+export function matchActivities(state, { dates = [], changedDates = [] }, context) {
+  const changedDateSet = new Set(changedDates);
+  return union(dates, changedDates)
+    .sort()
+    .reduce(
+      (nextState, date) =>
+        matchDay(nextState, { date, hasChanges: changedDateSet.has(date) }, context),
+      state,
+    );
+}
+
+const groupStoredActivities = memoizeByIdentity((activities) =>
+  groupActivities(activities.filter(({ deletedAt }) => !deletedAt)),
+);
+
+/** Returns the dates on which a sync has left links that contradict the groups. */
+export function listInconsistentDates(state) {
+  return listInconsistentGroups(state, groupStoredActivities(state.activities)).map((group) =>
+    getMatchDate(state, group),
+  );
 }

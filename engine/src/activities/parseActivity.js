@@ -1,50 +1,61 @@
 import * as z from 'zod';
 
-import { getActivityDurationSec } from '../logs/activityMetrics.js';
-import { isPossibleSpeed } from '../adaptation/commands/logValidation.js';
 import { normalizeInstant } from '../dates.js';
+import { getActivityDurationSec } from '../logs/activityMetrics.js';
+import { isPossibleSpeed } from '../logs/plausibility.js';
 import { omitAbsentFields } from '../records.js';
+import { LIMITS } from '../schemas/fields.js';
 import { activitySchema } from '../schemas/records.js';
 
 // Leaves room for the prefixes of the ids that are derived from sourceId.
 const MAX_SOURCE_ID_LENGTH = 100;
+const MAX_DURATION_SEC = LIMITS.actualDurationMin.max * 60;
+// A shorter durationSec is less credible than a longer movingDurationSec.
+const MIN_CREDIBLE_DURATION_SEC = 60;
 
 const { shape } = activitySchema;
 
-function createRoundedSchema(field) {
-  return z.number().overwrite(Math.round).pipe(shape[field].unwrap());
-}
-
 function createOptionalMetricSchema(field) {
-  return createRoundedSchema(field).nullish().catch(null);
+  return z.number().overwrite(Math.round).pipe(shape[field].unwrap()).nullish().catch(null);
 }
 
 const inputSchema = z.object({
   source: shape.source,
   sourceId: shape.sourceId.max(MAX_SOURCE_ID_LENGTH),
   sport: shape.sport,
+  isGeneric: shape.isGeneric.catch(undefined),
   start: shape.start.unwrap().transform(normalizeInstant),
   localDate: shape.localDate,
-  durationSec: createRoundedSchema('durationSec'),
+  durationSec: createOptionalMetricSchema('durationSec'),
   movingDurationSec: createOptionalMetricSchema('movingDurationSec'),
   distanceM: createOptionalMetricSchema('distanceM'),
   avgHr: createOptionalMetricSchema('avgHr'),
   avgPowerW: createOptionalMetricSchema('avgPowerW'),
 });
 
+/** Returns durationSec and movingDurationSec. Moving time replaces an invalid elapsed time. */
+function reconcileDurations({ durationSec, movingDurationSec }) {
+  const isElapsedShorter = movingDurationSec > (durationSec ?? 0);
+  if (!isElapsedShorter) return { durationSec, movingDurationSec };
+  return durationSec >= MIN_CREDIBLE_DURATION_SEC
+    ? { durationSec, movingDurationSec: null }
+    : { durationSec: movingDurationSec, movingDurationSec };
+}
+
 /**
  * Returns the record for an input of importActivities, without the optional metrics that are
- * implausible. Returns undefined when the sport is unknown or a required field is invalid.
+ * implausible. Returns undefined when the sport is unknown or a required field is invalid, as is a
+ * duration above MAX_DURATION_SEC.
  */
 export function parseActivity(input) {
-  const { success, data: activity } = inputSchema.safeParse(input);
+  const { success, data } = inputSchema.safeParse(input);
   if (!success) return undefined;
+  const activity = { ...data, ...reconcileDurations(data) };
+  const activeSec = getActivityDurationSec(omitAbsentFields(activity));
+  if (!activeSec || activeSec > MAX_DURATION_SEC) return undefined;
 
   const { source, sourceId, sport, distanceM } = activity;
-  if (activity.movingDurationSec > activity.durationSec) activity.movingDurationSec = null;
-  if (!isPossibleSpeed(sport, distanceM, getActivityDurationSec(activity))) {
-    activity.distanceM = null;
-  }
+  if (!isPossibleSpeed(sport, distanceM, activeSec)) activity.distanceM = null;
   // Running power is not comparable with FTP.
   if (sport !== 'bike') activity.avgPowerW = null;
   return omitAbsentFields({ id: `${source}:${sourceId}`, ...activity });

@@ -1,22 +1,19 @@
-import omit from 'lodash/omit.js';
 import * as z from 'zod';
 
-import { hasEnteredFields, MEASUREMENT_FIELDS } from '../logs/logRecords.js';
-import { listLinkedActivities } from '../logs/resolvedLogs.js';
 import { parseInput } from '../errors.js';
+import { hasEnteredFields } from '../logs/logRecords.js';
+import { listLinkedActivities } from '../logs/resolvedLogs.js';
 import { filterRecords, saveRecords } from '../records.js';
 import { activitySchema } from '../schemas/records.js';
-import { deleteImportedRecords } from './importedRecords.js';
-import { mergeDuplicates } from './mergeDuplicates.js';
-
-const ERASED_FIELDS = ['start', 'durationSec', 'movingDurationSec', ...MEASUREMENT_FIELDS];
+import { importActivities } from './importActivities.js';
+import { deleteImportedRecords, ERASED_FIELDS, omitMetrics } from './importedRecords.js';
 
 const inputSchema = z.object({ source: activitySchema.shape.source });
 
 /** Returns activity as deleted and without its metrics, or activity itself when it already is. */
 export function eraseActivity(activity, now) {
   if (!ERASED_FIELDS.some((field) => field in activity)) return activity;
-  const erasedActivity = omit(activity, ERASED_FIELDS);
+  const erasedActivity = omitMetrics(activity);
   if (activity.deletedAt) return erasedActivity;
   return { ...erasedActivity, deletedAt: now, isRemovedByDisconnect: true };
 }
@@ -28,8 +25,9 @@ function listEmptyUnplannedLogs(state, source) {
 }
 
 /**
- * Erases the activities of a source that was disconnected. Sessions stay done, and an unplanned log
- * stays only if the athlete entered something in it or the other source has the workout too.
+ * Erases the activities of a source that was disconnected. Sessions stay done. An unplanned log with
+ * entered fields keeps its id, and so stays in the account; any other is deleted, and its activities
+ * from the other source get their own.
  */
 export function removeSourceActivities(state, input, context) {
   const { source } = parseInput(inputSchema, input);
@@ -37,7 +35,7 @@ export function removeSourceActivities(state, input, context) {
     .filter((activity) => activity.source === source && activity.start)
     .map((activity) => eraseActivity(activity, context.now));
   const erasedState = saveRecords(state, 'activities', erasedActivities, context);
-  const mergedState = mergeDuplicates(erasedState, context);
-  const emptyLogs = listEmptyUnplannedLogs(mergedState, source);
-  return deleteImportedRecords(mergedState, 'logs', emptyLogs, context);
+  const relinkedState = importActivities(erasedState, [], context);
+  const emptyLogs = listEmptyUnplannedLogs(relinkedState, source);
+  return deleteImportedRecords(relinkedState, 'logs', emptyLogs, context);
 }

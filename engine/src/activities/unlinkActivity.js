@@ -1,26 +1,32 @@
-import { requireRecord } from '../requireRecord.js';
-import { createDayRange, widenRange } from '../ranges.js';
-import { getThresholds } from '../adaptation/thresholds.js';
-import { listRecordsInRange, saveRecords } from '../records.js';
-import { applyAssignments, createOwnLogAssignment } from './assignments.js';
-import { groupDuplicates, isOwnLogId } from './duplicateGroups.js';
+import partition from 'lodash/partition.js';
 
-function findGroup(state, { id, localDate }) {
-  const range = widenRange(createDayRange(localDate), 1);
-  return groupDuplicates(listRecordsInRange(state, 'activities', range)).find((group) =>
-    group.some((activity) => activity.id === id),
-  );
-}
+import { getThresholds } from '../adaptation/thresholds.js';
+import { listLinkedActivities } from '../logs/resolvedLogs.js';
+import { updateRoughDays } from '../logs/roughDays.js';
+import { saveRecords } from '../records.js';
+import { requireRecord } from '../requireRecord.js';
+import { getOwnerActivityId, sortStravaFirst } from './activityGroups.js';
+import { applyAssignments, createOwnLogAssignment } from './assignments.js';
+import { findLinkedLog } from './importedRecords.js';
 
 /**
- * Undoes a wrong match: the activity and its duplicates become an unplanned log and are not matched
- * again. Their session stays done only if the athlete logged it or its other leg is still linked.
+ * Undoes a wrong match: the activity's group becomes an unplanned log and is not matched again. Its
+ * session stays done only if the athlete logged it or its other leg is still linked.
  */
 export function unlinkActivity(state, { activityId }, context) {
   const activity = requireRecord(state, 'activities', activityId);
-  if (isOwnLogId(activity.unplannedLogId)) return state;
+  const log = findLinkedLog(state, activity);
+  if (!log || getOwnerActivityId(log.id)) return state;
 
-  const group = findGroup(state, activity).map((member) => ({ ...member, isUnlinked: true }));
-  const assignment = createOwnLogAssignment(group, getThresholds(state));
-  return applyAssignments(saveRecords(state, 'activities', group, context), [assignment], context);
+  const [leg, otherLeg] = partition(listLinkedActivities(state, log), { sport: activity.sport });
+  const keptLeg = otherLeg.map((member) => ({ ...member, isManuallyLinked: true }));
+  const assignment = createOwnLogAssignment(
+    { group: sortStravaFirst(leg), isUnlinked: true },
+    getThresholds(state),
+  );
+  // Saved with context.now first, so that the result wins a sync as the athlete's edit.
+  let nextState = saveRecords(state, 'activities', [...leg, ...keptLeg], context);
+  nextState = saveRecords(nextState, 'logs', [log], context);
+  nextState = applyAssignments(nextState, [assignment], context);
+  return updateRoughDays(nextState, state, context);
 }

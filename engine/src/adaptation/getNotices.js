@@ -1,3 +1,4 @@
+import { listLinkOffers } from './linkOffers.js';
 import { findReplanNotice } from './replanOffer.js';
 import { listThresholdNotices } from './thresholdNotices.js';
 
@@ -9,5 +10,9 @@ function findNextGoalOffer({ race }, context) {
 /** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
 export function getNotices(state, context) {
   const offers = [findReplanNotice(state, context), findNextGoalOffer(state, context)];
-  return [...listThresholdNotices(state, context), ...offers.filter(Boolean)];
+  return [
+    ...listLinkOffers(state, context),
+    ...listThresholdNotices(state, context),
+    ...offers.filter(Boolean),
+  ];
 }

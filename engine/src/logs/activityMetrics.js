@@ -6,6 +6,8 @@ import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { countSecondsBetween } from '../dates.js';
+
 // The `start` that Strava reports when the athlete hides the start time.
 const HIDDEN_START_SUFFIX = 'T00:00:01.000Z';
 const MAX_DUPLICATE_OFFSET_SEC = 120;
@@ -38,10 +40,15 @@ export function getInterval(activity) {
   return { startSec, endSec: startSec + getElapsedSec(activity) };
 }
 
+export function hasSameStart(firstActivity, secondActivity) {
+  const offsetSec = countSecondsBetween(firstActivity.start, secondActivity.start);
+  return Math.abs(offsetSec) <= MAX_DUPLICATE_OFFSET_SEC;
+}
+
 /** Tells whether two activities of one sport, with known starts, record the same minutes. */
 export function isDuplicate(firstActivity, secondActivity) {
+  if (hasSameStart(firstActivity, secondActivity)) return true;
   const [first, second] = [firstActivity, secondActivity].map(getInterval);
-  if (Math.abs(first.startSec - second.startSec) <= MAX_DUPLICATE_OFFSET_SEC) return true;
   const overlapSec =
     Math.min(first.endSec, second.endSec) - Math.max(first.startSec, second.startSec);
   const shorterSec = Math.min(getElapsedSec(firstActivity), getElapsedSec(secondActivity));

@@ -6,6 +6,9 @@ import { createTestContext, getTestSession, getTestWeeks } from '../support/fixt
 export const DATE = '2027-03-02';
 export const CONTEXT = createTestContext(DATE, '20:00');
 
+/** The time of day that Strava reports for a hidden start. */
+export const HIDDEN_TIME = '00:00:01';
+
 const PATTERN_FIELDS = {
   swim: { sport: 'swim', templateId: 'swim-easy' },
   bike: { sport: 'bike', templateId: 'bike-easy' },

@@ -47,6 +47,12 @@ for (const [field, value] of [
   });
 }
 
+for (const durationSec of [1_700_000_000, 0, -5, 1, undefined]) {
+  test(`durationSec ${durationSec} is replaced by a valid movingDurationSec`, () => {
+    assert.equal(importRide({ durationSec, movingDurationSec: 3600 }).durationSec, 3600);
+  });
+}
+
 test('running power is not stored', () => {
   assert.equal(importRide({ sport: 'run', avgPowerW: 280 }).avgPowerW, undefined);
 });
@@ -60,6 +66,7 @@ for (const [description, input] of Object.entries({
   'an invalid start': createActivity('health:b', { start: 'yesterday' }),
   'an invalid localDate': createActivity('health:b', { localDate: '2027-02-30' }),
   'a duration of zero': createActivity('health:b', { durationSec: 0 }),
+  'a duration of three days': createActivity('health:b', { durationMin: 3 * 1440 }),
   'a date before the plan': createActivity('health:b', { localDate: '2027-02-28' }),
   'a date two days ahead': createActivity('health:b', { localDate: '2027-03-04' }),
 })) {

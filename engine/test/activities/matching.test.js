@@ -26,6 +26,9 @@ import {
 } from './builders.js';
 
 const NO_POOL = { equipment: { pool: false } };
+const SHORT_RUN = createActivity('health:a', { durationMin: 24 });
+const CLOSER_RUN = createActivity('health:b', { durationMin: 46, time: '18:00:00' });
+const GENERIC_WORKOUT = { ...SHORT_RUN, sport: 'strength', isGeneric: true };
 
 function logRun(fields) {
   return logSession(RUN_STATE, { sessionId: RUN_SESSION_ID, ...fields }, CONTEXT);
@@ -90,14 +93,38 @@ test('of several activities in a batch, the closest duration takes the session',
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
 
-test('a later activity does not take a session that another one completed', () => {
-  const state = importEachActivity(
-    RUN_STATE,
-    createActivity('health:a', { durationMin: 30 }),
-    createActivity('health:b', { durationMin: 47, time: '18:00:00' }),
-  );
-  assert.deepEqual(listUnplannedIds(state), [['health:b']]);
+test('a 46-minute run takes a 45-minute session from an earlier 24-minute one', () => {
+  const state = importEachActivity(RUN_STATE, SHORT_RUN, CLOSER_RUN);
+  assert.equal(getDaySession(state).log.actualDurationMin, 46);
+  assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });
+
+test('a closer activity does not take a session from a rated one', () => {
+  const input = { sessionId: RUN_SESSION_ID, feel: 2 };
+  const ratedState = logSession(importBatch(RUN_STATE, SHORT_RUN), input, CONTEXT);
+  assert.deepEqual(listUnplannedIds(importBatch(ratedState, CLOSER_RUN)), [['health:b']]);
+});
+
+for (const sport of ['swim', 'strength']) {
+  test(`with no pool, a generic workout completes the ${sport} session`, () => {
+    const state = importBatch(createDayState({ [sport]: 30 }, NO_POOL), GENERIC_WORKOUT);
+    assert.equal(getDaySession(state, sport).status, 'done');
+  });
+}
+
+test('a generic workout that matches nothing makes no log', () => {
+  assert.deepEqual(importBatch(RUN_STATE, GENERIC_WORKOUT).logs, []);
+});
+
+for (const [actualDurationMin, expectedMin] of [
+  [null, 48],
+  [45, 45],
+]) {
+  test(`actualDurationMin ${actualDurationMin} and a 48-minute activity resolve to ${expectedMin}`, () => {
+    const state = importBatch(logRun({ actualDurationMin }), createActivity('health:a'));
+    assert.equal(getDaySession(state).log.actualDurationMin, expectedMin);
+  });
+}
 
 test('of several sessions, an activity completes the one with the closest duration', () => {
   const state = importBatch(

@@ -55,6 +55,15 @@ test('the health duplicate of a removed activity stays as an unplanned log', () 
   assert.deepEqual(listUnplannedIds(removeStrava(mergedState)), [['health:a']]);
 });
 
+test('a rated, corrected unplanned log with a health duplicate stays synced and unchanged', () => {
+  const healthRide = createActivity('health:a', { sport: 'bike' });
+  const input = { logId: 'log:strava:2', feel: 4, distanceM: 21_000 };
+  const ratedState = updateLog(importBatch(IMPORTED_STATE, healthRide), input, CONTEXT);
+  const state = importBatch(removeStrava(ratedState), { ...healthRide, avgHr: 140 });
+  assert.equal(state.logs, ratedState.logs);
+  assert.deepEqual(listUnplannedIds(state), [['health:a']]);
+});
+
 test('a second removal returns the same state', () => {
   const state = removeStrava(IMPORTED_STATE);
   assert.equal(removeStrava(state), state);

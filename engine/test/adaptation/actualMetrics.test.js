@@ -88,6 +88,11 @@ test("a brick adds up its legs' moving time and distance, and weights heart rate
   assert.deepEqual(getMetrics(state, '2027-03-06:bike'), expected);
 });
 
+test('the date of a recorded session is locked', () => {
+  const input = { sessionId: RUN_ID, date: '2027-03-01' };
+  assert.throws(() => logSession(IMPORTED_STATE, input, CONTEXT), { code: 'logFieldLocked' });
+});
+
 test('deleteLog deletes the linked activities', () => {
   const { activities } = deleteLog(IMPORTED_STATE, { logId: `log:${RUN_ID}` }, CONTEXT);
   assert.equal(activities[0].deletedAt, CONTEXT.now);

@@ -5,6 +5,7 @@ import pick from 'lodash/pick.js';
 
 import {
   addUnplannedLog,
+  findImplausibility,
   getLog,
   logSession,
   moveSession,
@@ -139,10 +140,41 @@ test('updateLog refuses a sport in which the speed is impossible', () => {
   assert.throws(() => updateLog(UNPLANNED_STATE, input, CONTEXT), { code: 'impossibleSpeed' });
 });
 
-test("updateLog refuses another date for a session's log", () => {
-  const input = { logId: RUN_LOG_ID, date: '2027-03-01' };
+test("updateLog refuses another sport for a session's log", () => {
+  const input = { logId: RUN_LOG_ID, sport: 'bike' };
   assert.throws(() => updateLog(LOGGED_STATE, input, CONTEXT), { code: 'logFieldLocked' });
 });
+
+test('updateLog corrects the date of a finished session', () => {
+  const state = updateLog(LOGGED_STATE, { logId: RUN_LOG_ID, date: '2027-03-01' }, CONTEXT);
+  assert.equal(getTestSession(state, RUN_ID).date, '2027-03-01');
+});
+
+test("logSession finishes tomorrow's session with today's date", () => {
+  const input = { sessionId: '2027-03-03:bike', date: CONTEXT.today };
+  const { status, date } = getTestSession(logSession(FIXED_STATE, input, CONTEXT), input.sessionId);
+  assert.deepEqual([status, date], ['done', CONTEXT.today]);
+});
+
+test('logSession refuses a date eight days from the baseline date', () => {
+  const input = { sessionId: RUN_ID, date: '2027-03-10' };
+  assert.throws(() => logSession(FIXED_STATE, input, createTestContext(input.date)), {
+    code: 'logTooFar',
+  });
+});
+
+for (const [metrics, expectedResult] of [
+  [{ sport: 'run', durationMin: 320, distanceM: 5200 }, 'tooSlow'],
+  [{ sport: 'run', durationMin: 30, distanceM: 12_000 }, 'tooFast'],
+  [{ sport: 'swim', durationMin: 300 }, 'tooLong'],
+  [{ sport: 'bike', durationMin: 450, plannedDurationMin: 45 }, 'tooLong'],
+  [{ sport: 'run', durationMin: 32, distanceM: 5200 }, null],
+  [{ sport: 'bike', durationMin: 360, distanceM: 160_000, plannedDurationMin: 330 }, null],
+]) {
+  test(`findImplausibility of ${JSON.stringify(metrics)} is ${expectedResult}`, () => {
+    assert.equal(findImplausibility(metrics), expectedResult);
+  });
+}
 
 test('a finished session stays as it was when the baseline no longer has it', () => {
   const state = { ...LOGGED_STATE, plan: createFixedState({ weekPattern: [] }).plan };

@@ -34,6 +34,8 @@ const MESSAGES = {
     `Choose a date from ${formatDate(minDate)}, when your plan began.`,
   impossibleSpeed: 'That distance isn’t possible in that time. Check both.',
   invalidTestResult: 'That test result doesn’t look right. Check it and try again.',
+  logTooFar: 'Choose a date within seven days of the session’s planned day.',
+  logNotLinkable: 'That workout can’t complete this session.',
   logNotFound: 'That log has been deleted.',
   logFieldLocked: 'This workout’s date and sport can’t be changed.',
 

@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 import { CommandError, parseInput } from '../../errors.js';
 import { deleteRecords, findRecord, saveRecords } from '../../records.js';
-import { idSchema } from '../../schemas/fields.js';
+import { dateSchema, idSchema } from '../../schemas/fields.js';
 import { logSchema } from '../../schemas/records.js';
 import {
   applyLogChanges,
@@ -18,12 +18,14 @@ import {
   getSessionLogId,
 } from '../../logs/logRecords.js';
 import { listLinkedActivities, resolveLog } from '../../logs/resolvedLogs.js';
+import { updateRoughDays } from '../../logs/roughDays.js';
 import { getCalibrationInput, getThresholds } from '../thresholds.js';
 import {
   assertDuration,
   assertLogDate,
   assertPossibleSpeed,
   assertPossibleTestResult,
+  isRecordedLog,
 } from './logValidation.js';
 import { requireRecord } from '../../requireRecord.js';
 import { requireSession } from './sessionAdjustments.js';
@@ -37,20 +39,24 @@ const DISTANCE_ROUNDING_M = 5;
 const enteredFieldsSchema = z.object(
   mapValues(pick(logSchema.shape, ENTERED_FIELDS), (schema) => schema.nullish()),
 );
-const sessionLogInputSchema = enteredFieldsSchema.extend({ sessionId: idSchema });
+const sessionLogInputSchema = enteredFieldsSchema.extend({
+  sessionId: idSchema,
+  date: dateSchema.optional(),
+});
 const unplannedLogInputSchema = enteredFieldsSchema.extend(pick(logSchema.shape, UNPLANNED_FIELDS));
 const updateInputSchema = unplannedLogInputSchema.partial().extend({ logId: idSchema });
 
 /** Stores log, with a new `calibratedAt` when its test result or zone 4 rating has changed. */
-function saveLog(state, log, context) {
+export function saveLog(state, log, context) {
   const input = getCalibrationInput(log);
   const storedInput = getCalibrationInput(findRecord(state, 'logs', log.id) ?? {});
   const changes = isEqual(input, storedInput) ? {} : { calibratedAt: input && context.now };
-  return saveRecords(state, 'logs', [applyLogChanges(log, changes)], context);
+  const nextState = saveRecords(state, 'logs', [applyLogChanges(log, changes)], context);
+  return updateRoughDays(nextState, state, context);
 }
 
 function insertLog(state, log, context) {
-  assertLogDate(state, log.date, context);
+  assertLogDate(state, log, context);
   const resolvedLog = resolveLog(log);
   assertDuration(resolvedLog);
   assertPossibleSpeed(resolvedLog);
@@ -72,14 +78,29 @@ function clearActivityMetrics(changes, log, activities) {
   });
 }
 
-function editLog(state, log, changes, context) {
+/** A recording, here or on another phone, fixes date and sport. A session fixes sport. */
+function assertUnlockedFields(log, changes, activities) {
+  const isRecorded = isRecordedLog(resolveLog(log, activities));
+  const isLocked = { date: isRecorded, sport: isRecorded || Boolean(log.sessionId) };
+  const field = UNPLANNED_FIELDS.find((name) => isLocked[name] && changes[name] !== log[name]);
+  if (!field) return;
+  const message = `${field} of log ${log.id} follows its session or activity`;
+  throw new CommandError('logFieldLocked', message, { field });
+}
+
+function editLog(state, log, fields, context) {
+  const { date = log.date, sport = log.sport } = fields;
+  const thresholds = sport === log.sport ? {} : getLogThresholds(sport, getThresholds(state));
+  const changes = { ...fields, ...thresholds, date, sport };
   const activities = listLinkedActivities(state, log);
+  assertUnlockedFields(log, changes, activities);
   const editedLog = applyLogChanges(log, clearActivityMetrics(changes, log, activities));
   if (isEqual(editedLog, log)) return state;
 
   // Only changed metrics are checked, so a faulty or missing recording can still be rated.
   const resolvedLog = resolveLog(editedLog, activities);
   const isChanged = (field) => editedLog[field] !== log[field];
+  if (isChanged('date')) assertLogDate(state, editedLog, context);
   if (isChanged('actualDurationMin')) assertDuration(resolvedLog);
   if (SPEED_FIELDS.some(isChanged)) assertPossibleSpeed(resolvedLog);
   assertPossibleTestResult(editedLog);
@@ -95,7 +116,8 @@ export function logSession(state, input, context) {
   const log = findRecord(state, 'logs', getSessionLogId(sessionId));
   if (log) return editLog(state, log, fields, context);
   const session = requireSession(state, sessionId, context);
-  return insertLog(state, createSessionLog(session, fields, getThresholds(state)), context);
+  const datedFields = { ...fields, date: fields.date ?? session.date };
+  return insertLog(state, createSessionLog(session, datedFields, getThresholds(state)), context);
 }
 
 export function addUnplannedLog(state, input, context) {
@@ -103,26 +125,15 @@ export function addUnplannedLog(state, input, context) {
   return insertLog(state, createUnplannedLog(fields, getThresholds(state)), context);
 }
 
-/** Edits any log, as logSession does. Only a manual, unplanned one can change date or sport. */
+/** Edits any log, as logSession does. */
 export function updateLog(state, input, context) {
   const { logId, ...fields } = parseInput(updateInputSchema, input);
-  const log = requireRecord(state, 'logs', logId);
-  const { date = log.date, sport = log.sport } = fields;
-  const changes = { ...fields, date, sport };
-
-  const field = UNPLANNED_FIELDS.find((name) => changes[name] !== log[name]);
-  if (field && (log.sessionId || listLinkedActivities(state, log).length > 0)) {
-    const message = `${field} of log ${logId} follows its session or activity`;
-    throw new CommandError('logFieldLocked', message, { field });
-  }
-  if (date !== log.date) assertLogDate(state, date, context);
-  const thresholds = sport === log.sport ? {} : getLogThresholds(sport, getThresholds(state));
-  return editLog(state, log, { ...changes, ...thresholds }, context);
+  return editLog(state, requireRecord(state, 'logs', logId), fields, context);
 }
 
 /** Deletes a log and its linked activities, which are then not imported again. */
 export function deleteLog(state, { logId }, context) {
   const log = requireRecord(state, 'logs', logId);
   const nextState = deleteRecords(state, 'activities', listLinkedActivities(state, log), context);
-  return deleteRecords(nextState, 'logs', [log], context);
+  return updateRoughDays(deleteRecords(nextState, 'logs', [log], context), state, context);
 }

@@ -1,14 +1,16 @@
 // Refuses logs whose fields are each in range but cannot be true together.
 import { CommandError } from '../../errors.js';
+import { isPossibleSpeed } from '../../logs/plausibility.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { calculateTestThreshold } from '../../zones/thresholdTests.js';
+import { getLogDateRange } from '../linkOffers.js';
 
-// Above what a professional holds for a session: 0:40 per 100 m, 80 km/h and 2:13 per km.
-const MAX_SPEEDS_M_PER_SEC = { swim: 2.5, bike: 22.2, brick: 22.2, run: 7.5 };
-// Catches kilometres typed as metres.
-const MIN_SPEED_M_PER_SEC = 0.02;
+/** Tells whether a resolved log takes its metrics from activities, on this phone or another. */
+export function isRecordedLog({ activities, actualDurationMin }) {
+  return activities.length > 0 || actualDurationMin === null;
+}
 
-export function assertLogDate(state, date, context) {
+export function assertLogDate(state, { date, sessionId }, context) {
   if (date > context.today) {
     const message = `date ${date} is after today, ${context.today}`;
     throw new CommandError('logInFuture', message, { field: 'date', date });
@@ -18,19 +20,17 @@ export function assertLogDate(state, date, context) {
     const message = `date ${date} is before the plan's startDate, ${minDate}`;
     throw new CommandError('logBeforePlan', message, { field: 'date', minDate });
   }
+  const { fromDate, toDate } = getLogDateRange(state, sessionId, context);
+  if (date < fromDate || date > toDate) {
+    const message = `date of session ${sessionId} must be ${fromDate} to ${toDate}, received ${date}`;
+    throw new CommandError('logTooFar', message, { field: 'date' });
+  }
 }
 
 export function assertDuration({ actualDurationMin }) {
   if (actualDurationMin !== null) return;
   const message = 'actualDurationMin is required without a session or an activity, received null';
   throw new CommandError('invalidInput', message, { field: 'actualDurationMin' });
-}
-
-export function isPossibleSpeed(sport, distanceM, durationSec) {
-  const maxSpeed = MAX_SPEEDS_M_PER_SEC[sport];
-  if (!maxSpeed || !distanceM || !durationSec) return true;
-  const speed = distanceM / durationSec;
-  return speed >= MIN_SPEED_M_PER_SEC && speed <= maxSpeed;
 }
 
 export function assertPossibleSpeed({ actualSport: sport, distanceM, sportDurationSec }) {

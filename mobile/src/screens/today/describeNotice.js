@@ -1,6 +1,7 @@
 // The words and choices of each notice. Its `offer` is a command to run or a route to open.
 import { formatThreshold } from '../../utils/format.js';
 import { THRESHOLD_LABELS } from '../../utils/labels.js';
+import { describeLinkOffer } from '../log/describeLinkOffer.js';
 
 function describeThresholdChange({ field, from, to }) {
   const previousText = from ? `, was ${formatThreshold(field, from)}` : '';
@@ -65,6 +66,7 @@ function describeNextGoalOffer() {
 }
 
 const DESCRIBERS_BY_TYPE = {
+  linkOffered: describeLinkOffer,
   thresholdChanged: describeThresholdChange,
   thresholdSuggested: describeThresholdSuggestion,
   testSuggested: describeTestSuggestion,

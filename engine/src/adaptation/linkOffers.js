@@ -1,0 +1,95 @@
+// Finds the unplanned logs that the athlete may link to an unfinished session.
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { countDaysBetween } from '../dates.js';
+import {
+  isMatchingDuration,
+  isMatchingSport,
+  selectDisjointCandidates,
+} from '../logs/matchRules.js';
+import { listResolvedLogs } from '../logs/resolvedLogs.js';
+import { createDayRange, filterByRange, prependDays, widenRange } from '../ranges.js';
+import { getBaselineDate } from '../schedule/lookup.js';
+import { EASED_FACTOR, isUnfinished } from './drafts.js';
+import { listSessions } from './sessionQueries.js';
+import { MAX_MOVE_DAYS } from './stages/moves.js';
+
+const OFFER_DAY_COUNT = 7;
+const MAX_OFFERED_OFFSET_DAYS = 2;
+
+/** Returns the valid dates of a log. Without sessionId, the log is unplanned. It can be empty. */
+export function getLogDateRange({ plan }, sessionId, context) {
+  if (!sessionId) return { fromDate: plan.startDate, toDate: context.today };
+  const range = widenRange(createDayRange(getBaselineDate(sessionId)), MAX_MOVE_DAYS);
+  return {
+    fromDate: max([range.fromDate, plan.startDate]),
+    toDate: min([range.toDate, context.today]),
+  };
+}
+
+function listUnplannedLogs(state, range) {
+  return listResolvedLogs(state, range).filter(({ sessionId }) => sessionId === null);
+}
+
+/** Returns the resolved logs that linkLog accepts for session, whatever their duration. */
+export function listLinkableLogs(state, session, context) {
+  return listUnplannedLogs(state, getLogDateRange(state, session.id, context)).filter((log) =>
+    isMatchingSport(log.sport, session.sport),
+  );
+}
+
+function countOffsetDays({ log, session }) {
+  return Math.abs(countDaysBetween(log.date, session.date));
+}
+
+function hasMatchingDuration({ log, session: { sport, status, durationMin } }) {
+  const actual = { sport: log.sport, durationMin: log.actualDurationMin };
+  // The log itself may have eased the session, as load above the plan.
+  const factors = status === 'eased' ? [1, EASED_FACTOR] : [1];
+  return factors.some((factor) =>
+    isMatchingDuration(actual, { sport, durationMin: durationMin / factor }),
+  );
+}
+
+const OFFER_ORDER = [
+  countOffsetDays,
+  ({ log, session }) => Math.abs(log.actualDurationMin - session.durationMin),
+];
+
+function createLinkOffer({ log, session }) {
+  return {
+    id: `linkOffered:${log.id}`,
+    type: 'linkOffered',
+    logId: log.id,
+    sessionId: session.id,
+    log: pick(log, 'date', 'sport', 'actualDurationMin'),
+    session: pick(session, 'date', 'title'),
+  };
+}
+
+/** Returns a `linkOffered` notice for each recent unplanned log that fits a nearby session. */
+export function listLinkOffers(state, context) {
+  const recentRange = prependDays(createDayRange(context.today), OFFER_DAY_COUNT);
+  const logs = listUnplannedLogs(state, recentRange).filter(
+    ({ activities }) => !activities.some(({ isUnlinked }) => isUnlinked),
+  );
+  if (logs.length === 0) return [];
+
+  const logRange = { fromDate: logs[0].date, toDate: logs.at(-1).date };
+  const sessions = listSessions(state, widenRange(logRange, MAX_OFFERED_OFFSET_DAYS), context);
+  const candidates = sessions
+    .filter(isUnfinished)
+    .flatMap((session) =>
+      filterByRange(logs, getLogDateRange(state, session.id, context))
+        .filter((log) => isMatchingSport(log.sport, session.sport))
+        .map((log) => ({ log, session })),
+    )
+    .filter((candidate) => countOffsetDays(candidate) <= MAX_OFFERED_OFFSET_DAYS)
+    .filter(hasMatchingDuration);
+  return selectDisjointCandidates(sortBy(candidates, OFFER_ORDER), Object.values).map(
+    createLinkOffer,
+  );
+}
