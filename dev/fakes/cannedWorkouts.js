@@ -5,6 +5,7 @@ import { buildReplica } from '@tercet/mobile/src/store/storage/readReplica.js';
 import { readReplicaValues } from '@tercet/mobile/src/store/storage/storedValues.js';
 
 const DISABLED_KEY = 'dev:cannedWorkoutsDisabled';
+const WORKOUTS_KEY_PREFIX = 'dev:cannedWorkouts:';
 const START_TIMES = ['06:00', '17:00'];
 const EXTRA_DURATION_MIN = 3;
 const BRICK_RUN_SHARE = 0.2;
@@ -31,7 +32,8 @@ function createWorkout(sport, start, durationSec) {
 
 function createSessionWorkouts({ sport, durationMin }, start) {
   const durationSec = (durationMin + EXTRA_DURATION_MIN) * 60;
-  if (sport === 'dryland') return [createWorkout('strength', start, durationSec)];
+  if (sport === 'dryland')
+    return [{ ...createWorkout('strength', start, durationSec), isGeneric: true }];
   if (sport !== 'brick') return [createWorkout(sport, start, durationSec)];
 
   const runSec = Math.round(durationSec * BRICK_RUN_SHARE);
@@ -48,13 +50,8 @@ async function readStoredTraining(services) {
   return buildReplica(await readReplicaValues(services.storage, account.id), account.id).training;
 }
 
-/** Resolves inputs of importActivities without `source`. A day with no session gets a short run. */
-export async function listCannedWorkouts(services) {
-  if (await services.storage.getItem(DISABLED_KEY)) return [];
-  const training = await readStoredTraining(services);
-  if (!training?.plan) return [];
-
-  const today = getLocalDate(new Date());
+/** A day with no session gets a short run. */
+function createDayWorkouts(training, today) {
   const sessions = listSessions(training, { fromDate: today, toDate: today }, { today });
   return (sessions.length > 0 ? sessions : [REST_DAY_SESSION])
     .slice(0, START_TIMES.length)
@@ -62,6 +59,24 @@ export async function listCannedWorkouts(services) {
       const start = new Date(`${today}T${START_TIMES[index]}`).toISOString();
       return createSessionWorkouts(session, start);
     });
+}
+
+/**
+ * Resolves inputs of importActivities without `source`. Each day's are stored on first use, because
+ * the app follows a source's edits and deletions.
+ */
+export async function listCannedWorkouts(services) {
+  const { storage } = services;
+  if (await storage.getItem(DISABLED_KEY)) return [];
+  const training = await readStoredTraining(services);
+  if (!training?.plan) return [];
+
+  const today = getLocalDate(new Date());
+  const key = WORKOUTS_KEY_PREFIX + training.plan.id;
+  const workoutsByDate = JSON.parse(await storage.getItem(key)) ?? {};
+  workoutsByDate[today] ??= createDayWorkouts(training, today);
+  await storage.setItem(key, JSON.stringify(workoutsByDate));
+  return Object.values(workoutsByDate).flat();
 }
 
 /** The choice is stored, so that it survives a reload. */

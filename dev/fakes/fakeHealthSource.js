@@ -1,10 +1,24 @@
-/** Returns a health source with the canned workouts and those given to `addWorkout`. */
-export function createFakeHealthSource({ createId, listCannedWorkouts = async () => [] }) {
-  const addedWorkouts = [];
+import unionBy from 'lodash/unionBy.js';
+
+const WORKOUTS_KEY = 'dev:healthWorkouts';
+
+/**
+ * Returns a health source with the canned workouts and those given to `addWorkout`. They are stored,
+ * because the app erases a workout that a later read lacks.
+ */
+export function createFakeHealthSource({ storage, createId, listCannedWorkouts = async () => [] }) {
+  let addedWorkoutsPromise = storage.getItem(WORKOUTS_KEY).then((json) => JSON.parse(json) ?? []);
   let access = 'granted';
 
+  function updateAddedWorkouts(update) {
+    addedWorkoutsPromise = addedWorkoutsPromise.then(update);
+    return addedWorkoutsPromise.then((workouts) =>
+      storage.setItem(WORKOUTS_KEY, JSON.stringify(workouts)),
+    );
+  }
+
   async function listWorkouts(since) {
-    return [...(await listCannedWorkouts()), ...addedWorkouts]
+    return unionBy(await addedWorkoutsPromise, await listCannedWorkouts(), 'sourceId')
       .filter(({ start }) => Date.parse(start) >= Date.parse(since))
       .map((workout) => ({ ...workout, source: 'health' }));
   }
@@ -21,9 +35,16 @@ export function createFakeHealthSource({ createId, listCannedWorkouts = async ()
       access = 'granted';
     },
 
-    /** Takes an input of importActivities; source and sourceId are optional. */
-    addWorkout(workout) {
-      addedWorkouts.push({ sourceId: createId(), ...workout });
+    /** Takes an input of importActivities without source. It replaces one with its sourceId, if any. */
+    addWorkout(fields) {
+      const workout = { sourceId: createId(), ...fields };
+      return updateAddedWorkouts((workouts) => unionBy([workout], workouts, 'sourceId'));
+    },
+
+    deleteWorkout(sourceId) {
+      return updateAddedWorkouts((workouts) =>
+        workouts.filter((workout) => workout.sourceId !== sourceId),
+      );
     },
 
     /** A denial on iOS is 'unknown' with no workouts; on Android it is 'denied'. */

@@ -28,7 +28,8 @@ function sendError(response, errorName) {
 function convertToStravaActivity(activity) {
   return {
     id_str: activity.sourceId ?? String(randomInt(MAX_ACTIVITY_ID)),
-    sport_type: activity.sportType ?? SPORT_TYPES[activity.sport],
+    sport_type:
+      activity.sportType ?? (activity.isGeneric ? 'Workout' : SPORT_TYPES[activity.sport]),
     start_date: activity.start,
     start_date_local: `${activity.localDate}T12:00:00Z`,
     elapsed_time: activity.durationSec,
@@ -136,9 +137,17 @@ export async function startFakeStrava({ host, publicHost, getNow }) {
     /** The athlete's activities, in Strava's format. */
     activities,
 
-    /** Takes an input of importActivities; sourceId is optional and sportType overrides sport. */
+    /**
+     * Takes an input of importActivities, which replaces one with its sourceId, if any. sportType
+     * overrides sport.
+     */
     addActivity(activity) {
+      remove(activities, { id_str: activity.sourceId });
       activities.push(convertToStravaActivity(activity));
+    },
+
+    deleteActivity(sourceId) {
+      remove(activities, { id_str: sourceId });
     },
 
     /**

@@ -36,6 +36,10 @@ function createDevApp(app, fakeStrava) {
     fakeStrava.addActivity(request.body);
     response.status(204).end();
   });
+  devApp.delete('/dev/strava/activities/:sourceId', (request, response) => {
+    fakeStrava.deleteActivity(request.params.sourceId);
+    response.status(204).end();
+  });
   return devApp.use(app);
 }
 

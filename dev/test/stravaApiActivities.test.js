@@ -6,6 +6,7 @@ import { getBody, summarizeError } from '@tercet/server/test/support/apiClient.j
 import { MINUTE_MS } from '@tercet/server/test/support/testClock.js';
 import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
 import times from 'lodash/times.js';
 
 import { requestActivities, startWithConnectedAccount } from './support/stravaApi.js';
@@ -69,6 +70,26 @@ for (const overrides of [
     fakeStrava.addActivity({ ...RUN, sourceId: '2' });
 
     assert.deepEqual(countBy(await listActivities(api), 'sourceId'), { 2: 1 });
+  });
+}
+
+for (const [stravaFields, expectedActivities] of [
+  [{ id_str: null, id: 17 }, [{ sourceId: '17', durationSec: 2880 }]],
+  [{ id_str: null, id: 2 ** 53 }, []],
+  [{ elapsed_time: 1_700_000_000 }, [{ sourceId: '1', durationSec: 2880 }]],
+  [{ sport_type: 'Workout' }, [{ sourceId: '1', durationSec: 2880, isGeneric: true }]],
+]) {
+  test(`${JSON.stringify(stravaFields)} gives ${JSON.stringify(expectedActivities)}`, async (t) => {
+    const { api, fakeStrava } = await startWithConnectedAccount(t);
+    fakeStrava.addActivity({ ...RUN, sourceId: '1' });
+    Object.assign(fakeStrava.activities[0], stravaFields);
+
+    const activities = await listActivities(api);
+
+    assert.deepEqual(
+      activities.map((activity) => pick(activity, 'sourceId', 'durationSec', 'isGeneric')),
+      expectedActivities,
+    );
   });
 }
 

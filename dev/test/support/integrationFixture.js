@@ -1,4 +1,5 @@
 import { getTestSession, listTestSessions } from '@tercet/engine/test/support/fixtures.js';
+import { createMemoryStorage } from '@tercet/mobile/test/support/memoryStorage.js';
 import { randomUUID } from 'node:crypto';
 
 import { addStravaActivity, createFakeAuthSession } from '../../fakes/fakeAuthSession.js';
@@ -13,7 +14,10 @@ export async function startIntegrationFixture(testContext) {
   const { launchPhone } = await startSyncFixture(testContext);
 
   async function addPhone() {
-    const healthSource = createFakeHealthSource({ createId: randomUUID });
+    const healthSource = createFakeHealthSource({
+      storage: createMemoryStorage(),
+      createId: randomUUID,
+    });
     const newPhone = await launchPhone({ healthSource });
     newPhone.services.openAuthSession = createFakeAuthSession(newPhone.services);
     await newPhone.signIn(EMAIL);

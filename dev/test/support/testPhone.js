@@ -26,8 +26,9 @@ export function createTestPhone(apiUrl, serviceOverrides) {
     reportError: console.error,
     subscribeToReconnect: () => noop,
     subscribeToForeground: () => noop,
+    subscribeToAuthRedirects: () => noop,
     healthSource: {},
-    notifier: {},
+    notifier: { listScheduledIds: async () => [] },
     ...serviceOverrides,
   };
   let store = createAppStore(services);

@@ -6,7 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState, Linking } from 'react-native';
 
 import NativeDatePicker from '../components/NativeDatePicker.js';
-import { openAuthSession } from './openAuthSession.js';
+import { openAuthSession, subscribeToAuthRedirects } from './openAuthSession.js';
 import { shareView } from './shareView.js';
 
 function subscribeToReconnect(listener) {
@@ -36,6 +36,7 @@ export function createDeviceServices(apiUrl) {
     reportError: (error) => console.error(error),
     subscribeToReconnect,
     subscribeToForeground,
+    subscribeToAuthRedirects,
     openAuthSession,
     openUrl: (url) => Linking.openURL(url),
     shareView,

@@ -2,23 +2,22 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
 const AUTH_REDIRECT_URL = 'tercet://strava';
-const LATE_REDIRECT_TIMEOUT_MS = 1000;
 
-/** Resolves the URL that the authorization redirected to, or null when the athlete closed it. */
+/** Resolves the URL that the authorization redirected to, or null when the session ended without. */
 export async function openAuthSession(authorizationUrl) {
-  let redirectUrl = null;
-  const subscription = Linking.addEventListener('url', ({ url }) => {
-    if (url.startsWith(AUTH_REDIRECT_URL)) redirectUrl = url;
-  });
-  try {
-    const result = await openAuthSessionAsync(authorizationUrl, AUTH_REDIRECT_URL);
-    if (result.type === 'success') return result.url;
-    // Android reports 'dismiss' when the app becomes active just before the redirect is delivered.
-    if (result.type === 'dismiss') {
-      await new Promise((resolve) => setTimeout(resolve, LATE_REDIRECT_TIMEOUT_MS));
-    }
-    return redirectUrl;
-  } finally {
-    subscription.remove();
+  const result = await openAuthSessionAsync(authorizationUrl, AUTH_REDIRECT_URL);
+  return result.type === 'success' ? result.url : null;
+}
+
+/**
+ * Calls listener with each redirect that opens or launches the app. Android ends the session as soon
+ * as the app is active, so the redirect can arrive after it. Returns the unsubscribe function.
+ */
+export function subscribeToAuthRedirects(listener) {
+  function handleUrl(url) {
+    if (url?.startsWith(AUTH_REDIRECT_URL)) listener(url);
   }
+  Linking.getInitialURL().then(handleUrl);
+  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+  return () => subscription.remove();
 }

@@ -6,7 +6,7 @@ import {
 } from '@tercet/engine/test/activities/builders.js';
 
 import { selectHealthStatus } from '../../src/store/integrations/health.js';
-import { emitEvent, launchSignedIn, launchStore } from '../support/launchStore.js';
+import { emitEvent, flushPromises, launchSignedIn, launchStore } from '../support/launchStore.js';
 
 const RUN = createActivity('health:a');
 
@@ -28,6 +28,15 @@ function getRunStatus({ getState }) {
   return getDaySession(getState().training).status;
 }
 
+function getLastSince({ healthSource }) {
+  return healthSource.listWorkouts.mock.lastCall[0];
+}
+
+async function failRead(_since, onError) {
+  onError();
+  return [];
+}
+
 /** Makes the next read wait for the returned function, which takes its result. */
 function deferNextRead({ healthSource }) {
   let resolveRead;
@@ -42,10 +51,38 @@ test('nothing is read before the athlete connects', async () => {
   expect(app.healthSource.listWorkouts).not.toHaveBeenCalled();
 });
 
-test('connecting reads the last 14 days', async () => {
-  const app = await launchApp();
-  expect(app.healthSource.listWorkouts).toHaveBeenCalledWith('2027-02-16T12:00:00.000Z');
-});
+test.each([
+  ['2027-03-02', undefined, '2027-02-16'],
+  ['2027-03-22', 30, '2027-02-28'],
+  ['2027-05-01', undefined, '2027-02-28'],
+  ['2027-05-01', 30, '2027-04-01'],
+])(
+  'connecting on %s with maxHistoryDayCount %s reads from %s',
+  async (date, maxHistoryDayCount, expectedDate) => {
+    const app = await launchApp({ isConnected: false });
+    Object.assign(app.healthSource, { maxHistoryDayCount });
+    jest.setSystemTime(new Date(date));
+    await app.actions.connectHealth();
+    expect(getLastSince(app)).toBe(`${expectedDate}T00:00:00.000Z`);
+  },
+);
+
+test.each([
+  ['an empty', 'granted', 'planned', async () => []],
+  ['an empty', 'unknown', 'done', async () => []],
+  ['a failed', 'granted', 'done', failRead],
+])(
+  '%s read with access %s leaves an imported run %s',
+  async (_, access, expectedStatus, listWorkouts) => {
+    const app = await launchApp();
+    app.workouts.push(RUN);
+    await app.enterForeground();
+    app.healthSource.getAccess.mockResolvedValue(access);
+    app.healthSource.listWorkouts.mockImplementation(listWorkouts);
+    await app.enterForeground();
+    expect(getRunStatus(app)).toBe(expectedStatus);
+  },
+);
 
 test('a launch imports a new workout', async () => {
   const app = await launchApp();
@@ -73,21 +110,21 @@ test('weeks of failed reads lose no workout', async () => {
   app.workouts.push(RUN);
   for (const date of ['2027-03-20', '2027-04-10', '2027-05-01']) {
     jest.setSystemTime(new Date(date));
-    app.healthSource.listWorkouts.mockResolvedValueOnce([]);
+    app.healthSource.listWorkouts.mockImplementationOnce(failRead);
     await app.enterForeground();
   }
   await app.enterForeground();
   expect(getRunStatus(app)).toBe('done');
 });
 
-test('after an absence, a read starts 14 days before the last one that found workouts', async () => {
+test('after an absence, a read starts 14 days before the last complete one', async () => {
   const app = await launchApp();
   app.workouts.push(RUN);
   for (const date of ['2027-03-20', '2027-06-01']) {
     jest.setSystemTime(new Date(date));
     await app.enterForeground();
   }
-  expect(app.healthSource.listWorkouts).toHaveBeenLastCalledWith('2027-03-06T00:00:00.000Z');
+  expect(getLastSince(app)).toBe('2027-03-06T00:00:00.000Z');
 });
 
 test('allowing access in settings after a denial connects without another prompt', async () => {
@@ -112,6 +149,7 @@ test('a read that ends after the athlete stopped reading is discarded', async ()
   const app = await launchApp();
   const resolveRead = deferNextRead(app);
   const refreshPromise = app.actions.refreshHealth();
+  await flushPromises();
   app.actions.disconnectHealth();
   resolveRead([RUN]);
   await refreshPromise;
@@ -123,6 +161,7 @@ test('a read that ends after sign-out is discarded', async () => {
   const app = await launchApp();
   const resolveRead = deferNextRead(app);
   const refreshPromise = app.actions.refreshHealth();
+  await flushPromises();
   await app.actions.signOut();
   resolveRead([RUN]);
   await expect(refreshPromise).resolves.toBeUndefined();

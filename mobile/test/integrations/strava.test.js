@@ -59,7 +59,7 @@ test.each([null, 'tercet://strava?error=access_denied&state=s1'])(
   },
 );
 
-test('a connection made on another phone is read at launch, 14 days back', async () => {
+test('a connection made on another phone is read at launch, at least 14 days back', async () => {
   const [{ params }] = (await launchApp()).listRequests(READ_ROUTE);
   expect(params.since).toBe('2027-02-16T12:00:00.000Z');
 });
@@ -138,6 +138,13 @@ test('a read that failed on an expired sign-in is repeated at the next sign-in',
   await app.actions.verifyCode(TEST_ACCOUNT.email, '123456');
   await flushPromises();
   expect(app.getRun().status).toBe('done');
+});
+
+test('a read that lacks an imported activity reopens its session', async () => {
+  const app = await launchApp();
+  app.api.routes[READ_ROUTE] = { data: { activities: [] } };
+  await app.actions.refreshActivities();
+  expect(app.getRun().status).toBe('planned');
 });
 
 test('a refused token asks for a reconnect and keeps the imported metrics', async () => {

@@ -5,6 +5,7 @@ import {
   RUN_STATE,
 } from '@tercet/engine/test/activities/builders.js';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { openTab, pressControl, renderApp } from '../support/renderApp.js';
 import {
@@ -143,6 +144,13 @@ describe('reminders', () => {
     await pressControl('18:00', 'radio');
     const [reminder] = services.notifier.reminders.values();
     expect(reminder.localTime).toBe(`${DATE}T18:00`);
+  });
+
+  test('only Android says that a reminder may be late', async () => {
+    await openProfile();
+    await pressControl('Training reminders', 'switch');
+    const hints = screen.queryAllByText(/may deliver a reminder late/);
+    expect(hints).toHaveLength(Platform.select({ android: 1, ios: 0 }));
   });
 
   test('a denied permission is explained, with a link to settings', async () => {

@@ -12,7 +12,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => {
   throw new Error('react-native-healthkit must not be imported on Android');
 });
 
-const EXERCISE_TYPES = { bike: 8, walk: 79, waterPolo: 80 };
+const EXERCISE_TYPES = { other: 0, bike: 8, intervals: 36, walk: 79, waterPolo: 80 };
 const SDK_STATUSES = { updateRequired: 2, available: 3 };
 const PAUSE_SEGMENT_TYPE = 39;
 const SINCE = '2027-02-15T00:00:00.000Z';
@@ -126,6 +126,11 @@ test('a workout is kept when its metrics are denied', async () => {
 
 test.each(['walk', 'waterPolo'])('%s is left out', async (typeName) => {
   expect(await readWorkout({ exerciseType: EXERCISE_TYPES[typeName] })).toEqual([]);
+});
+
+test.each(['other', 'intervals'])('%s is a generic strength activity', async (typeName) => {
+  const activities = await readWorkout({ exerciseType: EXERCISE_TYPES[typeName] });
+  expect(activities).toMatchObject([{ sport: 'strength', isGeneric: true }]);
 });
 
 test('listWorkouts follows pageToken until it is empty', async () => {

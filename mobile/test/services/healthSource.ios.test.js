@@ -11,7 +11,16 @@ jest.mock('react-native-health-connect', () => {
   throw new Error('react-native-health-connect must not be imported on iOS');
 });
 
-const ACTIVITY_TYPES = { bike: 13, run: 37, swim: 46, walk: 52, multisport: 82, transition: 83 };
+const ACTIVITY_TYPES = {
+  bike: 13,
+  run: 37,
+  swim: 46,
+  walk: 52,
+  intervals: 63,
+  multisport: 82,
+  transition: 83,
+  other: 3000,
+};
 const REQUEST_STATUSES = { shouldRequest: 1, unnecessary: 2 };
 const SINCE = '2027-02-15T00:00:00.000Z';
 
@@ -48,10 +57,17 @@ beforeEach(() => {
   native.queryStatisticsForQuantity.mockResolvedValue({ sources: [] });
 });
 
-test('requestRead asks for no write permission', async () => {
+test('requestRead asks to read each queried type, and for no write permission', async () => {
   await healthSource.requestRead();
   expect(native.requestAuthorization).toHaveBeenLastCalledWith({
-    toRead: expect.arrayContaining(['HKWorkoutTypeIdentifier']),
+    toRead: [
+      'HKWorkoutTypeIdentifier',
+      'HKQuantityTypeIdentifierHeartRate',
+      'HKQuantityTypeIdentifierCyclingPower',
+      'HKQuantityTypeIdentifierDistanceSwimming',
+      'HKQuantityTypeIdentifierDistanceCycling',
+      'HKQuantityTypeIdentifierDistanceWalkingRunning',
+    ],
   });
 });
 
@@ -148,12 +164,19 @@ test('a walk is left out', async () => {
   expect(await readWorkout({ workoutActivityType: ACTIVITY_TYPES.walk })).toEqual([]);
 });
 
+test.each(['other', 'intervals'])('%s is a generic strength activity', async (typeName) => {
+  const activities = await readWorkout({ workoutActivityType: ACTIVITY_TYPES[typeName] });
+  expect(activities).toMatchObject([{ sport: 'strength', isGeneric: true }]);
+});
+
 test('a workout is kept when its metrics cannot be read', async () => {
   native.queryStatisticsForQuantity.mockRejectedValue(new Error('Unrecognized quantityType'));
   expect(await readWorkout()).toMatchObject([{ sourceId: 'A1', avgPowerW: undefined }]);
 });
 
-test('a failed query gives an empty list', async () => {
+test('a failed query calls onError and gives an empty list', async () => {
+  const onError = jest.fn();
   native.queryWorkoutSamples.mockRejectedValue(new Error('Protected health data is inaccessible'));
-  expect(await healthSource.listWorkouts(SINCE)).toEqual([]);
+  expect(await healthSource.listWorkouts(SINCE, onError)).toEqual([]);
+  expect(onError).toHaveBeenCalledTimes(1);
 });

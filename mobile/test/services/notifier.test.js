@@ -6,6 +6,7 @@ import { createNotifier } from '../../src/services/notifier.js';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelScheduledNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(async () => [{ identifier: 'reminder-1' }]),
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false })),
   requestPermissionsAsync: jest.fn(),
@@ -37,4 +38,9 @@ test('hasPermission is false after a denial', async () => {
 
 test('listScheduledIds resolves the ids that cancel takes', async () => {
   expect(await notifier.listScheduledIds()).toEqual(['reminder-1']);
+});
+
+test('cancel cancels the scheduled notification with its id', async () => {
+  await notifier.cancel('reminder-1');
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('reminder-1');
 });

@@ -1,35 +1,36 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
-import { openAuthSession } from '../../src/services/openAuthSession.js';
+import { openAuthSession, subscribeToAuthRedirects } from '../../src/services/openAuthSession.js';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.useFakeTimers();
 
 const REDIRECT_URL = 'tercet://strava?code=1';
 
-async function finishSession(result, lateUrl) {
-  openAuthSessionAsync.mockResolvedValue(result);
-  const redirectPromise = openAuthSession('https://strava.example/oauth/authorize');
-  await jest.advanceTimersByTimeAsync(100);
-  const [, emitUrl] = Linking.addEventListener.mock.lastCall;
-  if (lateUrl) emitUrl({ url: lateUrl });
-  await jest.runAllTimersAsync();
-  return redirectPromise;
+async function subscribeListener(initialUrl = null) {
+  const listener = jest.fn();
+  Linking.getInitialURL.mockResolvedValue(initialUrl);
+  subscribeToAuthRedirects(listener);
+  await Linking.getInitialURL();
+  return listener;
 }
 
-test('a finished authorization resolves its redirect', async () => {
-  expect(await finishSession({ type: 'success', url: REDIRECT_URL })).toBe(REDIRECT_URL);
+test.each([
+  [{ type: 'success', url: REDIRECT_URL }, REDIRECT_URL],
+  [{ type: 'cancel' }, null],
+])('openAuthSession with the result %j resolves %p', async (result, expectedUrl) => {
+  openAuthSessionAsync.mockResolvedValue(result);
+  expect(await openAuthSession('https://strava.example/oauth/authorize')).toBe(expectedUrl);
 });
 
-test('a cancelled authorization resolves null', async () => {
-  expect(await finishSession({ type: 'cancel' })).toBeNull();
+test('subscribeToAuthRedirects delivers the initial URL', async () => {
+  expect(await subscribeListener(REDIRECT_URL)).toHaveBeenCalledWith(REDIRECT_URL);
 });
 
-test('a redirect that arrives just after a dismissal is used', async () => {
-  expect(await finishSession({ type: 'dismiss' }, REDIRECT_URL)).toBe(REDIRECT_URL);
-});
-
-test('another link that opens the app is not a redirect', async () => {
-  expect(await finishSession({ type: 'dismiss' }, 'tercet://plan')).toBeNull();
+test('subscribeToAuthRedirects delivers a redirect event and no other URL', async () => {
+  const listener = await subscribeListener();
+  const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+  emitUrl({ url: 'tercet://plan' });
+  emitUrl({ url: REDIRECT_URL });
+  expect(listener.mock.calls).toEqual([[REDIRECT_URL]]);
 });

@@ -48,6 +48,7 @@ export function createTestServices(overrides = {}) {
     reportError: jest.fn(console.error),
     subscribeToReconnect: jest.fn(() => jest.fn()),
     subscribeToForeground: jest.fn(() => jest.fn()),
+    subscribeToAuthRedirects: jest.fn(() => jest.fn()),
     healthSource: createTestHealthSource(),
     notifier: createTestNotifier(),
     openAuthSession: jest.fn(async () => null),

@@ -2,6 +2,8 @@
 import { activitySchema, omitAbsentFields } from '@tercet/engine';
 import mapValues from 'lodash/mapValues.js';
 
+const GENERIC_TYPES = ['Workout', 'HighIntensityIntervalTraining'];
+
 const SPORTS_BY_TYPE = new Map([
   ['Swim', 'swim'],
   ['Ride', 'bike'],
@@ -13,13 +15,23 @@ const SPORTS_BY_TYPE = new Map([
   ['VirtualRun', 'run'],
   ['WeightTraining', 'strength'],
   ['Crossfit', 'strength'],
+  ...GENERIC_TYPES.map((type) => [type, 'strength']),
 ]);
 
 const REQUIRED_FIELDS = ['sourceId', 'sport', 'start', 'localDate', 'durationSec'];
 
+/** Returns undefined when value is invalid as an activity's field. */
+function parseField(value, field) {
+  return activitySchema.shape[field].safeParse(value).data;
+}
+
 function omitInvalidFields(fields) {
-  const parseField = (value, field) => activitySchema.shape[field].safeParse(value).data;
   return omitAbsentFields(mapValues(fields, parseField));
+}
+
+/** JSON.parse has rounded an `id` above Number.MAX_SAFE_INTEGER. */
+function getSourceId({ id, id_str: idText }) {
+  return idText ?? (Number.isSafeInteger(id) ? String(id) : undefined);
 }
 
 /**
@@ -33,13 +45,15 @@ export function convertActivity(stravaActivity) {
 
   const activity = omitInvalidFields({
     source: 'strava',
-    // The numeric id can exceed Number.MAX_SAFE_INTEGER.
-    sourceId: stravaActivity.id_str,
+    sourceId: getSourceId(stravaActivity),
     sport,
+    isGeneric: GENERIC_TYPES.includes(stravaActivity.sport_type) || undefined,
+    // A hidden start ends in T00:00:01Z, which the engine reads as unknown.
     start: stravaActivity.start_date,
     // start_date_local is local time, although it ends in Z.
     localDate: stravaActivity.start_date_local?.slice(0, 10),
-    durationSec: stravaActivity.elapsed_time,
+    durationSec:
+      parseField(stravaActivity.elapsed_time, 'durationSec') ?? stravaActivity.moving_time,
     movingDurationSec: stravaActivity.moving_time,
     distanceM: Math.round(stravaActivity.distance),
     avgHr: Math.round(stravaActivity.average_heartrate),

@@ -9,9 +9,12 @@ import { useTraining } from '../../store/hooks.js';
 import IconRow from '../../components/IconRow.js';
 
 /** The screen of one source: its status as children, then `facts` of `{ icon, title, detail }`. */
-const ConnectionScreen = ({ title, facts, footer, children }) => {
+const ConnectionScreen = ({ title, facts, maxHistoryText, footer, children }) => {
   const navigation = useNavigation();
   const { plan } = useTraining();
+  const historyText = maxHistoryText
+    ? ` So are any over ${maxHistoryText} old when you connect.`
+    : '';
   return (
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />} footer={footer}>
       {children}
@@ -23,8 +26,14 @@ const ConnectionScreen = ({ title, facts, footer, children }) => {
           <IconRow
             accessible
             icon="calendar-outline"
-            title="Catches up on two weeks"
-            detail={`Older workouts, and any before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.`}
+            title="Catches up on your plan"
+            detail={`Workouts before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.${historyText}`}
+          />
+          <IconRow
+            accessible
+            icon="sync-outline"
+            title="Follows your edits"
+            detail="Change or delete a workout there within two weeks, and Tercet does the same."
           />
         </ListCard>
       </Section>

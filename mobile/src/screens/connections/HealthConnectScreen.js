@@ -19,18 +19,19 @@ const FACTS = [
   {
     icon: 'phone-portrait-outline',
     title: 'Stays on this phone',
-    detail: 'Workouts are never uploaded. Your account only learns that a session was done.',
+    detail:
+      'Workouts are never uploaded. Your account only learns that a session was done, and what you enter yourself.',
   },
 ];
 
 /** Explains the read-only scope before the system's prompt, and starts or stops reading. */
 const HealthConnectScreen = () => {
-  const { healthSource } = useServices();
+  const { name, maxHistoryDayCount } = useServices().healthSource;
   const { connectHealth, disconnectHealth } = useActions();
   const status = useAppStore(selectHealthStatus);
   const connect = useRequest(connectHealth);
 
-  const isReading = status === 'connected' || status === 'noWorkouts';
+  const isReading = ['connected', 'failing', 'noWorkouts'].includes(status);
   const footer = isReading ? (
     <Button variant="secondary" label="Stop reading workouts" onPress={disconnectHealth} />
   ) : (
@@ -41,7 +42,12 @@ const HealthConnectScreen = () => {
     />
   );
   return (
-    <ConnectionScreen title={healthSource.name} facts={FACTS} footer={footer}>
+    <ConnectionScreen
+      title={name}
+      facts={FACTS}
+      maxHistoryText={maxHistoryDayCount && `${maxHistoryDayCount} days`}
+      footer={footer}
+    >
       <HealthStatus status={status} />
     </ConnectionScreen>
   );

@@ -24,6 +24,11 @@ const HealthStatus = ({ status }) => {
       message: 'Tercet looks for new workouts each time you open it.',
       actions: [checkAction],
     },
+    failing: {
+      tone: 'warning',
+      message: `${name} didn’t answer. Tercet tries again each time you open it.`,
+      actions: [checkAction, settingsAction],
+    },
     noWorkouts: {
       message: `Either there are no recent workouts, or Tercet isn’t allowed to see them. ${settingsHint}`,
       actions: [checkAction, settingsAction],

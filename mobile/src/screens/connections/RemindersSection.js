@@ -1,5 +1,5 @@
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import Banner from '../../components/Banner.js';
 import ChoiceField from '../../components/ChoiceField.js';
@@ -13,6 +13,10 @@ import { SPACING } from '../../theme/index.js';
 
 const TIMES = ['05:00', '06:00', '07:00', '08:00', '09:00', '12:00', '16:00', '18:00'];
 const TIME_OPTIONS = TIMES.map((time) => ({ value: time, label: time }));
+// Without the exact-alarm permission, Android batches notifications.
+const TIME_HINT = Platform.select({
+  android: 'Android may deliver a reminder late, to save battery.',
+});
 
 /** Turns reminders on and off, and sets their time. */
 const RemindersSection = () => {
@@ -36,6 +40,7 @@ const RemindersSection = () => {
               control={control}
               name="time"
               label="Remind me at"
+              hint={TIME_HINT}
               options={TIME_OPTIONS}
               columnCount={4}
               rules={{ onChange: (event) => setReminderTime(event.target.value) }}

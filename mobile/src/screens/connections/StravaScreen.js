@@ -5,7 +5,7 @@ import RequestButton from '../../components/RequestButton.js';
 import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
 import { useActions, useAppStore } from '../../store/hooks.js';
 import { selectStravaConnection } from '../../store/integrations/strava.js';
-import { getRequestErrorTitle } from '../../utils/requestErrorMessages.js';
+import { getRequestErrorMessage, getRequestErrorTitle } from '../../utils/requestErrorMessages.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import ConnectionScreen from './ConnectionScreen.js';
 import StravaStatus from './StravaStatus.js';
@@ -33,7 +33,10 @@ const StravaScreen = () => {
   const { connectStrava, disconnectStrava } = useActions();
   const connection = useAppStore(selectStravaConnection);
   const connect = useRequest(connectStrava);
-  const { status } = connection;
+  const { status, authorization } = connection;
+  const errorCode = connect.errorCode ?? authorization?.error?.code;
+  const errorMessage =
+    connect.errorMessage ?? (authorization?.error && getRequestErrorMessage(authorization.error));
 
   const footer = status !== 'unavailable' && (
     <ButtonRow>
@@ -58,14 +61,14 @@ const StravaScreen = () => {
     </ButtonRow>
   );
   return (
-    <ConnectionScreen title="Strava" facts={FACTS} footer={footer}>
+    <ConnectionScreen title="Strava" facts={FACTS} maxHistoryText="a year" footer={footer}>
       <SignInExpiredBanner />
       <StravaStatus connection={connection} />
-      {connect.errorMessage && (
+      {errorMessage && (
         <Banner
           tone="error"
-          title={getRequestErrorTitle(connect.errorCode, 'Strava wasn’t connected')}
-          message={connect.errorMessage}
+          title={getRequestErrorTitle(errorCode, 'Strava wasn’t connected')}
+          message={errorMessage}
         />
       )}
     </ConnectionScreen>

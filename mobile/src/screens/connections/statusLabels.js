@@ -3,6 +3,7 @@ export const STATUS_LABELS = {
   connected: 'Connected',
   disconnected: 'Not connected',
   denied: 'Not connected',
+  failing: 'Not responding',
   noWorkouts: 'No workouts found',
   needsReconnect: 'Needs reconnecting',
   unavailable: 'Unavailable',

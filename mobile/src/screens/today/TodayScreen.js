@@ -13,6 +13,7 @@ import { usePalette } from '../../theme/index.js';
 import { formatWeekdayDate } from '../../utils/format.js';
 import { listSummaries, summarizeSession } from '../../utils/sessionSummary.js';
 import { useRequest } from '../../hooks/useRequest.js';
+import ConnectionBanners from '../connections/ConnectionBanners.js';
 import AgendaSection from './AgendaSection.js';
 import DayWorkouts from './DayWorkouts.js';
 import Notices from './Notices.js';
@@ -41,6 +42,7 @@ const TodayScreen = () => {
       }
     >
       <SignInExpiredBanner />
+      <ConnectionBanners />
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
       <Notices />
       <DayWorkouts day={day} />

@@ -15,6 +15,13 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 
+const GENERIC_TYPES = [
+  ExerciseType.OTHER_WORKOUT,
+  ExerciseType.HIGH_INTENSITY_INTERVAL_TRAINING,
+  ExerciseType.BOOT_CAMP,
+  ExerciseType.EXERCISE_CLASS,
+];
+
 const SPORTS_BY_TYPE = {
   [ExerciseType.SWIMMING_OPEN_WATER]: 'swim',
   [ExerciseType.SWIMMING_POOL]: 'swim',
@@ -25,6 +32,7 @@ const SPORTS_BY_TYPE = {
   [ExerciseType.STRENGTH_TRAINING]: 'strength',
   [ExerciseType.WEIGHTLIFTING]: 'strength',
   [ExerciseType.CALISTHENICS]: 'strength',
+  ...Object.fromEntries(GENERIC_TYPES.map((type) => [type, 'strength'])),
 };
 
 const WORKOUT_RECORD_TYPE = 'ExerciseSession';
@@ -90,6 +98,7 @@ async function convertRecord(record) {
     source: 'health',
     sourceId: record.metadata.id,
     sport,
+    isGeneric: GENERIC_TYPES.includes(record.exerciseType) || undefined,
     start: record.startTime,
     localDate: getRecordDate(record),
     durationSec: getDurationSec(record),
@@ -112,6 +121,8 @@ async function listWorkouts(since) {
 export const healthAdapter = {
   name: 'Health Connect',
   settingsHint: 'In Health Connect, open App permissions, then Tercet, and allow Exercise.',
+  // Older records need the permission READ_HEALTH_DATA_HISTORY, which Tercet does not request.
+  maxHistoryDayCount: 30,
   getAccess,
   requestRead,
   listWorkouts,

@@ -12,6 +12,13 @@ import { getLocalDate } from '@tercet/engine';
 import moment from 'moment';
 import { Linking } from 'react-native';
 
+const GENERIC_TYPES = [
+  WorkoutActivityType.other,
+  WorkoutActivityType.highIntensityIntervalTraining,
+  WorkoutActivityType.crossTraining,
+  WorkoutActivityType.mixedCardio,
+];
+
 const SPORTS_BY_TYPE = {
   [WorkoutActivityType.swimming]: 'swim',
   [WorkoutActivityType.cycling]: 'bike',
@@ -19,6 +26,7 @@ const SPORTS_BY_TYPE = {
   [WorkoutActivityType.functionalStrengthTraining]: 'strength',
   [WorkoutActivityType.traditionalStrengthTraining]: 'strength',
   [WorkoutActivityType.coreTraining]: 'strength',
+  ...Object.fromEntries(GENERIC_TYPES.map((type) => [type, 'strength'])),
 };
 
 const HEART_RATE_TYPE = 'HKQuantityTypeIdentifierHeartRate';
@@ -102,6 +110,7 @@ async function convertLeg(workout, leg) {
     source: 'health',
     sourceId: leg.uuid,
     sport,
+    isGeneric: GENERIC_TYPES.includes(leg.activityType) || undefined,
     start: leg.startDate.toISOString(),
     localDate: getDateInTimeZone(leg.startDate, workout.metadata.HKTimeZone),
     durationSec: (leg.endDate - leg.startDate) / 1000,

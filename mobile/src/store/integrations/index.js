@@ -45,6 +45,7 @@ export function createIntegrations({ store, api, services }) {
       store.subscribe(handleStateChange),
       services.subscribeToForeground(refreshIntegrations),
       services.subscribeToReconnect(strava.refreshIfDue),
+      services.subscribeToAuthRedirects(strava.handleRedirect),
     ];
   }
 

@@ -1,12 +1,22 @@
+import { addDays, REREAD_DAY_COUNT } from '@tercet/engine';
+import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import moment from 'moment';
 
-// A source filters on the start of a workout, and a watch may upload it days later.
-const LATE_UPLOAD_DAY_COUNT = 14;
+function subtractDays(instant, dayCount) {
+  return moment.utc(instant).subtract(dayCount, 'days').toISOString();
+}
 
-/** Returns the instant from which to read a source. readAt is its last successful read, if any. */
-export function getReadWindowStart({ connectedAt, readAt }, now) {
+/**
+ * Returns the instant from which to read a source: REREAD_DAY_COUNT days before readAt, its last
+ * successful read. The first read covers the whole plan, or the source's maxHistoryDayCount if any.
+ */
+export function getReadWindowStart({ readAt, plan, maxHistoryDayCount, now }) {
   // readAt is later than now after the phone's clock has been set back.
-  const lastCoveredAt = min([readAt ?? connectedAt, now]);
-  return moment.utc(lastCoveredAt).subtract(LATE_UPLOAD_DAY_COUNT, 'days').toISOString();
+  const rereadStart = subtractDays(min([readAt, now]), REREAD_DAY_COUNT);
+  if (readAt) return rereadStart;
+  // East of Greenwich, startDate begins on the previous UTC date.
+  const planStart = `${addDays(plan.startDate, -1)}T00:00:00.000Z`;
+  const historyStart = maxHistoryDayCount && subtractDays(now, maxHistoryDayCount);
+  return min([rereadStart, max([planStart, historyStart])]);
 }

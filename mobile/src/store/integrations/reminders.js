@@ -2,8 +2,8 @@
 import { getUtcOffsetMin } from '@tercet/engine';
 import { Mutex } from 'async-mutex';
 import isEqual from 'lodash/isEqual.js';
-import noop from 'lodash/noop.js';
 
+import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { listReminders } from './listReminders.js';
 
 const DEFAULT_SETTINGS = { isEnabled: false, time: '07:00', isPermissionDenied: false };
@@ -25,9 +25,9 @@ export function createReminderIntegration({ store, services, getActiveAccountId 
     if (!isEqual(reminders, getSettings())) store.getState().actions.updateSettings({ reminders });
   }
 
-  // A failure is not reported to the athlete. The next refresh tries again.
+  // A failure is not shown to the athlete. The next refresh tries again.
   function runSilently(task) {
-    return mutex.runExclusive(task).catch(noop);
+    return mutex.runExclusive(task).catch((error) => reportUnexpectedError(services, error));
   }
 
   async function replaceReminders(reminders) {

@@ -1,10 +1,12 @@
 // Connects Strava through the API and imports its activities. The server owns the connection, and
 // `settings.strava` is this phone's cached copy of it:
-// `{ status, connectedAt?, readAt?, nextReadAt?, failure?: { code, status } }`.
+// `{ status, readAt?, nextReadAt?, failure?: { code, status, count? }, authorization? }`.
+// `authorization` is the `{ state, error? }` of the last redirect.
 import { addMilliseconds } from '@tercet/engine';
 import { Mutex } from 'async-mutex';
 import pick from 'lodash/pick.js';
 
+import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { getReadWindowStart } from './readWindow.js';
 
 // All athletes share one Strava rate limit, which resets every quarter of an hour.
@@ -43,6 +45,8 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
   // Keeps the reply of an earlier request from undoing a connect or a disconnect.
   const mutex = new Mutex();
   let retryTimer;
+  // A redirect that launches the app arrives before the account is open.
+  let pendingAuthorization = null;
 
   const getActions = () => store.getState().actions;
   const getNow = () => getActions().getContext().now;
@@ -53,26 +57,31 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
     getActions().updateSettings({ strava: { ...getConnection(), ...changes } });
   }
 
+  function clearAuthorizationError() {
+    updateConnection({ authorization: pick(getConnection().authorization, 'state') });
+  }
+
   function applyStatus(status) {
-    const { status: previousStatus, connectedAt } = getConnection();
-    if (status === previousStatus) return;
+    if (status === getConnection().status) return;
     if (status === 'disconnected') {
       getActions().removeSourceActivities({ source: 'strava' });
-      // A later connection then reads from connectedAt, which restores the removed activities.
+      // A later connection then reads the whole plan, which restores the removed activities.
       updateConnection({ readAt: null });
     }
-    if (status === 'connected' && !connectedAt) updateConnection({ connectedAt: getNow() });
+    if (status === 'connected') clearAuthorizationError();
     updateConnection({ status, nextReadAt: null, failure: null });
   }
 
   async function readActivities(accountId) {
     const now = getNow();
-    const { activities } = await api.listStravaActivities(getReadWindowStart(getConnection(), now));
+    const { plan } = store.getState().training;
+    const since = getReadWindowStart({ readAt: getConnection().readAt, plan, now });
+    const { activities } = await api.listStravaActivities(since);
     // Another phone may have imported, deleted or erased some of them.
     await getActions().syncNow();
     if (getActiveAccountId() !== accountId) return;
 
-    getActions().importActivities(activities);
+    getActions().importSourceActivities({ source: 'strava', activities });
     const nextReadAt = addMilliseconds(now, AUTOMATIC_READ_INTERVAL_MS);
     updateConnection({ readAt: now, nextReadAt, failure: null });
     cancelRetry();
@@ -87,9 +96,30 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
     if (error.code === 'offline') return updateConnection({ failure, nextReadAt: null });
 
     const retryDelayMs = (error.retryAfterSec ?? DEFAULT_RETRY_AFTER_SEC) * 1000;
-    updateConnection({ failure, nextReadAt: addMilliseconds(getNow(), retryDelayMs) });
+    const count = (getConnection().failure?.count ?? 0) + 1;
+    updateConnection({
+      failure: { ...failure, count },
+      nextReadAt: addMilliseconds(getNow(), retryDelayMs),
+    });
     cancelRetry();
     retryTimer = setTimeout(() => refreshConnection(() => true), retryDelayMs);
+  }
+
+  /** The session and the app-wide listener can both deliver a redirect, and its code works once. */
+  async function submitPendingAuthorization() {
+    const authorization = pendingAuthorization;
+    pendingAuthorization = null;
+    if (!authorization || authorization.state === getConnection().authorization?.state) return;
+    const { state } = authorization;
+    updateConnection({ authorization: { state } });
+    try {
+      await api.createStravaConnection(authorization);
+      applyStatus('connected');
+    } catch (error) {
+      reportUnexpectedError(services, error);
+      if (getConnection().status === 'connected') return;
+      updateConnection({ authorization: { state, error: pick(error, 'code', 'retryAfterSec') } });
+    }
   }
 
   /** Updates the status, and reads activities if `isReadDue(connection, now)`. Never rejects. */
@@ -100,9 +130,11 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
       const accountId = getActiveAccountId();
       if (!accountId || store.getState().isAuthExpired) return;
       try {
+        await submitPendingAuthorization();
         applyStatus(parseStatus(await api.getStravaStatus()));
         if (shouldRead()) await readActivities(accountId);
       } catch (error) {
+        reportUnexpectedError(services, error);
         if (getActiveAccountId() === accountId && shouldRead()) handleReadFailure(error);
       }
     });
@@ -117,20 +149,22 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
     if (!mutex.isLocked()) await refreshConnection(isAutomaticReadDue);
   }
 
+  async function handleRedirect(redirectUrl) {
+    const authorization = parseAuthorization(redirectUrl);
+    if (!authorization) return;
+    pendingAuthorization = authorization;
+    await refreshConnection(isAutomaticReadDue);
+  }
+
   async function connectStrava() {
+    clearAuthorizationError();
     try {
       const { authorizationUrl } = await api.createStravaAuthorization();
-      const authorization = parseAuthorization(await services.openAuthSession(authorizationUrl));
-      if (!authorization) return;
-      await mutex.runExclusive(async () => {
-        await api.createStravaConnection(authorization);
-        applyStatus('connected');
-      });
+      await handleRedirect(await services.openAuthSession(authorizationUrl));
     } catch (error) {
-      if (error.code === 'stravaUnavailable') return applyStatus('unavailable');
-      throw error;
+      if (error.code !== 'stravaUnavailable') throw error;
+      applyStatus('unavailable');
     }
-    await refreshStrava();
   }
 
   function disconnectStrava() {
@@ -142,6 +176,7 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
 
   return {
     refreshIfDue,
+    handleRedirect,
     cancelRetry,
     actions: { connectStrava, disconnectStrava, refreshStrava },
   };
