@@ -29,7 +29,7 @@ test('acceptance 12: a log made offline survives a restart and syncs when online
   // A phone holds its own code, so only the API is cut off and the page can still reload.
   await page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort('internetdisconnected'));
   await page.reload();
-  await logTodayRun(page, 45);
+  await logTodayRun(page, 47);
 
   await page.reload();
   await expect(getTodayCard(page, 'Run')).toContainText('Done');
@@ -39,7 +39,7 @@ test('acceptance 12: a log made offline survives a restart and syncs when online
 
   await page.unrouteAll();
   await expect(page.getByText('No changes waiting')).toBeVisible({ timeout: 60_000 });
-  expect((await account.fetchTraining()).logs).toMatchObject([{ actualDurationMin: 45 }]);
+  expect((await account.fetchTraining()).logs).toMatchObject([{ actualDurationMin: 47 }]);
 });
 
 test('a swipe down dismisses the Session sheet', async ({ page }) => {

@@ -1,4 +1,4 @@
-// The metrics of a resolved log, as the athlete reads them. None comes from the plan.
+// The metrics of a resolved log, as the athlete reads them.
 import { formatDistance, formatDuration, formatMinutesSeconds } from '@tercet/engine';
 
 const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
@@ -8,24 +8,18 @@ const PACE_UNITS = {
   run: { distanceM: 1000, suffix: '/km' },
 };
 
-function formatPace({ distanceM, actualDurationSec }, sport) {
+function formatPace({ distanceM, sportDurationSec }, sport) {
   const unit = PACE_UNITS[sport];
-  return formatMinutesSeconds((actualDurationSec * unit.distanceM) / distanceM) + unit.suffix;
+  return formatMinutesSeconds((sportDurationSec * unit.distanceM) / distanceM) + unit.suffix;
 }
 
-function formatSpeed({ distanceM, actualDurationSec }) {
-  return `${((distanceM / actualDurationSec) * KM_PER_HOUR_PER_M_PER_SEC).toFixed(1)} km/h`;
-}
-
-/** Returns the sport that was done: a recorded swim can complete a dryland session. */
-export function getActualSport({ sport, activities }) {
-  return activities.some((activity) => activity.sport === 'swim') ? 'swim' : sport;
+function formatSpeed({ distanceM, sportDurationSec }) {
+  return `${((distanceM / sportDurationSec) * KM_PER_HOUR_PER_M_PER_SEC).toFixed(1)} km/h`;
 }
 
 /** Returns `{ label, text }` for each metric that log has, with the duration first. */
 export function listLogMetrics(log) {
-  const { actualDurationMin, distanceM, avgPowerW, avgHr } = log;
-  const sport = getActualSport(log);
+  const { actualSport: sport, actualDurationMin, distanceM, avgPowerW, avgHr } = log;
   const hasSpeed = Boolean(actualDurationMin && distanceM);
   return [
     actualDurationMin && { label: 'Duration', text: formatDuration(actualDurationMin) },

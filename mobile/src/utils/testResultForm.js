@@ -1,5 +1,5 @@
 // The values and schema of TestResultFields. A form holds both under the key `testResult`.
-import { calculateTestThreshold, formatMinutesSeconds, LIMITS } from '@tercet/engine';
+import { calculateTestThreshold, CommandError, formatMinutesSeconds, LIMITS } from '@tercet/engine';
 import findKey from 'lodash/findKey.js';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
@@ -36,6 +36,13 @@ export function getTestResultValues(testResult) {
   );
 }
 
+/** Returns the sports that have text in any of their fields. */
+export function listTypedSports(texts) {
+  return Object.keys(FIELD_NAMES_BY_SPORT).filter((sport) =>
+    FIELD_NAMES_BY_SPORT[sport].some((name) => texts[name].trim() !== ''),
+  );
+}
+
 function isEmptyResult(testResult) {
   return Object.values(testResult).every((value) => value === null);
 }
@@ -46,7 +53,8 @@ function findResultIssue(sport, testResult) {
   try {
     calculateTestThreshold(sport, testResult);
     return null;
-  } catch {
+  } catch (error) {
+    if (!(error instanceof CommandError)) throw error;
     const path = FIELD_NAMES_BY_SPORT[sport].slice(-1);
     return { path, message: IMPOSSIBLE_RESULT_MESSAGES[sport] };
   }

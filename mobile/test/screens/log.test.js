@@ -39,9 +39,8 @@ describe('a planned session', () => {
     await pressControl(run.title, 'heading');
     await pressControl('Mark done');
     await pressControl('Save');
-    expect(getStoredLogs(store)).toMatchObject([
-      { sessionId: run.id, actualDurationMin: run.durationMin },
-    ]);
+    const { log } = findSession(store.getState().training, { id: run.id });
+    expect(log.actualDurationMin).toBe(run.durationMin);
   });
 
   test('Save returns to the sheet, which offers Share', async () => {
@@ -76,11 +75,11 @@ describe('a planned session', () => {
     expect(getStoredLogs(store)).toMatchObject([{ feel: 5, rough: true }]);
   });
 
-  test('4,3 km is stored as 4,300 m', async () => {
+  test('8,3 km is stored as 8,300 m', async () => {
     const { store } = await renderLogForm(run);
-    await enterText('Distance (km)', '4,3');
+    await enterText('Distance (km)', '8,3');
     await pressControl('Save');
-    expect(getStoredLogs(store)).toMatchObject([{ distanceM: 4300 }]);
+    expect(getStoredLogs(store)).toMatchObject([{ distanceM: 8300 }]);
   });
 
   test('a test result sets the threshold', async () => {
@@ -102,7 +101,7 @@ describe('a planned session', () => {
 
 describe('invalid input', () => {
   test.each([
-    ['Duration (min)', '', 'Enter a whole number, in min.'],
+    ['Duration (min)', '', 'Enter minutes, such as 45 or 1h05.'],
     ['Duration (min)', '-5', 'Enter 1 to 1440 min.'],
     ['Avg heart rate (bpm)', '900', 'Enter 30 to 230 bpm.'],
     ['Distance (km)', '430', 'That distance isn’t possible in that time. Check both.'],
@@ -122,9 +121,9 @@ describe('invalid input', () => {
     const { store } = await renderLogForm(run);
     await enterText('Distance (km)', '430');
     await pressControl('Save');
-    await enterText('Distance (km)', '4.3');
+    await enterText('Distance (km)', '8.3');
     await pressControl('Save');
-    expect(getStoredLogs(store)).toMatchObject([{ distanceM: 4300 }]);
+    expect(getStoredLogs(store)).toMatchObject([{ distanceM: 8300 }]);
   });
 
   test('a session that left the plan meanwhile is reported on Save', async () => {

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 
+import Button from '../../components/Button.js';
 import ChoiceField from '../../components/ChoiceField.js';
 import ListCard from '../../components/ListCard.js';
 import SwitchRow from '../../components/SwitchRow.js';
@@ -9,10 +10,20 @@ const FEEL_OPTIONS = createOptions(Object.keys(FEEL_LABELS).map(Number), FEEL_LA
 
 /** How the workout felt, and whether it was rough. */
 const FeelFields = ({ control }) => {
+  const { field: feelField } = useController({ control, name: 'feel' });
   const { field: roughField } = useController({ control, name: 'rough' });
   return (
     <>
-      <ChoiceField control={control} name="feel" label="How did it feel?" options={FEEL_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="feel"
+        label="How did it feel?"
+        options={FEEL_OPTIONS}
+        isClearable
+      />
+      {feelField.value !== null && (
+        <Button variant="text" label="Clear rating" onPress={() => feelField.onChange(null)} />
+      )}
       <ListCard>
         <SwitchRow
           title="Rough"

@@ -1,102 +1,82 @@
-import { ACTIVITY_SPORTS, formatShortDate } from '@tercet/engine';
+import { formatShortDate, listLinkableLogs } from '@tercet/engine';
 import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
-import ChoiceField from '../../components/ChoiceField.js';
-import DateField from '../../components/DateField.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import DiscardGuard from '../../components/DiscardGuard.js';
-import LogCard from '../../components/LogCard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
-import TestResultFields from '../../components/TestResultFields.js';
-import { useActions, useToday, useTraining } from '../../store/hooks.js';
-import { createOptions, SPORT_LABELS } from '../../utils/labels.js';
 import { useRouteWorkout } from '../../hooks/useRouteWorkout.js';
-import FeelFields from './FeelFields.js';
-import FieldGroup from './FieldGroup.js';
-import MetricFields from './MetricFields.js';
-import { getLogFormValues } from './logForm.js';
+import { useToday, useTraining } from '../../store/hooks.js';
+import LinkableLogs from './LinkableLogs.js';
+import LogFields from './LogFields.js';
 import { useLogForm } from './useLogForm.js';
 
-const SPORT_OPTIONS = createOptions(ACTIVITY_SPORTS, SPORT_LABELS);
-
-/** Logs or edits the session `sessionId`, edits the log `logId` or, with neither, adds a log. */
+/**
+ * Logs or edits the session `sessionId`, edits the log `logId` or, with neither, adds a log.
+ * `isOtherDay` asks for the session's date. `measuredDurationMin` is saved as a typed duration.
+ */
 const LogScreen = ({ navigation, route }) => {
-  const actions = useActions();
-  const { plan, logs } = useTraining();
+  const { isOtherDay = false } = route.params;
+  const training = useTraining();
   const { session: currentSession, log } = useRouteWorkout();
   // The form keeps the session and date that it opened with, through a sync or midnight.
   const [session] = useState(currentSession);
   const [today] = useState(useToday());
-  const storedLog = logs.find(({ id }) => id === log?.id);
-  const isRecorded = Boolean(log) && (log.activities.length > 0 || !log.actualDurationMin);
-  const testSport = session?.testSport;
+  const [isOfferDeclined, setIsOfferDeclined] = useState(false);
+  const form = useLogForm({ session, log, today });
 
-  function saveLog(fields) {
-    const { sessionId, logId } = route.params;
-    if (sessionId) actions.logSession({ sessionId, ...fields });
-    else if (logId) actions.updateLog({ logId, ...fields });
-    else actions.addUnplannedLog(fields);
-  }
+  const linkableLogs = session && !log ? listLinkableLogs(training, session, { today }) : [];
+  const offeredLogs = linkableLogs.filter(({ date }) => isOtherDay || date === form.defaultDate);
+  const isOfferShown = offeredLogs.length > 0 && !isOfferDeclined;
 
-  const { control, isDirty, isSaved, errorMessage, submitForm } = useLogForm({
-    formValues: getLogFormValues({ session, storedLog, today }),
-    schemaOptions: { testSport, isRecorded },
-    saveLog,
-  });
+  const footer = isOfferShown ? (
+    <Button
+      variant="secondary"
+      label="No, log it separately"
+      onPress={() => setIsOfferDeclined(true)}
+    />
+  ) : (
+    <>
+      {form.errorMessage && <Banner tone="error" message={form.errorMessage} />}
+      <Button label="Save" onPress={form.submitForm} />
+    </>
+  );
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={session?.title ?? 'Unplanned workout'}
-          overline={session ? `Log · ${formatShortDate(session.date)}` : 'Log'}
+          overline={session && !isOtherDay ? `Log · ${formatShortDate(form.defaultDate)}` : 'Log'}
           backIcon="close"
           onBack={navigation.goBack}
         />
       }
-      footer={
-        <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          <Button label="Save" onPress={submitForm} />
-        </>
-      }
+      footer={footer}
     >
-      {!session && !isRecorded && (
-        <>
-          <ChoiceField
-            control={control}
-            name="sport"
-            label="Sport"
-            options={SPORT_OPTIONS}
-            columnCount={4}
-          />
-          <DateField
-            control={control}
-            name="date"
-            label="Date"
-            minDate={plan.startDate}
-            maxDate={today}
-          />
-        </>
+      {isOfferShown ? (
+        <LinkableLogs logs={offeredLogs} sessionId={session.id} />
+      ) : (
+        <LogFields
+          form={form}
+          session={session}
+          log={log}
+          today={today}
+          isDateShown={isOtherDay || !session || Boolean(log)}
+        />
       )}
-      {isRecorded ? <LogCard log={log} /> : <MetricFields control={control} isDurationRequired />}
-      {testSport && (
-        <FieldGroup
-          title="Test result"
-          hint="This sets your threshold, and your targets follow it. Leave it empty if you didn’t finish the test."
-        >
-          <TestResultFields control={control} sport={testSport} />
-        </FieldGroup>
+      {form.confirmation && (
+        <ConfirmDialog
+          {...form.confirmation}
+          title="Is that right?"
+          message={`${form.confirmation.message} Your plan follows what you log.`}
+          confirmLabel="Save anyway"
+          cancelLabel="Correct it"
+        />
       )}
-      <FeelFields control={control} />
-      {isRecorded && (
-        <FieldGroup title="Corrections" hint="A figure that you enter replaces the recorded one.">
-          <MetricFields control={control} />
-        </FieldGroup>
-      )}
-      <DiscardGuard isDirty={isDirty} isSaved={isSaved} />
+      <DiscardGuard isDirty={form.isDirty} isSaved={form.isSaved} />
     </Screen>
   );
 };

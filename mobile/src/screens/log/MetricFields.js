@@ -1,21 +1,22 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import DurationField from '../../components/DurationField.js';
 import TextField from '../../components/TextField.js';
 import { SPACING } from '../../theme/index.js';
-import { DISTANCE_UNITS, POWER_SPORTS } from './logForm.js';
+import { DISTANCE_UNITS_BY_SPORT, POWER_SPORTS } from './logForm.js';
 
 // The width of the longest label at the default text size.
 const MIN_FIELD_WIDTH = 150;
 
-function listFields(sport, isDurationRequired) {
-  const distanceUnit = DISTANCE_UNITS[sport];
+function listMeasurementFields(sport) {
+  const distanceUnit = DISTANCE_UNITS_BY_SPORT[sport];
   return [
-    { name: 'actualDurationMin', label: 'Duration (min)', isRequired: isDurationRequired },
     distanceUnit && {
       name: 'distanceM',
       label: `Distance (${distanceUnit})`,
-      isDecimal: distanceUnit === 'km',
+      // A swim can be typed with its unit, as "1,9 km".
+      keyboardType: sport === 'swim' ? 'numbers-and-punctuation' : 'decimal-pad',
     },
     { name: 'avgHr', label: 'Avg heart rate (bpm)' },
     POWER_SPORTS.includes(sport) && { name: 'avgPowerW', label: 'Avg power (W)' },
@@ -23,20 +24,32 @@ function listFields(sport, isDurationRequired) {
 }
 
 /** The metrics that the form's sport has, two to a row where they fit. */
-const MetricFields = ({ control, isDurationRequired }) => {
+const MetricFields = ({ control, isDurationRequired, onDurationChange }) => {
   const sport = useWatch({ control, name: 'sport' });
   const { fontScale } = useWindowDimensions();
+  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   return (
     <View style={styles.grid}>
-      {listFields(sport, isDurationRequired).map(({ name, label, isRequired, isDecimal }) => (
-        <View key={name} style={[styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+      <View style={cellStyle}>
+        <DurationField
+          control={control}
+          name="actualDurationMin"
+          rules={{ onChange: onDurationChange }}
+          label="Duration (min)"
+          unit="min"
+          placeholder={isDurationRequired ? undefined : 'Optional'}
+          selectTextOnFocus
+        />
+      </View>
+      {listMeasurementFields(sport).map((field) => (
+        <View key={field.name} style={cellStyle}>
           <TextField
             control={control}
-            name={name}
-            label={label}
-            placeholder={isRequired ? undefined : 'Optional'}
-            keyboardType={isDecimal ? 'decimal-pad' : 'number-pad'}
+            placeholder="Optional"
+            keyboardType="number-pad"
+            autoCorrect={false}
             selectTextOnFocus
+            {...field}
           />
         </View>
       ))}

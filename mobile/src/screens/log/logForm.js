@@ -1,70 +1,75 @@
 // The log form's values and schema. Each field has the name of the log field that it parses to.
-import { LIMITS, omitAbsentFields } from '@tercet/engine';
+import { isRecordedLog, LIMITS, omitAbsentFields } from '@tercet/engine';
 import mapValues from 'lodash/mapValues.js';
+import min from 'lodash/min.js';
 import * as z from 'zod';
 
 import { createTestResultSchema, getTestResultValues } from '../../utils/testResultForm.js';
+import { convertMetresToUnit, DISTANCE_UNITS } from '../../utils/textParsers.js';
 import { createDecimalTextSchema, createIntegerTextSchema } from '../../utils/textSchemas.js';
 
-const METRES_PER_KM = 1000;
 const DEFAULT_SPORT = 'run';
 
 /** The unit in which each sport's distance is typed. Other sports have no distance. */
-export const DISTANCE_UNITS = { swim: 'm', bike: 'km', run: 'km', brick: 'km' };
+export const DISTANCE_UNITS_BY_SPORT = { swim: 'm', bike: 'km', run: 'km', brick: 'km' };
 export const POWER_SPORTS = ['bike', 'brick'];
 
 // Clears a metric that the chosen sport does not have.
 const hiddenFieldSchema = z.string().transform(() => null);
 
-const DISTANCE_SCHEMAS_BY_UNIT = {
-  m: createIntegerTextSchema({ limit: LIMITS.distanceM, unit: 'm', isOptional: true }),
-  km: createDecimalTextSchema({
-    limit: mapValues(LIMITS.distanceM, (distanceM) => distanceM / METRES_PER_KM),
-    unit: 'km',
-    isOptional: true,
-  }).transform((distanceKm) => distanceKm && Math.round(distanceKm * METRES_PER_KM)),
-};
+/** Parses text in unit as metres. */
+function createDistanceSchema(unit) {
+  const limit = mapValues(LIMITS.distanceM, (distanceM) => convertMetresToUnit(distanceM, unit));
+  return createDecimalTextSchema({ limit, unit, isOptional: true }).transform(
+    (distance) => distance && Math.round(distance * DISTANCE_UNITS[unit].lengthM),
+  );
+}
 
 function createMetricSchema(field, unit, isOptional = true) {
   return createIntegerTextSchema({ limit: LIMITS[field], unit, isOptional });
 }
 
-function formatDistanceValue(distanceM, sport) {
-  if (!distanceM) return '';
-  return String(DISTANCE_UNITS[sport] === 'km' ? distanceM / METRES_PER_KM : distanceM);
+function formatDistanceText(distanceM, unit) {
+  return distanceM && unit ? String(convertMetresToUnit(distanceM, unit)) : '';
+}
+
+/** Returns the same distance as text in toUnit, or text itself when it is no distance in fromUnit. */
+export function convertDistanceText(text, fromUnit, toUnit) {
+  const { data: distanceM } = createDistanceSchema(fromUnit).safeParse(text);
+  return distanceM ? formatDistanceText(distanceM, toUnit) : text;
 }
 
 /**
- * Returns the form's initial values. storedLog must be the stored record, not the resolved log:
- * whatever the form holds is saved and synced, and a health workout's metrics never may be.
+ * Returns the form's initial values. They come from storedLog and not from the resolved `log`,
+ * because the form's values are synced and a health activity's metrics must not be.
  */
-export function getLogFormValues({ session, storedLog, today }) {
-  const log = storedLog ?? {
-    sport: session?.sport ?? DEFAULT_SPORT,
-    date: session?.date ?? today,
-    actualDurationMin: session?.durationMin,
-  };
+export function getLogFormValues({ session, log, storedLog, measuredDurationMin, today }) {
+  const plannedDurationMin = log && isRecordedLog(log) ? null : session?.durationMin;
+  const { actualDurationMin, distanceM, avgHr, avgPowerW, feel, rough, testResult } =
+    storedLog ?? {};
+  const sport = log?.actualSport ?? session?.sport ?? DEFAULT_SPORT;
   return {
-    sport: log.sport,
-    date: log.date,
-    actualDurationMin: String(log.actualDurationMin ?? ''),
-    distanceM: formatDistanceValue(log.distanceM, log.sport),
-    avgHr: String(log.avgHr ?? ''),
-    avgPowerW: String(log.avgPowerW ?? ''),
-    feel: log.feel ?? null,
-    rough: log.rough ?? false,
-    testResult: getTestResultValues(log.testResult),
+    sport,
+    date: log?.date ?? min([session?.date, today]),
+    actualDurationMin: String(measuredDurationMin ?? actualDurationMin ?? plannedDurationMin ?? ''),
+    distanceM: formatDistanceText(distanceM, DISTANCE_UNITS_BY_SPORT[sport]),
+    avgHr: String(avgHr ?? ''),
+    avgPowerW: String(avgPowerW ?? ''),
+    feel: feel ?? null,
+    rough: rough ?? false,
+    testResult: getTestResultValues(testResult),
   };
 }
 
 /** Parses the form's values as a log command's input. A recorded workout needs no duration. */
 export function createLogFormSchema({ sport, testSport, isRecorded }) {
+  const distanceUnit = DISTANCE_UNITS_BY_SPORT[sport];
   return z.object(
     omitAbsentFields({
       sport: z.string(),
       date: z.string(),
       actualDurationMin: createMetricSchema('actualDurationMin', 'min', isRecorded),
-      distanceM: DISTANCE_SCHEMAS_BY_UNIT[DISTANCE_UNITS[sport]] ?? hiddenFieldSchema,
+      distanceM: distanceUnit ? createDistanceSchema(distanceUnit) : hiddenFieldSchema,
       avgHr: createMetricSchema('avgHr', 'bpm'),
       avgPowerW: POWER_SPORTS.includes(sport)
         ? createMetricSchema('avgPowerW', 'W')

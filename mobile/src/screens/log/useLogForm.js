@@ -1,10 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
+import { isRecordedLog } from '@tercet/engine';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useServices } from '../../store/hooks.js';
+import { useActions, useServices, useTraining } from '../../store/hooks.js';
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
-import { createLogFormSchema } from './logForm.js';
+import { describeImplausibility } from './describeImplausibility.js';
+import {
+  convertDistanceText,
+  createLogFormSchema,
+  DISTANCE_UNITS_BY_SPORT,
+  getLogFormValues,
+} from './logForm.js';
 
 // The fields that the engine can refuse after the schema has accepted them.
 const REFUSABLE_FIELDS = ['date', 'actualDurationMin', 'distanceM'];
@@ -15,39 +23,91 @@ function resolveValues(values, schemaOptions, resolverOptions) {
   return zodResolver(schema)(values, schemaOptions, resolverOptions);
 }
 
-/** Validates the log form and passes its fields to `saveLog`, at most once. */
-export function useLogForm({ formValues, schemaOptions, saveLog }) {
+function getCommandName({ sessionId, logId }) {
+  if (sessionId) return 'logSession';
+  return logId ? 'updateLog' : 'addUnplannedLog';
+}
+
+/**
+ * Validates the log form and saves it at most once. An implausible log waits in `confirmation`,
+ * `{ message, onConfirm, onCancel }`.
+ */
+export function useLogForm({ session, log, today }) {
+  const { sessionId, logId, measuredDurationMin } = useRoute().params;
+  const actions = useActions();
   const { signalSuccess } = useServices();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const storedLog = useTraining().logs.find(({ id }) => id === log?.id);
+  const isRecorded = Boolean(log) && isRecordedLog(log);
+  const formValues = getLogFormValues({ session, log, storedLog, measuredDurationMin, today });
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     // A recording that arrives while the form is open clears the prefilled duration.
     values: formValues,
     resetOptions: { keepDirtyValues: true, keepDirty: true },
-    context: schemaOptions,
+    context: { testSport: session?.testSport, isRecorded },
     resolver: resolveValues,
   });
+  const [isDurationEdited, setIsDurationEdited] = useState(false);
+  // The unit of the distance text, which outlasts the choice of a sport with no distance.
+  const [distanceUnit, setDistanceUnit] = useState(DISTANCE_UNITS_BY_SPORT[formValues.sport]);
+  const [confirmation, setConfirmation] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   // A second tap can arrive before the render that closes the screen.
   const isSavedRef = useRef(false);
+  const commandName = getCommandName({ sessionId, logId });
 
-  function saveFields(fields) {
-    if (isSavedRef.current) return;
+  function handleSportChange(sport) {
+    const unit = DISTANCE_UNITS_BY_SPORT[sport];
+    if (!unit || unit === distanceUnit) return;
+    setDistanceUnit(unit);
+    if (!distanceUnit) return;
+    const text = convertDistanceText(getValues('distanceM'), distanceUnit, unit);
+    setValue('distanceM', text, { shouldDirty: true });
+  }
+
+  /** Tells whether runCommand returned. A refusal is shown beside its field. */
+  function tryCommand(runCommand) {
     try {
-      saveLog(fields);
+      runCommand();
+      return true;
     } catch (error) {
       const field = REFUSABLE_FIELDS.find((name) => name === error.details?.field) ?? 'root';
       setError(field, { message: getCommandErrorMessage(error) }, { shouldFocus: true });
-      return;
+      return false;
     }
+  }
+
+  function saveInput(input) {
+    setConfirmation(null);
+    if (isSavedRef.current || !tryCommand(() => actions[commandName](input))) return;
     isSavedRef.current = true;
     setIsSaved(true);
     signalSuccess();
   }
 
+  function submitFields(fields) {
+    // The prefilled planned duration is not stored, so a recording replaces it.
+    const isOwnDuration = isDurationEdited || measuredDurationMin || storedLog?.actualDurationMin;
+    const actualDurationMin = isOwnDuration ? fields.actualDurationMin : null;
+    const input = { ...fields, actualDurationMin, sessionId, logId };
+    const message = describeImplausibility(fields, { session, log });
+    if (!message) {
+      saveInput(input);
+    } else if (tryCommand(() => actions.previewCommand(commandName, input))) {
+      const onCancel = () => setConfirmation(null);
+      setConfirmation({ message, onConfirm: () => saveInput(input), onCancel });
+    }
+  }
+
   return {
     control,
-    isDirty: formState.isDirty,
+    defaultDate: formValues.date,
+    isDirty: formState.isDirty || Boolean(measuredDurationMin),
+    isRecorded,
     isSaved,
+    confirmation,
     errorMessage: formState.errors.root?.message,
-    submitForm: () => handleSubmit(saveFields)(),
+    handleSportChange,
+    handleDurationChange: () => setIsDurationEdited(true),
+    submitForm: () => handleSubmit(submitFields)(),
   };
 }

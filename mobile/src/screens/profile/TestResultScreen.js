@@ -14,7 +14,11 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import TestResultFields from '../../components/TestResultFields.js';
 import { formatThreshold } from '../../utils/format.js';
 import { createOptions, SPORT_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
-import { createTestResultSchema, getTestResultValues } from '../../utils/testResultForm.js';
+import {
+  createTestResultSchema,
+  getTestResultValues,
+  listTypedSports,
+} from '../../utils/testResultForm.js';
 import { useCommand } from '../../hooks/useCommand.js';
 
 const SPORT_OPTIONS = createOptions(TRIATHLON_SPORTS, SPORT_LABELS);
@@ -25,46 +29,59 @@ const TEST_INSTRUCTIONS = {
   run: 'Warm up, then run for 30 minutes at the fastest pace you can hold evenly.',
 };
 
-/** Parses the form as the `{ field, value }` of the threshold that the test sets. */
-const thresholdSchema = z
-  .discriminatedUnion(
-    'sport',
-    TRIATHLON_SPORTS.map((sport) =>
-      z.object({ sport: z.literal(sport), testResult: createTestResultSchema(sport) }),
-    ),
-  )
-  .transform(({ sport, testResult }) => calculateTestThreshold(sport, testResult));
+/** Returns the parse result of each sport that has typed text, or else of the chosen `sport`. */
+function parseTests({ sport, testResult }) {
+  const typedSports = listTypedSports(testResult);
+  return (typedSports.length > 0 ? typedSports : [sport]).map((testSport) => {
+    const { data, error } = createTestResultSchema(testSport).safeParse(testResult);
+    const threshold = data && calculateTestThreshold(testSport, data);
+    return { sport: testSport, threshold, issues: error?.issues ?? [] };
+  });
+}
 
-/** Sets a threshold from a test, and shows the new value before it is saved. */
+/** Parses the form as the profile's changed thresholds. */
+const thresholdsSchema = z.transform((values, refinement) => {
+  const tests = parseTests(values);
+  for (const issue of tests.flatMap(({ issues }) => issues)) {
+    refinement.addIssue({ ...issue, path: ['testResult', ...issue.path] });
+  }
+  const thresholds = tests.flatMap(({ threshold }) => threshold ?? []);
+  return Object.fromEntries(thresholds.map(({ field, value }) => [field, value]));
+});
+
+/** Sets the threshold of each sport whose test was typed, and shows the new values first. */
 const TestResultScreen = ({ navigation, route }) => {
   const { runCommand, errorMessage } = useCommand();
   const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(thresholdSchema),
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(thresholdsSchema),
     defaultValues: { sport: route.params?.sport ?? 'swim', testResult: getTestResultValues() },
   });
   const values = useWatch({ control });
-  const { data: threshold } = thresholdSchema.safeParse(values);
+  const tests = parseTests(values);
+  const thresholds = tests.flatMap(({ threshold }) => threshold ?? []);
 
-  const saveThreshold = handleSubmit(({ field, value }) =>
-    setIsSaved(runCommand('updateProfile', { [field]: value })),
+  const saveThresholds = handleSubmit(
+    (changes) => setIsSaved(runCommand('updateProfile', changes)),
+    () => setValue('sport', tests.find(({ threshold }) => !threshold).sport),
   );
 
   return (
     <Screen
       header={<ScreenHeader title="Test result" onBack={navigation.goBack} />}
-      footer={<Button label="Save" onPress={saveThreshold} />}
+      footer={<Button label="Save" onPress={saveThresholds} />}
     >
       <ChoiceField control={control} name="sport" label="Sport" options={SPORT_OPTIONS} />
       <AppText color="secondaryText">{TEST_INSTRUCTIONS[values.sport]}</AppText>
       <TestResultFields control={control} sport={values.sport} />
-      {threshold && (
+      {thresholds.map(({ field, value }) => (
         <Banner
+          key={field}
           tone="success"
-          title={`${THRESHOLD_LABELS[threshold.field]}: ${formatThreshold(threshold.field, threshold.value)}`}
+          title={`${THRESHOLD_LABELS[field]}: ${formatThreshold(field, value)}`}
           message="Save it to update your zones."
         />
-      )}
+      ))}
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <DiscardGuard isDirty={Boolean(formState.dirtyFields.testResult)} isSaved={isSaved} />
     </Screen>

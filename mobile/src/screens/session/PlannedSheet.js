@@ -8,6 +8,7 @@ import SummaryHeading from '../../components/SummaryHeading.js';
 import { useCheckedCommand } from '../../hooks/useCheckedCommand.js';
 import { useToday } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
+import OtherDayButton from '../log/OtherDayButton.js';
 import BottomSheet from './BottomSheet.js';
 import EffortButtons from './EffortButtons.js';
 import ReasonList from './ReasonList.js';
@@ -66,6 +67,7 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
         />
       )}
       <WorkoutDetails session={session} />
+      <OtherDayButton session={session} />
       {confirmation && (
         <ConfirmDialog
           title="Make it harder anyway?"

@@ -9,14 +9,14 @@ import { SPACING, useStyles } from '../../theme/index.js';
 import { DARK_PALETTE } from '../../theme/palettes.js';
 import { listStravaActivities } from '../../utils/activitySources.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
-import { getActualSport, listLogMetrics } from '../../utils/logMetrics.js';
+import { listLogMetrics } from '../../utils/logMetrics.js';
 
 /** The picture of a resolved log that is shared. `ref` is the opaque view to capture. */
 const ShareCard = ({ ref, log }) => {
   const styles = useStyles(createStyles);
   // In both themes the header is navy text on the dark palette's brighter sport colour.
   const headerTextColor = useColorScheme() === 'dark' ? 'onBrand' : 'text';
-  const sport = getActualSport(log);
+  const sport = log.actualSport;
   const [mainMetric, ...otherMetrics] = listLogMetrics(log);
   return (
     <View ref={ref} collapsable={false} testID="shareCard" style={styles.card}>
