@@ -7,12 +7,10 @@ import { getDayAvailability } from '../schedule/dayAvailability.js';
 import { findWeek } from '../schedule/lookup.js';
 import { isUnfinished } from './drafts.js';
 import { getWeeks } from './getWeeks.js';
-import { includesDate, listPeriods } from './periods.js';
+import { includesDate, isTimeOff } from './periods.js';
 import { findSessionDate, getSession, listNextSessions } from './sessionQueries.js';
 import { listDayLimits, sumFinishedMinutes } from './stages/dayLimit.js';
 import { listAssignedSessionIds } from './stages/moves.js';
-
-const DAY_TYPES_BY_CONFLICT = { timeOff: 'timeOff', restDay: 'rest' };
 
 /** The values of maxMinutes that the athlete chooses from. */
 const DAY_LIMIT_CHOICES_MIN = [15, 20, 30, 45, 60, 75, 90, 120, 150, 180, 240];
@@ -22,16 +20,15 @@ function isWeekAfterRace(plan, week) {
 }
 
 function getDayType(state, { date, week, sessions, movedSessions, removedSessions }) {
-  if (week?.race && week.endDate === date) return 'race';
+  const { conflictCode } = getDayAvailability(state.plan, date);
+  if (conflictCode === 'outsidePlan') return 'outsidePlan';
+  if (conflictCode === 'raceDay') return 'race';
   if (sessions.length > 0) return 'training';
-  const timeOffPeriods = listPeriods(state, 'timeOff', createDayRange(date));
-  const { conflictCode } = getDayAvailability(state.plan, date, { timeOffPeriods });
-  if (conflictCode !== 'timeOff') {
-    if (movedSessions.length > 0) return 'moved';
-    if (removedSessions.length > 0 && !conflictCode) return 'removed';
-    if (week && isWeekAfterRace(state.plan, week)) return 'postRace';
-  }
-  return DAY_TYPES_BY_CONFLICT[conflictCode] ?? 'free';
+  if (isTimeOff(state, date)) return 'timeOff';
+  if (conflictCode === 'restDay' && !isWeekAfterRace(state.plan, week)) return 'rest';
+  if (movedSessions.length > 0) return 'moved';
+  if (removedSessions.length > 0) return 'removed';
+  return isWeekAfterRace(state.plan, week) ? 'postRace' : 'free';
 }
 
 /** Returns the sessions that date once held and that are now on another date. */

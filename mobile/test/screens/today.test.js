@@ -60,6 +60,11 @@ describe('the week', () => {
     expect(screen.getByText('1 of 9 sessions done')).toBeOnTheScreen();
   });
 
+  test('a date in 2099 asks for a check of the phone’s date', async () => {
+    await renderApp({ training, today: '2099-03-01' });
+    expect(screen.getByText('Check your phone’s date')).toBeOnTheScreen();
+  });
+
   test('the date changes at local midnight', async () => {
     await renderApp({ training });
     expect(screen.getByText('Monday 1 March')).toBeOnTheScreen();

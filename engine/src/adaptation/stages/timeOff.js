@@ -3,12 +3,15 @@ import { formatDayMonth } from '../../units/format.js';
 import { removeDraft } from '../drafts.js';
 import { includesDate, listPeriods } from '../periods.js';
 
+const CAUSE_TEXTS = { illness: 'Illness', break: 'Time off' };
+
 export function applyTimeOff(drafts, state, range) {
   const periods = listPeriods(state, 'timeOff', range);
   if (periods.length === 0) return drafts;
   return drafts.map((draft) => {
     const timeOff = periods.find((period) => includesDate(period, draft.date));
     if (!timeOff) return draft;
-    return removeDraft(draft, 'timeOff', `Time off until ${formatDayMonth(timeOff.endDate)}`);
+    const { cause = 'break', endDate } = timeOff;
+    return removeDraft(draft, 'timeOff', `${CAUSE_TEXTS[cause]} until ${formatDayMonth(endDate)}`);
   });
 }

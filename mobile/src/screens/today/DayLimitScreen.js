@@ -56,7 +56,13 @@ const DayLimitScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  choice: { flexGrow: 1, flexBasis: '30%', borderRadius: RADII.control },
+  choice: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    maxWidth: '32%',
+    paddingHorizontal: 0,
+    borderRadius: RADII.control,
+  },
 });
 
 export default DayLimitScreen;

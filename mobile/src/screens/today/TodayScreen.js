@@ -16,6 +16,7 @@ import { useRequest } from '../../hooks/useRequest.js';
 import ConnectionBanners from '../connections/ConnectionBanners.js';
 import AgendaSection from './AgendaSection.js';
 import DayWorkouts from './DayWorkouts.js';
+import DeviceDateBanner from './DeviceDateBanner.js';
 import Notices from './Notices.js';
 import WeekProgressCard from './WeekProgressCard.js';
 
@@ -43,6 +44,7 @@ const TodayScreen = () => {
     >
       <SignInExpiredBanner />
       <ConnectionBanners />
+      <DeviceDateBanner />
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
       <Notices />
       <DayWorkouts day={day} />
