@@ -11,10 +11,10 @@ const MovedSessions = ({ sessions }) => {
   if (sessions.length === 0) return null;
   return (
     <ListCard>
-      {sessions.map(({ id, date, sport, title }) => (
+      {sessions.map(({ id, date, sport, title, status }) => (
         <ListRow
           key={id}
-          title={`Moved to ${formatWeekdayDate(date)}`}
+          title={`${status === 'done' ? 'Done on' : 'Moved to'} ${formatWeekdayDate(date)}`}
           detail={title}
           leading={<SportIcon sport={sport} size={38} />}
           onPress={() => navigation.navigate('Session', { sessionId: id })}
