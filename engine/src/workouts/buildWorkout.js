@@ -29,6 +29,12 @@ function createWorkout(template, steps) {
   return workout;
 }
 
+/** Returns one easy step, so that the session has a duration and a load. */
+function createUnknownWorkout(template, { durationMin }) {
+  const step = { label: template.title, durationSec: durationMin * 60, targetZone: MAX_EASY_ZONE };
+  return { ...createWorkout(template, [step]), isUnknown: true };
+}
+
 // Returns null when the template is above maxZone or its main set does not fit.
 function buildFromTemplate(template, prescription, defaultExerciseLevel) {
   const { durationMin, easyLegs } = prescription;
@@ -68,7 +74,8 @@ function buildFromTemplate(template, prescription, defaultExerciseLevel) {
  * With neither exerciseLevel nor defaultExerciseLevel, exercises are the legacy ones.
  */
 export function buildWorkout(prescription, { defaultExerciseLevel } = {}) {
-  const template = getTemplate(prescription.templateId);
+  const template = getTemplate(prescription.templateId, prescription.sport);
+  if (template.isUnknown) return createUnknownWorkout(template, prescription);
   return (
     buildFromTemplate(template, prescription, defaultExerciseLevel) ??
     buildWorkout({ ...prescription, templateId: template.easyTemplateId }, { defaultExerciseLevel })

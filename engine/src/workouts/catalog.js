@@ -48,10 +48,35 @@ const templatesBySportAndPurpose = mapValues(groupBy(WORKOUT_TEMPLATES, 'sport')
   groupBy(templates, 'purpose'),
 );
 
-export function getTemplate(templateId) {
-  const template = templatesById.get(templateId);
-  if (!template) throw new RangeError(`templateId is not in the library, received ${templateId}`);
-  return template;
+/** By sport: the title of an unknown template, and the easy template whose other fields it takes. */
+const PLACEHOLDERS = {
+  swim: { title: 'Swim', templateId: 'swim-easy' },
+  bike: { title: 'Ride', templateId: 'bike-easy' },
+  run: { title: 'Run', templateId: 'run-easy' },
+  brick: { title: 'Brick', templateId: 'brick-easy' },
+  strength: { title: 'Strength', templateId: 'bodyweight-foundations' },
+  dryland: { title: 'Dryland', templateId: 'dryland-endurance-steady' },
+};
+
+function createPlaceholder(id, sport) {
+  const { title, templateId } = PLACEHOLDERS[sport];
+  const description = 'Update Tercet to see the steps of this workout.';
+  return {
+    ...templatesById.get(templateId),
+    id,
+    title,
+    description,
+    easyTemplateId: id,
+    isUnknown: true,
+  };
+}
+
+/**
+ * Returns the template with templateId. An id from a newer app gives a placeholder with `isUnknown`,
+ * whose sport is right only when the caller passes the session's.
+ */
+export function getTemplate(templateId, sport = 'run') {
+  return templatesById.get(templateId) ?? createPlaceholder(templateId, sport);
 }
 
 export function listTemplates(sport, purpose) {

@@ -120,10 +120,11 @@ export function substituteEquipment(prescription, equipment, rotation = {}) {
 }
 
 /** Returns `{ text, titlePrefix? }` saying what a session replaces and why, or null. */
-export function describeSubstitution({ templateId, replacedTemplateId }, equipment) {
-  const template = getTemplate(templateId);
+export function describeSubstitution({ templateId, sport, replacedTemplateId }, equipment) {
+  const template = getTemplate(templateId, sport);
   const appliedRow =
     replacedTemplateId &&
+    !template.isUnknown &&
     SUBSTITUTIONS.find(({ substitute }) => substitute && isMatch(template, substitute));
   if (appliedRow) {
     const { title } = getTemplate(replacedTemplateId, appliedRow.sports[0]);

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import difference from 'lodash/difference.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { getTemplate, WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
+import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { buildTestWorkout, expandSteps, filterTemplates } from './support.js';
 
 const EASY_PURPOSES = ['technique', 'recovery', 'endurance', 'long', 'raceDistance'];
@@ -30,10 +30,6 @@ test('there are at least eight dryland templates', () => {
 
 test('there are at least eight bodyweight templates', () => {
   assert.ok(filterTemplates({ purpose: 'bodyweight' }).length >= 8);
-});
-
-test('getTemplate names an unknown templateId', () => {
-  assert.throws(() => getTemplate('run-backwards'), /received run-backwards/);
 });
 
 test('minDurationMin holds the main set, even for the slowest swimmer', () => {
