@@ -14,9 +14,18 @@ import {
   weekdaySchema,
 } from './fields.js';
 
+export const MAX_PAST_THRESHOLD_COUNT = 20;
+
 function createNullableIntegerSchema(field) {
   return createIntegerSchema(LIMITS[field]).nullable().default(null);
 }
+
+const THRESHOLD_SHAPE = {
+  runThresholdSecPerKm: createNullableIntegerSchema('runThresholdSecPerKm'),
+  ftpW: createNullableIntegerSchema('ftpW'),
+  cssSecPer100m: createNullableIntegerSchema('cssSecPer100m'),
+  thresholdHr: createNullableIntegerSchema('thresholdHr'),
+};
 
 export function hasTimeOnLongDay({ maxMinutesByWeekday, longDay }) {
   return (maxMinutesByWeekday?.[longDay] ?? Infinity) >= MIN_LONG_DAY_MINUTES;
@@ -36,10 +45,7 @@ export const profileInputSchema = z
     ...CALENDAR_SHAPE,
     limiter: z.enum(TRIATHLON_SPORTS),
     equipment: equipmentSchema,
-    runThresholdSecPerKm: createNullableIntegerSchema('runThresholdSecPerKm'),
-    ftpW: createNullableIntegerSchema('ftpW'),
-    cssSecPer100m: createNullableIntegerSchema('cssSecPer100m'),
-    thresholdHr: createNullableIntegerSchema('thresholdHr'),
+    ...THRESHOLD_SHAPE,
   })
   .refine((profile) => profile.restDay !== profile.longDay, {
     path: ['longDay'],
@@ -50,13 +56,24 @@ export const profileInputSchema = z
     error: `maxMinutesByWeekday must be at least ${MIN_LONG_DAY_MINUTES} on longDay`,
   });
 
-const thresholdEntrySchema = z.object({ date: dateSchema, enteredAt: instantSchema });
+const thresholdEntriesSchema = z.partialRecord(
+  z.enum(TRIATHLON_SPORTS),
+  z.object({ date: dateSchema, enteredAt: instantSchema }),
+);
+
+const pastThresholdsSchema = z.object({
+  raceDate: dateSchema,
+  ...THRESHOLD_SHAPE,
+  thresholdEntries: thresholdEntriesSchema,
+});
 
 /** The stored profile. */
 export const profileSchema = profileInputSchema.safeExtend({
   id: idSchema,
   // When the athlete last entered each sport's threshold. Earlier logs do not recalibrate it.
-  thresholdEntries: z.partialRecord(z.enum(TRIATHLON_SPORTS), thresholdEntrySchema).default({}),
+  thresholdEntries: thresholdEntriesSchema.default({}),
+  // The thresholds that the profile had on the day of a past race and has replaced since.
+  pastThresholds: z.array(pastThresholdsSchema).max(MAX_PAST_THRESHOLD_COUNT).optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

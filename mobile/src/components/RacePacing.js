@@ -1,15 +1,16 @@
-import { formatDistance, getRacePacing, getThresholds } from '@tercet/engine';
+import { formatDistance, getRacePacing, getThresholdsOnDate } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
-import { useTrainingQuery } from '../store/hooks.js';
+import { useToday, useTraining } from '../store/hooks.js';
 import { SPACING } from '../theme/index.js';
 import { SPORT_LABELS } from '../utils/labels.js';
 import AppText from './AppText.js';
 import SportIcon from './SportIcon.js';
 
-/** The distance, target and advice for each leg of a week's `race`. */
-const RacePacing = ({ race }) => {
-  const thresholds = useTrainingQuery(getThresholds);
+/** The distance, target and advice for each leg of `race`, which is on `date` or else today. */
+const RacePacing = ({ race, date }) => {
+  const today = useToday();
+  const thresholds = getThresholdsOnDate(useTraining(), date ?? today, { today });
   return (
     <View style={styles.legs}>
       {getRacePacing(race, thresholds).map(({ sport, distanceM, targetText, advice }) => (

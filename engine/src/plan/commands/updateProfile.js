@@ -7,6 +7,7 @@ import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
 import { getPlanWeeklyHours } from '../queries.js';
 import { restoreCheckpoint } from './checkpoint.js';
 import { editPlan, getOpenEdit } from './editPlan.js';
+import { keepPastThresholds } from './pastThresholds.js';
 import { affectsPlan } from './replan.js';
 import { mergeInput, updateEntity } from './updateEntity.js';
 
@@ -18,10 +19,12 @@ function getThresholdEntries(profile, input, { today, now }) {
 }
 
 /** Returns state.profile with the fields of input, or throws `invalidInput`. */
-export function applyProfileInput({ profile }, input, context) {
+export function applyProfileInput(state, input, context) {
+  const { profile } = state;
   const fields = parseInput(profileInputSchema, mergeInput(profile, input));
   const thresholdEntries = getThresholdEntries(profile, input, context);
-  return updateEntity(profile, { ...fields, thresholdEntries }, context);
+  const changedFields = keepPastThresholds(state, { ...fields, thresholdEntries }, context);
+  return updateEntity(profile, changedFields, context);
 }
 
 /** The hours that the plan was at before today's edits reverse an edit of the hours. */

@@ -46,7 +46,7 @@ const WeekDetails = ({ week }) => {
       {week.race && (
         <View style={styles.race}>
           <Section title={`Race day · ${formatShortDate(week.endDate)}`}>
-            <RacePacing race={week.race} />
+            <RacePacing race={week.race} date={week.endDate} />
           </Section>
         </View>
       )}
