@@ -1,5 +1,6 @@
 export { listChangeWarnings } from './commands/changeWarnings.js';
 export { limitDayMinutes, removeDayLimit } from './commands/dayLimitCommands.js';
+export { listExerciseSwaps, swapExercise } from './commands/exerciseSwaps.js';
 export { hardenSession } from './commands/hardenSession.js';
 export {
   addInjury,
@@ -13,6 +14,7 @@ export { addUnplannedLog, deleteLog, logSession, updateLog } from './commands/lo
 export { listMoveDates, moveSession } from './commands/moveSession.js';
 export {
   addEquipmentOutage,
+  addOpenWaterPeriod,
   addTimeOff,
   addTrip,
   deletePeriod,
@@ -34,6 +36,7 @@ export { getDay, getToday } from './getToday.js';
 export { getWeeks } from './getWeeks.js';
 export { getWeekTotals } from './getWeekTotals.js';
 export { listInterruptions } from './listInterruptions.js';
+export { getSessionThresholds, getThresholdsOnDate } from './pastThresholds.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
 export { acceptReplan, undoReplan } from './replanOffer.js';
 export { getLog } from '../logs/resolvedLogs.js';

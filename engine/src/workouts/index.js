@@ -4,3 +4,4 @@ export { EXERCISES, getExercise } from './exerciseCatalog.js';
 export { STANDARD_RACE_LEGS } from './goals.js';
 export { getRacePacing } from './racePacing.js';
 export { isBandRelevant } from './substitution.js';
+export { SAFETY_NOTE as OPEN_WATER_SAFETY_NOTE } from './templates/swimRace.js';

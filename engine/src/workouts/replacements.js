@@ -13,12 +13,11 @@ const EASY_TEMPLATE_IDS = {
 };
 
 /** By the purpose of the dryland session. */
-const OPEN_WATER_TEMPLATE_IDS = {
-  technique: 'swim-open-water-sighting',
-  endurance: 'swim-open-water-easy',
+const HARD_OPEN_WATER_TEMPLATE_IDS = {
   threshold: 'swim-open-water-tempo',
   speed: 'swim-open-water-starts',
 };
+const MIN_UNBROKEN_SWIM_LEVEL = 3;
 
 /** Returns a prescription with no hard minutes for swim, bike, run or dryland. */
 export function createEasyPrescription(sport, durationMin, { swimPaceSec } = {}) {
@@ -29,7 +28,7 @@ export function createEasyPrescription(sport, durationMin, { swimPaceSec } = {})
 /** Returns the legs of a brick as two sessions: the same ride, and an easy run with a warm-up. */
 export function splitBrick(prescription) {
   const runMin = getBrickRunMin(prescription);
-  const { bike: ride, run } = getTemplate(prescription.templateId).legs;
+  const { bike: ride, run } = getTemplate(prescription.templateId, 'brick').legs;
   const rideFields = omit(prescription, ['brickRunMin', 'easyLegs']);
   const runFields = omit(rideFields, 'extraHardMin');
   const legs = {
@@ -40,8 +39,21 @@ export function splitBrick(prescription) {
   return legs;
 }
 
-/** Returns an open-water swim with the purpose and duration of a dryland prescription. */
-export function createOpenWaterPrescription(prescription) {
-  const templateId = OPEN_WATER_TEMPLATE_IDS[getTemplate(prescription.templateId).purpose];
-  return { ...omit(prescription, 'replacedTemplateId'), templateId };
+function selectOpenWaterTemplateId(prescription, isLongSwim) {
+  const { templateId, replacedTemplateId, continuousSwimM, level } = prescription;
+  const isBeginner = getTemplate(replacedTemplateId).audience === 'beginner';
+  if (continuousSwimM) {
+    return isBeginner ? 'swim-open-water-non-stop-short' : 'swim-open-water-non-stop';
+  }
+  if (isBeginner) return 'swim-open-water-first';
+  if (isLongSwim && level >= MIN_UNBROKEN_SWIM_LEVEL) return 'swim-open-water-easy';
+  return (
+    HARD_OPEN_WATER_TEMPLATE_IDS[getTemplate(templateId).purpose] ?? 'swim-open-water-sighting'
+  );
+}
+
+/** Returns the open-water swim for a dryland prescription. A long swim is unbroken from level 3. */
+export function createOpenWaterPrescription(prescription, { durationMin, isLongSwim }) {
+  const templateId = selectOpenWaterTemplateId(prescription, isLongSwim);
+  return { ...omit(prescription, 'replacedTemplateId'), templateId, durationMin };
 }

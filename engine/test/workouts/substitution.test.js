@@ -193,11 +193,11 @@ test('createEasyPrescription sizes a swim for swimPaceSec', () => {
   assert.equal(createEasyPrescription('swim', 30, { swimPaceSec: 95 }).swimPaceSec, 95);
 });
 
-test('createOpenWaterPrescription keeps the purpose and duration of dryland', () => {
+test('createOpenWaterPrescription keeps the purpose of dryland', () => {
   const dryland = substituteTemplate('swim-threshold-100s', NO_POOL);
-  assert.deepEqual(createOpenWaterPrescription(dryland), {
+  assert.deepEqual(createOpenWaterPrescription(dryland, { durationMin: 45 }), {
     templateId: 'swim-open-water-tempo',
-    durationMin: 30,
+    durationMin: 45,
     level: 7,
   });
 });

@@ -13,7 +13,9 @@ import OnboardingScreen from '../screens/onboarding/OnboardingScreen.js';
 import EditProfileScreen from '../screens/profile/EditProfileScreen.js';
 import TestResultScreen from '../screens/profile/TestResultScreen.js';
 import ZonesScreen from '../screens/profile/ZonesScreen.js';
+import OpenWaterFormScreen from '../screens/session/OpenWaterFormScreen.js';
 import SessionScreen from '../screens/session/SessionScreen.js';
+import SwapExerciseScreen from '../screens/session/SwapExerciseScreen.js';
 import ShareScreen from '../screens/share/ShareScreen.js';
 import SignInScreen from '../screens/signIn/SignInScreen.js';
 import LaunchScreen from '../screens/startup/LaunchScreen.js';
@@ -43,6 +45,8 @@ const SCREENS_BY_STAGE = {
     { name: 'DayLimit', component: DayLimitScreen, options: SHEET_OPTIONS },
     { name: 'Session', component: SessionScreen, options: SHEET_OPTIONS },
     { name: 'Log', component: LogScreen, options: MODAL_OPTIONS },
+    { name: 'SwapExercise', component: SwapExerciseScreen, options: MODAL_OPTIONS },
+    { name: 'OpenWaterForm', component: OpenWaterFormScreen, options: MODAL_OPTIONS },
     { name: 'Share', component: ShareScreen, options: MODAL_OPTIONS },
     { name: 'Injury', component: InjuryScreen },
     { name: 'InjuryForm', component: InjuryFormScreen },

@@ -57,6 +57,11 @@ export function addEquipmentOutage(state, input, context) {
   return addPeriod(state, 'equipmentOutage', parsePeriod(outageSchema, input), context);
 }
 
+/** Turns the dryland sessions from startDate to endDate inclusive into open-water swims. */
+export function addOpenWaterPeriod(state, input, context) {
+  return addPeriod(state, 'openWaterPeriod', parsePeriod(datesSchema, input), context);
+}
+
 /** Replaces storedOutages, the outages of groupId, with one for each of missingEquipment. */
 function saveTrip(state, { groupId, storedOutages, missingEquipment, ...dates }, context) {
   const outages = missingEquipment.map((equipment) => ({

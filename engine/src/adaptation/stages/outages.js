@@ -2,23 +2,26 @@
 import min from 'lodash/min.js';
 import upperFirst from 'lodash/upperFirst.js';
 
-import { formatDayMonth } from '../../units/format.js';
+import { addDays, getWeekdayName } from '../../dates.js';
+import { MIN_DATE, widenRange } from '../../ranges.js';
 import { getDayEquipment } from '../../schedule/dayAvailability.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
-import { createOpenWaterPrescription } from '../../workouts/replacements.js';
-import { describeSubstitution, substituteEquipment } from '../../workouts/substitution.js';
-import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
+import { formatDayMonth } from '../../units/format.js';
 import {
-  addReason,
-  describeDurationChange,
-  hasReason,
-  listStoredAdjustments,
-  markApplied,
-  setPrescription,
-} from '../drafts.js';
+  describeSubstitution,
+  getSubstitution,
+  substituteEquipment,
+} from '../../workouts/substitution.js';
+import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
+import { addReason, describeDurationChange, hasReason, setPrescription } from '../drafts.js';
 import { includesDate, listPeriods, mergePeriods } from '../periods.js';
-import { MIN_DATE, widenRange } from '../../ranges.js';
 import { listBaselineDrafts, MAX_MOVE_DAYS } from './moves.js';
+import { applyOpenWater } from './openWater.js';
+
+export { canSwimInOpenWater } from './openWater.js';
+
+// Sessions further apart than this may share a template.
+const MAX_NEIGHBOUR_DAYS = 14;
 
 const EQUIPMENT_TEXTS = {
   pool: 'pool',
@@ -26,6 +29,7 @@ const EQUIPMENT_TEXTS = {
   bike: 'bike',
   trainer: 'trainer',
   gym: 'gym',
+  band: 'band',
 };
 
 const EQUIPMENT_BY_SPORT = {
@@ -33,6 +37,7 @@ const EQUIPMENT_BY_SPORT = {
   bike: RIDE_EQUIPMENT,
   brick: RIDE_EQUIPMENT,
   strength: ['gym'],
+  dryland: ['band'],
 };
 
 export function removeOutageEquipment(plannedEquipment, outages, date) {
@@ -47,20 +52,27 @@ export function getAvailableEquipment(plan, outages, date) {
   return removeOutageEquipment(getDayEquipment(plan, date), outages, date);
 }
 
-/** Returns the outage that changed what the session is, or where it takes place. */
-function findCausingOutage(plannedDraft, draft, plan, outages) {
-  const plannedEquipment = getSchedulePeriod(plan, draft.date).equipment;
+/** Tells whether draft has another workout, location or exercises than plannedDraft. */
+function isChanged(plannedDraft, draft, plannedEquipment) {
+  if (plannedDraft.sport === 'dryland') return plannedEquipment.band && !draft.equipment.band;
   const getTitlePrefix = (equipment) =>
     describeSubstitution(draft.prescription, equipment)?.titlePrefix;
-  const isChanged =
+  return (
     draft.prescription !== plannedDraft.prescription ||
-    getTitlePrefix(draft.equipment) !== getTitlePrefix(plannedEquipment);
-  if (!isChanged) return undefined;
-  return EQUIPMENT_BY_SPORT[plannedDraft.sport].flatMap((equipmentName) =>
-    outages.filter(
-      (outage) => outage.equipment === equipmentName && includesDate(outage, draft.date),
-    ),
-  )[0];
+    getTitlePrefix(draft.equipment) !== getTitlePrefix(plannedEquipment)
+  );
+}
+
+/** Names the outage or weekday that takes away what a session of `sport` needs, if any. */
+function describeCause({ sport, date }, { equipment, poolWeekdays }, outages) {
+  const [outage] = EQUIPMENT_BY_SPORT[sport].flatMap((name) =>
+    outages.filter((candidate) => candidate.equipment === name && includesDate(candidate, date)),
+  );
+  if (outage) {
+    return `no ${EQUIPMENT_TEXTS[outage.equipment]} until ${formatDayMonth(outage.endDate)}`;
+  }
+  const isPoolClosed = sport === 'swim' && equipment.pool && poolWeekdays;
+  return isPoolClosed ? `no pool on ${getWeekdayName(date)}s` : undefined;
 }
 
 function substituteDraft(plannedDraft, plan, outages, rotation) {
@@ -69,9 +81,11 @@ function substituteDraft(plannedDraft, plan, outages, rotation) {
   const draft = setPrescription({ ...plannedDraft, equipment }, prescription);
   draft.isLong &&= draft.sport === plannedDraft.sport;
 
-  const outage = findCausingOutage(plannedDraft, draft, plan, outages);
-  if (!outage) return draft;
-  const cause = `no ${EQUIPMENT_TEXTS[outage.equipment]} until ${formatDayMonth(outage.endDate)}`;
+  const schedule = getSchedulePeriod(plan, draft.date);
+  const cause =
+    isChanged(plannedDraft, draft, schedule.equipment) &&
+    describeCause(plannedDraft, schedule, outages);
+  if (!cause) return draft;
   const fromMin = plannedDraft.prescription.durationMin;
   const text =
     prescription.durationMin < fromMin
@@ -80,45 +94,43 @@ function substituteDraft(plannedDraft, plan, outages, rotation) {
   return addReason(draft, 'outage', text);
 }
 
-/** Tells whether a draft is dryland work that replaces a swim, with open water available. */
-export function canSwimInOpenWater({ sport, prescription, equipment }) {
-  return sport === 'dryland' && Boolean(prescription.replacedTemplateId) && equipment.openWater;
-}
-
-function applyOpenWater(draft) {
-  if (!canSwimInOpenWater(draft)) return draft;
-  const adjustments = listStoredAdjustments(draft, 'openWater');
-  if (adjustments.length === 0) return draft;
-  const swimDraft = setPrescription(draft, createOpenWaterPrescription(draft.prescription));
-  const text = 'You chose open water instead of dryland work';
-  return markApplied(addReason(swimDraft, 'openWater', text), adjustments);
-}
-
 /**
  * Returns `[sessionId, rotation]` for the sessions of an outage period up to toDate, so that no
- * substitute template is used twice in a row. It reads the baseline, so a move changes no rotation.
+ * substitute has the template of the session before or after it in its new sport. It reads the
+ * baseline, so a move changes no rotation.
  */
 function listRotationEntries(state, outages, period, toDate) {
   const range = { fromDate: period.startDate, toDate: min([period.endDate, toDate]) };
+  const drafts = listBaselineDrafts(state, widenRange(range, MAX_NEIGHBOUR_DAYS));
   const templateIdsBySport = {};
-  return listBaselineDrafts(state, range).map(({ id, date, sport, prescription }) => {
+  return drafts.flatMap(({ id, date, sport: plannedSport, prescription }, index) => {
+    const equipment = getAvailableEquipment(state.plan, outages, date);
+    const { sport } = getSubstitution(plannedSport, equipment);
     const templateIds = (templateIdsBySport[sport] ??= []);
+    const nextDraft = drafts.find(
+      (other, otherIndex) => otherIndex > index && other.sport === sport,
+    );
+    const isNextNear = nextDraft?.date <= addDays(date, MAX_NEIGHBOUR_DAYS);
     const rotation = {
       rotationIndex: templateIds.length,
-      excludedTemplateIds: templateIds.slice(-1),
+      excludedTemplateIds: [templateIds.at(-1), isNextNear && nextDraft.prescription.templateId],
     };
-    const equipment = getAvailableEquipment(state.plan, outages, date);
     templateIds.push(substituteEquipment(prescription, equipment, rotation).templateId);
-    return [id, rotation];
+    return includesDate(period, date) ? [[id, rotation]] : [];
   });
 }
 
 function getRotationsBySessionId(state, range) {
   const { fromDate, toDate } = widenRange(range, MAX_MOVE_DAYS);
   const outages = listPeriods(state, 'equipmentOutage', { fromDate: MIN_DATE, toDate });
-  const periods = mergePeriods(outages).filter((period) => period.endDate >= fromDate);
+  // Outages with neighbouring sessions share one rotation.
+  const periods = mergePeriods(
+    outages.map((outage) => ({ ...outage, endDate: addDays(outage.endDate, MAX_NEIGHBOUR_DAYS) })),
+  );
   return Object.fromEntries(
-    periods.flatMap((period) => listRotationEntries(state, outages, period, toDate)),
+    periods
+      .filter((period) => period.endDate >= fromDate)
+      .flatMap((period) => listRotationEntries(state, outages, period, toDate)),
   );
 }
 
@@ -131,5 +143,5 @@ export function applyOutages(drafts, state, range) {
       hasReason(draft, 'move') || outages.some((outage) => includesDate(outage, draft.date));
     return isAffected ? substituteDraft(draft, state.plan, outages, rotations[draft.id]) : draft;
   });
-  return substitutedDrafts.map(applyOpenWater);
+  return applyOpenWater(substitutedDrafts, state, range);
 }

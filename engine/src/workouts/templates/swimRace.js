@@ -4,7 +4,7 @@ import { defineEnduranceTemplates } from './defineTemplates.js';
 import { BEGINNER_SWIM, DRILL } from './swimSets.js';
 
 export const SAFETY_NOTE =
-  'Never swim alone: go with a partner or group, in a bright cap, near the shore.';
+  'Never swim alone: go with a partner or group, with a tow float and a bright cap, near the shore. In cold water, wear a wetsuit, get in slowly, and get out as soon as you shiver or your hands go numb.';
 
 const SIGHTING_SET = {
   label: 'Steady, sighting every 8 strokes',

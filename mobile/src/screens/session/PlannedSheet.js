@@ -11,6 +11,8 @@ import { summarizeSession } from '../../utils/sessionSummary.js';
 import OtherDayButton from '../log/OtherDayButton.js';
 import BottomSheet from './BottomSheet.js';
 import EffortButtons from './EffortButtons.js';
+import EquipmentNeeds from './EquipmentNeeds.js';
+import OpenWaterOffer from './OpenWaterOffer.js';
 import ReasonList from './ReasonList.js';
 import WorkoutDetails from './WorkoutDetails.js';
 
@@ -48,22 +50,21 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
       footer={footer}
       onClose={onClose}
     >
+      <EquipmentNeeds session={session} />
+      <ReasonList
+        reasons={session.reasons}
+        onUndo={(adjustmentId) => runCommand('undoAdjustment', { adjustmentId })}
+      />
       {!isSkipped && session.date >= today && (
         <EffortButtons
           session={session}
           onPress={(commandName) => runCommand(commandName, { sessionId })}
         />
       )}
-      <ReasonList
-        reasons={session.reasons}
-        onUndo={(adjustmentId) => runCommand('undoAdjustment', { adjustmentId })}
-      />
       {session.canSwimInOpenWater && (
-        <Button
-          variant="secondary"
-          icon="water-outline"
-          label="Swim this in open water"
-          onPress={() => runCommand('swimInOpenWater', { sessionId })}
+        <OpenWaterOffer
+          session={session}
+          onAccept={() => runCommand('swimInOpenWater', { sessionId })}
         />
       )}
       <WorkoutDetails session={session} />

@@ -5,49 +5,31 @@ import Pill from '../../components/Pill.js';
 import { SPACING } from '../../theme/index.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 
-/** One row of describeSteps: what to do and how hard, and for an exercise how to do it. */
+/** One swim, ride or run row of describeSteps: what to do and how hard. */
 const StepRow = ({
-  step: { label, sport, text, zone, targetText, heartRateText, exercise },
+  step: { label, sport, text, zone, targetText, heartRateText },
   isSportShown,
 }) => (
   <View accessible style={styles.row}>
     <View style={styles.heading}>
-      <AppText
-        variant={exercise ? 'title' : 'body'}
-        color={exercise ? 'text' : 'secondaryText'}
-        style={styles.label}
-      >
+      <AppText color="secondaryText" style={styles.label}>
         {isSportShown ? `${SPORT_LABELS[sport]} · ${label}` : label}
       </AppText>
-      {!exercise && <Pill label={`Zone ${zone}`} />}
+      <Pill label={`Zone ${zone}`} />
     </View>
-    <AppText variant={exercise ? 'body' : 'title'}>{text}</AppText>
+    <AppText variant="title">{text}</AppText>
     <View style={styles.targets}>
       <AppText variant="strong" color={sport} style={styles.target}>
         {targetText}
       </AppText>
       {heartRateText && <AppText color="secondaryText">{heartRateText}</AppText>}
     </View>
-    {exercise && (
-      <AppText variant="caption" color="secondaryText">
-        {exercise.cue}
-      </AppText>
-    )}
-    {exercise?.noBandAlternative && (
-      <AppText variant="caption" color="secondaryText">
-        No band? {exercise.noBandAlternative}
-      </AppText>
-    )}
   </View>
 );
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs / 2, paddingVertical: SPACING.md },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
   target: { flexShrink: 1 },
   targets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },

@@ -1,13 +1,21 @@
-import { describeSteps, formatDistance, formatDuration, getThresholds } from '@tercet/engine';
+import { useNavigation } from '@react-navigation/native';
+import {
+  describeSteps,
+  formatDistance,
+  formatDuration,
+  getSessionThresholds,
+} from '@tercet/engine';
 
 import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
 import Card from '../../components/Card.js';
-import MetricGrid from '../../components/MetricGrid.js';
 import IntensityProfile from '../../components/IntensityProfile.js';
 import ListCard from '../../components/ListCard.js';
+import MetricGrid from '../../components/MetricGrid.js';
 import Section from '../../components/Section.js';
-import { useTrainingQuery } from '../../store/hooks.js';
+import { useToday, useTraining } from '../../store/hooks.js';
 import { RPE_EXPLANATION, ZONES_EXPLANATION } from '../../utils/zoneExplanations.js';
+import ExerciseRow from './ExerciseRow.js';
 import StepRow from './StepRow.js';
 
 function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
@@ -20,8 +28,21 @@ function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
 
 /** What a session prescribes: its totals, purpose, intensity profile and steps. */
 const WorkoutDetails = ({ session }) => {
-  const stepRows = describeSteps(session, useTrainingQuery(getThresholds));
+  const navigation = useNavigation();
+  const thresholds = getSessionThresholds(useTraining(), session, { today: useToday() });
+  if (session.isUnknown) {
+    const title = `${session.title}, ${formatDuration(session.durationMin)}`;
+    return <Banner tone="warning" title={title} message={session.description} />;
+  }
+
+  const stepRows = describeSteps(session, thresholds);
   const hasRpeTarget = stepRows.some(({ targetText }) => targetText.includes('RPE'));
+  const canSwap = !session.log && session.status !== 'skipped';
+
+  function openSwaps(movementId) {
+    navigation.navigate('SwapExercise', { sessionId: session.id, movementId });
+  }
+
   return (
     <>
       <Card>
@@ -31,9 +52,13 @@ const WorkoutDetails = ({ session }) => {
       </Card>
       <Section title="Steps">
         <ListCard>
-          {stepRows.map((step, stepIndex) => (
-            <StepRow key={stepIndex} step={step} isSportShown={session.sport === 'brick'} />
-          ))}
+          {stepRows.map((step, stepIndex) =>
+            step.exerciseId ? (
+              <ExerciseRow key={stepIndex} step={step} onSwap={canSwap ? openSwaps : undefined} />
+            ) : (
+              <StepRow key={stepIndex} step={step} isSportShown={session.sport === 'brick'} />
+            ),
+          )}
         </ListCard>
         <AppText variant="caption" color="secondaryText">
           {ZONES_EXPLANATION}

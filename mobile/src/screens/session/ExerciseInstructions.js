@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.js';
+import { SPACING } from '../../theme/index.js';
+
+const FIELD_LABELS = { setup: 'Set up', movement: 'Move', cue: 'Tip' };
+
+/** How to do an exercise of the catalog. */
+const ExerciseInstructions = ({ exercise }) => (
+  <View accessible style={styles.instructions}>
+    {Object.entries(FIELD_LABELS).map(([field, label]) => (
+      <AppText key={field} color="secondaryText">
+        <AppText variant="strong">{label}: </AppText>
+        {exercise[field]}
+      </AppText>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  instructions: { gap: SPACING.xs },
+});
+
+export default ExerciseInstructions;
