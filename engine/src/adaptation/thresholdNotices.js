@@ -5,6 +5,7 @@ import maxBy from 'lodash/maxBy.js';
 import { countDaysBetween } from '../dates.js';
 import { listRecordsInRange } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
+import { calculatePaceSec } from '../units/convert.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { FTP_SHARE_OF_TEST_POWER } from '../zones/thresholdTests.js';
 import { getActivityDurationSec } from '../logs/activityMetrics.js';
@@ -40,7 +41,7 @@ function estimateThreshold(activity) {
   const { sport, distanceM, avgPowerW } = activity;
   const durationSec = getActivityDurationSec(activity);
   if (sport === 'run' && distanceM && durationSec >= MIN_RUN_DURATION_SEC) {
-    return Math.round((durationSec * 1000) / distanceM);
+    return Math.round(calculatePaceSec({ distanceM, durationSec }, 'run'));
   }
   if (sport === 'bike' && avgPowerW && durationSec >= MIN_RIDE_DURATION_SEC) {
     return Math.round(avgPowerW * FTP_SHARE_OF_TEST_POWER);

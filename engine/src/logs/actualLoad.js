@@ -1,11 +1,10 @@
 // Estimates the load of what the athlete really did, on the scale of planned load.
+import { calculatePaceSec, hasPace } from '../units/convert.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { calculateIntensityLoad, INTENSITY_FACTORS, MAX_EASY_ZONE } from '../workouts/load.js';
 import { findZone } from '../zones/findZone.js';
 import { findHeartRateScale } from '../zones/scales.js';
 import { getThresholdSport } from './logRecords.js';
-
-const PACE_DISTANCES_M = { swim: 100, run: 1000 };
 
 /**
  * Returns the intensity factor from power, else pace, else heart rate; or null. Pace and heart rate
@@ -18,8 +17,8 @@ function measureIntensityFactor(log) {
   if (sport === 'bike' && sportThreshold && avgPowerW) {
     return Math.min(avgPowerW / sportThreshold, INTENSITY_FACTORS[5]);
   }
-  if (PACE_DISTANCES_M[sport] && sportThreshold && distanceM) {
-    const paceSec = (log.sportDurationSec * PACE_DISTANCES_M[sport]) / distanceM;
+  if (hasPace(sport) && sportThreshold && distanceM) {
+    const paceSec = calculatePaceSec({ distanceM, durationSec: log.sportDurationSec }, sport);
     return INTENSITY_FACTORS[findZone(sport, paceSec, sportThreshold)];
   }
   if (avgHr && findHeartRateScale(sport, log)) {

@@ -60,6 +60,7 @@ const MESSAGES = {
   taperWeek: 'You’re tapering for your race, so sessions shouldn’t get harder now.',
   cannotHarden: 'That session has no easy minutes that can become hard ones.',
   weekTooHard: 'This week already has as much hard training as is safe.',
+  exerciseSwapUnavailable: 'That exercise no longer fits this session. Choose another.',
   openWaterUnavailable: 'That session can’t be swum in open water.',
 
   noMatchingSession: ({ sport = 'session', isLong, date }) =>

@@ -1,17 +1,5 @@
-import { formatDayMonth, formatMinutesSeconds, getLocalTime, getWeekdayName } from '@tercet/engine';
+import { formatDayMonth, getLocalTime, getWeekdayName } from '@tercet/engine';
 import moment from 'moment';
-
-const THRESHOLD_FORMATTERS = {
-  cssSecPer100m: (paceSec) => `${formatMinutesSeconds(paceSec)}/100 m`,
-  ftpW: (powerW) => `${powerW} W`,
-  runThresholdSecPerKm: (paceSec) => `${formatMinutesSeconds(paceSec)}/km`,
-  thresholdHr: (heartRate) => `${heartRate} bpm`,
-};
-
-/** Formats the value of a profile's threshold field with its unit. */
-export function formatThreshold(field, value) {
-  return THRESHOLD_FORMATTERS[field](value);
-}
 
 /** Formats (1, 'change') as "1 change" and (2, 'change') as "2 changes". */
 export function formatCount(count, noun) {

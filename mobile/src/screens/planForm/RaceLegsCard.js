@@ -1,4 +1,4 @@
-import { formatDistance, TRIATHLON_SPORTS } from '@tercet/engine';
+import { convertRaceLegsToMetres, formatDistance, TRIATHLON_SPORTS } from '@tercet/engine';
 
 import AppText from '../../components/AppText.js';
 import ListCard from '../../components/ListCard.js';
@@ -8,7 +8,7 @@ import { SPORT_LABELS } from '../../utils/labels.js';
 
 /** The three distances of a standard race. */
 const RaceLegsCard = ({ legs }) => {
-  const distancesM = { swim: legs.swimM, bike: legs.bikeKm * 1000, run: legs.runKm * 1000 };
+  const distancesM = convertRaceLegsToMetres(legs);
   return (
     <ListCard>
       {TRIATHLON_SPORTS.map((sport) => (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { calculateTestThreshold, TRIATHLON_SPORTS } from '@tercet/engine';
+import { calculateTestThreshold, formatThreshold, TRIATHLON_SPORTS } from '@tercet/engine';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -12,7 +12,6 @@ import DiscardGuard from '../../components/DiscardGuard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import TestResultFields from '../../components/TestResultFields.js';
-import { formatThreshold } from '../../utils/format.js';
 import { createOptions, SPORT_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import {
   createTestResultSchema,

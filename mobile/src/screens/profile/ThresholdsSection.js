@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getThresholds } from '@tercet/engine';
+import { formatThreshold, getThresholds } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
 import MetricGrid from '../../components/MetricGrid.js';
@@ -7,7 +7,6 @@ import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
 import { useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SPACING } from '../../theme/index.js';
-import { formatThreshold } from '../../utils/format.js';
 import IconRow from '../../components/IconRow.js';
 
 const SHORT_LABELS = {

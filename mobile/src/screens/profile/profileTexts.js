@@ -1,5 +1,6 @@
 // The titles and one-line summaries of what Profile can edit.
 import {
+  convertRaceLegsToMetres,
   formatDistance,
   formatDuration,
   formatShortDate,
@@ -35,7 +36,11 @@ export function getSectionTitle(section, race, today) {
 }
 
 function summarizeCustomLegs({ customSwimM, customBikeKm, customRunKm }) {
-  const distancesM = { swim: customSwimM, bike: customBikeKm * 1000, run: customRunKm * 1000 };
+  const distancesM = convertRaceLegsToMetres({
+    swimM: customSwimM,
+    bikeKm: customBikeKm,
+    runKm: customRunKm,
+  });
   return Object.entries(distancesM)
     .map(([sport, distanceM]) => `${formatDistance(distanceM, sport)} ${sport}`)
     .join(' · ');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateTestThreshold } from '@tercet/engine';
+import { calculateTestThreshold, formatThreshold } from '@tercet/engine';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
@@ -7,7 +7,6 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import LogCard from '../../components/LogCard.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
-import { formatThreshold } from '../../utils/format.js';
 import { FEEL_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSummary.js';
 import BottomSheet from './BottomSheet.js';

@@ -1,5 +1,6 @@
 // The words and choices of each notice. Its `offer` is a command to run or a route to open.
-import { formatThreshold } from '../../utils/format.js';
+import { formatThreshold } from '@tercet/engine';
+
 import { THRESHOLD_LABELS } from '../../utils/labels.js';
 import { describeLinkOffer } from '../log/describeLinkOffer.js';
 
