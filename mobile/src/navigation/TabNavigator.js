@@ -1,4 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import omit from 'lodash/omit.js';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +7,7 @@ import AppText from '../components/AppText.js';
 import ErrorBoundary from '../components/ErrorBoundary.js';
 import Icon from '../components/Icon.js';
 import StorageErrorBanner from '../components/StorageErrorBanner.js';
+import Touchable from '../components/Touchable.js';
 import CoachScreen from '../screens/coach/CoachScreen.js';
 import PlanScreen from '../screens/plan/PlanScreen.js';
 import ProfileScreen from '../screens/profile/ProfileScreen.js';
@@ -46,6 +48,11 @@ function createTabOptions({ name, icon }) {
   };
 }
 
+// The omitted props are those of the navigator's default button.
+function renderTabButton(buttonProps) {
+  return <Touchable {...omit(buttonProps, 'href', 'hoverEffect', 'pressOpacity')} />;
+}
+
 function renderTabBar(tabBarProps) {
   return (
     <>
@@ -68,6 +75,7 @@ const TabNavigator = () => {
       screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
+        tabBarButton: renderTabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
