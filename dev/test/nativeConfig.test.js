@@ -13,10 +13,17 @@ test('HealthKit is the only iOS entitlement', () => {
   assert.deepEqual(ios.entitlements, { 'com.apple.developer.healthkit': true });
 });
 
-test('only Health has usage descriptions on iOS', () => {
+test('only Health and Save Image have usage descriptions on iOS', () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), [
     'NSHealthShareUsageDescription',
     'NSHealthUpdateUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
   ]);
+});
+
+test('iOS uses the scene lifecycle', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
 });
