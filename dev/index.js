@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 
 import App from '@tercet/mobile/App.js';
+import { OPERATOR } from '@tercet/mobile/src/config/operator.js';
 import { createDeviceServices } from '@tercet/mobile/src/services/deviceServices.js';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
@@ -11,6 +12,7 @@ import { PREVIEW_SERVICES } from './preview/previewServices.js';
 
 const platformServices = {
   ...createDeviceServices(process.env.EXPO_PUBLIC_API_URL),
+  operator: OPERATOR,
   ...(Platform.OS === 'web' && PREVIEW_SERVICES),
 };
 const services = { ...platformServices, ...createFakeServices(platformServices) };

@@ -6,11 +6,19 @@ import BrowserDatePicker from './BrowserDatePicker.js';
 
 const SECURE_KEY_PREFIX = 'secure-store:';
 
-async function downloadView(viewRef) {
+function downloadFile(fileName, dataUrl) {
   const link = document.createElement('a');
-  link.href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
-  link.download = 'tercet.png';
+  link.href = dataUrl;
+  link.download = fileName;
   link.click();
+}
+
+async function downloadView(viewRef) {
+  downloadFile('tercet.png', await captureRef(viewRef, { format: 'png', result: 'data-uri' }));
+}
+
+async function downloadCsv(fileName, csvText) {
+  downloadFile(fileName, `data:text/csv,${encodeURIComponent(csvText)}`);
 }
 
 export const PREVIEW_SERVICES = {
@@ -21,4 +29,5 @@ export const PREVIEW_SERVICES = {
     deleteItemAsync: (key) => AsyncStorage.removeItem(SECURE_KEY_PREFIX + key),
   },
   shareView: downloadView,
+  shareCsv: downloadCsv,
 };

@@ -4,8 +4,15 @@ import { DARK_PALETTE, LIGHT_PALETTE } from '../src/theme/palettes.js';
 
 const config = appJson.expo;
 
-function checkProductionConfig(apiUrl) {
-  Object.assign(process.env, { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl });
+const PRODUCTION_SETTINGS = {
+  NODE_ENV: 'production',
+  EXPO_PUBLIC_API_URL: 'https://api.tercet.example',
+  EXPO_PUBLIC_OPERATOR_NAME: 'Example Ltd',
+  EXPO_PUBLIC_OPERATOR_CONTACT: 'privacy@example.com',
+};
+
+function checkProductionConfig(overrides) {
+  Object.assign(process.env, PRODUCTION_SETTINGS, overrides);
   return checkAppConfig({ config });
 }
 
@@ -14,12 +21,21 @@ afterEach(() => Object.assign(process.env, { NODE_ENV: 'test' }));
 test.each(['', 'http://api.tercet.example'])(
   'a production build refuses the API address %p',
   (apiUrl) => {
-    expect(() => checkProductionConfig(apiUrl)).toThrow('EXPO_PUBLIC_API_URL must be an https URL');
+    expect(() => checkProductionConfig({ EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
+      'EXPO_PUBLIC_API_URL must be an https URL',
+    );
   },
 );
 
-test('a production build accepts an https API address', () => {
-  expect(checkProductionConfig('https://api.tercet.example')).toBe(config);
+test.each(['EXPO_PUBLIC_OPERATOR_NAME', 'EXPO_PUBLIC_OPERATOR_CONTACT'])(
+  'a production build refuses a blank %s',
+  (name) => {
+    expect(() => checkProductionConfig({ [name]: ' ' })).toThrow(`${name} is required`);
+  },
+);
+
+test('a production build accepts an https API address and an operator', () => {
+  expect(checkProductionConfig()).toBe(config);
 });
 
 test('the native launch screen has the background of each palette', () => {

@@ -10,6 +10,7 @@ import OutageFormScreen from '../screens/injury/OutageFormScreen.js';
 import TimeOffFormScreen from '../screens/injury/TimeOffFormScreen.js';
 import LogScreen from '../screens/log/LogScreen.js';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen.js';
+import PrivacyScreen from '../screens/privacy/PrivacyScreen.js';
 import EditProfileScreen from '../screens/profile/EditProfileScreen.js';
 import TestResultScreen from '../screens/profile/TestResultScreen.js';
 import ZonesScreen from '../screens/profile/ZonesScreen.js';
@@ -26,14 +27,15 @@ import DayScreen from '../screens/today/DayScreen.js';
 import { useAppStore } from '../store/hooks.js';
 import { usePalette } from '../theme/index.js';
 import TabNavigator from './TabNavigator.js';
+import { usePrivacyLink } from './usePrivacyLink.js';
 
 const Stack = createNativeStackNavigator();
 
 const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'fade' };
 const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' };
 
-// The first screen of a stage is its initial route.
-const SCREENS_BY_STAGE = {
+// The first screen of a flow is its initial route.
+const SCREENS_BY_FLOW = {
   loading: [{ name: 'Launch', component: LaunchScreen }],
   unreadable: [{ name: 'UnreadableData', component: UnreadableDataScreen }],
   signedOut: [{ name: 'SignIn', component: SignInScreen }],
@@ -61,7 +63,7 @@ const SCREENS_BY_STAGE = {
   ],
 };
 
-function selectStage({ status, training }) {
+function selectFlow({ status, training }) {
   return status === 'ready' && !training ? 'onboarding' : status;
 }
 
@@ -74,15 +76,16 @@ function useNavigationTheme() {
   };
 }
 
-/** Shows the screens of the current stage. A change of stage discards the navigation history. */
+/** Shows the screens of the current flow. A change of flow discards the navigation history. */
 const RootNavigator = () => {
-  const stage = useAppStore(selectStage);
+  const flow = useAppStore(selectFlow);
   return (
-    <NavigationContainer key={stage} theme={useNavigationTheme()}>
+    <NavigationContainer key={flow} theme={useNavigationTheme()} {...usePrivacyLink()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {SCREENS_BY_STAGE[stage].map((screen) => (
+        {SCREENS_BY_FLOW[flow].map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
+        {flow !== 'loading' && <Stack.Screen name="Privacy" component={PrivacyScreen} />}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -7,7 +7,9 @@ import { AppState, Linking } from 'react-native';
 
 import NativeDatePicker from '../components/NativeDatePicker.js';
 import { openAuthSession, subscribeToAuthRedirects } from './openAuthSession.js';
+import { shareCsv } from './shareCsv.js';
 import { shareView } from './shareView.js';
+import { subscribeToUrls } from './subscribeToUrls.js';
 
 function subscribeToReconnect(listener) {
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
@@ -36,10 +38,12 @@ export function createDeviceServices(apiUrl) {
     reportError: (error) => console.error(error),
     subscribeToReconnect,
     subscribeToForeground,
+    subscribeToUrls,
     subscribeToAuthRedirects,
     openAuthSession,
     openUrl: (url) => Linking.openURL(url),
     shareView,
+    shareCsv,
     signalSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
     DatePicker: NativeDatePicker,
   };

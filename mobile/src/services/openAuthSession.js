@@ -1,5 +1,6 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+
+import { subscribeToUrls } from './subscribeToUrls.js';
 
 const AUTH_REDIRECT_URL = 'tercet://strava';
 
@@ -14,10 +15,7 @@ export async function openAuthSession(authorizationUrl) {
  * as the app is active, so the redirect can arrive after it. Returns the unsubscribe function.
  */
 export function subscribeToAuthRedirects(listener) {
-  function handleUrl(url) {
-    if (url?.startsWith(AUTH_REDIRECT_URL)) listener(url);
-  }
-  Linking.getInitialURL().then(handleUrl);
-  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  return () => subscription.remove();
+  return subscribeToUrls((url) => {
+    if (url.startsWith(AUTH_REDIRECT_URL)) listener(url);
+  });
 }

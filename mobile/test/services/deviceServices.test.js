@@ -1,5 +1,5 @@
 import * as NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createDeviceServices } from '../../src/services/deviceServices.js';
 
@@ -44,4 +44,17 @@ test.each([
   emitAppState(appState);
 
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('subscribeToUrls passes the launch URL and then each later URL', async () => {
+  const listener = jest.fn();
+  const launchUrlPromise = Promise.resolve('tercet://launch');
+  Linking.getInitialURL.mockReturnValue(launchUrlPromise);
+  createDeviceServices(API_URL).subscribeToUrls(listener);
+  const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+
+  await launchUrlPromise;
+  emitUrl({ url: 'tercet://later' });
+
+  expect(listener.mock.calls).toEqual([['tercet://launch'], ['tercet://later']]);
 });

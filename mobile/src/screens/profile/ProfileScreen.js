@@ -2,6 +2,7 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
 import ConnectionsSection from '../connections/ConnectionsSection.js';
+import DataSection from '../privacy/DataSection.js';
 import AccountSection from './AccountSection.js';
 import InterruptionsSection from './InterruptionsSection.js';
 import PlanSection from './PlanSection.js';
@@ -17,6 +18,7 @@ const ProfileScreen = () => (
     <ThresholdsSection />
     <ConnectionsSection />
     <SyncSection />
+    <DataSection />
     <AccountSection />
   </Screen>
 );

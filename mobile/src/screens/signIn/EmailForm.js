@@ -12,6 +12,7 @@ import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
 import { useActions } from '../../store/hooks.js';
 import { useRequest } from '../../hooks/useRequest.js';
+import PrivacyButton from '../privacy/PrivacyButton.js';
 
 const resolver = zodResolver(z.object({ email: emailSchema }), {
   error: () => 'Enter an email address, like name@example.com.',
@@ -64,6 +65,7 @@ const EmailForm = ({ header, defaultEmail, openAccountEmail, onCodeSent, links, 
         onSubmitEditing={submitEmail}
       />
       {links}
+      <PrivacyButton />
       {otherEmail && (
         <ConfirmDialog
           title="Switch to another account?"
