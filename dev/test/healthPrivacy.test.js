@@ -116,3 +116,13 @@ test('an unmatched workout uploads nothing, even once rated', async (testContext
     [],
   );
 });
+
+test('rough on an unmatched workout uploads only a roughDay', async (testContext) => {
+  const stepNames = ['readHealth', 'saveShownMetrics'];
+  const { requests } = await runScenario(testContext, stepNames, { isMatched: false });
+  const records = requests.flatMap(({ body }) => body?.records ?? []);
+  assert.deepEqual(
+    records.map((record) => Object.keys(record).sort()),
+    [['createdAt', 'date', 'id', 'type', 'updatedAt']],
+  );
+});

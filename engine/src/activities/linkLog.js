@@ -10,7 +10,7 @@ import { CommandError, parseInput } from '../errors.js';
 import { createSessionLog, getEnteredFields } from '../logs/logRecords.js';
 import { listLinkedActivities } from '../logs/resolvedLogs.js';
 import { updateRoughDays } from '../logs/roughDays.js';
-import { deleteRecords, saveRecords } from '../records.js';
+import { deleteRecords, findRecord, saveRecords } from '../records.js';
 import { requireRecord } from '../requireRecord.js';
 import { idSchema } from '../schemas/fields.js';
 import { replaceLink } from './assignments.js';
@@ -19,13 +19,21 @@ import { matchActivities } from './matchActivities.js';
 const inputSchema = z.object({ logId: idSchema, sessionId: idSchema });
 
 function assertLinkable(state, log, session, context) {
-  const { id: sessionId } = session;
-  if (session.log) {
-    throw new CommandError('sessionFinished', `Session ${sessionId} has a log`, { sessionId });
-  }
   if (listLinkableLogs(state, session, context).some(({ id }) => id === log.id)) return;
-  const message = `Log ${log.id} (${log.sport}, ${log.date}) cannot complete session ${sessionId}`;
-  throw new CommandError('logNotLinkable', message, { sessionId });
+  const { id: sessionId, status } = session;
+  const message = `Log ${log.id} (${log.sport}, ${log.date}) does not fit ${status} session ${sessionId}`;
+  throw new CommandError(session.log ? 'sessionFinished' : 'logNotLinkable', message, {
+    sessionId,
+  });
+}
+
+/** Returns the log of session with the entered fields of log. Those that it already has win. */
+function createLinkedLog(state, session, log) {
+  const sessionLog = session.log && findRecord(state, 'logs', session.log.id);
+  if (sessionLog)
+    return { ...sessionLog, ...getEnteredFields(log), ...getEnteredFields(sessionLog) };
+  const fields = { ...pick(log, 'date', 'source', 'sourceActivityId'), ...getEnteredFields(log) };
+  return createSessionLog(session, fields, getThresholds(state));
 }
 
 /** Completes a session with an unplanned log, which keeps its date, activities and entered fields. */
@@ -38,12 +46,11 @@ export function linkLog(state, input, context) {
   let nextState = updateRoughDays(deleteRecords(state, 'logs', [log], context), state, context);
   // The snapshot is of the session without log, which may have eased it.
   const session = getSession(nextState, sessionId, context) ?? shownSession;
-  const fields = { ...pick(log, 'date', 'source', 'sourceActivityId'), ...getEnteredFields(log) };
   const activities = listLinkedActivities(state, log).map((activity) =>
     replaceLink(activity, { matchedSessionId: sessionId, isManuallyLinked: true }),
   );
   nextState = saveRecords(nextState, 'activities', activities, context);
-  nextState = saveLog(nextState, createSessionLog(session, fields, getThresholds(state)), context);
+  nextState = saveLog(nextState, createLinkedLog(state, session, log), context);
   // The run that followed a linked ride joins its brick.
   const matchedState = matchActivities(nextState, { dates: [log.date] }, context);
   return updateRoughDays(matchedState, nextState, context);

@@ -1,4 +1,4 @@
-// Finds the unplanned logs that the athlete may link to an unfinished session.
+// Finds the unplanned logs that the athlete may link to a session.
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
@@ -13,7 +13,7 @@ import {
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { createDayRange, filterByRange, prependDays, widenRange } from '../ranges.js';
 import { getBaselineDate } from '../schedule/lookup.js';
-import { EASED_FACTOR, isUnfinished } from './drafts.js';
+import { EASED_FACTOR } from './drafts.js';
 import { listSessions } from './sessionQueries.js';
 import { MAX_MOVE_DAYS } from './stages/moves.js';
 
@@ -34,10 +34,21 @@ function listUnplannedLogs(state, range) {
   return listResolvedLogs(state, range).filter(({ sessionId }) => sessionId === null);
 }
 
+/** A finished session accepts only a recording of its date, when it is a manual log without one. */
+function isAcceptedBySessionLog(log, sessionLog) {
+  const lacksRecording = sessionLog.source === 'manual' && sessionLog.activities.length === 0;
+  return lacksRecording && log.activities.length > 0 && log.date === sessionLog.date;
+}
+
+function isLinkable(log, session) {
+  if (!isMatchingSport(log.sport, session.sport)) return false;
+  return !session.log || isAcceptedBySessionLog(log, session.log);
+}
+
 /** Returns the resolved logs that linkLog accepts for session, whatever their duration. */
 export function listLinkableLogs(state, session, context) {
   return listUnplannedLogs(state, getLogDateRange(state, session.id, context)).filter((log) =>
-    isMatchingSport(log.sport, session.sport),
+    isLinkable(log, session),
   );
 }
 
@@ -59,9 +70,13 @@ const OFFER_ORDER = [
   ({ log, session }) => Math.abs(log.actualDurationMin - session.durationMin),
 ];
 
+export function getLinkOfferId(logId) {
+  return `linkOffered:${logId}`;
+}
+
 function createLinkOffer({ log, session }) {
   return {
-    id: `linkOffered:${log.id}`,
+    id: getLinkOfferId(log.id),
     type: 'linkOffered',
     logId: log.id,
     sessionId: session.id,
@@ -70,7 +85,10 @@ function createLinkOffer({ log, session }) {
   };
 }
 
-/** Returns a `linkOffered` notice for each recent unplanned log that fits a nearby session. */
+/**
+ * Returns a `linkOffered` notice for each recent unplanned log that fits a nearby unfinished session,
+ * or that may be the recording of a session that the athlete marked done.
+ */
 export function listLinkOffers(state, context) {
   const recentRange = prependDays(createDayRange(context.today), OFFER_DAY_COUNT);
   const logs = listUnplannedLogs(state, recentRange).filter(
@@ -81,14 +99,14 @@ export function listLinkOffers(state, context) {
   const logRange = { fromDate: logs[0].date, toDate: logs.at(-1).date };
   const sessions = listSessions(state, widenRange(logRange, MAX_OFFERED_OFFSET_DAYS), context);
   const candidates = sessions
-    .filter(isUnfinished)
+    .filter(({ status }) => status !== 'skipped')
     .flatMap((session) =>
       filterByRange(logs, getLogDateRange(state, session.id, context))
-        .filter((log) => isMatchingSport(log.sport, session.sport))
+        .filter((log) => isLinkable(log, session))
         .map((log) => ({ log, session })),
     )
     .filter((candidate) => countOffsetDays(candidate) <= MAX_OFFERED_OFFSET_DAYS)
-    .filter(hasMatchingDuration);
+    .filter((candidate) => candidate.session.log || hasMatchingDuration(candidate));
   return selectDisjointCandidates(sortBy(candidates, OFFER_ORDER), Object.values).map(
     createLinkOffer,
   );

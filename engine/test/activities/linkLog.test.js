@@ -98,6 +98,20 @@ test('linking a ride to a brick also links the run that followed it', () => {
   assert.deepEqual(listLinkedIds(getDaySession(state, 'bike').log), ['strava:1', 'strava:2']);
 });
 
+const MARKED_DONE_STATE = importBatch(
+  logSession(RUN_STATE, { sessionId: RUN_SESSION_ID, feel: 2 }, CONTEXT),
+  createActivity('strava:1', { durationMin: 72 }),
+);
+
+test('a 72-minute recording is offered for a 45-minute session that was marked done', () => {
+  assert.deepEqual(listOfferedLinks(MARKED_DONE_STATE), [LINK]);
+});
+
+test('linking a recording to a session that was marked done keeps its feel', () => {
+  const { log } = getDaySession(linkLog(MARKED_DONE_STATE, LINK, CONTEXT));
+  assert.deepEqual([log.actualDurationMin, log.feel], [72, 2]);
+});
+
 test('listLinkableLogs has a 48-minute swim for a 30-minute session, and no other sport', () => {
   const state = importBatch(
     createDayState({ swim: 30 }),

@@ -75,6 +75,13 @@ describe('"I did this on another day"', () => {
     expect(getDaySession(getTraining(app)).log.actualDurationMin).toBe(48);
   });
 
+  test('logs today’s session with yesterday’s date', async () => {
+    const app = await renderSessionSheet(RUN_STATE, RUN);
+    await pressControl('I did this on another day');
+    await pressControl('Save');
+    expect(getDaySession(getTraining(app))).toMatchObject({ status: 'done', date: PREVIOUS_DATE });
+  });
+
   test('logs tomorrow’s session with today’s date', async () => {
     const app = await renderSessionSheet(RUN_STATE, RUN, { today: PREVIOUS_DATE });
     await pressControl('I did this on another day');

@@ -85,7 +85,7 @@ test('"View on Strava" opens the activity', async () => {
 
 test('a Strava link that fails to open is reported', async () => {
   const openUrl = jest.fn().mockRejectedValue(new Error('No handler for URL'));
-  await renderSessionSheet(stravaTraining, run, { services: { openUrl } });
+  await renderSessionSheet(stravaTraining, run, { services: { openUrl, reportError: jest.fn() } });
   await pressControl('View on Strava', 'link');
   expect(screen.getByRole('alert')).toHaveTextContent('Strava couldn’t be opened.');
 });

@@ -61,7 +61,9 @@ test('"Share image" passes the card’s native view to shareView', async () => {
 
 test('a failure to share is reported', async () => {
   const shareView = jest.fn().mockRejectedValue(new Error('Capture failed'));
-  await renderShareCard(logTestSession(training, run), run, { services: { shareView } });
+  await renderShareCard(logTestSession(training, run), run, {
+    services: { shareView, reportError: jest.fn() },
+  });
   await pressControl('Share image');
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be shared/);
 });

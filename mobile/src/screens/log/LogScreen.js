@@ -1,4 +1,5 @@
-import { formatShortDate, listLinkableLogs } from '@tercet/engine';
+import { formatShortDate, getLinkOfferId, listLinkableLogs } from '@tercet/engine';
+import min from 'lodash/min.js';
 import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
@@ -8,9 +9,10 @@ import DiscardGuard from '../../components/DiscardGuard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useRouteWorkout } from '../../hooks/useRouteWorkout.js';
-import { useToday, useTraining } from '../../store/hooks.js';
+import { useActions, useToday, useTraining } from '../../store/hooks.js';
 import LinkableLogs from './LinkableLogs.js';
 import LogFields from './LogFields.js';
+import { findOtherLogDate } from './logForm.js';
 import { useLogForm } from './useLogForm.js';
 
 /**
@@ -19,24 +21,28 @@ import { useLogForm } from './useLogForm.js';
  */
 const LogScreen = ({ navigation, route }) => {
   const { isOtherDay = false } = route.params;
+  const { dismissNotice } = useActions();
   const training = useTraining();
   const { session: currentSession, log } = useRouteWorkout();
   // The form keeps the session and date that it opened with, through a sync or midnight.
   const [session] = useState(currentSession);
   const [today] = useState(useToday());
   const [isOfferDeclined, setIsOfferDeclined] = useState(false);
-  const form = useLogForm({ session, log, today });
+  const otherDate = isOtherDay && session ? findOtherLogDate(training, session, today) : undefined;
+  const initialDate = log?.date ?? otherDate ?? min([session?.date, today]);
+  const form = useLogForm({ session, log, initialDate });
 
   const linkableLogs = session && !log ? listLinkableLogs(training, session, { today }) : [];
-  const offeredLogs = linkableLogs.filter(({ date }) => isOtherDay || date === form.defaultDate);
+  const offeredLogs = linkableLogs.filter(({ date }) => isOtherDay || date === initialDate);
   const isOfferShown = offeredLogs.length > 0 && !isOfferDeclined;
 
+  function declineOffer() {
+    setIsOfferDeclined(true);
+    for (const { id } of offeredLogs) dismissNotice(getLinkOfferId(id));
+  }
+
   const footer = isOfferShown ? (
-    <Button
-      variant="secondary"
-      label="No, log it separately"
-      onPress={() => setIsOfferDeclined(true)}
-    />
+    <Button variant="secondary" label="No, log it separately" onPress={declineOffer} />
   ) : (
     <>
       {form.errorMessage && <Banner tone="error" message={form.errorMessage} />}
@@ -49,7 +55,7 @@ const LogScreen = ({ navigation, route }) => {
       header={
         <ScreenHeader
           title={session?.title ?? 'Unplanned workout'}
-          overline={session && !isOtherDay ? `Log · ${formatShortDate(form.defaultDate)}` : 'Log'}
+          overline={session && !isOtherDay ? `Log · ${formatShortDate(initialDate)}` : 'Log'}
           backIcon="close"
           onBack={navigation.goBack}
         />

@@ -1,7 +1,13 @@
 // The log form's values and schema. Each field has the name of the log field that it parses to.
-import { isRecordedLog, LIMITS, omitAbsentFields } from '@tercet/engine';
+import {
+  getLogDateRange,
+  isRecordedLog,
+  LIMITS,
+  listDates,
+  omitAbsentFields,
+} from '@tercet/engine';
+import findLast from 'lodash/findLast.js';
 import mapValues from 'lodash/mapValues.js';
-import min from 'lodash/min.js';
 import * as z from 'zod';
 
 import { createTestResultSchema, getTestResultValues } from '../../utils/testResultForm.js';
@@ -39,18 +45,24 @@ export function convertDistanceText(text, fromUnit, toUnit) {
   return distanceM ? formatDistanceText(distanceM, toUnit) : text;
 }
 
+/** Returns the latest date, other than its own, on which session can be logged, if any. */
+export function findOtherLogDate(training, session, today) {
+  const { fromDate, toDate } = getLogDateRange(training, session.id, { today });
+  return findLast(listDates(fromDate, toDate), (date) => date !== session.date);
+}
+
 /**
  * Returns the form's initial values. They come from storedLog and not from the resolved `log`,
  * because the form's values are synced and a health activity's metrics must not be.
  */
-export function getLogFormValues({ session, log, storedLog, measuredDurationMin, today }) {
+export function getLogFormValues({ session, log, storedLog, measuredDurationMin, initialDate }) {
   const plannedDurationMin = log && isRecordedLog(log) ? null : session?.durationMin;
   const { actualDurationMin, distanceM, avgHr, avgPowerW, feel, rough, testResult } =
     storedLog ?? {};
   const sport = log?.actualSport ?? session?.sport ?? DEFAULT_SPORT;
   return {
     sport,
-    date: log?.date ?? min([session?.date, today]),
+    date: initialDate,
     actualDurationMin: String(measuredDurationMin ?? actualDurationMin ?? plannedDurationMin ?? ''),
     distanceM: formatDistanceText(distanceM, DISTANCE_UNITS_BY_SPORT[sport]),
     avgHr: String(avgHr ?? ''),

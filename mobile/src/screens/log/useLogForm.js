@@ -32,13 +32,19 @@ function getCommandName({ sessionId, logId }) {
  * Validates the log form and saves it at most once. An implausible log waits in `confirmation`,
  * `{ message, onConfirm, onCancel }`.
  */
-export function useLogForm({ session, log, today }) {
+export function useLogForm({ session, log, initialDate }) {
   const { sessionId, logId, measuredDurationMin } = useRoute().params;
   const actions = useActions();
   const { signalSuccess } = useServices();
   const storedLog = useTraining().logs.find(({ id }) => id === log?.id);
   const isRecorded = Boolean(log) && isRecordedLog(log);
-  const formValues = getLogFormValues({ session, log, storedLog, measuredDurationMin, today });
+  const formValues = getLogFormValues({
+    session,
+    log,
+    storedLog,
+    measuredDurationMin,
+    initialDate,
+  });
   const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     // A recording that arrives while the form is open clears the prefilled duration.
     values: formValues,
@@ -100,7 +106,6 @@ export function useLogForm({ session, log, today }) {
 
   return {
     control,
-    defaultDate: formValues.date,
     isDirty: formState.isDirty || Boolean(measuredDurationMin),
     isRecorded,
     isSaved,

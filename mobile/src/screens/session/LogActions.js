@@ -1,3 +1,4 @@
+import { formatDuration, getActivityDurationSec } from '@tercet/engine';
 import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
 
@@ -47,9 +48,15 @@ const LogActions = ({ log, onDeleted }) => {
   const { runCommand, errorMessage } = useCommand();
   const urlRequest = useRequest(useServices().openUrl);
   const [dialog, setDialog] = useState(null);
+  const stravaActivities = listStravaActivities(log);
 
   function getLegLabel({ sport }) {
     return log.sport === 'brick' ? SPORT_LABELS[sport] : undefined;
+  }
+
+  function getStravaDetail(activity) {
+    if (stravaActivities.length === 1) return getLegLabel(activity);
+    return `${SPORT_LABELS[activity.sport]}, ${formatDuration(getActivityDurationSec(activity) / 60)}`;
   }
 
   function confirmDialog() {
@@ -61,11 +68,11 @@ const LogActions = ({ log, onDeleted }) => {
   return (
     <>
       <ListCard>
-        {listStravaActivities(log).map((activity) => (
+        {stravaActivities.map((activity) => (
           <ListRow
             key={activity.id}
             title="View on Strava"
-            detail={getLegLabel(activity)}
+            detail={getStravaDetail(activity)}
             leading={<Icon name="open-outline" />}
             role="link"
             onPress={() => urlRequest.sendRequest(getStravaActivityUrl(activity))}
