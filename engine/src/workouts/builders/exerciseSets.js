@@ -15,6 +15,9 @@ const LIGHTENED_TARGET = 'Light this week: finish with plenty to spare';
 const WORK_INCREMENT_SEC = 5;
 const MIN_REPETITION_COUNT = 3;
 
+// The easier variation has at most the entry's least amount, and this share less for each level.
+const EASIER_LEVEL_SHARE = 0.125;
+
 // Hard minutes must not fall as the level rises, so a hard set does not restart with a variation.
 const HARD_SET_LEVELS = { min: 1, max: 6 };
 
@@ -34,6 +37,7 @@ function calculateWorkSec(entry, { level, exerciseLevel }) {
   const unitSec = countSides(exercise) * (entry.holdSec ? 1 : exercise.repetitionSec);
   const [minAmount, maxAmount] = entry.holdSec ?? entry.repetitions;
   if (level === 0) return unitSec * minAmount * LIGHTENED_SHARE;
+  if (exerciseLevel < 1) return unitSec * minAmount * (1 + EASIER_LEVEL_SHARE * exerciseLevel);
   const levels = entry.zone ? HARD_SET_LEVELS : VARIATION_LEVELS[getVariationIndex(exerciseLevel)];
   const position = clamp((exerciseLevel - levels.min) / (levels.max - levels.min), 0, 1);
   return unitSec * (minAmount + (maxAmount - minAmount) * position);

@@ -6,15 +6,18 @@ const ANCHOR_SETUP =
 const HINGED_SETUP = `${ANCHOR_SETUP} Face it with an end in each hand, and bend forwards from the hips with a flat back and your arms straight ahead.`;
 
 const ANCHORED_RESISTANCES = {
-  light: { sentence: 'Stand where the band is only just taut.' },
+  light: { nameSuffix: ', less tension', sentence: 'Stand where the band is only just taut.' },
   normal: { sentence: 'Stand half a step back from where the band becomes taut.' },
-  heavy: { sentence: 'Stand a full step back from where the band becomes taut.' },
+  heavy: {
+    nameSuffix: ', more tension',
+    sentence: 'Stand a full step back from where the band becomes taut.',
+  },
 };
 
 const HELD_RESISTANCES = {
-  light: { sentence: 'Leave the band a little slack.' },
+  light: { nameSuffix: ', less tension', sentence: 'Leave the band a little slack.' },
   normal: { sentence: 'Shorten the band until it is just taut.' },
-  heavy: { sentence: 'Use the band folded double, just taut.' },
+  heavy: { nameSuffix: ', more tension', sentence: 'Use the band folded double, just taut.' },
 };
 
 const ANCHORED_EXERCISES = [

@@ -5,15 +5,26 @@ const HINGED_SETUP =
   'Hold a bottle in each hand. Soften your knees and bend forwards from the hips with a flat back';
 
 const BOTTLE_RESISTANCES = {
-  light: { sentence: 'Use the half-litre size, half full.', equipment: ['bottles'] },
+  light: {
+    nameSuffix: ', lighter',
+    sentence: 'Use the half-litre size, half full.',
+    equipment: ['bottles'],
+  },
   normal: { sentence: 'Use the half-litre size, full.', equipment: ['bottles'] },
-  heavy: { sentence: 'Use the one-litre size, full.', equipment: ['largeBottles'] },
+  heavy: {
+    nameSuffix: ', heavier',
+    sentence: 'Use the one-litre size, full.',
+    equipment: ['largeBottles'],
+  },
 };
 
 const PRESS_RESISTANCES = {
-  light: { sentence: 'You will press gently.' },
+  light: { nameSuffix: ', gentle', sentence: 'You will press gently.' },
   normal: { sentence: 'You will press with about half your strength.' },
-  heavy: { sentence: 'You will press hard enough to take weight off your knees.' },
+  heavy: {
+    nameSuffix: ', strong',
+    sentence: 'You will press hard enough to take weight off your knees.',
+  },
 };
 
 const BOTTLE_EXERCISES = [

@@ -24,10 +24,11 @@ export function addPausedVariation({ pause, ...exercise }) {
 
 /**
  * Returns the exercise with its light and heavy variations. `resistances` has `light`, `normal` and
- * `heavy`, each `{ sentence, ...changedFields }`; the sentence ends the set-up.
+ * `heavy`, each `{ sentence, nameSuffix?, ...changedFields }`; the sentence ends the set-up.
  */
 export function addResistanceVariations(exercise, resistances) {
-  const getChanges = ({ sentence, ...changedFields }) => ({
+  const getChanges = ({ sentence, nameSuffix = '', ...changedFields }) => ({
+    name: exercise.name + nameSuffix,
     setup: `${exercise.setup} ${sentence}`,
     ...changedFields,
   });
