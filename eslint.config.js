@@ -6,6 +6,7 @@ const TOOLING_DIRECTORIES = ['./dev', './e2e', './benchmarks'];
 
 // Each directory of engine/src imports only those after it, and the files beside them.
 const ENGINE_DIRECTORIES = [
+  'merge',
   'coach',
   'activities',
   'adaptation',

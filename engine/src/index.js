@@ -5,6 +5,7 @@ export * from './coach/index.js';
 export * from './dates.js';
 export { CommandError } from './errors.js';
 export * from './localTime.js';
+export * from './merge/index.js';
 export * from './plan/index.js';
 export { COLLECTION_NAMES, isLocalOnlyRecord, omitAbsentFields } from './records.js';
 export * from './schemas/index.js';

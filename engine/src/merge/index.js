@@ -1,0 +1,3 @@
+export { listChangedFields, listNewerFields } from './fields.js';
+export { mergeLog } from './mergeLog.js';
+export { mergePlans } from './mergePlans.js';

@@ -1,0 +1,154 @@
+// Profile, race and plan depend on each other, so they are not merged as records. One side is the
+// base, the other side's edits are applied to it from today, and the past days are then selected.
+import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
+import min from 'lodash/min.js';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
+import without from 'lodash/without.js';
+
+import { CommandError } from '../errors.js';
+import { getLocalDate } from '../localTime.js';
+import {
+  extendPlan,
+  getLastRestart,
+  restartPlan,
+  undoRestart,
+  updateProfile,
+  updateRace,
+} from '../plan/index.js';
+import { getNextUpdatedAt } from '../records.js';
+import { profileSchema } from '../schemas/profile.js';
+import { raceSchema } from '../schemas/race.js';
+import { filterFields, listChangedFields, mergeEntity, RESTART_FIELD } from './fields.js';
+import { selectPastDays } from './pastDays.js';
+import { copyDays } from './planDays.js';
+
+/** Returns the day against which a race edit is validated: the day on which it was made. */
+function getRaceEditDate(sides, today) {
+  const editDates = sides
+    .filter(({ editedFields }) => !isEmpty(filterFields(editedFields, 'race')))
+    .map(({ state }) => getLocalDate(state.race.updatedAt));
+  return min([...editDates, today]);
+}
+
+function applyRestart(state, restart, context) {
+  const lastRestart = getLastRestart(state);
+  if (isEqual(lastRestart, restart)) return state;
+  const isUndone = !restart || restart.date < lastRestart?.date;
+  return isUndone ? undoRestart(state, {}, context) : restartPlan(state, restart.input, context);
+}
+
+/** Runs the commands that give baseState the profile fields, race fields and restart of target. */
+function applyEdits(baseState, target, context) {
+  const getInput = (state, entityName) =>
+    pick(target, filterFields(listChangedFields(state, { ...state, ...target }), entityName))[
+      entityName
+    ];
+
+  let state = baseState;
+  const raceInput = getInput(state, 'race');
+  if (raceInput)
+    state = updateRace(state, raceInput, { ...context, editDate: target.raceEditDate });
+  // The edited race may have passed since raceEditDate.
+  state = extendPlan(state, context);
+  state = applyRestart(state, target.restart, context);
+  const profileInput = getInput(state, 'profile');
+  if (profileInput) state = updateProfile(state, profileInput, context);
+  // A threshold counts from when it was entered, not from the merge.
+  return { ...state, profile: { ...state.profile, ...pick(target.profile, 'thresholdEntries') } };
+}
+
+/** Returns baseState with the edits of target, and with its days. */
+function buildOnBase(baseState, target, context) {
+  const state = applyEdits(baseState, target, context);
+  // The edits have already been fitted around the base's own sessions of today.
+  const days = target.days.filter(
+    ({ date, sourcePlan }) => date < context.today || sourcePlan !== baseState.plan,
+  );
+  return { ...state, plan: copyDays(state.plan, days) };
+}
+
+/** Returns the result of buildOnBase for the first of baseStates that accepts the edits. */
+function buildOnAnyBase(baseStates, target, context) {
+  for (const baseState of baseStates) {
+    try {
+      return buildOnBase(baseState, target, context);
+    } catch (error) {
+      // The same merge succeeds once the clock has been corrected.
+      if (!(error instanceof CommandError) || error.code === 'dateImplausible') throw error;
+    }
+  }
+  throw new CommandError('editsNotMergeable', 'Both plans refuse the merged profile or race');
+}
+
+/** Returns the states of sides, the one whose weeks most need to stay first. */
+function sortBaseStates(sides, followedStates) {
+  return sortBy(sides, [
+    ({ state }) => state.plan.startDate,
+    ({ state }) => !followedStates.includes(state),
+    ({ editedFields }) => isEmpty(filterFields(editedFields, 'race')),
+    ({ editedFields }) => !editedFields.includes(RESTART_FIELD),
+    ({ editedFields }) => isEmpty(editedFields),
+  ]).map(({ state }) => state);
+}
+
+/** Keeps the fields that only a newer app knows, and the `updatedAt` of a side that is unchanged. */
+function finishEntity(schema, { entity, serverEntity, localEntity }, context) {
+  const mergedEntity = { ...serverEntity, ...pick(entity, Object.keys(schema.shape)) };
+  const equals = (other) => isEqual(omit(other, 'updatedAt'), omit(mergedEntity, 'updatedAt'));
+  if (equals(serverEntity)) return serverEntity;
+  if (equals(localEntity) && localEntity.updatedAt > serverEntity.updatedAt) return localEntity;
+  return { ...mergedEntity, updatedAt: getNextUpdatedAt(serverEntity, context) };
+}
+
+/** Returns state with the server's versions, or later ones where it differs from serverCopy. */
+function finishMerge(state, { localState, serverCopy }, context) {
+  const listVersions = (name) => ({
+    entity: state[name],
+    serverEntity: serverCopy[name],
+    localEntity: localState[name],
+  });
+  const profile = finishEntity(profileSchema, listVersions('profile'), context);
+  const race = finishEntity(raceSchema, listVersions('race'), context);
+  const isServerPlan =
+    race === serverCopy.race &&
+    isEqual(
+      omit(state.plan, 'version', 'checkpoint'),
+      omit(serverCopy.plan, 'version', 'checkpoint'),
+    );
+  const version = Math.max(state.plan.version, serverCopy.plan.version + 1);
+  return {
+    ...state,
+    profile,
+    race,
+    plan: isServerPlan ? serverCopy.plan : { ...state.plan, version },
+  };
+}
+
+/**
+ * Merges serverCopy, `{ profile, race, plan }`, into localState, whose records are already merged.
+ * editedFields and localLogIds are what the server has not confirmed; those fields win. Throws
+ * `editsNotMergeable` when the plan commands refuse the merged fields on both plans.
+ */
+export function mergePlans(localState, { serverCopy, editedFields, localLogIds }, context) {
+  const serverState = { ...localState, ...serverCopy };
+  const serverFields = without(listChangedFields(localState, serverState), ...editedFields);
+  const serverSide = { state: extendPlan(serverState, context), editedFields: serverFields };
+  const localSide = { state: extendPlan(localState, context), editedFields };
+  const sides = [serverSide, localSide];
+  const { followedStates, days } = selectPastDays(
+    { serverSide, localSide, localLogIds },
+    context.today,
+  );
+  const target = {
+    profile: mergeEntity('profile', { localState, serverState, serverFields }),
+    race: mergeEntity('race', { localState, serverState, serverFields }),
+    restart: getLastRestart(serverFields.includes(RESTART_FIELD) ? serverState : localState),
+    raceEditDate: getRaceEditDate(sides, context.today),
+    days,
+  };
+  const state = buildOnAnyBase(sortBaseStates(sides, followedStates), target, context);
+  return finishMerge(state, { localState, serverCopy }, context);
+}
