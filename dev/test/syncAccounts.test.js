@@ -21,8 +21,8 @@ import {
   syncPhones,
 } from './support/syncFixture.js';
 
-// 31 days after the sign-in.
-const AFTER_TOKEN_EXPIRY = '2027-04-01T09:00';
+// 92 days after the token's last use.
+const AFTER_TOKEN_EXPIRY = '2027-06-01T09:00';
 
 /** Resolves a phone with one unsynced log and an expired token. */
 async function startExpiredPhone(t) {
@@ -134,7 +134,7 @@ test('signing in again after expiry uploads the unsynced log', async (t) => {
 test('a plan that was built with an expired token is uploaded at the next sign-in', async (t) => {
   const phone = await (await startSyncFixture(t)).signInPhone();
   setClock(AFTER_TOKEN_EXPIRY);
-  finishOnboarding(phone);
+  finishOnboarding(phone, { race: { distance: 'fitness' } });
   await phone.actions.syncNow();
 
   const uploads = await listUploads(phone, () => phone.signIn(EMAIL));

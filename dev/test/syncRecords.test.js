@@ -14,7 +14,6 @@ import {
   listUploads,
   logFirstSession,
   runDuringRequest,
-  setClock,
   startOfflinePhones,
   syncPhones,
 } from './support/syncFixture.js';
@@ -79,30 +78,6 @@ test('two phones that logged offline end equal, with every log', async (t) => {
 
   assert.deepEqual(listLoggedMinutes(phone), [20, 30]);
   assert.deepEqual(getSharedTraining(phone), getSharedTraining(otherPhone));
-});
-
-for (const syncOrder of ['first', 'last']) {
-  test(`the greater updatedAt wins when its phone syncs ${syncOrder}`, async (t) => {
-    const phones = await startOfflinePhones(t);
-    logFirstSession(phones[0], { actualDurationMin: 20 });
-    setClock(`${START_DATE}T10:00`);
-    logFirstSession(phones[1], { actualDurationMin: 30 });
-
-    if (syncOrder === 'first') phones.reverse();
-    await syncPhones(...phones, ...phones);
-
-    assert.deepEqual(phones.map(listLoggedMinutes), [[30], [30]]);
-  });
-}
-
-test("the server's copy wins a tie of updatedAt", async (t) => {
-  const [phone, otherPhone] = await startOfflinePhones(t);
-  logFirstSession(phone, { actualDurationMin: 20 });
-  logFirstSession(otherPhone, { actualDurationMin: 30 });
-
-  await syncPhones(phone, otherPhone);
-
-  assert.deepEqual(listLoggedMinutes(otherPhone), [20]);
 });
 
 test('a log that is edited during its upload is uploaded again', async (t) => {

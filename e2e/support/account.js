@@ -13,8 +13,7 @@ export async function createAccount() {
   api.setAuthToken((await api.verifyCode(email, TEST_CODE)).token);
   return {
     email,
-    savePlan: ({ profile, race, plan }) =>
-      api.savePlan({ replacesVersion: 0, profile, race, plan }),
+    savePlan: ({ profile, race, plan }) => api.savePlan({ profile, race, plan }),
     fetchTraining: async () => ({ ...(await api.listChanges()), ...(await api.getPlan()) }),
   };
 }

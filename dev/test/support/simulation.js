@@ -2,8 +2,9 @@
 // operation releases it, so the requests of both phones interleave in an order that the seed fixes.
 import { setImmediate } from 'node:timers/promises';
 
-import { COLLECTION_NAMES, CommandError } from '@tercet/engine';
+import { addDays, COLLECTION_NAMES, CommandError, getWeekday } from '@tercet/engine';
 import { constantFrom, nat, noBias, oneof, record, sample } from 'fast-check';
+import difference from 'lodash/difference.js';
 import merge from 'lodash/merge.js';
 
 import { FAULTS } from './faultProxy.js';
@@ -11,6 +12,7 @@ import { EDITS } from './simulationEdits.js';
 import {
   finishOnboarding,
   getSharedTraining,
+  logDay,
   setClock,
   startSyncFixture,
   syncPhones,
@@ -18,6 +20,7 @@ import {
 
 const OPERATION_COUNT = 1000;
 const OPERATION_INTERVAL_MS = 3_600_000;
+const MAX_OFFLINE_OPERATION_COUNT = 150;
 // The clock of the second phone is two hours slow.
 const CLOCK_OFFSETS_MS = [0, -2 * OPERATION_INTERVAL_MS];
 const UNHELD_ROUTE_PATTERN = /auth|strava/;
@@ -26,7 +29,8 @@ async function releaseRequest(phone, { faultName }) {
   if (!phone.heldRequest) return void phone.actions.syncNow();
   const { request, sendReply } = phone.heldRequest;
   phone.heldRequest = null;
-  sendReply(await FAULTS[faultName](request));
+  const isOffline = Date.now() < phone.offlineUntilMs;
+  sendReply(await FAULTS[isOffline ? 'droppedRequest' : faultName](request));
 }
 
 // A request that the phone has abandoned can still reach the server later.
@@ -45,17 +49,30 @@ const EVENTS = {
     await phone.actions.signOut();
     await phone.actions.syncNow();
   },
+  disconnect(phone, { value }) {
+    phone.offlineUntilMs =
+      Date.now() + (value % MAX_OFFLINE_OPERATION_COUNT) * OPERATION_INTERVAL_MS;
+  },
   async deliverAbandonedRequest(phone) {
     await phone.abandonedRequests.pop()?.forward();
   },
 };
 
-const OPERATIONS = { ...EDITS, ...EVENTS, releaseRequest };
+/** Logs all of yesterday's sessions, which must then never show a missed one. */
+function completeYesterday(phone, { phoneIndex }) {
+  const date = addDays(phone.actions.getContext().today, -1);
+  // The athlete alternates between the phones.
+  if (getWeekday(date) % 2 !== phoneIndex) return;
+  phone.completedDays.push({ date, sessionIds: logDay(phone, date) });
+}
+
+const OPERATIONS = { ...EDITS, ...EVENTS, releaseRequest, completeYesterday };
 
 const operationArbitrary = record({
   name: oneof(
     { weight: 12, arbitrary: constantFrom('releaseRequest') },
     { weight: 7, arbitrary: constantFrom(...Object.keys(EDITS)) },
+    { weight: 3, arbitrary: constantFrom('completeYesterday') },
     { weight: 1, arbitrary: constantFrom('restart', ...Object.keys(EVENTS)) },
   ),
   faultName: oneof(
@@ -69,14 +86,19 @@ const operationArbitrary = record({
 async function launchSimulatedPhone({ launchPhone }, email, phoneIndex) {
   let idCount = 0;
   const phone = await launchPhone({ createId: () => `phone${phoneIndex}-${(idCount += 1)}` });
-  Object.assign(phone, { heldRequest: null, abandonedRequests: [] });
+  Object.assign(phone, {
+    heldRequest: null,
+    abandonedRequests: [],
+    completedDays: [],
+    loggedDates: new Set(),
+  });
+  await phone.signIn(email);
+  if (phoneIndex === 0) finishOnboarding(phone);
+  await syncPhones(phone);
   phone.proxy.interceptor = (request) => {
     if (UNHELD_ROUTE_PATTERN.test(request.route)) return request.forward();
     return new Promise((sendReply) => (phone.heldRequest = { request, sendReply }));
   };
-  await phone.signIn(email);
-  finishOnboarding(phone);
-  await waitUntilIdle(phone);
   return phone;
 }
 
@@ -87,8 +109,13 @@ async function waitUntilIdle(phone) {
 
 /** Random edits include invalid ones, which the engine refuses. */
 async function runOperation(phone, operation) {
+  const previousLogs = phone.training.logs;
   try {
-    return await OPERATIONS[operation.name](phone, operation);
+    const result = OPERATIONS[operation.name](phone, operation);
+    for (const { sessionId, date } of difference(phone.training.logs, previousLogs)) {
+      if (sessionId) phone.loggedDates.add(date);
+    }
+    return await result;
   } catch (error) {
     if (!(error instanceof CommandError)) throw error;
   }
@@ -108,9 +135,17 @@ function trackLatestVersions(latestUpdatedAts, phone) {
   }
 }
 
+/** Returns the days that one phone completed and on which the other changed no session log. */
+function listCompletedDays(phones) {
+  return phones.flatMap(({ completedDays }, phoneIndex) =>
+    completedDays.filter(({ date }) => !phones[1 - phoneIndex].loggedDates.has(date)),
+  );
+}
+
 /**
  * Runs the operations, and then syncs with no faults. Resolves both phones, a new phone that signed
- * in afterwards, the greatest `updatedAt` that each record ever had, and the expected profile fields.
+ * in afterwards, the greatest `updatedAt` that each record ever had, the expected profile fields and
+ * the result of listCompletedDays.
  */
 export async function runSimulation(testContext, { seed, databaseUrl }) {
   const fixture = await startSyncFixture(testContext, { databaseUrl });
@@ -144,5 +179,6 @@ export async function runSimulation(testContext, { seed, databaseUrl }) {
   const newPhone = await fixture.launchPhone();
   await newPhone.signIn(email);
   await syncPhones(newPhone);
-  return { phones, newPhone, latestUpdatedAts, expectedProfileFields };
+  const completedDays = listCompletedDays(phones);
+  return { phones, newPhone, latestUpdatedAts, expectedProfileFields, completedDays };
 }

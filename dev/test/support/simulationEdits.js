@@ -68,7 +68,8 @@ export const EDITS = {
   createProposal: ({ actions }) => actions.createProposal({ requestText: 'make today easier' }),
   applyProposal: ({ actions, training }) =>
     actions.applyProposal({ proposalId: training.proposals.at(-1)?.id }),
-  acceptReplan: ({ actions }) => actions.acceptReplan({}),
+  restartPlan: ({ actions }, { value }) =>
+    actions.restartPlan({ currentWeeklyHours: 3 + (value % 6) }),
   updateRace: ({ actions }, { value }) =>
     actions.updateRace({
       distance: selectItem(['sprint', 'olympic', 'fitness'], value),

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { mock } from 'node:test';
 
-import { COLLECTION_NAMES, isLocalOnlyRecord } from '@tercet/engine';
+import { addDays, COLLECTION_NAMES, isLocalOnlyRecord, listDates } from '@tercet/engine';
 import {
   createTestProfile,
   createTestRace,
   listTestSessions,
   START_DATE,
 } from '@tercet/engine/test/support/fixtures.js';
+import { listUnloggedSessionIds } from '@tercet/engine/test/support/merges.js';
 import map from 'lodash/map.js';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
@@ -97,6 +98,16 @@ export function runDuringRequest(phone, route, callback) {
   });
 }
 
+/** The server stores the upload that callback causes, but phone goes offline before the reply. */
+export async function runWithLostReply(phone, route, callback) {
+  interceptRoute(phone, route, (request) => {
+    disconnectPhone(phone);
+    return FAULTS.lostResponse(request);
+  });
+  callback();
+  await phone.actions.syncNow();
+}
+
 /** Connects and syncs each phone in turn. */
 export async function syncPhones(...phones) {
   for (const phone of phones) {
@@ -117,6 +128,29 @@ export async function listUploads(phone, callback) {
 export function logFirstSession(phone, fields) {
   const [session] = listTestSessions(phone.training, { fromDate: START_DATE, toDate: START_DATE });
   phone.actions.logSession({ sessionId: session.id, actualDurationMin: 40, ...fields });
+}
+
+/** Logs every session that phone shows on date, and returns their ids. */
+export function logDay(phone, date) {
+  const { today } = phone.actions.getContext();
+  const sessions = listTestSessions(phone.training, { fromDate: date, toDate: date }, today);
+  for (const { id: sessionId, durationMin } of sessions) {
+    phone.actions.logSession({ sessionId, actualDurationMin: durationMin });
+  }
+  return map(sessions, 'id');
+}
+
+/** Calls logDay on the evening of each date, and leaves the clock on the morning after toDate. */
+export function logDays(phone, fromDate, toDate) {
+  for (const date of listDates(fromDate, toDate)) {
+    setClock(`${date}T18:00`);
+    logDay(phone, date);
+  }
+  setClock(`${addDays(toDate, 1)}T09:00`);
+}
+
+export function listMissedSessionIds({ training, actions }) {
+  return listUnloggedSessionIds(training, START_DATE, actions.getContext().today);
 }
 
 /** Returns the training state that phone shares with other phones, in a canonical order. */

@@ -60,6 +60,17 @@ export function createApi({ apiUrl, onUnauthorized }) {
     }
   }
 
+  /** Resolves whether the server has stored the upload that was sent with revisionId. */
+  async function hasRevision(revisionId) {
+    try {
+      await sendWithToken('get', '/changes', { params: { revisionId, limit: 1 } });
+      return true;
+    } catch (error) {
+      if (error.code === 'unknownRevision') return false;
+      throw error;
+    }
+  }
+
   return {
     setAuthToken,
 
@@ -69,12 +80,15 @@ export function createApi({ apiUrl, onUnauthorized }) {
       sendRequest('post', '/auth/sign-out', { data: {}, headers: createAuthHeaders(authToken) }),
     deleteAccount,
 
-    listChanges: (cursor) => sendWithToken('get', '/changes', { params: { cursor } }),
+    listChanges: ({ cursor, revisionId } = {}) =>
+      sendWithToken('get', '/changes', { params: { cursor, revisionId } }),
+    hasRevision,
     getPlan: () => sendWithToken('get', '/plan'),
-    savePlan: (data) => sendWithToken('put', '/plan', { data }),
-    saveProfile: (data, params) => sendWithToken('put', '/profile', { data, params }),
-    saveRecords: (collectionName, records) =>
-      sendWithToken('post', `/${collectionName}`, { data: { records } }),
+    // revision is `{ revisionId, replacesRevisionId }`.
+    savePlan: (data, revision) => sendWithToken('put', '/plan', { data, params: revision }),
+    saveProfile: (data, revision) => sendWithToken('put', '/profile', { data, params: revision }),
+    saveRecords: (collectionName, records, revision) =>
+      sendWithToken('post', `/${collectionName}`, { data: { records }, params: revision }),
 
     getStravaStatus: () => sendWithToken('get', '/strava'),
     createStravaAuthorization: () => sendWithToken('post', '/strava/authorization', { data: {} }),

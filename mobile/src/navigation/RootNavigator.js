@@ -19,7 +19,10 @@ import SessionScreen from '../screens/session/SessionScreen.js';
 import SwapExerciseScreen from '../screens/session/SwapExerciseScreen.js';
 import ShareScreen from '../screens/share/ShareScreen.js';
 import SignInScreen from '../screens/signIn/SignInScreen.js';
+import StoredAccountsScreen from '../screens/signIn/StoredAccountsScreen.js';
+import AccountChangedScreen from '../screens/startup/AccountChangedScreen.js';
 import LaunchScreen from '../screens/startup/LaunchScreen.js';
+import PlanOfferScreen from '../screens/startup/PlanOfferScreen.js';
 import RestoreScreen from '../screens/startup/RestoreScreen.js';
 import UnreadableDataScreen from '../screens/startup/UnreadableDataScreen.js';
 import DayLimitScreen from '../screens/today/DayLimitScreen.js';
@@ -38,7 +41,12 @@ const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_
 const SCREENS_BY_FLOW = {
   loading: [{ name: 'Launch', component: LaunchScreen }],
   unreadable: [{ name: 'UnreadableData', component: UnreadableDataScreen }],
-  signedOut: [{ name: 'SignIn', component: SignInScreen }],
+  signedOut: [
+    { name: 'SignIn', component: SignInScreen },
+    { name: 'StoredAccounts', component: StoredAccountsScreen },
+  ],
+  accountChanged: [{ name: 'AccountChanged', component: AccountChangedScreen }],
+  planOffered: [{ name: 'PlanOffer', component: PlanOfferScreen }],
   restoring: [{ name: 'Restore', component: RestoreScreen }],
   onboarding: [{ name: 'Onboarding', component: OnboardingScreen }],
   ready: [

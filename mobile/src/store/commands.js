@@ -47,12 +47,9 @@ export {
   updateRace,
 } from '@tercet/engine';
 
-// Another phone's records, or its plan, can arrive during onboarding. Neither is replaced.
+// Another phone's records can arrive during onboarding. They stay, and so does a first plan.
 export function createTrainingState(training, input, context) {
-  if (training.plan) {
-    const editedTraining = engine.updateProfile(training, input.profile, context);
-    return engine.updateRace(editedTraining, input.race, context);
-  }
+  if (training.plan) return training;
   const { profile, race, plan } = engine.createTrainingState(input, context);
   return { ...training, profile, race, plan };
 }

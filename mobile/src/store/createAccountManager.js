@@ -1,5 +1,6 @@
 // Decides which account is open: launch, sign-in, sign-out, deletion and recovery.
 import { Mutex } from 'async-mutex';
+import omit from 'lodash/omit.js';
 
 import { createRetryingTask } from '../sync/createRetryingTask.js';
 import { createReplica } from '../sync/replica.js';
@@ -7,13 +8,25 @@ import { openAccount } from './openAccount.js';
 import { reportUnexpectedError } from './reportUnexpectedError.js';
 import { createCredentialStorage } from './storage/createCredentialStorage.js';
 import { recoverAccountKey, recoverReplica } from './storage/recoverStorage.js';
-import { registerAccount } from './storage/registerAccount.js';
-import { removeAccountValues, StorageError } from './storage/storedValues.js';
+import {
+  findPreviousAccount,
+  listStoredAccounts,
+  registerAccount,
+  removeStoredAccount,
+  settlePreviousAccount,
+} from './storage/storedAccounts.js';
+import { StorageError } from './storage/storedValues.js';
 
 export const SIGNED_OUT_STATE = {
   status: 'signedOut',
   account: null,
   isAuthExpired: false,
+  // `{ id, email }` of each account that has data on this phone. Filled while signed out.
+  storedAccounts: [],
+  // With the status `accountChanged`: the result of findPreviousAccount.
+  previousAccount: null,
+  // With the status `planOffered`: another phone's `{ profile, race, plan }`.
+  offeredPlan: null,
   training: null,
   settings: createReplica().settings,
   sync: {
@@ -42,11 +55,20 @@ export function createAccountManager(dependencies) {
     });
   }
 
+  async function publishStoredAccounts() {
+    store.setState({ storedAccounts: await listStoredAccounts(services.storage) });
+  }
+
   async function loadAccount({ profileExists } = {}) {
     try {
       const { account, authToken } = await credentialStorage.readCredentials();
-      if (!account) return store.setState(SIGNED_OUT_STATE);
+      if (!account) {
+        store.setState(SIGNED_OUT_STATE);
+        return await publishStoredAccounts();
+      }
       store.setState({ account, isAuthExpired: !authToken });
+      const previousAccount = await findPreviousAccount(services, account);
+      if (previousAccount) return store.setState({ status: 'accountChanged', previousAccount });
       api.setAuthToken(authToken);
       openedAccount = await openAccount(dependencies, { accountId: account.id, profileExists });
     } catch (error) {
@@ -96,13 +118,24 @@ export function createAccountManager(dependencies) {
     await credentialStorage.removeCredentials();
     await closeAccount();
     store.setState(SIGNED_OUT_STATE);
+    await publishStoredAccounts();
   }
 
+  /** Signs out, and removes the data of accountId from this phone. */
   async function eraseAccount(accountId) {
     await closeAccount();
-    store.setState(SIGNED_OUT_STATE);
-    await removeAccountValues(services.storage, accountId);
+    store.setState(omit(SIGNED_OUT_STATE, 'storedAccounts'));
+    await removeStoredAccount(services, accountId);
     await credentialStorage.removeCredentials();
+    await publishStoredAccounts();
+  }
+
+  async function answerAccountChange({ isKept }) {
+    const { status, account, previousAccount } = store.getState();
+    if (status !== 'accountChanged') return;
+    const ids = { accountId: account.id, previousId: previousAccount.id };
+    await settlePreviousAccount(services, { ...ids, isKept });
+    await loadAccount();
   }
 
   async function retryStorage() {
@@ -140,6 +173,7 @@ export function createAccountManager(dependencies) {
     signIn: (credentials) => runTransition(() => signIn(credentials)),
     signOut: () => runTransition(signOut),
     eraseAccount: (accountId) => runTransition(() => eraseAccount(accountId)),
+    answerAccountChange: (answer) => runTransition(() => answerAccountChange(answer)),
     retryStorage: () => runTransition(retryStorage),
     restoreFromServer: () => runTransition(restoreFromServer),
     expireAuthToken,

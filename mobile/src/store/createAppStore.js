@@ -5,6 +5,7 @@ import union from 'lodash/union.js';
 import { createStore } from 'zustand/vanilla';
 
 import { createApi } from '../api/createApi.js';
+import { applyPlanOfferAnswer } from '../sync/mergePlan.js';
 import { applyLocalChange, extendReplicaPlan } from '../sync/replica.js';
 import * as commands from './commands.js';
 import { createAccountManager, SIGNED_OUT_STATE } from './createAccountManager.js';
@@ -53,7 +54,7 @@ export function createAppStore(services) {
   function runCommand(commandName, input) {
     const training = previewCommand(commandName, input);
     if (training === store.getState().training) return;
-    updateReplica((replica) => applyLocalChange(replica, training, commandName));
+    updateReplica((replica) => applyLocalChange(replica, training));
     accountManager.requestSync();
   }
 
@@ -113,9 +114,14 @@ export function createAppStore(services) {
     await accountManager.eraseAccount(account.id);
   }
 
-  /** Clears the phone without the server, whose 401 does not tell a deletion from an expiry. */
-  function removeLocalData() {
-    return accountManager.eraseAccount(store.getState().account.id);
+  async function answerAccountChange(answer) {
+    await accountManager.answerAccountChange(answer);
+    accountManager.requestSync();
+  }
+
+  function answerPlanOffer(answer) {
+    updateReplica((replica) => applyPlanOfferAnswer(replica, answer, getContext()));
+    accountManager.requestSync();
   }
 
   async function retryStorage() {
@@ -138,7 +144,9 @@ export function createAppStore(services) {
       verifyCode,
       signOut,
       deleteAccount,
-      removeLocalData,
+      removeLocalData: accountManager.eraseAccount,
+      answerAccountChange,
+      answerPlanOffer,
       syncNow: accountManager.syncNow,
       retryStorage,
       restoreFromServer,

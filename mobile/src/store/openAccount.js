@@ -13,6 +13,11 @@ function describeRefusal({ collectionName, record, field }) {
   return { collectionName, id: record.id, field };
 }
 
+function getStatus({ needsRestore, offeredPlan }) {
+  if (offeredPlan) return 'planOffered';
+  return needsRestore ? 'restoring' : 'ready';
+}
+
 /** Returns the part of the app's state that follows from the replica. */
 function selectAppState(replica, previousSync) {
   const sync = {
@@ -22,7 +27,8 @@ function selectAppState(replica, previousSync) {
     refusedRecords: listRefusals(replica).map(describeRefusal),
   };
   return {
-    status: replica.needsRestore ? 'restoring' : 'ready',
+    status: getStatus(replica),
+    offeredPlan: replica.offeredPlan,
     training: replica.training.plan && !replica.needsRestore ? replica.training : null,
     settings: replica.settings,
     sync: isEqual(sync, previousSync) ? previousSync : sync,
@@ -73,7 +79,8 @@ export async function openAccount(
       setSyncStatus({ isSyncing: false, errorCode: null });
     } catch (error) {
       setSyncStatus({ isSyncing: false, errorCode: error.code ?? 'serverError' });
-      throw error;
+      // A full account stays full, so only the next change or launch tries again.
+      if (error.code !== 'storageLimitReached') throw error;
     }
   }, reportError);
 

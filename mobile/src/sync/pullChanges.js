@@ -2,32 +2,42 @@ import { importActivities } from '@tercet/engine';
 
 import { mergePlan } from './mergePlan.js';
 import { mergeRecords } from './mergeRecords.js';
-import { applyLocalChange, isPlanPending } from './replica.js';
+import { applyLocalChange, isPlanPending, settlePlanUpload } from './replica.js';
+
+/** Asks the server whether it has stored a profile or plan upload whose reply was lost. */
+async function checkPlanUpload({ api, replicaStore }) {
+  const { planUpload } = replicaStore.getState();
+  if (!planUpload) return;
+  const isStored = await api.hasRevision(planUpload.revisionId);
+  replicaStore.setState((replica) => settlePlanUpload(replica, { isStored }));
+}
 
 /** Merges each page as it arrives, so an interrupted pull resumes. Resolves the last page. */
 async function pullRecords({ api, replicaStore }) {
   for (;;) {
-    const page = await api.listChanges(replicaStore.getState().cursor);
-    replicaStore.setState((replica) => ({ ...mergeRecords(replica, page), cursor: page.cursor }));
+    const page = await api.listChanges(replicaStore.getState());
+    const { cursor, revisionId } = page;
+    replicaStore.setState((replica) => ({ ...mergeRecords(replica, page), cursor, revisionId }));
     if (!page.hasMore) return page;
   }
 }
 
-async function pullPlan({ api, replicaStore, getContext }, { profile, planVersion }) {
-  if (planVersion === 0) {
-    const serverProfileUpdatedAt = profile?.updatedAt ?? null;
-    replicaStore.setState({ serverPlanVersion: 0, serverProfileUpdatedAt });
-    return;
-  }
-  const replica = replicaStore.getState();
-  const isPlanKnown = planVersion === replica.serverPlanVersion;
-  if (isPlanKnown && profile.updatedAt === replica.serverProfileUpdatedAt) return;
+/** Tells whether serverPlan would replace a plan, or the onboarding, that began on this phone. */
+function isOtherOnboarding({ training, serverPlanVersion, needsRestore }, serverPlan) {
+  if (serverPlanVersion > 0) return false;
+  return training.plan ? training.plan.id !== serverPlan.plan.id : !needsRestore;
+}
 
-  const hasServerPlan = isPlanKnown && !isPlanPending(replica);
-  const { race, plan } = hasServerPlan ? replica.training : await api.getPlan();
-  replicaStore.setState((latestReplica) =>
-    mergePlan(latestReplica, { profile, race, plan }, getContext()),
-  );
+/** Resolves `{ race, plan, revisionId }` of the server, or null when there is nothing to merge. */
+async function fetchPlanToMerge(api, replica, page) {
+  if (page.planRevisionId !== replica.serverPlanRevisionId) return api.getPlan();
+  // Another phone's write may be a log of a session that only the server's plan has.
+  if (isPlanPending(replica)) {
+    return page.revisionId === replica.mergedRevisionId ? null : api.getPlan();
+  }
+  if (page.profile.updatedAt === replica.serverProfileUpdatedAt) return null;
+  const { race, plan } = replica.training;
+  return { race, plan, revisionId: page.planRevisionId };
 }
 
 // Another phone may have imported from Strava a workout that this one read from its health store.
@@ -36,13 +46,25 @@ function mergeDuplicateActivities(replica, context) {
   return applyLocalChange(replica, importActivities(replica.training, [], context));
 }
 
-/** Merges everything that changed on the server into the replica. */
+/** Merges everything that changed on the server into the replica, or sets its `offeredPlan`. */
 export async function pullChanges(dependencies) {
-  const { replicaStore, getContext } = dependencies;
-  const lastPage = await pullRecords(dependencies);
-  await pullPlan(dependencies, lastPage);
+  const { api, replicaStore, getContext } = dependencies;
+  await checkPlanUpload(dependencies);
+  const page = await pullRecords(dependencies);
+  const reply = page.planRevisionId && (await fetchPlanToMerge(api, replicaStore.getState(), page));
+  if (reply) {
+    // A plan that was saved after the page does not belong with the page's profile.
+    if (reply.revisionId !== page.planRevisionId) return pullChanges(dependencies);
+    const serverPlan = { ...reply, profile: page.profile };
+    if (isOtherOnboarding(replicaStore.getState(), serverPlan)) {
+      return replicaStore.setState({ offeredPlan: serverPlan, needsRestore: false });
+    }
+    replicaStore.setState((replica) => mergePlan(replica, serverPlan, getContext()));
+  }
   replicaStore.setState((replica) => ({
     ...mergeDuplicateActivities(replica, getContext()),
+    mergedRevisionId: page.revisionId,
+    offeredPlan: null,
     needsRestore: false,
   }));
 }

@@ -1,10 +1,18 @@
+// Each upload names the revision that it replaces, so the server refuses it with 409 unless this
+// phone has merged every earlier write.
 import { COLLECTION_NAMES } from '@tercet/engine';
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
 import union from 'lodash/union.js';
 
-import { listChangedFields } from './editedFields.js';
-import { addRefusal, isPlanPending, isProfilePending, isRefused } from './replica.js';
+import { confirmLogs } from './earlierLogs.js';
+import {
+  addRefusal,
+  isPlanPending,
+  isProfilePending,
+  isRefused,
+  settlePlanUpload,
+} from './replica.js';
 
 export const MAX_BATCH_SIZE = 200;
 // The same body would get the same reply, so it is not retried.
@@ -12,18 +20,27 @@ const REFUSAL_STATUSES = [400, 413];
 // Another phone that received a log's deletion before that of its activity would match it again.
 const UPLOAD_ORDER = union(['activities'], COLLECTION_NAMES);
 
+function createRevision({ replicaStore, getContext }) {
+  const replacesRevisionId = replicaStore.getState().revisionId;
+  return { revisionId: getContext().createId(), replacesRevisionId };
+}
+
 // A record that was edited during the request is another object, so it stays in the queue.
-function dequeueRecords({ retryQueue }, collectionName, sentRecords) {
-  const queue = difference(retryQueue[collectionName], sentRecords);
-  return { retryQueue: { ...retryQueue, [collectionName]: queue } };
+function confirmRecords(replica, { collectionName, records, revisionId }) {
+  const queue = difference(replica.retryQueue[collectionName], records);
+  const retryQueue = { ...replica.retryQueue, [collectionName]: queue };
+  const confirmedReplica = { ...replica, retryQueue, revisionId, mergedRevisionId: revisionId };
+  return collectionName === 'logs' ? confirmLogs(confirmedReplica, records) : confirmedReplica;
 }
 
 /** Sends records, and bisects a refused batch until each refused record is alone. */
 async function pushBatch(dependencies, collectionName, records) {
   const { api, replicaStore } = dependencies;
+  const revision = createRevision(dependencies);
   try {
-    await api.saveRecords(collectionName, records);
-    replicaStore.setState((replica) => dequeueRecords(replica, collectionName, records));
+    await api.saveRecords(collectionName, records, revision);
+    const upload = { collectionName, records, revisionId: revision.revisionId };
+    replicaStore.setState((replica) => confirmRecords(replica, upload));
   } catch (error) {
     if (!REFUSAL_STATUSES.includes(error.status)) throw error;
     if (records.length === 1) {
@@ -48,53 +65,54 @@ async function pushCollection(dependencies, collectionName) {
   }
 }
 
-function sendProfileOrPlan(api, replica) {
+function sendProfileOrPlan(api, replica, revision) {
   const { profile, race, plan } = replica.training;
-  const planVersion = replica.serverPlanVersion;
-  const replacesProfileUpdatedAt = replica.serverProfileUpdatedAt ?? undefined;
-  if (!isPlanPending(replica)) {
-    return api.saveProfile(profile, { planVersion, replacesProfileUpdatedAt });
-  }
-  return api.savePlan({
-    replacesVersion: planVersion,
-    replacesProfileUpdatedAt,
-    profile: isProfilePending(replica) ? profile : undefined,
-    race,
-    plan,
-  });
+  if (!isPlanPending(replica)) return api.saveProfile(profile, revision);
+  return api.savePlan({ profile, race, plan }, revision);
 }
 
-// Only the edits that were made during the request remain.
-function confirmProfileAndPlan(replica, sentReplica) {
-  return {
-    editedFields: union(
-      difference(replica.editedFields, sentReplica.editedFields),
-      listChangedFields(sentReplica.training, replica.training),
-    ),
-    serverPlanVersion: sentReplica.training.plan.version,
-    serverProfileUpdatedAt: sentReplica.training.profile.updatedAt,
+/** Returns the replica's planUpload. Its serverFields apply once the server has stored it. */
+function createPlanUpload(replica, revisionId) {
+  const serverFields = {
+    revisionId,
+    mergedRevisionId: revisionId,
+    serverPlanRevisionId: isPlanPending(replica) ? revisionId : replica.serverPlanRevisionId,
+    serverPlanVersion: replica.training.plan.version,
+    serverProfileUpdatedAt: replica.training.profile.updatedAt,
   };
+  return { revisionId, editedFields: replica.editedFields, serverFields };
 }
 
-async function pushProfileAndPlan({ api, replicaStore }) {
+async function pushProfileAndPlan(dependencies) {
+  const { api, replicaStore } = dependencies;
   const sentReplica = replicaStore.getState();
   if (!isPlanPending(sentReplica) && !isProfilePending(sentReplica)) return;
   const collectionName = isPlanPending(sentReplica) ? 'plan' : 'profile';
   const record = sentReplica.training[collectionName];
   if (isRefused(sentReplica, record)) return;
 
+  const revision = createRevision(dependencies);
+  const planUpload = createPlanUpload(sentReplica, revision.revisionId);
+  replicaStore.setState({ planUpload, editedFields: [] });
   try {
-    await sendProfileOrPlan(api, sentReplica);
-    replicaStore.setState((replica) => confirmProfileAndPlan(replica, sentReplica));
+    await sendProfileOrPlan(api, sentReplica, revision);
+    replicaStore.setState((replica) => settlePlanUpload(replica, { isStored: true }));
   } catch (error) {
+    // Without a 4xx reply the outcome is unknown, and the next pull asks the server.
+    if (error.status >= 400 && error.status < 500) {
+      replicaStore.setState((replica) => settlePlanUpload(replica, { isStored: false }));
+    }
     if (!REFUSAL_STATUSES.includes(error.status)) throw error;
     const refusal = { collectionName, record, field: error.field };
     replicaStore.setState((replica) => addRefusal(replica, refusal));
   }
 }
 
-/** Sends what the server has not confirmed. The small records go before the large plan. */
+/**
+ * Sends what the server has not confirmed. The plan goes first: until the server has it, the queued
+ * logs tell a merge which days were trained on this phone.
+ */
 export async function pushChanges(dependencies) {
-  for (const collectionName of UPLOAD_ORDER) await pushCollection(dependencies, collectionName);
   await pushProfileAndPlan(dependencies);
+  for (const collectionName of UPLOAD_ORDER) await pushCollection(dependencies, collectionName);
 }

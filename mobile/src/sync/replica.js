@@ -1,10 +1,27 @@
 // A replica is this phone's copy of one account, with what remains to be sent. It is immutable.
-import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord } from '@tercet/engine';
+import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord, listChangedFields } from '@tercet/engine';
 import differenceBy from 'lodash/differenceBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
 
-import { addEditedFields } from './editedFields.js';
+import { trackEarlierLogs } from './earlierLogs.js';
+
+/** The replica fields that each launch starts without. */
+export const UNSTORED_FIELDS = ['refusals', 'offeredPlan'];
+
+// What a phone knows of an account with which it has never synced.
+const INITIAL_SERVER_FIELDS = {
+  cursor: null,
+  // The account's latest revision that this phone has read or written.
+  revisionId: null,
+  // The account's revision at the end of the last complete pull, or after this phone's uploads since.
+  mergedRevisionId: null,
+  // These identify the server's plan and profile that this phone's are based on.
+  serverPlanRevisionId: null,
+  serverPlanVersion: 0,
+  serverProfileUpdatedAt: null,
+};
 
 function createEmptyCollections() {
   return Object.fromEntries(COLLECTION_NAMES.map((collectionName) => [collectionName, []]));
@@ -12,21 +29,26 @@ function createEmptyCollections() {
 
 export function createReplica() {
   return {
+    ...INITIAL_SERVER_FIELDS,
     training: { profile: null, race: null, plan: null, ...createEmptyCollections() },
     settings: { dismissedNoticeIds: [] },
     // The records that the server has not confirmed, by collection name.
     retryQueue: createEmptyCollections(),
-    // `{ collectionName, record, field }`. Not stored, so each launch uploads them once more.
-    refusals: [],
-    // The profile and race fields that were edited here and that the server has not confirmed.
+    // The `earlierLogs` of mergeLog for each queued log.
+    earlierLogsById: {},
+    // The profile and race fields that were edited here and have not been sent.
     editedFields: [],
-    // Identifies the server's plan and profile that this phone's are based on.
-    serverPlanVersion: 0,
-    serverProfileUpdatedAt: null,
-    cursor: null,
+    // `{ revisionId, editedFields, serverFields }` of a profile or plan upload with no reply yet.
+    planUpload: null,
+    // `{ collectionName, record, field }` for each upload that the server refused.
+    refusals: [],
+    // Another phone's plan, which arrived before this phone had uploaded its own.
+    offeredPlan: null,
     lastSyncedAt: null,
     // True until the phone holds everything that the server had at sign-in.
     needsRestore: true,
+    // True from resetServerFields until the plans have been merged.
+    isServerBehind: false,
   };
 }
 
@@ -41,15 +63,17 @@ function enqueueChanges(queue, collectionName, previousRecords, records) {
 }
 
 /** Returns a replica that holds training, the result of a command, with its changes queued. */
-export function applyLocalChange(replica, training, commandName) {
+export function applyLocalChange(replica, training) {
   if (training === replica.training) return replica;
+  const retryQueue = mapValues(replica.retryQueue, (queue, name) =>
+    enqueueChanges(queue, name, replica.training[name], training[name]),
+  );
   return {
     ...replica,
     training,
-    retryQueue: mapValues(replica.retryQueue, (queue, name) =>
-      enqueueChanges(queue, name, replica.training[name], training[name]),
-    ),
-    editedFields: addEditedFields(replica, training, commandName),
+    retryQueue,
+    earlierLogsById: trackEarlierLogs(replica, retryQueue.logs),
+    editedFields: union(replica.editedFields, listChangedFields(replica.training, training)),
   };
 }
 
@@ -61,8 +85,29 @@ export function enqueueAllRecords(replica) {
   return { ...replica, retryQueue };
 }
 
+/** Ends planUpload. When the server has not stored it, its edits are unsent again. */
+export function settlePlanUpload(replica, { isStored }) {
+  const { planUpload, editedFields } = replica;
+  if (!planUpload) return replica;
+  const changes = isStored
+    ? planUpload.serverFields
+    : { editedFields: union(planUpload.editedFields, editedFields) };
+  return { ...replica, ...changes, planUpload: null };
+}
+
+/** For a server that has lost confirmed writes: the next sync uploads everything that it lacks. */
+export function resetServerFields(replica) {
+  return {
+    ...enqueueAllRecords(settlePlanUpload(replica, { isStored: false })),
+    ...INITIAL_SERVER_FIELDS,
+    earlierLogsById: {},
+    isServerBehind: true,
+  };
+}
+
+/** New weeks are planned from the logs, so none is added while needsRestore is true. */
 export function extendReplicaPlan(replica, context) {
-  if (!replica.training.plan) return replica;
+  if (!replica.training.plan || replica.needsRestore) return replica;
   return applyLocalChange(replica, extendPlan(replica.training, context));
 }
 

@@ -14,8 +14,7 @@ const MESSAGES_BY_CODE = {
   codeAttemptsExhausted: 'That code has had too many wrong tries. Tap Resend code for a new one.',
   storageLimitReached:
     'Your account has reached its storage limit, so new changes stay on this phone only. Contact Tercet at the address under Privacy.',
-  clockBehind:
-    'This phone’s date is earlier than your latest training. Correct it, then try again.',
+  dateImplausible: 'This phone’s date doesn’t fit your plan and logs. Correct it, then try again.',
   mailFailed: 'The email couldn’t be sent. Check the address, or try again in a few minutes.',
   stravaUnavailable: 'Strava isn’t available in Tercet at the moment.',
   stravaFailed: 'Strava isn’t responding. Try again in a few minutes.',

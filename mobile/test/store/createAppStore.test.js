@@ -5,13 +5,13 @@ import {
 } from '@tercet/engine/test/support/fixtures.js';
 
 import {
-  createChangesReply,
   emitEvent,
   flushPromises,
   launchSignedIn,
   launchStore,
   logTodaysSession,
 } from '../support/launchStore.js';
+import { createChangesReply } from '../support/syncRoutes.js';
 
 const ONBOARDING_INPUT = { profile: createTestProfile(), race: createTestRace() };
 const RACE_DATE = ONBOARDING_INPUT.race.date;
@@ -78,10 +78,7 @@ describe('commands', () => {
       startDate,
       updatedAt,
     };
-    const reply = createChangesReply(
-      { profile: null, plan: { version: 0 } },
-      { injuries: [injury] },
-    );
+    const reply = createChangesReply({ profile: null, plan: null }, { injuries: [injury] });
     const app = await launchSignedIn({ training: null, routes: { 'GET /changes': reply } });
 
     app.actions.createTrainingState(ONBOARDING_INPUT);

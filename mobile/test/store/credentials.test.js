@@ -1,5 +1,4 @@
 import {
-  createChangesReply,
   flushPromises,
   launchSignedIn,
   launchStore,
@@ -7,7 +6,7 @@ import {
 } from '../support/launchStore.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { TEST_ACCOUNT, TEST_AUTH_TOKEN } from '../support/storedAccount.js';
-import { createDeletionRoutes } from '../support/syncRoutes.js';
+import { createChangesReply, createDeletionRoutes } from '../support/syncRoutes.js';
 
 const OTHER_ACCOUNT_REPLY = {
   data: { token: 'auth-token-2', accountId: 'account-2', profileExists: false },

@@ -1,12 +1,12 @@
 import { createTestState } from '@tercet/engine/test/support/fixtures.js';
 
 import {
-  createChangesReply,
   flushPromises,
   launchSignedIn,
   launchStore,
   logTodaysSession,
 } from '../support/launchStore.js';
+import { createChangesReply } from '../support/syncRoutes.js';
 
 const UNEXPECTED_ERROR = new TypeError('undefined is not a function');
 

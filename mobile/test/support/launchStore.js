@@ -6,7 +6,6 @@ import {
 } from '@tercet/engine/test/support/fixtures.js';
 
 import { createAppStore } from '../../src/store/createAppStore.js';
-import { createReplica } from '../../src/sync/replica.js';
 import { storeSignedInAccount } from './storedAccount.js';
 import { stubApi } from './stubApi.js';
 import { createTestServices } from './testServices.js';
@@ -46,13 +45,6 @@ export async function launchSignedIn({ training = createTestState(), routes } = 
 export function emitEvent(subscribeMock) {
   for (const [listener] of subscribeMock.mock.calls) listener();
   return flushPromises();
-}
-
-/** Returns the reply to GET /changes of a server that holds the profile and plan of training. */
-export function createChangesReply({ profile, plan }, overrides) {
-  const collections = createReplica().retryQueue;
-  const page = { profile, planVersion: plan.version, cursor: '0', hasMore: false };
-  return { data: { ...collections, ...page, ...overrides } };
 }
 
 export function logTodaysSession({ getState, actions }) {

@@ -2,17 +2,17 @@ import { createTestState } from '@tercet/engine/test/support/fixtures.js';
 import { AxiosError } from 'axios';
 
 import {
-  createChangesReply,
   emitEvent,
   flushPromises,
   launchSignedIn,
   logTodaysSession,
 } from '../support/launchStore.js';
+import { createChangesReply } from '../support/syncRoutes.js';
 
 const RATE_LIMIT_REPLY = {
   status: 429,
   headers: { 'retry-after': '90' },
-  data: { error: { code: 'rateLimited' } },
+  data: { error: { code: 'accountRateLimited' } },
 };
 
 /** Resolves an app whose upload of one log got reply. The next upload succeeds. */
@@ -30,7 +30,7 @@ test.each([
   ['offline', undefined],
   ['timeout', () => Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED))],
   ['serverError', { status: 503 }],
-  ['rateLimited', RATE_LIMIT_REPLY],
+  ['accountRateLimited', RATE_LIMIT_REPLY],
 ])('a log stays queued after the error %s', async (errorCode, reply) => {
   const { getState } = await launchWithFailedUpload(reply);
 
@@ -57,6 +57,15 @@ test('no automatic retry starts before Retry-After has passed', async () => {
   expect(getState().sync.pendingCount).toBe(1);
   await jest.advanceTimersByTimeAsync(1);
   expect(getState().sync.pendingCount).toBe(0);
+});
+
+test('storageLimitReached keeps the log queued and starts no retry', async () => {
+  const reply = { status: 403, data: { error: { code: 'storageLimitReached' } } };
+  const { getState } = await launchWithFailedUpload(reply);
+
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(getState().sync).toMatchObject({ pendingCount: 1, errorCode: 'storageLimitReached' });
 });
 
 test('lastSyncedAt is the end of the last complete sync', async () => {

@@ -11,7 +11,6 @@ import IconRow from '../../components/IconRow.js';
 
 const RECORD_NOUNS = {
   plan: 'plan change',
-  race: 'race change',
   profile: 'profile change',
   logs: 'log',
   activities: 'Strava workout',
@@ -32,10 +31,11 @@ function describeRefusals(refusedRecords) {
 
 /** When the phone last synced, what is waiting, and what went wrong. */
 const SyncSection = () => {
-  const { syncNow } = useActions();
+  const { syncNow, updateSettings } = useActions();
   const today = useToday();
   const errorCode = useAppStore(selectSyncErrorCode);
   const sync = useAppStore((state) => state.sync);
+  const hasDiscardedEdit = useAppStore((state) => state.settings.hasDiscardedEdit);
   const hasPendingChanges = sync.pendingCount > 0;
   return (
     <Section title="Sync">
@@ -49,7 +49,7 @@ const SyncSection = () => {
       </ListCard>
       {errorCode && (
         <Banner
-          title="Your training is safe on this phone"
+          title="Your training is still on this phone"
           message={getRequestErrorMessage({ code: errorCode })}
         />
       )}
@@ -58,6 +58,16 @@ const SyncSection = () => {
           tone="warning"
           title={describeRefusals(sync.refusedRecords)}
           message="That stays on this phone only, and everything else still syncs. Updating Tercet may fix it."
+        />
+      )}
+      {hasDiscardedEdit && (
+        <Banner
+          tone="warning"
+          title="A change made here was replaced"
+          message="It couldn’t be combined with the plan from your other phone. Check your race and schedule above."
+          actions={[
+            { label: 'Dismiss', onPress: () => updateSettings({ hasDiscardedEdit: false }) },
+          ]}
         />
       )}
       <Button

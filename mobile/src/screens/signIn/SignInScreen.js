@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useAppStore } from '../../store/hooks.js';
 import BrandHeader from './BrandHeader.js';
@@ -11,6 +12,7 @@ import EmailForm from './EmailForm.js';
 const SignInScreen = ({ navigation, route }) => {
   const account = useAppStore((state) => state.account);
   const isAuthExpired = useAppStore((state) => state.isAuthExpired);
+  const hasStoredAccounts = useAppStore((state) => state.storedAccounts.length > 0);
   const [email, setEmail] = useState(account?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
   const isReauthenticating = route.name === 'Reauthenticate';
@@ -36,6 +38,15 @@ const SignInScreen = ({ navigation, route }) => {
       defaultEmail={email}
       openAccountEmail={account?.email}
       onCodeSent={showCodeForm}
+      links={
+        hasStoredAccounts && (
+          <Button
+            variant="text"
+            label="Remove data from this phone"
+            onPress={() => navigation.navigate('StoredAccounts')}
+          />
+        )
+      }
     >
       {isReauthenticating ? (
         <AppText color="secondaryText">

@@ -31,7 +31,7 @@ const RestoreScreen = () => {
     <MessageScreen
       icon="cloud-offline-outline"
       title="Your plan isn’t here yet"
-      message={`It’s safe in your account. ${getRequestErrorMessage({ code: errorCode })}`}
+      message={getRequestErrorMessage({ code: errorCode })}
     >
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       {errorCode === 'unauthorized' ? (

@@ -35,7 +35,7 @@ const UnreadableDataScreen = () => {
       <RequestButton
         label="Restore from my account"
         title="Restore from your account?"
-        message="You’ll get everything up to your last sync. Changes made on this phone since then won’t appear."
+        message="You’ll get everything up to your last sync. Later changes stay only where they can still be read."
         confirmLabel="Restore"
         errorTitle="Nothing was restored"
         requestFunction={actions.restoreFromServer}

@@ -8,6 +8,7 @@ import map from 'lodash/map.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 
+import { UNSTORED_FIELDS } from '../../sync/replica.js';
 import { FORMAT_VERSION } from './migrations.js';
 import { createKey, writeValue } from './storedValues.js';
 
@@ -15,10 +16,10 @@ function getYear({ createdAt, date, localDate, startDate, updatedAt }) {
   return (createdAt ?? date ?? localDate ?? startDate ?? updatedAt).slice(0, 4);
 }
 
-function createManifest({ training, retryQueue, refusals, ...fields }, chunkKeys) {
+function createManifest({ training, retryQueue, ...fields }, chunkKeys) {
   const plan = training.plan && omit(training.plan, 'weeks');
   return {
-    ...fields,
+    ...omit(fields, UNSTORED_FIELDS),
     training: { ...omit(training, COLLECTION_NAMES), plan },
     pendingIds: mapValues(retryQueue, (records) => map(records, 'id')),
     chunkKeys,

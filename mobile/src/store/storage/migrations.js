@@ -27,7 +27,11 @@ function migrateToFormat2(replica) {
     profile: { ...FORMAT_2_PROFILE_FIELDS, ...addBand(profile) },
     plan: { ...plan, schedulePeriods },
   };
-  return { ...replica, training };
+  // Format 1 also listed commands, as `plan.<commandName>`.
+  const editedFields = replica.editedFields.map((field) =>
+    field.startsWith('plan.') ? 'plan.restart' : field,
+  );
+  return { ...replica, training, editedFields };
 }
 
 // The migration at index N reads formatVersion N + 1. Never edit one that has been released.

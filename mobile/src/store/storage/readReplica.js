@@ -89,5 +89,6 @@ export function salvageReplica(storedValues, accountId) {
     parsePart(manifest && { ...manifest, chunkKeys: [...recordsKeys, ...weeksKeys] }) ??
     parsePart({ ...recordsOnly, settings: manifest?.settings }) ??
     parsePart(recordsOnly);
-  return { ...enqueueAllRecords(removeOlderVersions(replica)), cursor: null, needsRestore: true };
+  const pullFields = { cursor: null, serverPlanRevisionId: null, needsRestore: true };
+  return { ...enqueueAllRecords(removeOlderVersions(replica)), ...pullFields };
 }

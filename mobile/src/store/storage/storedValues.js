@@ -53,9 +53,3 @@ export async function readReplicaValues(storage, accountId) {
 export function writeValue(storage, key, data) {
   return storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, data }));
 }
-
-/** Removes every value of an account, the archived ones included. */
-export async function removeAccountValues(storage, accountId) {
-  const keys = await storage.getAllKeys();
-  await storage.multiRemove(keys.filter((key) => key.includes(createKey(accountId, ''))));
-}

@@ -1,0 +1,105 @@
+// Restores the server's database from a backup, with PostgreSQL's own pg_dump and pg_restore.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { test } from 'node:test';
+
+import { START_DATE } from '@tercet/engine/test/support/fixtures.js';
+import { createTestDatabase } from '@tercet/server/test/support/testDatabase.js';
+import times from 'lodash/times.js';
+
+import {
+  addRun,
+  disconnectPhone,
+  EMAIL,
+  getSharedTraining,
+  logDays,
+  startSyncFixture,
+  syncPhones,
+} from './support/syncFixture.js';
+
+/** Resolves a sync fixture on PostgreSQL, whose `createBackup()` returns `restoreBackup()`. */
+async function startWithDatabase(t) {
+  const { databaseUrl, drop } = await createTestDatabase();
+  const fixture = await startSyncFixture(t, { databaseUrl });
+  t.after(drop);
+
+  function createBackup() {
+    const input = execFileSync('pg_dump', ['--format=custom', databaseUrl]);
+    const restoreArguments = ['--clean', '--single-transaction', '--dbname', databaseUrl];
+    return () => execFileSync('pg_restore', restoreArguments, { input });
+  }
+
+  return { ...fixture, createBackup };
+}
+
+/**
+ * Resolves a fixture whose database has lost two weeks of logs and two race edits. latestPhone made
+ * them, middlePhone has the first of each, and stalePhone last synced before the backup.
+ */
+async function startAfterRestore(t) {
+  const fixture = await startWithDatabase(t);
+  const latestPhone = await fixture.onboardPhone();
+  logDays(latestPhone, START_DATE, '2027-03-07');
+  await syncPhones(latestPhone);
+  const [middlePhone, stalePhone] = [await fixture.signInPhone(), await fixture.signInPhone()];
+  const restoreBackup = fixture.createBackup();
+
+  latestPhone.actions.updateRace({ date: '2027-07-04' });
+  latestPhone.actions.updateProfile({ restDay: 3 });
+  logDays(latestPhone, '2027-03-08', '2027-03-14');
+  await syncPhones(latestPhone, middlePhone);
+  latestPhone.actions.updateRace({ distance: 'half', date: '2027-07-17' });
+  latestPhone.actions.deleteLog({ logId: latestPhone.training.logs[0].id });
+  logDays(latestPhone, '2027-03-15', '2027-03-21');
+  await syncPhones(latestPhone);
+
+  const phones = { latestPhone, middlePhone, stalePhone };
+  Object.values(phones).forEach(disconnectPhone);
+  restoreBackup();
+  return { ...fixture, ...phones };
+}
+
+for (const phoneNames of [
+  ['latestPhone', 'middlePhone', 'stalePhone'],
+  ['stalePhone', 'middlePhone', 'latestPhone'],
+]) {
+  test(`every phone regains the latest training when ${phoneNames[0]} syncs first`, async (t) => {
+    const fixture = await startAfterRestore(t);
+    const expectedTraining = getSharedTraining(fixture.latestPhone);
+    const phones = phoneNames.map((name) => fixture[name]);
+
+    await syncPhones(...phones, ...phones);
+
+    for (const phone of [...phones, await fixture.signInPhone()]) {
+      assert.deepEqual(getSharedTraining(phone), expectedTraining);
+    }
+  });
+}
+
+test("a restore is detected after another phone's uploads have passed the cursor", async (t) => {
+  const { latestPhone, stalePhone, signInPhone } = await startAfterRestore(t);
+  const expectedLogCount = latestPhone.training.logs.length + 50;
+  times(50, () => addRun(stalePhone, 30));
+
+  await syncPhones(stalePhone, latestPhone);
+
+  assert.equal(latestPhone.training.logs.length, expectedLogCount);
+  assert.equal((await signInPhone()).training.logs.length, expectedLogCount);
+});
+
+test('the training of an account that is newer than the backup is kept on request', async (t) => {
+  const { createBackup, onboardPhone, signInPhone } = await startWithDatabase(t);
+  const restoreBackup = createBackup();
+  const phone = await onboardPhone();
+  logDays(phone, START_DATE, '2027-03-07');
+  await syncPhones(phone);
+  const expectedTraining = getSharedTraining(phone);
+  restoreBackup();
+
+  await phone.actions.syncNow();
+  await phone.signIn(EMAIL);
+  await phone.actions.answerAccountChange({ isKept: true });
+  await syncPhones(phone);
+
+  assert.deepEqual(getSharedTraining(await signInPhone()), expectedTraining);
+});
