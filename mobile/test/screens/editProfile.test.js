@@ -7,22 +7,8 @@ import {
 import { act, screen } from '@testing-library/react-native';
 
 import { chooseOption } from '../support/formControls.js';
+import { EDIT_DATE, openProfileRow, saveReplan } from '../support/planForms.js';
 import { enterText, openTab, pressControl, renderApp } from '../support/renderApp.js';
-
-// The Wednesday of week 3. The race is on Sunday 20 June, at the end of week 16.
-const TODAY = '2027-03-17';
-
-async function openProfileRow(rowName, { training = createTestState(), today = TODAY } = {}) {
-  const { store } = await renderApp({ training, today });
-  await openTab('Profile');
-  await pressControl(rowName);
-  return { getTraining: () => store.getState().training, actions: store.getState().actions };
-}
-
-async function saveReplan() {
-  await pressControl('Save');
-  await pressControl('Update plan');
-}
 
 /** A very hard zone 4 run eases the threshold pace by 2%, from 5:00 to 5:06. */
 function createRecalibratedOptions() {
@@ -68,7 +54,7 @@ describe('race', () => {
 
   test('a date of today is refused', async () => {
     const { getTraining } = await openProfileRow('Race');
-    await enterText('Race date', TODAY);
+    await enterText('Race date', EDIT_DATE);
     await pressControl('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/from 18 March 2027/);
     expect(getTraining().race.date).toBe('2027-06-20');
@@ -97,7 +83,7 @@ describe('race', () => {
     await pressControl('Custom', 'radio');
     await enterText('Swim (m)', '750');
     await enterText('Bike (km)', '20');
-    await enterText('Race date', TODAY);
+    await enterText('Race date', EDIT_DATE);
     await pressControl('Save');
     expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
@@ -121,7 +107,7 @@ describe('race', () => {
 describe('profile', () => {
   test('an equipment edit says that it applies from today', async () => {
     const training = createTestState();
-    const swim = listTestSessions(training, { fromDate: TODAY }).find(
+    const swim = listTestSessions(training, { fromDate: EDIT_DATE }).find(
       ({ sport }) => sport === 'swim',
     );
     await openProfileRow('Equipment', { training, today: swim.date });
@@ -153,13 +139,16 @@ describe('profile', () => {
     expect(getTraining().profile.equipment).toMatchObject({ pool: false, gym: false });
   });
 
-  test.each(['Race', 'Schedule'])('saving %s with no edit changes nothing', async (rowName) => {
-    const { getTraining } = await openProfileRow(rowName);
-    const previousTraining = getTraining();
-    await pressControl('Save');
-    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
-    expect(getTraining()).toBe(previousTraining);
-  });
+  test.each(['Race', 'Hours and ability', 'Schedule'])(
+    'saving %s with no edit changes nothing',
+    async (rowName) => {
+      const { getTraining } = await openProfileRow(rowName);
+      const previousTraining = getTraining();
+      await pressControl('Save');
+      expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+      expect(getTraining()).toBe(previousTraining);
+    },
+  );
 
   test('Back asks before an edit is discarded', async () => {
     await openProfileRow('Hours and ability');

@@ -13,7 +13,7 @@ const PeakHoursField = ({ control, unlimitedPeakHours }) => {
   const text = value ? formatDuration(hours * 60) : 'No limit';
   const setHours = (newHours) => onChange(newHours < unlimitedPeakHours ? String(newHours) : '');
   return (
-    <Field label="Most hours in a week" hint="More than your life has room for? Lower the peak.">
+    <Field label="Most hours in a week" hint="Too much for you? Lower the peak.">
       <Stepper
         text={text}
         textVariant="title"

@@ -1,6 +1,7 @@
 import { getDefaultWeeklyHours } from '@tercet/engine';
 import { useWatch } from 'react-hook-form';
 
+import AppText from '../../components/AppText.js';
 import AbilityFields from '../planForm/AbilityFields.js';
 import FormSection from '../planForm/FormSection.js';
 import ScheduleFields from '../planForm/ScheduleFields.js';
@@ -12,17 +13,15 @@ const WeekStepFields = ({ control }) => {
   const defaultHours = getDefaultWeeklyHours(goalSchema.parse(useWatch({ control })));
   return (
     <>
-      <FormSection
-        title="What you can do now"
-        description="Your plan starts from here. Skip any you’re unsure of."
-      >
-        <WeeklyHoursField
-          control={control}
-          hint={`All sports together. If empty, we use ${defaultHours}.`}
-          placeholder={String(defaultHours)}
-        />
-        <AbilityFields control={control} />
-      </FormSection>
+      <AppText color="secondaryText">
+        First what you can do now, then when you train. Skip anything you’re unsure of.
+      </AppText>
+      <WeeklyHoursField
+        control={control}
+        hint={`All sports together. If empty, we use ${defaultHours}.`}
+        placeholder={String(defaultHours)}
+      />
+      <AbilityFields control={control} />
       <FormSection title="When you train" hasDivider>
         <ScheduleFields control={control} />
       </FormSection>

@@ -45,8 +45,8 @@ const CalendarFields = ({ control }) => {
           </Touchable>
         </ListCard>
       </View>
-      {isExpanded && <DayMinutesField control={control} restDay={values.restDay} />}
       {isExpanded && values.equipment.pool && <PoolDaysField control={control} />}
+      {isExpanded && <DayMinutesField control={control} restDay={values.restDay} />}
     </>
   );
 };

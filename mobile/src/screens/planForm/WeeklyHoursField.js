@@ -1,11 +1,11 @@
-import TextField from '../../components/TextField.js';
+import DurationField from '../../components/DurationField.js';
 
-/** The text field of `currentWeeklyHours`. */
+/** The field of `currentWeeklyHours`. */
 const WeeklyHoursField = (fieldProps) => (
-  <TextField
+  <DurationField
     name="currentWeeklyHours"
     label="Current weekly hours"
-    keyboardType="numbers-and-punctuation"
+    unit="hours"
     {...fieldProps}
   />
 );

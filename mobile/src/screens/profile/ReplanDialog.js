@@ -38,9 +38,7 @@ const ReplanDialog = ({ review, isUndo, onConfirm, onCancel }) => {
       <AppText variant="strong">{describeNumbering(review)}</AppText>
       <AppText color="secondaryText">{describeFirstChange(review.firstChangedDate, today)}</AppText>
       <MetricGrid metrics={listHourMetrics(review)} />
-      {review.replacedRace && !isUndo && (
-        <Banner message={describeReplacedRace(review.replacedRace)} />
-      )}
+      {review.replacedRace && !isUndo && <Banner message={describeReplacedRace(review)} />}
       {renderList('Sessions that go', review.lostSessions.map(describeLostSession))}
       {renderList('Your changes that go', review.lostAdjustments.map(describeLostAdjustment))}
       <PlanWarnings warnings={review.warnings} />

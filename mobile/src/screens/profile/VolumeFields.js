@@ -1,4 +1,4 @@
-import TextField from '../../components/TextField.js';
+import DurationField from '../../components/DurationField.js';
 import AbilityFields from '../planForm/AbilityFields.js';
 import FormSection from '../planForm/FormSection.js';
 import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
@@ -10,13 +10,13 @@ const VolumeFields = ({ control }) => (
       control={control}
       hint="Where your plan is now. Fewer hours take effect next week; more arrive as fast as is safe."
     />
-    <TextField
+    <DurationField
       control={control}
       name="maxWeeklyHours"
       label="Most hours in a week"
       hint="Optional. No week goes above it."
       placeholder="No limit"
-      keyboardType="numbers-and-punctuation"
+      unit="hours"
     />
     <FormSection
       title="What you can do"

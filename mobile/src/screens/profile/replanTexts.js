@@ -32,7 +32,11 @@ export function describeFirstChange(date, today) {
 /** Returns the `metrics` of a MetricGrid: the hours of next week and of the peak. */
 export function listHourMetrics({ before, after }) {
   if (after.nextWeekMin === null) return [];
-  return Object.entries({ nextWeekMin: 'Next week', peakMin: 'Peak' }).map(([field, label]) => {
+  const labels = {
+    nextWeekMin: after.isNextWeekEasy ? 'Next week (easy)' : 'Next week',
+    peakMin: 'Peak',
+  };
+  return Object.entries(labels).map(([field, label]) => {
     const previousText =
       before[field] === null ? undefined : `was ${formatDuration(before[field])}`;
     return {
@@ -43,8 +47,11 @@ export function listHourMetrics({ before, after }) {
   });
 }
 
-export function describeReplacedRace({ distance, date }) {
-  return `This replaces your ${GOAL_LABELS[distance]} race on ${formatWeekdayDate(date)}, with its taper and recovery. Still doing it? Cancel, and set your next goal from race day on.`;
+/** A later race or a fitness goal may have been meant to follow replacedRace. */
+export function describeReplacedRace({ replacedRace: { distance, date }, race }) {
+  const text = `This replaces your ${GOAL_LABELS[distance]} race on ${formatWeekdayDate(date)}.`;
+  if (race.date !== null && race.date <= date) return text;
+  return `${text} Still doing that one? Cancel, and set your next goal on race day to keep its taper and recovery.`;
 }
 
 export function describeLostSession({ date, title, durationMin }) {

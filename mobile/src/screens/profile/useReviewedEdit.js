@@ -8,7 +8,8 @@ import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 
 /**
  * Runs the command commandName. `submitInput` saves an edit that leaves the plan unchanged. For any
- * other it sets `review`, getEditEffect's result with `warnings`, until `confirmReview` or `cancelReview`.
+ * other it sets `review`, getEditEffect's result with the new `race` and `warnings`, until
+ * `confirmReview` or `cancelReview`.
  */
 export function useReviewedEdit(commandName) {
   const actions = useActions();
@@ -28,7 +29,11 @@ export function useReviewedEdit(commandName) {
     const context = actions.getContext();
     try {
       const warnings = getPlanWarnings(editedTraining, context);
-      return { ...getEditEffect(training, editedTraining, context), warnings };
+      return {
+        ...getEditEffect(training, editedTraining, context),
+        race: editedTraining.race,
+        warnings,
+      };
     } catch (error) {
       // The store reports the errors of commands, but not those of queries.
       reportUnexpectedError(services, error);
