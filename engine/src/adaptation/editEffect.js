@@ -5,6 +5,7 @@ import keyBy from 'lodash/keyBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
+import { isLoadingWeek } from '../plan/outline/phases.js';
 import { isRaceAhead } from '../plan/outline/raceDate.js';
 import { getWeekPosition } from '../plan/queries.js';
 import { listUnmatchedSessions } from '../plan/week/removedSessions.js';
@@ -16,6 +17,7 @@ function summarizeWeeks(state, weeks, { today }) {
   return {
     ...getWeekPosition(state, today),
     nextWeekMin: nextWeek?.fullWeekDurationMin ?? null,
+    isNextWeekEasy: Boolean(nextWeek) && !isLoadingWeek(nextWeek),
     peakMin: max(laterWeeks.map((week) => week.fullWeekDurationMin)) ?? null,
   };
 }
@@ -69,7 +71,7 @@ function findReplacedRace(previousState, { race, plan }, { today }) {
 
 /**
  * Returns the effect of the edit from previousState to state, as the athlete sees both:
- * - `before` and `after`: `{ index, weekCount, nextWeekMin, peakMin }`;
+ * - `before` and `after`: `{ index, weekCount, nextWeekMin, isNextWeekEasy, peakMin }`;
  * - `firstChangedDate`, or null when no baseline session differs;
  * - `lostSessions` of the current week, and `lostAdjustments`, each `{ type, session }`;
  * - `replacedRace`: the upcoming race that the plan no longer has, or null.

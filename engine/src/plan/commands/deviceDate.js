@@ -4,9 +4,10 @@ import uniqBy from 'lodash/uniqBy.js';
 import { addDays, countDaysBetween } from '../../dates.js';
 import { CommandError } from '../../errors.js';
 import { MAX_DATE } from '../../ranges.js';
-import { listRecordsInRange } from '../../records.js';
+import { listRecords, listRecordsInRange } from '../../records.js';
 
-const MAX_DAYS_AFTER_PLAN = 10 * 366;
+const DAYS_PER_YEAR = 366;
+const MAX_DAYS_AFTER_PLAN = 10 * DAYS_PER_YEAR;
 // One later date can come from a change of time zone, or from a clock that was ahead for a day.
 const MAX_LATER_LOG_DATE_COUNT = 1;
 
@@ -16,6 +17,12 @@ export function isDatePlausible(state, { today }) {
   const laterRange = { fromDate: addDays(today, 1), toDate: MAX_DATE };
   const laterLogs = listRecordsInRange(state, 'logs', laterRange);
   return uniqBy(laterLogs, 'date').length <= MAX_LATER_LOG_DATE_COUNT;
+}
+
+/** Tells whether a plan with no log starts from two days to a year after today. */
+export function isBuiltOnLaterDate(state, today) {
+  const dayCount = countDaysBetween(today, state.plan.startDate);
+  return dayCount > 1 && dayCount <= DAYS_PER_YEAR && listRecords(state, 'logs').length === 0;
 }
 
 /** Throws `dateImplausible` unless isDatePlausible. */

@@ -7,6 +7,7 @@ import isMatch from 'lodash/isMatch.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
+import { addDays } from '../../dates.js';
 import {
   deleteRecords,
   findRecord,
@@ -15,8 +16,8 @@ import {
   saveRecords,
 } from '../../records.js';
 import { listWeeksInRange } from '../../schedule/lookup.js';
+import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { getLoggedSessionIds } from '../generateWeeks.js';
-import { addWeeks } from '../outline/calendar.js';
 import { findOpenCheckpoint } from './checkpoint.js';
 import { addCoveredDate, applyMoves, fitAdjustments } from './fitAdjustments.js';
 
@@ -35,7 +36,9 @@ function listCheckpointOriginals(state, today) {
 /** Returns a function that lists a plan's unlogged sessions that can fall on today or later. */
 function createSessionLister(state, originals, today) {
   const listSessions = (plan) =>
-    listWeeksInRange(plan, { fromDate: addWeeks(today, -1) }).flatMap((week) => week.sessions);
+    listWeeksInRange(plan, { fromDate: addDays(today, -MAX_MOVE_DAYS) }).flatMap(
+      (week) => week.sessions,
+    );
   const closedSessionIds = getLoggedSessionIds(state);
   for (const session of applyMoves(listSessions(state.plan), listRecords(state, 'adjustments'))) {
     const hasOriginal = originals.some(({ sessionId }) => sessionId === session.id);

@@ -9,7 +9,8 @@ import pick from 'lodash/pick.js';
 import { listRecords } from '../../records.js';
 import { fitWeeksToDate, getLoggedSessionIds, updatePlan } from '../generateWeeks.js';
 import { createCheckpoint, findOpenCheckpoint, restoreCheckpoint } from './checkpoint.js';
-import { assertDatePlausible } from './deviceDate.js';
+import { startPlan } from './createTrainingState.js';
+import { assertDatePlausible, isBuiltOnLaterDate } from './deviceDate.js';
 import { carryAdjustments } from './editAdjustments.js';
 import { affectsPlan, replan } from './replan.js';
 
@@ -25,6 +26,14 @@ export function getOpenEdit(state, today) {
     hasLogs: listRecords(state, 'logs').length > 0,
     ...pick(findOpenCheckpoint(state.plan, today), CHECKPOINT_EDIT_FIELDS),
   };
+}
+
+/** Returns state without the edits of today, and without what a later date caused. */
+function getBaseState(state, today) {
+  const restoredState = restoreCheckpoint(state, today);
+  return isBuiltOnLaterDate(restoredState, today)
+    ? startPlan(restoredState, today)
+    : fitWeeksToDate(restoredState, today);
 }
 
 /** Returns the sessions that an edit added to baseState's plan and that have since been logged. */
@@ -51,12 +60,13 @@ export function raiseVersion(previousState, state) {
 export function editPlan(state, changes, context, date = context.today) {
   assertDatePlausible(state, context);
   const edit = { ...getOpenEdit(state, date), ...changes };
-  const baseState = fitWeeksToDate(restoreCheckpoint(state, date), date);
+  const baseState = getBaseState(state, date);
   const addedSessions = listAddedLoggedSessions(state, baseState);
   const isReversed = !affectsPlan(baseState, edit) && addedSessions.length === 0;
-  const plannedState = isReversed
+  const editedState = isReversed
     ? { ...baseState, profile: edit.profile, race: edit.race }
     : replan(baseState, edit, { today: date, addedSessions });
+  const plannedState = fitWeeksToDate(editedState, context.today);
 
   const carried = carryAdjustments(state, plannedState, baseState.plan, {
     ...context,

@@ -7,12 +7,20 @@ import uniqBy from 'lodash/uniqBy.js';
 import { addDays } from '../../dates.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { getBaselineDate } from '../../schedule/lookup.js';
+import { isInMoveWindow } from '../../schedule/moveWindow.js';
 import { findPlacementConflict } from '../../schedule/placementConflict.js';
 
 const DAY_WIDE_TYPES = ['skip', 'easier', 'shorter'];
 
 function hasAdjustment(adjustments, type, sessionId) {
   return adjustments.some((other) => other.type === type && other.sessionId === sessionId);
+}
+
+/** Tells whether a session has an adjustment of type, or is skipped and so needs none. */
+function isCovered(adjustments, type, sessionId) {
+  return (
+    hasAdjustment(adjustments, type, sessionId) || hasAdjustment(adjustments, 'skip', sessionId)
+  );
 }
 
 /** Returns sessions on the dates that adjustments move them to. A moved one has its latest `move`. */
@@ -31,9 +39,7 @@ export function addCoveredDate(adjustment, adjustments, movedSessions) {
   const { date } = movedSessions.find(({ id }) => id === adjustment.sessionId);
   const coversDay = movedSessions
     .filter((session) => session.date === date)
-    .every(({ id }) =>
-      [adjustment.type, 'skip'].some((type) => hasAdjustment(adjustments, type, id)),
-    );
+    .every(({ id }) => isCovered(adjustments, adjustment.type, id));
   return coversDay ? { ...adjustment, date } : adjustment;
 }
 
@@ -48,7 +54,7 @@ function listDayWideCopies(originals, adjustments, sessions) {
     .flatMap((original) =>
       candidates
         .filter(({ date }) => date === original.date)
-        .filter(({ id }) => !hasAdjustment(adjustments, original.type, id))
+        .filter(({ id }) => !isCovered(adjustments, original.type, id))
         .map(({ id: sessionId }) => ({
           ...original,
           id: `${original.type}:${sessionId}`,
@@ -87,7 +93,8 @@ function isMoveDisplaced(session, movedSessions, target) {
 function resolveMove(session, adjustments, movedSessions, target) {
   const { id: sessionId, move } = session;
   const baselineDate = getBaselineDate(sessionId);
-  const hasRoom = (date) => !findMoveConflict(session, date, movedSessions, target);
+  const hasRoom = (date) =>
+    isInMoveWindow(sessionId, date) && !findMoveConflict(session, date, movedSessions, target);
   const addedSession = findAddedSession(move.date, movedSessions, target);
   if (addedSession && hasRoom(baselineDate)) {
     const swapFields = { id: `move:${addedSession.id}`, sessionId: addedSession.id };

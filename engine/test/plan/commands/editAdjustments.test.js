@@ -1,11 +1,27 @@
-// What a profile edit does to skips and moves.
+// What a profile edit does to skips, easings and moves.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { moveSession, skipSession, updateProfile } from '../../../src/index.js';
+import {
+  applyProposal,
+  createProposal,
+  easeSession,
+  limitDayMinutes,
+  moveSession,
+  skipSession,
+  undoAdjustment,
+  updateProfile,
+} from '../../../src/index.js';
 import { listRecords } from '../../../src/records.js';
 import { getTestSession, getTestWeeks, listTestSessions } from '../../support/fixtures.js';
-import { createStartedState, MONDAY, NO_POOL, WEDNESDAY } from './editFixtures.js';
+import {
+  createStartedState,
+  listDaySessions,
+  MONDAY,
+  NO_POOL,
+  sumDurationMin,
+  WEDNESDAY,
+} from './editFixtures.js';
 import { createPlanContext, getPlanDate } from '../planQueries.js';
 
 function findSessionId(state, date) {
@@ -70,4 +86,59 @@ test('an equipment edit applies to a session that was moved from a past day to a
     getTestSession(updateProfile(movedState, NO_POOL, sunday), swim.id).sport,
     'dryland',
   );
+});
+
+/** Returns a state in which command was applied to every session of MONDAY. */
+function adjustMonday(command, state = createStartedState()) {
+  return listDaySessions(state, MONDAY.today).reduce(
+    (adjustedState, { id: sessionId }) =>
+      command(adjustedState, { sessionId, groupId: 'monday' }, MONDAY),
+    state,
+  );
+}
+
+function listMondayStatuses(state) {
+  return [...new Set(listDaySessions(state, MONDAY.today).map(({ status }) => status))];
+}
+
+// This restDay puts other sports on MONDAY.
+const NEW_LAYOUT = { restDay: 0 };
+
+test('a day that Coach skipped stays skipped after a new restDay', () => {
+  const proposedState = createProposal(
+    createStartedState(),
+    { requestText: 'skip Monday' },
+    MONDAY,
+  );
+  const state = applyProposal(proposedState, { proposalId: proposedState.proposals[0].id }, MONDAY);
+  const editedState = updateProfile(state, NEW_LAYOUT, MONDAY);
+  assert.notDeepEqual(editedState.adjustments, state.adjustments);
+  assert.deepEqual(listMondayStatuses(editedState), ['skipped']);
+});
+
+test('a day that was eased as a whole stays eased after a new restDay', () => {
+  const state = updateProfile(adjustMonday(easeSession), NEW_LAYOUT, MONDAY);
+  assert.deepEqual(listMondayStatuses(state), ['eased']);
+});
+
+test('a day that was limited stays limited after a new restDay', () => {
+  const state = limitDayMinutes(
+    createStartedState(),
+    { date: MONDAY.today, maxMinutes: 20 },
+    MONDAY,
+  );
+  const sessions = listDaySessions(updateProfile(state, NEW_LAYOUT, MONDAY), MONDAY.today);
+  assert.equal(sumDurationMin({ sessions }), 20);
+});
+
+test('a day that is skipped between an edit and its reversal stays skipped', () => {
+  const state = adjustMonday(skipSession, updateProfile(createStartedState(), NEW_LAYOUT, MONDAY));
+  assert.deepEqual(listMondayStatuses(updateProfile(state, { restDay: 5 }, MONDAY)), ['skipped']);
+});
+
+test('a skip that is undone between an edit and its reversal stays undone', () => {
+  const editedState = updateProfile(adjustMonday(skipSession), NEW_LAYOUT, MONDAY);
+  const [{ id: adjustmentId }] = listRecords(editedState, 'adjustments');
+  const state = undoAdjustment(editedState, { adjustmentId }, MONDAY);
+  assert.deepEqual(listRecords(updateProfile(state, { restDay: 5 }, MONDAY), 'adjustments'), []);
 });

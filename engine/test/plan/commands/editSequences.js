@@ -26,7 +26,7 @@ import { createTestContext } from '../../support/fixtures.js';
 const SEQUENCE_DAY_COUNT = 3 * 365;
 
 const profileChangeArbitrary = fc.oneof(
-  weekdaysArbitrary,
+  { weight: 3, arbitrary: weekdaysArbitrary },
   fc.record({ equipment: equipmentArbitrary }),
   fc.record({ sessionsPerWeek: fc.integer(LIMITS.sessionsPerWeek) }),
   fc.record({ limiter: fc.constantFrom(...TRIATHLON_SPORTS) }),
@@ -37,17 +37,29 @@ const profileChangeArbitrary = fc.oneof(
 // Half of the races are near, so that many of them pass within a sequence.
 const raceChoiceArbitrary = fc.oneof(
   createRaceChoiceArbitrary({ minWeekCount: 1, maxWeekCount: 52 }),
-  createRaceChoiceArbitrary({ minWeekCount: 1, maxWeekCount: 4 }),
+  createRaceChoiceArbitrary({ minWeekCount: 0, maxWeekCount: 4 }).filter(
+    ({ daysToRace }) => daysToRace > 0,
+  ),
+);
+
+const restartArbitrary = fc.record(
+  {
+    currentWeeklyHours: weeklyHoursArbitrary,
+    sessionsPerWeek: fc.integer(LIMITS.sessionsPerWeek),
+  },
+  { requiredKeys: ['currentWeeklyHours'] },
+);
+
+/** One edit for applyAction: `{ profileChange }`, `{ raceChoice }` or `{ restart }`. */
+export const actionArbitrary = fc.oneof(
+  { weight: 5, arbitrary: fc.record({ profileChange: profileChangeArbitrary }) },
+  { weight: 4, arbitrary: fc.record({ raceChoice: raceChoiceArbitrary }) },
+  fc.record({ restart: restartArbitrary }),
 );
 
 const stepArbitrary = fc.record({
   dayCount: fc.oneof(fc.integer({ min: 0, max: 10 }), fc.integer({ min: 0, max: 130 })),
-  action: fc.oneof(
-    { weight: 4, arbitrary: fc.record({ profileChange: profileChangeArbitrary }) },
-    { weight: 4, arbitrary: fc.record({ raceChoice: raceChoiceArbitrary }) },
-    fc.record({ weeklyHours: weeklyHoursArbitrary }),
-    fc.constant({}),
-  ),
+  action: fc.option(actionArbitrary, { freq: 10, nil: {} }),
   logsToday: fc.boolean(),
 });
 
@@ -64,10 +76,10 @@ function logTodaysSession(state, context) {
   return logSession(state, input, context);
 }
 
-function applyAction(state, { profileChange, raceChoice, weeklyHours }, context) {
+export function applyAction(state, { profileChange, raceChoice, restart }, context) {
   if (profileChange) return updateProfile(state, profileChange, context);
   if (raceChoice) return updateRace(state, createRaceInput(raceChoice, context.today), context);
-  return weeklyHours ? restartPlan(state, { currentWeeklyHours: weeklyHours }, context) : state;
+  return restart ? restartPlan(state, restart, context) : state;
 }
 
 /** Plays three years, and returns a `{ today, previousState, state }` for each step. */

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getWeekday, getWeekPosition, moveSession, updateRace } from '../../../src/index.js';
+import {
+  extendPlan,
+  getWeekday,
+  getWeekPosition,
+  moveSession,
+  updateRace,
+} from '../../../src/index.js';
 import { listRecords } from '../../../src/records.js';
 import { createTestState, getTestWeeks } from '../../support/fixtures.js';
 import { createPlanContext, createRace, formatPhases, getPlanDate } from '../planQueries.js';
@@ -170,4 +176,44 @@ test('updateRace refuses a custom race without its legs', () => {
     code: 'invalidInput',
     details: { field: 'customSwimM' },
   });
+});
+
+function getRaceWeekDates({ plan }) {
+  const { index, startDate, endDate } = plan.weeks.at(-1);
+  return [index, startDate, endDate];
+}
+
+for (const dayOffset of [1, 4]) {
+  test(`on day ${dayOffset + 1} of a Friday race's calendar week, it can move to Saturday`, () => {
+    const state = createTestState({ race: { date: getPlanDate(16, 4) } });
+    const [index, startDate] = getRaceWeekDates(state);
+    const date = getPlanDate(16, 5);
+    const editedState = updateRace(state, { date }, createPlanContext(16, dayOffset));
+    assert.deepEqual(getRaceWeekDates(editedState), [index, startDate, date]);
+  });
+}
+
+test('a race tomorrow ends the current week tomorrow', () => {
+  const date = getPlanDate(6, 2);
+  const state = updateRace(createTestState(), { date }, createPlanContext(6, 1));
+  assert.deepEqual(getRaceWeekDates(state), [6, getPlanDate(6), date]);
+});
+
+test('moving the race from a Sunday to a Saturday leaves no date between two weeks', () => {
+  const state = updateRace(createTestState(), { date: getPlanDate(16, 5) }, createPlanContext(4));
+  const [week, nextWeek] = getTestWeeks(state).slice(3);
+  assert.deepEqual([week.endDate, nextWeek.startDate], ['2027-03-28', '2027-03-29']);
+});
+
+test('a postponement with an editDate before the race removes that race after its date', () => {
+  const context = { ...createPlanContext(17, 1), editDate: getPlanDate(16, 4) };
+  const { plan } = updateRace(
+    extendPlan(createTestState(), context),
+    createRace('olympic', 18),
+    context,
+  );
+  assert.deepEqual(
+    plan.weeks.filter(({ race }) => race).map(({ index }) => index),
+    [18],
+  );
 });
