@@ -1,5 +1,6 @@
 // Stand-ins for the phone features that a browser lacks.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import noop from 'lodash/noop.js';
 import { captureRef } from 'react-native-view-shot';
 
 import BrowserDatePicker from './BrowserDatePicker.js';
@@ -29,5 +30,6 @@ export const PREVIEW_SERVICES = {
     deleteItemAsync: (key) => AsyncStorage.removeItem(SECURE_KEY_PREFIX + key),
   },
   shareView: downloadView,
+  keepScreenAwake: () => noop,
   shareCsv: downloadCsv,
 };

@@ -5,13 +5,17 @@ import { FieldScrollingContext, useFieldScrolling } from '../hooks/useFieldScrol
 import Footer from './Footer.js';
 import ScreenFrame from './ScreenFrame.js';
 
-/** A screen whose children scroll between a fixed `header` and `footer`. */
-const Screen = ({ header, footer, contentStyle, refreshControl, children }) => {
+/**
+ * A screen whose children scroll between a fixed `header` and `footer`. A new `contentKey`
+ * scrolls to the top.
+ */
+const Screen = ({ header, footer, contentKey, contentStyle, refreshControl, children }) => {
   const { scrollViewRef, scrollToField, handleLayout } = useFieldScrolling();
   return (
     <ScreenFrame>
       {header}
       <ScrollView
+        key={contentKey}
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[SCROLL_CONTENT_STYLE, contentStyle]}

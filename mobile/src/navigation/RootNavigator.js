@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 
 import HealthConnectScreen from '../screens/connections/HealthConnectScreen.js';
 import StravaScreen from '../screens/connections/StravaScreen.js';
+import GuidedScreen from '../screens/guided/GuidedScreen.js';
 import InjuryFormScreen from '../screens/injury/InjuryFormScreen.js';
 import InjuryScreen from '../screens/injury/InjuryScreen.js';
 import OutageFormScreen from '../screens/injury/OutageFormScreen.js';
@@ -54,6 +55,7 @@ const SCREENS_BY_FLOW = {
     { name: 'Day', component: DayScreen },
     { name: 'DayLimit', component: DayLimitScreen, options: SHEET_OPTIONS },
     { name: 'Session', component: SessionScreen, options: SHEET_OPTIONS },
+    { name: 'Guided', component: GuidedScreen, options: MODAL_OPTIONS },
     { name: 'Log', component: LogScreen, options: MODAL_OPTIONS },
     { name: 'SwapExercise', component: SwapExerciseScreen, options: MODAL_OPTIONS },
     { name: 'OpenWaterForm', component: OpenWaterFormScreen, options: MODAL_OPTIONS },

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Vibration } from 'react-native';
 
 import NativeDatePicker from '../components/NativeDatePicker.js';
 import { openAuthSession, subscribeToAuthRedirects } from './openAuthSession.js';
@@ -23,6 +24,14 @@ function subscribeToForeground(listener) {
     if (appState === 'active') listener();
   });
   return () => subscription.remove();
+}
+
+/** Returns the function that lets the screen sleep again. */
+function keepScreenAwake() {
+  activateKeepAwakeAsync();
+  return () => {
+    deactivateKeepAwake();
+  };
 }
 
 /** Returns the services of a phone, except its health store and notifier. */
@@ -45,6 +54,9 @@ export function createDeviceServices(apiUrl) {
     shareView,
     shareCsv,
     signalSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    // Unlike a haptic tap, a vibration is noticed while the phone lies on the floor.
+    signalCountdownEnd: () => Vibration.vibrate(),
+    keepScreenAwake,
     DatePicker: NativeDatePicker,
   };
 }

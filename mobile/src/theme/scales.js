@@ -14,6 +14,12 @@ export const FONT_FAMILIES = {
 };
 
 export const TEXT_VARIANTS = {
+  counter: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 72,
+    lineHeight: 78,
+    fontVariant: ['tabular-nums'],
+  },
   display: { fontFamily: FONT_FAMILIES.bold, fontSize: 30, lineHeight: 36 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 28 },
   title: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 17, lineHeight: 22 },

@@ -58,6 +58,8 @@ export function createTestServices(overrides = {}) {
     shareView: jest.fn(async () => {}),
     shareCsv: jest.fn(async () => {}),
     signalSuccess: jest.fn(),
+    signalCountdownEnd: jest.fn(),
+    keepScreenAwake: jest.fn(() => jest.fn()),
     DatePicker: TestDatePicker,
     ...overrides,
   };

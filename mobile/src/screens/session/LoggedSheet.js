@@ -7,8 +7,10 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import LogCard from '../../components/LogCard.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
+import { useToday } from '../../store/hooks.js';
 import { FEEL_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSummary.js';
+import GuidedStartButtons from '../guided/GuidedStartButtons.js';
 import BottomSheet from './BottomSheet.js';
 import LogActions from './LogActions.js';
 import WorkoutDetails from './WorkoutDetails.js';
@@ -30,6 +32,8 @@ const LoggedSheet = ({ log, session, onClose }) => {
   const navigation = useNavigation();
   const summary = session ? summarizeSession(session) : summarizeUnplannedLog(log);
   const needsRating = log.activities.length > 0 && !log.feel && !log.rough;
+  // A watch completes the session before the athlete has done its strength block.
+  const canStartBlock = log.date === useToday() && session?.prescription.hasStrengthBlock;
 
   const footer = (
     <ButtonRow>
@@ -54,6 +58,7 @@ const LoggedSheet = ({ log, session, onClose }) => {
     >
       <LogCard log={log} extraMetrics={listExtraMetrics(log)} />
       {log.rough && <Banner message="You marked this rough, which eases the next three days." />}
+      {canStartBlock && <GuidedStartButtons session={session} />}
       <LogActions log={log} onDeleted={session ? undefined : onClose} />
       {session && (
         <>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isFullyGuided } from '@tercet/engine';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
@@ -8,6 +9,7 @@ import SummaryHeading from '../../components/SummaryHeading.js';
 import { useCheckedCommand } from '../../hooks/useCheckedCommand.js';
 import { useToday } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
+import GuidedStartButtons from '../guided/GuidedStartButtons.js';
 import OtherDayButton from '../log/OtherDayButton.js';
 import BottomSheet from './BottomSheet.js';
 import EffortButtons from './EffortButtons.js';
@@ -38,7 +40,11 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
         )}
         {!isSkipped && <Button variant="secondary" label="Swap day" onPress={onMove} />}
         {canBeLogged && (
-          <Button label="Mark done" onPress={() => navigation.navigate('Log', { sessionId })} />
+          <Button
+            variant={isFullyGuided(session) ? 'secondary' : 'primary'}
+            label="Mark done"
+            onPress={() => navigation.navigate('Log', { sessionId })}
+          />
         )}
       </ButtonRow>
     </>
@@ -51,6 +57,7 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
       onClose={onClose}
     >
       <EquipmentNeeds session={session} />
+      <GuidedStartButtons session={session} />
       <ReasonList
         reasons={session.reasons}
         onUndo={(adjustmentId) => runCommand('undoAdjustment', { adjustmentId })}

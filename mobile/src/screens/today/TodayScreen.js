@@ -14,6 +14,7 @@ import { formatWeekdayDate } from '../../utils/format.js';
 import { listSummaries, summarizeSession } from '../../utils/sessionSummary.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import ConnectionBanners from '../connections/ConnectionBanners.js';
+import GuidedResumeBanner from '../guided/GuidedResumeBanner.js';
 import AgendaSection from './AgendaSection.js';
 import DayWorkouts from './DayWorkouts.js';
 import DeviceDateBanner from './DeviceDateBanner.js';
@@ -45,6 +46,7 @@ const TodayScreen = () => {
       <SignInExpiredBanner />
       <ConnectionBanners />
       <DeviceDateBanner />
+      <GuidedResumeBanner />
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
       <Notices />
       <DayWorkouts day={day} />

@@ -1,0 +1,75 @@
+// The position in a guided session, as plain JSON. It is advanced from timestamps and not by a timer,
+// so it stays right while the app is in the background or closed.
+//   stepKey        the current step's sortKey, which survives an exercise swap; null at the end
+//   stepElapsedMs  the time in that step
+//   earlierStepsMs the time in all earlier steps
+//   updatedAtMs    the timestamp of those two values; null while paused
+
+// An athlete who leaves repetitions unconfirmed for longer has stopped training.
+const MAX_REPETITIONS_STEP_MS = 5 * 60_000;
+
+export function startGuidedProgress(steps, nowMs) {
+  return { stepKey: steps[0].sortKey, stepElapsedMs: 0, earlierStepsMs: 0, updatedAtMs: nowMs };
+}
+
+function getStepIndex(steps, { stepKey }) {
+  return stepKey === null ? steps.length : steps.filter((step) => step.sortKey < stepKey).length;
+}
+
+/** Returns progress at nowMs, past each countdown that has ended by then. */
+function advanceGuidedProgress(steps, progress, nowMs) {
+  if (progress.updatedAtMs === null) return progress;
+  let { earlierStepsMs } = progress;
+  let elapsedMs = progress.stepElapsedMs + Math.max(0, nowMs - progress.updatedAtMs);
+  for (const { sortKey, durationSec } of steps.slice(getStepIndex(steps, progress))) {
+    if (durationSec === null || elapsedMs < durationSec * 1000) {
+      const stepElapsedMs = durationSec ? elapsedMs : Math.min(elapsedMs, MAX_REPETITIONS_STEP_MS);
+      return { stepKey: sortKey, stepElapsedMs, earlierStepsMs, updatedAtMs: nowMs };
+    }
+    elapsedMs -= durationSec * 1000;
+    earlierStepsMs += durationSec * 1000;
+  }
+  return { stepKey: null, stepElapsedMs: 0, earlierStepsMs, updatedAtMs: nowMs };
+}
+
+function moveToStep(progress, step) {
+  const earlierStepsMs = progress.earlierStepsMs + progress.stepElapsedMs;
+  return { ...progress, stepKey: step?.sortKey ?? null, stepElapsedMs: 0, earlierStepsMs };
+}
+
+function findPreviousWorkStep(steps, stepIndex) {
+  return steps.slice(0, stepIndex).findLast(({ type }) => type === 'work');
+}
+
+/** Returns progress after action, which is pause, resume, next or back. */
+export function applyGuidedAction(steps, storedProgress, action, nowMs) {
+  const progress = advanceGuidedProgress(steps, storedProgress, nowMs);
+  const stepIndex = getStepIndex(steps, progress);
+  if (action === 'pause') return { ...progress, updatedAtMs: null };
+  if (action === 'resume') return { ...progress, updatedAtMs: nowMs };
+  if (action === 'next') return moveToStep(progress, steps[stepIndex + 1]);
+  return moveToStep(progress, findPreviousWorkStep(steps, stepIndex) ?? steps[0]);
+}
+
+/**
+ * Returns what guided mode shows at nowMs. `step` is undefined at the end, `nextStep` is the work
+ * after step's own, and `remainingSec` is null for repetitions.
+ */
+export function getGuidedStatus(steps, storedProgress, nowMs) {
+  const progress = advanceGuidedProgress(steps, storedProgress, nowMs);
+  const stepIndex = getStepIndex(steps, progress);
+  const step = steps[stepIndex];
+  return {
+    step,
+    nextStep: steps.slice(stepIndex).filter(({ type }) => type === 'work')[1],
+    completedShare: stepIndex / steps.length,
+    remainingSec: step?.durationSec
+      ? Math.max(0, Math.ceil(step.durationSec - progress.stepElapsedMs / 1000))
+      : null,
+    elapsedMin: Math.max(
+      1,
+      Math.round((progress.earlierStepsMs + progress.stepElapsedMs) / 60_000),
+    ),
+    isPaused: progress.updatedAtMs === null,
+  };
+}
