@@ -1,4 +1,4 @@
-// The end of the pipeline: groups drafts into weeks, applies the 80% rule and builds the steps.
+// The end of the pipeline: builds a Week and its Sessions, with their steps, from drafts.
 import sumBy from 'lodash/sumBy.js';
 
 import { getFullWeekStartDate } from '../schedule/lookup.js';
@@ -6,10 +6,9 @@ import { getWorkout } from '../workouts/workoutCache.js';
 import { describeSubstitution } from '../workouts/substitution.js';
 import { isUnfinished } from './drafts.js';
 import { filterByRange } from '../ranges.js';
-import { applyEasyShare } from './stages/easyShare.js';
 import { canSwimInOpenWater } from './stages/outages.js';
 
-function buildSession(draft, weekIndex, fullWeekStartDate) {
+function buildSession(draft, weekIndex, fullWeekStartDate, today) {
   const { prescription, log } = draft;
   const workout = getWorkout(prescription);
   const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
@@ -30,6 +29,7 @@ function buildSession(draft, weekIndex, fullWeekStartDate) {
     distanceM: workout.distanceM,
     testSport: workout.testSport,
     status: draft.status,
+    isMissed: draft.date < today && isUnfinished(draft),
     isLong: draft.isLong,
     isLeadIn: draft.date < fullWeekStartDate,
     templateId: prescription.templateId,
@@ -56,14 +56,12 @@ function listRemovedSessions({ removedSessions = [] }, weekDrafts) {
   ].map(buildRemovedSession);
 }
 
-function buildWeek(baselineWeek, weekDrafts, logs) {
+export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
   const { index, phase, startDate, endDate } = baselineWeek;
   const fullWeekStartDate = getFullWeekStartDate(baselineWeek);
-  let drafts = weekDrafts.filter((draft) => draft.status !== 'removed');
-  drafts = applyEasyShare(drafts, fullWeekStartDate);
-  if (startDate < fullWeekStartDate) drafts = applyEasyShare(drafts, startDate);
-
-  const sessions = drafts.map((draft) => buildSession(draft, index, fullWeekStartDate));
+  const sessions = weekDrafts
+    .filter((draft) => draft.status !== 'removed')
+    .map((draft) => buildSession(draft, index, fullWeekStartDate, today));
   const fullWeekSessions = sessions.filter((session) => !session.isLeadIn);
   const sumActualLoad = (fromDate) =>
     sumBy(filterByRange(logs, { fromDate, toDate: endDate }), 'actualLoad');
@@ -83,23 +81,4 @@ function buildWeek(baselineWeek, weekDrafts, logs) {
     removedSessions: listRemovedSessions(baselineWeek, weekDrafts),
     unplannedLogs: logs.filter((log) => !log.snapshot),
   };
-}
-
-/** Splits items, sorted by date, by week. The first and last weeks take those outside all weeks. */
-function splitByWeek(items, weeks) {
-  const groups = weeks.map(() => []);
-  let weekIndex = 0;
-  for (const item of items) {
-    while (weekIndex < weeks.length - 1 && item.date > weeks[weekIndex].endDate) weekIndex += 1;
-    groups[weekIndex].push(item);
-  }
-  return groups;
-}
-
-export function buildWeeks(baselineWeeks, drafts, logs) {
-  const draftsByWeek = splitByWeek(drafts, baselineWeeks);
-  const logsByWeek = splitByWeek(logs, baselineWeeks);
-  return baselineWeeks.map((baselineWeek, index) =>
-    buildWeek(baselineWeek, draftsByWeek[index], logsByWeek[index]),
-  );
 }

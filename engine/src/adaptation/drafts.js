@@ -8,7 +8,6 @@ import { MAX_EASY_ZONE } from '../workouts/load.js';
 import { splitBrick } from '../workouts/replacements.js';
 
 export const EASED_FACTOR = 0.75;
-export const MAX_SWIM_DURATION_MIN = 90;
 
 const MIN_SESSION_DURATION_MIN = 10;
 const MIN_BRICK_LEG_DURATION_MIN = 5;
@@ -39,7 +38,7 @@ export function isUnfinished({ status }) {
   return status === 'planned' || status === 'eased';
 }
 
-function isTest(prescription) {
+export function isTest(prescription) {
   return getTemplate(prescription.templateId).purpose === 'test';
 }
 
@@ -83,11 +82,16 @@ export function mapRemainingDrafts(drafts, changeDraft) {
   return drafts.map((draft) => (draft.status === 'removed' ? draft : changeDraft(draft)));
 }
 
-/** Returns a text such as "45 min, was 60: Tuesday was rough". */
-export function describeDurationChange(fromMin, toMin, { cause, isEasyOnly = false }) {
+/** Returns a text such as "45 min in zones 1–2, was 60". */
+export function describeMinutes(fromMin, toMin, isEasyOnly) {
   const zoneText = isEasyOnly ? ' in zones 1–2' : '';
   const previousText = toMin === fromMin ? '' : `, was ${fromMin}`;
-  return `${toMin} min${zoneText}${previousText}: ${cause}`;
+  return `${toMin} min${zoneText}${previousText}`;
+}
+
+/** Returns a text such as "45 min, was 60: Tuesday was rough". */
+export function describeDurationChange(fromMin, toMin, { cause, isEasyOnly }) {
+  return `${describeMinutes(fromMin, toMin, isEasyOnly)}: ${cause}`;
 }
 
 function limitReduction(fromMin, toMin, minDurationMin) {

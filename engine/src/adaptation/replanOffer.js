@@ -12,8 +12,8 @@ import { LIMITS } from '../schemas/fields.js';
 import { getWeek } from './getWeeks.js';
 import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
-import { MIN_LONG_ABSENCE_DAYS } from './stages/returnRamp.js';
 
+const MIN_LONG_ABSENCE_DAYS = 15;
 const LOW_WEEK_COUNT = 2;
 const LOW_LOAD_SHARE = 0.6;
 const OFFER_DAYS_AFTER_TIME_OFF = 14;

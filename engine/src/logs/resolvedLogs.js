@@ -78,6 +78,21 @@ export function listResolvedLogs(state, range) {
     .map((log) => resolveLog(log, activitiesByLogId[log.id]));
 }
 
+/** Returns `{ log, activities, secondsBySport }` for each log of range, without the cost of its load. */
+export function listLogDurations(state, range) {
+  const activitiesByLogId = groupActivitiesByLogId(state, range);
+  return listRecordsInRange(state, 'logs', range).map((log) => {
+    const activities = activitiesByLogId[log.id] ?? [];
+    const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
+    const actualSport = getActualSport(log, activities);
+    return {
+      log,
+      activities,
+      secondsBySport: getActualSecBySport(log, actualSport, recordedMetrics),
+    };
+  });
+}
+
 /** Returns the resolved log with logId, or undefined when it is absent or deleted. */
 export function getLog(state, logId) {
   const log = findRecord(state, 'logs', logId);

@@ -10,7 +10,8 @@ export function isRideOrRun({ sport }) {
   return sport === 'bike' || sport === 'run' || sport === 'brick';
 }
 
-function isSameSport(first, second) {
+/** A brick counts as a ride, and dryland as a swim. */
+export function isSameSport(first, second) {
   if (first.plannedSport && first.plannedSport === second.plannedSport) return true;
   return (DISCIPLINES[first.sport] ?? first.sport) === (DISCIPLINES[second.sport] ?? second.sport);
 }

@@ -1,15 +1,13 @@
-// Time off, equipment outages and the return ramp.
+// Time off and equipment outages.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
-  addDays,
   addEquipmentOutage,
   addTimeOff,
   endPeriod,
   listActivePeriods,
   moveSession,
-  resolveInjury,
   updateProfile,
 } from '../../src/index.js';
 import {
@@ -19,7 +17,6 @@ import {
   listTestSessions,
 } from '../support/fixtures.js';
 import {
-  addInjuries,
   createFixedState,
   FIXED_STATE,
   listReasonTexts,
@@ -33,11 +30,6 @@ function addTimeOffDates(state, startDate, endDate) {
 
 function addOutageDates(state, equipment, startDate, endDate) {
   return addEquipmentOutage(state, { equipment, startDate, endDate }, createTestContext());
-}
-
-function createResolvedRunInjuryState(severity, resolvedDate) {
-  const state = addInjuries(FIXED_STATE, { run: severity });
-  return resolveInjury(state, { injuryId: state.injuries[0].id }, createTestContext(resolvedDate));
 }
 
 const TIME_OFF_STATE = addTimeOffDates(FIXED_STATE, '2027-03-02', '2027-03-04');
@@ -58,86 +50,6 @@ test('backdated time off keeps finished sessions', () => {
   const loggedState = logOnDate(FIXED_STATE, '2027-03-02:run');
   const state = addTimeOffDates(loggedState, '2027-03-01', '2027-03-04');
   assert.equal(getTestSession(state, '2027-03-02:run').status, 'done');
-});
-
-// [days off from 1 March, sessionId, expected summary]
-const RAMP_CASES = [
-  [6, '2027-03-07:run', 'run 100 easy'],
-  [7, '2027-03-08:swim', 'swim 34 easy'],
-  [7, '2027-03-13:bike', 'brick 113 easy'],
-  [7, '2027-03-14:run', 'run 75 easy'],
-  [7, '2027-03-15:swim', 'swim 45 hard'],
-  [14, '2027-03-16:run', 'run 45 easy'],
-  [15, '2027-03-16:run', 'run 30 easy'],
-  [15, '2027-03-17:strength', 'strength 20 easy'],
-  [15, '2027-03-23:run', 'run 45 hard'],
-  [15, '2027-03-29:swim', 'swim 34 hard'],
-  [15, '2027-03-30:run', 'run 60 hard'],
-];
-
-for (const [dayCount, sessionId, expectedSummary] of RAMP_CASES) {
-  test(`after ${dayCount} days off, ${sessionId} is ${expectedSummary}`, () => {
-    const state = addTimeOffDates(FIXED_STATE, '2027-03-01', addDays('2027-03-01', dayCount - 1));
-    assert.equal(summarizeSession(state, sessionId), expectedSummary);
-  });
-}
-
-test('after an injury the ramp starts on resolvedDate', () => {
-  const state = createResolvedRunInjuryState('moderate', '2027-03-09');
-  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-09:run')), [
-    '45 min in zones 1–2, was 60: your first week back',
-  ]);
-});
-
-test('the ramp after an injury leaves the other sports unchanged', () => {
-  const state = createResolvedRunInjuryState('moderate', '2027-03-09');
-  assert.equal(summarizeSession(state, '2027-03-11:bike'), 'bike 60 hard');
-});
-
-test("the ramp after a run injury shortens only a brick's run", () => {
-  const state = createResolvedRunInjuryState('severe', '2027-03-09');
-  assert.deepEqual(listReasonTexts(getTestSession(state, '2027-03-13:bike')), [
-    'Run 19 min in zones 1–2, was 25: your first week back',
-  ]);
-});
-
-test('after a run injury of more than 14 days the long run lasts 50%, 75% and 100%', () => {
-  const state = createResolvedRunInjuryState('moderate', '2027-03-22');
-  const durations = listTestSessions(state, { fromDate: '2027-03-22', toDate: '2027-04-11' })
-    .filter(({ sport, isLong }) => sport === 'run' && isLong)
-    .map(({ durationMin }) => durationMin);
-  assert.deepEqual(durations, [50, 75, 100]);
-});
-
-test('after a run injury of 14 days the long run lasts 100% in the second week', () => {
-  const state = createResolvedRunInjuryState('moderate', '2027-03-15');
-  assert.equal(summarizeSession(state, '2027-03-28:run'), 'run 100 easy');
-});
-
-test('a mild injury is no absence', () => {
-  const state = createResolvedRunInjuryState('mild', '2027-03-23');
-  assert.equal(summarizeSession(state, '2027-03-23:run'), 'run 60 hard');
-});
-
-test('four days of injury and the next three days off count as seven', () => {
-  const injuredState = createResolvedRunInjuryState('moderate', '2027-03-05');
-  const state = addTimeOffDates(injuredState, '2027-03-05', '2027-03-07');
-  assert.equal(summarizeSession(state, '2027-03-09:run'), 'run 45 easy');
-});
-
-test('overlapping absences count each day once', () => {
-  const state = addTimeOffDates(TIME_OFF_STATE, '2027-03-02', '2027-03-07');
-  assert.equal(summarizeSession(state, '2027-03-09:run'), 'run 60 hard');
-});
-
-test('absences with a day between them count separately', () => {
-  const state = addTimeOffDates(TIME_OFF_STATE, '2027-03-06', '2027-03-10');
-  assert.equal(summarizeSession(state, '2027-03-11:bike'), 'bike 60 hard');
-});
-
-test('a day off during a ramp does not end it', () => {
-  const state = addTimeOffDates(CLOSED_POOL_STATE, '2027-03-23', '2027-03-23');
-  assert.equal(summarizeSession(state, '2027-03-25:swim'), 'swim 20 easy');
 });
 
 test('a closed pool gives dryland that says what it replaces and until when', () => {
@@ -177,15 +89,6 @@ test('moving a swim out of an outage leaves the other substitutes unchanged', ()
     listTestSessions(moveSession(state, input, createTestContext()), range),
     listTestSessions(state, range),
   );
-});
-
-test('swimming returns by itself, through the ramp, when the pool opens', () => {
-  assert.equal(summarizeSession(CLOSED_POOL_STATE, '2027-03-22:swim'), 'swim 23 easy');
-});
-
-test('dryland follows the ramp after time off while the pool is still closed', () => {
-  const state = addTimeOffDates(CLOSED_POOL_STATE, '2027-03-01', '2027-03-07');
-  assert.equal(summarizeSession(state, '2027-03-08:swim'), 'dryland 23 easy');
 });
 
 const NO_BIKE_STATE = addOutageDates(FIXED_STATE, 'bike', '2027-03-01', '2027-03-21');

@@ -11,6 +11,7 @@ import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 
 import {
+  addDays,
   COLLECTION_NAMES,
   deleteInjury,
   deleteLog,
@@ -157,7 +158,8 @@ testProperty(
 testProperty(
   'a session is finished exactly as it was shown',
   (scenario, step) => {
-    const shownSessions = keyBy(listTestSessions(scenario.state), 'id');
+    const today = addDays(scenario.context.today, step.elapsedDays);
+    const shownSessions = keyBy(listTestSessions(scenario.state, {}, today), 'id');
     const getContent = (session) => pick(session, 'date', 'sport', 'title', 'zone', 'steps');
     for (const session of listTestSessions(runStep(scenario, step).state).filter(
       ({ log }) => log,

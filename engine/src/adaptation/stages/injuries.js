@@ -1,101 +1,48 @@
-// Stage: reduces, replaces or removes the sessions of an injured sport.
+// Part of the progression stage: reduces, replaces or removes one day's sessions of an injured sport.
 import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { findWeek } from '../../schedule/lookup.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
 import { INJURY_SEVERITIES, TRIATHLON_SPORTS } from '../../schemas/fields.js';
-import { createEasyPrescription, splitBrick } from '../../workouts/replacements.js';
-import { getSubstitution } from '../../workouts/substitution.js';
+import { splitBrick } from '../../workouts/replacements.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 import {
   addReason,
   easeDraftBySport,
-  MAX_SWIM_DURATION_MIN,
+  mapRemainingDrafts,
   removeDraft,
-  setPrescription,
   updatePrescription,
 } from '../drafts.js';
-import { includesDate, listInjuryPeriods } from '../periods.js';
+import { changeSession, describeInjuries, replaceDraft } from '../injuryReplacements.js';
 
 const MILD_INJURY_FACTOR = 0.7;
 const BRICK_SPORTS = ['bike', 'run'];
 
 /** Returns the sport whose injuries affect sessions of `sport`. */
-export function getInjurySport(sport) {
+function getInjurySport(sport) {
   return sport === 'dryland' ? 'swim' : sport;
 }
 
-/** Returns the worst severity on date of each injured sport. */
-function getSeverities(injuries, date) {
+/** Returns the worst severity of each injured sport. */
+function getSeverities(injuries) {
   const severities = {};
   for (const severity of INJURY_SEVERITIES) {
     for (const injury of injuries) {
-      if (injury.severity === severity && includesDate(injury, date)) {
-        severities[injury.sport] = severity;
-      }
+      if (injury.severity === severity) severities[injury.sport] = severity;
     }
   }
   return severities;
 }
 
-export function preventsTraining(severity) {
+function preventsTraining(severity) {
   return severity === 'moderate' || severity === 'severe';
 }
 
-function describeInjuries(sports) {
-  return `your ${sports.join(' and ')} ${sports.length > 1 ? 'niggles' : 'niggle'}`;
-}
-
-/** Gives the session another prescription, with a reason that shows any shortfall in minutes. */
-function changeSession(draft, prescription, { change, sports, isLong = false }) {
-  const plannedMin = draft.prescription.durationMin;
-  const shortfallMin = plannedMin - prescription.durationMin;
-  const shortfall =
-    shortfallMin > 0 ? `, ${shortfallMin} min short of the planned ${plannedMin}` : '';
-  const text = `${change} because of ${describeInjuries(sports)}${shortfall}`;
-  return addReason({ ...setPrescription(draft, prescription), isLong }, 'injury', text);
-}
-
-/** Returns an easy ride, swim or dryland session in a sport with no injury, or null. */
-function createReplacement(draft, durationMin, severities, plan) {
-  const ride = getSubstitution('bike', draft.equipment);
-  if (!severities.bike && ride.sport === 'bike') {
-    return createEasyPrescription('bike', Math.min(durationMin, ride.maxDurationMin));
-  }
-  if (severities.swim) return null;
-  const swim = getSubstitution('swim', draft.equipment);
-  const swimMin = Math.min(durationMin, swim.maxDurationMin, MAX_SWIM_DURATION_MIN);
-  const plannedSwim = findWeek(plan, draft.date).sessions.find(({ swimPaceSec }) => swimPaceSec);
-  return createEasyPrescription(swim.sport, swimMin, { swimPaceSec: plannedSwim?.swimPaceSec });
-}
-
-/** `parts` lists `{ sport, durationMin }`: the session, or both legs of a brick. */
-function replaceSession(draft, parts, severities, plan) {
-  const sports = parts.map((part) => part.sport);
-  const cause = describeInjuries(sports);
-  const moderateParts = parts.filter((part) => severities[part.sport] === 'moderate');
-  if (moderateParts.length === 0) {
-    return removeDraft(draft, 'injury', `Removed because of ${cause}: please see a clinician`);
-  }
-  const replacedMin = sumBy(moderateParts, 'durationMin');
-  const replacement = createReplacement(draft, replacedMin, severities, plan);
-  if (!replacement) {
-    return removeDraft(draft, 'injury', `Rest because of ${cause}: no other sport can replace it`);
-  }
-  const change = `Replaces ${getWorkout(draft.prescription).title}`;
-  return changeSession(draft, replacement, { change, sports });
-}
-
-function avoidBrickLegs(draft, severities, plan) {
+/** Returns a brick without its leg that an injury prevents. Any other draft is returned as it is. */
+function dropInjuredLeg(draft, severities) {
   const sports = BRICK_SPORTS.filter((sport) => preventsTraining(severities[sport]));
-  if (sports.length === 0) return draft;
+  if (draft.sport !== 'brick' || sports.length !== 1) return draft;
   const legs = splitBrick(draft.prescription);
-  if (sports.length === BRICK_SPORTS.length) {
-    const parts = sports.map((sport) => ({ sport, durationMin: legs[sport].durationMin }));
-    return replaceSession(draft, parts, severities, plan);
-  }
-  if (sports.includes('bike'))
-    return changeSession(draft, legs.run, { change: 'Run only', sports });
+  if (sports[0] === 'bike') return changeSession(draft, legs.run, { change: 'Run only', sports });
 
   const isRunReplaced = severities.run === 'moderate' && !severities.bike;
   const { durationMin } = isRunReplaced ? draft.prescription : legs.bike;
@@ -103,13 +50,30 @@ function avoidBrickLegs(draft, severities, plan) {
   return changeSession(draft, ride, { change: 'Ride only', sports, isLong: draft.isLong });
 }
 
-/** Takes every moderately or severely injured sport out of the session. */
-function avoidInjuredSports(draft, severities, plan) {
-  if (draft.sport === 'brick') return avoidBrickLegs(draft, severities, plan);
-  const sport = getInjurySport(draft.sport);
-  if (!preventsTraining(severities[sport])) return draft;
-  const parts = [{ sport, durationMin: draft.prescription.durationMin }];
-  return replaceSession(draft, parts, severities, plan);
+/** Returns `{ sport, durationMin }` of a session, or of both legs of a brick. */
+function listParts({ sport, prescription }) {
+  const legs =
+    sport === 'brick' ? splitBrick(prescription) : { [getInjurySport(sport)]: prescription };
+  return Object.entries(legs).map(([legSport, { durationMin }]) => ({
+    sport: legSport,
+    durationMin,
+  }));
+}
+
+/** Returns dayDrafts with draft replaced or removed when injuries prevent all of it. */
+function avoidInjuredSession(dayDrafts, draft, severities, day) {
+  const parts = listParts(draft);
+  const sports = parts.map((part) => part.sport);
+  const isPrevented = sports.every((sport) => preventsTraining(severities[sport]));
+  if (draft.status === 'removed' || !isPrevented) return dayDrafts;
+
+  const moderateParts = parts.filter((part) => severities[part.sport] === 'moderate');
+  if (moderateParts.length > 0) {
+    const replacedMin = sumBy(moderateParts, 'durationMin');
+    return replaceDraft(dayDrafts, { draft, sports, replacedMin }, severities, day);
+  }
+  const text = `Removed because of ${describeInjuries(sports)}: please see a clinician`;
+  return dayDrafts.map((other) => (other === draft ? removeDraft(draft, 'injury', text) : other));
 }
 
 function easeMildInjuries(draft, severities) {
@@ -131,14 +95,15 @@ function dropExercises(draft, severities) {
   return addReason(reducedDraft, 'exercisesDropped', text);
 }
 
-export function applyInjuries(drafts, state, range) {
-  const injuries = listInjuryPeriods(state, range);
-  if (injuries.length === 0) return drafts;
-  return drafts.map((draft) => {
-    if (!injuries.some((injury) => includesDate(injury, draft.date))) return draft;
-    const severities = getSeverities(injuries, draft.date);
-    const safeDraft = avoidInjuredSports(draft, severities, state.plan);
-    if (safeDraft.status === 'removed') return safeDraft;
-    return dropExercises(easeMildInjuries(safeDraft, severities), severities);
-  });
+/** Applies `day.injuries` to the unlogged drafts of day. */
+export function applyInjuries(dayDrafts, day) {
+  const severities = getSeverities(day.injuries);
+  const drafts = mapRemainingDrafts(dayDrafts, (draft) => dropInjuredLeg(draft, severities));
+  const safeDrafts = drafts.reduce(
+    (changedDrafts, draft) => avoidInjuredSession(changedDrafts, draft, severities, day),
+    drafts,
+  );
+  return mapRemainingDrafts(safeDrafts, (draft) =>
+    dropExercises(easeMildInjuries(draft, severities), severities),
+  );
 }

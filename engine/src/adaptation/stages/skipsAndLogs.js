@@ -32,10 +32,10 @@ export function applySkips(drafts) {
   });
 }
 
-function createFinishedDraft(log) {
+export function createFinishedDraft(log) {
   const { sessionId, date, sport, snapshot } = log;
   const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong }, null);
-  return { ...draft, prescription: snapshot, status: 'done', log };
+  return { ...draft, prescription: snapshot, status: 'done', reasons: snapshot.reasons ?? [], log };
 }
 
 /** A finished session comes from its log alone, so it stays when the baseline no longer has it. */

@@ -1,11 +1,11 @@
 // Stage: sizes the swims after a logged swim test for the CSS that the test measured.
 import { countDaysBetween } from '../../dates.js';
+import { MAX_DURATIONS_MIN } from '../../rules/durations.js';
 import { formatDayMonth } from '../../units/format.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import {
   addReason,
   describeDurationChange,
-  MAX_SWIM_DURATION_MIN,
   mapRemainingDrafts,
   updatePrescription,
 } from '../drafts.js';
@@ -28,7 +28,7 @@ function resizeSwim(draft, test) {
   const needsMoreTime =
     draft.status === 'planned' &&
     requiredMin > Math.max(prescription.durationMin, getMinDurationMin(prescription)) &&
-    requiredMin <= MAX_SWIM_DURATION_MIN;
+    requiredMin <= MAX_DURATIONS_MIN.swim;
   if (needsMoreTime) {
     const cause = `the distance takes longer at the pace of ${testText}`;
     const text = describeDurationChange(prescription.durationMin, requiredMin, { cause });

@@ -1,0 +1,48 @@
+// Runs the stages that turn baseline sessions into drafts. Only the 80% rule comes after them.
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+
+import { addDays } from '../dates.js';
+import { filterByRange } from '../ranges.js';
+import { applyCoachChanges } from './stages/coachChanges.js';
+import { applyDayLimits } from './stages/dayLimit.js';
+import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
+import { applyMovedTests } from './stages/movedTests.js';
+import { listMovedDrafts } from './stages/moves.js';
+import { applyOutages } from './stages/outages.js';
+import { applyProgression, getProgressionStartDate } from './stages/progression.js';
+import { applyLogs, applySkips, readRangeLogs } from './stages/skipsAndLogs.js';
+import { applySwimTests } from './stages/swimTests.js';
+import { applyTimeOff } from './stages/timeOff.js';
+
+function runStages(state, range, context) {
+  const rangeLogs = readRangeLogs(state, range);
+  let drafts = listMovedDrafts(state, range);
+  drafts = applyOutages(drafts, state, range);
+  drafts = applyTimeOff(drafts, state, range);
+  drafts = applyProgression(drafts, state, range, rangeLogs, context);
+  drafts = applySwimTests(drafts, state);
+  drafts = applyCoachChanges(drafts);
+  drafts = applyFatigue(drafts, state.plan, rangeLogs);
+  drafts = applySkips(drafts);
+  drafts = applyLogs(drafts, rangeLogs);
+  drafts = applyDayLimits(drafts, state, range);
+  drafts = applyMovedTests(drafts, state, range, context);
+  return { drafts, logs: rangeLogs.logs };
+}
+
+/**
+ * Returns `{ drafts, logs }` of range, each earliest first. The stages also run on the earlier days
+ * that range depends on: those from today, from a rough day and from the start of an injury.
+ */
+export function deriveDrafts(state, range, context) {
+  const firstDate = addDays(min([range.fromDate, context.today]), -ROUGH_EASING_DAYS);
+  const fromDate = getProgressionStartDate(state, firstDate);
+  const deriveUntil = (toDate) => {
+    const { drafts, logs } = runStages(state, { fromDate, toDate }, context);
+    return { drafts: filterByRange(drafts, range), logs: filterByRange(logs, range) };
+  };
+  const derived = deriveUntil(range.toDate);
+  const testLastDate = max(derived.drafts.map((draft) => draft.testLastDate));
+  return testLastDate ? deriveUntil(testLastDate) : derived;
+}

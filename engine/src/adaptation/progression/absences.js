@@ -1,0 +1,48 @@
+// An absence runs from a sport's first session that was not done to the day before the next entry.
+import min from 'lodash/min.js';
+
+import { addDays, countDaysBetween } from '../../dates.js';
+import { getSessionLogId } from '../../logs/logRecords.js';
+import { findRecord } from '../../records.js';
+import { getSchedulePeriod } from '../../schedule/lookup.js';
+import { listInjuryPeriods, listPeriods, mergePeriods } from '../periods.js';
+import { listMovedDrafts } from '../stages/moves.js';
+import { MIN_DATE } from '../../ranges.js';
+
+const MIN_MEDICAL_DAY_COUNT = 4;
+// A sport with no session for this many days is absent from then on.
+const MAX_UNPLANNED_DAY_COUNT = 21;
+
+/** Returns `{ illnesses, injuries }`: the periods that start by toDate. */
+export function listMedicalPeriods(state, toDate) {
+  const range = { fromDate: MIN_DATE, toDate };
+  const timeOffPeriods = listPeriods(state, 'timeOff', range);
+  return {
+    illnesses: mergePeriods(timeOffPeriods.filter(({ cause }) => cause === 'illness')),
+    injuries: listInjuryPeriods(state, range),
+  };
+}
+
+function isPlannedInSport(plan, { id, date, sport: draftSport }, sport) {
+  if (draftSport === 'brick') return sport !== 'swim';
+  // Dryland that the baseline plans outside poolWeekdays replaces no swim.
+  if (draftSport === 'dryland' && getSchedulePeriod(plan, date).equipment.pool) return false;
+  return id.endsWith(sport);
+}
+
+/** Returns the date on which an absence starts if sport has no entry after lastDate. */
+export function getAbsenceStartDate(state, sport, lastDate) {
+  const toDate = addDays(lastDate, MAX_UNPLANNED_DAY_COUNT);
+  const isDoneEarly = ({ id }) => findRecord(state, 'logs', getSessionLogId(id))?.date <= lastDate;
+  const firstDraft = listMovedDrafts(state, { fromDate: addDays(lastDate, 1), toDate }).find(
+    (draft) => isPlannedInSport(state.plan, draft, sport) && !isDoneEarly(draft),
+  );
+  return firstDraft?.date ?? toDate;
+}
+
+/** Tells whether period overlaps the absence and had lasted four days by its returnDate. */
+export function isMedicalCause(period, { startDate, returnDate }) {
+  if (period.endDate < startDate) return false;
+  const endDate = min([period.endDate, addDays(returnDate, -1)]);
+  return countDaysBetween(period.startDate, endDate) + 1 >= MIN_MEDICAL_DAY_COUNT;
+}

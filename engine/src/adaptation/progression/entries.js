@@ -1,0 +1,23 @@
+// Searches a sport's history entries, which are sorted by date.
+
+/** Returns the entry from fromDate on with the greatest value of field, or undefined. */
+export function findMaxEntry(entries, field, fromDate, predicate = undefined) {
+  let maxEntry;
+  for (let index = entries.length - 1; index >= 0; index -= 1) {
+    const entry = entries[index];
+    if (entry.date < fromDate) break;
+    if (predicate && !predicate(entry)) continue;
+    if (!maxEntry || entry[field] > maxEntry[field]) maxEntry = entry;
+  }
+  return maxEntry;
+}
+
+/** Returns the greatest durationMin from fromDate on, or 0. */
+export function getLongestMin(entries, fromDate, predicate = undefined) {
+  return findMaxEntry(entries, 'durationMin', fromDate, predicate)?.durationMin ?? 0;
+}
+
+/** Returns the greatest level from fromDate on, or 0. */
+export function getHighestLevel(entries, fromDate) {
+  return Math.max(0, findMaxEntry(entries, 'level', fromDate)?.level ?? 0);
+}

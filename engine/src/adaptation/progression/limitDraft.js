@@ -1,0 +1,99 @@
+// Applies the progression limits, and the rules of a recovery day, to one draft.
+import { addDays } from '../../dates.js';
+import { getPlannedMinBySport } from '../../logs/sportDurations.js';
+import { getTemplate } from '../../workouts/catalog.js';
+import { MAX_EASY_ZONE } from '../../workouts/load.js';
+import { splitBrick } from '../../workouts/replacements.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import {
+  addReason,
+  describeMinutes,
+  removeDraft,
+  setPrescription,
+  updatePrescription,
+} from '../drafts.js';
+import { listTrainedSports } from './baselineEntries.js';
+import { limitBrickPrescription, limitPrescription } from './limitedPrescription.js';
+import { createLimitReason, describeReturnWeek } from './limitReasons.js';
+import { getLimit } from './limits.js';
+
+/** A lower level leaves many easy workouts as they are, and then there is nothing to explain. */
+function isVisibleChange(prescription, limitedPrescription) {
+  const [workout, limitedWorkout] = [prescription, limitedPrescription].map(getWorkout);
+  return workout.title !== limitedWorkout.title || workout.load !== limitedWorkout.load;
+}
+
+/** `limits` holds a limit for each sport of draft. */
+function applyLimits(draft, limits, day) {
+  const isLeg = draft.sport === 'brick';
+  const sports = listTrainedSports(draft).filter((sport) => limits[sport].isBinding);
+  if (sports.length === 0) return draft;
+  const prescription = isLeg
+    ? limitBrickPrescription(draft.prescription, limits)
+    : limitPrescription(draft.prescription, limits[draft.sport]);
+  const reasons = sports.map((sport) => {
+    const [fromMin, toMin] = [draft.prescription, prescription].map((version) =>
+      isLeg ? getPlannedMinBySport(version)[sport] : version.durationMin,
+    );
+    const change = { limit: limits[sport], day, fromMin, toMin, isLeg };
+    return createLimitReason(day.getHistory(sport), change);
+  });
+  const isSilent =
+    reasons.every(({ code }) => code === 'levelLimit') &&
+    !isVisibleChange(draft.prescription, prescription);
+  const isEased = sports.some((sport) => limits[sport].isEasyOnly) || reasons[0].code === 'return';
+  return {
+    ...draft,
+    prescription,
+    status: isEased ? 'eased' : draft.status,
+    reasons: isSilent ? draft.reasons : [...draft.reasons, ...reasons],
+  };
+}
+
+function dropBrickRun(draft, code, heading) {
+  const rideDraft = setPrescription(draft, splitBrick(draft.prescription).bike);
+  return addReason(rideDraft, code, `${heading}: no run off the bike yet`);
+}
+
+function limitSingleSport(draft, day) {
+  const history = day.getHistory(draft.sport);
+  const limit = getLimit(history, draft, day);
+  const { returnWeek } = limit;
+  if (returnWeek?.needsRestDays && history.entries.at(-1)?.date === addDays(day.date, -1)) {
+    const heading = describeReturnWeek(draft.sport, returnWeek);
+    return removeDraft(draft, 'return', `${heading}: no runs on consecutive days`);
+  }
+  const limitedDraft = limit.isBinding ? applyLimits(draft, { [draft.sport]: limit }, day) : draft;
+  const { isHard } = getTemplate(draft.prescription.templateId);
+  return isHard ? { ...limitedDraft, maxDurationMin: limit.maxMin } : limitedDraft;
+}
+
+function limitBrick(draft, day) {
+  const { dayAfterIllness } = day;
+  if (dayAfterIllness) {
+    return limitSingleSport(dropBrickRun(draft, dayAfterIllness.code, dayAfterIllness.text), day);
+  }
+  const run = getLimit(day.getHistory('run'), draft, day);
+  if (run.returnWeek?.isEntryLevel) {
+    const heading = describeReturnWeek('run', run.returnWeek);
+    return limitSingleSport(dropBrickRun(draft, 'return', heading), day);
+  }
+  return applyLimits(draft, { bike: getLimit(day.getHistory('bike'), draft, day), run }, day);
+}
+
+/** Dryland and strength have no history, so only a day after illness limits them. */
+function limitExercises(draft, { dayAfterIllness }) {
+  if (!dayAfterIllness) return draft;
+  const { code, text, maxMin } = dayAfterIllness;
+  const fromMin = draft.prescription.durationMin;
+  const durationMin = Math.min(fromMin, maxMin);
+  const easyDraft = updatePrescription(draft, { durationMin, maxZone: MAX_EASY_ZONE });
+  const reasonText = `${text}: ${describeMinutes(fromMin, durationMin, true)}`;
+  return addReason({ ...easyDraft, status: 'eased' }, code, reasonText);
+}
+
+export function limitDraft(draft, day) {
+  if (draft.sport === 'brick') return limitBrick(draft, day);
+  const hasHistory = listTrainedSports(draft).length > 0;
+  return hasHistory ? limitSingleSport(draft, day) : limitExercises(draft, day);
+}

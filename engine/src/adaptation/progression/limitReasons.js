@@ -1,0 +1,59 @@
+// The reasons that the athlete sees for a progression limit.
+import upperFirst from 'lodash/upperFirst.js';
+
+import { describeDurationChange, describeMinutes } from '../drafts.js';
+import { findMaxEntry } from './entries.js';
+
+const SESSION_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
+const ACTIVITY_NOUNS = { swim: 'swimming', bike: 'riding', run: 'running' };
+
+/** Returns a text such as "Week 2 back after illness". */
+export function describeReturnWeek(sport, { weekNumber, cause }) {
+  const causeTexts = {
+    illness: 'back after illness',
+    injury: `back after your ${sport} niggle`,
+    break: `back after a break from ${ACTIVITY_NOUNS[sport]}`,
+    new: `of ${ACTIVITY_NOUNS[sport]}`,
+  };
+  return `Week ${weekNumber} ${causeTexts[cause]}`;
+}
+
+/** Returns `{ cause, syncedCause? }`. syncedCause leaves out a duration from the health store. */
+function describeLongestEntry({ sport, entries }, day) {
+  const noun = SESSION_NOUNS[sport];
+  const generalCause = `your ${noun}s grow step by step from what you have logged`;
+  const { origin, date, durationMin } =
+    findMaxEntry(entries, 'durationMin', day.lengthFromDate) ?? {};
+  if (origin === 'plan' && date >= day.today) {
+    return { cause: `your longest ${noun} by then is ${durationMin} min` };
+  }
+  if (origin !== 'log') return { cause: generalCause };
+
+  const isLogged = (entry) => entry.origin === 'log';
+  const entry = findMaxEntry(entries, 'actualMin', day.lengthFromDate, isLogged);
+  const cause = entry.wasTooHard
+    ? `your longest ${noun} in the last month, ${entry.actualMin} min, took a lot out of you`
+    : `your longest ${noun} in the last month is ${entry.actualMin} min`;
+  return { cause, syncedCause: entry.hasHealthData && generalCause };
+}
+
+/** Returns the reason of a limit that turns fromMin into toMin, of a session or a brick's leg. */
+export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }) {
+  const { sport } = history;
+  const { isEasyOnly, returnWeek, recoveryDay } = limit;
+  const legText = isLeg ? `${SESSION_NOUNS[sport]} ` : '';
+  if (toMin === fromMin && !isEasyOnly) {
+    const text = `Lighter sets than planned: they build on the ${SESSION_NOUNS[sport]}s you have finished`;
+    return { code: 'levelLimit', text };
+  }
+  if (recoveryDay || returnWeek) {
+    const heading = recoveryDay?.text ?? describeReturnWeek(sport, returnWeek);
+    const minutesText = describeMinutes(fromMin, toMin, isEasyOnly);
+    return { code: recoveryDay?.code ?? 'return', text: `${heading}: ${legText}${minutesText}` };
+  }
+  const { cause, syncedCause } = describeLongestEntry(history, day);
+  const describeChange = (causeText) =>
+    upperFirst(legText + describeDurationChange(fromMin, toMin, { cause: causeText }));
+  const reason = { code: 'lengthLimit', text: describeChange(cause) };
+  return syncedCause ? { ...reason, syncedText: describeChange(syncedCause) } : reason;
+}

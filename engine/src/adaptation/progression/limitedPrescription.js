@@ -1,0 +1,90 @@
+// Turns a prescription and its limit into a whole workout of that length, not a cut-off one.
+import { getStrengthBlockMin } from '../../workouts/builders/durations.js';
+import { getTemplate } from '../../workouts/catalog.js';
+import { MAX_EASY_ZONE } from '../../workouts/load.js';
+import { getMinDurationMin } from '../../workouts/minDuration.js';
+import { selectTemplate } from '../../workouts/selectTemplate.js';
+
+const MAX_STRENGTH_BLOCK_MIN = 10;
+
+/** By week of the return. */
+const ENTRY_TEMPLATE_IDS = {
+  swim: ['swim-short-repeats', 'swim-first-100s'],
+  run: ['run-walk-4-1', 'run-walk-9-1'],
+};
+
+// A session that is shortened to less than this is no longer called long.
+const MIN_LONG_DURATIONS_MIN = { bike: 75, run: 45 };
+const SHORT_PURPOSES = { long: 'endurance', longRacePace: 'racePace' };
+
+const CONTINUOUS_PURPOSES = ['raceDistance', 'continuous'];
+const FIXED_LENGTH_PURPOSES = ['test', ...CONTINUOUS_PURPOSES];
+
+function suitsPrescription(template, prescription) {
+  const minDurationMin = getMinDurationMin({ ...prescription, templateId: template.id });
+  return minDurationMin <= prescription.durationMin && template.minLevel <= prescription.level;
+}
+
+/** Follows easyTemplateId to the first template that is easy and suits prescription. */
+function getEasierTemplate(template, prescription) {
+  const easyTemplate = getTemplate(template.easyTemplateId);
+  const isLast = easyTemplate.id === easyTemplate.easyTemplateId;
+  const isSuitable = !prescription.maxZone && suitsPrescription(easyTemplate, prescription);
+  return isLast || isSuitable ? easyTemplate : getEasierTemplate(easyTemplate, prescription);
+}
+
+/** Returns a template for prescription with the same intent as template, and no more intensity. */
+function selectSuitableTemplate(template, prescription, isShortened) {
+  const { sport, goal, audience } = template;
+  const { level, durationMin, maxZone } = prescription;
+  const isNoLongerLong = isShortened && durationMin < MIN_LONG_DURATIONS_MIN[sport];
+  const purpose = (isNoLongerLong && SHORT_PURPOSES[template.purpose]) || template.purpose;
+  const isRuledOut =
+    purpose !== template.purpose || (maxZone && CONTINUOUS_PURPOSES.includes(purpose));
+  if (!isRuledOut && suitsPrescription(template, prescription)) return template;
+  if (FIXED_LENGTH_PURPOSES.includes(purpose)) return getEasierTemplate(template, prescription);
+
+  const isBeginner = audience === 'beginner';
+  const candidate = selectTemplate({ sport, purpose, goal, level, durationMin, isBeginner });
+  const isSuitable = suitsPrescription(candidate, prescription) && candidate.zone <= template.zone;
+  return isSuitable ? candidate : getEasierTemplate(candidate, prescription);
+}
+
+/** A beginner's own template is already at entry level. */
+function selectEntryTemplate(template, prescription, { weekNumber }) {
+  if (template.audience === 'beginner') return selectSuitableTemplate(template, prescription, true);
+  if (template.purpose === 'openWater') return getTemplate('swim-open-water-first');
+  const templateIds = ENTRY_TEMPLATE_IDS[template.sport];
+  return getTemplate(templateIds[Math.min(weekNumber, templateIds.length) - 1]);
+}
+
+/** Returns the prescription of a swim, ride or run under limit. A strength block stays. */
+export function limitPrescription(prescription, limit) {
+  const template = getTemplate(prescription.templateId);
+  const { hasStrengthBlock } = prescription;
+  const blockMin = getStrengthBlockMin(
+    { hasStrengthBlock, durationMin: limit.durationMin + MAX_STRENGTH_BLOCK_MIN },
+    template.sport,
+  );
+  const maxMin = Math.min(prescription.durationMin, limit.recoveryDay?.maxMin ?? Infinity);
+  const durationMin = Math.min(maxMin, limit.durationMin + blockMin);
+  const limited = { ...prescription, durationMin, level: limit.level };
+  if (limit.isEasyOnly) limited.maxZone = MAX_EASY_ZONE;
+
+  const { id: templateId } =
+    limit.returnWeek?.isEntryLevel && ENTRY_TEMPLATE_IDS[template.sport]
+      ? selectEntryTemplate(template, limited, limit.returnWeek)
+      : selectSuitableTemplate(template, limited, durationMin < prescription.durationMin);
+  return { ...limited, templateId };
+}
+
+/** Returns the prescription of a brick under the limits of its two legs. */
+export function limitBrickPrescription(prescription, limits) {
+  const durationMin = limits.bike.durationMin + limits.run.durationMin;
+  const brickRunMin = limits.run.durationMin;
+  const limited = { ...prescription, durationMin, brickRunMin, level: limits.bike.level };
+  const easyLegs = Object.keys(limits).filter((sport) => limits[sport].isEasyOnly);
+  if (easyLegs.length > 0) limited.easyLegs = easyLegs;
+  const template = selectSuitableTemplate(getTemplate(prescription.templateId), limited, false);
+  return { ...limited, templateId: template.id };
+}

@@ -1,0 +1,52 @@
+// A recovery day is one of the first days after an illness or a long mild injury:
+// `{ code, text, maxMin }`. It holds no hard minutes.
+import sortBy from 'lodash/sortBy.js';
+
+import { countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
+import { hasReason, removeDraft } from '../drafts.js';
+import { countPeriodDays } from '../periods.js';
+
+const MAX_DAY_COUNT = 3;
+const MAX_MIN_AFTER_ILLNESS = 45;
+
+// The least strenuous first.
+const SPORTS_AFTER_ILLNESS = ['bike', 'brick', 'swim', 'run', 'dryland', 'strength'];
+
+/** Returns 1 on the day after period, or undefined when date is no recovery day of period. */
+function getDayNumber(period, date) {
+  if (period.endDate >= date) return undefined;
+  const dayNumber = countDaysBetween(period.endDate, date);
+  return dayNumber <= MAX_DAY_COUNT && dayNumber <= countPeriodDays(period) ? dayNumber : undefined;
+}
+
+export function findDayAfterIllness(illnesses, date) {
+  const illness = illnesses.findLast((period) => getDayNumber(period, date));
+  if (!illness) return undefined;
+  const text = `Day ${getDayNumber(illness, date)} after illness`;
+  return { code: 'afterIllness', text, maxMin: MAX_MIN_AFTER_ILLNESS };
+}
+
+export function findDayAfterInjury(injuries, sport, date) {
+  const isRecent = (injury) =>
+    injury.sport === sport &&
+    injury.severity === 'mild' &&
+    getDayNumber(injury, date) &&
+    countPeriodDays(injury) >= DAYS_PER_WEEK;
+  if (!injuries.some(isRecent)) return undefined;
+  return {
+    code: 'afterInjury',
+    text: `Your ${sport} niggle has only just settled`,
+    maxMin: Infinity,
+  };
+}
+
+/** Removes all but one of a day's unlogged drafts, or all of them when hasFinishedSession. */
+export function keepOneSession(drafts, hasFinishedSession, { code, text }) {
+  const [keptDraft] = sortBy(hasFinishedSession ? [] : drafts, [
+    (draft) => !hasReason(draft, 'move'),
+    (draft) => SPORTS_AFTER_ILLNESS.indexOf(draft.sport),
+  ]);
+  return drafts.map((draft) =>
+    draft === keptDraft ? draft : removeDraft(draft, code, `${text}: one easy session is enough`),
+  );
+}

@@ -1,0 +1,83 @@
+// One sport's history while the progression stage passes through the days of a range. It is changed
+// in place: `entries` holds what precedes the current day, and `returns` those that they started.
+import memoize from 'lodash/memoize.js';
+
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
+import { readHistory } from '../../logs/history.js';
+import { compareByDate, prependDays } from '../../ranges.js';
+import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
+import { getAbsenceStartDate } from './absences.js';
+import { listAssumedEntries } from './baselineEntries.js';
+import { findNewReturn, MAX_ABSENCE_DAY_COUNT, RETURN_DAY_COUNT } from './returns.js';
+
+// The lengths of absence to allow for, shortest first, so that a short one reads few logs.
+const ABSENCE_DAY_COUNTS = [DAYS_PER_WEEK, 8 * DAYS_PER_WEEK, MAX_ABSENCE_DAY_COUNT];
+
+/**
+ * Returns the logged and assumed entries that can limit range. They reach back through the oldest
+ * return that can still apply, its absence, and the 30 days before that.
+ */
+function readStoredEntries(plan, sport, range, readLogs) {
+  const toDate = addDays(range.fromDate, -RETURN_DAY_COUNT);
+  let entries;
+  for (const absenceDayCount of ABSENCE_DAY_COUNTS) {
+    const dayCount = RETURN_DAY_COUNT + absenceDayCount + GROWTH_DAY_COUNT;
+    const assumedEntries = listAssumedEntries(plan, sport, prependDays(range, dayCount));
+    entries = readLogs(dayCount)[sport].concat(assumedEntries).sort(compareByDate);
+    const fromDate = addDays(toDate, -absenceDayCount);
+    const hasEntry = entries.some(({ date }) => date >= fromDate && date <= toDate);
+    if (hasEntry || fromDate < plan.startDate) break;
+  }
+  return entries;
+}
+
+/** Returns `getHistory(sport)`, which reads a sport's history of range when it is first needed. */
+export function createHistoryReader(state, range, medicalPeriods) {
+  const readLogs = memoize((dayCount) => readHistory(state, prependDays(range, dayCount)));
+  return memoize((sport) => ({
+    sport,
+    ...medicalPeriods,
+    getAbsenceStartDate: memoize((lastDate) => getAbsenceStartDate(state, sport, lastDate)),
+    storedEntries: readStoredEntries(state.plan, sport, range, readLogs),
+    storedIndex: 0,
+    entries: [],
+    returns: [],
+    // The date of the latest assumed entry.
+    assumedDate: undefined,
+  }));
+}
+
+export function copyHistory(history) {
+  return { ...history, entries: [...history.entries], returns: [...history.returns] };
+}
+
+/** Appends an entry that is not earlier than the last one. An assumed entry ends every return. */
+export function appendEntry(history, entry) {
+  if (entry.origin === 'assumed') {
+    history.returns = [];
+    history.assumedDate = entry.date;
+  } else {
+    const newReturn = findNewReturn(history, entry.date);
+    if (newReturn) history.returns.push(newReturn);
+  }
+  history.entries.push(entry);
+}
+
+/** Appends the stored entries before date, drops the returns that are over, and returns history. */
+export function advanceHistory(history, date) {
+  while (history.storedEntries[history.storedIndex]?.date < date) {
+    appendEntry(history, history.storedEntries[history.storedIndex]);
+    history.storedIndex += 1;
+  }
+  const { returns } = history;
+  while (returns.length > 0 && countDaysBetween(returns[0].startDate, date) >= RETURN_DAY_COUNT) {
+    returns.shift();
+  }
+  return history;
+}
+
+/** Returns the returns that apply to a session on date, with the one that it would start. */
+export function listReturns(history, date) {
+  const newReturn = findNewReturn(history, date);
+  return newReturn ? [...history.returns, newReturn] : history.returns;
+}

@@ -1,0 +1,109 @@
+// Stage: moves a threshold test that is eased, removed, skipped or missed to the next hard session
+// of its sport that can hold it. If that one is missed too, the test moves again.
+import min from 'lodash/min.js';
+
+import { addDays, DAYS_PER_WEEK, getWeekdayName } from '../../dates.js';
+import { isTestLog } from '../../logs/history.js';
+import { getSessionLogId } from '../../logs/logRecords.js';
+import { createDayRange, widenRange } from '../../ranges.js';
+import { findRecord, listRecordsInRange } from '../../records.js';
+import { listWeeksInRange } from '../../schedule/lookup.js';
+import { formatDayMonth } from '../../units/format.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import { addReason, describeDurationChange, isUnfinished } from '../drafts.js';
+import { createMovedTest, TEST_TEMPLATE_IDS } from '../testPlacement.js';
+import { listMovedDrafts, MAX_MOVE_DAYS } from './moves.js';
+
+const MAX_DELAY_DAYS = 16 * DAYS_PER_WEEK;
+// A test waits for its sport's next baseline test when that is due within this many days.
+const MIN_INTERVAL_DAYS = 2 * DAYS_PER_WEEK;
+
+function formatDate(date) {
+  return `${getWeekdayName(date)} ${formatDayMonth(date)}`;
+}
+
+function listBaselineTests(plan, range) {
+  return listWeeksInRange(plan, range).flatMap(({ sessions }) =>
+    sessions.filter(({ templateId, sport }) => templateId === TEST_TEMPLATE_IDS[sport]),
+  );
+}
+
+function isLoggedAsTest(state, { id }) {
+  const log = findRecord(state, 'logs', getSessionLogId(id));
+  return log !== undefined && isTestLog(log);
+}
+
+/**
+ * Returns the dates of a baseline test: dueDate after the athlete's moves, takenDate of a later test
+ * log or entered threshold, nextDate of the next baseline test, and lastDate to which it may move.
+ */
+function getTestDates(state, { id, date, sport }) {
+  const moveRange = widenRange(createDayRange(date), MAX_MOVE_DAYS);
+  const dueDate = listMovedDrafts(state, moveRange).find((draft) => draft.id === id).date;
+  const range = { fromDate: moveRange.fromDate, toDate: addDays(date, MAX_DELAY_DAYS) };
+  const nextDate = listBaselineTests(state.plan, range).find(
+    (test) => test.sport === sport && test.date > date,
+  )?.date;
+  const loggedDate = listRecordsInRange(state, 'logs', range).find(
+    (log) => log.sport === sport && isTestLog(log),
+  )?.date;
+  const enteredDate = state.profile.thresholdEntries[sport]?.date;
+  const isEntered = enteredDate >= dueDate && enteredDate > state.plan.startDate;
+  const takenDate = min([loggedDate, isEntered ? enteredDate : undefined]);
+  const lastDate = min([
+    range.toDate,
+    nextDate && addDays(nextDate, -MIN_INTERVAL_DAYS),
+    takenDate && addDays(takenDate, -1),
+  ]);
+  return { dueDate, takenDate, nextDate, lastDate };
+}
+
+function placeTest(draft, prescription, dueDate) {
+  const cause = `your ${draft.sport} test has moved here from ${formatDate(dueDate)}`;
+  const fromMin = draft.prescription.durationMin;
+  const text = describeDurationChange(fromMin, prescription.durationMin, { cause });
+  return addReason({ ...draft, prescription, testDueDate: dueDate }, 'testMoved', text);
+}
+
+function describeLostTest(sport, date) {
+  return date
+    ? `Your ${sport} test has moved to ${formatDate(date)}`
+    : `No later session has room for your ${sport} test: you can enter a result in Profile`;
+}
+
+function moveTest(drafts, test, { state, range, today }) {
+  const ownDraft = drafts.find(({ id, log }) => id === test.id && !log);
+  const isAhead = ownDraft && isUnfinished(ownDraft) && ownDraft.date >= today;
+  if (isAhead && getWorkout(ownDraft.prescription).testSport) return drafts;
+
+  const { dueDate, takenDate, nextDate, lastDate } = getTestDates(state, test);
+  let movedDate;
+  const movedDrafts = drafts.map((draft) => {
+    const isCandidate =
+      draft.sport === test.sport && draft.date > dueDate && draft.date <= lastDate;
+    const prescription = isCandidate && !movedDate && createMovedTest(draft, drafts, state);
+    if (!prescription) return draft;
+    if (draft.date >= today) movedDate = draft.date;
+    return placeTest(draft, prescription, dueDate);
+  });
+  if (!ownDraft || takenDate) return movedDrafts;
+
+  const text = describeLostTest(test.sport, movedDate ?? nextDate);
+  const lostDraft = addReason(ownDraft, 'testMoved', text);
+  if (!movedDate && lastDate > range.toDate && lastDate >= today) lostDraft.testLastDate = lastDate;
+  return movedDrafts.map((draft) => (draft === ownDraft ? lostDraft : draft));
+}
+
+/**
+ * A draft that takes a test gets `testDueDate`. One that loses it gets `testLastDate` when its reason
+ * needs the drafts up to that date, which is after range.
+ */
+export function applyMovedTests(drafts, state, range, { today }) {
+  const testRange = {
+    fromDate: addDays(range.fromDate, -MAX_DELAY_DAYS),
+    toDate: addDays(range.toDate, MAX_MOVE_DAYS),
+  };
+  return listBaselineTests(state.plan, testRange)
+    .filter((test) => !isLoggedAsTest(state, test))
+    .reduce((movedDrafts, test) => moveTest(movedDrafts, test, { state, range, today }), drafts);
+}

@@ -1,0 +1,79 @@
+// Decides whether a session can hold a threshold test that has moved.
+import sumBy from 'lodash/sumBy.js';
+
+import { findAdjacentHardDate } from '../rules/intensity.js';
+import { getDayAvailability } from '../schedule/dayAvailability.js';
+import {
+  findWeek,
+  getSchedulePeriod,
+  listFullWeekSessions,
+  listWeeksInRange,
+} from '../schedule/lookup.js';
+import { isRideOrRun } from '../schedule/placementConflict.js';
+import { createDayRange, filterByRange, widenRange } from '../ranges.js';
+import { getTemplate } from '../workouts/catalog.js';
+import { getMinDurationMin } from '../workouts/minDuration.js';
+import { getWorkout } from '../workouts/workoutCache.js';
+import { isTest } from './drafts.js';
+import { listDayLimits } from './stages/dayLimit.js';
+
+export const TEST_TEMPLATE_IDS = { swim: 'swim-test', bike: 'bike-test', run: 'run-test' };
+
+/** A session that is eased, or that the athlete changed other than by a move, takes no test. */
+function isUnchangedHardSession({ status, adjustments, prescription }) {
+  if (status !== 'planned' || adjustments.some(({ type }) => type !== 'move')) return false;
+  const isOpenWater = getTemplate(prescription.templateId).purpose === 'openWater';
+  return !isOpenWater && !isTest(prescription) && getWorkout(prescription).hardMin > 0;
+}
+
+function hasHardNeighbour(plan, draft, prescription) {
+  const range = widenRange(createDayRange(draft.date), 1);
+  const sessions = listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions);
+  const neighbours = filterByRange(sessions, range)
+    .filter(({ id }) => id !== draft.id)
+    .map((session) => ({ ...session, hardMin: getWorkout(session).hardMin }));
+  const test = { ...draft, hardMin: getWorkout(prescription).hardMin };
+  return isRideOrRun(draft) && Boolean(findAdjacentHardDate(draft.date, [...neighbours, test]));
+}
+
+/** Returns the minutes that the athlete's calendar leaves on date, and in its week. */
+function getSpareMin(state, baselineWeek, date, drafts) {
+  const dayLimits = listDayLimits(state, createDayRange(date)).slice(-1);
+  const maxDayMin = Math.min(
+    ...[getDayAvailability(state.plan, date), ...dayLimits].map(({ maxMinutes }) => maxMinutes),
+  );
+  const dayDrafts = drafts.filter((draft) => draft.date === date && draft.status !== 'removed');
+  const maxWeekMin = 60 * (getSchedulePeriod(state.plan, date).maxWeeklyHours ?? Infinity);
+  // Each of the three sports may move a test into the same week.
+  const spareWeekMin = (maxWeekMin - sumBy(listFullWeekSessions(baselineWeek), 'durationMin')) / 3;
+  return Math.min(spareWeekMin, maxDayMin - sumBy(dayDrafts, 'prescription.durationMin'));
+}
+
+/** A test may lengthen a session within its progression limit, the long day and the calendar. */
+function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
+  const longDayMin = Math.max(
+    ...baselineWeek.sessions.filter(isRideOrRun).map((session) => session.durationMin),
+  );
+  if (durationMin > draft.maxDurationMin || (isRideOrRun(draft) && durationMin >= longDayMin)) {
+    return false;
+  }
+  const addedMin = durationMin - draft.prescription.durationMin;
+  return addedMin <= getSpareMin(state, baselineWeek, draft.date, drafts);
+}
+
+/** Returns the prescription of a test in the place of draft, or null when draft cannot hold one. */
+export function createMovedTest(draft, drafts, state) {
+  if (!isUnchangedHardSession(draft)) return null;
+  const baselineWeek = findWeek(state.plan, draft.date);
+  const { level, swimPaceSec, durationMin: plannedMin } = draft.prescription;
+  const test = { templateId: TEST_TEMPLATE_IDS[draft.sport], level, swimPaceSec };
+  const durationMin = Math.max(plannedMin, getMinDurationMin(test));
+  const prescription = { ...test, durationMin };
+  const isPossible =
+    baselineWeek.phase !== 'taper' &&
+    durationMin <= getTemplate(test.templateId).maxDurationMin &&
+    (durationMin === plannedMin ||
+      canLengthen(draft, durationMin, { drafts, state, baselineWeek })) &&
+    !hasHardNeighbour(state.plan, draft, prescription);
+  return isPossible ? prescription : null;
+}

@@ -1,0 +1,77 @@
+// The history: what the athlete did in each sport, as the progression limits count it.
+import { isLocalOnlyRecord } from '../records.js';
+import { TRIATHLON_SPORTS } from '../schemas/fields.js';
+import { getWorkout } from '../workouts/workoutCache.js';
+import { listLogDurations } from './resolvedLogs.js';
+import { getPlannedMinBySport } from './sportDurations.js';
+
+const VERY_HARD_FEEL = 5;
+const COMPLETE_PERCENT = 90;
+
+/** The share of its minutes that a log counts when isTooHard. */
+export const TOO_HARD_SHARE = 0.8;
+
+/** Tells whether a log is rated "Very hard" or rough. A threshold test is meant to be very hard. */
+export function isTooHard(log) {
+  return (log.rough || log.feel === VERY_HARD_FEEL) && !isTestLog(log);
+}
+
+/** Tells whether a log has a test result, or its session was a threshold test that was not eased. */
+export function isTestLog({ testResult, snapshot }) {
+  return Boolean(testResult ?? (snapshot && getWorkout(snapshot).testSport));
+}
+
+/** Tells whether the health store contributed to a log, so that its values must not be synced. */
+export function hasHealthData(log, activities) {
+  return isLocalOnlyRecord('logs', log) || activities.some(({ source }) => source === 'health');
+}
+
+/** Returns the entry of one sport of a session that is done as in prescription. */
+export function createPlannedEntry({ date, sport: sessionSport, isLong }, prescription, sport) {
+  // A brick's level and isLong describe its ride.
+  const isBrickRun = sessionSport === 'brick' && sport === 'run';
+  return {
+    date,
+    durationMin: getPlannedMinBySport(prescription, sessionSport)[sport],
+    level: isBrickRun ? 0 : prescription.level,
+    isLong: isLong && !isBrickRun,
+    origin: 'plan',
+  };
+}
+
+function createLoggedEntry(log, activities, sport, actualMin) {
+  const { date, snapshot } = log;
+  const planned =
+    snapshot && log.sport !== 'dryland'
+      ? createPlannedEntry({ date, sport: log.sport, isLong: snapshot.isLong }, snapshot, sport)
+      : { durationMin: 0, level: 0, isLong: false };
+  const wasTooHard = isTooHard(log);
+  const isComplete = !wasTooHard && 100 * actualMin >= COMPLETE_PERCENT * planned.durationMin;
+  const reducedMin = wasTooHard ? TOO_HARD_SHARE * actualMin : actualMin;
+  return {
+    date,
+    durationMin: isComplete ? Math.max(actualMin, planned.durationMin) : reducedMin,
+    level: isComplete ? planned.level : planned.level - 1,
+    isLong: planned.isLong,
+    origin: 'log',
+    actualMin,
+    wasTooHard,
+    hasHealthData: hasHealthData(log, activities),
+  };
+}
+
+/**
+ * Returns `{ swim, bike, run }`, each the entries of range, oldest first. An entry is one sport of
+ * one log: `{ date, durationMin, level, isLong, origin }`, with durationMin and level as they count.
+ */
+export function readHistory(state, range) {
+  const history = { swim: [], bike: [], run: [] };
+  listLogDurations(state, range).forEach(({ log, activities, secondsBySport }) => {
+    TRIATHLON_SPORTS.forEach((sport) => {
+      if (!secondsBySport[sport]) return;
+      const actualMin = Math.round(secondsBySport[sport] / 60);
+      history[sport].push(createLoggedEntry(log, activities, sport, actualMin));
+    });
+  });
+  return history;
+}
