@@ -22,7 +22,7 @@ export const TEST_TEMPLATE_IDS = { swim: 'swim-test', bike: 'bike-test', run: 'r
 /** A session that is eased, or that the athlete changed other than by a move, takes no test. */
 function isUnchangedHardSession({ status, adjustments, prescription }) {
   if (status !== 'planned' || adjustments.some(({ type }) => type !== 'move')) return false;
-  const isOpenWater = getTemplate(prescription.templateId).purpose === 'openWater';
+  const isOpenWater = getTemplate(prescription.templateId).equipment.includes('openWater');
   return !isOpenWater && !isTest(prescription) && getWorkout(prescription).hardMin > 0;
 }
 

@@ -1,4 +1,6 @@
 // Builders for the inputs that engine tests share.
+import { buildWeek } from '../../src/adaptation/buildWeeks.js';
+import { listBaselineDrafts } from '../../src/adaptation/stages/moves.js';
 import { addDays, createTrainingState, getSession, getWeeks } from '../../src/index.js';
 
 /** A Monday. */
@@ -54,6 +56,15 @@ export function createTestState({ profile, race, today = START_DATE } = {}) {
 /** Returns the weeks of range as they are seen on today; by default, all of them on the first day. */
 export function getTestWeeks(state, range = {}, today = state.plan.startDate) {
   return getWeeks(state, range, createTestContext(today));
+}
+
+/** Returns every week as it is stored, with no progression limit or other adaptation. */
+export function getBaselineWeeks(state) {
+  const context = createTestContext(state.plan.startDate);
+  return state.plan.weeks.map((baselineWeek) => {
+    const range = { fromDate: baselineWeek.startDate, toDate: baselineWeek.endDate };
+    return buildWeek(baselineWeek, listBaselineDrafts(state, range), [], context);
+  });
 }
 
 /** Returns the sessions of getTestWeeks from fromDate to toDate inclusive. */

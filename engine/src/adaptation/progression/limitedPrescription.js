@@ -53,7 +53,7 @@ function selectSuitableTemplate(template, prescription, isShortened) {
 /** A beginner's own template is already at entry level. */
 function selectEntryTemplate(template, prescription, { weekNumber }) {
   if (template.audience === 'beginner') return selectSuitableTemplate(template, prescription, true);
-  if (template.purpose === 'openWater') return getTemplate('swim-open-water-first');
+  if (template.equipment.includes('openWater')) return getTemplate('swim-open-water-first');
   const templateIds = ENTRY_TEMPLATE_IDS[template.sport];
   return getTemplate(templateIds[Math.min(weekNumber, templateIds.length) - 1]);
 }

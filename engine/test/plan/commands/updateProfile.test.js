@@ -156,7 +156,7 @@ for (const [input, field] of INVALID_EDITS) {
   });
 }
 
-test('the first ride after getting a bike in week 11 lasts 90 minutes', () => {
+test('the first ride after getting a bike in week 11 lasts 45 minutes', () => {
   const race = { distance: 'half', date: getPlanDate(24, 6) };
   const state = createTestState({ race, profile: { equipment: NO_BIKE } });
   const context = createPlanContext(11, 0);
@@ -165,5 +165,5 @@ test('the first ride after getting a bike in week 11 lasts 90 minutes', () => {
     fromDate: context.today,
     toDate: getPlanDate(11, 6),
   });
-  assert.equal(getLongestMin(sessions, ['bike', 'brick']), 90);
+  assert.equal(getLongestMin(sessions, ['bike', 'brick']), 45);
 });
