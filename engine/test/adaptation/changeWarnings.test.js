@@ -60,3 +60,9 @@ test('hardenSession beside a hard day has the warning besideHardDay', () => {
   const state = hardenSession(FIXED_STATE, { sessionId: '2027-03-03:bike' }, CONTEXT);
   assert.deepEqual(listTypes(listChangeWarnings(FIXED_STATE, state, CONTEXT)), ['besideHardDay']);
 });
+
+test('a move outside poolWeekdays warns that the swim becomes dryland', () => {
+  const state = createFixedState({ poolWeekdays: [1, 4] });
+  const [{ type, session }] = listMoveWarnings(state, SWIM_ID, '2027-03-02');
+  assert.deepEqual([type, session.sport], ['sessionReduced', 'dryland']);
+});
