@@ -28,6 +28,8 @@ import RestoreScreen from '../screens/startup/RestoreScreen.js';
 import UnreadableDataScreen from '../screens/startup/UnreadableDataScreen.js';
 import DayLimitScreen from '../screens/today/DayLimitScreen.js';
 import DayScreen from '../screens/today/DayScreen.js';
+import RestartPlanScreen from '../screens/today/RestartPlanScreen.js';
+import UnloggedSessionsScreen from '../screens/today/UnloggedSessionsScreen.js';
 import { useAppStore } from '../store/hooks.js';
 import { usePalette } from '../theme/index.js';
 import TabNavigator from './TabNavigator.js';
@@ -54,6 +56,8 @@ const SCREENS_BY_FLOW = {
     { name: 'Tabs', component: TabNavigator },
     { name: 'Day', component: DayScreen },
     { name: 'DayLimit', component: DayLimitScreen, options: SHEET_OPTIONS },
+    { name: 'UnloggedSessions', component: UnloggedSessionsScreen },
+    { name: 'RestartPlan', component: RestartPlanScreen },
     { name: 'Session', component: SessionScreen, options: SHEET_OPTIONS },
     { name: 'Guided', component: GuidedScreen, options: MODAL_OPTIONS },
     { name: 'Log', component: LogScreen, options: MODAL_OPTIONS },

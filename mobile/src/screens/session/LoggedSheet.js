@@ -13,6 +13,7 @@ import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSumm
 import GuidedStartButtons from '../guided/GuidedStartButtons.js';
 import BottomSheet from './BottomSheet.js';
 import LogActions from './LogActions.js';
+import ReasonList from './ReasonList.js';
 import WorkoutDetails from './WorkoutDetails.js';
 
 function getTestMetric({ sport, testResult }) {
@@ -65,6 +66,7 @@ const LoggedSheet = ({ log, session, onClose }) => {
           <AppText variant="title" role="heading">
             What was planned
           </AppText>
+          <ReasonList reasons={session.reasons} />
           <WorkoutDetails session={session} />
         </>
       )}

@@ -6,7 +6,7 @@ import Icon from '../../components/Icon.js';
 import ListCard from '../../components/ListCard.js';
 import { SPACING } from '../../theme/index.js';
 
-/** Why a session differs from the plan, with Undo beside each change that the athlete made. */
+/** Why a session differs from the plan. With `onUndo`, each of the athlete's changes has Undo. */
 const ReasonList = ({ reasons, onUndo }) => {
   if (reasons.length === 0) return null;
   return (
@@ -15,7 +15,7 @@ const ReasonList = ({ reasons, onUndo }) => {
         <View key={text} style={styles.row}>
           <Icon name="information-circle-outline" />
           <AppText style={styles.text}>{text}</AppText>
-          {adjustmentId && (
+          {adjustmentId && onUndo && (
             <Button
               variant="text"
               label="Undo"

@@ -3,18 +3,28 @@ import { getNotices } from '@tercet/engine';
 import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
-import { useActions, useAppStore, useTrainingQuery } from '../../store/hooks.js';
 import { useCommand } from '../../hooks/useCommand.js';
+import { useActions, useAppStore, useTrainingQuery } from '../../store/hooks.js';
 import { describeNotice } from './describeNotice.js';
+import UnloggedQuestion from './UnloggedQuestion.js';
 
-/** A banner for each notice that the athlete has not dismissed. */
+/** Returns the notices without replanOffered while its cause may be unlogged sessions. */
+function listRelevantNotices(training, context) {
+  const notices = getNotices(training, context);
+  const hasQuestion = notices.some(({ type }) => type === 'unloggedSessions');
+  return notices.filter(({ type }) => !hasQuestion || type !== 'replanOffered');
+}
+
+/** The question about unlogged sessions, and a banner for each other notice until it is dismissed. */
 const Notices = () => {
   const navigation = useNavigation();
   const actions = useActions();
   const { runCommand, errorMessage } = useCommand();
   const [confirmation, setConfirmation] = useState(null);
   const dismissedIds = useAppStore((state) => state.settings.dismissedNoticeIds);
-  const notices = useTrainingQuery(getNotices).filter(({ id }) => !dismissedIds.includes(id));
+  const notices = useTrainingQuery(listRelevantNotices).filter(
+    ({ id }) => !dismissedIds.includes(id),
+  );
 
   function acceptOffer(offer) {
     if (offer.routeName) navigation.navigate(offer.routeName, offer.params);
@@ -22,6 +32,9 @@ const Notices = () => {
   }
 
   function renderNotice(notice) {
+    if (notice.type === 'unloggedSessions') {
+      return <UnloggedQuestion key={notice.id} sessions={notice.sessions} />;
+    }
     const { dismissLabel, offer, ...bannerProps } = describeNotice(notice);
     const choices = [{ label: dismissLabel, onPress: () => actions.dismissNotice(notice.id) }];
     if (offer) choices.push({ label: offer.label, onPress: () => acceptOffer(offer) });

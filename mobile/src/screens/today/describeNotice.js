@@ -1,8 +1,16 @@
 // The words and choices of each notice. Its `offer` is a command to run or a route to open.
 import { formatThreshold } from '@tercet/engine';
 
+import { formatCount, formatWeekdayDate } from '../../utils/format.js';
 import { THRESHOLD_LABELS } from '../../utils/labels.js';
 import { describeLinkOffer } from '../log/describeLinkOffer.js';
+
+const REPLAN_CAUSE_TEXTS = {
+  underPlan: 'You’ve done much less than planned for two weeks.',
+  overPlan: 'You’ve done much more than planned for two weeks.',
+  tooHard: 'For two weeks, half your sessions have felt very hard or rough.',
+  timeOff: 'You’ve had more than two weeks off.',
+};
 
 function describeThresholdChange({ field, from, to }) {
   const previousText = from ? `, was ${formatThreshold(field, from)}` : '';
@@ -38,20 +46,40 @@ function describeTestSuggestion({ sport }) {
   };
 }
 
-function describeReplanOffer({ weeklyHours }) {
+function describeMovedTest({ sport, fromDate, toDate }) {
+  if (toDate) {
+    return {
+      title: `Your ${sport} test has moved`,
+      message: `It was on ${formatWeekdayDate(fromDate)}, and is now on ${formatWeekdayDate(toDate)}.`,
+      dismissLabel: 'Got it',
+    };
+  }
+  return {
+    title: `Your ${sport} test is off`,
+    message: `It was on ${formatWeekdayDate(fromDate)}, and no later session can hold it. Your targets stay as they are.`,
+    dismissLabel: 'Got it',
+  };
+}
+
+function describeVolume({ weeklyHours, sessionsPerWeek }) {
+  const sessionsText = sessionsPerWeek ? ` and ${sessionsPerWeek} sessions` : '';
+  return `about ${formatCount(weeklyHours, 'hour')}${sessionsText} a week`;
+}
+
+function describeReplanOffer(notice) {
   return {
     title: 'Rebuild from where you are?',
-    message: `You’ve logged much less than planned lately. From next week, your plan can restart at about ${weeklyHours} hours a week. If you trained without logging, keep it as it is.`,
+    message: `${REPLAN_CAUSE_TEXTS[notice.cause ?? 'underPlan']} Your plan can restart today at ${describeVolume(notice)}.`,
     dismissLabel: 'Keep my plan',
     offer: { label: 'Replan', commandName: 'acceptReplan', input: {} },
   };
 }
 
-function describeAcceptedReplan({ weeklyHours }) {
+function describeAcceptedReplan(notice) {
   return {
     tone: 'success',
     title: 'Your plan is rebuilt',
-    message: `From next week, it restarts at about ${weeklyHours} hours a week.`,
+    message: `It restarts today at ${describeVolume(notice)}.`,
     dismissLabel: 'Got it',
     offer: { label: 'Undo', commandName: 'undoReplan', input: {} },
   };
@@ -71,6 +99,7 @@ const DESCRIBERS_BY_TYPE = {
   thresholdChanged: describeThresholdChange,
   thresholdSuggested: describeThresholdSuggestion,
   testSuggested: describeTestSuggestion,
+  testMoved: describeMovedTest,
   replanOffered: describeReplanOffer,
   replanAccepted: describeAcceptedReplan,
   nextGoalOffered: describeNextGoalOffer,
