@@ -1,7 +1,11 @@
 // Reads the weeks that getWeeks returns, independently of the planner's own helpers.
+import groupBy from 'lodash/groupBy.js';
+
 import { addDays } from '../../src/index.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
 import { createTestContext, START_DATE } from '../support/fixtures.js';
+
+const KEY_PURPOSES = ['tempo', 'threshold', 'speed', 'racePace'];
 
 export const NO_BIKE = { bike: false, trainer: false, gym: false };
 
@@ -55,4 +59,19 @@ export function getLongestMin(sessions, sports) {
 
 export function getPurpose(session) {
   return getTemplate(session.templateId).purpose;
+}
+
+/** Returns the key sessions of each sport in each run of consecutive loading weeks. */
+export function listKeySessionSeries(weeks) {
+  const getBlockIndex = ({ weekIndex }) =>
+    weeks.slice(0, weekIndex).findLastIndex((week) => !isLoadingWeek(week));
+  const sessions = listSportSessions(listSessions(weeks.filter(isLoadingWeek)), [
+    'swim',
+    'bike',
+    'run',
+  ]);
+  const keySessions = sessions.filter((session) => KEY_PURPOSES.includes(getPurpose(session)));
+  return Object.values(
+    groupBy(keySessions, (session) => `${session.sport} ${getBlockIndex(session)}`),
+  );
 }

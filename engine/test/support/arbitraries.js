@@ -6,6 +6,7 @@ import {
   createTrainingState,
   EQUIPMENT_NAMES,
   LIMITS,
+  MIN_LONG_DAY_MINUTES,
   TRIATHLON_SPORTS,
 } from '../../src/index.js';
 import { createTestContext, START_DATE } from './fixtures.js';
@@ -34,12 +35,58 @@ export const weeklyHoursArbitrary = fc.oneof(
   createDecimalArbitrary({ min: LIMITS.startingHours.min, max: 5 }),
 );
 
+function createNullableArbitrary(arbitrary) {
+  return fc.option(arbitrary, { freq: 3 });
+}
+
+/** Lengths as the chips of onboarding give them, and any others that the schema accepts. */
+function createLengthArbitrary(field, commonLengths) {
+  const commonArbitrary = { weight: 4, arbitrary: fc.constantFrom(...commonLengths) };
+  return createNullableArbitrary(fc.oneof(commonArbitrary, fc.integer(LIMITS[field])));
+}
+
+/** A `{ longestSwimM, longestRideMin, longestRunMin }`. */
+export const abilityArbitrary = fc.record({
+  longestSwimM: createLengthArbitrary('longestSwimM', [0, 25, 100, 200, 400, 750, 1500]),
+  longestRideMin: createLengthArbitrary('longestRideMin', [0, 30, 60, 90, 180]),
+  longestRunMin: createLengthArbitrary('longestRunMin', [0, 10, 20, 30, 60, 90]),
+});
+
+const dayMinutesArbitrary = fc.oneof(
+  { weight: 8, arbitrary: fc.constantFrom(30, 45, 60, 90, 120, null) },
+  fc.integer({ min: 0, max: 60 }),
+  fc.integer(LIMITS.maxDayMinutes),
+);
+
+/** A `{ maxMinutesByWeekday, poolWeekdays, maxWeeklyHours }`. Pass it through allowLongDay. */
+export const calendarArbitrary = fc.record({
+  maxMinutesByWeekday: createNullableArbitrary(
+    fc.array(dayMinutesArbitrary, { minLength: 7, maxLength: 7 }),
+  ),
+  poolWeekdays: createNullableArbitrary(fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 })),
+  maxWeeklyHours: fc.option(createDecimalArbitrary(LIMITS.maxWeeklyHours), { freq: 2 }),
+});
+
+/** Returns profile fields whose maxMinutesByWeekday has the minutes that longDay requires. */
+export function allowLongDay(fields) {
+  const maxMinutesByWeekday = fields.maxMinutesByWeekday?.map((maxMinutes, weekday) =>
+    weekday === fields.longDay && maxMinutes !== null
+      ? Math.max(maxMinutes, MIN_LONG_DAY_MINUTES)
+      : maxMinutes,
+  );
+  return { ...fields, maxMinutesByWeekday: maxMinutesByWeekday ?? null };
+}
+
 const profileArbitrary = fc
   .tuple(
     weekdaysArbitrary,
+    fc.option(abilityArbitrary, { freq: 2 }),
+    fc.option(calendarArbitrary, { freq: 2 }),
     fc.record({
       sessionsPerWeek: fc.integer(LIMITS.sessionsPerWeek),
-      currentWeeklyHours: fc.option(weeklyHoursArbitrary),
+      currentWeeklyHours: fc.option(
+        fc.oneof({ weight: 9, arbitrary: weeklyHoursArbitrary }, fc.constantFrom(0, 1)),
+      ),
       limiter: fc.constantFrom(...TRIATHLON_SPORTS),
       equipment: equipmentArbitrary,
       runThresholdSecPerKm: fc.option(fc.integer(LIMITS.runThresholdSecPerKm)),
@@ -48,7 +95,7 @@ const profileArbitrary = fc
       thresholdHr: fc.option(fc.integer(LIMITS.thresholdHr)),
     }),
   )
-  .map(([weekdays, fields]) => ({ ...weekdays, ...fields }));
+  .map((fieldGroups) => allowLongDay(Object.assign({}, ...fieldGroups)));
 
 const goalArbitrary = fc.oneof(
   {

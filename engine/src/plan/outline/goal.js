@@ -29,6 +29,7 @@ const GOAL_TARGETS = {
   requiredRunMin: { fitness: 0, sprint: 25, olympic: 50, half: 85, full: 120 },
   longSwimMin: { fitness: 30, sprint: 30, olympic: 45, half: 60, full: 90 },
   peakLongRideShare: { fitness: 0.26, sprint: 0.26, olympic: 0.29, half: 0.32, full: 0.38 },
+  isLongCourse: { fitness: false, sprint: false, olympic: false, half: true, full: true },
   taperWeekCount: { fitness: 0, sprint: 1, olympic: 1, half: 2, full: 2 },
   postRaceWeekCount: { fitness: 0, sprint: 1, olympic: 1, half: 2, full: 3 },
 };

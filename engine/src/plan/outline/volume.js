@@ -1,9 +1,12 @@
 // Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
-import { floorToStep } from '../../rules/durations.js';
+import clamp from 'lodash/clamp.js';
+
+import { DURATION_STEP_MIN, floorToStep } from '../../rules/durations.js';
 import { MAX_LOAD_RATIO } from '../../rules/growth.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
 import { calculateIntensityLoad, INTENSITY_FACTORS } from '../../workouts/load.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
+import { getStartingHours } from './goal.js';
 import { isLoadingWeek } from './phases.js';
 
 // Minutes may rise faster than load in a week that is less intense than the last.
@@ -12,6 +15,8 @@ const MAX_VOLUME_RATIO = 1.15;
 const MAX_DISPLACED_SHARE = 0.03;
 // Three weeks in four are loading weeks, and a few of those add intensity instead of minutes.
 const RISING_WEEK_SHARE = 0.65;
+// The weekly rise in minutes that MAX_LOAD_RATIO allows after rounding, at a constant intensity.
+const SUSTAINED_VOLUME_RATIO = 1.07;
 const FITNESS_WEEKLY_INCREASE_MIN = 15;
 const RECOVERY_LOAD_RATIO = 0.7;
 const TAPER_LOAD_RATIO = 0.6;
@@ -39,28 +44,62 @@ function getTotals(week) {
   return totals;
 }
 
+/**
+ * Returns the minutes at which the volume peaks: goal.addedHours above the latest start. A start
+ * within a preparation adds only the share of it that remained.
+ */
+export function getPeakVolumeMin(state, { summary, goal, schedule, raceIndex }) {
+  const { hours, weekIndex = 1 } = summary.start ?? {};
+  const startingHours =
+    weekIndex === 1 && !state.profile.currentWeeklyHours
+      ? Math.max(hours ?? 0, getStartingHours(state))
+      : (hours ?? getStartingHours(state));
+  const { preparationStartIndex } = state.plan;
+  const passedShare =
+    (weekIndex - preparationStartIndex) / Math.max(1, raceIndex - preparationStartIndex);
+  const risenHours = startingHours + goal.addedHours * (1 - clamp(passedShare, 0, 1));
+  const peakHours = Math.min(Math.max(risenHours, summary.regainHours ?? 0), goal.maxHours);
+  return Math.min(peakHours * 60, getMaxVolumeMin(schedule));
+}
+
+/** Returns how many loading weeks after this one can still raise the volume before its peak. */
+function countLaterIncreases({ weeksToRace, goal }) {
+  return Math.floor(Math.max(0, weeksToRace - goal.taperWeekCount - 1) * RISING_WEEK_SHARE);
+}
+
 /** Spreads the rise to the peak evenly over the loading weeks that remain before the peak phase. */
-function getNextVolumeMin(weekContext, lastVolumeMin) {
+function getEvenVolumeMin(weekContext, lastVolumeMin) {
   if (weekContext.weeksToRace === Infinity) return lastVolumeMin + FITNESS_WEEKLY_INCREASE_MIN;
-  const weeksToPeak = Math.max(0, weekContext.weeksToRace - weekContext.goal.taperWeekCount - 1);
-  const increaseCount = 1 + Math.floor(weeksToPeak * RISING_WEEK_SHARE);
+  const increaseCount = 1 + countLaterIncreases(weekContext);
   return lastVolumeMin + (weekContext.peakVolumeMin - lastVolumeMin) / increaseCount;
 }
 
+/** Returns the volume below which a half or full plan cannot reach its peak, or else 0. */
+function getRequiredVolumeMin(weekContext) {
+  if (!weekContext.goal.isLongCourse) return 0;
+  return weekContext.peakVolumeMin / SUSTAINED_VOLUME_RATIO ** countLaterIncreases(weekContext);
+}
+
 function getLoadingTarget(weekContext, startingMin, lastLoading) {
-  if (!lastLoading) {
-    return { volumeMin: startingMin, minVolumeMin: 0, durationScale: 1, maxLoad: Infinity };
-  }
+  if (!lastLoading) return { volumeMin: startingMin };
+  const lastMin = lastLoading.volumeMin;
+  const requiredMin = startingMin ? 0 : getRequiredVolumeMin(weekContext);
+  const regainMin = Math.min(60 * (weekContext.summary.regainHours ?? 0), MAX_LOAD_RATIO * lastMin);
   const volumeMin = Math.min(
-    startingMin ?? getNextVolumeMin(weekContext, lastLoading.volumeMin),
+    startingMin ?? Math.max(getEvenVolumeMin(weekContext, lastMin), requiredMin, regainMin),
     weekContext.peakVolumeMin,
-    MAX_VOLUME_RATIO * lastLoading.volumeMin,
+    MAX_VOLUME_RATIO * lastMin,
+  );
+  const keptMin = Math.max(
+    (1 - MAX_DISPLACED_SHARE) * Math.min(volumeMin, lastMin),
+    Math.min(volumeMin, requiredMin, MAX_LOAD_RATIO * lastMin - DURATION_STEP_MIN / 2),
   );
   return {
     volumeMin,
-    minVolumeMin: (1 - MAX_DISPLACED_SHARE) * Math.min(volumeMin, lastLoading.volumeMin),
-    durationScale: 1,
+    minVolumeMin: floorToStep(keptMin),
     maxLoad: MAX_LOAD_RATIO * lastLoading.load,
+    putsVolumeFirst: requiredMin > lastMin,
+    isLower: volumeMin < (1 - MAX_DISPLACED_SHARE) * lastMin,
   };
 }
 
@@ -75,12 +114,7 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
   const referenceLoad =
     lastLoading?.load ?? calculateIntensityLoad(startingMin * 60, INTENSITY_FACTORS[2]);
   const volumeMin = startingMin ?? lastLoading.volumeMin;
-  const target = {
-    volumeMin,
-    minVolumeMin: 0,
-    durationScale: 1,
-    maxLoad: loadRatio * referenceLoad,
-  };
+  const target = { volumeMin, maxLoad: loadRatio * referenceLoad };
   // Race week has its own sessions. The other reduced weeks are a normal week, scaled down.
   if (weekContext.race) return { ...target, volumeMin: loadRatio * volumeMin };
   const postRaceScale =
@@ -95,13 +129,23 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
 
 /**
  * Returns the target of a week's last seven days. The sessions share volumeMin and are then
- * multiplied by durationScale. To keep maxLoad they are trimmed as far as minVolumeMin before
- * they lose hard minutes.
+ * multiplied by durationScale, within maxVolumeMin. To keep maxLoad they are trimmed as far as
+ * minVolumeMin before they lose hard minutes or, with putsVolumeFirst, whole hard sessions. isLower
+ * tells that the volume falls below the last loading week's.
  */
 export function getWeekTarget(weekContext) {
-  const startingHours = weekContext.startingHours ?? weekContext.summary.startingHours;
+  const { startingHours, lastLoadingWeek, isRestart } = weekContext.summary;
   const startingMin = startingHours && Math.min(startingHours * 60, weekContext.peakVolumeMin);
-  const { lastLoadingWeek } = weekContext.summary;
+  const lastLoading =
+    lastLoadingWeek && !(isRestart && startingMin) ? getTotals(lastLoadingWeek) : undefined;
   const getTarget = isLoadingWeek(weekContext) ? getLoadingTarget : getReducedTarget;
-  return getTarget(weekContext, startingMin, lastLoadingWeek && getTotals(lastLoadingWeek));
+  return {
+    durationScale: 1,
+    minVolumeMin: 0,
+    maxVolumeMin: getMaxVolumeMin(weekContext.schedule),
+    maxLoad: Infinity,
+    putsVolumeFirst: false,
+    isLower: false,
+    ...getTarget(weekContext, startingMin, lastLoading),
+  };
 }

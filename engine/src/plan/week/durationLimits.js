@@ -1,25 +1,22 @@
-// The shortest and longest duration that each session may have.
+// The longest duration that each session may have.
 import { addDays, countDaysBetween } from '../../dates.js';
 import {
-  ceilToStep,
   DURATION_STEP_MIN,
   floorToStep,
   MAX_DURATIONS_MIN,
-  MIN_DURATION_MIN,
+  MAX_RACE_WEEK_DURATION_MIN,
 } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
+import { getBrickRunMin } from '../../workouts/builders/brickSteps.js';
+import { isLoadingWeek } from '../outline/phases.js';
+import { getLongSessionLimits } from './longSessions.js';
 import { getOriginalTemplate } from './slot.js';
 
 const MAX_RECOVERY_SESSION_MIN = 45;
-const EARLY_MAX_RIDE_MIN = 180;
-const EARLY_WEEKS_TO_RACE = 20;
-// Longer sessions than these in the last three weeks leave too little time to recover.
-const LATE_MAX_DURATIONS_MIN = { bike: 240, run: 120 };
-const LATE_WEEKS_TO_RACE = 2;
-const MIN_LONG_RUN_MIN = 20;
+const REDUCED_WEEK_LONG_SHARE = 0.9;
 
-const RACE_WEEK_MAX_DURATIONS_MIN = { swim: 30, bike: 40, run: 40 };
+const RACE_WEEK_MAX_SWIM_MIN = 30;
 const RACE_WEEK_LATE_MAX_DURATION_MIN = 20;
 const RACE_WEEK_LATE_MAX_LONG_DAY_MIN = 30;
 const RACE_WEEK_LATE_DAY_COUNT = 2;
@@ -27,8 +24,9 @@ const RACE_WEEK_LATE_DAY_COUNT = 2;
 // Other rides and runs last at most this share of the long day's session.
 const LONG_DAY_SHARE = 0.7;
 const RACE_WEEK_LONG_DAY_SHARE = 0.9;
-// Other runs may use this share of the growth limit, so that the long run stays the longest.
+// Other runs may use this share of the long run's limit, so that it stays the longest.
 const SHORT_RUN_SHARE = 0.85;
+const NEW_RUNNER_SHORT_RUN_SHARE = 0.75;
 
 // The limit of a sport with no session in GROWTH_DAY_COUNT days, as when its equipment is new.
 const FIRST_SESSION_MAX_MIN = { swim: 45, bike: 90, run: 45 };
@@ -37,23 +35,24 @@ function getLongDayShare({ race }) {
   return race ? RACE_WEEK_LONG_DAY_SHARE : LONG_DAY_SHARE;
 }
 
-function getGrowthLimit(sport, fromDate, summary) {
+function getGrowthLimit(sport, fromDate, { summary, abilities }) {
+  const { isNewlyStated, maxDurationMin } = abilities[sport];
+  if (isNewlyStated || !summary.previousWeek) return maxDurationMin;
   const longestMin = summary.recentSessions[sport].reduce(
     (maxMin, { date, durationMin }) => (date >= fromDate ? Math.max(maxMin, durationMin) : maxMin),
     0,
   );
-  if (longestMin === 0) return summary.previousWeek ? FIRST_SESSION_MAX_MIN[sport] : Infinity;
-  return longestMin + getGrowthStepMin(sport, longestMin);
+  const grownMin = longestMin + getGrowthStepMin(sport, longestMin);
+  return Math.min(maxDurationMin, longestMin > 0 ? grownMin : FIRST_SESSION_MAX_MIN[sport]);
 }
 
 /** Counts GROWTH_DAY_COUNT back from endDate, so that the limits hold on each date of the week. */
-function getGrowthLimits({ endDate, summary }) {
-  const fromDate = addDays(endDate, -GROWTH_DAY_COUNT);
+function getGrowthLimits(weekContext) {
+  const fromDate = addDays(weekContext.endDate, -GROWTH_DAY_COUNT);
   return {
-    swim: getGrowthLimit('swim', fromDate, summary),
-    bike: getGrowthLimit('bike', fromDate, summary),
-    run: getGrowthLimit('run', fromDate, summary),
-    strength: Infinity,
+    swim: getGrowthLimit('swim', fromDate, weekContext),
+    bike: getGrowthLimit('bike', fromDate, weekContext),
+    run: getGrowthLimit('run', fromDate, weekContext),
   };
 }
 
@@ -66,48 +65,65 @@ function getShortestSwimMin(week) {
 
 function getRaceWeekLimit(placement, { datesByWeekday, endDate, summary }) {
   const { plannedSport, weekday, isLongDay } = placement;
+  if (plannedSport === 'swim') {
+    // Otherwise the swims would take the minutes that the rides and runs cannot hold.
+    return Math.min(RACE_WEEK_MAX_SWIM_MIN, getShortestSwimMin(summary.lastLoadingWeek));
+  }
   const isLate = countDaysBetween(datesByWeekday[weekday], endDate) <= RACE_WEEK_LATE_DAY_COUNT;
-  const lateMaxMin = isLongDay ? RACE_WEEK_LATE_MAX_LONG_DAY_MIN : RACE_WEEK_LATE_MAX_DURATION_MIN;
-  const maxMin = isLate ? lateMaxMin : RACE_WEEK_MAX_DURATIONS_MIN[plannedSport];
-  if (plannedSport !== 'swim') return maxMin;
-  // Otherwise the swims would take the minutes that the rides and runs cannot hold.
-  return Math.min(maxMin, getShortestSwimMin(summary.lastLoadingWeek));
+  if (!isLate) return MAX_RACE_WEEK_DURATION_MIN;
+  return isLongDay ? RACE_WEEK_LATE_MAX_LONG_DAY_MIN : RACE_WEEK_LATE_MAX_DURATION_MIN;
 }
 
-function getLongSessionLimit(sport, { goal, weeksToRace }) {
-  const goalMaxMin = sport === 'run' ? goal.maxRunMin : goal.maxRideMin;
-  if (weeksToRace <= LATE_WEEKS_TO_RACE) return Math.min(goalMaxMin, LATE_MAX_DURATIONS_MIN[sport]);
-  const isEarlyRide = sport === 'bike' && weeksToRace >= EARLY_WEEKS_TO_RACE;
-  return isEarlyRide ? Math.min(goalMaxMin, EARLY_MAX_RIDE_MIN) : goalMaxMin;
+/** Otherwise a long session at its limit would keep its whole length in a recovery or taper week. */
+function getReducedWeekLimit(sport, weekContext) {
+  const { lastLoadingWeek, startingHours } = weekContext.summary;
+  if (isLoadingWeek(weekContext) || startingHours) return Infinity;
+  const session = lastLoadingWeek?.sessions.findLast(
+    ({ id, isLong }) => isLong && id.endsWith(sport),
+  );
+  return session ? REDUCED_WEEK_LONG_SHARE * session.durationMin : Infinity;
 }
 
-function getSessionTypeLimit(placement, { purpose }, weekContext) {
+function getSessionTypeLimit(placement, { purpose }, longLimits, weekContext) {
   const { plannedSport, isLong } = placement;
   if (weekContext.race) return getRaceWeekLimit(placement, weekContext);
   if (purpose === 'recovery' && weekContext.phase === 'recovery') return MAX_RECOVERY_SESSION_MIN;
-  return isLong ? getLongSessionLimit(plannedSport, weekContext) : MAX_DURATIONS_MIN[plannedSport];
+  if (!isLong) return MAX_DURATIONS_MIN[plannedSport];
+  return Math.min(longLimits[plannedSport], getReducedWeekLimit(plannedSport, weekContext));
 }
 
-/** The long day's minimum lets every other ride and run reach its own within the long day share. */
-function getMinDuration({ plannedSport, isLong, isLongDay }, weekContext) {
-  if (!isLongDay) return isLong ? MIN_LONG_RUN_MIN : MIN_DURATION_MIN;
-  const otherMin = isLong && plannedSport === 'bike' ? MIN_LONG_RUN_MIN : MIN_DURATION_MIN;
-  return ceilToStep(otherMin / getLongDayShare(weekContext));
+/** Returns the longest brick up to durationMin whose run lasts at most maxRunMin. */
+function limitBrick(durationMin, maxRunMin) {
+  const isAllowed = getBrickRunMin({ durationMin }) <= maxRunMin;
+  return isAllowed ? durationMin : limitBrick(durationMin - DURATION_STEP_MIN, maxRunMin);
 }
 
-/** Returns `{ minDurationMin, maxDurationMin }` for each of placements, whatever the others last. */
-export function listDurationLimits(placements, intents, weekContext) {
+/** Returns the maxDurationMin of each of placements, whatever the others last. */
+export function listMaxDurations(placements, intents, weekContext) {
   const growthLimits = getGrowthLimits(weekContext);
+  const longLimits = getLongSessionLimits(
+    Math.min(
+      growthLimits.bike,
+      placements.find(({ sport }) => sport === 'bike')?.maxDurationMin ?? 0,
+    ),
+    weekContext,
+  );
+  const shortRunShare = weekContext.abilities.run.racesEasily
+    ? NEW_RUNNER_SHORT_RUN_SHARE
+    : SHORT_RUN_SHARE;
+  const maxShortRunMin = shortRunShare * Math.min(growthLimits.run, longLimits.run);
   return placements.map((placement, index) => {
-    const { plannedSport, isLong, isLongDay } = placement;
-    const isShortRun = plannedSport === 'run' && !isLong && !isLongDay;
-    const limitMin = Math.min(
-      placement.maxDurationMin,
-      getSessionTypeLimit(placement, intents[index], weekContext),
-      growthLimits[plannedSport] * (isShortRun ? SHORT_RUN_SHARE : 1),
+    const { sport, isLong, isLongDay } = placement;
+    const isShortRun = sport === 'run' && !isLong && !isLongDay;
+    const limitMin = floorToStep(
+      Math.min(
+        placement.maxDurationMin,
+        getSessionTypeLimit(placement, intents[index], longLimits, weekContext),
+        isShortRun ? maxShortRunMin : (growthLimits[sport] ?? Infinity),
+      ),
     );
-    const minDurationMin = getMinDuration(placement, weekContext);
-    return { minDurationMin, maxDurationMin: Math.max(minDurationMin, floorToStep(limitMin)) };
+    const maxDurationMin = Math.max(placement.durationMin, limitMin);
+    return intents[index].isBrick ? limitBrick(maxDurationMin, growthLimits.run) : maxDurationMin;
   });
 }
 

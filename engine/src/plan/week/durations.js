@@ -1,92 +1,52 @@
-// Shares a week's minutes among its sessions, the long ones first.
-import clamp from 'lodash/clamp.js';
+// Gives each session a durationMin, so that together they have the minutes of the week's target.
 import minBy from 'lodash/minBy.js';
+import sumBy from 'lodash/sumBy.js';
 
-import { DURATION_STEP_MIN, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
-import { SPORT_SHARES } from '../outline/goal.js';
+import { DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
 import { isLoadingWeek } from '../outline/phases.js';
-import { canShorten, getMaxDuration, listDurationLimits } from './durationLimits.js';
-import { createSlot, replaceSlot, sumDurationMin } from './slot.js';
+import { PREFERRED_SWIM_MIN } from './dayMinutes.js';
+import { canShorten, getMaxDuration, listMaxDurations } from './durationLimits.js';
+import { listIdealDurations } from './idealDurations.js';
+import { findPreviousKeySession, getNextKeyDurationMin } from './keySessions.js';
+import { getLongSessionMin } from './longSessions.js';
+import { createSlot, replaceSlot, sumDurationMin, updateBounds, updateIntent } from './slot.js';
 
-// Shares of the week's minutes: each strength session by rank, and the least for a short ride.
-const STRENGTH_SHARES = [0.07, 0.03];
-const MIN_HARD_RIDE_SHARE = 0.075;
-const MIN_EASY_RIDE_SHARE = 0.05;
-// The limiter takes this share of the week from each other sport.
-const LIMITER_SHARE = 0.015;
-// The length of each sport's longest session, relative to each of its other sessions.
-const LONGEST_SESSION_WEIGHTS = { swim: 1.3, bike: 1.8, run: 1.5 };
-// Each sport's longest session takes at least a share of the week, which grows toward the race.
-const EARLY_LONG_SHARES = { swim: 0.07, bike: 0.24, run: 0.14 };
-const PEAK_LONG_SHARES = { swim: 0.1, run: 0.18 };
-const GROWTH_WEEKS_TO_RACE = { first: 24, last: 4 };
+// The most that a swim prefers relative to the week's mean session, and a key session to its ideal.
+const MAX_PREFERRED_RATIO = 1.2;
+// A long session goes down to this share of its preferred minutes before the others go below theirs.
+const MIN_PREFERRED_LONG_SHARE = 0.85;
+// The share of the week's minutes above their preferred ones that one session may take.
+const MAX_BORROWED_SHARE = 0.2;
 
-function getLongSessionMin(sport, { goal, weeksToRace, target }) {
-  const { first, last } = GROWTH_WEEKS_TO_RACE;
-  const progress = Math.min(1, Math.max(0, first - weeksToRace) / (first - last));
-  const earlyShare = EARLY_LONG_SHARES[sport];
-  const peakShare = sport === 'bike' ? goal.peakLongRideShare : PEAK_LONG_SHARES[sport];
-  const durationMin = target.volumeMin * (earlyShare + progress * (peakShare - earlyShare));
-  return sport === 'swim' ? Math.min(durationMin, goal.longSwimMin) : durationMin;
-}
-
-function getReservedMin({ plannedSport, rank }, weekContext) {
-  if (rank === 0) return getLongSessionMin(plannedSport, weekContext);
-  if (plannedSport !== 'bike') return 0;
-  return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * weekContext.target.volumeMin;
-}
-
-function getStrengthMin({ rank }, { maxDurationMin }, { volumeMin }) {
-  return clamp(STRENGTH_SHARES[rank] * volumeMin, MIN_DURATION_MIN, maxDurationMin);
-}
-
-/** Returns the minutes of swim, bike and run that the strength sessions leave. */
-function getSportMinutes(placements, limits, { target, schedule: { limiter } }) {
-  const strengthMin = placements.reduce(
-    (totalMin, placement, index) =>
-      placement.plannedSport === 'strength'
-        ? totalMin + getStrengthMin(placement, limits[index], target)
-        : totalMin,
-    0,
-  );
-  const getSportMin = (sport) =>
-    Math.max(0, target.volumeMin - strengthMin) *
-    (SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE));
-  return { swim: getSportMin('swim'), bike: getSportMin('bike'), run: getSportMin('run') };
-}
-
-/** Returns the unrounded minutes of each of placements. The first of a sport is its longest. */
-function listIdealDurations(placements, limits, weekContext) {
-  const remainingMinutes = getSportMinutes(placements, limits, weekContext);
-  const sports = placements.map(({ plannedSport }) => plannedSport);
-  return placements.map((placement, index) => {
-    const { plannedSport: sport, isLong } = placement;
-    if (sport === 'strength') return getStrengthMin(placement, limits[index], weekContext.target);
-    const weight = sports.indexOf(sport) === index ? LONGEST_SESSION_WEIGHTS[sport] : 1;
-    const remainingCount = sports.slice(index).filter((other) => other === sport).length;
-    const weightedMin = (remainingMinutes[sport] * weight) / (weight + remainingCount - 1);
-    const reservedMin = getReservedMin(placement, weekContext);
-    const idealMin = Math.max(weightedMin, reservedMin, MIN_DURATION_MIN);
-    const limitedMin = Math.min(idealMin, limits[index].maxDurationMin);
-    remainingMinutes[sport] -= limitedMin;
-    // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
-    return isLong && isLoadingWeek(weekContext) ? idealMin : limitedMin;
-  });
-}
-
-/** Returns the slot whose durationMin most exceeds its idealDurationMin and can be reduced. */
-export function findSlotToShorten(slots, weekContext) {
+function findLongestSlot(slots, isCandidate, weekContext) {
   let longestSlot;
   let maxShare = 0;
   slots.forEach((slot) => {
     if (slot.isKept) return;
     const share = (slot.durationMin - DURATION_STEP_MIN / 2) / slot.bounds.idealDurationMin;
-    if (share > maxShare && canShorten(slot, slots, weekContext)) {
+    if (share > maxShare && isCandidate(slot) && canShorten(slot, slots, weekContext)) {
       maxShare = share;
       longestSlot = slot;
     }
   });
   return longestSlot;
+}
+
+/** Returns the slot above its preferredDurationMin that most exceeds its idealDurationMin. */
+export function findSpareSlot(slots, weekContext) {
+  const isSpare = (slot) => slot.durationMin > slot.bounds.preferredDurationMin;
+  return findLongestSlot(slots, isSpare, weekContext);
+}
+
+/** Returns findSpareSlot, or else a long slot, or else any that can lose DURATION_STEP_MIN. */
+export function findSlotToShorten(slots, weekContext) {
+  const isNearPreferred = ({ placement, durationMin, bounds }) =>
+    placement.isLong && durationMin > MIN_PREFERRED_LONG_SHARE * bounds.preferredDurationMin;
+  return (
+    findSpareSlot(slots, weekContext) ??
+    findLongestSlot(slots, isNearPreferred, weekContext) ??
+    findLongestSlot(slots, () => true, weekContext)
+  );
 }
 
 function findSlotToLengthen(slots, weekContext) {
@@ -98,8 +58,9 @@ function findSlotToLengthen(slots, weekContext) {
 
 /** Returns slots with the total durationMin of the week's target, as far as their bounds allow. */
 function balanceDurations(slots, weekContext) {
-  const { volumeMin, durationScale } = weekContext.target;
-  const missingMin = roundToStep(volumeMin * durationScale) - sumDurationMin(slots);
+  const { volumeMin, durationScale, maxVolumeMin } = weekContext.target;
+  const missingMin =
+    Math.min(roundToStep(volumeMin * durationScale), maxVolumeMin) - sumDurationMin(slots);
   if (missingMin === 0) return slots;
   const slot = (missingMin > 0 ? findSlotToLengthen : findSlotToShorten)(slots, weekContext);
   if (!slot) return slots;
@@ -107,33 +68,76 @@ function balanceDurations(slots, weekContext) {
   return balanceDurations(replaceSlot(slots, slot, { ...slot, durationMin }), weekContext);
 }
 
+/**
+ * In a loading week a long session gets its share first. A key session is long enough to progress
+ * from the one that it continues, and a pool swim is worth the trip.
+ */
+function getPreferredMin({ placement, intent }, idealDurationMin, meanMin, weekContext) {
+  const { sport, isLong } = placement;
+  if (isLong)
+    return isLoadingWeek(weekContext) ? floorToStep(getLongSessionMin(sport, weekContext)) : 0;
+  const swimMin =
+    sport === 'swim' ? Math.min(PREFERRED_SWIM_MIN, floorToStep(MAX_PREFERRED_RATIO * meanMin)) : 0;
+  const previousSession = findPreviousKeySession({ placement, intent }, weekContext);
+  if (!previousSession || weekContext.target.isLower) return swimMin;
+  const mayGrow =
+    previousSession.durationMin < MAX_PREFERRED_RATIO * idealDurationMin &&
+    !weekContext.target.putsVolumeFirst;
+  return Math.max(
+    swimMin,
+    mayGrow ? getNextKeyDurationMin(previousSession) : previousSession.durationMin,
+  );
+}
+
 /** Returns a slot for each of placements. The long day's is the first, as it limits the others. */
 export function allocateDurations(placements, intents, weekContext) {
-  const limits = listDurationLimits(placements, intents, weekContext);
+  const { target, datesByWeekday } = weekContext;
+  const maxDurations = listMaxDurations(placements, intents, weekContext);
+  const meanMin = (target.volumeMin * target.durationScale) / placements.length;
   const slots = [];
-  listIdealDurations(placements, limits, weekContext).forEach((unscaledMin, index) => {
+  listIdealDurations(placements, maxDurations, weekContext).forEach((unscaledMin, index) => {
     const placement = placements[index];
-    const { minDurationMin, maxDurationMin } = limits[index];
-    const idealDurationMin = unscaledMin * weekContext.target.durationScale;
-    const bounds = { minDurationMin, maxDurationMin, idealDurationMin };
+    const intent = intents[index];
+    const idealDurationMin = unscaledMin * target.durationScale;
+    const preferredMin = getPreferredMin(
+      { placement, intent },
+      idealDurationMin,
+      meanMin,
+      weekContext,
+    );
+    const bounds = {
+      minDurationMin: placement.durationMin,
+      preferredDurationMin: Math.max(placement.durationMin, preferredMin),
+      idealDurationMin,
+      maxDurationMin: maxDurations[index],
+    };
+    const requestedMin = Math.max(roundToStep(idealDurationMin), preferredMin);
     const limitMin = getMaxDuration({ placement, bounds }, slots, weekContext);
-    const durationMin = Math.max(Math.min(roundToStep(idealDurationMin), limitMin), minDurationMin);
-    const date = weekContext.datesByWeekday[placement.weekday];
-    slots.push(createSlot({ date, placement, intent: intents[index], bounds, durationMin }));
+    const durationMin = Math.max(Math.min(requestedMin, limitMin), bounds.minDurationMin);
+    const date = datesByWeekday[placement.weekday];
+    slots.push(createSlot({ date, placement, intent, bounds, durationMin }));
   });
   return balanceDurations(slots, weekContext);
 }
 
+/** Returns the longest durationMin that reserveDuration can give slot for a fixed-length workout. */
+export function getMaxReservableMin(slot, slots, weekContext) {
+  const spareMin = sumBy(slots, (other) =>
+    Math.max(0, other.durationMin - other.bounds.preferredDurationMin),
+  );
+  const maxMin = slot.durationMin + MAX_BORROWED_SHARE * spareMin;
+  return floorToStep(Math.min(maxMin, getMaxDuration(slot, slots, weekContext)));
+}
+
 /**
- * Returns slots with newSlot instead of slot, lasting requiredMin or more. Any added minutes come
- * from the other slots.
+ * Returns slots in which slot has `changes` in its intent and lasts requiredMin or more. Any added
+ * minutes come from the other slots.
  */
-export function reserveDuration(slots, { slot, newSlot, requiredMin }, weekContext) {
-  const minDurationMin = Math.max(newSlot.bounds.minDurationMin, requiredMin);
+export function reserveDuration(slots, { slot, changes, requiredMin }, weekContext) {
+  const minDurationMin = Math.max(slot.bounds.minDurationMin, requiredMin);
   const reservedSlot = {
-    ...newSlot,
-    bounds: { ...newSlot.bounds, minDurationMin },
-    durationMin: clamp(newSlot.durationMin, minDurationMin, newSlot.bounds.maxDurationMin),
+    ...updateBounds(updateIntent(slot, changes), { minDurationMin }),
+    durationMin: Math.max(slot.durationMin, minDurationMin),
   };
   return balanceDurations(replaceSlot(slots, slot, reservedSlot), weekContext);
 }

@@ -4,8 +4,9 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { getWeekday } from '../../dates.js';
+import { floorToStep, MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
-import { findPlacementConflict } from '../../schedule/placementConflict.js';
+import { findPlacementConflict, getRemainingMinutes } from '../../schedule/placementConflict.js';
 import { getMaxDuration } from './durationLimits.js';
 import { rankPlacements } from './placement.js';
 import { getEasyPurpose } from './purposes.js';
@@ -36,24 +37,44 @@ export function getPlannedDayAvailability(date, { outline, schedule, fromDate })
   return getDayAvailability(plan, date, { today: fromDate });
 }
 
+function getPlacedSession({ placement, durationMin }) {
+  return { ...placement, durationMin };
+}
+
+function listDaySessions(date, slots) {
+  return slots.filter((slot) => slot.date === date).map(getPlacedSession);
+}
+
 /** Tells whether slot may join the otherSlots of its date. */
 export function canJoinDate(slot, otherSlots, weekContext) {
-  const [session, ...daySessions] = [slot, ...otherSlots]
-    .filter(({ date }) => date === slot.date)
-    .map(({ placement, durationMin }) => ({ ...placement, durationMin }));
   const availability = getPlannedDayAvailability(slot.date, weekContext);
-  return !findPlacementConflict(session, daySessions, availability);
+  return !findPlacementConflict(
+    getPlacedSession(slot),
+    listDaySessions(slot.date, otherSlots),
+    availability,
+  );
+}
+
+/** Returns slot shortened to the minutes that otherSlots leave on its date, or to the minimum. */
+export function shortenToDate(slot, otherSlots, weekContext) {
+  const availability = getPlannedDayAvailability(slot.date, weekContext);
+  const remainingMin = getRemainingMinutes(listDaySessions(slot.date, otherSlots), availability);
+  const limitMin = Math.max(MIN_DURATION_MIN, floorToStep(remainingMin));
+  return { ...slot, durationMin: Math.min(slot.durationMin, limitMin) };
 }
 
 /** Returns slot on the best date that has room beside otherSlots, or undefined. */
 function moveSlot(slot, otherSlots, weekContext) {
   const { dates, datesByWeekday } = weekContext;
+  const durationMin = slot.bounds.minDurationMin;
   const [placement] = rankPlacements(
-    dates.map((date) => ({ ...slot.placement, weekday: getWeekday(date) })),
-    otherSlots.map((other) => other.placement),
+    dates.map((date) => ({ ...slot.placement, durationMin, weekday: getWeekday(date) })),
+    otherSlots.map(getPlacedSession),
     datesByWeekday.map((date) => getPlannedDayAvailability(date, weekContext)),
   );
-  return placement && { ...slot, placement, date: datesByWeekday[placement.weekday] };
+  if (!placement) return undefined;
+  const movedSlot = { ...slot, placement, date: datesByWeekday[placement.weekday] };
+  return shortenToDate(movedSlot, otherSlots, weekContext);
 }
 
 function createEasySlot(slot) {

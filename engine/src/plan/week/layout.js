@@ -1,38 +1,61 @@
 // Lays out a week: the mix of sessions, each on its weekday.
+import memoize from 'lodash/memoize.js';
 import times from 'lodash/times.js';
 
 import { DAYS_PER_WEEK, getWeekday } from '../../dates.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
-import { placeEntries } from './placement.js';
+import { limitToDayMinutes } from './dayMinutes.js';
+import { placeEntries } from './placeEntries.js';
 import { listRaceWeekMix } from './raceWeek.js';
-import { listSessionMix } from './sessionMix.js';
+import { getTypicalMin, listSessionMix } from './sessionMix.js';
 
-function createLayout(schedule, { sessionCount, raceWeekday, requiredWeekday }) {
-  const mix =
-    raceWeekday === undefined ? listSessionMix(schedule) : listRaceWeekMix(schedule, raceWeekday);
+function listEntries(schedule, { raceWeekday, longDaySport, goal }) {
+  if (raceWeekday !== undefined) return listRaceWeekMix(schedule, raceWeekday);
+  return listSessionMix(schedule, longDaySport).map((entry) => ({
+    ...entry,
+    typicalMin: getTypicalMin(entry, goal),
+  }));
+}
+
+function createLayout(schedule, options) {
+  const { sessionCount, raceWeekday, requiredWeekday, isNewRunner } = options;
   const availabilities = times(DAYS_PER_WEEK, (weekday) =>
     getWeekdayAvailability(schedule, weekday, { isRaceDay: weekday === raceWeekday }),
   );
-  const days = { availabilities, longDay: schedule.longDay, requiredWeekday };
-  return placeEntries(mix.slice(0, sessionCount), days);
+  const entries = listEntries(schedule, options).slice(0, sessionCount);
+  const days = { availabilities, longDay: schedule.longDay, requiredWeekday, isNewRunner };
+  return limitToDayMinutes(placeEntries(entries, days), availabilities);
 }
 
-// Nearly every week of a schedule period has this layout.
-const getNormalLayout = memoizeByIdentity((schedule) => createLayout(schedule, {}));
+function getLayoutKey({ goal, ...options }) {
+  return [...Object.values(options), goal.maxRideMin, goal.maxRunMin, goal.longSwimMin].join();
+}
+
+// Nearly every week of a schedule period has the same layout, and searching for it in each week more
+// than doubles the time to build a plan.
+const getLayoutCreator = memoizeByIdentity((schedule) =>
+  memoize((options) => createLayout(schedule, options), getLayoutKey),
+);
 
 /**
- * Returns the placements of the sessionCount most important sessions of a week's last seven days,
- * the most important first, or undefined when one of them has no weekday.
+ * Returns the placements of those of the sessionCount most important sessions that a week's last
+ * seven days have room for, the most important first.
  */
-export function layOutWeek(sessionCount, { schedule, race, dates, endDate, planStartDate }) {
-  const options = { sessionCount, raceWeekday: race ? getWeekday(endDate) : undefined };
-  const isNormal = !race && sessionCount === schedule.sessionsPerWeek;
-  const placements = isNormal ? getNormalLayout(schedule) : createLayout(schedule, options);
+export function layOutWeek(sessionCount, weekContext) {
+  const { schedule, race, dates, endDate, planStartDate, longDaySport, goal } = weekContext;
+  const getLayout = getLayoutCreator(schedule);
+  const raceWeekday = race ? getWeekday(endDate) : undefined;
+  const isNewRunner = weekContext.abilities.run.racesEasily;
+  const options = { sessionCount, raceWeekday, longDaySport, isNewRunner, goal };
+  const placements = getLayout(options);
   if (dates[0] !== planStartDate) return placements;
 
   // The first day of a plan has a session.
   const requiredWeekday = getWeekday(planStartDate);
-  const hasStartSession = placements?.some(({ weekday }) => weekday === requiredWeekday);
-  return hasStartSession ? placements : createLayout(schedule, { ...options, requiredWeekday });
+  const { conflictCode, maxMinutes } = getWeekdayAvailability(schedule, requiredWeekday);
+  const hasSession = placements.some(({ weekday }) => weekday === requiredWeekday);
+  if (hasSession || conflictCode || maxMinutes < MIN_DURATION_MIN) return placements;
+  return getLayout({ ...options, requiredWeekday });
 }

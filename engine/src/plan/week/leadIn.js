@@ -3,10 +3,11 @@ import max from 'lodash/max.js';
 
 import { addDays, getWeekday, listDates } from '../../dates.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
+import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getLongDayLimit, isLimitedByLongDay } from './durationLimits.js';
-import { canJoinDate } from './keptSessions.js';
+import { canJoinDate, shortenToDate } from './keptSessions.js';
 import { getEasyPurpose } from './purposes.js';
 import {
   createIntent,
@@ -17,8 +18,15 @@ import {
 } from './slot.js';
 
 const MAX_EASY_DURATION_MIN = 30;
-// These sessions are due on a schedule of their own, so a lead-in does not repeat them.
-const UNREPEATED_PURPOSES = ['test', 'raceDistance', 'openWater'];
+// These follow a schedule of their own, or the athlete's ability, so a lead-in does not copy them.
+const UNREPEATED_PURPOSES = [
+  'test',
+  'raceDistance',
+  'openWater',
+  'continuous',
+  'learnToSwim',
+  'runWalk',
+];
 
 /** Returns a short easy slot in the sport that fullWeekSlots have on the weekday of date. */
 function createEasySlot(date, fullWeekSlots, { planStartDate, schedule }) {
@@ -31,14 +39,14 @@ function createEasySlot(date, fullWeekSlots, { planStartDate, schedule }) {
   const entry = { plannedSport, rank: 0, isLong: false, isLongDay: false };
   return createSlot({
     date,
-    placement: createPlacement(entry, weekday, schedule.equipment),
+    placement: createPlacement(entry, weekday, getWeekdayAvailability(schedule, weekday).equipment),
     intent: createIntent('endurance', 0),
     durationMin: Math.min(sourceSlot.durationMin, MAX_EASY_DURATION_MIN),
   });
 }
 
-function createRepeatedSlot(session, date, { schedule }) {
-  const { placement, intent, durationMin } = createSlotFromSession(session, schedule);
+function createRepeatedSlot(session, date, weekContext) {
+  const { placement, intent, durationMin } = createSlotFromSession(session, weekContext);
   const slot = createSlot({
     date,
     placement: { ...placement, isLong: placement.isLong && isRideOrRun(placement) },
@@ -85,9 +93,11 @@ export function createLeadInSlots(fullWeekSlots, weekContext) {
       : createEasySlot(date, fullWeekSlots, weekContext),
   );
   const slots = [];
-  for (const slot of candidates) {
-    if (race && slot.placement.sport === 'strength') continue;
-    if (canJoinDate(slot, [...keptLeadInSlots, ...slots], weekContext)) slots.push(slot);
+  for (const candidate of candidates) {
+    if (race && candidate.placement.sport === 'strength') continue;
+    const otherSlots = [...keptLeadInSlots, ...slots];
+    const slot = shortenToDate(candidate, otherSlots, weekContext);
+    if (canJoinDate(slot, otherSlots, weekContext)) slots.push(slot);
   }
   return limitToLongDay(slots, [...keptLeadInSlots, ...slots, ...fullWeekSlots], weekContext);
 }

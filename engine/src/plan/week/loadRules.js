@@ -4,8 +4,9 @@ import maxBy from 'lodash/maxBy.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { findAdjacentHardDate, MAX_PLANNED_HARD_SHARE } from '../../rules/intensity.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
-import { findSlotToShorten } from './durations.js';
-import { prescribeSlot, rebuildSlot } from './prescribe.js';
+import { findSlotToShorten, findSpareSlot } from './durations.js';
+import { findPreviousKeySession } from './keySessions.js';
+import { lowerSlotLevel, prescribeSlot, shortenSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
 import { replaceSlot, sumDurationMin, sumHardMin, sumLoad, updateIntent } from './slot.js';
 
@@ -40,34 +41,60 @@ function easeSlot(slots, slot, weekContext) {
 
 // Each reduction returns slots with one of them changed, or undefined when it can change none.
 
-function trimMinutes(slots, weekContext) {
-  const slot = findSlotToShorten(slots, weekContext);
+function trimSlot(slots, slot, weekContext) {
   if (!slot) return undefined;
-  const durationMin = slot.durationMin - DURATION_STEP_MIN;
-  const trimmedSlot = rebuildSlot({ ...slot, durationMin }, slots, weekContext);
+  const trimmedSlot = shortenSlot(slot, slot.durationMin - DURATION_STEP_MIN, slots, weekContext);
   const trimmedSlots = replaceSlot(slots, slot, trimmedSlot);
   // A template for shorter sessions can have more hard minutes than the one that it replaces.
   const isHarder = trimmedSlot.workout.hardMin > slot.workout.hardMin;
   return isHarder ? separateHardDays(trimmedSlots, weekContext) : trimmedSlots;
 }
 
+function trimMinutes(slots, weekContext) {
+  return trimSlot(slots, findSlotToShorten(slots, weekContext), weekContext);
+}
+
 function trimAddedMinutes(slots, weekContext) {
-  const hasAddedMinutes = sumDurationMin(slots) > weekContext.target.minVolumeMin;
-  return hasAddedMinutes ? trimMinutes(slots, weekContext) : undefined;
+  if (sumDurationMin(slots) - DURATION_STEP_MIN < weekContext.target.minVolumeMin) return undefined;
+  return trimSlot(slots, findSpareSlot(slots, weekContext), weekContext);
+}
+
+function isRehearsal({ intent }) {
+  return intent.purpose === 'raceRehearsal';
+}
+
+/** A key session stays at or above the level of the one that it continues. */
+function lowerLevel(slots, isCandidate, weekContext) {
+  const canLower = (slot) =>
+    slot.session.level > (findPreviousKeySession(slot, weekContext)?.level ?? 1);
+  const slot = findHardestSlot(slots.filter((other) => isCandidate(other) && canLower(other)));
+  return slot && replaceSlot(slots, slot, lowerSlotLevel(slot));
 }
 
 function lowerHardestLevel(slots, weekContext) {
-  const slot = findHardestSlot(slots.filter(({ intent }) => intent.level > 1));
-  if (!slot) return undefined;
-  const loweredSlot = updateIntent(slot, { level: slot.intent.level - 1 });
-  return replaceSlot(slots, slot, rebuildSlot(loweredSlot, slots, weekContext));
+  return lowerLevel(slots, (slot) => !isRehearsal(slot), weekContext);
+}
+
+function lowerRehearsalLevel(slots, weekContext) {
+  return lowerLevel(slots, isRehearsal, weekContext);
+}
+
+function canEase(slot) {
+  return !['openWater', getEasyPurpose(slot)].includes(slot.intent.purpose);
 }
 
 function easeHardestSlot(slots, weekContext) {
-  const slot = findHardestSlot(
-    slots.filter((other) => !['openWater', getEasyPurpose(other)].includes(other.intent.purpose)),
-  );
+  const slot = findHardestSlot(slots.filter(canEase));
   return slot && easeSlot(slots, slot, weekContext);
+}
+
+/** Leaves one hard session, which is the long day's where that has hard minutes. */
+function easeExtraHardSlot(slots, weekContext) {
+  const hardSlots = slots.filter(({ workout }) => workout.hardMin > 0);
+  const candidates = hardSlots.filter((slot) => canEase(slot) && !slot.placement.isLongDay);
+  const newSlots = candidates.filter((slot) => !findPreviousKeySession(slot, weekContext));
+  const slot = hardSlots.length > 1 && (findHardestSlot(newSlots) ?? findHardestSlot(candidates));
+  return slot ? easeSlot(slots, slot, weekContext) : undefined;
 }
 
 function lowerEasySlotToZone1(slots, weekContext) {
@@ -100,36 +127,52 @@ function isTooHard(slots) {
   return sumHardMin(slots) > MAX_PLANNED_HARD_SHARE * sumDurationMin(slots);
 }
 
+function isTooLong(slots, { target }) {
+  return sumDurationMin(slots) > target.maxVolumeMin;
+}
+
 function isOverloaded(slots, { target }) {
   return sumLoad(slots) > target.maxLoad;
 }
 
 /** Returns slots with their hard minutes cut to MAX_PLANNED_HARD_SHARE, as far as possible. */
 export function limitHardShare(slots, weekContext) {
-  return reduceWhile(isTooHard, [lowerHardestLevel, easeHardestSlot], slots, weekContext);
+  const reductions = [lowerHardestLevel, easeExtraHardSlot, lowerRehearsalLevel, easeHardestSlot];
+  return reduceWhile(isTooHard, reductions, slots, weekContext);
 }
 
-function listLoadReductions({ phase }, hasTest) {
+function listLoadReductions({ phase, target }, hasTest) {
   const firstReductions = [trimAddedMinutes, lowerHardestLevel];
   // A test may replace other hard work, but it is deferred before it costs volume.
   if (hasTest) return [...firstReductions, easeHardestSlot];
   // A taper loses a session before it loses its race-pace efforts.
   if (phase === 'taper') return [...firstReductions, trimMinutes];
-  return [...firstReductions, trimMinutes, easeHardestSlot, lowerEasySlotToZone1];
+  const lastReductions = [trimMinutes, easeHardestSlot, lowerEasySlotToZone1];
+  return [
+    ...firstReductions,
+    ...(target.putsVolumeFirst ? [easeExtraHardSlot] : []),
+    ...lastReductions,
+  ];
 }
 
-/** Returns slots with strides in one run, when a week of HARD_PHASES has no hard minutes. */
+/** Returns slots with pick-ups in a run or ride, when a week of HARD_PHASES has no hard minutes. */
 function ensureHardMinutes(slots, weekContext) {
   if (!HARD_PHASES.includes(weekContext.phase) || sumHardMin(slots) > 0) return slots;
-  const runs = slots.filter(
+  const sport = weekContext.abilities.run.intervalMin ? 'bike' : 'run';
+  const candidates = slots.filter(
     ({ placement, intent, isKept }) =>
-      placement.sport === 'run' && !isKept && !intent.hasStrengthBlock,
+      placement.sport === sport && !isKept && !intent.hasStrengthBlock && !intent.isBrick,
   );
-  if (runs.length === 0) return slots;
-  const run = runs.find(({ placement }) => !placement.isLong) ?? runs[0];
-  // At level 1 a speed run stays below HARD_DAY_MIN, so any day can hold it.
-  const hardSlots = changeIntent(slots, run, { purpose: 'speed', level: 1 }, weekContext);
-  return reduceWhile(isOverloaded, [trimMinutes, lowerEasySlotToZone1], hardSlots, weekContext);
+  if (candidates.length === 0) return slots;
+  const slot = candidates.find(({ placement }) => !placement.isLong) ?? candidates[0];
+  const hardSlots = changeIntent(slots, slot, { purpose: 'pickUps', level: 1 }, weekContext);
+  const separatedSlots = separateHardDays(hardSlots, weekContext);
+  return reduceWhile(
+    isOverloaded,
+    [trimMinutes, lowerEasySlotToZone1],
+    separatedSlots,
+    weekContext,
+  );
 }
 
 /** Returns the slots of a week's last seven days within the rules, or undefined if impossible. */
@@ -137,7 +180,9 @@ export function fitToLoadRules(slots, weekContext) {
   const hasTest = slots.some(({ intent, isKept }) => intent.purpose === 'test' && !isKept);
   const reductions = listLoadReductions(weekContext, hasTest);
 
-  let fittedSlots = separateHardDays(slots, weekContext);
+  let fittedSlots = reduceWhile(isTooLong, [trimMinutes], slots, weekContext);
+  if (isTooLong(fittedSlots, weekContext)) return undefined;
+  fittedSlots = separateHardDays(fittedSlots, weekContext);
   let isHardShareKept;
   // Trimming minutes can raise the hard share again, so the two limits are applied alternately.
   do {

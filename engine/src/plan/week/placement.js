@@ -1,17 +1,18 @@
-// Gives each entry of a session mix a weekday. Weeks repeat, so Saturday and Sunday are consecutive
-// wherever the week ends.
-import range from 'lodash/range.js';
+// Ranks the weekdays that a session could have. Weeks repeat, so the last day of a week and its
+// first count as consecutive.
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
 import { findPlacementConflict } from '../../schedule/placementConflict.js';
 import { countDaysApart } from '../outline/calendar.js';
-import { createPlacement } from './slot.js';
-
-const WEEKDAYS = range(DAYS_PER_WEEK);
+import { getReservedMin } from './dayMinutes.js';
 
 // The weekday with the least total cost is tried first.
 const COSTS = {
+  drylandInsteadOfSwim: 200,
+  eachLostMinute: 0.5,
+  eachLostLongMinute: 2,
   eachDayFromPreferredDay: 20,
   sharesLongDay: 14,
   sharesDayWithLongRun: 8,
@@ -22,27 +23,28 @@ const COSTS = {
   consecutiveDays: 0.1,
 };
 
-// The entries whose weekday matters most are placed first. The technique swim matches no predicate,
-// so with twelve sessions it is the one that shares the long day.
-const PLACEMENT_ORDER = [
-  ({ isLongDay }) => isLongDay,
-  ({ preferredWeekday }) => preferredWeekday !== undefined,
-  ({ plannedSport, mayBeHard }) => plannedSport === 'run' && mayBeHard,
-  isHardOrLong,
-  ({ plannedSport }) => plannedSport === 'run',
-  ({ plannedSport }) => plannedSport === 'bike',
-  ({ plannedSport, rank }) => plannedSport === 'swim' && rank <= 1,
-  ({ plannedSport }) => plannedSport === 'strength',
-];
-
-function isHardOrLong({ mayBeHard, isLong }) {
+export function isHardOrLong({ mayBeHard, isLong }) {
   return mayBeHard || isLong;
+}
+
+/** Only a sport's first session may take from the reserved minutes of another. */
+function hasReservedMinutes(placement, dayPlacements, { maxMinutes }) {
+  if (maxMinutes === Infinity || (placement.rank === 0 && placement.sport !== 'strength'))
+    return true;
+  return (
+    sumBy([placement, ...dayPlacements], (other) => getReservedMin(other, maxMinutes)) <= maxMinutes
+  );
+}
+
+function listDayPlacements({ weekday }, placements) {
+  return placements.filter((other) => other.weekday === weekday);
 }
 
 function canPlace(placement, placements, availability) {
   const { weekday, mayBeHard } = placement;
-  const dayPlacements = placements.filter((other) => other.weekday === weekday);
+  const dayPlacements = listDayPlacements(placement, placements);
   if (findPlacementConflict(placement, dayPlacements, availability)) return false;
+  if (!hasReservedMinutes(placement, dayPlacements, availability)) return false;
   const isBesideHardDay = (other) => other.mayBeHard && countDaysApart(other.weekday, weekday) < 2;
   return !(mayBeHard && placements.some(isBesideHardDay));
 }
@@ -65,10 +67,23 @@ function getPairCost(placement, other) {
   return other.isLong ? COSTS.sharesDayWithLongRun : COSTS.sharesDay;
 }
 
-function getCost(placement, placements) {
+/** Returns the cost of the typical minutes and the pool that placement would lose on its weekday. */
+function getCalendarCost(placement, placements, { maxMinutes }) {
+  const poolCost = placement.sport === 'dryland' ? COSTS.drylandInsteadOfSwim : 0;
+  if (maxMinutes === Infinity) return poolCost;
+  const usedMin = sumBy(listDayPlacements(placement, placements), 'typicalMin');
+  const lostMin = Math.max(0, placement.typicalMin - Math.max(0, maxMinutes - usedMin));
+  return poolCost + lostMin * (placement.isLong ? COSTS.eachLostLongMinute : COSTS.eachLostMinute);
+}
+
+function getCost(placement, placements, availability) {
   const { weekday, preferredWeekday = weekday } = placement;
   const preferenceCost = COSTS.eachDayFromPreferredDay * countDaysApart(weekday, preferredWeekday);
-  return placements.reduce((total, other) => total + getPairCost(placement, other), preferenceCost);
+  const weekCost = placements.reduce(
+    (total, other) => total + getPairCost(placement, other),
+    preferenceCost,
+  );
+  return weekCost + getCalendarCost(placement, placements, availability);
 }
 
 /** Returns those of candidates that may join placements, the least costly first. */
@@ -77,52 +92,6 @@ export function rankPlacements(candidates, placements, availabilities) {
     candidates.filter((placement) =>
       canPlace(placement, placements, availabilities[placement.weekday]),
     ),
-    (placement) => getCost(placement, placements),
+    (placement) => getCost(placement, placements, availabilities[placement.weekday]),
   );
-}
-
-/** Returns the weekdays that leave enough of remainingCount entries for the days still empty. */
-function listOpenWeekdays(placements, remainingCount, { availabilities, requiredWeekday }) {
-  const weekdays = WEEKDAYS.filter((weekday) => !availabilities[weekday].conflictCode);
-  const emptyWeekdays = weekdays.filter((weekday) =>
-    placements.every((placement) => placement.weekday !== weekday),
-  );
-  if (remainingCount === 1 && emptyWeekdays.includes(requiredWeekday)) return [requiredWeekday];
-  return remainingCount > emptyWeekdays.length ? weekdays : emptyWeekdays;
-}
-
-/** Returns placements with one more for each later entry, or undefined when that is impossible. */
-function placeRemainingEntries(entries, placements, days) {
-  const entry = entries[placements.length];
-  if (!entry) return placements;
-  const { availabilities, longDay } = days;
-  const weekdays = entry.isLongDay
-    ? [longDay]
-    : listOpenWeekdays(placements, entries.length - placements.length, days);
-  const candidates = weekdays.map((weekday) =>
-    createPlacement(entry, weekday, availabilities[weekday].equipment),
-  );
-  for (const placement of rankPlacements(candidates, placements, availabilities)) {
-    const allPlacements = placeRemainingEntries(entries, [...placements, placement], days);
-    if (allPlacements) return allPlacements;
-  }
-  return undefined;
-}
-
-function getPlacementOrder(placement) {
-  const index = PLACEMENT_ORDER.findIndex((isMatch) => isMatch(placement));
-  return index === -1 ? PLACEMENT_ORDER.length : index;
-}
-
-/**
- * Returns a placement for each of entries, or undefined when one has no weekday. No day gets a
- * second session while another is empty, and days.requiredWeekday, when given, gets one.
- */
-export function placeEntries(entries, days) {
-  const { equipment } = days.availabilities[days.longDay];
-  const orderedEntries = sortBy(entries, (entry) =>
-    getPlacementOrder(createPlacement(entry, days.longDay, equipment)),
-  );
-  const placements = placeRemainingEntries(orderedEntries, [], days);
-  return placements && entries.map((entry) => placements[orderedEntries.indexOf(entry)]);
 }

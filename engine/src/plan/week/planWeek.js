@@ -1,8 +1,9 @@
 // The steps that turn a weekContext into a baseline week. slot.js lists what each step returns.
 import { compareByDate } from '../../ranges.js';
 import { omitAbsentFields } from '../../records.js';
+import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
+import { addContinuousSwim } from './continuousSwim.js';
 import { allocateDurations } from './durations.js';
-import { fitRaceDistanceSwim } from './fixedLength.js';
 import { mergeWithKeptSlots } from './keptSessions.js';
 import { layOutWeek } from './layout.js';
 import { createLeadInSlots } from './leadIn.js';
@@ -16,12 +17,11 @@ import { addTest, listDueTestSports } from './thresholdTests.js';
 /** Returns the slots of a week's last seven days, or undefined when they would break a rule. */
 function planSlots({ sessionCount, testSport }, weekContext) {
   const placements = layOutWeek(sessionCount, weekContext);
-  if (!placements) return undefined;
   const intents = chooseIntents(placements, weekContext);
   let slots = allocateDurations(placements, intents, weekContext);
   if (testSport) slots = addTest(slots, testSport, weekContext);
   if (!slots) return undefined;
-  slots = fitRaceDistanceSwim(slots, weekContext);
+  slots = addContinuousSwim(slots, weekContext);
   slots = addStrengthBlock(slots, weekContext);
   slots = mergeWithKeptSlots(slots, weekContext);
   slots = prescribeSlots([...slots].sort(compareByDate), weekContext);
@@ -52,12 +52,18 @@ function addLeadIn(fullWeekSlots, weekContext) {
   return limitHardShare(slots, weekContext);
 }
 
+function addBeginnerSports({ race, abilities }) {
+  const sports = TRIATHLON_SPORTS.filter((sport) => abilities[sport].racesEasily);
+  return omitAbsentFields({ ...race, beginnerSports: sports.length > 0 ? sports : undefined });
+}
+
 /** Returns the baseline week: the fields of the outline without `level`, and the sessions. */
 export function planWeek(weekContext) {
   const slots = addLeadIn(planFullWeek(weekContext), weekContext);
   return omitAbsentFields({
     ...weekContext.outline,
     level: undefined,
+    race: weekContext.race && addBeginnerSports(weekContext),
     plannedLoad: sumLoad(slots),
     sessions: slots.map((slot) => slot.session),
   });

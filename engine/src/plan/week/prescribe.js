@@ -2,7 +2,19 @@
 import { selectTemplate } from '../../workouts/selectTemplate.js';
 import { substituteEquipment } from '../../workouts/substitution.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
+import {
+  avoidLastKeyTemplate,
+  findPreviousKeySession,
+  getFirstKeyLevel,
+  raiseKeyLevel,
+} from './keySessions.js';
+import { findLadderTemplateId, limitSwimSteps } from './ladderTemplates.js';
+import { KEY_PURPOSES } from './planSummary.js';
 import { getOriginalTemplate } from './slot.js';
+
+// Up to this level, selectTemplate gives a beginner only beginner templates.
+const MAX_BEGINNER_LEVEL = 3;
+const KEY_SESSIONS_PER_BLOCK = 3;
 
 /**
  * Returns `{ rotationIndex, excludedTemplateIds }`: the count of prescribed sessions with slot's
@@ -36,6 +48,7 @@ function createSession({ date, placement, intent, durationMin }, templateId, wee
   const session = { id, date, sport, isLong, templateId, durationMin, level: intent.level };
   if (plannedSport === 'swim' && swimPaceSec) session.swimPaceSec = swimPaceSec;
   if (intent.purpose === 'raceDistance') session.raceSwimM = goal.legs.swimM;
+  if (intent.continuousSwimM) session.continuousSwimM = intent.continuousSwimM;
   if (intent.hasStrengthBlock) session.hasStrengthBlock = true;
   return session;
 }
@@ -44,24 +57,59 @@ function setSession(slot, session) {
   return { ...slot, session, workout: getWorkout(session) };
 }
 
-/** Returns slot with a session whose template its neighbours in slots, sorted by date, do not use. */
-export function prescribeSlot(slot, slots, weekContext) {
-  const { purpose, level, isBrick } = slot.intent;
-  const { goal, isBeginner, schedule } = weekContext;
-  const sport = isBrick ? 'brick' : slot.placement.plannedSport;
-  const rotation = getRotation(slot, sport, slots, weekContext);
-  const template = selectTemplate({
+function selectTemplateId(slot, rotation, { goal, abilities }) {
+  const { placement, intent, durationMin } = slot;
+  const sport = intent.isBrick ? 'brick' : placement.plannedSport;
+  // A beginner's runs and bricks come from findLadderTemplateId.
+  const isBeginner =
+    (sport === 'swim' || sport === 'bike') && Boolean(abilities[placement.sport]?.isBeginner);
+  return selectTemplate({
     sport,
-    purpose,
-    level,
+    purpose: intent.purpose,
+    level:
+      isBeginner && !placement.isLong ? Math.min(intent.level, MAX_BEGINNER_LEVEL) : intent.level,
     goal: goal.pacingGoals?.[sport] ?? goal.name,
     isBeginner,
-    durationMin: slot.durationMin,
+    durationMin,
     rotationIndex: rotation.rotationIndex,
     excludedTemplateIds: rotation.excludedTemplateIds,
-  });
-  const session = createSession(slot, template.id, weekContext);
-  return setSession(slot, substituteEquipment(session, schedule.equipment, rotation));
+  }).id;
+}
+
+function createKeySession(slot, rotation, weekContext) {
+  const previousSession = findPreviousKeySession(slot, weekContext);
+  if (previousSession && slot.durationMin >= getOriginalTemplate(previousSession).minDurationMin) {
+    const session = createSession(slot, previousSession.templateId, weekContext);
+    return raiseKeyLevel(session, previousSession);
+  }
+  const rotationIndex = Math.ceil(rotation.rotationIndex / KEY_SESSIONS_PER_BLOCK);
+  const selectedId = selectTemplateId(slot, { rotationIndex }, weekContext);
+  const templateId = avoidLastKeyTemplate(selectedId, slot.durationMin, weekContext.summary);
+  return { ...createSession(slot, templateId, weekContext), level: getFirstKeyLevel(weekContext) };
+}
+
+function createPlannedSession(slot, rotation, weekContext) {
+  const { placement, intent } = slot;
+  const ladderTemplateId = findLadderTemplateId(slot, weekContext.abilities);
+  if (ladderTemplateId) return createSession(slot, ladderTemplateId, weekContext);
+  const isKey = placement.sport === placement.plannedSport && KEY_PURPOSES.includes(intent.purpose);
+  if (isKey) return createKeySession(slot, rotation, weekContext);
+  return createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
+}
+
+/** Returns slot with a session whose template its neighbours in slots, sorted by date, do not use. */
+export function prescribeSlot(slot, slots, weekContext) {
+  const { plannedSport, sport, equipment } = slot.placement;
+  const rotation = getRotation(
+    slot,
+    slot.intent.isBrick ? 'brick' : plannedSport,
+    slots,
+    weekContext,
+  );
+  const plannedSession = createPlannedSession(slot, rotation, weekContext);
+  const session = substituteEquipment(plannedSession, equipment, rotation);
+  const { maxContinuousM } = weekContext.abilities.swim;
+  return setSession(slot, sport === 'swim' ? limitSwimSteps(session, maxContinuousM) : session);
 }
 
 /** Returns slots, each with a session. */
@@ -73,10 +121,16 @@ export function prescribeSlots(slots, weekContext) {
   return prescribedSlots;
 }
 
-/** Returns slot with its durationMin and level in its session. The template stays while it fits. */
-export function rebuildSlot(slot, slots, weekContext) {
-  const { session, durationMin, intent } = slot;
-  return durationMin < getOriginalTemplate(session).minDurationMin
-    ? prescribeSlot(slot, slots, weekContext)
-    : setSession(slot, { ...session, durationMin, level: intent.level });
+/** Returns a prescribed slot with a lower durationMin. Its template stays while that fits. */
+export function shortenSlot(slot, durationMin, slots, weekContext) {
+  const { minDurationMin, purpose } = getOriginalTemplate(slot.session);
+  const shortenedSlot = { ...slot, durationMin };
+  return durationMin < minDurationMin || purpose === 'runWalk'
+    ? prescribeSlot(shortenedSlot, slots, weekContext)
+    : setSession(shortenedSlot, { ...slot.session, durationMin });
+}
+
+/** Returns a prescribed slot with the level of its session reduced by 1. */
+export function lowerSlotLevel(slot) {
+  return setSession(slot, { ...slot.session, level: slot.session.level - 1 });
 }

@@ -3,8 +3,12 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
+import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { countDaysToWeekday } from '../outline/calendar.js';
 import { getLongDaySport } from './sessionMix.js';
+
+const MIN_LONG_DAY_SESSION_MIN = 20;
+const TYPICAL_DURATION_MIN = 30;
 
 // The most important first.
 const RACE_WEEK_SESSIONS = [
@@ -35,6 +39,8 @@ export function listRaceWeekMix(schedule, raceWeekday) {
     isLong: false,
     isLongDay: session === longDaySession,
     preferredWeekday: (raceWeekday - session.daysToRace + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+    minDurationMin: session === longDaySession ? MIN_LONG_DAY_SESSION_MIN : MIN_DURATION_MIN,
+    typicalMin: TYPICAL_DURATION_MIN,
   }));
   return sortBy(entries, (entry) => !entry.isLongDay);
 }

@@ -2,12 +2,19 @@
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 
+import { MIN_DURATION_MIN } from '../../rules/durations.js';
+import { MIN_LONG_DAY_MINUTES } from '../../schemas/fields.js';
 import { getSubstitution } from '../../workouts/substitution.js';
 
 const MIN_SESSIONS_FOR_LIMITER = 6;
 const SUNDAY = 0;
 const SATURDAY = 6;
 const OTHER_WEEKEND_DAYS = { [SATURDAY]: SUNDAY, [SUNDAY]: SATURDAY };
+
+const MIN_LONG_SESSION_MIN = 20;
+const MIN_ONLY_LONG_SESSION_MIN = 25;
+const TYPICAL_DURATIONS_MIN = { swim: 45, bike: 50, run: 35, strength: 25 };
+const KEY_SESSION_ADDED_MIN = 10;
 
 // By sessionsPerWeek, without the limiter's extra session.
 const SESSION_COUNTS = {
@@ -35,18 +42,34 @@ export function getLongDaySport(equipment) {
   return getSubstitution('bike', equipment).sport === 'bike' ? 'bike' : 'run';
 }
 
-function createEntry(sport, rank, { equipment, longDay, restDay }) {
-  const isLongDay = rank === 0 && sport === getLongDaySport(equipment);
-  const isLong = isLongDay || (rank === 0 && sport === 'run');
+/** The long day's minimum lets every other ride and run reach its own within 70% of it. */
+function getMinDurationMin({ isLong, isLongDay }, canRide) {
+  if (isLongDay) return canRide ? MIN_LONG_DAY_MINUTES : MIN_ONLY_LONG_SESSION_MIN;
+  return isLong ? MIN_LONG_SESSION_MIN : MIN_DURATION_MIN;
+}
+
+function createEntry(plannedSport, rank, { equipment, longDay, restDay }, longDaySport) {
+  const canRide = getLongDaySport(equipment) === 'bike';
+  const isLongDay = rank === 0 && plannedSport === longDaySport;
+  const isLong = rank === 0 && (plannedSport === 'run' || (plannedSport === 'bike' && canRide));
   const weekendDay = OTHER_WEEKEND_DAYS[longDay];
   const preferredWeekday = isLong && !isLongDay && weekendDay !== restDay ? weekendDay : undefined;
-  return { plannedSport: sport, rank, isLong, isLongDay, preferredWeekday };
+  const minDurationMin = getMinDurationMin({ isLong, isLongDay }, canRide);
+  return { plannedSport, rank, isLong, isLongDay, preferredWeekday, minDurationMin };
+}
+
+/** Returns the minutes that the session of entry has at the peak of goal, given the time. */
+export function getTypicalMin({ plannedSport, rank, isLong }, goal) {
+  if (isLong) return plannedSport === 'run' ? goal.maxRunMin : goal.maxRideMin;
+  const longSwimMin = plannedSport === 'swim' && rank === 0 ? goal.longSwimMin : 0;
+  const keyMin = rank === 1 && plannedSport !== 'strength' ? KEY_SESSION_ADDED_MIN : 0;
+  return Math.max(TYPICAL_DURATIONS_MIN[plannedSport] + keyMin, longSwimMin);
 }
 
 /** Returns the entries of a normal week for createPlacement, the most important first. */
-export function listSessionMix(schedule) {
+export function listSessionMix(schedule, longDaySport = getLongDaySport(schedule.equipment)) {
   const entries = Object.entries(getSessionCounts(schedule)).flatMap(([sport, sessionCount]) =>
-    times(sessionCount, (rank) => createEntry(sport, rank, schedule)),
+    times(sessionCount, (rank) => createEntry(sport, rank, schedule, longDaySport)),
   );
   // Strength work ranks one below the swim, ride or run of the same rank.
   return sortBy(entries, [

@@ -1,17 +1,17 @@
 // A slot is a session while it is planned. It is immutable, and joins the results of the steps:
 // - placement, from layOutWeek: `{ plannedSport, sport, rank, isLong, isLongDay, weekday, … }`;
-// - intent, from chooseIntents: `{ purpose, level, isBrick, hasStrengthBlock }`;
-// - bounds `{ minDurationMin, maxDurationMin, idealDurationMin }` and durationMin, from
-//   allocateDurations;
+// - intent, from chooseIntents: `{ purpose, level, isBrick, hasStrengthBlock, continuousSwimM }`;
+// - durationMin and bounds, from allocateDurations: `{ minDurationMin, preferredDurationMin,
+//   idealDurationMin, maxDurationMin }`. A slot goes below preferredDurationMin only when no other can;
 // - session and workout, from prescribeSlots.
 // A slot with isKept holds a stored session that no step may change.
 import { getWeekday } from '../../dates.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
+import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getSubstitution } from '../../workouts/substitution.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
-import { getLongDaySport } from './sessionMix.js';
 
 /** Returns the template that a baseline session had before equipment substitution. */
 export function getOriginalTemplate(session) {
@@ -33,13 +33,16 @@ export function createPlacement(entry, weekday, equipment) {
     mayBeHard:
       isRideOrRun(substitution) && preferredWeekday === undefined && (isLongDay || rank === 1),
     weekday,
-    durationMin: MIN_DURATION_MIN,
+    equipment,
+    // The least that the session needs of its day, and what it takes where there is time.
+    durationMin: entry.minDurationMin ?? MIN_DURATION_MIN,
+    typicalMin: entry.typicalMin ?? MIN_DURATION_MIN,
     maxDurationMin: substitution.maxDurationMin,
   };
 }
 
 export function createIntent(purpose, level, isBrick = false) {
-  return { purpose, level, isBrick, hasStrengthBlock: false };
+  return { purpose, level, isBrick, hasStrengthBlock: false, continuousSwimM: undefined };
 }
 
 export function createSlot({ date, placement, intent, bounds, durationMin }) {
@@ -56,22 +59,30 @@ export function createSlot({ date, placement, intent, bounds, durationMin }) {
 }
 
 /** Returns a slot with the sport, date, purpose and durationMin of a stored session. */
-export function createSlotFromSession(session, { longDay, equipment }) {
+export function createSlotFromSession(session, { schedule, longDaySport }) {
   const { date, isLong, level, durationMin } = session;
   const template = getOriginalTemplate(session);
   const plannedSport = session.id.split(':')[1];
   const weekday = getWeekday(date);
-  const isLongDay = isLong && weekday === longDay && plannedSport === getLongDaySport(equipment);
+  const isLongDay = isLong && weekday === schedule.longDay && plannedSport === longDaySport;
+  const entry = {
+    plannedSport,
+    rank: 0,
+    isLong,
+    isLongDay,
+    minDurationMin: durationMin,
+    typicalMin: durationMin,
+  };
   return createSlot({
     date,
-    placement: createPlacement({ plannedSport, rank: 0, isLong, isLongDay }, weekday, equipment),
+    placement: createPlacement(entry, weekday, getWeekdayAvailability(schedule, weekday).equipment),
     intent: createIntent(template.purpose, level, template.sport === 'brick'),
     durationMin,
   });
 }
 
-export function createKeptSlot(session, schedule) {
-  const slot = createSlotFromSession(session, schedule);
+export function createKeptSlot(session, weekContext) {
+  const slot = createSlotFromSession(session, weekContext);
   const workout = getWorkout(session);
   const sport = slot.intent.isBrick ? 'bike' : session.sport;
   const mayBeHard = workout.hardMin > 0 && isRideOrRun({ sport });

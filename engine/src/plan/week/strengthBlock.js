@@ -3,7 +3,6 @@ import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getMaxDuration } from './durationLimits.js';
 import { reserveDuration } from './durations.js';
 import { getEasyPurpose } from './purposes.js';
-import { updateIntent } from './slot.js';
 
 const MIN_SESSIONS_FOR_STRENGTH_SESSION = 7;
 // The shortest session, plus the five-minute block.
@@ -40,7 +39,7 @@ export function addStrengthBlock(slots, weekContext) {
   const [slot] = PREFERENCES.flatMap((isPreferred) => candidates.filter(isPreferred));
   if (!slot) return slots;
   const purpose = isEasy(slot) ? slot.intent.purpose : getEasyPurpose(slot);
-  const newSlot = updateIntent(slot, { purpose, hasStrengthBlock: true });
-  const reservation = { slot, newSlot, requiredMin: MIN_DURATION_WITH_BLOCK_MIN };
+  const changes = { purpose, hasStrengthBlock: true };
+  const reservation = { slot, changes, requiredMin: MIN_DURATION_WITH_BLOCK_MIN };
   return reserveDuration(slots, reservation, weekContext);
 }

@@ -1,9 +1,12 @@
 // Schedules threshold tests: early in the plan, then about every eight weeks.
 import { roundToStep } from '../../rules/durations.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
+import { listTemplates } from '../../workouts/catalog.js';
+import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { getSubstitution } from '../../workouts/substitution.js';
 import { WEEKS_PER_BLOCK } from '../outline/phases.js';
-import { reserveFixedLength } from './fixedLength.js';
+import { getMaxReservableMin, reserveDuration } from './durations.js';
+import { isRehearsalWeek } from './longSessions.js';
 import { precedesHardDay } from './purposes.js';
 import { replaceSlot, updateBounds } from './slot.js';
 
@@ -11,15 +14,19 @@ const TEST_INTERVAL_WEEKS = 8;
 const TEST_PHASES = ['base', 'build'];
 // In a smaller week, the test would displace every other key session.
 const MIN_VOLUME_FOR_RIDE_OR_RUN_TEST_MIN = 180;
+const MIN_VOLUME_FOR_EARLY_ZONE_5_MIN = 300;
 // The share of its minutes that the long run keeps in a week with a test.
 const MIN_LONG_RUN_SHARE = 0.8;
 const RACE_SWIM_PURPOSES = ['openWater', 'raceDistance'];
 
-function canTakeTest(sport, { isBeginner, index, schedule, target }) {
+/** The swim test ends in zone 5, which an athlete on few hours meets only after one block. */
+function canTakeTest(sport, { abilities, index, summary, schedule, target }) {
   if (getSubstitution(sport, schedule.equipment).sport !== sport) return false;
-  // A beginner takes only the short swim test, and only after one block of training.
-  if (sport === 'swim') return !isBeginner || index > WEEKS_PER_BLOCK;
-  return !isBeginner && target.volumeMin >= MIN_VOLUME_FOR_RIDE_OR_RUN_TEST_MIN;
+  if (abilities[sport].isBeginner) return false;
+  if (sport !== 'swim') return index > 1 && target.volumeMin >= MIN_VOLUME_FOR_RIDE_OR_RUN_TEST_MIN;
+  const { hours = 0, weekIndex = 1 } = summary.start ?? {};
+  const volumeMin = Math.min(hours * 60, target.volumeMin);
+  return volumeMin >= MIN_VOLUME_FOR_EARLY_ZONE_5_MIN || index - weekIndex >= WEEKS_PER_BLOCK;
 }
 
 /** Returns the sports whose test is due in the week, the longest overdue first. */
@@ -35,16 +42,19 @@ export function listDueTestSports(weekContext) {
 }
 
 /** Returns the sport's hard slot, or its only slot, unless that rehearses the race. */
-function findTestSlot(slots, sport) {
-  const sportSlots = slots.filter(({ placement }) => placement.plannedSport === sport);
+function findTestSlot(slots, sport, weekContext) {
+  const sportSlots = slots.filter(({ placement }) => placement.sport === sport);
   const slot = sportSlots[1] ?? sportSlots[0];
-  const isRehearsal = slot.intent.isBrick || RACE_SWIM_PURPOSES.includes(slot.intent.purpose);
+  const isRehearsal =
+    (slot?.placement.isLong && isRehearsalWeek(weekContext)) ||
+    RACE_SWIM_PURPOSES.includes(slot?.intent.purpose);
   return isRehearsal ? undefined : slot;
 }
 
 /** Without this minimum, a week of short sessions takes all of a test's minutes from the long run. */
 function raiseLongRunMinimum(slots) {
   const longRun = slots.find(({ placement }) => placement.sport === 'run' && placement.isLong);
+  if (!longRun) return slots;
   const keptMin = roundToStep(MIN_LONG_RUN_SHARE * longRun.durationMin);
   const minDurationMin = Math.max(longRun.bounds.minDurationMin, keptMin);
   return replaceSlot(slots, longRun, updateBounds(longRun, { minDurationMin }));
@@ -53,9 +63,13 @@ function raiseLongRunMinimum(slots) {
 /** Returns slots with the test of sport in one of them, or undefined when none can hold it. */
 export function addTest(slots, sport, weekContext) {
   const boundedSlots = raiseLongRunMinimum(slots);
-  const slot = findTestSlot(boundedSlots, sport);
+  const slot = findTestSlot(boundedSlots, sport, weekContext);
   if (!slot) return undefined;
   const placements = slots.map(({ placement }) => placement);
   if (sport === 'run' && precedesHardDay(slot.placement, placements, weekContext)) return undefined;
-  return reserveFixedLength(boundedSlots, { slot, purpose: 'test' }, weekContext);
+  const [{ id: templateId }] = listTemplates(sport, 'test');
+  const requiredMin = getMinDurationMin({ templateId, swimPaceSec: weekContext.swimPaceSec });
+  if (requiredMin > getMaxReservableMin(slot, boundedSlots, weekContext)) return undefined;
+  const reservation = { slot, changes: { purpose: 'test' }, requiredMin };
+  return reserveDuration(boundedSlots, reservation, weekContext);
 }

@@ -5,14 +5,16 @@ import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { countWeeksBetween } from '../outline/calendar.js';
-import { getGoal, getStartingHours } from '../outline/goal.js';
+import { getGoal } from '../outline/goal.js';
+import { isLoadingWeek } from '../outline/phases.js';
 import { isRaceAhead } from '../outline/raceDate.js';
-import { getWeekTarget } from '../outline/volume.js';
+import { getPeakVolumeMin, getWeekTarget } from '../outline/volume.js';
+import { getAbilities, isRunLongerThanRide } from './abilities.js';
+import { addWeekStart, getBlock } from './planSummary.js';
+import { getLongDaySport } from './sessionMix.js';
 import { createKeptSlot } from './slot.js';
 
 const DAYS_TO_WEEK_END = [6, 5, 4, 3, 2, 1, 0];
-const MAX_BEGINNER_HOURS = 3;
-const BEGINNER_WEEK_COUNT = 8;
 const POST_RACE_EMPTY_DAY_COUNT = 3;
 
 /** Returns seven consecutive dates in weekday order, Sunday first. */
@@ -36,19 +38,26 @@ function listLastDayHardSessions({ sessions = [], endDate } = {}) {
  * from fromDate. previousSessions are those that the outline's dates had before a replan, and
  * isKept tells which of them stay.
  */
-export function createWeekContext(outline, state, { summary, fromDate, previousSessions, isKept }) {
+export function createWeekContext(outline, state, options) {
+  const { fromDate, previousSessions, isKept } = options;
+  const summary = addWeekStart(options.summary, outline);
   const { index, startDate, endDate, phase, level, race, startingHours } = outline;
   const hasRaceAhead = isRaceAhead(state.race, startDate);
   const goal = getGoal(hasRaceAhead ? state.race : { distance: 'fitness' });
-  const baseHours = getStartingHours(state);
+  const weeksToRace = hasRaceAhead ? countWeeksBetween(endDate, state.race.date) : Infinity;
+  const isLoading = isLoadingWeek(outline);
+  const abilities = getAbilities(state, summary, isLoading);
   const schedule = getSchedulePeriod(state.plan, endDate);
+  const isBase = (isLoading ? outline : summary.lastLoadingWeek)?.phase === 'base';
+  const longDaySport =
+    isBase && isRunLongerThanRide(abilities) ? 'run' : getLongDaySport(schedule.equipment);
   const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
   const [leadInSessions, fullWeekSessions] = partition(
     previousSessions,
     (session) => session.date < dates[0],
   );
   const createKeptSlots = (sessions) =>
-    sessions.map((session) => createKeptSlot(session, schedule));
+    sessions.map((session) => createKeptSlot(session, { schedule, longDaySport }));
   const weekContext = {
     outline,
     index,
@@ -63,11 +72,19 @@ export function createWeekContext(outline, state, { summary, fromDate, previousS
     datesByWeekday: indexByWeekday(dates),
     planStartDate: state.plan.startDate,
     fromDate: getFirstPlannedDate(fromDate, summary),
-    weeksToRace: hasRaceAhead ? countWeeksBetween(endDate, state.race.date) : Infinity,
+    weeksToRace,
     goal,
-    peakVolumeMin: Math.min(baseHours + goal.addedHours, goal.maxHours) * 60,
+    peakVolumeMin: getPeakVolumeMin(state, {
+      summary,
+      goal,
+      schedule,
+      raceIndex: index + weeksToRace,
+    }),
     schedule,
-    isBeginner: baseHours <= MAX_BEGINNER_HOURS && index <= BEGINNER_WEEK_COUNT,
+    longDaySport,
+    abilities,
+    block: getBlock(isLoading ? summary : { ...summary, block: undefined }, phase),
+    phaseWeekCount: phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount : 0,
     swimPaceSec: state.profile.cssSecPer100m,
     summary,
     previousSessionCount: fullWeekSessions.length,

@@ -23,8 +23,8 @@ function getUnitCount({ baseUnitCount, unitOrder }, level) {
 }
 
 // At any level, the first unit may take the share of the highest level.
-function getMaxHardSec({ purpose, isHard, sets }, level, durationSec) {
-  if (purpose === 'test' || !isHard) return Infinity;
+function getMaxHardSec({ purpose, isHard, sets, maxSetShare }, level, durationSec) {
+  if (purpose === 'test' || !isHard || maxSetShare < 1) return Infinity;
   const firstHardSec = Math.min(sets[0].hardSec, MAX_HARD_SHARES[MAX_LEVEL] * durationSec);
   return Math.max(firstHardSec, MAX_HARD_SHARES[level] * durationSec);
 }

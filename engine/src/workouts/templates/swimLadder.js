@@ -120,7 +120,8 @@ const CONTINUOUS_ENTRIES = [
     id: 'swim-open-water-non-stop',
     title: 'Non-stop open-water swim',
     description: `Let your breathing settle first, then hold one calm rhythm. ${SAFETY_NOTE}`,
-    sets: [OPEN_WATER_SET],
+    durationsMin: [30, 90],
+    sets: [{ ...OPEN_WATER_SET, distanceM: 400 }],
   },
 ];
 

@@ -6,6 +6,7 @@ import memoize from 'lodash/memoize.js';
 import { PROPERTY_SEED } from '../../support/arbitraries.js';
 import { getTestWeeks } from '../../support/fixtures.js';
 import { editSequenceArbitrary, playEditSequence } from './editSequences.js';
+import { AVAILABILITY_RULES } from '../rules/availabilityRules.js';
 import { PERMANENT_RULES } from '../rules/permanentRules.js';
 import { TRANSITION_RULES } from '../rules/transitionRules.js';
 
@@ -25,7 +26,10 @@ function assertForAllSequences(assertResult) {
   fc.assert(property, { seed: PROPERTY_SEED, numRuns: RUN_COUNT, endOnFailure: true });
 }
 
-for (const [ruleName, assertRule] of Object.entries(PERMANENT_RULES)) {
+for (const [ruleName, assertRule] of Object.entries({
+  ...PERMANENT_RULES,
+  ...AVAILABILITY_RULES,
+})) {
   test(`after three years of edits, ${ruleName}`, () => assertForAllSequences(assertRule));
 }
 

@@ -13,6 +13,7 @@ import {
   updateRace,
 } from '../../../src/index.js';
 import {
+  allowLongDay,
   createRaceChoiceArbitrary,
   createRaceInput,
   createStateFromInput,
@@ -76,8 +77,13 @@ function logTodaysSession(state, context) {
   return logSession(state, input, context);
 }
 
+function changeProfile(state, profileChange, context) {
+  const { maxMinutesByWeekday } = allowLongDay({ ...state.profile, ...profileChange });
+  return updateProfile(state, { ...profileChange, maxMinutesByWeekday }, context);
+}
+
 export function applyAction(state, { profileChange, raceChoice, restart }, context) {
-  if (profileChange) return updateProfile(state, profileChange, context);
+  if (profileChange) return changeProfile(state, profileChange, context);
   if (raceChoice) return updateRace(state, createRaceInput(raceChoice, context.today), context);
   return restart ? restartPlan(state, restart, context) : state;
 }

@@ -17,9 +17,15 @@ export const CALENDAR_RULES = {
     for (const week of weeks) assert.equal(getWeekday(week.endDate), expectedWeekday);
   },
 
-  'the first day has a session unless it is the rest day': ({ state, weeks }) => {
+  'the first day has a session unless it is restDay or has under 15 minutes': ({
+    state,
+    weeks,
+  }) => {
     const { startDate, sessions } = weeks[0];
-    assert.equal(sessions[0].date === startDate, getWeekday(startDate) !== state.profile.restDay);
+    const { restDay, maxMinutesByWeekday } = state.profile;
+    const weekday = getWeekday(startDate);
+    const hasRoom = weekday !== restDay && (maxMinutesByWeekday?.[weekday] ?? Infinity) >= 15;
+    assert.equal(sessions[0].date === startDate, hasRoom);
   },
 
   'lead-in sessions are short and easy': ({ weeks }) => {

@@ -1,0 +1,138 @@
+// What the athlete can do in each sport in the planned week. An ability has these fields:
+// - isBeginner: the sport gets beginner workouts and no test;
+// - racesEasily: its leg is paced easily, so it gets no race-pace work;
+// - maxDurationMin: the limit that a recently stated length puts on its sessions;
+// - isNewlyStated: no loading week has followed that length, so no earlier session limits it;
+// - statedMin, for bike and run: the length that the long session keeps, as far as the hours allow;
+// - run only, intervalMin: the running between two walks; undefined for continuous running;
+// - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
+//   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a length.
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
+import { getGrowthStepMin } from '../../rules/growth.js';
+import { listTemplates } from '../../workouts/catalog.js';
+import { RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
+
+/** The length, in metres for the swim and otherwise minutes, below which an athlete is a beginner. */
+export const BEGINNER_LIMITS = { swim: 400, bike: 45, run: 20 };
+
+// An athlete who starts on few hours is taken to have these lengths in each sport for which they
+// give neither a length nor a threshold.
+const MAX_ASSUMED_BEGINNER_HOURS = 3;
+const ASSUMED_LENGTHS = { swim: 100, bike: 30, run: 10 };
+
+const POOL_LENGTH_M = 25;
+const BEGINNER_RIDE_WEEK_COUNT = 6;
+// The loading weeks of continuous easy running between run-walk and the first hard run.
+const EASY_RUNNING_WEEK_COUNT = 2;
+// After this many loading weeks, the sessions since a statement are the only recent ones.
+const STATED_LIMIT_WEEK_COUNT = 3;
+const ENTRY_DURATIONS_MIN = { swim: 30, bike: 30, run: 20 };
+const SWIM_METRES_PER_ADDED_MIN = 40;
+const MAX_BEGINNER_SWIM_MIN = 40;
+
+const UNLIMITED_ABILITY = {
+  isBeginner: false,
+  racesEasily: false,
+  maxDurationMin: Infinity,
+  isNewlyStated: false,
+  statedMin: 0,
+  intervalMin: undefined,
+  longestM: Infinity,
+  maxContinuousM: Infinity,
+  mayGrow: false,
+  lessonIndex: undefined,
+};
+
+const getSessionLongestM = memoizeByIdentity((swim) => getLongestStepM(getWorkout(swim).steps));
+
+function getBeginnerSwimLimitMin(longestM) {
+  if (longestM >= BEGINNER_LIMITS.swim) return Infinity;
+  return longestM < ASSUMED_LENGTHS.swim ? ENTRY_DURATIONS_MIN.swim : MAX_BEGINNER_SWIM_MIN;
+}
+
+function getSwimProgress({ length, date }, weekCount, { recentSessions }) {
+  const swims = weekCount > 0 ? recentSessions.swim.filter((swim) => swim.date >= date) : [];
+  const longestM = Math.max(length, ...swims.map(getSessionLongestM));
+  // Weeks without a pool advance nothing.
+  const stepCount = Math.min(weekCount, swims.length);
+  const lessonCount = listTemplates('swim', 'learnToSwim').length;
+  const isLearning = length < POOL_LENGTH_M && stepCount < lessonCount;
+  return {
+    isBeginner: longestM < BEGINNER_LIMITS.swim,
+    maxDurationMin: getBeginnerSwimLimitMin(longestM),
+    longestM,
+    maxContinuousM: isLearning ? POOL_LENGTH_M : getMaxContinuousSwimM(longestM),
+    mayGrow: stepCount > 0 && !isLearning,
+    lessonIndex: isLearning ? stepCount : undefined,
+  };
+}
+
+function getRideProgress({ length }, weekCount) {
+  return { isBeginner: length < BEGINNER_LIMITS.bike && weekCount < BEGINNER_RIDE_WEEK_COUNT };
+}
+
+/** The first interval is at most half of length, and each loading week takes the next. */
+function getRunProgress({ length }, weekCount) {
+  if (length >= BEGINNER_LIMITS.run) return {};
+  const firstIndex = RUN_INTERVALS_MIN.findLastIndex((intervalMin) => intervalMin <= length / 2);
+  const index = Math.max(0, firstIndex) + weekCount;
+  if (index >= RUN_INTERVALS_MIN.length + EASY_RUNNING_WEEK_COUNT) return {};
+  return { isBeginner: true, racesEasily: true, intervalMin: RUN_INTERVALS_MIN[index] };
+}
+
+const PROGRESS_GETTERS = { swim: getSwimProgress, bike: getRideProgress, run: getRunProgress };
+
+function getStatedLimitMin(sport, { length }, weekCount, { intervalMin }) {
+  const entryMin = ENTRY_DURATIONS_MIN[sport];
+  const firstMin =
+    sport === 'swim' ? entryMin + length / SWIM_METRES_PER_ADDED_MIN : Math.max(entryMin, length);
+  const stepMin = getGrowthStepMin(sport, firstMin);
+  // The share of running rises every week, so a run-walk's minutes rise only every second week.
+  if (intervalMin) return firstMin + Math.floor(weekCount / 2) * stepMin;
+  return weekCount < STATED_LIMIT_WEEK_COUNT ? firstMin + weekCount * stepMin : Infinity;
+}
+
+function findAssumedLength(sport, { plan, profile }, { firstHours }) {
+  const isAssumed = firstHours <= MAX_ASSUMED_BEGINNER_HOURS && !profile[THRESHOLD_FIELDS[sport]];
+  return isAssumed && { length: ASSUMED_LENGTHS[sport], date: plan.startDate, loadingWeekCount: 0 };
+}
+
+function getAbility(sport, state, summary, isLoading) {
+  const stated = summary.statedLengths[sport];
+  const origin = stated ?? findAssumedLength(sport, state, summary);
+  if (!origin) return UNLIMITED_ABILITY;
+  const doneWeekCount = summary.loadingWeekCount - origin.loadingWeekCount;
+  // A recovery or taper week stays at the step of the last loading week.
+  const weekCount = isLoading ? doneWeekCount : Math.max(0, doneWeekCount - 1);
+  const ability = { ...UNLIMITED_ABILITY, ...PROGRESS_GETTERS[sport](origin, weekCount, summary) };
+  if (!stated) return ability;
+  const limitMin = getStatedLimitMin(sport, stated, weekCount, ability);
+  return {
+    ...ability,
+    racesEasily: stated.length < BEGINNER_LIMITS[sport],
+    maxDurationMin: Math.min(ability.maxDurationMin, limitMin),
+    isNewlyStated: doneWeekCount === 0,
+    statedMin: sport === 'swim' ? 0 : stated.length,
+  };
+}
+
+/** Returns the ability of swim, bike and run in the week that follows summary. */
+export function getAbilities(state, summary, isLoading) {
+  return {
+    swim: getAbility('swim', state, summary, isLoading),
+    bike: getAbility('bike', state, summary, isLoading),
+    run: getAbility('run', state, summary, isLoading),
+  };
+}
+
+/**
+ * Tells whether the long day holds the long run although there are rides: while a stated ride is too
+ * short to stay longer than the stated run.
+ */
+export function isRunLongerThanRide({ bike, run }) {
+  const rideMin = Math.max(bike.statedMin, ENTRY_DURATIONS_MIN.bike);
+  return bike.maxDurationMin < Infinity && run.statedMin > rideMin;
+}

@@ -1,0 +1,35 @@
+// Divides the maxMinutes of a day between its two placements.
+import { floorToStep } from '../../rules/durations.js';
+
+/** A shorter pool swim is not worth the trip. */
+export const PREFERRED_SWIM_MIN = 30;
+
+function getPreferredMin({ sport, durationMin }) {
+  return sport === 'swim' ? PREFERRED_SWIM_MIN : durationMin;
+}
+
+/** Returns the minutes of a day's maxMinutes that placement does not give up for a lesser one. */
+export function getReservedMin(placement, maxMinutes) {
+  return Math.min(placement.isLong ? placement.typicalMin : getPreferredMin(placement), maxMinutes);
+}
+
+/** Returns the minutes of second beside first, which is the more important. */
+function getSecondMin(first, second, dayMin) {
+  const proportionalMin = (dayMin * second.typicalMin) / (first.typicalMin + second.typicalMin);
+  const shareMin = Math.min(proportionalMin, dayMin - getReservedMin(first, dayMin));
+  const maxMin = Math.max(second.durationMin, dayMin - getPreferredMin(first));
+  return Math.min(Math.max(floorToStep(shareMin), getPreferredMin(second)), maxMin);
+}
+
+/** Returns placements, the most important first, with a maxDurationMin that fits their days. */
+export function limitToDayMinutes(placements, availabilities) {
+  return placements.map((placement) => {
+    const dayMin = floorToStep(availabilities[placement.weekday].maxMinutes);
+    if (dayMin === Infinity) return placement;
+    const dayPlacements = placements.filter(({ weekday }) => weekday === placement.weekday);
+    const [first, second] = dayPlacements.sort((left, right) => right.isLong - left.isLong);
+    const secondMin = second ? getSecondMin(first, second, dayMin) : 0;
+    const limitMin = placement === first ? dayMin - secondMin : secondMin;
+    return { ...placement, maxDurationMin: Math.min(placement.maxDurationMin, limitMin) };
+  });
+}

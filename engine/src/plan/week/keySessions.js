@@ -1,0 +1,71 @@
+// A key session repeats one template through a block, with more hard minutes each week.
+import clamp from 'lodash/clamp.js';
+import maxBy from 'lodash/maxBy.js';
+
+import { DURATION_STEP_MIN } from '../../rules/durations.js';
+import { getTemplate, listTemplates } from '../../workouts/catalog.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import { KEY_PURPOSES } from './planSummary.js';
+import { getOriginalTemplate } from './slot.js';
+
+const MAX_LEVEL = 9;
+// A template with few, long repetitions gains one only every few levels.
+const MAX_LEVEL_RISE = 4;
+const MAX_FIRST_LEVEL = 5;
+const VOLUME_PER_LEVEL_MIN = 150;
+
+/** Returns the earlier session of the block that a slot or `{ placement, intent }` continues. */
+export function findPreviousKeySession({ placement, intent }, { block }) {
+  const session = block.keySessions[placement.sport];
+  return session && getOriginalTemplate(session).purpose === intent.purpose ? session : undefined;
+}
+
+/** Returns templateId, or another of its purpose when the sport's last key session has templateId. */
+export function avoidLastKeyTemplate(templateId, durationMin, { recentSessions }) {
+  const { sport, purpose, goal } = getTemplate(templateId);
+  const lastSession = recentSessions[sport].findLast((session) =>
+    KEY_PURPOSES.includes(getOriginalTemplate(session).purpose),
+  );
+  if (lastSession?.templateId !== templateId) return templateId;
+  const templates = listTemplates(sport, purpose).filter(
+    (template) =>
+      template.id !== templateId &&
+      template.goal === goal &&
+      template.audience !== 'beginner' &&
+      template.minDurationMin <= durationMin,
+  );
+  return maxBy(templates, 'minDurationMin')?.id ?? templateId;
+}
+
+/** Returns the level of a block's first key session: higher in a bigger week, with room to rise. */
+export function getFirstKeyLevel({ level, target }) {
+  const volumeLevel = Math.floor(target.volumeMin / VOLUME_PER_LEVEL_MIN);
+  return clamp(level + volumeLevel - 2, 1, MAX_FIRST_LEVEL);
+}
+
+function getMaxNextLevel({ level }) {
+  return Math.min(level + MAX_LEVEL_RISE, MAX_LEVEL);
+}
+
+function isHarder(session, previousSession) {
+  return getWorkout(session).hardMin > getWorkout(previousSession).hardMin;
+}
+
+/** Returns the durationMin that the key session after previousSession needs to be harder. */
+export function getNextKeyDurationMin(previousSession) {
+  const canRise = isHarder(
+    { ...previousSession, level: getMaxNextLevel(previousSession) },
+    previousSession,
+  );
+  return previousSession.durationMin + (canRise ? 0 : DURATION_STEP_MIN);
+}
+
+/** Returns session at the lowest level above previousSession's that has more hard minutes, if any. */
+export function raiseKeyLevel(session, previousSession) {
+  const minLevel = Math.min(previousSession.level + 1, MAX_LEVEL);
+  for (let level = minLevel; level <= getMaxNextLevel(previousSession); level += 1) {
+    const raisedSession = { ...session, level };
+    if (isHarder(raisedSession, previousSession)) return raisedSession;
+  }
+  return { ...session, level: minLevel };
+}

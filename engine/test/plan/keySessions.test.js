@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { createTestState, getTestWeeks } from '../support/fixtures.js';
+import {
+  createRace,
+  getLongestMin,
+  listKeySessionSeries,
+  listSessions,
+  listSportSessions,
+} from './planQueries.js';
+
+function createWeeks(distance, weekCount, currentWeeklyHours) {
+  return getTestWeeks(
+    createTestState({ race: createRace(distance, weekCount), profile: { currentWeeklyHours } }),
+  );
+}
+
+function listPeakBricks(weeks) {
+  return listSportSessions(listSessions(weeks.filter(({ phase }) => phase === 'peak')), ['brick']);
+}
+
+function sumSeconds(steps, isCounted) {
+  return sumBy(steps, (step) => {
+    if (step.steps) return step.repeatCount * sumSeconds(step.steps, isCounted);
+    return isCounted(step) ? step.durationSec : 0;
+  });
+}
+
+const fullWeeks = createWeeks('full', 34, 12);
+
+for (const [distance, weeks] of [
+  ['olympic', createWeeks('olympic', 16, 6)],
+  ['half', createWeeks('half', 24, 8)],
+  ['full', fullWeeks],
+]) {
+  const allSeries = listKeySessionSeries(weeks);
+
+  test(`in each block of the ${distance} plan, a key session ends with more hardMin than it began`, () => {
+    for (const sessions of allSeries.filter(({ length }) => length > 1)) {
+      assert.ok(sessions.at(-1).hardMin > sessions[0].hardMin, sessions[0].id);
+    }
+  });
+
+  test(`each block of the ${distance} plan changes the templateId of each key session`, () => {
+    for (const sportSeries of Object.values(groupBy(allSeries, '0.sport'))) {
+      sportSeries.slice(1).forEach(([{ id, templateId }], previousIndex) => {
+        assert.notEqual(templateId, sportSeries[previousIndex][0].templateId, id);
+      });
+    }
+  });
+}
+
+for (const [distance, weeks] of [
+  ['half', createWeeks('half', 24, 5)],
+  ['full', fullWeeks],
+]) {
+  test(`the last two bricks of a ${distance} have 40% to 55% of the ride at race effort`, () => {
+    const isAboutHalf = ({ steps }) => {
+      const rideSteps = steps.filter(({ sport }) => sport === 'bike');
+      const share =
+        sumSeconds(rideSteps, (step) => step.raceGoal) / sumSeconds(rideSteps, () => true);
+      return share >= 0.4 && share <= 0.55;
+    };
+    assert.deepEqual(listPeakBricks(weeks).map(isAboutHalf), [true, true]);
+  });
+}
+
+test('full-distance race effort adds no hardMin to a brick', () => {
+  assert.deepEqual(
+    listPeakBricks(fullWeeks).map(({ hardMin }) => hardMin),
+    [0, 0],
+  );
+});
+
+test('a full from 12 hours first runs 150 minutes in its last nine weeks', () => {
+  assert.ok(fullWeeks.find(({ sessions }) => getLongestMin(sessions, ['run']) >= 150).index >= 26);
+});
+
+test('the long run beside a 330-minute brick lasts 75 minutes', () => {
+  const { sessions } = fullWeeks.find((week) => getLongestMin(week.sessions, ['brick']) === 330);
+  assert.equal(getLongestMin(sessions, ['run']), 75);
+});
+
+test('a 20-week half from 4 hours peaks within half an hour of 4 + 5.5', () => {
+  const peakMin = Math.max(...createWeeks('half', 20, 4).map((week) => week.fullWeekDurationMin));
+  assert.ok(peakMin >= 9 * 60, `received ${peakMin}`);
+});
