@@ -1,3 +1,5 @@
+import { DARK_PICTURE_COLORS, LIGHT_PICTURE_COLORS } from './pictureColors.js';
+
 // Both palettes have the same keys. A sport's colour is under the sport's name.
 
 export const DARK_PALETTE = Object.freeze({
@@ -20,6 +22,7 @@ export const DARK_PALETTE = Object.freeze({
   strength: '#C4A7FF',
   dryland: '#5EEAD4',
   brick: '#F9A8D4',
+  picture: DARK_PICTURE_COLORS,
 });
 
 export const LIGHT_PALETTE = Object.freeze({
@@ -42,4 +45,5 @@ export const LIGHT_PALETTE = Object.freeze({
   strength: '#6D28D9',
   dryland: '#0F766E',
   brick: '#BE185D',
+  picture: LIGHT_PICTURE_COLORS,
 });

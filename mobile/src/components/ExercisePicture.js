@@ -1,0 +1,96 @@
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path, Text } from 'react-native-svg';
+
+import { drawPicture, PICTURE_HEIGHT, PICTURE_WIDTH } from '../pictures/drawPicture.js';
+import { PICTURES } from '../pictures/poses/index.js';
+import { FONT_FAMILIES, RADII, usePalette, useStyles } from '../theme/index.js';
+
+const Panel = ({ layers, arrows, palette }) => (
+  <>
+    {layers.map(({ path, color, outlineColor }, index) => (
+      <Fragment key={index}>
+        {/* The outline is a separate path underneath, because the hulls of a layer overlap. */}
+        {outlineColor && (
+          <Path
+            d={path}
+            fill="none"
+            stroke={palette.picture[outlineColor]}
+            strokeWidth={1.4}
+            strokeLinejoin="round"
+          />
+        )}
+        <Path d={path} fill={palette.picture[color]} />
+      </Fragment>
+    ))}
+    {arrows.map(({ shaftPath, headPath }) => (
+      <Fragment key={shaftPath}>
+        <Path
+          d={shaftPath}
+          fill="none"
+          stroke={palette.brand}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+        <Path d={headPath} fill={palette.brand} />
+      </Fragment>
+    ))}
+  </>
+);
+
+const PanelNumber = ({ left, top, number, palette }) => (
+  <>
+    <Circle cx={left + 18} cy={top + 18} r={10} fill={palette.secondaryText} />
+    <Text
+      x={left + 18}
+      y={top + 23}
+      fill={palette.surface}
+      fontFamily={FONT_FAMILIES.bold}
+      fontSize={14}
+      textAnchor="middle"
+    >
+      {number}
+    </Text>
+  </>
+);
+
+/** The positions of an exercise, numbered in order. Renders nothing if its pictureId is null. */
+const ExercisePicture = ({ exercise }) => {
+  const palette = usePalette();
+  const styles = useStyles(createStyles);
+  if (exercise.pictureId === null) return null;
+
+  const panels = drawPicture(PICTURES[exercise.pictureId]);
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={`Picture: ${exercise.name}`}
+      style={styles.picture}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
+        {panels.map(({ left, top, layers, arrows }, index) => (
+          <Fragment key={index}>
+            <Panel layers={layers} arrows={arrows} palette={palette} />
+            {panels.length > 1 && (
+              <PanelNumber left={left} top={top} number={index + 1} palette={palette} />
+            )}
+          </Fragment>
+        ))}
+      </Svg>
+    </View>
+  );
+};
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    picture: {
+      width: '100%',
+      aspectRatio: PICTURE_WIDTH / PICTURE_HEIGHT,
+      borderRadius: RADII.control,
+      backgroundColor: palette.raisedSurface,
+    },
+  });
+
+// drawPicture is too costly to repeat on each tick of a parent's timer.
+export default memo(ExercisePicture);
