@@ -1,5 +1,5 @@
 // An assignment, `{ activities, link, newLog? }`, links activities to a log. `link` holds their
-// LINK_FIELDS, and newLog is saved unless that log exists.
+// LINK_FIELDS, and newLog creates that log or refreshes an imported one.
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
@@ -29,11 +29,15 @@ export function getSourceFields(activities) {
 
 export function createTargetAssignment({ target, groups, isManual }, thresholds) {
   const activities = groups.flat();
-  const { link, session } = target;
+  const { link, log, session } = target;
+  const { source, sourceActivityId } = getSourceFields(activities);
+  const sourceFields = { source, sourceActivityId };
   return {
     activities,
     link: { ...link, ...(isManual && { isManuallyLinked: true }) },
-    newLog: session && createSessionLog(session, getSourceFields(activities), thresholds),
+    newLog: session
+      ? createSessionLog(session, sourceFields, thresholds)
+      : { ...log, ...(log.sessionId && sourceFields) },
   };
 }
 

@@ -55,12 +55,14 @@ function isImportedLog(log) {
 function createCandidate(target, groups, hasChanges) {
   const activities = groups.flat();
   const isCurrent = groups.every((group) => group.some((member) => isLinked(member, target)));
+  const durationMin = combineActivityMetrics(activities).durationSec / 60;
   const isRated = isImportedLog(target.log) && hasEnteredFields(target.log);
   return {
     target,
     groups,
     sport: activities[0].sport,
-    durationMin: combineActivityMetrics(activities).durationSec / 60,
+    durationMin,
+    differenceMin: Math.abs(durationMin - (getTypedOrPlannedMin(target) ?? Infinity)),
     isManual: activities.some((member) => member.isManuallyLinked && isLinked(member, target)),
     isKept: isCurrent && (isRated || !hasChanges),
   };
@@ -101,17 +103,18 @@ function isTakenByAbsentActivity({ target, groups }, dayActivities) {
   return groups.every((group) => getLinkedLogId(group[0]) === getOwnLogId(group));
 }
 
-// The last three only break ties, so that the result does not depend on the order of arrival.
+// The last four only break ties, so that the result does not depend on the order of arrival.
 const CANDIDATE_ORDER = [
   ({ isManual }) => !isManual,
   ({ groups }) => -groups.length,
   ({ isKept }) => !isKept,
   // Every phone has the link of a Strava activity, which is first in its group.
   ({ isKept, groups, target }) => isKept && !isLinked(groups[0][0], target),
-  ({ target, durationMin }) => Math.abs(durationMin - (getTypedOrPlannedMin(target) ?? Infinity)),
+  ({ differenceMin }) => differenceMin,
   ({ target, sport }) => target.sport !== sport,
   ({ groups }) => groups[0][0].start,
   ({ groups }) => groups.map(getOwnLogId).join(),
+  ({ target }) => getLinkedLogId(target.link),
 ];
 
 /**

@@ -23,7 +23,9 @@ import {
 } from './assignments.js';
 import { findMatches } from './findMatches.js';
 import { findLinkedLog, isDeletedByAthlete } from './importedRecords.js';
-import { isRetainedLog, listTargets } from './targets.js';
+import { isRetainedLog, listLogTargets, listUnfinishedTargets } from './targets.js';
+
+const CERTAIN_DIFFERENCE_MIN = 2;
 
 /** Health activities are not synced, so another phone hides them by deleting the log that they made. */
 function isHidden(state, group) {
@@ -83,27 +85,46 @@ function isDisplaced([{ source, matchedSessionId }], matches) {
   if (source === 'health' || !matchedSessionId) return false;
   return matches.some(
     ({ target, groups }) =>
-      target.session?.id === matchedSessionId &&
+      target.link.matchedSessionId === matchedSessionId &&
       groups.some(([first]) => first.source === 'health'),
   );
+}
+
+function listUnmatchedGroups(groups, matches) {
+  return groups.filter((group) => !matches.some((match) => match.groups.includes(group)));
+}
+
+/** Tells whether a log is so likely to be a group's that no unfinished session need be compared. */
+function isCertainMatch({ target, differenceMin }) {
+  return target.log.source !== 'manual' || differenceMin <= CERTAIN_DIFFERENCE_MIN;
+}
+
+/**
+ * In the first read of a long plan, existing logs usually take every group of a day, and its
+ * sessions need not be derived.
+ */
+function findDayMatches(state, day, context) {
+  const logTargets = listLogTargets(state, day.date);
+  if (!day.groups.flat().some(getLinkedLogId)) {
+    const matches = findMatches({ ...day, targets: logTargets }).filter(isCertainMatch);
+    if (listUnmatchedGroups(day.groups, matches).length === 0) return matches;
+  }
+  const targets = [...logTargets, ...listUnfinishedTargets(state, day.date, context)];
+  return findMatches({ ...day, targets });
 }
 
 function matchDay(state, { date, hasChanges }, context) {
   const { groups, nextDayGroups } = listDayGroups(state, date);
   if (groups.length === 0 || (!hasChanges && isFullyMatched(state, groups))) return state;
 
-  const targets = listTargets(state, date, context);
-  const matches = findMatches({ targets, groups, nextDayGroups, hasChanges });
-  const matchedGroups = new Set(matches.flatMap((match) => match.groups));
+  const matches = findDayMatches(state, { date, groups, nextDayGroups, hasChanges }, context);
   const thresholds = getThresholds(state);
   const assignments = [
     ...matches.map((match) => createTargetAssignment(match, thresholds)),
-    ...groups
-      .filter((group) => !matchedGroups.has(group))
-      .map((group) => {
-        const isUnlinked = isUnlinkedGroup(group) || (!hasChanges && isDisplaced(group, matches));
-        return createOwnLogAssignment({ group, isUnlinked }, thresholds);
-      }),
+    ...listUnmatchedGroups(groups, matches).map((group) => {
+      const isUnlinked = isUnlinkedGroup(group) || (!hasChanges && isDisplaced(group, matches));
+      return createOwnLogAssignment({ group, isUnlinked }, thresholds);
+    }),
   ];
   return applyAssignments(state, assignments, context);
 }

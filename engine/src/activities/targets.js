@@ -1,5 +1,6 @@
 // A target is what a group can be matched to: a session, or an unplanned log that is not a group's
-// own. It is `{ sport, durationMin, link, log?, session? }`, where `log` is the stored log.
+// own. It is `{ sport, durationMin, link }`, with either its stored `log` or an unfinished `session`.
+import { isUnfinished } from '../adaptation/drafts.js';
 import { listSessions } from '../adaptation/sessionQueries.js';
 import { hasEnteredFields } from '../logs/logRecords.js';
 import { createDayRange } from '../ranges.js';
@@ -17,30 +18,25 @@ export function isRetainedLog(state, log) {
   );
 }
 
-function listSessionTargets(state, date, context) {
-  return listSessions(state, createDayRange(date), context)
-    .filter(({ status }) => status !== 'skipped')
-    .map((session) => ({
-      sport: session.sport,
-      durationMin: session.durationMin,
-      link: { matchedSessionId: session.id },
-      log: session.log ? findRecord(state, 'logs', session.log.id) : undefined,
-      session,
-    }));
-}
-
-function listLogTargets(state, date) {
+/** Returns the targets of date that have a log. They need no derivation of the day's sessions. */
+export function listLogTargets(state, date) {
   return listRecordsInRange(state, 'logs', createDayRange(date))
-    .filter(({ sessionId }) => sessionId === null)
-    .filter((log) => log.source === 'manual' || isRetainedLog(state, log))
+    .filter((log) => log.sessionId || log.source === 'manual' || isRetainedLog(state, log))
     .map((log) => ({
       sport: log.sport,
-      durationMin: log.actualDurationMin,
-      link: { unplannedLogId: log.id },
+      durationMin: log.snapshot?.durationMin ?? log.actualDurationMin,
+      link: log.sessionId ? { matchedSessionId: log.sessionId } : { unplannedLogId: log.id },
       log,
     }));
 }
 
-export function listTargets(state, date, context) {
-  return [...listSessionTargets(state, date, context), ...listLogTargets(state, date)];
+export function listUnfinishedTargets(state, date, context) {
+  return listSessions(state, createDayRange(date), context)
+    .filter(isUnfinished)
+    .map((session) => ({
+      sport: session.sport,
+      durationMin: session.durationMin,
+      link: { matchedSessionId: session.id },
+      session,
+    }));
 }
