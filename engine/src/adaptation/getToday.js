@@ -8,7 +8,7 @@ import { findWeek } from '../schedule/lookup.js';
 import { isUnfinished } from './drafts.js';
 import { getWeeks } from './getWeeks.js';
 import { includesDate, isTimeOff } from './periods.js';
-import { findSessionDate, getSession, listNextSessions } from './sessionQueries.js';
+import { findSessionDate, listNextSessions } from './sessionQueries.js';
 import { listDayLimits, sumFinishedMinutes } from './stages/dayLimit.js';
 import { listAssignedSessionIds } from './stages/moves.js';
 
@@ -31,12 +31,16 @@ function getDayType(state, { date, week, sessions, movedSessions, removedSession
   return isWeekAfterRace(state.plan, week) ? 'postRace' : 'free';
 }
 
-/** Returns the sessions that date once held and that are now on another date. */
-function listMovedSessions(state, date, context) {
-  return listAssignedSessionIds(state, date)
-    .filter((sessionId) => findSessionDate(state, sessionId) !== date)
-    .map((sessionId) => getSession(state, sessionId, context))
-    .filter(Boolean);
+/** Returns the sessions, removed or not, that date once held and that are now on another date. */
+function listMovedSessions(state, weeks, date, context) {
+  return listAssignedSessionIds(state, date).flatMap((sessionId) => {
+    const sessionDate = findSessionDate(state, sessionId);
+    if (!sessionDate || sessionDate === date) return [];
+    const range = createDayRange(sessionDate);
+    const isDerived = weeks.some((week) => includesDate(week, sessionDate));
+    const day = listDayWorkouts(isDerived ? weeks : getWeeks(state, range, context), sessionDate);
+    return [...day.sessions, ...day.removedSessions].filter(({ id }) => id === sessionId);
+  });
 }
 
 /**
@@ -70,7 +74,7 @@ function createDay(state, weeks, date, context) {
     date,
     week: weeks.find((week) => includesDate(week, date)) ?? null,
     ...listDayWorkouts(weeks, date),
-    movedSessions: listMovedSessions(state, date, context),
+    movedSessions: listMovedSessions(state, weeks, date, context),
   };
   return { ...day, dayType: getDayType(state, day), limit: describeDayLimit(state, day, context) };
 }

@@ -7,6 +7,7 @@ import {
   listChangeWarnings,
   moveSession,
   switchDays,
+  undoAdjustment,
 } from '../../src/index.js';
 import { createTestContext } from '../support/fixtures.js';
 import { createFixedState, FIXED_STATE } from './fixedPlan.js';
@@ -65,4 +66,29 @@ test('a move outside poolWeekdays warns that the swim becomes dryland', () => {
   const state = createFixedState({ poolWeekdays: [1, 4] });
   const [{ type, session }] = listMoveWarnings(state, SWIM_ID, '2027-03-02');
   assert.deepEqual([type, session.sport], ['sessionReduced', 'dryland']);
+});
+
+function listUndoWarnings(state, sessionId) {
+  const adjustmentId = state.adjustments.find((move) => move.sessionId === sessionId).id;
+  return listChangeWarnings(state, undoAdjustment(state, { adjustmentId }, CONTEXT), CONTEXT);
+}
+
+const LONG_RUN_ID = '2027-03-07:run';
+const MOVED_STATE = moveSession(
+  FIXED_STATE,
+  { sessionId: LONG_RUN_ID, date: '2027-03-08' },
+  CONTEXT,
+);
+
+test('an undo that restores the baseline has no warning', () => {
+  assert.deepEqual(listUndoWarnings(MOVED_STATE, LONG_RUN_ID), []);
+});
+
+test('an undo to a date that has gained a session of its sport has the warning sameSport', () => {
+  const state = moveSession(
+    MOVED_STATE,
+    { sessionId: '2027-03-02:run', date: '2027-03-07' },
+    CONTEXT,
+  );
+  assert.deepEqual(listTypes(listUndoWarnings(state, LONG_RUN_ID)), ['sameSport']);
 });

@@ -5,6 +5,13 @@ import { useActions, useTraining } from '../store/hooks.js';
 import { getChangeWarningMessage } from '../utils/changeWarningMessages.js';
 import { useCommand } from './useCommand.js';
 
+// By the name of each command that can have warnings.
+const DIALOG_TEXTS = {
+  moveSession: { title: 'Move it anyway?', confirmLabel: 'Move it' },
+  hardenSession: { title: 'Make it harder anyway?', confirmLabel: 'Make it harder' },
+  undoAdjustment: { title: 'Move it back anyway?', confirmLabel: 'Move it back' },
+};
+
 /**
  * useCommand for a change that can have warnings. `runCommand` runs a command with none at once,
  * and otherwise sets `confirmation`, the props of a ConfirmDialog. `onAccepted` follows its success.
@@ -35,6 +42,7 @@ export function useCheckedCommand(onAccepted) {
     const warnings = listWarnings(commandName, input);
     if (warnings.length === 0) return applyCommand(commandName, input);
     setConfirmation({
+      ...DIALOG_TEXTS[commandName],
       message: warnings.map(getChangeWarningMessage).join('\n\n'),
       onConfirm: () => applyCommand(commandName, input),
       onCancel: () => setConfirmation(null),

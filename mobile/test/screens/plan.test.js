@@ -80,6 +80,13 @@ test('a week expands to its sessions', async () => {
   expect(screen.getAllByLabelText(SESSION_ROW_LABEL)).toHaveLength(9);
 });
 
+test('an expanded week marks only the unlogged sessions before today', async () => {
+  await renderPlan({ today: addDays(START_DATE, 1) });
+  await pressControl('Week 1 of 16');
+  const pastSessions = firstWeek.sessions.filter(({ date }) => date === START_DATE);
+  expect(screen.getAllByText('Not logged')).toHaveLength(pastSessions.length);
+});
+
 test('a second press collapses a week', async () => {
   await renderPlan();
   await pressControl('Week 1 of 16');

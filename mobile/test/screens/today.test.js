@@ -124,9 +124,9 @@ describe('other days', () => {
     expect(queryRow(nextSession)).toBeNull();
   });
 
-  test('Today lists yesterday’s unlogged session', async () => {
+  test('Today marks yesterday’s unlogged session', async () => {
     await renderApp({ training, today: addDays(START_DATE, 1) });
-    expect(queryRow(firstSession)).toBeOnTheScreen();
+    expect(queryRow(firstSession)).toHaveTextContent(/Not logged/);
   });
 
   test('Today lists yesterday’s finished session', async () => {
@@ -140,6 +140,12 @@ describe('other days', () => {
     const loggedTraining = addUnplannedLog(training, log, createTestContext());
     await renderApp({ training: loggedTraining, today: addDays(START_DATE, 1) });
     expect(queryRow({ title: 'Unplanned bike', date: START_DATE })).toBeOnTheScreen();
+  });
+
+  test('the week strip marks an unlogged session only before today', async () => {
+    await renderApp({ training, today: longRun.date });
+    expect(screen.getByRole('button', { name: /^Saturday: Bike not logged/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Sunday: .*not logged/ })).toBeNull();
   });
 
   test('a day of the week strip opens its sessions', async () => {

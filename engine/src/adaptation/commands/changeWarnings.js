@@ -2,8 +2,11 @@
 import compact from 'lodash/compact.js';
 import difference from 'lodash/difference.js';
 import differenceBy from 'lodash/differenceBy.js';
+import find from 'lodash/find.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
+import uniqWith from 'lodash/uniqWith.js';
+import without from 'lodash/without.js';
 
 import { countDaysBetween } from '../../dates.js';
 import { widenRange } from '../../ranges.js';
@@ -13,7 +16,9 @@ import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { findWeek, getBaselineDate } from '../../schedule/lookup.js';
 import { findPlacementConflict, isRideOrRun } from '../../schedule/placementConflict.js';
 import { getWeeks } from '../getWeeks.js';
+import { findSessionDate } from '../sessionQueries.js';
 import { MAX_MOVE_DAYS } from '../stages/moves.js';
+import { hasAdjustment } from './sessionAdjustments.js';
 
 const CHECKED_TYPES = ['move', 'harder'];
 const SAME_DAY_CONFLICTS = ['sameSport', 'besideLongSession'];
@@ -22,15 +27,21 @@ function isHardOrLong(session) {
   return isHardDay(session.date, [session]) || (session.isLong && isRideOrRun(session));
 }
 
-/** Returns the hard or long sessions within one day of session, if that is hard or long too. */
-function listHardNeighbors(session, sessions) {
-  if (!isHardOrLong(session)) return [];
-  return sessions.filter(
-    (other) =>
-      other.id !== session.id &&
-      isHardOrLong(other) &&
-      Math.abs(countDaysBetween(session.date, other.date)) <= 1,
-  );
+/** Returns the type of the warning about two sessions on their dates, or null. */
+function findPairConflict(plan, session, otherSession) {
+  const dayCount = Math.abs(countDaysBetween(session.date, otherSession.date));
+  if (dayCount > 1) return null;
+  if (dayCount === 0) {
+    const availability = getDayAvailability(plan, session.date);
+    const conflict = findPlacementConflict(session, [otherSession], availability);
+    if (SAME_DAY_CONFLICTS.includes(conflict)) return conflict;
+  }
+  return isHardOrLong(session) && isHardOrLong(otherSession) ? 'besideHardDay' : null;
+}
+
+/** Tells whether session has the date and the intensity that the planner gave it. */
+function isAsPlanned(session) {
+  return CHECKED_TYPES.every((type) => !hasAdjustment(session, type));
 }
 
 function findRaceWarning(plan, previousSession, session) {
@@ -38,14 +49,6 @@ function findRaceWarning(plan, previousSession, session) {
   const isNearer = week.race && session.date > previousSession.date;
   if (!isNearer || session.durationMin <= MAX_RACE_WEEK_DURATION_MIN) return null;
   return { type: 'nearRace', session, dayCount: countDaysBetween(session.date, week.endDate) };
-}
-
-/** Returns the warning of a conflict with daySessions or, without one, of a hard neighbor. */
-function findSpacingWarning(plan, session, daySessions, newNeighbors) {
-  const type = findPlacementConflict(session, daySessions, getDayAvailability(plan, session.date));
-  if (SAME_DAY_CONFLICTS.includes(type)) return { type, session, otherSession: daySessions[0] };
-  const [otherSession] = newNeighbors;
-  return otherSession ? { type: 'besideHardDay', session, otherSession } : null;
 }
 
 function findMinutesWarning(plan, date, sessions) {
@@ -75,23 +78,28 @@ function readSessions(state, range, context) {
   };
 }
 
+/** Returns the race warning of a changed session, and a warning for each new conflict with another. */
 function listSessionWarnings(plan, sessionId, before, after) {
-  const [previousSession, session] = [before, after].map(({ sessions }) =>
-    sessions.find(({ id }) => id === sessionId),
-  );
+  const previousSession = find(before.sessions, { id: sessionId });
+  const session = find(after.sessions, { id: sessionId });
   if (!previousSession || !session) return [];
-  const newNeighbors = differenceBy(
-    listHardNeighbors(session, after.sessions),
-    listHardNeighbors(previousSession, before.sessions),
-    'id',
+  const pairWarnings = without(after.sessions, session).map((otherSession) => {
+    const type = findPairConflict(plan, session, otherSession);
+    if (!type || [session, otherSession].every(isAsPlanned)) return null;
+    const previousOther = find(before.sessions, { id: otherSession.id });
+    const previousType = previousOther && findPairConflict(plan, previousSession, previousOther);
+    return type === previousType ? null : { type, session, otherSession };
+  });
+  return [findRaceWarning(plan, previousSession, session), ...pairWarnings];
+}
+
+/** Two sessions that both moved have the same conflict with each other. */
+function isSamePair(first, second) {
+  return (
+    first.otherSession &&
+    first.otherSession === second.session &&
+    first.session === second.otherSession
   );
-  const newDaySessions = after.sessions.filter(
-    ({ id, date }) => id !== sessionId && date === session.date && date !== previousSession.date,
-  );
-  return [
-    findRaceWarning(plan, previousSession, session),
-    findSpacingWarning(plan, session, newDaySessions, newNeighbors),
-  ];
 }
 
 /** Returns the warnings about the sessions that a move to date shortens, replaces or removes. */
@@ -107,7 +115,7 @@ function listDayWarnings(plan, date, before, after) {
 }
 
 /**
- * Returns the risks of changedState, the result of moveSession, switchDays, hardenSession or a
+ * Returns the risks of changedState, the result of moveSession, switchDays, hardenSession, an undo or a
  * proposal on state. A warning has a `type` and these fields, with sessions as in changedState:
  * - `nearRace`: session, dayCount;
  * - `sameSport`, `besideLongSession`, `besideHardDay`: session, otherSession;
@@ -121,13 +129,18 @@ export function listChangeWarnings(state, changedState, context) {
   );
   if (adjustments.length === 0) return [];
   const sessionIds = uniq(adjustments.map(({ sessionId }) => sessionId));
-  const targetDates = uniq(compact(adjustments.map(({ date }) => date)));
+  const targetDates = adjustments
+    .filter(({ type }) => type === 'move')
+    .map(({ sessionId }) => findSessionDate(changedState, sessionId));
   const dates = sessionIds.map(getBaselineDate).sort();
   const range = widenRange({ fromDate: dates[0], toDate: dates.at(-1) }, MAX_MOVE_DAYS + 1);
   const before = readSessions(state, range, context);
   const after = readSessions(changedState, range, context);
-  return compact([
+  const warnings = compact([
     ...sessionIds.flatMap((sessionId) => listSessionWarnings(state.plan, sessionId, before, after)),
-    ...targetDates.flatMap((date) => listDayWarnings(state.plan, date, before, after)),
+    ...uniq(compact(targetDates)).flatMap((date) =>
+      listDayWarnings(state.plan, date, before, after),
+    ),
   ]);
+  return uniqWith(warnings, isSamePair);
 }

@@ -63,9 +63,7 @@ const MoveDateSheet = ({ session, onClose }) => {
       ) : (
         <Banner message="No day is open. A session can move up to seven days from its planned day, and not into the past." />
       )}
-      {confirmation && (
-        <ConfirmDialog title="Move it anyway?" confirmLabel="Move it" {...confirmation} />
-      )}
+      {confirmation && <ConfirmDialog {...confirmation} />}
     </BottomSheet>
   );
 };

@@ -76,13 +76,7 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
       )}
       <WorkoutDetails session={session} />
       <OtherDayButton session={session} />
-      {confirmation && (
-        <ConfirmDialog
-          title="Make it harder anyway?"
-          confirmLabel="Make it harder"
-          {...confirmation}
-        />
-      )}
+      {confirmation && <ConfirmDialog {...confirmation} />}
     </BottomSheet>
   );
 };

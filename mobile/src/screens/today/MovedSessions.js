@@ -5,7 +5,7 @@ import ListRow from '../../components/ListRow.js';
 import SportIcon from '../../components/SportIcon.js';
 import { formatWeekdayDate } from '../../utils/format.js';
 
-/** A row for each of the `sessions` that left a day, with its new date. */
+/** A row for each of the `sessions` that left a day. It opens the session's new day. */
 const MovedSessions = ({ sessions }) => {
   const navigation = useNavigation();
   if (sessions.length === 0) return null;
@@ -17,7 +17,7 @@ const MovedSessions = ({ sessions }) => {
           title={`${status === 'done' ? 'Done on' : 'Moved to'} ${formatWeekdayDate(date)}`}
           detail={title}
           leading={<SportIcon sport={sport} size={38} />}
-          onPress={() => navigation.navigate('Session', { sessionId: id })}
+          onPress={() => navigation.navigate('Day', { date })}
         />
       ))}
     </ListCard>
