@@ -57,9 +57,12 @@ test('switching two long sessions that were already adjacent has no warning', ()
   assert.deepEqual(listChangeWarnings(FIXED_STATE, state, CONTEXT), []);
 });
 
-test('hardenSession beside a hard day has the warning besideHardDay', () => {
+test('hardenSession between two hard days has the warning besideHardDay for each', () => {
   const state = hardenSession(FIXED_STATE, { sessionId: '2027-03-03:bike' }, CONTEXT);
-  assert.deepEqual(listTypes(listChangeWarnings(FIXED_STATE, state, CONTEXT)), ['besideHardDay']);
+  assert.deepEqual(listTypes(listChangeWarnings(FIXED_STATE, state, CONTEXT)), [
+    'besideHardDay',
+    'besideHardDay',
+  ]);
 });
 
 test('a move outside poolWeekdays warns that the swim becomes dryland', () => {
