@@ -101,6 +101,7 @@ test('sign-out cancels reminders', async () => {
 
 test('reminders that a sign-out failed to cancel are cancelled at the next launch', async () => {
   const app = await launchApp();
+  app.services.reportError = jest.fn();
   app.notifier.cancel.mockRejectedValueOnce(new Error('Cancellation failed'));
   await app.actions.signOut();
   await flushPromises();

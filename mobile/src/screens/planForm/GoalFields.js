@@ -10,7 +10,7 @@ import RaceLegsCard from './RaceLegsCard.js';
 const GOAL_OPTIONS = createOptions(RACE_DISTANCES, GOAL_LABELS);
 
 const CUSTOM_LEG_FIELDS = [
-  { name: 'customSwimM', label: 'Swim (m)', keyboardType: 'number-pad' },
+  { name: 'customSwimM', label: 'Swim (m)', keyboardType: 'numbers-and-punctuation' },
   { name: 'customBikeKm', label: 'Bike (km)', keyboardType: 'decimal-pad' },
   { name: 'customRunKm', label: 'Run (km)', keyboardType: 'decimal-pad' },
 ];
