@@ -1,18 +1,34 @@
+import { deriveDrafts } from './deriveDrafts.js';
 import { listLinkOffers } from './linkOffers.js';
-import { findReplanNotice } from './replanOffer.js';
+import { findReplanNotice, listReviewedWeeks } from './replanOffer.js';
 import { listThresholdNotices } from './thresholdNotices.js';
+import { findUnloggedNotice, getUpcomingRange } from './unloggedSessions.js';
 
 function findNextGoalOffer({ race }, context) {
   const hasRacePassed = race.distance !== 'fitness' && race.date < context.today;
   return hasRacePassed ? { id: `nextGoalOffered:${race.date}`, type: 'nextGoalOffered' } : null;
 }
 
+function createMovedTestNotice({ sport, testDueDate: fromDate, date: toDate }) {
+  return { id: `testMoved:${sport}:${toDate}`, type: 'testMoved', sport, fromDate, toDate };
+}
+
 /** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
 export function getNotices(state, context) {
-  const offers = [findReplanNotice(state, context), findNextGoalOffer(state, context)];
+  const { fromDate, toDate } = getUpcomingRange(context);
+  const [firstWeek] = listReviewedWeeks(state.plan, context);
+  const recent = deriveDrafts(
+    state,
+    { fromDate: firstWeek?.startDate ?? fromDate, toDate },
+    context,
+  );
+  const upcomingDrafts = recent.drafts.filter((draft) => draft.date >= fromDate);
   return [
+    findUnloggedNotice(state, upcomingDrafts, context),
     ...listLinkOffers(state, context),
     ...listThresholdNotices(state, context),
-    ...offers.filter(Boolean),
-  ];
+    ...upcomingDrafts.filter((draft) => draft.testDueDate).map(createMovedTestNotice),
+    findReplanNotice(state, recent, context),
+    findNextGoalOffer(state, context),
+  ].filter(Boolean);
 }

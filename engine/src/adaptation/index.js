@@ -22,6 +22,7 @@ export {
   restorePeriod,
   updatePeriod,
 } from './commands/periodCommands.js';
+export { acceptReplan, undoReplan } from './commands/replanCommands.js';
 export {
   easeSession,
   shortenSession,
@@ -38,7 +39,8 @@ export { getWeekTotals } from './getWeekTotals.js';
 export { listInterruptions } from './listInterruptions.js';
 export { getSessionThresholds, getThresholdsOnDate } from './pastThresholds.js';
 export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
-export { acceptReplan, undoReplan } from './replanOffer.js';
+export { getPlanWarnings, getReadiness } from './readiness.js';
 export { getLog } from '../logs/resolvedLogs.js';
 export { getSession, getUpNext, listSessions } from './sessionQueries.js';
 export { getThresholds } from './thresholds.js';
+export { answerUnloggedSessions } from './unloggedSessions.js';

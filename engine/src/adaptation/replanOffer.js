@@ -1,100 +1,126 @@
-// Offers a replan from the logged volume. It is never automatic, because the athlete may have
-// trained without logging.
+// Offers a replan from the hours and sessions that were logged. It is never automatic, because the
+// athlete may have trained without logging.
 import clamp from 'lodash/clamp.js';
 import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { addDays, DAYS_PER_WEEK } from '../dates.js';
-import { CommandError } from '../errors.js';
-import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
-import { canUndoRestart, restartPlan, undoRestart } from '../plan/commands/restartPlan.js';
-import { LIMITS } from '../schemas/fields.js';
-import { getWeek } from './getWeeks.js';
-import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../dates.js';
+import { isTestLog, isTooHard, TOO_HARD_SHARE } from '../logs/history.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
+import { canUndoRestart } from '../plan/commands/restartPlan.js';
+import { getMeanWeeklyHours } from '../plan/outline/loggedTraining.js';
+import { getLastRestart } from '../plan/queries.js';
+import { filterByRange, MIN_DATE } from '../ranges.js';
+import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
+import { LIMITS } from '../schemas/fields.js';
+import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
 
-const MIN_LONG_ABSENCE_DAYS = 15;
-const LOW_WEEK_COUNT = 2;
-const LOW_LOAD_SHARE = 0.6;
+const REVIEWED_WEEK_COUNT = 2;
+const MIN_DONE_SHARE = 0.75;
+const MAX_DONE_SHARE = 1.2;
+// Fewer ratings than this show no trend.
+const MIN_RATING_COUNT = 4;
+
+const MAX_SHORT_TIME_OFF_DAYS = 14;
 const OFFER_DAYS_AFTER_TIME_OFF = 14;
 // Includes training before time off of under four weeks, after which some fitness remains.
 const VOLUME_DAYS_AFTER_TIME_OFF = 28;
 
-function isLowWeek({ completedLoad, plannedLoad }) {
-  return completedLoad < LOW_LOAD_SHARE * plannedLoad;
+/** Returns the two baseline weeks before today's, or [] when there are fewer. */
+export function listReviewedWeeks(plan, { today }) {
+  const endOffset = findWeek(plan, today)?.index - 1;
+  const startOffset = endOffset - REVIEWED_WEEK_COUNT;
+  return startOffset >= 0 ? plan.weeks.slice(startOffset, endOffset) : [];
 }
 
-/** Returns the period of the two weeks before `week` when both were far below their plan. */
-function findLowPeriod(state, week, context) {
-  if (week.index <= LOW_WEEK_COUNT) return undefined;
-  const weeks = state.plan.weeks.slice(week.index - 1 - LOW_WEEK_COUNT, week.index - 1);
-  const isLow = weeks.every(({ endDate }) => isLowWeek(getWeek(state, endDate, context)));
-  return isLow ? { startDate: weeks[0].startDate, endDate: weeks.at(-1).endDate } : undefined;
+/** Returns the logged minutes of baselineWeek as a share of those prescribed; 1 with none prescribed. */
+function getDoneShare({ startDate, endDate }, { drafts, logs }) {
+  const range = { fromDate: startDate, toDate: endDate };
+  const prescribedMin = sumBy(filterByRange(drafts, range), ({ status, prescription }) =>
+    status === 'removed' ? 0 : prescription.durationMin,
+  );
+  const doneMin = sumBy(
+    filterByRange(logs, range),
+    (log) => log.actualDurationMin ?? log.snapshot?.durationMin ?? 0,
+  );
+  return prescribedMin > 0 ? doneMin / prescribedMin : 1;
 }
 
-function findRecentLongTimeOff(state, { today }) {
-  const minEndDate = max([state.plan.startDate, addDays(today, -OFFER_DAYS_AFTER_TIME_OFF)]);
-  const fromDate = addDays(minEndDate, -MIN_LONG_ABSENCE_DAYS);
-  return mergePeriods(listPeriods(state, 'timeOff', { fromDate })).find(
+function isMostlyTooHard(logs) {
+  const ratedLogs = logs.filter((log) => (log.feel || log.rough) && !isTestLog(log));
+  const tooHardCount = ratedLogs.filter(isTooHard).length;
+  return ratedLogs.length >= MIN_RATING_COUNT && 2 * tooHardCount >= ratedLogs.length;
+}
+
+/** Returns `{ cause, range }` when the reviewed weeks did not suit the athlete, or undefined. */
+function findUnsuitableWeeks(plan, recent, context) {
+  const baselineWeeks = listReviewedWeeks(plan, context);
+  if (baselineWeeks.length === 0) return undefined;
+  const range = { fromDate: baselineWeeks[0].startDate, toDate: baselineWeeks.at(-1).endDate };
+  const shares = baselineWeeks.map((baselineWeek) => getDoneShare(baselineWeek, recent));
+  if (shares.every((share) => share < MIN_DONE_SHARE)) return { cause: 'underPlan', range };
+  if (isMostlyTooHard(filterByRange(recent.logs, range))) return { cause: 'tooHard', range };
+  return shares.every((share) => share > MAX_DONE_SHARE) ? { cause: 'overPlan', range } : undefined;
+}
+
+/** Returns `{ cause, range }` for 14 days after time off of more than 14 days, or undefined. */
+function findLongTimeOff(state, { today }) {
+  const { startDate } = state.plan;
+  const minEndDate = max([startDate, addDays(today, -OFFER_DAYS_AFTER_TIME_OFF)]);
+  const timeOff = mergePeriods(listPeriods(state, 'timeOff', { fromDate: MIN_DATE })).find(
     (period) =>
       period.endDate >= minEndDate &&
       period.endDate < today &&
-      countPeriodDays(period) >= MIN_LONG_ABSENCE_DAYS,
+      countPeriodDays(period) > MAX_SHORT_TIME_OFF_DAYS,
+  );
+  if (!timeOff) return undefined;
+  const fromDate = max([startDate, addDays(timeOff.endDate, 1 - VOLUME_DAYS_AFTER_TIME_OFF)]);
+  return { cause: 'timeOff', range: { fromDate, toDate: timeOff.endDate } };
+}
+
+/** Tells whether a week of range, other than the plan's first, has `startingHours`. */
+function hasVolumeRestart(plan, range) {
+  return listWeeksInRange(plan, range).some(
+    ({ startingHours, index }) => startingHours && index > 1,
   );
 }
 
-/** Returns the mean weekly hours that were logged in period, to the nearest half hour. */
-function calculateWeeklyHours(state, period) {
-  const logs = listResolvedLogs(state, { fromDate: period.startDate, toDate: period.endDate });
-  const totalMin = sumBy(logs, (log) => log.actualDurationMin ?? log.snapshot?.durationMin ?? 0);
-  const weeklyHours = totalMin / 60 / (countPeriodDays(period) / DAYS_PER_WEEK);
-  const limit = LIMITS.startingHours;
-  return clamp(Math.round(weeklyHours * 2) / 2, limit.min, limit.max);
+function clampToLimit(value, { min, max: maxValue }) {
+  return clamp(value, min, maxValue);
 }
 
-/** Tells whether a week from fromDate to toDate has `startingHours`. */
-function hasVolumeRestart(plan, fromDate, toDate) {
-  return listWeeksInRange(plan, { fromDate, toDate }).some(
-    (week) => week.startingHours && week.endDate > fromDate && week.index > 1,
-  );
+/** Hours that were too hard count as the history counts them. Both values are rounded. */
+function createOffer(state, { cause, range }) {
+  const weeklyHours = getMeanWeeklyHours(state, range) * (cause === 'tooHard' ? TOO_HARD_SHARE : 1);
+  const weekCount = (countDaysBetween(range.fromDate, range.toDate) + 1) / DAYS_PER_WEEK;
+  const sessionCount = Math.round(listResolvedLogs(state, range).length / weekCount);
+  return {
+    id: `replanOffered:${range.toDate}`,
+    type: 'replanOffered',
+    cause,
+    weeklyHours: clampToLimit(Math.round(weeklyHours * 2) / 2, LIMITS.startingHours),
+    sessionsPerWeek: clampToLimit(sessionCount, LIMITS.sessionsPerWeek),
+  };
 }
 
-function createNotice(type, period, weeklyHours) {
-  return { id: `${type}:${period.endDate}`, type, weeklyHours };
+function createAcceptedNotice(state) {
+  const { date, input } = getLastRestart(state);
+  const { currentWeeklyHours: weeklyHours, sessionsPerWeek } = input;
+  return { id: `replanAccepted:${date}`, type: 'replanAccepted', weeklyHours, sessionsPerWeek };
 }
 
-function getVolumePeriodAfterTimeOff(plan, { endDate }) {
-  const startDate = max([plan.startDate, addDays(endDate, 1 - VOLUME_DAYS_AFTER_TIME_OFF)]);
-  return { startDate, endDate };
-}
-
-/** Returns the notice replanOffered or, on the day of acceptance, replanAccepted. */
-export function findReplanNotice(state, context) {
+/**
+ * Returns the notice replanOffered or, on the day of a restart, replanAccepted. `recent` is a result
+ * of deriveDrafts that covers listReviewedWeeks.
+ */
+export function findReplanNotice(state, recent, context) {
+  if (canUndoRestart(state, context)) return createAcceptedNotice(state);
   const { plan } = state;
-  const week = findWeek(plan, context.today);
-  const nextWeek = plan.weeks[week?.index];
-  if (!nextWeek || nextWeek.phase === 'taper' || week.race) return null;
+  const baselineWeek = findWeek(plan, context.today);
+  const nextWeek = plan.weeks[baselineWeek?.index];
+  if (!nextWeek || nextWeek.phase === 'taper' || baselineWeek.race) return null;
 
-  if (canUndoRestart(state, context)) {
-    return createNotice('replanAccepted', { endDate: context.today }, week.startingHours);
-  }
-
-  const timeOff = findRecentLongTimeOff(state, context);
-  const period = timeOff ?? findLowPeriod(state, week, context);
-  if (!period || hasVolumeRestart(plan, period.startDate, week.endDate)) return null;
-  const volumePeriod = timeOff ? getVolumePeriodAfterTimeOff(plan, timeOff) : period;
-  const offeredHours = calculateWeeklyHours(state, volumePeriod);
-  return nextWeek.startingHours ? null : createNotice('replanOffered', period, offeredHours);
+  const finding = findLongTimeOff(state, context) ?? findUnsuitableWeeks(plan, recent, context);
+  const isOpen = finding && !hasVolumeRestart(plan, { ...finding.range, toDate: nextWeek.endDate });
+  return isOpen ? createOffer(state, finding) : null;
 }
-
-/** Restarts the plan today from the weekly hours of the current offer. */
-export function acceptReplan(state, _input, context) {
-  const notice = findReplanNotice(state, context);
-  if (notice?.type !== 'replanOffered') {
-    throw new CommandError('replanNotOffered', `No replan is offered on ${context.today}`);
-  }
-  return restartPlan(state, { currentWeeklyHours: notice.weeklyHours }, context);
-}
-
-/** Undoes acceptReplan on its day. */
-export const undoReplan = undoRestart;

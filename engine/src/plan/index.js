@@ -8,4 +8,3 @@ export { canUndoPlanEdits, undoPlanEdits } from './commands/undoPlanEdits.js';
 export { getRaceDateRange } from './outline/raceDate.js';
 export { updateProfile } from './commands/updateProfile.js';
 export { updateRace } from './commands/updateRace.js';
-export { getPlanWarnings } from './warnings.js';

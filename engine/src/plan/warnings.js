@@ -90,7 +90,3 @@ export function listPlanWarnings(state, weeks, today = state.plan.startDate) {
   const legWarnings = getLegReadiness(state, weeks).flatMap(({ warning }) => warning ?? []);
   return [...legWarnings, ...listScheduleWarnings(state, today)];
 }
-
-export function getPlanWarnings(state) {
-  return listPlanWarnings(state, state.plan.weeks);
-}

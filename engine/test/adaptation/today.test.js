@@ -2,22 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
-  acceptReplan,
   addTimeOff,
   extendPlan,
   getToday,
   getUpNext,
   moveSession,
   skipSession,
-  undoReplan,
-  updateProfile,
 } from '../../src/index.js';
-import {
-  createTestContext,
-  createTestState,
-  getTestWeeks,
-  listTestSessions,
-} from '../support/fixtures.js';
+import { createTestContext, createTestState, listTestSessions } from '../support/fixtures.js';
 import { addInjuries, createFixedState, FIXED_STATE, listNotices, logOnDate } from './fixedPlan.js';
 
 function createTimeOffState(startDate, endDate, state = FIXED_STATE) {
@@ -26,15 +18,6 @@ function createTimeOffState(startDate, endDate, state = FIXED_STATE) {
 
 function listIds(sessions) {
   return sessions.map(({ id }) => id);
-}
-
-/** Logs a share of each session's minutes, from the start of the plan to toDate. */
-function logShare(state, share, toDate) {
-  return listTestSessions(state, { toDate }).reduce(
-    (nextState, { id, durationMin }) =>
-      logOnDate(nextState, id, { actualDurationMin: Math.round(share * durationMin) }),
-    state,
-  );
 }
 
 const POST_RACE_STATE = extendPlan(createTestState(), createTestContext('2027-06-21'));
@@ -109,84 +92,4 @@ test('getUpNext looks past weeks of time off', () => {
 test('the next goal is offered from the day after the race', () => {
   assert.equal(listNotices(POST_RACE_STATE, 'nextGoalOffered', '2027-06-20').length, 0);
   assert.equal(listNotices(POST_RACE_STATE, 'nextGoalOffered', '2027-06-21').length, 1);
-});
-
-// A week of the fixed plan lasts 9.25 hours.
-const HALF_DONE_STATE = logShare(FIXED_STATE, 0.5, '2027-03-14');
-const FULLY_DONE_STATE = logShare(FIXED_STATE, 1, '2027-03-14');
-
-const OFFER_CASES = [
-  ['two weeks at 50%', HALF_DONE_STATE, '2027-03-15', [{ weeklyHours: 4.5 }]],
-  ['two weeks with no log', FIXED_STATE, '2027-03-15', [{ weeklyHours: 2 }]],
-  ['one finished week at 50%', HALF_DONE_STATE, '2027-03-14', []],
-  ['two weeks at 65%', logShare(FIXED_STATE, 0.65, '2027-03-14'), '2027-03-15', []],
-  [
-    '14 days off',
-    createTimeOffState('2027-03-15', '2027-03-28', FULLY_DONE_STATE),
-    '2027-03-29',
-    [],
-  ],
-  // The last four weeks hold 17.75 hours.
-  [
-    '15 days off',
-    createTimeOffState('2027-03-15', '2027-03-29', FULLY_DONE_STATE),
-    '2027-03-30',
-    [{ weeklyHours: 4.5 }],
-  ],
-  ['low weeks with only the taper left', FIXED_STATE, '2027-06-07', []],
-];
-
-for (const [description, state, date, expectedNotices] of OFFER_CASES) {
-  test(`a replan is ${expectedNotices.length > 0 ? '' : 'not '}offered after ${description}`, () => {
-    assert.deepEqual(listNotices(state, 'replanOffered', date), expectedNotices);
-  });
-}
-
-const LOW_VOLUME_STATE = logShare(
-  createTestState({ profile: { currentWeeklyHours: 9 } }),
-  0.5,
-  '2027-03-14',
-);
-const REPLANNED_STATE = acceptReplan(LOW_VOLUME_STATE, {}, createTestContext('2027-03-15'));
-
-test('acceptReplan restarts the next loading week near the offered hours', () => {
-  const [{ weeklyHours }] = listNotices(LOW_VOLUME_STATE, 'replanOffered', '2027-03-15');
-  const week = getTestWeeks(REPLANNED_STATE).find(
-    ({ index, phase }) => index > 3 && phase === 'base',
-  );
-  assert.ok(Math.abs(week.fullWeekDurationMin / 60 - weeklyHours) <= 0.5);
-});
-
-test('an accepted replan is not offered again for weeks of the old plan', () => {
-  for (const date of ['2027-03-15', '2027-03-22', '2027-03-29']) {
-    assert.deepEqual(listNotices(REPLANNED_STATE, 'replanOffered', date), []);
-  }
-});
-
-test('acceptReplan is refused with no offer', () => {
-  assert.throws(() => acceptReplan(FIXED_STATE, {}, createTestContext()), {
-    code: 'replanNotOffered',
-  });
-});
-
-test('an accepted replan is announced on its day', () => {
-  const countNotices = (date) => listNotices(REPLANNED_STATE, 'replanAccepted', date).length;
-  assert.deepEqual(['2027-03-15', '2027-03-21', '2027-03-22'].map(countNotices), [1, 0, 0]);
-});
-
-test('undoReplan restores the weeks of the plan', () => {
-  const state = undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-15'));
-  assert.deepEqual(state.plan.weeks, LOW_VOLUME_STATE.plan.weeks);
-});
-
-test('undoReplan is refused after the day of the replan', () => {
-  assert.throws(() => undoReplan(REPLANNED_STATE, {}, createTestContext('2027-03-22')), {
-    code: 'replanNotUndoable',
-  });
-});
-
-test('an edit of currentWeeklyHours is not announced as an accepted replan', () => {
-  const context = createTestContext('2027-03-15');
-  const state = updateProfile(LOW_VOLUME_STATE, { currentWeeklyHours: 5 }, context);
-  assert.deepEqual(listNotices(state, 'replanAccepted', context.today), []);
 });

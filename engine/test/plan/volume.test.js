@@ -5,7 +5,7 @@ import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { getDefaultWeeklyHours, getPlanWarnings } from '../../src/index.js';
-import { createTestState, getTestWeeks } from '../support/fixtures.js';
+import { createTestContext, createTestState, getTestWeeks } from '../support/fixtures.js';
 import { createRace, getLongestMin, listSessions, listSportSessions } from './planQueries.js';
 
 function createWeeks(race, profile) {
@@ -35,7 +35,7 @@ for (const { race, startHours, peakHours } of GOAL_CASES) {
   });
 
   test(`a ${race.distance} plan of normal length has no warning`, () => {
-    assert.deepEqual(getPlanWarnings(createTestState({ race, profile })), []);
+    assert.deepEqual(getPlanWarnings(createTestState({ race, profile }), createTestContext()), []);
   });
 }
 

@@ -9,6 +9,7 @@ export {
   addTimeOff,
   addTrip,
   addUnplannedLog,
+  answerUnloggedSessions,
   applyProposal,
   cancelProposal,
   createProposal,

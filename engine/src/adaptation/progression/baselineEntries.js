@@ -1,9 +1,7 @@
 // The baseline as history entries: what an athlete who follows it has done.
-import max from 'lodash/max.js';
-
 import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
-import { listWeeksInRange } from '../../schedule/lookup.js';
+import { getNearestWeek, listWeeksInRange } from '../../schedule/lookup.js';
 
 const SPORTS_BY_SESSION_SPORT = {
   swim: ['swim'],
@@ -50,8 +48,8 @@ function startsFromStatedLength(plan, baselineWeek, sport) {
 export function listAssumedEntries(plan, sport, range) {
   return listWeeksInRange(plan, range)
     .filter((baselineWeek) => startsFromStatedLength(plan, baselineWeek, sport))
-    .flatMap(({ startDate, endDate, restartDate: fromDate = startDate }) => {
-      const toDate = max([endDate, addDays(fromDate, DAYS_PER_WEEK - 1)]);
+    .flatMap(({ startDate, restartDate: fromDate = startDate }) => {
+      const toDate = getNearestWeek(plan, addDays(fromDate, DAYS_PER_WEEK - 1)).endDate;
       const assumedFields = { date: addDays(fromDate, -1), origin: 'assumed' };
       const entries = listBaselineEntries(plan, sport, { fromDate, toDate });
       return entries.map((entry) => ({ ...entry, ...assumedFields }));

@@ -66,5 +66,8 @@ test('after months away, today is in a week that continues the numbering', () =>
 
 test('a race that has passed has no warnings', () => {
   const state = createTestState({ profile: { equipment: NO_BIKE } });
-  assert.deepEqual(getPlanWarnings(extendPlan(state, createPlanContext(17))), []);
+  assert.deepEqual(
+    getPlanWarnings(extendPlan(state, createPlanContext(17)), createPlanContext(17)),
+    [],
+  );
 });

@@ -20,8 +20,8 @@ function describeGoal({ distance, date }, today) {
   return `${GOAL_LABELS[distance]} · ${formatDayMonth(date)}`;
 }
 
-function listUntrainedLegWarnings(training) {
-  return getPlanWarnings(training).filter(({ type }) => type === 'untrainedLeg');
+function listUntrainedLegWarnings(training, context) {
+  return getPlanWarnings(training, context).filter(({ type }) => type === 'untrainedLeg');
 }
 
 // A future week depends on those before it, so they are derived together.

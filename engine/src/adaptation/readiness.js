@@ -1,0 +1,74 @@
+// How far the plan, as the history limits it, prepares each leg of the race.
+import groupBy from 'lodash/groupBy.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
+
+import { addDays, DAYS_PER_WEEK } from '../dates.js';
+import { readHistory } from '../logs/history.js';
+import { getLegReadiness, listPlanWarnings } from '../plan/warnings.js';
+import { createDayRange, prependDays } from '../ranges.js';
+import { GROWTH_DAY_COUNT } from '../rules/growth.js';
+import { getNearestWeek } from '../schedule/lookup.js';
+import { deriveDrafts } from './deriveDrafts.js';
+import { isUnfinished } from './drafts.js';
+import { listActiveInjuries } from './periods.js';
+
+// A session that was done this close to the race still prepares it.
+const PEAK_DAY_COUNT = 8 * DAYS_PER_WEEK;
+
+/** An unresolved injury has no end date, and would leave its sport no session up to the race. */
+function resolveActiveInjuries(state, context) {
+  const activeInjuries = listActiveInjuries(state, context);
+  const injuries = state.injuries.map((injury) =>
+    activeInjuries.includes(injury) ? { ...injury, resolvedDate: context.today } : injury,
+  );
+  return activeInjuries.length > 0 ? { ...state, injuries } : state;
+}
+
+function convertLogToSession({ date, actualSport, actualDurationMin, snapshot }) {
+  const durationMin = actualDurationMin ?? snapshot?.durationMin ?? 0;
+  return { date, sport: actualSport, durationMin, prescription: snapshot ?? {} };
+}
+
+/** Returns `{ index, sessions }` for each week, with the recent logs and the sessions still to do. */
+function listPreparingWeeks(state, context) {
+  const { plan } = state;
+  const { race, endDate } = plan.weeks.at(-1);
+  if (!race) return [];
+  const { today } = context;
+  const fromDate = min([addDays(today, -GROWTH_DAY_COUNT), addDays(endDate, -PEAK_DAY_COUNT)]);
+  const range = { fromDate, toDate: endDate };
+  const { drafts, logs } = deriveDrafts(resolveActiveInjuries(state, context), range, context);
+  const sessions = [
+    ...logs.map(convertLogToSession),
+    ...drafts
+      .filter((draft) => draft.date >= today && isUnfinished(draft))
+      .map(({ date, sport, prescription }) => {
+        return { date, sport, durationMin: prescription.durationMin, prescription };
+      }),
+  ];
+  const sessionsByIndex = groupBy(sessions, ({ date }) => getNearestWeek(plan, date).index);
+  return Object.entries(sessionsByIndex).map(([index, weekSessions]) => {
+    return { index: Number(index), sessions: weekSessions };
+  });
+}
+
+/** Returns the legs that the limited plan does not prepare, then the warnings of its schedule. */
+export function getPlanWarnings(state, context) {
+  return listPlanWarnings(state, listPreparingWeeks(state, context), context.today);
+}
+
+/**
+ * Returns `{ sport, doneMin, longestMin, requiredMin, isInjured, warning }` for each leg of the race,
+ * or [] without one. doneMin is the longest log of the last 30 days, and longestMin what the plan
+ * reaches, assuming that an injured sport returns today.
+ */
+export function getReadiness(state, context) {
+  const history = readHistory(state, prependDays(createDayRange(context.today), GROWTH_DAY_COUNT));
+  const injuries = listActiveInjuries(state, context);
+  return getLegReadiness(state, listPreparingWeeks(state, context)).map((leg) => ({
+    ...leg,
+    doneMin: max(history[leg.sport].map((entry) => entry.actualMin)) ?? 0,
+    isInjured: injuries.some(({ sport }) => sport === leg.sport),
+  }));
+}
