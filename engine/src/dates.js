@@ -3,6 +3,7 @@
 import moment from 'moment';
 
 const DAY_MS = 86_400_000;
+const MIN_DAYS_PER_MONTH = 28;
 
 export const DAYS_PER_WEEK = 7;
 
@@ -10,6 +11,10 @@ export const DAYS_PER_WEEK = 7;
 export const WEEKDAY_NAMES = moment.weekdays();
 
 export function addDays(date, dayCount) {
+  // Most calls stay within the month, where formatting a Date would take most of their time.
+  const day = Number(date.slice(8)) + dayCount;
+  if (day >= 1 && day <= MIN_DAYS_PER_MONTH)
+    return `${date.slice(0, 8)}${day < 10 ? '0' : ''}${day}`;
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 

@@ -38,10 +38,11 @@ function getLongDayShare({ race }) {
 function getGrowthLimit(sport, fromDate, { summary, abilities }) {
   const { isNewlyStated, maxDurationMin } = abilities[sport];
   if (isNewlyStated || !summary.previousWeek) return maxDurationMin;
-  const longestMin = summary.recentSessions[sport].reduce(
-    (maxMin, { date, durationMin }) => (date >= fromDate ? Math.max(maxMin, durationMin) : maxMin),
-    0,
-  );
+  const sessions = summary.recentSessions[sport];
+  let longestMin = 0;
+  for (let index = sessions.length - 1; sessions[index]?.date >= fromDate; index -= 1) {
+    longestMin = Math.max(longestMin, sessions[index].durationMin);
+  }
   const grownMin = longestMin + getGrowthStepMin(sport, longestMin);
   return Math.min(maxDurationMin, longestMin > 0 ? grownMin : FIRST_SESSION_MAX_MIN[sport]);
 }
@@ -101,13 +102,8 @@ function limitBrick(durationMin, maxRunMin) {
 /** Returns the maxDurationMin of each of placements, whatever the others last. */
 export function listMaxDurations(placements, intents, weekContext) {
   const growthLimits = getGrowthLimits(weekContext);
-  const longLimits = getLongSessionLimits(
-    Math.min(
-      growthLimits.bike,
-      placements.find(({ sport }) => sport === 'bike')?.maxDurationMin ?? 0,
-    ),
-    weekContext,
-  );
+  const maxRideMin = placements.find(({ sport }) => sport === 'bike')?.maxDurationMin ?? 0;
+  const longLimits = getLongSessionLimits(Math.min(growthLimits.bike, maxRideMin), weekContext);
   const shortRunShare = weekContext.abilities.run.racesEasily
     ? NEW_RUNNER_SHORT_RUN_SHARE
     : SHORT_RUN_SHARE;

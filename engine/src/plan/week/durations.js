@@ -1,5 +1,4 @@
 // Gives each session a durationMin, so that together they have the minutes of the week's target.
-import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
@@ -50,10 +49,17 @@ export function findSlotToShorten(slots, weekContext) {
 }
 
 function findSlotToLengthen(slots, weekContext) {
-  return minBy(
-    slots.filter((slot) => slot.durationMin < getMaxDuration(slot, slots, weekContext)),
-    (slot) => (slot.durationMin + DURATION_STEP_MIN / 2) / slot.bounds.idealDurationMin,
-  );
+  let shortestSlot;
+  let minShare = Infinity;
+  slots.forEach((slot) => {
+    const { durationMin, bounds } = slot;
+    const share = (durationMin + DURATION_STEP_MIN / 2) / bounds.idealDurationMin;
+    if (share >= minShare || durationMin >= bounds.maxDurationMin) return;
+    if (durationMin >= getMaxDuration(slot, slots, weekContext)) return;
+    minShare = share;
+    shortestSlot = slot;
+  });
+  return shortestSlot;
 }
 
 /** Returns slots with the total durationMin of the week's target, as far as their bounds allow. */

@@ -11,6 +11,8 @@ import { getOriginalTemplate } from './slot.js';
 const MAX_LEVEL = 9;
 // A template with few, long repetitions gains one only every few levels.
 const MAX_LEVEL_RISE = 4;
+// Below this share of hard minutes, a session's length does not limit its repetitions.
+const UNLIMITED_HARD_SHARE = 0.2;
 const MAX_FIRST_LEVEL = 5;
 const VOLUME_PER_LEVEL_MIN = 150;
 
@@ -53,19 +55,20 @@ function isHarder(session, previousSession) {
 
 /** Returns the durationMin that the key session after previousSession needs to be harder. */
 export function getNextKeyDurationMin(previousSession) {
-  const canRise = isHarder(
-    { ...previousSession, level: getMaxNextLevel(previousSession) },
-    previousSession,
-  );
-  return previousSession.durationMin + (canRise ? 0 : DURATION_STEP_MIN);
+  const { durationMin } = previousSession;
+  const canRise =
+    getWorkout(previousSession).hardMin < UNLIMITED_HARD_SHARE * durationMin ||
+    isHarder({ ...previousSession, level: getMaxNextLevel(previousSession) }, previousSession);
+  return canRise ? durationMin : durationMin + DURATION_STEP_MIN;
 }
 
 /** Returns session at the lowest level above previousSession's that has more hard minutes, if any. */
 export function raiseKeyLevel(session, previousSession) {
-  const minLevel = Math.min(previousSession.level + 1, MAX_LEVEL);
-  for (let level = minLevel; level <= getMaxNextLevel(previousSession); level += 1) {
-    const raisedSession = { ...session, level };
-    if (isHarder(raisedSession, previousSession)) return raisedSession;
+  const nextSession = { ...session, level: Math.min(previousSession.level + 1, MAX_LEVEL) };
+  let raisedSession = nextSession;
+  while (!isHarder(raisedSession, previousSession)) {
+    if (raisedSession.level >= getMaxNextLevel(previousSession)) return nextSession;
+    raisedSession = { ...session, level: raisedSession.level + 1 };
   }
-  return { ...session, level: minLevel };
+  return raisedSession;
 }

@@ -33,7 +33,9 @@ function createEasySlot(date, fullWeekSlots, { planStartDate, schedule }) {
   const weekday = getWeekday(date);
   const enduranceSlots = fullWeekSlots.filter(({ placement }) => placement.sport !== 'strength');
   const sameWeekdaySlot = enduranceSlots.findLast(({ placement }) => placement.weekday === weekday);
-  const sourceSlot = sameWeekdaySlot ?? (date === planStartDate && enduranceSlots[0]);
+  const sourceSlot =
+    sameWeekdaySlot ??
+    (date === planStartDate && enduranceSlots.find(({ placement }) => isRideOrRun(placement)));
   if (!sourceSlot) return [];
   const { plannedSport } = sourceSlot.placement;
   const entry = { plannedSport, rank: 0, isLong: false, isLongDay: false };

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
 import { countDaysApart } from '../outline/calendar.js';
-import { isHardOrLong, rankPlacements } from './placement.js';
+import { isFirstOfSport, isHardOrLong, rankPlacements } from './placement.js';
 import { createPlacement } from './slot.js';
 
 const WEEKDAYS = range(DAYS_PER_WEEK);
@@ -16,10 +16,12 @@ const MIN_FILLED_DAY_MINUTES = 30;
 // search takes seconds for a calendar that cannot hold every entry.
 const MAX_DEVIATION_COUNT = 2;
 
-// Each outweighs those below it.
+// Each outweighs those below it. "First" is a sport's first session.
 const PENALTIES = {
-  unplacedFirst: 10_000,
-  unplaced: 1000,
+  unplacedFirst: 100_000,
+  drylandFirst: 30_000,
+  unplaced: 3000,
+  dryland: 300,
   emptyStart: 100,
   madeEasy: 10,
   emptyDay: 3,
@@ -54,54 +56,55 @@ function isBesideRun(weekday, placements) {
   );
 }
 
-/** Returns the weekdays that leave enough of remainingCount entries for the days still empty. */
-function listOpenWeekdays(placements, remainingCount, { filledWeekdays, requiredWeekday }) {
-  const isRequired = requiredWeekday !== undefined && isEmpty(requiredWeekday, placements);
-  if (remainingCount === 1 && isRequired) return [requiredWeekday];
-  const emptyWeekdays = filledWeekdays.filter((weekday) => isEmpty(weekday, placements));
-  return remainingCount > emptyWeekdays.length ? WEEKDAYS : emptyWeekdays;
+/**
+ * Returns the ways to place an entry as `{ weekdays, isEasy, penalty }`, the least penalty first.
+ * The first leaves enough of remainingCount entries for the days that are still empty.
+ */
+function listAttempts(entry, placements, remainingCount, days) {
+  const { requiredWeekday, poolWeekdays } = days;
+  if (entry.isLongDay) return [{ weekdays: [days.longDay], penalty: 0 }];
+  const emptyWeekdays = days.filledWeekdays.filter((weekday) => isEmpty(weekday, placements));
+  const isLastForStart = remainingCount === 1 && emptyWeekdays.includes(requiredWeekday);
+  const fillingWeekdays = isLastForStart ? [requiredWeekday] : emptyWeekdays;
+  const weekdays = remainingCount > emptyWeekdays.length ? days.trainingWeekdays : fillingWeekdays;
+  const emptyPenalty = isLastForStart ? PENALTIES.emptyStart : PENALTIES.emptyDay;
+
+  if (days.hasPoolDays && entry.plannedSport === 'swim') {
+    const penalty = isFirstOfSport(entry) ? PENALTIES.drylandFirst : PENALTIES.dryland;
+    return [
+      { weekdays: poolWeekdays, penalty: 0 },
+      { weekdays, penalty },
+      { weekdays: days.trainingWeekdays, penalty: penalty + emptyPenalty },
+    ];
+  }
+  const isSpaced = days.isNewRunner && entry.plannedSport === 'run';
+  const spacedWeekdays = isSpaced ? weekdays.filter((day) => !isBesideRun(day, placements)) : [];
+  return [
+    { weekdays: spacedWeekdays, penalty: 0 },
+    { weekdays, penalty: isSpaced ? PENALTIES.consecutiveRuns : 0 },
+    { weekdays: days.trainingWeekdays, penalty: emptyPenalty },
+    { weekdays, isEasy: true, penalty: PENALTIES.madeEasy },
+    { weekdays: days.trainingWeekdays, isEasy: true, penalty: PENALTIES.madeEasy + emptyPenalty },
+  ].sort((first, second) => first.penalty - second.penalty);
 }
 
-/** Returns `{ options, penalty }`: the ranked placements of entry that give up the least. */
+/** Returns `{ options, penalty }`: the ranked placements of the first attempt that has any. */
 function listOptions(entry, placements, remainingCount, days) {
-  const { availabilities, longDay, hasPoolDays } = days;
-  const rankWeekdays = (weekdays, changes) =>
-    rankPlacements(
-      weekdays.map((weekday) => ({
-        ...createPlacement(entry, weekday, availabilities[weekday].equipment),
-        ...changes,
-      })),
-      placements,
-      availabilities,
+  for (const { weekdays, isEasy, penalty } of listAttempts(
+    entry,
+    placements,
+    remainingCount,
+    days,
+  )) {
+    const candidates = weekdays.map((weekday) =>
+      isEasy ? { ...entry.candidates[weekday], mayBeHard: false } : entry.candidates[weekday],
     );
-  if (entry.isLongDay) return { options: rankWeekdays([longDay]), penalty: 0 };
-  // A swim shares a pool day rather than become dryland on an empty one.
-  if (hasPoolDays && entry.plannedSport === 'swim')
-    return { options: rankWeekdays(WEEKDAYS), penalty: 0 };
-
-  const openWeekdays = listOpenWeekdays(placements, remainingCount, days);
-  const isSpaced = days.isNewRunner && entry.plannedSport === 'run';
-  const fallbacks = [
-    [
-      isSpaced ? openWeekdays.filter((weekday) => !isBesideRun(weekday, placements)) : openWeekdays,
-      {},
-      0,
-    ],
-    [isSpaced ? openWeekdays : [], {}, PENALTIES.consecutiveRuns],
-    [WEEKDAYS, {}, PENALTIES.emptyDay],
-    [openWeekdays, { mayBeHard: false }, PENALTIES.madeEasy],
-    [WEEKDAYS, { mayBeHard: false }, PENALTIES.madeEasy + PENALTIES.emptyDay],
-  ];
-  for (const [weekdays, changes, penalty] of fallbacks) {
-    const options = rankWeekdays(weekdays, changes);
+    const options = rankPlacements(candidates, placements, days.availabilities);
     if (options.length > 0) return { options, penalty };
   }
   return {
     options: [],
-    penalty:
-      entry.rank === 0 && entry.plannedSport !== 'strength'
-        ? PENALTIES.unplacedFirst
-        : PENALTIES.unplaced,
+    penalty: isFirstOfSport(entry) ? PENALTIES.unplacedFirst : PENALTIES.unplaced,
   };
 }
 
@@ -114,8 +117,12 @@ function searchLayout(entries, layout, bestLayout, days) {
     const penalty = layout.penalty + (hasEmptyStart ? PENALTIES.emptyStart : 0);
     return penalty < bestLayout.penalty ? { placements, penalty } : bestLayout;
   }
-  const [entry, ...laterEntries] = entries;
-  const { options, penalty: addedPenalty } = listOptions(entry, placements, entries.length, days);
+  const { options, penalty: addedPenalty } = listOptions(
+    entries[0],
+    placements,
+    entries.length,
+    days,
+  );
   const penalty = layout.penalty + addedPenalty;
   // A second deviation helps only between the hard and long sessions, which constrain each other.
   const mayDeviate =
@@ -128,41 +135,45 @@ function searchLayout(entries, layout, bestLayout, days) {
       penalty,
       deviationCount: deviationCount + Math.sign(index),
     };
-    return searchLayout(laterEntries, nextLayout, best, days);
+    return searchLayout(entries.slice(1), nextLayout, best, days);
   }, bestLayout);
 }
 
-function getPlacementOrder(entry, days) {
-  const placement = createPlacement(
-    entry,
-    days.longDay,
-    days.availabilities[days.longDay].equipment,
-  );
-  const index = PLACEMENT_ORDER.findIndex((isMatch) => isMatch(placement, days));
+function getPlacementOrder({ candidates }, days) {
+  const index = PLACEMENT_ORDER.findIndex((isMatch) => isMatch(candidates[days.longDay], days));
   return index === -1 ? PLACEMENT_ORDER.length : index;
 }
 
-/**
- * Returns the placements of entries, in their order. An entry that no weekday has room for has none,
- * which listPlanWarnings reports. requiredWeekday, when given, gets a session if it has room.
- */
-export function placeEntries(entries, { availabilities, longDay, requiredWeekday, isNewRunner }) {
-  const trainingDays = availabilities.filter(({ conflictCode }) => !conflictCode);
-  const days = {
-    availabilities,
-    longDay,
-    requiredWeekday,
-    isNewRunner,
-    filledWeekdays: WEEKDAYS.filter((weekday) => {
-      const { conflictCode, maxMinutes } = availabilities[weekday];
-      return !conflictCode && (maxMinutes >= MIN_FILLED_DAY_MINUTES || weekday === requiredWeekday);
-    }),
-    hasCalendar: trainingDays.some(({ maxMinutes }) => maxMinutes < Infinity),
-    hasPoolDays: trainingDays.some(
-      ({ equipment }) => equipment.pool !== trainingDays[0].equipment.pool,
-    ),
+function describeDays(options) {
+  const { availabilities, requiredWeekday } = options;
+  const trainingWeekdays = WEEKDAYS.filter((weekday) => !availabilities[weekday].conflictCode);
+  const poolWeekdays = trainingWeekdays.filter((weekday) => availabilities[weekday].equipment.pool);
+  const isFilled = (weekday) =>
+    availabilities[weekday].maxMinutes >= MIN_FILLED_DAY_MINUTES || weekday === requiredWeekday;
+  return {
+    ...options,
+    trainingWeekdays,
+    poolWeekdays,
+    filledWeekdays: trainingWeekdays.filter(isFilled),
+    hasCalendar: trainingWeekdays.some((weekday) => availabilities[weekday].maxMinutes < Infinity),
+    hasPoolDays: poolWeekdays.length > 0 && poolWeekdays.length < trainingWeekdays.length,
   };
-  const orderedEntries = sortBy(entries, (entry) => getPlacementOrder(entry, days));
+}
+
+/**
+ * Returns the placements of entries, in their order, for options `{ availabilities, longDay,
+ * requiredWeekday, isNewRunner }`. An entry that no weekday has room for has no placement, which
+ * listPlanWarnings reports. requiredWeekday, when given, gets a session if one fits it.
+ */
+export function placeEntries(entries, options) {
+  const days = describeDays(options);
+  const searchEntries = entries.map((entry) => ({
+    ...entry,
+    candidates: days.availabilities.map(({ equipment }, weekday) =>
+      createPlacement(entry, weekday, equipment),
+    ),
+  }));
+  const orderedEntries = sortBy(searchEntries, (entry) => getPlacementOrder(entry, days));
   const emptyLayout = { placements: [], penalty: 0, deviationCount: 0 };
   const { placements } = searchLayout(orderedEntries, emptyLayout, { penalty: Infinity }, days);
   return entries.flatMap(({ plannedSport, rank }) =>

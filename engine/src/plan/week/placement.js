@@ -23,14 +23,17 @@ const COSTS = {
   consecutiveDays: 0.1,
 };
 
+export function isFirstOfSport({ plannedSport, rank }) {
+  return rank === 0 && plannedSport !== 'strength';
+}
+
 export function isHardOrLong({ mayBeHard, isLong }) {
   return mayBeHard || isLong;
 }
 
 /** Only a sport's first session may take from the reserved minutes of another. */
 function hasReservedMinutes(placement, dayPlacements, { maxMinutes }) {
-  if (maxMinutes === Infinity || (placement.rank === 0 && placement.sport !== 'strength'))
-    return true;
+  if (maxMinutes === Infinity || isFirstOfSport(placement)) return true;
   return (
     sumBy([placement, ...dayPlacements], (other) => getReservedMin(other, maxMinutes)) <= maxMinutes
   );

@@ -14,29 +14,34 @@ import { sumLoad } from './slot.js';
 import { addStrengthBlock } from './strengthBlock.js';
 import { addTest, listDueTestSports } from './thresholdTests.js';
 
-/** Returns the slots of a week's last seven days, or undefined when they would break a rule. */
-function planSlots({ sessionCount, testSport }, weekContext) {
+function createSlots(sessionCount, weekContext) {
   const placements = layOutWeek(sessionCount, weekContext);
   const intents = chooseIntents(placements, weekContext);
-  let slots = allocateDurations(placements, intents, weekContext);
-  if (testSport) slots = addTest(slots, testSport, weekContext);
-  if (!slots) return undefined;
-  slots = addContinuousSwim(slots, weekContext);
+  return allocateDurations(placements, intents, weekContext);
+}
+
+/** Returns newSlots with their sessions, or undefined when they cannot keep the load rules. */
+function completeSlots(newSlots, weekContext) {
+  let slots = addContinuousSwim(newSlots, weekContext);
   slots = addStrengthBlock(slots, weekContext);
   slots = mergeWithKeptSlots(slots, weekContext);
-  slots = prescribeSlots([...slots].sort(compareByDate), weekContext);
+  slots = prescribeSlots(slots.slice().sort(compareByDate), weekContext);
   return fitToLoadRules(slots, weekContext);
 }
 
-/** Returns the first valid slots: with a due test, without a test, or with fewer sessions. */
+/** Returns the first valid slots of the last seven days: with a test, with none, or with fewer. */
 function planFullWeek(weekContext) {
   const { sessionsPerWeek } = weekContext.schedule;
-  for (const testSport of listDueTestSports(weekContext)) {
-    const slots = planSlots({ sessionCount: sessionsPerWeek, testSport }, weekContext);
-    if (slots) return slots;
-  }
   for (let sessionCount = sessionsPerWeek; sessionCount > 0; sessionCount -= 1) {
-    const slots = planSlots({ sessionCount }, weekContext);
+    const newSlots = createSlots(sessionCount, weekContext);
+    // A week that the load limit leaves short of sessions takes no test.
+    const testSports = sessionCount === sessionsPerWeek ? listDueTestSports(weekContext) : [];
+    for (const testSport of testSports) {
+      const testSlots = addTest(newSlots, testSport, weekContext);
+      const slots = testSlots && completeSlots(testSlots, weekContext);
+      if (slots) return slots;
+    }
+    const slots = completeSlots(newSlots, weekContext);
     if (slots) return slots;
   }
   return weekContext.keptSlots;

@@ -107,7 +107,10 @@ export function prescribeSlot(slot, slots, weekContext) {
     weekContext,
   );
   const plannedSession = createPlannedSession(slot, rotation, weekContext);
-  const session = substituteEquipment(plannedSession, equipment, rotation);
+  const mayBeReplaced = sport === 'dryland' || sport === 'strength';
+  const session = mayBeReplaced
+    ? substituteEquipment(plannedSession, equipment, rotation)
+    : plannedSession;
   const { maxContinuousM } = weekContext.abilities.swim;
   return setSession(slot, sport === 'swim' ? limitSwimSteps(session, maxContinuousM) : session);
 }
