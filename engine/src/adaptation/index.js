@@ -38,7 +38,7 @@ export { getWeeks } from './getWeeks.js';
 export { getWeekTotals } from './getWeekTotals.js';
 export { listInterruptions } from './listInterruptions.js';
 export { getSessionThresholds, getThresholdsOnDate } from './pastThresholds.js';
-export { listActiveInjuries, listActivePeriods, listCurrentInjuries } from './periods.js';
+export { listActiveInjuries } from './periods.js';
 export { getPlanWarnings, getReadiness } from './readiness.js';
 export { getLog } from '../logs/resolvedLogs.js';
 export { getSession, getUpNext, listSessions } from './sessionQueries.js';

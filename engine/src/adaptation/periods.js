@@ -53,13 +53,3 @@ export function listActiveInjuries(state, context) {
     ({ resolvedDate = MAX_DATE }) => resolvedDate > context.today,
   );
 }
-
-/** Returns the active injuries and those resolved today, which can still be reopened. */
-export function listCurrentInjuries(state, context) {
-  return listActiveInjuries(state, { today: addDays(context.today, -1) });
-}
-
-/** Returns the current and future timeOff or equipmentOutage adjustments, earliest first. */
-export function listActivePeriods(state, { type }, context) {
-  return sortBy(listPeriods(state, type, { fromDate: context.today }), 'startDate');
-}

@@ -1,4 +1,4 @@
-import { addDays, extendPlan, formatDuration } from '@tercet/engine';
+import { addDays, addUnplannedLog, extendPlan, formatDuration } from '@tercet/engine';
 import {
   createTestContext,
   createTestState,
@@ -142,4 +142,38 @@ test('a race plan with no water warns that the swim leg is untrained', async () 
   const equipment = { pool: false, openWater: false };
   await renderPlan({ training: createTestState({ profile: { equipment } }) });
   expect(screen.getByText(/swim leg is untrained/)).toBeOnTheScreen();
+});
+
+describe('readiness', () => {
+  const WARNING_TITLE = 'You may not be ready on race day';
+  // Nothing is logged in the 14 weeks before.
+  const LATE_DATE = '2027-06-07';
+
+  test('shows the longest log of the last 30 days', async () => {
+    const log = { date: START_DATE, sport: 'run', actualDurationMin: 42 };
+    await renderPlan({ training: addUnplannedLog(training, log, createTestContext()) });
+    expect(screen.getByLabelText('Run, Last 30 days: 42 min')).toBeOnTheScreen();
+  });
+
+  test('is absent from a fitness plan', async () => {
+    await renderPlan({ training: createTestState({ race: { distance: 'fitness', date: null } }) });
+    expect(screen.queryByText(/^Readiness/)).toBeNull();
+  });
+
+  test('has no warning while the plan prepares every leg', async () => {
+    await renderPlan();
+    expect(screen.queryByText(WARNING_TITLE)).toBeNull();
+  });
+
+  test.each(['Later race', 'Shorter race'])('"%s" opens the race form', async (label) => {
+    await renderPlan({ today: LATE_DATE });
+    await pressControl(label);
+    expect(screen.getByLabelText('Race date')).toBeOnTheScreen();
+  });
+
+  test('"Carry on" hides the warning', async () => {
+    await renderPlan({ today: LATE_DATE });
+    await pressControl('Carry on');
+    expect(screen.queryByText(WARNING_TITLE)).toBeNull();
+  });
 });

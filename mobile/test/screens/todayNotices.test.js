@@ -1,8 +1,14 @@
-import { getThresholds } from '@tercet/engine';
-import { createTestState, listTestSessions } from '@tercet/engine/test/support/fixtures.js';
-import { screen } from '@testing-library/react-native';
+import { getThresholds, skipSession } from '@tercet/engine';
+import { createFixedState } from '@tercet/engine/test/adaptation/fixedPlan.js';
+import {
+  createTestContext,
+  createTestState,
+  listTestSessions,
+} from '@tercet/engine/test/support/fixtures.js';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../support/renderApp.js';
+import { chooseOption } from '../support/formControls.js';
+import { enterText, pressControl, renderApp } from '../support/renderApp.js';
 import { findSession, importTestActivity, logTestSession } from '../support/sessionFixtures.js';
 
 const WEEK_3_START_DATE = '2027-03-15';
@@ -42,43 +48,94 @@ test('a dismissed suggestion leaves the threshold as it was', async () => {
 });
 
 test('a suggested test opens the test result form', async () => {
-  const longTraining = createTestState({ race: { date: '2028-02-27' } });
-  const rides = listTestSessions(longTraining)
-    .filter(({ sport, zone, testSport }) => sport === 'bike' && zone === 4 && !testSport)
-    .slice(0, 4);
+  const ride = {
+    dayIndex: 0,
+    sport: 'bike',
+    templateId: 'bike-threshold-repeats',
+    durationMin: 60,
+  };
+  const rideTraining = createFixedState({ weekPattern: [ride] });
+  const rides = listTestSessions(rideTraining).slice(0, 4);
   const ratedTraining = rides.reduce(
-    (state, ride) => logTestSession(state, ride, { feel: 5 }),
-    longTraining,
+    (state, session) => logTestSession(state, session, { feel: 5 }),
+    rideTraining,
   );
   await renderApp({ training: ratedTraining, today: rides.at(-1).date });
   await pressControl('Enter a result');
   expect(screen.getByLabelText('20-minute average power (W)')).toBeOnTheScreen();
 });
 
-test('Replan restarts this week from the offered hours', async () => {
-  const { store } = await renderApp({ training, today: WEEK_3_START_DATE });
-  await pressControl('Replan');
-  expect(store.getState().training.plan.weeks[2].startingHours).toBe(2);
+describe('two unlogged weeks', () => {
+  const unloggedSessions = listTestSessions(training, { toDate: '2027-03-14' });
+  let store;
+
+  function queryQuestion() {
+    return screen.queryByText(`${unloggedSessions.length} sessions not logged, 1 Mar – 14 Mar`);
+  }
+
+  beforeEach(async () => {
+    ({ store } = await renderApp({ training, today: WEEK_3_START_DATE }));
+  });
+
+  test('bring the question, and no replan offer before its answer', () => {
+    expect(queryQuestion()).toBeOnTheScreen();
+    expect(screen.queryByText('Replan')).toBeNull();
+  });
+
+  test('"I did them" logs the sessions that stay checked', async () => {
+    await pressControl('I did them');
+    fireEvent.press(screen.getAllByRole('checkbox')[0]);
+    await pressControl('Save');
+    const loggedIds = store.getState().training.logs.map((log) => log.sessionId);
+    expect(new Set(loggedIds)).toEqual(new Set(unloggedSessions.slice(1).map(({ id }) => id)));
+  });
+
+  test('"I trained on my own" restarts the plan from the stated values', async () => {
+    await pressControl('I trained on my own');
+    await enterText('Current weekly hours', '5');
+    await chooseOption('Longest swim without stopping', '1,000 m');
+    await chooseOption('Longest ride', '2 h');
+    await chooseOption('Longest run', '60 min');
+    await pressControl('Save');
+    expect(screen.getByText(/^It restarts today at about 5 hours/)).toBeOnTheScreen();
+  });
+
+  test('"I trained on my own" requires a length for each sport', async () => {
+    await pressControl('I trained on my own');
+    await pressControl('Save');
+    expect(screen.getAllByText('Choose the nearest one.')).toHaveLength(3);
+  });
+
+  test('"I missed them" removes the question', async () => {
+    await pressControl('I missed them');
+    expect(queryQuestion()).toBeNull();
+  });
+
+  test('Replan restarts this week from the offered hours', async () => {
+    await pressControl('I missed them');
+    await pressControl('Replan');
+    expect(store.getState().training.plan.weeks[2].startingHours).toBe(2);
+  });
+
+  test('Undo after Replan restores the offer', async () => {
+    await pressControl('I missed them');
+    await pressControl('Replan');
+    await pressControl('Undo');
+    expect(screen.getByText('Rebuild from where you are?')).toBeOnTheScreen();
+  });
+
+  test('"Keep my plan" hides the offer', async () => {
+    await pressControl('I missed them');
+    await pressControl('Keep my plan');
+    expect(screen.queryByText('Rebuild from where you are?')).toBeNull();
+  });
 });
 
-test('Undo after Replan restores the offer', async () => {
-  await renderApp({ training, today: WEEK_3_START_DATE });
-  await pressControl('Replan');
-  await pressControl('Undo');
-  expect(screen.getByText('Rebuild from where you are?')).toBeOnTheScreen();
-});
-
-test('a notice comes before the day’s sessions', async () => {
-  await renderApp({ training, today: WEEK_3_START_DATE });
-  // The week strip has the first seven buttons.
-  const firstButton = screen.getAllByRole('button')[7];
-  expect(firstButton).toHaveAccessibleName('Keep my plan');
-});
-
-test('a dismissed notice is hidden', async () => {
-  await renderApp({ training, today: WEEK_3_START_DATE });
-  await pressControl('Keep my plan');
-  expect(screen.queryByText('Rebuild from where you are?')).toBeNull();
+test('a skipped test is announced as moved', async () => {
+  const { id: sessionId, date: today } = findSession(training, (session) => session.testSport);
+  const skippedTraining = skipSession(training, { sessionId }, createTestContext(today));
+  await renderApp({ training: skippedTraining, today });
+  expect(screen.getByText(/^Your \w+ test has moved$/)).toBeOnTheScreen();
 });
 
 test('the day after the race offers the next goal', async () => {

@@ -1,4 +1,4 @@
-import { formatDayMonth, getPlanWarnings, getWeeks } from '@tercet/engine';
+import { formatDayMonth, getWeeks } from '@tercet/engine';
 import maxBy from 'lodash/maxBy.js';
 import xor from 'lodash/xor.js';
 import { useCallback, useState } from 'react';
@@ -11,17 +11,13 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import { useToday, useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SCROLL_CONTENT_STYLE, SPACING } from '../../theme/index.js';
 import { GOAL_LABELS } from '../../utils/labels.js';
-import PlanWarnings from '../../components/PlanWarnings.js';
 import PastWeekCard from './PastWeekCard.js';
+import Readiness from './Readiness.js';
 import WeekCard from './WeekCard.js';
 
 function describeGoal({ distance, date }, today) {
   if (!date || date < today) return GOAL_LABELS.fitness;
   return `${GOAL_LABELS[distance]} · ${formatDayMonth(date)}`;
-}
-
-function listUntrainedLegWarnings(training, context) {
-  return getPlanWarnings(training, context).filter(({ type }) => type === 'untrainedLeg');
 }
 
 // A future week depends on those before it, so they are derived together.
@@ -36,7 +32,6 @@ function getRemainingWeeks(training, context) {
 const PlanScreen = () => {
   const today = useToday();
   const { plan, race } = useTraining();
-  const warnings = useTrainingQuery(listUntrainedLegWarnings);
   const [isShowingPast, setIsShowingPast] = useState(false);
   const [expandedIndexes, setExpandedIndexes] = useState([]);
   const remainingWeeks = useTrainingQuery(getRemainingWeeks);
@@ -66,7 +61,7 @@ const PlanScreen = () => {
   );
   const listHeader = (
     <>
-      {!isShowingPast && <PlanWarnings warnings={warnings} />}
+      {!isShowingPast && <Readiness />}
       <AppText variant="caption" color="secondaryText">
         Load combines time and intensity: an easy hour is about 50, and an all-out hour is 100.
       </AppText>

@@ -47,16 +47,9 @@ function describeTestSuggestion({ sport }) {
 }
 
 function describeMovedTest({ sport, fromDate, toDate }) {
-  if (toDate) {
-    return {
-      title: `Your ${sport} test has moved`,
-      message: `It was on ${formatWeekdayDate(fromDate)}, and is now on ${formatWeekdayDate(toDate)}.`,
-      dismissLabel: 'Got it',
-    };
-  }
   return {
-    title: `Your ${sport} test is off`,
-    message: `It was on ${formatWeekdayDate(fromDate)}, and no later session can hold it. Your targets stay as they are.`,
+    title: `Your ${sport} test has moved`,
+    message: `It was on ${formatWeekdayDate(fromDate)}, and is now on ${formatWeekdayDate(toDate)}.`,
     dismissLabel: 'Got it',
   };
 }
@@ -69,7 +62,7 @@ function describeVolume({ weeklyHours, sessionsPerWeek }) {
 function describeReplanOffer(notice) {
   return {
     title: 'Rebuild from where you are?',
-    message: `${REPLAN_CAUSE_TEXTS[notice.cause ?? 'underPlan']} Your plan can restart today at ${describeVolume(notice)}.`,
+    message: `${REPLAN_CAUSE_TEXTS[notice.cause]} Your plan can restart today at ${describeVolume(notice)}.`,
     dismissLabel: 'Keep my plan',
     offer: { label: 'Replan', commandName: 'acceptReplan', input: {} },
   };
