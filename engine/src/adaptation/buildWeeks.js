@@ -6,7 +6,7 @@ import { getWorkout } from '../workouts/workoutCache.js';
 import { describeSubstitution } from '../workouts/substitution.js';
 import { isUnfinished } from './drafts.js';
 import { filterByRange } from '../ranges.js';
-import { canSwimInOpenWater } from './stages/outages.js';
+import { canSwimInOpenWater } from './stages/openWater.js';
 
 function buildSession(draft, weekIndex, fullWeekStartDate, today) {
   const { prescription, log } = draft;
@@ -28,6 +28,7 @@ function buildSession(draft, weekIndex, fullWeekStartDate, today) {
     hardMin: workout.hardMin,
     distanceM: workout.distanceM,
     testSport: workout.testSport,
+    isUnknown: workout.isUnknown,
     status: draft.status,
     isMissed: draft.date < today && isUnfinished(draft),
     isLong: draft.isLong,

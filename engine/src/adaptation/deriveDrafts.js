@@ -6,6 +6,7 @@ import { addDays } from '../dates.js';
 import { filterByRange } from '../ranges.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
 import { applyDayLimits } from './stages/dayLimit.js';
+import { applyExercises } from './stages/exercises.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
 import { applyMovedTests } from './stages/movedTests.js';
 import { listMovedDrafts } from './stages/moves.js';
@@ -24,6 +25,7 @@ function runStages(state, range, context) {
   drafts = applySwimTests(drafts, state);
   drafts = applyCoachChanges(drafts);
   drafts = applyFatigue(drafts, state.plan, rangeLogs);
+  drafts = applyExercises(drafts, state, context);
   drafts = applySkips(drafts);
   drafts = applyLogs(drafts, rangeLogs);
   drafts = applyDayLimits(drafts, state, range);

@@ -65,7 +65,7 @@ export function markApplied(draft, adjustments) {
 }
 
 export function setPrescription(draft, prescription) {
-  return { ...draft, prescription, sport: getTemplate(prescription.templateId).sport };
+  return { ...draft, prescription, sport: getTemplate(prescription.templateId, draft.sport).sport };
 }
 
 export function updatePrescription(draft, changes) {

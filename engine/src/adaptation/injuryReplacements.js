@@ -1,9 +1,9 @@
 // Gives the minutes of a moderately injured sport to a sport with no injury, on the same day.
 import { MAX_DURATIONS_MIN } from '../rules/durations.js';
 import { findWeek } from '../schedule/lookup.js';
-import { isSameSport } from '../schedule/placementConflict.js';
+import { isRideOrRun, isSameSport } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
-import { createEasyPrescription, splitBrick } from '../workouts/replacements.js';
+import { createEasyDryland, createEasyPrescription, splitBrick } from '../workouts/replacements.js';
 import { getSubstitution } from '../workouts/substitution.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import {
@@ -46,8 +46,17 @@ function listReplacementSports(severities, equipment) {
 
 /** A replacement swim takes its pace, and a beginner's short repeats, from the week's own swims. */
 function createReplacement({ sport, maxDurationMin }, replacedMin, { plan, date }) {
-  const weekSwim = findWeek(plan, date).sessions.find(({ id }) => id.endsWith('swim'));
+  const { index, sessions } = findWeek(plan, date);
   const durationMin = Math.min(replacedMin, maxDurationMin);
+  if (sport === 'dryland') {
+    const earlierCount = sessions.filter((other) => isRideOrRun(other) && other.date < date).length;
+    const excludedTemplateIds = sessions.map(({ templateId }) => templateId);
+    return createEasyDryland(durationMin, {
+      rotationIndex: index + earlierCount,
+      excludedTemplateIds,
+    });
+  }
+  const weekSwim = sessions.find(({ id }) => id.endsWith('swim'));
   const prescription = createEasyPrescription(sport, durationMin, weekSwim);
   const template = sport === 'swim' && weekSwim && getTemplate(weekSwim.templateId);
   const isForBeginner = template?.audience === 'beginner' && template.equipment.includes('pool');

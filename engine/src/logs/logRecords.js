@@ -4,8 +4,6 @@ import pickBy from 'lodash/pickBy.js';
 
 import { omitAbsentFields } from '../records.js';
 import { prescriptionSchema } from '../schemas/prescription.js';
-import { listExerciseSteps } from '../workouts/equipmentNeeds.js';
-import { getPlannedExerciseLevel } from '../workouts/selectExercise.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
 export const MEASUREMENT_FIELDS = ['distanceM', 'avgHr', 'avgPowerW'];
@@ -55,9 +53,6 @@ function createSnapshot(session, thresholds) {
   const snapshot = { zone, isLong, titlePrefix };
   for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
   if (sport === 'brick') snapshot.runThresholdSecPerKm = thresholds.runThresholdSecPerKm;
-  if (listExerciseSteps(session).some((step) => step.movementId)) {
-    snapshot.exerciseLevel ??= getPlannedExerciseLevel(prescription);
-  }
   return omitAbsentFields(snapshot);
 }
 

@@ -9,7 +9,7 @@ import { getTemplate } from '../workouts/catalog.js';
 /** Returns minutes such as `{ bike: 100, run: 20 }`, without those of a strength block. */
 export function getPlannedMinBySport(
   prescription,
-  sport = getTemplate(prescription.templateId).sport,
+  sport = getTemplate(prescription.templateId, prescription.sport).sport,
 ) {
   const { durationMin } = prescription;
   if (sport !== 'brick') return { [sport]: durationMin - getStrengthBlockMin(prescription, sport) };

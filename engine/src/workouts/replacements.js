@@ -2,14 +2,13 @@
 import omit from 'lodash/omit.js';
 
 import { getBrickRunMin } from './builders/brickSteps.js';
-import { getTemplate } from './catalog.js';
+import { getTemplate, listTemplates } from './catalog.js';
 import { MAX_EASY_ZONE } from './load.js';
 
 const EASY_TEMPLATE_IDS = {
   swim: 'swim-easy',
   bike: 'bike-easy',
   run: 'run-easy',
-  dryland: 'dryland-endurance-steady',
 };
 
 /** By the purpose of the dryland session. */
@@ -19,10 +18,20 @@ const HARD_OPEN_WATER_TEMPLATE_IDS = {
 };
 const MIN_UNBROKEN_SWIM_LEVEL = 3;
 
-/** Returns a prescription with no hard minutes for swim, bike, run or dryland. */
+/** Returns a prescription with no hard minutes for swim, bike or run. */
 export function createEasyPrescription(sport, durationMin, { swimPaceSec } = {}) {
   const prescription = { templateId: EASY_TEMPLATE_IDS[sport], durationMin, level: 1 };
   return sport === 'swim' && swimPaceSec ? { ...prescription, swimPaceSec } : prescription;
+}
+
+/** Returns the easy dryland at rotationIndex among those that are not in excludedTemplateIds. */
+export function createEasyDryland(durationMin, { rotationIndex, excludedTemplateIds }) {
+  const templates = ['endurance', 'technique'].flatMap((purpose) =>
+    listTemplates('dryland', purpose),
+  );
+  const unusedTemplates = templates.filter(({ id }) => !excludedTemplateIds.includes(id));
+  const candidates = unusedTemplates.length > 1 ? unusedTemplates : templates;
+  return { templateId: candidates[rotationIndex % candidates.length].id, durationMin, level: 1 };
 }
 
 /** Returns the legs of a brick as two sessions: the same ride, and an easy run with a warm-up. */

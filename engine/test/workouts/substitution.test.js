@@ -182,7 +182,7 @@ for (const [templateId, missingNames, expectedDescription] of DESCRIPTIONS) {
   });
 }
 
-for (const sport of ['swim', 'bike', 'run', 'dryland']) {
+for (const sport of ['swim', 'bike', 'run']) {
   test(`createEasyPrescription gives a zone 2 ${sport} session`, () => {
     const workout = getWorkout(createEasyPrescription(sport, 30));
     assert.deepEqual([workout.sport, workout.zone, workout.hardMin], [sport, 2, 0]);

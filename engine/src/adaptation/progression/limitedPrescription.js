@@ -27,7 +27,7 @@ function suitsPrescription(template, prescription) {
 
 /** Follows easyTemplateId to the first template that is easy and suits prescription. */
 function getEasierTemplate(template, prescription) {
-  const easyTemplate = getTemplate(template.easyTemplateId);
+  const easyTemplate = getTemplate(template.easyTemplateId, template.sport);
   const isLast = easyTemplate.id === easyTemplate.easyTemplateId;
   const isSuitable = !prescription.maxZone && suitsPrescription(easyTemplate, prescription);
   return isLast || isSuitable ? easyTemplate : getEasierTemplate(easyTemplate, prescription);
@@ -60,7 +60,7 @@ function selectEntryTemplate(template, prescription, { weekNumber }) {
 
 /** Returns the prescription of a swim, ride or run under limit. A strength block stays. */
 export function limitPrescription(prescription, limit) {
-  const template = getTemplate(prescription.templateId);
+  const template = getTemplate(prescription.templateId, prescription.sport);
   const { hasStrengthBlock } = prescription;
   const blockMin = getStrengthBlockMin(
     { hasStrengthBlock, durationMin: limit.durationMin + MAX_STRENGTH_BLOCK_MIN },
@@ -85,6 +85,10 @@ export function limitBrickPrescription(prescription, limits) {
   const limited = { ...prescription, durationMin, brickRunMin, level: limits.bike.level };
   const easyLegs = Object.keys(limits).filter((sport) => limits[sport].isEasyOnly);
   if (easyLegs.length > 0) limited.easyLegs = easyLegs;
-  const template = selectSuitableTemplate(getTemplate(prescription.templateId), limited, false);
+  const template = selectSuitableTemplate(
+    getTemplate(prescription.templateId, prescription.sport),
+    limited,
+    false,
+  );
   return { ...limited, templateId: template.id };
 }

@@ -1,4 +1,5 @@
 // Stage: fits the exercises of each session to the athlete's level, band, injuries and swaps.
+import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
@@ -17,17 +18,23 @@ import {
 } from '../../workouts/selectExercise.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { addReason, mapRemainingDrafts, markApplied, updatePrescription } from '../drafts.js';
+import { describeInjuries } from '../injuryReplacements.js';
 import { includesDate, listInjuryPeriods } from '../periods.js';
 import { createLevelCalculator, getExerciseSport } from './exerciseLevels.js';
 
 /** A dryland session that remains with a swim injury is an eased one, and keeps its strokes. */
-function listInjuredSports({ date, sport }, injuries) {
+function avoidInjuries(draft, injuries) {
   const injuredSports = TRIATHLON_SPORTS.filter(
-    (injuredSport) =>
-      (sport !== 'dryland' || injuredSport !== 'swim') &&
-      injuries.some((injury) => injury.sport === injuredSport && includesDate(injury, date)),
+    (sport) =>
+      (draft.sport !== 'dryland' || sport !== 'swim') &&
+      injuries.some((injury) => injury.sport === sport && includesDate(injury, draft.date)),
   );
-  return injuredSports.length > 0 ? injuredSports : undefined;
+  if (injuredSports.length === 0) return draft;
+  const safeDraft = updatePrescription(draft, { injuredSports });
+  const { steps } = getWorkout(safeDraft.prescription);
+  if (isEqual(steps, getWorkout(draft.prescription).steps)) return safeDraft;
+  const text = `Leaves out exercises that load ${describeInjuries(injuredSports)}`;
+  return addReason(safeDraft, 'exercisesDropped', text);
 }
 
 function describeLevelChange(levelChange, { isLimited, sport }) {
@@ -86,7 +93,6 @@ export function applyExercises(drafts, state, context) {
         exerciseLevel,
         mobilityIndex: countDaysBetween(MIN_DATE, date) % MOBILITY_INDEX_COUNT,
         hasNoBand: equipment.band ? undefined : true,
-        injuredSports: listInjuredSports(plannedDraft, injuries),
       }),
     );
     const levelChange = exerciseLevel - getPlannedExerciseLevel(prescription);
@@ -94,6 +100,7 @@ export function applyExercises(drafts, state, context) {
       const text = describeLevelChange(levelChange, { isLimited, sport });
       draft = addReason(draft, 'exerciseLevel', text);
     }
+    draft = avoidInjuries(draft, injuries);
     return swaps.length > 0 ? applySwaps(draft, swaps) : draft;
   });
 }

@@ -1,17 +1,9 @@
 // Part of the progression stage: reduces, replaces or removes one day's sessions of an injured sport.
-import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { INJURY_SEVERITIES, TRIATHLON_SPORTS } from '../../schemas/fields.js';
+import { INJURY_SEVERITIES } from '../../schemas/fields.js';
 import { splitBrick } from '../../workouts/replacements.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
-import {
-  addReason,
-  easeDraftBySport,
-  mapRemainingDrafts,
-  removeDraft,
-  updatePrescription,
-} from '../drafts.js';
+import { easeDraftBySport, mapRemainingDrafts, removeDraft } from '../drafts.js';
 import { changeSession, describeInjuries, replaceDraft } from '../injuryReplacements.js';
 
 const MILD_INJURY_FACTOR = 0.7;
@@ -85,16 +77,6 @@ function easeMildInjuries(draft, severities) {
   });
 }
 
-function dropExercises(draft, severities) {
-  if (draft.sport !== 'strength' && !draft.prescription.hasStrengthBlock) return draft;
-  const injuredSports = TRIATHLON_SPORTS.filter((sport) => severities[sport]);
-  const reducedDraft = updatePrescription(draft, { injuredSports });
-  const { steps } = getWorkout(reducedDraft.prescription);
-  if (isEqual(steps, getWorkout(draft.prescription).steps)) return draft;
-  const text = `Leaves out exercises that load ${describeInjuries(injuredSports)}`;
-  return addReason(reducedDraft, 'exercisesDropped', text);
-}
-
 /** Applies `day.injuries` to the unlogged drafts of day. */
 export function applyInjuries(dayDrafts, day) {
   const severities = getSeverities(day.injuries);
@@ -103,7 +85,5 @@ export function applyInjuries(dayDrafts, day) {
     (changedDrafts, draft) => avoidInjuredSession(changedDrafts, draft, severities, day),
     drafts,
   );
-  return mapRemainingDrafts(safeDrafts, (draft) =>
-    dropExercises(easeMildInjuries(draft, severities), severities),
-  );
+  return mapRemainingDrafts(safeDrafts, (draft) => easeMildInjuries(draft, severities));
 }

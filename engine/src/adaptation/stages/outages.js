@@ -18,8 +18,6 @@ import { includesDate, listPeriods, mergePeriods } from '../periods.js';
 import { listBaselineDrafts, MAX_MOVE_DAYS } from './moves.js';
 import { applyOpenWater } from './openWater.js';
 
-export { canSwimInOpenWater } from './openWater.js';
-
 // Sessions further apart than this may share a template.
 const MAX_NEIGHBOUR_DAYS = 14;
 

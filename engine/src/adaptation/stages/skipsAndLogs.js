@@ -2,6 +2,7 @@
 import keyBy from 'lodash/keyBy.js';
 
 import { listRecordsInRange } from '../../records.js';
+import { getTemplate } from '../../workouts/catalog.js';
 import {
   addReason,
   createDraft,
@@ -35,7 +36,11 @@ export function applySkips(drafts) {
 export function createFinishedDraft(log) {
   const { sessionId, date, sport, snapshot } = log;
   const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong }, null);
-  return { ...draft, prescription: snapshot, status: 'done', reasons: snapshot.reasons ?? [], log };
+  // An unknown template takes its sport from the prescription.
+  const prescription = getTemplate(snapshot.templateId).isUnknown
+    ? { ...snapshot, sport }
+    : snapshot;
+  return { ...draft, prescription, status: 'done', reasons: snapshot.reasons ?? [], log };
 }
 
 /** A finished session comes from its log alone, so it stays when the baseline no longer has it. */

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import max from 'lodash/max.js';
+
+import {
+  addDays,
+  addEquipmentOutage,
+  addOpenWaterPeriod,
+  listEquipmentNeeds,
+  moveSession,
+} from '../../src/index.js';
+import {
+  createTestContext,
+  createTestState,
+  getTestSession,
+  START_DATE,
+} from '../support/fixtures.js';
+import { buildTestWorkout } from './support.js';
+import { getWeekStartDate, listComingSessions } from './training.js';
+
+const FULL_RACE = { distance: 'full', date: addDays(getWeekStartDate(25), -1) };
+const WHOLE_PLAN = { startDate: START_DATE, endDate: FULL_RACE.date };
+const context = createTestContext();
+
+function createLakeState(profile, period = WHOLE_PLAN) {
+  const state = createTestState({
+    profile: { equipment: { pool: false }, currentWeeklyHours: 9, ...profile },
+    race: FULL_RACE,
+  });
+  return addOpenWaterPeriod(state, period, context);
+}
+
+function listSwims(state) {
+  return listComingSessions(state, 'swim', START_DATE, 24);
+}
+
+function getLongestStepM({ steps }) {
+  return max(steps.map((step) => step.distanceM));
+}
+
+test('only the dryland sessions of the period become swims', () => {
+  const period = { startDate: getWeekStartDate(2), endDate: addDays(getWeekStartDate(3), -1) };
+  assert.deepEqual(
+    listSwims(createLakeState({}, period)).map((swim) => swim.weekIndex),
+    [2, 2],
+  );
+});
+
+test('open-water swims build to an unbroken 3,800 m for a full-distance race', () => {
+  assert.ok(max(listSwims(createLakeState()).map(getLongestStepM)) >= 3800);
+});
+
+test('open-water swims start at 20 minutes and grow by at most 15', () => {
+  const durationsMin = listSwims(createLakeState()).map((swim) => swim.durationMin);
+  durationsMin.forEach((durationMin, index) => {
+    assert.ok(durationMin <= Math.max(5, ...durationsMin.slice(0, index)) + 15);
+  });
+});
+
+test('every swim of the period advises on company, a tow float and cold water', () => {
+  for (const swim of listSwims(createLakeState())) {
+    assert.match(swim.description, /Never swim alone.+tow float.+cold water/);
+    assert.ok(listEquipmentNeeds(swim).includes('a tow float'));
+  }
+});
+
+test('maxMinutesByWeekday limits an open-water swim', () => {
+  const maxMinutesByWeekday = [50, 50, 50, 50, 50, 50, null];
+  const swims = listSwims(createLakeState({ sessionsPerWeek: 5, maxMinutesByWeekday }));
+  assert.equal(max(swims.map((swim) => swim.durationMin)), 50);
+});
+
+test('an outage of open water suspends the period', () => {
+  const outage = { equipment: 'openWater', ...WHOLE_PLAN };
+  assert.deepEqual(listSwims(addEquipmentOutage(createLakeState(), outage, context)), []);
+});
+
+test('in a pool outage, open-water swims have the durationMin of the planned swims', () => {
+  const poolState = createTestState({ profile: { currentWeeklyHours: 9 }, race: FULL_RACE });
+  const period = { startDate: getWeekStartDate(5), endDate: getWeekStartDate(7) };
+  const outageState = addEquipmentOutage(poolState, { equipment: 'pool', ...period }, context);
+  const listDurations = (state) => listSwims(state).map((swim) => swim.durationMin);
+  assert.deepEqual(
+    listDurations(addOpenWaterPeriod(outageState, period, context)),
+    listDurations(poolState),
+  );
+});
+
+test('a swim moved outside poolWeekdays is dryland, with the weekday as its reason', () => {
+  const state = createTestState({ profile: { sessionsPerWeek: 5, poolWeekdays: [1, 2, 3, 4] } });
+  const [{ id: sessionId }] = listSwims(state);
+  const movedState = moveSession(state, { sessionId, date: addDays(START_DATE, 6) }, context);
+  const { sport, reasons } = getTestSession(movedState, sessionId);
+  assert.equal(sport, 'dryland');
+  assert.match(reasons.find(({ code }) => code === 'outage').text, /no pool on Sundays$/i);
+});
+
+for (const templateId of ['swim-race-distance', 'swim-non-stop']) {
+  test(`${templateId} of 3,800 m is over 3,400 m unbroken in 90 minutes at a CSS of 2:10`, () => {
+    const fields = { swimPaceSec: 130, raceSwimM: 3800, continuousSwimM: 3800 };
+    assert.ok(getLongestStepM(buildTestWorkout(templateId, 90, fields)) > 3400);
+  });
+}
