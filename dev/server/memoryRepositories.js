@@ -137,9 +137,6 @@ function createProfileRepository({ accounts }) {
 
 function createPlanRepository({ accounts }) {
   return {
-    async getPlanVersion(accountId) {
-      return accounts.get(accountId)?.raceAndPlan?.plan.version ?? 0;
-    },
     async findPlanRevisionId(accountId) {
       return accounts.get(accountId)?.raceAndPlan?.revisionId;
     },

@@ -136,7 +136,7 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
     test('a new account has no profile, plan or Strava connection', async () => {
       assert.equal(await profiles.findProfile(accountId), undefined);
       assert.equal(await plans.findPlan(accountId), undefined);
-      assert.equal(await plans.getPlanVersion(accountId), 0);
+      assert.equal(await plans.findPlanRevisionId(accountId), undefined);
       assert.equal(await strava.findConnection(accountId), undefined);
     });
 
@@ -237,7 +237,8 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
 
     test('transactions that lock an account run one at a time', async () => {
       async function incrementPlanVersion(transaction) {
-        const version = (await transaction.plans.getPlanVersion(accountId)) + 1;
+        const storedUpload = await transaction.plans.findPlan(accountId);
+        const version = (storedUpload?.plan.version ?? 0) + 1;
         await transaction.plans.savePlan(accountId, createPlanUpload({ version }));
       }
 
@@ -245,7 +246,7 @@ for (const [implementationName, repositories] of Object.entries(IMPLEMENTATIONS)
         times(5, () => runWithAccountLock(repositories, accountId, incrementPlanVersion)),
       );
 
-      assert.equal(await plans.getPlanVersion(accountId), 5);
+      assert.equal((await plans.findPlan(accountId)).plan.version, 5);
     });
 
     test('a failed transaction does not block the next', async () => {

@@ -87,7 +87,6 @@ const integerParameterSchema = z
   .string()
   .regex(/^\d{1,15}$/)
   .transform(Number);
-const utcInstantSchema = instantSchema.transform(convertToUtc);
 const oauthParameterSchema = z.string().max(MAX_OAUTH_PARAMETER_LENGTH);
 
 export const codeRequestBodySchema = z.object({ email: emailSchema });
@@ -101,26 +100,14 @@ export const revisionQuerySchema = z.object({
 
 export const profileBodySchema = withUtcInstants(profileSchema);
 
-export const profileQuerySchema = z.object({
-  planVersion: integerParameterSchema.optional(),
-  replacesProfileUpdatedAt: utcInstantSchema.optional(),
+export const planBodySchema = z.object({
+  race: withUtcInstants(raceSchema),
+  plan: z.preprocess(
+    (plan) => truncateInvalidArrays(planSchema, plan),
+    planSchema.superRefine(checkPlanKeys),
+  ),
+  profile: profileBodySchema.optional(),
 });
-
-export const planBodySchema = z
-  .object({
-    replacesVersion: z.int32().min(0).optional(),
-    race: withUtcInstants(raceSchema),
-    plan: z.preprocess(
-      (plan) => truncateInvalidArrays(planSchema, plan),
-      planSchema.superRefine(checkPlanKeys),
-    ),
-    profile: profileBodySchema.optional(),
-    replacesProfileUpdatedAt: utcInstantSchema.optional(),
-  })
-  .refine((body) => body.plan.version > (body.replacesVersion ?? 0), {
-    path: ['plan', 'version'],
-    error: 'must be greater than replacesVersion',
-  });
 
 const batchBodySchema = z.object({ records: z.array(z.unknown()).min(1).max(MAX_BATCH_SIZE) });
 

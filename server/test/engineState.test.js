@@ -86,7 +86,7 @@ function createStateWithEveryRecordKind() {
 
 async function saveAndReadState(t, state) {
   const api = await startSignedInApi(t, database);
-  const body = { replacesVersion: 0, ...pick(state, 'profile', 'race', 'plan') };
+  const body = pick(state, 'profile', 'race', 'plan');
   await api.put('/plan').send(body).expect(204);
   for (const name of engine.COLLECTION_NAMES) {
     if (state[name].length > 0) await saveRecords(api, name, state[name]);

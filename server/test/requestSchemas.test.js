@@ -30,7 +30,7 @@ function assertEachFieldValidated(parseBody, body) {
 
 test('an invalid value in any field of a plan upload throws a 400 that names it', () => {
   const profile = structuredClone(createTestProfile());
-  const upload = { replacesVersion: 0, profile, ...createTestRaceAndPlan() };
+  const upload = { profile, ...createTestRaceAndPlan() };
 
   assertEachFieldValidated((body) => parseRequest(planBodySchema, body), upload);
 });

@@ -51,12 +51,13 @@ test('generated races and plans read back equal', async (t) => {
   const api = await startSignedInApi(t, database);
   const races = generateEntities(raceSchema, 40);
 
-  for (const [replacesVersion, generatedPlan] of generateEntities(planSchema, 40).entries()) {
-    const race = races[replacesVersion];
+  for (const [planIndex, generatedPlan] of generateEntities(planSchema, 40).entries()) {
+    const race = races[planIndex];
     const weeks = generatedPlan.weeks.map((week, offset) => ({ ...week, index: offset + 1 }));
-    const plan = { ...generatedPlan, weeks, version: replacesVersion + 1 };
+    const plan = { ...generatedPlan, weeks };
+    const replacesRevisionId = (await getBody(api, '/changes')).revisionId;
 
-    await api.put('/plan').send({ replacesVersion, race, plan }).expect(204);
+    await api.put('/plan').query({ replacesRevisionId }).send({ race, plan }).expect(204);
 
     assert.deepEqual(await getRaceAndPlan(api), { race, plan });
   }

@@ -50,11 +50,6 @@ async function insertPlan(database, accountId, { plan, revisionId }) {
 /** A plan spans several tables, so findPlan and savePlan need the account's lock. */
 export function createPlanRepository(database) {
   return {
-    /** Resolves 0 when the account has no plan. */
-    async getPlanVersion(accountId) {
-      return (await selectPlan(database, accountId))?.plan.version ?? 0;
-    },
-
     /** Resolves the id of the revision that wrote the plan, or undefined. */
     async findPlanRevisionId(accountId) {
       return (await selectPlan(database, accountId))?.revisionId;

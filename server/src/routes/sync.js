@@ -8,7 +8,6 @@ import {
   parseRequest,
   planBodySchema,
   profileBodySchema,
-  profileQuerySchema,
   revisionQuerySchema,
 } from '../requestSchemas.js';
 
@@ -20,10 +19,9 @@ export function createSyncRouter({ syncService }) {
   });
 
   router.put('/profile', readSmallBody, async (request, response) => {
-    const preconditions = parseRequest(profileQuerySchema, request.query);
     const revision = parseRequest(revisionQuerySchema, request.query);
     const profile = parseRequest(profileBodySchema, request.body);
-    await syncService.saveProfile(request.accountId, { profile, ...preconditions }, revision);
+    await syncService.saveProfile(request.accountId, profile, revision);
     response.status(204).end();
   });
 

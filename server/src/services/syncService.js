@@ -7,20 +7,10 @@ import { runWithAccountLock } from './accountLock.js';
 import { eraseActivities } from './activityErasure.js';
 import { MAX_STORED_BYTE_COUNT, runUpload } from './uploads.js';
 
-async function checkPlanVersion({ plans }, accountId, expectedVersion) {
-  if (expectedVersion === undefined) return;
-  const storedVersion = await plans.getPlanVersion(accountId);
-  if (storedVersion === expectedVersion) return;
-  const message = `The stored plan has version ${storedVersion}, received ${expectedVersion}`;
-  throw new HttpError(409, 'stalePlanVersion', message);
-}
-
-async function checkProfileVersion({ profiles }, accountId, expectedUpdatedAt) {
-  if (expectedUpdatedAt === undefined) return;
-  const storedUpdatedAt = (await profiles.findProfile(accountId))?.updatedAt;
-  if (storedUpdatedAt === expectedUpdatedAt) return;
-  const message = `The stored updatedAt is ${storedUpdatedAt}, received ${expectedUpdatedAt}`;
-  throw new HttpError(409, 'staleProfile', message);
+/** A plan has no updatedAt to compare, so only a conditional upload may replace one. */
+async function checkPlanReplacement({ plans }, accountId, { replacesRevisionId }) {
+  if (replacesRevisionId || !(await plans.findPlanRevisionId(accountId))) return;
+  throw new HttpError(409, 'staleRevision', 'replacesRevisionId is required to replace a plan');
 }
 
 /** Throws when the client has seen a write that the database lacks, as after a restore. */
@@ -53,10 +43,8 @@ export function createSyncService({ repositories, getNow }) {
     return { ...profile, accountId, stravaConnected };
   }
 
-  function saveProfile(accountId, { profile, planVersion, replacesProfileUpdatedAt }, revision) {
+  function saveProfile(accountId, profile, revision) {
     return runUpload(repositories, accountId, revision, async (transaction) => {
-      await checkPlanVersion(transaction, accountId, planVersion);
-      await checkProfileVersion(transaction, accountId, replacesProfileUpdatedAt);
       await transaction.revisions.addRevision(accountId, revision.revisionId);
       await transaction.profiles.saveProfile(accountId, profile);
     });
@@ -70,12 +58,10 @@ export function createSyncService({ repositories, getNow }) {
     });
   }
 
-  function savePlan(accountId, upload, revision) {
-    const { race, plan, profile, replacesVersion, replacesProfileUpdatedAt } = upload;
+  function savePlan(accountId, { race, plan, profile }, revision) {
     const { revisionId } = revision;
     return runUpload(repositories, accountId, revision, async (transaction) => {
-      await checkPlanVersion(transaction, accountId, replacesVersion);
-      await checkProfileVersion(transaction, accountId, replacesProfileUpdatedAt);
+      await checkPlanReplacement(transaction, accountId, revision);
       await transaction.revisions.addRevision(accountId, revisionId);
       await transaction.plans.savePlan(accountId, { race, plan, revisionId });
       if (profile) await transaction.profiles.saveProfile(accountId, profile);
@@ -113,7 +99,6 @@ export function createSyncService({ repositories, getNow }) {
         profile: (await transaction.profiles.findProfile(accountId)) ?? null,
         revisionId: account.revisionId,
         planRevisionId: (await transaction.plans.findPlanRevisionId(accountId)) ?? null,
-        planVersion: await transaction.plans.getPlanVersion(accountId),
         stravaConnected: await hasStravaStatus(transaction, accountId, 'connected'),
         ...groupByCollection(page),
         cursor: String(page.at(-1)?.changeNumber ?? cursor),

@@ -5,7 +5,7 @@ import { createTestProfile, createTestRaceAndPlan, createTestRecord } from './en
 
 /** Stores a profile, a race, a plan and one record of each collection. */
 export async function saveAccountData(api) {
-  const body = { replacesVersion: 0, profile: createTestProfile(), ...createTestRaceAndPlan() };
+  const body = { profile: createTestProfile(), ...createTestRaceAndPlan() };
   await api.put('/plan').send(body).expect(204);
   for (const name of COLLECTION_NAMES) await saveRecords(api, name, [createTestRecord(name)]);
 }
