@@ -75,6 +75,17 @@ for (const isSignedOut of [false, true]) {
   });
 }
 
+test("a previous account's unreadable values are not removed unasked", async (t) => {
+  const { phone } = await startPhoneOfDeletedAccount(t);
+  await phone.actions.signOut();
+  const { values } = phone.services.storage;
+  for (const key of values.keys()) if (!key.endsWith(':email')) values.set(key, '{"formatVer');
+
+  await phone.signIn(EMAIL);
+
+  assert.equal(phone.state.status, 'accountChanged');
+});
+
 test('answerAccountChange with isKept uploads the training to the new account', async (t) => {
   const { phone, signInPhone } = await startPhoneOfDeletedAccount(t);
   const expectedTraining = getSharedTraining(phone);

@@ -12,7 +12,7 @@ import { profileInputSchema } from '../schemas/profile.js';
 import { raceInputSchema } from '../schemas/race.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
-/** Its value is the result of getLastRestart. */
+/** Its value is the date of getLastRestart. The restart's input is among the profile fields. */
 export const RESTART_FIELD = 'plan.restart';
 
 const INPUT_SCHEMAS = { profile: profileInputSchema, race: raceInputSchema };
@@ -37,7 +37,7 @@ function listPaths(field) {
 }
 
 function getFieldValue(state, field) {
-  if (field === RESTART_FIELD) return state.plan && getLastRestart(state);
+  if (field === RESTART_FIELD) return (state.plan && getLastRestart(state))?.date;
   return listPaths(field).map((path) => get(state, path, null));
 }
 

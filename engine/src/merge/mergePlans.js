@@ -6,6 +6,7 @@ import min from 'lodash/min.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
 import without from 'lodash/without.js';
 
 import { CommandError } from '../errors.js';
@@ -19,7 +20,7 @@ import {
   updateRace,
 } from '../plan/index.js';
 import { getNextUpdatedAt } from '../records.js';
-import { profileSchema } from '../schemas/profile.js';
+import { MAX_PAST_THRESHOLD_COUNT, profileSchema } from '../schemas/profile.js';
 import { raceSchema } from '../schemas/race.js';
 import { filterFields, listChangedFields, mergeEntity, RESTART_FIELD } from './fields.js';
 import { selectPastDays } from './pastDays.js';
@@ -33,9 +34,14 @@ function getRaceEditDate(sides, today) {
   return min([...editDates, today]);
 }
 
+function mergePastThresholds(serverProfile, localProfile) {
+  const entries = unionBy(serverProfile.pastThresholds, localProfile.pastThresholds, 'raceDate');
+  return sortBy(entries, 'raceDate').slice(-MAX_PAST_THRESHOLD_COUNT);
+}
+
 function applyRestart(state, restart, context) {
   const lastRestart = getLastRestart(state);
-  if (isEqual(lastRestart, restart)) return state;
+  if (lastRestart?.date === restart?.date) return state;
   const isUndone = !restart || restart.date < lastRestart?.date;
   return isUndone ? undoRestart(state, {}, context) : restartPlan(state, restart.input, context);
 }
@@ -57,7 +63,10 @@ function applyEdits(baseState, target, context) {
   const profileInput = getInput(state, 'profile');
   if (profileInput) state = updateProfile(state, profileInput, context);
   // A threshold counts from when it was entered, not from the merge.
-  return { ...state, profile: { ...state.profile, ...pick(target.profile, 'thresholdEntries') } };
+  const { thresholdEntries } = target.profile;
+  const profile = { ...omit(state.profile, 'pastThresholds'), thresholdEntries };
+  if (!isEmpty(target.pastThresholds)) profile.pastThresholds = target.pastThresholds;
+  return { ...state, profile };
 }
 
 /** Returns baseState with the edits of target, and with its days. */
@@ -146,6 +155,7 @@ export function mergePlans(localState, { serverCopy, editedFields, localLogIds }
     profile: mergeEntity('profile', { localState, serverState, serverFields }),
     race: mergeEntity('race', { localState, serverState, serverFields }),
     restart: getLastRestart(serverFields.includes(RESTART_FIELD) ? serverState : localState),
+    pastThresholds: mergePastThresholds(serverState.profile, localState.profile),
     raceEditDate: getRaceEditDate(sides, context.today),
     days,
   };

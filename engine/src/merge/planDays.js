@@ -1,4 +1,5 @@
 // Reads and replaces single days of a baseline plan.
+import differenceBy from 'lodash/differenceBy.js';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
@@ -34,7 +35,13 @@ function copySessions(week, days) {
       .flatMap(({ date, sourcePlan }) => listDaySessions(sourcePlan, date)),
   ].sort(compareByDate);
   if (isEqual(sessions, week.sessions)) return week;
-  return { ...week, sessions, plannedLoad: sumBy(sessions, (session) => getWorkout(session).load) };
+  const removedSessions = differenceBy(week.removedSessions, sessions, 'id');
+  return {
+    ...omit(week, 'removedSessions'),
+    ...(removedSessions.length > 0 && { removedSessions }),
+    sessions,
+    plannedLoad: sumBy(sessions, (session) => getWorkout(session).load),
+  };
 }
 
 function copySchedulePeriods(plan, days) {

@@ -134,6 +134,14 @@ test('a merged threshold keeps the entry of the phone that it was entered on', (
   assert.deepEqual(profile.thresholdEntries, expectedProfile.thresholdEntries);
 });
 
+test('a threshold that was entered before race day and merged after it adds no pastThresholds', () => {
+  const dates = { editDate: '2027-06-18', today: '2027-06-22' };
+
+  const { profile } = mergeEdits({ profile: { ftpW: 230 } }, WEDNESDAY_REST, dates);
+
+  assert.equal(profile.pastThresholds, undefined);
+});
+
 test("a profile field of a newer app stays when this phone's plan is the base", () => {
   const serverState = { ...sharedState, profile: { ...sharedState.profile, shoeSize: 43 } };
   const localState = applyEdit(sharedState, WEDNESDAY_REST, EDIT_DATE);

@@ -28,6 +28,7 @@ function selectAppState(replica, previousSync) {
   };
   return {
     status: getStatus(replica),
+    previousAccount: null,
     offeredPlan: replica.offeredPlan,
     training: replica.training.plan && !replica.needsRestore ? replica.training : null,
     settings: replica.settings,

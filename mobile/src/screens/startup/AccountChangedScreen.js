@@ -1,3 +1,6 @@
+import reject from 'lodash/reject.js';
+import some from 'lodash/some.js';
+
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import IconRow from '../../components/IconRow.js';
@@ -12,8 +15,9 @@ import { describeGoal } from './describeGoal.js';
 /** Asks whether to keep the training that the signed-in address left here under another account id. */
 const AccountChangedScreen = () => {
   const { answerAccountChange } = useActions();
-  const email = useAppStore((state) => state.account.email);
-  const { race, logCount } = useAppStore((state) => state.previousAccount);
+  const email = useAppStore((state) => state.account?.email);
+  const { race, logs, activities } = useAppStore((state) => state.previousAccount).training;
+  const hasStravaWorkouts = some(reject(activities, 'deletedAt'), { source: 'strava' });
   const { sendRequest, isPending, errorMessage } = useRequest(answerAccountChange);
   return (
     <MessageScreen
@@ -26,9 +30,12 @@ const AccountChangedScreen = () => {
           accessible
           icon="flag-outline"
           title={race ? describeGoal(race) : 'No plan'}
-          detail={formatCount(logCount, 'logged workout')}
+          detail={formatCount(reject(logs, 'deletedAt').length, 'logged workout')}
         />
       </ListCard>
+      {hasStravaWorkouts && (
+        <Banner message="If you keep it, connect Strava again in Profile to bring back its workouts." />
+      )}
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Button
         label="Keep it and sync it"

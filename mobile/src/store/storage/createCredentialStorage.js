@@ -1,6 +1,5 @@
 // The signed-in account is in AsyncStorage and its token is in the secure store. The token counts
 // only while both name the same account, which rules out one left by a reinstall or a crash.
-import noop from 'lodash/noop.js';
 import takeRight from 'lodash/takeRight.js';
 import without from 'lodash/without.js';
 
@@ -12,7 +11,7 @@ const EMPTY_SECRETS = { accountId: null, authToken: null, discardedTokens: [] };
 // Keeps the value under the 2,048 bytes that some iOS releases accept.
 const MAX_DISCARDED_TOKEN_COUNT = 20;
 
-export function createCredentialStorage({ storage, secureStore }) {
+export function createCredentialStorage({ storage, secureStore, reportError }) {
   let secrets = EMPTY_SECRETS;
 
   async function readSecrets() {
@@ -37,12 +36,12 @@ export function createCredentialStorage({ storage, secureStore }) {
 
   /** Queues the token for revocation. If this write fails, the next launch discards it again. */
   async function discardAuthToken() {
-    if (secrets.authToken) await replaceAuthToken(null, null).catch(noop);
+    if (secrets.authToken) await replaceAuthToken(null, null).catch(reportError);
   }
 
   /** Forgets a token that the server has refused. If this write fails, it is refused again. */
   function removeAuthToken() {
-    return updateSecrets({ accountId: null, authToken: null }).catch(noop);
+    return updateSecrets({ accountId: null, authToken: null }).catch(reportError);
   }
 
   /** Resolves `{ account, authToken }`. Either is null when it is absent. */

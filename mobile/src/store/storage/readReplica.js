@@ -46,10 +46,15 @@ function parseReplica({ values, manifest, formatVersion }) {
   return replicaSchema.safeParse(replica).success ? replica : undefined;
 }
 
-/** Builds the replica from storedValues, the result of readReplicaValues, or throws a StorageError. */
-export function buildReplica(storedValues, accountId) {
+/** Returns the replica in storedValues, the result of readReplicaValues, unless it is unreadable. */
+export function findReplica(storedValues, accountId) {
   if (storedValues.size === 0) return createReplica();
-  const replica = parseReplica(parseLayout(storedValues, accountId));
+  return parseReplica(parseLayout(storedValues, accountId));
+}
+
+/** Returns the result of findReplica, or throws a StorageError. */
+export function buildReplica(storedValues, accountId) {
+  const replica = findReplica(storedValues, accountId);
   if (!replica) throw new StorageError(`A value of account ${accountId} is missing or unreadable`);
   return replica;
 }

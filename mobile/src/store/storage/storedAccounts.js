@@ -1,13 +1,11 @@
 // The accounts that have data on this phone, whether signed in or not.
+import isEqual from 'lodash/isEqual.js';
+
 import { createReplica, resetServerFields } from '../../sync/replica.js';
 import { createReplicaWriter } from './createReplicaWriter.js';
-import { salvageReplica } from './readReplica.js';
+import { findReplica, salvageReplica } from './readReplica.js';
 import { createKey, parseKey, parseValue, readReplicaValues, writeValue } from './storedValues.js';
 import { emailValueSchema } from './valueSchemas.js';
-
-async function readReplica(storage, accountId) {
-  return salvageReplica(await readReplicaValues(storage, accountId), accountId);
-}
 
 async function replaceReplica(services, accountId, replica) {
   const values = await readReplicaValues(services.storage, accountId);
@@ -40,16 +38,15 @@ export async function removeStoredAccount(services, accountId) {
 }
 
 /**
- * Resolves `{ id, race, logCount }` of the training that account's address left here under another
- * id, or null. The server deleted that account, or lost it in a restore. One with no plan and no
- * log is removed.
+ * Resolves `{ id, training }` of what account's address left here under another id, or null. The
+ * server deleted that account, or lost it in a restore. One with no training is removed.
  */
 export async function findPreviousAccount(services, account) {
   for (const { id, email } of await listStoredAccounts(services.storage)) {
     if (id === account.id || email !== account.email) continue;
-    const { race, logs } = (await readReplica(services.storage, id)).training;
-    const logCount = logs.filter((log) => !log.deletedAt).length;
-    if (race || logCount > 0) return { id, race, logCount };
+    const values = await readReplicaValues(services.storage, id);
+    const isEmpty = isEqual(findReplica(values, id)?.training, createReplica().training);
+    if (!isEmpty) return { id, training: salvageReplica(values, id).training };
     await removeStoredAccount(services, id);
   }
   return null;
@@ -57,7 +54,8 @@ export async function findPreviousAccount(services, account) {
 
 /** Removes the account previousId, after moving its replica to accountId when isKept is true. */
 export async function settlePreviousAccount(services, { accountId, previousId, isKept }) {
-  const previousReplica = await readReplica(services.storage, previousId);
+  const values = await readReplicaValues(services.storage, previousId);
+  const previousReplica = salvageReplica(values, previousId);
   const keptReplica = {
     ...resetServerFields(previousReplica),
     lastSyncedAt: null,
