@@ -1,11 +1,12 @@
 // Workouts that complete today's sessions. Both fakes return the same ones, as one watch would.
 import { addMilliseconds, getLocalDate, listSessions } from '@tercet/engine';
 import { createCredentialStorage } from '@tercet/mobile/src/store/storage/createCredentialStorage.js';
-import { buildReplica } from '@tercet/mobile/src/store/storage/readReplica.js';
+import { findReplica } from '@tercet/mobile/src/store/storage/readReplica.js';
 import { readReplicaValues } from '@tercet/mobile/src/store/storage/storedValues.js';
 
 const DISABLED_KEY = 'dev:cannedWorkoutsDisabled';
 const WORKOUTS_KEY_PREFIX = 'dev:cannedWorkouts:';
+const MAX_READ_COUNT = 10;
 const START_TIMES = ['06:00', '17:00'];
 const EXTRA_DURATION_MIN = 3;
 const BRICK_RUN_SHARE = 0.2;
@@ -47,7 +48,12 @@ function createSessionWorkouts({ sport, durationMin }, start) {
 async function readStoredTraining(services) {
   const { account } = await createCredentialStorage(services).readCredentials();
   if (!account) return undefined;
-  return buildReplica(await readReplicaValues(services.storage, account.id), account.id).training;
+  // A read that overlaps one of the app's writes can miss a chunk.
+  for (let readCount = 0; readCount < MAX_READ_COUNT; readCount += 1) {
+    const replica = findReplica(await readReplicaValues(services.storage, account.id), account.id);
+    if (replica) return replica.training;
+  }
+  throw new Error(`The replica of account ${account.id} is unreadable`);
 }
 
 /** A day with no session gets a short run. */

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
 
-import { getBody, getRaceAndPlan, summarizeError } from './support/apiClient.js';
+import { getRaceAndPlan, summarizeError } from './support/apiClient.js';
 import {
   createTestProfile,
   createTestRaceAndPlan,
