@@ -11,17 +11,11 @@ import without from 'lodash/without.js';
 
 import { CommandError } from '../errors.js';
 import { getLocalDate } from '../localTime.js';
-import {
-  extendPlan,
-  getLastRestart,
-  restartPlan,
-  undoRestart,
-  updateProfile,
-  updateRace,
-} from '../plan/index.js';
+import { extendPlan, getLastRestart } from '../plan/index.js';
 import { getNextUpdatedAt } from '../records.js';
 import { MAX_PAST_THRESHOLD_COUNT, profileSchema } from '../schemas/profile.js';
 import { raceSchema } from '../schemas/race.js';
+import { applyEdits } from './applyEdits.js';
 import { filterFields, listChangedFields, mergeEntity, RESTART_FIELD } from './fields.js';
 import { selectPastDays } from './pastDays.js';
 import { copyDays } from './planDays.js';
@@ -37,36 +31,6 @@ function getRaceEditDate(sides, today) {
 function mergePastThresholds(serverProfile, localProfile) {
   const entries = unionBy(serverProfile.pastThresholds, localProfile.pastThresholds, 'raceDate');
   return sortBy(entries, 'raceDate').slice(-MAX_PAST_THRESHOLD_COUNT);
-}
-
-function applyRestart(state, restart, context) {
-  const lastRestart = getLastRestart(state);
-  if (lastRestart?.date === restart?.date) return state;
-  const isUndone = !restart || restart.date < lastRestart?.date;
-  return isUndone ? undoRestart(state, {}, context) : restartPlan(state, restart.input, context);
-}
-
-/** Runs the commands that give baseState the profile fields, race fields and restart of target. */
-function applyEdits(baseState, target, context) {
-  const getInput = (state, entityName) =>
-    pick(target, filterFields(listChangedFields(state, { ...state, ...target }), entityName))[
-      entityName
-    ];
-
-  let state = baseState;
-  const raceInput = getInput(state, 'race');
-  if (raceInput)
-    state = updateRace(state, raceInput, { ...context, editDate: target.raceEditDate });
-  // The edited race may have passed since raceEditDate.
-  state = extendPlan(state, context);
-  state = applyRestart(state, target.restart, context);
-  const profileInput = getInput(state, 'profile');
-  if (profileInput) state = updateProfile(state, profileInput, context);
-  // A threshold counts from when it was entered, not from the merge.
-  const { thresholdEntries } = target.profile;
-  const profile = { ...omit(state.profile, 'pastThresholds'), thresholdEntries };
-  if (!isEmpty(target.pastThresholds)) profile.pastThresholds = target.pastThresholds;
-  return { ...state, profile };
 }
 
 /** Returns baseState with the edits of target, and with its days. */
@@ -92,7 +56,7 @@ function buildOnAnyBase(baseStates, target, context) {
   throw new CommandError('editsNotMergeable', 'Both plans refuse the merged profile or race');
 }
 
-/** Returns the states of sides, the one whose weeks most need to stay first. */
+/** Returns the states of sides in order of preference as the base, which keeps its week numbers. */
 function sortBaseStates(sides, followedStates) {
   return sortBy(sides, [
     ({ state }) => state.plan.startDate,

@@ -13,7 +13,7 @@ function hasSession({ state }, sessionId) {
   return listDaySessions(state.plan, getBaselineDate(sessionId)).some(({ id }) => id === sessionId);
 }
 
-/** Returns side with `loggedDates`, the dates among dates whose sessions logs complete. */
+/** Returns side with `loggedDates`: those of dates that are the baseline date of one of logs. */
 function addLoggedDates(side, logs, dates) {
   const baselineDates = new Set(logs.map(({ sessionId }) => getBaselineDate(sessionId)));
   return { ...side, loggedDates: dates.filter((date) => baselineDates.has(date)) };
