@@ -2,7 +2,8 @@ import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 
-import { drawPicture, PICTURE_HEIGHT, PICTURE_WIDTH } from '../pictures/drawPicture.js';
+import { drawPicture } from '../pictures/drawPicture.js';
+import { NUMBER_RADIUS, PICTURE_HEIGHT, PICTURE_WIDTH } from '../pictures/layout.js';
 import { PICTURES } from '../pictures/poses/index.js';
 import { FONT_FAMILIES, RADII, usePalette, useStyles } from '../theme/index.js';
 
@@ -38,12 +39,12 @@ const Panel = ({ layers, arrows, palette }) => (
   </>
 );
 
-const PanelNumber = ({ left, top, number, palette }) => (
+const PanelNumber = ({ center: [x, y], number, palette }) => (
   <>
-    <Circle cx={left + 18} cy={top + 18} r={10} fill={palette.secondaryText} />
+    <Circle cx={x} cy={y} r={NUMBER_RADIUS} fill={palette.secondaryText} />
     <Text
-      x={left + 18}
-      y={top + 23}
+      x={x}
+      y={y + 5}
       fill={palette.surface}
       fontFamily={FONT_FAMILIES.bold}
       fontSize={14}
@@ -62,18 +63,13 @@ const ExercisePicture = ({ exercise }) => {
 
   const panels = drawPicture(PICTURES[exercise.pictureId]);
   return (
-    <View
-      accessible
-      accessibilityRole="image"
-      accessibilityLabel={`Picture: ${exercise.name}`}
-      style={styles.picture}
-    >
+    <View accessible role="img" aria-label={`Picture: ${exercise.name}`} style={styles.picture}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
-        {panels.map(({ left, top, layers, arrows }, index) => (
+        {panels.map(({ numberCenter, layers, arrows }, index) => (
           <Fragment key={index}>
             <Panel layers={layers} arrows={arrows} palette={palette} />
             {panels.length > 1 && (
-              <PanelNumber left={left} top={top} number={index + 1} palette={palette} />
+              <PanelNumber center={numberCenter} number={index + 1} palette={palette} />
             )}
           </Fragment>
         ))}

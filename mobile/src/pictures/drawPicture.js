@@ -1,38 +1,8 @@
-import { buildScenes } from './scene.js';
+import { layOutScenes } from './layout.js';
+import { buildScenes, FLOOR_THICKNESS } from './scene.js';
 import { movePoint, normalizeVector, subtractVectors } from './vectors.js';
 
-// Sizes are in units of the SVG's viewBox.
-export const PICTURE_WIDTH = 360;
-export const PICTURE_HEIGHT = 250;
-const CELL_PADDING = 8;
-const MAX_UNITS_PER_CM = 1.8;
 const ARROWHEAD_LENGTH = 9;
-
-function getBounds(scenes) {
-  const points = scenes.flatMap(({ layers, arrows }) =>
-    [...layers.flatMap((layer) => layer.polygons), ...arrows].flat(),
-  );
-  const xs = points.map((point) => point[0]);
-  const ys = points.map((point) => point[1]);
-  const [left, top] = [Math.min(...xs), Math.max(...ys)];
-  return { left, top, width: Math.max(...xs) - left, height: top - Math.min(...ys) };
-}
-
-/** Returns the grid of equal cells in which scenes of size bounds are largest. */
-function selectGrid(scenes, bounds) {
-  const grids = scenes.map((_, index) => {
-    const columnCount = index + 1;
-    const width = PICTURE_WIDTH / columnCount;
-    const height = PICTURE_HEIGHT / Math.ceil(scenes.length / columnCount);
-    const scale = Math.min(
-      (width - 2 * CELL_PADDING) / bounds.width,
-      (height - 2 * CELL_PADDING) / bounds.height,
-      MAX_UNITS_PER_CM,
-    );
-    return { columnCount, width, height, scale };
-  });
-  return grids.reduce((best, grid) => (grid.scale > best.scale ? grid : best));
-}
 
 const roundCoordinate = (value) => Math.round(value * 10) / 10;
 
@@ -56,22 +26,27 @@ function drawArrow(points) {
   };
 }
 
-/** Returns a panel for each pose of picture: its cell's corner, and SVG paths at one shared scale. */
+/** The floor as a level camera sees it: a bar across the xRange of a cell. */
+const createFloorLayer = ({ min, max }) => ({
+  color: 'floor',
+  polygons: [
+    [
+      [min, 0],
+      [max, 0],
+      [max, -FLOOR_THICKNESS],
+      [min, -FLOOR_THICKNESS],
+    ],
+  ],
+});
+
+/** Returns a panel for each pose of picture, with its layers and arrows as SVG path data. */
 export function drawPicture(picture) {
   const scenes = buildScenes(picture);
-  const bounds = getBounds(scenes);
-  const { columnCount, width, height, scale } = selectGrid(scenes, bounds);
-  return scenes.map(({ layers, arrows }, index) => {
-    const left = (index % columnCount) * width;
-    const top = Math.floor(index / columnCount) * height;
-    const toViewBox = ([x, y]) => [
-      left + width / 2 + (x - bounds.left - bounds.width / 2) * scale,
-      top + height / 2 + (bounds.top - y - bounds.height / 2) * scale,
-    ];
+  return layOutScenes(scenes).map(({ toViewBox, xRange, numberCenter }, index) => {
+    const { matLayer, layers, arrows } = scenes[index];
     return {
-      left,
-      top,
-      layers: layers.map(({ polygons, ...colors }) => ({
+      numberCenter,
+      layers: [matLayer ?? createFloorLayer(xRange), ...layers].map(({ polygons, ...colors }) => ({
         ...colors,
         path: polygons.map((polygon) => formatPolygon(polygon.map(toViewBox))).join(''),
       })),

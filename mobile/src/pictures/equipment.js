@@ -27,9 +27,9 @@ export const createWall = (x, height = WALL_HEIGHT) => ({
 });
 
 /** A wall on the figure's left, whose face is at z. */
-export const createSideWall = (z, xRange = [-45, 45]) => ({
+export const createSideWall = (z) => ({
   equipmentId: 'wall',
-  shapes: [createBox('scenery', xRange, [-2, WALL_HEIGHT], [z - 10, z])],
+  shapes: [createBox('scenery', [-60, 45], [-2, WALL_HEIGHT], [z - 10, z])],
 });
 
 /** A chair whose seat reaches from frontX to its backrest at backX. */
@@ -46,12 +46,26 @@ export function createChair(frontX, backX) {
   };
 }
 
-/** Three stairs that rise from x. */
+/** Two stairs that rise from x. */
 export const createStairs = (x) => ({
   equipmentId: 'stair',
-  shapes: [0, 1, 2].map((index) =>
-    createBox('furniture', [x + 30 * index, x + 76], [0, STAIR_HEIGHT * (index + 1)], [-40, 40]),
-  ),
+  shapes: [
+    createBox('furniture', [x, x + 62], [0, STAIR_HEIGHT], [-40, 40]),
+    createBox('furniture', [x + 32, x + 62], [0, 2 * STAIR_HEIGHT], [-40, 40]),
+  ],
+});
+
+/** The banister of createStairs(x), which the catalog accepts in place of a wall. */
+export const createBanister = (x) => ({
+  equipmentId: 'wall',
+  shapes: [
+    createChain('furniture', [
+      createSphere([x - 6, 100, -30], 2.5),
+      createSphere([x + 64, 142, -30], 2.5),
+    ]),
+    createBox('scenery', [x + 26, x + 30], [0, 118], [-32, -28]),
+    createBox('scenery', [x + 54, x + 58], [0, 135], [-32, -28]),
+  ],
 });
 
 /** A post at x, with the band looped round it at waist height. */

@@ -16,26 +16,34 @@ const FAR_COLORS = { skin: 'shadedSkin', shirt: 'shadedShirt', shorts: 'shadedSh
 
 export const getPalm = ({ end, tipVector }) => movePoint(end, tipVector, 5);
 
-function buildArmPart(arm, colors, isGripping) {
+/** Returns [skin, clothing] in painting order: a limb that points at camera covers its clothing. */
+function orderLimbShapes({ root, middle }, camera, skin, clothing) {
+  const isForeshortened = getNearness(camera, normalizeVector(subtractVectors(middle, root))) > 0.5;
+  return isForeshortened ? [clothing, skin] : [skin, clothing];
+}
+
+function buildArmPart(arm, colors, camera, isGripping) {
   const { root, middle, end, tipVector } = arm;
-  const biceps = interpolatePoint(root, middle, 0.45);
+  const biceps = interpolatePoint(root, middle, 0.5);
   const hand = isGripping
     ? [createSphere(getPalm(arm), 4.2)]
     : [createSphere(getPalm(arm), 3.4), createSphere(movePoint(end, tipVector, 13), 1.9)];
   const skin = [
-    createSphere(biceps, 4.7),
+    createSphere(biceps, 4.5),
     createSphere(middle, 3.7),
     createSphere(interpolatePoint(middle, end, 0.3), 4),
     createSphere(end, 2.5),
     ...hand,
   ];
-  const sleeve = [createSphere(root, 5.8), createCuff(root, middle, 0.48, 5.5)];
+  const sleeve = [createSphere(root, 5.4), createCuff(root, middle, 0.48, 5.1)];
   return {
     center: interpolatePoint(middle, end, 0.3),
-    shapes: [
+    shapes: orderLimbShapes(
+      arm,
+      camera,
       createChain(colors.skin, skin, FAR_COLORS.skin),
       createChain(colors.shirt, sleeve, FAR_COLORS.shirt),
-    ],
+    ),
   };
 }
 
@@ -49,26 +57,31 @@ function createCuff(root, middle, share, radius) {
   return createEllipsoid(frame, [0, 0], [radius, 1, radius]);
 }
 
-function buildLegPart({ root, middle, end, tipVector, toeVector }, colors, pelvis) {
+function buildLegPart(leg, colors, camera, pelvis) {
+  const { root, middle, end, tipVector, toeVector } = leg;
   const up = normalizeVector(getCrossProduct(pelvis.right, tipVector));
   const foot = { origin: end, forward: tipVector, up, right: getCrossProduct(tipVector, up) };
   const ball = createEllipsoid(foot, [13, -4], [3, 3, 4.5]);
   const heel = createEllipsoid(foot, [-2, -3], [4, 4, 4]);
   const toes = createSphere(movePoint(ball.center, toeVector, 5), 2.7);
   const skin = [
-    createSphere(interpolatePoint(root, middle, 0.5), 7.2),
+    createSphere(interpolatePoint(root, middle, 0.6), 6.9),
     createSphere(middle, 5.2),
     createSphere(interpolatePoint(middle, end, 0.3), 5.7),
     createSphere(end, 3),
   ];
+  const shorts = [
+    createEllipsoid({ ...pelvis, origin: root }, [-0.5, 0], [10.6, 10, 8.5]),
+    createCuff(root, middle, 0.58, 7.9),
+  ];
   return {
     center: interpolatePoint(root, middle, 0.5),
     shapes: [
-      createChain(colors.skin, skin, FAR_COLORS.skin),
-      createChain(
-        colors.shorts,
-        [createSphere(root, 9), createCuff(root, middle, 0.58, 7.8)],
-        FAR_COLORS.shorts,
+      ...orderLimbShapes(
+        leg,
+        camera,
+        createChain(colors.skin, skin, FAR_COLORS.skin),
+        createChain(colors.shorts, shorts),
       ),
       {
         color: colors.shorts,
@@ -82,7 +95,7 @@ function buildLegPart({ root, middle, end, tipVector, toeVector }, colors, pelvi
 }
 
 function buildTrunkPart({ spine: [pelvis, waist, ribs, chest, shoulders], head }) {
-  const waistband = createEllipsoid(waist, [0, -2], [10.2, 1, 15]);
+  const waistband = createEllipsoid(waist, [0, -0.5], [10.2, 1, 15]);
   return {
     center: ribs.origin,
     shapes: [
@@ -90,12 +103,12 @@ function buildTrunkPart({ spine: [pelvis, waist, ribs, chest, shoulders], head }
         createSphere(shoulders.origin, 5.2),
         createSphere(toWorldPoint(head, [-1, -5]), 4.4),
       ]),
-      createChain('shorts', [createEllipsoid(pelvis, [-0.5, 0], [11, 10, 17]), waistband]),
+      createChain('shorts', [createEllipsoid(pelvis, [-0.5, 0], [10.6, 10.5, 17.5]), waistband]),
       createChain('shirt', [
         waistband,
-        createEllipsoid(ribs, [0.5, 0], [10, 6, 14.5]),
-        createEllipsoid(chest, [0.5, 0], [11.5, 10, 16.5]),
-        createEllipsoid(shoulders, [-1, -1], [9, 7.5, 18.5]),
+        createEllipsoid(ribs, [0.3, 0], [10.4, 6, 15]),
+        createEllipsoid(chest, [0.5, 0], [11.2, 10, 16.5]),
+        createEllipsoid(shoulders, [-1, -1], [9.3, 7.5, 19.5]),
       ]),
     ],
   };
@@ -132,10 +145,10 @@ export function buildFigure(skeleton, camera, gripCount) {
   const { spine, head, arms, legs } = skeleton;
   const trunk = buildTrunkPart(skeleton);
   return {
-    legs: legs.map((leg, index) => buildLegPart(leg, getColors(spine[0], index), spine[0])),
+    legs: legs.map((leg, index) => buildLegPart(leg, getColors(spine[0], index), camera, spine[0])),
     trunk: { ...trunk, shapes: [...trunk.shapes, ...buildHeadShapes(head, camera)] },
     arms: arms.map((arm, index) =>
-      buildArmPart(arm, getColors(spine.at(-1), index), index < gripCount),
+      buildArmPart(arm, getColors(spine.at(-1), index), camera, index < gripCount),
     ),
   };
 }

@@ -5,8 +5,10 @@ import { buildSkeleton } from './skeleton.js';
 import { interpolatePoint, toLocalVector } from './vectors.js';
 
 const ARROW_SEGMENT_COUNT = 16;
-const FLOOR_MARGIN = 14;
-const FLOOR_THICKNESS = 3;
+const MAT_MARGIN = 16;
+const MAT_CLEARANCE = 42;
+const SIDE_MARGIN = 5;
+export const FLOOR_THICKNESS = 3;
 
 /** Returns the shape that each gripping arm holds, right arm first. */
 function buildHeldShapes({ grip, fixtures = [] }, arms, camera) {
@@ -31,13 +33,19 @@ function buildPoseShapes(picture, pose, camera) {
   return [...(picture.fixtures ?? []), ...parts].flatMap((part) => part.shapes);
 }
 
-function buildFloor(shapes) {
-  const ellipsoids = shapes.flatMap((shape) => shape.hulls.flat());
-  const getRange = (axis) => {
-    const values = ellipsoids.map(({ center }) => center[axis]);
-    return [Math.min(...values) - FLOOR_MARGIN, Math.max(...values) + FLOOR_MARGIN];
-  };
-  return createBox('floor', getRange(0), [-FLOOR_THICKNESS, 0], getRange(2));
+function getBounds(points, axis, margin) {
+  const values = points.map((point) => point[axis]);
+  return { min: Math.min(...values) - margin, max: Math.max(...values) + margin };
+}
+
+/** Returns a mat under whatever part of shapes is within MAT_CLEARANCE of the floor. */
+function buildMat(shapes) {
+  const points = shapes
+    .flatMap((shape) => shape.hulls.flat())
+    .map((ellipsoid) => ellipsoid.center)
+    .filter(([, y]) => y < MAT_CLEARANCE);
+  const [xRange, zRange] = [0, 2].map((axis) => Object.values(getBounds(points, axis, MAT_MARGIN)));
+  return createBox('floor', xRange, [-FLOOR_THICKNESS, 0], zRange);
 }
 
 /** De Casteljau's algorithm. */
@@ -54,16 +62,24 @@ function projectArrow(camera, controlPoints) {
   );
 }
 
-/** Returns a scene for each pose of picture: flat layers and arrows, in centimetres with y up. */
+/**
+ * Returns a scene for each pose of picture: flat layers and arrows with their [x, y] bounds, in
+ * centimetres with y up. A view with a pitch also has a matLayer.
+ */
 export function buildScenes(picture) {
   const camera = createCamera(picture.view);
+  const projectShape = ({ hulls, ...colors }) => ({
+    ...colors,
+    polygons: hulls.map((hull) => projectHull(camera, hull)),
+  });
   const shapesByPose = picture.poses.map((pose) => buildPoseShapes(picture, pose, camera));
-  const floor = buildFloor(shapesByPose.flat());
-  return picture.poses.map(({ arrows = [] }, index) => ({
-    layers: [floor, ...shapesByPose[index]].map(({ hulls, ...colors }) => ({
-      ...colors,
-      polygons: hulls.map((hull) => projectHull(camera, hull)),
-    })),
-    arrows: arrows.map((points) => projectArrow(camera, points)),
-  }));
+  const matLayer = picture.view?.pitch ? projectShape(buildMat(shapesByPose.flat())) : null;
+  return picture.poses.map((pose, index) => {
+    const layers = shapesByPose[index].map(projectShape);
+    const arrows = (pose.arrows ?? []).map((points) => projectArrow(camera, points));
+    const polygons = [matLayer, ...layers].flatMap((layer) => layer?.polygons ?? []);
+    const points = [...polygons, ...arrows].flat();
+    const bounds = [getBounds(points, 0, SIDE_MARGIN), getBounds(points, 1, 0)];
+    return { matLayer, layers, arrows, bounds };
+  });
 }

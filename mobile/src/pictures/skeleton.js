@@ -39,7 +39,7 @@ function buildSpine({ hip: [x, y], lean, roll, curl = 0, sideBend = 0, twist = 0
 
 function buildHead(chest, { nod, headTilt }) {
   const frame = rotateFrame(rotateFrame(chest, 'up', 'forward', nod), 'up', 'right', headTilt);
-  return { ...frame, origin: movePoint(toWorldPoint(chest, [0, 6]), frame.up, 16) };
+  return { ...frame, origin: movePoint(toWorldPoint(chest, [0, 6]), frame.up, 14.5) };
 }
 
 /** Two-bone inverse kinematics: returns the unit vectors of the bones from root towards target. */

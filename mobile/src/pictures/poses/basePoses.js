@@ -9,7 +9,8 @@ import {
 } from './notation.js';
 
 export const HANDS_ON_HIPS = pinToTrunk([0, -37, 19], [55, -15], [-90, 50]);
-export const HANDS_ON_CHEST = pinToTrunk([14, -12, 5], [180, -45], [25, 30]);
+export const HANDS_ON_CHEST = pinToTrunk([14, -14, 6], [185, -35], [-20, 35]);
+export const LEFT_HAND_ON_HIP = pinToTrunk([2, -37, -19], [35, 15], [-90, -70]);
 export const KNEELING_LEG = aimLeg(0, -89, -70);
 export const HIGH_KNEE = aimLeg(90, 0);
 export const FORWARD_RUNNING_ARM = aimArm(40, 135);
@@ -29,7 +30,7 @@ export const STRIDE = {
   leftLeg: plantToes(-58, 48),
 };
 
-export const LUNGE = { ...STRIDE, hip: [-6, 53], leftLeg: plantToes(-58, 78) };
+export const LUNGE = { ...STRIDE, hip: [-6, 55], leftLeg: plantToes(-58, 78) };
 
 export const HALF_KNEELING = {
   hip: [0, 48.5],
@@ -59,8 +60,8 @@ export const SIDE_LYING = {
   lean: -83,
   roll: 90,
   headTilt: 30,
-  rightArm: aimArm([-87, -8], [-89, -8]),
-  leftArm: pinLimb([-32, 3.2, 27], [-90, 40], [110, 30]),
+  rightArm: aimArm([-87, -6], [-89, -30]),
+  leftArm: LEFT_HAND_ON_HIP,
   rightLeg: aimLeg(87, 89, [90, 75]),
   leftLeg: aimLeg(82, 82, [90, 75]),
 };

@@ -2,7 +2,7 @@ import { movePoint, toUnitVector } from '../vectors.js';
 import { HANDS_ON_CHEST, LYING_STRAIGHT_LEG, PRONE, SUPINE, TABLETOP } from './basePoses.js';
 import { aimArm, aimLeg, createArrow, pinLimb, pinToTrunk, plantFoot } from './notation.js';
 
-const SHOULDERS_LIFTED = { lean: -94, curl: 42, nod: 12 };
+const SHOULDERS_LIFTED = { lean: -101, curl: 50, nod: 10 };
 const HANDS_UNDER_HIPS = aimArm([75, -4], [88, -16]);
 const SHOULDER_LIFT_ARROW = createArrow([-88, 12], [-90, 28], [-82, 42]);
 const HANDS_TOGETHER = pinToTrunk([26, -14, 3], [130, -10], [0, 60]);
@@ -24,8 +24,8 @@ function createFlutterKick(pose, lowAngle, highAngle) {
 function createTwist(lean, legs) {
   const pose = { hip: [0, 11], lean, legs, arms: HANDS_TOGETHER };
   const [x, y] = movePoint(pose.hip, toUnitVector(180 - lean), 92);
-  const arrows = createArrow([x + 12, y + 2, -16], [x + 26, y, 12], [x - 4, y + 2, 22]);
-  return { view: { yaw: 42, pitch: 18 }, poses: [pose, { ...pose, twist: 70, arrows }] };
+  const arrows = createArrow([x + 20, y, -14], [x + 28, y, 20], [x - 6, y, 22]);
+  return { view: { yaw: 22, pitch: 16 }, poses: [pose, { ...pose, twist: 62, arrows }] };
 }
 
 export const CORE_PICTURES = {

@@ -52,13 +52,10 @@ function createClamshell(kneeAngle) {
     rightLeg: aimLeg([86, 45], [89, -48], [90, 40]),
     leftLeg: pinLimb([57, 14, 0], [90, 40], [180, 90 - angle]),
   });
-  const arrows = createArrow(
-    [48, 22, 34],
-    [48, 40 + kneeAngle / 3, 34],
-    [48, 44 + kneeAngle / 3, 28 - kneeAngle / 4],
-  );
+  const arrowY = 30 + kneeAngle / 3;
+  const arrows = createArrow([42, arrowY], [42, arrowY + 18]);
   return {
-    view: { yaw: 30, pitch: 24 },
+    view: { yaw: 8, pitch: 32 },
     poses: [createPose(-6), { ...createPose(kneeAngle), arrows }],
   };
 }
@@ -157,5 +154,5 @@ export const HIP_AND_CALF_PICTURES = {
     ],
   },
   'small-clamshell': createClamshell(22),
-  clamshell: createClamshell(62),
+  clamshell: createClamshell(70),
 };

@@ -53,7 +53,7 @@ export const MOBILITY_PICTURES = {
         ...STANDING,
         lean: 5,
         arms: pinLimb([29.5, 190], 180),
-        arrows: createArrow([54, 150], [54, 195]),
+        arrows: createArrow([-16, 155], [-16, 200]),
       },
     ],
   },
@@ -94,12 +94,12 @@ export const MOBILITY_PICTURES = {
   },
   'rock-back': {
     poses: [
-      { ...ALL_FOURS, lean: 82, arms: plantHand(68) },
+      { ...ALL_FOURS, lean: 81, arms: plantHand(63) },
       {
         hip: [-34, 31],
         lean: 88,
         nod: 5,
-        arms: plantHand(68),
+        arms: plantHand(63),
         legs: aimLeg(53, -89, -70),
         arrows: createArrow([15, 58], [-15, 60], [-40, 52]),
       },
@@ -129,7 +129,7 @@ export const MOBILITY_PICTURES = {
       {
         ...LEG_SWING,
         rightLeg: aimLeg(58, 54),
-        arrows: createArrow([-30, 18, 25], [20, -2, 25], [68, 30, 25]),
+        arrows: createArrow([30, 12, 9], [52, 14, 9], [70, 32, 9]),
       },
     ],
   },
@@ -229,9 +229,9 @@ export const MOBILITY_PICTURES = {
     poses: [
       {
         ...SUPINE,
-        lean: -64,
-        curl: -52,
-        nod: 30,
+        lean: -58,
+        curl: -66,
+        nod: 52,
         arms: HANDS_ON_CHEST,
         arrows: createArrow([-16, 36], [-16, 52]),
       },

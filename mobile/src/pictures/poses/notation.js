@@ -47,10 +47,9 @@ export const createArrow = (...points) => [points];
 export const createArrowPair = (...points) => [points, points.map(([x, y, z]) => [x, y, -z])];
 
 export const FRONT_VIEW = { yaw: 90 };
-export const DIAGONAL_VIEW = { yaw: 55, pitch: 12 };
-export const RAISED_VIEW = { yaw: 12, pitch: 22 };
-export const OVERHEAD_VIEW = { pitch: 58 };
-export const LOW_VIEW = { yaw: 12, pitch: 10 };
+export const DIAGONAL_VIEW = { yaw: 68, pitch: 16 };
+export const RAISED_VIEW = { yaw: 10, pitch: 20 };
+export const OVERHEAD_VIEW = { pitch: 68 };
 
 /** A picture's grip. With a handCount of 1, the right hand holds the equipment. */
 export const BOTTLES = { equipmentId: 'bottles', handCount: 2 };

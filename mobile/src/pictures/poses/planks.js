@@ -1,31 +1,24 @@
-import { ALL_FOURS } from './basePoses.js';
-import {
-  aimArm,
-  aimLeg,
-  alignBody,
-  createArrow,
-  LOW_VIEW,
-  pinToTrunk,
-  plantToes,
-} from './notation.js';
+import { ALL_FOURS, LEFT_HAND_ON_HIP } from './basePoses.js';
+import { aimArm, aimLeg, alignBody, createArrow, plantToes, RAISED_VIEW } from './notation.js';
 
 const FOREARM_ON_FLOOR = aimArm(0, 89);
 const SIDE_PLANK = {
   hip: [0, 37],
   lean: -74.3,
   roll: 90,
-  rightArm: aimArm(0, [-90, 75]),
-  leftArm: pinToTrunk([2, -37, -19], [35, 15], [-90, -70]),
-  rightLeg: aimLeg(74, 74, [74, 80]),
-  leftLeg: aimLeg(68, 68, [74, 80]),
+  rightArm: aimArm(0, [-90, 50]),
+  leftArm: LEFT_HAND_ON_HIP,
+  rightLeg: aimLeg(74.5, 74.5, [80, 70]),
+  leftLeg: aimLeg(68, 68, [80, 70]),
 };
 const HIP_LIFT_ARROW = createArrow([8, 58], [8, 78]);
+const LEG_ARROW = createArrow([-66, 10], [-92, 12], [-100, 32]);
 const LEG_REACH = { ...ALL_FOURS, rightLeg: aimLeg(-92, -92, -15) };
 const BIRD_DOG = { ...LEG_REACH, leftArm: aimArm(93) };
 
 export const PLANK_PICTURES = {
   'kneeling-plank': {
-    poses: [{ hip: [0, 18.3], lean: 73, arms: FOREARM_ON_FLOOR, legs: aimLeg(-73, -89, -70) }],
+    poses: [{ hip: [0, 18.3], lean: 73, arms: FOREARM_ON_FLOOR, legs: aimLeg(-73, -118, -85) }],
   },
   plank: { poses: [{ ...alignBody(plantToes(-98, 82), 83), arms: FOREARM_ON_FLOOR }] },
   'long-lever-plank': { poses: [{ ...alignBody(plantToes(-98, 82), 85.3), arms: aimArm(36, 89) }] },
@@ -42,21 +35,26 @@ export const PLANK_PICTURES = {
       },
     ],
   },
-  'side-plank': { view: LOW_VIEW, poses: [{ ...SIDE_PLANK, arrows: HIP_LIFT_ARROW }] },
+  'side-plank': { view: RAISED_VIEW, poses: [{ ...SIDE_PLANK, arrows: HIP_LIFT_ARROW }] },
   'side-plank-leg-lift': {
-    view: LOW_VIEW,
+    view: RAISED_VIEW,
     poses: [
       {
         ...SIDE_PLANK,
-        leftLeg: aimLeg(93, 93, [93, 80]),
+        leftLeg: aimLeg(93, 93, [93, 70]),
         arrows: createArrow([100, 16], [106, 30], [103, 46]),
       },
     ],
   },
   'kneeling-leg-reach': {
-    poses: [ALL_FOURS, { ...LEG_REACH, arrows: createArrow([-66, 10], [-92, 12], [-100, 32]) }],
+    poses: [ALL_FOURS, { ...LEG_REACH, arrows: LEG_ARROW }],
   },
-  'bird-dog': { poses: [ALL_FOURS, BIRD_DOG] },
+  'bird-dog': {
+    poses: [
+      ALL_FOURS,
+      { ...BIRD_DOG, arrows: [...LEG_ARROW, ...createArrow([80, 10], [106, 18], [110, 46])] },
+    ],
+  },
   'bird-dog-crunch': {
     poses: [
       BIRD_DOG,

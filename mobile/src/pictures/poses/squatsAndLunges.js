@@ -1,6 +1,6 @@
 import {
+  createBanister,
   createChair,
-  createSideWall,
   createStairs,
   createWall,
   SEAT_HEIGHT,
@@ -37,6 +37,7 @@ const KNEE_DRIVE = {
 };
 
 const STAIRS = createStairs(24);
+const HAND_ON_BANISTER = pinLimb([62, 131, -30], 118);
 const FOOT_ON_STAIR = {
   ...STANDING,
   hip: [4, 91.8],
@@ -82,8 +83,8 @@ export const SQUAT_AND_LUNGE_PICTURES = {
   'chair-squat': {
     fixtures: [CHAIR_BEHIND],
     poses: [
-      { ...STANDING, hip: [-2, 88], lean: 5, arms: ARMS_AHEAD, leftLeg: pinLimb([27, 7.6], 120) },
-      { ...ON_CHAIR, leftLeg: pinLimb([27, 7.6], 125), arrows: SIT_ARROW },
+      { ...STANDING, hip: [0, 87], lean: 5, arms: ARMS_AHEAD, leftLeg: pinLimb([31, 7.6], 120) },
+      { ...ON_CHAIR, leftLeg: pinLimb([31, 7.6], 125), arrows: SIT_ARROW },
     ],
   },
   'single-leg-chair-squat': {
@@ -135,11 +136,10 @@ export const SQUAT_AND_LUNGE_PICTURES = {
     ],
   },
   'supported-step-up': {
-    view: { yaw: -25, pitch: 8 },
-    fixtures: [createSideWall(-42, [-50, 100]), STAIRS],
+    fixtures: [createBanister(24), STAIRS],
     poses: [
-      { ...FOOT_ON_STAIR, leftArm: pinLimb([54, 138, -39], 160) },
-      { ...ON_STAIR, leftArm: pinLimb([62, 142, -39], 160) },
+      { ...FOOT_ON_STAIR, leftArm: HAND_ON_BANISTER },
+      { ...ON_STAIR, leftArm: HAND_ON_BANISTER },
     ],
   },
   'stair-step-up': { fixtures: [STAIRS], poses: [FOOT_ON_STAIR, ON_STAIR] },

@@ -26,8 +26,8 @@ export const STRETCH_PICTURES = {
     poses: [
       {
         ...STANDING_FEET_APART,
-        rightArm: aimArm([188, -10], [-22, -24]),
-        leftArm: pinLimb([-4, 180, 2], [0, 65], [180, -70]),
+        rightArm: aimArm([188, -2], [-25, -38]),
+        leftArm: pinLimb([-4, 178, 6], [0, 70], [180, -70]),
         arrows: createArrow([0, 190, 26], [0, 197, 12], [0, 193, -4]),
       },
     ],

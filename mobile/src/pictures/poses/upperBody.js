@@ -17,6 +17,7 @@ import {
 const PUSH_UP_FEET = plantToes(-98, 78);
 const HANDS_ON_WALL = pinLimb([76.5, 138], 180);
 const PIKE_FEET = plantToes(-58, 50);
+const ELBOWS_OUT = [-90, 50];
 const HOVERING = { ...PRONE, curl: -8 };
 
 export const UPPER_BODY_PICTURES = {
@@ -32,22 +33,22 @@ export const UPPER_BODY_PICTURES = {
     ],
   },
   'push-up': {
-    fixtures: [createWall(72, 130), createChair(30, 72)],
+    fixtures: [createWall(86, 110), createChair(44, 86)],
     poses: [
-      { ...alignBody(plantToes(-98, 60), 54.5), arms: plantHand(37, SEAT_HEIGHT) },
+      { ...alignBody(plantToes(-98, 60), 54.5), arms: plantHand(50.5, SEAT_HEIGHT) },
       {
         ...alignBody(plantToes(-98, 68), 66),
-        arms: plantHand(37, SEAT_HEIGHT),
+        arms: plantHand(50.5, SEAT_HEIGHT),
         arrows: createArrow([2, 106], [12, 84]),
       },
     ],
   },
   'floor-push-up': {
     poses: [
-      { ...alignBody(PUSH_UP_FEET, 72), arms: plantHand(43) },
+      { ...alignBody(PUSH_UP_FEET, 72), arms: plantHand(39) },
       {
-        ...alignBody(PUSH_UP_FEET, 88),
-        arms: plantHand(43),
+        ...alignBody(PUSH_UP_FEET, 86),
+        arms: plantHand(39),
         arrows: createArrow([44, 64], [44, 42]),
       },
     ],
@@ -66,19 +67,24 @@ export const UPPER_BODY_PICTURES = {
   },
   'pike-push-up': {
     poses: [
-      { ...ALL_FOURS, arms: plantHand(47) },
-      { ...ALL_FOURS, lean: 116, arms: plantHand(47), arrows: createArrow([70, 62], [76, 38]) },
+      { ...ALL_FOURS, arms: plantHand(44) },
+      {
+        ...ALL_FOURS,
+        lean: 114,
+        arms: { ...plantHand(44), bend: ELBOWS_OUT },
+        arrows: createArrow([70, 62], [76, 38]),
+      },
     ],
   },
   'full-pike-push-up': {
     poses: [
-      { hip: [-4, 86], lean: 142, legs: PIKE_FEET, arms: plantHand(61) },
+      { hip: [-6, 88.2], lean: 140, legs: PIKE_FEET, arms: plantHand(55) },
       {
-        hip: [19, 68],
-        lean: 136,
-        legs: plantToes(-58, 68),
-        arms: plantHand(61),
-        arrows: createArrow([74, 62], [88, 36]),
+        hip: [15, 75],
+        lean: 140,
+        legs: plantToes(-58, 64),
+        arms: { ...plantHand(55), bend: ELBOWS_OUT },
+        arrows: createArrow([72, 62], [84, 36]),
       },
     ],
   },
