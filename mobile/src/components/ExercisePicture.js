@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
@@ -6,6 +7,8 @@ import { drawPicture } from '../pictures/drawPicture.js';
 import { NUMBER_RADIUS, PICTURE_HEIGHT, PICTURE_WIDTH } from '../pictures/layout.js';
 import { PICTURES } from '../pictures/poses/index.js';
 import { FONT_FAMILIES, RADII, usePalette, useStyles } from '../theme/index.js';
+
+const getPanels = memoize((pictureId) => drawPicture(PICTURES[pictureId]));
 
 const Panel = ({ layers, arrows, palette }) => (
   <>
@@ -61,7 +64,7 @@ const ExercisePicture = ({ exercise }) => {
   const styles = useStyles(createStyles);
   if (exercise.pictureId === null) return null;
 
-  const panels = drawPicture(PICTURES[exercise.pictureId]);
+  const panels = getPanels(exercise.pictureId);
   return (
     <View accessible role="img" aria-label={`Picture: ${exercise.name}`} style={styles.picture}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
@@ -88,5 +91,5 @@ const createStyles = (palette) =>
     },
   });
 
-// drawPicture is too costly to repeat on each tick of a parent's timer.
+// A picture has about 50 paths, which need not render again on each tick of a parent's timer.
 export default memo(ExercisePicture);

@@ -1,4 +1,11 @@
-import { rotateFrame, scaleVector, toLocalVector, toWorldPoint, WORLD_FRAME } from './vectors.js';
+import {
+  getDotProduct,
+  rotateFrame,
+  scaleVector,
+  toLocalVector,
+  toWorldPoint,
+  WORLD_FRAME,
+} from './vectors.js';
 
 // Everything solid is a shape: a palette color and a list of hulls. A hull is the convex hull of a
 // few ellipsoids, each a center and three semi-axes.
@@ -6,7 +13,7 @@ import { rotateFrame, scaleVector, toLocalVector, toWorldPoint, WORLD_FRAME } fr
 const NORMAL_COUNT = 24;
 const NORMALS = Array.from({ length: NORMAL_COUNT }, (_, index) => {
   const angle = (2 * Math.PI * (index + 0.5)) / NORMAL_COUNT;
-  return [Math.cos(angle), Math.sin(angle)];
+  return { normalX: Math.cos(angle), normalY: Math.sin(angle) };
 });
 
 export const createEllipsoid = (frame, center, radii) => ({
@@ -36,22 +43,38 @@ export function createCamera({ yaw, pitch } = {}) {
 
 export const getNearness = (camera, point) => toLocalVector(camera, point)[2];
 
+/** Returns the silhouette of an ellipsoid: its center and its 2 × 2 shape matrix. */
+function projectEllipsoid({ forward, up }, { center, axes }) {
+  const xs = axes.map((axis) => getDotProduct(forward, axis));
+  const ys = axes.map((axis) => getDotProduct(up, axis));
+  return {
+    x: getDotProduct(forward, center),
+    y: getDotProduct(up, center),
+    xx: getDotProduct(xs, xs),
+    xy: getDotProduct(xs, ys),
+    yy: getDotProduct(ys, ys),
+  };
+}
+
+/** Returns the point of ellipses that is furthest along the normal. */
+function findSupportPoint(ellipses, { normalX, normalY }) {
+  let supportPoint;
+  let maxExtent = -Infinity;
+  for (const { x, y, xx, xy, yy } of ellipses) {
+    const offsetX = xx * normalX + xy * normalY;
+    const offsetY = xy * normalX + yy * normalY;
+    const radius = Math.sqrt(offsetX * normalX + offsetY * normalY);
+    const extent = x * normalX + y * normalY + radius;
+    if (extent > maxExtent) {
+      maxExtent = extent;
+      supportPoint = [x + offsetX / radius, y + offsetY / radius];
+    }
+  }
+  return supportPoint;
+}
+
 /** Returns the silhouette of hull as a polygon: its support point for each of NORMALS. */
 export function projectHull(camera, hull) {
-  const ellipses = hull.map(({ center, axes }) =>
-    [center, ...axes].map((vector) => toLocalVector(camera, vector)),
-  );
-  return NORMALS.map(([normalX, normalY]) => {
-    const getExtent = (vector) => vector[0] * normalX + vector[1] * normalY;
-    return ellipses
-      .map(([center, a, b, c]) => {
-        const [extentA, extentB, extentC] = [getExtent(a), getExtent(b), getExtent(c)];
-        const extent = Math.hypot(extentA, extentB, extentC);
-        return [
-          center[0] + (a[0] * extentA + b[0] * extentB + c[0] * extentC) / extent,
-          center[1] + (a[1] * extentA + b[1] * extentB + c[1] * extentC) / extent,
-        ];
-      })
-      .reduce((furthest, point) => (getExtent(point) > getExtent(furthest) ? point : furthest));
-  });
+  const ellipses = hull.map((ellipsoid) => projectEllipsoid(camera, ellipsoid));
+  return NORMALS.map((normal) => findSupportPoint(ellipses, normal));
 }

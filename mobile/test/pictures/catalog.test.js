@@ -1,5 +1,6 @@
-import { EXERCISE_EQUIPMENT, EXERCISES } from '@tercet/engine';
+import { EXERCISES } from '@tercet/engine';
 
+import { EXERCISE_EQUIPMENT } from '../../../engine/src/workouts/exercises/equipment.js';
 import { PICTURES } from '../../src/pictures/poses/index.js';
 
 const HOME_EXERCISES = EXERCISES.filter(({ equipment }) =>

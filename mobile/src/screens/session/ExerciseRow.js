@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
+import ExercisePicture from '../../components/ExercisePicture.js';
 import { SPACING } from '../../theme/index.js';
 import ExerciseInstructions from './ExerciseInstructions.js';
 
@@ -28,6 +29,7 @@ const ExerciseRow = ({
         />
       )}
     </View>
+    {exercise && <ExercisePicture exercise={exercise} />}
     {exercise && <ExerciseInstructions exercise={exercise} />}
   </View>
 );

@@ -5,6 +5,7 @@ import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
+import ExercisePicture from '../../components/ExercisePicture.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useCommand } from '../../hooks/useCommand.js';
@@ -52,6 +53,7 @@ const SwapExerciseScreen = ({ navigation, route }) => {
           <AppText variant="title" role="heading">
             {exercise.name}
           </AppText>
+          <ExercisePicture exercise={exercise} />
           <ExerciseInstructions exercise={exercise} />
           <Button
             variant="secondary"
