@@ -52,6 +52,8 @@ const WEEK_START_SHAPE = {
   startingRunMin: createIntegerSchema(LIMITS.longestRunMin).optional(),
   // Weekly hours that the athlete has held before. Up to them, volume rises as fast as load may.
   regainHours: createNumberSchema(LIMITS.startingHours).optional(),
+  // The part of the goal's rise in weekly hours that came before startingHours were stated.
+  risenHours: createNumberSchema(LIMITS.currentWeeklyHours).optional(),
 };
 
 export const WEEK_START_FIELDS = Object.keys(WEEK_START_SHAPE);

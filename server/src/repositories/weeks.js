@@ -3,7 +3,7 @@ import { createOptionalObject, omitNulls } from './rows.js';
 const COLUMNS = `
   index, phase, start_date, end_date, planned_load, starting_hours, starting_swim_m,
   starting_ride_min, starting_run_min, regain_hours, race_beginner_sports, race_distance,
-  race_swim_m, race_bike_km, race_run_km, restart_date, removed_sessions`;
+  race_swim_m, race_bike_km, race_run_km, risen_hours, restart_date, removed_sessions`;
 
 function convertToRow(week) {
   return {
@@ -17,6 +17,7 @@ function convertToRow(week) {
     starting_ride_min: week.startingRideMin,
     starting_run_min: week.startingRunMin,
     regain_hours: week.regainHours,
+    risen_hours: week.risenHours,
     restart_date: week.restartDate,
     removed_sessions: week.removedSessions,
     race_distance: week.race?.distance,
@@ -39,6 +40,7 @@ function parseRow(row) {
     startingRideMin: row.starting_ride_min,
     startingRunMin: row.starting_run_min,
     regainHours: row.regain_hours,
+    risenHours: row.risen_hours,
     restartDate: row.restart_date,
     removedSessions: row.removed_sessions,
     race: createOptionalObject({

@@ -6,6 +6,7 @@ import differenceBy from 'lodash/differenceBy.js';
 import isMatch from 'lodash/isMatch.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import unionBy from 'lodash/unionBy.js';
 
 import { addDays } from '../../dates.js';
 import {
@@ -94,10 +95,17 @@ export function carryAdjustments(previousState, state, basePlan, context) {
     today,
   );
   const keptOriginals = excludeUndone(checkpointOriginals);
-  const originals = [
+  const athleteOriginals = [
     ...keptOriginals,
     ...differenceBy(storedAdjustments, keptOriginals, excludeUndone(fittedAdjustments), 'id'),
   ];
+  // A copy or a swap becomes an original once the athlete's later changes no longer imply it.
+  const impliedAdjustments = fitToPlan(athleteOriginals, previousState.plan);
+  const originals = unionBy(
+    athleteOriginals,
+    differenceBy(storedAdjustments, impliedAdjustments, 'id'),
+    'id',
+  );
   return {
     state: replaceAdjustments(state, storedAdjustments, fitToPlan(originals, state.plan), context),
     adjustmentReferences: originals.map((original) => pick(original, 'id', 'date')),

@@ -1,6 +1,7 @@
 // An outline is a week before it has sessions: `{ index, startDate, endDate, phase, level }`, with
 // `race` in race week. Its start is the optional WEEK_START_FIELDS and `restartDate`.
-import max from 'lodash/max.js';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import takeRight from 'lodash/takeRight.js';
@@ -87,9 +88,10 @@ export function addStart(outline, start) {
   return { ...(start.startingHours ? omit(outline, 'regainHours') : outline), ...start };
 }
 
-/** Returns the outline from which a stored week was planned. */
+/** Returns the outline from which a stored week was planned. Most of its sessions have its level. */
 export function getWeekOutline(week) {
-  const level = max(listFullWeekSessions(week).map((session) => session.level)) ?? 0;
+  const levelGroups = Object.values(groupBy(listFullWeekSessions(week), 'level'));
+  const level = maxBy(levelGroups, 'length')?.[0].level ?? 0;
   return { ...omit(week, 'plannedLoad', 'sessions', 'removedSessions'), level };
 }
 

@@ -4,6 +4,7 @@ import dropRightWhile from 'lodash/dropRightWhile.js';
 import max from 'lodash/max.js';
 
 import { addDays } from '../../dates.js';
+import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { floorToStep, roundToStep } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { listWeeksInRange } from '../../schedule/lookup.js';
@@ -17,8 +18,6 @@ const REFERENCE_WEEK_COUNT = 8;
 const STARTING_SHARE = 0.7;
 // A preparation that starts later than this after a race builds from the fitness plan alone.
 const MAX_REGAIN_WEEK_COUNT = 8;
-const MIN_LONG_RIDE_MIN = 45;
-const MIN_LONG_RUN_MIN = 20;
 
 /**
  * Returns the index of the first week of the preparation that continues or follows weeks. It is
@@ -57,14 +56,16 @@ function getMaxRunMin(weeks, endDate) {
   return floorToStep(longestMin + getGrowthStepMin('run', longestMin));
 }
 
+/** No length is a beginner's, except that of a swim whose logs were already as short. */
 function getStartingLengths(state, range, maxRunMin) {
   const { longestSwimM, longestRideMin, longestRunMin } = getLongestLogged(state, range);
+  const swimM = Math.max(Math.round(STARTING_SHARE * longestSwimM), BEGINNER_LIMITS.swim);
   const rideMin = roundToStep(STARTING_SHARE * longestRideMin);
   const runMin = Math.min(roundToStep(STARTING_SHARE * longestRunMin), maxRunMin);
   return {
-    ...(longestSwimM > 0 && { startingSwimM: Math.round(STARTING_SHARE * longestSwimM) }),
-    startingRideMin: clamp(rideMin, MIN_LONG_RIDE_MIN, LIMITS.longestRideMin.max),
-    startingRunMin: Math.max(runMin, MIN_LONG_RUN_MIN),
+    ...(longestSwimM > 0 && { startingSwimM: Math.min(swimM, longestSwimM) }),
+    startingRideMin: clamp(rideMin, BEGINNER_LIMITS.bike, LIMITS.longestRideMin.max),
+    startingRunMin: Math.max(runMin, BEGINNER_LIMITS.run),
   };
 }
 

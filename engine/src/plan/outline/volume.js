@@ -1,6 +1,4 @@
 // Sets a week's target: the minutes to plan and the load that its sessions may not exceed.
-import clamp from 'lodash/clamp.js';
-
 import { DURATION_STEP_MIN, floorToStep } from '../../rules/durations.js';
 import { MAX_LOAD_RATIO } from '../../rules/growth.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
@@ -45,20 +43,17 @@ function getTotals(week) {
 }
 
 /**
- * Returns the minutes at which the volume peaks: goal.addedHours above the latest start. A start
- * within a preparation adds only the share of it that remained.
+ * Returns the minutes at which the volume peaks: goal.addedHours above the latest start, less the
+ * risenHours before it.
  */
-export function getPeakVolumeMin(state, { summary, goal, schedule, raceIndex }) {
-  const { hours, weekIndex = 1 } = summary.start ?? {};
+export function getPeakVolumeMin(state, { summary, goal, schedule }) {
+  const { hours, risenHours = 0, weekIndex = 1 } = summary.start ?? {};
   const startingHours =
     weekIndex === 1 && !state.profile.currentWeeklyHours
       ? Math.max(hours ?? 0, getStartingHours(state))
       : (hours ?? getStartingHours(state));
-  const { preparationStartIndex } = state.plan;
-  const passedShare =
-    (weekIndex - preparationStartIndex) / Math.max(1, raceIndex - preparationStartIndex);
-  const risenHours = startingHours + goal.addedHours * (1 - clamp(passedShare, 0, 1));
-  const peakHours = Math.min(Math.max(risenHours, summary.regainHours ?? 0), goal.maxHours);
+  const goalHours = startingHours + Math.max(0, goal.addedHours - risenHours);
+  const peakHours = Math.min(Math.max(goalHours, summary.regainHours ?? 0), goal.maxHours);
   return Math.min(peakHours * 60, getMaxVolumeMin(schedule));
 }
 

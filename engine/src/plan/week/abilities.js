@@ -8,15 +8,13 @@
 // - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
 //   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a length.
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
 import { listTemplates } from '../../workouts/catalog.js';
 import { RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
-
-/** The length, in metres for the swim and otherwise minutes, below which an athlete is a beginner. */
-export const BEGINNER_LIMITS = { swim: 400, bike: 45, run: 20 };
 
 // An athlete who starts on few hours is taken to have these lengths in each sport for which they
 // give neither a length nor a threshold.

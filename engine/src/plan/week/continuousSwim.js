@@ -1,8 +1,8 @@
 // The week's non-stop swim: the race distance, or the next distance on the way to it.
+import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { isLoadingWeek } from '../outline/phases.js';
-import { BEGINNER_LIMITS } from './abilities.js';
 import { getMaxReservableMin, reserveDuration } from './durations.js';
 import { getContinuousTemplateId } from './ladderTemplates.js';
 import { replaceSlot, updateIntent } from './slot.js';

@@ -26,7 +26,7 @@ export const EMPTY_SUMMARY = {
   blockCounts: {},
   // The startingHours of week 1, until a race has passed.
   firstHours: undefined,
-  // `{ hours, weekIndex }` of the latest startingHours, and the regainHours since.
+  // `{ hours, risenHours, weekIndex }` of the latest startingHours, and the regainHours since.
   start: undefined,
   regainHours: undefined,
   // By sport: `{ length, date, loadingWeekCount }` of the latest starting length since the last race.
@@ -45,7 +45,7 @@ export const EMPTY_SUMMARY = {
 
 /** Returns summary with the start fields of a week or outline that follows it. */
 export function addWeekStart(summary, week) {
-  const { index: weekIndex, startingHours, regainHours, restartDate } = week;
+  const { index: weekIndex, startingHours, regainHours, risenHours, restartDate } = week;
   const lengthFields = STARTING_LENGTH_FIELDS.filter(([, field]) => week[field] !== undefined);
   if (!startingHours && !regainHours && lengthFields.length === 0) return summary;
 
@@ -58,7 +58,7 @@ export function addWeekStart(summary, week) {
   return {
     ...summary,
     ...(startingHours && {
-      start: { hours: startingHours, weekIndex },
+      start: { hours: startingHours, risenHours, weekIndex },
       startingHours,
       regainHours,
     }),

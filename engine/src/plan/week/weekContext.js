@@ -78,7 +78,6 @@ export function createWeekContext(outline, state, options) {
       summary,
       goal,
       schedule,
-      raceIndex: index + weeksToRace,
     }),
     schedule,
     longDaySport,

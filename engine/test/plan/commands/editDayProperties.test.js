@@ -13,6 +13,7 @@ import {
   CommandError,
   easeSession,
   extendPlan,
+  getPlanWeeklyHours,
   moveSession,
   skipSession,
   undoRestart,
@@ -75,7 +76,10 @@ function applyAdjustment(
 function reverseAction(state, previousState, { profileChange, raceChoice }, context) {
   if (raceChoice) return updateRace(state, previousState.race, context);
   if (!profileChange) return undoRestart(state, {}, context);
-  return updateProfile(state, pick(previousState.profile, Object.keys(profileChange)), context);
+  const input = profileChange.planWeeklyHours
+    ? { planWeeklyHours: getPlanWeeklyHours(previousState, context) }
+    : pick(previousState.profile, Object.keys(profileChange), 'maxMinutesByWeekday');
+  return updateProfile(state, input, context);
 }
 
 // Every property draws the same scenarios from the seed, so each is played once.

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import memoize from 'lodash/memoize.js';
 
 import { PROPERTY_SEED } from '../../support/arbitraries.js';
-import { getTestWeeks } from '../../support/fixtures.js';
+import { getBaselineWeeks } from '../../support/fixtures.js';
 import { editSequenceArbitrary, playEditSequence } from './editSequences.js';
 import { AVAILABILITY_RULES } from '../rules/availabilityRules.js';
 import { PERMANENT_RULES } from '../rules/permanentRules.js';
@@ -16,7 +16,7 @@ const RUN_COUNT = 15;
 const playOnce = memoize((sequence) => {
   const transitions = playEditSequence(sequence);
   const { state } = transitions.at(-1);
-  return { transitions, state, weeks: getTestWeeks(state) };
+  return { transitions, state, weeks: getBaselineWeeks(state) };
 }, JSON.stringify);
 
 function assertForAllSequences(assertResult) {

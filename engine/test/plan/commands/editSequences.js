@@ -13,7 +13,9 @@ import {
   updateRace,
 } from '../../../src/index.js';
 import {
+  abilityArbitrary,
   allowLongDay,
+  calendarArbitrary,
   createRaceChoiceArbitrary,
   createRaceInput,
   createStateFromInput,
@@ -29,6 +31,9 @@ const SEQUENCE_DAY_COUNT = 3 * 365;
 const profileChangeArbitrary = fc.oneof(
   { weight: 3, arbitrary: weekdaysArbitrary },
   fc.record({ equipment: equipmentArbitrary }),
+  abilityArbitrary,
+  calendarArbitrary,
+  fc.record({ planWeeklyHours: weeklyHoursArbitrary }),
   fc.record({ sessionsPerWeek: fc.integer(LIMITS.sessionsPerWeek) }),
   fc.record({ limiter: fc.constantFrom(...TRIATHLON_SPORTS) }),
   fc.record({ currentWeeklyHours: weeklyHoursArbitrary }),
@@ -43,13 +48,15 @@ const raceChoiceArbitrary = fc.oneof(
   ),
 );
 
-const restartArbitrary = fc.record(
-  {
-    currentWeeklyHours: weeklyHoursArbitrary,
-    sessionsPerWeek: fc.integer(LIMITS.sessionsPerWeek),
-  },
-  { requiredKeys: ['currentWeeklyHours'] },
-);
+const restartArbitrary = fc
+  .record(
+    {
+      currentWeeklyHours: weeklyHoursArbitrary,
+      sessionsPerWeek: fc.integer(LIMITS.sessionsPerWeek),
+    },
+    { requiredKeys: ['currentWeeklyHours'] },
+  )
+  .chain((fields) => abilityArbitrary.map((ability) => ({ ...fields, ...ability })));
 
 /** One edit for applyAction: `{ profileChange }`, `{ raceChoice }` or `{ restart }`. */
 export const actionArbitrary = fc.oneof(

@@ -35,6 +35,12 @@ function getRunMin(session) {
   return session.durationMin;
 }
 
+/** Returns the longest startingRunMin after week 1, from fromDate to the week with weekIndex. */
+function getStatedRunMin({ weeks }, weekIndex, fromDate) {
+  const recentWeeks = weeks.slice(1, weekIndex).filter(({ endDate }) => endDate >= fromDate);
+  return Math.max(0, ...recentWeeks.map((week) => week.startingRunMin ?? 0));
+}
+
 export const PERMANENT_RULES = {
   'week indexes run from 1 without a gap': ({ weeks }) => {
     weeks.forEach((week, weekOffset) => assert.equal(week.index, weekOffset + 1));
@@ -71,7 +77,10 @@ export const PERMANENT_RULES = {
     }
   },
 
-  'from week 3 no run passes the longest of 30 days by over 10% or 5 minutes': ({ weeks }) => {
+  'from week 3 no run passes the longest of 30 days by over 10% or 5 minutes': ({
+    state,
+    weeks,
+  }) => {
     const runs = listSportSessions(listSessions(weeks), ['run', 'brick']).map((session) => ({
       ...session,
       runMin: getRunMin(session),
@@ -79,7 +88,8 @@ export const PERMANENT_RULES = {
     for (const run of runs.filter(({ weekIndex }) => weekIndex >= 3)) {
       const fromDate = addDays(run.date, -30);
       const recentRuns = runs.filter(({ date }) => date >= fromDate && date < run.date);
-      const longestMin = maxBy(recentRuns, 'runMin').runMin;
+      const statedMin = getStatedRunMin(state.plan, run.weekIndex, fromDate);
+      const longestMin = Math.max(maxBy(recentRuns, 'runMin').runMin, statedMin);
       assertAtMost(run.runMin, longestMin + Math.max(5, longestMin / 10), run.id);
     }
   },
@@ -98,7 +108,9 @@ export const PERMANENT_RULES = {
   },
 
   'no unfinished session is on the rest day': ({ state, weeks }) => {
-    for (const { id, date } of listSessions(weeks).filter(({ log }) => !log)) {
+    const loggedSessionIds = new Set(state.logs.map((log) => log.sessionId));
+    for (const { id, date } of listSessions(weeks)) {
+      if (loggedSessionIds.has(id)) continue;
       const period = findLast(state.plan.schedulePeriods, ({ startDate }) => startDate <= date);
       assert.notEqual(getWeekday(date), period.restDay, id);
     }
