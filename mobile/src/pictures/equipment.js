@@ -29,7 +29,7 @@ export const createWall = (x, height = WALL_HEIGHT) => ({
 /** A wall on the figure's left, whose face is at z. */
 export const createSideWall = (z) => ({
   equipmentId: 'wall',
-  shapes: [createBox('scenery', [-60, 45], [-2, WALL_HEIGHT], [z - 10, z])],
+  shapes: [createBox('scenery', [-85, 35], [-2, WALL_HEIGHT], [z - 10, z])],
 });
 
 /** A chair whose seat reaches from frontX to its backrest at backX. */

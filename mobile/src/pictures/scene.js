@@ -27,6 +27,7 @@ function buildPoseShapes(picture, pose, camera) {
   buildHeldShapes(picture, skeleton.arms, camera).forEach((shape, index) =>
     arms[index].shapes.unshift(shape),
   );
+  // Rounding keeps this order for parts that are equally near, as in a front view.
   const parts = [...legs, trunk, ...arms].sort((a, b) =>
     Math.round(getNearness(camera, a.center) - getNearness(camera, b.center)),
   );
@@ -44,8 +45,8 @@ function buildMat(shapes) {
     .flatMap((shape) => shape.hulls.flat())
     .map((ellipsoid) => ellipsoid.center)
     .filter(([, y]) => y < MAT_CLEARANCE);
-  const [xRange, zRange] = [0, 2].map((axis) => Object.values(getBounds(points, axis, MAT_MARGIN)));
-  return createBox('floor', xRange, [-FLOOR_THICKNESS, 0], zRange);
+  const [x, z] = [0, 2].map((axis) => getBounds(points, axis, MAT_MARGIN));
+  return createBox('floor', [x.min, x.max], [-FLOOR_THICKNESS, 0], [z.min, z.max]);
 }
 
 /** De Casteljau's algorithm. */

@@ -62,9 +62,9 @@ function buildLimb(limb, { parent, dimensions, sideSign, isMirrored }) {
     direction === undefined ? undefined : toWorldVector(limbFrame, toUnitVector(direction));
 
   const root = movePoint(parent.origin, parent.right, sideSign * dimensions.rootOffset);
-  const target =
-    limb.target &&
-    (limb.target.length === 2 ? [...limb.target, root[2]] : toWorldPoint(limbFrame, limb.target));
+  const resolveTarget = ([x, y, z]) =>
+    z === undefined ? [x, y, root[2]] : toWorldPoint(limbFrame, [x, y, z]);
+  const target = limb.target && resolveTarget(limb.target);
   const [upperVector, lowerVector] = target
     ? solveLimb(root, target, toVector(limb.bend), dimensions)
     : [toVector(limb.upper), toVector(limb.lower)];

@@ -91,7 +91,7 @@ export const DRYLAND_PICTURES = {
     view: DIAGONAL_VIEW,
     grip: BAND,
     poses: [
-      { ...STANDING_FEET_APART, arms: aimArm(88) },
+      { ...STANDING_FEET_APART, arms: aimArm(96) },
       {
         ...STANDING_FEET_APART,
         arms: aimArm([80, 72]),

@@ -33,12 +33,12 @@ export const UPPER_BODY_PICTURES = {
     ],
   },
   'push-up': {
-    fixtures: [createWall(86, 110), createChair(44, 86)],
+    fixtures: [createWall(78, 110), createChair(36, 78)],
     poses: [
-      { ...alignBody(plantToes(-98, 60), 54.5), arms: plantHand(50.5, SEAT_HEIGHT) },
+      { ...alignBody(plantToes(-98, 60), 52.3), arms: plantHand(40, SEAT_HEIGHT) },
       {
-        ...alignBody(plantToes(-98, 68), 66),
-        arms: plantHand(50.5, SEAT_HEIGHT),
+        ...alignBody(plantToes(-98, 68), 64),
+        arms: plantHand(40, SEAT_HEIGHT),
         arrows: createArrow([2, 106], [12, 84]),
       },
     ],
