@@ -64,3 +64,8 @@ export function listRequiredEquipment(exercise) {
 export function loadsAnySport(exercise, sports = []) {
   return exercise.loadedSports.some((sport) => sports.includes(sport));
 }
+
+/** Returns the sports that the exercises of a template's entries load. */
+export function listLoadedSports(entries) {
+  return [...new Set(entries.flatMap(({ exerciseId }) => getExercise(exerciseId).loadedSports))];
+}

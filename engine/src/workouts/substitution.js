@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import isMatch from 'lodash/isMatch.js';
 
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
+import { SESSION_SPORTS } from '../schemas/fields.js';
 import { getTemplate, listTemplates } from './catalog.js';
 import { rotateTemplates } from './selectTemplate.js';
 
@@ -79,11 +80,14 @@ const SUBSTITUTIONS = [
   },
 ];
 
+const SUBSTITUTIONS_BY_SPORT = Object.fromEntries(
+  SESSION_SPORTS.map((sport) => [sport, SUBSTITUTIONS.filter((row) => row.sports.includes(sport))]),
+);
+
 /** Without purpose, a row of any purpose fits. */
 function findSubstitution({ sport, purpose }, equipment) {
-  return SUBSTITUTIONS.find(
+  return SUBSTITUTIONS_BY_SPORT[sport].find(
     (row) =>
-      row.sports.includes(sport) &&
       (!purpose || !row.purpose || row.purpose === purpose) &&
       row.missing.every((name) => !equipment[name]),
   );

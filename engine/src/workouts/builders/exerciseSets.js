@@ -2,7 +2,9 @@
 // then rest. The work time depends only on the entry and the levels, so neither a swap nor a
 // missing band changes a session's load.
 import clamp from 'lodash/clamp.js';
+import memoize from 'lodash/memoize.js';
 
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { getVariationIndex, selectExercise, VARIATION_LEVELS } from '../selectExercise.js';
@@ -66,7 +68,7 @@ export function createExerciseSet(entry, workStep, level) {
   ]);
 }
 
-export function listSets(entries, options) {
+function createSets(entries, options) {
   return entries.map((entry) => {
     const { exercise } = selectExercise(entry.exerciseId, options);
     const workSec = calculateWorkSec(entry, options);
@@ -74,4 +76,16 @@ export function listSets(entries, options) {
     workStep.movementId = entry.exerciseId;
     return createExerciseSet(entry, workStep, options.level);
   });
+}
+
+// A plan builds each list of entries many times at the same level.
+const getSetBuilder = memoizeByIdentity((entries) =>
+  memoize(
+    (options) => createSets(entries, options),
+    ({ level, exerciseLevel, hasNoBand }) => `${level === 0} ${exerciseLevel} ${hasNoBand}`,
+  ),
+);
+
+export function listSets(entries, options) {
+  return options.exerciseSwaps ? createSets(entries, options) : getSetBuilder(entries)(options);
 }

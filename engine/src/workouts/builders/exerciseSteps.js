@@ -50,7 +50,7 @@ export function buildExerciseSteps(plannedTemplate, options) {
 
   const warmUpSec = Math.min(MAX_WARM_UP_SEC, durationSec * MAX_WARM_UP_SHARE);
   const warmUpStepCount = Math.floor(warmUpSec / MOBILITY_STEP_SEC);
-  const steps = builders.listWarmUpSteps(template, warmUpStepCount, options);
+  const steps = builders.listWarmUpSteps(template, warmUpStepCount, options).slice();
   let remainingSec = durationSec - steps.length * MOBILITY_STEP_SEC;
   remainingSec -= appendSets(steps, builders.listSets(template.main, options), {
     maxSec: remainingSec * mainShare,

@@ -1,5 +1,5 @@
 // Replaces the exercises that load an injured sport.
-import { getExercise, loadsAnySport } from '../exerciseCatalog.js';
+import { getExercise, listLoadedSports, loadsAnySport } from '../exerciseCatalog.js';
 import { INJURY_REPLACEMENTS } from '../templates/exerciseBlocks.js';
 
 export function loadsInjuredSport({ exerciseId }, injuredSports) {
@@ -20,5 +20,11 @@ export function replaceInjuredExercises(template, injuredSports) {
   );
   const replaceEntries = (entries) =>
     entries.map((entry) => (isSafe(entry) ? entry : queue.shift())).filter(Boolean);
-  return { ...template, main: replaceEntries(main), core: replaceEntries(core) };
+  const safeMain = replaceEntries(main);
+  return {
+    ...template,
+    main: safeMain,
+    core: replaceEntries(core),
+    loadedSports: listLoadedSports(safeMain),
+  };
 }

@@ -1,4 +1,5 @@
 // Chooses a session's warm-up movements and stretches for the limbs that its main exercises load.
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import zip from 'lodash/zip.js';
 
@@ -33,13 +34,17 @@ const STRETCH_IDS = {
   trunk: ['knees-to-chest'],
 };
 
+function createMobilityStep(prefix, exercise, durationSec) {
+  const step = createExerciseStep(exercise, durationSec, 1);
+  step.label = `${prefix}: ${exercise.name}`;
+  return step;
+}
+
 /** Returns the suitable exercises, best first: legs and arms in turn, with the trunk third. */
-function listSuitableExercises(idsByRegion, { main }, { mobilityIndex = 0, injuredSports }) {
-  const isLoaded = (sport) =>
-    main.some(({ exerciseId }) => getExercise(exerciseId).loadedSports.includes(sport));
+function listSuitableExercises(idsByRegion, loadedSports, { mobilityIndex = 0, injuredSports }) {
   const [legs, arms, trunk] = [
-    isLoaded('run') ? idsByRegion.legs : [],
-    isLoaded('swim') ? idsByRegion.arms : [],
+    loadedSports.includes('run') ? idsByRegion.legs : [],
+    loadedSports.includes('swim') ? idsByRegion.arms : [],
     idsByRegion.trunk,
   ].map((ids) =>
     ids
@@ -50,25 +55,24 @@ function listSuitableExercises(idsByRegion, { main }, { mobilityIndex = 0, injur
   return [...limbs.slice(0, 2), trunk[0], ...limbs.slice(2), ...trunk.slice(1)];
 }
 
-function createMobilityStep(prefix, exercise, durationSec) {
-  const step = createExerciseStep(exercise, durationSec, 1);
-  step.label = `${prefix}: ${exercise.name}`;
-  return step;
+// A plan builds the same few selections many times.
+function getCacheKey({ loadedSports }, size, { mobilityIndex, injuredSports }) {
+  return `${loadedSports} ${size} ${mobilityIndex} ${injuredSports}`;
 }
 
 /** Returns stepCount steps of one minute, the standing movements first. */
-export function listWarmUpSteps(template, stepCount, options) {
-  const exercises = [...listSuitableExercises(WARM_UP_IDS, template, options), BREATHING];
+export const listWarmUpSteps = memoize(({ loadedSports }, stepCount, options) => {
+  const exercises = [...listSuitableExercises(WARM_UP_IDS, loadedSports, options), BREATHING];
   return sortBy(exercises.slice(0, stepCount), ({ isOnFloor }) => Boolean(isOnFloor)).map(
     (exercise) => createMobilityStep('Warm-up', exercise, MOBILITY_STEP_SEC),
   );
-}
+}, getCacheKey);
 
 /** Returns stretches that last durationSec. Time that they cannot use is for breathing. */
-export function listCoolDownSteps(template, durationSec, options) {
+export const listCoolDownSteps = memoize(({ loadedSports }, durationSec, options) => {
   if (durationSec === 0) return [];
   const maxCount = Math.max(1, Math.floor(durationSec / MOBILITY_STEP_SEC));
-  const stretches = listSuitableExercises(STRETCH_IDS, template, options).slice(0, maxCount);
+  const stretches = listSuitableExercises(STRETCH_IDS, loadedSports, options).slice(0, maxCount);
   const equalShareSec = roundDown(
     Math.floor(durationSec / stretches.length),
     STRETCH_INCREMENT_SEC,
@@ -78,4 +82,4 @@ export function listCoolDownSteps(template, durationSec, options) {
   const remainderSec = durationSec - stretches.length * stretchSec;
   if (remainderSec > 0) steps.push(createMobilityStep('Cool-down', BREATHING, remainderSec));
   return steps;
-}
+}, getCacheKey);

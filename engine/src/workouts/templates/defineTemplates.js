@@ -1,7 +1,7 @@
 // Converts library entries, written as docs/workouts.md describes, into the form that builders use.
 import uniq from 'lodash/uniq.js';
 
-import { getExercise } from '../exerciseCatalog.js';
+import { getExercise, listLoadedSports } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { defineSets } from './defineSets.js';
 import { BRICK_DEFAULTS, BRICK_RUN_DEFAULTS, ENDURANCE_DEFAULTS } from './enduranceDefaults.js';
@@ -66,6 +66,7 @@ export function defineExerciseTemplates(sharedFields, entries) {
       zone,
       isHard: zone > MAX_EASY_ZONE,
       movementPatterns: uniq(exercises.map((exercise) => exercise.movementPattern)).sort(),
+      loadedSports: listLoadedSports(main),
       main,
       core,
     });
