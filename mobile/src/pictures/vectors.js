@@ -1,7 +1,7 @@
 // A vector is [x, y, z] in centimetres. For a standing figure, x is forwards, y is up from the floor
 // and z is to its right, which is the near side in a side view.
 
-export const toRadians = (degrees) => (degrees * Math.PI) / 180;
+const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
 export const scaleVector = (vector, factor) => vector.map((value) => value * factor);
 
