@@ -33,7 +33,7 @@ function listSessionIds(state, date) {
   return listTestSessions(state, { fromDate: date, toDate: date }).map(({ id }) => id);
 }
 
-test('a moved session keeps its id and says where it came from', () => {
+test('moveSession keeps the id and gives the baseline date as a reason', () => {
   const session = getTestSession(moveRun(FIXED_STATE, '2027-03-06'), RUN_ID);
   assert.equal(session.date, '2027-03-06');
   assert.deepEqual(listReasonTexts(session), ['Moved from Tuesday 2 March']);
@@ -47,7 +47,7 @@ test('a session that moves to the next week belongs to that week only', () => {
   );
 });
 
-test('the later of two moves wins, even at the same instant and with a lower id', () => {
+test('the later of two moves applies, even at the same instant and with a lower id', () => {
   const firstState = moveRun(FIXED_STATE, '2027-03-06', {
     ...TUESDAY_CONTEXT,
     createId: () => 'z',
@@ -56,7 +56,7 @@ test('the later of two moves wins, even at the same instant and with a lower id'
   assert.equal(getTestSession(state, RUN_ID).date, '2027-03-08');
 });
 
-test('the later of two moves wins when context.now has no milliseconds', () => {
+test('the later of two moves applies when context.now has no milliseconds', () => {
   const context = { ...TUESDAY_CONTEXT, now: '2027-03-02T08:00:00Z' };
   const firstState = moveRun(FIXED_STATE, '2027-03-06', { ...context, createId: () => 'z' });
   const state = moveRun(firstState, '2027-03-08', { ...context, createId: () => 'a' });
@@ -68,7 +68,7 @@ test('undoing the later of two moves returns to the earlier one', () => {
   assert.equal(getTestSession(state, RUN_ID).date, '2027-03-06');
 });
 
-test('moving back to the planned date restores the plan', () => {
+test('a move back to the baseline date restores the weeks', () => {
   const state = moveRun(moveRun(FIXED_STATE, '2027-03-06'), '2027-03-02');
   assert.deepEqual(getTestWeeks(state), getTestWeeks(FIXED_STATE));
 });
@@ -77,7 +77,7 @@ test('moving to the current date returns the same state', () => {
   assert.equal(moveRun(FIXED_STATE, '2027-03-02'), FIXED_STATE);
 });
 
-test('repeated moves stay within seven days of the planned date', () => {
+test('repeated moves stay within seven days of the baseline date', () => {
   const state = moveRun(FIXED_STATE, '2027-03-09');
   assert.throws(() => moveRun(state, '2027-03-13'), { code: 'moveTooFar' });
 });
@@ -102,7 +102,7 @@ test('two moves of one group to a full day exchange the whole days', () => {
   assert.deepEqual(listSessionIds(state, '2027-03-04'), sessionIds);
 });
 
-test('a skipped session leaves room, so no swap is needed', () => {
+test('a skipped session does not count toward a full day', () => {
   const skippedState = skipSession(FIXED_STATE, { sessionId: '2027-03-03:bike' }, TUESDAY_CONTEXT);
   assert.deepEqual(listSessionIds(moveRun(skippedState, '2027-03-03'), '2027-03-02'), []);
 });
@@ -136,12 +136,12 @@ test('a move into time off is refused', () => {
   assert.throws(() => moveRun(state, '2027-03-06'), { code: 'moveToTimeOff' });
 });
 
-test('a swap never sends a session into the past', () => {
+test('a swap with a session before today is refused with dayFull', () => {
   const context = createTestContext('2027-03-03');
   assert.throws(() => moveRun(FIXED_STATE, '2027-03-03', context), { code: 'dayFull' });
 });
 
-test('a finished session cannot move', () => {
+test('a move of a finished session is refused with sessionFinished', () => {
   const state = logOnDate(FIXED_STATE, RUN_ID);
   assert.throws(() => moveRun(state, '2027-03-06'), { code: 'sessionFinished' });
 });

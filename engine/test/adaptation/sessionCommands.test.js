@@ -114,7 +114,7 @@ test("hardenSession keeps the week's load, to within five easy minutes", () => {
 });
 
 // Ten minutes from zone 2 to zone 3 add 3.9 points, and five minutes in zone 2 are 4.1.
-test('hardenSession trims the longest easy session that is not a long one, and says why', () => {
+test('hardenSession trims the longest easy session that is not a long one, with a reason', () => {
   const state = runCommand(hardenSession, FIXED_STATE, RUN_ID);
   assert.deepEqual(listReasonTexts(getTestSession(state, EASY_RIDE_ID)), [
     '55 min, was 60: this offsets the harder work you asked for',
@@ -131,7 +131,7 @@ test("hardenSession trims the session itself on the week's last day", () => {
   assert.equal(summarizeSession(state, LONG_RUN_ID), 'run 95 hard');
 });
 
-test('an injury puts harder work on hold, and says so', () => {
+test('an injury suspends a harder adjustment, with a reason', () => {
   const session = getTestSession(addInjuries(HARDER_STATE, { bike: 'moderate' }), EASY_RIDE_ID);
   assert.equal(session.hardMin, 0);
   assert.equal(listReasonTexts(session).at(-1), 'The harder work you asked for is on hold');
@@ -170,14 +170,14 @@ test('a week under 80% easy makes only its latest hard session easy', () => {
   assert.equal(summarizeSession(state, RUN_ID), 'run 60 hard');
 });
 
-test('a session that the 80% rule changed says why', () => {
+test('a session that the 80% rule changed has a reason', () => {
   const session = getTestSession(skipSessions(FIXED_STATE, HARD_WEEK_SKIP_IDS), HARD_RIDE_ID);
   assert.deepEqual(listReasonTexts(session), [
     'Zones 1–2 instead: this keeps 80% of your week easy',
   ]);
 });
 
-test('the 80% rule passes over a finished session', () => {
+test('the 80% rule does not change a finished session', () => {
   const state = skipSessions(logOnDate(FIXED_STATE, HARD_RIDE_ID), HARD_WEEK_SKIP_IDS);
   assert.equal(summarizeSession(state, HARD_RIDE_ID), 'bike 60 hard');
   assert.equal(summarizeSession(state, RUN_ID), 'run 60 easy');

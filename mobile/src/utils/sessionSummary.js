@@ -44,8 +44,7 @@ export function summarizeSession(session) {
     badge: STATUS_BADGES[getDisplayStatus(session)],
     metricsText: log ? formatActualMetrics(log) : formatPlannedMetrics(session),
     remainingSteps: log || status === 'skipped' ? undefined : session.steps,
-    // The badge already shows a skip.
-    reasons: reasons.filter(({ code }) => code !== 'skip'),
+    reasons: status === 'skipped' ? [] : reasons,
     routeParams: { sessionId: id },
   };
 }

@@ -73,6 +73,11 @@ describe('two unlogged weeks', () => {
     return screen.queryByText(`${unloggedSessions.length} sessions not logged, 1 Mar – 14 Mar`);
   }
 
+  async function answerMissed() {
+    await pressControl('I missed them');
+    await pressControl('Mark skipped');
+  }
+
   beforeEach(async () => {
     ({ store } = await renderApp({ training, today: WEEK_3_START_DATE }));
   });
@@ -107,25 +112,34 @@ describe('two unlogged weeks', () => {
   });
 
   test('"I missed them" removes the question', async () => {
-    await pressControl('I missed them');
+    await answerMissed();
     expect(queryQuestion()).toBeNull();
   });
 
-  test('Replan restarts this week from the offered hours', async () => {
+  test('"I was ill" adds illness on the dates of the unlogged sessions', async () => {
     await pressControl('I missed them');
+    await pressControl('I was ill');
+    await pressControl('Save');
+    expect(store.getState().training.adjustments).toMatchObject([
+      { cause: 'illness', startDate: '2027-03-01', endDate: '2027-03-14' },
+    ]);
+  });
+
+  test('Replan restarts this week from the offered hours', async () => {
+    await answerMissed();
     await pressControl('Replan');
     expect(store.getState().training.plan.weeks[2].startingHours).toBe(2);
   });
 
   test('Undo after Replan restores the offer', async () => {
-    await pressControl('I missed them');
+    await answerMissed();
     await pressControl('Replan');
     await pressControl('Undo');
     expect(screen.getByText('Rebuild from where you are?')).toBeOnTheScreen();
   });
 
   test('"Keep my plan" hides the offer', async () => {
-    await pressControl('I missed them');
+    await answerMissed();
     await pressControl('Keep my plan');
     expect(screen.queryByText('Rebuild from where you are?')).toBeNull();
   });

@@ -1,4 +1,4 @@
-// Stage: applies the changes that the athlete asked for, with a button or through the coach.
+// Stage: applies the easier, shorter, trim and harder adjustments.
 import sumBy from 'lodash/sumBy.js';
 
 import { getWorkout } from '../../workouts/workoutCache.js';

@@ -1,4 +1,4 @@
-// Stage: removes the sessions that fall in time off. They are not made up later.
+// Stage: removes the drafts whose date is in a timeOff period.
 import { formatDayMonth } from '../../units/format.js';
 import { removeDraft } from '../drafts.js';
 import { includesDate, listPeriods } from '../periods.js';

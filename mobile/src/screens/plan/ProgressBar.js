@@ -5,6 +5,8 @@ import { usePalette } from '../../theme/index.js';
 const BAR_HEIGHT = 10;
 const OUTLINE_WIDTH = 1;
 const PLANNED_OPACITY = 0.25;
+// Under 100, so that the Svg does not clip the outline's right edge.
+const MAX_WIDTH_PERCENT = 98.5;
 
 /** A solid `completedValue` over an outlined `plannedValue`. The full width is `maxValue` or more. */
 const ProgressBar = ({ plannedValue = 0, completedValue = 0, maxValue, color }) => {
@@ -15,7 +17,7 @@ const ProgressBar = ({ plannedValue = 0, completedValue = 0, maxValue, color }) 
     return {
       x: OUTLINE_WIDTH / 2,
       y: OUTLINE_WIDTH / 2,
-      width: `${(100 * value) / fullWidthValue}%`,
+      width: `${(MAX_WIDTH_PERCENT * value) / fullWidthValue}%`,
       height: BAR_HEIGHT - OUTLINE_WIDTH,
       rx: BAR_HEIGHT / 2,
     };

@@ -7,10 +7,17 @@ const CHANGES = [
   { type: 'harder', label: 'Harder', icon: 'trending-up', commandName: 'hardenSession' },
 ];
 
+// hardenSession refuses every session of these sports.
+const EXERCISE_SPORTS = ['strength', 'dryland'];
+
+function listChanges({ sport }) {
+  return CHANGES.filter(({ type }) => type !== 'harder' || !EXERCISE_SPORTS.includes(sport));
+}
+
 /** Easier, Shorter and Harder, each until it has been applied. `onPress` receives its command's name. */
 const EffortButtons = ({ session, onPress }) => (
   <ButtonRow>
-    {CHANGES.map(({ type, label, icon, commandName }) => (
+    {listChanges(session).map(({ type, label, icon, commandName }) => (
       <Button
         key={type}
         variant="text"

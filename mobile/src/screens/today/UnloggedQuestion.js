@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { useToday } from '../../store/hooks.js';
 import { formatCount, formatDateRange } from '../../utils/format.js';
@@ -13,14 +15,29 @@ import { formatCount, formatDateRange } from '../../utils/format.js';
 const UnloggedQuestion = ({ sessions }) => {
   const navigation = useNavigation();
   const { runCommand, errorMessage } = useCommand();
-  const datesText = formatDateRange(sessions[0].date, sessions.at(-1).date, useToday());
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
+  const startDate = sessions[0].date;
+  const endDate = sessions.at(-1).date;
+  const countText = formatCount(sessions.length, 'session');
+  const datesText = formatDateRange(startDate, endDate, useToday());
+
+  function skipSessions() {
+    setIsConfirmingSkip(false);
+    runCommand('answerUnloggedSessions', { doneSessionIds: [] });
+  }
+
+  function openIllnessForm() {
+    setIsConfirmingSkip(false);
+    navigation.navigate('TimeOffForm', { cause: 'illness', startDate, endDate });
+  }
+
   return (
     <Card>
       <AppText variant="title" role="heading">
-        {formatCount(sessions.length, 'session')} not logged, {datesText}
+        {countText} not logged, {datesText}
       </AppText>
       <AppText color="secondaryText">
-        Until you answer, your next sessions are kept shorter or easier to be safe.
+        Your next sessions are shorter or easier, in case you missed these.
       </AppText>
       <Button
         label="I did them"
@@ -28,17 +45,29 @@ const UnloggedQuestion = ({ sessions }) => {
       />
       <ButtonRow>
         <Button
-          variant="secondary"
+          variant="text"
           label="I trained on my own"
           onPress={() => navigation.navigate('RestartPlan')}
         />
-        <Button
-          variant="secondary"
-          label="I missed them"
-          onPress={() => runCommand('answerUnloggedSessions', { doneSessionIds: [] })}
-        />
+        <Button variant="text" label="I missed them" onPress={() => setIsConfirmingSkip(true)} />
       </ButtonRow>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {isConfirmingSkip && (
+        <ConfirmDialog
+          title={`Mark ${countText} as skipped?`}
+          message="There’s nothing to make up, and your plan eases you back in. After illness, it starts more gently still."
+          confirmLabel="Mark skipped"
+          onConfirm={skipSessions}
+          onCancel={() => setIsConfirmingSkip(false)}
+        >
+          <Button
+            variant="text"
+            icon="thermometer-outline"
+            label="I was ill"
+            onPress={openIllnessForm}
+          />
+        </ConfirmDialog>
+      )}
     </Card>
   );
 };
