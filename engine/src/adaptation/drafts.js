@@ -30,6 +30,8 @@ export function createDraft(baselineSession, equipment, storedAdjustments = []) 
     // The stored adjustments that a stage applied.
     adjustments: [],
     log: null,
+    // The longest threshold test that the progression limits let this session take over.
+    maxTestMin: 0,
   };
 }
 

@@ -1,14 +1,14 @@
 // How far the plan, as the history limits it, prepares each leg of the race.
-import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { readHistory } from '../logs/history.js';
+import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { getLegReadiness, listPlanWarnings } from '../plan/warnings.js';
 import { createDayRange, prependDays } from '../ranges.js';
 import { GROWTH_DAY_COUNT } from '../rules/growth.js';
-import { getNearestWeek } from '../schedule/lookup.js';
+import { listWeeksInRange } from '../schedule/lookup.js';
 import { deriveDrafts } from './deriveDrafts.js';
 import { isUnfinished } from './drafts.js';
 import { listActiveInjuries } from './periods.js';
@@ -25,32 +25,39 @@ function resolveActiveInjuries(state, context) {
   return activeInjuries.length > 0 ? { ...state, injuries } : state;
 }
 
-function convertLogToSession({ date, actualSport, actualDurationMin, snapshot }) {
+function convertLogToSession({ actualSport, actualDurationMin, snapshot }) {
   const durationMin = actualDurationMin ?? snapshot?.durationMin ?? 0;
-  return { date, sport: actualSport, durationMin, prescription: snapshot ?? {} };
+  return { sport: actualSport, durationMin, prescription: snapshot ?? {} };
 }
 
-/** Returns `{ index, sessions }` for each week, with the recent logs and the sessions still to do. */
+function convertDraftToSession({ sport, prescription }) {
+  return { sport, durationMin: prescription.durationMin, prescription };
+}
+
+/** Returns one `{ index, sessions }` with the logs that still count and the sessions still to do. */
 function listPreparingWeeks(state, context) {
-  const { plan } = state;
-  const { race, endDate } = plan.weeks.at(-1);
+  const { race, index, endDate } = state.plan.weeks.at(-1);
   if (!race) return [];
   const { today } = context;
-  const fromDate = min([addDays(today, -GROWTH_DAY_COUNT), addDays(endDate, -PEAK_DAY_COUNT)]);
-  const range = { fromDate, toDate: endDate };
-  const { drafts, logs } = deriveDrafts(resolveActiveInjuries(state, context), range, context);
-  const sessions = [
-    ...logs.map(convertLogToSession),
-    ...drafts
-      .filter((draft) => draft.date >= today && isUnfinished(draft))
-      .map(({ date, sport, prescription }) => {
-        return { date, sport, durationMin: prescription.durationMin, prescription };
-      }),
-  ];
-  const sessionsByIndex = groupBy(sessions, ({ date }) => getNearestWeek(plan, date).index);
-  return Object.entries(sessionsByIndex).map(([index, weekSessions]) => {
-    return { index: Number(index), sessions: weekSessions };
+  // A race shortly before this one carries its own preparation forward.
+  const peakWeeks = listWeeksInRange(state.plan, {
+    fromDate: addDays(endDate, -PEAK_DAY_COUNT - DAYS_PER_WEEK),
   });
+  const firstRaceDate = peakWeeks.find((baselineWeek) => baselineWeek.race).endDate;
+  const fromDate = min([
+    addDays(today, -GROWTH_DAY_COUNT),
+    addDays(firstRaceDate, -PEAK_DAY_COUNT),
+  ]);
+  const logs = listResolvedLogs(state, { fromDate, toDate: endDate });
+  const range = { fromDate: today, toDate: endDate };
+  const { drafts } = deriveDrafts(resolveActiveInjuries(state, context), range, context);
+  const dueDrafts = drafts.filter(isUnfinished);
+  return [
+    {
+      index,
+      sessions: [...logs.map(convertLogToSession), ...dueDrafts.map(convertDraftToSession)],
+    },
+  ];
 }
 
 /** Returns the legs that the limited plan does not prepare, then the warnings of its schedule. */

@@ -49,14 +49,12 @@ function getSpareMin(state, baselineWeek, date, drafts) {
   return Math.min(spareWeekMin, maxDayMin - sumBy(dayDrafts, 'prescription.durationMin'));
 }
 
-/** A test may lengthen a session within its progression limit, the long day and the calendar. */
+/** A test may lengthen a session within the long day's session and the calendar. */
 function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
   const longDayMin = Math.max(
     ...baselineWeek.sessions.filter(isRideOrRun).map((session) => session.durationMin),
   );
-  if (durationMin > draft.maxDurationMin || (isRideOrRun(draft) && durationMin >= longDayMin)) {
-    return false;
-  }
+  if (isRideOrRun(draft) && durationMin >= longDayMin) return false;
   const addedMin = durationMin - draft.prescription.durationMin;
   return addedMin <= getSpareMin(state, baselineWeek, draft.date, drafts);
 }
@@ -71,7 +69,7 @@ export function createMovedTest(draft, drafts, state) {
   const prescription = { ...test, durationMin };
   const isPossible =
     baselineWeek.phase !== 'taper' &&
-    durationMin <= getTemplate(test.templateId).maxDurationMin &&
+    durationMin <= Math.min(draft.maxTestMin, getTemplate(test.templateId).maxDurationMin) &&
     (durationMin === plannedMin ||
       canLengthen(draft, durationMin, { drafts, state, baselineWeek })) &&
     !hasHardNeighbour(state.plan, draft, prescription);

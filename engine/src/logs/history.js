@@ -36,6 +36,7 @@ export function createPlannedEntry({ date, sport: sessionSport, isLong }, prescr
     level: isBrickRun ? 0 : prescription.level,
     isLong: isLong && !isBrickRun,
     origin: 'plan',
+    prescription,
   };
 }
 
@@ -54,6 +55,7 @@ function createLoggedEntry(log, activities, sport, actualMin) {
     level: isComplete ? planned.level : planned.level - 1,
     isLong: planned.isLong,
     origin: 'log',
+    prescription: isComplete ? planned.prescription : undefined,
     actualMin,
     wasTooHard,
     hasHealthData: hasHealthData(log, activities),
@@ -62,7 +64,8 @@ function createLoggedEntry(log, activities, sport, actualMin) {
 
 /**
  * Returns `{ swim, bike, run }`, each the entries of range, oldest first. An entry is one sport of
- * one log: `{ date, durationMin, level, isLong, origin }`, with durationMin and level as they count.
+ * one log: `{ date, durationMin, level, isLong, origin }`, with durationMin and level as they count,
+ * and the `prescription` that it completed, if any.
  */
 export function readHistory(state, range) {
   const history = { swim: [], bike: [], run: [] };

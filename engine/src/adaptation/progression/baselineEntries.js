@@ -1,4 +1,6 @@
 // The baseline as history entries: what an athlete who follows it has done.
+import max from 'lodash/max.js';
+
 import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { getNearestWeek, listWeeksInRange } from '../../schedule/lookup.js';
@@ -22,7 +24,7 @@ export function listTrainedSports({ sport }) {
 }
 
 /** Returns an entry for each baseline session of range that trains sport. */
-export function listBaselineEntries(plan, sport, range) {
+function listBaselineEntries(plan, sport, range) {
   const entries = [];
   listWeeksInRange(plan, range).forEach((baselineWeek) => {
     baselineWeek.sessions.forEach((session) => {
@@ -32,6 +34,17 @@ export function listBaselineEntries(plan, sport, range) {
     });
   });
   return entries;
+}
+
+/** Returns the entries that following the baseline would have given from fromDate to day. */
+export function listFollowedEntries({ sport, entries, assumedDate }, fromDate, { plan, date }) {
+  const range = {
+    fromDate: assumedDate ? max([fromDate, addDays(assumedDate, 1)]) : fromDate,
+    toDate: addDays(date, -1),
+  };
+  const assumedEntries =
+    assumedDate >= fromDate ? entries.filter(({ origin }) => origin === 'assumed') : [];
+  return assumedEntries.concat(listBaselineEntries(plan, sport, range));
 }
 
 /** The week after a race has starting lengths too, but the athlete did not state those. */

@@ -1,4 +1,9 @@
 // Searches a sport's history entries, which are sorted by date.
+import { DAYS_PER_WEEK } from '../../dates.js';
+import { getTemplate } from '../../workouts/catalog.js';
+
+/** A session's level is compared with the highest of this many previous days. */
+export const LEVEL_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
 /** Returns the entry from fromDate on with the greatest value of field, or undefined. */
 export function findMaxEntry(entries, field, fromDate, predicate = undefined) {
@@ -20,4 +25,8 @@ export function getLongestMin(entries, fromDate, predicate = undefined) {
 /** Returns the greatest level from fromDate on, or 0. */
 export function getHighestLevel(entries, fromDate) {
   return Math.max(0, findMaxEntry(entries, 'level', fromDate)?.level ?? 0);
+}
+
+export function isForBeginner({ templateId }) {
+  return getTemplate(templateId).audience === 'beginner';
 }

@@ -1,4 +1,6 @@
 // Applies the progression limits, and the rules of a recovery day, to one draft.
+import isEqual from 'lodash/isEqual.js';
+
 import { addDays } from '../../dates.js';
 import { getPlannedMinBySport } from '../../logs/sportDurations.js';
 import { getTemplate } from '../../workouts/catalog.js';
@@ -13,14 +15,19 @@ import {
   updatePrescription,
 } from '../drafts.js';
 import { listTrainedSports } from './baselineEntries.js';
-import { limitBrickPrescription, limitPrescription } from './limitedPrescription.js';
+import {
+  limitBrickPrescription,
+  limitPrescription,
+  replaceWorkout,
+} from './limitedPrescription.js';
 import { createLimitReason, describeReturnWeek } from './limitReasons.js';
 import { getLimit } from './limits.js';
+import { findUnbrokenLimit } from './unbrokenLimits.js';
 
 /** A lower level leaves many easy workouts as they are, and then there is nothing to explain. */
 function isVisibleChange(prescription, limitedPrescription) {
   const [workout, limitedWorkout] = [prescription, limitedPrescription].map(getWorkout);
-  return workout.title !== limitedWorkout.title || workout.load !== limitedWorkout.load;
+  return workout.title !== limitedWorkout.title || !isEqual(workout.steps, limitedWorkout.steps);
 }
 
 /** `limits` holds a limit for each sport of draft. */
@@ -55,6 +62,13 @@ function dropBrickRun(draft, code, heading) {
   return addReason(rideDraft, code, `${heading}: no run off the bike yet`);
 }
 
+function limitUnbrokenLength(draft, history, day, returnWeek) {
+  const limit = findUnbrokenLimit(history, draft.prescription, day, returnWeek?.weekNumber === 1);
+  if (!limit) return draft;
+  const limitedDraft = setPrescription(draft, replaceWorkout(draft.prescription, limit.fields));
+  return addReason(limitedDraft, 'levelLimit', limit.text);
+}
+
 function limitSingleSport(draft, day) {
   const history = day.getHistory(draft.sport);
   const limit = getLimit(history, draft, day);
@@ -63,9 +77,11 @@ function limitSingleSport(draft, day) {
     const heading = describeReturnWeek(draft.sport, returnWeek);
     return removeDraft(draft, 'return', `${heading}: no runs on consecutive days`);
   }
-  const limitedDraft = limit.isBinding ? applyLimits(draft, { [draft.sport]: limit }, day) : draft;
+  let limitedDraft = limit.isBinding ? applyLimits(draft, { [draft.sport]: limit }, day) : draft;
+  limitedDraft = limitUnbrokenLength(limitedDraft, history, day, returnWeek);
   const { isHard } = getTemplate(draft.prescription.templateId);
-  return isHard ? { ...limitedDraft, maxDurationMin: limit.maxMin } : limitedDraft;
+  const takesTest = isHard && limit.allowsTest && !(history.beginnerDate >= day.lengthFromDate);
+  return takesTest ? { ...limitedDraft, maxTestMin: limit.maxMin } : limitedDraft;
 }
 
 function limitBrick(draft, day) {
@@ -77,6 +93,9 @@ function limitBrick(draft, day) {
   if (run.returnWeek?.isEntryLevel) {
     const heading = describeReturnWeek('run', run.returnWeek);
     return limitSingleSport(dropBrickRun(draft, 'return', heading), day);
+  }
+  if (findUnbrokenLimit(day.getHistory('run'), draft.prescription, day, false)) {
+    return limitSingleSport(dropBrickRun(draft, 'levelLimit', 'Your run-walks come first'), day);
   }
   return applyLimits(draft, { bike: getLimit(day.getHistory('bike'), draft, day), run }, day);
 }

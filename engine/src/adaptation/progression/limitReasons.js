@@ -43,7 +43,7 @@ export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }
   const { isEasyOnly, returnWeek, recoveryDay } = limit;
   const legText = isLeg ? `${SESSION_NOUNS[sport]} ` : '';
   if (toMin === fromMin && !isEasyOnly) {
-    const text = `Lighter sets than planned: they build on the ${SESSION_NOUNS[sport]}s you have finished`;
+    const text = `A step easier than planned: it builds on the ${SESSION_NOUNS[sport]}s you have finished`;
     return { code: 'levelLimit', text };
   }
   if (recoveryDay || returnWeek) {
@@ -51,7 +51,10 @@ export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }
     const minutesText = describeMinutes(fromMin, toMin, isEasyOnly);
     return { code: recoveryDay?.code ?? 'return', text: `${heading}: ${legText}${minutesText}` };
   }
-  const { cause, syncedCause } = describeLongestEntry(history, day);
+  const { cause, syncedCause } =
+    limit.durationMin < limit.maxMin
+      ? { cause: `it stays in proportion while your longest ${SESSION_NOUNS[sport]} builds up` }
+      : describeLongestEntry(history, day);
   const describeChange = (causeText) =>
     upperFirst(legText + describeDurationChange(fromMin, toMin, { cause: causeText }));
   const reason = { code: 'lengthLimit', text: describeChange(cause) };

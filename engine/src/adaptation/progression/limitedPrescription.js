@@ -1,24 +1,28 @@
 // Turns a prescription and its limit into a whole workout of that length, not a cut-off one.
+import omit from 'lodash/omit.js';
+
 import { getStrengthBlockMin } from '../../workouts/builders/durations.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { selectTemplate } from '../../workouts/selectTemplate.js';
+import { getRunWalkTemplateId } from '../../workouts/templates/runWalkLadder.js';
 
 const MAX_STRENGTH_BLOCK_MIN = 10;
 
 /** By week of the return. */
 const ENTRY_TEMPLATE_IDS = {
-  swim: ['swim-short-repeats', 'swim-first-100s'],
-  run: ['run-walk-4-1', 'run-walk-9-1'],
+  swim: ['swim-short-repeats', 'swim-first-100s', 'swim-short-rest-100s'],
+  run: [3, 6, 11].map((intervalMin) => getRunWalkTemplateId('run', intervalMin)),
 };
 
 // A session that is shortened to less than this is no longer called long.
-const MIN_LONG_DURATIONS_MIN = { bike: 75, run: 45 };
-const SHORT_PURPOSES = { long: 'endurance', longRacePace: 'racePace' };
+const MIN_LONG_DURATIONS_MIN = { bike: 75, run: 50 };
+const SHORT_PURPOSES = { long: 'endurance', longRacePace: 'racePace', raceRehearsal: 'endurance' };
 
-const CONTINUOUS_PURPOSES = ['raceDistance', 'continuous'];
-const FIXED_LENGTH_PURPOSES = ['test', ...CONTINUOUS_PURPOSES];
+function isUnbrokenSwim({ id, purpose, isContinuous }) {
+  return isContinuous || purpose === 'raceDistance' || id === 'swim-continuous';
+}
 
 function suitsPrescription(template, prescription) {
   const minDurationMin = getMinDurationMin({ ...prescription, templateId: template.id });
@@ -39,10 +43,10 @@ function selectSuitableTemplate(template, prescription, isShortened) {
   const { level, durationMin, maxZone } = prescription;
   const isNoLongerLong = isShortened && durationMin < MIN_LONG_DURATIONS_MIN[sport];
   const purpose = (isNoLongerLong && SHORT_PURPOSES[template.purpose]) || template.purpose;
-  const isRuledOut =
-    purpose !== template.purpose || (maxZone && CONTINUOUS_PURPOSES.includes(purpose));
+  const isRuledOut = purpose !== template.purpose || (maxZone && isUnbrokenSwim(template));
   if (!isRuledOut && suitsPrescription(template, prescription)) return template;
-  if (FIXED_LENGTH_PURPOSES.includes(purpose)) return getEasierTemplate(template, prescription);
+  if (purpose === 'test' || isUnbrokenSwim(template))
+    return getEasierTemplate(template, prescription);
 
   const isBeginner = audience === 'beginner';
   const candidate = selectTemplate({ sport, purpose, goal, level, durationMin, isBeginner });
@@ -50,12 +54,16 @@ function selectSuitableTemplate(template, prescription, isShortened) {
   return isSuitable ? candidate : getEasierTemplate(candidate, prescription);
 }
 
-/** A beginner's own template is already at entry level. */
-function selectEntryTemplate(template, prescription, { weekNumber }) {
-  if (template.audience === 'beginner') return selectSuitableTemplate(template, prescription, true);
+function selectEntryTemplate(template, { weekNumber }) {
+  if (template.purpose === 'learnToSwim') return template;
   if (template.equipment.includes('openWater')) return getTemplate('swim-open-water-first');
   const templateIds = ENTRY_TEMPLATE_IDS[template.sport];
   return getTemplate(templateIds[Math.min(weekNumber, templateIds.length) - 1]);
+}
+
+/** Returns prescription with `fields`, which hold a templateId, and without its own swim distances. */
+export function replaceWorkout(prescription, fields) {
+  return { ...omit(prescription, 'raceSwimM', 'continuousSwimM'), ...fields };
 }
 
 /** Returns the prescription of a swim, ride or run under limit. A strength block stays. */
@@ -73,9 +81,9 @@ export function limitPrescription(prescription, limit) {
 
   const { id: templateId } =
     limit.returnWeek?.isEntryLevel && ENTRY_TEMPLATE_IDS[template.sport]
-      ? selectEntryTemplate(template, limited, limit.returnWeek)
+      ? selectEntryTemplate(template, limit.returnWeek)
       : selectSuitableTemplate(template, limited, durationMin < prescription.durationMin);
-  return { ...limited, templateId };
+  return templateId === template.id ? limited : replaceWorkout(limited, { templateId });
 }
 
 /** Returns the prescription of a brick under the limits of its two legs. */

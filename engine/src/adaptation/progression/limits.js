@@ -1,35 +1,25 @@
 // The progression limit of one sport of a session:
 // - durationMin and level are what the session may have, at most what it has already;
 // - maxMin is the longest session that the history allows;
+// - isEasyOnly rules out hard minutes, and allowsTest tells whether the day may hold a threshold test;
 // - returnWeek and recoveryDay are those that apply, if any;
 // - isBinding tells whether the limit changes the session.
-import max from 'lodash/max.js';
 import minBy from 'lodash/minBy.js';
 
-import { addDays, DAYS_PER_WEEK } from '../../dates.js';
+import { addDays } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { floorToStep, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
 import { findWeek, getBaselineDate } from '../../schedule/lookup.js';
+import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { isTest } from '../drafts.js';
-import { listBaselineEntries } from './baselineEntries.js';
-import { getHighestLevel, getLongestMin } from './entries.js';
+import { listFollowedEntries } from './baselineEntries.js';
+import { getHighestLevel, getLongestMin, LEVEL_DAY_COUNT } from './entries.js';
 import { findDayAfterInjury } from './recoveryDays.js';
 import { getReturnWeek, roundLimit } from './returns.js';
 import { listReturns } from './sportHistory.js';
 
-const LEVEL_DAY_COUNT = 8 * DAYS_PER_WEEK;
-
-/** Returns the entries that following the baseline would have given from fromDate to day. */
-function listFollowedEntries({ sport, entries, assumedDate }, fromDate, { plan, date }) {
-  const range = {
-    fromDate: assumedDate ? max([fromDate, addDays(assumedDate, 1)]) : fromDate,
-    toDate: addDays(date, -1),
-  };
-  const assumedEntries =
-    assumedDate >= fromDate ? entries.filter(({ origin }) => origin === 'assumed') : [];
-  return assumedEntries.concat(listBaselineEntries(plan, sport, range));
-}
+const RETURN_FLAGS = ['isEasyOnly', 'delaysTest', 'isEntryLevel', 'needsRestDays'];
 
 /** False for an open-water swim that the baseline has as dryland. */
 function hasBaselineSport({ id, sport }, plan) {
@@ -37,45 +27,50 @@ function hasBaselineSport({ id, sport }, plan) {
   return sessions.some((session) => session.id === id && session.sport === sport);
 }
 
-/** Shortens a session that is not its week's longest in proportion to that one, down to floorMin. */
-function scaleWithLongest(draft, planned, { maxMin, weekLongestMin, floorMin }) {
-  const isScaled = planned.durationMin < weekLongestMin && !isTest(draft.prescription);
-  const scaledMin = roundToStep((planned.durationMin * maxMin) / weekLongestMin);
-  const limitMin = isScaled ? Math.max(scaledMin, floorMin, MIN_DURATION_MIN) : maxMin;
-  return Math.min(planned.durationMin, maxMin, limitMin);
+/** Returns the longest session of the baseline in the 30 days before day. */
+function getFollowedMin(history, day) {
+  return getLongestMin(listFollowedEntries(history, day.lengthFromDate, day), day.lengthFromDate);
+}
+
+/** Returns plannedMin at the ratio of maxMin to the baseline's referenceMin, down to 15 minutes. */
+function scaleMinutes(plannedMin, maxMin, referenceMin) {
+  return Math.max(MIN_DURATION_MIN, roundToStep((plannedMin * maxMin) / referenceMin));
 }
 
 /** Outside a return, the shorter sessions grow by their own steps, up to the longest entry. */
-function getShortSessionFloorMin({ sport, entries }, longestMin, day) {
+function getShortSessionMin({ sport, entries }, longestMin, day) {
   const shortMin = getLongestMin(entries, day.lengthFromDate, (entry) => !entry.isLong);
   return floorToStep(Math.min(longestMin, shortMin + getGrowthStepMin(sport, shortMin)));
 }
 
-function getOrdinaryLength(history, draft, planned, day) {
+/** Returns `{ maxMin, scaledMin? }`. scaledMin keeps a session in proportion to the longest. */
+function getOrdinaryLength(history, draft, plannedMin, day) {
   const { sport, entries } = history;
-  const weekLongestMin = day.weekLongestMin[sport];
+  const weekLongestMin = Math.max(plannedMin, day.weekLongestMin[sport]);
   const longestMin = getLongestMin(entries, day.lengthFromDate);
   const steppedMin = roundLimit(sport, longestMin + getGrowthStepMin(sport, longestMin));
-  if (steppedMin >= planned.durationMin && steppedMin >= weekLongestMin) {
-    return { durationMin: planned.durationMin, maxMin: steppedMin };
-  }
+  if (steppedMin >= weekLongestMin) return { maxMin: steppedMin };
 
-  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
-  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
   // Where the baseline itself rises by more than a step, that rise is the step.
-  const riseMin = planned.durationMin - followedMin;
+  const followedMin = getFollowedMin(history, day);
+  const riseMin = plannedMin - followedMin;
   const isRise =
     riseMin > getGrowthStepMin(sport, followedMin) && hasBaselineSport(draft, day.plan);
   const maxMin = isRise ? Math.max(steppedMin, floorToStep(longestMin + riseMin)) : steppedMin;
-  const floorMin =
-    longestMin < followedMin ? getShortSessionFloorMin(history, longestMin, day) : Infinity;
-  const durationMin = scaleWithLongest(draft, planned, { maxMin, weekLongestMin, floorMin });
-  return { durationMin, maxMin };
+  if (longestMin >= followedMin) return { maxMin };
+
+  const scaledMin = scaleMinutes(plannedMin, maxMin, Math.max(followedMin, weekLongestMin));
+  // A recovery or taper week stays lighter than the weeks before it, its longest session included.
+  if (!day.isLoadingWeek) return { maxMin, scaledMin };
+  if (plannedMin === weekLongestMin) return { maxMin };
+  return { maxMin, scaledMin: Math.max(scaledMin, getShortSessionMin(history, longestMin, day)) };
 }
 
-function getReturnLength({ sport }, draft, planned, day, { maxMin }) {
-  const bounds = { maxMin, weekLongestMin: day.weekLongestMin[sport], floorMin: 0 };
-  return { durationMin: scaleWithLongest(draft, planned, bounds), maxMin };
+function getReturnLength(history, plannedMin, day, { maxMin }) {
+  const weekLongestMin = day.weekLongestMin[history.sport];
+  if (maxMin >= weekLongestMin || plannedMin >= weekLongestMin) return { maxMin };
+  const referenceMin = Math.max(getFollowedMin(history, day), weekLongestMin);
+  return { maxMin, scaledMin: scaleMinutes(plannedMin, maxMin, referenceMin) };
 }
 
 /** An easy-only session proves no higher level, so it stays at the highest completed. */
@@ -98,16 +93,12 @@ function findReturnWeek(history, day) {
   const returns = listReturns(history, day.date);
   if (returns.length === 0) return undefined;
   const returnWeeks = returns.map((sportReturn) => getReturnWeek(history, sportReturn, day));
-  const easyWeek = returnWeeks.findLast(({ isEasyOnly }) => isEasyOnly);
-  const namedWeek = minBy(returnWeeks.reverse(), 'maxMin') ?? easyWeek;
-  return (
-    namedWeek && {
-      ...namedWeek,
-      isEasyOnly: Boolean(easyWeek),
-      isEntryLevel: returnWeeks.some(({ isEntryLevel }) => isEntryLevel),
-      needsRestDays: returnWeeks.some(({ needsRestDays }) => needsRestDays),
-    }
-  );
+  const latestFirst = returnWeeks.reverse();
+  const findWeekWith = (field) => latestFirst.find((returnWeek) => returnWeek[field]);
+  const namedWeek = minBy(latestFirst, 'maxMin') ?? findWeekWith('delaysTest');
+  if (!namedWeek || returns.length === 1) return namedWeek;
+  const flags = RETURN_FLAGS.map((field) => [field, Boolean(findWeekWith(field))]);
+  return { ...namedWeek, ...Object.fromEntries(flags) };
 }
 
 /** Returns the limit of draft in the sport of history. */
@@ -116,13 +107,22 @@ export function getLimit(history, draft, day) {
   const returnWeek = findReturnWeek(history, day);
   const recoveryDay =
     day.dayAfterIllness ?? findDayAfterInjury(history.injuries, history.sport, day.date);
-  const isEasyOnly = Boolean(recoveryDay ?? returnWeek?.isEasyOnly);
-  const length = returnWeek?.maxMin
-    ? getReturnLength(history, draft, planned, day, returnWeek)
-    : getOrdinaryLength(history, draft, planned, day);
-  const durationMin = Math.min(length.durationMin, recoveryDay?.maxMin ?? Infinity);
+  const isEasyDay = Boolean(recoveryDay ?? returnWeek?.isEasyOnly);
+  const allowsTest = !isEasyDay && !returnWeek?.delaysTest;
+  const hasTest = isTest(draft.prescription);
+  const isEasyOnly = hasTest ? !allowsTest : isEasyDay;
+
+  const { maxMin, scaledMin = Infinity } = returnWeek?.maxMin
+    ? getReturnLength(history, planned.durationMin, day, returnWeek)
+    : getOrdinaryLength(history, draft, planned.durationMin, day);
+  const testMin = hasTest && allowsTest ? getMinDurationMin(draft.prescription) : 0;
+  const durationMin = Math.min(
+    planned.durationMin,
+    maxMin,
+    recoveryDay?.maxMin ?? Infinity,
+    testMin <= maxMin ? Math.max(scaledMin, testMin) : scaledMin,
+  );
   const level = getLevel(history, planned, day, isEasyOnly);
   const isBinding = isEasyOnly || durationMin < planned.durationMin || level < planned.level;
-  const { maxMin } = length;
-  return { durationMin, maxMin, level, isEasyOnly, returnWeek, recoveryDay, isBinding };
+  return { durationMin, maxMin, level, isEasyOnly, allowsTest, returnWeek, recoveryDay, isBinding };
 }

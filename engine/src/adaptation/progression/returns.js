@@ -1,5 +1,5 @@
-// A return is the weeks after an absence: `{ startDate, cause, tier, earlierMin, firstWeekMin }`.
-// earlierMin is the longest entry of the 30 days before the absence.
+// A return is the weeks after an absence: `{ startDate, cause, tier, firstWeekMin }`,
+// with `earlierEntries` of the 30 days before the absence and `earlierMin`, the longest of them.
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
@@ -11,14 +11,16 @@ export const RETURN_DAY_COUNT = 8 * DAYS_PER_WEEK;
 /** No limit on a sport's longest session is below this. */
 export const ENTRY_DURATIONS_MIN = { swim: 20, bike: 45, run: 20 };
 
-// `share` of earlierMin is the longest session of the first week back.
+// `share` of earlierMin is the longest session of the first week back. After a long absence, a test
+// waits longer than other hard work, so that it is not the first hard session.
 const TIERS = [
-  { minDayCount: 7, share: 0.75, easyWeekCount: 1 },
-  { minDayCount: 15, share: 0.5, easyWeekCount: 2 },
-  { minDayCount: 29, share: 0.3, easyWeekCount: 3 },
-  { minDayCount: 57, share: 0, easyWeekCount: 4 },
+  { minDayCount: 7, share: 0.75, easyWeekCount: 1, noTestWeekCount: 1 },
+  { minDayCount: 15, share: 0.5, easyWeekCount: 2, noTestWeekCount: 2 },
+  { minDayCount: 29, share: 0.3, easyWeekCount: 3, noTestWeekCount: 4 },
+  { minDayCount: 57, share: 0, easyWeekCount: 4, noTestWeekCount: 6 },
 ];
 const LAST_TIER = TIERS.at(-1);
+const LAST_TIER_ENTRY_WEEK_COUNT = 3;
 
 const WEEKLY_STEPS = {
   swim: { share: 0.5, durationMin: 10 },
@@ -71,7 +73,8 @@ export function findNewReturn(history, date) {
   const gapDayCount = lastDate ? countDaysBetween(lastDate, date) : Infinity;
   if (gapDayCount > MAX_ABSENCE_DAY_COUNT) {
     const firstWeekMin = ENTRY_DURATIONS_MIN[sport];
-    return { startDate: date, cause: 'new', tier: LAST_TIER, earlierMin: Infinity, firstWeekMin };
+    const earlier = { earlierEntries: [], earlierMin: Infinity };
+    return { startDate: date, cause: 'new', tier: LAST_TIER, firstWeekMin, ...earlier };
   }
   if (!mayNeedReturn(history, lastDate, date, gapDayCount)) return null;
 
@@ -83,8 +86,10 @@ export function findNewReturn(history, date) {
   const tier = cause === 'break' ? TIERS[tierIndex] : (TIERS[tierIndex + 1] ?? LAST_TIER);
   if (!tier) return null;
 
-  const earlierMin = getLongestMin(entries, addDays(startDate, -GROWTH_DAY_COUNT));
-  const sportReturn = { startDate: date, cause, tier, earlierMin };
+  const fromDate = addDays(startDate, -GROWTH_DAY_COUNT);
+  const earlierEntries = entries.filter((entry) => entry.date >= fromDate);
+  const earlierMin = getLongestMin(earlierEntries, fromDate);
+  const sportReturn = { startDate: date, cause, tier, earlierEntries, earlierMin };
   const maxMin = sport === 'run' ? getMaxFirstRunMin(entries, sportReturn) : Infinity;
   const firstWeekMin = roundLimit(sport, Math.min(tier.share * earlierMin, maxMin));
   return { ...sportReturn, firstWeekMin };
@@ -117,7 +122,9 @@ export function getReturnWeek(history, sportReturn, day) {
     maxMin:
       weekOffset === 0 ? firstWeekMin : getLaterWeekMin(history, sportReturn, weekOffset, day),
     isEasyOnly: weekOffset < tier.easyWeekCount,
-    isEntryLevel: startsAtEntryLevel && weekOffset < (tier === LAST_TIER ? 2 : 1),
+    delaysTest: weekOffset < tier.noTestWeekCount,
+    isEntryLevel:
+      startsAtEntryLevel && weekOffset < (tier === LAST_TIER ? LAST_TIER_ENTRY_WEEK_COUNT : 1),
     needsRestDays: isRunInjury && weekOffset === 0,
   };
 }

@@ -8,6 +8,7 @@ import { compareByDate, prependDays } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { getAbsenceStartDate } from './absences.js';
 import { listAssumedEntries } from './baselineEntries.js';
+import { isForBeginner } from './entries.js';
 import { findNewReturn, MAX_ABSENCE_DAY_COUNT, RETURN_DAY_COUNT } from './returns.js';
 
 // The lengths of absence to allow for, shortest first, so that a short one reads few logs.
@@ -44,6 +45,8 @@ export function createHistoryReader(state, range, medicalPeriods) {
     returns: [],
     // The date of the latest assumed entry.
     assumedDate: undefined,
+    // The date of the latest completed workout for beginners.
+    beginnerDate: undefined,
   }));
 }
 
@@ -60,6 +63,7 @@ export function appendEntry(history, entry) {
     const newReturn = findNewReturn(history, entry.date);
     if (newReturn) history.returns.push(newReturn);
   }
+  if (entry.prescription && isForBeginner(entry.prescription)) history.beginnerDate = entry.date;
   history.entries.push(entry);
 }
 

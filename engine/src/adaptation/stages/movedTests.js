@@ -62,7 +62,8 @@ function placeTest(draft, prescription, dueDate) {
   const cause = `your ${draft.sport} test has moved here from ${formatDate(dueDate)}`;
   const fromMin = draft.prescription.durationMin;
   const text = describeDurationChange(fromMin, prescription.durationMin, { cause });
-  return addReason({ ...draft, prescription, testDueDate: dueDate }, 'testMoved', text);
+  const reasons = draft.reasons.filter(({ code }) => code !== 'levelLimit');
+  return addReason({ ...draft, prescription, reasons, testDueDate: dueDate }, 'testMoved', text);
 }
 
 function describeLostTest(sport, date) {

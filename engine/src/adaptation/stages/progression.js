@@ -5,6 +5,7 @@ import min from 'lodash/min.js';
 
 import { addDays } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
+import { isLoadingWeek } from '../../plan/outline/phases.js';
 import { MIN_DATE } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { findWeek } from '../../schedule/lookup.js';
@@ -123,6 +124,7 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
       // The first date whose entries count for a session's length.
       lengthFromDate: addDays(date, -GROWTH_DAY_COUNT),
       weekLongestMin,
+      isLoadingWeek: isLoadingWeek(baselineWeek),
       dayAfterIllness: findDayAfterIllness(medicalPeriods.illnesses, date),
       injuries: medicalPeriods.injuries.filter((injury) => includesDate(injury, date)),
       finishedLogs: logsByDate[date] ?? [],

@@ -1,0 +1,86 @@
+// A beginner progresses in unbroken length: metres swum without stopping, or minutes run between two
+// walks. The baseline raises it every week, so it needs a limit when sessions are not completed.
+import max from 'lodash/max.js';
+
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
+import { BEGINNER_LIMITS } from '../../plan/week/abilities.js';
+import { getContinuousTemplateId } from '../../plan/week/ladderTemplates.js';
+import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
+import { roundDown } from '../../workouts/builders/durations.js';
+import { getTemplate } from '../../workouts/catalog.js';
+import { getRunWalkTemplateId, RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
+import { listFollowedEntries } from './baselineEntries.js';
+import { isForBeginner, LEVEL_DAY_COUNT } from './entries.js';
+import { listReturns } from './sportHistory.js';
+
+const POOL_LENGTH_M = 25;
+
+/** Returns Infinity for a run with no walks. */
+function getRunIntervalMin({ templateId }) {
+  const template = getTemplate(templateId);
+  const [runStep, walkStep] = (template.legs?.run ?? template).filler?.steps ?? [];
+  return walkStep ? runStep.durationSec / 60 : Infinity;
+}
+
+/** A swim that may not go further than longestM is the easy swim of that ability. */
+function getSwimFields(maxM, longestM, prescription) {
+  const isOpenWater = getTemplate(prescription.templateId).equipment.includes('openWater');
+  const ability = { isBeginner: longestM < BEGINNER_LIMITS.swim, longestM };
+  const templateId = getContinuousTemplateId(isOpenWater ? 'openWater' : 'continuous', ability);
+  return maxM > longestM
+    ? { templateId, continuousSwimM: maxM }
+    : { templateId: getTemplate(templateId).easyTemplateId };
+}
+
+const LADDERS = {
+  swim: {
+    getLength: (prescription) => getLongestStepM(getWorkout(prescription).steps),
+    getNextLength: (distanceM) => roundDown(getMaxContinuousSwimM(distanceM), POOL_LENGTH_M),
+    getFields: getSwimFields,
+    text: 'Shorter stretches than planned: they build on the swims you have finished',
+  },
+  run: {
+    getLength: getRunIntervalMin,
+    getNextLength: (intervalMin) =>
+      RUN_INTERVALS_MIN.find((next) => next > intervalMin) ?? Infinity,
+    getFields: (maxMin) => {
+      const intervalMin = RUN_INTERVALS_MIN.findLast((candidateMin) => candidateMin <= maxMin);
+      return { templateId: getRunWalkTemplateId('run', intervalMin) };
+    },
+    text: 'More walks than planned: they build on the runs you have finished',
+  },
+};
+
+function isBeginner({ beginnerDate }, prescription, date) {
+  const hasRecentWorkout = beginnerDate && countDaysBetween(beginnerDate, date) <= LEVEL_DAY_COUNT;
+  return hasRecentWorkout || isForBeginner(prescription);
+}
+
+/**
+ * Returns `{ fields, text }` when prescription's unbroken length is more than one step a week above
+ * the longest completed in history. `fields` are those of the workout that takes its place.
+ */
+export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
+  const ladder = LADDERS[history.sport];
+  if (!ladder || !isBeginner(history, prescription, day.date)) return undefined;
+  const getLongest = (entries) =>
+    max(entries.map((entry) => entry.prescription && ladder.getLength(entry.prescription)));
+  const fromDate = addDays(day.date, -LEVEL_DAY_COUNT);
+  const entries = [
+    ...listReturns(history, day.date).flatMap((sportReturn) => sportReturn.earlierEntries),
+    ...history.entries.filter(({ date }) => date >= fromDate),
+  ];
+  const longest = getLongest(entries);
+  const length = ladder.getLength(prescription);
+  const isBehind =
+    longest < length && longest < getLongest(listFollowedEntries(history, fromDate, day));
+  if (!isBehind) return undefined;
+
+  const lastWeekDate = addDays(day.date, -DAYS_PER_WEEK);
+  const lastWeekLongest = getLongest(entries.filter(({ date }) => date <= lastWeekDate));
+  const mayGrow = !isFirstWeekBack && lastWeekLongest !== undefined;
+  const maxLength = Math.max(longest, mayGrow ? ladder.getNextLength(lastWeekLongest) : 0);
+  if (length <= maxLength) return undefined;
+  return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
+}
