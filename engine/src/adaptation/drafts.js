@@ -92,8 +92,18 @@ export function describeMinutes(fromMin, toMin, isEasyOnly) {
 }
 
 /** Returns a text such as "45 min, was 60: Tuesday was rough". */
-export function describeDurationChange(fromMin, toMin, { cause, isEasyOnly }) {
-  return `${describeMinutes(fromMin, toMin, isEasyOnly)}: ${cause}`;
+export function describeDurationChange(fromMin, toMin, { cause, isEasyOnly, legSport }) {
+  const legText = legSport ? `${BRICK_LEG_NAMES[legSport]} ` : '';
+  return `${legText}${describeMinutes(fromMin, toMin, isEasyOnly)}: ${cause}`;
+}
+
+/** Returns `{ code, text }`, and `syncedText` when `change` has a syncedCause with no health data. */
+export function createDurationReason(fromMin, toMin, change) {
+  const { code, syncedCause } = change;
+  const text = describeDurationChange(fromMin, toMin, change);
+  if (!syncedCause) return { code, text };
+  const syncedText = describeDurationChange(fromMin, toMin, { ...change, cause: syncedCause });
+  return { code, text, syncedText };
 }
 
 function limitReduction(fromMin, toMin, minDurationMin) {
@@ -113,8 +123,8 @@ export function shortenDraft(draft, targetMin, change) {
     durationMin,
     ...(brickRunMin && { brickRunMin: Math.ceil((brickRunMin * durationMin) / fromMin) }),
   });
-  const text = describeDurationChange(fromMin, durationMin, change);
-  return addReason(shortenedDraft, change.code, text);
+  const reason = createDurationReason(fromMin, durationMin, change);
+  return { ...shortenedDraft, reasons: [...draft.reasons, reason] };
 }
 
 /** Multiplies the duration by `change.factor`. */
@@ -142,7 +152,7 @@ function easeBrickLeg(draft, sport, easing) {
     brickRunMin: sport === 'run' ? toMin : legs.run.durationMin,
     ...(easing.isEasyOnly && { easyLegs: union(prescription.easyLegs, [sport]) }),
   });
-  const text = `${BRICK_LEG_NAMES[sport]} ${describeDurationChange(fromMin, toMin, easing)}`;
+  const text = describeDurationChange(fromMin, toMin, { ...easing, legSport: sport });
   return addReason({ ...easedDraft, status: 'eased' }, easing.code, text);
 }
 

@@ -4,6 +4,7 @@ import pickBy from 'lodash/pickBy.js';
 
 import { omitAbsentFields } from '../records.js';
 import { prescriptionSchema } from '../schemas/prescription.js';
+import { MAX_SNAPSHOT_REASON_COUNT } from '../schemas/records.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
 export const MEASUREMENT_FIELDS = ['distanceM', 'avgHr', 'avgPowerW'];
@@ -48,9 +49,18 @@ export function createUnplannedLog(fields, thresholds) {
   return applyLogChanges(getLogThresholds(fields.sport, thresholds), fields);
 }
 
+/** A log is synced, so it takes syncedText from a reason whose text has health-store data. */
+function listSnapshotReasons({ reasons }) {
+  const keptReasons = reasons
+    .filter(({ code }) => code !== 'skip')
+    .slice(0, MAX_SNAPSHOT_REASON_COUNT)
+    .map(({ code, text, syncedText = text }) => ({ code, text: syncedText }));
+  return keptReasons.length > 0 ? keptReasons : undefined;
+}
+
 function createSnapshot(session, thresholds) {
   const { prescription, sport, zone, isLong, titlePrefix } = session;
-  const snapshot = { zone, isLong, titlePrefix };
+  const snapshot = { zone, isLong, titlePrefix, reasons: listSnapshotReasons(session) };
   for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
   if (sport === 'brick') snapshot.runThresholdSecPerKm = thresholds.runThresholdSecPerKm;
   return omitAbsentFields(snapshot);

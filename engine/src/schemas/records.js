@@ -23,6 +23,9 @@ import { exerciseSwapSchema, prescriptionSchema } from './prescription.js';
 const MAX_ACTIVITY_DURATION_SEC = 7 * 24 * 3600;
 const MAX_PROPOSAL_ACTION_COUNT = 100;
 const MAX_TITLE_PREFIX_LENGTH = 40;
+const MAX_REASON_LENGTH = 300;
+
+export const MAX_SNAPSHOT_REASON_COUNT = 20;
 
 const recordSchema = z.object({
   id: idSchema,
@@ -45,11 +48,15 @@ const testResultSchema = z.union([
   z.object({ avgPaceSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm) }),
 ]);
 
+const reasonSchema = z.object({ code: idSchema, text: createTextSchema(MAX_REASON_LENGTH) });
+
 const snapshotSchema = prescriptionSchema.extend({
   zone: zoneSchema,
   isLong: z.boolean(),
   // Where an indoor ride took place, such as "Trainer".
   titlePrefix: createTextSchema(MAX_TITLE_PREFIX_LENGTH).optional(),
+  // Why the session differed from the baseline.
+  reasons: z.array(reasonSchema).max(MAX_SNAPSHOT_REASON_COUNT).optional(),
   // Bricks only: the run leg's threshold. The log's sportThreshold is the ride's.
   runThresholdSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm).optional(),
 });

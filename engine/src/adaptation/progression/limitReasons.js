@@ -1,7 +1,5 @@
 // The reasons that the athlete sees for a progression limit.
-import upperFirst from 'lodash/upperFirst.js';
-
-import { describeDurationChange, describeMinutes } from '../drafts.js';
+import { createDurationReason, describeMinutes } from '../drafts.js';
 import { findMaxEntry } from './entries.js';
 
 const SESSION_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
@@ -55,8 +53,6 @@ export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }
     limit.durationMin < limit.maxMin
       ? { cause: `it stays in proportion while your longest ${SESSION_NOUNS[sport]} builds up` }
       : describeLongestEntry(history, day);
-  const describeChange = (causeText) =>
-    upperFirst(legText + describeDurationChange(fromMin, toMin, { cause: causeText }));
-  const reason = { code: 'lengthLimit', text: describeChange(cause) };
-  return syncedCause ? { ...reason, syncedText: describeChange(syncedCause) } : reason;
+  const change = { code: 'lengthLimit', cause, syncedCause, legSport: isLeg && sport };
+  return createDurationReason(fromMin, toMin, change);
 }

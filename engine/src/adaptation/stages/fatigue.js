@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
+import { hasHealthData } from '../../logs/history.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
 import { includesDate } from '../periods.js';
@@ -23,9 +24,14 @@ function createRoughPeriod(date) {
   return createEasingPeriod(date, ROUGH_EASING_DAYS, { code: 'rough', cause });
 }
 
-function createOverloadPeriod(date) {
-  const cause = `you did much more than planned on ${getWeekdayName(date)}`;
-  return createEasingPeriod(date, OVERLOAD_EASING_DAYS, { code: 'overload', cause });
+function createOverloadPeriod(dayLogs) {
+  const [{ date }] = dayLogs;
+  const generalCause = 'you did much more than planned';
+  return createEasingPeriod(date, OVERLOAD_EASING_DAYS, {
+    code: 'overload',
+    cause: `${generalCause} on ${getWeekdayName(date)}`,
+    syncedCause: dayLogs.some((log) => hasHealthData(log, log.activities)) && generalCause,
+  });
 }
 
 // A skipped session counts as planned, so that a workout done instead of it is not an overload.
@@ -42,22 +48,23 @@ function isOverload(dayLogs, unloggedDayDrafts = []) {
   );
 }
 
-function listOverloadDates(drafts, plan, { logs, loggedSessionIds }) {
+/** Returns the logs of each day whose load was far above its plan. */
+function listOverloadDays(drafts, plan, { logs, loggedSessionIds }) {
   const unloggedDrafts = drafts.filter(
     (draft) => draft.status !== 'removed' && !loggedSessionIds.has(draft.id),
   );
   const draftsByDate = groupBy(unloggedDrafts, 'date');
-  const logsByDate = groupBy(logs, 'date');
-  return Object.keys(logsByDate).filter(
-    (date) => date >= plan.startDate && isOverload(logsByDate[date], draftsByDate[date]),
-  );
+  return Object.values(groupBy(logs, 'date')).filter((dayLogs) => {
+    const { date } = dayLogs[0];
+    return date >= plan.startDate && isOverload(dayLogs, draftsByDate[date]);
+  });
 }
 
 export function applyFatigue(drafts, plan, rangeLogs) {
-  if (rangeLogs.logs.length === 0) return drafts;
+  if (rangeLogs.logs.length === 0 && rangeLogs.roughDates.length === 0) return drafts;
   const periods = [
-    ...listOverloadDates(drafts, plan, rangeLogs).map(createOverloadPeriod),
-    ...rangeLogs.logs.filter((log) => log.rough).map((log) => createRoughPeriod(log.date)),
+    ...listOverloadDays(drafts, plan, rangeLogs).map(createOverloadPeriod),
+    ...rangeLogs.roughDates.map(createRoughPeriod),
   ];
   return mapRemainingDrafts(drafts, (draft) => {
     // Overlapping periods ease a session once.

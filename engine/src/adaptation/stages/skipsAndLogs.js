@@ -12,14 +12,16 @@ import {
 } from '../drafts.js';
 import { compareByDate, widenRange } from '../../ranges.js';
 import { listResolvedLogs } from '../../logs/resolvedLogs.js';
+import { listRoughDates } from '../../logs/roughDays.js';
 import { MAX_MOVE_DAYS } from './moves.js';
 
-/** Returns the resolved logs of range, and the id of each logged session that can fall in it. */
+/** Returns the resolved logs and rough dates of range, and each logged sessionId that can fall in it. */
 export function readRangeLogs(state, range) {
   // A session can be logged at one end of its move window and then moved to the other end.
   const nearbyLogs = listRecordsInRange(state, 'logs', widenRange(range, 2 * MAX_MOVE_DAYS));
   return {
     logs: listResolvedLogs(state, range),
+    roughDates: listRoughDates(state, range),
     loggedSessionIds: new Set(nearbyLogs.map((log) => log.sessionId)),
   };
 }
