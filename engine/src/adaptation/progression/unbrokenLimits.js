@@ -3,7 +3,7 @@
 import max from 'lodash/max.js';
 
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
-import { BEGINNER_LIMITS } from '../../plan/week/abilities.js';
+import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getContinuousTemplateId } from '../../plan/week/ladderTemplates.js';
 import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
 import { roundDown } from '../../workouts/builders/durations.js';
