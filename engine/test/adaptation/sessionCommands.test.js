@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
+  addEquipmentOutage,
   easeSession,
   hardenSession,
   shortenSession,
@@ -135,6 +136,13 @@ test('an injury suspends a harder adjustment, with a reason', () => {
   const session = getTestSession(addInjuries(HARDER_STATE, { bike: 'moderate' }), EASY_RIDE_ID);
   assert.equal(session.hardMin, 0);
   assert.equal(listReasonTexts(session).at(-1), 'The harder work you asked for is on hold');
+});
+
+test('a substitute with no hard minutes to add suspends a harder adjustment', () => {
+  const outage = { equipment: 'pool', startDate: '2027-03-01', endDate: '2027-03-01' };
+  const harderState = runCommand(hardenSession, FIXED_STATE, SWIM_ID);
+  const state = addEquipmentOutage(harderState, outage, createTestContext());
+  assert.equal(getTestSession(state, SWIM_ID).reasons.at(-1).code, 'harderSuspended');
 });
 
 // Leaves 165 minutes, of which about 35 are hard: Monday's swim, Tuesday's run, Thursday's ride.

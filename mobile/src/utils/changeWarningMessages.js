@@ -22,7 +22,7 @@ const DESCRIBERS_BY_TYPE = {
   besideLongSession: ({ session, otherSession }) =>
     `${session.title} and ${otherSession.title} on one day is a lot for your legs.`,
   overDayMinutes: ({ date, totalMin, maxMinutes }) =>
-    `${getWeekdayName(date)} would take ${formatDuration(totalMin)}, and your calendar allows ${formatDuration(maxMinutes)}.`,
+    `${getWeekdayName(date)} would take ${formatDuration(totalMin)}, and your calendar allows ${maxMinutes > 0 ? formatDuration(maxMinutes) : 'none'}.`,
   sessionReduced: ({ previousSession, session, reason }) =>
     previousSession.title === session.title
       ? `${session.title} would change. ${reason.text}.`

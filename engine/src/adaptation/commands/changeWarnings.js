@@ -63,9 +63,11 @@ function findReductionWarning(previousSession, session) {
     session.sport !== previousSession.sport ||
     session.durationMin < previousSession.durationMin ||
     session.hardMin < previousSession.hardMin;
-  const reason = differenceBy(session.reasons, previousSession.reasons, 'text').findLast(
+  const newReasons = differenceBy(session.reasons, previousSession.reasons, 'text').filter(
     ({ code }) => code !== 'move',
   );
+  // An outage's reason names its days, and the equipment reason before it does not.
+  const reason = newReasons.find(({ code }) => code !== 'equipment') ?? newReasons[0];
   return isReduced && reason ? { type: 'sessionReduced', previousSession, session, reason } : null;
 }
 

@@ -34,13 +34,14 @@ function applyTrims(draft, trims) {
 }
 
 function applyHarder(draft) {
-  if (draft.status === 'eased' || hasReason(draft, 'injury')) {
+  const harderDraft = updatePrescription(draft, { extraHardMin: EXTRA_HARD_MIN });
+  const addedMin = Math.round(
+    getWorkout(harderDraft.prescription).hardMin - getWorkout(draft.prescription).hardMin,
+  );
+  if (addedMin <= 0 || draft.status === 'eased' || hasReason(draft, 'injury')) {
     return addReason(draft, 'harderSuspended', 'The harder work you asked for is on hold');
   }
-  const harderDraft = updatePrescription(draft, { extraHardMin: EXTRA_HARD_MIN });
-  const addedMin =
-    getWorkout(harderDraft.prescription).hardMin - getWorkout(draft.prescription).hardMin;
-  const text = `${Math.round(addedMin)} easy minutes are now hard: you asked for a harder session`;
+  const text = `${addedMin} easy minutes are now hard: you asked for a harder session`;
   return addReason(harderDraft, 'harder', text);
 }
 
