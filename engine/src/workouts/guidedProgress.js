@@ -53,7 +53,7 @@ export function applyGuidedAction(steps, storedProgress, action, nowMs) {
 
 /**
  * Returns what guided mode shows at nowMs. `step` is undefined at the end, `nextStep` is the work
- * after step's own, and `remainingSec` is null for repetitions.
+ * after it, and `remainingSec` is null for repetitions.
  */
 export function getGuidedStatus(steps, storedProgress, nowMs) {
   const progress = advanceGuidedProgress(steps, storedProgress, nowMs);
@@ -61,7 +61,7 @@ export function getGuidedStatus(steps, storedProgress, nowMs) {
   const step = steps[stepIndex];
   return {
     step,
-    nextStep: steps.slice(stepIndex).filter(({ type }) => type === 'work')[1],
+    nextStep: steps.slice(stepIndex + 1).find(({ type }) => type === 'work'),
     completedShare: stepIndex / steps.length,
     remainingSec: step?.durationSec
       ? Math.max(0, Math.ceil(step.durationSec - progress.stepElapsedMs / 1000))

@@ -66,8 +66,8 @@ test('repetitions do not advance without the action next', () => {
   assert.equal(getStatusAt(3600).step, STEPS[2]);
 });
 
-test('nextStep of a rest is the work after the one that it precedes', () => {
-  assert.equal(getStatusAt(100, ['next', 100]).nextStep, STEPS[6]);
+test('nextStep is the next work, and not the rest before it', () => {
+  assert.equal(getStatusAt(100).nextStep, STEPS[4]);
 });
 
 test('paused time does not count down', () => {

@@ -8,7 +8,8 @@ import { SIDE_LABELS, TRANSITION_LABELS } from './guidedTexts.js';
 /** The countdown or the repetitions of `step`, large enough to read from the floor. */
 const GuidedCounter = ({ step, remainingSec, isPaused }) => {
   const activeLabel = TRANSITION_LABELS[step.type] ?? SIDE_LABELS[step.side] ?? 'Go';
-  const label = isPaused ? 'Paused' : activeLabel;
+  const pausedLabel = step.type === 'rest' ? 'Rest paused' : 'Paused';
+  const label = isPaused ? pausedLabel : activeLabel;
   const color = step.type === 'work' && !isPaused ? 'brand' : 'secondaryText';
   const isTimed = remainingSec !== null;
   const amountLabel = isTimed

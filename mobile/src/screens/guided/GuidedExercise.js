@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
+import ExercisePicture from '../../components/ExercisePicture.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import ExerciseInstructions from '../session/ExerciseInstructions.js';
 import { describeAmount, describeSet, describeStep, SIDE_LABELS } from './guidedTexts.js';
 
 /** The exercise of `step`, or the one that a rest leads to. Screen readers announce each step. */
@@ -14,14 +14,26 @@ const GuidedExercise = ({ step, targetText }) => {
   useAnnouncement(describeStep(step));
   return (
     <>
-      <View accessible role="status" aria-live="polite" aria-label={describeStep(step)}>
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        aria-label={describeStep(step)}
+        accessibilityHint={targetText}
+      >
         <AppText variant="display">{exercise.name}</AppText>
         <AppText variant="heading" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
         </AppText>
-        <AppText color="secondaryText">{targetText}</AppText>
+        <AppText variant="strong" color="brand">
+          {targetText}
+        </AppText>
       </View>
-      <ExerciseInstructions exercise={exercise} />
+      <ExercisePicture exercise={exercise} />
+      <AppText variant="heading">{exercise.cue}</AppText>
+      <AppText>
+        {exercise.setup} {exercise.movement}
+      </AppText>
     </>
   );
 };

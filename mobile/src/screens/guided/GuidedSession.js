@@ -53,7 +53,7 @@ const GuidedSession = ({ session, onClose }) => {
     <>
       <GuidedCounter step={step} remainingSec={remainingSec} isPaused={isPaused} />
       <AppText color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
-        {nextStep ? `After this: ${describeWork(nextStep)}` : 'This is the last one'}
+        {nextStep ? `Next: ${describeWork(nextStep)}` : 'This is the last one'}
       </AppText>
       <GuidedControls isTimed={remainingSec !== null} isPaused={isPaused} onAction={applyAction} />
     </>
