@@ -13,6 +13,11 @@ function wasCreatedBy({ createdAt }, date, { fromDate, toDate }) {
   return utcDate < fromDate || (utcDate <= toDate && getLocalDate(createdAt) <= date);
 }
 
+/** Returns the first date of a period, or that of a roughDay, which stands for a log. */
+function getCorrectedDate({ type, date, startDate }) {
+  return type === 'roughDay' ? date : startDate;
+}
+
 /**
  * Returns state without what happened after date. A log or a period that reaches back to date stays,
  * whenever it was entered, because it corrects that time.
@@ -29,7 +34,8 @@ export function getEarlierState(state, date) {
     adjustments: filterRecords(
       state,
       'adjustments',
-      (adjustment) => adjustment.startDate <= date || wasCreatedBy(adjustment, date, nearbyRange),
+      (adjustment) =>
+        getCorrectedDate(adjustment) <= date || wasCreatedBy(adjustment, date, nearbyRange),
     ),
   };
 }

@@ -14,6 +14,7 @@ const PATTERN_FIELDS = {
   bike: { sport: 'bike', templateId: 'bike-easy' },
   run: { sport: 'run', templateId: 'run-easy' },
   strength: { sport: 'strength', templateId: 'gym-stride' },
+  bikeTest: { sport: 'bike', templateId: 'bike-test' },
   brick: { sport: 'bike', templateId: 'brick-olympic' },
 };
 

@@ -1,4 +1,5 @@
 import { addDays, addUnplannedLog, getThresholds } from '@tercet/engine';
+import { createDayState, getDaySession } from '@tercet/engine/test/activities/builders.js';
 import {
   createTestContext,
   createTestState,
@@ -83,7 +84,9 @@ describe('a planned session', () => {
   });
 
   test('a test result sets the threshold', async () => {
-    const { store } = await renderLogForm(findSession(training, { testSport: 'bike' }));
+    const testTraining = createDayState({ bikeTest: 120 });
+    const { store } = await renderSessionSheet(testTraining, getDaySession(testTraining, 'bike'));
+    await pressControl('Mark done');
     await enterText('20-minute average power (W)', '240');
     await pressControl('Save');
     expect(getThresholds(store.getState().training).ftpW).toBe(228);

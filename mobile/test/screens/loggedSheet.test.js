@@ -1,4 +1,5 @@
 import { addUnplannedLog, getToday } from '@tercet/engine';
+import { createDayState, getDaySession } from '@tercet/engine/test/activities/builders.js';
 import {
   createTestContext,
   createTestState,
@@ -37,9 +38,10 @@ test('a finished session shows its actual metrics and feel', async () => {
 });
 
 test('a finished test shows the threshold that it set', async () => {
-  const bikeTest = findSession(training, { testSport: 'bike' });
+  const testTraining = createDayState({ bikeTest: 120 });
+  const bikeTest = getDaySession(testTraining, 'bike');
   const testResult = { avgPowerW: 240 };
-  await renderSessionSheet(logTestSession(training, bikeTest, { testResult }), bikeTest);
+  await renderSessionSheet(logTestSession(testTraining, bikeTest, { testResult }), bikeTest);
   expect(screen.getByText('228 W')).toBeOnTheScreen();
 });
 
