@@ -1,6 +1,5 @@
 // Gives the minutes of a moderately injured sport to a sport with no injury, on the same day.
 import { MAX_DURATIONS_MIN } from '../rules/durations.js';
-import { findWeek } from '../schedule/lookup.js';
 import { isRideOrRun, isSameSport } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { createEasyDryland, createEasyPrescription, splitBrick } from '../workouts/replacements.js';
@@ -45,8 +44,8 @@ function listReplacementSports(severities, equipment) {
 }
 
 /** A replacement swim takes its pace, and a beginner's short repeats, from the week's own swims. */
-function createReplacement({ sport, maxDurationMin }, replacedMin, { plan, date }) {
-  const { index, sessions } = findWeek(plan, date);
+function createReplacement({ sport, maxDurationMin }, replacedMin, { baselineWeek, date }) {
+  const { index, sessions } = baselineWeek;
   const durationMin = Math.min(replacedMin, maxDurationMin);
   if (sport === 'dryland') {
     const earlierCount = sessions.filter((other) => isRideOrRun(other) && other.date < date).length;

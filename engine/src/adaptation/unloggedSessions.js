@@ -1,7 +1,7 @@
 // An unlogged session counts as not done, but the athlete may have done it. So Today asks about
 // those that cause a limit. Deriving with an earlier `today` shows the plan as if they were done.
+import differenceWith from 'lodash/differenceWith.js';
 import isEqual from 'lodash/isEqual.js';
-import keyBy from 'lodash/keyBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
@@ -25,8 +25,13 @@ const LIMIT_REASON_CODES = ['lengthLimit', 'levelLimit', 'return', 'exerciseLeve
 // The question covers the shortest of these periods before today that explains the limits.
 const PERIOD_DAY_COUNTS = [7, 14, 28, 56, 140];
 
-function isLimited({ reasons, status }) {
-  return status !== 'done' && reasons.some(({ code }) => LIMIT_REASON_CODES.includes(code));
+/** Returns `{ id, status, prescription }` of each unlogged draft that has a progression limit. */
+function listLimits(drafts) {
+  return drafts
+    .filter(
+      ({ log, reasons }) => !log && reasons.some(({ code }) => LIMIT_REASON_CODES.includes(code)),
+    )
+    .map(({ id, status, prescription }) => ({ id, status, prescription }));
 }
 
 /** Returns the first unlogged date of each period, latest first. Each reaches the latest log. */
@@ -47,22 +52,18 @@ function listFirstDates(state, context) {
 
 /** Returns the date from which doing the unlogged sessions would lift a limit, or undefined. */
 function findFirstDate(state, upcomingDrafts, context) {
-  const limitedDrafts = upcomingDrafts.filter(isLimited);
-  if (limitedDrafts.length === 0) return undefined;
+  const limits = listLimits(upcomingDrafts);
+  if (limits.length === 0) return undefined;
   const firstDates = listFirstDates(state, context);
   if (firstDates.length === 0) return undefined;
 
-  const getContent = (draft) => pick(draft, 'status', 'prescription');
-  const range = { fromDate: context.today, toDate: limitedDrafts.at(-1).date };
-  const deriveAsIfDone = (today) => {
-    const draftsById = keyBy(deriveDrafts(state, range, { today }).drafts, 'id');
-    return limitedDrafts.map(({ id }) => getContent(draftsById[id]));
-  };
+  const listLimitsIfDoneFrom = (today) =>
+    listLimits(deriveDrafts(state, getUpcomingRange(context), { today }).drafts);
   const earliestDate = firstDates.at(-1);
-  const liftedContents = deriveAsIfDone(earliestDate);
-  if (isEqual(liftedContents, limitedDrafts.map(getContent))) return undefined;
+  const remainingLimits = listLimitsIfDoneFrom(earliestDate);
+  if (differenceWith(limits, remainingLimits, isEqual).length === 0) return undefined;
   return firstDates.find(
-    (date) => date === earliestDate || isEqual(deriveAsIfDone(date), liftedContents),
+    (date) => date === earliestDate || isEqual(listLimitsIfDoneFrom(date), remainingLimits),
   );
 }
 

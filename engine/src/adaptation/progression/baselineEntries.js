@@ -1,9 +1,9 @@
 // The baseline as history entries: what an athlete who follows it has done.
-import max from 'lodash/max.js';
-
 import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
-import { getNearestWeek, listWeeksInRange } from '../../schedule/lookup.js';
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { filterByRange } from '../../ranges.js';
+import { listWeeksInRange } from '../../schedule/lookup.js';
 
 const SPORTS_BY_SESSION_SPORT = {
   swim: ['swim'],
@@ -23,28 +23,29 @@ export function listTrainedSports({ sport }) {
   return SPORTS_BY_SESSION_SPORT[sport] ?? [];
 }
 
-/** Returns an entry for each baseline session of range that trains sport. */
-function listBaselineEntries(plan, sport, range) {
-  const entries = [];
-  listWeeksInRange(plan, range).forEach((baselineWeek) => {
-    baselineWeek.sessions.forEach((session) => {
-      if (!listTrainedSports(session).includes(sport)) return;
-      if (session.date < range.fromDate || session.date > range.toDate) return;
-      entries.push(createPlannedEntry(session, session, sport));
+/** Returns `{ swim, bike, run }`, each with an entry for every session of a baseline week. */
+const getWeekEntries = memoizeByIdentity(({ sessions }) => {
+  const entries = { swim: [], bike: [], run: [] };
+  sessions.forEach((session) => {
+    listTrainedSports(session).forEach((sport) => {
+      entries[sport].push(createPlannedEntry(session, session, sport));
     });
   });
   return entries;
-}
+});
 
-/** Returns the entries that following the baseline would have given from fromDate to day. */
-export function listFollowedEntries({ sport, entries, assumedDate }, fromDate, { plan, date }) {
-  const range = {
-    fromDate: assumedDate ? max([fromDate, addDays(assumedDate, 1)]) : fromDate,
-    toDate: addDays(date, -1),
-  };
-  const assumedEntries =
-    assumedDate >= fromDate ? entries.filter(({ origin }) => origin === 'assumed') : [];
-  return assumedEntries.concat(listBaselineEntries(plan, sport, range));
+/** Returns the entries that following the baseline would have given from fromDate to before day. */
+export function listFollowedEntries({ sport, entries, assumedDate }, fromDate, day) {
+  const { plan, baselineWeek } = day;
+  const hasAssumed = assumedDate >= fromDate;
+  const isFollowed = ({ date }) =>
+    date < day.date && (hasAssumed ? date > assumedDate : date >= fromDate);
+  let weekEntries = [];
+  for (let offset = baselineWeek.index - 1; plan.weeks[offset]?.endDate >= fromDate; offset -= 1) {
+    weekEntries = getWeekEntries(plan.weeks[offset])[sport].concat(weekEntries);
+  }
+  const assumedEntries = hasAssumed ? entries.filter(({ origin }) => origin === 'assumed') : [];
+  return assumedEntries.concat(weekEntries.filter(isFollowed));
 }
 
 /** The week after a race has starting lengths too, but the athlete did not state those. */
@@ -62,21 +63,11 @@ export function listAssumedEntries(plan, sport, range) {
   return listWeeksInRange(plan, range)
     .filter((baselineWeek) => startsFromStatedLength(plan, baselineWeek, sport))
     .flatMap(({ startDate, restartDate: fromDate = startDate }) => {
-      const toDate = getNearestWeek(plan, addDays(fromDate, DAYS_PER_WEEK - 1)).endDate;
+      const toDate = addDays(fromDate, DAYS_PER_WEEK - 1);
       const assumedFields = { date: addDays(fromDate, -1), origin: 'assumed' };
-      const entries = listBaselineEntries(plan, sport, { fromDate, toDate });
-      return entries.map((entry) => ({ ...entry, ...assumedFields }));
+      const entries = listWeeksInRange(plan, { fromDate, toDate }).flatMap(
+        (baselineWeek) => getWeekEntries(baselineWeek)[sport],
+      );
+      return filterByRange(entries, { fromDate }).map((entry) => ({ ...entry, ...assumedFields }));
     });
-}
-
-/** Returns `{ swim, bike, run }`: the minutes of each sport's longest session in baselineWeek. */
-export function getWeekLongestMin(baselineWeek) {
-  const longestMin = { swim: 0, bike: 0, run: 0 };
-  baselineWeek.sessions.forEach((session) => {
-    listTrainedSports(session).forEach((sport) => {
-      const { durationMin } = createPlannedEntry(session, session, sport);
-      longestMin[sport] = Math.max(longestMin[sport], durationMin);
-    });
-  });
-  return longestMin;
 }

@@ -6,8 +6,9 @@
 // - isBinding tells whether the limit changes the session.
 import minBy from 'lodash/minBy.js';
 
-import { addDays } from '../../dates.js';
+import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
+import { isLoadingWeek } from '../../plan/outline/phases.js';
 import { floorToStep, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
 import { findWeek, getBaselineDate } from '../../schedule/lookup.js';
@@ -27,14 +28,19 @@ function hasBaselineSport({ id, sport }, plan) {
   return sessions.some((session) => session.id === id && session.sport === sport);
 }
 
-/** Returns the longest session of the baseline in the 30 days before day. */
-function getFollowedMin(history, day) {
-  return getLongestMin(listFollowedEntries(history, day.lengthFromDate, day), day.lengthFromDate);
+/**
+ * Tells whether planned is its sport's longest session of the week. Later sessions are not read,
+ * because an edit of those would then change an earlier day.
+ */
+function isLongestSession(planned, followedEntries, day) {
+  if (followedEntries.some(({ isLong }) => isLong)) return planned.isLong;
+  const fromDate = addDays(day.date, 1 - DAYS_PER_WEEK);
+  return planned.durationMin >= getLongestMin(followedEntries, fromDate);
 }
 
-/** Returns plannedMin at the ratio of maxMin to the baseline's referenceMin, down to 15 minutes. */
-function scaleMinutes(plannedMin, maxMin, referenceMin) {
-  return Math.max(MIN_DURATION_MIN, roundToStep((plannedMin * maxMin) / referenceMin));
+/** Returns planned's minutes at the ratio of maxMin to the baseline's longest, down to 15 minutes. */
+function scaleMinutes({ durationMin }, maxMin, followedMin) {
+  return Math.max(MIN_DURATION_MIN, roundToStep((durationMin * maxMin) / followedMin));
 }
 
 /** Outside a return, the shorter sessions grow by their own steps, up to the longest entry. */
@@ -44,33 +50,34 @@ function getShortSessionMin({ sport, entries }, longestMin, day) {
 }
 
 /** Returns `{ maxMin, scaledMin? }`. scaledMin keeps a session in proportion to the longest. */
-function getOrdinaryLength(history, draft, plannedMin, day) {
+function getOrdinaryLength(history, draft, planned, day) {
   const { sport, entries } = history;
-  const weekLongestMin = Math.max(plannedMin, day.weekLongestMin[sport]);
   const longestMin = getLongestMin(entries, day.lengthFromDate);
   const steppedMin = roundLimit(sport, longestMin + getGrowthStepMin(sport, longestMin));
-  if (steppedMin >= weekLongestMin) return { maxMin: steppedMin };
+  // A recovery or taper week is scaled as a whole, so that it stays lighter than those before it.
+  const isLoading = isLoadingWeek(day.baselineWeek);
+  const unscaledMin = planned.isLong ? steppedMin : getShortSessionMin(history, longestMin, day);
+  if (isLoading && planned.durationMin <= unscaledMin) return { maxMin: steppedMin };
 
   // Where the baseline itself rises by more than a step, that rise is the step.
-  const followedMin = getFollowedMin(history, day);
-  const riseMin = plannedMin - followedMin;
+  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
+  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
+  const riseMin = planned.durationMin - followedMin;
   const isRise =
     riseMin > getGrowthStepMin(sport, followedMin) && hasBaselineSport(draft, day.plan);
   const maxMin = isRise ? Math.max(steppedMin, floorToStep(longestMin + riseMin)) : steppedMin;
-  if (longestMin >= followedMin) return { maxMin };
-
-  const scaledMin = scaleMinutes(plannedMin, maxMin, Math.max(followedMin, weekLongestMin));
-  // A recovery or taper week stays lighter than the weeks before it, its longest session included.
-  if (!day.isLoadingWeek) return { maxMin, scaledMin };
-  if (plannedMin === weekLongestMin) return { maxMin };
-  return { maxMin, scaledMin: Math.max(scaledMin, getShortSessionMin(history, longestMin, day)) };
+  if (maxMin >= followedMin || (isLoading && isLongestSession(planned, followedEntries, day))) {
+    return { maxMin };
+  }
+  const scaledMin = scaleMinutes(planned, maxMin, followedMin);
+  return { maxMin, scaledMin: isLoading ? Math.max(scaledMin, unscaledMin) : scaledMin };
 }
 
-function getReturnLength(history, plannedMin, day, { maxMin }) {
-  const weekLongestMin = day.weekLongestMin[history.sport];
-  if (maxMin >= weekLongestMin || plannedMin >= weekLongestMin) return { maxMin };
-  const referenceMin = Math.max(getFollowedMin(history, day), weekLongestMin);
-  return { maxMin, scaledMin: scaleMinutes(plannedMin, maxMin, referenceMin) };
+function getReturnLength(history, planned, day, { maxMin }) {
+  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
+  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
+  if (maxMin >= followedMin || isLongestSession(planned, followedEntries, day)) return { maxMin };
+  return { maxMin, scaledMin: scaleMinutes(planned, maxMin, followedMin) };
 }
 
 /** An easy-only session proves no higher level, so it stays at the highest completed. */
@@ -113,8 +120,8 @@ export function getLimit(history, draft, day) {
   const isEasyOnly = hasTest ? !allowsTest : isEasyDay;
 
   const { maxMin, scaledMin = Infinity } = returnWeek?.maxMin
-    ? getReturnLength(history, planned.durationMin, day, returnWeek)
-    : getOrdinaryLength(history, draft, planned.durationMin, day);
+    ? getReturnLength(history, planned, day, returnWeek)
+    : getOrdinaryLength(history, draft, planned, day);
   const testMin = hasTest && allowsTest ? getMinDurationMin(draft.prescription) : 0;
   const durationMin = Math.min(
     planned.durationMin,

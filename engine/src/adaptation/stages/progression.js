@@ -5,14 +5,13 @@ import min from 'lodash/min.js';
 
 import { addDays } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
-import { isLoadingWeek } from '../../plan/outline/phases.js';
 import { MIN_DATE } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { findWeek } from '../../schedule/lookup.js';
 import { listStoredAdjustments, mapRemainingDrafts } from '../drafts.js';
 import { includesDate, listInjuryPeriods, mergePeriods } from '../periods.js';
 import { listMedicalPeriods } from '../progression/absences.js';
-import { getWeekLongestMin, listTrainedSports } from '../progression/baselineEntries.js';
+import { listTrainedSports } from '../progression/baselineEntries.js';
 import { limitDraft } from '../progression/limitDraft.js';
 import { findDayAfterIllness, keepOneSession } from '../progression/recoveryDays.js';
 import {
@@ -110,21 +109,16 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
   );
   const derivedDrafts = new Map();
   let baselineWeek;
-  let weekLongestMin;
 
   Object.keys(draftsByDate).forEach((date) => {
-    if (!baselineWeek || date > baselineWeek.endDate) {
-      baselineWeek = findWeek(plan, date);
-      weekLongestMin = getWeekLongestMin(baselineWeek);
-    }
+    if (!baselineWeek || date > baselineWeek.endDate) baselineWeek = findWeek(plan, date);
     const day = {
       plan,
       date,
       today,
       // The first date whose entries count for a session's length.
       lengthFromDate: addDays(date, -GROWTH_DAY_COUNT),
-      weekLongestMin,
-      isLoadingWeek: isLoadingWeek(baselineWeek),
+      baselineWeek,
       dayAfterIllness: findDayAfterIllness(medicalPeriods.illnesses, date),
       injuries: medicalPeriods.injuries.filter((injury) => includesDate(injury, date)),
       finishedLogs: logsByDate[date] ?? [],
