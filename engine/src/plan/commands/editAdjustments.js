@@ -26,6 +26,10 @@ function getDayKey({ id, type, date }) {
   return date && type !== 'move' ? `${type}:${date}` : id;
 }
 
+function getStoredKey({ id, type, date }) {
+  return type === 'move' ? `${id}:${date}` : id;
+}
+
 function listCheckpointOriginals(state, today) {
   const references = findOpenCheckpoint(state.plan, today)?.adjustments ?? [];
   return references.flatMap((reference) => {
@@ -59,6 +63,18 @@ function listUpcomingAdjustments(state, sessions, today) {
   );
 }
 
+/**
+ * Returns originals with the athlete's changes since the last edit, so that fitOriginals gives
+ * storedAdjustments. Undoing part of a day-wide adjustment ends all originals of that day and type.
+ */
+function updateOriginals(originals, storedAdjustments, fitOriginals) {
+  const addUnexplained = (candidates) =>
+    unionBy(candidates, differenceBy(storedAdjustments, fitOriginals(candidates), 'id'), 'id');
+  const candidates = addUnexplained(originals);
+  const unstored = differenceBy(fitOriginals(candidates), storedAdjustments, getStoredKey);
+  return addUnexplained(differenceBy(candidates, unstored, getDayKey));
+}
+
 function replaceAdjustments(state, previousAdjustments, adjustments, context) {
   const changedRecords = adjustments
     .map((adjustment) => omit(adjustment, 'updatedAt', adjustment.type === 'move' ? [] : 'date'))
@@ -82,29 +98,13 @@ export function carryAdjustments(previousState, state, basePlan, context) {
   const fitToPlan = (originals, plan) =>
     fitAdjustments(originals, { plan, sessions: listSessions(plan), baseSessionIds, today });
 
-  // What the last edit stored, without the days on which the athlete has since undone any of it.
-  const fittedAdjustments = fitToPlan(checkpointOriginals, previousState.plan);
-  const undoneAdjustments = fittedAdjustments.filter(
-    ({ id }) => findStoredRecord(previousState, 'adjustments', id)?.deletedAt,
-  );
-  const excludeUndone = (adjustments) => differenceBy(adjustments, undoneAdjustments, getDayKey);
-
   const storedAdjustments = listUpcomingAdjustments(
     previousState,
     listSessions(previousState.plan),
     today,
   );
-  const keptOriginals = excludeUndone(checkpointOriginals);
-  const athleteOriginals = [
-    ...keptOriginals,
-    ...differenceBy(storedAdjustments, keptOriginals, excludeUndone(fittedAdjustments), 'id'),
-  ];
-  // A copy or a swap becomes an original once the athlete's later changes no longer imply it.
-  const impliedAdjustments = fitToPlan(athleteOriginals, previousState.plan);
-  const originals = unionBy(
-    athleteOriginals,
-    differenceBy(storedAdjustments, impliedAdjustments, 'id'),
-    'id',
+  const originals = updateOriginals(checkpointOriginals, storedAdjustments, (candidates) =>
+    fitToPlan(candidates, previousState.plan),
   );
   return {
     state: replaceAdjustments(state, storedAdjustments, fitToPlan(originals, state.plan), context),
