@@ -9,6 +9,7 @@ import { getProfileStart } from './outline/goal.js';
 import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
 import { getPostRaceStart, getPreparationStartIndex } from './outline/postRace.js';
 import { isRaceAhead } from './outline/raceDate.js';
+import { reserveRemainingLoad } from './week/keptSessions.js';
 import { EMPTY_SUMMARY, extendSummary } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
 import { addRemovedSessions } from './week/removedSessions.js';
@@ -62,7 +63,8 @@ export function replanLastWeek(state, outline, { today, fromDate, addedSessions 
     previousSessions: listPreviousSessions([{ ...outline, sessions }], outline),
     isKept: createKeptPredicate(state, { today, fromDate }),
   });
-  const week = addRemovedSessions(planWeek(weekContext), replacedWeek, weekContext);
+  const plannedWeek = planWeek(reserveRemainingLoad(weekContext));
+  const week = addRemovedSessions(plannedWeek, replacedWeek, weekContext);
   return updatePlan(state, { weeks: [...earlierWeeks, reuseEqualWeek(week, replacedWeek)] });
 }
 

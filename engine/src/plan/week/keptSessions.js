@@ -10,7 +10,7 @@ import { findPlacementConflict, getRemainingMinutes } from '../../schedule/place
 import { getMaxDuration } from './durationLimits.js';
 import { rankPlacements } from './placement.js';
 import { getEasyPurpose } from './purposes.js';
-import { updateIntent } from './slot.js';
+import { sumLoad, updateIntent } from './slot.js';
 
 /** Returns slots without one for each of keptSlots that has the same sport and isLong. */
 function removeRepeatedSlots(slots, keptSlots) {
@@ -99,8 +99,8 @@ function addSlots(placedSlots, slots, weekContext) {
     if (canJoinDate(slot, mergedSlots, weekContext)) mergedSlots.push(slot);
   }
   for (const slot of slots) {
-    if (mergedSlots.includes(slot) || mergedSlots.length >= weekContext.previousSessionCount)
-      continue;
+    const isFull = mergedSlots.length >= weekContext.previousSessionCount;
+    if (isFull || mergedSlots.includes(slot)) continue;
     const movedSlot =
       moveSlot(slot, mergedSlots, weekContext) ??
       moveSlot(createEasySlot(slot), mergedSlots, weekContext);
@@ -109,19 +109,39 @@ function addSlots(placedSlots, slots, weekContext) {
   return mergedSlots;
 }
 
+/** In race week, and in the week of a restart, past sessions can be of a much greater volume. */
+function isIndependentOfPastDays({ outline, dates }) {
+  return Boolean(outline.race) || outline.restartDate > dates[0];
+}
+
+/** Returns weekContext in which past days cannot use up the remaining days' share of maxLoad. */
+export function reserveRemainingLoad(weekContext) {
+  if (!isIndependentOfPastDays(weekContext)) return weekContext;
+  const { keptSlots, fromDate, dates, target } = weekContext;
+  const pastLoad = sumLoad(keptSlots.filter(({ date }) => date < fromDate));
+  const pastShare = dates.filter((date) => date < fromDate).length / dates.length;
+  const excessLoad = pastShare > 0 ? Math.max(0, pastLoad - pastShare * target.maxLoad) : 0;
+  return { ...weekContext, target: { ...target, maxLoad: target.maxLoad + excessLoad } };
+}
+
+/** Returns those of slots that the week still needs beside its kept slots. */
+function listNeededSlots(slots, weekContext) {
+  const { keptSlots, fromDate } = weekContext;
+  if (!isIndependentOfPastDays(weekContext)) return removeRepeatedSlots(slots, keptSlots);
+  return removeRepeatedSlots(
+    slots.filter(({ date }) => date >= fromDate),
+    keptSlots.filter(({ date, placement }) => date >= fromDate || placement.isLong),
+  );
+}
+
 /** Returns the kept slots of a week's last seven days and those of slots that fit, long ones first. */
 export function mergeWithKeptSlots(slots, weekContext) {
   const { keptSlots, fromDate, dates } = weekContext;
   if (keptSlots.length === 0 && fromDate <= dates[0]) return slots;
 
-  const [longSlots, otherSlots] = partition(
-    removeRepeatedSlots(slots, keptSlots),
-    'placement.isLong',
-  );
-  const mergedSlots = addSlots(
-    addSlots(keptSlots, longSlots, weekContext),
-    otherSlots,
-    weekContext,
+  const mergedSlots = partition(listNeededSlots(slots, weekContext), 'placement.isLong').reduce(
+    (placedSlots, group) => addSlots(placedSlots, group, weekContext),
+    keptSlots,
   );
   return mergedSlots.map((slot) => limitDuration(slot, mergedSlots, weekContext));
 }

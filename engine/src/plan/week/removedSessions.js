@@ -25,11 +25,11 @@ export function listUnmatchedSessions(previousSessions, sessions) {
 
 /**
  * Returns week with `removedSessions`: the sessions of replacedWeek that the schedule still asks for
- * and that no remaining day could hold. A week with no past day, or with a new race date, has none.
+ * and that no remaining day could hold. A week with no past day, a new race date or a restart has none.
  */
 export function addRemovedSessions(week, replacedWeek, { schedule, fromDate, dates }) {
   const isNewRaceWeek = week.race && !(replacedWeek.race && replacedWeek.endDate === week.endDate);
-  if (fromDate <= dates[0] || isNewRaceWeek) return week;
+  if (fromDate <= dates[0] || isNewRaceWeek || week.restartDate === fromDate) return week;
   const sessions = listFullWeekSessions(week);
   const unmatchedSessions = listUnmatchedSessions(
     [...listFullWeekSessions(replacedWeek), ...(replacedWeek.removedSessions ?? [])],

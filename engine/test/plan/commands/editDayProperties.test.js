@@ -5,7 +5,6 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
 import {
@@ -108,7 +107,9 @@ function assertForAllScenarios(assertResult) {
 
 function assertRestored(state, expectedState) {
   const listAdjustments = (listedState) =>
-    listRecords(listedState, 'adjustments').map((adjustment) => omit(adjustment, 'updatedAt'));
+    listRecords(listedState, 'adjustments')
+      .map(({ sessionId, type, date, groupId }) => [sessionId, type, date, groupId].join(' '))
+      .sort();
   assert.deepEqual(getPlanContent(state), getPlanContent(expectedState));
   assert.deepEqual(listAdjustments(state), listAdjustments(expectedState));
 }

@@ -74,6 +74,17 @@ test('after a restart in a recovery week, the next loading week has currentWeekl
   assert.equal(sumDurationMin(restartPlan(STATE, INPUT, createPlanContext(8)).plan.weeks[8]), 210);
 });
 
+test('a restart on Wednesday of a recovery week keeps sessions on its remaining days', () => {
+  const context = createPlanContext(8, 2);
+  const { sessions, removedSessions } = restartPlan(
+    STATE,
+    { currentWeeklyHours: 2, sessionsPerWeek: 4 },
+    context,
+  ).plan.weeks[7];
+  assert.ok(sessions.filter(({ date }) => date >= context.today).length >= 2);
+  assert.equal(removedSessions, undefined);
+});
+
 test('a race edit on the next day keeps the restarted volume', () => {
   const state = updateRace(
     restartPlan(STATE, INPUT, WEDNESDAY),

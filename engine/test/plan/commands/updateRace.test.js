@@ -10,7 +10,13 @@ import {
 } from '../../../src/index.js';
 import { listRecords } from '../../../src/records.js';
 import { createTestState, getTestWeeks } from '../../support/fixtures.js';
-import { createPlanContext, createRace, formatPhases, getPlanDate } from '../planQueries.js';
+import {
+  createPlanContext,
+  createRace,
+  formatPhases,
+  getPlanDate,
+  getPurpose,
+} from '../planQueries.js';
 
 test('moving the race three weeks turns week 14 of 24 into week 14 of 27', () => {
   const context = createPlanContext(14, 2);
@@ -197,6 +203,14 @@ test('a race tomorrow ends the current week tomorrow', () => {
   const date = getPlanDate(6, 2);
   const state = updateRace(createTestState(), { date }, createPlanContext(6, 1));
   assert.deepEqual(getRaceWeekDates(state), [6, getPlanDate(6), date]);
+});
+
+test('a race that is set three days ahead in a loading week has openers on the days left', () => {
+  const context = createPlanContext(7, 3);
+  const { sessions } = updateRace(createTestState(), { date: getPlanDate(7, 6) }, context).plan
+    .weeks[6];
+  const remainingSessions = sessions.filter(({ date }) => date >= context.today);
+  assert.ok(remainingSessions.filter((session) => getPurpose(session) === 'opener').length >= 2);
 });
 
 test('moving the race from a Sunday to a Saturday leaves no date between two weeks', () => {
