@@ -4,8 +4,12 @@ import omit from 'lodash/omit.js';
 import { logSession, planSchema } from '../../../src/index.js';
 import { createSessionLog } from '../../../src/logs/logRecords.js';
 import { saveRecords } from '../../../src/records.js';
-import { getWorkout } from '../../../src/workouts/workoutCache.js';
-import { createTestContext, createTestState, listTestSessions } from '../../support/fixtures.js';
+import {
+  createTestContext,
+  createTestState,
+  getBaselineWeeks,
+  listTestSessions,
+} from '../../support/fixtures.js';
 import { createPlanContext, listSessions } from '../planQueries.js';
 
 export const MONDAY = createPlanContext(6, 0);
@@ -22,15 +26,12 @@ export function createStartedState(options) {
 
 /** Returns state with each baseline session before today logged at durationShare of its minutes. */
 export function logBaseline(state, today, durationShare = 1) {
-  const logs = listSessions(state.plan.weeks)
+  const logs = listSessions(getBaselineWeeks(state))
     .filter(({ date }) => date < today)
-    .map((session) =>
-      createSessionLog(
-        { ...session, ...getWorkout(session), prescription: session },
-        { actualDurationMin: Math.round(durationShare * session.durationMin) },
-        state.profile,
-      ),
-    );
+    .map((session) => {
+      const actualDurationMin = Math.round(durationShare * session.durationMin);
+      return createSessionLog(session, { actualDurationMin }, state.profile);
+    });
   return saveRecords(state, 'logs', logs, createTestContext(today));
 }
 
