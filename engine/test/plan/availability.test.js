@@ -90,3 +90,17 @@ test('a full from 12 hours peaks at maxWeeklyHours 13', () => {
   const weeks = getTestWeeks(createTestState({ profile, race: createRace('full', 34) }));
   assert.equal(Math.max(...weeks.map((week) => week.fullWeekDurationMin)), 13 * 60);
 });
+
+test('a hard session becomes easy before the long run gives up an unlimited Sunday', () => {
+  const sessions = listWeekSessions({
+    sessionsPerWeek: 6,
+    limiter: 'swim',
+    restDay: 1,
+    poolWeekdays: [2, 4],
+    maxMinutesByWeekday: [null, 60, 60, 60, 60, 60, null],
+  });
+  assert.deepEqual(
+    sessions.map(({ date, sport }) => `${getWeekday(date)} ${sport}`),
+    ['2 swim', '3 run', '4 swim', '5 bike', '6 bike', '0 run'],
+  );
+});

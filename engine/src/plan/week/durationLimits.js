@@ -9,12 +9,14 @@ import {
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getBrickRunMin } from '../../workouts/builders/brickSteps.js';
-import { isLoadingWeek } from '../outline/phases.js';
 import { getLongSessionLimits } from './longSessions.js';
 import { getOriginalTemplate } from './slot.js';
 
 const MAX_RECOVERY_SESSION_MIN = 45;
-const REDUCED_WEEK_LONG_SHARE = 0.9;
+const MAX_BESIDE_LONG_DAY_MIN = 45;
+// A swim may pass its goal's longSwimMin by these minutes, or take this share of a big week.
+const MAX_ADDED_SWIM_MIN = 15;
+const MAX_SWIM_SHARE = 0.125;
 
 const RACE_WEEK_MAX_SWIM_MIN = 30;
 const RACE_WEEK_LATE_MAX_DURATION_MIN = 20;
@@ -75,22 +77,23 @@ function getRaceWeekLimit(placement, { datesByWeekday, endDate, summary }) {
   return isLongDay ? RACE_WEEK_LATE_MAX_LONG_DAY_MIN : RACE_WEEK_LATE_MAX_DURATION_MIN;
 }
 
-/** Otherwise a long session at its limit would keep its whole length in a recovery or taper week. */
-function getReducedWeekLimit(sport, weekContext) {
-  const { lastLoadingWeek, startingHours } = weekContext.summary;
-  if (isLoadingWeek(weekContext) || startingHours) return Infinity;
-  const session = lastLoadingWeek?.sessions.findLast(
-    ({ id, isLong }) => isLong && id.endsWith(sport),
+/** Without this limit, the swims would take all the minutes that the rides and runs cannot hold. */
+function getSwimLimit({ goal, target }) {
+  const limitMin = Math.max(
+    goal.longSwimMin + MAX_ADDED_SWIM_MIN,
+    MAX_SWIM_SHARE * target.volumeMin,
   );
-  return session ? REDUCED_WEEK_LONG_SHARE * session.durationMin : Infinity;
+  return Math.min(limitMin, MAX_DURATIONS_MIN.swim);
 }
 
 function getSessionTypeLimit(placement, { purpose }, longLimits, weekContext) {
   const { plannedSport, isLong } = placement;
   if (weekContext.race) return getRaceWeekLimit(placement, weekContext);
   if (purpose === 'recovery' && weekContext.phase === 'recovery') return MAX_RECOVERY_SESSION_MIN;
-  if (!isLong) return MAX_DURATIONS_MIN[plannedSport];
-  return Math.min(longLimits[plannedSport], getReducedWeekLimit(plannedSport, weekContext));
+  if (placement.weekday === weekContext.schedule.longDay && placement.rank > 0)
+    return MAX_BESIDE_LONG_DAY_MIN;
+  if (plannedSport === 'swim') return getSwimLimit(weekContext);
+  return isLong ? longLimits[plannedSport] : MAX_DURATIONS_MIN[plannedSport];
 }
 
 /** Returns the longest brick up to durationMin whose run lasts at most maxRunMin. */

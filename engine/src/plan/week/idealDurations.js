@@ -17,8 +17,6 @@ const LONGEST_SESSION_WEIGHTS = { swim: 1.3, bike: 1.8, run: 1.5 };
 // A ride or run gets this share of the week's mean session, up to WORTHWHILE_DURATION_MIN.
 const MIN_MEAN_SHARE = 0.7;
 const WORTHWHILE_DURATION_MIN = 30;
-// A swim passes its goal's longSwimMin by more only when no other session can take the minutes.
-const MAX_ADDED_SWIM_MIN = 15;
 
 function getReservedMin({ plannedSport, rank }, weekContext) {
   if (rank === 0) {
@@ -56,7 +54,6 @@ export function listIdealDurations(placements, maxDurations, weekContext) {
   const sports = placements.map(({ plannedSport }) => plannedSport);
   const meanMin = weekContext.target.volumeMin / placements.length;
   const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, WORTHWHILE_DURATION_MIN);
-  const maxSwimMin = weekContext.goal.longSwimMin + MAX_ADDED_SWIM_MIN;
   return placements.map((placement, index) => {
     const { plannedSport: sport, isLong } = placement;
     if (sport === 'strength')
@@ -66,11 +63,7 @@ export function listIdealDurations(placements, maxDurations, weekContext) {
     const weightedMin = (remainingMinutes[sport] * weight) / (weight + remainingCount - 1);
     const reservedMin = getReservedMin(placement, weekContext);
     const idealMin = Math.max(weightedMin, reservedMin, leastMin);
-    const limitedMin = Math.min(
-      idealMin,
-      maxDurations[index],
-      sport === 'swim' ? maxSwimMin : Infinity,
-    );
+    const limitedMin = Math.min(idealMin, maxDurations[index]);
     remainingMinutes[sport] -= limitedMin;
     // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
     return isLong && isLoadingWeek(weekContext) ? idealMin : limitedMin;

@@ -8,6 +8,8 @@ import { getWorkout } from '../../workouts/workoutCache.js';
 // Every swim template outside the lessons has a step of at least this distance.
 const MIN_ORDINARY_STEP_M = 100;
 
+const UNBROKEN_TEMPLATE_IDS = { run: 'run-walk-unbroken', brick: 'brick-easy' };
+
 // By purpose: the templates to try, in order, for a swim with too long a step.
 const SHORTER_STEP_TEMPLATE_IDS = {
   openWater: ['swim-open-water-sighting', 'swim-open-water-first'],
@@ -33,7 +35,7 @@ function getRunWalkOrEasyTemplateId({ intent, durationMin }, intervalMin) {
   const templateId = getRunWalkTemplateId(sport, intervalMin);
   const runMin = durationMin - getStrengthBlockMin({ ...intent, durationMin }, sport);
   const { steps } = getWorkout({ templateId, durationMin: runMin, level: 1 });
-  return steps.some((step) => step.repeatCount) ? templateId : `${sport}-easy`;
+  return steps.some((step) => step.repeatCount) ? templateId : UNBROKEN_TEMPLATE_IDS[sport];
 }
 
 /** Returns the templateId that abilities give slot, or undefined when any of its purpose will do. */

@@ -33,8 +33,8 @@ function getLayoutKey({ goal, ...options }) {
   return [...Object.values(options), goal.maxRideMin, goal.maxRunMin, goal.longSwimMin].join();
 }
 
-// Nearly every week of a schedule period has the same layout, and searching for it in each week more
-// than doubles the time to build a plan.
+// Nearly every week of a schedule period has the same layout, and a search in each week would add
+// about 70% to the time that a plan takes to build.
 const getLayoutCreator = memoizeByIdentity((schedule) =>
   memoize((options) => createLayout(schedule, options), getLayoutKey),
 );

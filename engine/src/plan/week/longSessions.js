@@ -3,6 +3,7 @@
 import clamp from 'lodash/clamp.js';
 
 import { floorToStep } from '../../rules/durations.js';
+import { isLoadingWeek } from '../outline/phases.js';
 
 // Each sport's longest session takes at least a share of the week, which grows toward the race.
 const EARLY_SHARES = { swim: 0.07, bike: 0.24, run: 0.14 };
@@ -23,6 +24,7 @@ const WEEKLY_LIMIT_RATIO = 0.93;
 const FITNESS_PEAK_LEVEL = 6;
 const FITNESS_WEEKS_PER_LEVEL = 3;
 
+const REDUCED_WEEK_LONG_SHARE = 0.9;
 const EARLY_MAX_RIDE_MIN = 180;
 const EARLY_WEEKS_TO_RACE = 20;
 
@@ -89,12 +91,23 @@ function getApproachLimit(sport, weekContext) {
   return earlyMin + (goalMaxMin - earlyMin) * WEEKLY_LIMIT_RATIO ** weekCount;
 }
 
+/** Otherwise a long session at its limit would keep its whole length in a recovery or taper week. */
+function getReducedWeekLimit(sport, weekContext) {
+  const { lastLoadingWeek, startingHours } = weekContext.summary;
+  if (isLoadingWeek(weekContext) || startingHours) return Infinity;
+  const session = lastLoadingWeek?.sessions.findLast(
+    ({ id, isLong }) => isLong && id.endsWith(sport),
+  );
+  return session ? REDUCED_WEEK_LONG_SHARE * session.durationMin : Infinity;
+}
+
 function getLongSessionLimit(sport, weekContext) {
   const { weeksToRace } = weekContext;
   const isSportWeek = (sport === 'bike' ? isRehearsalWeek : isRunWeek)(weekContext);
   const isEarlyRide = sport === 'bike' && weeksToRace >= EARLY_WEEKS_TO_RACE;
   return Math.min(
     getApproachLimit(sport, weekContext),
+    getReducedWeekLimit(sport, weekContext),
     isSportWeek && weeksToRace > LATE_WEEKS_TO_RACE ? Infinity : ORDINARY_MAX_DURATIONS_MIN[sport],
     isEarlyRide ? EARLY_MAX_RIDE_MIN : Infinity,
   );

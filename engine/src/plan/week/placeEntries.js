@@ -3,8 +3,8 @@ import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
-import { countDaysApart } from '../outline/calendar.js';
-import { isFirstOfSport, isHardOrLong, rankPlacements } from './placement.js';
+import { isHardOrLong } from './placement.js';
+import { listOptions } from './placementOptions.js';
 import { createPlacement } from './slot.js';
 
 const WEEKDAYS = range(DAYS_PER_WEEK);
@@ -15,18 +15,6 @@ const MIN_FILLED_DAY_MINUTES = 30;
 // How many entries may take another than their best weekday, to lower the layout's penalty. A full
 // search takes seconds for a calendar that cannot hold every entry.
 const MAX_DEVIATION_COUNT = 2;
-
-// Each outweighs those below it. "First" is a sport's first session.
-const PENALTIES = {
-  unplacedFirst: 100_000,
-  drylandFirst: 30_000,
-  unplaced: 3000,
-  dryland: 300,
-  emptyStart: 100,
-  madeEasy: 10,
-  emptyDay: 3,
-  consecutiveRuns: 1,
-};
 
 // The entries whose weekday matters most are placed first. The technique swim matches no predicate,
 // so with twelve sessions it is the one that shares the long day.
@@ -46,92 +34,20 @@ const PLACEMENT_ORDER = [
   ({ plannedSport }) => plannedSport === 'strength',
 ];
 
-function isEmpty(weekday, placements) {
-  return placements.every((placement) => placement.weekday !== weekday);
-}
-
-function isBesideRun(weekday, placements) {
-  return placements.some(
-    (other) => other.sport === 'run' && countDaysApart(other.weekday, weekday) === 1,
-  );
-}
-
-/**
- * Returns the ways to place an entry as `{ weekdays, isEasy, penalty }`, the least penalty first.
- * The first leaves enough of remainingCount entries for the days that are still empty.
- */
-function listAttempts(entry, placements, remainingCount, days) {
-  const { requiredWeekday, poolWeekdays } = days;
-  if (entry.isLongDay) return [{ weekdays: [days.longDay], penalty: 0 }];
-  const emptyWeekdays = days.filledWeekdays.filter((weekday) => isEmpty(weekday, placements));
-  const isLastForStart = remainingCount === 1 && emptyWeekdays.includes(requiredWeekday);
-  const fillingWeekdays = isLastForStart ? [requiredWeekday] : emptyWeekdays;
-  const weekdays = remainingCount > emptyWeekdays.length ? days.trainingWeekdays : fillingWeekdays;
-  const emptyPenalty = isLastForStart ? PENALTIES.emptyStart : PENALTIES.emptyDay;
-
-  if (days.hasPoolDays && entry.plannedSport === 'swim') {
-    const penalty = isFirstOfSport(entry) ? PENALTIES.drylandFirst : PENALTIES.dryland;
-    return [
-      { weekdays: poolWeekdays, penalty: 0 },
-      { weekdays, penalty },
-      { weekdays: days.trainingWeekdays, penalty: penalty + emptyPenalty },
-    ];
-  }
-  const isSpaced = days.isNewRunner && entry.plannedSport === 'run';
-  const spacedWeekdays = isSpaced ? weekdays.filter((day) => !isBesideRun(day, placements)) : [];
-  return [
-    { weekdays: spacedWeekdays, penalty: 0 },
-    { weekdays, penalty: isSpaced ? PENALTIES.consecutiveRuns : 0 },
-    { weekdays: days.trainingWeekdays, penalty: emptyPenalty },
-    { weekdays, isEasy: true, penalty: PENALTIES.madeEasy },
-    { weekdays: days.trainingWeekdays, isEasy: true, penalty: PENALTIES.madeEasy + emptyPenalty },
-  ].sort((first, second) => first.penalty - second.penalty);
-}
-
-/** Returns `{ options, penalty }`: the ranked placements of the first attempt that has any. */
-function listOptions(entry, placements, remainingCount, days) {
-  for (const { weekdays, isEasy, penalty } of listAttempts(
-    entry,
-    placements,
-    remainingCount,
-    days,
-  )) {
-    const candidates = weekdays.map((weekday) =>
-      isEasy ? { ...entry.candidates[weekday], mayBeHard: false } : entry.candidates[weekday],
-    );
-    const options = rankPlacements(candidates, placements, days.availabilities);
-    if (options.length > 0) return { options, penalty };
-  }
-  return {
-    options: [],
-    penalty: isFirstOfSport(entry) ? PENALTIES.unplacedFirst : PENALTIES.unplaced,
-  };
-}
-
 /** Returns the `{ placements, penalty }` that adds entries to layout, if it beats bestLayout. */
 function searchLayout(entries, layout, bestLayout, days) {
   const { placements, deviationCount } = layout;
-  if (entries.length === 0) {
-    const { requiredWeekday } = days;
-    const hasEmptyStart = requiredWeekday !== undefined && isEmpty(requiredWeekday, placements);
-    const penalty = layout.penalty + (hasEmptyStart ? PENALTIES.emptyStart : 0);
-    return penalty < bestLayout.penalty ? { placements, penalty } : bestLayout;
-  }
-  const { options, penalty: addedPenalty } = listOptions(
-    entries[0],
-    placements,
-    entries.length,
-    days,
-  );
-  const penalty = layout.penalty + addedPenalty;
+  if (entries.length === 0) return layout;
+  const options = listOptions(entries, placements, days);
   // A second deviation helps only between the hard and long sessions, which constrain each other.
   const mayDeviate =
-    deviationCount === 0 || (deviationCount < MAX_DEVIATION_COUNT && options.some(isHardOrLong));
-  const choices = options.length === 0 ? [[]] : options.slice(0, mayDeviate ? undefined : 1);
-  return choices.reduce((best, choice, index) => {
+    deviationCount === 0 ||
+    (deviationCount < MAX_DEVIATION_COUNT && isHardOrLong(entries[0].candidates[days.longDay]));
+  return options.slice(0, mayDeviate ? undefined : 1).reduce((best, option, index) => {
+    const penalty = layout.penalty + option.penalty;
     if (penalty >= best.penalty) return best;
     const nextLayout = {
-      placements: placements.concat(choice),
+      placements: placements.concat(option.placement ?? []),
       penalty,
       deviationCount: deviationCount + Math.sign(index),
     };

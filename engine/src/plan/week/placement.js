@@ -10,12 +10,11 @@ import { getReservedMin } from './dayMinutes.js';
 
 // The weekday with the least total cost is tried first.
 const COSTS = {
-  drylandInsteadOfSwim: 200,
   eachLostMinute: 0.5,
-  eachLostLongMinute: 2,
   eachDayFromPreferredDay: 20,
   sharesLongDay: 14,
   sharesDayWithLongRun: 8,
+  shortensHardSession: 6,
   sameSportOnConsecutiveDays: { run: 5, bike: 2, swim: 3, strength: 4 },
   hardOrLongOnConsecutiveDays: 4,
   strengthBeforeHardOrLongDay: 2,
@@ -43,13 +42,21 @@ function listDayPlacements({ weekday }, placements) {
   return placements.filter((other) => other.weekday === weekday);
 }
 
+/** Tells whether placement may be hard, as may one of placements on its day or an adjacent one. */
+export function isBesideHardDay({ weekday, mayBeHard }, placements) {
+  return (
+    mayBeHard &&
+    placements.some((other) => other.mayBeHard && countDaysApart(other.weekday, weekday) < 2)
+  );
+}
+
 function canPlace(placement, placements, availability) {
-  const { weekday, mayBeHard } = placement;
   const dayPlacements = listDayPlacements(placement, placements);
-  if (findPlacementConflict(placement, dayPlacements, availability)) return false;
-  if (!hasReservedMinutes(placement, dayPlacements, availability)) return false;
-  const isBesideHardDay = (other) => other.mayBeHard && countDaysApart(other.weekday, weekday) < 2;
-  return !(mayBeHard && placements.some(isBesideHardDay));
+  return (
+    !findPlacementConflict(placement, dayPlacements, availability) &&
+    hasReservedMinutes(placement, dayPlacements, availability) &&
+    !isBesideHardDay(placement, placements)
+  );
 }
 
 function getConsecutiveDaysCost(earlier, later) {
@@ -70,13 +77,11 @@ function getPairCost(placement, other) {
   return other.isLong ? COSTS.sharesDayWithLongRun : COSTS.sharesDay;
 }
 
-/** Returns the cost of the typical minutes and the pool that placement would lose on its weekday. */
-function getCalendarCost(placement, placements, { maxMinutes }) {
-  const poolCost = placement.sport === 'dryland' ? COSTS.drylandInsteadOfSwim : 0;
-  if (maxMinutes === Infinity) return poolCost;
+/** Returns the minutes of placement.typicalMin that its day has no room for beside placements. */
+export function getLostMin(placement, placements, { maxMinutes }) {
+  if (maxMinutes === Infinity) return 0;
   const usedMin = sumBy(listDayPlacements(placement, placements), 'typicalMin');
-  const lostMin = Math.max(0, placement.typicalMin - Math.max(0, maxMinutes - usedMin));
-  return poolCost + lostMin * (placement.isLong ? COSTS.eachLostLongMinute : COSTS.eachLostMinute);
+  return Math.max(0, placement.typicalMin - Math.max(0, maxMinutes - usedMin));
 }
 
 function getCost(placement, placements, availability) {
@@ -86,7 +91,14 @@ function getCost(placement, placements, availability) {
     (total, other) => total + getPairCost(placement, other),
     preferenceCost,
   );
-  return weekCost + getCalendarCost(placement, placements, availability);
+  const lostMin = getLostMin(placement, placements, availability);
+  if (lostMin === 0) return weekCost;
+  const joinsHardSession = listDayPlacements(placement, placements).some(
+    (other) => other.mayBeHard,
+  );
+  return (
+    weekCost + COSTS.eachLostMinute * lostMin + (joinsHardSession ? COSTS.shortensHardSession : 0)
+  );
 }
 
 /** Returns those of candidates that may join placements, the least costly first. */

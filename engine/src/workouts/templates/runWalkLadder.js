@@ -27,6 +27,16 @@ function createRunEntry(intervalMin) {
   };
 }
 
+// For a session that is too short for the athlete's interval and a walk.
+const UNBROKEN_RUN_ENTRY = {
+  ...createRunEntry(1),
+  id: 'run-walk-unbroken',
+  easyTemplateId: 'run-walk-unbroken',
+  title: 'Short run without a break',
+  description: 'Walk first and last, and in between run slowly enough to speak in whole sentences.',
+  filler: { label: RUN_WALK_SET.label, workMin: 1, zone: 2 },
+};
+
 function createBrickEntry(intervalMin) {
   return {
     id: getRunWalkTemplateId('brick', intervalMin),
@@ -46,9 +56,9 @@ function createBrickEntry(intervalMin) {
 }
 
 export const RUN_WALK_TEMPLATES = [
-  ...defineEnduranceTemplates(
-    { sport: 'run', purpose: 'runWalk' },
-    RUN_INTERVALS_MIN.map(createRunEntry),
-  ),
+  ...defineEnduranceTemplates({ sport: 'run', purpose: 'runWalk' }, [
+    ...RUN_INTERVALS_MIN.map(createRunEntry),
+    UNBROKEN_RUN_ENTRY,
+  ]),
   ...defineBrickTemplates(BIKE_EASY_TEMPLATES, RUN_INTERVALS_MIN.map(createBrickEntry)),
 ];

@@ -67,8 +67,8 @@ export const ABILITY_RULES = {
   },
 
   'the running interval of run-walks and their bricks never gets shorter': ({ weeks }) => {
-    const sessions = listSportSessions(listSessions(weeks), ['run', 'brick']).filter(
-      isForBeginners,
+    const sessions = listSportSessions(listSessions(weeks), ['run', 'brick']).filter(({ title }) =>
+      /run-walk/i.test(title),
     );
     const intervalsSec = sessions.map(
       ({ steps }) => steps.find((step) => step.steps).steps[0].durationSec,

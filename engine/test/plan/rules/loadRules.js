@@ -12,6 +12,10 @@ import {
 } from '../planQueries.js';
 import { assertAtMost, assertLoadRatio, findLastLoadingWeek } from './assertions.js';
 
+function getLongestRideOrRunMin({ sessions }) {
+  return getLongestMin(sessions, ['bike', 'brick', 'run']);
+}
+
 export const LOAD_RULES = {
   'a recovery week has at most 70% of the load of the week before': ({ weeks }) => {
     for (const week of weeks.filter(({ phase }) => phase === 'recovery')) {
@@ -28,6 +32,9 @@ export const LOAD_RULES = {
 
   'a reduced week is trimmed no further than its load ratio requires': ({ weeks }) => {
     for (const week of weeks.filter((other) => !isLoadingWeek(other) && !other.race)) {
+      // With the long session at its limit, no session could add the missing load.
+      if (getLongestRideOrRunMin(week) >= 0.85 * getLongestRideOrRunMin(weeks[week.index - 2]))
+        continue;
       const ratio = week.phase === 'recovery' ? 0.7 : 0.6;
       const shortfall = ratio * weeks[week.index - 2].fullWeekLoad - week.fullWeekLoad;
       // The largest step is to drop 15 minutes of zone 2: 12.25 load points.
