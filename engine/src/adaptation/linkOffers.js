@@ -13,9 +13,9 @@ import {
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { createDayRange, filterByRange, prependDays, widenRange } from '../ranges.js';
 import { getBaselineDate } from '../schedule/lookup.js';
+import { MAX_MOVE_DAYS } from '../schedule/moveWindow.js';
 import { EASED_FACTOR } from './drafts.js';
 import { listSessions } from './sessionQueries.js';
-import { MAX_MOVE_DAYS } from './stages/moves.js';
 
 const OFFER_DAY_COUNT = 7;
 const MAX_OFFERED_OFFSET_DAYS = 2;

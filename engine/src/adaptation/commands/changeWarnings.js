@@ -14,10 +14,10 @@ import { MAX_RACE_WEEK_DURATION_MIN } from '../../rules/durations.js';
 import { isHardDay } from '../../rules/intensity.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { findWeek, getBaselineDate } from '../../schedule/lookup.js';
+import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { findPlacementConflict, isRideOrRun } from '../../schedule/placementConflict.js';
 import { getWeeks } from '../getWeeks.js';
 import { findSessionDate } from '../sessionQueries.js';
-import { MAX_MOVE_DAYS } from '../stages/moves.js';
 import { hasAdjustment } from './sessionAdjustments.js';
 
 const CHECKED_TYPES = ['move', 'harder'];

@@ -1,10 +1,10 @@
 // The day rules of schedule/, as the commands that change a session's date apply them.
 import { createDayRange } from '../../ranges.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
+import { isInMoveWindow } from '../../schedule/moveWindow.js';
 import { findPlacementConflict } from '../../schedule/placementConflict.js';
 import { listPeriods } from '../periods.js';
 import { listSessions } from '../sessionQueries.js';
-import { isInMoveWindow } from '../stages/moves.js';
 
 const REFUSAL_CODES_BY_CONFLICT = {
   past: 'moveToPast',

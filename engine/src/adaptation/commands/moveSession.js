@@ -7,11 +7,11 @@ import { createDayRange, filterByRange, widenRange } from '../../ranges.js';
 import { filterRecords } from '../../records.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { getBaselineDate } from '../../schedule/lookup.js';
+import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { findPlacementConflict, getRemainingMinutes } from '../../schedule/placementConflict.js';
 import { dateSchema } from '../../schemas/fields.js';
 import { isUnfinished } from '../drafts.js';
 import { getSession } from '../sessionQueries.js';
-import { MAX_MOVE_DAYS } from '../stages/moves.js';
 import { findMoveRefusal, listUnskippedSessions } from './moveRules.js';
 import {
   addSessionAdjustments,

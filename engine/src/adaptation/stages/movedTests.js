@@ -8,11 +8,12 @@ import { getSessionLogId } from '../../logs/logRecords.js';
 import { createDayRange, widenRange } from '../../ranges.js';
 import { findRecord, listRecordsInRange } from '../../records.js';
 import { listWeeksInRange } from '../../schedule/lookup.js';
+import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { formatDayMonth } from '../../units/format.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { addReason, describeDurationChange, isUnfinished } from '../drafts.js';
 import { createMovedTest, TEST_TEMPLATE_IDS } from '../testPlacement.js';
-import { listMovedDrafts, MAX_MOVE_DAYS } from './moves.js';
+import { listMovedDrafts } from './moves.js';
 
 const MAX_DELAY_DAYS = 16 * DAYS_PER_WEEK;
 // A test waits for its sport's next baseline test when that is due within this many days.

@@ -5,21 +5,14 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 
-import { countDaysBetween, getWeekdayName } from '../../dates.js';
+import { getWeekdayName } from '../../dates.js';
 import { formatDayMonth } from '../../units/format.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
-import { getBaselineDate, getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
+import { getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
+import { isInMoveWindow, MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
 import { compareByDate, createDayRange, filterByRange, widenRange } from '../../ranges.js';
-
-/** The most days between a session's date and its baseline date, after any number of moves. */
-export const MAX_MOVE_DAYS = 7;
-
-/** Tells whether date is within MAX_MOVE_DAYS of the baseline date of sessionId. */
-export function isInMoveWindow(sessionId, date) {
-  return Math.abs(countDaysBetween(getBaselineDate(sessionId), date)) <= MAX_MOVE_DAYS;
-}
 
 /** Applies the latest move, ignoring those to what has since become a rest day or race day. */
 export function applyMove(draft, plan) {

@@ -6,6 +6,7 @@ import { addDays, getWeekdayName } from '../../dates.js';
 import { MIN_DATE, widenRange } from '../../ranges.js';
 import { getDayEquipment } from '../../schedule/dayAvailability.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
+import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { formatDayMonth } from '../../units/format.js';
 import {
   describeSubstitution,
@@ -15,7 +16,7 @@ import {
 import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
 import { addReason, describeDurationChange, hasReason, setPrescription } from '../drafts.js';
 import { includesDate, listPeriods, mergePeriods } from '../periods.js';
-import { listBaselineDrafts, MAX_MOVE_DAYS } from './moves.js';
+import { listBaselineDrafts } from './moves.js';
 import { applyOpenWater } from './openWater.js';
 
 // Sessions further apart than this may share a template.

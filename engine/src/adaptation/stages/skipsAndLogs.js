@@ -13,7 +13,7 @@ import {
 import { compareByDate, widenRange } from '../../ranges.js';
 import { listResolvedLogs } from '../../logs/resolvedLogs.js';
 import { listRoughDates } from '../../logs/roughDays.js';
-import { MAX_MOVE_DAYS } from './moves.js';
+import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 
 /** Returns the resolved logs and rough dates of range, and each logged sessionId that can fall in it. */
 export function readRangeLogs(state, range) {
