@@ -5,6 +5,7 @@ import { getLongestStepM } from '../rules/continuousSwim.js';
 import { floorToStep, MAX_DURATIONS_MIN } from '../rules/durations.js';
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { calculateSwimSec, DEFAULT_CSS_SEC } from '../workouts/builders/swimPacing.js';
+import { getTemplate } from '../workouts/catalog.js';
 import { MAX_EASY_ZONE } from '../workouts/load.js';
 import { getSubstitution } from '../workouts/substitution.js';
 import { getWorkout } from '../workouts/workoutCache.js';
@@ -13,7 +14,7 @@ import { findScheduleLimit, listScheduleWarnings } from './scheduleWarnings.js';
 
 const LEG_SESSION_SPORTS = { swim: ['swim'], bike: ['bike', 'brick'], run: ['run'] };
 
-// The share of the race's swim that an athlete who stated a shorter one must reach without stopping.
+// The share of the race's swim that an athlete who starts from a shorter one must reach without stopping.
 const REQUIRED_CONTINUOUS_SHARE = 0.8;
 
 /** Returns the durationMin that prepares sport's leg, and the longest that any plan gives it. */
@@ -41,9 +42,17 @@ function getContinuousSwimM(session) {
   return prescription.templateId ? getLongestStepM(getWorkout(prescription).steps) : 0;
 }
 
-/** Returns `{ longestM, requiredM }` when swims do not take a stated longestSwimM to the race's. */
+/** Returns the latest startingSwimM, 0 for a plan that took the athlete for a beginner, or undefined. */
+function findStartingSwimM({ weeks }) {
+  const statedM = weeks.findLast((week) => week.startingSwimM !== undefined)?.startingSwimM;
+  const isBeginnerSwim = ({ sport, templateId }) =>
+    sport === 'swim' && getTemplate(templateId, sport).audience === 'beginner';
+  return statedM ?? (weeks[0].sessions.some(isBeginnerSwim) ? 0 : undefined);
+}
+
+/** Returns `{ longestM, requiredM }` when swims do not take the starting distance to the race's. */
 function findContinuousShortfall({ plan }, swims, { legs }) {
-  const statedM = plan.weeks.findLast((week) => week.startingSwimM !== undefined)?.startingSwimM;
+  const statedM = findStartingSwimM(plan);
   if (statedM === undefined) return undefined;
   const longestM = max([statedM, ...swims.map(getContinuousSwimM)]);
   const isReached = longestM >= REQUIRED_CONTINUOUS_SHARE * legs.swimM;

@@ -34,7 +34,7 @@ test('the requiredMin of a 1,500 m swim at a CSS of 110 is 15 × 120 seconds', (
 });
 
 test('a full in 7 weeks is tooShort in each leg', () => {
-  const causes = listCauses({ race: createRace('full', 7) });
+  const causes = listCauses({ race: createRace('full', 7), profile: { currentWeeklyHours: 7 } });
   assert.deepEqual(causes, ['swim time', 'bike time', 'run time']);
 });
 
@@ -90,3 +90,16 @@ test('a fitness plan has no warnings', () => {
   const state = createTestState({ race: { distance: 'fitness' }, profile: { equipment: NO_BIKE } });
   assert.deepEqual(listBaselineWarnings(state), []);
 });
+
+for (const [description, profile, expectedM] of [
+  ['longestSwimM 0', { longestSwimM: 0 }, 100],
+  ['3 hours and no CSS', { currentWeeklyHours: 3, cssSecPer100m: null }, 450],
+]) {
+  test(`a 6-week sprint with ${description} is tooShort with longestM ${expectedM}`, () => {
+    const state = createTestState({
+      race: { distance: 'sprint', date: getPlanDate(7) },
+      profile: { sessionsPerWeek: 5, ...profile },
+    });
+    assert.equal(listBaselineWarnings(state)[0].longestM, expectedM);
+  });
+}

@@ -14,9 +14,10 @@ import { getOriginalTemplate } from './slot.js';
 
 const MAX_RECOVERY_SESSION_MIN = 45;
 const MAX_BESIDE_LONG_DAY_MIN = 45;
-// A swim may pass its goal's longSwimMin by these minutes, or take this share of a big week.
+// A swim may pass its goal's longSwimMin by these minutes, or last as long as the mean session of
+// a week with at most MAX_SWIM_DIVISOR sessions.
 const MAX_ADDED_SWIM_MIN = 15;
-const MAX_SWIM_SHARE = 0.125;
+const MAX_SWIM_DIVISOR = 8;
 
 const RACE_WEEK_MAX_SWIM_MIN = 30;
 const RACE_WEEK_LATE_MAX_DURATION_MIN = 20;
@@ -78,10 +79,10 @@ function getRaceWeekLimit(placement, { datesByWeekday, endDate, summary }) {
 }
 
 /** Without this limit, the swims would take all the minutes that the rides and runs cannot hold. */
-function getSwimLimit({ goal, target }) {
+function getSwimLimit({ goal, target, schedule }) {
   const limitMin = Math.max(
     goal.longSwimMin + MAX_ADDED_SWIM_MIN,
-    MAX_SWIM_SHARE * target.volumeMin,
+    target.volumeMin / Math.min(schedule.sessionsPerWeek, MAX_SWIM_DIVISOR),
   );
   return Math.min(limitMin, MAX_DURATIONS_MIN.swim);
 }

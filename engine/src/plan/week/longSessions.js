@@ -18,7 +18,9 @@ const STATED_LENGTH_SHARES = [0.8, 0.9];
 // Far from the race, the limit is the lesser of these and EARLY_LIMIT_SHARE of the goal's maximum.
 const EARLY_LIMITS_MIN = { bike: 150, run: 80 };
 const EARLY_LIMIT_SHARE = 0.75;
-const MAX_STATED_LIMIT_SHARE = 0.85;
+// A stated length, or many hours in few sessions, raises that limit up to this share.
+const MAX_EARLY_LIMIT_SHARE = 0.9;
+const MEAN_SESSION_RATIOS = { bike: 1.7, run: 1 };
 // Each week further from the peak keeps this share of the minutes above the early limit.
 const WEEKLY_LIMIT_RATIO = 0.93;
 const FITNESS_PEAK_LEVEL = 6;
@@ -54,7 +56,7 @@ export function getStatedMin(sport, { abilities, block, target }) {
 
 /** Returns the minutes of target.volumeMin that sport's longest session gets before the others. */
 export function getLongSessionMin(sport, weekContext) {
-  const { goal, weeksToRace, target } = weekContext;
+  const { goal, weeksToRace, target, block } = weekContext;
   const { first, last } = GROWTH_WEEKS_TO_RACE;
   const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
   const earlyShare = EARLY_SHARES[sport];
@@ -66,8 +68,10 @@ export function getLongSessionMin(sport, weekContext) {
   const requiredShare = (isRide ? goal.requiredRideMin : goal.requiredRunMin) / target.volumeMin;
   const runShare = isRunWeek(weekContext) ? PEAK_SHARES.runBetweenRehearsals : PEAK_SHARES.run;
   const usualShare = isRide ? goal.peakLongRideShare : runShare;
-  const peakShare = clamp(requiredShare, usualShare, MAX_SHARES[sport]);
-  return getShareMin(peakShare);
+  // A near race is no reason to start with longer sessions than the hours suggest.
+  return getShareMin(
+    block.isFirst ? usualShare : clamp(requiredShare, usualShare, MAX_SHARES[sport]),
+  );
 }
 
 function countWeeksToPeak(sport, { goal, weeksToRace, level }) {
@@ -77,15 +81,15 @@ function countWeeksToPeak(sport, { goal, weeksToRace, level }) {
 }
 
 function getApproachLimit(sport, weekContext) {
-  const { goal, abilities } = weekContext;
+  const { goal, abilities, target, schedule } = weekContext;
   const goalMaxMin = sport === 'run' ? goal.maxRunMin : goal.maxRideMin;
+  const neededMin = Math.max(
+    abilities[sport].statedMin,
+    (MEAN_SESSION_RATIOS[sport] * target.volumeMin) / schedule.sessionsPerWeek,
+  );
   const earlyMin = Math.max(
     Math.min(EARLY_LIMITS_MIN[sport], EARLY_LIMIT_SHARE * goalMaxMin),
-    Math.min(
-      abilities[sport].statedMin,
-      MAX_STATED_LIMIT_SHARE * goalMaxMin,
-      ORDINARY_MAX_DURATIONS_MIN[sport],
-    ),
+    Math.min(neededMin, MAX_EARLY_LIMIT_SHARE * goalMaxMin, ORDINARY_MAX_DURATIONS_MIN[sport]),
   );
   const weekCount = Math.max(0, countWeeksToPeak(sport, weekContext));
   return earlyMin + (goalMaxMin - earlyMin) * WEEKLY_LIMIT_RATIO ** weekCount;
