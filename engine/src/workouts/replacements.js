@@ -11,13 +11,6 @@ const EASY_TEMPLATE_IDS = {
   run: 'run-easy',
 };
 
-/** By the purpose of the dryland session. */
-const HARD_OPEN_WATER_TEMPLATE_IDS = {
-  threshold: 'swim-open-water-tempo',
-  speed: 'swim-open-water-starts',
-};
-const MIN_UNBROKEN_SWIM_LEVEL = 3;
-
 /** Returns a prescription with no hard minutes for swim, bike or run. */
 export function createEasyPrescription(sport, durationMin, { swimPaceSec } = {}) {
   const prescription = { templateId: EASY_TEMPLATE_IDS[sport], durationMin, level: 1 };
@@ -46,23 +39,4 @@ export function splitBrick(prescription) {
   };
   for (const sport of prescription.easyLegs ?? []) legs[sport].maxZone = MAX_EASY_ZONE;
   return legs;
-}
-
-function selectOpenWaterTemplateId(prescription, isLongSwim) {
-  const { templateId, replacedTemplateId, continuousSwimM, level } = prescription;
-  const isBeginner = getTemplate(replacedTemplateId).audience === 'beginner';
-  if (continuousSwimM) {
-    return isBeginner ? 'swim-open-water-non-stop-short' : 'swim-open-water-non-stop';
-  }
-  if (isBeginner) return 'swim-open-water-first';
-  if (isLongSwim && level >= MIN_UNBROKEN_SWIM_LEVEL) return 'swim-open-water-easy';
-  return (
-    HARD_OPEN_WATER_TEMPLATE_IDS[getTemplate(templateId).purpose] ?? 'swim-open-water-sighting'
-  );
-}
-
-/** Returns the open-water swim for a dryland prescription. A long swim is unbroken from level 3. */
-export function createOpenWaterPrescription(prescription, { durationMin, isLongSwim }) {
-  const templateId = selectOpenWaterTemplateId(prescription, isLongSwim);
-  return { ...omit(prescription, 'replacedTemplateId'), templateId, durationMin };
 }

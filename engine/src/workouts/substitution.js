@@ -25,9 +25,9 @@ const listBodyweightTemplates = memoizeByIdentity((gymTemplate) =>
   ),
 );
 
-// The first row that fits applies: the template has one of `sports` and any `purpose`, and all of
-// `missing` is unavailable. `listSubstitutes` returns its replacements, which have the fields of
-// `substitute`. A row without them keeps the template and moves it to `location`.
+// The first row that fits applies: the template has one of `sports`, its equipment includes any
+// `needs`, and all of `missing` is unavailable. `listSubstitutes` returns its replacements, which
+// have the fields of `substitute`. A row without them keeps the template and moves it to `location`.
 const SUBSTITUTIONS = [
   {
     sports: ['swim'],
@@ -40,7 +40,7 @@ const SUBSTITUTIONS = [
   },
   {
     sports: ['swim'],
-    purpose: 'openWater',
+    needs: 'openWater',
     missing: ['openWater'],
     missingText: 'open water',
     maxDurationMin: Infinity,
@@ -49,7 +49,7 @@ const SUBSTITUTIONS = [
   },
   {
     sports: ['strength'],
-    purpose: 'strength',
+    needs: 'gym',
     missing: ['gym'],
     missingText: 'gym',
     maxDurationMin: 30,
@@ -84,11 +84,11 @@ const SUBSTITUTIONS_BY_SPORT = Object.fromEntries(
   SESSION_SPORTS.map((sport) => [sport, SUBSTITUTIONS.filter((row) => row.sports.includes(sport))]),
 );
 
-/** Without purpose, a row of any purpose fits. */
-function findSubstitution({ sport, purpose }, equipment) {
+/** Without templateEquipment, `needs` is not checked. */
+function findSubstitution({ sport, equipment: templateEquipment }, equipment) {
   return SUBSTITUTIONS_BY_SPORT[sport].find(
     (row) =>
-      (!purpose || !row.purpose || row.purpose === purpose) &&
+      (!templateEquipment || !row.needs || templateEquipment.includes(row.needs)) &&
       row.missing.every((name) => !equipment[name]),
   );
 }

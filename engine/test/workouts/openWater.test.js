@@ -58,6 +58,21 @@ test('open-water swims start at 20 minutes and grow by at most 15', () => {
   });
 });
 
+for (const weekIndex of [1, 10]) {
+  test(`from week ${weekIndex}, the unbroken distance at most doubles from 400 m`, () => {
+    const period = { ...WHOLE_PLAN, startDate: getWeekStartDate(weekIndex) };
+    const distancesM = listSwims(createLakeState({}, period)).map(getLongestStepM);
+    distancesM.forEach((distanceM, index) => {
+      assert.ok(distanceM <= 2 * Math.max(400, ...distancesM.slice(0, index)), String(distancesM));
+    });
+  });
+}
+
+test('longestSwimM 0 gives canSwimInOpenWater false', () => {
+  const [session] = listComingSessions(createLakeState({ longestSwimM: 0 }), 'dryland', START_DATE);
+  assert.equal(session.canSwimInOpenWater, false);
+});
+
 test('every swim of the period advises on company, a tow float and cold water', () => {
   for (const swim of listSwims(createLakeState())) {
     assert.match(swim.description, /Never swim alone.+tow float.+cold water/);

@@ -4,10 +4,8 @@ import { test } from 'node:test';
 import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { getTemplate, WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { listRequiredEquipment } from '../../src/workouts/exerciseCatalog.js';
-import {
-  createEasyPrescription,
-  createOpenWaterPrescription,
-} from '../../src/workouts/replacements.js';
+import { createOpenWaterPrescription } from '../../src/workouts/openWater.js';
+import { createEasyPrescription } from '../../src/workouts/replacements.js';
 import {
   describeSubstitution,
   getSubstitution,
@@ -195,9 +193,9 @@ test('createEasyPrescription sizes a swim for swimPaceSec', () => {
 
 test('createOpenWaterPrescription keeps the purpose of dryland', () => {
   const dryland = substituteTemplate('swim-threshold-100s', NO_POOL);
-  assert.deepEqual(createOpenWaterPrescription(dryland, { durationMin: 45 }), {
+  assert.deepEqual(createOpenWaterPrescription(dryland, { isBeginner: false }), {
     templateId: 'swim-open-water-tempo',
-    durationMin: 45,
+    durationMin: 30,
     level: 7,
   });
 });

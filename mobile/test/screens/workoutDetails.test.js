@@ -45,8 +45,8 @@ test('Swap replaces an exercise with the chosen one', async () => {
 
 test('Undo restores a swapped exercise', async () => {
   const { exercise } = await renderDryland();
-  await swapForEasierVariation(exercise);
-  await pressControl('Undo');
+  const easierExercise = await swapForEasierVariation(exercise);
+  await pressControl(`Undo the swap for ${easierExercise.name}`);
   expect(screen.getByText(exercise.name)).toBeOnTheScreen();
 });
 

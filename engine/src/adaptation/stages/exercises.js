@@ -67,7 +67,8 @@ function applySwaps(plannedDraft, swaps) {
     const { name } = selectExercise(movementId, swappedDraft.prescription).exercise;
     if (name === label) return draft;
     const text = `You swapped ${label} for ${name}`;
-    return markApplied(addReason(swappedDraft, 'exerciseSwap', text), [swap]);
+    const reasons = [...draft.reasons, { code: 'exerciseSwap', text, movementId }];
+    return markApplied({ ...swappedDraft, reasons }, [swap]);
   }, plannedDraft);
 }
 

@@ -1,8 +1,8 @@
 // Part of the outage stage: turns dryland into the open-water swims that the athlete chose.
 import clamp from 'lodash/clamp.js';
-import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { floorToStep, MAX_DURATIONS_MIN, roundToStep } from '../../rules/durations.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { findWeek, getBaselineDate } from '../../schedule/lookup.js';
@@ -10,16 +10,17 @@ import { getRemainingMinutes } from '../../schedule/placementConflict.js';
 import { formatDayMonth } from '../../units/format.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
-import { createOpenWaterPrescription } from '../../workouts/replacements.js';
+import {
+  createOpenWaterPrescription,
+  createRaceBuildPrescription,
+} from '../../workouts/openWater.js';
 import { addReason, listStoredAdjustments, markApplied, setPrescription } from '../drafts.js';
 import { includesDate, listPeriods } from '../periods.js';
 
-// Swimming is a fifth of a week, and so a quarter of its other minutes.
-const SWIM_SHARE_OF_OTHER_MINUTES = 0.25;
-const USUAL_SWIM_LIMITS_MIN = [30, 60];
-
-/** The long swim's share of the time that the race distance takes, by level. */
-const RACE_TIME_SHARES = [0.45, 0.45, 0.5, 0.6, 0.7, 0.8, 0.9, 1, 1, 1];
+// Of a week's minutes.
+const SWIM_SHARE = 0.2;
+const USUAL_SWIM_LIMITS_MIN = [30, 50];
+const MAX_BEGINNER_LEVEL = 3;
 
 /** Tells whether a draft is dryland in place of a swim, for a swimmer who has open water. */
 export function canSwimInOpenWater({ sport, prescription: { replacedTemplateId }, equipment }) {
@@ -27,35 +28,36 @@ export function canSwimInOpenWater({ sport, prescription: { replacedTemplateId }
   return getTemplate(replacedTemplateId).purpose !== 'learnToSwim';
 }
 
-/** Returns the minutes of a session that holds the next race's swim, or 0 with no race ahead. */
-function getRaceSwimMin(plan, baselineWeek, { swimPaceSec }) {
-  const race = plan.weeks.slice(baselineWeek.index - 1).find((week) => week.race)?.race;
-  if (!race) return 0;
-  const prescription = { templateId: 'swim-race-distance', raceSwimM: race.swimM, swimPaceSec };
-  return Math.min(MAX_DURATIONS_MIN.swim, getMinDurationMin(prescription));
+function isBeginnerSwim({ replacedTemplateId, level }, { longestSwimM }) {
+  if (getTemplate(replacedTemplateId).audience === 'beginner') return true;
+  return level <= MAX_BEGINNER_LEVEL && (longestSwimM ?? Infinity) < BEGINNER_LIMITS.swim;
 }
 
-/** Returns `{ durationMin, isLongSwim }` of the swim that a dryland draft stands for. */
-function getPlannedSwim({ id, prescription }, plan) {
-  const baselineWeek = findWeek(plan, getBaselineDate(id));
-  const session = baselineWeek.sessions.find((candidate) => candidate.id === id);
-  if (session.sport === 'swim' || baselineWeek.race) {
-    return { durationMin: session.durationMin, isLongSwim: Boolean(session.raceSwimM) };
-  }
-  const [swims, otherSessions] = partition(baselineWeek.sessions, ({ sport }) =>
-    ['swim', 'dryland'].includes(sport),
-  );
-  const shareMin =
-    (SWIM_SHARE_OF_OTHER_MINUTES * sumBy(otherSessions, 'durationMin')) / swims.length;
-  const usualMin = clamp(shareMin, ...USUAL_SWIM_LIMITS_MIN);
-  const longSwim =
-    swims.findLast(({ templateId }) => getTemplate(templateId).purpose === 'endurance') ??
-    swims.at(-1);
-  if (session !== longSwim) return { durationMin: roundToStep(usualMin), isLongSwim: false };
+function findLongSwim(swims) {
+  const isEndurance = ({ templateId }) => getTemplate(templateId).purpose === 'endurance';
+  return swims.findLast(isEndurance) ?? swims.at(-1);
+}
 
-  const longMin =
-    RACE_TIME_SHARES[session.level] * getRaceSwimMin(plan, baselineWeek, prescription);
-  return { durationMin: roundToStep(Math.max(usualMin, longMin)), isLongSwim: true };
+/**
+ * Returns the prescription of the swim that a dryland draft stands for. The baseline has its length
+ * only in an outage and in race week; otherwise it follows the week's minutes and the next race.
+ */
+function createSwim({ id, prescription }, { plan, profile }) {
+  const isBeginner = isBeginnerSwim(prescription, profile);
+  const swim = createOpenWaterPrescription(prescription, { isBeginner });
+  const { index, sessions, race } = findWeek(plan, getBaselineDate(id));
+  const session = sessions.find((candidate) => candidate.id === id);
+  if (session.sport === 'swim' || race) return { ...swim, durationMin: session.durationMin };
+
+  const swims = sessions.filter(({ sport }) => sport === 'swim' || sport === 'dryland');
+  const shareMin = (SWIM_SHARE * sumBy(sessions, 'durationMin')) / swims.length;
+  const usualMin = roundToStep(clamp(shareMin, ...USUAL_SWIM_LIMITS_MIN));
+  const nextRace = plan.weeks.slice(index).find((week) => week.race)?.race;
+  const isLongSwim = nextRace && session.level > 0 && session === findLongSwim(swims);
+  const longSwim = isLongSwim && createRaceBuildPrescription(swim, nextRace.swimM);
+  if (!longSwim) return { ...swim, durationMin: usualMin };
+  const durationMin = clamp(getMinDurationMin(longSwim), usualMin, MAX_DURATIONS_MIN.swim);
+  return { ...longSwim, durationMin };
 }
 
 /** Returns the minutes that the calendar leaves for draft, at least those that it has. */
@@ -78,14 +80,15 @@ export function applyOpenWater(drafts, state, range) {
     const adjustments = period ? [period] : listStoredAdjustments(draft, 'openWater');
     if (adjustments.length === 0) return draft;
 
-    const { durationMin, isLongSwim } = getPlannedSwim(draft, state.plan);
-    const prescription = createOpenWaterPrescription(draft.prescription, {
-      durationMin: Math.min(durationMin, getAvailableMin(draft, drafts, state.plan)),
-      isLongSwim,
-    });
+    const swim = createSwim(draft, state);
+    const durationMin = Math.min(swim.durationMin, getAvailableMin(draft, drafts, state.plan));
     const untilText = period ? ` until ${formatDayMonth(period.endDate)}` : '';
     const text = `You chose open water instead of dryland work${untilText}`;
-    const swimDraft = addReason(setPrescription(draft, prescription), 'openWater', text);
+    const swimDraft = addReason(
+      setPrescription(draft, { ...swim, durationMin }),
+      'openWater',
+      text,
+    );
     return markApplied(swimDraft, adjustments);
   });
 }

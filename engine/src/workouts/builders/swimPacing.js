@@ -61,7 +61,8 @@ const getTemplatePacer = memoize((cssSec) =>
 );
 
 /** Returns template with a warm-up, a cool-down and a duration on every step. */
-export function getPacedTemplate(template, { swimPaceSec, raceSwimM, continuousSwimM }) {
+export function getPacedTemplate(template, prescription, maxDistanceM = Infinity) {
+  const { swimPaceSec, raceSwimM, continuousSwimM, level } = prescription;
   const cssSec =
     swimPaceSec ?? (template.audience === 'beginner' ? BEGINNER_CSS_SEC : DEFAULT_CSS_SEC);
   const pacedTemplate = getTemplatePacer(cssSec)(template);
@@ -70,6 +71,8 @@ export function getPacedTemplate(template, { swimPaceSec, raceSwimM, continuousS
   if (!fixedM) return pacedTemplate;
 
   const [raceSet] = template.sets;
-  const raceStep = { ...raceSet.steps[0], distanceM: Math.ceil(fixedM / 50) * 50 };
+  const exactM = fixedM * (template.distanceShares?.[level] ?? 1);
+  const distanceM = Math.min(maxDistanceM, Math.ceil(exactM / 50) * 50);
+  const raceStep = { ...raceSet.steps[0], distanceM };
   return { ...pacedTemplate, sets: [paceSet({ ...raceSet, steps: [raceStep] }, cssSec)] };
 }

@@ -19,7 +19,7 @@ function fitPacedTemplate(template, options) {
     DISTANCE_INCREMENT_M,
   );
   if (durationSec <= availableSec || fittingM <= 0) return pacedTemplate;
-  return getPacedTemplate(template, { ...options, continuousSwimM: fittingM });
+  return getPacedTemplate(template, options, fittingM);
 }
 
 /** Returns steps that last durationSec, or null when the template's main set does not fit. */

@@ -81,6 +81,8 @@ export function defineSets(entry) {
     maxSetShare: entry.maxSetShare ?? 1,
     // A swim whose first set takes its distance from the prescription's continuousSwimM.
     isContinuous: Boolean(entry.isContinuous),
+    // By level, the share of continuousSwimM that is swum. Absent means all of it.
+    distanceShares: entry.distanceShares,
     unitOrder: createUnitOrder(unitCounts),
     baseUnitCount: sumBy(unitCounts, ([baseCount]) => baseCount),
     tempoSet: defineField('tempoSet'),

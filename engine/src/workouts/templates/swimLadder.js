@@ -123,6 +123,19 @@ const CONTINUOUS_ENTRIES = [
     durationsMin: [30, 90],
     sets: [{ ...OPEN_WATER_SET, distanceM: 400 }],
   },
+  {
+    ...OPEN_WATER,
+    id: 'swim-open-water-race-build',
+    // Only the open-water stage selects this purpose. The distance follows the level, so that a
+    // progression limit on the level shortens it too.
+    purpose: 'raceBuild',
+    distanceShares: [0.1, 0.12, 0.18, 0.26, 0.38, 0.55, 0.75, 1, 1, 1],
+    title: 'Open water: towards race distance',
+    description: `One calm, unbroken swim, which grows to the length of your race. ${SAFETY_NOTE}`,
+    easyTemplateId: 'swim-open-water-first',
+    sets: [OPEN_WATER_SET],
+    longFiller: null,
+  },
 ];
 
 export const SWIM_LADDER_TEMPLATES = [

@@ -6,10 +6,14 @@ import ExercisePicture from '../../components/ExercisePicture.js';
 import { SPACING } from '../../theme/index.js';
 import ExerciseInstructions from './ExerciseInstructions.js';
 
-/** One exercise row of describeSteps. With `onSwap`, a main or core exercise offers Swap. */
+/**
+ * One exercise row of describeSteps. With `onSwap`, a main or core exercise offers Swap, and with
+ * `onUndoSwap` also Undo.
+ */
 const ExerciseRow = ({
   step: { label, sport, text, targetText, exercise, movementId },
   onSwap,
+  onUndoSwap,
 }) => (
   <View style={styles.row}>
     <View style={styles.heading}>
@@ -20,6 +24,14 @@ const ExerciseRow = ({
           {targetText}
         </AppText>
       </View>
+      {onUndoSwap && (
+        <Button
+          variant="text"
+          label="Undo"
+          aria-label={`Undo the swap for ${label}`}
+          onPress={onUndoSwap}
+        />
+      )}
       {onSwap && movementId && (
         <Button
           variant="text"

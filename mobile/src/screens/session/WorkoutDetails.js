@@ -13,7 +13,7 @@ import IntensityProfile from '../../components/IntensityProfile.js';
 import ListCard from '../../components/ListCard.js';
 import MetricGrid from '../../components/MetricGrid.js';
 import Section from '../../components/Section.js';
-import { useToday, useTraining } from '../../store/hooks.js';
+import { useActions, useToday, useTraining } from '../../store/hooks.js';
 import { RPE_EXPLANATION, ZONES_EXPLANATION } from '../../utils/zoneExplanations.js';
 import ExerciseRow from './ExerciseRow.js';
 import StepRow from './StepRow.js';
@@ -29,6 +29,7 @@ function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
 /** What a session prescribes: its totals, purpose, intensity profile and steps. */
 const WorkoutDetails = ({ session }) => {
   const navigation = useNavigation();
+  const actions = useActions();
   const thresholds = getSessionThresholds(useTraining(), session, { today: useToday() });
   if (session.isUnknown) {
     const title = `${session.title}, ${formatDuration(session.durationMin)}`;
@@ -43,6 +44,12 @@ const WorkoutDetails = ({ session }) => {
     navigation.navigate('SwapExercise', { sessionId: session.id, movementId });
   }
 
+  function createUndoHandler({ movementId }) {
+    const { adjustmentId } =
+      session.reasons.find((reason) => movementId && reason.movementId === movementId) ?? {};
+    return adjustmentId && (() => actions.undoAdjustment({ adjustmentId }));
+  }
+
   return (
     <>
       <Card>
@@ -54,7 +61,12 @@ const WorkoutDetails = ({ session }) => {
         <ListCard>
           {stepRows.map((step, stepIndex) =>
             step.exerciseId ? (
-              <ExerciseRow key={stepIndex} step={step} onSwap={canSwap ? openSwaps : undefined} />
+              <ExerciseRow
+                key={stepIndex}
+                step={step}
+                onSwap={canSwap ? openSwaps : undefined}
+                onUndoSwap={createUndoHandler(step)}
+              />
             ) : (
               <StepRow key={stepIndex} step={step} isSportShown={session.sport === 'brick'} />
             ),
