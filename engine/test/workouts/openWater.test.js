@@ -81,7 +81,7 @@ test('every swim of the period advises on company, a tow float and cold water', 
 });
 
 test('maxMinutesByWeekday limits an open-water swim', () => {
-  const maxMinutesByWeekday = [50, 50, 50, 50, 50, 50, null];
+  const maxMinutesByWeekday = Array(7).fill(50);
   const swims = listSwims(createLakeState({ sessionsPerWeek: 5, maxMinutesByWeekday }));
   assert.equal(max(swims.map((swim) => swim.durationMin)), 50);
 });

@@ -5,15 +5,23 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { buildWorkout } from '../../src/workouts/buildWorkout.js';
-import { calculateDigest, RELEASED_PRESCRIPTIONS } from './templateDigests.js';
+import {
+  calculateDigest,
+  EXERCISE_PRESCRIPTIONS,
+  RELEASED_PRESCRIPTIONS,
+} from './templateDigests.js';
 
-const DIGESTS = JSON.parse(readFileSync(new URL('releasedTemplates.json', import.meta.url)));
+const PRESCRIPTIONS_BY_FILE_NAME = {
+  'releasedTemplates.json': RELEASED_PRESCRIPTIONS,
+  'releasedExercises.json': EXERCISE_PRESCRIPTIONS,
+};
 
-for (const [templateId, expectedDigest] of Object.entries(DIGESTS)) {
-  test(`${templateId} has its released title and steps`, () => {
-    const workouts = RELEASED_PRESCRIPTIONS.map((fields) =>
-      buildWorkout({ templateId, ...fields }),
-    );
-    assert.equal(calculateDigest(workouts), expectedDigest);
-  });
+for (const [fileName, prescriptions] of Object.entries(PRESCRIPTIONS_BY_FILE_NAME)) {
+  const digests = JSON.parse(readFileSync(new URL(fileName, import.meta.url)));
+  for (const [templateId, expectedDigest] of Object.entries(digests)) {
+    test(`${templateId} has the title and steps of ${fileName}`, () => {
+      const workouts = prescriptions.map((fields) => buildWorkout({ templateId, ...fields }));
+      assert.equal(calculateDigest(workouts), expectedDigest);
+    });
+  }
 }

@@ -31,6 +31,16 @@ export const RELEASED_PRESCRIPTIONS = [
   ...OPTIONAL_FIELD_SETS.flatMap((fields) => listPrescriptions([0, 4, 8], [15, 40, 90], fields)),
 ];
 
+/** For the templates of strength and dryland. Covers each exerciseLevel and mobilityIndex. */
+export const EXERCISE_PRESCRIPTIONS = Array.from({ length: 12 }, (_, index) => ({
+  exerciseLevel: index - 2,
+  mobilityIndex: index,
+})).flatMap((fields) => [
+  ...listPrescriptions([0, 1], [15, 30, 45], fields),
+  ...listPrescriptions([1], [30], { ...fields, hasNoBand: true, hasStrengthBlock: true }),
+  ...listPrescriptions([1], [30], { ...fields, injuredSports: ['run'] }),
+]);
+
 export function calculateDigest(workouts) {
   const text = JSON.stringify(workouts, PINNED_FIELDS);
   return createHash('sha256').update(text).digest('hex').slice(0, 8);

@@ -41,6 +41,10 @@ function getEasierTemplate(template, prescription) {
 function selectSuitableTemplate(template, prescription, isShortened) {
   const { sport, goal, audience } = template;
   const { level, durationMin, maxZone } = prescription;
+  // That easy version is one unbroken swim, which a return is not ready for.
+  if (maxZone && template.easyTemplateId === 'swim-open-water-easy') {
+    return getTemplate('swim-open-water-sighting');
+  }
   const isNoLongerLong = isShortened && durationMin < MIN_LONG_DURATIONS_MIN[sport];
   const purpose = (isNoLongerLong && SHORT_PURPOSES[template.purpose]) || template.purpose;
   const isRuledOut = purpose !== template.purpose || (maxZone && isUnbrokenSwim(template));

@@ -48,12 +48,13 @@ function createSwim({ id, prescription }, { plan, profile }) {
   const { index, sessions, race } = findWeek(plan, getBaselineDate(id));
   const session = sessions.find((candidate) => candidate.id === id);
   if (session.sport === 'swim' || race) return { ...swim, durationMin: session.durationMin };
+  if (session.level === 0) return { ...swim, durationMin: USUAL_SWIM_LIMITS_MIN[0] };
 
   const swims = sessions.filter(({ sport }) => sport === 'swim' || sport === 'dryland');
   const shareMin = (SWIM_SHARE * sumBy(sessions, 'durationMin')) / swims.length;
   const usualMin = roundToStep(clamp(shareMin, ...USUAL_SWIM_LIMITS_MIN));
   const nextRace = plan.weeks.slice(index).find((week) => week.race)?.race;
-  const isLongSwim = nextRace && session.level > 0 && session === findLongSwim(swims);
+  const isLongSwim = nextRace && session === findLongSwim(swims);
   const longSwim = isLongSwim && createRaceBuildPrescription(swim, nextRace.swimM);
   if (!longSwim) return { ...swim, durationMin: usualMin };
   const durationMin = clamp(getMinDurationMin(longSwim), usualMin, MAX_DURATIONS_MIN.swim);
@@ -76,6 +77,10 @@ export function applyOpenWater(drafts, state, range) {
   const periods = listPeriods(state, 'openWaterPeriod', range);
   return drafts.map((draft) => {
     if (!canSwimInOpenWater(draft)) return draft;
+    // Baseline dryland replaces no lesson, so only the profile tells that the athlete cannot swim.
+    if (state.profile.longestSwimM === 0 && draft.prescription.sport === 'dryland') {
+      return { ...draft, equipment: { ...draft.equipment, openWater: false } };
+    }
     const period = periods.find((candidate) => includesDate(candidate, draft.date));
     const adjustments = period ? [period] : listStoredAdjustments(draft, 'openWater');
     if (adjustments.length === 0) return draft;
