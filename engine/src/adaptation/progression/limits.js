@@ -81,7 +81,7 @@ function getReturnLength(history, planned, day, { maxMin }) {
 }
 
 /** An easy-only session proves no higher level, so it stays at the highest completed. */
-function getLevel(history, planned, day, isEasyOnly) {
+function getLevel(history, draft, planned, day, isEasyOnly) {
   const step = isEasyOnly ? 0 : 1;
   const lastEntry = history.entries.at(-1);
   if (lastEntry?.date >= day.lengthFromDate && planned.level <= lastEntry.level + step) {
@@ -91,6 +91,7 @@ function getLevel(history, planned, day, isEasyOnly) {
   const highestLevel = getHighestLevel(history.entries, fromDate);
   if (planned.level <= Math.max(1, highestLevel + step)) return planned.level;
   if (isEasyOnly) return Math.max(1, highestLevel);
+  if (!hasBaselineSport(draft, day.plan)) return highestLevel + step;
   const followedLevel = getHighestLevel(listFollowedEntries(history, fromDate, day), fromDate);
   return Math.min(planned.level, highestLevel + Math.max(step, planned.level - followedLevel));
 }
@@ -129,7 +130,7 @@ export function getLimit(history, draft, day) {
     recoveryDay?.maxMin ?? Infinity,
     testMin <= maxMin ? Math.max(scaledMin, testMin) : scaledMin,
   );
-  const level = getLevel(history, planned, day, isEasyOnly);
+  const level = getLevel(history, draft, planned, day, isEasyOnly);
   const isBinding = isEasyOnly || durationMin < planned.durationMin || level < planned.level;
   return { durationMin, maxMin, level, isEasyOnly, allowsTest, returnWeek, recoveryDay, isBinding };
 }
