@@ -102,16 +102,22 @@ function countRequiredWeeks(state, today) {
   return weeks.length + outlineNextWeeks(updatePlan(state, { weeks }), today).length;
 }
 
+/** The first release moved preparationStartIndex past the race when it added weeks after it. */
+function repairPreparationStartIndex(state) {
+  const { plan } = state;
+  if (plan.preparationStartIndex <= plan.weeks.length + 1) return state;
+  const index = getPreparationStartIndex({ ...plan, weeks: plan.weeks.slice(0, -1) });
+  return index === plan.preparationStartIndex
+    ? state
+    : updatePlan(state, { preparationStartIndex: index });
+}
+
 /** Returns state with the weeks that today calls for, and without those of a later date. */
 export function fitWeeksToDate(state, today) {
   const { weeks, startDate } = state.plan;
   const weekCount = countRequiredWeeks(state, max([today, startDate]));
-  if (weekCount === weeks.length) return state;
   if (weekCount > weeks.length) return appendNextWeeks(state, today);
-  // The first release moved preparationStartIndex past the race when it added weeks after it.
-  const preparationStartIndex =
-    state.plan.preparationStartIndex > weekCount + 1
-      ? getPreparationStartIndex({ ...state.plan, weeks: weeks.slice(0, weekCount - 1) })
-      : state.plan.preparationStartIndex;
-  return updatePlan(state, { weeks: weeks.slice(0, weekCount), preparationStartIndex });
+  return repairPreparationStartIndex(
+    weekCount < weeks.length ? updatePlan(state, { weeks: weeks.slice(0, weekCount) }) : state,
+  );
 }

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 
 import { addDays, countSecondsBetween } from '../../dates.js';
+import { omitAbsentFields } from '../../records.js';
 import { fitWeeksToDate } from '../generateWeeks.js';
 import { getRaceDateRange } from '../outline/raceDate.js';
 import { isDatePlausible } from './deviceDate.js';
@@ -8,7 +9,7 @@ import { editPlan, raiseVersion } from './editPlan.js';
 import { getRestartReversal } from './restartPlan.js';
 import { updateEntity } from './updateEntity.js';
 
-/** Dates each threshold entry that is later than context at context, so that later tests count. */
+/** Moves each threshold entry that is dated after today to now, so that later tests override it. */
 function redateThresholdEntries(state, context) {
   const { today, now } = context;
   const { profile } = state;
@@ -17,7 +18,9 @@ function redateThresholdEntries(state, context) {
   const thresholdEntries = mapValues(profile.thresholdEntries, (entry) =>
     isFuture(entry) ? { date: today, enteredAt: now } : entry,
   );
-  return { ...state, profile: updateEntity(profile, { thresholdEntries }, context) };
+  const pastThresholds = profile.pastThresholds?.filter(({ raceDate }) => raceDate < today);
+  const fields = omitAbsentFields({ thresholdEntries, pastThresholds });
+  return { ...state, profile: updateEntity(profile, fields, context) };
 }
 
 /**
