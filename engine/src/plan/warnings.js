@@ -14,7 +14,8 @@ import { findScheduleLimit, listScheduleWarnings } from './scheduleWarnings.js';
 
 const LEG_SESSION_SPORTS = { swim: ['swim'], bike: ['bike', 'brick'], run: ['run'] };
 
-// The share of the race's swim that an athlete who starts from a shorter one must reach without stopping.
+// The share of the race's swim that an athlete who starts from a shorter one must reach without
+// stopping.
 const REQUIRED_CONTINUOUS_SHARE = 0.8;
 
 /** Returns the durationMin that prepares sport's leg, and the longest that any plan gives it. */
@@ -42,7 +43,10 @@ function getContinuousSwimM(session) {
   return prescription.templateId ? getLongestStepM(getWorkout(prescription).steps) : 0;
 }
 
-/** Returns the latest startingSwimM, 0 for a plan that took the athlete for a beginner, or undefined. */
+/**
+ * Returns the latest startingSwimM, 0 for a plan that took the athlete for a beginner, or
+ * undefined.
+ */
 function findStartingSwimM({ weeks }) {
   const statedM = weeks.findLast((week) => week.startingSwimM !== undefined)?.startingSwimM;
   const isBeginnerSwim = ({ sport, templateId }) =>
@@ -78,8 +82,8 @@ function getLeg(sport, state, sessions) {
 }
 
 /**
- * Returns `{ sport, longestMin, requiredMin, warning }` for each leg of the race that ends the plan,
- * or [] without one. weeks are baseline or adapted; those of the current preparation count.
+ * Returns `{ sport, longestMin, requiredMin, warning }` for each leg of the race that ends the
+ * plan, or [] without one. weeks are baseline or adapted; those of the current preparation count.
  */
 export function getLegReadiness(state, weeks) {
   const { plan } = state;

@@ -10,7 +10,9 @@ function getWeekdayEquipment({ equipment, poolWeekdays }, weekday) {
   return isPoolClosed ? { ...equipment, pool: false } : equipment;
 }
 
-/** Returns the availability of a weekday in a schedule period, for weeks that are not stored yet. */
+/**
+ * Returns the availability of a weekday in a schedule period, for weeks that are not stored yet.
+ */
 export function getWeekdayAvailability(schedule, weekday, { isRaceDay = false } = {}) {
   const restDayCode = weekday === schedule.restDay ? 'restDay' : null;
   return {
@@ -29,8 +31,9 @@ function findDateConflict(date, week, { today, timeOffPeriods = [] }) {
 }
 
 /**
- * Returns the availability of date in plan. conflictCode is the first that applies of `past` (before
- * options.today), `timeOff` (in options.timeOffPeriods), `outsidePlan`, `raceDay` and `restDay`.
+ * Returns the availability of date in plan. conflictCode is the first that applies of `past`
+ * (before options.today), `timeOff` (in options.timeOffPeriods), `outsidePlan`, `raceDay` and
+ * `restDay`.
  */
 export function getDayAvailability(plan, date, options = {}) {
   const week = findWeek(plan, date);

@@ -20,7 +20,9 @@ function isBesideLongSession(first, second) {
   return (first.isLong || second.isLong) && isRideOrRun(first) && isRideOrRun(second);
 }
 
-/** Returns the minutes of availability.maxMinutes that daySessions leave; Infinity with no limit. */
+/**
+ * Returns the minutes of availability.maxMinutes that daySessions leave; Infinity with no limit.
+ */
 export function getRemainingMinutes(daySessions, availability) {
   const usedMin = daySessions.reduce((totalMin, session) => totalMin + session.durationMin, 0);
   return Math.max(0, availability.maxMinutes - usedMin);

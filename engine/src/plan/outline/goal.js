@@ -18,7 +18,8 @@ export const SPORT_SHARES = { swim: 0.2, bike: 0.48, run: 0.32 };
 const LEG_FIELDS = { swim: 'swimM', bike: 'bikeKm', run: 'runKm' };
 
 // Volume peaks at addedHours above the start, at most maxHours. A plan whose longest ride or run
-// stays below the required minutes is too short for its distance.
+// stays below the required minutes is too short for its distance. With isLongCourse, volume comes
+// before intensity.
 const GOAL_TARGETS = {
   defaultHours: { fitness: 3, sprint: 3, olympic: 4, half: 5, full: 7 },
   addedHours: { fitness: 2.5, sprint: 3, olympic: 3.5, half: 5.5, full: 7.5 },

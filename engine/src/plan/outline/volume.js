@@ -48,6 +48,7 @@ function getTotals(week) {
  */
 export function getPeakVolumeMin(state, { summary, goal, schedule }) {
   const { hours, risenHours = 0, weekIndex = 1 } = summary.start ?? {};
+  // Without currentWeeklyHours, the peak follows the default of the present race, not the first.
   const startingHours =
     weekIndex === 1 && !state.profile.currentWeeklyHours
       ? Math.max(hours ?? 0, getStartingHours(state))

@@ -6,7 +6,8 @@
 // - statedMin, for bike and run: the length that the long session keeps, as far as the hours allow;
 // - run only, intervalMin: the running between two walks; undefined for continuous running;
 // - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
-//   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a length.
+//   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
+//   length.
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
@@ -127,8 +128,8 @@ export function getAbilities(state, summary, isLoading) {
 }
 
 /**
- * Tells whether the long day holds the long run although there are rides: while a stated ride is too
- * short to stay longer than the stated run.
+ * Tells whether the long day holds the long run although there are rides: while a stated ride is
+ * too short to stay longer than the stated run.
  */
 export function isRunLongerThanRide({ bike, run }) {
   const rideMin = Math.max(bike.statedMin, ENTRY_DURATIONS_MIN.bike);

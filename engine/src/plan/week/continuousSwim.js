@@ -8,7 +8,7 @@ import { getContinuousTemplateId } from './ladderTemplates.js';
 import { replaceSlot, updateIntent } from './slot.js';
 
 const DISTANCE_STEP_M = 50;
-// Below the rule's 1.5, because each distance is rounded down and must fit its session.
+// Below the 1.5 of getMaxContinuousSwimM, because each distance is rounded down to fit.
 const EXPECTED_GROWTH_RATIO = 1.4;
 const WEEKS_PER_GROWTH_STEP = 3;
 
@@ -37,7 +37,9 @@ function findLongestDistanceM(getRequiredMin, maxM, maxMin) {
   return findLongestDistanceM(getRequiredMin, Math.floor(shorterM), maxMin);
 }
 
-/** Returns `{ changes, requiredMin }` for the intent of slot, or undefined when no distance fits. */
+/**
+ * Returns `{ changes, requiredMin }` for the intent of slot, or undefined when no distance fits.
+ */
 function chooseSwim(slot, maxMin, { abilities: { swim }, goal, swimPaceSec }) {
   const raceSwimM = goal.legs?.swimM ?? 0;
   const wholeRaceM = Math.ceil(raceSwimM / DISTANCE_STEP_M) * DISTANCE_STEP_M;
@@ -67,8 +69,8 @@ function chooseSwim(slot, maxMin, { abilities: { swim }, goal, swimPaceSec }) {
 }
 
 /**
- * Returns slots with a non-stop swim in the first swim, when its purpose is raceDistance or a longer
- * distance is due. A raceDistance that cannot be one becomes endurance.
+ * Returns slots with a non-stop swim in the first swim, when its purpose is raceDistance or a
+ * longer distance is due. A raceDistance that cannot be one becomes endurance.
  */
 export function addContinuousSwim(slots, weekContext) {
   const slot = slots.find(({ placement }) => placement.plannedSport === 'swim');

@@ -12,7 +12,8 @@ import { createSlot, replaceSlot, sumDurationMin, updateBounds, updateIntent } f
 
 // The most that a swim prefers relative to the week's mean session, and a key session to its ideal.
 const MAX_PREFERRED_RATIO = 1.2;
-// A long session goes down to this share of its preferred minutes before the others go below theirs.
+// A long session goes down to this share of its preferred minutes before the others go below
+// theirs.
 const MIN_PREFERRED_LONG_SHARE = 0.85;
 // The share of the week's minutes above their preferred ones that one session may take.
 const MAX_BORROWED_SHARE = 0.2;
@@ -126,7 +127,9 @@ export function allocateDurations(placements, intents, weekContext) {
   return balanceDurations(slots, weekContext);
 }
 
-/** Returns the longest durationMin that reserveDuration can give slot for a fixed-length workout. */
+/**
+ * Returns the longest durationMin that reserveDuration can give slot for a fixed-length workout.
+ */
 export function getMaxReservableMin(slot, slots, weekContext) {
   const spareMin = sumBy(slots, (other) =>
     Math.max(0, other.durationMin - other.bounds.preferredDurationMin),

@@ -22,7 +22,9 @@ export function findPreviousKeySession({ placement, intent }, { block }) {
   return session && getOriginalTemplate(session).purpose === intent.purpose ? session : undefined;
 }
 
-/** Returns templateId, or another of its purpose when the sport's last key session has templateId. */
+/**
+ * Returns templateId, or another of its purpose when the sport's last key session has templateId.
+ */
 export function avoidLastKeyTemplate(templateId, durationMin, { recentSessions }) {
   const { sport, purpose, goal } = getTemplate(templateId);
   const lastSession = recentSessions[sport].findLast((session) =>
@@ -62,7 +64,9 @@ export function getNextKeyDurationMin(previousSession) {
   return canRise ? durationMin : durationMin + DURATION_STEP_MIN;
 }
 
-/** Returns session at the lowest level above previousSession's that has more hard minutes, if any. */
+/**
+ * Returns session at the lowest level above previousSession's that has more hard minutes, if any.
+ */
 export function raiseKeyLevel(session, previousSession) {
   const nextSession = { ...session, level: Math.min(previousSession.level + 1, MAX_LEVEL) };
   let raisedSession = nextSession;

@@ -29,7 +29,9 @@ function findSwimTemplateId({ purpose, continuousSwimM }, swimAbility) {
   return listTemplates('swim', 'learnToSwim').at(swimAbility.lessonIndex ?? -1).id;
 }
 
-/** A run with no room for an interval and a walk is shorter than that interval, so it is unbroken. */
+/**
+ * A run with no room for an interval and a walk is shorter than that interval, so it is unbroken.
+ */
 function getRunWalkOrEasyTemplateId({ intent, durationMin }, intervalMin) {
   const sport = intent.isBrick ? 'brick' : 'run';
   const templateId = getRunWalkTemplateId(sport, intervalMin);
@@ -38,7 +40,9 @@ function getRunWalkOrEasyTemplateId({ intent, durationMin }, intervalMin) {
   return steps.some((step) => step.repeatCount) ? templateId : UNBROKEN_TEMPLATE_IDS[sport];
 }
 
-/** Returns the templateId that abilities give slot, or undefined when any of its purpose will do. */
+/**
+ * Returns the templateId that abilities give slot, or undefined when any of its purpose will do.
+ */
 export function findLadderTemplateId(slot, { swim, run: { intervalMin } }) {
   const { placement, intent } = slot;
   if (placement.sport === 'swim') return findSwimTemplateId(intent, swim);

@@ -9,7 +9,8 @@ import { isLoadingWeek } from '../outline/phases.js';
 const EARLY_SHARES = { swim: 0.07, bike: 0.24, run: 0.14 };
 const PEAK_SHARES = { swim: 0.1, run: 0.18, runBetweenRehearsals: 0.2 };
 const GROWTH_WEEKS_TO_RACE = { first: 24, last: 4 };
-// The share that it may take to keep a stated length, or to reach the length that the race requires.
+// The share that it may take to keep a stated length, or to reach the length that the race
+// requires.
 const MAX_SHARES = { bike: 0.42, run: 0.25 };
 const MAX_STATED_RUN_SHARE = 0.33;
 // A stated length is the athlete's longest, not their usual one. By the week of the block.
@@ -47,7 +48,9 @@ function isRunWeek(weekContext) {
   return weekContext.phase === 'build' && !isRehearsalWeek(weekContext);
 }
 
-/** Returns the minutes of target.volumeMin that keep sport's longest session at its stated length. */
+/**
+ * Returns the minutes of target.volumeMin that keep sport's longest session at its stated length.
+ */
 export function getStatedMin(sport, { abilities, block, target }) {
   const share = block.isFirst ? 1 : (STATED_LENGTH_SHARES[block.weekCount] ?? 1);
   const maxShare = sport === 'run' ? MAX_STATED_RUN_SHARE : MAX_SHARES.bike;
@@ -95,7 +98,9 @@ function getApproachLimit(sport, weekContext) {
   return earlyMin + (goalMaxMin - earlyMin) * WEEKLY_LIMIT_RATIO ** weekCount;
 }
 
-/** Otherwise a long session at its limit would keep its whole length in a recovery or taper week. */
+/**
+ * Otherwise a long session at its limit would keep its whole length in a recovery or taper week.
+ */
 function getReducedWeekLimit(sport, weekContext) {
   const { lastLoadingWeek, startingHours } = weekContext.summary;
   if (isLoadingWeek(weekContext) || startingHours) return Infinity;

@@ -29,7 +29,8 @@ export const EMPTY_SUMMARY = {
   // `{ hours, risenHours, weekIndex }` of the latest startingHours, and the regainHours since.
   start: undefined,
   regainHours: undefined,
-  // By sport: `{ length, date, loadingWeekCount }` of the latest starting length since the last race.
+  // By sport: `{ length, date, loadingWeekCount }` of the latest starting length since the last
+  // race.
   statedLengths: {},
   // The startingHours, the restart and the race week that no loading week has followed yet.
   startingHours: undefined,
@@ -39,7 +40,8 @@ export const EMPTY_SUMMARY = {
   testWeekIndexes: {},
   // By template sport before substitution, then by purpose.
   sessionCounts: { swim: {}, bike: {}, run: {}, brick: {}, strength: {}, dryland: {} },
-  // The last GROWTH_DAY_COUNT sessions by sport after substitution, oldest first. A brick is a ride.
+  // The last GROWTH_DAY_COUNT sessions by sport after substitution, oldest first. A brick is a
+  // ride.
   recentSessions: { swim: [], bike: [], run: [], dryland: [], strength: [] },
 };
 
@@ -71,7 +73,8 @@ export function addWeekStart(summary, week) {
 
 /**
  * Returns the block of a loading week with phase that follows summary:
- * - phase is that of the block's first week, and cycleIndex counts the earlier blocks of that phase;
+ * - phase is that of the block's first week, and cycleIndex counts the earlier blocks of that
+ *   phase;
  * - isFirst is true at the start of a plan, after a restart and after a race;
  * - weekCount and keySessions, the latest by sport, are those of its earlier weeks.
  */

@@ -97,7 +97,9 @@ function createPlannedSession(slot, rotation, weekContext) {
   return createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
 }
 
-/** Returns slot with a session whose template its neighbours in slots, sorted by date, do not use. */
+/**
+ * Returns slot with a session whose template its neighbours in slots, sorted by date, do not use.
+ */
 export function prescribeSlot(slot, slots, weekContext) {
   const { plannedSport, sport, equipment } = slot.placement;
   const rotation = getRotation(

@@ -143,7 +143,9 @@ function fitToAbility(purpose, placement, { abilities, block }) {
   return racesEasily || isEasyBrick ? (EASY_RACE_PURPOSES[purpose] ?? purpose) : purpose;
 }
 
-/** Full-distance race effort is in zone 2, so every brick has it. A half's last two have the most. */
+/**
+ * Full-distance race effort is in zone 2, so every brick has it. A half's last two have the most.
+ */
 function createBrickIntent(purpose, { goal, phase, level }) {
   const pacingGoal = goal.pacingGoals?.brick ?? goal.name;
   const isPeak = phase === 'peak';

@@ -2,7 +2,8 @@
 // - placement, from layOutWeek: `{ plannedSport, sport, rank, isLong, isLongDay, weekday, … }`;
 // - intent, from chooseIntents: `{ purpose, level, isBrick, hasStrengthBlock, continuousSwimM }`;
 // - durationMin and bounds, from allocateDurations: `{ minDurationMin, preferredDurationMin,
-//   idealDurationMin, maxDurationMin }`. A slot goes below preferredDurationMin only when no other can;
+//   idealDurationMin, maxDurationMin }`. A slot goes below preferredDurationMin only when no other
+//   can;
 // - session and workout, from prescribeSlots.
 // A slot with isKept holds a stored session that no step may change.
 import { getWeekday } from '../../dates.js';

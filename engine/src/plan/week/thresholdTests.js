@@ -51,7 +51,9 @@ function findTestSlot(slots, sport, weekContext) {
   return isRehearsal ? undefined : slot;
 }
 
-/** Without this minimum, a week of short sessions takes all of a test's minutes from the long run. */
+/**
+ * Without this minimum, a week of short sessions takes all of a test's minutes from the long run.
+ */
 function raiseLongRunMinimum(slots) {
   const longRun = slots.find(({ placement }) => placement.sport === 'run' && placement.isLong);
   if (!longRun) return slots;
