@@ -1,4 +1,4 @@
-// Prescriptions that adaptation puts in the place of a planned session.
+// Prescriptions with which adaptation replaces a planned session.
 import omit from 'lodash/omit.js';
 
 import { getBrickRunMin } from './builders/brickSteps.js';

@@ -3,7 +3,7 @@ import min from 'lodash/min.js';
 import upperFirst from 'lodash/upperFirst.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
-import { MIN_DATE, widenRange } from '../../ranges.js';
+import { createDayRange, MIN_DATE, widenRange } from '../../ranges.js';
 import { getDayEquipment } from '../../schedule/dayAvailability.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
@@ -133,13 +133,39 @@ function getRotationsBySessionId(state, range) {
   );
 }
 
+/** Returns the rotation of a moved draft: its own, unless only its new date calls for a substitute. */
+function getMovedRotation(state, { id, date, sport: plannedSport }) {
+  const range = widenRange(createDayRange(date), MAX_MOVE_DAYS);
+  const outages = listPeriods(state, 'equipmentOutage', range);
+  const rotations = getRotationsBySessionId(state, createDayRange(date));
+  const getEquipment = (onDate) => getAvailableEquipment(state.plan, outages, onDate);
+  const drafts = listBaselineDrafts(state, range).map((draft) =>
+    setPrescription(
+      draft,
+      substituteEquipment(draft.prescription, getEquipment(draft.date), rotations[draft.id]),
+    ),
+  );
+  if (drafts.some((draft) => draft.id === id && draft.prescription.replacedTemplateId)) {
+    return rotations[id];
+  }
+  const { sport } = getSubstitution(plannedSport, getEquipment(date));
+  const sportDrafts = drafts.filter((draft) => draft.sport === sport && draft.id !== id);
+  const neighbours = [
+    sportDrafts.findLast((draft) => draft.date <= date),
+    sportDrafts.find((draft) => draft.date > date),
+  ];
+  return { excludedTemplateIds: neighbours.map((draft) => draft?.prescription.templateId) };
+}
+
 export function applyOutages(drafts, state, range) {
   const outages = listPeriods(state, 'equipmentOutage', range);
   const rotations = outages.length > 0 ? getRotationsBySessionId(state, range) : {};
   const substitutedDrafts = drafts.map((draft) => {
     // A moved session may have been planned with other equipment.
-    const isAffected =
-      hasReason(draft, 'move') || outages.some((outage) => includesDate(outage, draft.date));
+    if (hasReason(draft, 'move')) {
+      return substituteDraft(draft, state.plan, outages, getMovedRotation(state, draft));
+    }
+    const isAffected = outages.some((outage) => includesDate(outage, draft.date));
     return isAffected ? substituteDraft(draft, state.plan, outages, rotations[draft.id]) : draft;
   });
   return applyOpenWater(substitutedDrafts, state, range);

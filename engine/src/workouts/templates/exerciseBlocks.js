@@ -30,7 +30,7 @@ export const STRENGTH_BLOCK = [
   { exerciseId: 'plank', holdSec: [25, 45], setSec: 60 },
 ];
 
-/** Takes the place of STRENGTH_BLOCK after a leg circuit. */
+/** Replaces STRENGTH_BLOCK after a leg circuit. */
 export const UPPER_BODY_BLOCK = [
   { exerciseId: 'push-up', repetitions: [8, 12], setSec: 60 },
   { exerciseId: 'prone-pulldown', repetitions: [8, 12], setSec: 60 },
