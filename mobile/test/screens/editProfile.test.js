@@ -1,4 +1,5 @@
 import { addDays, getThresholds, logSession } from '@tercet/engine';
+import { logBaseline } from '@tercet/engine/test/plan/commands/editFixtures.js';
 import {
   createTestContext,
   createTestState,
@@ -17,7 +18,8 @@ function createRecalibratedOptions() {
     ({ sport, zone, testSport }) => sport === 'run' && zone === 4 && !testSport,
   );
   const input = { sessionId: id, actualDurationMin: durationMin, feel: 5 };
-  return { training: logSession(state, input, createTestContext(date)), today: addDays(date, 1) };
+  const training = logSession(logBaseline(state, date), input, createTestContext(date));
+  return { training, today: addDays(date, 1) };
 }
 
 describe('race', () => {
