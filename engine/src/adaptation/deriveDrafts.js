@@ -4,6 +4,7 @@ import min from 'lodash/min.js';
 
 import { addDays } from '../dates.js';
 import { filterByRange } from '../ranges.js';
+import { listRecordsInRange } from '../records.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
 import { applyDayLimits } from './stages/dayLimit.js';
 import { applyExercises } from './stages/exercises.js';
@@ -47,4 +48,14 @@ export function deriveDrafts(state, range, context) {
   const derived = deriveUntil(range.toDate);
   const testLastDate = max(derived.drafts.map((draft) => draft.testLastDate));
   return testLastDate ? deriveUntil(testLastDate) : derived;
+}
+
+/** Returns the drafts of range that have no log. It derives nothing before the first of them. */
+export function listUnloggedDrafts(state, range, context) {
+  const loggedSessionIds = new Set(
+    listRecordsInRange(state, 'logs', range).map((log) => log.sessionId),
+  );
+  const fromDate = listMovedDrafts(state, range).find(({ id }) => !loggedSessionIds.has(id))?.date;
+  if (!fromDate) return [];
+  return deriveDrafts(state, { ...range, fromDate }, context).drafts.filter(({ log }) => !log);
 }

@@ -1,6 +1,6 @@
 import { deriveDrafts } from './deriveDrafts.js';
 import { listLinkOffers } from './linkOffers.js';
-import { findReplanNotice, listReviewedWeeks } from './replanOffer.js';
+import { findReplanNotice } from './replanOffer.js';
 import { listThresholdNotices } from './thresholdNotices.js';
 import { findUnloggedNotice, getUpcomingRange } from './unloggedSessions.js';
 
@@ -15,20 +15,13 @@ function createMovedTestNotice({ sport, testDueDate: fromDate, date: toDate }) {
 
 /** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
 export function getNotices(state, context) {
-  const { fromDate, toDate } = getUpcomingRange(context);
-  const [firstWeek] = listReviewedWeeks(state.plan, context);
-  const recent = deriveDrafts(
-    state,
-    { fromDate: firstWeek?.startDate ?? fromDate, toDate },
-    context,
-  );
-  const upcomingDrafts = recent.drafts.filter((draft) => draft.date >= fromDate);
+  const upcomingDrafts = deriveDrafts(state, getUpcomingRange(context), context).drafts;
   return [
     findUnloggedNotice(state, upcomingDrafts, context),
     ...listLinkOffers(state, context),
     ...listThresholdNotices(state, context),
     ...upcomingDrafts.filter((draft) => draft.testDueDate).map(createMovedTestNotice),
-    findReplanNotice(state, recent, context),
+    findReplanNotice(state, context),
     findNextGoalOffer(state, context),
   ].filter(Boolean);
 }

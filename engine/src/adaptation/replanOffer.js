@@ -10,9 +10,11 @@ import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { canUndoRestart } from '../plan/commands/restartPlan.js';
 import { getMeanWeeklyHours } from '../plan/outline/loggedTraining.js';
 import { getLastRestart } from '../plan/queries.js';
-import { filterByRange, MIN_DATE } from '../ranges.js';
+import { MIN_DATE } from '../ranges.js';
+import { listRecordsInRange } from '../records.js';
 import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
 import { LIMITS } from '../schemas/fields.js';
+import { listUnloggedDrafts } from './deriveDrafts.js';
 import { countPeriodDays, listPeriods, mergePeriods } from './periods.js';
 
 const REVIEWED_WEEK_COUNT = 2;
@@ -27,23 +29,28 @@ const OFFER_DAYS_AFTER_TIME_OFF = 14;
 const VOLUME_DAYS_AFTER_TIME_OFF = 28;
 
 /** Returns the two baseline weeks before today's, or [] when there are fewer. */
-export function listReviewedWeeks(plan, { today }) {
+function listReviewedWeeks(plan, { today }) {
   const endOffset = findWeek(plan, today)?.index - 1;
   const startOffset = endOffset - REVIEWED_WEEK_COUNT;
   return startOffset >= 0 ? plan.weeks.slice(startOffset, endOffset) : [];
 }
 
 /** Returns the logged minutes of baselineWeek as a share of those prescribed; 1 with none prescribed. */
-function getDoneShare({ startDate, endDate }, { drafts, logs }) {
+function getDoneShare(state, { startDate, endDate }, context) {
   const range = { fromDate: startDate, toDate: endDate };
-  const prescribedMin = sumBy(filterByRange(drafts, range), ({ status, prescription }) =>
-    status === 'removed' ? 0 : prescription.durationMin,
+  const logs = listResolvedLogs(state, range);
+  const unloggedMin = sumBy(
+    listUnloggedDrafts(state, range, context),
+    ({ status, prescription }) => (status === 'removed' ? 0 : prescription.durationMin),
   );
-  const doneMin = sumBy(
-    filterByRange(logs, range),
-    (log) => log.actualDurationMin ?? log.snapshot?.durationMin ?? 0,
-  );
+  const prescribedMin = unloggedMin + sumBy(logs, (log) => log.snapshot?.durationMin ?? 0);
+  const doneMin = sumBy(logs, (log) => log.actualDurationMin ?? log.snapshot?.durationMin ?? 0);
   return prescribedMin > 0 ? doneMin / prescribedMin : 1;
+}
+
+function findVolumeCause(doneShare) {
+  if (doneShare < MIN_DONE_SHARE) return 'underPlan';
+  return doneShare > MAX_DONE_SHARE ? 'overPlan' : undefined;
 }
 
 function isMostlyTooHard(logs) {
@@ -53,14 +60,15 @@ function isMostlyTooHard(logs) {
 }
 
 /** Returns `{ cause, range }` when the reviewed weeks did not suit the athlete, or undefined. */
-function findUnsuitableWeeks(plan, recent, context) {
-  const baselineWeeks = listReviewedWeeks(plan, context);
-  if (baselineWeeks.length === 0) return undefined;
-  const range = { fromDate: baselineWeeks[0].startDate, toDate: baselineWeeks.at(-1).endDate };
-  const shares = baselineWeeks.map((baselineWeek) => getDoneShare(baselineWeek, recent));
-  if (shares.every((share) => share < MIN_DONE_SHARE)) return { cause: 'underPlan', range };
-  if (isMostlyTooHard(filterByRange(recent.logs, range))) return { cause: 'tooHard', range };
-  return shares.every((share) => share > MAX_DONE_SHARE) ? { cause: 'overPlan', range } : undefined;
+function findUnsuitableWeeks(state, context) {
+  const [firstWeek, lastWeek] = listReviewedWeeks(state.plan, context);
+  if (!firstWeek) return undefined;
+  const range = { fromDate: firstWeek.startDate, toDate: lastWeek.endDate };
+  const cause = findVolumeCause(getDoneShare(state, lastWeek, context));
+  if (cause && cause === findVolumeCause(getDoneShare(state, firstWeek, context)))
+    return { cause, range };
+  const logs = listRecordsInRange(state, 'logs', range);
+  return isMostlyTooHard(logs) ? { cause: 'tooHard', range } : undefined;
 }
 
 /** Returns `{ cause, range }` for 14 days after time off of more than 14 days, or undefined. */
@@ -109,18 +117,15 @@ function createAcceptedNotice(state) {
   return { id: `replanAccepted:${date}`, type: 'replanAccepted', weeklyHours, sessionsPerWeek };
 }
 
-/**
- * Returns the notice replanOffered or, on the day of a restart, replanAccepted. `recent` is a result
- * of deriveDrafts that covers listReviewedWeeks.
- */
-export function findReplanNotice(state, recent, context) {
+/** Returns the notice replanOffered or, on the day of a restart, replanAccepted. */
+export function findReplanNotice(state, context) {
   if (canUndoRestart(state, context)) return createAcceptedNotice(state);
   const { plan } = state;
   const baselineWeek = findWeek(plan, context.today);
   const nextWeek = plan.weeks[baselineWeek?.index];
   if (!nextWeek || nextWeek.phase === 'taper' || baselineWeek.race) return null;
 
-  const finding = findLongTimeOff(state, context) ?? findUnsuitableWeeks(plan, recent, context);
+  const finding = findLongTimeOff(state, context) ?? findUnsuitableWeeks(state, context);
   const isOpen = finding && !hasVolumeRestart(plan, { ...finding.range, toDate: nextWeek.endDate });
   return isOpen ? createOffer(state, finding) : null;
 }

@@ -12,10 +12,10 @@ import { addDays } from '../dates.js';
 import { parseInput } from '../errors.js';
 import { createSessionLog } from '../logs/logRecords.js';
 import { getLastRestart } from '../plan/queries.js';
-import { saveRecords } from '../records.js';
+import { listRecordsInRange, saveRecords } from '../records.js';
 import { idSchema } from '../schemas/fields.js';
 import { addSessionAdjustments } from './commands/sessionAdjustments.js';
-import { deriveDrafts } from './deriveDrafts.js';
+import { deriveDrafts, listUnloggedDrafts } from './deriveDrafts.js';
 import { isUnfinished } from './drafts.js';
 import { listSessions } from './sessionQueries.js';
 import { getThresholds } from './thresholds.js';
@@ -41,10 +41,12 @@ function listFirstDates(state, context) {
     fromDate: max([getFromDate(PERIOD_DAY_COUNTS.at(-1)), getLastRestart(state)?.date]),
     toDate: addDays(context.today, -1),
   };
-  const { drafts, logs } = deriveDrafts(state, range, context);
-  const unloggedDates = drafts.filter(isUnfinished).map((draft) => draft.date);
+  const lastLogDate = listRecordsInRange(state, 'logs', range).at(-1)?.date ?? range.fromDate;
+  const unloggedDates = listUnloggedDrafts(state, range, context)
+    .filter(isUnfinished)
+    .map((draft) => draft.date);
   const firstDates = PERIOD_DAY_COUNTS.map((dayCount) => {
-    const fromDate = min([getFromDate(dayCount), logs.at(-1)?.date ?? range.fromDate]);
+    const fromDate = min([getFromDate(dayCount), lastLogDate]);
     return unloggedDates.find((date) => date >= fromDate);
   });
   return uniq(firstDates.filter(Boolean));

@@ -117,11 +117,19 @@ export function mergeActivities(activities) {
   return sortLongestFirst(recordings).reduce(addMissingMetrics);
 }
 
+function getActivityMetrics(activity) {
+  const { sport, distanceM, avgHr } = activity;
+  const durationSec = getActivityDurationSec(activity);
+  const avgPowerW = sport === 'bike' ? activity.avgPowerW : undefined;
+  return { durationSec, durationSecBySport: { [sport]: durationSec }, distanceM, avgHr, avgPowerW };
+}
+
 /**
  * Returns `{ durationSec, durationSecBySport, distanceM, avgHr, avgPowerW }` of one or more
  * activities. Different sports are the legs of a brick, whose power is the ride's.
  */
 export function combineActivityMetrics(activities) {
+  if (activities.length === 1) return getActivityMetrics(activities[0]);
   const legsBySport = mapValues(groupBy(activities, 'sport'), mergeActivities);
   const legs = Object.values(legsBySport);
   return {

@@ -1,8 +1,9 @@
 // The history: what the athlete did in each sport, as the progression limits count it.
 import { isLocalOnlyRecord } from '../records.js';
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
+import { getTemplate } from '../workouts/catalog.js';
 import { getWorkout } from '../workouts/workoutCache.js';
-import { listLogDurations } from './resolvedLogs.js';
+import { createLogReader, getLoggedSecBySport } from './resolvedLogs.js';
 import { getPlannedMinBySport } from './sportDurations.js';
 
 const VERY_HARD_FEEL = 5;
@@ -18,7 +19,8 @@ export function isTooHard(log) {
 
 /** Tells whether a log has a test result, or its session was a threshold test that was not eased. */
 export function isTestLog({ testResult, snapshot }) {
-  return Boolean(testResult ?? (snapshot && getWorkout(snapshot).testSport));
+  const hasTestTemplate = snapshot && getTemplate(snapshot.templateId).purpose === 'test';
+  return Boolean(testResult ?? (hasTestTemplate && getWorkout(snapshot).testSport));
 }
 
 /** Tells whether the health store contributed to a log, so that its values must not be synced. */
@@ -55,12 +57,20 @@ function createLoggedEntry(log, activities, sport, actualMin) {
     level: isComplete ? planned.level : planned.level - 1,
     isLong: planned.isLong,
     origin: 'log',
+    sport,
     prescription: isComplete ? planned.prescription : undefined,
     actualMin,
     wasTooHard,
     hasHealthData: hasHealthData(log, activities),
   };
 }
+
+const readLogEntries = createLogReader((log, activities) => {
+  const secondsBySport = getLoggedSecBySport(log, activities);
+  return TRIATHLON_SPORTS.filter((sport) => secondsBySport[sport]).map((sport) =>
+    createLoggedEntry(log, activities, sport, Math.round(secondsBySport[sport] / 60)),
+  );
+});
 
 /**
  * Returns `{ swim, bike, run }`, each the entries of range, oldest first. An entry is one sport of
@@ -69,12 +79,8 @@ function createLoggedEntry(log, activities, sport, actualMin) {
  */
 export function readHistory(state, range) {
   const history = { swim: [], bike: [], run: [] };
-  listLogDurations(state, range).forEach(({ log, activities, secondsBySport }) => {
-    TRIATHLON_SPORTS.forEach((sport) => {
-      if (!secondsBySport[sport]) return;
-      const actualMin = Math.round(secondsBySport[sport] / 60);
-      history[sport].push(createLoggedEntry(log, activities, sport, actualMin));
-    });
+  readLogEntries(state, range).forEach((entries) => {
+    entries.forEach((entry) => history[entry.sport].push(entry));
   });
   return history;
 }

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sum from 'lodash/sum.js';
 
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { createDayRange, widenRange } from '../ranges.js';
 import { findRecord, listRecordsInRange } from '../records.js';
 import { combineActivityMetrics } from './activityMetrics.js';
@@ -70,27 +71,40 @@ export function resolveLog(log, activities = []) {
   return resolvedLog;
 }
 
-/** Omits an empty unplanned log, which remains when another phone links its activity elsewhere. */
-export function listResolvedLogs(state, range) {
-  const activitiesByLogId = groupActivitiesByLogId(state, range);
-  return listRecordsInRange(state, 'logs', range)
-    .filter((log) => log.sessionId || activitiesByLogId[log.id] || hasEnteredFields(log))
-    .map((log) => resolveLog(log, activitiesByLogId[log.id]));
+/** Returns the seconds of each sport in log, without the cost of resolveLog's actualLoad. */
+export function getLoggedSecBySport(log, activities) {
+  const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
+  return getActualSecBySport(log, getActualSport(log, activities), recordedMetrics);
 }
 
-/** Returns `{ log, activities, secondsBySport }` for each log of range, without the cost of its load. */
-export function listLogDurations(state, range) {
-  const activitiesByLogId = groupActivitiesByLogId(state, range);
-  return listRecordsInRange(state, 'logs', range).map((log) => {
-    const activities = activitiesByLogId[log.id] ?? [];
-    const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
-    const actualSport = getActualSport(log, activities);
-    return {
-      log,
-      activities,
-      secondsBySport: getActualSecBySport(log, actualSport, recordedMetrics),
-    };
-  });
+/**
+ * Returns `readLogs(state, range)`, which maps the logs of range with `convertLog(log, activities)`.
+ * A log is converted again only when it or the collection of activities changes.
+ */
+export function createLogReader(convertLog) {
+  const getResults = memoizeByIdentity(() => new WeakMap());
+  return (state, range) => {
+    const results = getResults(state.activities);
+    const logs = listRecordsInRange(state, 'logs', range);
+    const newLogs = logs.filter((log) => !results.has(log));
+    if (newLogs.length > 0) {
+      const newRange = { fromDate: newLogs[0].date, toDate: newLogs.at(-1).date };
+      const activitiesByLogId = groupActivitiesByLogId(state, newRange);
+      newLogs.forEach((log) => results.set(log, convertLog(log, activitiesByLogId[log.id] ?? [])));
+    }
+    return logs.map((log) => results.get(log));
+  };
+}
+
+// An unplanned log remains, empty, when another phone links its activity elsewhere.
+const readResolvedLogs = createLogReader((log, activities) => {
+  const isEmpty = !log.sessionId && activities.length === 0 && !hasEnteredFields(log);
+  return isEmpty ? null : resolveLog(log, activities);
+});
+
+/** Returns the resolved logs of range that are not empty, oldest first. */
+export function listResolvedLogs(state, range) {
+  return readResolvedLogs(state, range).filter(Boolean);
 }
 
 /** Returns the resolved log with logId, or undefined when it is absent or deleted. */

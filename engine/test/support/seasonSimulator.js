@@ -148,8 +148,10 @@ export function simulateSeason(initialState, behaviour = {}, maxDayCount = Infin
     const day = { date, state, week, sessions, removedSessions };
     for (const session of sessions) {
       sessionCount += 1;
-      const isMissed = sessionCount % athlete.missInterval === 0 ||
-        hasOccurred(athlete.missRate) || events.some((event) => isPrevented(event, session));
+      const isMissed =
+        sessionCount % athlete.missInterval === 0 ||
+        hasOccurred(athlete.missRate) ||
+        events.some((event) => isPrevented(event, session));
       if (!isMissed)
         state = logSession(state, createLogInput(session, athlete, hasOccurred), context);
     }

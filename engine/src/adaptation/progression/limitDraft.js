@@ -26,8 +26,9 @@ import { findUnbrokenLimit } from './unbrokenLimits.js';
 
 /** A lower level leaves many easy workouts as they are, and then there is nothing to explain. */
 function isVisibleChange(prescription, limitedPrescription) {
+  if (prescription.templateId !== limitedPrescription.templateId) return true;
   const [workout, limitedWorkout] = [prescription, limitedPrescription].map(getWorkout);
-  return workout.title !== limitedWorkout.title || !isEqual(workout.steps, limitedWorkout.steps);
+  return !isEqual(workout.steps, limitedWorkout.steps);
 }
 
 /** `limits` holds a limit for each sport of draft. */

@@ -24,7 +24,8 @@ function readStoredEntries(plan, sport, range, readLogs) {
   for (const absenceDayCount of ABSENCE_DAY_COUNTS) {
     const dayCount = RETURN_DAY_COUNT + absenceDayCount + GROWTH_DAY_COUNT;
     const assumedEntries = listAssumedEntries(plan, sport, prependDays(range, dayCount));
-    entries = readLogs(dayCount)[sport].concat(assumedEntries).sort(compareByDate);
+    entries = readLogs(dayCount)[sport];
+    if (assumedEntries.length > 0) entries = entries.concat(assumedEntries).sort(compareByDate);
     const fromDate = addDays(toDate, -absenceDayCount);
     const hasEntry = entries.some(({ date }) => date >= fromDate && date <= toDate);
     if (hasEntry || fromDate < plan.startDate) break;

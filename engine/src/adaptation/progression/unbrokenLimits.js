@@ -67,12 +67,18 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
   const getLongest = (entries) =>
     max(entries.map((entry) => entry.prescription && ladder.getLength(entry.prescription)));
   const fromDate = addDays(day.date, -LEVEL_DAY_COUNT);
+  const length = ladder.getLength(prescription);
+  const isAsLong = (entry) => entry.prescription && ladder.getLength(entry.prescription) >= length;
+  if (
+    history.entries.findLast((entry) => entry.date < fromDate || isAsLong(entry))?.date >= fromDate
+  )
+    return undefined;
+
   const entries = [
     ...listReturns(history, day.date).flatMap((sportReturn) => sportReturn.earlierEntries),
     ...history.entries.filter(({ date }) => date >= fromDate),
   ];
   const longest = getLongest(entries);
-  const length = ladder.getLength(prescription);
   const isBehind =
     longest < length && longest < getLongest(listFollowedEntries(history, fromDate, day));
   if (!isBehind) return undefined;

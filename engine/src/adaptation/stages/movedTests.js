@@ -5,7 +5,8 @@ import min from 'lodash/min.js';
 import { addDays, DAYS_PER_WEEK, getWeekdayName } from '../../dates.js';
 import { isTestLog } from '../../logs/history.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
-import { createDayRange, widenRange } from '../../ranges.js';
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { createDayRange } from '../../ranges.js';
 import { findRecord, listRecordsInRange } from '../../records.js';
 import { listWeeksInRange } from '../../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
@@ -13,7 +14,7 @@ import { formatDayMonth } from '../../units/format.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { addReason, describeDurationChange, isUnfinished } from '../drafts.js';
 import { createMovedTest, TEST_TEMPLATE_IDS } from '../testPlacement.js';
-import { listMovedDrafts } from './moves.js';
+import { applyMove, listBaselineDrafts } from './moves.js';
 
 const MAX_DELAY_DAYS = 16 * DAYS_PER_WEEK;
 // A test waits for its sport's next baseline test when that is due within this many days.
@@ -23,10 +24,12 @@ function formatDate(date) {
   return `${getWeekdayName(date)} ${formatDayMonth(date)}`;
 }
 
+const listWeekTests = memoizeByIdentity(({ sessions }) =>
+  sessions.filter(({ templateId, sport }) => templateId === TEST_TEMPLATE_IDS[sport]),
+);
+
 function listBaselineTests(plan, range) {
-  return listWeeksInRange(plan, range).flatMap(({ sessions }) =>
-    sessions.filter(({ templateId, sport }) => templateId === TEST_TEMPLATE_IDS[sport]),
-  );
+  return listWeeksInRange(plan, range).flatMap(listWeekTests);
 }
 
 function isLoggedAsTest(state, { id }) {
@@ -39,9 +42,11 @@ function isLoggedAsTest(state, { id }) {
  * log or entered threshold, nextDate of the next baseline test, and lastDate to which it may move.
  */
 function getTestDates(state, { id, date, sport }) {
-  const moveRange = widenRange(createDayRange(date), MAX_MOVE_DAYS);
-  const dueDate = listMovedDrafts(state, moveRange).find((draft) => draft.id === id).date;
-  const range = { fromDate: moveRange.fromDate, toDate: addDays(date, MAX_DELAY_DAYS) };
+  const baselineDraft = listBaselineDrafts(state, createDayRange(date)).find(
+    (draft) => draft.id === id,
+  );
+  const dueDate = applyMove(baselineDraft, state.plan).date;
+  const range = { fromDate: addDays(date, -MAX_MOVE_DAYS), toDate: addDays(date, MAX_DELAY_DAYS) };
   const nextDate = listBaselineTests(state.plan, range).find(
     (test) => test.sport === sport && test.date > date,
   )?.date;
