@@ -1,10 +1,14 @@
 // Runs the stages that turn baseline sessions into drafts. Only the 80% rule comes after them.
 import max from 'lodash/max.js';
+import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
+import once from 'lodash/once.js';
 
 import { addDays } from '../dates.js';
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { filterByRange } from '../ranges.js';
 import { listRecordsInRange } from '../records.js';
+import { getNearestWeek } from '../schedule/lookup.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
 import { applyDayLimits } from './stages/dayLimit.js';
 import { applyExercises } from './stages/exercises.js';
@@ -16,6 +20,9 @@ import { applyProgression, getProgressionStartDate } from './stages/progression.
 import { applyLogs, applySkips, readRangeLogs } from './stages/skipsAndLogs.js';
 import { applySwimTests } from './stages/swimTests.js';
 import { applyTimeOff } from './stages/timeOff.js';
+
+// These days from today hold the first session that a missed one limits.
+const UPCOMING_DAY_COUNT = 14;
 
 function runStages(state, range, context) {
   const rangeLogs = readRangeLogs(state, range);
@@ -34,20 +41,47 @@ function runStages(state, range, context) {
   return { drafts, logs: rangeLogs.logs };
 }
 
+function filterDerived({ drafts, logs }, range) {
+  return { drafts: filterByRange(drafts, range), logs: filterByRange(logs, range) };
+}
+
 /**
- * Returns `{ drafts, logs }` of range, each earliest first. The stages also run on the earlier days
- * that range depends on: those from today, from a rough day and from the start of an injury.
+ * Runs the stages on range and on the days that it depends on: those from today, from a rough day and
+ * from the start of an injury, and those up to a moved test.
  */
-export function deriveDrafts(state, range, context) {
+function deriveRange(state, range, context) {
   const firstDate = addDays(min([range.fromDate, context.today]), -ROUGH_EASING_DAYS);
   const fromDate = getProgressionStartDate(state, firstDate);
-  const deriveUntil = (toDate) => {
-    const { drafts, logs } = runStages(state, { fromDate, toDate }, context);
-    return { drafts: filterByRange(drafts, range), logs: filterByRange(logs, range) };
-  };
+  const deriveUntil = (toDate) =>
+    filterDerived(runStages(state, { fromDate, toDate }, context), range);
   const derived = deriveUntil(range.toDate);
   const testLastDate = max(derived.drafts.map((draft) => draft.testLastDate));
   return testLastDate ? deriveUntil(testLastDate) : derived;
+}
+
+function getUpcomingRange(today) {
+  return { fromDate: today, toDate: addDays(today, UPCOMING_DAY_COUNT - 1) };
+}
+
+// Today's sessions, Up next and the notices all read these days, so each state derives them once.
+const getCurrentDays = memoizeByIdentity((state) =>
+  memoize((today) => {
+    const fromDate = getNearestWeek(state.plan, addDays(today, -1)).startDate;
+    const range = { ...getUpcomingRange(today), fromDate };
+    return { range, derive: once(() => deriveRange(state, range, { today })) };
+  }),
+);
+
+/** Returns `{ drafts, logs }` of range, each earliest first. */
+export function deriveDrafts(state, range, context) {
+  const current = getCurrentDays(state)(context.today);
+  const isCurrent =
+    range.fromDate >= current.range.fromDate && range.toDate <= current.range.toDate;
+  return isCurrent ? filterDerived(current.derive(), range) : deriveRange(state, range, context);
+}
+
+export function listUpcomingDrafts(state, context) {
+  return deriveDrafts(state, getUpcomingRange(context.today), context).drafts;
 }
 
 /** Returns the drafts of range that have no log. It derives nothing before the first of them. */

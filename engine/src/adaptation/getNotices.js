@@ -1,8 +1,8 @@
-import { deriveDrafts } from './deriveDrafts.js';
+import { listUpcomingDrafts } from './deriveDrafts.js';
 import { listLinkOffers } from './linkOffers.js';
 import { findReplanNotice } from './replanOffer.js';
 import { listThresholdNotices } from './thresholdNotices.js';
-import { findUnloggedNotice, getUpcomingRange } from './unloggedSessions.js';
+import { findUnloggedNotice } from './unloggedSessions.js';
 
 function findNextGoalOffer({ race }, context) {
   const hasRacePassed = race.distance !== 'fitness' && race.date < context.today;
@@ -15,12 +15,12 @@ function createMovedTestNotice({ sport, testDueDate: fromDate, date: toDate }) {
 
 /** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
 export function getNotices(state, context) {
-  const upcomingDrafts = deriveDrafts(state, getUpcomingRange(context), context).drafts;
+  const movedTests = listUpcomingDrafts(state, context).filter((draft) => draft.testDueDate);
   return [
-    findUnloggedNotice(state, upcomingDrafts, context),
+    findUnloggedNotice(state, context),
     ...listLinkOffers(state, context),
     ...listThresholdNotices(state, context),
-    ...upcomingDrafts.filter((draft) => draft.testDueDate).map(createMovedTestNotice),
+    ...movedTests.map(createMovedTestNotice),
     findReplanNotice(state, context),
     findNextGoalOffer(state, context),
   ].filter(Boolean);

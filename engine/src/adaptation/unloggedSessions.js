@@ -1,29 +1,33 @@
 // An unlogged session counts as not done, but the athlete may have done it. So Today asks about
-// those that cause a limit. Deriving with an earlier `today` shows the plan as if they were done.
+// those that cause a limit.
 import differenceWith from 'lodash/differenceWith.js';
 import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
+import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
+import once from 'lodash/once.js';
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 import * as z from 'zod';
 
-import { addDays } from '../dates.js';
+import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { parseInput } from '../errors.js';
 import { createSessionLog } from '../logs/logRecords.js';
 import { getLastRestart } from '../plan/queries.js';
 import { listRecordsInRange, saveRecords } from '../records.js';
 import { idSchema } from '../schemas/fields.js';
 import { addSessionAdjustments } from './commands/sessionAdjustments.js';
-import { deriveDrafts, listUnloggedDrafts } from './deriveDrafts.js';
+import { listUnloggedDrafts, listUpcomingDrafts } from './deriveDrafts.js';
 import { isUnfinished } from './drafts.js';
 import { listSessions } from './sessionQueries.js';
 import { getThresholds } from './thresholds.js';
 
-const LIMIT_REASON_CODES = ['lengthLimit', 'levelLimit', 'return', 'exerciseLevel'];
+const LIMIT_REASON_CODES = ['lengthLimit', 'levelLimit', 'return'];
 
 // The question covers the shortest of these periods before today that explains the limits.
-const PERIOD_DAY_COUNTS = [7, 14, 28, 56, 140];
+const PERIOD_DAY_COUNTS = [7, 14, 28, 56];
+// An earlier session matters only as the start of an absence that reaches into those periods.
+const MAX_PERIOD_DAY_COUNT = 140;
 
 /** Returns `{ id, status, prescription }` of each unlogged draft that has a progression limit. */
 function listLimits(drafts) {
@@ -34,38 +38,32 @@ function listLimits(drafts) {
     .map(({ id, status, prescription }) => ({ id, status, prescription }));
 }
 
-/** Returns the first unlogged date of each period, latest first. Each reaches the latest log. */
-function listFirstDates(state, context) {
-  const getFromDate = (dayCount) => addDays(context.today, -dayCount);
-  const range = {
-    fromDate: max([getFromDate(PERIOD_DAY_COUNTS.at(-1)), getLastRestart(state)?.date]),
-    toDate: addDays(context.today, -1),
-  };
-  const lastLogDate = listRecordsInRange(state, 'logs', range).at(-1)?.date ?? range.fromDate;
-  const unloggedDates = listUnloggedDrafts(state, range, context)
-    .filter(isUnfinished)
-    .map((draft) => draft.date);
-  const firstDates = PERIOD_DAY_COUNTS.map((dayCount) => {
-    const fromDate = min([getFromDate(dayCount), lastLogDate]);
-    return unloggedDates.find((date) => date >= fromDate);
-  });
-  return uniq(firstDates.filter(Boolean));
+function getPastRange(state, dayCount, { today }) {
+  const fromDate = max([addDays(today, -dayCount), getLastRestart(state)?.date]);
+  return { fromDate, toDate: addDays(today, -1) };
 }
 
-/** Returns the date from which doing the unlogged sessions would lift a limit, or undefined. */
-function findFirstDate(state, upcomingDrafts, context) {
-  const limits = listLimits(upcomingDrafts);
-  if (limits.length === 0) return undefined;
-  const firstDates = listFirstDates(state, context);
-  if (firstDates.length === 0) return undefined;
+function listUnloggedDates(state, range, context) {
+  return listUnloggedDrafts(state, range, context)
+    .filter(isUnfinished)
+    .map((draft) => draft.date);
+}
 
-  const listLimitsIfDoneFrom = (today) =>
-    listLimits(deriveDrafts(state, getUpcomingRange(context), { today }).drafts);
-  const earliestDate = firstDates.at(-1);
-  const remainingLimits = listLimitsIfDoneFrom(earliestDate);
-  if (differenceWith(limits, remainingLimits, isEqual).length === 0) return undefined;
-  return firstDates.find(
-    (date) => date === earliestDate || isEqual(listLimitsIfDoneFrom(date), remainingLimits),
+/** Returns the first unlogged date of each period, latest first. Each reaches the latest log. */
+function listFirstDates(state, context) {
+  const range = getPastRange(state, PERIOD_DAY_COUNTS.at(-1), context);
+  const dates = listUnloggedDates(state, range, context);
+  const lastLogDate = listRecordsInRange(state, 'logs', range).at(-1)?.date ?? range.fromDate;
+  const firstDates = PERIOD_DAY_COUNTS.map((dayCount) => {
+    const fromDate = min([addDays(context.today, -dayCount), lastLogDate]);
+    return dates.find((date) => date >= fromDate);
+  });
+  const boundaryDate = addDays(range.fromDate, DAYS_PER_WEEK);
+  const getEarliestDate = once(
+    () => listUnloggedDates(state, getPastRange(state, MAX_PERIOD_DAY_COUNT, context), context)[0],
+  );
+  return uniq(
+    firstDates.filter(Boolean).map((date) => (date < boundaryDate ? getEarliestDate() : date)),
   );
 }
 
@@ -75,19 +73,38 @@ function listUnloggedSessions(state, firstDate, viewDate, context) {
   return listSessions(state, range, { today: viewDate }).filter(isUnfinished);
 }
 
-/** Returns the range whose limits the question is about: the first limited session falls in it. */
-export function getUpcomingRange({ today }) {
-  return { fromDate: today, toDate: addDays(today, 13) };
+function logAsPrescribed(state, sessions, context) {
+  const thresholds = getThresholds(state);
+  const logs = sessions.map((session) => createSessionLog(session, {}, thresholds));
+  return saveRecords(state, 'logs', logs, context);
 }
 
-/** upcomingDrafts are those of getUpcomingRange. Each listed session assumes the earlier ones done. */
-export function findUnloggedNotice(state, upcomingDrafts, context) {
-  const firstDate = findFirstDate(state, upcomingDrafts, context);
-  if (!firstDate) return null;
-  const sessions = listUnloggedSessions(state, firstDate, firstDate, context).map((session) =>
+/**
+ * Returns the unlogged sessions whose logs would lift a limit, or []. They are listed as seen on the
+ * first one's date, so that each assumes the earlier ones done.
+ */
+function listAskedSessions(state, context) {
+  const limits = listLimits(listUpcomingDrafts(state, context));
+  const firstDates = limits.length > 0 ? listFirstDates(state, context) : [];
+  if (firstDates.length === 0) return [];
+
+  const logFromDate = memoize((firstDate) => {
+    const sessions = listUnloggedSessions(state, firstDate, firstDate, context);
+    const loggedState = logAsPrescribed(state, sessions, context);
+    return { sessions, limits: listLimits(listUpcomingDrafts(loggedState, context)) };
+  });
+  const remainingLimits = logFromDate(firstDates.at(-1)).limits;
+  if (differenceWith(limits, remainingLimits, isEqual).length === 0) return [];
+  const firstDate = firstDates.find((date) => isEqual(logFromDate(date).limits, remainingLimits));
+  return logFromDate(firstDate).sessions;
+}
+
+export function findUnloggedNotice(state, context) {
+  const sessions = listAskedSessions(state, context).map((session) =>
     pick(session, 'id', 'date', 'sport', 'title', 'durationMin'),
   );
-  return { id: `unloggedSessions:${firstDate}`, type: 'unloggedSessions', sessions };
+  if (sessions.length === 0) return null;
+  return { id: `unloggedSessions:${sessions[0].date}`, type: 'unloggedSessions', sessions };
 }
 
 const answerSchema = z.object({ doneSessionIds: z.array(idSchema) });
@@ -95,16 +112,12 @@ const answerSchema = z.object({ doneSessionIds: z.array(idSchema) });
 /** Logs the notice's sessions with doneSessionIds as prescribed, and marks its others skipped. */
 export function answerUnloggedSessions(state, input, context) {
   const { doneSessionIds } = parseInput(answerSchema, input);
-  const { drafts } = deriveDrafts(state, getUpcomingRange(context), context);
-  const firstDate = findFirstDate(state, drafts, context);
-  if (!firstDate) return state;
+  const sessions = listAskedSessions(state, context);
+  if (sessions.length === 0) return state;
 
-  const thresholds = getThresholds(state);
-  const logs = listUnloggedSessions(state, firstDate, firstDate, context)
-    .filter(({ id }) => doneSessionIds.includes(id))
-    .map((session) => createSessionLog(session, {}, thresholds));
-  const loggedState = saveRecords(state, 'logs', logs, context);
-  const skips = listUnloggedSessions(loggedState, firstDate, context.today, context).map(
+  const doneSessions = sessions.filter(({ id }) => doneSessionIds.includes(id));
+  const loggedState = logAsPrescribed(state, doneSessions, context);
+  const skips = listUnloggedSessions(loggedState, sessions[0].date, context.today, context).map(
     ({ id: sessionId }) => ({ type: 'skip', sessionId }),
   );
   return addSessionAdjustments(loggedState, skips, context);

@@ -26,8 +26,8 @@ import { createTestContext } from './fixtures.js';
 export const FOLLOWER = {
   seed: 1,
   missRate: 0,
-  // Every session whose number is a multiple of this is missed.
-  missInterval: Infinity,
+  // Receives the number of sessions that were shown earlier in the season.
+  missesSession: () => false,
   shortenRate: 0,
   overdoRate: 0,
   veryHardRate: 0,
@@ -147,11 +147,11 @@ export function simulateSeason(initialState, behaviour = {}, maxDayCount = Infin
     const { week, sessions, removedSessions } = getDay(state, { date }, context);
     const day = { date, state, week, sessions, removedSessions };
     for (const session of sessions) {
-      sessionCount += 1;
       const isMissed =
-        sessionCount % athlete.missInterval === 0 ||
+        athlete.missesSession(sessionCount) ||
         hasOccurred(athlete.missRate) ||
         events.some((event) => isPrevented(event, session));
+      sessionCount += 1;
       if (!isMissed)
         state = logSession(state, createLogInput(session, athlete, hasOccurred), context);
     }

@@ -53,7 +53,7 @@ test('feel 5 at level 1 gives the easier variations, with a reason', () => {
   const session = getSessionAfterRatings([VERY_HARD]);
   assert.match(listExerciseSteps(session).find((step) => step.movementId).label, /less tension$/);
   assert.equal(
-    session.reasons.find(({ code }) => code === 'exerciseLevel').text,
+    session.reasons.find(({ code }) => ['exerciseLevel', 'levelLimit'].includes(code)).text,
     'Exercises 1 level easier: you found a dryland session very hard',
   );
 });

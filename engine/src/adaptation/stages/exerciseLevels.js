@@ -101,12 +101,13 @@ function projectProgress(initialProgress, sessions) {
 
 /** Returns a function that gives `{ exerciseLevel, isLimited }` for a draft of sport in range. */
 export function createLevelCalculator(state, sport, { fromDate, toDate }, { today }) {
-  const range = { fromDate: addDays(min([fromDate, today]), -RATING_DAY_COUNT), toDate };
+  const getRange = (dayCount) => ({ fromDate: addDays(min([fromDate, today]), -dayCount), toDate });
+  const range = getRange(COMPLETION_DAY_COUNT);
   const outages = listPeriods(state, 'equipmentOutage', range);
   const isPoolLostOn = (date) =>
     sport === 'dryland' &&
     !removeOutageEquipment(getSchedulePeriod(state.plan, date).equipment, outages, date).pool;
-  const logs = listRecordsInRange(state, 'logs', range).filter(
+  const logs = listRecordsInRange(state, 'logs', getRange(RATING_DAY_COUNT)).filter(
     (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
   );
   const baselineSessions = listWeeksInRange(state.plan, range)

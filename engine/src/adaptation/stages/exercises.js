@@ -99,7 +99,7 @@ export function applyExercises(drafts, state, context) {
     const levelChange = exerciseLevel - getPlannedExerciseLevel(prescription);
     if (levelChange !== 0) {
       const text = describeLevelChange(levelChange, { isLimited, sport });
-      draft = addReason(draft, 'exerciseLevel', text);
+      draft = addReason(draft, isLimited && levelChange < 0 ? 'levelLimit' : 'exerciseLevel', text);
     }
     draft = avoidInjuries(draft, injuries);
     return swaps.length > 0 ? applySwaps(draft, swaps) : draft;

@@ -84,6 +84,8 @@ function moveTest(drafts, test, { state, range, today }) {
   if (isAhead && getWorkout(ownDraft.prescription).testSport) return drafts;
 
   const { dueDate, takenDate, nextDate, lastDate } = getTestDates(state, test);
+  if (!ownDraft && lastDate < range.fromDate) return drafts;
+
   let movedDate;
   const movedDrafts = drafts.map((draft) => {
     const isCandidate =

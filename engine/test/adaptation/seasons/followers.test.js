@@ -61,8 +61,10 @@ test('an athlete who follows the plan is warned of the same legs as the baseline
 test("an athlete who does nine sessions in ten reaches 80% of the baseline's longest run and ride", () => {
   const getLongestMin = (prescriptions, sport) =>
     max(prescriptions.map((prescription) => getPlannedMinBySport(prescription)[sport])) ?? 0;
+  // One of each ten, at a position that changes, so that it is not always the same weekday.
+  const missesSession = (index) => index % 10 === (3 * Math.floor(index / 10)) % 10;
   STATES.forEach((initialState, index) => {
-    const { state } = simulateSeason(initialState, { missInterval: 10 });
+    const { state } = simulateSeason(initialState, { missesSession });
     for (const sport of ['run', 'bike']) {
       const doneMin = getLongestMin(
         state.logs.map((log) => log.snapshot),
