@@ -3,21 +3,22 @@ import min from 'lodash/min.js';
 
 import { addDays, countDaysBetween } from '../../dates.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
+import { MIN_DATE } from '../../ranges.js';
 import { findRecord } from '../../records.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { listInjuryPeriods, listPeriods, mergePeriods } from '../periods.js';
 import { listMovedDrafts } from '../stages/moves.js';
-import { MIN_DATE } from '../../ranges.js';
 
 const MIN_MEDICAL_DAY_COUNT = 4;
 // A sport with no session for this many days is absent from then on.
 const MAX_UNPLANNED_DAY_COUNT = 21;
 
-/** Returns `{ illnesses, injuries }`: the periods that start by toDate. */
-export function listMedicalPeriods(state, toDate) {
+/** Returns `{ timeOffPeriods, illnesses, injuries }`: the periods that start by toDate. */
+export function listAbsenceCauses(state, toDate) {
   const range = { fromDate: MIN_DATE, toDate };
   const timeOffPeriods = listPeriods(state, 'timeOff', range);
   return {
+    timeOffPeriods,
     illnesses: mergePeriods(timeOffPeriods.filter(({ cause }) => cause === 'illness')),
     injuries: listInjuryPeriods(state, range),
   };
@@ -30,14 +31,14 @@ function isPlannedInSport(plan, { id, date, sport: draftSport }, sport) {
   return id.endsWith(sport);
 }
 
-/** Returns the date on which an absence starts if sport has no entry after lastDate. */
-export function getAbsenceStartDate(state, sport, lastDate) {
+/** Returns the dates on which sport is due after its entry on lastDate. The first starts an absence. */
+export function listDueDates(state, sport, lastDate) {
   const toDate = addDays(lastDate, MAX_UNPLANNED_DAY_COUNT);
   const isDoneEarly = ({ id }) => findRecord(state, 'logs', getSessionLogId(id))?.date <= lastDate;
-  const firstDraft = listMovedDrafts(state, { fromDate: addDays(lastDate, 1), toDate }).find(
+  const drafts = listMovedDrafts(state, { fromDate: addDays(lastDate, 1), toDate }).filter(
     (draft) => isPlannedInSport(state.plan, draft, sport) && !isDoneEarly(draft),
   );
-  return firstDraft?.date ?? toDate;
+  return [...drafts.map((draft) => draft.date), toDate];
 }
 
 /** Tells whether period overlaps the absence and had lasted four days by its returnDate. */

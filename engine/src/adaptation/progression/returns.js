@@ -3,6 +3,7 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
+import { includesDate } from '../periods.js';
 import { isMedicalCause } from './absences.js';
 import { getLongestMin } from './entries.js';
 
@@ -21,6 +22,10 @@ const TIERS = [
 ];
 const LAST_TIER = TIERS.at(-1);
 const LAST_TIER_ENTRY_WEEK_COUNT = 3;
+
+// With one ride or run a week, a single missed session is seven days of absence. At 75%, each would
+// cost a month of progress, so the athlete resumes at the earlier length.
+const ONE_SESSION_TIER = { ...TIERS[0], share: 1 };
 
 const WEEKLY_STEPS = {
   swim: { share: 0.5, durationMin: 10 },
@@ -53,6 +58,16 @@ function getCause({ sport, illnesses, injuries }, absence) {
   return illnesses.some((illness) => isMedicalCause(illness, absence)) ? 'illness' : 'break';
 }
 
+/** Returns undefined when absence needs no return. Illness and injury take the next tier. */
+function selectTier({ sport, timeOffPeriods }, absence, cause) {
+  const { startDate, dayCount, sessionCount } = absence;
+  const index = TIERS.findLastIndex(({ minDayCount }) => dayCount >= minDayCount);
+  if (cause !== 'break') return TIERS[index + 1] ?? LAST_TIER;
+  const isOneMiss =
+    sessionCount === 1 && !timeOffPeriods.some((period) => includesDate(period, startDate));
+  return index === 0 && sport !== 'swim' && isOneMiss ? ONE_SESSION_TIER : TIERS[index];
+}
+
 /** earlierMin can be two months old, so a run also stays within a weekly step of the last 30 days. */
 function getMaxFirstRunMin(entries, { startDate, cause, tier }) {
   if (cause === 'injury') return MAX_UNPREPARED_RUN_MIN;
@@ -78,12 +93,17 @@ export function findNewReturn(history, date) {
   }
   if (!mayNeedReturn(history, lastDate, date, gapDayCount)) return null;
 
-  const startDate = history.getAbsenceStartDate(lastDate);
-  const dayCount = countDaysBetween(startDate, date);
-  if (dayCount <= 0) return null;
-  const cause = getCause(history, { startDate, returnDate: date, dayCount });
-  const tierIndex = TIERS.findLastIndex(({ minDayCount }) => dayCount >= minDayCount);
-  const tier = cause === 'break' ? TIERS[tierIndex] : (TIERS[tierIndex + 1] ?? LAST_TIER);
+  const missedDates = history.listDueDates(lastDate).filter((dueDate) => dueDate < date);
+  if (missedDates.length === 0) return null;
+  const [startDate] = missedDates;
+  const absence = {
+    startDate,
+    returnDate: date,
+    dayCount: countDaysBetween(startDate, date),
+    sessionCount: missedDates.length,
+  };
+  const cause = getCause(history, absence);
+  const tier = selectTier(history, absence, cause);
   if (!tier) return null;
 
   const fromDate = addDays(startDate, -GROWTH_DAY_COUNT);

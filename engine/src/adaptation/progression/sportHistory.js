@@ -6,7 +6,7 @@ import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { readHistory } from '../../logs/history.js';
 import { compareByDate, prependDays } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
-import { getAbsenceStartDate } from './absences.js';
+import { listDueDates } from './absences.js';
 import { listAssumedEntries } from './baselineEntries.js';
 import { isForBeginner } from './entries.js';
 import { findNewReturn, MAX_ABSENCE_DAY_COUNT, RETURN_DAY_COUNT } from './returns.js';
@@ -34,12 +34,12 @@ function readStoredEntries(plan, sport, range, readLogs) {
 }
 
 /** Returns `getHistory(sport)`, which reads a sport's history of range when it is first needed. */
-export function createHistoryReader(state, range, medicalPeriods) {
+export function createHistoryReader(state, range, absenceCauses) {
   const readLogs = memoize((dayCount) => readHistory(state, prependDays(range, dayCount)));
   return memoize((sport) => ({
     sport,
-    ...medicalPeriods,
-    getAbsenceStartDate: memoize((lastDate) => getAbsenceStartDate(state, sport, lastDate)),
+    ...absenceCauses,
+    listDueDates: memoize((lastDate) => listDueDates(state, sport, lastDate)),
     storedEntries: readStoredEntries(state.plan, sport, range, readLogs),
     storedIndex: 0,
     entries: [],

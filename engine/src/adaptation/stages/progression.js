@@ -10,7 +10,7 @@ import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { findWeek } from '../../schedule/lookup.js';
 import { listStoredAdjustments, mapRemainingDrafts } from '../drafts.js';
 import { includesDate, listInjuryPeriods, mergePeriods } from '../periods.js';
-import { listMedicalPeriods } from '../progression/absences.js';
+import { listAbsenceCauses } from '../progression/absences.js';
 import { listTrainedSports } from '../progression/baselineEntries.js';
 import { limitDraft } from '../progression/limitDraft.js';
 import { findDayAfterIllness, keepOneSession } from '../progression/recoveryDays.js';
@@ -40,9 +40,9 @@ export function getProgressionStartDate(state, fromDate) {
  * Returns the functions that give a sport's history before a date. While the sport is injured,
  * findUninjured gives a second history, in which its sessions were done as if it were not.
  */
-function createHistories(state, range, medicalPeriods) {
-  const readSportHistory = createHistoryReader(state, range, medicalPeriods);
-  const injuredPeriods = mergeInjuries(medicalPeriods.injuries);
+function createHistories(state, range, absenceCauses) {
+  const readSportHistory = createHistoryReader(state, range, absenceCauses);
+  const injuredPeriods = mergeInjuries(absenceCauses.injuries);
   const uninjuredHistories = new Map();
   const getActual = (sport, date) => advanceHistory(readSportHistory(sport), date);
   function findUninjured(sport, date) {
@@ -104,8 +104,8 @@ function isNewPlan({ plan, logs, injuries, adjustments }, today) {
 export function applyProgression(drafts, state, range, { logs, loggedSessionIds }, { today }) {
   if (isNewPlan(state, today)) return drafts;
   const { plan } = state;
-  const medicalPeriods = listMedicalPeriods(state, range.toDate);
-  const histories = createHistories(state, range, medicalPeriods);
+  const absenceCauses = listAbsenceCauses(state, range.toDate);
+  const histories = createHistories(state, range, absenceCauses);
   const logsByDate = groupBy(
     logs.filter((log) => log.snapshot),
     'date',
@@ -126,8 +126,8 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
       // The first date whose entries count for a session's length.
       lengthFromDate: addDays(date, -GROWTH_DAY_COUNT),
       baselineWeek,
-      dayAfterIllness: findDayAfterIllness(medicalPeriods.illnesses, date),
-      injuries: medicalPeriods.injuries.filter((injury) => includesDate(injury, date)),
+      dayAfterIllness: findDayAfterIllness(absenceCauses.illnesses, date),
+      injuries: absenceCauses.injuries.filter((injury) => includesDate(injury, date)),
       finishedLogs: logsByDate[date] ?? [],
       loggedSessionIds,
       getHistory: (sport) =>

@@ -122,7 +122,9 @@ testEach(
   ),
   ({ done, absence, row, sport, durationMin, label }) => {
     const earlierMin = getRecentMax(done, 'countedMin', absence.startDate);
-    assertAtMost(durationMin, Math.max(ENTRY_MIN[sport], row.share * earlierMin), label);
+    const isOneMiss = sport !== 'swim' && row === ROWS[1] && absence.sessionCount === 1;
+    const maxMin = (isOneMiss ? 1 : row.share) * earlierMin;
+    assertAtMost(durationMin, Math.max(ENTRY_MIN[sport], maxMin), label);
   },
 );
 

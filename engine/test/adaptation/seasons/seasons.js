@@ -67,7 +67,7 @@ function listPlannedDates({ plan }, sport) {
   return plan.weeks.flatMap((week) => week.sessions.filter(isPlanned).map(({ date }) => date));
 }
 
-/** Returns `{ startDate, returnDate, dayCount }` of each absence that ends with a log or on date. */
+/** Returns `{ startDate, returnDate, dayCount, sessionCount }` of each absence up to date. */
 function listAbsences(plannedDates, done, date) {
   const returnDates = [...done.map((entry) => entry.date), date];
   return returnDates.flatMap((returnDate, index) => {
@@ -75,7 +75,13 @@ function listAbsences(plannedDates, done, date) {
       (plannedDate) => plannedDate > (returnDates[index - 1] ?? ''),
     );
     return startDate < returnDate
-      ? { startDate, returnDate, dayCount: countDaysBetween(startDate, returnDate) }
+      ? {
+          startDate,
+          returnDate,
+          dayCount: countDaysBetween(startDate, returnDate),
+          sessionCount: plannedDates.filter((other) => other >= startDate && other < returnDate)
+            .length,
+        }
       : [];
   });
 }
