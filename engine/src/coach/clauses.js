@@ -1,81 +1,81 @@
-// Turns a request into lowercase clauses without apostrophes, punctuation or filler words.
-import { createPhrasePattern } from './patterns.js';
+// Turns a message into lowercase clauses, in the spelling of the vocabulary.
+import compact from 'lodash/compact.js';
+
+import { normalizeAmounts } from './amounts.js';
+import { hasOnlyNeutralWords, isQuestion } from './mood.js';
 import { normalizeWord } from './spelling.js';
+import {
+  CONJUNCTIONS,
+  FILLERS,
+  IMPERATIVES,
+  PRONOUNS,
+  REQUEST_OPENERS,
+  REQUEST_VERBS,
+  SYNONYMS,
+} from './vocabulary/grammar.js';
+import { DAY_WORDS, SESSION_WORDS } from './vocabulary/sessions.js';
+import { endsWithPhrase, replacePhrases, startsWithPhrase } from './wordLists.js';
 
-// Applied in order. They leave one spelling for the phrase tables to match.
-const REPLACEMENTS = [
-  [/['’‘`´ʼ]/g, ''],
-  [/-+>|→/g, ' to '],
-  // 5/3 is 5 March or 3 May, according to the country. The marker makes it unsupported.
-  [/(?<!zones? |by |to )\b(?!10\/10)(\d\d?\/\d\d?|\d{4}-\d\d-\d\d)\b/g, 'numericdate'],
-  // A dash, a line break or an emoji ends a clause.
-  [/\s-+\s|[–—…\n\uD800-\uDBFF]/g, ','],
-  [/[^a-z0-9,.;!?]+/g, ' '],
-  [
-    /\b(please|pls|plz|kindly|hey|hi|hello|yo|ok|okay|coach|just|really|maybe|actually|honestly)\b/g,
-    '',
-  ],
-  [/ +/g, ' '],
-  [/[a-z]+/g, normalizeWord],
-  [/\bwen?d?n?sday/g, 'wednesday'],
-  [/\b(can ?not|unable to|not able to|wont be able to|not (going to|gonna) be able to)\b/g, 'cant'],
-  [/\b(do not|does not|doesnt)\b/g, 'dont'],
-  [/\b(will not|not going to|not gonna)\b/g, 'wont'],
-  [/\b(is|are|was)nt\b/g, '$1 not'],
-  [/\bwanna\b/g, 'want to'],
-  [/\bwouldnt mind\b/g, 'want'],
-  [/\b(rather|prefer) (you didnt|not to|to not|not)\b/g, 'dont want to'],
-  [/\b(tom+or+o?w?|tmrw?|tmw|tomo|tomoz|2mor+ow?)s?\b/g, 'tomorrow'],
-  [/\b(today|2day|tdy|tonight|tonite|this (morning|afternoon|arvo|evening))s?\b/g, 'today'],
-  // Idioms that would otherwise name a sport.
-  [/\b(run ?down|running on (empty|fumes))\b/g, 'tired'],
-  [/\b(running (late|behind)|(run|running) (out of|short on) time)\b/g, 'short on time'],
-  // Words that would otherwise name a weekday or the long session.
-  [/\b((i|ive|been) sat|the sun)\b/g, ''],
-  [/(^ ?|\b(a|such|another) )(long|big) day\b|\b(long|big) day at\b/g, 'busy day'],
-  // "Since" would otherwise start a clause that names the day's next occurrence.
-  [/\bsince (?=(last )?\w+day\b|the weekend)/g, 'after '],
-  // Compounds that would otherwise name two sports.
-  [/\bgym (bike|pool)\b|\b(brick) run\b/g, '$1$2'],
-  [/\blong (ride|run|bike) (or )?(ride|run|bike)\b/g, 'long session'],
-  // "But" would otherwise end the clause.
-  [/\b(everything|all|anything) but\b/g, '$1 except'],
-];
+const SUBJECT_WORDS = [...DAY_WORDS, ...SESSION_WORDS];
+const CONNECTORS = ['so', 'as', 'then'];
+const CLAUSE_OPENERS = [...PRONOUNS, ...IMPERATIVES, ...REQUEST_VERBS];
 
-const CLAUSE_START =
-  '(?:can|cant|could|lets|i|im|ill|no|make|keep|skip|cancel|move|bring|push|pick|cut|shorten|(?:\\w+ ){1,3}(?:is|are))';
-const CLAUSE_SEPARATOR = new RegExp(
-  `[,.;!?]|\\b(?:but|because|since|though|(?:so|and|then)(?= ${CLAUSE_START}\\b))\\b`,
-);
-
-const QUESTION_START =
-  /^(why|whats?|whens?|wheres?|which|who|hows?|is|are|was|were|am i|does|did|do (i|you|we)|have i|has|should (i|we|today|my|the|it)|(will|would)(?! (you|u|like|love|prefer|rather|be|appreciate|have|need|skip)\b)|(can you |could you )?(explain|tell me|show me)|if i (skip|miss|move))\b/;
-
-const REQUEST_AS_QUESTION = createPhrasePattern(
-  '(how|what) about|why not|why dont (we|you)',
-  '(is|is it|would it be)( at all)? (possible|alright|all right|fine|cool|to|if)',
-  'is there (a|an|any|some)(thing)?',
-  'are you able|do you (think you could|mind|have (anything|something))',
-);
-
-const NEGATION = createPhrasePattern(
-  'dont|not|never|no|wont|cant|didnt|shouldnt|wouldnt|without|stop|nothing|avoid',
-);
-
-export function splitClauses(requestText) {
-  const normalizedText = REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    requestText.toLowerCase(),
+/** Returns the words of messageText, separated by spaces, with " , " for any punctuation. */
+export function normalizeText(messageText) {
+  const spelledText = messageText
+    .toLowerCase()
+    .replace(/['’‘`´ʼ]/g, '')
+    .replace(/-+>|→/g, ' to ').replace(/&/g, ' and ')
+    // 5/3 is 5 March or 3 May, according to the country.
+    .replace(/\b(\d\d?\/\d\d?|\d{4}-\d\d-\d\d)\b/g, 'numericdate')
+    .replace(/[a-z]+/g, normalizeWord);
+  const words = normalizeAmounts(spelledText)
+    // A dash, a line break or an emoji ends a clause too.
+    .replace(/\s-+\s|[,.;:!?()–—…\n\uD800-\uDBFF]/g, ' , ')
+    .replace(/[^a-z0-9,]+/g, ' ');
+  return Object.entries(SYNONYMS).reduce(
+    (result, [synonym, phrases]) => replacePhrases(result, phrases, synonym),
+    words,
   );
-  return normalizedText.split(CLAUSE_SEPARATOR).map((clause) => clause.trim());
+  
 }
 
-/** Tells whether a clause asks about the plan, as opposed to asking politely for a change. */
-export function isQuestion(clause) {
-  return QUESTION_START.test(clause) && !REQUEST_AS_QUESTION.test(clause);
+/** Tells whether "and" joins two days or sessions of one request: "skip the swim and the run". */
+function joinsSubjects(leftText, rightText) {
+  const [nextText] = rightText.split(' and ');
+  return (
+    endsWithPhrase(leftText, [...SUBJECT_WORDS, 's']) &&
+    startsWithPhrase(replacePhrases(nextText, ['the', 'my', 'long']), SUBJECT_WORDS) &&
+    (hasOnlyNeutralWords(leftText) || hasOnlyNeutralWords(nextText, 'around round over off week'))
+  );
 }
 
-/** Tells whether a negation precedes the phrase at phraseIndex of clause. */
-export function isNegated(clause, phraseIndex) {
-  return NEGATION.test(clause.slice(0, phraseIndex).replace(REQUEST_AS_QUESTION, ''));
+function startsClause(leftText, word, rightText) {
+  if (CONNECTORS.includes(word) && !leftText) return true;
+  if (isQuestion(leftText)) return false;
+  if (word === 'and') return !joinsSubjects(leftText, rightText);
+  if (CONNECTORS.includes(word)) return startsWithPhrase(rightText, CLAUSE_OPENERS);
+  const text = `${word} ${rightText}`;
+  return (
+    startsWithPhrase(text, [...REQUEST_OPENERS, 'why']) ||
+    (endsWithPhrase(leftText, [...DAY_WORDS, 'it']) && startsWithPhrase(text, [...IMPERATIVES, ...PRONOUNS]))
+  );
+}
+
+function splitSentence(sentence) {
+  const words = compact(sentence.split(' '));
+  const clauses = [[]];
+  words.forEach((word, index) => {
+    const isStart = startsClause(clauses.at(-1).join(' '), word, words.slice(index + 1).join(' '));
+    if (isStart) clauses.push([]);
+    if (!isStart || !['and', ...CONNECTORS].includes(word)) clauses.at(-1).push(word);
+  });
+  return clauses.map((clauseWords) => clauseWords.join(' '));
+}
+
+/** Returns the clauses of a result of normalizeText. */
+export function splitClauses(text) {
+  // In "the easy run", the adjective names a session and asks for nothing.
+  const plainText = replacePhrases(text, FILLERS).replace(/\b(the|my|s) (easy|hard|recovery|short)\b(?! version)/g, '$1');
+  return compact(replacePhrases(plainText, CONJUNCTIONS, ',').split(',').flatMap(splitSentence));
 }

@@ -1,98 +1,101 @@
-// Finds the days that a request names.
-import { addDays, DAYS_PER_WEEK, getWeekdayName, listDates } from '../dates.js';
+// Finds the days and periods that a clause names.
+import range from 'lodash/range.js';
+
+import { addDays, DAYS_PER_WEEK, getWeekday } from '../dates.js';
 import { formatDayMonth } from '../units/format.js';
-import { createPhrasePattern } from './patterns.js';
-import { SESSION_NOUN } from './sessionWords.js';
+import { MISSED_WORDS } from './vocabulary/grammar.js';
+import { WEEKDAY_WORDS } from './vocabulary/sessions.js';
+import { endsWithPhrase, hasPhrase, startsWithPhrase } from './wordLists.js';
 
-const MAX_NAMED_DAY_COUNT = 14;
+const MAX_NAMED_DAY_COUNT = 90;
 const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1, 'day after tomorrow': 2 };
-const NUMBER_WORDS = { a: 1, one: 1, two: 2, three: 3, four: 4, 'a couple of': 2 };
+const DAY_COUNTS_BY_UNIT = { day: 1, week: 7, fortnight: 14, month: 30 };
 
-const WEEKDAY = '(?:sun|mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:day)?';
+const WEEKDAY = WEEKDAY_WORDS.join('|');
 const MONTH =
   '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t?ember|ober)?';
-const DAY_OF_MONTH = `\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH}|${MONTH} \\d\\d?(?:st|nd|rd|th)?|\\d\\d?(?:st|nd|rd|th)`;
-
-export const DAY_NAME = `(${Object.keys(DAY_OFFSETS).join('|')}|(?:${WEEKDAY} (?:the )?)?(?:${DAY_OF_MONTH})|${WEEKDAY})`;
-
-const DESTINATION_PREPOSITIONS = ['to', 'until', 'til', 'till', 'onto', 'into', 'with'];
-const PREPOSITION = `(${DESTINATION_PREPOSITIONS.join('|')}|from|instead of|rather than|not)`;
+const ORDINAL = '(?:st|nd|rd|th)';
+const DAY_OF_MONTH = `\\d\\d?${ORDINAL}? (?:of )?${MONTH}|${MONTH} \\d\\d?${ORDINAL}?|\\d\\d?${ORDINAL}`;
 const MENTION_PATTERN = new RegExp(
-  `\\b(?:${PREPOSITION} (?:the |this |coming )*)?(next )?${DAY_NAME}s?( (?:long )?${SESSION_NOUN})?\\b`,
+  `\\b(?:the |this |coming )*(next |last )?(${Object.keys(DAY_OFFSETS).join('|')}|(?:(?:${WEEKDAY}) (?:the )?)?(?:${DAY_OF_MONTH})|${WEEKDAY})\\b`,
   'g',
 );
-const DAY_SHIFT_PATTERN = /\b(a couple of|a|one|two|three|four|\d) days?\b(?! off)/;
 
-/** Dates and periods that listDateMentions would ignore or misread. */
-export const UNSUPPORTED_DATE_PATTERN = createPhrasePattern(
-  `(next|last|following) week(end)?s?|week (after|from)|last ${WEEKDAY}s?`,
-  `day (before|after) (the|my|${WEEKDAY})|day before (yesterday|tomorrow)`,
-);
-
-/** Tells whether dayName, such as "fri", "5th" or "march 5", describes date. */
-function describesDate(dayName, date) {
-  const [namedDay] = /\d+/.exec(dayName) ?? [];
-  if (!namedDay) return getWeekdayName(date).toLowerCase().startsWith(dayName.slice(0, 3));
-  const [namedMonth = ''] = new RegExp(MONTH).exec(dayName) ?? [];
-  return formatDayMonth(date)
-    .toLowerCase()
-    .startsWith(`${Number(namedDay)} ${namedMonth}`);
+/** Returns the first date with weekdayWord on or after fromDate. */
+export function findWeekdayDate(weekdayWord, fromDate) {
+  const dayCount = WEEKDAY_WORDS.indexOf(weekdayWord) - getWeekday(fromDate);
+  return addDays(fromDate, (dayCount + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
-/** On a Monday, "Monday" is today and "next Monday" is a week later. */
-function resolveDayName(dayName, isNext, today) {
+function getNextMonday(today) {
+  return findWeekdayDate('monday', addDays(today, 1));
+}
+
+/** Returns the next date that dayName, such as "5th" or "march 5", describes. */
+function findDayOfMonth(dayName, today) {
+  const [month = ''] = new RegExp(MONTH).exec(dayName) ?? [];
+  const expectedText = `${Number(/\d+/.exec(dayName)[0])} ${month}`;
+  return range(MAX_NAMED_DAY_COUNT)
+    .map((dayCount) => addDays(today, dayCount))
+    .find((date) => formatDayMonth(date).toLowerCase().startsWith(expectedText));
+}
+
+function resolveDate({ dayName, modifier, prefix, suffix }, today) {
   if (dayName in DAY_OFFSETS) return addDays(today, DAY_OFFSETS[dayName]);
-  const dates = listDates(addDays(today, isNext ? 1 : 0), addDays(today, MAX_NAMED_DAY_COUNT));
-  return dates.find((date) => describesDate(dayName, date));
+  if (!WEEKDAY_WORDS.includes(dayName)) return findDayOfMonth(dayName, today);
+  if (startsWithPhrase(suffix, ['next week']) || endsWithPhrase(prefix, ['next week'])) {
+    return findWeekdayDate(dayName, getNextMonday(today));
+  }
+  const isMissed = hasPhrase(prefix, MISSED_WORDS) && !hasPhrase(prefix, ['move', 'it']);
+  const isPast = modifier === 'last' || isMissed || endsWithPhrase(prefix, ['since']);
+  if (isPast) return findWeekdayDate(dayName, addDays(today, -DAYS_PER_WEEK));
+  return findWeekdayDate(dayName, addDays(today, modifier === 'next' ? 1 : 0));
 }
 
 /**
- * Returns `{ text, date, dayName, preposition, namesSession }` for each day in clause. `date` is the
- * day's next occurrence, and is undefined when that is more than two weeks away.
+ * Returns `{ date, isWeekday, prefix, suffix }` for each day in clause, with the text before and
+ * after it. `date` is undefined beyond MAX_NAMED_DAY_COUNT.
  */
 export function listDateMentions(clause, today) {
-  return [...clause.matchAll(MENTION_PATTERN)].map(([text, preposition, next, dayName, noun]) => ({
-    text,
-    date: resolveDayName(dayName, Boolean(next), today),
-    dayName,
-    preposition,
-    namesSession: Boolean(noun),
-  }));
+  return [...clause.matchAll(MENTION_PATTERN)].map((match) => {
+    const [text, modifier, dayName] = match;
+    const prefix = clause.slice(0, match.index).trim();
+    const suffix = clause.slice(match.index + text.length).trim();
+    const date = resolveDate({ dayName, modifier: modifier?.trim(), prefix, suffix }, today);
+    return { date, isWeekday: WEEKDAY_WORDS.includes(dayName), prefix, suffix };
+  });
 }
 
-function parseDayShift(clause) {
-  const [text, countText] = DAY_SHIFT_PATTERN.exec(clause) ?? [];
-  if (!text) return undefined;
-  const dayCount = NUMBER_WORDS[countText] ?? Number(countText);
-  return { text, dayShift: /\b(earlier|sooner|forward)\b/.test(clause) ? -dayCount : dayCount };
+/** Returns the days in a length such as "3 days" or "a week", or undefined. */
+export function parseDayCount(text) {
+  const [, count, unit] = /\b(a|\d\d?) (day|week|fortnight|month)s?\b(?! ago)/.exec(text) ?? [];
+  return unit && (count === 'a' ? 1 : Number(count)) * DAY_COUNTS_BY_UNIT[unit];
 }
 
-/** Friday is the destination in "do the ride on Friday", but not in "move Friday's ride". */
-function isUnmarkedDestination({ preposition, dayName, namesSession }) {
-  return !preposition && !namesSession && dayName !== 'today';
+function findWeekStartDate(text, today) {
+  if (hasPhrase(text, ['next week'])) return getNextMonday(today);
+  if (hasPhrase(text, ['this week', 'all week', 'the week'])) return today;
+  return hasPhrase(text, ['weekend']) ? findWeekdayDate('saturday', addDays(today, -1)) : undefined;
 }
 
-/** Returns the destination of a move in clause, if any: a date mention or `{ text, dayShift }`. */
-export function findDestination(clause, today) {
-  const mentions = listDateMentions(clause, today);
-  return (
-    mentions.findLast(({ preposition }) => DESTINATION_PREPOSITIONS.includes(preposition)) ??
-    parseDayShift(clause) ??
-    mentions.findLast(isUnmarkedDestination)
+/** Returns the `{ startDate?, endDate? }` that text gives. */
+export function parsePeriod(text, today) {
+  const mentions = listDateMentions(text, today).filter(({ date }) => date);
+  const end = mentions.find(({ prefix }) =>
+    endsWithPhrase(prefix, ['to', 'until', 'till', 'til', 'through']),
   );
-}
-
-/** Returns `{ date?, toDate }` of a move from sourceDate, which may be absent, to destination. */
-export function resolveMoveDates(sourceDate, destination, today) {
-  const date = sourceDate ?? today;
-  if ('dayShift' in destination) return { date, toDate: addDays(date, destination.dayShift) };
-  if (destination.dayName === 'today') {
-    // On a Wednesday, "move Tuesday's run to today" means the run that was just missed.
-    const yesterday = addDays(today, -1);
-    const namesYesterday = sourceDate === addDays(yesterday, DAYS_PER_WEEK);
-    return { date: namesYesterday ? yesterday : sourceDate, toDate: today };
+  const start = mentions.find((mention) => mention !== end);
+  const weekStartDate = findWeekStartDate(text, today);
+  const startDate = start?.date ?? weekStartDate ?? today;
+  const dayCount = parseDayCount(text);
+  if (dayCount && !end) return { startDate, endDate: addDays(startDate, dayCount - 1) };
+  const last = end ?? mentions.at(-1);
+  if (!last) {
+    return weekStartDate ? { startDate, endDate: findWeekdayDate('sunday', startDate) } : {};
   }
-  // On a Monday, "move today to Monday" means next Monday.
-  const isNextWeek = destination.date === date && !(destination.dayName in DAY_OFFSETS);
-  return { date: sourceDate, toDate: addDays(destination.date, isNextWeek ? DAYS_PER_WEEK : 0) };
+  // A period that began in the past has not ended yet.
+  if (last.date < today) return { startDate };
+  const isNextWeek = last.isWeekday && last.date < startDate;
+  const dates = [startDate, addDays(last.date, isNextWeek ? DAYS_PER_WEEK : 0)].sort();
+  return { startDate: dates[0], endDate: dates[1] };
 }

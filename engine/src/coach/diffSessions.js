@@ -23,14 +23,15 @@ function listAffectedSessions(state, changedDates, context) {
 
 /** Returns `{ sessionId, field, from, to }` for each difference that a change on changedDates made. */
 export function diffSessions(state, changedState, changedDates, context) {
+  const sessionsById = keyBy(listAffectedSessions(state, changedDates, context), 'id');
   const changedSessionsById = keyBy(
     listAffectedSessions(changedState, changedDates, context),
     'id',
   );
-  return listAffectedSessions(state, changedDates, context).flatMap((session) => {
-    const before = getComparedFields(session);
-    const changedSession = changedSessionsById[session.id] ?? { ...session, status: 'removed' };
-    const after = getComparedFields(changedSession);
+  return Object.values({ ...sessionsById, ...changedSessionsById }).flatMap((session) => {
+    const removedSession = { ...session, status: 'removed' };
+    const before = getComparedFields(sessionsById[session.id] ?? removedSession);
+    const after = getComparedFields(changedSessionsById[session.id] ?? removedSession);
     return Object.keys(before)
       .filter((field) => before[field] !== after[field])
       .map((field) => ({ sessionId: session.id, field, from: before[field], to: after[field] }));

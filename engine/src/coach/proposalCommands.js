@@ -1,38 +1,48 @@
-import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
 import * as z from 'zod';
 
 import { undoAdjustments } from '../adaptation/commands/undoAdjustments.js';
+import { findSessionDate } from '../adaptation/sessionQueries.js';
 import { requireRecord } from '../requireRecord.js';
 import { CommandError, parseInput } from '../errors.js';
 import { filterRecords, saveRecords } from '../records.js';
+import { getBaselineDate } from '../schedule/lookup.js';
 import { createTextSchema } from '../schemas/fields.js';
-import { applyRequest, requireSessions } from './applyRequest.js';
+import { applyRequest } from './applyRequest.js';
 import { diffSessions } from './diffSessions.js';
-import { parseCoachRequest } from './parseCoachRequest.js';
+import { parseCoachRequest } from './interpretMessage.js';
 
 // Text that is too long is refused by the parser, as unsupportedRequest.
 const proposalInputSchema = z.object({ requestText: createTextSchema(Infinity) });
 
-/** Returns the state after a proposal's request, and its differences from state as `actions`. */
-function previewProposal(state, { id, requestText }, context) {
+const NO_CHANGE_CODES_BY_TYPE = {
+  easier: 'cannotEaseFurther',
+  harder: 'cannotHardenFurther',
+  shorten: 'cannotShortenFurther',
+  shortenLong: 'cannotShortenFurther',
+  switchDays: 'nothingToSwitch',
+};
+
+/** Returns the code that says why request changes no session. */
+function getNoChangeCode({ type, maxMinutes }) {
+  if (maxMinutes) return 'alreadyWithinMinutes';
+  return NO_CHANGE_CODES_BY_TYPE[type] ?? 'nothingToChange';
+}
+
+/** Returns the result of applyRequest for a proposal, with its differences from state as `actions`. */
+export function previewProposal(state, { id, requestText }, context) {
   const request = parseCoachRequest(requestText, context);
   if (!request) {
     const message = `requestText of ${requestText.length} characters is not a supported request`;
     throw new CommandError('unsupportedRequest', message);
   }
-  const sessions = requireSessions(state, request, context);
-  const changedState = applyRequest(state, { request, sessions, groupId: id }, context);
-  const actions = diffSessions(
-    state,
-    changedState,
-    compact([sessions[0].date, request.toDate]),
-    context,
-  );
+  const { changedState, dates, refusals } = applyRequest(state, { request, groupId: id }, context);
+  const actions = diffSessions(state, changedState, dates, context);
   if (actions.length === 0) {
-    throw new CommandError('nothingToChange', `The ${request.type} request changes no session`);
+    const message = `The ${request.type} request changes no session`;
+    throw new CommandError(getNoChangeCode(request), message, { maxMinutes: request.maxMinutes });
   }
-  return { changedState, actions };
+  return { changedState, actions, refusals };
 }
 
 function saveProposal(state, proposal, context) {
@@ -84,11 +94,28 @@ export function cancelProposal(state, { proposalId }, context) {
   return saveProposal(state, { ...proposal, state: 'cancelled' }, context);
 }
 
+/** Throws when a later change keeps the sessions of proposal from returning in restoredState. */
+function assertRestored(state, restoredState, proposal, context) {
+  const dates = proposal.actions.map(({ sessionId }) => findSessionDate(restoredState, sessionId));
+  const hasOriginalDates = proposal.actions.every(
+    ({ field, from }, index) => field !== 'date' || [from, undefined].includes(dates[index]),
+  );
+  const changedDates = proposal.actions.map(
+    ({ sessionId }, index) => dates[index] ?? getBaselineDate(sessionId),
+  );
+  if (hasOriginalDates && diffSessions(state, restoredState, changedDates, context).length > 0) {
+    return;
+  }
+  const message = `Deleting the adjustments of proposal ${proposal.id} does not restore its sessions`;
+  throw new CommandError('proposalSuperseded', message);
+}
+
 /** Undoes the adjustments of an applied proposal, with the refusals of undoAdjustments. */
 export function undoProposal(state, { proposalId }, context) {
   const proposal = requireRecord(state, 'proposals', proposalId);
-  if (proposal.state !== 'applied') return state;
   const adjustments = listProposalAdjustments(state, proposalId);
+  if (adjustments.length === 0) return state;
   const restoredState = undoAdjustments(state, adjustments, context);
+  assertRestored(state, restoredState, proposal, context);
   return saveProposal(restoredState, { ...proposal, state: 'undone' }, context);
 }

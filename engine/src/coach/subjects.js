@@ -1,91 +1,95 @@
-// Finds the sessions that a request is about: its subject, `{ date?, sport?, isLong?, isWeekend? }`.
-// An ambiguous subject is null, because a guess could change the wrong session.
+// Finds the sessions that a clause is about: `{ date?, sport?, isLong?, isNext?, isWeekend? }`.
 import isEmpty from 'lodash/isEmpty.js';
-import isMatch from 'lodash/isMatch.js';
 import uniq from 'lodash/uniq.js';
 
+import { addDays } from '../dates.js';
 import { omitAbsentFields } from '../records.js';
-import { listDateMentions, UNSUPPORTED_DATE_PATTERN } from './dateMentions.js';
-import { COMPLAINT_RULES, OBSTACLE_PATTERN } from './phrases.js';
-import { LONG_SESSION_PATTERN, SPORT_PATTERNS } from './sessionWords.js';
+import { parseAmount } from './amounts.js';
+import { listDateMentions } from './dateMentions.js';
+import { hasOnlyNeutralWords, isPastTense } from './mood.js';
+import { MISSED_WORDS } from './vocabulary/grammar.js';
+import { OBSTACLE_WORDS } from './vocabulary/complaints.js';
 import {
-  ALTERNATIVE_PATTERN,
-  CAUSE_PATTERN,
-  COMPARISON_PATTERN,
-  IMPLIED_TODAY_PATTERN,
-  PAST_TENSE_PATTERN,
-  PERIOD_END_PATTERN,
-  PERIOD_PATTERN,
-  SESSION_TOPIC_PATTERN,
-  UNKNOWN_OBJECT_PATTERN,
-  UNSUPPORTED_SELECTION_PATTERN,
-  WEEKEND_PATTERN,
-} from './subjectPhrases.js';
+  DAY_WORDS,
+  LENGTH_PHRASES,
+  LONG_SESSION_WORDS,
+  SESSION_WORDS,
+  SPORT_WORDS,
+} from './vocabulary/sessions.js';
+import { hasPhrase, listMatchingKeys, replacePhrases, startsWithPhrase } from './wordLists.js';
 
-const INTENSITY_TYPES = ['easier', 'harder'];
+const NOUN_PHRASE_WORDS = ['the', 'my', 'a', 'that', 'last', 's', 'on', 'long', 'big', 'weekend'];
+const NOUN_PHRASE = `( (${[...NOUN_PHRASE_WORDS, 'race', ...DAY_WORDS, ...SESSION_WORDS].join('|')})\\b)+`;
+// A reason or a comparison names another session: "sore from Sunday's ride".
+const REASON_PATTERN = new RegExp(
+  `\\b((?<!day )after|before|since|than|ahead of|fresh for|(?<!min )from|instead of|(?<=\\w )(?<!im )not)${NOUN_PHRASE}`,
+  'g',
+);
+const NEXT_SESSION_PHRASES = ['long', 'one', ...SESSION_WORDS].map((word) => `next ${word}`);
 
-/** Tells whether clause is about the past, like "Sunday's ride was too hard". */
-export function isPastTense(clause) {
-  return PAST_TENSE_PATTERN.test(clause);
+export function removeReasons(clause) {
+  return clause.replace(REASON_PATTERN, '').replace(/ +/g, ' ').trim();
 }
 
-function isComplaint(clause) {
-  return COMPLAINT_RULES.some(({ pattern }) => pattern.test(clause));
-}
-
-/** In a move, "from" and "instead of" introduce the subject. */
-function removeOtherSessions(clause, { isMove }) {
-  const text = clause.replace(COMPARISON_PATTERN, '');
-  if (isMove) return text;
-  const remainingText = text.replace(ALTERNATIVE_PATTERN, '');
-  return isComplaint(clause) ? remainingText.replace(CAUSE_PATTERN, '') : remainingText;
-}
-
-/** Returns the subject that text names, which may be empty, or null. */
-function parseNamedSubject(text, today) {
+/** Returns a subject for each combination of the days and sports in text; at least one. */
+export function listNamedSubjects(text, today) {
   const dates = uniq(listDateMentions(text, today).map(({ date }) => date));
-  const sports = Object.keys(SPORT_PATTERNS).filter((sport) => SPORT_PATTERNS[sport].test(text));
-  if (dates.length > 1 || sports.length > 1 || UNSUPPORTED_DATE_PATTERN.test(text)) return null;
-  return omitAbsentFields({
-    date: dates[0],
-    sport: sports[0],
-    isLong: LONG_SESSION_PATTERN.test(text) || undefined,
-    isWeekend: WEEKEND_PATTERN.test(text) || undefined,
-  });
+  if (dates.length === 0) dates.push(hasPhrase(text, ['missed']) ? addDays(today, -1) : null);
+  const sports = listMatchingKeys(text, SPORT_WORDS);
+  const isSportOfWeek = sports.length > 0 && hasPhrase(text, ['this week', 'this weeks']);
+const flags = {
+    isLong: hasPhrase(replacePhrases(text, LENGTH_PHRASES), LONG_SESSION_WORDS) || null,
+    isNext: hasPhrase(text, NEXT_SESSION_PHRASES) || isSportOfWeek || null,
+    isWeekend: hasPhrase(text, ['weekend', 'weekends']) || null,
+  };
+  return dates.flatMap((date) =>
+    (sports.length > 0 ? sports : [null]).map((sport) =>
+      omitAbsentFields({ date, sport, ...flags }),
+    ),
+  );
+}
+
+export function namesSubject(clause, today) {
+  return !isEmpty(listNamedSubjects(removeReasons(clause), today)[0]);
+}
+
+/** Tells whether clause names the session to change, as "I can't swim tomorrow" does. */
+export function describesObstacle(clause) {
+  return hasPhrase(clause, [...OBSTACLE_WORDS, ...MISSED_WORDS]) || parseAmount(clause) !== null;
+}
+
+/** Tells whether clause starts with a session, as "Saturday's ride looks big" does. */
+function introducesSession(clause) {
+  const openers = ['the', 'my', 'that', 'about', ...DAY_WORDS.map((day) => `${day} s`)];
+  return (
+    startsWithPhrase(clause, openers) &&
+    hasOnlyNeutralWords(clause.split(' ').slice(1, 3).join(' '), 'is')
+  );
+}
+
+/** Tells whether an instruction points at a day or session that another clause names. */
+function refersBack({ clause }) {
+  const hasPronoun = hasPhrase(clause, ['it', 'that']) && !hasPhrase(clause, ['take it', 'keep it']);
+  return hasPronoun || parseAmount(clause) !== null;
 }
 
 /**
- * Returns what another clause adds to the subject of intent. "Can't swim tomorrow, skip it" means
- * tomorrow's swim, but "I race tomorrow, skip the run" could mean either day.
+ * Returns the readings of subject, completed from the first of otherClauses that names a session.
+ * There are two when that may be only a reason: "I race on Saturday, skip the run".
  */
-function parseContextSubject(clause, { type, sport }, today) {
-  if (isPastTense(clause)) return {};
-  const text = removeOtherSessions(clause, { isMove: false }).replace(PERIOD_END_PATTERN, '');
-  const subject = parseNamedSubject(text, today);
-  if (!subject) return null;
-  if (sport && subject.sport && subject.sport !== sport) return {};
-
-  const describesSubject =
-    isComplaint(clause) ||
-    OBSTACLE_PATTERN.test(clause) ||
-    SESSION_TOPIC_PATTERN.test(clause) ||
-    (type === 'shorter' && subject.isLong);
-  return describesSubject || isMatch({ date: today, sport }, subject) ? subject : null;
-}
-
-/** Returns the subject of an intent, whose phrase starts at phraseIndex of clause, or null. */
-export function parseSubject({ type, clause, phraseIndex }, otherClauses, today) {
-  const phrase = clause.slice(phraseIndex);
-  if (UNSUPPORTED_SELECTION_PATTERN.test(clause)) return null;
-  if (PERIOD_PATTERN.test(phrase) || UNKNOWN_OBJECT_PATTERN.test(phrase)) return null;
-  const text = removeOtherSessions(clause, { isMove: type === 'move' });
-  const subject = parseNamedSubject(text, today);
-  if (!subject || subject.date || subject.isLong) return subject;
-  if (INTENSITY_TYPES.includes(type) && IMPLIED_TODAY_PATTERN.test(clause)) return subject;
-
-  const contextSubjects = otherClauses.map((otherClause) =>
-    parseContextSubject(otherClause, { type, sport: subject.sport }, today),
-  );
-  const contextSubject = contextSubjects.find((candidate) => !isEmpty(candidate));
-  return contextSubjects.includes(null) ? null : { ...contextSubject, ...subject };
+export function completeSubject(subject, { instruction, otherClauses }, today) {
+  if (subject.date || subject.isLong || subject.isNext) return [subject];
+  // A past session is a reason, unless it was missed or is the "it" of a move.
+const movesIt = instruction.type === 'move' && refersBack(instruction);
+const isMissed = (other) => hasPhrase(other, MISSED_WORDS) || (movesIt && hasPhrase(other, ['didnt … yesterday']) && hasPhrase(other, SESSION_WORDS));
+const clause = otherClauses.filter((other) => !isPastTense(removeReasons(other)) || isMissed(other))
+    .find((other) => namesSubject(other, today));
+  if (!clause) return [subject];
+  const subjects = listNamedSubjects(removeReasons(clause), today)
+    .filter(({ sport }) => !sport || !subject.sport || sport === subject.sport)
+    .map((other) => ({ ...other, ...subject }));
+  if (subjects.length === 0) return [subject];
+  const isToday = subjects.every(({ date = today, isWeekend }) => date === today && !isWeekend);
+  const isCertain = isToday || refersBack(instruction) || describesObstacle(clause) || introducesSession(clause);
+  return isCertain ? subjects : [subject, ...subjects];
 }

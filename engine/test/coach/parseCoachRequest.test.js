@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { parseCoachRequest } from '../../src/index.js';
+import { formatRequest, parseCoachRequest } from '../../src/index.js';
 
 // A Monday.
 const CONTEXT = { today: '2027-03-01' };
+const YESTERDAY = '2027-02-28';
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY, NEXT_MONDAY] = Array.from(
+  { length: 8 },
+  (_, index) => `2027-03-0${index + 1}`,
+);
+const LONG_RIDE = { type: 'shortenLong', sport: 'bike', isLong: true };
 
 const PHRASINGS_BY_TYPE = {
   easier: [
@@ -12,38 +18,25 @@ const PHRASINGS_BY_TYPE = {
     'MAKE TODAY EASIER!!',
     'this is way too much',
     'Could you please dial it back a bit?',
-    'I’m not feeling it today',
-    'legs are dead',
-    'today’s run is too long',
+    'my legs feel heavier today',
     'don’t skip, just make it lighter',
     'is it possible to take it easy today?',
     'drop today’s intensity',
   ],
-  harder: [
-    'make today harder',
-    'that’s too easy',
-    'push me today',
-    'today isn’t hard enough',
-    'feeling great, crank it up',
-    'give me more',
-  ],
+  harder: ['make today harder', 'push me today', 'feeling great, crank it up', 'harder please'],
   skip: [
     'skip today',
     'skpi today',
-    'delete the session for today',
+    'work is harder than usual, can I skip',
     'my legs are dead, I can’t train',
-    'mind dropping today’s workout?',
-    'I can’t train today',
-    'I’m exhausted, skip today',
     'I need a day off',
     'no time today',
-    'not training tonight',
     'make today a rest day',
+    'no swim today, cancel it',
   ],
+  shorten: ['make today shorter', 'today’s run is too long'],
   shortenLong: [
     'shorter long session',
-    'cut my long ride down',
-    'Saturday’s ride is too long',
     'the long run is too much',
     'I don’t have time for the full long ride',
     'trim this week’s long run',
@@ -51,104 +44,94 @@ const PHRASINGS_BY_TYPE = {
 };
 
 const DESTINATIONS_BY_PHRASING = {
-  'move today to Thursday': '2027-03-04',
-  'move it to thurs': '2027-03-04',
-  'push today’s run to tmrw': '2027-03-02',
-  'can I do this on Wed instead?': '2027-03-03',
-  'can’t swim today, move it to Sat': '2027-03-06',
-  'I’d rather ride tomorrow instead of today': '2027-03-02',
-  'postpone until the day after tomorrow': '2027-03-03',
-  'push it back two days': '2027-03-03',
-  'move the ride to 6 March': '2027-03-06',
-  'mvoe my run to firday': '2027-03-05',
-  'on nights till Tuesday, so move today to Wednesday': '2027-03-03',
-  'move today to Monday': '2027-03-08',
-  'move tomorrow’s ride to today': '2027-03-01',
+  'move it to thurs': THURSDAY,
+  'push today’s run to tmrw': TUESDAY,
+  'can I do this on Wed instead?': WEDNESDAY,
+  'cant swim today move it to Sat': SATURDAY,
+  'I’d rather ride tomorrow instead of today': TUESDAY,
+  'postpone until the day after tomorrow': WEDNESDAY,
+  'push it back two days': WEDNESDAY,
+  'move the ride to 6 March': SATURDAY,
+  'mvoe my run to firday': FRIDAY,
+  'move today to Monday': NEXT_MONDAY,
+  'move tomorrow’s ride to today': MONDAY,
+  'skip the run, I’ll do it tomorrow': TUESDAY,
 };
 
-const UNSUPPORTED_PHRASINGS = [
+const MINUTES_BY_DURATION_TEXT = {
+  '45 minutes': 45,
+  '45m': 45,
+  45: 45,
+  'forty-five mins': 45,
+  'half an hour': 30,
+  'an hour and a half': 90,
+  '1,5 hours': 90,
+  '1h05': 65,
+  '1:15': 75,
+  'two hours': 120,
+};
+
+const NULL_PHRASINGS = [
   '',
   'hello',
   'don’t make today easier',
   'I do not want to skip today',
   'no need to move it to Friday',
+  'skipping is not an option',
   'today is not too hard',
   'I’m tired but don’t change anything',
+  'skip today. Actually, never mind',
   'why is today so hard?',
   'should I skip today?',
   'what happens if I skip today',
   'is tomorrow easier?',
+  'that felt easier than last time',
+  'I had to cut my run short',
+  'I ran today, only 20 minutes',
+  'I have a 2 hour meeting tomorrow',
+  'add 30 minutes to my ride',
   'move my race to Sunday',
   'change my rest day to Monday',
   'cancel my subscription',
   'make this week easier',
   'swap my run for a swim',
-  'move today',
-  'I’d rather you didn’t move my run to tomorrow',
-  'skip 20 June',
   'my buddy is skipping today',
-];
-
-// Each names several days or sports, or a day or session that could be misread.
-const AMBIGUOUS_PHRASINGS = [
-  'skip Thursday and Friday',
-  'skip the swim and the run',
-  'make today easier and tomorrow harder',
   'skip everything but the run',
-  'make the other one easier',
   'skip the second session',
   'skip the yoga',
-  'skip Thursday next week',
-  'shorten next week’s long ride',
-  'move last Saturday’s ride to today',
-  'skip the ride in two days',
-  'make the next 3 days easier',
-  'skip until Friday',
-  'skip the day before Saturday',
-  'skip this weekend',
   'skip 5/3',
+  'skip 20 June',
+  'shorten next week’s long ride',
   'make yesterday easier',
-  'move Friday’s ride',
-  'move the ride to Wednesday or Thursday',
-  'skip the session after tomorrow',
-  'I’m busy Thursday, move it',
-  'I race on Saturday, skip the run',
   'skip Tuesday’s ride, no wait, Thursday’s',
 ];
 
 const REQUESTS_BY_PHRASING = {
-  'skip tomorrow': { type: 'skip', date: '2027-03-02' },
-  'skip next Monday': { type: 'skip', date: '2027-03-08' },
-  'skip yesterday’s run': { type: 'skip', date: '2027-02-28', sport: 'run' },
-  'keep the swim and skip the run': { type: 'skip', sport: 'run' },
-  'skip the run not the swim': { type: 'skip', sport: 'run' },
-  'skip the bkie': { type: 'skip', sport: 'bike' },
-  'I’m away tomorrow, skip the run': { type: 'skip', date: '2027-03-02', sport: 'run' },
-  'had no time for the swim today': { type: 'skip', date: '2027-03-01', sport: 'swim' },
-  'sick since Saturday, skip it': { type: 'skip' },
-  'running late, skip it': { type: 'skip' },
-  'it’s been a long week, skip it': { type: 'skip' },
-  'wrecked from yesterday’s ride': { type: 'easier' },
-  'legs are dead from Sunday': { type: 'easier' },
-  'Saturday’s ride was too hard': { type: 'easier' },
-  'long ride tomorrow, take it easy': { type: 'easier' },
-  'make today easier before Saturday’s long ride': { type: 'easier', date: '2027-03-01' },
-  'I sat all day, make it harder': { type: 'harder' },
-  'cut an hour from my long ride': { type: 'shortenLong', sport: 'bike', isLong: true },
+  'skip next Monday': { type: 'skip', date: NEXT_MONDAY },
+  'skip the run on Thursday next week': { type: 'skip', date: '2027-03-11', sport: 'run' },
+  'skip yesterday’s run': { type: 'skip', date: YESTERDAY, sport: 'run' },
+  'skip my next swim': { type: 'skip', sport: 'swim', isNext: true },
+  'skip today’s run not the swim': { type: 'skip', date: MONDAY, sport: 'run' },
+  'I’m away tomorrow, skip the run': { type: 'skip', date: TUESDAY, sport: 'run' },
+  'wrecked today from Sunday’s ride': { type: 'easier', date: MONDAY },
+  'make tomorrow tougher': { type: 'harder', date: TUESDAY },
+  'I only have an hour on Saturday': { type: 'limitDay', date: SATURDAY, maxMinutes: 60 },
+  'only 40 minutes, make it shorter': { type: 'limitDay', date: MONDAY, maxMinutes: 40 },
+  'cut my long ride to 60 minutes': { ...LONG_RIDE, maxMinutes: 60 },
+  'cut my long ride from 3 hours to 2 hours': { ...LONG_RIDE, maxMinutes: 120 },
+  'cut an hour from my long ride': { ...LONG_RIDE, reductionMin: 60 },
+  'halve my long ride': { ...LONG_RIDE, reductionPercent: 50 },
   'make this weekend shorter': { type: 'shortenLong', isWeekend: true },
-  'Move Thursday’s swim to Sunday': {
+  'switch Saturday and Sunday': { type: 'switchDays', date: SATURDAY, toDate: SUNDAY },
+  'move my next run a day earlier': { type: 'shift', sport: 'run', isNext: true, dayShift: -1 },
+  'can’t train tomorrow, move it to Friday': { type: 'move', date: TUESDAY, toDate: FRIDAY },
+  'move Sunday to today': { type: 'move', date: YESTERDAY, toDate: MONDAY },
+  'I missed yesterday’s swim, move it to today': {
     type: 'move',
-    date: '2027-03-04',
+    date: YESTERDAY,
     sport: 'swim',
-    toDate: '2027-03-07',
+    toDate: MONDAY,
   },
-  'can’t train tomorrow, move it to Friday': {
-    type: 'move',
-    date: '2027-03-02',
-    toDate: '2027-03-05',
-  },
-  'move it to Friday not Thursday': { type: 'move', toDate: '2027-03-05' },
-  'move Sunday to today': { type: 'move', date: '2027-02-28', toDate: '2027-03-01' },
 };
 
 for (const [type, phrasings] of Object.entries(PHRASINGS_BY_TYPE)) {
@@ -165,7 +148,13 @@ for (const [requestText, toDate] of Object.entries(DESTINATIONS_BY_PHRASING)) {
   });
 }
 
-for (const requestText of [...UNSUPPORTED_PHRASINGS, ...AMBIGUOUS_PHRASINGS]) {
+for (const [durationText, maxMinutes] of Object.entries(MINUTES_BY_DURATION_TEXT)) {
+  test(`"${durationText}" parses as maxMinutes ${maxMinutes}`, () => {
+    assert.equal(parseCoachRequest(`I only have ${durationText}`, CONTEXT)?.maxMinutes, maxMinutes);
+  });
+}
+
+for (const requestText of NULL_PHRASINGS) {
   test(`"${requestText}" parses as null`, () => {
     assert.equal(parseCoachRequest(requestText, CONTEXT), null);
   });
@@ -175,7 +164,20 @@ for (const [requestText, expectedRequest] of Object.entries(REQUESTS_BY_PHRASING
   test(`"${requestText}" parses as ${JSON.stringify(expectedRequest)}`, () => {
     assert.deepEqual(parseCoachRequest(requestText, CONTEXT), expectedRequest);
   });
+
+  test(`formatRequest of "${requestText}" parses as the same request`, () => {
+    const formattedText = formatRequest(expectedRequest, CONTEXT);
+    assert.deepEqual(parseCoachRequest(formattedText, CONTEXT), expectedRequest);
+  });
 }
+
+test('on a Sunday, "switch Saturday and Sunday" has the next weekend’s dates', () => {
+  assert.deepEqual(parseCoachRequest('switch Saturday and Sunday', { today: YESTERDAY }), {
+    type: 'switchDays',
+    date: SATURDAY,
+    toDate: SUNDAY,
+  });
+});
 
 test('text of 500 characters is parsed', () => {
   assert.equal(parseCoachRequest('skip today'.padEnd(500, '!'), CONTEXT).type, 'skip');

@@ -183,9 +183,9 @@ test('a request for a day without a session is refused', () => {
   assert.throws(() => proposeChange('skip Friday'), { code: 'noMatchingSession' });
 });
 
-test('a request that is already in effect is refused', () => {
+test('a second easier request throws cannotEaseFurther', () => {
   const { appliedState } = applyChange('make today easier');
-  assert.throws(() => proposeChange('easier please', appliedState), { code: 'nothingToChange' });
+  assert.throws(() => proposeChange('easier please', appliedState), { code: 'cannotEaseFurther' });
 });
 
 // Twelve sessions on six training days, so that each day has two.

@@ -13,11 +13,15 @@ const HOUR_MS = 3_600_000;
 const training = createTestState({ profile: { sessionsPerWeek: 6 } });
 const [todaySession] = listTestSessions(training);
 
+async function sendMessage(messageText) {
+  await enterText('Message to the coach', messageText);
+  await pressControl('Send');
+}
+
 async function sendRequest(requestText) {
   const { store } = await renderApp({ training });
   await openTab('Coach');
-  await enterText('Message to the coach', requestText);
-  await pressControl('Send');
+  await sendMessage(requestText);
   return store;
 }
 
@@ -83,6 +87,72 @@ test('a bubble shows at most 500 characters', async () => {
 test('a move to the rest day offers the nearest valid day', async () => {
   await sendRequest('move today to Friday');
   expect(screen.getByText(/rest day.*nearest day that works is Saturday/)).toBeOnTheScreen();
+});
+
+test('the nearest valid day is a button that gives a proposal', async () => {
+  await sendRequest('move today to Friday');
+  await pressControl('Move today to Saturday');
+  expect(screen.getByText('Proposed change')).toBeOnTheScreen();
+});
+
+test('a "Did you mean" button gives a proposal', async () => {
+  await sendRequest('should I skip tomorrow?');
+  await pressControl('Skip tomorrow');
+  expect(screen.getByText('Proposed change')).toBeOnTheScreen();
+});
+
+test('chest pain gets medical advice and no proposal', async () => {
+  const store = await sendRequest('I have chest pain, make today easier');
+  expect(screen.getByText('Stop training and get medical help')).toBeOnTheScreen();
+  expect(store.getState().training.proposals).toEqual([]);
+});
+
+test('pain opens the injury form with its sport, severity and note', async () => {
+  const store = await sendRequest('slight knee pain');
+  await pressControl('Add a niggle');
+  await pressControl('Save');
+  expect(store.getState().training.injuries).toMatchObject([
+    { sport: 'run', severity: 'mild', note: 'slight knee pain' },
+  ]);
+});
+
+test.each([
+  ['I have the flu', 'Add time off for illness', { type: 'timeOff', cause: 'illness' }],
+  ['pool closed until Friday', 'Add an equipment outage', { equipment: 'pool', endDate: '2027-03-05' }],
+])('%p opens a prefilled form', async (messageText, label, expectedAdjustment) => {
+  const store = await sendRequest(messageText);
+  await pressControl(label);
+  await pressControl('Save');
+  expect(store.getState().training.adjustments).toMatchObject([expectedAdjustment]);
+});
+
+test('"cancel that" cancels the pending proposal', async () => {
+  const store = await sendRequest('make today easier');
+  await sendMessage('cancel that');
+  expect(store.getState().training.proposals).toMatchObject([{ state: 'cancelled' }]);
+});
+
+test('"undo" undoes the applied proposal after a confirmation', async () => {
+  const store = await sendRequest('skip today');
+  await pressControl('Confirm');
+  await sendMessage('undo');
+  await pressControl('Yes, undo it');
+  expect(getTodayStatus(store)).toBe('planned');
+});
+
+test('"undo" without a proposal says that there is none', async () => {
+  await sendRequest('undo');
+  expect(screen.getByText(/haven’t proposed anything/)).toBeOnTheScreen();
+});
+
+test('a second request in a message is reported as not handled', async () => {
+  await sendRequest('skip today and make tomorrow easier');
+  expect(screen.getByText(/“Skip today”. I haven’t handled the rest/)).toBeOnTheScreen();
+});
+
+test('a proposal shows the warning of a risky move', async () => {
+  await sendRequest('move Saturday to Sunday');
+  expect(screen.getByText(/on one day is a lot for your legs/)).toBeOnTheScreen();
 });
 
 test.each(SUPPORTED_REQUESTS)('the suggestion %p gives a proposal', async (requestText) => {

@@ -1,65 +1,57 @@
-import { listProposals, MAX_REQUEST_TEXT_LENGTH } from '@tercet/engine';
+import { interpretMessage, listProposals } from '@tercet/engine';
 import sortBy from 'lodash/sortBy.js';
-import truncate from 'lodash/truncate.js';
 import { useRef, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useActions, useTrainingQuery } from '../../store/hooks.js';
-import { SCROLL_CONTENT_STYLE, SPACING } from '../../theme/index.js';
-import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
-import ChatBubble from './ChatBubble.js';
+import { SCROLL_CONTENT_STYLE } from '../../theme/index.js';
 import CoachIntroduction from './CoachIntroduction.js';
 import Composer from './Composer.js';
-import ProposalCard from './ProposalCard.js';
-import { SUPPORTED_REQUESTS_TEXT } from './supportedRequests.js';
+import Exchange from './Exchange.js';
 
-function getRefusalText(error, requestText) {
-  if (error.code !== 'unsupportedRequest') return getCommandErrorMessage(error);
-  const cause =
-    requestText.length > MAX_REQUEST_TEXT_LENGTH
-      ? `I can only read ${MAX_REQUEST_TEXT_LENGTH} characters at a time.`
-      : 'I haven’t changed anything.';
-  return `${cause} Here’s what you can ask:\n\n${SUPPORTED_REQUESTS_TEXT}\n\nYou can name a sport or another day too.`;
+function createProposalExchange(proposal, index, proposals) {
+  const { id, createdAt, date, requestText } = proposal;
+  return { id, createdAt, date, requestText, proposal, lastProposalId: proposals[index - 1]?.id };
 }
 
-function renderExchange({ item: exchange }) {
-  return (
-    <View style={styles.exchange}>
-      <ChatBubble
-        text={truncate(exchange.requestText, { length: MAX_REQUEST_TEXT_LENGTH })}
-        isFromAthlete
-      />
-      {exchange.refusalText ? (
-        <ChatBubble text={exchange.refusalText} />
-      ) : (
-        <ProposalCard proposal={exchange} />
-      )}
-    </View>
-  );
-}
-
-/** The chat with the coach. Proposals are stored; a refused request lasts until the app closes. */
+/** The chat with the coach. Proposals are stored; other exchanges last until the app closes. */
 const CoachScreen = () => {
   const actions = useActions();
   const proposals = useTrainingQuery(listProposals);
-  const [refusals, setRefusals] = useState([]);
+  const [unstoredExchanges, setUnstoredExchanges] = useState([]);
   const listRef = useRef(null);
-  const exchanges = sortBy([...proposals, ...refusals], 'createdAt').reverse();
+  const exchanges = sortBy(
+    [...proposals.map(createProposalExchange), ...unstoredExchanges],
+    'createdAt',
+  ).reverse();
   const hasExchanges = exchanges.length > 0;
 
-  function sendRequest(requestText) {
+  function addUnstoredExchange(requestText, error) {
+    const { now: createdAt, today: date, createId } = actions.getContext();
+    const lastProposalId = proposals.at(-1)?.id;
+    const exchange = { id: createId(), createdAt, date, requestText, error, lastProposalId };
+    setUnstoredExchanges([...unstoredExchanges, exchange]);
+  }
+
+  function sendMessage(requestText) {
+    const { request, isUndo } = interpretMessage(requestText, actions.getContext());
+    if (isUndo && proposals.length > 0) actions.cancelProposal({ proposalId: proposals.at(-1).id });
     try {
-      actions.createProposal({ requestText });
+      if (request) actions.createProposal({ requestText });
+      else addUnstoredExchange(requestText);
     } catch (error) {
-      const { now: createdAt, createId } = actions.getContext();
-      const refusalText = getRefusalText(error, requestText);
-      setRefusals([...refusals, { id: createId(), createdAt, requestText, refusalText }]);
+      addUnstoredExchange(requestText, error);
     }
     // On a small phone, a proposal does not fit above the keyboard.
     Keyboard.dismiss();
     listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function renderExchange({ item: exchange }) {
+    const lastProposal = proposals.find(({ id }) => id === exchange.lastProposalId);
+    return <Exchange exchange={exchange} lastProposal={lastProposal} onSend={sendMessage} />;
   }
 
   return (
@@ -75,15 +67,11 @@ const CoachScreen = () => {
           contentContainerStyle={SCROLL_CONTENT_STYLE}
         />
       ) : (
-        <CoachIntroduction onSend={sendRequest} />
+        <CoachIntroduction onSend={sendMessage} />
       )}
-      <Composer hasSuggestions={hasExchanges} onSend={sendRequest} />
+      <Composer hasSuggestions={hasExchanges} onSend={sendMessage} />
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  exchange: { gap: SPACING.sm },
-});
 
 export default CoachScreen;

@@ -1,5 +1,5 @@
 import { describeProposal } from '@tercet/engine';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
@@ -10,21 +10,25 @@ import Card from '../../components/Card.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { SPACING } from '../../theme/index.js';
 import { useCommand } from '../../hooks/useCommand.js';
+import { getChangeWarningMessage } from '../../utils/changeWarningMessages.js';
+import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 import SessionChange from './SessionChange.js';
+import UndoButton from './UndoButton.js';
 
 const HEADINGS = {
   pending: { text: 'Proposed change', color: 'brand' },
   applied: { text: 'Applied', color: 'success' },
   cancelled: { text: 'Cancelled', color: 'secondaryText' },
   undone: { text: 'Undone', color: 'secondaryText' },
-  expired: { text: 'Expired at midnight', color: 'secondaryText' },
+  superseded: { text: 'No longer applies', color: 'secondaryText' },
+ expired: { text: 'Expired at midnight', color: 'secondaryText' },
 };
 
 /** The changes of a proposal, with Confirm and Cancel while it is pending and Undo afterwards. */
 const ProposalCard = ({ proposal }) => {
-  const { status, canUndo, changes } = describeProposal(useTraining(), proposal, {
-    today: useToday(),
-  });
+  const training = useTraining();
+ const today = useToday();
+ const { status, canUndo, changes, warnings, refusals } = useMemo(() => describeProposal(training, proposal, { today }), [training, proposal, today]);
   const { runCommand, errorMessage } = useCommand();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const input = { proposalId: proposal.id };
@@ -47,7 +51,11 @@ const ProposalCard = ({ proposal }) => {
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       {status === 'pending' && (
         <>
-          {isConfirmed && (
+          {refusals.map(({ session, error }) => (
+<Banner key={session.id} message={`${session.title} stays as it is. ${getCommandErrorMessage(error)}`} />
+))}
+{warnings.length > 0 && <Banner tone="warning" message={warnings.map(getChangeWarningMessage).join('\n\n')} />}
+{isConfirmed && (
             <Banner
               tone="warning"
               message="Your plan has changed since you asked, so nothing was applied. Check this new version."
@@ -66,15 +74,7 @@ const ProposalCard = ({ proposal }) => {
           </ButtonRow>
         </>
       )}
-      {canUndo && (
-        <Button
-          variant="secondary"
-          icon="arrow-undo"
-          label="Undo"
-          style={styles.undo}
-          onPress={() => runCommand('undoProposal', input)}
-        />
-      )}
+{canUndo && <UndoButton proposalId={proposal.id} label="Undo" style={styles.undo} />}
     </Card>
   );
 };

@@ -1,0 +1,112 @@
+// Decides which clauses of a message say what the athlete wants.
+import compact from 'lodash/compact.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { parseAmount } from './amounts.js';
+import { findComplaint, isTimeLimit } from './complaints.js';
+import { findInstruction } from './instructions.js';
+import { isPastTense, isQuestion } from './mood.js';
+import { namesSubject } from './subjects.js';
+import {
+  CORRECTION_WORDS,
+  DISMISS_WORDS,
+  DISMISSED_WORDS,
+  KEEP_WORDS,
+  REFUSALS,
+} from './vocabulary/changes.js';
+import { hasPhrase, replacePhrases, startsWithPhrase } from './wordLists.js';
+
+// Of several complaints, the one whose type comes first here decides.
+const COMPLAINT_PRECEDENCE = ['shorten', 'skip', 'easier', 'harder'];
+
+function isDismissal(clause) {
+  return DISMISS_WORDS.includes(replacePhrases(clause, DISMISSED_WORDS));
+}
+
+function markUnsure(intent) {
+  return { ...intent, certainty: 'unsure' };
+}
+
+/**
+ * Returns `{ clauses, isUndo }`, without what the message itself withdraws. "Cancel that" withdraws
+ * an earlier instruction, skips a session that an earlier clause names, or else is an undo.
+ */
+export function resolveWithdrawals(clauses, today) {
+  const isInstruction = (clause) => findInstruction(clause, today)?.certainty === 'certain';
+  const isUndoClause = (clause) =>
+    isInstruction(clause) && findInstruction(clause, today).type === 'undo';
+  const index = clauses.findLastIndex(
+    (clause) =>
+      isDismissal(clause) || REFUSALS.includes(clause) || hasPhrase(clause, CORRECTION_WORDS),
+  );
+  const earlierClauses = clauses.slice(0, Math.max(index, 0));
+  const hasUndoClause = clauses.some(isUndoClause);
+  if (!hasUndoClause && earlierClauses.some(isInstruction)) {
+    return { clauses: clauses.slice(index + 1), isUndo: false };
+  }
+  const hasSession = earlierClauses.some(
+    (clause) => namesSubject(clause, today) || findComplaint(clause),
+  );
+  const isUndo = hasUndoClause || (clauses.some(isDismissal) && !hasSession);
+  const isKept = (clause) => !isUndo || !(isUndoClause(clause) || isDismissal(clause));
+  return { clauses: clauses.filter(isKept), isUndo };
+}
+
+/** Returns certain instructions as intents, with the duration of an `easier` as one more. */
+function combineInstructions(instructions, clauses) {
+  // "Skip the run, I'll do it tomorrow" is one move.
+  const hasMoveOfSame = instructions.some(
+    ({ type, clause }) => type === 'move' && hasPhrase(clause, ['it']),
+  );
+  const intents = instructions.filter(({ type }) => type !== 'skip' || !hasMoveOfSame);
+  const durationClause = clauses.find(
+    (clause) => isTimeLimit(clause) || (clause === intents[0].clause && parseAmount(clause)),
+  );
+  return durationClause && intents.every(({ type }) => type === 'easier' || type === 'harder')
+    ? [{ clause: durationClause, type: 'shorten', certainty: 'certain' }, ...intents]
+    : intents;
+}
+
+/** Returns the complaints that imply a change, unless the message refuses that change. */
+function listComplaints(clauses, instructions) {
+  if (clauses.some((clause) => hasPhrase(clause, KEEP_WORDS))) return [];
+  const negations = instructions.filter(({ certainty }) => certainty === 'negated');
+  const complaints = compact(
+    clauses.filter((clause) => !negations.some((other) => other.clause === clause)).map(findComplaint),
+  ).filter(({ type }) => !negations.some((negation) => negation.type === type));
+  return COMPLAINT_PRECEDENCE.flatMap((type) => complaints.filter((other) => other.type === type));
+}
+
+/**
+ * Returns the intents of clauses, each `{ clause, type, certainty }`: the certain instructions, or
+ * else one certain complaint, or else every unsure instruction and complaint.
+ */
+export function listIntents(clauses, { hasForm, hasQuestionMark, isPolite, today }) {
+ // "Harder please" asks for a change, but "slow and harder today" does not.
+ const verblessCertainty = isPolite || (clauses.length === 1 && !hasQuestionMark) ? 'certain' : 'unsure';
+  const instructions = compact(clauses.map((clause) => findInstruction(clause, today))).filter(
+    ({ type }) => type !== 'undo').map((instruction) => instruction.certainty === 'verbless' ? { ...instruction, certainty: verblessCertainty } : instruction);
+  const complaints = listComplaints(clauses, instructions);
+  const certainInstructions = instructions.filter(({ certainty }) => certainty === 'certain');
+  if (certainInstructions.length > 0) {
+    const isConditional = clauses.some((clause) => startsWithPhrase(clause, ['if', 'unless']));
+    const isUnfit = hasForm || complaints.some(({ type }) => type === 'easier');
+    return combineInstructions(certainInstructions, clauses).map((intent) =>
+      isConditional || (intent.type === 'harder' && isUnfit) ? markUnsure(intent) : intent,
+    );
+  }
+  const timeLimits = complaints.filter(({ clause }) => isTimeLimit(clause));
+  // "I ran today, only 20 minutes" is a report.
+ const isReport = clauses.some(isPastTense) && !timeLimits.some(({ clause }) => hasPhrase(clause, ['have', 'got', 'can']));
+ if (timeLimits.length > 0 && !isReport) return timeLimits;
+  const unsureInstructions = instructions.filter(({ certainty }) => certainty === 'unsure');
+  const complaint = complaints.find(({ certainty }) => certainty === 'certain');
+  // Beside a form, a question or another possible change, a complaint may be only background.
+  const isBackground =
+    hasForm ||
+    clauses.some(isQuestion) ||
+    (hasQuestionMark && unsureInstructions.length === 0) ||
+    unsureInstructions.some(({ type }) => type !== complaint?.type);
+  if (complaint && !isBackground) return [complaint];
+  return uniqBy([...unsureInstructions, ...complaints], 'type').map(markUnsure);
+}

@@ -1,0 +1,41 @@
+import { MAX_NOTE_LENGTH } from '@tercet/engine';
+
+/** The route, button label and explanation of each form that interpretMessage can name. */
+export const FORM_LINKS = {
+  injury: {
+    routeName: 'InjuryForm',
+    label: 'Add a niggle',
+    text: 'Don’t train through pain. Add it as a niggle, and your plan will work around it.',
+  },
+  illness: {
+    routeName: 'TimeOffForm',
+    label: 'Add time off for illness',
+    text: 'If you’re ill, rest. Add the days, and your plan will ease you back in afterwards.',
+  },
+  timeOff: {
+    routeName: 'TimeOffForm',
+    label: 'Add time off',
+    text: 'For several days without training, add time off.',
+  },
+  outage: {
+    routeName: 'OutageForm',
+    label: 'Add an equipment outage',
+    text: 'Tell me what’s missing and for how long, and you’ll train with what you have.',
+  },
+  trip: {
+    routeName: 'OutageForm',
+    label: 'Add a trip',
+    text: 'Add a trip to keep training with what you have there.',
+  },
+};
+
+/** Returns the route params of a form. `equipment` is the profile's. */
+export function getFormParams({ name, values }, requestText, equipment) {
+  const params = { ...values };
+  if (name === 'injury' && requestText.length <= MAX_NOTE_LENGTH) params.note = requestText;
+  if (name === 'trip') params.isTrip = true;
+  if (values.missingEquipment) {
+    params.missingEquipment = values.missingEquipment.filter((key) => equipment[key]);
+  }
+  return params;
+}
