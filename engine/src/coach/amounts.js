@@ -23,14 +23,17 @@ const REPLACEMENTS = [
   // "45m" is a duration, and "400m" a distance.
   [/(\b|h)(\d\d)m\b/g, '$1$2min'],
   [/\bthree quarters of an hour\b/g, '45min'],
-[/\b(a )?half( an)?[ -](hour|hr)\b/g, '30min'],
+  [/\b(a )?half( an)?[ -](hour|hr)\b/g, '30min'],
   [/\b(an?|the) (hour|hr)\b/g, '1h'],
   [/\b(\d)(h and a half| and a half hours?)/g, '$1.5h'],
   [/\b(\d)h(?: and)? ?([0-5]\d)(?:min)?\b/g, (_, hours, minutes) => formatHours(hours, minutes)],
   [/\b([0-4]):([0-5]\d)h?\b(?! ?[ap]m)/g, (_, hours, minutes) => formatHours(hours, minutes)],
   [/\b(\d+(?:[.,]\d+)?)h\b/g, (_, hours) => formatHours(hours.replace(',', '.'))],
   // A number without a unit at the end of a clause: "cut it to 45".
-  [/\b(to|only have|only got) ([1-9]\d\d?)(?= ?($|[,!?]|\.(?!\d)|today|tomorrow|on ))/g, '$1 $2min'],
+  [
+    /\b(to|only have|only got) ([1-9]\d\d?)(?= ?($|[,!?]|\.(?!\d)|today|tomorrow|on ))/g,
+    '$1 $2min',
+  ],
   [/(\d) ?(%|percent)/g, '$1percent'],
 ];
 

@@ -107,7 +107,12 @@ function changeSessions(state, request, groupId, context) {
 export function applyRequest(state, { request, groupId }, context) {
   const { type, date, toDate } = request;
   if (type === 'limitDay') {
-    const input = { date, maxMinutes: calculateMaxMinutes(request), isRemainingTime: true, groupId };
+    const input = {
+      date,
+      maxMinutes: calculateMaxMinutes(request),
+      isRemainingTime: true,
+      groupId,
+    };
     return { changedState: limitDayMinutes(state, input, context), dates: [date], refusals: [] };
   }
   if (type === 'switchDays') {

@@ -25,7 +25,8 @@ export function normalizeText(messageText) {
   const spelledText = messageText
     .toLowerCase()
     .replace(/['’‘`´ʼ]/g, '')
-    .replace(/-+>|→/g, ' to ').replace(/&/g, ' and ')
+    .replace(/-+>|→/g, ' to ')
+    .replace(/&/g, ' and ')
     // 5/3 is 5 March or 3 May, according to the country.
     .replace(/\b(\d\d?\/\d\d?|\d{4}-\d\d-\d\d)\b/g, 'numericdate')
     .replace(/[a-z]+/g, normalizeWord);
@@ -37,7 +38,6 @@ export function normalizeText(messageText) {
     (result, [synonym, phrases]) => replacePhrases(result, phrases, synonym),
     words,
   );
-  
 }
 
 /** Tells whether "and" joins two days or sessions of one request: "skip the swim and the run". */
@@ -58,7 +58,8 @@ function startsClause(leftText, word, rightText) {
   const text = `${word} ${rightText}`;
   return (
     startsWithPhrase(text, [...REQUEST_OPENERS, 'why']) ||
-    (endsWithPhrase(leftText, [...DAY_WORDS, 'it']) && startsWithPhrase(text, [...IMPERATIVES, ...PRONOUNS]))
+    (endsWithPhrase(leftText, [...DAY_WORDS, 'it']) &&
+      startsWithPhrase(text, [...IMPERATIVES, ...PRONOUNS]))
   );
 }
 
@@ -76,6 +77,9 @@ function splitSentence(sentence) {
 /** Returns the clauses of a result of normalizeText. */
 export function splitClauses(text) {
   // In "the easy run", the adjective names a session and asks for nothing.
-  const plainText = replacePhrases(text, FILLERS).replace(/\b(the|my|s) (easy|hard|recovery|short)\b(?! version)/g, '$1');
+  const plainText = replacePhrases(text, FILLERS).replace(
+    /\b(the|my|s) (easy|hard|recovery|short)\b(?! version)/g,
+    '$1',
+  );
   return compact(replacePhrases(plainText, CONJUNCTIONS, ',').split(',').flatMap(splitSentence));
 }

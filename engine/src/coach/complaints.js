@@ -38,8 +38,8 @@ const RULES = [
     words: CANNOT_TRAIN_WORDS,
     isCertain: (clause, phrase) =>
       hasOnlyNeutralWords(clause, `${phrase} is`) &&
- // Without a day, "I can't swim" may describe an ability.
- (hasPhrase(clause, DAY_WORDS) || listMatchingKeys(clause, SPORT_WORDS).length === 0),
+      // Without a day, "I can't swim" may describe an ability.
+      (hasPhrase(clause, DAY_WORDS) || listMatchingKeys(clause, SPORT_WORDS).length === 0),
   },
 ];
 
@@ -51,7 +51,10 @@ export function isTimeLimit(clause) {
   // "I have a 2 hour ride" gives the planned duration.
   const isBareDuration =
     hasOnlyNeutralWords(clause.replace(/\d+min/g, 'it'), 'got about around lunch') &&
-    !hasPhrase(clause.replace(/\d+min/g, 'min'), SESSION_WORDS.map((word) => `min ${word}`));
+    !hasPhrase(
+      clause.replace(/\d+min/g, 'min'),
+      SESSION_WORDS.map((word) => `min ${word}`),
+    );
   return hasPhrase(clause, TIME_LIMIT_WORDS) || isBareDuration;
 }
 

@@ -16,9 +16,9 @@ function formatSubject(request, today) {
   const { date = today, sport, isLong, isWeekend } = request;
   const noun = `${isLong ? 'long ' : ''}${SESSION_NOUNS[sport] ?? 'session'}`;
   if (selectsNextSession(request)) {
- if (isWeekend) return `my weekend ${noun}`;
- return isLong ? `my ${noun}` : `my next ${noun}`;
-}
+    if (isWeekend) return `my weekend ${noun}`;
+    return isLong ? `my ${noun}` : `my next ${noun}`;
+  }
   const dayText = formatDay(date, today);
   if (!sport && !isLong) return dayText;
   return /\d/.test(dayText) ? `the ${noun} of ${dayText}` : `${dayText}’s ${noun}`;

@@ -59,7 +59,8 @@ function findEquipmentForm(clauses, period) {
     EQUIPMENT_WORDS,
   );
   const values = missingEquipment.length > 0 ? { missingEquipment, ...period } : period;
-  if (clauses.some((clause) => affirmsPhrase(clause, TRAVEL_WORDS))) return { name: 'trip', values };
+  if (clauses.some((clause) => affirmsPhrase(clause, TRAVEL_WORDS)))
+    return { name: 'trip', values };
   return missingEquipment.length > 0 ? { name: 'outage', values } : null;
 }
 

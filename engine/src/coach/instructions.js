@@ -4,12 +4,16 @@ import { parseDayCount } from './dateMentions.js';
 import { hasOnlyNeutralWords, isDescription, isNegated, isQuestion } from './mood.js';
 import { findMarkedDestination, listPossibleDestinations, parseSwitchedDates } from './moves.js';
 import { reduceGerunds } from './spelling.js';
-import { AMOUNT_WORDS, ADJECTIVES,
+import {
+  AMOUNT_WORDS,
+  ADJECTIVES,
   EASIER_WORDS,
   HARDER_WORDS,
   INTENSITY_WORDS,
   LONGER_WORDS,
-  MOVE_ON_WORDS, MOVE_PREPOSITIONS, MOVE_TO_WORDS,
+  MOVE_ON_WORDS,
+  MOVE_PREPOSITIONS,
+  MOVE_TO_WORDS,
   MOVE_WORDS,
   SHORTEN_WORDS,
   SKIP_WORDS,
@@ -17,13 +21,21 @@ import { AMOUNT_WORDS, ADJECTIVES,
   UNDO_WORDS,
 } from './vocabulary/changes.js';
 import { FRESH_WORDS } from './vocabulary/complaints.js';
-import { ADVICE_OPENERS, DEGREE_WORDS, HYPOTHETICALS, REQUEST_VERBS } from './vocabulary/grammar.js';
+import {
+  ADVICE_OPENERS,
+  DEGREE_WORDS,
+  HYPOTHETICALS,
+  REQUEST_VERBS,
+} from './vocabulary/grammar.js';
 import { DAY_WORDS, OTHER_SUBJECTS, SESSION_WORDS } from './vocabulary/sessions.js';
 import { hasPhrase, listMatches, startsWithPhrase } from './wordLists.js';
 
 const SUBJECT_WORDS = [...SESSION_WORDS, ...DAY_WORDS, 'it', 'long', 'one', 'week', 'weekend'];
 const FRESH_PREFIX = new RegExp(`^(i |im )?(feel|feeling) (${FRESH_WORDS.join('|')}) `);
-const REDUCE_WORDS = { clear: [...SHORTEN_WORDS.clear, 'drop', 'remove', 'fewer', 'lower', 'take … out', 'pull … back'], ambiguous: [] };
+const REDUCE_WORDS = {
+  clear: [...SHORTEN_WORDS.clear, 'drop', 'remove', 'fewer', 'lower', 'take … out', 'pull … back'],
+  ambiguous: [],
+};
 
 /** In order of precedence. A rule with a `condition` applies only to clauses that satisfy it. */
 const RULES = [
@@ -32,15 +44,21 @@ const RULES = [
   {
     type: 'shorten',
     words: AMOUNT_WORDS,
-    condition: (clause) => (parseAmount(clause) || hasDistance(clause)) && !hasPhrase(clause, LONGER_WORDS),
+    condition: (clause) =>
+      (parseAmount(clause) || hasDistance(clause)) && !hasPhrase(clause, LONGER_WORDS),
   },
   {
     type: 'move',
     words: MOVE_TO_WORDS,
     condition: (clause, today) => findMarkedDestination(clause, today) ?? parseDayCount(clause),
   },
-  { type: 'move', words: MOVE_PREPOSITIONS, condition: (clause, today) => findMarkedDestination(clause, today) && hasPhrase(clause, SESSION_WORDS) },
-{ type: 'undo', words: UNDO_WORDS },
+  {
+    type: 'move',
+    words: MOVE_PREPOSITIONS,
+    condition: (clause, today) =>
+      findMarkedDestination(clause, today) && hasPhrase(clause, SESSION_WORDS),
+  },
+  { type: 'undo', words: UNDO_WORDS },
   {
     type: 'easier',
     words: REDUCE_WORDS,
@@ -48,7 +66,7 @@ const RULES = [
   },
   { type: 'skip', words: SKIP_WORDS },
   { type: 'shorten', words: SHORTEN_WORDS },
-{ type: 'easier', words: EASIER_WORDS },
+  { type: 'easier', words: EASIER_WORDS },
   { type: 'harder', words: HARDER_WORDS },
   {
     type: 'move',
@@ -107,7 +125,8 @@ function classifyMatch({ text, startsWithGerund }, { type, words }, match) {
 
   const hasVerb = hasPhrase(text.slice(0, match.index), [...REQUEST_VERBS, 'go', 'something']);
   if (ADJECTIVES.includes(match.phrase) && !hasVerb) {
-    const isReport = !hasOnlyNeutralWords(text, `${match.phrase} not harder`) || hasPhrase(text, DEGREE_WORDS);
+    const isReport =
+      !hasOnlyNeutralWords(text, `${match.phrase} not harder`) || hasPhrase(text, DEGREE_WORDS);
     return isReport ? null : 'verbless';
   }
   if (isClear) return isQuestion(text) || hasPhrase(text, HYPOTHETICALS) ? 'unsure' : 'certain';

@@ -1,5 +1,7 @@
 // Decides which clauses of a message say what the athlete wants.
 import compact from 'lodash/compact.js';
+import differenceBy from 'lodash/differenceBy.js';
+import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { parseAmount } from './amounts.js';
@@ -16,6 +18,7 @@ import {
 } from './vocabulary/changes.js';
 import { hasPhrase, replacePhrases, startsWithPhrase } from './wordLists.js';
 
+const CONDITION_OPENERS = ['if', 'unless'];
 // Of several complaints, the one whose type comes first here decides.
 const COMPLAINT_PRECEDENCE = ['shorten', 'skip', 'easier', 'harder'];
 
@@ -32,7 +35,8 @@ function markUnsure(intent) {
  * an earlier instruction, skips a session that an earlier clause names, or else is an undo.
  */
 export function resolveWithdrawals(clauses, today) {
-  const isInstruction = (clause) => findInstruction(clause, today)?.certainty === 'certain';
+  const isInstruction = (clause) =>
+    ['certain', 'verbless'].includes(findInstruction(clause, today)?.certainty);
   const isUndoClause = (clause) =>
     isInstruction(clause) && findInstruction(clause, today).type === 'undo';
   const index = clauses.findLastIndex(
@@ -72,41 +76,63 @@ function listComplaints(clauses, instructions) {
   if (clauses.some((clause) => hasPhrase(clause, KEEP_WORDS))) return [];
   const negations = instructions.filter(({ certainty }) => certainty === 'negated');
   const complaints = compact(
-    clauses.filter((clause) => !negations.some((other) => other.clause === clause)).map(findComplaint),
+    clauses
+      .filter((clause) => !negations.some((other) => other.clause === clause))
+      .map(findComplaint),
   ).filter(({ type }) => !negations.some((negation) => negation.type === type));
   return COMPLAINT_PRECEDENCE.flatMap((type) => complaints.filter((other) => other.type === type));
 }
 
-/**
- * Returns the intents of clauses, each `{ clause, type, certainty }`: the certain instructions, or
- * else one certain complaint, or else every unsure instruction and complaint.
- */
-export function listIntents(clauses, { hasForm, hasQuestionMark, isPolite, today }) {
- // "Harder please" asks for a change, but "slow and harder today" does not.
- const verblessCertainty = isPolite || (clauses.length === 1 && !hasQuestionMark) ? 'certain' : 'unsure';
+/** Returns the instructions of clauses, each with a certainty of certain, unsure or negated. */
+function listInstructions(clauses, { hasQuestionMark, isPolite, today }) {
   const instructions = compact(clauses.map((clause) => findInstruction(clause, today))).filter(
-    ({ type }) => type !== 'undo').map((instruction) => instruction.certainty === 'verbless' ? { ...instruction, certainty: verblessCertainty } : instruction);
-  const complaints = listComplaints(clauses, instructions);
-  const certainInstructions = instructions.filter(({ certainty }) => certainty === 'certain');
-  if (certainInstructions.length > 0) {
-    const isConditional = clauses.some((clause) => startsWithPhrase(clause, ['if', 'unless']));
-    const isUnfit = hasForm || complaints.some(({ type }) => type === 'easier');
-    return combineInstructions(certainInstructions, clauses).map((intent) =>
-      isConditional || (intent.type === 'harder' && isUnfit) ? markUnsure(intent) : intent,
-    );
-  }
+    ({ type }) => type !== 'undo',
+  );
+  // "Harder please" asks for a change, but "slow and harder today" does not.
+  const isAsking = isPolite || (instructions.length === clauses.length && !hasQuestionMark);
+  return instructions.map((instruction) =>
+    instruction.certainty === 'verbless'
+      ? { ...instruction, certainty: isAsking ? 'certain' : 'unsure' }
+      : instruction,
+  );
+}
+
+/** Returns the intents of a message without a certain instruction. */
+function listImpliedIntents(clauses, { unsureInstructions, complaints }, message) {
   const timeLimits = complaints.filter(({ clause }) => isTimeLimit(clause));
-  // "I ran today, only 20 minutes" is a report.
- const isReport = clauses.some(isPastTense) && !timeLimits.some(({ clause }) => hasPhrase(clause, ['have', 'got', 'can']));
- if (timeLimits.length > 0 && !isReport) return timeLimits;
-  const unsureInstructions = instructions.filter(({ certainty }) => certainty === 'unsure');
+  if (timeLimits.length > 0) {
+    // "I ran today, only 20 minutes" is a report.
+    const isReport =
+      clauses.some(isPastTense) &&
+      !timeLimits.some(({ clause }) => hasPhrase(clause, ['have', 'got', 'can']));
+    return isReport ? timeLimits.map(markUnsure) : timeLimits;
+  }
   const complaint = complaints.find(({ certainty }) => certainty === 'certain');
   // Beside a form, a question or another possible change, a complaint may be only background.
   const isBackground =
-    hasForm ||
+    message.hasForm ||
     clauses.some(isQuestion) ||
-    (hasQuestionMark && unsureInstructions.length === 0) ||
-    unsureInstructions.some(({ type }) => type !== complaint?.type);
+    (message.hasQuestionMark && unsureInstructions.length === 0) ||
+    unsureInstructions.some(({ type }) => type !== complaint?.type && type !== 'harder');
   if (complaint && !isBackground) return [complaint];
   return uniqBy([...unsureInstructions, ...complaints], 'type').map(markUnsure);
+}
+
+/**
+ * Returns the intents of clauses, each `{ clause, type, certainty }`. An instruction takes precedence
+ * over a complaint. `message` is `{ hasForm, hasQuestionMark, isPolite, today }`.
+ */
+export function listIntents(clauses, message) {
+  const instructions = listInstructions(clauses, message);
+  const complaints = listComplaints(clauses, instructions);
+  const { certain = [], unsure: unsureInstructions = [] } = groupBy(instructions, 'certainty');
+  if (certain.length === 0) {
+    return listImpliedIntents(clauses, { unsureInstructions, complaints }, message);
+  }
+  const isConditional = clauses.some((clause) => startsWithPhrase(clause, CONDITION_OPENERS));
+  const isUnfit = message.hasForm || complaints.some(({ type }) => type === 'easier');
+  const intents = combineInstructions(certain, clauses).map((intent) =>
+    isConditional || (intent.type === 'harder' && isUnfit) ? markUnsure(intent) : intent,
+  );
+  return [...intents, ...differenceBy(unsureInstructions, intents, 'type')];
 }

@@ -12,7 +12,12 @@ import { hasOnlyNeutralWords, isQuestion } from './mood.js';
 import { coversPeriod, listRequestReadings } from './readings.js';
 import { listNamedSubjects } from './subjects.js';
 import { hasUrgentSymptom } from './symptoms.js';
-import { IMPERATIVES, OTHER_IMPERATIVES, POLITE_WORDS, REQUEST_OPENERS } from './vocabulary/grammar.js';
+import {
+  IMPERATIVES,
+  OTHER_IMPERATIVES,
+  POLITE_WORDS,
+  REQUEST_OPENERS,
+} from './vocabulary/grammar.js';
 import { hasPhrase, startsWithPhrase } from './wordLists.js';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -75,7 +80,10 @@ export function interpretMessage(messageText, { today }) {
   const isPolite = hasPhrase(text, POLITE_WORDS);
   const intents = listIntents(clauses, { hasForm, hasQuestionMark, isPolite, today });
   const skipsPeriod = intents.some(
-    (intent) => intent.type === 'skip' && coversPeriod(intent, today) && !listNamedSubjects(intent.clause, today)[0].sport,
+    (intent) =>
+      intent.type === 'skip' &&
+      coversPeriod(intent, today) &&
+      !listNamedSubjects(intent.clause, today)[0].sport,
   );
   const { request, suggestions, isPartial } = selectRequest(intents, clauses, today);
   const result = {

@@ -21,7 +21,11 @@ const COMPLAINTS = [...TIRED_WORDS, ...SHORT_OF_TIME_WORDS, 'no time'];
 /** Tells whether each word of clause is neutral, a day, a session or a word of allowedText. */
 export function hasOnlyNeutralWords(clause, allowedText = '') {
   const allowedWords = allowedText.split(' ');
-  return clause.split(' ').every((word) => KNOWN_WORDS.has(word) || DATE_OR_TIME.test(word) || allowedWords.includes(word));
+  return clause
+    .split(' ')
+    .every(
+      (word) => KNOWN_WORDS.has(word) || DATE_OR_TIME.test(word) || allowedWords.includes(word),
+    );
 }
 
 export function isQuestion(clause) {

@@ -44,8 +44,8 @@ function listMoves(subject, destination, today) {
   }
   const toDate = resolveDestination(sourceDate, destination, today);
   if (endsWithPhrase(destination.prefix, ['with']) && !subject.sport && !subject.isLong) {
- return [{ type: 'switchDays', date: sourceDate, toDate }];
-}
+    return [{ type: 'switchDays', date: sourceDate, toDate }];
+  }
   if (toDate !== today) return [createMove({ toDate })];
   if (Object.keys(subject).length === 0) {
     return [yesterday, addDays(today, 1)].map((date) => createMove({ date, toDate }));

@@ -31,7 +31,8 @@ function createShortenRequest(subject, amount, today) {
 
 function createRequest({ type, clause, isComplaint }, subject, otherClauses, today) {
   // A long session is easy already, so "too much" refers to its duration.
-  if (type === 'easier' && isComplaint && subject.isLong) return { type: 'shortenLong', ...subject };
+  if (type === 'easier' && isComplaint && subject.isLong)
+    return { type: 'shortenLong', ...subject };
   if (type !== 'shorten') return { type, ...subject };
   const amount = parseAmount(clause) ?? parseAmount(otherClauses.find(isTimeLimit) ?? '');
   return createShortenRequest(subject, amount, today);
@@ -58,7 +59,13 @@ export function listRequestReadings(instruction, otherClauses, today) {
   );
   return text.split(' and ').map((part) =>
     listNamedSubjects(part, today)
-      .flatMap((subject) => completeSubject({ ...sharedFields, ...subject }, { instruction, otherClauses: contextClauses }, today))
+      .flatMap((subject) =>
+        completeSubject(
+          { ...sharedFields, ...subject },
+          { instruction, otherClauses: contextClauses },
+          today,
+        ),
+      )
       .filter(isChangeable)
       .map((subject) => createRequest(instruction, subject, otherClauses, today)),
   );

@@ -8,7 +8,7 @@ const DAY_KEYWORDS = [...DAY_WORDS, 'tonight'];
 const KEYWORDS = [
   ...DAY_KEYWORDS,
   ...parseWordList(`
-    make, easier, easy, lighter, lighten, harder, tougher, toughen, intense, intensity, challenging, shorter, shorten,
+    make, easier, easy, lighter, lighten, harder, tougher, toughen, intense, intensity, intensify, challenging, shorter, shorten,
     reduce, skip, cancel, move, reschedule, postpone, switch, swap, undo, that, only, have, minutes,
     hour, long, session, workout, swim, bike, ride, run, strength, tired, exhausted, chest, pain,
     hurts, knee, ankle, achilles, shoulder, injured, injury, fainted, dizzy, breath, breathe,
@@ -56,7 +56,7 @@ export function normalizeWord(word) {
   const possessiveDay =
     word.endsWith('s') && DAY_KEYWORDS.find((day) => isMisspelling(word.slice(0, -1), day));
   if (possessiveDay) return `${possessiveDay} s`;
-  return  KEYWORDS.find((keyword) => isMisspelling(word, keyword)) ?? word;
+  return KEYWORDS.find((keyword) => isMisspelling(word, keyword)) ?? word;
 }
 
 /** Returns clause with "moving" as "move", and likewise for the other VERBS. */

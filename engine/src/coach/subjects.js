@@ -37,7 +37,7 @@ export function listNamedSubjects(text, today) {
   if (dates.length === 0) dates.push(hasPhrase(text, ['missed']) ? addDays(today, -1) : null);
   const sports = listMatchingKeys(text, SPORT_WORDS);
   const isSportOfWeek = sports.length > 0 && hasPhrase(text, ['this week', 'this weeks']);
-const flags = {
+  const flags = {
     isLong: hasPhrase(replacePhrases(text, LENGTH_PHRASES), LONG_SESSION_WORDS) || null,
     isNext: hasPhrase(text, NEXT_SESSION_PHRASES) || isSportOfWeek || null,
     isWeekend: hasPhrase(text, ['weekend', 'weekends']) || null,
@@ -69,7 +69,8 @@ function introducesSession(clause) {
 
 /** Tells whether an instruction points at a day or session that another clause names. */
 function refersBack({ clause }) {
-  const hasPronoun = hasPhrase(clause, ['it', 'that']) && !hasPhrase(clause, ['take it', 'keep it']);
+  const hasPronoun =
+    hasPhrase(clause, ['it', 'that']) && !hasPhrase(clause, ['take it', 'keep it']);
   return hasPronoun || parseAmount(clause) !== null;
 }
 
@@ -80,9 +81,12 @@ function refersBack({ clause }) {
 export function completeSubject(subject, { instruction, otherClauses }, today) {
   if (subject.date || subject.isLong || subject.isNext) return [subject];
   // A past session is a reason, unless it was missed or is the "it" of a move.
-const movesIt = instruction.type === 'move' && refersBack(instruction);
-const isMissed = (other) => hasPhrase(other, MISSED_WORDS) || (movesIt && hasPhrase(other, ['didnt … yesterday']) && hasPhrase(other, SESSION_WORDS));
-const clause = otherClauses.filter((other) => !isPastTense(removeReasons(other)) || isMissed(other))
+  const movesIt = instruction.type === 'move' && refersBack(instruction);
+  const isMissed = (other) =>
+    hasPhrase(other, MISSED_WORDS) ||
+    (movesIt && hasPhrase(other, ['didnt … yesterday']) && hasPhrase(other, SESSION_WORDS));
+  const clause = otherClauses
+    .filter((other) => !isPastTense(removeReasons(other)) || isMissed(other))
     .find((other) => namesSubject(other, today));
   if (!clause) return [subject];
   const subjects = listNamedSubjects(removeReasons(clause), today)
@@ -90,6 +94,7 @@ const clause = otherClauses.filter((other) => !isPastTense(removeReasons(other))
     .map((other) => ({ ...other, ...subject }));
   if (subjects.length === 0) return [subject];
   const isToday = subjects.every(({ date = today, isWeekend }) => date === today && !isWeekend);
-  const isCertain = isToday || refersBack(instruction) || describesObstacle(clause) || introducesSession(clause);
+  const isCertain =
+    isToday || refersBack(instruction) || describesObstacle(clause) || introducesSession(clause);
   return isCertain ? subjects : [subject, ...subjects];
 }

@@ -1,4 +1,9 @@
-import { EXERTION_SYMPTOMS, HARMLESS_PHRASES, URGENT_SYMPTOM_PAIRS, URGENT_SYMPTOMS } from './vocabulary/health.js';
+import {
+  EXERTION_SYMPTOMS,
+  HARMLESS_PHRASES,
+  URGENT_SYMPTOM_PAIRS,
+  URGENT_SYMPTOMS,
+} from './vocabulary/health.js';
 import { SESSION_WORDS } from './vocabulary/sessions.js';
 import { hasPhrase, replacePhrases } from './wordLists.js';
 
@@ -7,7 +12,7 @@ export function hasUrgentSymptom(normalizedText) {
   const text = replacePhrases(normalizedText, HARMLESS_PHRASES);
   return (
     hasPhrase(text, URGENT_SYMPTOMS) ||
-(hasPhrase(text, EXERTION_SYMPTOMS) && !hasPhrase(text, SESSION_WORDS)) ||
+    (hasPhrase(text, EXERTION_SYMPTOMS) && !hasPhrase(text, SESSION_WORDS)) ||
     URGENT_SYMPTOM_PAIRS.some(
       ({ organ, symptoms }) => hasPhrase(text, organ) && hasPhrase(text, symptoms),
     )

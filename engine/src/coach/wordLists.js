@@ -6,11 +6,13 @@ export function parseWordList(text) {
   return text.split(',').map((phrase) => phrase.trim().replace(/\s+/g, ' '));
 }
 
-function findPhraseIndex(text, phrase) {
+function findPhraseIndex(text, phrase, fromIndex = 0) {
+  if (!phrase.includes('…')) {
+    return text.includes(phrase) ? ` ${text} `.indexOf(` ${phrase} `, fromIndex) : -1;
+  }
   const [start, end] = phrase.split(' … ');
-  const paddedText = ` ${text} `;
-  const index = paddedText.indexOf(` ${start} `);
-  return !end || paddedText.includes(` ${end} `, index + start.length) ? index : -1;
+  const index = findPhraseIndex(text, start);
+  return index >= 0 && findPhraseIndex(text, end, index + start.length) >= 0 ? index : -1;
 }
 
 /** Returns `{ phrase, index }` for each phrase of wordList in text, by ascending index. */
@@ -43,6 +45,7 @@ export function listMatchingKeys(text, wordListsByKey) {
 export function replacePhrases(text, wordList, replacement = '') {
   const paddedReplacement = replacement ? ` ${replacement} ` : ' ';
   return wordList
+    .filter((phrase) => text.includes(phrase))
     .reduce((result, phrase) => result.replaceAll(` ${phrase} `, paddedReplacement), ` ${text} `)
     .trim();
 }

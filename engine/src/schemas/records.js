@@ -138,7 +138,12 @@ const periodAdjustmentSchema = baseAdjustmentSchema.extend({
 
 const adjustmentSchema = z.discriminatedUnion('type', [
   sessionAdjustmentSchema.extend({
-    type: z.enum(['skip', 'easier', 'harder', 'shorter', 'openWater']),
+    type: z.enum(['skip', 'easier', 'harder', 'openWater']),
+  }),
+  sessionAdjustmentSchema.extend({
+    type: z.literal('shorter'),
+    // Absent means 75% of the duration.
+    maxMinutes: createIntegerSchema(LIMITS.dayLimitMin).optional(),
   }),
   sessionAdjustmentSchema.extend({ type: z.literal('move'), date: dateSchema }),
   // Easy minutes removed to offset the load of the `harder` adjustment in the same group.

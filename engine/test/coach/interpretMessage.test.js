@@ -22,13 +22,20 @@ const PHRASINGS_BY_TYPE = {
     'I have chest pain'.padEnd(600, '!'),
   ],
   undo: ['cancel that', 'undo', 'never mind', 'no, put it back', 'can you cancel that move'],
-  unsupported: ['my chest strap is flat', 'my knee feels fine now', 'I’m not sick', 'my kid is sick'],
+  unsupported: [
+    'my chest strap is flat',
+    'my knee feels fine now',
+    'I’m not sick',
+    'my kid is sick',
+  ],
 };
 
 const FORMS_BY_PHRASING = {
   'I have more pain in my knee today': [{ name: 'injury', values: { sport: 'run' } }],
   'slight knee pain on the bike': [{ name: 'injury', values: { sport: 'bike', severity: 'mild' } }],
-  'flu since Saturday': [{ name: 'illness', values: { cause: 'illness', startDate: '2027-02-27' } }],
+  'flu since Saturday': [
+    { name: 'illness', values: { cause: 'illness', startDate: '2027-02-27' } },
+  ],
   'the pool is closed until Friday': [
     {
       name: 'outage',

@@ -69,7 +69,9 @@ for (const [requestText, code] of [
 
 test('a second shorter request throws cannotShortenFurther', () => {
   const state = applyChange('shorten my long run');
-  assert.throws(() => proposeChange('shorten my long run', state), { code: 'cannotShortenFurther' });
+  assert.throws(() => proposeChange('shorten my long run', state), {
+    code: 'cannotShortenFurther',
+  });
 });
 
 test('a higher day limit shows the session that returns', () => {

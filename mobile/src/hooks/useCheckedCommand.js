@@ -10,6 +10,7 @@ const DIALOG_TEXTS = {
   moveSession: { title: 'Move it anyway?', confirmLabel: 'Move it' },
   hardenSession: { title: 'Make it harder anyway?', confirmLabel: 'Make it harder' },
   undoAdjustment: { title: 'Move it back anyway?', confirmLabel: 'Move it back' },
+  undoProposal: { title: 'Undo it anyway?', confirmLabel: 'Undo it' },
 };
 
 /**

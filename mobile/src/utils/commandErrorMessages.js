@@ -66,6 +66,17 @@ const MESSAGES = {
   noMatchingSession: ({ sport = 'session', isLong, date }) =>
     `You have no ${isLong ? 'long ' : ''}${sport} to do ${date ? `on ${getWeekdayName(date)}` : 'in the next two weeks'}.`,
   nothingToChange: 'Your plan is already like that, so there’s nothing to change.',
+  alreadyWithinMinutes: ({ maxMinutes }) =>
+    `That fits in ${maxMinutes} minutes as it is, and I can’t make a session longer.`,
+  minutesOutOfRange: ({ min, max }) =>
+    `I can fit training into ${min} to ${max} minutes. With less time than that, skip it.`,
+  cannotEaseFurther:
+    'That’s as easy as I can make it. You can skip it, or tell me how many minutes you have.',
+  cannotShortenFurther: 'To make that any shorter, tell me how many minutes you have, or skip it.',
+  cannotHardenFurther: 'That has been made harder once, which is as much as is safe.',
+  nothingToSwitch: 'There are no sessions to switch between those days.',
+  proposalSuperseded:
+    'A later change has replaced this one, so nothing was undone. Open the session to change it.',
   proposalExpired: 'That proposal expired at midnight. Ask again for a new one.',
 
   periodEndsBeforeStart: 'The last day can’t be before the first day.',

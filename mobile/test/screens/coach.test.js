@@ -1,3 +1,4 @@
+import { FIXED_STATE } from '@tercet/engine/test/adaptation/fixedPlan.js';
 import {
   createTestState,
   getTestSession,
@@ -118,7 +119,11 @@ test('pain opens the injury form with its sport, severity and note', async () =>
 
 test.each([
   ['I have the flu', 'Add time off for illness', { type: 'timeOff', cause: 'illness' }],
-  ['pool closed until Friday', 'Add an equipment outage', { equipment: 'pool', endDate: '2027-03-05' }],
+  [
+    'pool closed until Friday',
+    'Add an equipment outage',
+    { equipment: 'pool', endDate: '2027-03-05' },
+  ],
 ])('%p opens a prefilled form', async (messageText, label, expectedAdjustment) => {
   const store = await sendRequest(messageText);
   await pressControl(label);
@@ -156,7 +161,7 @@ test('a proposal shows the warning of a risky move', async () => {
 });
 
 test.each(SUPPORTED_REQUESTS)('the suggestion %p gives a proposal', async (requestText) => {
-  await renderApp({ training: createTestState(), today: '2027-03-15' });
+  await renderApp({ training: FIXED_STATE, today: '2027-03-03' });
   await openTab('Coach');
   await pressControl(requestText);
   expect(screen.getByText('Proposed change')).toBeOnTheScreen();

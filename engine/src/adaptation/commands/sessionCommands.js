@@ -1,4 +1,5 @@
 import { CommandError, parseInput } from '../../errors.js';
+import { createIntegerSchema, LIMITS } from '../../schemas/fields.js';
 import {
   addSessionAdjustments,
   assertUnfinished,
@@ -6,6 +7,10 @@ import {
   requireSession,
   sessionInputSchema,
 } from './sessionAdjustments.js';
+
+const shortenInputSchema = sessionInputSchema.extend({
+  maxMinutes: createIntegerSchema(LIMITS.dayLimitMin).optional(),
+});
 
 /** A session has each type of adjustment once, so a repeated command changes nothing. */
 function adjustSession(state, type, input, context) {
@@ -29,9 +34,15 @@ export function easeSession(state, input, context) {
   return adjustSession(state, 'easier', input, context);
 }
 
-/** Makes a session 75% as long, at the same intensity. */
+/** Shortens a session to maxMinutes, or else to 75%, at the same intensity. */
 export function shortenSession(state, input, context) {
-  return adjustSession(state, 'shorter', input, context);
+  const { sessionId, groupId, maxMinutes } = parseInput(shortenInputSchema, input);
+  if (!maxMinutes) return adjustSession(state, 'shorter', input, context);
+  const session = requireSession(state, sessionId, context);
+  assertUnfinished(session);
+  if (session.durationMin <= maxMinutes) return state;
+  const change = { type: 'shorter', sessionId, groupId, maxMinutes };
+  return addSessionAdjustments(state, [change], context);
 }
 
 /** Turns a dryland session into an open-water swim. */

@@ -1,4 +1,5 @@
 // Stage: applies the easier, shorter, trim and harder adjustments.
+import min from 'lodash/min.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { getWorkout } from '../../workouts/workoutCache.js';
@@ -22,8 +23,10 @@ function applyEasier(draft) {
   return easeDraft(draft, { code: 'easier', cause, factor: EASED_FACTOR, isEasyOnly: true });
 }
 
-function applyShorter(draft) {
+function applyShorter(draft, adjustments) {
   const cause = 'you asked for a shorter session';
+  const maxMinutes = min(adjustments.map((adjustment) => adjustment.maxMinutes));
+  if (maxMinutes) return shortenDraft(draft, maxMinutes, { code: 'shorter', cause });
   return scaleDraft(draft, { code: 'shorter', cause, factor: EASED_FACTOR });
 }
 

@@ -16,27 +16,27 @@ export const SKIP_WORDS = parseChangeWords({
 });
 
 export const EASIER_WORDS = parseChangeWords({
-  clear: `easier, ease, lighter, lighten, gentler, softer, soften, go easy, take it easy, keep … easy,
-    keep … light, make … easy, something easy, something light, something gentle, less intense,
-    less hard, less demanding, more easy, more relaxed, more gentle, more manageable, dial … back,
-    dial … down, tone … down, scale … back, back off, down a notch,
- down a level, less tough, less difficult, the edge off`,
-  ambiguous: `easy, light, gentle, chill, recovery, slower, less, lower, turn … down, slow … down,
-    back … off, not so hard, not as hard, nothing hard, nothing too hard, no intervals,
- no hard efforts, no hard stuff, zone 2`,
+  clear: `easier, ease, lighter, lighten, gentler, softer, soften, go easy, take it easy,
+    keep … easy, keep … light, make … easy, something easy, something light, something gentle,
+    less intense, less hard, less demanding, more easy, more relaxed, more gentle,
+    more manageable, dial … back, dial … down, tone … down, scale … back, back off, down a notch,
+    down a level, less tough, less difficult, the edge off`,
+  ambiguous: `easy, light, gentle, chill, relax, relaxed, recovery, slower, less, lower,
+    turn … down, slow … down, back … off, not so hard, not as hard, nothing hard,
+    nothing too hard, no intervals, no hard efforts, no hard stuff, zone 2`,
 });
 
 /** None is clear, so that a complaint cannot ask for a harder session. */
 export const HARDER_WORDS = parseChangeWords({
   ambiguous: `harder, tougher, toughen, toughen … up, intensify, push … harder, harder than,
-    me work harder, more intense, more challenging, more difficult, more demanding, more intensity,
-    more intervals, more effort, more … challenge, bigger challenge,
- give me more, a challenge, challenge me, push me,
-    push me more, be pushed, push myself, make … hard, go hard, something hard, want a hard, give me a hard,
-    step … up, ramp … up, crank … up, dial … up, spice … up, amp … up, turn … up, bump … up,
-    kick … up a notch, up the intensity, up the effort,
- increase … intensity, increase … difficulty,
-    raise … intensity, lift … intensity, more hard, more tough, up a gear, higher intensity, add … intensity, add … intervals`,
+    me work harder, more intense, more challenging, more difficult, more demanding,
+    more intensity, more intervals, more effort, more … challenge, bigger challenge, give me more,
+    a challenge, challenge me, push me, push me more, be pushed, push myself, make … hard,
+    go hard, something hard, want a hard, give me a hard, step … up, ramp … up, crank … up,
+    dial … up, spice … up, amp … up, turn … up, bump … up, kick … up a notch, up the intensity,
+    up the effort, increase … intensity, increase … difficulty, raise … intensity,
+    lift … intensity, more hard, more tough, up a gear, higher intensity, add … intensity,
+    add … intervals`,
 });
 
 export const SHORTEN_WORDS = parseChangeWords({
@@ -66,19 +66,18 @@ export const MOVE_PREPOSITIONS = parseChangeWords({ ambiguous: 'to' });
 /** These move a session to any day in the clause: "do it on Friday". */
 export const MOVE_ON_WORDS = parseChangeWords({
   clear: 'works better, suits me better',
-  ambiguous: `instead, rather, rather than, do, be on, go on, happen … rather than, happen,
- put, stick, pop, schedule, make … up, catch up, fit … in,
-    can i swim, can i ride, can i run`,
+  ambiguous: `instead, rather, rather than, do, be on, go on, happen … rather than, happen, put,
+    stick, pop, schedule, make … up, catch up, fit … in, can i swim, can i ride, can i run`,
 });
 
 export const SWITCH_WORDS = parseChangeWords({
-  clear: 'switch, switched, swap, swapped, exchange, flip, trade, reverse, other way round, other way around',
+  clear:
+    'switch, switched, swap, swapped, exchange, flip, trade, reverse, other way round, other way around',
 });
 
 export const UNDO_WORDS = parseChangeWords({
   clear: `undo, revert, unskip, reverse that, changed my mind, take that back, didnt mean,
- didnt want that,
-    change it back, change that back, how it was, way it was, not what i meant`,
+    didnt want that, change it back, change that back, how it was, way it was, not what i meant`,
   ambiguous: 'put … back, go back, switch … back, restore',
 });
 
@@ -95,7 +94,8 @@ export const DISMISSED_WORDS = parseWordList(`
 /** These ask to leave the plan as it is. */
 export const KEEP_WORDS = parseWordList(`
   dont change, dont touch, no change, no changes, as it is, as is, as planned, the same, stick to,
-  stick with, keep the plan, leave … alone, push through, ill manage, ill be fine, anyway, still want
+  stick with, keep the plan, leave … alone, push through, ill manage, ill be fine, anyway,
+  still want
 `);
 
 /** These withdraw what came before them in the message. */
@@ -106,8 +106,8 @@ export const REFUSALS = parseWordList('no, nope, nah, no way, never, not a chanc
 /** Without a verb that asks for it, one of these may be a report: "much harder today". */
 export const ADJECTIVES = parseWordList(`
   harder, harder than, tougher, more intense, more challenging, more difficult, more demanding,
-  more effort, a challenge, easier, lighter, gentler, softer, slower, less intense, shorter, quicker,
-  easy, light, gentle, recovery
+  more effort, a challenge, easier, lighter, gentler, softer, slower, less intense, shorter,
+  quicker, easy, light, gentle, recovery
 `);
 
 /** The coach cannot add minutes. */

@@ -16,11 +16,11 @@ export const EQUIPMENT_WORDS = mapValues(
 );
 
 export const UNAVAILABLE_WORDS = parseWordList(`
-  closed, closes, closing, closure, shut, broken, broke, snapped, died, stolen, stole, lost, puncture, flat tyre, flat tire, unavailable,
-  not available, not working, stopped working, not open,
- out of action, out of order, maintenance, renovation, refurbishment,
-  repair, repairs, repaired, service, serviced, the shop, mechanic, no access, dont have access,
-  cant use, cant get to, without, dont have a, dont have my, wont have, no pool, no gym, no bike,
+  closed, closing, closure, shut, broken, broke, snapped, died, stolen, stole, lost, puncture,
+  a flat, flat tyre, flat tire, unavailable, not available, not working, stopped working,
+  not open, out of action, out of order, maintenance, renovation, refurbishment, repair, repairs,
+  repaired, service, serviced, the shop, mechanic, no access, dont have access, cant use,
+  cant get to, without, dont have a, dont have my, wont have, no pool, no gym, no bike,
   no trainer, no turbo
 `);
 

@@ -7,10 +7,10 @@ import { parseWordList } from '../wordLists.js';
 export const SYNONYMS = mapValues(
   {
     you: 'u, ya',
- make: 'mak, mke',
- move: 'mov, mve, mv',
- skip: 'skp, skippin, skiping',
- chest: 'cheast, chst',
+    make: 'mak, mke',
+    move: 'mov, mve, mv',
+    skip: 'skp, skippin, skiping',
+    chest: 'cheast, chst',
     im: 'i am',
     ill: 'i will',
     'want to': 'wanna',
@@ -28,18 +28,19 @@ export const SYNONYMS = mapValues(
       is it okay if, is it okay to, is it alright if, would it be ok, do you mind if, mind if,
       would you mind, are you able to, do you think you could, was wondering if, wondering if`,
     'can we make': 'can we making',
- reschedule: 'resched',
- fresher: 'less tired, less sore',
- max: `no more than, not more than, no longer than, cant do more than, dont have more than,
+    reschedule: 'resched',
+    fresher: 'less tired, less sore',
+    max: `no more than, not more than, no longer than, cant do more than, dont have more than,
       at most, maximum, tops, less than`,
-    today: `2day, tdy, tody, todat, tonight, tonite, this morning, this afternoon, this arvo, this evening`,
+    today: `2day, tdy, tody, todat, tonight, tonite, this morning, this afternoon, this arvo,
+      this evening`,
     'today s': 'this mornings, this afternoons, this evenings',
     tomorrow: 'tmrw, tmr, tmw, tomoz, tomo, tomoro, 2moro, 2morrow',
     'tomorrow s': 'tmrws',
     yesterday: 'yday, last night',
     'yesterday s': 'last nights',
     appreciated: 'thanks for, thank you for, thx for',
- sitting: 'i sat, been sat',
+    sitting: 'i sat, been sat',
     sunshine: 'the sun',
     monday: 'mon',
     tuesday: 'tue, tues',
@@ -51,7 +52,7 @@ export const SYNONYMS = mapValues(
     workout: 'work out, working out',
     bored: 'sick and tired of, tired of, sick of',
     'im tired': `im run down, feel run down, feeling run down, bit run down, pretty run down,
- really run down, running on empty, running on fumes`,
+      really run down, running on empty, running on fumes`,
     'short on time': 'running late, running out of time, running behind',
     busy: 'a long day, long day at, long week, long shift, long night',
   },
@@ -61,9 +62,11 @@ export const SYNONYMS = mapValues(
 export const POLITE_WORDS = parseWordList('please, pls, plz');
 
 export const FILLERS = parseWordList(`
-  before work, after work, if possible, if you can, if thats ok, please, pls, plz, kindly, thank you, thanks, thx, cheers,
-  ta, sorry, hey, hi, hello, ok, okay, oh, ugh, oops, lol, coach, mate, just, really, very, quite,
-  maybe, actually, honestly, also, totally, completely, entirely, absolutely, probably
+  before work, after work, or so, or something, or less, if possible, if you can, if thats ok,
+  if thats okay, if thats alright, if you dont mind, if you could, if we can, if i can, please,
+  pls, plz, kindly, thank you, thanks, thx, cheers, ta, sorry, hey, hi, hello, ok, okay, oh, ugh,
+  oops, lol, coach, mate, just, really, very, quite, maybe, actually, honestly, also, totally,
+  completely, entirely, absolutely, probably
 `);
 
 /** These end a clause. */
@@ -94,15 +97,16 @@ export const OTHER_IMPERATIVES = parseWordList(`
 
 /** At the start of a sentence, these make it a question. */
 export const QUESTION_OPENERS = parseWordList(`
-  why, what, whats, when, whens, where, which, who, how, hows, is, are, does, should, has, explain,
-  tell me, show me, can you explain, can you tell, could you explain, could you tell, can you show,
-  am i, have i, do i, do you, do we, did i, did you, did we, did that, did it, was it, was that,
-  will i, will it, will the, will my, will that, will this, will skipping, will today, will tomorrow, would it, would skipping
+  why, what, whats, when, whens, where, which, who, how, hows, is, are, does, should, has,
+  explain, tell me, show me, can you explain, can you tell, could you explain, could you tell,
+  can you show, am i, have i, do i, do you, do we, did i, did you, did we, did that, did it,
+  was it, was that, will i, will it, will the, will my, will that, will this, will skipping,
+  will today, will tomorrow, would it, would skipping
 `);
 
 export const ADVICE_OPENERS = parseWordList('should i, should we, do you think i should');
 
-export const HYPOTHETICALS = parseWordList('if, unless, might, whether, in case');
+export const HYPOTHETICALS = parseWordList('if, unless, might, whether, in case, or');
 
 export const NEGATIONS = parseWordList(`
   dont, not, never, no, wont, cant, didnt, shouldnt, wouldnt, couldnt, havent, without, stop,
@@ -117,8 +121,8 @@ export const TRAILING_NEGATIONS = parseWordList(`
 /** A change word after one of these describes something: "work is harder". */
 export const DESCRIBING_VERBS = parseWordList(`
   is, are, was, were, been, its, thats, feel, feels, felt, feeling, seem, seems, seemed, looks,
-  gets, getting, got, find, finding, found, makes, made, will, had, did, said, says, wants, always,
-  usually, often, sometimes, i keep, you keep, appreciated, wish
+  gets, getting, got, find, finding, found, makes, made, will, had, did, said, says, wants,
+  always, usually, often, sometimes, i keep, you keep, appreciated, wish
 `);
 
 export const DEGREE_WORDS = parseWordList('much, way, so, lot, than, even, again');
@@ -132,10 +136,12 @@ export const MISSED_WORDS = parseWordList('missed, skipped, didnt do, didnt get,
 
 /** With days and sessions, the words that add nothing to what a clause asks for. */
 export const NEUTRAL_WORDS = parseWordList(`
-  a, an, the, my, me, us, i, im, id, ill, ive, we, you, it, this, that, s, to, for, of, on, in, at,
-  and, or, with, from, until, till, into, can, could, would, will, lets, make, give, want, need,
-  swap, turn, change, like, prefer, have, get, do, be, go, going, keep, take, try, think, so, then, now, instead, next,
-  bit, little, lot, touch, tad, slightly, much, way, some, something, all, both, day, one, thing,
-  version, set, duration, length, distance, time, full, main, even, morning, afternoon, evening, night, weekend, long, planned, yes, yeah, nice, again,
-  plan, schedule, calendar, week, as, let, needs, rather, them, early, late, lunch, lunchtime, level
+  a, an, the, my, me, us, i, im, id, ill, ive, we, you, it, this, that, s, to, for, of, on, in,
+  at, and, or, with, from, until, till, into, can, could, would, will, lets, make, give, want,
+  need, swap, turn, change, like, prefer, have, get, do, be, go, going, keep, take, try, think,
+  so, then, now, instead, next, bit, little, lot, touch, tad, slightly, much, way, some,
+  something, all, both, day, one, thing, version, set, duration, length, distance, time, full,
+  main, even, morning, afternoon, evening, night, weekend, long, planned, yes, yeah, nice, again,
+  plan, schedule, calendar, week, as, let, needs, rather, them, early, late, lunch, lunchtime,
+  level
 `);

@@ -17,9 +17,9 @@ export const SPORT_WORDS = mapValues(
 export const SESSION_WORDS = [
   ...Object.values(SPORT_WORDS).flat(),
   ...parseWordList(`
-    session, sessions, sesh, workout, workouts, training, train, intervals, interval, tempo,
-    threshold
-  `),
+  session, sessions, sesh, workout, workouts, training, train, intervals, interval, tempo,
+  threshold
+`),
 ];
 
 export const LONG_SESSION_WORDS = parseWordList('long, longest, big ride, big run, big one');

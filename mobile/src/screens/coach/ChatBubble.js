@@ -9,7 +9,7 @@ const ChatBubble = ({ text, isFromAthlete, children }) => {
   return (
     <View style={[styles.bubble, isFromAthlete ? styles.athlete : styles.coach]}>
       <AppText color={isFromAthlete ? 'onBrand' : 'text'}>{text}</AppText>
-{children}
+      {children}
     </View>
   );
 };
@@ -18,7 +18,7 @@ const createStyles = (palette) =>
   StyleSheet.create({
     bubble: {
       maxWidth: '86%',
-gap: SPACING.sm,
+      gap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.md,
       borderRadius: RADII.card,

@@ -19,7 +19,8 @@ const CoachIntroduction = ({ onSend }) => (
         ))}
       </ListCard>
       <AppText variant="caption" color="secondaryText">
-        Or use your own words, like “move my next swim to Thursday”, “my knee hurts” or “the pool is closed”.
+        Or use your own words, like “move my next swim to Thursday”, “my knee hurts” or “the pool is
+        closed”.
       </AppText>
     </Section>
   </ScrollView>

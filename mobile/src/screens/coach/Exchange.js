@@ -16,18 +16,20 @@ import UndoReply from './UndoReply.js';
 const Exchange = ({ exchange, lastProposal, onSend }) => {
   const { requestText, date, proposal } = exchange;
   const isToday = useToday() === date;
+  // An earlier day's proposal has only its card.
+  const hasReply = isToday || !proposal;
   const interpretation = useMemo(
-    () => interpretMessage(requestText, { today: date }),
-    [requestText, date],
+    () => (hasReply ? interpretMessage(requestText, { today: date }) : null),
+    [hasReply, requestText, date],
   );
 
   return (
     <View style={styles.exchange}>
       <ChatBubble text={truncate(requestText, { length: MAX_REQUEST_TEXT_LENGTH })} isFromAthlete />
-      {interpretation.type === 'medical' && <Banner tone="error" {...MEDICAL_ADVICE} />}
-      {interpretation.isUndo && (isToday || !proposal) && <UndoReply proposal={lastProposal} />}
+      {interpretation?.type === 'medical' && <Banner tone="error" {...MEDICAL_ADVICE} />}
+      {interpretation?.isUndo && <UndoReply proposal={lastProposal} />}
       {proposal && <ProposalCard proposal={proposal} />}
-      {(isToday || !proposal) && (
+      {interpretation && (
         <Reply
           exchange={exchange}
           interpretation={interpretation}

@@ -21,14 +21,17 @@ const HEADINGS = {
   cancelled: { text: 'Cancelled', color: 'secondaryText' },
   undone: { text: 'Undone', color: 'secondaryText' },
   superseded: { text: 'No longer applies', color: 'secondaryText' },
- expired: { text: 'Expired at midnight', color: 'secondaryText' },
+  expired: { text: 'Expired at midnight', color: 'secondaryText' },
 };
 
 /** The changes of a proposal, with Confirm and Cancel while it is pending and Undo afterwards. */
 const ProposalCard = ({ proposal }) => {
   const training = useTraining();
- const today = useToday();
- const { status, canUndo, changes, warnings, refusals } = useMemo(() => describeProposal(training, proposal, { today }), [training, proposal, today]);
+  const today = useToday();
+  const { status, canUndo, changes, warnings, refusals } = useMemo(
+    () => describeProposal(training, proposal, { today }),
+    [training, proposal, today],
+  );
   const { runCommand, errorMessage } = useCommand();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const input = { proposalId: proposal.id };
@@ -52,10 +55,15 @@ const ProposalCard = ({ proposal }) => {
       {status === 'pending' && (
         <>
           {refusals.map(({ session, error }) => (
-<Banner key={session.id} message={`${session.title} stays as it is. ${getCommandErrorMessage(error)}`} />
-))}
-{warnings.length > 0 && <Banner tone="warning" message={warnings.map(getChangeWarningMessage).join('\n\n')} />}
-{isConfirmed && (
+            <Banner
+              key={session.id}
+              message={`${session.title} stays as it is. ${getCommandErrorMessage(error)}`}
+            />
+          ))}
+          {warnings.length > 0 && (
+            <Banner tone="warning" message={warnings.map(getChangeWarningMessage).join('\n\n')} />
+          )}
+          {isConfirmed && (
             <Banner
               tone="warning"
               message="Your plan has changed since you asked, so nothing was applied. Check this new version."
@@ -74,7 +82,7 @@ const ProposalCard = ({ proposal }) => {
           </ButtonRow>
         </>
       )}
-{canUndo && <UndoButton proposalId={proposal.id} label="Undo" style={styles.undo} />}
+      {canUndo && <UndoButton proposalId={proposal.id} label="Undo" style={styles.undo} />}
     </Card>
   );
 };

@@ -23,7 +23,9 @@ const Reply = ({ exchange, interpretation, hasButtons, onSend }) => {
   function renderFormButton(form) {
     const { label, routeName } = FORM_LINKS[form.name];
     const params = getFormParams(form, exchange.requestText, equipment);
-    return <Button key={label} label={label} onPress={() => navigation.navigate(routeName, params)} />;
+    return (
+      <Button key={label} label={label} onPress={() => navigation.navigate(routeName, params)} />
+    );
   }
 
   function renderRequestButton(request) {

@@ -5,8 +5,8 @@ export const SUPPORTED_REQUESTS = [
   'Move today to tomorrow',
   'Skip today',
   'Shorten my long session',
-'I only have 20 minutes today',
-'Switch Saturday and Sunday',
+  'I only have 20 minutes today',
+  'Switch Saturday and Sunday',
 ];
 
 export const SUPPORTED_REQUESTS_TEXT = SUPPORTED_REQUESTS.map((text) => `•  ${text}`).join('\n');
