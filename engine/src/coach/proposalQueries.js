@@ -4,9 +4,12 @@ import { listChangeWarnings } from '../adaptation/commands/changeWarnings.js';
 import { findSessionDate, getSession } from '../adaptation/sessionQueries.js';
 import { CommandError } from '../errors.js';
 import { listRecords } from '../records.js';
-import { isProposalExpired, listProposalAdjustments, previewProposal } from './proposalCommands.js';
-
-const NO_CAUTIONS = { warnings: [], refusals: [] };
+import {
+  isProposalExpired,
+  listProposalAdjustments,
+  previewProposal,
+  undoProposal,
+} from './proposalCommands.js';
 
 /** Returns the proposals, oldest first. */
 export function listProposals(state) {
@@ -33,25 +36,53 @@ function getProposalStatus(state, proposal, changes, context) {
   return changes.every(isRestored) ? 'undone' : 'superseded';
 }
 
-function getCautions(state, proposal, context) {
-  // The preview is discarded, so its ids only need to differ from each other.
+/** Returns `{ result }` of runCommand(context), or `{ error }` when the command is refused. */
+function previewCommand(runCommand, proposal, { today }) {
+  // The result is never stored, so its ids only need to differ from each other.
   let idCount = 0;
   const createId = () => `${proposal.id}.${idCount++}`;
-  const previewContext = { today: context.today, now: proposal.createdAt, createId };
   try {
-    const { changedState, refusals } = previewProposal(state, proposal, previewContext);
-    return { warnings: listChangeWarnings(state, changedState, previewContext), refusals };
+    return { result: runCommand({ today, now: proposal.updatedAt, createId }) };
   } catch (error) {
-    // applyProposal throws the same refusal.
-    if (error instanceof CommandError) return NO_CAUTIONS;
+    if (error instanceof CommandError) return { error };
     throw error;
   }
 }
 
+function getCautions(state, proposal, context) {
+  const { result } = previewCommand(
+    (previewContext) => previewProposal(state, proposal, previewContext),
+    proposal,
+    context,
+  );
+  // applyProposal throws the refusal when the athlete confirms.
+  if (!result) return {};
+  return {
+    warnings: listChangeWarnings(state, result.changedState, context),
+    refusals: result.refusals,
+  };
+}
+
+function getUndoAvailability(state, proposal, changes, context) {
+  const hasOpenSession = changes.some(
+    ({ sessionId, session }) =>
+      findSessionDate(state, sessionId) >= context.today && session?.status !== 'done',
+  );
+  if (!hasOpenSession) return {};
+  const { error } = previewCommand(
+    (previewContext) => undoProposal(state, { proposalId: proposal.id }, previewContext),
+    proposal,
+    context,
+  );
+  return { canUndo: !error, undoError: error };
+}
+
 /**
- * Returns `{ status, canUndo, changes, warnings, refusals }`. `status` is a proposal state, 'expired'
- * or 'superseded'. A change is `{ sessionId, session, actions }`, with no session once that has left
- * the plan. While pending, `warnings` are from listChangeWarnings and `refusals` from applyRequest.
+ * Returns these fields of proposal:
+ * - `status`: a proposal state, 'expired' or 'superseded';
+ * - `changes`: `{ sessionId, session, actions }`, with no session once that has left the plan;
+ * - while pending, `warnings` of listChangeWarnings and `refusals` of applyRequest;
+ * - once applied, `canUndo`, and `undoError` when undoProposal would throw.
  */
 export function describeProposal(state, proposal, context) {
   const changes = Object.entries(groupBy(proposal.actions, 'sessionId')).map(
@@ -62,10 +93,13 @@ export function describeProposal(state, proposal, context) {
     }),
   );
   const status = getProposalStatus(state, proposal, changes, context);
-  const hasOpenSession = changes.some(
-    ({ sessionId, session }) =>
-      findSessionDate(state, sessionId) >= context.today && session?.status !== 'done',
-  );
-  const cautions = status === 'pending' ? getCautions(state, proposal, context) : NO_CAUTIONS;
-  return { status, canUndo: status === 'applied' && hasOpenSession, changes, ...cautions };
+  return {
+    status,
+    changes,
+    warnings: [],
+    refusals: [],
+    canUndo: false,
+    ...(status === 'pending' && getCautions(state, proposal, context)),
+    ...(status === 'applied' && getUndoAvailability(state, proposal, changes, context)),
+  };
 }

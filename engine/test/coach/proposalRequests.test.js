@@ -111,6 +111,11 @@ test('undoProposal throws when a later move keeps the session from returning', (
   });
 });
 
+test('canUndo is false when the session would return to a past date', () => {
+  const state = applyChange('move yesterday’s swim to today');
+  assert.equal(describeFirstProposal(state).canUndo, false);
+});
+
 test('status is superseded when the deleted adjustments did not restore the session', () => {
   const state = createTwiceMovedState();
   const adjustmentId = state.adjustments.find(({ groupId }) => groupId).id;

@@ -1,6 +1,7 @@
 import { describeProposal } from '@tercet/engine';
 
 import { useToday, useTraining } from '../../store/hooks.js';
+import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 import ChatBubble from './ChatBubble.js';
 import UndoButton from './UndoButton.js';
 
@@ -22,7 +23,8 @@ const UndoReply = ({ proposal }) => {
       <ChatBubble text="I haven’t proposed anything yet. To undo another change, open its session." />
     );
   }
-  const { status, canUndo } = describeProposal(training, proposal, { today });
+  const { status, canUndo, undoError } = describeProposal(training, proposal, { today });
+  if (undoError) return <ChatBubble text={getCommandErrorMessage(undoError)} />;
   const quotedText = `“${proposal.requestText}”`;
   if (!canUndo) return <ChatBubble text={`${quotedText} ${OUTCOMES_BY_STATUS[status]}`} />;
   return (
