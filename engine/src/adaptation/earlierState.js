@@ -1,41 +1,48 @@
+// Reconstructs the records of an earlier date, for the 80% rule on a past day.
 import omit from 'lodash/omit.js';
 
+import { countDaysBetween } from '../dates.js';
 import { getLocalDate } from '../localTime.js';
 import { createDayRange, prependDays, widenRange } from '../ranges.js';
 import { filterRecords, listRecordsInRange } from '../records.js';
+import { getBaselineDate } from '../schedule/lookup.js';
+import { includesDate } from './periods.js';
 
 // Older logs change no limit, other than how far a return from an even longer absence builds.
 const LOG_DAY_COUNT = 180;
 
 /** getLocalDate is slow, and a local date is within a day of the UTC date. */
-function wasCreatedBy({ createdAt }, date, { fromDate, toDate }) {
-  const utcDate = createdAt.slice(0, date.length);
-  return utcDate < fromDate || (utcDate <= toDate && getLocalDate(createdAt) <= date);
+function isInstantBy(instant, date) {
+  const dayCount = countDaysBetween(instant.slice(0, date.length), date);
+  return Math.abs(dayCount) > 1 ? dayCount > 0 : getLocalDate(instant) <= date;
 }
 
-/** Returns the first date of a period, or that of a roughDay, which stands for a log. */
-function getCorrectedDate({ type, date, startDate }) {
-  return type === 'roughDay' ? date : startDate;
+/** A period that reaches back to date corrects that time, whenever it was added or deleted. */
+function appliedOnDate({ startDate, createdAt, deletedAt }, date) {
+  if (startDate <= date) return !deletedAt;
+  return isInstantBy(createdAt, date) && !(deletedAt && isInstantBy(deletedAt, date));
 }
 
-/**
- * Returns state without what happened after date. A log or a period that reaches back to date stays,
- * whenever it was entered, because it corrects that time.
- */
+/** Returns state without what happened after date. */
 export function getEarlierState(state, date) {
-  const dayRange = createDayRange(date);
-  const nearbyRange = widenRange(dayRange, 1);
   return {
     ...state,
-    logs: listRecordsInRange(state, 'logs', prependDays(dayRange, LOG_DAY_COUNT)),
+    logs: listRecordsInRange(state, 'logs', prependDays(createDayRange(date), LOG_DAY_COUNT)),
     injuries: filterRecords(state, 'injuries', ({ startDate }) => startDate <= date).map(
       (injury) => (injury.resolvedDate > date ? omit(injury, 'resolvedDate') : injury),
     ),
-    adjustments: filterRecords(
-      state,
-      'adjustments',
-      (adjustment) =>
-        getCorrectedDate(adjustment) <= date || wasCreatedBy(adjustment, date, nearbyRange),
-    ),
+    adjustments: state.adjustments
+      .filter((adjustment) => appliedOnDate(adjustment, date))
+      .map((adjustment) => (adjustment.deletedAt ? omit(adjustment, 'deletedAt') : adjustment)),
   };
+}
+
+/** Tells whether an injury was resolved in period, or an adjustment of its days was deleted. */
+export function hasEndedRecord({ injuries, adjustments }, period) {
+  const getFirstDate = ({ sessionId, date, startDate }) =>
+    sessionId ? getBaselineDate(sessionId) : (date ?? startDate);
+  return (
+    injuries.some(({ resolvedDate }) => includesDate(period, resolvedDate)) ||
+    adjustments.some((other) => other.deletedAt && includesDate(period, getFirstDate(other)))
+  );
 }

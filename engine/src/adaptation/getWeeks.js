@@ -3,7 +3,7 @@ import { createDayRange, MAX_DATE, MIN_DATE } from '../ranges.js';
 import { listWeeksInRange } from '../schedule/lookup.js';
 import { buildWeek } from './buildWeeks.js';
 import { deriveDrafts } from './deriveDrafts.js';
-import { getEarlierState } from './earlierState.js';
+import { getEarlierState, hasEndedRecord } from './earlierState.js';
 import { applyEasyShare } from './stages/easyShare.js';
 
 /** The first and last weeks also take logs dated outside the plan, so that every log is shown. */
@@ -41,7 +41,11 @@ export function getWeeks(state, { fromDate, toDate }, context) {
       const range = getWeeksRange(state.plan, [baselineWeek]);
       return deriveDrafts(getEarlierState(state, today), range, { today }).drafts;
     };
-    const weekDrafts = applyEasyShare(draftsByWeek[offset], baselineWeek, context, deriveOnDate);
+    const weekDrafts = applyEasyShare(draftsByWeek[offset], baselineWeek, {
+      today: context.today,
+      deriveOnDate,
+      hasEndedCause: () => hasEndedRecord(state, baselineWeek),
+    });
     return buildWeek(baselineWeek, weekDrafts, logsByWeek[offset], context);
   });
 }

@@ -1,5 +1,6 @@
 // Gives the minutes of a moderately injured sport to a sport with no injury, on the same day.
 import { MAX_DURATIONS_MIN } from '../rules/durations.js';
+import { getDayEquipment } from '../schedule/dayAvailability.js';
 import { isRideOrRun, isSameSport } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { createEasyDryland, createEasyPrescription, splitBrick } from '../workouts/replacements.js';
@@ -98,7 +99,9 @@ export function replaceDraft(dayDrafts, { draft, sports, replacedMin }, severiti
   const otherDrafts = [...dayDrafts, ...day.finishedLogs.map(createFinishedDraft)].filter(
     (other) => other !== draft && other.status !== 'removed',
   );
-  const options = listReplacementSports(severities, draft.equipment).map((option) => ({
+  // draft.equipment reflects outages, and the day's reflects poolWeekdays.
+  const pool = draft.equipment.pool && getDayEquipment(day.plan, day.date).pool;
+  const options = listReplacementSports(severities, { ...draft.equipment, pool }).map((option) => ({
     ...option,
     sameSportDraft: otherDrafts.find((other) => isSameSport(option, other)),
   }));

@@ -8,6 +8,7 @@ import {
   createTestContext,
   createTestState,
   getTestSession,
+  listTestSessions,
   START_DATE,
 } from '../support/fixtures.js';
 
@@ -55,6 +56,14 @@ export function logOnDate(state, sessionId, fields = {}) {
   return logSession(state, input, createTestContext(date, '18:00'));
 }
 
+/** Logs each session up to toDate with `getFields(session)`, or leaves it unlogged on null. */
+export function logUntil(initialState, toDate, getFields = () => ({})) {
+  return listTestSessions(initialState, { toDate }).reduce((state, session) => {
+    const fields = getFields(session);
+    return fields ? logOnDate(state, session.id, fields) : state;
+  }, initialState);
+}
+
 /** Adds an injury for each entry of severities, such as `{ run: 'mild' }`. */
 export function addInjuries(state, severities, date = START_DATE) {
   return Object.entries(severities).reduce(
@@ -86,8 +95,8 @@ export function flattenSteps(steps) {
 }
 
 /** Returns a session's sport, minutes and intensity, such as "run 60 hard", or "removed". */
-export function summarizeSession(state, sessionId) {
-  const session = getTestSession(state, sessionId);
+export function summarizeSession(state, sessionId, today = undefined) {
+  const session = getTestSession(state, sessionId, today);
   if (!session) return 'removed';
   return `${session.sport} ${session.durationMin} ${session.hardMin > 0 ? 'hard' : 'easy'}`;
 }

@@ -1,6 +1,7 @@
 // Stage: keeps at least 80% of a week's minutes in zones 1 and 2.
 import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 
 import { hasEasyShare } from '../../rules/intensity.js';
 import { getFullWeekStartDate } from '../../schedule/lookup.js';
@@ -31,44 +32,48 @@ function limitToEasyZones(draft) {
   return addReason(easyDraft, 'easyShare', text);
 }
 
-/** Returns the unfinished hard drafts, latest first. Tests, and then harder sessions, come last. */
-function listCandidates(drafts, fromDate) {
-  const hardDrafts = drafts.filter(
-    (draft) =>
-      draft.date >= fromDate && isUnfinished(draft) && getWorkout(draft.prescription).hardMin > 0,
+function isUnfinishedAndHard(draft) {
+  return isUnfinished(draft) && getWorkout(draft.prescription).hardMin > 0;
+}
+
+/**
+ * Makes the hard drafts from today on easy, latest first, until the days from fromDate are 80% easy.
+ * Tests, and then sessions that the athlete made harder, are the last to change.
+ */
+function easeFromDate(weekDrafts, fromDate, today) {
+  const hardDrafts = weekDrafts.filter(
+    (draft) => draft.date >= fromDate && draft.date >= today && isUnfinishedAndHard(draft),
   );
-  return sortBy(hardDrafts.reverse(), [
+  const candidates = sortBy(hardDrafts.reverse(), [
     (draft) => hasReason(draft, 'harder'),
     (draft) => isTest(draft.prescription),
   ]);
-}
-
-/** Makes hard drafts that satisfy mayChange easy, until the days from fromDate are 80% easy. */
-function easeFromDate(weekDrafts, fromDate, mayChange) {
-  if (isMostlyEasy(weekDrafts, fromDate)) return weekDrafts;
-  return listCandidates(weekDrafts, fromDate).reduce((drafts, candidate) => {
-    if (isMostlyEasy(drafts, fromDate) || !mayChange(candidate)) return drafts;
+  return candidates.reduce((drafts, candidate) => {
+    if (isMostlyEasy(drafts, fromDate)) return drafts;
     return drafts.map((draft) => (draft === candidate ? limitToEasyZones(draft) : draft));
   }, weekDrafts);
 }
 
-/** The share holds for the week's last seven days, and for the whole week with its lead-in. */
-function easeWeek(weekDrafts, baselineWeek, mayChange) {
-  const { startDate } = baselineWeek;
-  const fullWeekStartDate = getFullWeekStartDate(baselineWeek);
-  const drafts = easeFromDate(weekDrafts, fullWeekStartDate, mayChange);
-  return startDate < fullWeekStartDate ? easeFromDate(drafts, startDate, mayChange) : drafts;
-}
-
 /**
- * A session before today changes only if the rule had changed it on its own date, so that no later
- * cause rewrites it. `deriveOnDate(date)` returns weekDrafts as they were on that date.
+ * Applies the share to the week's last seven days, and to the whole week with its lead-in. A session
+ * before today is easy only if it was on its own date, so that nothing later rewrites it.
+ * `deriveOnDate(date)` returns weekDrafts as they were on date; `hasEndedCause()` tells whether a
+ * record that reduced the week has been undone or resolved.
  */
-export function applyEasyShare(weekDrafts, baselineWeek, { today }, deriveOnDate) {
-  const wasChanged = ({ id, date }) =>
-    applyEasyShare(deriveOnDate(date), baselineWeek, { today: date }).some(
+export function applyEasyShare(weekDrafts, baselineWeek, { today, deriveOnDate, hasEndedCause }) {
+  const fromDates = uniq([getFullWeekStartDate(baselineWeek), baselineWeek.startDate]);
+  const isPastAndHard = (draft) => draft.date < today && isUnfinishedAndHard(draft);
+  const isEasy = fromDates.every((fromDate) => isMostlyEasy(weekDrafts, fromDate));
+  if (isEasy && !(weekDrafts.some(isPastAndHard) && hasEndedCause())) return weekDrafts;
+
+  const easeOnDate = (drafts, date) =>
+    fromDates.reduce((easedDrafts, fromDate) => easeFromDate(easedDrafts, fromDate, date), drafts);
+  const wasEased = ({ id, date }) =>
+    easeOnDate(deriveOnDate(date), date).some(
       (draft) => draft.id === id && hasReason(draft, 'easyShare'),
     );
-  const mayChange = (draft) => draft.date >= today || (deriveOnDate && wasChanged(draft));
-  return easeWeek(weekDrafts, baselineWeek, mayChange);
+  const drafts = weekDrafts.map((draft) =>
+    isPastAndHard(draft) && wasEased(draft) ? limitToEasyZones(draft) : draft,
+  );
+  return easeOnDate(drafts, today);
 }

@@ -1,0 +1,136 @@
+// The limits on length and level outside a return.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { addUnplannedLog } from '../../src/index.js';
+import { getLongestStepM } from '../../src/rules/continuousSwim.js';
+import {
+  createTestContext,
+  createTestState,
+  getTestSession,
+  listTestSessions,
+} from '../support/fixtures.js';
+import {
+  addInjuries,
+  createFixedState,
+  listReasonTexts,
+  logUntil,
+  summarizeSession,
+} from './fixedPlan.js';
+
+const LONG_RUN = {
+  dayIndex: 6,
+  sport: 'run',
+  templateId: 'run-long',
+  durationMin: 95,
+  isLong: true,
+};
+const STATE = createFixedState({ weekPattern: [LONG_RUN] });
+
+// By this date, the training that is assumed before the plan is over 30 days old.
+const TODAY = '2027-04-04';
+const RUN_ID = `${TODAY}:run`;
+
+function logFourRuns(fields, state = STATE) {
+  return logUntil(state, '2027-03-28', () => fields);
+}
+
+/** Returns state with changes made to the baseline session with RUN_ID. */
+function updateBaselineRun(state, changes) {
+  const weeks = state.plan.weeks.map((week) => ({
+    ...week,
+    sessions: week.sessions.map((run) => (run.id === RUN_ID ? { ...run, ...changes } : run)),
+  }));
+  return { ...state, plan: { ...state.plan, weeks } };
+}
+
+const SHORT_RUN_STATE = logFourRuns({ actualDurationMin: 45 });
+
+test('a limited run names the longest run of the last 30 days', () => {
+  assert.deepEqual(listReasonTexts(getTestSession(SHORT_RUN_STATE, RUN_ID, TODAY)), [
+    '50 min, was 95: your longest run in the last month is 45 min',
+  ]);
+});
+
+test('each run from today on counts as done for the next', () => {
+  const runs = listTestSessions(SHORT_RUN_STATE, { fromDate: TODAY, toDate: '2027-04-18' }, TODAY);
+  assert.deepEqual(
+    runs.map((run) => run.durationMin),
+    [50, 55, 60],
+  );
+});
+
+// [fields of each log of a 95-minute run, expected durationMin]
+const HISTORY_CASES = [
+  [{ actualDurationMin: 86 }, 95],
+  [{ actualDurationMin: 85 }, 90],
+  [{ feel: 5 }, 80],
+  [{ rough: true }, 80],
+  [{ actualDurationMin: 5 }, 20],
+];
+
+for (const [fields, expectedMin] of HISTORY_CASES) {
+  test(`logs with ${JSON.stringify(fields)} allow ${expectedMin} minutes`, () => {
+    assert.equal(getTestSession(logFourRuns(fields), RUN_ID, TODAY).durationMin, expectedMin);
+  });
+}
+
+test('an unplanned log raises the limit', () => {
+  const input = { date: '2027-03-30', sport: 'run', actualDurationMin: 70 };
+  const state = addUnplannedLog(SHORT_RUN_STATE, input, createTestContext(TODAY));
+  assert.equal(getTestSession(state, RUN_ID, TODAY).durationMin, 75);
+});
+
+test('a rough day eases the limited duration', () => {
+  const input = { date: '2027-04-03', sport: 'bike', actualDurationMin: 30, rough: true };
+  const state = addUnplannedLog(SHORT_RUN_STATE, input, createTestContext(TODAY));
+  assert.equal(getTestSession(state, RUN_ID, TODAY).durationMin, 38);
+});
+
+test('a moderate injury replaces the limited minutes, and the ride is not limited again', () => {
+  const state = addInjuries(SHORT_RUN_STATE, { run: 'moderate' }, TODAY);
+  assert.equal(summarizeSession(state, '2027-04-18:run', TODAY), 'bike 60 easy');
+});
+
+test('a rise of the baseline by more than a step is no limit', () => {
+  const state = updateBaselineRun(logFourRuns({}), { durationMin: 130, level: 5 });
+  assert.deepEqual(getTestSession(state, RUN_ID, TODAY).reasons, []);
+});
+
+test('a level is at most one above the highest completed', () => {
+  const state = createFixedState({ weekPattern: [{ ...LONG_RUN, templateId: 'run-long-half' }] });
+  const weeks = state.plan.weeks.map((week) => ({
+    ...week,
+    sessions: week.sessions.map((run) => ({ ...run, level: Math.min(9, week.index) })),
+  }));
+  const ratedState = logFourRuns({ feel: 5 }, { ...state, plan: { ...state.plan, weeks } });
+  assert.equal(getTestSession(ratedState, RUN_ID, TODAY).prescription.level, 2);
+});
+
+test('a session with an unknown templateId is limited and keeps that id', () => {
+  const state = updateBaselineRun(SHORT_RUN_STATE, { templateId: 'run-from-a-newer-app' });
+  const { durationMin, templateId } = getTestSession(state, RUN_ID, TODAY);
+  assert.deepEqual([durationMin, templateId], [50, 'run-from-a-newer-app']);
+});
+
+/** Returns the sessions of sport that a beginner with no log sees from week 11 on. */
+function listBeginnerSessions(sport) {
+  const state = createTestState({
+    race: { distance: 'sprint', date: '2027-08-15' },
+    profile: { longestSwimM: 0, longestRunMin: 0 },
+  });
+  const sessions = listTestSessions(state, { fromDate: '2027-05-10' }, '2027-05-10');
+  return sessions.filter((session) => session.sport === sport);
+}
+
+test('a non-swimmer with no log for ten weeks resumes with single lengths', () => {
+  assert.equal(getLongestStepM(listBeginnerSessions('swim')[0].steps), 25);
+});
+
+test('a non-runner with no log for ten weeks takes one run-walk interval a week', () => {
+  const longRuns = listBeginnerSessions('run').filter(({ isLong }) => isLong);
+  assert.deepEqual(
+    longRuns.slice(0, 5).map((run) => run.templateId),
+    [1, 2, 3, 4, 6].map((intervalMin) => `run-walk-every-${intervalMin}`),
+  );
+});
