@@ -20,7 +20,7 @@ function selectItem(items, selector) {
 
 function selectSession(state, { today, selector }, [fromOffset, toOffset]) {
   const range = { fromDate: addDays(today, fromOffset), toDate: addDays(today, toOffset) };
-  return selectItem(listTestSessions(state, range), selector);
+  return selectItem(listTestSessions(state, range, today), selector);
 }
 
 function selectRecordId(state, collectionName, { selector }) {
