@@ -3,7 +3,7 @@ import omit from 'lodash/omit.js';
 
 import { countDaysBetween } from '../dates.js';
 import { getLocalDate } from '../localTime.js';
-import { createDayRange, prependDays, widenRange } from '../ranges.js';
+import { createDayRange, prependDays } from '../ranges.js';
 import { filterRecords, listRecordsInRange } from '../records.js';
 import { getBaselineDate } from '../schedule/lookup.js';
 import { includesDate } from './periods.js';
