@@ -20,7 +20,7 @@ test('an exercise whose pictureId is null renders nothing', () => {
 
 test.each([
   ['band-double-pull', [1, 2, 3]],
-  ['plank', []],
+  ['arm-circles', []],
 ])('the poses of %s have the numbers %j', (exerciseId, expectedNumbers) => {
   renderPicture(exerciseId);
   expect(screen.UNSAFE_queryAllByType(Text).map(({ props }) => props.children)).toEqual(

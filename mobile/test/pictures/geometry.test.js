@@ -22,9 +22,10 @@ describe.each(Object.entries(PICTURES))('%s', (_pictureId, picture) => {
 
   test('the lowest point of the body is on the floor, unless it stands on a stair', () => {
     const hasStair = picture.fixtures?.some(({ equipmentId }) => equipmentId === 'stair');
-    for (const { bounds } of buildScenes({ poses: picture.poses })) {
-      expect(bounds[1].min).toBeGreaterThan(-TOLERANCE_CM);
-      expect(bounds[1].min).toBeLessThan((hasStair ? STAIR_HEIGHT : 0) + TOLERANCE_CM);
+    for (const { layers } of buildScenes({ poses: picture.poses })) {
+      const minY = Math.min(...listPoints(layers).map(([, y]) => y));
+      expect(minY).toBeGreaterThan(-TOLERANCE_CM);
+      expect(minY).toBeLessThan((hasStair ? STAIR_HEIGHT : 0) + TOLERANCE_CM);
     }
   });
 

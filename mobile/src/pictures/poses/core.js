@@ -5,7 +5,8 @@ import { aimArm, aimLeg, createArrow, pinLimb, pinToTrunk, plantFoot } from './n
 const SHOULDERS_LIFTED = { lean: -101, curl: 50, nod: 10 };
 const HANDS_UNDER_HIPS = aimArm([75, -4], [88, -16]);
 const SHOULDER_LIFT_ARROW = createArrow([-88, 12], [-90, 28], [-82, 42]);
-const HANDS_TOGETHER = pinToTrunk([26, -14, 3], [130, -10], [0, 60]);
+const TWIST_ARROW = createArrow([40, 108, 0], [34, 106, 44], [-4, 108, 46]);
+const HANDS_TOGETHER = pinToTrunk([51, -4, 3], [86, -12], [0, 60]);
 
 /** Both phases of a kick, with the legs at lowAngle and highAngle. */
 function createFlutterKick(pose, lowAngle, highAngle) {
@@ -23,9 +24,10 @@ function createFlutterKick(pose, lowAngle, highAngle) {
 
 function createTwist(lean, legs) {
   const pose = { hip: [0, 11], lean, legs, arms: HANDS_TOGETHER };
-  const [x, y] = movePoint(pose.hip, toUnitVector(180 - lean), 92);
-  const arrows = createArrow([x + 20, y, -14], [x + 28, y, 20], [x - 6, y, 22]);
-  return { view: { yaw: 22, pitch: 16 }, poses: [pose, { ...pose, twist: 62, arrows }] };
+  return {
+    view: { yaw: 40, pitch: 14 },
+    poses: [pose, { ...pose, twist: 88, arrows: TWIST_ARROW }],
+  };
 }
 
 export const CORE_PICTURES = {
@@ -51,10 +53,26 @@ export const CORE_PICTURES = {
       { ...TABLETOP, rightLeg: aimLeg(97), arrows: createArrow([62, 62], [78, 58], [86, 48]) },
     ],
   },
-  'tabletop-hold': { poses: [TABLETOP] },
-  'hollow-hold': { poses: [{ ...TABLETOP, ...SHOULDERS_LIFTED, arms: aimArm(90) }] },
+  'tabletop-hold': {
+    poses: [SUPINE, { ...TABLETOP, arrows: createArrow([66, 12], [74, 28], [66, 46]) }],
+  },
+  'hollow-hold': {
+    poses: [
+      TABLETOP,
+      { ...TABLETOP, ...SHOULDERS_LIFTED, arrows: SHOULDER_LIFT_ARROW, arms: aimArm(90) },
+    ],
+  },
   'straight-leg-hollow-hold': {
-    poses: [{ ...SUPINE, ...SHOULDERS_LIFTED, arms: aimArm(97), legs: aimLeg(107, 107, 140) }],
+    poses: [
+      { ...SUPINE, legs: LYING_STRAIGHT_LEG },
+      {
+        ...SUPINE,
+        ...SHOULDERS_LIFTED,
+        arms: aimArm(97),
+        legs: aimLeg(107, 107, 140),
+        arrows: [...SHOULDER_LIFT_ARROW, ...createArrow([84, 6], [84, 28])],
+      },
+    ],
   },
   'high-flutter-kick': createFlutterKick({ ...SUPINE, arms: HANDS_UNDER_HIPS }, 153, 170),
   'flutter-kick': createFlutterKick({ ...SUPINE, arms: HANDS_UNDER_HIPS }, 107, 121),

@@ -75,8 +75,7 @@ export const DRYLAND_PICTURES = {
   },
   'band-single-pull': {
     ...ANCHORED_BAND,
-    grip: { ...BAND, handCount: 1 },
-    poses: createStrokePoses(ONE_ARM, FINISH),
+    poses: createStrokePoses({ ...BENT_OVER, leftArm: aimArm(95) }, FINISH),
   },
   'band-finish': { grip: BAND, fixtures: [createPost(105)], poses: KICKBACK_POSES },
   'band-row': {
@@ -88,14 +87,14 @@ export const DRYLAND_PICTURES = {
     ]),
   },
   'band-pull-apart': {
-    view: DIAGONAL_VIEW,
+    view: { yaw: 48, pitch: 20 },
     grip: BAND,
     poses: [
-      { ...STANDING_FEET_APART, arms: aimArm(96) },
+      { ...STANDING_FEET_APART, arms: aimArm(90) },
       {
         ...STANDING_FEET_APART,
         arms: aimArm([80, 72]),
-        arrows: createArrowPair([14, 156, 36], [14, 156, 72]),
+        arrows: createArrowPair([14, 160, 44], [14, 160, 82]),
       },
     ],
   },

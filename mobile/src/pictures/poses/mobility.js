@@ -226,14 +226,16 @@ export const MOBILITY_PICTURES = {
     ],
   },
   'pelvic-tilt': {
+    // The arch is exaggerated so that the gap under the back shows, with the arrow in it.
     poses: [
       {
         ...SUPINE,
-        lean: -58,
-        curl: -66,
-        nod: 52,
+        hip: [0, 11],
+        lean: -42,
+        curl: -96,
+        nod: 66,
         arms: HANDS_ON_CHEST,
-        arrows: createArrow([-16, 36], [-16, 52]),
+        arrows: createArrow([-20, -12], [-20, 5]),
       },
       {
         ...SUPINE,
@@ -241,7 +243,7 @@ export const MOBILITY_PICTURES = {
         curl: 12,
         nod: -6,
         arms: HANDS_ON_CHEST,
-        arrows: createArrow([-16, 48], [-16, 31]),
+        arrows: createArrow([-16, 43], [-16, 26]),
       },
     ],
   },

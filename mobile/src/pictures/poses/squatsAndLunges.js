@@ -52,10 +52,15 @@ const ON_STAIR = {
   arrows: createArrow([-18, 95], [-16, 120], [-2, 134]),
 };
 
-function createWallSit(hipHeight, legs, arrows) {
+function createWallSit(hipHeight, legs, heelArrows = []) {
+  const arms = aimArm([-8, 10]);
+  const arrows = [...createArrow([32, 140], [32, 108]), ...heelArrows];
   return {
     fixtures: [createWall(-11.5, 170)],
-    poses: [{ hip: [0, hipHeight], arms: aimArm([-8, 10]), legs, arrows }],
+    poses: [
+      { hip: [0, 82], arms, legs: plantFoot(39) },
+      { hip: [0, hipHeight], arms, legs, arrows },
+    ],
   };
 }
 

@@ -6,13 +6,21 @@ import {
   STANDING,
   STANDING_FEET_APART,
   SUPINE,
+  TABLETOP,
 } from './basePoses.js';
 import { aimArm, aimLeg, createArrow, FRONT_VIEW, pinLimb, plantFoot } from './notation.js';
+
+const HOLDING_THIGH = {
+  ...SUPINE,
+  leftLeg: LYING_STRAIGHT_LEG,
+  arms: pinLimb([-5, 38, 16], [110, -50]),
+};
 
 export const STRETCH_PICTURES = {
   'shoulder-stretch': {
     view: FRONT_VIEW,
     poses: [
+      { ...STANDING_FEET_APART, rightArm: aimArm([82, -55]) },
       {
         ...STANDING_FEET_APART,
         rightArm: aimArm([80, -62], [85, -80]),
@@ -24,17 +32,19 @@ export const STRETCH_PICTURES = {
   'triceps-stretch': {
     view: { yaw: -90 },
     poses: [
+      { ...STANDING_FEET_APART, rightArm: aimArm([190, 10], [-20, -44], [0, -20]) },
       {
         ...STANDING_FEET_APART,
-        rightArm: aimArm([188, -2], [-25, -38]),
-        leftArm: pinLimb([-4, 178, 6], [0, 70], [180, -70]),
-        arrows: createArrow([0, 190, 26], [0, 197, 12], [0, 193, -4]),
+        rightArm: aimArm([200, -14], [-12, -22], [0, -8]),
+        leftArm: pinLimb([-8, 175, 4], [0, 60], [180, -70]),
+        arrows: createArrow([0, 168, 46], [0, 168, 22]),
       },
     ],
   },
   'wall-lat-stretch': {
     fixtures: [createWall(94)],
     poses: [
+      { ...STANDING, hip: [24, 88], lean: 22, arms: pinLimb([90.5, 120], 178) },
       {
         hip: [-10, 91],
         lean: 78,
@@ -48,17 +58,26 @@ export const STRETCH_PICTURES = {
   'quad-stretch': {
     fixtures: [createWall(52)],
     poses: [
+      { ...STANDING, leftArm: pinLimb([48.5, 136], 180) },
       {
         ...STANDING,
         leftArm: pinLimb([48.5, 136], 180),
         rightLeg: aimLeg(-5, -150, -125),
         rightArm: pinLimb([-22, 92, 15], -20),
+        arrows: createArrow([-22, 18], [-50, 36], [-44, 72]),
       },
     ],
   },
   'calf-stretch': {
     fixtures: [createWall(72)],
     poses: [
+      {
+        hip: [-8, 84.5],
+        lean: 28,
+        arms: pinLimb([68.5, 130], 180),
+        rightLeg: plantFoot(-42),
+        leftLeg: plantFoot(26),
+      },
       {
         hip: [2, 80],
         lean: 24,
@@ -71,11 +90,10 @@ export const STRETCH_PICTURES = {
   },
   'hamstring-stretch': {
     poses: [
+      { ...HOLDING_THIGH, rightLeg: aimLeg(194, 95) },
       {
-        ...SUPINE,
-        leftLeg: LYING_STRAIGHT_LEG,
+        ...HOLDING_THIGH,
         rightLeg: aimLeg(194, 184, 270),
-        arms: pinLimb([-5, 38, 16], [110, -50]),
         arrows: createArrow([32, 68], [26, 90], [4, 96]),
       },
     ],
@@ -94,6 +112,7 @@ export const STRETCH_PICTURES = {
   },
   'knees-to-chest': {
     poses: [
+      { ...TABLETOP, arms: pinLimb([-2, 36, 18], [110, -45]) },
       {
         ...SUPINE,
         legs: aimLeg(222, 100),
