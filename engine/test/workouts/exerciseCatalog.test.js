@@ -5,6 +5,7 @@ import difference from 'lodash/difference.js';
 import times from 'lodash/times.js';
 import uniqBy from 'lodash/uniqBy.js';
 
+import { createExerciseStep } from '../../src/workouts/builders/exerciseSets.js';
 import {
   EXERCISES,
   getExercise,
@@ -33,6 +34,26 @@ test('every exercise has sentences for setup, movement and cue', () => {
   for (const { setup, movement, cue } of EXERCISES) {
     for (const text of [setup, movement, cue]) assert.match(text, /^[A-Z].{15,}\.$/);
   }
+});
+
+test('no setup or movement is longer than 45 words', () => {
+  for (const text of EXERCISES.flatMap(({ setup, movement }) => [setup, movement])) {
+    assert.ok(text.split(' ').length <= 45, text);
+  }
+});
+
+test('isAlternating is set exactly when movement counts each arm', () => {
+  for (const { id, movement, isAlternating = false } of EXERCISES) {
+    assert.equal(isAlternating, movement.includes('Each arm counts as one'), id);
+  }
+});
+
+test('18 seconds of an alternating exercise at 2 seconds each is 10 repetitions, not 9', () => {
+  assert.equal(createExerciseStep(getExercise('bottle-freestyle'), 18, 2).repetitionCount, 10);
+});
+
+test('a side plank that replaces 15 seconds of work has a holdSec of 10, not 5', () => {
+  assert.equal(createExerciseStep(getExercise('side-plank'), 15, 2).holdSec, 10);
 });
 
 test('no two exercises have the same instructions', () => {

@@ -16,6 +16,7 @@ export const LIGHTENED_SHARE = 0.75;
 const LIGHTENED_TARGET = 'Light this week: finish with plenty to spare';
 const WORK_INCREMENT_SEC = 5;
 const MIN_REPETITION_COUNT = 3;
+const MIN_HOLD_SEC = 10;
 
 // The easier variation has at most the entry's least amount, and this share less for each level.
 const EASIER_LEVEL_SHARE = 0.125;
@@ -47,15 +48,18 @@ function calculateWorkSec(entry, { level, exerciseLevel }) {
 
 /** Returns a step of about workSec. Its `holdSec` or `repetitionCount` is for one side. */
 export function createExerciseStep(exercise, workSec, targetZone) {
-  const { id: exerciseId, name: label, isHold, repetitionSec } = exercise;
+  const { id: exerciseId, name: label, isHold, isAlternating, repetitionSec } = exercise;
   const sideCount = countSides(exercise);
   const durationSec = roundToNearest(workSec, WORK_INCREMENT_SEC);
   const step = { label, durationSec, targetZone, exerciseId, sideCount };
   if (isHold) {
-    step.holdSec = roundDown(durationSec / sideCount, WORK_INCREMENT_SEC);
+    step.holdSec = Math.max(MIN_HOLD_SEC, roundDown(durationSec / sideCount, WORK_INCREMENT_SEC));
   } else {
-    const count = roundRepetitions(workSec / sideCount / repetitionSec);
-    step.repetitionCount = Math.max(MIN_REPETITION_COUNT, count);
+    const exactCount = Math.max(MIN_REPETITION_COUNT, workSec / sideCount / repetitionSec);
+    // An alternating exercise counts each arm, so only an even count works both equally.
+    step.repetitionCount = isAlternating
+      ? 2 * roundRepetitions(exactCount / 2)
+      : roundRepetitions(exactCount);
   }
   return step;
 }

@@ -1,4 +1,5 @@
 // Core exercises that are done lying or sitting.
+import { TOP_PAUSE } from './variations.js';
 
 const BACK_SETUP = 'Lie on your back with your knees bent and feet flat';
 const TABLETOP_SETUP =
@@ -13,8 +14,8 @@ const FLUTTER_KICK = {
 const TWIST = {
   isPerSide: true,
   repetitionSec: 2,
-  movement: 'Turn your chest and hands to one side, then back to the middle.',
-  cue: 'Turn your ribs, not only your arms.',
+  movement: 'Turn your chest until your arms point to one side, then come back to the middle.',
+  cue: 'Keep your back long, and turn from your ribs.',
 };
 
 export const CORE_EXERCISES = [
@@ -40,7 +41,7 @@ export const CORE_EXERCISES = [
     name: 'Straight-leg dead bug',
     setup: TABLETOP_SETUP,
     movement: 'Straighten one leg until it hovers just above the floor. Bring it back up.',
-    cue: 'Go only as low as your back stays flat.',
+    cue: 'Stop lowering before your back arches.',
   },
   {
     id: 'tabletop-hold',
@@ -78,7 +79,8 @@ export const CORE_EXERCISES = [
     ...FLUTTER_KICK,
     id: 'flutter-kick',
     name: 'Flutter kicks',
-    setup: 'Lie on your back, hands under your hips, and lift your heels to about knee height.',
+    setup:
+      'Lie on your back, hands under your hips, and lift your straight legs until your heels are as high as a low table.',
   },
   {
     ...FLUTTER_KICK,
@@ -98,7 +100,7 @@ export const CORE_EXERCISES = [
     name: 'Floor back extension',
     setup: 'Lie face down with your arms by your sides and your forehead on the floor.',
     movement: 'Lift your head and chest off the floor, leaving your feet down. Lower slowly.',
-    pause: 'Hold the top for a slow count of two each time.',
+    pause: TOP_PAUSE,
     cue: 'Keep looking at the floor.',
   },
   {
@@ -115,7 +117,7 @@ export const CORE_EXERCISES = [
     setup:
       'Lie on your back with one knee bent, the other leg straight and your hands on your chest.',
     movement: 'Lift your head and shoulder blades off the floor as one piece. Lower slowly.',
-    pause: 'Hold the top for a slow count of two each time.',
+    pause: TOP_PAUSE,
     cue: 'Look at the ceiling; do not poke your chin forwards.',
   },
   {
@@ -131,7 +133,7 @@ export const CORE_EXERCISES = [
     name: 'Reverse crunch',
     setup: TABLETOP_SETUP,
     movement: 'Curl your knees towards your chest until your hips leave the floor. Lower slowly.',
-    pause: 'Hold the top for a slow count of two each time.',
+    pause: TOP_PAUSE,
     cue: 'Lift with your stomach; do not swing your legs.',
   },
   {
@@ -139,20 +141,20 @@ export const CORE_EXERCISES = [
     id: 'upright-twist',
     name: 'Upright seated twist',
     setup:
-      'Sit tall on the floor, knees bent and feet flat, with your hands together at your chest.',
+      'Sit tall on the floor, knees bent and feet flat, with your arms ahead and hands together.',
   },
   {
     ...TWIST,
     id: 'seated-twist',
     name: 'Seated twist',
     setup:
-      'Sit on the floor, knees bent and feet flat. Lean back a little, hands together at your chest.',
+      'Sit on the floor, knees bent and feet flat. Lean back a little, arms ahead and hands together.',
   },
   {
     ...TWIST,
     id: 'balanced-twist',
     name: 'Seated twist, feet lifted',
     setup:
-      'Sit on the floor with your knees bent. Lean back and lift your feet, hands together at your chest.',
+      'Sit on the floor with your knees bent. Lean back and lift your feet, arms ahead and hands together.',
   },
 ];

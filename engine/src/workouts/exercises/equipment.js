@@ -4,7 +4,7 @@
 export const EXERCISE_EQUIPMENT = {
   band: { text: 'a light resistance band', requires: 'band' },
   waistAnchor: {
-    text: 'a post or firm railing at waist height to loop it round',
+    text: 'a firm anchor for it at waist height (a post, railing or door anchor)',
     requires: 'band',
   },
   dumbbells: { text: 'dumbbells', requires: 'gym' },
@@ -14,7 +14,7 @@ export const EXERCISE_EQUIPMENT = {
   legPress: { text: 'a leg-press machine', requires: 'gym' },
   bottles: { text: 'two half-litre water bottles' },
   largeBottles: { text: 'two one-litre water bottles' },
-  chair: { text: 'a sturdy chair' },
+  chair: { text: 'a sturdy chair that cannot slide' },
   stair: { text: 'a stair or firm step' },
   wall: { text: 'a wall' },
 };

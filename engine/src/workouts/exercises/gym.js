@@ -1,11 +1,9 @@
 // Strength exercises with weights or machines.
-import { createVariation } from './variations.js';
+import { createVariation, LOW_PAUSE, TOP_PAUSE } from './variations.js';
 
 const LEGS = { loadedSports: ['bike', 'run'] };
 const ARMS = { loadedSports: ['swim'] };
-const LOW_PAUSE = 'Hold the lowest position for a slow count of two each time.';
-const TOP_PAUSE = 'Hold the top for a slow count of two each time.';
-const PULL_PAUSE = 'Hold the end of each pull for a slow count of two.';
+const PULL_PAUSE = 'Count to two at the end of the pull before you return.';
 
 const LIFTS = [
   {

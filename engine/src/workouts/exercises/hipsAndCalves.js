@@ -1,4 +1,5 @@
 // Bodyweight exercises for the glutes, hamstrings and calves.
+import { TOP_PAUSE } from './variations.js';
 
 const HINGE = { movementPattern: 'hinge', loadedSports: ['bike', 'run'] };
 const CALF = { movementPattern: 'calf', loadedSports: ['run'], repetitionSec: 2.5 };
@@ -29,7 +30,7 @@ export const HIP_AND_CALF_EXERCISES = [
     setup: BRIDGE_SETUP,
     movement:
       'Lift your hips into a straight line from shoulders to knees, then lower them slowly.',
-    cue: 'Push through your heels and squeeze at the top.',
+    cue: 'Push through your heels and squeeze your bottom.',
   },
   {
     ...HINGE,
@@ -75,7 +76,7 @@ export const HIP_AND_CALF_EXERCISES = [
     repetitionSec: 5,
     setup: `${BRIDGE_SETUP} Lift your hips.`,
     movement: 'Walk your heels away in four small steps, then walk them back. That counts as one.',
-    pause: 'Hold the furthest position for a slow count of two each time.',
+    pause: 'Wait two seconds at the far end before you walk back.',
     cue: 'Your hips stay off the floor.',
   },
   {
@@ -137,7 +138,7 @@ export const HIP_AND_CALF_EXERCISES = [
     name: 'Side-lying leg raise',
     setup: 'Lie on your side with your head on your arm and your legs straight, one on the other.',
     movement: 'Lift the top leg about halfway to upright, then lower it slowly.',
-    pause: 'Hold the top for a slow count of two each time.',
+    pause: TOP_PAUSE,
     cue: 'Lead with the heel and keep the leg slightly behind you.',
   },
   {
@@ -154,7 +155,7 @@ export const HIP_AND_CALF_EXERCISES = [
     name: 'Clamshell',
     setup: CLAMSHELL_SETUP,
     movement: 'Keeping your feet together, lift the top knee as far as it goes. Lower it slowly.',
-    pause: 'Hold the top for a slow count of two each time.',
+    pause: TOP_PAUSE,
     cue: 'Do not let your hips roll back.',
   },
 ];

@@ -94,7 +94,7 @@ export const MOBILITY_EXERCISES = [
     isPerSide: true,
     setup: 'Stand in a long stride, back heel lifted and arms by your sides.',
     movement: 'Bend the front knee and reach both arms overhead. Rise, and lower your arms.',
-    cue: 'Feel the front of your back hip open.',
+    cue: 'Feel the stretch at the top of your back thigh.',
   },
   {
     id: 'ankle-rock',
@@ -139,7 +139,7 @@ export const MOBILITY_EXERCISES = [
     isOnFloor: true,
     setup: 'Lie on your back with your knees bent and feet flat.',
     movement: 'Arch your lower back a little off the floor, then gently press it flat.',
-    cue: 'Your hips stay on the floor throughout.',
+    cue: 'Your bottom never leaves the floor.',
   },
   {
     id: 'belly-breathing',

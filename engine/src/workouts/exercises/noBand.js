@@ -1,48 +1,38 @@
 // Swim-specific exercises for an athlete with no band.
-import { addResistanceVariations, createVariation } from './variations.js';
-
-const HINGED_SETUP =
-  'Hold a bottle in each hand. Soften your knees and bend forwards from the hips with a flat back';
+import { createVariation, listResistanceVariations } from './variations.js';
 
 const BOTTLE_RESISTANCES = {
-  light: {
-    nameSuffix: ', lighter',
-    sentence: 'Use the half-litre size, half full.',
-    equipment: ['bottles'],
-  },
-  normal: { sentence: 'Use the half-litre size, full.', equipment: ['bottles'] },
-  heavy: {
-    nameSuffix: ', heavier',
-    sentence: 'Use the one-litre size, full.',
-    equipment: ['largeBottles'],
-  },
+  light: { nameSuffix: ', lighter', text: 'a half-full half-litre bottle', equipment: ['bottles'] },
+  normal: { text: 'a full half-litre bottle', equipment: ['bottles'] },
+  heavy: { nameSuffix: ', heavier', text: 'a full one-litre bottle', equipment: ['largeBottles'] },
 };
 
 const PRESS_RESISTANCES = {
-  light: { nameSuffix: ', gentle', sentence: 'You will press gently.' },
-  normal: { sentence: 'You will press with about half your strength.' },
-  heavy: {
-    nameSuffix: ', strong',
-    sentence: 'You will press hard enough to take weight off your knees.',
-  },
+  light: { nameSuffix: ', gentle', text: 'gently' },
+  normal: { text: 'with about half your strength' },
+  heavy: { nameSuffix: ', strong', text: 'until your knees feel lighter' },
 };
 
-const BOTTLE_EXERCISES = [
+const describeHinge = (bottleText) =>
+  `Hold ${bottleText} in each hand. Bend at the hips with soft knees and a flat back`;
+
+const listBottleExercises = (bottleText) => [
   {
     id: 'bottle-double-pull',
     name: 'Double-arm bottle sweep',
     movementPattern: 'stroke',
     repetitionSec: 2.5,
-    setup: `${HINGED_SETUP}, arms hanging down.`,
+    setup: `${describeHinge(bottleText)}, arms hanging down.`,
     movement: 'Sweep both straight arms back and up, just past your hips. Lower them slowly.',
-    cue: 'Lift with your back; do not swing.',
+    cue: 'Only your arms move; your back stays flat.',
   },
   {
     id: 'bottle-freestyle',
     name: 'Bottle freestyle',
     movementPattern: 'stroke',
+    isAlternating: true,
     repetitionSec: 2,
-    setup: `${HINGED_SETUP}, one arm reaching ahead and the other back by your hip.`,
+    setup: `${describeHinge(bottleText)}, one arm reaching ahead and the other back by your hip.`,
     movement:
       'Sweep the front hand down and back to your hip as the other swings under you to the front. Each arm counts as one.',
     cue: 'Keep your head still and your back flat.',
@@ -53,10 +43,9 @@ const BOTTLE_EXERCISES = [
     movementPattern: 'stroke',
     isPerSide: true,
     repetitionSec: 2,
-    setup:
-      'Bend forwards from the hips with one hand on your thigh. Hold a bottle straight ahead in the other.',
+    setup: `Bend at the hips with a flat back and one hand on your thigh. Hold ${bottleText} straight ahead in the other.`,
     movement:
-      'Tip your forearm down, then press the bottle back past your hip. Return the same way.',
+      'Point that forearm at the floor, then press the bottle back past your hip. Return the same way.',
     cue: 'Your elbow stays higher than your hand.',
   },
   {
@@ -64,7 +53,7 @@ const BOTTLE_EXERCISES = [
     name: 'Bottle triceps finish',
     movementPattern: 'stroke',
     repetitionSec: 2,
-    setup: `${HINGED_SETUP}, elbows at your ribs and forearms hanging down.`,
+    setup: `${describeHinge(bottleText)}, elbows at your ribs and forearms hanging down.`,
     movement: 'Straighten your arms behind you, past your hips. Bend your elbows to return.',
     cue: 'Only your forearms move.',
   },
@@ -73,7 +62,7 @@ const BOTTLE_EXERCISES = [
     name: 'Bent-over bottle row',
     movementPattern: 'pull',
     repetitionSec: 2,
-    setup: `${HINGED_SETUP}, arms hanging down.`,
+    setup: `${describeHinge(bottleText)}, arms hanging down.`,
     movement: 'Draw your elbows up until the bottles reach your ribs. Lower them slowly.',
     cue: 'Squeeze your shoulder blades together at the top.',
   },
@@ -82,10 +71,10 @@ const BOTTLE_EXERCISES = [
     name: 'Bent-over bottle fly',
     movementPattern: 'pull',
     repetitionSec: 2.5,
-    setup: `${HINGED_SETUP}, arms hanging down.`,
+    setup: `${describeHinge(bottleText)}, arms hanging down.`,
     movement:
       'Raise both arms out to the sides, like wings, to shoulder height. Lower them slowly.',
-    cue: 'Keep your elbows slightly bent and your neck long.',
+    cue: 'Keep your elbows slightly bent, and look at the floor.',
   },
   {
     id: 'bottle-external-rotation',
@@ -93,8 +82,7 @@ const BOTTLE_EXERCISES = [
     movementPattern: 'pull',
     isPerSide: true,
     repetitionSec: 2,
-    setup:
-      'Lie on your side with a bottle in your top hand, that elbow bent on your ribs and the forearm across your belly.',
+    setup: `Lie on your side with ${bottleText} in your top hand, that elbow bent on your ribs and the forearm across your belly.`,
     movement: 'Turn the forearm up until it points at the ceiling. Lower it slowly.',
     cue: 'The elbow stays on your ribs.',
   },
@@ -104,28 +92,31 @@ const BOTTLE_EXERCISES = [
     movementPattern: 'fastStroke',
     pictureId: 'bottle-double-pull',
     repetitionSec: 1.5,
-    setup: `${HINGED_SETUP}, arms hanging down.`,
+    setup: `${describeHinge(bottleText)}, arms hanging down.`,
     movement: 'Drive both straight arms back past your hips, fast. Lower them under control.',
     cue: 'Stop the bottles yourself; do not let them fly.',
   },
 ];
 
-const CHAIR_CATCH = {
-  id: 'chair-catch',
-  name: 'High-elbow chair press',
-  movementPattern: 'stroke',
-  equipment: ['chair'],
-  repetitionSec: 3,
-  setup:
-    'Kneel an arm’s length from a chair. Lean forwards and put your palms on the seat, elbows bent and lifted.',
-  movement: 'Press your palms down into the seat for two seconds, then relax.',
-  cue: 'Your elbows stay higher than your hands.',
-};
+const listChairExercises = (effortText) => [
+  {
+    id: 'chair-catch',
+    name: 'High-elbow chair press',
+    movementPattern: 'stroke',
+    equipment: ['chair'],
+    repetitionSec: 3,
+    setup:
+      'Kneel an arm’s length from a chair. Lean forwards and put your palms on the seat, elbows bent and lifted.',
+    movement: `Press straight down ${effortText}. Hold for two seconds, then relax.`,
+    cue: 'Your elbows stay higher than your hands.',
+  },
+];
 
 const AIR_FREESTYLE = {
   id: 'air-freestyle',
   name: 'Air freestyle sprint',
   movementPattern: 'fastStroke',
+  isAlternating: true,
   repetitionSec: 0.75,
   setup:
     'With empty hands, bend forwards from the hips, one arm reaching ahead and the other back by your hip.',
@@ -135,8 +126,8 @@ const AIR_FREESTYLE = {
 };
 
 export const NO_BAND_EXERCISES = [
-  ...BOTTLE_EXERCISES.flatMap((entry) => addResistanceVariations(entry, BOTTLE_RESISTANCES)),
-  ...addResistanceVariations(CHAIR_CATCH, PRESS_RESISTANCES),
+  ...listResistanceVariations(listBottleExercises, BOTTLE_RESISTANCES),
+  ...listResistanceVariations(listChairExercises, PRESS_RESISTANCES),
   createVariation(AIR_FREESTYLE, 'Relaxed', {
     repetitionSec: 1,
     movement: `${AIR_FREESTYLE.movement} Take about one stroke a second.`,

@@ -51,7 +51,7 @@ export const PLANK_EXERCISES = [
     id: 'side-plank-leg-lift',
     name: 'Side plank with leg lift',
     setup: `${SIDE_PLANK_SETUP}, legs straight and one foot on the other.`,
-    movement: 'Lift your hips into a straight line, raise the top leg to hip height, and hold.',
+    movement: 'Lift your hips into a straight line, raise the top leg until it is level, and hold.',
     cue: 'Do not let your hips drop as the leg rises.',
   },
   {

@@ -1,4 +1,5 @@
 // Bodyweight exercises for the thighs.
+import { LOW_PAUSE } from './variations.js';
 
 const SQUAT = { movementPattern: 'squat' };
 const LUNGE = { movementPattern: 'lunge', isPerSide: true };
@@ -28,7 +29,7 @@ export const SQUAT_AND_LUNGE_EXERCISES = [
     setup: 'Stand with your feet shoulder-width apart and your toes turned slightly out.',
     movement:
       'Reach your arms ahead and sit back and down until your thighs are nearly level. Stand up.',
-    pause: 'Hold the lowest position for a slow count of two each time.',
+    pause: LOW_PAUSE,
     cue: 'Your knees follow your toes, and your heels stay down.',
   },
   {

@@ -74,7 +74,7 @@ export const UPPER_BODY_EXERCISES = [
     name: 'Face-down pulldown',
     setup: 'Lie face down with your arms stretched past your head, hovering just off the floor.',
     movement: 'Draw your elbows to your ribs, making a W. Reach out again without touching down.',
-    pause: 'Squeeze the W for a slow count of two each time.',
+    pause: 'Count to two in the W before you reach out.',
     cue: 'Keep looking at the floor.',
   },
   {
@@ -94,7 +94,7 @@ export const UPPER_BODY_EXERCISES = [
     setup: 'Lie face down with your arms by your hips, palms down and hovering just off the floor.',
     movement:
       'Sweep your straight arms out to the sides and past your head, then back to your hips.',
-    pause: 'Hold them past your head for a slow count of two each time.',
+    pause: 'Count to two with them past your head before you sweep back.',
     cue: 'Your hands never touch the floor.',
   },
 ];

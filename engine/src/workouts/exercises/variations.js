@@ -1,6 +1,9 @@
 // Variations that keep their exercise's positions, and so its picture.
 import lowerFirst from 'lodash/lowerFirst.js';
 
+export const TOP_PAUSE = 'Count to two at the top before you lower.';
+export const LOW_PAUSE = 'Count to two at the bottom before you push up.';
+
 const PAUSE_SEC = 1.5;
 
 /** Returns exercise under a prefixed id and name, such as 'paused-squat', with changes applied. */
@@ -23,18 +26,20 @@ export function addPausedVariation({ pause, ...exercise }) {
 }
 
 /**
- * Returns the exercise with its light and heavy variations. `resistances` has `light`, `normal` and
- * `heavy`, each `{ sentence, nameSuffix?, ...changedFields }`; the sentence ends the set-up.
+ * Returns the exercises of `listExercises(text)` at each of `resistances`, whose `light`, `normal`
+ * and `heavy` are `{ text, nameSuffix?, ...sharedFields }`.
  */
-export function addResistanceVariations(exercise, resistances) {
-  const getChanges = ({ sentence, nameSuffix = '', ...changedFields }) => ({
-    name: exercise.name + nameSuffix,
-    setup: `${exercise.setup} ${sentence}`,
-    ...changedFields,
-  });
+export function listResistanceVariations(listExercises, { light, normal, heavy }) {
+  const listVariations = ({ text, nameSuffix, ...sharedFields }, prefix) =>
+    listExercises(text).map((entry) => {
+      const exercise = { ...entry, ...sharedFields };
+      return prefix
+        ? createVariation(exercise, prefix, { name: entry.name + nameSuffix })
+        : exercise;
+    });
   return [
-    createVariation(exercise, 'Light', getChanges(resistances.light)),
-    { ...exercise, ...getChanges(resistances.normal) },
-    createVariation(exercise, 'Heavy', getChanges(resistances.heavy)),
+    ...listVariations(light, 'Light'),
+    ...listVariations(normal),
+    ...listVariations(heavy, 'Heavy'),
   ];
 }
