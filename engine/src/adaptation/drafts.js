@@ -35,7 +35,7 @@ export function createDraft(baselineSession, equipment, storedAdjustments = []) 
   };
 }
 
-/** Tells whether a draft or a session is still to be done. */
+/** Tells whether the status of a draft or a Session is planned or eased. */
 export function isUnfinished({ status }) {
   return status === 'planned' || status === 'eased';
 }
@@ -56,7 +56,7 @@ export function listStoredAdjustments(draft, type) {
   return draft.storedAdjustments.filter((adjustment) => adjustment.type === type);
 }
 
-/** Lists the adjustments that caused the draft's last reason, so that they can be undone. */
+/** Appends adjustments to draft.adjustments, and sets the adjustmentId of its last reason. */
 export function markApplied(draft, adjustments) {
   const reason = { ...draft.reasons.at(-1), adjustmentId: adjustments[0].id };
   return {
@@ -74,12 +74,12 @@ export function updatePrescription(draft, changes) {
   return { ...draft, prescription: { ...draft.prescription, ...changes } };
 }
 
-/** Takes the session out of the plan. Its one reason replaces any earlier ones. */
+/** Sets status to removed. The one reason replaces any earlier ones. */
 export function removeDraft(draft, code, text) {
   return { ...draft, status: 'removed', reasons: [{ code, text }] };
 }
 
-/** Applies changeDraft to each draft that is still in the plan. */
+/** Applies changeDraft to each draft whose status is not removed. */
 export function mapRemainingDrafts(drafts, changeDraft) {
   return drafts.map((draft) => (draft.status === 'removed' ? draft : changeDraft(draft)));
 }
@@ -115,7 +115,7 @@ function scaleMinutes(durationMin, factor) {
   return Math.round((durationMin * Math.round(factor * 100)) / 100);
 }
 
-/** Shortens the session to targetMin, or to the minimum. `change` is `{ code, cause }`. */
+/** Reduces durationMin to targetMin, but not below ten. `change` is `{ code, cause }`. */
 export function shortenDraft(draft, targetMin, change) {
   const { durationMin: fromMin, brickRunMin } = draft.prescription;
   const durationMin = limitReduction(fromMin, targetMin, MIN_SESSION_DURATION_MIN);

@@ -1,21 +1,13 @@
 // Decides whether a session can hold a threshold test that has moved.
-import sumBy from 'lodash/sumBy.js';
-
-import { findAdjacentHardDate } from '../rules/intensity.js';
-import { getDayAvailability } from '../schedule/dayAvailability.js';
-import {
-  findWeek,
-  getSchedulePeriod,
-  listFullWeekSessions,
-  listWeeksInRange,
-} from '../schedule/lookup.js';
-import { isRideOrRun } from '../schedule/placementConflict.js';
 import { createDayRange, filterByRange, widenRange } from '../ranges.js';
+import { findAdjacentHardDate } from '../rules/intensity.js';
+import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
+import { isRideOrRun } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { getMinDurationMin } from '../workouts/minDuration.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { isTest } from './drafts.js';
-import { listDayLimits } from './stages/dayLimit.js';
+import { getSpareMin } from './spareMinutes.js';
 
 export const TEST_TEMPLATE_IDS = { swim: 'swim-test', bike: 'bike-test', run: 'run-test' };
 
@@ -36,19 +28,6 @@ function hasHardNeighbour(plan, draft, prescription) {
   return isRideOrRun(draft) && Boolean(findAdjacentHardDate(draft.date, [...neighbours, test]));
 }
 
-/** Returns the minutes that the athlete's calendar leaves on date, and in its week. */
-function getSpareMin(state, baselineWeek, date, drafts) {
-  const dayLimits = listDayLimits(state, createDayRange(date)).slice(-1);
-  const maxDayMin = Math.min(
-    ...[getDayAvailability(state.plan, date), ...dayLimits].map(({ maxMinutes }) => maxMinutes),
-  );
-  const dayDrafts = drafts.filter((draft) => draft.date === date && draft.status !== 'removed');
-  const maxWeekMin = 60 * (getSchedulePeriod(state.plan, date).maxWeeklyHours ?? Infinity);
-  // Each of the three sports may move a test into the same week.
-  const spareWeekMin = (maxWeekMin - sumBy(listFullWeekSessions(baselineWeek), 'durationMin')) / 3;
-  return Math.min(spareWeekMin, maxDayMin - sumBy(dayDrafts, 'prescription.durationMin'));
-}
-
 /** A test may lengthen a session within the long day's session and the calendar. */
 function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
   const longDayMin = Math.max(
@@ -56,7 +35,7 @@ function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
   );
   if (isRideOrRun(draft) && durationMin >= longDayMin) return false;
   const addedMin = durationMin - draft.prescription.durationMin;
-  return addedMin <= getSpareMin(state, baselineWeek, draft.date, drafts);
+  return addedMin <= getSpareMin(state, draft.date, drafts);
 }
 
 /** Returns the prescription of a test in the place of draft, or null when draft cannot hold one. */

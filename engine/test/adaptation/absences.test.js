@@ -51,7 +51,7 @@ test('backdated time off keeps finished sessions', () => {
   assert.equal(getTestSession(state, '2027-03-02:run').status, 'done');
 });
 
-test('a closed pool gives dryland that says what it replaces and until when', () => {
+test('dryland in a pool outage has reasons with the replaced title and the endDate', () => {
   assert.deepEqual(listReasonTexts(getTestSession(CLOSED_POOL_STATE, '2027-03-01:swim')), [
     'Replaces Threshold 100s: you have no pool',
     '30 min, was 45: no pool until 21 March',
@@ -117,7 +117,7 @@ test('a finished trainer ride keeps its title when the athlete gets a bike that 
   assert.equal(getTestSession(state, '2027-03-03:bike').title, 'Trainer: Easy ride');
 });
 
-test('endPeriod makes today normal and keeps the days that have passed', () => {
+test('endPeriod restores the sessions from today and leaves earlier ones removed', () => {
   const state = endPeriod(TIME_OFF_STATE, TIME_OFF_INPUT, createTestContext('2027-03-03'));
   assert.equal(summarizeSession(state, '2027-03-02:run'), 'removed');
   assert.equal(summarizeSession(state, '2027-03-03:bike'), 'bike 60 easy');

@@ -26,7 +26,7 @@ test('a rough session eases the next three days only', () => {
   assert.deepEqual(listEasedDates(ROUGH_MONDAY_STATE), ['2027-03-02', '2027-03-03', '2027-03-04']);
 });
 
-test('an eased session lasts 75% and says why', () => {
+test('an eased session has 75% of its durationMin and a reason', () => {
   const session = getTestSession(ROUGH_MONDAY_STATE, '2027-03-02:run');
   assert.equal(session.durationMin, 45);
   assert.deepEqual(listReasonTexts(session), ['45 min, was 60: Monday was rough']);
@@ -88,7 +88,7 @@ test('a threshold test after a rough day becomes an easy session', () => {
 });
 
 // An hour in zone 2 is 49 points, so 49 minutes are 40.0 points and 48 minutes are 39.2.
-test('40 points on a day with no plan ease the next two days', () => {
+test('40 load points on a day with no session ease the next two days', () => {
   const state = addRide(FIXED_STATE, { date: '2027-03-05', actualDurationMin: 49 });
   assert.deepEqual(listEasedDates(state), ['2027-03-06', '2027-03-07']);
 });
@@ -110,12 +110,12 @@ test('a session of twice its planned length eases the next day, with its reason'
   ]);
 });
 
-test('training in the place of an unlogged session eases nothing', () => {
+test('an unplanned log with the load of an unlogged session eases nothing', () => {
   const state = addRide(FIXED_STATE, { date: '2027-03-02', actualDurationMin: 70 });
   assert.deepEqual(listEasedDates(state), []);
 });
 
-test('a day that was both rough and far above its plan eases once', () => {
+test('a day that is both rough and an overload eases a session once', () => {
   const state = logOnDate(FIXED_STATE, '2027-03-02:run', { actualDurationMin: 120, rough: true });
   assert.equal(getTestSession(state, '2027-03-03:bike').durationMin, 45);
 });

@@ -44,7 +44,7 @@ for (const [description, sport, feels, expectedValue] of RATING_CASES) {
   });
 }
 
-test('a very hard easy run changes no threshold', () => {
+test('feel 5 on a zone 2 run changes no threshold', () => {
   const state = logOnDate(FIXED_STATE, '2027-03-07:run', { feel: 5 });
   assert.equal(getThresholds(state).runThresholdSecPerKm, 300);
 });
@@ -59,7 +59,7 @@ test('ratings do not create a missing threshold', () => {
   assert.equal(getThresholds(state).ftpW, null);
 });
 
-test('a very hard test with no result counts as a threshold session', () => {
+test('feel 5 on a test with no testResult counts as a zone 4 rating', () => {
   const weekPattern = [{ dayIndex: 3, sport: 'bike', templateId: 'bike-test', durationMin: 120 }];
   const state = rateSessions('bike', [5], createFixedState({ weekPattern }));
   assert.equal(getThresholds(state).ftpW, 196);
@@ -117,14 +117,23 @@ test('a faster swim test lengthens later swims', () => {
   assert.ok(getDistanceM(SWIM_TEST_STATE) > getDistanceM(FIXED_STATE));
 });
 
-test('a slower swim test leaves time for the whole of the next test', () => {
+function getSwimAfterSlowTest(profile) {
   const weekPattern = [
     { dayIndex: 0, sport: 'swim', templateId: 'swim-test', durationMin: 25 },
     { dayIndex: 5, sport: 'bike', templateId: 'bike-long', durationMin: 120 },
   ];
   const testResult = { swim400Sec: 700, swim200Sec: 340 };
-  const state = logOnDate(createFixedState({ weekPattern }), '2027-03-01:swim', { testResult });
-  assert.equal(getTestSession(state, '2027-03-08:swim').testSport, 'swim');
+  const state = createFixedState({ weekPattern, ...profile });
+  return getTestSession(logOnDate(state, '2027-03-01:swim', { testResult }), '2027-03-08:swim');
+}
+
+test('a slower swim test lengthens the next test to hold its distance', () => {
+  assert.equal(getSwimAfterSlowTest({}).testSport, 'swim');
+});
+
+test('a slower swim test lengthens no test beyond maxMinutesByWeekday', () => {
+  const maxMinutesByWeekday = [null, 25, null, null, null, null, null];
+  assert.equal(getSwimAfterSlowTest({ maxMinutesByWeekday }).durationMin, 25);
 });
 
 test('a swim test is a reason for the swims of the next seven days only', () => {
@@ -137,7 +146,7 @@ test('a swim test is a reason for the swims of the next seven days only', () => 
   );
 });
 
-test('a swim test leaves earlier swims alone', () => {
+test('a swim test leaves earlier swims unchanged', () => {
   const sessionId = '2027-03-04:swim';
   assert.deepEqual(
     getTestSession(SWIM_TEST_STATE, sessionId),
@@ -154,20 +163,20 @@ test('a CSS entered after a swim test sizes the swims from that day', () => {
   assert.equal(swim.prescription.swimPaceSec, 130);
 });
 
-test('a recalibration is announced with its old and new value', () => {
+test('thresholdChanged has the values before and after a recalibration', () => {
   assert.deepEqual(listNotices(rateSessions('run', [5, 5]), 'thresholdChanged', '2027-03-09'), [
     { field: 'runThresholdSecPerKm', from: 306, to: 312 },
   ]);
 });
 
-test('a test result is announced against the recalibrated value', () => {
+test('thresholdChanged after a test has the recalibrated value as `from`', () => {
   const state = logOnDate(rateSessions('swim', [5]), '2027-03-08:swim', SWIM_TEST);
   assert.deepEqual(listNotices(state, 'thresholdChanged', '2027-03-08'), [
     { field: 'cssSecPer100m', from: 112, to: 100 },
   ]);
 });
 
-test('the announcement ends after a week', () => {
+test('thresholdChanged ends after seven days', () => {
   assert.deepEqual(listNotices(rateSessions('run', [5]), 'thresholdChanged', '2027-03-10'), []);
 });
 

@@ -49,8 +49,9 @@ function selectSuitableTemplate(template, prescription, isShortened) {
   const purpose = (isNoLongerLong && SHORT_PURPOSES[template.purpose]) || template.purpose;
   const isRuledOut = purpose !== template.purpose || (maxZone && isUnbrokenSwim(template));
   if (!isRuledOut && suitsPrescription(template, prescription)) return template;
-  if (purpose === 'test' || isUnbrokenSwim(template))
+  if (purpose === 'test' || isUnbrokenSwim(template)) {
     return getEasierTemplate(template, prescription);
+  }
 
   const isBeginner = audience === 'beginner';
   const candidate = selectTemplate({ sport, purpose, goal, level, durationMin, isBeginner });

@@ -6,9 +6,11 @@ import { getMinDurationMin } from '../../workouts/minDuration.js';
 import {
   addReason,
   describeDurationChange,
+  hasReason,
   mapRemainingDrafts,
   updatePrescription,
 } from '../drafts.js';
+import { getSpareMin } from '../spareMinutes.js';
 import { CHANGE_NOTICE_DAYS } from '../thresholdNotices.js';
 import { findTestReference, isAfterReference } from '../thresholds.js';
 
@@ -19,16 +21,18 @@ function isSuperseded(test, profile, date) {
   return date >= entry.date;
 }
 
-/** A test or a race-distance swim keeps its distance, so a slower swimmer gets more time for it. */
-function resizeSwim(draft, test) {
+/** A test or a race-distance swim keeps its distance, so a slower swimmer gets any spare minutes. */
+function resizeSwim(draft, test, { state, drafts }) {
   const { prescription } = draft;
   const swimPaceSec = test.value;
   const testText = `your swim test of ${formatDayMonth(test.date)}`;
   const requiredMin = getMinDurationMin({ ...prescription, swimPaceSec });
   const needsMoreTime =
     draft.status === 'planned' &&
+    !hasReason(draft, 'lengthLimit') &&
     requiredMin > Math.max(prescription.durationMin, getMinDurationMin(prescription)) &&
-    requiredMin <= MAX_DURATIONS_MIN.swim;
+    requiredMin <= MAX_DURATIONS_MIN.swim &&
+    requiredMin - prescription.durationMin <= getSpareMin(state, draft.date, drafts);
   if (needsMoreTime) {
     const cause = `the distance takes longer at the pace of ${testText}`;
     const text = describeDurationChange(prescription.durationMin, requiredMin, { cause });
@@ -46,6 +50,8 @@ export function applySwimTests(drafts, state) {
     if (draft.sport !== 'swim') return draft;
     const test = findTestReference(state, 'swim', draft.date);
     if (!test || isSuperseded(test, state.profile, draft.date)) return draft;
-    return test.value === draft.prescription.swimPaceSec ? draft : resizeSwim(draft, test);
+    return test.value === draft.prescription.swimPaceSec
+      ? draft
+      : resizeSwim(draft, test, { state, drafts });
   });
 }
