@@ -53,6 +53,9 @@ function joinsSubjects(leftText, rightText) {
 function startsClause(leftText, word, rightText) {
   if (CONNECTORS.includes(word) && !leftText) return true;
   if (isQuestion(leftText)) return false;
+  // "Don't go and skip it" negates both verbs.
+  if (word === 'and' && startsWithPhrase(leftText, ['dont', 'never']))
+    return startsWithPhrase(rightText, PRONOUNS);
   if (word === 'and') return !joinsSubjects(leftText, rightText);
   if (CONNECTORS.includes(word)) return startsWithPhrase(rightText, CLAUSE_OPENERS);
   const text = `${word} ${rightText}`;

@@ -52,7 +52,7 @@ export function isTimeLimit(clause) {
   const isBareDuration =
     hasOnlyNeutralWords(clause.replace(/\d+min/g, 'it'), 'got about around lunch') &&
     !hasPhrase(
-      clause.replace(/\d+min/g, 'min'),
+      clause.replace(/\d+min( of)?/g, 'min'),
       SESSION_WORDS.map((word) => `min ${word}`),
     );
   return hasPhrase(clause, TIME_LIMIT_WORDS) || isBareDuration;

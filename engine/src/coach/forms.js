@@ -54,14 +54,16 @@ function findInjuryForm(clauses, text) {
 }
 
 function findEquipmentForm(clauses, period) {
+  // A trip starts with all equipment missing, whichever of it the text names.
+  if (clauses.some((clause) => affirmsPhrase(clause, TRAVEL_WORDS))) {
+    return { name: 'trip', values: period };
+  }
   const missingEquipment = listMatchingKeys(
     clauses.filter((clause) => affirmsPhrase(clause, UNAVAILABLE_WORDS)).join(' , '),
     EQUIPMENT_WORDS,
   );
-  const values = missingEquipment.length > 0 ? { missingEquipment, ...period } : period;
-  if (clauses.some((clause) => affirmsPhrase(clause, TRAVEL_WORDS)))
-    return { name: 'trip', values };
-  return missingEquipment.length > 0 ? { name: 'outage', values } : null;
+  if (missingEquipment.length === 0) return null;
+  return { name: 'outage', values: { missingEquipment, ...period } };
 }
 
 /**

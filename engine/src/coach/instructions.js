@@ -1,4 +1,6 @@
 // Finds the change that one clause asks for.
+import find from 'lodash/find.js';
+
 import { hasDistance, parseAmount } from './amounts.js';
 import { parseDayCount } from './dateMentions.js';
 import { hasOnlyNeutralWords, isDescription, isNegated, isQuestion } from './mood.js';
@@ -15,6 +17,7 @@ import {
   MOVE_PREPOSITIONS,
   MOVE_TO_WORDS,
   MOVE_WORDS,
+  REDUCE_WORDS,
   SHORTEN_WORDS,
   SKIP_WORDS,
   SWITCH_WORDS,
@@ -23,19 +26,23 @@ import {
 import { FRESH_WORDS } from './vocabulary/complaints.js';
 import {
   ADVICE_OPENERS,
+  DECISION_WORDS,
   DEGREE_WORDS,
   HYPOTHETICALS,
   REQUEST_VERBS,
 } from './vocabulary/grammar.js';
-import { DAY_WORDS, OTHER_SUBJECTS, SESSION_WORDS } from './vocabulary/sessions.js';
-import { hasPhrase, listMatches, startsWithPhrase } from './wordLists.js';
+import {
+  DAY_WORDS,
+  OTHER_SUBJECTS,
+  SESSION_REFERENCES,
+  SESSION_WORDS,
+} from './vocabulary/sessions.js';
+import { endsWithPhrase, hasPhrase, listMatches, startsWithPhrase } from './wordLists.js';
 
-const SUBJECT_WORDS = [...SESSION_WORDS, ...DAY_WORDS, 'it', 'long', 'one', 'week', 'weekend'];
+/** In order of precedence. The rest of the message decides about 'verbless' and 'remark'. */
+const CERTAINTIES = ['certain', 'verbless', 'remark', 'unsure', 'negated'];
+const SUBJECT_WORDS = [...SESSION_WORDS, ...DAY_WORDS, ...SESSION_REFERENCES];
 const FRESH_PREFIX = new RegExp(`^(i |im )?(feel|feeling) (${FRESH_WORDS.join('|')}) `);
-const REDUCE_WORDS = {
-  clear: [...SHORTEN_WORDS.clear, 'drop', 'remove', 'fewer', 'lower', 'take … out', 'pull … back'],
-  ambiguous: [],
-};
 
 /** In order of precedence. A rule with a `condition` applies only to clauses that satisfy it. */
 const RULES = [
@@ -112,26 +119,38 @@ function isUnambiguous(clause, { phrase, index }) {
   );
 }
 
-/** Returns 'certain', 'verbless', 'unsure' or 'negated' for a match, or null when it asks nothing. */
-function classifyMatch({ text, startsWithGerund }, { type, words }, match) {
+/** Tells whether words other than neutral ones govern the phrase, as in "tempted to skip". */
+function isIndirect(clause, { index }, isGerund) {
+  const precedingText = clause.slice(0, index).trim().split(' ').slice(-2).join(' ');
+  const isGoverned = isGerund || endsWithPhrase(precedingText, ['to']);
+  return isGoverned && index > 0 && !hasOnlyNeutralWords(precedingText, DECISION_WORDS.join(' '));
+}
+
+/** Classifies an adjective without a verb. With a degree, "much harder today", it is a remark. */
+function classifyAdjective(text, { phrase }) {
+  if (!hasOnlyNeutralWords(text, `${phrase} not harder`)) return null;
+  return hasPhrase(text, [...DEGREE_WORDS, `s ${phrase}`]) ? 'remark' : 'verbless';
+}
+
+/** Returns one of CERTAINTIES for a match in text, or null when it asks for nothing. */
+function classifyMatch({ clause, text }, { type, words }, match) {
+  const isNeutral = hasOnlyNeutralWords(text, match.phrase);
+  const isGerund = !hasPhrase(clause, [match.phrase]);
   // A gerund may start a remark: "skipping today felt bad".
-  const isClear = startsWithGerund
-    ? hasOnlyNeutralWords(text, match.phrase)
-    : words.clear.includes(match.phrase) || isUnambiguous(text, match);
+  if (isGerund && match.index === 0 && !isNeutral) return null;
+  const isClear = words.clear.includes(match.phrase) || isUnambiguous(text, match);
   if (isNegated(text, match.index)) return isClear || type === 'harder' ? 'negated' : null;
   if (type === 'undo') return isClear ? 'certain' : null;
   if (isDescription(text, match.index) || hasOtherObject(text, match)) return null;
   if (type === 'harder' && isStatement(text)) return null;
 
   const hasVerb = hasPhrase(text.slice(0, match.index), [...REQUEST_VERBS, 'go', 'something']);
-  if (ADJECTIVES.includes(match.phrase) && !hasVerb) {
-    const isReport =
-      !hasOnlyNeutralWords(text, `${match.phrase} not harder`) || hasPhrase(text, DEGREE_WORDS);
-    return isReport ? null : 'verbless';
-  }
-  if (isClear) return isQuestion(text) || hasPhrase(text, HYPOTHETICALS) ? 'unsure' : 'certain';
-  const isRequest = hasVerb || (match.index === 0 && !startsWithGerund);
-  return isRequest && hasPhrase(text, SUBJECT_WORDS) ? 'unsure' : null;
+  if (ADJECTIVES.includes(match.phrase) && !hasVerb) return classifyAdjective(text, match);
+  const hasSubject = hasPhrase(text, SUBJECT_WORDS) || parseAmount(text) !== null;
+  if (!isClear) return hasSubject && (hasVerb || match.index === 0) ? 'unsure' : null;
+  const isTentative =
+    isQuestion(text) || hasPhrase(text, HYPOTHETICALS) || isIndirect(text, match, isGerund);
+  return (isNeutral || hasSubject) && !isTentative ? 'certain' : 'unsure';
 }
 
 /** Returns `{ clause, type, certainty, acceptsAnyDay? }`, or undefined when clause has no change. */
@@ -139,18 +158,14 @@ export function findInstruction(clause, today) {
   if (isQuestion(clause) && !startsWithPhrase(clause, ADVICE_OPENERS)) return undefined;
   if (hasPhrase(clause, OTHER_SUBJECTS)) return undefined;
   const text = reduceGerunds(clause.replace(FRESH_PREFIX, ''));
-  const [firstWord] = clause.split(' ');
-  const startsWithGerund = reduceGerunds(firstWord) !== firstWord;
   const rules = RULES.filter(({ condition }) => !condition || condition(text, today));
   const instructions = rules.flatMap((rule) =>
     listMatches(text, [...rule.words.clear, ...rule.words.ambiguous]).map((match) => ({
       clause,
       type: rule.type,
       acceptsAnyDay: rule.acceptsAnyDay,
-      certainty: classifyMatch({ text, startsWithGerund }, rule, match),
+      certainty: classifyMatch({ clause, text }, rule, match),
     })),
   );
-  return ['certain', 'verbless', 'unsure', 'negated']
-    .map((certainty) => instructions.find((instruction) => instruction.certainty === certainty))
-    .find(Boolean);
+  return CERTAINTIES.map((certainty) => find(instructions, { certainty })).find(Boolean);
 }

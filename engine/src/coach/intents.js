@@ -16,9 +16,9 @@ import {
   KEEP_WORDS,
   REFUSALS,
 } from './vocabulary/changes.js';
+import { TENTATIVE_OPENERS } from './vocabulary/grammar.js';
 import { hasPhrase, replacePhrases, startsWithPhrase } from './wordLists.js';
 
-const CONDITION_OPENERS = ['if', 'unless'];
 // Of several complaints, the one whose type comes first here decides.
 const COMPLAINT_PRECEDENCE = ['shorten', 'skip', 'easier', 'harder'];
 
@@ -86,12 +86,12 @@ function listComplaints(clauses, instructions) {
 /** Returns the instructions of clauses, each with a certainty of certain, unsure or negated. */
 function listInstructions(clauses, { hasQuestionMark, isPolite, today }) {
   const instructions = compact(clauses.map((clause) => findInstruction(clause, today))).filter(
-    ({ type }) => type !== 'undo',
+    ({ type, certainty }) => type !== 'undo' && (certainty !== 'remark' || isPolite),
   );
   // "Harder please" asks for a change, but "slow and harder today" does not.
   const isAsking = isPolite || (instructions.length === clauses.length && !hasQuestionMark);
   return instructions.map((instruction) =>
-    instruction.certainty === 'verbless'
+    ['verbless', 'remark'].includes(instruction.certainty)
       ? { ...instruction, certainty: isAsking ? 'certain' : 'unsure' }
       : instruction,
   );
@@ -103,7 +103,7 @@ function listImpliedIntents(clauses, { unsureInstructions, complaints }, message
   if (timeLimits.length > 0) {
     // "I ran today, only 20 minutes" is a report.
     const isReport =
-      clauses.some(isPastTense) &&
+      (clauses.some(isPastTense) || message.hasQuestionMark) &&
       !timeLimits.some(({ clause }) => hasPhrase(clause, ['have', 'got', 'can']));
     return isReport ? timeLimits.map(markUnsure) : timeLimits;
   }
@@ -129,10 +129,13 @@ export function listIntents(clauses, message) {
   if (certain.length === 0) {
     return listImpliedIntents(clauses, { unsureInstructions, complaints }, message);
   }
-  const isConditional = clauses.some((clause) => startsWithPhrase(clause, CONDITION_OPENERS));
-  const isUnfit = message.hasForm || complaints.some(({ type }) => type === 'easier');
+  const isTentative = clauses.some(
+    (clause) => clause === 'dont' || startsWithPhrase(clause, TENTATIVE_OPENERS),
+  );
+  const contradictsHarder =
+    message.hasForm || clauses.some(isQuestion) || complaints.some(({ type }) => type === 'easier');
   const intents = combineInstructions(certain, clauses).map((intent) =>
-    isConditional || (intent.type === 'harder' && isUnfit) ? markUnsure(intent) : intent,
+    isTentative || (intent.type === 'harder' && contradictsHarder) ? markUnsure(intent) : intent,
   );
   return [...intents, ...differenceBy(unsureInstructions, intents, 'type')];
 }

@@ -1,12 +1,13 @@
-import isEqual from 'lodash/isEqual.js';
 import isMatch from 'lodash/isMatch.js';
-import uniqWith from 'lodash/uniqWith.js';
+import uniqBy from 'lodash/uniqBy.js';
 import without from 'lodash/without.js';
 
 import { MAX_REQUEST_TEXT_LENGTH } from '../schemas/fields.js';
 import { hasDistance } from './amounts.js';
 import { normalizeText, splitClauses } from './clauses.js';
+import { formatRequest } from './formatRequest.js';
 import { listForms } from './forms.js';
+import { findInstruction } from './instructions.js';
 import { listIntents, resolveWithdrawals } from './intents.js';
 import { hasOnlyNeutralWords, isQuestion } from './mood.js';
 import { coversPeriod, listRequestReadings } from './readings.js';
@@ -18,6 +19,7 @@ import {
   POLITE_WORDS,
   REQUEST_OPENERS,
 } from './vocabulary/grammar.js';
+import { SESSION_WORDS } from './vocabulary/sessions.js';
 import { hasPhrase, startsWithPhrase } from './wordLists.js';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -26,8 +28,10 @@ const MAX_SYMPTOM_TEXT_LENGTH = 5000;
 const ASKING_OPENERS = [...REQUEST_OPENERS, ...IMPERATIVES, ...OTHER_IMPERATIVES, 'make'];
 const EMPTY_RESULT = { request: null, suggestions: [], forms: [], isUndo: false, isPartial: false };
 
-function asksForSomething(clause) {
-  const isRequest = startsWithPhrase(clause, ASKING_OPENERS) && !hasOnlyNeutralWords(clause);
+function isUnsupportedRequest(clause, today) {
+  if (findInstruction(clause, today)) return false;
+  const hasObject = hasPhrase(clause, SESSION_WORDS) || !hasOnlyNeutralWords(clause);
+  const isRequest = startsWithPhrase(clause, ASKING_OPENERS) && hasObject;
   return isRequest || isQuestion(clause) || hasPhrase(clause, ['longer']);
 }
 
@@ -41,16 +45,16 @@ function selectRequest(intents, clauses, today) {
     })),
   );
   const request = candidates.find(({ isClear }) => isClear)?.readings[0] ?? null;
-  const suggestions = uniqWith(
+  const suggestions = uniqBy(
     candidates.flatMap(({ readings }) => readings),
-    isEqual,
+    (reading) => formatRequest(reading, { today }),
   ).filter((reading) => !request || !isMatch({ date: today, ...request }, reading));
   const intentClauses = intents.map(({ clause }) => clause);
   const hasRemainder =
     suggestions.length > 0 ||
     candidates.some(({ readings }) => readings.length === 0) ||
     intents.some(({ type, clause }) => type === 'shorten' && hasDistance(clause)) ||
-    without(clauses, ...intentClauses).some(asksForSomething);
+    without(clauses, ...intentClauses).some((clause) => isUnsupportedRequest(clause, today));
   return { request, suggestions, isPartial: request !== null && hasRemainder };
 }
 

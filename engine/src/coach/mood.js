@@ -15,6 +15,8 @@ import { hasPhrase, listMatches, replacePhrases, startsWithPhrase } from './word
 
 const KNOWN_WORDS = new Set([...NEUTRAL_WORDS, ...DAY_WORDS, ...SESSION_WORDS, ...INTENSITY_WORDS]);
 const DATE_OR_TIME = /^\d+(st|nd|rd|th|am|pm)$/;
+// Such as "would a harder session help" and "can skipping hurt".
+const GENERAL_QUESTION = /^(can|could|would|will) (an?|harder|easier|shorter|\w+ing) /;
 // "No" in "no energy make it easier" does not negate the request.
 const COMPLAINTS = [...TIRED_WORDS, ...SHORT_OF_TIME_WORDS, 'no time'];
 
@@ -29,11 +31,12 @@ export function hasOnlyNeutralWords(clause, allowedText = '') {
 }
 
 export function isQuestion(clause) {
-  return startsWithPhrase(clause, QUESTION_OPENERS);
+  return startsWithPhrase(clause, QUESTION_OPENERS) || GENERAL_QUESTION.test(clause);
 }
 
 export function isPastTense(clause) {
-  return hasPhrase(clause, PAST_TENSE_WORDS);
+  const [statement] = clause.split(' than ');
+  return hasPhrase(statement, PAST_TENSE_WORDS);
 }
 
 /** Tells whether the phrase at index of clause is negated. */

@@ -13,8 +13,10 @@ const EARLIER_WORDS = parseWordList('earlier, sooner, early, forward, up');
 /** Returns the days of clause that can be a destination: "on Friday", but not "Friday's ride". */
 export function listPossibleDestinations(clause, today) {
   return listDateMentions(clause, today).filter(
-    ({ prefix, suffix }) =>
-      !endsWithPhrase(prefix, SOURCE_PREFIXES) && !startsWithPhrase(suffix, SOURCE_SUFFIXES),
+    ({ date, prefix, suffix }) =>
+      date &&
+      !endsWithPhrase(prefix, SOURCE_PREFIXES) &&
+      !startsWithPhrase(suffix, SOURCE_SUFFIXES),
   );
 }
 

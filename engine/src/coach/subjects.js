@@ -95,6 +95,9 @@ export function completeSubject(subject, { instruction, otherClauses }, today) {
   if (subjects.length === 0) return [subject];
   const isToday = subjects.every(({ date = today, isWeekend }) => date === today && !isWeekend);
   const isCertain =
-    isToday || refersBack(instruction) || describesObstacle(clause) || introducesSession(clause);
+    isToday ||
+    (refersBack(instruction) && !hasPhrase(clause, ['race'])) ||
+    describesObstacle(clause) ||
+    introducesSession(clause);
   return isCertain ? subjects : [subject, ...subjects];
 }

@@ -30,13 +30,13 @@ export const EASIER_WORDS = parseChangeWords({
 export const HARDER_WORDS = parseChangeWords({
   ambiguous: `harder, tougher, toughen, toughen … up, intensify, push … harder, harder than,
     me work harder, more intense, more challenging, more difficult, more demanding,
-    more intensity, more intervals, more effort, more … challenge, bigger challenge, give me more,
-    a challenge, challenge me, push me, push me more, be pushed, push myself, make … hard,
-    go hard, something hard, want a hard, give me a hard, step … up, ramp … up, crank … up,
-    dial … up, spice … up, amp … up, turn … up, bump … up, kick … up a notch, up the intensity,
-    up the effort, increase … intensity, increase … difficulty, raise … intensity,
-    lift … intensity, more hard, more tough, up a gear, higher intensity, add … intensity,
-    add … intervals`,
+    more intensity, more intervals, more effort, more … challenge, bigger challenge,
+    real challenge, add more intensity, give me more, a challenge, challenge me, push me,
+    push me more, be pushed, push myself, make … hard, go hard, something hard, want a hard,
+    give me a hard, step … up, ramp … up, crank … up, dial … up, spice … up, amp … up, turn it up,
+    turn up the, bump … up, kick … up a notch, up the intensity, up the effort,
+    increase … intensity, increase … difficulty, raise … intensity, lift … intensity, more hard,
+    more tough, up a gear, higher intensity, add … intensity, add … intervals`,
 });
 
 export const SHORTEN_WORDS = parseChangeWords({
@@ -115,7 +115,11 @@ export const LONGER_WORDS = parseWordList(`
   longer, extend, lengthen, extra, add, increase, up to, at least, more
 `);
 
-/** Reducing one of these makes a session easier, not shorter. */
+/** With one of INTENSITY_WORDS, these make a session easier, not shorter. */
+export const REDUCE_WORDS = parseChangeWords({
+  clear: 'cut, trim, reduce, decrease, drop, remove, fewer, lower, take … out, pull … back',
+});
+
 export const INTENSITY_WORDS = parseWordList(`
   intensity, effort, efforts, difficulty, pace, intervals, reps, watts, power
 `);

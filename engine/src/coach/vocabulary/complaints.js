@@ -7,11 +7,11 @@ export const TIRED_WORDS = parseWordList(`
   overtrained, struggling, sore, sorer, stiff, stiffer, achy, aching, doms, legs … heavy,
   legs … heavier, heavy legs, heavier legs, legs … dead, dead legs, legs … lead, legs … shot,
   legs … jelly, legs … nothing, legs … concrete, legs … empty, dont have the legs, no energy,
-  zero energy, low … energy, not … energy, dont have … energy, slept badly, slept terribly,
-  barely slept, hardly slept, didnt sleep, no sleep, bad … sleep, poor sleep, terrible … sleep,
-  only … sleep, only slept, up all night, rough night, not feeling it, not feeling great,
-  dont feel great, not up for, not up to, dont feel up to, nothing … in the tank, not recovered,
-  havent recovered
+  zero energy, low … energy, energy … low, not … energy, dont have … energy, slept badly,
+  slept terribly, barely slept, hardly slept, didnt sleep, no sleep, bad … sleep, poor sleep,
+  terrible … sleep, only … sleep, only slept, up all night, rough night, not feeling it,
+  not feeling great, dont feel great, not up for, not up to, dont feel up to,
+  nothing … in the tank, not recovered, havent recovered
 `);
 
 /** These mean tired after "feel" or "feeling". */
@@ -22,8 +22,8 @@ export const LOW_MOOD_WORDS = parseWordList(`
 export const FRESH_WORDS = parseWordList('great, good, strong, fresh, amazing, fantastic, fine');
 
 export const TOO_HARD_WORDS = parseWordList(`
-  too hard, too much, too tough, too intense, too difficult, too heavy, too fast, a bit much,
-  brutal, killing me, cant handle, cant face, cant cope, cant keep up, more than i can
+  too hard, too much, too tough, too intense, too difficult, too demanding, too heavy, too fast,
+  a bit much, brutal, killing me, cant handle, cant face, cant cope, cant keep up, more than i can
 `);
 
 export const TOO_EASY_WORDS = parseWordList(`
@@ -48,7 +48,7 @@ export const CANNOT_TRAIN_WORDS = parseWordList(`
   cant fit, wont train, wont make, wont happen, not happening, not training, not swimming,
   not riding, not running, not doing, no training, no workout, no swim, no ride, no run, no time,
   dont have time, wont have time, havent got time, wont be training, wont be swimming,
-  wont be riding, wont be running, lets not, too busy, dont feel like, dont want to
+  wont be riding, wont be running, too busy, dont feel like, dont want to
 `);
 
 /** These mark the day or sport of a clause as the one that needs a change. */

@@ -39,7 +39,7 @@ export const SYNONYMS = mapValues(
     'tomorrow s': 'tmrws',
     yesterday: 'yday, last night',
     'yesterday s': 'last nights',
-    appreciated: 'thanks for, thank you for, thx for',
+    acknowledged: 'thanks for, thank you for, thx for, sorry for',
     sitting: 'i sat, been sat',
     sunshine: 'the sun',
     monday: 'mon',
@@ -106,6 +106,9 @@ export const QUESTION_OPENERS = parseWordList(`
 
 export const ADVICE_OPENERS = parseWordList('should i, should we, do you think i should');
 
+/** A clause that starts with one of these makes the whole message tentative. */
+export const TENTATIVE_OPENERS = parseWordList('if, unless, what would you, what do you think');
+
 export const HYPOTHETICALS = parseWordList('if, unless, might, whether, in case, or');
 
 export const NEGATIONS = parseWordList(`
@@ -122,17 +125,24 @@ export const TRAILING_NEGATIONS = parseWordList(`
 export const DESCRIBING_VERBS = parseWordList(`
   is, are, was, were, been, its, thats, feel, feels, felt, feeling, seem, seems, seemed, looks,
   gets, getting, got, find, finding, found, makes, made, will, had, did, said, says, wants,
-  always, usually, often, sometimes, i keep, you keep, appreciated, wish
+  always, usually, often, sometimes, i keep, you keep, acknowledged, wish
 `);
 
-export const DEGREE_WORDS = parseWordList('much, way, so, lot, than, even, again');
+export const DEGREE_WORDS = parseWordList(
+  'much, way, so, lot, than, even, again, bit, little, day',
+);
+
+/** Unlike "tempted to skip", "decided to skip" is a request. */
+export const DECISION_WORDS = parseWordList('decided, forced, able, possible, best, better, ready');
 
 export const PAST_TENSE_WORDS = parseWordList(`
   was, were, did, didnt, had, felt, ran, rode, swam, managed, took, done, finished, already,
   yesterday, last
 `);
 
-export const MISSED_WORDS = parseWordList('missed, skipped, didnt do, didnt get, couldnt, forgot');
+export const MISSED_WORDS = parseWordList(
+  'missed, skipped, slept through, didnt do, didnt get, couldnt, forgot',
+);
 
 /** With days and sessions, the words that add nothing to what a clause asks for. */
 export const NEUTRAL_WORDS = parseWordList(`

@@ -22,6 +22,10 @@ export const SESSION_WORDS = [
 `),
 ];
 
+export const SESSION_REFERENCES = parseWordList(
+  'it, this, that, them, me, one, things, long, day, week, weekend',
+);
+
 export const LONG_SESSION_WORDS = parseWordList('long, longest, big ride, big run, big one');
 
 /** In these, "long" names no session. */
@@ -38,7 +42,8 @@ export const OTHER_SUBJECTS = parseWordList(`
   account, subscription, password, email, reminder, reminders, notifications, strava, garmin, app,
   my race to, the race to, race date, cancel my race, ftp, css, zones, weight, diet, breakfast,
   warm up, warmup, cool down, cooldown, my rest day, the rest day, rest day to, less rest,
-  less recovery, less easy, recoveries, rests, taper, every, from now on, per week, whole plan
+  less recovery, less easy, more time, off work, recoveries, rests, taper, every, from now on,
+  per week, whole plan
 `);
 
 /** These select sessions in a way that a request cannot express. */

@@ -21,6 +21,7 @@ const CoachScreen = () => {
   const actions = useActions();
   const proposals = useTrainingQuery(listProposals);
   const [unstoredExchanges, setUnstoredExchanges] = useState([]);
+  const [hasUrgentSymptom, setHasUrgentSymptom] = useState(false);
   const listRef = useRef(null);
   const exchanges = sortBy(
     [...proposals.map(createProposalExchange), ...unstoredExchanges],
@@ -36,7 +37,8 @@ const CoachScreen = () => {
   }
 
   function sendMessage(requestText) {
-    const { request, isUndo } = interpretMessage(requestText, actions.getContext());
+    const { type, request, isUndo } = interpretMessage(requestText, actions.getContext());
+    setHasUrgentSymptom(type === 'medical');
     if (isUndo && proposals.length > 0) actions.cancelProposal({ proposalId: proposals.at(-1).id });
     try {
       if (request) actions.createProposal({ requestText });
@@ -69,7 +71,7 @@ const CoachScreen = () => {
       ) : (
         <CoachIntroduction onSend={sendMessage} />
       )}
-      <Composer hasSuggestions={hasExchanges} onSend={sendMessage} />
+      <Composer hasSuggestions={hasExchanges && !hasUrgentSymptom} onSend={sendMessage} />
     </ScreenFrame>
   );
 };
