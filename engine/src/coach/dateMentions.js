@@ -12,7 +12,7 @@ const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1, 'day after tomorrow'
 const DAY_COUNTS_BY_UNIT = { day: 1, week: 7, fortnight: 14, month: 30 };
 
 const WEEKDAY = WEEKDAY_WORDS.join('|');
-const MONTH =
+export const MONTH =
   '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t?ember|ober)?';
 const ORDINAL = '(?:st|nd|rd|th)';
 const DAY_OF_MONTH = `\\d\\d?${ORDINAL}? (?:of )?${MONTH}|${MONTH} \\d\\d?${ORDINAL}?|\\d\\d?${ORDINAL}`;

@@ -1,4 +1,5 @@
 // Tells a request from a question, a negation and a description.
+import { MONTH } from './dateMentions.js';
 import { INTENSITY_WORDS } from './vocabulary/changes.js';
 import { SHORT_OF_TIME_WORDS, TIRED_WORDS } from './vocabulary/complaints.js';
 import {
@@ -14,7 +15,7 @@ import { DAY_WORDS, SESSION_WORDS } from './vocabulary/sessions.js';
 import { hasPhrase, listMatches, replacePhrases, startsWithPhrase } from './wordLists.js';
 
 const KNOWN_WORDS = new Set([...NEUTRAL_WORDS, ...DAY_WORDS, ...SESSION_WORDS, ...INTENSITY_WORDS]);
-const DATE_OR_TIME = /^\d+(st|nd|rd|th|am|pm)$/;
+const DATE_OR_TIME = new RegExp(`^(\\d\\d?(st|nd|rd|th|am|pm)?|${MONTH})$`);
 // Such as "would a harder session help" and "can skipping hurt".
 const GENERAL_QUESTION = /^(can|could|would|will) (an?|harder|easier|shorter|\w+ing) /;
 // "No" in "no energy make it easier" does not negate the request.

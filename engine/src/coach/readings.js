@@ -17,7 +17,8 @@ export function coversPeriod({ type, clause }, today) {
   const [{ date, sport, isLong, isWeekend }] = listNamedSubjects(text, today);
   if (date) return hasPhrase(text, ['until', 'till', 'through']);
   if (isLong) return hasPhrase(text, ['next week', 'next weeks', 'next weekend', 'next weekends']);
-  return hasPhrase(text, PERIOD_WORDS) || Boolean(isWeekend && !sport && type !== 'shorten');
+  const namesOneSession = sport || type === 'shorten' || hasPhrase(text, ['session']);
+  return hasPhrase(text, PERIOD_WORDS) || Boolean(isWeekend && !namesOneSession);
 }
 
 function createShortenRequest(subject, amount, today) {

@@ -25,7 +25,7 @@ export function getReplyText({ type, request, isPartial, forms }, { proposal, er
     error && getCommandErrorMessage(error),
     !proposal && TEXTS_BY_TYPE[type],
     isPartial &&
-      `I only read this part: “${formatRequest(request, { today: date })}”. I haven’t handled the rest of your message.`,
+      `I’ve only looked at this part: “${formatRequest(request, { today: date })}”. I haven’t handled the rest of your message.`,
     ...forms.map(({ name }) => FORM_LINKS[name].text),
   ]).join('\n\n');
 }
