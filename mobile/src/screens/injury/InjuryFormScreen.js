@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { INJURY_SEVERITIES, injurySchema, MAX_NOTE_LENGTH, TRIATHLON_SPORTS } from '@tercet/engine';
 import { useForm } from 'react-hook-form';
 
@@ -7,6 +6,7 @@ import CommandFormScreen from '../../components/CommandFormScreen.js';
 import RadioListField from '../../components/RadioListField.js';
 import TextField from '../../components/TextField.js';
 import { useToday } from '../../store/hooks.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import { createOptions, SPORT_LABELS } from '../../utils/labels.js';
 import InjuryDateFields from './InjuryDateFields.js';
 import { SEVERITY_EFFECTS, SEVERITY_LABELS } from './severities.js';
@@ -17,10 +17,9 @@ const ERROR_MESSAGES = {
   note: `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
 };
 
-const resolver = zodResolver(
-  injurySchema.pick({ sport: true, severity: true, note: true }),
+const resolver = createFormResolver(
+  injurySchema.pick({ sport: true, severity: true, note: true }).loose(),
   { error: (issue) => ERROR_MESSAGES[issue.path[0]] },
-  { raw: true },
 );
 
 const SEVERITY_OPTIONS = createOptions(INJURY_SEVERITIES, SEVERITY_LABELS).map((option) => ({

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRoute } from '@react-navigation/native';
 import { isRecordedLog } from '@tercet/engine';
 import { useRef, useState } from 'react';
@@ -6,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { useActions, useServices, useTraining } from '../../store/hooks.js';
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import { describeImplausibility } from './describeImplausibility.js';
 import {
   convertDistanceText,
@@ -20,7 +20,7 @@ const REFUSABLE_FIELDS = ['date', 'actualDurationMin', 'distanceM'];
 // The schema depends on the chosen sport, which sets the unit of distance.
 function resolveValues(values, schemaOptions, resolverOptions) {
   const schema = createLogFormSchema({ ...schemaOptions, sport: values.sport });
-  return zodResolver(schema)(values, schemaOptions, resolverOptions);
+  return createFormResolver(schema)(values, schemaOptions, resolverOptions);
 }
 
 function getCommandName({ sessionId, logId }) {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -8,6 +7,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import AccountActions from './AccountActions.js';
 import StepProgress from './StepProgress.js';
 
@@ -24,7 +24,7 @@ const OnboardingStep = ({
   onNext,
 }) => {
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues,
   });
   useEffect(

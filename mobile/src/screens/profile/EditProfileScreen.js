@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getRaceDateRange } from '@tercet/engine';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,6 +8,7 @@ import DiscardGuard from '../../components/DiscardGuard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useToday, useTraining } from '../../store/hooks.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import { createFormValues, getSavedFields } from '../planForm/formValues.js';
 import { createEditInput } from './changedFields.js';
 import { EDIT_SECTIONS } from './editSections.js';
@@ -26,7 +26,7 @@ const EditProfileScreen = ({ navigation, route }) => {
   const [savedFields] = useState(() => getSavedFields(training, today));
   const raceDateRange = getRaceDateRange({ today }, { isEdit: true });
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createSchema(raceDateRange)),
+    resolver: createFormResolver(createSchema(raceDateRange)),
     defaultValues: createFormValues(savedFields, today),
   });
   const edit = useReviewedEdit(section === 'race' ? 'updateRace' : 'updateProfile');

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { calculateTestThreshold, formatThreshold, TRIATHLON_SPORTS } from '@tercet/engine';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -12,6 +11,7 @@ import DiscardGuard from '../../components/DiscardGuard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import TestResultFields from '../../components/TestResultFields.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import { createOptions, SPORT_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import {
   createTestResultSchema,
@@ -53,7 +53,7 @@ const TestResultScreen = ({ navigation, route }) => {
   const { runCommand, errorMessage } = useCommand();
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(thresholdsSchema),
+    resolver: createFormResolver(thresholdsSchema),
     defaultValues: { sport: route.params?.sport ?? 'swim', testResult: getTestResultValues() },
   });
   const values = useWatch({ control });

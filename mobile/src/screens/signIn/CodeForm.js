@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { signInCodeSchema } from '@tercet/engine';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,8 +14,9 @@ import { useActions } from '../../store/hooks.js';
 import { FONT_FAMILIES } from '../../theme/index.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useRequest } from '../../hooks/useRequest.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 
-const resolver = zodResolver(z.object({ code: signInCodeSchema }), {
+const resolver = createFormResolver(z.object({ code: signInCodeSchema }), {
   error: () => 'Enter the six digits from the email.',
 });
 

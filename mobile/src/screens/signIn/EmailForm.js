@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@tercet/engine';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,9 +11,10 @@ import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
 import { useActions } from '../../store/hooks.js';
 import { useRequest } from '../../hooks/useRequest.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import PrivacyButton from '../privacy/PrivacyButton.js';
 
-const resolver = zodResolver(z.object({ email: emailSchema }), {
+const resolver = createFormResolver(z.object({ email: emailSchema }), {
   error: () => 'Enter an email address, like name@example.com.',
 });
 

@@ -1,16 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import AppText from '../../components/AppText.js';
 import CommandFormScreen from '../../components/CommandFormScreen.js';
+import { createFormResolver } from '../../utils/createFormResolver.js';
 import AbilityFields from '../planForm/AbilityFields.js';
 import { abilitySchema } from '../planForm/sectionSchemas.js';
 import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
 
 // Only a stated length lifts the limit of its sport, so no field may be null.
 const lengthSchema = z.number({ error: 'Choose the nearest one.' });
-const resolver = zodResolver(
+const resolver = createFormResolver(
   abilitySchema.pipe(
     z.object({
       currentWeeklyHours: z.number({ error: 'Enter the hours that you train in a week.' }),
