@@ -37,6 +37,12 @@ test.each(['setup', 'movement', 'cue'])('an exercise shows its %s', async (field
   expect(screen.getAllByText(exercise[field], { exact: false })[0]).toBeOnTheScreen();
 });
 
+test('the sheet of a strength session names no zone', async () => {
+  const training = createTestState();
+  await renderSessionSheet(training, findSession(training, { sport: 'strength' }));
+  expect(screen.queryByText(/^Main set|^Zones run/)).toBeNull();
+});
+
 test('Swap replaces an exercise with the chosen one', async () => {
   const { exercise } = await renderDryland();
   const easierExercise = await swapForEasierVariation(exercise);

@@ -2,10 +2,7 @@ import { listEquipmentNeeds } from '@tercet/engine';
 
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-
-function joinNeeds(needs) {
-  return needs.length > 1 ? `${needs.slice(0, -1).join(', ')} and ${needs.at(-1)}` : needs[0];
-}
+import { joinWords } from '../../utils/format.js';
 
 /** What to have ready for a session with exercises or in open water. */
 const EquipmentNeeds = ({ session }) => {
@@ -15,7 +12,7 @@ const EquipmentNeeds = ({ session }) => {
     <Card>
       <AppText>
         <AppText variant="strong">You need: </AppText>
-        {joinNeeds(needs)}.
+        {joinWords(needs, 'and')}.
       </AppText>
     </Card>
   );

@@ -15,6 +15,7 @@ import MetricGrid from '../../components/MetricGrid.js';
 import Section from '../../components/Section.js';
 import { useActions, useToday, useTraining } from '../../store/hooks.js';
 import { RPE_EXPLANATION, ZONES_EXPLANATION } from '../../utils/zoneExplanations.js';
+import { canSwapExercises } from './canSwapExercises.js';
 import ExerciseRow from './ExerciseRow.js';
 import StepRow from './StepRow.js';
 
@@ -22,7 +23,7 @@ function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
   return [
     { label: 'Duration', text: formatDuration(durationMin) },
     distanceM && { label: 'Distance', text: formatDistance(distanceM, sport) },
-    { label: 'Main set', text: `Zone ${zone}` },
+    sport !== 'strength' && { label: 'Main set', text: `Zone ${zone}` },
   ].filter(Boolean);
 }
 
@@ -38,7 +39,6 @@ const WorkoutDetails = ({ session }) => {
 
   const stepRows = describeSteps(session, thresholds);
   const hasRpeTarget = stepRows.some(({ targetText }) => targetText.includes('RPE'));
-  const canSwap = !session.log && session.status !== 'skipped';
 
   function openSwaps(movementId) {
     navigation.navigate('SwapExercise', { sessionId: session.id, movementId });
@@ -64,7 +64,7 @@ const WorkoutDetails = ({ session }) => {
               <ExerciseRow
                 key={stepIndex}
                 step={step}
-                onSwap={canSwap ? openSwaps : undefined}
+                onSwap={canSwapExercises(session) ? openSwaps : undefined}
                 onUndoSwap={createUndoHandler(step)}
               />
             ) : (
@@ -72,10 +72,12 @@ const WorkoutDetails = ({ session }) => {
             ),
           )}
         </ListCard>
-        <AppText variant="caption" color="secondaryText">
-          {ZONES_EXPLANATION}
-          {hasRpeTarget && ` ${RPE_EXPLANATION}`}
-        </AppText>
+        {session.sport !== 'strength' && (
+          <AppText variant="caption" color="secondaryText">
+            {ZONES_EXPLANATION}
+            {hasRpeTarget && ` ${RPE_EXPLANATION}`}
+          </AppText>
+        )}
       </Section>
     </>
   );

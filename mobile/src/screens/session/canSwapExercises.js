@@ -1,0 +1,3 @@
+export function canSwapExercises({ log, status }) {
+  return !log && status !== 'skipped';
+}
