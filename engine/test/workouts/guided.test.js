@@ -100,3 +100,20 @@ test('progress stays on its exercise when an earlier one gains steps', () => {
   const { step } = getGuidedStatus(swappedSteps, createProgress(['pause', 80]), 80_000);
   assert.deepEqual([step.type, step.exerciseId], ['work', 'squat']);
 });
+
+test('a hold that replaces repetitions in progress has its full duration', () => {
+  const wallSits = createSets(2, { exerciseId: 'wall-sit', sideCount: 1, holdSec: 35 });
+  const swappedSteps = listGuidedSteps({ steps: [WARM_UP, wallSits, SIDE_PLANK] });
+  const progress = createProgress(['pause', 160]);
+  assert.equal(getGuidedStatus(swappedSteps, progress, 160_000).remainingSec, 35);
+});
+
+test('nextExercise skips the remaining sets of the current exercise', () => {
+  assert.equal(getStatusAt(80, ['nextExercise', 80]).step, STEPS[5]);
+});
+
+test('exerciseNumber and exerciseCount omit the ride before a strength block', () => {
+  const steps = listGuidedSteps({ steps: [{ durationSec: 3600 }, SQUATS, SIDE_PLANK] });
+  const status = getGuidedStatus(steps, startGuidedProgress(steps, 0), 0);
+  assert.deepEqual([status.exerciseNumber, status.exerciseCount], [1, 2]);
+});

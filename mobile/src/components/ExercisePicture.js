@@ -8,6 +8,8 @@ import { NUMBER_RADIUS, PICTURE_HEIGHT, PICTURE_WIDTH } from '../pictures/layout
 import { PICTURES } from '../pictures/poses/index.js';
 import { FONT_FAMILIES, RADII, usePalette, useStyles } from '../theme/index.js';
 
+const ASPECT_RATIO = PICTURE_WIDTH / PICTURE_HEIGHT;
+
 const getPanels = memoize((pictureId) => drawPicture(PICTURES[pictureId]));
 
 const Panel = ({ layers, arrows, palette }) => (
@@ -59,33 +61,35 @@ const PanelNumber = ({ center: [x, y], number, palette }) => (
 );
 
 /** The positions of an exercise, numbered in order. Renders nothing if its pictureId is null. */
-const ExercisePicture = ({ exercise }) => {
+const ExercisePicture = ({ exercise, maxHeight }) => {
   const palette = usePalette();
   const styles = useStyles(createStyles);
   if (exercise.pictureId === null) return null;
 
   const panels = getPanels(exercise.pictureId);
   return (
-    <View accessible role="img" aria-label={`Picture: ${exercise.name}`} style={styles.picture}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
-        {panels.map(({ numberCenter, layers, arrows }, index) => (
-          <Fragment key={index}>
-            <Panel layers={layers} arrows={arrows} palette={palette} />
-            {panels.length > 1 && (
-              <PanelNumber center={numberCenter} number={index + 1} palette={palette} />
-            )}
-          </Fragment>
-        ))}
-      </Svg>
+    <View accessible role="img" aria-label={`Picture: ${exercise.name}`} style={styles.frame}>
+      <View style={[styles.picture, maxHeight && { maxWidth: maxHeight * ASPECT_RATIO }]}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
+          {panels.map(({ numberCenter, layers, arrows }, index) => (
+            <Fragment key={index}>
+              <Panel layers={layers} arrows={arrows} palette={palette} />
+              {panels.length > 1 && (
+                <PanelNumber center={numberCenter} number={index + 1} palette={palette} />
+              )}
+            </Fragment>
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 };
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    picture: {
-      width: '100%',
-      aspectRatio: PICTURE_WIDTH / PICTURE_HEIGHT,
+    picture: { width: '100%', aspectRatio: ASPECT_RATIO },
+    frame: {
+      alignItems: 'center',
       borderRadius: RADII.control,
       backgroundColor: palette.raisedSurface,
     },

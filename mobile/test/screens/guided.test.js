@@ -1,4 +1,4 @@
-import { getExercise, listGuidedSteps } from '@tercet/engine';
+import { getExercise, listGuidedSteps, startGuidedProgress } from '@tercet/engine';
 import { createTestState, listTestSessions } from '@tercet/engine/test/support/fixtures.js';
 import { act, screen } from '@testing-library/react-native';
 
@@ -23,7 +23,7 @@ async function startDryland() {
 async function continueAtStep(step, earlierStepsMs = 0) {
   const { id: sessionId, date } = DRYLAND;
   const updatedAtMs = new Date(`${date}T09:00`).getTime();
-  const progress = { stepKey: step.sortKey, stepElapsedMs: 0, earlierStepsMs, updatedAtMs };
+  const progress = { ...startGuidedProgress([step], updatedAtMs), earlierStepsMs };
   const settings = { guidedSession: { sessionId, date, progress } };
   const app = await renderApp({ training: TRAINING, settings, today: date });
   await pressControl('Continue');
@@ -106,6 +106,19 @@ test('Done after repetitions starts the rest', async () => {
   await continueAtStep(REPETITIONS_STEP);
   await pressControl('Done');
   expect(getTimerLabel()).toMatch(/^Rest/);
+});
+
+test('Skip exercise moves on to the next exercise', async () => {
+  await startDryland();
+  await pressControl('Skip exercise');
+  expect(screen.getByRole('heading', { name: /^Exercise 2 of/ })).toBeOnTheScreen();
+});
+
+test('Swap exercise returns to guided mode paused', async () => {
+  await continueAtStep(REPETITIONS_STEP);
+  await pressControl('Swap exercise');
+  await pressControl(`Use ${getExercise(REPETITIONS_STEP.exerciseId).name}, less tension`);
+  expect(getTimerLabel()).toMatch(/^Paused/);
 });
 
 test('the log stores the measured minutes', async () => {

@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 
 const TITLE = 'That’s the last one';
+const RATING_PROMPT = 'Rate how they felt, so that the next ones suit you.';
 
 /** The end of guided mode, which leads to Mark done. */
 const GuidedFinish = ({ session, elapsedMin, onBack }) => {
@@ -20,12 +21,13 @@ const GuidedFinish = ({ session, elapsedMin, onBack }) => {
     // The swim, ride or run before a strength block was not timed here.
     measuredDurationMin: isFullyGuided(session) ? elapsedMin : undefined,
   };
+  const durationText = `Your exercises took ${formatDuration(elapsedMin)}.`;
   useAnnouncement(TITLE);
   return (
     <EmptyState
       icon="checkmark-done"
       title={TITLE}
-      message={`Your exercises took ${formatDuration(elapsedMin)}. Rate how they felt, so that the next ones suit you.`}
+      message={isFullyGuided(session) ? `${durationText} ${RATING_PROMPT}` : durationText}
     >
       {fromDate <= today ? (
         <Button label="Mark done" onPress={() => navigation.replace('Log', logParams)} />

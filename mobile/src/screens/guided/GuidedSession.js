@@ -9,21 +9,25 @@ import { MAX_FONT_SCALES, useStyles } from '../../theme/index.js';
 import GuidedControls from './GuidedControls.js';
 import GuidedCounter from './GuidedCounter.js';
 import GuidedExercise from './GuidedExercise.js';
+import GuidedExerciseActions from './GuidedExerciseActions.js';
 import GuidedFinish from './GuidedFinish.js';
-import { describeWork } from './guidedTexts.js';
+import { describeNextStep } from './guidedTexts.js';
 import { useGuidedSession } from './useGuidedSession.js';
 
 /** Leads the athlete through the exercises of `session`, one step at a time. */
 const GuidedSession = ({ session, onClose }) => {
   const styles = useStyles(createStyles);
-  const { step, nextStep, completedShare, remainingSec, elapsedMin, isPaused, applyAction } =
+  const { step, nextStep, remainingSec, isPaused, applyAction, ...status } =
     useGuidedSession(session);
   const rows = useMemo(() => describeSteps(session, {}), [session]);
-  const completedPercent = Math.round(completedShare * 100);
+  const completedPercent = Math.round(status.completedShare * 100);
+  const title = step
+    ? `Exercise ${status.exerciseNumber} of ${status.exerciseCount}`
+    : session.title;
 
   const header = (
     <>
-      <ScreenHeader title={session.title} backIcon="close" onBack={onClose} />
+      <ScreenHeader title={title} backIcon="close" onBack={onClose} />
       <View
         accessible
         role="progressbar"
@@ -42,25 +46,31 @@ const GuidedSession = ({ session, onClose }) => {
       <Screen header={header} contentStyle={styles.centered}>
         <GuidedFinish
           session={session}
-          elapsedMin={elapsedMin}
+          elapsedMin={status.elapsedMin}
           onBack={() => applyAction('back')}
         />
       </Screen>
     );
   }
 
+  const { targetText, movementId } = rows[step.sessionStepIndex];
   const footer = (
     <>
       <GuidedCounter step={step} remainingSec={remainingSec} isPaused={isPaused} />
       <AppText color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
-        {nextStep ? `Next: ${describeWork(nextStep)}` : 'This is the last one'}
+        {describeNextStep(step, nextStep)}
       </AppText>
       <GuidedControls isTimed={remainingSec !== null} isPaused={isPaused} onAction={applyAction} />
     </>
   );
   return (
-    <Screen header={header} footer={footer} contentKey={step.sessionStepIndex}>
-      <GuidedExercise step={step} targetText={rows[step.sessionStepIndex].targetText} />
+    <Screen
+      header={header}
+      footer={footer}
+      contentKey={`${step.sessionStepIndex} ${step.exerciseId}`}
+    >
+      <GuidedExercise step={step} targetText={targetText} />
+      <GuidedExerciseActions session={session} movementId={movementId} onAction={applyAction} />
     </Screen>
   );
 };

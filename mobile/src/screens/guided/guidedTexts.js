@@ -7,18 +7,29 @@ export const TRANSITION_LABELS = {
 };
 export const SIDE_LABELS = { left: 'Left side', right: 'Right side' };
 
-export function describeSet({ setNumber, setCount }) {
-  return setCount > 1 ? `Set ${setNumber} of ${setCount}` : null;
+/** Returns texts such as `['Set 2 of 3', 'Left side', '20 seconds']`. */
+export function listWorkDetails({ setNumber, setCount, side, repetitionCount, holdSec }) {
+  return [
+    setCount > 1 && `Set ${setNumber} of ${setCount}`,
+    SIDE_LABELS[side],
+    repetitionCount ? `${repetitionCount} repetitions` : `${holdSec} seconds`,
+  ].filter(Boolean);
 }
 
-export function describeAmount({ repetitionCount, holdSec }) {
-  return repetitionCount ? `${repetitionCount} repetitions` : `${holdSec} seconds`;
+function describeDetails(step) {
+  return listWorkDetails(step).join(', ').toLowerCase();
 }
 
-/** Returns a text such as "Side plank, set 2 of 3, left side, 20 seconds". */
-export function describeWork(step) {
-  const details = [describeSet(step), SIDE_LABELS[step.side], describeAmount(step)];
-  return `${getExercise(step.exerciseId).name}, ${details.filter(Boolean).join(', ').toLowerCase()}`;
+function describeWork(step) {
+  return `${getExercise(step.exerciseId).name}, ${describeDetails(step)}`;
+}
+
+/** Omits the exercise's name when nextStep is a set or side of the one on screen. */
+export function describeNextStep(step, nextStep) {
+  if (!nextStep) return 'This is the last one';
+  const { sessionStepIndex, setCount, side } = nextStep;
+  const isSetOrSide = sessionStepIndex === step.sessionStepIndex && (setCount > 1 || side);
+  return `Next: ${isSetOrSide ? describeDetails(nextStep) : describeWork(nextStep)}`;
 }
 
 /** Returns what a screen reader says when step begins. */

@@ -6,11 +6,11 @@ import { SPACING } from '../../theme/index.js';
 const FIELD_LABELS = { setup: 'Set up', movement: 'Move', cue: 'Tip' };
 
 /** How to do an exercise of the catalog. */
-const ExerciseInstructions = ({ exercise }) => (
+const ExerciseInstructions = ({ exercise, fields = Object.keys(FIELD_LABELS) }) => (
   <View accessible style={styles.instructions}>
-    {Object.entries(FIELD_LABELS).map(([field, label]) => (
+    {fields.map((field) => (
       <AppText key={field} color="secondaryText">
-        <AppText variant="strong">{label}: </AppText>
+        <AppText variant="strong">{FIELD_LABELS[field]}: </AppText>
         {exercise[field]}
       </AppText>
     ))}
