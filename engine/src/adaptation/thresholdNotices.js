@@ -59,7 +59,8 @@ function findSuggestionNotice(state, sport, { reference, value }, context) {
     .map(estimateThreshold)
     .filter((estimate) => inRange(estimate, LIMITS[field].min, LIMITS[field].max + 1));
   const to = maxBy([value, ...estimates], (estimate) => estimate * IMPROVEMENT_SIGNS[sport]);
-  if (to === value) return null;
+  // An estimate is whole, and a value that was typed per mile is not.
+  if (Math.abs(to - value) < 1) return null;
   const type = 'thresholdSuggested';
   return { id: `${type}:${field}:${to}`, type, field, from: value, to };
 }

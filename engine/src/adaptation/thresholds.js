@@ -96,7 +96,10 @@ function listRatingSteps(ratedLogs) {
 function getDriftLimits(sport, referenceValue) {
   const maxDrift = Math.floor((referenceValue * MAX_DRIFT_PERCENT) / 100);
   const { min, max } = LIMITS[THRESHOLD_FIELDS[sport]];
-  return [Math.max(min, referenceValue - maxDrift), Math.min(max, referenceValue + maxDrift)];
+  return [
+    Math.max(min, Math.ceil(referenceValue - maxDrift)),
+    Math.min(max, Math.floor(referenceValue + maxDrift)),
+  ];
 }
 
 /**

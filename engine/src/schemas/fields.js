@@ -9,6 +9,8 @@ export const RACE_DISTANCES = ['sprint', 'olympic', 'half', 'full', 'fitness', '
 export const PHASES = ['base', 'build', 'peak', 'taper', 'recovery'];
 export const INJURY_SEVERITIES = ['mild', 'moderate', 'severe'];
 export const TIME_OFF_CAUSES = ['illness', 'break'];
+export const DISTANCE_UNITS = ['km', 'mi'];
+export const POOL_UNITS = ['m', 'yd'];
 
 /** Inclusive range of each number that the athlete enters. */
 export const LIMITS = {

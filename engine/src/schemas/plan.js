@@ -37,7 +37,7 @@ const baselineSessionSchema = baselinePrescriptionSchema.extend({
 
 const raceLegsSchema = z.object({
   distance: z.enum(RACE_DISTANCES),
-  swimM: createIntegerSchema(LIMITS.customSwimM),
+  swimM: createNumberSchema(LIMITS.customSwimM),
   bikeKm: createNumberSchema(LIMITS.customBikeKm),
   runKm: createNumberSchema(LIMITS.customRunKm),
   // The legs that the athlete began the preparation unable to do. They are paced easily.

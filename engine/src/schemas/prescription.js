@@ -1,6 +1,12 @@
 import * as z from 'zod';
 
-import { createIntegerSchema, idSchema, LIMITS, TRIATHLON_SPORTS } from './fields.js';
+import {
+  createIntegerSchema,
+  createNumberSchema,
+  idSchema,
+  LIMITS,
+  TRIATHLON_SPORTS,
+} from './fields.js';
 
 /** Below 1 is a movement's easier variation, 1 to 3 its first, and 4 to 9 its harder one. */
 export const EXERCISE_LEVEL_LIMITS = { min: -2, max: 9 };
@@ -19,10 +25,10 @@ export const baselinePrescriptionSchema = z.object({
   durationMin: z.int().min(1).max(600),
   // Progression within the template: 0 is lightened, 1 to 3 base, 4 to 6 build, 7 to 9 peak.
   level: z.int().min(0).max(9),
-  // Swims only: the CSS that the distances were sized for.
+  // Swims only: the CSS, in whole seconds, that the distances were sized for.
   swimPaceSec: createIntegerSchema(LIMITS.cssSecPer100m).optional(),
   // Race-distance swims only: the length of the race's swim leg.
-  raceSwimM: createIntegerSchema(LIMITS.customSwimM).optional(),
+  raceSwimM: createNumberSchema(LIMITS.customSwimM).optional(),
   // Swims of the purpose continuous only: the distance that is swum without stopping.
   continuousSwimM: z.int().min(1).max(LIMITS.longestSwimM.max).optional(),
   // The last minutes of durationMin are a bodyweight block.

@@ -5,11 +5,13 @@ import {
   createIntegerSchema,
   createNumberSchema,
   dateSchema,
+  DISTANCE_UNITS,
   equipmentSchema,
   idSchema,
   instantSchema,
   LIMITS,
   MIN_LONG_DAY_MINUTES,
+  POOL_UNITS,
   TRIATHLON_SPORTS,
   weekdaySchema,
 } from './fields.js';
@@ -20,10 +22,14 @@ function createNullableIntegerSchema(field) {
   return createIntegerSchema(LIMITS[field]).nullable().default(null);
 }
 
+function createNullableNumberSchema(field) {
+  return createNumberSchema(LIMITS[field]).nullable().default(null);
+}
+
 const THRESHOLD_SHAPE = {
-  runThresholdSecPerKm: createNullableIntegerSchema('runThresholdSecPerKm'),
+  runThresholdSecPerKm: createNullableNumberSchema('runThresholdSecPerKm'),
   ftpW: createNullableIntegerSchema('ftpW'),
-  cssSecPer100m: createNullableIntegerSchema('cssSecPer100m'),
+  cssSecPer100m: createNullableNumberSchema('cssSecPer100m'),
   thresholdHr: createNullableIntegerSchema('thresholdHr'),
 };
 
@@ -37,7 +43,7 @@ export const profileInputSchema = z
     sessionsPerWeek: createIntegerSchema(LIMITS.sessionsPerWeek),
     restDay: weekdaySchema,
     longDay: weekdaySchema,
-    currentWeeklyHours: createNumberSchema(LIMITS.currentWeeklyHours).nullable().default(null),
+    currentWeeklyHours: createNullableNumberSchema('currentWeeklyHours'),
     // What the athlete can do now, the swim without stopping. 0 is "not yet".
     longestSwimM: createNullableIntegerSchema('longestSwimM'),
     longestRideMin: createNullableIntegerSchema('longestRideMin'),
@@ -46,6 +52,9 @@ export const profileInputSchema = z
     limiter: z.enum(TRIATHLON_SPORTS),
     equipment: equipmentSchema,
     ...THRESHOLD_SHAPE,
+    // The units in which rides and runs, and swims, are shown and typed. Stored values are metric.
+    distanceUnit: z.enum(DISTANCE_UNITS).default('km'),
+    poolUnit: z.enum(POOL_UNITS).default('m'),
   })
   .refine((profile) => profile.restDay !== profile.longDay, {
     path: ['longDay'],

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import {
-  createIntegerSchema,
   createNumberSchema,
   dateSchema,
   idSchema,
@@ -19,7 +18,7 @@ function listRequiredFields(distance) {
 export const raceInputSchema = z
   .object({
     distance: z.enum(RACE_DISTANCES),
-    customSwimM: createIntegerSchema(LIMITS.customSwimM).nullable().default(null),
+    customSwimM: createNumberSchema(LIMITS.customSwimM).nullable().default(null),
     customBikeKm: createNumberSchema(LIMITS.customBikeKm).nullable().default(null),
     customRunKm: createNumberSchema(LIMITS.customRunKm).nullable().default(null),
     date: dateSchema.nullable().default(null),

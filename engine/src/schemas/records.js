@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {
   ACTIVITY_SPORTS,
   createIntegerSchema,
+  createNumberSchema,
   createTextSchema,
   dateSchema,
   EQUIPMENT_NAMES,
@@ -34,18 +35,25 @@ const recordSchema = z.object({
 });
 
 const measurementFields = {
-  distanceM: createIntegerSchema(LIMITS.distanceM).optional(),
+  distanceM: createNumberSchema(LIMITS.distanceM).optional(),
   avgHr: createIntegerSchema(LIMITS.avgHr).optional(),
   avgPowerW: createIntegerSchema(LIMITS.avgPowerW).optional(),
 };
 
 const swimTimeSchema = z.int().min(1).max(3600);
 
+// The pool in which a swim was done. Absent means 'm'.
+const loggedPoolUnitSchema = z.literal('yd').optional();
+
 /** The result of a swim, bike or run threshold test. */
 const testResultSchema = z.union([
-  z.object({ swim400Sec: swimTimeSchema, swim200Sec: swimTimeSchema }),
+  z.object({
+    swim400Sec: swimTimeSchema,
+    swim200Sec: swimTimeSchema,
+    poolUnit: loggedPoolUnitSchema,
+  }),
   z.object({ avgPowerW: createIntegerSchema(LIMITS.avgPowerW) }),
-  z.object({ avgPaceSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm) }),
+  z.object({ avgPaceSecPerKm: createNumberSchema(LIMITS.runThresholdSecPerKm) }),
 ]);
 
 const reasonSchema = z.object({ code: idSchema, text: createTextSchema(MAX_REASON_LENGTH) });
@@ -53,12 +61,13 @@ const reasonSchema = z.object({ code: idSchema, text: createTextSchema(MAX_REASO
 const snapshotSchema = prescriptionSchema.extend({
   zone: zoneSchema,
   isLong: z.boolean(),
+  poolUnit: loggedPoolUnitSchema,
   // Where an indoor ride took place, such as "Trainer".
   titlePrefix: createTextSchema(MAX_TITLE_PREFIX_LENGTH).optional(),
   // Why the session differed from the baseline.
   reasons: z.array(reasonSchema).max(MAX_SNAPSHOT_REASON_COUNT).optional(),
   // Bricks only: the run leg's threshold. The log's sportThreshold is the ride's.
-  runThresholdSecPerKm: createIntegerSchema(LIMITS.runThresholdSecPerKm).optional(),
+  runThresholdSecPerKm: createNumberSchema(LIMITS.runThresholdSecPerKm).optional(),
 });
 
 export const logSchema = recordSchema.extend({
@@ -79,7 +88,7 @@ export const logSchema = recordSchema.extend({
   calibratedAt: instantSchema.optional(),
   // The thresholds when the log was created, so that later changes leave its load as it was.
   // sportThreshold is the CSS, FTP or threshold pace, according to sport.
-  sportThreshold: z.int().min(1).max(1000).optional(),
+  sportThreshold: z.number().min(1).max(1000).optional(),
   thresholdHr: createIntegerSchema(LIMITS.thresholdHr).optional(),
   source: z.enum(['manual', 'health', 'strava']),
   // Only ever the id of a Strava activity.

@@ -3,8 +3,8 @@ import { createOptionalObject, omitNulls } from './rows.js';
 const COLUMNS = `
   id, updated_at, deleted_at, session_id, date, sport, snapshot, actual_duration_min, distance_m,
   avg_hr, avg_power_w, feel, rough, test_result_swim_400_sec, test_result_swim_200_sec,
-  test_result_avg_power_w, test_result_avg_pace_sec_per_km, calibrated_at, sport_threshold,
-  threshold_hr, source, source_activity_id`;
+  test_result_pool_unit, test_result_avg_power_w, test_result_avg_pace_sec_per_km, calibrated_at,
+  sport_threshold, threshold_hr, source, source_activity_id`;
 
 const selectStatement = `
   SELECT change_number, ${COLUMNS} FROM logs
@@ -32,6 +32,7 @@ const upsertStatement = `
     rough = excluded.rough,
     test_result_swim_400_sec = excluded.test_result_swim_400_sec,
     test_result_swim_200_sec = excluded.test_result_swim_200_sec,
+    test_result_pool_unit = excluded.test_result_pool_unit,
     test_result_avg_power_w = excluded.test_result_avg_power_w,
     test_result_avg_pace_sec_per_km = excluded.test_result_avg_pace_sec_per_km,
     calibrated_at = excluded.calibrated_at,
@@ -58,6 +59,7 @@ function convertToRow(log) {
     rough: log.rough,
     test_result_swim_400_sec: log.testResult?.swim400Sec,
     test_result_swim_200_sec: log.testResult?.swim200Sec,
+    test_result_pool_unit: log.testResult?.poolUnit,
     test_result_avg_power_w: log.testResult?.avgPowerW,
     test_result_avg_pace_sec_per_km: log.testResult?.avgPaceSecPerKm,
     calibrated_at: log.calibratedAt,
@@ -87,6 +89,7 @@ function parseRow(row) {
       testResult: createOptionalObject({
         swim400Sec: row.test_result_swim_400_sec,
         swim200Sec: row.test_result_swim_200_sec,
+        poolUnit: row.test_result_pool_unit,
         avgPowerW: row.test_result_avg_power_w,
         avgPaceSecPerKm: row.test_result_avg_pace_sec_per_km,
       }),

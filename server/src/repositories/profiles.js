@@ -7,7 +7,7 @@ const COLUMNS = `
   run_threshold_sec_per_km, ftp_w, css_sec_per_100_m, threshold_hr, threshold_entries_swim_date,
   threshold_entries_swim_entered_at, threshold_entries_bike_date,
   threshold_entries_bike_entered_at, threshold_entries_run_date, threshold_entries_run_entered_at,
-  past_thresholds, created_at, updated_at`;
+  past_thresholds, distance_unit, pool_unit, created_at, updated_at`;
 
 const selectStatement = `SELECT ${COLUMNS} FROM profiles WHERE account_id = $1`;
 
@@ -44,6 +44,8 @@ const upsertStatement = `
     threshold_entries_run_date = excluded.threshold_entries_run_date,
     threshold_entries_run_entered_at = excluded.threshold_entries_run_entered_at,
     past_thresholds = excluded.past_thresholds,
+    distance_unit = excluded.distance_unit,
+    pool_unit = excluded.pool_unit,
     created_at = excluded.created_at,
     updated_at = excluded.updated_at
   WHERE excluded.updated_at > profiles.updated_at`;
@@ -79,6 +81,8 @@ function convertToRow(profile) {
     threshold_entries_run_date: profile.thresholdEntries.run?.date,
     threshold_entries_run_entered_at: profile.thresholdEntries.run?.enteredAt,
     past_thresholds: profile.pastThresholds,
+    distance_unit: profile.distanceUnit,
+    pool_unit: profile.poolUnit,
     created_at: profile.createdAt,
     updated_at: profile.updatedAt,
   };
@@ -125,6 +129,8 @@ function parseRow(row) {
       }),
     }),
     ...omitNulls({ pastThresholds: row.past_thresholds }),
+    distanceUnit: row.distance_unit,
+    poolUnit: row.pool_unit,
     createdAt: row.created_at,
     updatedAt: row.updated_at,
   };

@@ -30,6 +30,8 @@ export function createTestProfile(overrides) {
     ftpW: null,
     cssSecPer100m: null,
     thresholdHr: null,
+    distanceUnit: 'mi',
+    poolUnit: 'yd',
     thresholdEntries: {},
     createdAt: NOW,
     updatedAt: NOW,

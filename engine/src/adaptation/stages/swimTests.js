@@ -24,7 +24,8 @@ function isSuperseded(test, profile, date) {
 /** A test or a race-distance swim keeps its distance, so a slower swimmer gets any spare minutes. */
 function resizeSwim(draft, test, { state, drafts }) {
   const { prescription } = draft;
-  const swimPaceSec = test.value;
+  const swimPaceSec = Math.round(test.value);
+  if (swimPaceSec === prescription.swimPaceSec) return draft;
   const testText = `your swim test of ${formatDayMonth(test.date)}`;
   const requiredMin = getMinDurationMin({ ...prescription, swimPaceSec });
   const needsMoreTime =
@@ -50,8 +51,6 @@ export function applySwimTests(drafts, state) {
     if (draft.sport !== 'swim') return draft;
     const test = findTestReference(state, 'swim', draft.date);
     if (!test || isSuperseded(test, state.profile, draft.date)) return draft;
-    return test.value === draft.prescription.swimPaceSec
-      ? draft
-      : resizeSwim(draft, test, { state, drafts });
+    return resizeSwim(draft, test, { state, drafts });
   });
 }

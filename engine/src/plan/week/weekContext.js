@@ -84,7 +84,7 @@ export function createWeekContext(outline, state, options) {
     abilities,
     block: getBlock(isLoading ? summary : { ...summary, block: undefined }, phase),
     phaseWeekCount: phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount : 0,
-    swimPaceSec: state.profile.cssSecPer100m,
+    swimPaceSec: state.profile.cssSecPer100m && Math.round(state.profile.cssSecPer100m),
     summary,
     previousSessionCount: fullWeekSessions.length,
     previousDayHardSlots: createKeptSlots(listLastDayHardSessions(summary.previousWeek)),

@@ -8,6 +8,8 @@ const FORMAT_2_PROFILE_FIELDS = {
   longestSwimM: null,
   longestRideMin: null,
   longestRunMin: null,
+  distanceUnit: 'km',
+  poolUnit: 'm',
 };
 const FORMAT_2_SCHEDULE_PERIOD_FIELDS = NO_CALENDAR;
 
