@@ -15,6 +15,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    // A region with kilometres and metre pools.
+    locale: 'en-IE',
     timezoneId: 'UTC',
     trace: 'retain-on-failure',
     launchOptions: { executablePath },

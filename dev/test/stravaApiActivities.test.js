@@ -40,7 +40,7 @@ test('an activity is returned as an input of importActivities, with its exact id
     localDate: '2026-10-12',
     durationSec: 2075,
     movingDurationSec: 2040,
-    distanceM: 6120,
+    distanceM: 6120.4,
     avgHr: 139,
   });
 });

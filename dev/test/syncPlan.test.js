@@ -50,6 +50,16 @@ test('edits of different profile fields on two phones are both kept', async (t) 
   assertFields(phone.training.profile, { ftpW: 220, thresholdHr: 170 });
 });
 
+test("a change of units is kept beside another phone's replan", async (t) => {
+  const [phone, otherPhone] = await startOfflinePhones(t);
+  otherPhone.actions.updateProfile({ distanceUnit: 'mi', poolUnit: 'yd' });
+  phone.actions.updateProfile({ restDay: 3 });
+
+  await syncPhones(phone, otherPhone, phone);
+
+  assertFields(phone.training.profile, { distanceUnit: 'mi', poolUnit: 'yd', restDay: 3 });
+});
+
 test('edits of different equipment on two phones are both kept', async (t) => {
   const [phone, otherPhone] = await startOfflinePhones(t);
   phone.actions.updateProfile({ equipment: { pool: false } });

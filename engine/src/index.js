@@ -11,5 +11,7 @@ export { COLLECTION_NAMES, isLocalOnlyRecord, omitAbsentFields } from './records
 export * from './schemas/index.js';
 export * from './units/convert.js';
 export * from './units/format.js';
+export * from './units/formatDistances.js';
+export * from './units/settings.js';
 export * from './workouts/index.js';
 export * from './zones/index.js';

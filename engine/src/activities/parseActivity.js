@@ -6,6 +6,7 @@ import { isPossibleSpeed } from '../logs/plausibility.js';
 import { omitAbsentFields } from '../records.js';
 import { LIMITS } from '../schemas/fields.js';
 import { activitySchema } from '../schemas/records.js';
+import { roundStoredValue } from '../units/convert.js';
 
 // Leaves room for the prefixes of the ids that are derived from sourceId.
 const MAX_SOURCE_ID_LENGTH = 100;
@@ -15,8 +16,8 @@ const MIN_CREDIBLE_DURATION_SEC = 60;
 
 const { shape } = activitySchema;
 
-function createOptionalMetricSchema(field) {
-  return z.number().overwrite(Math.round).pipe(shape[field].unwrap()).nullish().catch(null);
+function createOptionalMetricSchema(field, roundValue = Math.round) {
+  return z.number().overwrite(roundValue).pipe(shape[field].unwrap()).nullish().catch(null);
 }
 
 const inputSchema = z.object({
@@ -28,7 +29,7 @@ const inputSchema = z.object({
   localDate: shape.localDate,
   durationSec: createOptionalMetricSchema('durationSec'),
   movingDurationSec: createOptionalMetricSchema('movingDurationSec'),
-  distanceM: createOptionalMetricSchema('distanceM'),
+  distanceM: createOptionalMetricSchema('distanceM', roundStoredValue),
   avgHr: createOptionalMetricSchema('avgHr'),
   avgPowerW: createOptionalMetricSchema('avgPowerW'),
 });

@@ -27,6 +27,7 @@ function buildSession(draft, weekIndex, fullWeekStartDate, today) {
     load: workout.load,
     hardMin: workout.hardMin,
     distanceM: workout.distanceM,
+    poolUnit: workout.poolUnit,
     testSport: workout.testSport,
     isUnknown: workout.isUnknown,
     status: draft.status,

@@ -4,6 +4,7 @@ import { listWeeksInRange } from '../schedule/lookup.js';
 import { buildWeek } from './buildWeeks.js';
 import { deriveDrafts } from './deriveDrafts.js';
 import { getEarlierState, hasEndedRecord } from './earlierState.js';
+import { applyPoolUnit } from './poolUnit.js';
 import { applyEasyShare } from './stages/easyShare.js';
 
 /** The first and last weeks also take logs dated outside the plan, so that every log is shown. */
@@ -46,7 +47,8 @@ export function getWeeks(state, { fromDate, toDate }, context) {
       deriveOnDate,
       hasEndedCause: () => hasEndedRecord(state, baselineWeek),
     });
-    return buildWeek(baselineWeek, weekDrafts, logsByWeek[offset], context);
+    const week = buildWeek(baselineWeek, weekDrafts, logsByWeek[offset], context);
+    return applyPoolUnit(week, state.profile);
   });
 }
 

@@ -62,6 +62,7 @@ function createSnapshot(session, thresholds) {
   const { prescription, sport, zone, isLong, titlePrefix } = session;
   const snapshot = { zone, isLong, titlePrefix, reasons: listSnapshotReasons(session) };
   for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
+  if (session.poolUnit === 'yd') snapshot.poolUnit = 'yd';
   if (sport === 'brick') snapshot.runThresholdSecPerKm = thresholds.runThresholdSecPerKm;
   return omitAbsentFields(snapshot);
 }

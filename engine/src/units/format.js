@@ -1,10 +1,7 @@
-// Formats quantities for the athlete. The engine's texts and the screens share these functions.
+// Formats times and dates for the athlete. The engine's texts and the screens share these functions.
 import moment from 'moment';
 
-import { calculateSpeedKmPerHour } from './convert.js';
-
 const MONTH_NAMES = moment.months();
-const PACE_UNITS = { swim: '/100 m', run: '/km' };
 
 /** Formats 299.6 as "5:00". Rounds before it splits, so the seconds never read 60. */
 export function formatMinutesSeconds(durationSec) {
@@ -26,27 +23,6 @@ export function formatSeconds(durationSec) {
   if (seconds === 0) return formatDuration(durationSec / 60);
   if (durationSec < 120) return `${durationSec} s`;
   return `${formatDuration((durationSec - seconds) / 60)} ${seconds} s`;
-}
-
-/** Formats run paces [342, 387] as "5:42–6:27/km". */
-export function formatPaceRange(pacesSec, sport) {
-  return pacesSec.map(formatMinutesSeconds).join('–') + PACE_UNITS[sport];
-}
-
-/** Formats a swim's 110 as "1:50/100 m" and a run's 300 as "5:00/km". */
-export function formatPace(paceSec, sport) {
-  return formatPaceRange([paceSec], sport);
-}
-
-/** Formats `{ distanceM: 28_000, durationSec: 3600 }` as "28.0 km/h". */
-export function formatSpeed(measurements) {
-  return `${calculateSpeedKmPerHour(measurements).toFixed(1)} km/h`;
-}
-
-/** Formats a swim as "1,500 m" and any other sport as "21.1 km". */
-export function formatDistance(distanceM, sport) {
-  if (sport !== 'swim') return `${Math.round(distanceM / 10) / 100} km`;
-  return `${String(Math.round(distanceM)).replace(/\B(?=\d{3}$)/, ',')} m`;
 }
 
 /** Formats '2027-03-21' as "21 March". */

@@ -19,12 +19,12 @@ const STEP_BUILDERS = {
 
 const BRICK_LEG_COUNT = 2;
 
-function createWorkout(template, steps) {
+function createWorkout(template, steps, poolUnit = 'm') {
   const { sport, title, description } = template;
   const { load, hardSec, distanceM } = calculateTotals(steps);
   const zone = hardSec > 0 ? template.zone : Math.min(template.zone, MAX_EASY_ZONE);
   const workout = { sport, title, description, zone, steps, load, hardMin: hardSec / 60 };
-  if (sport === 'swim') workout.distanceM = distanceM;
+  if (sport === 'swim') Object.assign(workout, { distanceM, poolUnit });
   if (template.purpose === 'test') workout.testSport = sport;
   return workout;
 }
@@ -36,7 +36,7 @@ function createUnknownWorkout(template, { durationMin }) {
 }
 
 // Returns null when the template is above maxZone or its main set does not fit.
-function buildFromTemplate(template, prescription, defaultExerciseLevel) {
+function buildFromTemplate(template, prescription, { defaultExerciseLevel, poolUnit }) {
   const { durationMin, easyLegs } = prescription;
   const isEasyOnly = prescription.maxZone || easyLegs?.length === BRICK_LEG_COUNT;
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
@@ -47,6 +47,7 @@ function buildFromTemplate(template, prescription, defaultExerciseLevel) {
     strengthBlockMin,
     level: prescription.level,
     hardShareFactor: (prescription.fullDurationMin ?? durationMin) / durationMin,
+    poolUnit,
     swimPaceSec: prescription.swimPaceSec,
     raceSwimM: prescription.raceSwimM,
     continuousSwimM: prescription.continuousSwimM,
@@ -63,21 +64,22 @@ function buildFromTemplate(template, prescription, defaultExerciseLevel) {
   if (!steps) return null;
   if (strengthBlockMin > 0) steps.push(...buildStrengthBlockSteps(template, options));
 
-  const workout = createWorkout(template, steps);
+  const workout = createWorkout(template, steps, poolUnit);
   annotateWorkout(workout, template, options);
   return workout;
 }
 
 /**
- * Returns `{ sport, title, description, zone, steps, load, hardMin, distanceM?, testSport? }`.
+ * Returns `{ sport, title, description, zone, steps, load, hardMin, testSport? }`, and for a swim
+ * its distanceM and the poolUnit of options, in which its steps are round.
  * A template that maxZone or durationMin rules out falls back to its easy template, title included.
  * With neither exerciseLevel nor defaultExerciseLevel, exercises are the legacy ones.
  */
-export function buildWorkout(prescription, { defaultExerciseLevel } = {}) {
+export function buildWorkout(prescription, options = {}) {
   const template = getTemplate(prescription.templateId, prescription.sport);
   if (template.isUnknown) return createUnknownWorkout(template, prescription);
   return (
-    buildFromTemplate(template, prescription, defaultExerciseLevel) ??
-    buildWorkout({ ...prescription, templateId: template.easyTemplateId }, { defaultExerciseLevel })
+    buildFromTemplate(template, prescription, options) ??
+    buildWorkout({ ...prescription, templateId: template.easyTemplateId }, options)
   );
 }

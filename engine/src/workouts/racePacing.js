@@ -1,6 +1,6 @@
 // The race-day card: a target and advice for each leg.
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
-import { convertRaceLegsToMetres } from '../units/convert.js';
+import { formatRaceLegs } from '../units/formatDistances.js';
 import { describeTarget } from '../zones/describeTarget.js';
 import { RACE_EFFORTS } from '../zones/raceEfforts.js';
 import { getPacingGoal } from './goals.js';
@@ -36,9 +36,9 @@ const BEGINNER_ADVICE = {
   run: 'Finishing is the goal. Run slowly, and take walk breaks from the start, before you need them.',
 };
 
-/** Returns `{ sport, distanceM, targetText, advice }` for the swim, bike and run of raceLegs. */
-export function getRacePacing(raceLegs, thresholds) {
-  const distancesM = convertRaceLegsToMetres(raceLegs);
+/** Returns `{ sport, distanceText, targetText, advice }` for the swim, bike and run of raceLegs. */
+export function getRacePacing(raceLegs, thresholds, units) {
+  const distanceTexts = formatRaceLegs(raceLegs, units);
   return TRIATHLON_SPORTS.map((sport) => {
     const raceGoal = getPacingGoal(raceLegs, sport);
     const isBeginner = raceLegs.beginnerSports?.includes(sport);
@@ -47,8 +47,8 @@ export function getRacePacing(raceLegs, thresholds) {
       : { sport, zone: RACE_EFFORTS[raceGoal][sport].zone, raceGoal };
     return {
       sport,
-      distanceM: distancesM[sport],
-      targetText: describeTarget(target, thresholds),
+      distanceText: distanceTexts[sport],
+      targetText: describeTarget(target, thresholds, units),
       advice: (isBeginner ? BEGINNER_ADVICE : ADVICE[raceGoal])[sport],
     };
   });

@@ -7,13 +7,20 @@ function isSnapshot(prescription) {
   return prescription.zone !== undefined;
 }
 
-/**
- * Returns the workout of a session, built once for each prescription object. A session that is
- * not logged has the current exercises; a snapshot has those that it was logged with.
- */
+/** A session that is not logged has the current exercises; a snapshot has those it was logged with. */
+function buildSessionWorkout(prescription, poolUnit) {
+  const defaultExerciseLevel = isSnapshot(prescription)
+    ? undefined
+    : getPlannedExerciseLevel(prescription);
+  return buildWorkout(prescription, { defaultExerciseLevel, poolUnit });
+}
+
+/** Returns the workout of a session, built once for each prescription object. */
 export const getWorkout = memoizeByIdentity((prescription) =>
-  buildWorkout(
-    prescription,
-    isSnapshot(prescription) ? {} : { defaultExerciseLevel: getPlannedExerciseLevel(prescription) },
-  ),
+  buildSessionWorkout(prescription, 'm'),
+);
+
+/** Returns the workout of a swim in a yard pool. Planning and adaptation read getWorkout. */
+export const getYardWorkout = memoizeByIdentity((prescription) =>
+  buildSessionWorkout(prescription, 'yd'),
 );

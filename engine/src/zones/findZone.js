@@ -7,7 +7,7 @@ import { HEART_RATE_SCALE, SPORT_SCALES } from './scales.js';
 export function findZone(scaleName, value, threshold) {
   const scale = scaleName === 'heartRate' ? HEART_RATE_SCALE : SPORT_SCALES[scaleName];
   const reachedBoundaries = scale.boundaries.filter((intensity) => {
-    const boundary = scale.calculateValue(threshold, intensity);
+    const boundary = Math.round(scale.calculateValue(threshold, intensity));
     return scale.metric === 'pace' ? value <= boundary : value >= boundary;
   });
   return 1 + reachedBoundaries.length;

@@ -1,10 +1,15 @@
 // A scale converts an intensity relative to a threshold into a value that the athlete can read.
 // `boundaries` are the four relative intensities between the five zones, easiest first.
-import { formatPaceRange } from '../units/format.js';
+// calculateValue is unrounded, so that a pace is rounded once, in the unit that it is shown in.
+import { formatPaceRange } from '../units/formatDistances.js';
 import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
 function multiplyThreshold(threshold, factor) {
-  return Math.round(threshold * factor);
+  return threshold * factor;
+}
+
+function joinWholeValues(values) {
+  return values.map(Math.round).join('–');
 }
 
 const PACE_SCALE = {
@@ -24,7 +29,7 @@ export const SPORT_SCALES = {
   swim: {
     ...PACE_SCALE,
     field: THRESHOLD_FIELDS.swim,
-    formatValues: (pacesSec) => formatPaceRange(pacesSec, 'swim'),
+    formatValues: (pacesSec, units) => formatPaceRange(pacesSec, 'swim', units),
     boundaries: [15, 8, 3, -2],
     calculateValue: (cssSecPer100m, offsetSec) => cssSecPer100m + offsetSec,
   },
@@ -33,14 +38,14 @@ export const SPORT_SCALES = {
     ...OUTPUT_SCALE,
     metric: 'power',
     field: THRESHOLD_FIELDS.bike,
-    formatValues: (powersW) => `${powersW.join('–')} W`,
+    formatValues: (powersW) => `${joinWholeValues(powersW)} W`,
     boundaries: [0.56, 0.76, 0.91, 1.05],
   },
   // Multiples of threshold pace.
   run: {
     ...PACE_SCALE,
     field: THRESHOLD_FIELDS.run,
-    formatValues: (pacesSec) => formatPaceRange(pacesSec, 'run'),
+    formatValues: (pacesSec, units) => formatPaceRange(pacesSec, 'run', units),
     boundaries: [1.29, 1.14, 1.06, 0.99],
     calculateValue: multiplyThreshold,
   },
@@ -50,7 +55,7 @@ export const HEART_RATE_SCALE = {
   ...OUTPUT_SCALE,
   metric: 'heartRate',
   field: 'thresholdHr',
-  formatValues: (heartRates) => `${heartRates.join('–')} bpm`,
+  formatValues: (heartRates) => `${joinWholeValues(heartRates)} bpm`,
   boundaries: [0.81, 0.9, 0.94, 1],
 };
 
@@ -67,22 +72,32 @@ export function findHeartRateScale(sport, thresholds) {
 }
 
 /** Formats the value of a profile's threshold field with its unit. */
-export function formatThreshold(field, value) {
+export function formatThreshold(field, value, units) {
   const scales = [...Object.values(SPORT_SCALES), HEART_RATE_SCALE];
-  return scales.find((scale) => scale.field === field).formatValues([value]);
+  return scales.find((scale) => scale.field === field).formatValues([value], units);
 }
 
-function formatRange({ formatValues, easiestPrefix, hardestPrefix }, easyValue, hardValue) {
-  if (easyValue === null) return `${easiestPrefix} ${formatValues([hardValue])}`;
-  if (hardValue === null) return `${hardestPrefix} ${formatValues([easyValue])}`;
-  return formatValues([Math.min(easyValue, hardValue), Math.max(easyValue, hardValue)]);
+function formatRange(
+  { formatValues, easiestPrefix, hardestPrefix },
+  [easyValue, hardValue],
+  units,
+) {
+  if (easyValue === null) return `${easiestPrefix} ${formatValues([hardValue], units)}`;
+  if (hardValue === null) return `${hardestPrefix} ${formatValues([easyValue], units)}`;
+  return formatValues([Math.min(easyValue, hardValue), Math.max(easyValue, hardValue)], units);
 }
 
 /** Returns the values between two relative intensities. An undefined intensity is an open end. */
-export function calculateRange(scale, thresholds, [easyIntensity, hardIntensity]) {
+export function calculateRange(scale, thresholds, [easyIntensity, hardIntensity], units) {
   const [easyValue, hardValue] = [easyIntensity, hardIntensity].map((intensity) =>
     intensity === undefined ? null : scale.calculateValue(thresholds[scale.field], intensity),
   );
-  const [min, max] = scale.metric === 'pace' ? [hardValue, easyValue] : [easyValue, hardValue];
-  return { metric: scale.metric, min, max, text: formatRange(scale, easyValue, hardValue) };
+  const ends = scale.metric === 'pace' ? [hardValue, easyValue] : [easyValue, hardValue];
+  const [min, max] = ends.map((value) => value && Math.round(value));
+  return {
+    metric: scale.metric,
+    min,
+    max,
+    text: formatRange(scale, [easyValue, hardValue], units),
+  };
 }

@@ -1,15 +1,20 @@
 import { CommandError } from '../errors.js';
 import { LIMITS } from '../schemas/fields.js';
+import { convertToStoredPace } from '../units/convert.js';
 import { THRESHOLD_FIELDS } from './thresholdFields.js';
 
 export const FTP_SHARE_OF_TEST_POWER = 0.95;
 
+function calculateCss({ swim400Sec, swim200Sec, poolUnit = 'm' }) {
+  // An all-out 400 cannot have a faster pace than an all-out 200.
+  if (swim400Sec < 2 * swim200Sec) return NaN;
+  return convertToStoredPace(Math.round((swim400Sec - swim200Sec) / 2), poolUnit);
+}
+
 // Each formula returns NaN when testResult is impossible or belongs to another sport.
 const THRESHOLD_FORMULAS = {
-  // An all-out 400 m cannot have a faster pace than an all-out 200 m.
-  swim: ({ swim400Sec, swim200Sec }) =>
-    swim400Sec >= 2 * swim200Sec ? (swim400Sec - swim200Sec) / 2 : NaN,
-  bike: ({ avgPowerW }) => avgPowerW * FTP_SHARE_OF_TEST_POWER,
+  swim: calculateCss,
+  bike: ({ avgPowerW }) => Math.round(avgPowerW * FTP_SHARE_OF_TEST_POWER),
   run: ({ avgPaceSecPerKm }) => Number(avgPaceSecPerKm),
 };
 
@@ -17,7 +22,7 @@ const THRESHOLD_FORMULAS = {
 export function calculateTestThreshold(sport, testResult) {
   const field = THRESHOLD_FIELDS[sport];
   const { min, max } = LIMITS[field];
-  const value = Math.round(THRESHOLD_FORMULAS[sport](testResult));
+  const value = THRESHOLD_FORMULAS[sport](testResult);
   if (value >= min && value <= max) return { field, value };
 
   const received = JSON.stringify(testResult);

@@ -14,23 +14,23 @@ function getRpeRange(zone) {
   return { metric: 'rpe', min, max, text: `RPE ${min}–${max}, ${effort}` };
 }
 
-function calculateZoneRange(scale, thresholds, zone) {
+function calculateZoneRange(scale, thresholds, zone, units) {
   const { boundaries } = scale;
-  return calculateRange(scale, thresholds, [boundaries[zone - 2], boundaries[zone - 1]]);
+  return calculateRange(scale, thresholds, [boundaries[zone - 2], boundaries[zone - 1]], units);
 }
 
 /**
  * Returns a zone in the best metric that thresholds allow: pace or power, then heart rate, then
  * RPE. `heartRateText` accompanies a pace or power range when thresholdHr is known.
  */
-export function getZoneRange({ sport, zone }, thresholds) {
+export function getZoneRange({ sport, zone }, thresholds, units) {
   const rpeRange = getRpeRange(zone);
   const [range = rpeRange, heartRateRange] = [
     findSportScale(sport, thresholds),
     findHeartRateScale(sport, thresholds),
   ]
     .filter(Boolean)
-    .map((scale) => calculateZoneRange(scale, thresholds, zone));
+    .map((scale) => calculateZoneRange(scale, thresholds, zone, units));
   return {
     zone,
     name: ZONES[zone - 1].name,
@@ -41,6 +41,6 @@ export function getZoneRange({ sport, zone }, thresholds) {
 }
 
 /** Returns zones 1 to 5 of sport. Each measured zone ends where the next begins. */
-export function getZoneRanges(sport, thresholds) {
-  return ZONES.map(({ zone }) => getZoneRange({ sport, zone }, thresholds));
+export function getZoneRanges(sport, thresholds, units) {
+  return ZONES.map(({ zone }) => getZoneRange({ sport, zone }, thresholds, units));
 }

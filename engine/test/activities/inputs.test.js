@@ -9,17 +9,17 @@ function importRide(fields) {
   return importBatch(RUN_STATE, ride).activities[0];
 }
 
-test('fractional metrics are rounded', () => {
+test('distanceM is rounded to centimetres, and other metrics to integers', () => {
   const { durationSec, movingDurationSec, distanceM, avgHr, avgPowerW } = importRide({
     durationSec: 3600.4,
     movingDurationSec: 3499.5,
-    distanceM: 30_000.7,
+    distanceM: 30_000.704,
     avgHr: 140.5,
     avgPowerW: 180.2,
   });
   assert.deepEqual(
     [durationSec, movingDurationSec, distanceM, avgHr, avgPowerW],
-    [3600, 3500, 30_001, 141, 180],
+    [3600, 3500, 30_000.7, 141, 180],
   );
 });
 

@@ -123,6 +123,6 @@ test('a full at a CSS of 130, which 90 minutes cannot hold, rehearses over 3,000
 
 test('the race paces the run of longestRunMin 0 in zone 2, with walk breaks', () => {
   const { plan, profile } = createTestState({ profile: { longestRunMin: 0 } });
-  const { targetText, advice } = getRacePacing(plan.weeks.at(-1).race, profile)[2];
+  const { targetText, advice } = getRacePacing(plan.weeks.at(-1).race, profile, profile)[2];
   assert.match(`${targetText} ${advice}`, /6:27.*walk breaks/);
 });

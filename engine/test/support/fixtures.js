@@ -15,6 +15,9 @@ export const ALL_EQUIPMENT = {
   band: true,
 };
 
+export const METRIC_UNITS = { distanceUnit: 'km', poolUnit: 'm' };
+export const US_UNITS = { distanceUnit: 'mi', poolUnit: 'yd' };
+
 let idCount = 0;
 
 function createId() {

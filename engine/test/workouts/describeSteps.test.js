@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { describeSteps, getExercise } from '../../src/workouts/index.js';
+import { METRIC_UNITS } from '../support/fixtures.js';
 import { buildTestWorkout, TEST_THRESHOLDS } from './support.js';
 
 function findRow(workout, label, thresholds = TEST_THRESHOLDS) {
-  return describeSteps(workout, thresholds).find((row) => row.label === label);
+  return describeSteps(workout, thresholds, METRIC_UNITS).find((row) => row.label === label);
 }
 
 const ROW_TEXTS = [

@@ -7,6 +7,7 @@ import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { describeSteps } from '../../src/workouts/describeSteps.js';
 import { findZone } from '../../src/zones/findZone.js';
+import { METRIC_UNITS } from '../support/fixtures.js';
 import {
   ADAPTATION_ARBITRARIES,
   assertForTemplates,
@@ -68,7 +69,7 @@ test('maxZone caps the zone of the workout and of every step', () => {
 test('every row is complete, with and without thresholds', () => {
   assertForAdaptedWorkouts((workout) => {
     for (const row of [TEST_THRESHOLDS, {}].flatMap((thresholds) =>
-      describeSteps(workout, thresholds),
+      describeSteps(workout, thresholds, METRIC_UNITS),
     )) {
       assert.doesNotMatch(`${row.label} ${row.text} ${row.targetText}`, /undefined|NaN|null/);
     }

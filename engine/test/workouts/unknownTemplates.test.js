@@ -35,7 +35,11 @@ function runQueries(state, queryContext = context) {
     query(state, queryContext);
   }
   for (const session of listTestSessions(state, {}, queryContext.today)) {
-    engine.describeSteps(session, engine.getSessionThresholds(state, session, queryContext));
+    engine.describeSteps(
+      session,
+      engine.getSessionThresholds(state, session, queryContext),
+      state.profile,
+    );
   }
 }
 

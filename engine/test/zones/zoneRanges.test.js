@@ -8,6 +8,7 @@ import { describeTarget } from '../../src/zones/describeTarget.js';
 import { findZone } from '../../src/zones/findZone.js';
 import { getZoneRanges } from '../../src/zones/index.js';
 import { THRESHOLD_FIELDS } from '../../src/zones/thresholdFields.js';
+import { METRIC_UNITS } from '../support/fixtures.js';
 import { assertProperty, TEST_THRESHOLDS } from '../workouts/support.js';
 
 const sportArbitrary = fc.constantFrom(...TRIATHLON_SPORTS);
@@ -18,7 +19,7 @@ const thresholdsArbitrary = fc.record({
 });
 
 function listZoneTexts(sport, thresholds) {
-  return getZoneRanges(sport, thresholds).map((range) => range.text);
+  return getZoneRanges(sport, thresholds, METRIC_UNITS).map((range) => range.text);
 }
 
 test('run zones are 1.29, 1.14, 1.06 and 0.99 times threshold pace', () => {
@@ -62,11 +63,11 @@ test('without FTP, bike zones are 81, 90, 94 and 100% of thresholdHr', () => {
 });
 
 test('a pace zone also has its heart-rate range', () => {
-  assert.equal(getZoneRanges('run', TEST_THRESHOLDS)[1].heartRateText, '138–153 bpm');
+  assert.equal(getZoneRanges('run', TEST_THRESHOLDS, METRIC_UNITS)[1].heartRateText, '138–153 bpm');
 });
 
 test('a measured zone also has its RPE', () => {
-  assert.equal(getZoneRanges('bike', TEST_THRESHOLDS)[3].rpeText, 'RPE 7–8, hard');
+  assert.equal(getZoneRanges('bike', TEST_THRESHOLDS, METRIC_UNITS)[3].rpeText, 'RPE 7–8, hard');
 });
 
 test('a swim without CSS shows RPE even when thresholdHr is known', () => {
@@ -79,7 +80,7 @@ test('a run shows RPE when only the threshold of another sport is known', () => 
 
 test('each zone ends where the next begins', () => {
   assertProperty(sportArbitrary, thresholdsArbitrary, (sport, thresholds) => {
-    const ranges = getZoneRanges(sport, thresholds);
+    const ranges = getZoneRanges(sport, thresholds, METRIC_UNITS);
     if (ranges[0].metric === 'pace') ranges.reverse();
     assert.deepEqual(
       [...ranges.map((range) => range.min), null],
@@ -95,7 +96,7 @@ test('findZone returns a zone whose range holds the value', () => {
     fc.integer({ min: 1, max: 1000 }),
     (sport, thresholds, value) => {
       const zone = findZone(sport, value, thresholds[THRESHOLD_FIELDS[sport]]);
-      const { min, max } = getZoneRanges(sport, thresholds)[zone - 1];
+      const { min, max } = getZoneRanges(sport, thresholds, METRIC_UNITS)[zone - 1];
       assert.ok(value >= (min ?? 0) && value <= (max ?? Infinity));
     },
   );

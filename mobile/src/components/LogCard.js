@@ -1,4 +1,4 @@
-import { useServices } from '../store/hooks.js';
+import { useServices, useUnits } from '../store/hooks.js';
 import { describeLogSource } from '../utils/activitySources.js';
 import { listLogMetrics } from '../utils/logMetrics.js';
 import AppText from './AppText.js';
@@ -8,7 +8,7 @@ import MetricGrid from './MetricGrid.js';
 /** The actual metrics of a resolved log, any `extraMetrics`, and their source. */
 const LogCard = ({ log, extraMetrics = [] }) => {
   const { healthSource } = useServices();
-  const metrics = [...listLogMetrics(log), ...extraMetrics];
+  const metrics = [...listLogMetrics(log, useUnits()), ...extraMetrics];
   return (
     <Card>
       {metrics.length > 0 && <MetricGrid metrics={metrics} />}

@@ -2,8 +2,8 @@ import Banner from './Banner.js';
 import { listPlanWarningMessages } from '../utils/planWarningMessages.js';
 
 /** A banner for each of the engine's `warnings` about a plan. */
-const PlanWarnings = ({ warnings }) =>
-  listPlanWarningMessages(warnings).map((message) => (
+const PlanWarnings = ({ warnings, units }) =>
+  listPlanWarningMessages(warnings, units).map((message) => (
     <Banner key={message} tone="warning" message={message} />
   ));
 

@@ -1,7 +1,7 @@
-import { formatDistance, getRacePacing, getThresholdsOnDate } from '@tercet/engine';
+import { getRacePacing, getThresholdsOnDate } from '@tercet/engine';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday, useTraining } from '../store/hooks.js';
+import { useToday, useTraining, useUnits } from '../store/hooks.js';
 import { SPACING } from '../theme/index.js';
 import { SPORT_LABELS } from '../utils/labels.js';
 import AppText from './AppText.js';
@@ -10,15 +10,16 @@ import SportIcon from './SportIcon.js';
 /** The distance, target and advice for each leg of `race`, which is on `date` or else today. */
 const RacePacing = ({ race, date }) => {
   const today = useToday();
+  const units = useUnits();
   const thresholds = getThresholdsOnDate(useTraining(), date ?? today, { today });
   return (
     <View style={styles.legs}>
-      {getRacePacing(race, thresholds).map(({ sport, distanceM, targetText, advice }) => (
+      {getRacePacing(race, thresholds, units).map(({ sport, distanceText, targetText, advice }) => (
         <View key={sport} accessible style={styles.leg}>
           <SportIcon sport={sport} size={36} />
           <View style={styles.text}>
             <AppText variant="title">
-              {SPORT_LABELS[sport]} {formatDistance(distanceM, sport)}
+              {SPORT_LABELS[sport]} {distanceText}
             </AppText>
             <AppText variant="strong" color={sport}>
               {targetText}

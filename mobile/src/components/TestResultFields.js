@@ -1,13 +1,23 @@
+import { formatPaceUnit } from '@tercet/engine';
+
 import MinutesSecondsField from './MinutesSecondsField.js';
 import TextField from './TextField.js';
 
 /** The fields of a sport's threshold test. utils/testResultForm.js has their values and schema. */
-const TestResultFields = ({ control, sport }) => (
+const TestResultFields = ({ control, sport, units }) => (
   <>
     {sport === 'swim' && (
       <>
-        <MinutesSecondsField control={control} name="testResult.swim400Sec" label="400 m time" />
-        <MinutesSecondsField control={control} name="testResult.swim200Sec" label="200 m time" />
+        <MinutesSecondsField
+          control={control}
+          name="testResult.swim400Sec"
+          label={`400 ${units.poolUnit} time`}
+        />
+        <MinutesSecondsField
+          control={control}
+          name="testResult.swim200Sec"
+          label={`200 ${units.poolUnit} time`}
+        />
       </>
     )}
     {sport === 'bike' && (
@@ -22,7 +32,7 @@ const TestResultFields = ({ control, sport }) => (
       <MinutesSecondsField
         control={control}
         name="testResult.avgPaceSecPerKm"
-        label="30-minute average pace (per km)"
+        label={`30-minute average pace (${formatPaceUnit(units.distanceUnit)})`}
       />
     )}
   </>

@@ -3,6 +3,7 @@ import * as NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { AppState, Linking, Vibration } from 'react-native';
 
@@ -43,6 +44,7 @@ export function createDeviceServices(apiUrl) {
     storage: AsyncStorage,
     secureStore: SecureStore,
     createId: randomUUID,
+    getRegionCode: () => getLocales()[0].regionCode,
     // Writes to the device's log. Nothing is sent anywhere.
     reportError: (error) => console.error(error),
     subscribeToReconnect,

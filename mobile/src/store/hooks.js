@@ -1,6 +1,8 @@
 // The React bindings of the store and of the injected services.
+import pick from 'lodash/pick.js';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 /** Provides `{ store, services }`. */
 export const AppContext = createContext(null);
@@ -19,6 +21,13 @@ export function useActions() {
 
 export function useTraining() {
   return useAppStore((state) => state.training);
+}
+
+/** Returns the profile's `{ distanceUnit, poolUnit }`, which the engine's formatters take. */
+export function useUnits() {
+  return useAppStore(
+    useShallow((state) => pick(state.training.profile, 'distanceUnit', 'poolUnit')),
+  );
 }
 
 export function useToday() {

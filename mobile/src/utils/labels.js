@@ -18,6 +18,8 @@ export const GOAL_LABELS = {
   custom: 'Custom',
 };
 
+export const UNIT_LABELS = { km: 'Kilometres', mi: 'Miles', m: 'Metres', yd: 'Yards' };
+
 export const THRESHOLD_LABELS = {
   cssSecPer100m: 'Swim CSS',
   ftpW: 'Cycling FTP',

@@ -1,5 +1,5 @@
 // The athlete's words for the results of the engine's getPlanWarnings.
-import { formatDistance, formatDuration } from '@tercet/engine';
+import { formatDistance, formatDuration, formatNonStopSwim } from '@tercet/engine';
 import groupBy from 'lodash/groupBy.js';
 
 const SESSION_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
@@ -51,11 +51,10 @@ function formatMinutes(durationMin) {
   return preventLineBreaks(formatDuration(durationMin));
 }
 
-function describeLeg({ sport, longestMin, requiredMin, longestM, requiredM }) {
+function describeLeg({ sport, longestMin, requiredMin, longestM, requiredM }, units) {
   if (requiredM) {
-    const [longestText, requiredText] = [longestM, requiredM].map((distanceM) =>
-      preventLineBreaks(formatDistance(distanceM, sport)),
-    );
+    const longestText = preventLineBreaks(formatNonStopSwim(longestM, units));
+    const requiredText = preventLineBreaks(formatDistance(requiredM, sport, units));
     return `Your longest swim without stopping will be ${longestText}, and the race is ${requiredText}.`;
   }
   const requiredText = `the race calls for ${formatMinutes(requiredMin)}`;
@@ -63,14 +62,16 @@ function describeLeg({ sport, longestMin, requiredMin, longestM, requiredM }) {
   return `Your longest ${SESSION_NOUNS[sport]} will be ${formatMinutes(longestMin)}, and ${requiredText}.`;
 }
 
-function describeShortLegs(warnings) {
+function describeShortLegs(warnings, units) {
   const [problemText, adviceText] = TOO_SHORT_TEXTS[warnings[0].cause];
-  return [problemText, ...warnings.map(describeLeg), adviceText].join(' ');
+  return [problemText, ...warnings.map((warning) => describeLeg(warning, units)), adviceText].join(
+    ' ',
+  );
 }
 
 const MESSAGE_FORMATTERS = {
   untrainedLeg: ({ sport }) => UNTRAINED_LEG_MESSAGES[sport],
-  tooShort: (warning) => describeShortLegs([warning]),
+  tooShort: (warning, units) => describeShortLegs([warning], units),
   sessionsDoNotFit: ({ sessionCount, sessionsPerWeek }) =>
     `Your week has room for ${sessionCount} of your ${sessionsPerWeek} sessions, so the plan keeps the most important. Allow more time to fit them all.`,
   swimsWithoutPool: ({ drylandCount }) =>
@@ -79,14 +80,14 @@ const MESSAGE_FORMATTERS = {
     `Your plan starts at ${formatMinutes(plannedMin)} a week, not ${formatMinutes(statedMin)}. ${STARTING_HOURS_REASONS[cause]}`,
 };
 
-export function getPlanWarningMessage(warning) {
-  return MESSAGE_FORMATTERS[warning.type](warning);
+export function getPlanWarningMessage(warning, units) {
+  return MESSAGE_FORMATTERS[warning.type](warning, units);
 }
 
 /** Returns a message for each of warnings. tooShort warnings with one cause share a message. */
-export function listPlanWarningMessages(warnings) {
+export function listPlanWarningMessages(warnings, units) {
   const groups = groupBy(warnings, ({ type, cause, sport }) => `${type}:${cause ?? sport}`);
   return Object.values(groups).map((group) =>
-    group.length > 1 ? describeShortLegs(group) : getPlanWarningMessage(group[0]),
+    group.length > 1 ? describeShortLegs(group, units) : getPlanWarningMessage(group[0], units),
   );
 }

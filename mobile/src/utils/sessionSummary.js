@@ -25,16 +25,16 @@ function joinMetrics(texts) {
   return texts.filter(Boolean).slice(0, MAX_METRIC_COUNT).join(' · ');
 }
 
-function formatActualMetrics(log) {
-  return joinMetrics(listLogMetrics(log).map((metric) => metric.text));
+function formatActualMetrics(log, units) {
+  return joinMetrics(listLogMetrics(log, units).map((metric) => metric.text));
 }
 
-function formatPlannedMetrics({ durationMin, zone, distanceM, sport }) {
-  const distanceText = distanceM && formatDistance(distanceM, sport);
+function formatPlannedMetrics({ durationMin, zone, distanceM, sport, poolUnit }) {
+  const distanceText = distanceM && formatDistance(distanceM, sport, { poolUnit });
   return joinMetrics([formatDuration(durationMin), `Zone ${zone}`, distanceText]);
 }
 
-export function summarizeSession(session) {
+export function summarizeSession(session, units) {
   const { id, date, sport, title, status, reasons, log } = session;
   return {
     id,
@@ -42,14 +42,14 @@ export function summarizeSession(session) {
     sport,
     title,
     badge: STATUS_BADGES[getDisplayStatus(session)],
-    metricsText: log ? formatActualMetrics(log) : formatPlannedMetrics(session),
+    metricsText: log ? formatActualMetrics(log, units) : formatPlannedMetrics(session),
     remainingSteps: log || status === 'skipped' ? undefined : session.steps,
     reasons: status === 'skipped' ? [] : reasons,
     routeParams: { sessionId: id },
   };
 }
 
-export function summarizeUnplannedLog(log) {
+export function summarizeUnplannedLog(log, units) {
   const { id, date, sport } = log;
   return {
     id,
@@ -57,16 +57,16 @@ export function summarizeUnplannedLog(log) {
     sport,
     title: `Unplanned ${SPORT_LABELS[sport].toLowerCase()}`,
     badge: STATUS_BADGES.done,
-    metricsText: formatActualMetrics(log),
+    metricsText: formatActualMetrics(log, units),
     reasons: [],
     routeParams: { logId: id },
   };
 }
 
-export function listSummaries({ sessions, unplannedLogs, removedSessions = [] }) {
+export function listSummaries({ sessions, unplannedLogs, removedSessions = [] }, units) {
   return [
-    ...sessions.map(summarizeSession),
-    ...unplannedLogs.map(summarizeUnplannedLog),
+    ...sessions.map((session) => summarizeSession(session, units)),
+    ...unplannedLogs.map((log) => summarizeUnplannedLog(log, units)),
     ...removedSessions.map((session) => ({ ...session, badge: STATUS_BADGES.removed })),
   ];
 }

@@ -1,21 +1,34 @@
 // The values and schema of TestResultFields. A form holds both under the key `testResult`.
-import { calculateTestThreshold, CommandError, formatMinutesSeconds, LIMITS } from '@tercet/engine';
+import {
+  calculateTestThreshold,
+  CommandError,
+  formatMinutesSeconds,
+  formatPaceValue,
+  LIMITS,
+} from '@tercet/engine';
 import findKey from 'lodash/findKey.js';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
 
-import { createIntegerTextSchema, createMinutesSecondsTextSchema } from './textSchemas.js';
+import {
+  createIntegerTextSchema,
+  createMinutesSecondsTextSchema,
+  createPaceTextSchema,
+} from './textSchemas.js';
 
 const TIME_FIELD = { createSchema: createMinutesSecondsTextSchema, format: formatMinutesSeconds };
 const INTEGER_FIELD = { createSchema: createIntegerTextSchema, format: String };
+const PACE_FIELD = { createSchema: createPaceTextSchema, format: formatPaceValue };
 
-const FIELDS = {
-  swim400Sec: { ...TIME_FIELD, limit: { min: 180, max: 1200 }, unit: 'min' },
-  swim200Sec: { ...TIME_FIELD, limit: { min: 90, max: 600 }, unit: 'min' },
-  avgPowerW: { ...INTEGER_FIELD, limit: LIMITS.avgPowerW, unit: 'W' },
-  avgPaceSecPerKm: { ...TIME_FIELD, limit: LIMITS.runThresholdSecPerKm, unit: 'per km' },
-};
+function getFields({ distanceUnit }) {
+  return {
+    swim400Sec: { ...TIME_FIELD, limit: { min: 180, max: 1200 }, unit: 'min' },
+    swim200Sec: { ...TIME_FIELD, limit: { min: 90, max: 600 }, unit: 'min' },
+    avgPowerW: { ...INTEGER_FIELD, limit: LIMITS.avgPowerW, unit: 'W' },
+    avgPaceSecPerKm: { ...PACE_FIELD, limit: LIMITS.runThresholdSecPerKm, unit: distanceUnit },
+  };
+}
 
 const FIELD_NAMES_BY_SPORT = {
   swim: ['swim400Sec', 'swim200Sec'],
@@ -24,15 +37,15 @@ const FIELD_NAMES_BY_SPORT = {
 };
 
 const IMPOSSIBLE_RESULT_MESSAGES = {
-  swim: 'Check both times: the 400 m should take a little over twice as long as the 200 m.',
+  swim: 'Check both times: the 400 should take a little over twice as long as the 200.',
   bike: `That would put your FTP outside ${LIMITS.ftpW.min} to ${LIMITS.ftpW.max} W.`,
   run: 'That pace isn’t possible for a 30-minute run.',
 };
 
 /** Returns the text of every field for a stored testResult; without one, the fields are empty. */
-export function getTestResultValues(testResult) {
-  return mapValues(FIELDS, ({ format }, name) =>
-    testResult?.[name] ? format(testResult[name]) : '',
+export function getTestResultValues(testResult, units) {
+  return mapValues(getFields(units), ({ format, unit }, name) =>
+    testResult?.[name] ? format(testResult[name], unit) : '',
   );
 }
 
@@ -61,13 +74,15 @@ function findResultIssue(sport, testResult) {
 }
 
 /** Parses sport's fields as the engine's testResult. With isOptional, empty fields parse as null. */
-export function createTestResultSchema(sport, { isOptional = false } = {}) {
+export function createTestResultSchema(sport, units, { isOptional = false } = {}) {
   const shape = mapValues(
-    pick(FIELDS, FIELD_NAMES_BY_SPORT[sport]),
+    pick(getFields(units), FIELD_NAMES_BY_SPORT[sport]),
     ({ createSchema, limit, unit }) => createSchema({ limit, unit, isOptional }),
   );
-  return z.object(shape).transform((testResult, refinement) => {
-    if (isEmptyResult(testResult)) return null;
+  return z.object(shape).transform((values, refinement) => {
+    if (isEmptyResult(values)) return null;
+    const isInYards = sport === 'swim' && units.poolUnit === 'yd';
+    const testResult = isInYards ? { ...values, poolUnit: 'yd' } : values;
     const issue = findResultIssue(sport, testResult);
     if (issue) refinement.addIssue({ code: 'custom', ...issue });
     return testResult;

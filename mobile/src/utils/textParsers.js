@@ -1,25 +1,37 @@
 // Reads quantities as people type them. Each parser takes `(text, unit)`, where unit is the field's,
-// and returns `{ value }` in that unit or an `{ errorMessage }` for the athlete.
-import findKey from 'lodash/findKey.js';
+// and returns `{ value }` or an `{ errorMessage }` for the athlete. A distance or a pace is returned
+// as it is stored, and any other value in unit.
+import {
+  convertToMetres,
+  convertToStoredPace,
+  DISTANCE_UNITS,
+  FIELD_FRACTION_DIGIT_COUNTS,
+  formatPaceUnit,
+  PACE_DISTANCE_LABELS,
+  POOL_UNITS,
+} from '@tercet/engine';
 import round from 'lodash/round.js';
 
 // What may follow a value, after spaces are removed and letters are lowercased.
 const UNIT_SUFFIXES = {
   m: /(m|metres?|meters?)$/,
+  yd: /(y|yds?|yards?)$/,
   km: /(k|km|kms|kilometres?|kilometers?)$/,
+  mi: /(mi|miles?)$/,
   min: /(m|mins?|minutes?)$/,
   hours: /(h|hrs?|hours?)$/,
   W: /(w|watts?)$/,
   bpm: /bpm$/,
-  'per km': /(mins?)?((\/|per)km?)?$/,
-  'per 100 m': /(mins?)?((\/|per)100m?)?$/,
 };
 
-/** A field in one of these units also accepts a value that names another. */
-export const DISTANCE_UNITS = {
-  m: { lengthM: 1, fractionDigitCount: 0 },
-  km: { lengthM: 1000, fractionDigitCount: 3 },
+// What may follow a pace, by the unit that it names.
+const PACE_SUFFIXES = {
+  m: /(\/|per)100(m|metres|meters)$/,
+  yd: /(\/|per)100(y|yds?|yards)$/,
+  km: /(\/|per)(k|km|kilometre|kilometer)$/,
+  mi: /(\/|per)(mi|mile)$/,
 };
+const UNITLESS_SWIM_PACE_SUFFIX = /(\/|per)100$/;
 
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ]\d{3})+$/;
@@ -65,18 +77,13 @@ export function parseInteger(text, unit) {
   return { errorMessage: `Enter a whole number, in ${unit}.` };
 }
 
-/** Reads "1,900" and "1,9 km" as 1900 m. unit is a key of DISTANCE_UNITS. */
+/** Reads "1,900" in unit m, and "1,9 km" in any unit, as 1900 metres. */
 export function parseDistance(text, unit) {
-  const typedUnit = findKey(DISTANCE_UNITS, (_, name) => endsWithUnit(text, name)) ?? unit;
-  const { lengthM, fractionDigitCount } = DISTANCE_UNITS[typedUnit];
-  const parseNumber = fractionDigitCount > 0 ? parseDecimal : parseInteger;
+  const typedUnit =
+    [...POOL_UNITS, ...DISTANCE_UNITS].find((name) => endsWithUnit(text, name)) ?? unit;
+  const parseNumber = FIELD_FRACTION_DIGIT_COUNTS[typedUnit] > 0 ? parseDecimal : parseInteger;
   const { value, errorMessage } = parseNumber(text, typedUnit);
-  return errorMessage ? { errorMessage } : { value: convertMetresToUnit(value * lengthM, unit) };
-}
-
-export function convertMetresToUnit(distanceM, unit) {
-  const { lengthM, fractionDigitCount } = DISTANCE_UNITS[unit];
-  return round(distanceM / lengthM, fractionDigitCount);
+  return errorMessage ? { errorMessage } : { value: convertToMetres(value, typedUnit) };
 }
 
 /** Returns the minutes of "h:mm:ss", "h:mm" or "mm:ss". typedUnit is null when text names none. */
@@ -115,7 +122,7 @@ export function parseDuration(text, unit) {
 
 /** Reads "4:30", "4.30", "4,30", "4 30" and "430" as 270 seconds. */
 export function parseMinutesSeconds(text, unit) {
-  const valueText = removeUnit(text, unit);
+  const valueText = removeUnit(text, 'min');
   const match = WHOLE_MINUTES_PATTERN.exec(valueText) ?? MINUTES_SECONDS_PATTERN.exec(valueText);
   if (match) return { value: Number(match[1]) * 60 + Number(match[2] ?? 0) };
   if (/^\d+[.,]\d$/.test(valueText)) {
@@ -125,4 +132,31 @@ export function parseMinutesSeconds(text, unit) {
   }
   const unitText = unit === 'min' ? '' : ` ${unit}`;
   return { errorMessage: `Enter minutes and seconds${unitText}, as m:ss.` };
+}
+
+/** Reads "9:00" in unit mi, and "9:00/mile" in unit km too, as 335.54 seconds per km. */
+export function parsePace(text, unit) {
+  const isSwimPace = POOL_UNITS.includes(unit);
+  const paceText = normalizeText(text);
+  const namedUnit = (isSwimPace ? POOL_UNITS : DISTANCE_UNITS).find((name) =>
+    PACE_SUFFIXES[name].test(paceText),
+  );
+  const defaultSuffix = isSwimPace ? UNITLESS_SWIM_PACE_SUFFIX : '';
+  const timeText = paceText.replace(PACE_SUFFIXES[namedUnit] ?? defaultSuffix, '');
+  const typedUnit = namedUnit ?? unit;
+  const { value, errorMessage } = parseMinutesSeconds(timeText, formatPaceUnit(typedUnit));
+  return errorMessage ? { errorMessage } : { value: convertToStoredPace(value, typedUnit) };
+}
+
+/** Returns the text of a distance with unit added, unless it is invalid or names a unit already. */
+export function addDistanceUnit(text, unit) {
+  const namedText = `${text.trim()} ${unit}`;
+  return parseDistance(namedText, unit).errorMessage ? text : namedText;
+}
+
+/** Returns the text of a pace with unit added, unless it is invalid or names a unit already. */
+export function addPaceUnit(text, unit) {
+  const timeText = normalizeText(text).replace(UNITLESS_SWIM_PACE_SUFFIX, '');
+  const namedText = `${timeText}/${PACE_DISTANCE_LABELS[unit]}`;
+  return parsePace(namedText, unit).errorMessage ? text : namedText;
 }

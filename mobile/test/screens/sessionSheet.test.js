@@ -27,7 +27,11 @@ function getStoredSession(store, { id }) {
 describe('steps', () => {
   test('the sheet shows every step with its target', async () => {
     await renderSessionSheet(training, firstSession);
-    for (const { text, targetText } of describeSteps(firstSession, getThresholds(training))) {
+    for (const { text, targetText } of describeSteps(
+      firstSession,
+      getThresholds(training),
+      training.profile,
+    )) {
       expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
       expect(screen.getAllByText(targetText)[0]).toBeOnTheScreen();
     }
@@ -47,7 +51,9 @@ describe('steps', () => {
   test('a swim shows its total distance', async () => {
     const swim = findSession(training, { sport: 'swim' });
     await renderSessionSheet(training, swim);
-    expect(screen.getByText(formatDistance(swim.distanceM, 'swim'))).toBeOnTheScreen();
+    expect(
+      screen.getByText(formatDistance(swim.distanceM, 'swim', training.profile)),
+    ).toBeOnTheScreen();
   });
 });
 

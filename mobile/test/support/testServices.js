@@ -45,6 +45,7 @@ export function createTestServices(overrides = {}) {
     storage: createMemoryStorage(),
     secureStore: createMemorySecureStore(),
     createId: () => randomUUID(),
+    getRegionCode: () => 'IE',
     reportError: jest.fn(console.error),
     subscribeToReconnect: jest.fn(() => jest.fn()),
     subscribeToForeground: jest.fn(() => jest.fn()),

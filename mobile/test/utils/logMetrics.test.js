@@ -1,9 +1,11 @@
+import { METRIC_UNITS } from '@tercet/engine/test/support/fixtures.js';
+
 import { listLogMetrics } from '../../src/utils/logMetrics.js';
 
 function getMetricTexts({ sport = 'run', actualDurationSec = 3600, ...fields }) {
   const actualDurationMin = actualDurationSec && Math.round(actualDurationSec / 60);
   const log = { actualSport: sport, sportDurationSec: actualDurationSec, actualDurationMin };
-  return listLogMetrics({ ...log, ...fields }).map((metric) => metric.text);
+  return listLogMetrics({ ...log, ...fields }, METRIC_UNITS).map((metric) => metric.text);
 }
 
 test('listLogMetrics rounds 10 km in 2,996 seconds to 5:00/km', () => {

@@ -1,7 +1,11 @@
+import { METRIC_UNITS } from '@tercet/engine/test/support/fixtures.js';
+
 import { listPlanWarningMessages } from '../../src/utils/planWarningMessages.js';
 
 function listMessages(warnings) {
-  return listPlanWarningMessages(warnings).map((message) => message.replace(/\u00A0/g, ' '));
+  return listPlanWarningMessages(warnings, METRIC_UNITS).map((message) =>
+    message.replace(/\u00A0/g, ' '),
+  );
 }
 
 function createShortLeg(sport, cause, fields) {

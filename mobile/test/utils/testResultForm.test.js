@@ -1,7 +1,12 @@
+import { METRIC_UNITS } from '@tercet/engine/test/support/fixtures.js';
+
 import { createTestResultSchema, getTestResultValues } from '../../src/utils/testResultForm.js';
 
 function parseTexts(sport, texts, options) {
-  return createTestResultSchema(sport, options).safeParse({ ...getTestResultValues(), ...texts });
+  return createTestResultSchema(sport, METRIC_UNITS, options).safeParse({
+    ...getTestResultValues(null, METRIC_UNITS),
+    ...texts,
+  });
 }
 
 test('the schema returns only the fields of its sport', () => {
@@ -11,7 +16,9 @@ test('the schema returns only the fields of its sport', () => {
 
 test('a stored result parses back to itself', () => {
   const testResult = { swim400Sec: 420, swim200Sec: 204 };
-  expect(parseTexts('swim', getTestResultValues(testResult)).data).toEqual(testResult);
+  expect(parseTexts('swim', getTestResultValues(testResult, METRIC_UNITS)).data).toEqual(
+    testResult,
+  );
 });
 
 test('an empty optional result parses as null', () => {

@@ -2,22 +2,23 @@ import { LIMITS } from '@tercet/engine';
 
 import {
   createDecimalTextSchema,
+  createDistanceTextSchema,
   createIntegerTextSchema,
-  createMinutesSecondsTextSchema,
+  createPaceTextSchema,
 } from '../../src/utils/textSchemas.js';
 
-const runKmSchema = createDecimalTextSchema({ limit: LIMITS.customRunKm, unit: 'km' });
-const swimMSchema = createIntegerTextSchema({ limit: LIMITS.customSwimM, unit: 'm' });
+const runKmSchema = createDistanceTextSchema({ limit: { min: 500, max: 100_000 }, unit: 'km' });
+const swimMSchema = createDistanceTextSchema({ limit: LIMITS.customSwimM, unit: 'm' });
 const ftpSchema = createIntegerTextSchema({ limit: LIMITS.ftpW, unit: 'W', isOptional: true });
 const minutesSchema = createIntegerTextSchema({ limit: LIMITS.actualDurationMin, unit: 'min' });
 const hoursSchema = createDecimalTextSchema({ limit: LIMITS.currentWeeklyHours, unit: 'hours' });
-const runPaceSchema = createMinutesSecondsTextSchema({
+const runPaceSchema = createPaceTextSchema({
   limit: LIMITS.runThresholdSecPerKm,
-  unit: 'per km',
+  unit: 'km',
 });
-const cssSchema = createMinutesSecondsTextSchema({
+const cssSchema = createPaceTextSchema({
   limit: LIMITS.cssSecPer100m,
-  unit: 'per 100 m',
+  unit: 'm',
 });
 
 function getErrorMessage(schema, text) {
@@ -27,7 +28,7 @@ function getErrorMessage(schema, text) {
 test.each(['21,1', '21.1', ' 21.1 KM ', '21,1km', '21.100', '21,100 m'])(
   '%p parses as 21.1 km',
   (text) => {
-    expect(runKmSchema.parse(text)).toBe(21.1);
+    expect(runKmSchema.parse(text)).toBe(21_100);
   },
 );
 
@@ -53,7 +54,7 @@ test('empty optional text parses as null', () => {
   expect(ftpSchema.parse('  ')).toBeNull();
 });
 
-test.each(['', 'ten', '1 2', '1,2,3', '5 miles'])('%p is refused as a distance', (text) => {
+test.each(['', 'ten', '1 2', '1,2,3', '5 laps'])('%p is refused as a distance', (text) => {
   expect(getErrorMessage(runKmSchema, text)).toBe('Enter a number, in km.');
 });
 
@@ -81,8 +82,8 @@ test.each(['4.75', '475', '4:5'])('%p is refused as a pace', (text) => {
   expect(getErrorMessage(runPaceSchema, text)).toBe('Enter minutes and seconds per km, as m:ss.');
 });
 
-test('a pace per mile is not read as a pace per km', () => {
-  expect(getErrorMessage(runPaceSchema, '8:00/mi')).toMatch('per km');
+test.each(['3:00/100', '3:00/100 yd'])('%p is refused as a run pace', (text) => {
+  expect(getErrorMessage(runPaceSchema, text)).toMatch('per km');
 });
 
 test.each([

@@ -55,7 +55,7 @@ export function convertActivity(stravaActivity) {
     durationSec:
       parseField(stravaActivity.elapsed_time, 'durationSec') ?? stravaActivity.moving_time,
     movingDurationSec: stravaActivity.moving_time,
-    distanceM: Math.round(stravaActivity.distance),
+    distanceM: stravaActivity.distance,
     avgHr: Math.round(stravaActivity.average_heartrate),
     avgPowerW: hasPowerMeter ? Math.round(stravaActivity.average_watts) : undefined,
   });

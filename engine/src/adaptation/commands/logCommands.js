@@ -19,6 +19,7 @@ import {
 } from '../../logs/logRecords.js';
 import { listLinkedActivities, resolveLog } from '../../logs/resolvedLogs.js';
 import { updateRoughDays } from '../../logs/roughDays.js';
+import { convertToMetres } from '../../units/convert.js';
 import { getCalibrationInput, getThresholds } from '../thresholds.js';
 import {
   assertDuration,
@@ -33,8 +34,8 @@ import { requireSession } from './sessionAdjustments.js';
 const UNPLANNED_FIELDS = ['date', 'sport'];
 const SPEED_FIELDS = ['sport', 'actualDurationMin', 'distanceM'];
 
-// A form shows kilometres to two decimals.
-const DISTANCE_ROUNDING_M = 5;
+// The coarsest unit in which a distance is shown is 0.01 mi.
+const DISTANCE_ROUNDING_M = convertToMetres(0.005, 'mi');
 
 const enteredFieldsSchema = z.object(
   mapValues(pick(logSchema.shape, ENTERED_FIELDS), (schema) => schema.nullish()),

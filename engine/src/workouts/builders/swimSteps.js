@@ -1,8 +1,10 @@
 // Builds the steps of a swim, which are prescribed by distance.
+import { calculateTotals } from '../load.js';
 import { roundDown } from './durations.js';
 import { appendMainSteps } from './mainSteps.js';
-import { appendFiller } from './sets.js';
+import { appendFiller, createSet } from './sets.js';
 import { getPacedTemplate } from './swimPacing.js';
+import { convertStepsToYards } from './yardSteps.js';
 
 const DISTANCE_INCREMENT_M = 50;
 
@@ -22,11 +24,30 @@ function fitPacedTemplate(template, options) {
   return getPacedTemplate(template, options, fittingM);
 }
 
+/** Appends leftoverSet and coolDown, which fill leftoverSec between them, and returns steps. */
+function appendClosingSteps(steps, { leftoverSet, coolDown }, leftoverSec) {
+  // Zone 1 has no slowest pace, so the cool-down takes the time that is too short for 50 m.
+  const remainderSec = leftoverSec - appendFiller(steps, leftoverSet, leftoverSec);
+  steps.push({ ...coolDown, durationSec: coolDown.durationSec + remainderSec });
+  return steps;
+}
+
+/** The repetitions are those of metreSteps, and easy swimming takes the time that yards save. */
+function buildYardSteps(metreSteps, pacedTemplate, options) {
+  const convertSteps = (steps) => convertStepsToYards(steps, pacedTemplate, options);
+  const { label, steps: leftoverSteps, groupSize } = pacedTemplate.leftoverSet;
+  const leftoverSet = createSet(label, convertSteps(leftoverSteps), groupSize);
+  const [coolDown] = convertSteps([pacedTemplate.coolDown]);
+  const steps = convertSteps(metreSteps);
+  const leftoverSec = options.durationSec - calculateTotals([...steps, coolDown]).durationSec;
+  return appendClosingSteps(steps, { leftoverSet, coolDown }, leftoverSec);
+}
+
 /** Returns steps that last durationSec, or null when the template's main set does not fit. */
 export function buildSwimSteps(template, options) {
   const { durationSec } = options;
   const pacedTemplate = fitPacedTemplate(template, options);
-  const { warmUp, sets, leftoverSet, coolDown } = pacedTemplate;
+  const { warmUp, sets, coolDown } = pacedTemplate;
   const availableSec = durationSec - warmUp.durationSec - coolDown.durationSec;
   if (availableSec < 0) {
     return sets.length > 0 ? null : [{ label: 'Easy swimming', durationSec, targetZone: 1 }];
@@ -35,9 +56,6 @@ export function buildSwimSteps(template, options) {
   const steps = warmUp.steps.slice();
   const leftoverSec = appendMainSteps(steps, pacedTemplate, availableSec, options);
   if (leftoverSec === null) return null;
-
-  // Zone 1 has no slowest pace, so the cool-down takes the time that is too short for 50 m.
-  const remainderSec = leftoverSec - appendFiller(steps, leftoverSet, leftoverSec);
-  steps.push({ ...coolDown, durationSec: coolDown.durationSec + remainderSec });
-  return steps;
+  if (options.poolUnit === 'yd') return buildYardSteps(steps, pacedTemplate, options);
+  return appendClosingSteps(steps, pacedTemplate, leftoverSec);
 }

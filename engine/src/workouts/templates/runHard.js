@@ -160,7 +160,7 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     purpose: 'speed',
     title: 'Speed ladder',
     audience: 'experienced',
-    description: 'Start near your 5 km race pace and run a touch quicker as the efforts shorten.',
+    description: 'Start near your 5K race pace and run a touch quicker as the efforts shorten.',
     durationsMin: [30, 90],
     levels: [3, 9],
     sets: [
@@ -174,7 +174,7 @@ export const RUN_HARD_TEMPLATES = defineEnduranceTemplates(SHARED_FIELDS, [
     purpose: 'speed',
     title: 'Three-minute intervals',
     audience: 'experienced',
-    description: 'About your 5 km race pace. Stop early if you can no longer hold it.',
+    description: 'About your 5K race pace. Stop early if you can no longer hold it.',
     durationsMin: [40, 90],
     levels: [5, 9],
     sets: [{ label: 'Fast', counts: [2, 6], workMin: 3, zone: 5, restMin: 2 }],

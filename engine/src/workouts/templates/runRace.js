@@ -20,7 +20,7 @@ export const RUN_RACE_TEMPLATES = defineEnduranceTemplates({ sport: 'run', leadS
     purpose: 'racePace',
     goal: 'olympic',
     title: 'Olympic race-pace repeats',
-    description: 'Each repeat is about a kilometre of your race. Make the first one the slowest.',
+    description: 'Each repeat is about a tenth of your race. Make the first one the slowest.',
     durationsMin: [15, 90],
     sets: [{ ...RACE_PACE, counts: [2, 6], workMin: 5, restMin: 2 }],
   },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
+import { useUnits } from '../../store/hooks.js';
 import { MAX_FONT_SCALES, useStyles } from '../../theme/index.js';
 import GuidedControls from './GuidedControls.js';
 import GuidedCounter from './GuidedCounter.js';
@@ -19,7 +20,8 @@ const GuidedSession = ({ session, onClose }) => {
   const styles = useStyles(createStyles);
   const { step, nextStep, remainingSec, isPaused, applyAction, ...status } =
     useGuidedSession(session);
-  const rows = useMemo(() => describeSteps(session, {}), [session]);
+  const units = useUnits();
+  const rows = useMemo(() => describeSteps(session, {}, units), [session, units]);
   const completedPercent = Math.round(status.completedShare * 100);
   const title = step
     ? `Exercise ${status.exerciseNumber} of ${status.exerciseCount}`

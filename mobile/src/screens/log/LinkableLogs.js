@@ -6,12 +6,14 @@ import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import SportIcon from '../../components/SportIcon.js';
 import { useCommand } from '../../hooks/useCommand.js';
+import { useUnits } from '../../store/hooks.js';
 import { summarizeUnplannedLog } from '../../utils/sessionSummary.js';
 import { describeUnplannedLog } from './describeLinkOffer.js';
 
 /** Offers to complete the session `sessionId` with one of the unplanned `logs`. */
 const LinkableLogs = ({ logs, sessionId }) => {
   const { runCommand, errorMessage } = useCommand();
+  const units = useUnits();
   return (
     <>
       <AppText variant="heading" role="heading">
@@ -25,7 +27,7 @@ const LinkableLogs = ({ logs, sessionId }) => {
           <ListRow
             key={log.id}
             title={`Use ${describeUnplannedLog(log)}`}
-            detail={`${formatShortDate(log.date)} · ${summarizeUnplannedLog(log).metricsText}`}
+            detail={`${formatShortDate(log.date)} · ${summarizeUnplannedLog(log, units).metricsText}`}
             leading={<SportIcon sport={log.sport} />}
             onPress={() => runCommand('linkLog', { logId: log.id, sessionId })}
           />

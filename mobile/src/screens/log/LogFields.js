@@ -14,12 +14,13 @@ const SPORT_OPTIONS = createOptions(ACTIVITY_SPORTS, SPORT_LABELS);
 
 /** The fields of `form`, the result of useLogForm. A recording fixes the sport and the date. */
 const LogFields = ({ form, session, log, today, isDateShown }) => {
-  const { control, isRecorded, handleSportChange, handleDurationChange } = form;
+  const { control, units, testUnits, isRecorded, handleSportChange, handleDurationChange } = form;
   const training = useTraining();
   const { fromDate, toDate } = getLogDateRange(training, session?.id, { today });
   const metricFields = (
     <MetricFields
       control={control}
+      units={units}
       isDurationRequired={!isRecorded}
       onDurationChange={handleDurationChange}
     />
@@ -46,7 +47,7 @@ const LogFields = ({ form, session, log, today, isDateShown }) => {
           title="Test result"
           hint="This sets your threshold, and your targets follow it. Leave it empty if you didn’t finish the test."
         >
-          <TestResultFields control={control} sport={session.testSport} />
+          <TestResultFields control={control} sport={session.testSport} units={testUnits} />
         </FieldGroup>
       )}
       <FeelFields control={control} />

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DurationField from '../../components/DurationField.js';
 import TextField from '../../components/TextField.js';
 import { SPACING } from '../../theme/index.js';
-import { DISTANCE_UNITS_BY_SPORT, POWER_SPORTS } from './logForm.js';
+import { findDistanceUnit, POWER_SPORTS } from './logForm.js';
 
 // The width of the longest label at the default text size.
 const MIN_FIELD_WIDTH = 150;
 
-function listMeasurementFields(sport) {
-  const distanceUnit = DISTANCE_UNITS_BY_SPORT[sport];
+function listMeasurementFields(sport, units) {
+  const distanceUnit = findDistanceUnit(sport, units);
   return [
     distanceUnit && {
       name: 'distanceM',
@@ -24,7 +24,7 @@ function listMeasurementFields(sport) {
 }
 
 /** The metrics that the form's sport has, two to a row where they fit. */
-const MetricFields = ({ control, isDurationRequired, onDurationChange }) => {
+const MetricFields = ({ control, units, isDurationRequired, onDurationChange }) => {
   const sport = useWatch({ control, name: 'sport' });
   const { fontScale } = useWindowDimensions();
   const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
@@ -41,7 +41,7 @@ const MetricFields = ({ control, isDurationRequired, onDurationChange }) => {
           selectTextOnFocus
         />
       </View>
-      {listMeasurementFields(sport).map((field) => (
+      {listMeasurementFields(sport, units).map((field) => (
         <View key={field.name} style={cellStyle}>
           <TextField
             control={control}

@@ -4,7 +4,7 @@ import { findImplausibility, formatDistance, formatDuration, isRecordedLog } fro
  * Returns what to ask before the form's parsed fields are saved, or null. Metrics that equal those of
  * the resolved `log` are not questioned again.
  */
-export function describeImplausibility(fields, { session, log }) {
+export function describeImplausibility(fields, { session, log }, units) {
   const { sport } = fields;
   const recordedLog = log && isRecordedLog(log) ? log : {};
   const durationMin = fields.actualDurationMin ?? recordedLog.actualDurationMin;
@@ -20,5 +20,5 @@ export function describeImplausibility(fields, { session, log }) {
   const durationText = formatDuration(durationMin);
   if (implausibility === 'tooLong') return `${durationText} is unusually long for this workout.`;
   const speedText = implausibility === 'tooSlow' ? 'slow' : 'fast';
-  return `${formatDistance(distanceM, sport)} in ${durationText} is unusually ${speedText}.`;
+  return `${formatDistance(distanceM, sport, units)} in ${durationText} is unusually ${speedText}.`;
 }

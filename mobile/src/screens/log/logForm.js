@@ -1,34 +1,40 @@
 // The log form's values and schema. Each field has the name of the log field that it parses to.
 import {
+  formatDistanceValue,
   getLogDateRange,
+  getSportUnit,
   isRecordedLog,
   LIMITS,
   listDates,
   omitAbsentFields,
 } from '@tercet/engine';
 import findLast from 'lodash/findLast.js';
-import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 
 import { createTestResultSchema, getTestResultValues } from '../../utils/testResultForm.js';
-import { convertMetresToUnit, DISTANCE_UNITS } from '../../utils/textParsers.js';
-import { createDecimalTextSchema, createIntegerTextSchema } from '../../utils/textSchemas.js';
+import { createDistanceTextSchema, createIntegerTextSchema } from '../../utils/textSchemas.js';
 
 const DEFAULT_SPORT = 'run';
 
-/** The unit in which each sport's distance is typed. Other sports have no distance. */
-export const DISTANCE_UNITS_BY_SPORT = { swim: 'm', bike: 'km', run: 'km', brick: 'km' };
+const DISTANCE_SPORTS = ['swim', 'bike', 'run', 'brick'];
 export const POWER_SPORTS = ['bike', 'brick'];
 
 // Clears a metric that the chosen sport does not have.
 const hiddenFieldSchema = z.string().transform(() => null);
 
-/** Parses text in unit as metres. */
+/** Returns the unit in which sport's distance is typed, or undefined when it has no distance. */
+export function findDistanceUnit(sport, units) {
+  return DISTANCE_SPORTS.includes(sport) ? getSportUnit(sport, units) : undefined;
+}
+
+/** Returns the units of a session's test. A swim keeps the pool that it was done in. */
+export function getTestUnits({ session, log }, units) {
+  if (log?.testResult) return { ...units, poolUnit: log.testResult.poolUnit ?? 'm' };
+  return { ...units, poolUnit: session?.poolUnit };
+}
+
 function createDistanceSchema(unit) {
-  const limit = mapValues(LIMITS.distanceM, (distanceM) => convertMetresToUnit(distanceM, unit));
-  return createDecimalTextSchema({ limit, unit, isOptional: true }).transform(
-    (distance) => distance && Math.round(distance * DISTANCE_UNITS[unit].lengthM),
-  );
+  return createDistanceTextSchema({ limit: LIMITS.distanceM, unit, isOptional: true });
 }
 
 function createMetricSchema(field, unit, isOptional = true) {
@@ -36,7 +42,7 @@ function createMetricSchema(field, unit, isOptional = true) {
 }
 
 function formatDistanceText(distanceM, unit) {
-  return distanceM && unit ? String(convertMetresToUnit(distanceM, unit)) : '';
+  return distanceM && unit ? formatDistanceValue(distanceM, unit) : '';
 }
 
 /** Returns the same distance as text in toUnit, or text itself when it is no distance in fromUnit. */
@@ -55,7 +61,10 @@ export function findOtherLogDate(training, session, today) {
  * Returns the form's initial values. They come from storedLog and not from the resolved `log`,
  * because the form's values are synced and a health activity's metrics must not be.
  */
-export function getLogFormValues({ session, log, storedLog, measuredDurationMin, initialDate }) {
+export function getLogFormValues(
+  { session, log, storedLog, measuredDurationMin, initialDate },
+  units,
+) {
   const plannedDurationMin = log && isRecordedLog(log) ? null : session?.durationMin;
   const { actualDurationMin, distanceM, avgHr, avgPowerW, feel, rough, testResult } =
     storedLog ?? {};
@@ -64,18 +73,18 @@ export function getLogFormValues({ session, log, storedLog, measuredDurationMin,
     sport,
     date: initialDate,
     actualDurationMin: String(measuredDurationMin ?? actualDurationMin ?? plannedDurationMin ?? ''),
-    distanceM: formatDistanceText(distanceM, DISTANCE_UNITS_BY_SPORT[sport]),
+    distanceM: formatDistanceText(distanceM, findDistanceUnit(sport, units)),
     avgHr: String(avgHr ?? ''),
     avgPowerW: String(avgPowerW ?? ''),
     feel: feel ?? null,
     rough: rough ?? false,
-    testResult: getTestResultValues(testResult),
+    testResult: getTestResultValues(testResult, units),
   };
 }
 
 /** Parses the form's values as a log command's input. A recorded workout needs no duration. */
-export function createLogFormSchema({ sport, testSport, isRecorded }) {
-  const distanceUnit = DISTANCE_UNITS_BY_SPORT[sport];
+export function createLogFormSchema({ sport, testSport, isRecorded, units, testUnits }) {
+  const distanceUnit = findDistanceUnit(sport, units);
   return z.object(
     omitAbsentFields({
       sport: z.string(),
@@ -88,7 +97,7 @@ export function createLogFormSchema({ sport, testSport, isRecorded }) {
         : hiddenFieldSchema,
       feel: z.number().nullable(),
       rough: z.boolean(),
-      testResult: testSport && createTestResultSchema(testSport, { isOptional: true }),
+      testResult: testSport && createTestResultSchema(testSport, testUnits, { isOptional: true }),
     }),
   );
 }

@@ -1,21 +1,27 @@
 import { useRoute } from '@react-navigation/native';
 import { isRecordedLog } from '@tercet/engine';
+import pick from 'lodash/pick.js';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useFormUnits } from '../../hooks/useFormUnits.js';
 import { useActions, useServices, useTraining } from '../../store/hooks.js';
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 import { createFormResolver } from '../../utils/createFormResolver.js';
+import { listUneditedFields } from '../../utils/uneditedFields.js';
 import { describeImplausibility } from './describeImplausibility.js';
 import {
   convertDistanceText,
   createLogFormSchema,
-  DISTANCE_UNITS_BY_SPORT,
+  findDistanceUnit,
   getLogFormValues,
+  getTestUnits,
 } from './logForm.js';
 
 // The fields that the engine can refuse after the schema has accepted them.
 const REFUSABLE_FIELDS = ['date', 'actualDurationMin', 'distanceM'];
+
+const CONVERTED_FIELDS = ['distanceM', 'testResult'];
 
 // The schema depends on the chosen sport, which sets the unit of distance.
 function resolveValues(values, schemaOptions, resolverOptions) {
@@ -36,25 +42,30 @@ export function useLogForm({ session, log, initialDate }) {
   const { sessionId, logId, measuredDurationMin } = useRoute().params;
   const actions = useActions();
   const { signalSuccess } = useServices();
+  const units = useFormUnits();
+  const testUnits = getTestUnits({ session, log }, units);
   const storedLog = useTraining().logs.find(({ id }) => id === log?.id);
   const isRecorded = Boolean(log) && isRecordedLog(log);
-  const formValues = getLogFormValues({
-    session,
-    log,
-    storedLog,
-    measuredDurationMin,
-    initialDate,
-  });
+  const formValues = getLogFormValues(
+    {
+      session,
+      log,
+      storedLog,
+      measuredDurationMin,
+      initialDate,
+    },
+    units,
+  );
   const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     // A recording that arrives while the form is open clears the prefilled duration.
     values: formValues,
     resetOptions: { keepDirtyValues: true, keepDirty: true },
-    context: { testSport: session?.testSport, isRecorded },
+    context: { testSport: session?.testSport, isRecorded, units, testUnits },
     resolver: resolveValues,
   });
   const [isDurationEdited, setIsDurationEdited] = useState(false);
   // The unit of the distance text, which outlasts the choice of a sport with no distance.
-  const [distanceUnit, setDistanceUnit] = useState(DISTANCE_UNITS_BY_SPORT[formValues.sport]);
+  const [distanceUnit, setDistanceUnit] = useState(findDistanceUnit(formValues.sport, units));
   const [confirmation, setConfirmation] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   // A second tap can arrive before the render that closes the screen.
@@ -62,7 +73,7 @@ export function useLogForm({ session, log, initialDate }) {
   const commandName = getCommandName({ sessionId, logId });
 
   function handleSportChange(sport) {
-    const unit = DISTANCE_UNITS_BY_SPORT[sport];
+    const unit = findDistanceUnit(sport, units);
     if (!unit || unit === distanceUnit) return;
     setDistanceUnit(unit);
     if (!distanceUnit) return;
@@ -90,12 +101,17 @@ export function useLogForm({ session, log, initialDate }) {
     signalSuccess();
   }
 
-  function submitFields(fields) {
+  function submitFields(parsedFields) {
+    const uneditedFields =
+      parsedFields.sport === formValues.sport
+        ? listUneditedFields(CONVERTED_FIELDS, getValues(), formValues)
+        : [];
+    const fields = { ...parsedFields, ...pick(storedLog, uneditedFields) };
     // The prefilled planned duration is not stored, so a recording replaces it.
     const isOwnDuration = isDurationEdited || measuredDurationMin || storedLog?.actualDurationMin;
     const actualDurationMin = isOwnDuration ? fields.actualDurationMin : null;
     const input = { ...fields, actualDurationMin, sessionId, logId };
-    const message = describeImplausibility(fields, { session, log });
+    const message = describeImplausibility(fields, { session, log }, units);
     if (!message) {
       saveInput(input);
     } else if (tryCommand(() => actions.previewCommand(commandName, input))) {
@@ -107,6 +123,8 @@ export function useLogForm({ session, log, initialDate }) {
   return {
     control,
     isDirty: formState.isDirty || Boolean(measuredDurationMin),
+    units,
+    testUnits,
     isRecorded,
     isSaved,
     confirmation,

@@ -3,11 +3,11 @@ import ThresholdFields from '../planForm/ThresholdFields.js';
 import PlanPreview from './PlanPreview.js';
 
 /** The plan that the answers give, and the optional thresholds. */
-const FinalStepFields = ({ control }) => (
+const FinalStepFields = ({ control, units }) => (
   <>
     <PlanPreview control={control} />
     <FormSection title="Your thresholds">
-      <ThresholdFields control={control} />
+      <ThresholdFields control={control} units={units} />
     </FormSection>
   </>
 );

@@ -3,8 +3,9 @@ import cloneDeep from 'lodash/cloneDeep.js';
 import { useCallback } from 'react';
 
 import { useCommand } from '../../hooks/useCommand.js';
-import { useActions, useAppStore, useToday } from '../../store/hooks.js';
+import { useActions, useAppStore, useServices, useToday } from '../../store/hooks.js';
 import { getDefaultFormValues } from '../planForm/formValues.js';
+import { unitsSchema } from '../planForm/sectionSchemas.js';
 import OnboardingStep from './OnboardingStep.js';
 import { createPlanInput } from './planInput.js';
 import { listSteps } from './steps.js';
@@ -16,11 +17,13 @@ import { listSteps } from './steps.js';
 const OnboardingScreen = () => {
   const today = useToday();
   const { updateSettings } = useActions();
+  const { getRegionCode } = useServices();
   const progress = useAppStore((state) => state.settings.onboarding);
   const { runCommand, errorMessage } = useCommand();
-  const values = { ...getDefaultFormValues(today), ...progress?.values };
+  const values = { ...getDefaultFormValues(today, getRegionCode()), ...progress?.values };
+  const units = unitsSchema.parse(values);
   const raceDateRange = getRaceDateRange({ today });
-  const steps = listSteps(values.distance, raceDateRange);
+  const steps = listSteps(values.distance, raceDateRange, units);
   // An earlier answer can become invalid: the race date gets nearer while the app is closed.
   const stepIndex = steps.findIndex(
     ({ schema }, index) =>
@@ -50,6 +53,7 @@ const OnboardingScreen = () => {
       stepCount={steps.length}
       defaultValues={values}
       raceDateRange={raceDateRange}
+      units={units}
       errorMessage={isLastStep && errorMessage}
       onChange={saveValues}
       onBack={stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined}

@@ -18,12 +18,13 @@ const OnboardingStep = ({
   stepCount,
   defaultValues,
   raceDateRange,
+  units,
   errorMessage,
   onChange,
   onBack,
   onNext,
 }) => {
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, handleSubmit, setValue, subscribe } = useForm({
     resolver: createFormResolver(schema),
     defaultValues,
   });
@@ -53,7 +54,7 @@ const OnboardingStep = ({
   );
   return (
     <Screen header={header} footer={footer}>
-      <Fields control={control} raceDateRange={raceDateRange} />
+      <Fields control={control} setValue={setValue} raceDateRange={raceDateRange} units={units} />
       {stepIndex === 0 && <AccountActions />}
     </Screen>
   );

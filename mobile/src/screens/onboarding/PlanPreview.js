@@ -35,7 +35,7 @@ const PlanPreview = ({ control }) => {
         />
         <PeakHoursField control={control} unlimitedPeakHours={unlimitedPeakMin / 60} />
       </Card>
-      <PlanWarnings warnings={warnings} />
+      <PlanWarnings warnings={warnings} units={profile} />
     </>
   );
 };

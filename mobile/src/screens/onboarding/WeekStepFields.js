@@ -5,12 +5,13 @@ import AppText from '../../components/AppText.js';
 import AbilityFields from '../planForm/AbilityFields.js';
 import FormSection from '../planForm/FormSection.js';
 import ScheduleFields from '../planForm/ScheduleFields.js';
-import { goalSchema } from '../planForm/sectionSchemas.js';
+import { createGoalSchema } from '../planForm/sectionSchemas.js';
 import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
 
 /** The hours and session lengths that a new plan starts from, and the weekly schedule. */
-const WeekStepFields = ({ control }) => {
-  const defaultHours = getDefaultWeeklyHours(goalSchema.parse(useWatch({ control })));
+const WeekStepFields = ({ control, units }) => {
+  const goal = createGoalSchema(units).parse(useWatch({ control }));
+  const defaultHours = getDefaultWeeklyHours(goal);
   return (
     <>
       <AppText color="secondaryText">
@@ -21,7 +22,7 @@ const WeekStepFields = ({ control }) => {
         hint={`All sports together. If empty, we use ${defaultHours}.`}
         placeholder={String(defaultHours)}
       />
-      <AbilityFields control={control} />
+      <AbilityFields control={control} units={units} />
       <FormSection title="When you train" hasDivider>
         <ScheduleFields control={control} />
       </FormSection>

@@ -1,15 +1,17 @@
 import {
   abilitySchema,
   combineSchemas,
+  createGoalSchema,
+  createThresholdsSchema,
   equipmentSectionSchema,
-  goalSchema,
   limiterSchema,
   maxHoursSchema,
   scheduleSchema,
-  thresholdsSchema,
+  unitsSchema,
 } from '../planForm/sectionSchemas.js';
 
 const earlierStepsSchema = combineSchemas(
+  unitsSchema,
   abilitySchema,
   scheduleSchema,
   equipmentSectionSchema,
@@ -21,12 +23,14 @@ const earlierStepsSchema = combineSchemas(
  * maxWeeklyHours, and the CSS when its text is valid.
  */
 export function createPreviewInput(values) {
+  const units = unitsSchema.parse(values);
+  const cssSchema = createThresholdsSchema(units).shape.cssSecPer100m;
   return {
-    race: { ...goalSchema.parse(values), date: values.date },
+    race: { ...createGoalSchema(units).parse(values), date: values.date },
     profile: {
       ...earlierStepsSchema.parse(values),
       ...maxHoursSchema.parse(values),
-      cssSecPer100m: thresholdsSchema.shape.cssSecPer100m.safeParse(values.cssSecPer100m).data,
+      cssSecPer100m: cssSchema.safeParse(values.cssSecPer100m).data,
     },
   };
 }
@@ -34,5 +38,5 @@ export function createPreviewInput(values) {
 /** Returns the input of createTrainingState. Every step must have accepted values. */
 export function createPlanInput(values) {
   const { race, profile } = createPreviewInput(values);
-  return { race, profile: { ...profile, ...thresholdsSchema.parse(values) } };
+  return { race, profile: { ...profile, ...createThresholdsSchema(profile).parse(values) } };
 }

@@ -1,27 +1,27 @@
-// The steps of onboarding. Each `Fields` component takes `{ control, raceDateRange }`.
+// The steps of onboarding. Each `Fields` component takes `{ control, setValue, raceDateRange, units }`.
 import EquipmentFields from '../planForm/EquipmentFields.js';
-import GoalFields from '../planForm/GoalFields.js';
 import LimiterFields from '../planForm/LimiterFields.js';
 import RaceDateFields from '../planForm/RaceDateFields.js';
 import {
   abilitySchema,
   combineSchemas,
+  createGoalSchema,
   createRaceDateSchema,
+  createThresholdsSchema,
   equipmentSectionSchema,
-  goalSchema,
   limiterSchema,
   maxHoursSchema,
   scheduleSchema,
-  thresholdsSchema,
 } from '../planForm/sectionSchemas.js';
 import FinalStepFields from './FinalStepFields.js';
+import GoalStepFields from './GoalStepFields.js';
 import WeekStepFields from './WeekStepFields.js';
 
 /** Returns the `{ title, Fields, schema }` of each step that a goal of this distance needs. */
-export function listSteps(distance, raceDateRange) {
+export function listSteps(distance, raceDateRange, units) {
   const dateSchema = createRaceDateSchema(raceDateRange);
   return [
-    { title: 'What’s your goal?', Fields: GoalFields, schema: goalSchema },
+    { title: 'What’s your goal?', Fields: GoalStepFields, schema: createGoalSchema(units) },
     ...(distance === 'fitness'
       ? []
       : [{ title: 'When’s your race?', Fields: RaceDateFields, schema: dateSchema }]),
@@ -35,7 +35,7 @@ export function listSteps(distance, raceDateRange) {
     {
       title: 'Your plan',
       Fields: FinalStepFields,
-      schema: combineSchemas(maxHoursSchema, thresholdsSchema),
+      schema: combineSchemas(maxHoursSchema, createThresholdsSchema(units)),
     },
   ];
 }

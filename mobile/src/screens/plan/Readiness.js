@@ -4,7 +4,13 @@ import partition from 'lodash/partition.js';
 
 import Banner from '../../components/Banner.js';
 import PlanWarnings from '../../components/PlanWarnings.js';
-import { useActions, useAppStore, useTraining, useTrainingQuery } from '../../store/hooks.js';
+import {
+  useActions,
+  useAppStore,
+  useTraining,
+  useTrainingQuery,
+  useUnits,
+} from '../../store/hooks.js';
 import { listPlanWarningMessages } from '../../utils/planWarningMessages.js';
 import ReadinessCard from './ReadinessCard.js';
 
@@ -18,6 +24,7 @@ const Readiness = () => {
   const navigation = useNavigation();
   const actions = useActions();
   const { race } = useTraining();
+  const units = useUnits();
   const dismissedIds = useAppStore((state) => state.settings.dismissedNoticeIds);
   const legs = useTrainingQuery(getReadiness);
   if (legs.length === 0) return null;
@@ -40,12 +47,12 @@ const Readiness = () => {
 
   return (
     <>
-      <PlanWarnings warnings={untrainedWarnings} />
+      <PlanWarnings warnings={untrainedWarnings} units={units} />
       {openWarnings.length > 0 && (
         <Banner
           tone="warning"
           title="You may not be ready on race day"
-          message={listPlanWarningMessages(openWarnings).join('\n\n')}
+          message={listPlanWarningMessages(openWarnings, units).join('\n\n')}
           actions={[
             { label: 'Later race', onPress: editRace },
             { label: 'Shorter race', onPress: editRace },

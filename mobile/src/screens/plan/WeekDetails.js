@@ -6,7 +6,7 @@ import Agenda from '../../components/Agenda.js';
 import AppText from '../../components/AppText.js';
 import RacePacing from '../../components/RacePacing.js';
 import Section from '../../components/Section.js';
-import { useToday } from '../../store/hooks.js';
+import { useToday, useUnits } from '../../store/hooks.js';
 import { SPACING, useStyles } from '../../theme/index.js';
 import { formatDateRange } from '../../utils/format.js';
 import { listSummaries } from '../../utils/sessionSummary.js';
@@ -17,7 +17,7 @@ const WeekDetails = ({ week }) => {
   const today = useToday();
   const { leadIn, fullWeek } = getWeekTotals(week);
   const [leadInSummaries, fullWeekSummaries] = partition(
-    listSummaries(week),
+    listSummaries(week, useUnits()),
     ({ date }) => leadIn && date <= leadIn.endDate,
   );
 

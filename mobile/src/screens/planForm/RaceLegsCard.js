@@ -1,4 +1,4 @@
-import { convertRaceLegsToMetres, formatDistance, TRIATHLON_SPORTS } from '@tercet/engine';
+import { formatRaceLegs, TRIATHLON_SPORTS } from '@tercet/engine';
 
 import AppText from '../../components/AppText.js';
 import ListCard from '../../components/ListCard.js';
@@ -7,8 +7,8 @@ import SportIcon from '../../components/SportIcon.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 
 /** The three distances of a standard race. */
-const RaceLegsCard = ({ legs }) => {
-  const distancesM = convertRaceLegsToMetres(legs);
+const RaceLegsCard = ({ legs, units }) => {
+  const legTexts = formatRaceLegs(legs, units);
   return (
     <ListCard>
       {TRIATHLON_SPORTS.map((sport) => (
@@ -17,7 +17,7 @@ const RaceLegsCard = ({ legs }) => {
           accessible
           title={SPORT_LABELS[sport]}
           leading={<SportIcon sport={sport} />}
-          trailing={<AppText variant="heading">{formatDistance(distancesM[sport], sport)}</AppText>}
+          trailing={<AppText variant="heading">{legTexts[sport]}</AppText>}
         />
       ))}
     </ListCard>

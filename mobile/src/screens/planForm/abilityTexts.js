@@ -1,5 +1,5 @@
 // The athlete's words for what they can do now in each sport.
-import { formatDistance, formatDuration } from '@tercet/engine';
+import { convertToMetres, formatDistance, formatDuration } from '@tercet/engine';
 
 export const ABILITIES = [
   {
@@ -12,8 +12,10 @@ export const ABILITIES = [
   { name: 'longestRunMin', sport: 'run', label: 'Longest run', values: [0, 20, 40, 60, 90] },
 ];
 
-/** Formats metres for a swim and minutes for a ride or run. 0 is "Not yet". */
-export function formatAbility(value, sport) {
+/** Formats a swim's distance, or the minutes of a ride or run. 0 is "Not yet". */
+export function formatAbility(value, sport, units) {
   if (value === 0) return 'Not yet';
-  return sport === 'swim' ? formatDistance(value, sport) : formatDuration(value);
+  if (sport !== 'swim') return formatDuration(value);
+  // The choices are approximate, so each has the same round number in metres and in yards.
+  return formatDistance(convertToMetres(value, units.poolUnit), sport, units);
 }

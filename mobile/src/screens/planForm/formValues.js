@@ -1,9 +1,13 @@
 // The plan form's values: the race and profile fields in one object, with typed numbers as text.
 import {
   addDays,
+  convertToMetres,
   DAYS_PER_WEEK,
+  formatDistanceValue,
   formatMinutesSeconds,
+  formatPaceValue,
   getPlanWeeklyHours,
+  getRegionUnits,
   getThresholds,
 } from '@tercet/engine';
 import mapValues from 'lodash/mapValues.js';
@@ -28,23 +32,37 @@ function formatHoursText(hours) {
   return formatMinutesSeconds(hours * 60).replace(':00', '');
 }
 
+function formatKmText(distanceKm, { distanceUnit }) {
+  return formatDistanceValue(convertToMetres(distanceKm, 'km'), distanceUnit);
+}
+
+const CONVERTED_TEXT_FORMATTERS = {
+  customSwimM: (distanceM, { poolUnit }) => formatDistanceValue(distanceM, poolUnit),
+  customBikeKm: formatKmText,
+  customRunKm: formatKmText,
+  cssSecPer100m: (paceSec, { poolUnit }) => formatPaceValue(paceSec, poolUnit),
+  runThresholdSecPerKm: (paceSec, { distanceUnit }) => formatPaceValue(paceSec, distanceUnit),
+};
+
+/** The fields whose text is in the athlete's units. */
+export const CONVERTED_FIELDS = Object.keys(CONVERTED_TEXT_FORMATTERS);
+
+// Each takes `(value, units)`.
 const TEXT_FORMATTERS = {
-  customSwimM: String,
-  customBikeKm: String,
-  customRunKm: String,
+  ...CONVERTED_TEXT_FORMATTERS,
   currentWeeklyHours: formatHoursText,
   maxWeeklyHours: formatHoursText,
-  cssSecPer100m: formatMinutesSeconds,
   ftpW: String,
-  runThresholdSecPerKm: formatMinutesSeconds,
   thresholdHr: String,
 };
 
 /** Uses a default race date unless fields.date is after today. */
 export function createFormValues(fields, today) {
   return {
-    ...pick(fields, Object.keys(DEFAULT_CHOICES)),
-    ...mapValues(TEXT_FORMATTERS, (format, name) => (fields[name] ? format(fields[name]) : '')),
+    ...pick(fields, Object.keys(DEFAULT_CHOICES), 'distanceUnit', 'poolUnit'),
+    ...mapValues(TEXT_FORMATTERS, (format, name) =>
+      fields[name] ? format(fields[name], fields) : '',
+    ),
     maxMinutesByWeekday: fields.maxMinutesByWeekday ?? Array(DAYS_PER_WEEK).fill(null),
     poolWeekdays: fields.poolWeekdays ?? [],
     date:
@@ -54,8 +72,8 @@ export function createFormValues(fields, today) {
   };
 }
 
-export function getDefaultFormValues(today) {
-  return createFormValues(DEFAULT_CHOICES, today);
+export function getDefaultFormValues(today, regionCode) {
+  return createFormValues({ ...DEFAULT_CHOICES, ...getRegionUnits(regionCode) }, today);
 }
 
 /** Returns the current race and profile fields: recalibrated thresholds, and the plan's hours. */

@@ -1,5 +1,7 @@
 // Each schema parses one section's part of the form's values as input for the engine.
 import {
+  convertFromMetres,
+  convertToMetres,
   equipmentSchema,
   hasTimeOnLongDay,
   LIMITS,
@@ -9,31 +11,44 @@ import {
   TRIATHLON_SPORTS,
   weekdaySchema,
 } from '@tercet/engine';
+import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import * as z from 'zod';
 
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 import {
   createDecimalTextSchema,
+  createDistanceTextSchema,
   createIntegerTextSchema,
-  createMinutesSecondsTextSchema,
+  createPaceTextSchema,
 } from '../../utils/textSchemas.js';
 
 const NO_CUSTOM_LEGS = { customSwimM: null, customBikeKm: null, customRunKm: null };
 
 const distanceSchema = z.enum(RACE_DISTANCES);
 
-export const goalSchema = z
-  .discriminatedUnion('distance', [
-    z.object({ distance: distanceSchema.exclude(['custom']) }),
-    z.object({
-      distance: z.literal('custom'),
-      customSwimM: createIntegerTextSchema({ limit: LIMITS.customSwimM, unit: 'm' }),
-      customBikeKm: createDecimalTextSchema({ limit: LIMITS.customBikeKm, unit: 'km' }),
-      customRunKm: createDecimalTextSchema({ limit: LIMITS.customRunKm, unit: 'km' }),
-    }),
-  ])
-  .transform((goal) => ({ ...NO_CUSTOM_LEGS, ...goal }));
+export const unitsSchema = z.object(pickProfileSchemas('distanceUnit', 'poolUnit'));
+
+function createKmSchema(limitKm, unit) {
+  const limit = mapValues(limitKm, (distanceKm) => convertToMetres(distanceKm, 'km'));
+  return createDistanceTextSchema({ limit, unit }).transform((distanceM) =>
+    convertFromMetres(distanceM, 'km'),
+  );
+}
+
+export function createGoalSchema({ distanceUnit, poolUnit }) {
+  return z
+    .discriminatedUnion('distance', [
+      z.object({ distance: distanceSchema.exclude(['custom']) }),
+      z.object({
+        distance: z.literal('custom'),
+        customSwimM: createDistanceTextSchema({ limit: LIMITS.customSwimM, unit: poolUnit }),
+        customBikeKm: createKmSchema(LIMITS.customBikeKm, distanceUnit),
+        customRunKm: createKmSchema(LIMITS.customRunKm, distanceUnit),
+      }),
+    ])
+    .transform((goal) => ({ ...NO_CUSTOM_LEGS, ...goal }));
+}
 
 /** Accepts a date in raceDateRange. Fitness gets a null date. */
 export function createRaceDateSchema(raceDateRange) {
@@ -90,24 +105,26 @@ export const equipmentSectionSchema = z.object({ equipment: equipmentSchema });
 
 export const limiterSchema = z.object({ limiter: z.enum(TRIATHLON_SPORTS) });
 
-export const thresholdsSchema = z.object({
-  cssSecPer100m: createMinutesSecondsTextSchema({
-    limit: LIMITS.cssSecPer100m,
-    unit: 'per 100 m',
-    isOptional: true,
-  }),
-  ftpW: createIntegerTextSchema({ limit: LIMITS.ftpW, unit: 'W', isOptional: true }),
-  runThresholdSecPerKm: createMinutesSecondsTextSchema({
-    limit: LIMITS.runThresholdSecPerKm,
-    unit: 'per km',
-    isOptional: true,
-  }),
-  thresholdHr: createIntegerTextSchema({
-    limit: LIMITS.thresholdHr,
-    unit: 'bpm',
-    isOptional: true,
-  }),
-});
+export function createThresholdsSchema({ distanceUnit, poolUnit }) {
+  return z.object({
+    cssSecPer100m: createPaceTextSchema({
+      limit: LIMITS.cssSecPer100m,
+      unit: poolUnit,
+      isOptional: true,
+    }),
+    ftpW: createIntegerTextSchema({ limit: LIMITS.ftpW, unit: 'W', isOptional: true }),
+    runThresholdSecPerKm: createPaceTextSchema({
+      limit: LIMITS.runThresholdSecPerKm,
+      unit: distanceUnit,
+      isOptional: true,
+    }),
+    thresholdHr: createIntegerTextSchema({
+      limit: LIMITS.thresholdHr,
+      unit: 'bpm',
+      isOptional: true,
+    }),
+  });
+}
 
 /** Returns one schema with the fields and messages of all schemas. */
 export function combineSchemas(...schemas) {

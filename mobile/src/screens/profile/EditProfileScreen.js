@@ -1,4 +1,5 @@
 import { getRaceDateRange } from '@tercet/engine';
+import omit from 'lodash/omit.js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -7,9 +8,11 @@ import Button from '../../components/Button.js';
 import DiscardGuard from '../../components/DiscardGuard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
+import { useFormUnits } from '../../hooks/useFormUnits.js';
 import { useToday, useTraining } from '../../store/hooks.js';
 import { createFormResolver } from '../../utils/createFormResolver.js';
-import { createFormValues, getSavedFields } from '../planForm/formValues.js';
+import { listUneditedFields } from '../../utils/uneditedFields.js';
+import { CONVERTED_FIELDS, createFormValues, getSavedFields } from '../planForm/formValues.js';
 import { createEditInput } from './changedFields.js';
 import { EDIT_SECTIONS } from './editSections.js';
 import { getSectionTitle } from './profileTexts.js';
@@ -24,15 +27,21 @@ const EditProfileScreen = ({ navigation, route }) => {
   const today = useToday();
   // Fixed when the screen opens, so that a field synced from another phone meanwhile is not undone.
   const [savedFields] = useState(() => getSavedFields(training, today));
+  const units = useFormUnits();
   const raceDateRange = getRaceDateRange({ today }, { isEdit: true });
-  const { control, formState, handleSubmit } = useForm({
-    resolver: createFormResolver(createSchema(raceDateRange)),
+  const { control, formState, getValues, handleSubmit } = useForm({
+    resolver: createFormResolver(createSchema({ raceDateRange, units })),
     defaultValues: createFormValues(savedFields, today),
   });
   const edit = useReviewedEdit(section === 'race' ? 'updateRace' : 'updateProfile');
-  const saveChanges = handleSubmit((fields) =>
-    edit.submitInput(createEditInput(fields, savedFields)),
-  );
+  const saveChanges = handleSubmit((fields) => {
+    const uneditedFields = listUneditedFields(
+      CONVERTED_FIELDS,
+      getValues(),
+      formState.defaultValues,
+    );
+    edit.submitInput(createEditInput(omit(fields, uneditedFields), savedFields));
+  });
 
   const title = getSectionTitle(section, savedFields, today);
   const footer = (
@@ -46,7 +55,7 @@ const EditProfileScreen = ({ navigation, route }) => {
   return (
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />} footer={footer}>
       {components.map((Fields, index) => (
-        <Fields key={index} control={control} raceDateRange={raceDateRange} />
+        <Fields key={index} control={control} raceDateRange={raceDateRange} units={units} />
       ))}
       {edit.review && (
         <ReplanDialog

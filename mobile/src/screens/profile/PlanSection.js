@@ -11,22 +11,24 @@ import {
   summarizeEquipment,
   summarizeRace,
   summarizeSchedule,
+  summarizeUnits,
   summarizeVolume,
 } from './profileTexts.js';
 import UndoEditsBanner from './UndoEditsBanner.js';
 
-/** What the plan is built from. Each row opens its edit screen. */
+/** What the plan is built from, and its units. Each row opens its edit screen. */
 const PlanSection = () => {
   const navigation = useNavigation();
   const training = useTraining();
   const { race, profile } = training;
   const today = useToday();
   const rows = [
-    { section: 'race', icon: 'flag-outline', detail: summarizeRace(race, today) },
+    { section: 'race', icon: 'flag-outline', detail: summarizeRace(race, today, profile) },
     { section: 'volume', icon: 'time-outline', detail: summarizeVolume(training, today) },
     { section: 'schedule', icon: 'calendar-outline', detail: summarizeSchedule(profile) },
     { section: 'equipment', icon: 'bicycle-outline', detail: summarizeEquipment(profile) },
     { section: 'limiter', icon: 'trending-up-outline', detail: SPORT_LABELS[profile.limiter] },
+    { section: 'units', icon: 'resize-outline', detail: summarizeUnits(profile) },
   ];
   return (
     <Section title="Your plan">

@@ -4,7 +4,7 @@ import ConfirmDialog from '../../components/ConfirmDialog.js';
 import MetricGrid from '../../components/MetricGrid.js';
 import PlanWarnings from '../../components/PlanWarnings.js';
 import Section from '../../components/Section.js';
-import { useToday } from '../../store/hooks.js';
+import { useToday, useUnits } from '../../store/hooks.js';
 import {
   describeFirstChange,
   describeLostAdjustment,
@@ -28,6 +28,7 @@ function renderList(title, lines) {
 /** Shows the `review` of an edit that changes the plan, before it is saved. */
 const ReplanDialog = ({ review, isUndo, onConfirm, onCancel }) => {
   const today = useToday();
+  const units = useUnits();
   return (
     <ConfirmDialog
       title={isUndo ? 'Undo today’s edits?' : 'Update your plan?'}
@@ -41,7 +42,7 @@ const ReplanDialog = ({ review, isUndo, onConfirm, onCancel }) => {
       {review.replacedRace && !isUndo && <Banner message={describeReplacedRace(review)} />}
       {renderList('Sessions that go', review.lostSessions.map(describeLostSession))}
       {renderList('Your changes that go', review.lostAdjustments.map(describeLostAdjustment))}
-      <PlanWarnings warnings={review.warnings} />
+      <PlanWarnings warnings={review.warnings} units={units} />
       {!isUndo && (
         <AppText variant="caption" color="secondaryText">
           You can undo this until midnight.

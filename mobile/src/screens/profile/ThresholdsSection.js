@@ -21,8 +21,8 @@ function listMetrics(thresholds, profile) {
     const isRecalibrated = profile[field] !== null && profile[field] !== thresholds[field];
     return {
       label,
-      text: thresholds[field] ? formatThreshold(field, thresholds[field]) : 'Not set',
-      detail: isRecalibrated && `Updated from ${formatThreshold(field, profile[field])}`,
+      text: thresholds[field] ? formatThreshold(field, thresholds[field], profile) : 'Not set',
+      detail: isRecalibrated && `Updated from ${formatThreshold(field, profile[field], profile)}`,
     };
   });
 }

@@ -4,7 +4,7 @@ import FormSection from '../planForm/FormSection.js';
 import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
 
 /** The hours that the plan is at, their maximum, and what the athlete can do in each sport. */
-const VolumeFields = ({ control }) => (
+const VolumeFields = ({ control, units }) => (
   <>
     <WeeklyHoursField
       control={control}
@@ -23,7 +23,7 @@ const VolumeFields = ({ control }) => (
       description="Your plan has built up from these. Change one and that sport starts again from it."
       hasDivider
     >
-      <AbilityFields control={control} />
+      <AbilityFields control={control} units={units} />
     </FormSection>
   </>
 );

@@ -6,7 +6,7 @@ import ListCard from '../../components/ListCard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import Section from '../../components/Section.js';
-import { useTrainingQuery } from '../../store/hooks.js';
+import { useTrainingQuery, useUnits } from '../../store/hooks.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 import { RPE_EXPLANATION, ZONES_EXPLANATION } from '../../utils/zoneExplanations.js';
 import ZoneRow from './ZoneRow.js';
@@ -16,13 +16,14 @@ const TESTED_METRICS = ['pace', 'power'];
 /** Each sport's five zones. A sport with no threshold offers its test. */
 const ZonesScreen = ({ navigation }) => {
   const thresholds = useTrainingQuery(getThresholds);
+  const units = useUnits();
   return (
     <Screen header={<ScreenHeader title="Zones" onBack={navigation.goBack} />}>
       <AppText color="secondaryText">
         {ZONES_EXPLANATION} {RPE_EXPLANATION}
       </AppText>
       {TRIATHLON_SPORTS.map((sport) => {
-        const ranges = getZoneRanges(sport, thresholds);
+        const ranges = getZoneRanges(sport, thresholds, units);
         return (
           <Section key={sport} title={SPORT_LABELS[sport]}>
             <ListCard>

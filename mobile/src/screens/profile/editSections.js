@@ -7,23 +7,25 @@ import ScheduleFields from '../planForm/ScheduleFields.js';
 import {
   abilitySchema,
   combineSchemas,
+  createGoalSchema,
   createRaceDateSchema,
+  createThresholdsSchema,
   equipmentSectionSchema,
-  goalSchema,
   limiterSchema,
   maxHoursSchema,
   scheduleSchema,
-  thresholdsSchema,
+  unitsSchema,
 } from '../planForm/sectionSchemas.js';
 import ThresholdFields from '../planForm/ThresholdFields.js';
+import UnitSettingFields from './UnitSettingFields.js';
 import VolumeFields from './VolumeFields.js';
 
-/** Each of `components` takes `{ control, raceDateRange }`; `createSchema` takes raceDateRange. */
+/** `createSchema` takes `{ raceDateRange, units }`, and each of `components` also takes `control`. */
 export const EDIT_SECTIONS = {
   race: {
     components: [GoalFields, RaceDateFields],
-    createSchema: (raceDateRange) =>
-      combineSchemas(goalSchema, createRaceDateSchema(raceDateRange)),
+    createSchema: ({ raceDateRange, units }) =>
+      combineSchemas(createGoalSchema(units), createRaceDateSchema(raceDateRange)),
   },
   volume: {
     components: [VolumeFields],
@@ -32,5 +34,9 @@ export const EDIT_SECTIONS = {
   schedule: { components: [ScheduleFields], createSchema: () => scheduleSchema },
   equipment: { components: [EquipmentFields], createSchema: () => equipmentSectionSchema },
   limiter: { components: [LimiterFields], createSchema: () => limiterSchema },
-  thresholds: { components: [ThresholdFields], createSchema: () => thresholdsSchema },
+  thresholds: {
+    components: [ThresholdFields],
+    createSchema: ({ units }) => createThresholdsSchema(units),
+  },
+  units: { components: [UnitSettingFields], createSchema: () => unitsSchema },
 };

@@ -1,8 +1,7 @@
 // The titles and one-line summaries of what Profile can edit.
 import {
-  convertRaceLegsToMetres,
-  formatDistance,
   formatDuration,
+  formatRaceLegs,
   formatShortDate,
   getPlanWeeklyHours,
   listWeekVolumes,
@@ -10,7 +9,7 @@ import {
 import capitalize from 'lodash/capitalize.js';
 import max from 'lodash/max.js';
 
-import { GOAL_LABELS } from '../../utils/labels.js';
+import { GOAL_LABELS, UNIT_LABELS } from '../../utils/labels.js';
 import { summarizeCalendar } from '../planForm/calendarTexts.js';
 import { EQUIPMENT_LABELS, listRelevantEquipment } from '../planForm/equipmentTexts.js';
 import { formatShortWeekday } from '../planForm/weekdays.js';
@@ -22,6 +21,7 @@ const SECTION_TITLES = {
   equipment: 'Equipment',
   limiter: 'Limiter',
   thresholds: 'Thresholds',
+  units: 'Units',
 };
 
 /** From race day on, an edit of the race sets the next goal. */
@@ -35,23 +35,19 @@ export function getSectionTitle(section, race, today) {
     : SECTION_TITLES[section];
 }
 
-function summarizeCustomLegs({ customSwimM, customBikeKm, customRunKm }) {
-  const distancesM = convertRaceLegsToMetres({
-    swimM: customSwimM,
-    bikeKm: customBikeKm,
-    runKm: customRunKm,
-  });
-  return Object.entries(distancesM)
-    .map(([sport, distanceM]) => `${formatDistance(distanceM, sport)} ${sport}`)
+function summarizeCustomLegs({ customSwimM, customBikeKm, customRunKm }, units) {
+  const legs = { swimM: customSwimM, bikeKm: customBikeKm, runKm: customRunKm };
+  return Object.entries(formatRaceLegs(legs, units))
+    .map(([sport, distanceText]) => `${distanceText} ${sport}`)
     .join(' · ');
 }
 
-export function summarizeRace(race, today) {
+export function summarizeRace(race, today, units) {
   if (race.distance === 'fitness') return 'Fitness, with no race';
   const dateText = `${formatShortDate(race.date)} ${race.date.slice(0, 4)}`;
   if (isRaceDateReached(race, today)) return `Choose what follows your race on ${dateText}`;
   const raceText = `${GOAL_LABELS[race.distance]} · ${dateText}`;
-  return race.distance === 'custom' ? `${raceText}\n${summarizeCustomLegs(race)}` : raceText;
+  return race.distance === 'custom' ? `${raceText}\n${summarizeCustomLegs(race, units)}` : raceText;
 }
 
 export function summarizeVolume(training, today) {
@@ -73,4 +69,8 @@ export function summarizeSchedule(profile) {
 export function summarizeEquipment(profile) {
   const names = listRelevantEquipment(profile).filter((name) => profile.equipment[name]);
   return capitalize(names.map((name) => EQUIPMENT_LABELS[name]).join(', ')) || 'None';
+}
+
+export function summarizeUnits({ distanceUnit, poolUnit }) {
+  return `${UNIT_LABELS[distanceUnit]} · swims in ${UNIT_LABELS[poolUnit].toLowerCase()}`;
 }

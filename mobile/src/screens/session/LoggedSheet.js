@@ -7,7 +7,7 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import LogCard from '../../components/LogCard.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
-import { useToday } from '../../store/hooks.js';
+import { useToday, useUnits } from '../../store/hooks.js';
 import { FEEL_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSummary.js';
 import GuidedStartButtons from '../guided/GuidedStartButtons.js';
@@ -16,22 +16,23 @@ import LogActions from './LogActions.js';
 import ReasonList from './ReasonList.js';
 import WorkoutDetails from './WorkoutDetails.js';
 
-function getTestMetric({ sport, testResult }) {
+function getTestMetric({ sport, testResult }, units) {
   const { field, value } = calculateTestThreshold(sport, testResult);
-  return { label: THRESHOLD_LABELS[field], text: formatThreshold(field, value) };
+  return { label: THRESHOLD_LABELS[field], text: formatThreshold(field, value, units) };
 }
 
-function listExtraMetrics(log) {
+function listExtraMetrics(log, units) {
   return [
     log.feel && { label: 'Felt', text: FEEL_LABELS[log.feel] },
-    log.testResult && getTestMetric(log),
+    log.testResult && getTestMetric(log, units),
   ].filter(Boolean);
 }
 
 /** The sheet of a finished `session` or, without one, of an unplanned log. */
 const LoggedSheet = ({ log, session, onClose }) => {
   const navigation = useNavigation();
-  const summary = session ? summarizeSession(session) : summarizeUnplannedLog(log);
+  const units = useUnits();
+  const summary = session ? summarizeSession(session, units) : summarizeUnplannedLog(log, units);
   const needsRating = log.activities.length > 0 && !log.feel && !log.rough;
   // A watch completes the session before the athlete has done its strength block.
   const canStartBlock = log.date === useToday() && session?.prescription.hasStrengthBlock;
@@ -57,7 +58,7 @@ const LoggedSheet = ({ log, session, onClose }) => {
       footer={footer}
       onClose={onClose}
     >
-      <LogCard log={log} extraMetrics={listExtraMetrics(log)} />
+      <LogCard log={log} extraMetrics={listExtraMetrics(log, units)} />
       {log.rough && <Banner message="You marked this rough, which eases the next three days." />}
       {canStartBlock && <GuidedStartButtons session={session} />}
       <LogActions log={log} onDeleted={session ? undefined : onClose} />

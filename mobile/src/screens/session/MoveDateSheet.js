@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
 import { useCheckedCommand } from '../../hooks/useCheckedCommand.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
-import { useToday, useTraining } from '../../store/hooks.js';
+import { useToday, useTraining, useUnits } from '../../store/hooks.js';
 import { formatWeekdayDate } from '../../utils/format.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
 import BottomSheet from './BottomSheet.js';
@@ -39,6 +39,7 @@ function listMoveOptions(training, sessionId, today) {
 const MoveDateSheet = ({ session, onClose }) => {
   const { runCommand, confirmation, errorMessage } = useCheckedCommand(onClose);
   const options = listMoveOptions(useTraining(), session.id, useToday());
+  const units = useUnits();
   useHardwareBack(onClose);
 
   function moveSession(date) {
@@ -47,7 +48,7 @@ const MoveDateSheet = ({ session, onClose }) => {
 
   return (
     <BottomSheet
-      header={<SummaryHeading summary={summarizeSession(session)} isDateShown />}
+      header={<SummaryHeading summary={summarizeSession(session, units)} isDateShown />}
       footer={errorMessage && <Banner tone="error" message={errorMessage} />}
       onClose={onClose}
     >

@@ -7,7 +7,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
 import { useCheckedCommand } from '../../hooks/useCheckedCommand.js';
-import { useToday } from '../../store/hooks.js';
+import { useToday, useUnits } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
 import GuidedStartButtons from '../guided/GuidedStartButtons.js';
 import OtherDayButton from '../log/OtherDayButton.js';
@@ -22,6 +22,7 @@ import WorkoutDetails from './WorkoutDetails.js';
 const PlannedSheet = ({ session, onMove, onClose }) => {
   const navigation = useNavigation();
   const today = useToday();
+  const units = useUnits();
   const { runCommand, confirmation, errorMessage } = useCheckedCommand();
   const sessionId = session.id;
   const isSkipped = session.status === 'skipped';
@@ -52,7 +53,7 @@ const PlannedSheet = ({ session, onMove, onClose }) => {
 
   return (
     <BottomSheet
-      header={<SummaryHeading summary={summarizeSession(session)} isDateShown />}
+      header={<SummaryHeading summary={summarizeSession(session, units)} isDateShown />}
       footer={footer}
       onClose={onClose}
     >

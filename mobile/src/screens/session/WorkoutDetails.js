@@ -13,16 +13,16 @@ import IntensityProfile from '../../components/IntensityProfile.js';
 import ListCard from '../../components/ListCard.js';
 import MetricGrid from '../../components/MetricGrid.js';
 import Section from '../../components/Section.js';
-import { useActions, useToday, useTraining } from '../../store/hooks.js';
+import { useActions, useToday, useTraining, useUnits } from '../../store/hooks.js';
 import { RPE_EXPLANATION, ZONES_EXPLANATION } from '../../utils/zoneExplanations.js';
 import { canSwapExercises } from './canSwapExercises.js';
 import ExerciseRow from './ExerciseRow.js';
 import StepRow from './StepRow.js';
 
-function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
+function listPlannedMetrics({ durationMin, distanceM, sport, zone, poolUnit }) {
   return [
     { label: 'Duration', text: formatDuration(durationMin) },
-    distanceM && { label: 'Distance', text: formatDistance(distanceM, sport) },
+    distanceM && { label: 'Distance', text: formatDistance(distanceM, sport, { poolUnit }) },
     sport !== 'strength' && { label: 'Main set', text: `Zone ${zone}` },
   ].filter(Boolean);
 }
@@ -31,13 +31,14 @@ function listPlannedMetrics({ durationMin, distanceM, sport, zone }) {
 const WorkoutDetails = ({ session }) => {
   const navigation = useNavigation();
   const actions = useActions();
+  const units = useUnits();
   const thresholds = getSessionThresholds(useTraining(), session, { today: useToday() });
   if (session.isUnknown) {
     const title = `${session.title}, ${formatDuration(session.durationMin)}`;
     return <Banner tone="warning" title={title} message={session.description} />;
   }
 
-  const stepRows = describeSteps(session, thresholds);
+  const stepRows = describeSteps(session, thresholds, units);
   const hasRpeTarget = stepRows.some(({ targetText }) => targetText.includes('RPE'));
 
   function openSwaps(movementId) {

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText.js';
 import MetricGrid from '../../components/MetricGrid.js';
 import Logo from '../../components/Logo.js';
 import SportGlyph from '../../components/SportGlyph.js';
+import { useUnits } from '../../store/hooks.js';
 import { SPACING, useStyles } from '../../theme/index.js';
 import { DARK_PALETTE } from '../../theme/palettes.js';
 import { listStravaActivities } from '../../utils/activitySources.js';
@@ -17,7 +18,7 @@ const ShareCard = ({ ref, log }) => {
   // In both themes the header is navy text on the dark palette's brighter sport colour.
   const headerTextColor = useColorScheme() === 'dark' ? 'onBrand' : 'text';
   const sport = log.actualSport;
-  const [mainMetric, ...otherMetrics] = listLogMetrics(log);
+  const [mainMetric, ...otherMetrics] = listLogMetrics(log, useUnits());
   return (
     <View ref={ref} collapsable={false} testID="shareCard" style={styles.card}>
       <View style={[styles.header, { backgroundColor: DARK_PALETTE[sport] }]}>

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import AppText from '../../components/AppText.js';
 import CommandFormScreen from '../../components/CommandFormScreen.js';
+import { useUnits } from '../../store/hooks.js';
 import { createFormResolver } from '../../utils/createFormResolver.js';
 import AbilityFields from '../planForm/AbilityFields.js';
 import { abilitySchema } from '../planForm/sectionSchemas.js';
@@ -30,6 +31,7 @@ const DEFAULT_VALUES = {
 
 /** Restarts the plan from the hours and lengths of training that was done outside it. */
 const RestartPlanScreen = () => {
+  const units = useUnits();
   const form = useForm({ resolver, defaultValues: DEFAULT_VALUES });
   return (
     <CommandFormScreen title="Where are you now?" commandName="restartPlan" form={form}>
@@ -37,7 +39,7 @@ const RestartPlanScreen = () => {
         Think of the last month. Your plan restarts from these today, and keeps its week numbers.
       </AppText>
       <WeeklyHoursField control={form.control} />
-      <AbilityFields control={form.control} />
+      <AbilityFields control={form.control} units={units} />
     </CommandFormScreen>
   );
 };

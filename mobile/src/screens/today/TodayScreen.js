@@ -8,7 +8,7 @@ import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
-import { useActions, useTrainingQuery } from '../../store/hooks.js';
+import { useActions, useTrainingQuery, useUnits } from '../../store/hooks.js';
 import { usePalette } from '../../theme/index.js';
 import { formatWeekdayDate } from '../../utils/format.js';
 import { listSummaries, summarizeSession } from '../../utils/sessionSummary.js';
@@ -27,6 +27,7 @@ const TodayScreen = () => {
   const palette = usePalette();
   const actions = useActions();
   const day = useTrainingQuery(getToday);
+  const units = useUnits();
   const { date, week, weekCount } = day;
   const refresh = useRequest(() => Promise.all([actions.refreshActivities(), actions.syncNow()]));
 
@@ -50,8 +51,11 @@ const TodayScreen = () => {
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
       <Notices />
       <DayWorkouts day={day} />
-      <AgendaSection title="Yesterday" summaries={listSummaries(day.yesterday)} />
-      <AgendaSection title="Up next" summaries={day.upNext.map(summarizeSession)} />
+      <AgendaSection title="Yesterday" summaries={listSummaries(day.yesterday, units)} />
+      <AgendaSection
+        title="Up next"
+        summaries={day.upNext.map((session) => summarizeSession(session, units))}
+      />
       <ListCard>
         <ListRow
           title="Log an unplanned workout"

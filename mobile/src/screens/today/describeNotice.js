@@ -12,27 +12,27 @@ const REPLAN_CAUSE_TEXTS = {
   timeOff: 'You’ve had more than two weeks off.',
 };
 
-function describeThresholdChange({ field, from, to }) {
-  const previousText = from ? `, was ${formatThreshold(field, from)}` : '';
+function describeThresholdChange({ field, from, to }, units) {
+  const previousText = from ? `, was ${formatThreshold(field, from, units)}` : '';
   return {
     tone: 'success',
     title: `${THRESHOLD_LABELS[field]} updated`,
-    message: `Now ${formatThreshold(field, to)}${previousText}. Your targets follow it from here.`,
+    message: `Now ${formatThreshold(field, to, units)}${previousText}. Your targets follow it from here.`,
     dismissLabel: 'Got it',
   };
 }
 
-function describeThresholdSuggestion({ field, from, to }) {
-  const currentText = from ? ` Yours is set to ${formatThreshold(field, from)}.` : '';
+function describeThresholdSuggestion({ field, from, to }, units) {
+  const currentText = from ? ` Yours is set to ${formatThreshold(field, from, units)}.` : '';
   return {
     title: `${THRESHOLD_LABELS[field]}: time to update?`,
-    message: `A recent workout points to ${formatThreshold(field, to)}.${currentText}`,
+    message: `A recent workout points to ${formatThreshold(field, to, units)}.${currentText}`,
     dismissLabel: 'Not now',
     offer: {
-      label: `Use ${formatThreshold(field, to)}`,
+      label: `Use ${formatThreshold(field, to, units)}`,
       commandName: 'updateProfile',
       input: { [field]: to },
-      confirmation: `Your targets now follow ${formatThreshold(field, to)}.`,
+      confirmation: `Your targets now follow ${formatThreshold(field, to, units)}.`,
     },
   };
 }
@@ -99,6 +99,6 @@ const DESCRIBERS_BY_TYPE = {
 };
 
 /** Returns `{ tone?, title, message, dismissLabel, offer? }` for a notice of getNotices. */
-export function describeNotice(notice) {
-  return DESCRIBERS_BY_TYPE[notice.type](notice);
+export function describeNotice(notice, units) {
+  return DESCRIBERS_BY_TYPE[notice.type](notice, units);
 }
