@@ -104,10 +104,19 @@ describe('Profile', () => {
 });
 
 describe('sessions', () => {
-  test.each(['Today', 'Plan', 'Profile'])('the %s tab has no metric text', async (tabName) => {
+  test.each(['Today', 'Profile'])('the %s tab has no metric text', async (tabName) => {
     await renderApp({ training: usTraining });
 
     await openTab(tabName);
+
+    expectOnlyUsUnits();
+  });
+
+  test('an expanded week of the Plan tab has no metric text', async () => {
+    await renderApp({ training: usTraining });
+    await openTab('Plan');
+
+    await pressControl('Week 1 of 16');
 
     expectOnlyUsUnits();
   });
