@@ -1,4 +1,5 @@
 import { formatRaceLegs, TRIATHLON_SPORTS } from '@tercet/engine';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.js';
 import ListCard from '../../components/ListCard.js';
@@ -17,11 +18,20 @@ const RaceLegsCard = ({ legs, units }) => {
           accessible
           title={SPORT_LABELS[sport]}
           leading={<SportIcon sport={sport} />}
-          trailing={<AppText variant="heading">{legTexts[sport]}</AppText>}
+          trailing={
+            <AppText variant="heading" style={styles.distance}>
+              {legTexts[sport]}
+            </AppText>
+          }
         />
       ))}
     </ListCard>
   );
 };
+
+const styles = StyleSheet.create({
+  // Large text wraps, and leaves room for the sport.
+  distance: { maxWidth: '60%', textAlign: 'right' },
+});
 
 export default RaceLegsCard;
