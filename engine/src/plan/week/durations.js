@@ -7,7 +7,7 @@ import { PREFERRED_SWIM_MIN } from './dayMinutes.js';
 import { canShorten, getMaxDuration, listMaxDurations } from './durationLimits.js';
 import { listIdealDurations } from './idealDurations.js';
 import { findPreviousKeySession, getNextKeyDurationMin } from './keySessions.js';
-import { getLongSessionMin } from './longSessions.js';
+import { getPreferredLongMin } from './longSessions.js';
 import { createSlot, replaceSlot, sumDurationMin, updateBounds, updateIntent } from './slot.js';
 
 // The most that a swim prefers relative to the week's mean session, and a key session to its ideal.
@@ -82,7 +82,7 @@ function balanceDurations(slots, weekContext) {
 function getPreferredMin({ placement, intent }, idealDurationMin, meanMin, weekContext) {
   const { sport, isLong } = placement;
   if (isLong)
-    return isLoadingWeek(weekContext) ? floorToStep(getLongSessionMin(sport, weekContext)) : 0;
+    return isLoadingWeek(weekContext) ? floorToStep(getPreferredLongMin(sport, weekContext)) : 0;
   const swimMin =
     sport === 'swim' ? Math.min(PREFERRED_SWIM_MIN, floorToStep(MAX_PREFERRED_RATIO * meanMin)) : 0;
   const previousSession = findPreviousKeySession({ placement, intent }, weekContext);

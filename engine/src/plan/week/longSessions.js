@@ -15,6 +15,8 @@ const MAX_SHARES = { bike: 0.42, run: 0.25 };
 const MAX_STATED_RUN_SHARE = 0.33;
 // A stated length is the athlete's longest, not their usual one. By the week of the block.
 const STATED_LENGTH_SHARES = [0.8, 0.9];
+const LONG_SESSION_COUNT = 2;
+const MIN_OTHER_SESSION_MIN = 25;
 
 // Far from the race, the limit is the lesser of these and EARLY_LIMIT_SHARE of the goal's maximum.
 const EARLY_LIMITS_MIN = { bike: 150, run: 80 };
@@ -75,6 +77,19 @@ export function getLongSessionMin(sport, weekContext) {
   return getShareMin(
     block.isFirst ? usualShare : clamp(requiredShare, usualShare, MAX_SHARES[sport]),
   );
+}
+
+/** Returns getLongSessionMin, or getStatedMin where the hours leave enough for the other sessions. */
+export function getPreferredLongMin(sport, weekContext) {
+  const { target, schedule } = weekContext;
+  const statedMinutes = {
+    bike: getStatedMin('bike', weekContext),
+    run: getStatedMin('run', weekContext),
+  };
+  const otherMin = target.volumeMin - statedMinutes.bike - statedMinutes.run;
+  const hasRoom =
+    otherMin >= MIN_OTHER_SESSION_MIN * (schedule.sessionsPerWeek - LONG_SESSION_COUNT);
+  return Math.max(getLongSessionMin(sport, weekContext), hasRoom ? statedMinutes[sport] : 0);
 }
 
 function countWeeksToPeak(sport, { goal, weeksToRace, level }) {
