@@ -26,5 +26,5 @@ export function createOpenWaterPrescription(drylandPrescription, { isBeginner })
 export function createRaceBuildPrescription(prescription, raceSwimM) {
   const { id: templateId, distanceShares } = getTemplate(RACE_BUILD_TEMPLATE_ID);
   if (distanceShares[prescription.level] * raceSwimM < MIN_RACE_BUILD_DISTANCE_M) return null;
-  return { ...prescription, templateId, continuousSwimM: raceSwimM };
+  return { ...prescription, templateId, continuousSwimM: Math.floor(raceSwimM) };
 }

@@ -12,6 +12,8 @@ import {
   formatThreshold,
   getZoneRanges,
 } from '../../src/index.js';
+import { prescriptionSchema } from '../../src/schemas/prescription.js';
+import { createRaceBuildPrescription } from '../../src/workouts/openWater.js';
 import { getWorkout, getYardWorkout } from '../../src/workouts/workoutCache.js';
 import { US_UNITS } from '../support/fixtures.js';
 import {
@@ -84,6 +86,20 @@ for (const [raceSwimM, expectedText] of [
     assert.ok(text.startsWith(expectedText), text);
   });
 }
+
+test('the last open-water build for a race of 800 yd is a valid prescription of 800 yd', () => {
+  const prescription = createRaceBuildPrescription(
+    { durationMin: 60, level: 9 },
+    convertToMetres(800, 'yd'),
+  );
+
+  const text = describeYardStep(
+    prescriptionSchema.parse(prescription),
+    'Without stopping, sighting often',
+  );
+
+  assert.equal(text, '800 yd in about 15 min');
+});
 
 test('a continuousSwimM of 600 is 650 yd', () => {
   const prescription = { templateId: 'swim-non-stop', continuousSwimM: 600 };

@@ -2,9 +2,15 @@
 import { convertToMetres } from '../../units/convert.js';
 import { convertNonStopSwimToYards, convertRaceSwimToYards } from '../../units/yards.js';
 
-function getStepYards({ label, distanceM }, { purpose, isContinuous, sets }, { raceSwimM }) {
+// By purpose: the option that holds the length of the race's swim.
+const RACE_DISTANCE_FIELDS = { raceDistance: 'raceSwimM', raceBuild: 'continuousSwimM' };
+
+function getStepYards({ label, distanceM }, { purpose, isContinuous, sets }, options) {
   if (label !== sets[0]?.label) return distanceM;
-  if (purpose === 'raceDistance') return convertRaceSwimToYards(raceSwimM ?? distanceM);
+  if (purpose in RACE_DISTANCE_FIELDS) {
+    const raceSwimM = options[RACE_DISTANCE_FIELDS[purpose]] ?? distanceM;
+    if (distanceM >= raceSwimM) return convertRaceSwimToYards(raceSwimM);
+  }
   return isContinuous ? convertNonStopSwimToYards(distanceM) : distanceM;
 }
 
