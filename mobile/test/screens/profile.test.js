@@ -35,7 +35,7 @@ describe('summary', () => {
   test.each([
     ['race', 'Olympic · Sun 20 Jun 2027'],
     ['schedule', '9 sessions · Fri off · Sat long'],
-    ['equipment', 'Pool, open water, bike, indoor trainer, gym, resistance band'],
+    ['equipment', 'Pool, open water, bike, indoor trainer, gym'],
     ['appearance', 'Light, following your phone’s setting'],
   ])('shows the %s', async (_subject, expectedText) => {
     await renderProfile();
