@@ -20,7 +20,7 @@ export const COLLECTION_NAMES = Object.keys(SORT_VALUE_GETTERS);
 const MAX_KEY_CHARACTER = '~';
 
 // Collections are immutable arrays in any order. Each is sorted once, and a write derives the next
-// index from the previous one, so the cost of a query follows its date range and not the history.
+// index from the previous one, so the cost of a query follows its date range and not the record count.
 const indexesByCollection = new WeakMap();
 
 function getSortKey(collectionName, record) {

@@ -141,6 +141,10 @@ test('a brick on the first day after illness becomes an easy ride of 45 minutes'
   );
 });
 
+test('when the long run falls on a day after illness, the next run is not scaled', () => {
+  assert.equal(summarizeSession(createTimeOffState(4, 'illness'), '2027-03-09:run'), 'run 60 easy');
+});
+
 test('the first long run after a run injury is 45 minutes of run-walk', () => {
   const { title, durationMin } = getTestSession(
     createResolvedInjuryState('severe', '2027-03-09'),

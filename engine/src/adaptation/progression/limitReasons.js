@@ -51,7 +51,7 @@ export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }
   }
   const { cause, syncedCause } =
     limit.durationMin < limit.maxMin
-      ? { cause: `it stays in proportion while your longest ${SESSION_NOUNS[sport]} builds up` }
+      ? { cause: `it stays in proportion to your longest ${SESSION_NOUNS[sport]}` }
       : describeLongestEntry(history, day);
   const change = { code: 'lengthLimit', cause, syncedCause, legSport: isLeg && sport };
   return createDurationReason(fromMin, toMin, change);

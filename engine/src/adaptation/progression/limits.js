@@ -16,7 +16,7 @@ import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { isTest } from '../drafts.js';
 import { listFollowedEntries } from './baselineEntries.js';
 import { getHighestLevel, getLongestMin, LEVEL_DAY_COUNT } from './entries.js';
-import { findDayAfterInjury } from './recoveryDays.js';
+import { findDayAfterInjury, MAX_MIN_AFTER_ILLNESS } from './recoveryDays.js';
 import { getReturnWeek, roundLimit } from './returns.js';
 import { listReturns } from './sportHistory.js';
 
@@ -73,7 +73,19 @@ function getOrdinaryLength(history, draft, planned, day) {
   return { maxMin, scaledMin: isLoading ? Math.max(scaledMin, unscaledMin) : scaledMin };
 }
 
-function getReturnLength(history, planned, day, { maxMin }) {
+/**
+ * Tells whether a day after illness took the first week's long session. The next session is then the
+ * longest, or the whole return would build from 45 minutes.
+ */
+function isLongSessionLost({ entries }, { cause, weekNumber, startDate }) {
+  if (cause !== 'illness' || weekNumber > 1) return false;
+  const hasLongEntry = entries.some(({ date, isLong }) => isLong && date >= startDate);
+  return hasLongEntry && getLongestMin(entries, startDate) <= MAX_MIN_AFTER_ILLNESS;
+}
+
+function getReturnLength(history, planned, day, returnWeek) {
+  const { maxMin } = returnWeek;
+  if (maxMin > MAX_MIN_AFTER_ILLNESS && isLongSessionLost(history, returnWeek)) return { maxMin };
   const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
   const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
   if (maxMin >= followedMin || isLongestSession(planned, followedEntries, day)) return { maxMin };

@@ -7,7 +7,7 @@ import { hasReason, removeDraft } from '../drafts.js';
 import { countPeriodDays } from '../periods.js';
 
 const MAX_DAY_COUNT = 3;
-const MAX_MIN_AFTER_ILLNESS = 45;
+export const MAX_MIN_AFTER_ILLNESS = 45;
 
 // The least strenuous first.
 const SPORTS_AFTER_ILLNESS = ['bike', 'brick', 'swim', 'run', 'dryland', 'strength'];

@@ -138,6 +138,7 @@ export function getReturnWeek(history, sportReturn, day) {
   const startsAtEntryLevel = isRunInjury || firstWeekMin === ENTRY_DURATIONS_MIN[sport];
   return {
     cause,
+    startDate,
     weekNumber: weekOffset + 1,
     maxMin:
       weekOffset === 0 ? firstWeekMin : getLaterWeekMin(history, sportReturn, weekOffset, day),
