@@ -6,7 +6,7 @@ import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { readHistory } from '../logs/history.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { getLegReadiness, listPlanWarnings } from '../plan/warnings.js';
-import { createDayRange, prependDays } from '../ranges.js';
+import { createDayRange, filterByRange, prependDays } from '../ranges.js';
 import { GROWTH_DAY_COUNT } from '../rules/growth.js';
 import { listWeeksInRange } from '../schedule/lookup.js';
 import { deriveDrafts } from './deriveDrafts.js';
@@ -34,30 +34,45 @@ function convertDraftToSession({ sport, prescription }) {
   return { sport, durationMin: prescription.durationMin, prescription };
 }
 
+/** Returns the date from which a log prepares the race on raceDate. */
+function getPeakStartDate(plan, raceDate, { today }) {
+  // A race shortly before this one carries its own preparation forward.
+  const fromDate = addDays(raceDate, -PEAK_DAY_COUNT - DAYS_PER_WEEK);
+  const firstRaceDate = listWeeksInRange(plan, { fromDate }).find(({ race }) => race).endDate;
+  return min([addDays(today, -GROWTH_DAY_COUNT), addDays(firstRaceDate, -PEAK_DAY_COUNT)]);
+}
+
+/** Returns the logs from the peak on, and earlier ones of a leg that the baseline prepares earlier. */
+function listPreparingLogs(state, { index, endDate }, context) {
+  const { plan } = state;
+  const range = { fromDate: getPeakStartDate(plan, endDate, context), toDate: endDate };
+  const sessions = filterByRange(
+    listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions),
+    range,
+  );
+  const earlySports = getLegReadiness(state, [{ index, sessions }])
+    .filter(({ warning }) => warning?.type === 'tooShort')
+    .map(({ sport }) => sport);
+  if (earlySports.length === 0) return listResolvedLogs(state, range);
+
+  const { startDate } = plan.weeks[Math.min(plan.preparationStartIndex, index) - 1];
+  return listResolvedLogs(state, { ...range, fromDate: min([startDate, range.fromDate]) }).filter(
+    (log) =>
+      log.date >= range.fromDate || earlySports.some((sport) => log.durationMinBySport[sport]),
+  );
+}
+
 /** Returns one `{ index, sessions }` with the logs that still count and the sessions still to do. */
 function listPreparingWeeks(state, context) {
-  const { race, index, endDate } = state.plan.weeks.at(-1);
-  if (!race) return [];
-  const { today } = context;
-  // A race shortly before this one carries its own preparation forward.
-  const peakWeeks = listWeeksInRange(state.plan, {
-    fromDate: addDays(endDate, -PEAK_DAY_COUNT - DAYS_PER_WEEK),
-  });
-  const firstRaceDate = peakWeeks.find((baselineWeek) => baselineWeek.race).endDate;
-  const fromDate = min([
-    addDays(today, -GROWTH_DAY_COUNT),
-    addDays(firstRaceDate, -PEAK_DAY_COUNT),
-  ]);
-  const logs = listResolvedLogs(state, { fromDate, toDate: endDate });
-  const range = { fromDate: today, toDate: endDate };
+  const raceWeek = state.plan.weeks.at(-1);
+  if (!raceWeek.race) return [];
+  const range = { fromDate: context.today, toDate: raceWeek.endDate };
   const { drafts } = deriveDrafts(resolveActiveInjuries(state, context), range, context);
-  const dueDrafts = drafts.filter(isUnfinished);
-  return [
-    {
-      index,
-      sessions: [...logs.map(convertLogToSession), ...dueDrafts.map(convertDraftToSession)],
-    },
+  const sessions = [
+    ...listPreparingLogs(state, raceWeek, context).map(convertLogToSession),
+    ...drafts.filter(isUnfinished).map(convertDraftToSession),
   ];
+  return [{ index: raceWeek.index, sessions }];
 }
 
 /** Returns the legs that the limited plan does not prepare, then the warnings of its schedule. */

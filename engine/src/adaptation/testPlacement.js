@@ -11,9 +11,13 @@ import { getSpareMin } from './spareMinutes.js';
 
 export const TEST_TEMPLATE_IDS = { swim: 'swim-test', bike: 'bike-test', run: 'run-test' };
 
-/** A session that is eased, or that the athlete changed other than by a move, takes no test. */
-function isUnchangedHardSession({ status, adjustments, prescription }) {
-  if (status !== 'planned' || adjustments.some(({ type }) => type !== 'move')) return false;
+const NEUTRAL_REASON_CODES = ['move', 'return', 'levelLimit', 'swimTest'];
+
+/** A session takes no test when fatigue, an injury or the athlete changed it, other than by a move. */
+function isUnchangedHardSession({ status, reasons, adjustments, prescription }) {
+  const isUneased =
+    status === 'planned' || reasons.every(({ code }) => NEUTRAL_REASON_CODES.includes(code));
+  if (!isUneased || adjustments.some(({ type }) => type !== 'move')) return false;
   const isOpenWater = getTemplate(prescription.templateId).equipment.includes('openWater');
   return !isOpenWater && !isTest(prescription) && getWorkout(prescription).hardMin > 0;
 }
@@ -40,7 +44,7 @@ function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
 
 /** Returns the prescription of a test in the place of draft, or null when draft cannot hold one. */
 export function createMovedTest(draft, drafts, state) {
-  if (!isUnchangedHardSession(draft)) return null;
+  if (draft.maxTestMin === 0 || !isUnchangedHardSession(draft)) return null;
   const baselineWeek = findWeek(state.plan, draft.date);
   const { level, swimPaceSec, durationMin: plannedMin } = draft.prescription;
   const test = { templateId: TEST_TEMPLATE_IDS[draft.sport], level, swimPaceSec };

@@ -89,7 +89,12 @@ function getReturnLength(history, planned, day, returnWeek) {
   const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
   const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
   if (maxMin >= followedMin || isLongestSession(planned, followedEntries, day)) return { maxMin };
-  return { maxMin, scaledMin: scaleMinutes(planned, maxMin, followedMin) };
+  // From the second week on, a rise of the baseline shrinks no session below what was done.
+  const fromDate = addDays(returnWeek.startDate, DAYS_PER_WEEK);
+  const doneMin = getLongestMin(history.entries, fromDate, (entry) => !entry.isLong);
+  const scaledMin = scaleMinutes(planned, maxMin, followedMin);
+  const isLoading = isLoadingWeek(day.baselineWeek);
+  return { maxMin, scaledMin: isLoading ? Math.max(scaledMin, floorToStep(doneMin)) : scaledMin };
 }
 
 /** An easy-only session proves no higher level, so it stays at the highest completed. */
