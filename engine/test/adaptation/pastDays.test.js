@@ -75,6 +75,19 @@ test("resolving a run injury on Sunday leaves Saturday's unlogged ride easy", ()
   assert.equal(summarizeSession(state, BRICK_ID, SUNDAY), 'bike 75 easy');
 });
 
+test('a missed test stays hard when the 80% rule had eased an earlier missed session instead', () => {
+  const weekPattern = [
+    { dayIndex: 0, sport: 'bike', templateId: 'bike-threshold-repeats', durationMin: 60 },
+    { dayIndex: 2, sport: 'run', templateId: 'run-test', durationMin: 50 },
+    { dayIndex: 6, sport: 'run', templateId: 'run-long', durationMin: 50, isLong: true },
+  ];
+  const state = createFixedState({ weekPattern });
+  assert.deepEqual(
+    ['2027-03-01:bike', '2027-03-03:run'].map((id) => summarizeSession(state, id, SUNDAY)),
+    ['bike 60 easy', 'run 50 hard'],
+  );
+});
+
 test('acceptReplan in the middle of a week leaves the durations of its limited earlier days', () => {
   const state = createTestState({ race: { distance: 'half', date: '2027-08-15' } });
   const today = '2027-05-13';

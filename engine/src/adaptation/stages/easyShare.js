@@ -68,12 +68,14 @@ export function applyEasyShare(weekDrafts, baselineWeek, { today, deriveOnDate, 
 
   const easeOnDate = (drafts, date) =>
     fromDates.reduce((easedDrafts, fromDate) => easeFromDate(easedDrafts, fromDate, date), drafts);
-  const wasEased = ({ id, date }) =>
-    easeOnDate(deriveOnDate(date), date).some(
-      (draft) => draft.id === id && hasReason(draft, 'easyShare'),
-    );
-  const drafts = weekDrafts.map((draft) =>
-    isPastAndHard(draft) && wasEased(draft) ? limitToEasyZones(draft) : draft,
-  );
-  return easeOnDate(drafts, today);
+  const easedIds = [];
+  const easePastDrafts = (drafts) =>
+    drafts.map((draft) => (easedIds.includes(draft.id) ? limitToEasyZones(draft) : draft));
+  for (const { id, date } of weekDrafts.filter(isPastAndHard)) {
+    const earlierDrafts = easeOnDate(easePastDrafts(deriveOnDate(date)), date);
+    if (earlierDrafts.some((draft) => draft.id === id && hasReason(draft, 'easyShare'))) {
+      easedIds.push(id);
+    }
+  }
+  return easeOnDate(easePastDrafts(weekDrafts), today);
 }
