@@ -1,15 +1,10 @@
 // The app's real store on in-memory storage, for tests and benchmarks in Node.
-import { randomUUID } from 'node:crypto';
-
 import { createAppStore } from '@tercet/mobile/src/store/createAppStore.js';
-import {
-  createMemorySecureStore,
-  createMemoryStorage,
-} from '@tercet/mobile/test/support/memoryStorage.js';
 import noop from 'lodash/noop.js';
 
 import { startDevServer } from '../../server/startDevServer.js';
 import { TEST_CODE } from '../../server/testLogin.js';
+import { createNodeServices } from './nodeServices.js';
 
 /** Starts the real API, with no mail and with the sign-in code that a test phone enters. */
 export function startTestApi(options) {
@@ -18,19 +13,7 @@ export function startTestApi(options) {
 
 /** Returns a phone with empty storage, on which the app has not been launched. */
 export function createTestPhone(apiUrl, serviceOverrides) {
-  const services = {
-    apiUrl,
-    storage: createMemoryStorage(),
-    secureStore: createMemorySecureStore(),
-    createId: randomUUID,
-    reportError: console.error,
-    subscribeToReconnect: () => noop,
-    subscribeToForeground: () => noop,
-    subscribeToAuthRedirects: () => noop,
-    healthSource: {},
-    notifier: { listScheduledIds: async () => [] },
-    ...serviceOverrides,
-  };
+  const services = createNodeServices({ apiUrl, ...serviceOverrides });
   let store = createAppStore(services);
 
   return {

@@ -1,7 +1,7 @@
 import { getWeeks, listActiveInjuries } from '@tercet/engine';
 import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
-import { unparse } from 'papaparse';
+import Papa from 'papaparse';
 
 import { FEEL_LABELS, SPORT_LABELS } from '../../utils/labels.js';
 
@@ -48,5 +48,5 @@ export function formatTrainingCsv(training, context) {
     getters.map((getValue) => getValue(entry, training)),
   );
   const table = [Object.keys(COLUMN_GETTERS), ...rows];
-  return BYTE_ORDER_MARK + unparse(table, { escapeFormulae: FORMULA_START });
+  return BYTE_ORDER_MARK + Papa.unparse(table, { escapeFormulae: FORMULA_START });
 }

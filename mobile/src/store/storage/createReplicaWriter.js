@@ -12,7 +12,7 @@ import { UNSTORED_FIELDS } from '../../sync/replica.js';
 import { FORMAT_VERSION } from './migrations.js';
 import { createKey, writeValue } from './storedValues.js';
 
-function getYear({ createdAt, date, localDate, startDate, updatedAt }) {
+export function getYear({ createdAt, date, localDate, startDate, updatedAt }) {
   return (createdAt ?? date ?? localDate ?? startDate ?? updatedAt).slice(0, 4);
 }
 
