@@ -63,6 +63,12 @@ test('feel 5 on a limited session lowers the level from that session', () => {
   assert.equal(prescription.exerciseLevel, 2);
 });
 
+test('a raised exerciseLevel that leaves the steps of a recovery week has no reason', () => {
+  const { prescription, reasons } = getSessionAfterRatings([{}, {}, {}, {}, VERY_EASY, VERY_EASY]);
+  assert.deepEqual([prescription.level, prescription.exerciseLevel], [0, 2]);
+  assert.ok(!reasons.some(({ code }) => code === 'exerciseLevel'));
+});
+
 test('a dryland rating leaves the level of strength', () => {
   const [dryland] = listComingSessions(state, 'dryland', START_DATE);
   const ratedState = logTestSession(state, dryland, VERY_HARD);

@@ -22,6 +22,10 @@ import { describeInjuries } from '../injuryReplacements.js';
 import { includesDate, listInjuryPeriods } from '../periods.js';
 import { createLevelCalculator, getExerciseSport } from './exerciseLevels.js';
 
+function changesSteps({ prescription }, fields) {
+  return !isEqual(getWorkout(prescription).steps, getWorkout({ ...prescription, ...fields }).steps);
+}
+
 /** A dryland session that remains with a swim injury is an eased one, and keeps its strokes. */
 function avoidInjuries(draft, injuries) {
   const injuredSports = TRIATHLON_SPORTS.filter(
@@ -31,8 +35,7 @@ function avoidInjuries(draft, injuries) {
   );
   if (injuredSports.length === 0) return draft;
   const safeDraft = updatePrescription(draft, { injuredSports });
-  const { steps } = getWorkout(safeDraft.prescription);
-  if (isEqual(steps, getWorkout(draft.prescription).steps)) return safeDraft;
+  if (!changesSteps(draft, { injuredSports })) return safeDraft;
   const text = `Leaves out exercises that load ${describeInjuries(injuredSports)}`;
   return addReason(safeDraft, 'exercisesDropped', text);
 }
@@ -44,6 +47,15 @@ function describeLevelChange(levelChange, { isLimited, sport }) {
     ? `they build on the ${sport} work that you have done lately`
     : `you found a ${sport} session very hard`;
   return `Exercises ${countText} easier: ${cause}`;
+}
+
+/** Adds none if the steps are the planned level's, as in a recovery week with the same variation. */
+function addLevelReason(draft, { isLimited, sport }) {
+  const plannedLevel = getPlannedExerciseLevel(draft.prescription);
+  const levelChange = draft.prescription.exerciseLevel - plannedLevel;
+  if (levelChange === 0 || !changesSteps(draft, { exerciseLevel: plannedLevel })) return draft;
+  const text = describeLevelChange(levelChange, { isLimited, sport });
+  return addReason(draft, isLimited && levelChange < 0 ? 'levelLimit' : 'exerciseLevel', text);
 }
 
 /** Applies each swap of an exercise that the draft has, if its replacement is allowed. */
@@ -96,11 +108,7 @@ export function applyExercises(drafts, state, context) {
         hasNoBand: equipment.band ? undefined : true,
       }),
     );
-    const levelChange = exerciseLevel - getPlannedExerciseLevel(prescription);
-    if (levelChange !== 0) {
-      const text = describeLevelChange(levelChange, { isLimited, sport });
-      draft = addReason(draft, isLimited && levelChange < 0 ? 'levelLimit' : 'exerciseLevel', text);
-    }
+    draft = addLevelReason(draft, { isLimited, sport });
     draft = avoidInjuries(draft, injuries);
     return swaps.length > 0 ? applySwaps(draft, swaps) : draft;
   });
