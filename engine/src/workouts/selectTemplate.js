@@ -6,6 +6,8 @@ const MAX_BEGINNER_ONLY_LEVEL = 3;
 // Each penalty outweighs the sum of those below it, so that the least important criterion is the
 // first to be given up when no template meets them all.
 const PENALTIES = {
+  // A non-stop swim needs a continuousSwimM, which a request does not have.
+  continuous: 20_000,
   otherGoal: 10_000,
   eachMissingMinute: 16,
   otherAudience: 8,
@@ -17,6 +19,7 @@ const PENALTIES = {
 function calculatePenalty(template, { level, goal, isBeginner, durationMin }) {
   const { audience, minDurationMin } = template;
   let penalty = 0;
+  if (template.isContinuous) penalty += PENALTIES.continuous;
   if (template.goal && template.goal !== goal) penalty += PENALTIES.otherGoal;
   if (durationMin < minDurationMin) {
     penalty += (minDurationMin - durationMin) * PENALTIES.eachMissingMinute;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 
 import {
   addDays,
@@ -10,6 +11,7 @@ import {
   listEquipmentNeeds,
   moveSession,
 } from '../../src/index.js';
+import { getTemplate } from '../../src/workouts/catalog.js';
 import {
   createTestContext,
   createTestState,
@@ -70,6 +72,23 @@ for (const weekIndex of [1, 10]) {
     });
   });
 }
+
+test('at a CSS of 2:40, a long swim that the progression limit shortens stays unbroken', () => {
+  const swims = listSwims(createLakeState({ cssSecPer100m: 160 }));
+  const longSwims = swims.filter((swim) => swim.durationMin > 60);
+  assert.ok(min(longSwims.map(getLongestStepM)) >= 2000);
+});
+
+test('with a pool and open water, each non-stop swim has a continuousSwimM', () => {
+  const swims = listSwims(createTestState({ profile: { currentWeeklyHours: 8 }, race: FULL_RACE }));
+  const unsizedSwims = swims.filter(
+    (swim) => getTemplate(swim.templateId).isContinuous && !swim.prescription.continuousSwimM,
+  );
+  assert.deepEqual(
+    unsizedSwims.map((swim) => swim.id),
+    [],
+  );
+});
 
 test('longestSwimM 0 gives canSwimInOpenWater false', () => {
   const [session] = listComingSessions(createLakeState({ longestSwimM: 0 }), 'dryland', START_DATE);

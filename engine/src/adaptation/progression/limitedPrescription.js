@@ -25,7 +25,11 @@ function isUnbrokenSwim({ id, purpose, isContinuous }) {
 }
 
 function suitsPrescription(template, prescription) {
-  const minDurationMin = getMinDurationMin({ ...prescription, templateId: template.id });
+  // The level has limited a raceBuild swim's distance already, so any that fits is suitable.
+  const minDurationMin =
+    template.purpose === 'raceBuild'
+      ? template.minDurationMin
+      : getMinDurationMin({ ...prescription, templateId: template.id });
   return minDurationMin <= prescription.durationMin && template.minLevel <= prescription.level;
 }
 
