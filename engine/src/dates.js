@@ -10,12 +10,18 @@ export const DAYS_PER_WEEK = 7;
 /** Indexed by weekday; 0 is Sunday. */
 export const WEEKDAY_NAMES = moment.weekdays();
 
+function formatTwoDigits(value) {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
 export function addDays(date, dayCount) {
-  // Most calls stay within the month, where formatting a Date would take most of their time.
+  // Most calls stay within the month, and need no Date.
   const day = Number(date.slice(8)) + dayCount;
-  if (day >= 1 && day <= MIN_DAYS_PER_MONTH)
-    return `${date.slice(0, 8)}${day < 10 ? '0' : ''}${day}`;
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  if (day >= 1 && day <= MIN_DAYS_PER_MONTH) return date.slice(0, 8) + formatTwoDigits(day);
+  // toISOString would double the time of the other calls.
+  const sum = new Date(Date.parse(date) + dayCount * DAY_MS);
+  const month = formatTwoDigits(sum.getUTCMonth() + 1);
+  return `${sum.getUTCFullYear()}-${month}-${formatTwoDigits(sum.getUTCDate())}`;
 }
 
 /** Returns the days from fromDate to toDate; negative when toDate is earlier. */

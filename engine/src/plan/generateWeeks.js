@@ -83,7 +83,7 @@ export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} }
   let summary = extendSummary(EMPTY_SUMMARY, weeks);
 
   for (const [weekOffset, outline] of outlines.entries()) {
-    const startedOutline = { ...getPostRaceStart(state, weeks, outline), ...outline };
+    const startedOutline = Object.assign(getPostRaceStart(state, weeks, outline), outline);
     const previousSessions = listPreviousSessions(replacedWeeks, outline);
     const week = planWeek(
       createWeekContext(startedOutline, state, { summary, fromDate, previousSessions, isKept }),

@@ -8,7 +8,14 @@ import { canShorten, getMaxDuration, listMaxDurations } from './durationLimits.j
 import { listIdealDurations } from './idealDurations.js';
 import { findPreviousKeySession, getNextKeyDurationMin } from './keySessions.js';
 import { getPreferredLongMin } from './longSessions.js';
-import { createSlot, replaceSlot, sumDurationMin, updateBounds, updateIntent } from './slot.js';
+import {
+  createSlot,
+  replaceSlot,
+  setDuration,
+  sumDurationMin,
+  updateBounds,
+  updateIntent,
+} from './slot.js';
 
 // The most that a swim prefers relative to the week's mean session, and a key session to its ideal.
 const MAX_PREFERRED_RATIO = 1.2;
@@ -54,25 +61,30 @@ function findSlotToLengthen(slots, weekContext) {
   let minShare = Infinity;
   slots.forEach((slot) => {
     const { durationMin, bounds } = slot;
+    if (durationMin >= bounds.maxDurationMin) return;
     const share = (durationMin + DURATION_STEP_MIN / 2) / bounds.idealDurationMin;
-    if (share >= minShare || durationMin >= bounds.maxDurationMin) return;
-    if (durationMin >= getMaxDuration(slot, slots, weekContext)) return;
+    if (share >= minShare || durationMin >= getMaxDuration(slot, slots, weekContext)) return;
     minShare = share;
     shortestSlot = slot;
   });
   return shortestSlot;
 }
 
+/** Adds addedMin, which may be negative, to slots in steps, as far as their bounds allow. */
+function addMinutes(slots, addedMin, weekContext) {
+  if (addedMin === 0) return slots;
+  const slot = (addedMin > 0 ? findSlotToLengthen : findSlotToShorten)(slots, weekContext);
+  if (!slot) return slots;
+  const stepMin = Math.sign(addedMin) * DURATION_STEP_MIN;
+  const newSlots = replaceSlot(slots, slot, setDuration(slot, slot.durationMin + stepMin));
+  return addMinutes(newSlots, addedMin - stepMin, weekContext);
+}
+
 /** Returns slots with the total durationMin of the week's target, as far as their bounds allow. */
 function balanceDurations(slots, weekContext) {
   const { volumeMin, durationScale, maxVolumeMin } = weekContext.target;
-  const missingMin =
-    Math.min(roundToStep(volumeMin * durationScale), maxVolumeMin) - sumDurationMin(slots);
-  if (missingMin === 0) return slots;
-  const slot = (missingMin > 0 ? findSlotToLengthen : findSlotToShorten)(slots, weekContext);
-  if (!slot) return slots;
-  const durationMin = slot.durationMin + Math.sign(missingMin) * DURATION_STEP_MIN;
-  return balanceDurations(replaceSlot(slots, slot, { ...slot, durationMin }), weekContext);
+  const totalMin = Math.min(roundToStep(volumeMin * durationScale), maxVolumeMin);
+  return addMinutes(slots, totalMin - sumDurationMin(slots), weekContext);
 }
 
 /**

@@ -48,23 +48,33 @@ function getSportMinutes(placements, maxDurations, { target, schedule: { limiter
   return { swim: getSportMin('swim'), bike: getSportMin('bike'), run: getSportMin('run') };
 }
 
+function countBySport(placements) {
+  const counts = { swim: 0, bike: 0, run: 0, strength: 0 };
+  placements.forEach(({ plannedSport }) => {
+    counts[plannedSport] += 1;
+  });
+  return counts;
+}
+
 /** Returns the unrounded minutes of each of placements. The first of a sport is its longest. */
 export function listIdealDurations(placements, maxDurations, weekContext) {
   const remainingMinutes = getSportMinutes(placements, maxDurations, weekContext);
-  const sports = placements.map(({ plannedSport }) => plannedSport);
+  const sessionCounts = countBySport(placements);
+  const remainingCounts = { ...sessionCounts };
   const meanMin = weekContext.target.volumeMin / placements.length;
   const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, WORTHWHILE_DURATION_MIN);
   return placements.map((placement, index) => {
     const { plannedSport: sport, isLong } = placement;
     if (sport === 'strength')
       return getStrengthMin(placement, maxDurations[index], weekContext.target);
-    const weight = sports.indexOf(sport) === index ? LONGEST_SESSION_WEIGHTS[sport] : 1;
-    const remainingCount = sports.slice(index).filter((other) => other === sport).length;
+    const remainingCount = remainingCounts[sport];
+    const weight = remainingCount === sessionCounts[sport] ? LONGEST_SESSION_WEIGHTS[sport] : 1;
     const weightedMin = (remainingMinutes[sport] * weight) / (weight + remainingCount - 1);
     const reservedMin = getReservedMin(placement, weekContext);
     const idealMin = Math.max(weightedMin, reservedMin, leastMin);
     const limitedMin = Math.min(idealMin, maxDurations[index]);
     remainingMinutes[sport] -= limitedMin;
+    remainingCounts[sport] -= 1;
     // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
     return isLong && isLoadingWeek(weekContext) ? idealMin : limitedMin;
   });

@@ -107,14 +107,12 @@ function lowerEasySlotToZone1(slots, weekContext) {
 
 /** Returns slots without hard minutes in a ride or run whose day and an adjacent day are hard. */
 export function separateHardDays(slots, weekContext) {
-  const hardSlots = weekContext.previousDayHardSlots
-    .concat(weekContext.keptLeadInSlots, slots)
-    .filter(({ placement, workout }) => workout.hardMin > 0 && isRideOrRun(placement));
-  const hardSessions = hardSlots.map(({ date, placement: { sport }, workout: { hardMin } }) => ({
-    date,
-    sport,
-    hardMin,
-  }));
+  const hardSlots = weekContext.keptLeadInSlots
+    .concat(slots)
+    .filter((slot) => slot.workout.hardMin > 0 && isRideOrRun(slot.placement));
+  const hardSessions = hardSlots
+    .map(({ date, placement: { sport }, workout: { hardMin } }) => ({ date, sport, hardMin }))
+    .concat(weekContext.previousDaySessions);
   const adjacentSlots = hardSlots.filter(
     ({ date, isKept }) => !isKept && findAdjacentHardDate(date, hardSessions),
   );

@@ -85,55 +85,62 @@ export function getBlock(summary, phase) {
   return block ?? { phase, cycleIndex, isFirst, weekCount: 0, keySessions: {} };
 }
 
-function extendBlock(block, { sessions }) {
-  const keySessions = { ...block.keySessions };
-  sessions.forEach((session) => {
-    const isKey = KEY_PURPOSES.includes(getOriginalTemplate(session).purpose);
-    if (isKey && !session.replacedTemplateId) keySessions[session.sport] = session;
-  });
-  return { ...block, weekCount: block.weekCount + 1, keySessions };
+// These functions change summary in place. It is the copy that extendSummary returns.
+
+function addSession(summary, session, weekIndex) {
+  const { sport, purpose } = getOriginalTemplate(session);
+  const counts = summary.sessionCounts[sport];
+  counts[purpose] = (counts[purpose] ?? 0) + 1;
+  if (purpose === 'test') summary.testWeekIndexes[sport] = weekIndex;
+  const isKey = KEY_PURPOSES.includes(purpose) && !session.replacedTemplateId;
+  if (isKey && summary.block) summary.block.keySessions[session.sport] = session;
+  const sessions = summary.recentSessions[session.sport === 'brick' ? 'bike' : session.sport];
+  sessions.push(session);
+  if (sessions.length > GROWTH_DAY_COUNT) sessions.shift();
+}
+
+function addLoadingWeek(summary, week) {
+  const { phase, cycleIndex, isFirst, weekCount, keySessions } = getBlock(summary, week.phase);
+  summary.block = {
+    phase,
+    cycleIndex,
+    isFirst,
+    weekCount: weekCount + 1,
+    keySessions: { ...keySessions },
+  };
+  summary.blockCounts[phase] = cycleIndex + 1;
+  const isSamePhase = week.phase === summary.lastLoadingWeek?.phase;
+  summary.phaseWeekCount = isSamePhase ? summary.phaseWeekCount + 1 : 1;
+  summary.lastLoadingWeek = week;
+  summary.loadingWeekCount += 1;
+  summary.startingHours = undefined;
+  summary.isRestart = false;
+  summary.raceWeek = undefined;
+}
+
+function addReducedWeek(summary, week) {
+  summary.block = undefined;
+  if (!week.race) return;
+  summary.raceWeek = week;
+  summary.statedLengths = {};
+  summary.firstHours = undefined;
 }
 
 function addWeek(previousSummary, week) {
   const summary = addWeekStart(previousSummary, week);
-  if (!isLoadingWeek(week)) {
-    const raceFields = week.race && { raceWeek: week, statedLengths: {}, firstHours: undefined };
-    return { ...summary, previousWeek: week, block: undefined, ...raceFields };
-  }
-  const block = getBlock(summary, week.phase);
-  return {
-    ...summary,
-    previousWeek: week,
-    lastLoadingWeek: week,
-    loadingWeekCount: summary.loadingWeekCount + 1,
-    phaseWeekCount: week.phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount + 1 : 1,
-    block: extendBlock(block, week),
-    blockCounts: { ...summary.blockCounts, [block.phase]: block.cycleIndex + 1 },
-    startingHours: undefined,
-    isRestart: false,
-    raceWeek: undefined,
-  };
-}
-
-function addSessions(summary, weeks) {
-  const testWeekIndexes = { ...summary.testWeekIndexes };
-  const sessionCounts = mapValues(summary.sessionCounts, (counts) => ({ ...counts }));
-  const sessionsBySport = mapValues(summary.recentSessions, (sessions) => sessions.slice());
-  weeks.forEach((week) =>
-    week.sessions.forEach((session) => {
-      const { sport, purpose } = getOriginalTemplate(session);
-      sessionCounts[sport][purpose] = (sessionCounts[sport][purpose] ?? 0) + 1;
-      if (purpose === 'test') testWeekIndexes[sport] = week.index;
-      sessionsBySport[session.sport === 'brick' ? 'bike' : session.sport].push(session);
-    }),
-  );
-  const recentSessions = mapValues(sessionsBySport, (sessions) =>
-    sessions.slice(-GROWTH_DAY_COUNT),
-  );
-  return { ...summary, testWeekIndexes, sessionCounts, recentSessions };
+  if (isLoadingWeek(week)) addLoadingWeek(summary, week);
+  else addReducedWeek(summary, week);
+  week.sessions.forEach((session) => addSession(summary, session, week.index));
+  summary.previousWeek = week;
+  return summary;
 }
 
 /** Returns a summary that also covers weeks, which follow summary.previousWeek. */
 export function extendSummary(summary, weeks) {
-  return weeks.reduce(addWeek, addSessions(summary, weeks));
+  const copy = { ...summary };
+  copy.blockCounts = { ...summary.blockCounts };
+  copy.testWeekIndexes = { ...summary.testWeekIndexes };
+  copy.sessionCounts = mapValues(summary.sessionCounts, (counts) => ({ ...counts }));
+  copy.recentSessions = mapValues(summary.recentSessions, (sessions) => sessions.slice());
+  return weeks.reduce(addWeek, copy);
 }

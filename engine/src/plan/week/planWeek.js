@@ -65,11 +65,11 @@ function addBeginnerSports({ race, abilities }) {
 /** Returns the baseline week: the fields of the outline without `level`, and the sessions. */
 export function planWeek(weekContext) {
   const slots = addLeadIn(planFullWeek(weekContext), weekContext);
-  return omitAbsentFields({
-    ...weekContext.outline,
+  const plannedFields = {
     level: undefined,
     race: weekContext.race && addBeginnerSports(weekContext),
     plannedLoad: sumLoad(slots),
     sessions: slots.map((slot) => slot.session),
-  });
+  };
+  return omitAbsentFields(Object.assign({}, weekContext.outline, plannedFields));
 }

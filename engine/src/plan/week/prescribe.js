@@ -1,7 +1,6 @@
 // Selects each slot's workout template, which gives its session and workout.
 import { selectTemplate } from '../../workouts/selectTemplate.js';
 import { substituteEquipment } from '../../workouts/substitution.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
 import {
   avoidLastKeyTemplate,
   findPreviousKeySession,
@@ -10,7 +9,7 @@ import {
 } from './keySessions.js';
 import { findLadderTemplateId, limitSwimSteps } from './ladderTemplates.js';
 import { KEY_PURPOSES } from './planSummary.js';
-import { getOriginalTemplate } from './slot.js';
+import { getOriginalTemplate, setDuration, setSession } from './slot.js';
 
 // Up to this level, selectTemplate gives a beginner only beginner templates.
 const MAX_BEGINNER_LEVEL = 3;
@@ -22,12 +21,12 @@ const KEY_SESSIONS_PER_BLOCK = 3;
  */
 function getRotation(slot, templateSport, slots, { summary, keptLeadInSlots }) {
   const { placement, intent, date } = slot;
+  const { sport } = placement;
   let rotationIndex = summary.sessionCounts[templateSport][intent.purpose] ?? 0;
-  let previousSession = summary.recentSessions[placement.sport].at(-1);
+  let previousSession = summary.recentSessions[sport].at(-1);
   let nextSession;
   const countSlot = (other) => {
-    if (other.placement.sport !== placement.sport) return;
-    if (other.placement === placement || !other.session) return;
+    if (!other.session || other.placement.sport !== sport || other.placement === placement) return;
     if (other.intent.purpose === intent.purpose) rotationIndex += 1;
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
@@ -51,10 +50,6 @@ function createSession({ date, placement, intent, durationMin }, templateId, wee
   if (intent.continuousSwimM) session.continuousSwimM = intent.continuousSwimM;
   if (intent.hasStrengthBlock) session.hasStrengthBlock = true;
   return session;
-}
-
-function setSession(slot, session) {
-  return { ...slot, session, workout: getWorkout(session) };
 }
 
 function selectTemplateId(slot, rotation, { goal, abilities }) {
@@ -129,7 +124,7 @@ export function prescribeSlots(slots, weekContext) {
 /** Returns a prescribed slot with a lower durationMin. Its template stays while that fits. */
 export function shortenSlot(slot, durationMin, slots, weekContext) {
   const { minDurationMin, purpose } = getOriginalTemplate(slot.session);
-  const shortenedSlot = { ...slot, durationMin };
+  const shortenedSlot = setDuration(slot, durationMin);
   return durationMin < minDurationMin || purpose === 'runWalk'
     ? prescribeSlot(shortenedSlot, slots, weekContext)
     : setSession(shortenedSlot, { ...slot.session, durationMin });

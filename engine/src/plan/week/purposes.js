@@ -180,7 +180,6 @@ function findOpenWaterIndex(placements, intents, { weeksToRace, race, schedule, 
 export function chooseIntents(placements, weekContext) {
   const intents = placements.map((placement) => chooseIntent(placement, placements, weekContext));
   const openWaterIndex = findOpenWaterIndex(placements, intents, weekContext);
-  return intents.map((intent, index) =>
-    index === openWaterIndex ? { ...intent, purpose: 'openWater' } : intent,
-  );
+  if (openWaterIndex >= 0) intents[openWaterIndex].purpose = 'openWater';
+  return intents;
 }

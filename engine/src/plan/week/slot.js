@@ -91,6 +91,19 @@ export function createKeptSlot(session, weekContext) {
   return { ...slot, placement, isKept: true, session, workout };
 }
 
+// Each slot passes through these two, so they name its fields: a spread takes several times as long.
+
+/** Returns slot with durationMin, and without a session. */
+export function setDuration({ date, placement, intent, bounds }, durationMin) {
+  return createSlot({ date, placement, intent, bounds, durationMin });
+}
+
+/** Returns slot with session and its workout. */
+export function setSession({ date, placement, intent, bounds, durationMin, isKept }, session) {
+  const workout = getWorkout(session);
+  return { date, placement, intent, bounds, durationMin, isKept, session, workout };
+}
+
 export function updateIntent(slot, changes) {
   return { ...slot, intent: { ...slot.intent, ...changes } };
 }

@@ -64,14 +64,15 @@ function raiseLongRunMinimum(slots) {
 
 /** Returns slots with the test of sport in one of them, or undefined when none can hold it. */
 export function addTest(slots, sport, weekContext) {
-  const boundedSlots = raiseLongRunMinimum(slots);
-  const slot = findTestSlot(boundedSlots, sport, weekContext);
+  const slot = findTestSlot(slots, sport, weekContext);
   if (!slot) return undefined;
-  const placements = slots.map(({ placement }) => placement);
-  if (sport === 'run' && precedesHardDay(slot.placement, placements, weekContext)) return undefined;
   const [{ id: templateId }] = listTemplates(sport, 'test');
   const requiredMin = getMinDurationMin({ templateId, swimPaceSec: weekContext.swimPaceSec });
-  if (requiredMin > getMaxReservableMin(slot, boundedSlots, weekContext)) return undefined;
-  const reservation = { slot, changes: { purpose: 'test' }, requiredMin };
+  if (requiredMin > getMaxReservableMin(slot, slots, weekContext)) return undefined;
+  const placements = slots.map(({ placement }) => placement);
+  if (sport === 'run' && precedesHardDay(slot.placement, placements, weekContext)) return undefined;
+  const boundedSlots = raiseLongRunMinimum(slots);
+  const boundedSlot = boundedSlots[slots.indexOf(slot)];
+  const reservation = { slot: boundedSlot, changes: { purpose: 'test' }, requiredMin };
   return reserveDuration(boundedSlots, reservation, weekContext);
 }

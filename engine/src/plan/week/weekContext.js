@@ -1,6 +1,4 @@
 // Builds the weekContext: everything that the steps of planWeek read.
-import partition from 'lodash/partition.js';
-
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
@@ -29,8 +27,15 @@ function getFirstPlannedDate(fromDate, { raceWeek }) {
   return returnDate > fromDate ? returnDate : fromDate;
 }
 
-function listLastDayHardSessions({ sessions = [], endDate } = {}) {
-  return sessions.filter((session) => session.date === endDate && getWorkout(session).hardMin > 0);
+/** Returns the `{ date, sport, hardMin }` of each session on a week's endDate. */
+function listLastDaySessions({ sessions = [], endDate } = {}) {
+  return sessions
+    .filter((session) => session.date === endDate)
+    .map((session) => ({
+      date: endDate,
+      sport: session.sport,
+      hardMin: getWorkout(session).hardMin,
+    }));
 }
 
 /**
@@ -52,12 +57,10 @@ export function createWeekContext(outline, state, options) {
   const longDaySport =
     isBase && isRunLongerThanRide(abilities) ? 'run' : getLongDaySport(schedule.equipment);
   const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
-  const [leadInSessions, fullWeekSessions] = partition(
-    previousSessions,
-    (session) => session.date < dates[0],
-  );
-  const createKeptSlots = (sessions) =>
-    sessions.map((session) => createKeptSlot(session, { schedule, longDaySport }));
+  const isInFullWeek = ({ date }) => date >= dates[0];
+  const keptSlots = previousSessions
+    .filter(isKept)
+    .map((session) => createKeptSlot(session, { schedule, longDaySport }));
   const weekContext = {
     outline,
     index,
@@ -86,11 +89,12 @@ export function createWeekContext(outline, state, options) {
     phaseWeekCount: phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount : 0,
     swimPaceSec: state.profile.cssSecPer100m && Math.round(state.profile.cssSecPer100m),
     summary,
-    previousSessionCount: fullWeekSessions.length,
-    previousDayHardSlots: createKeptSlots(listLastDayHardSessions(summary.previousWeek)),
-    keptLeadInSlots: createKeptSlots(leadInSessions.filter(isKept)),
-    keptSlots: createKeptSlots(fullWeekSessions.filter(isKept)),
+    previousSessionCount: previousSessions.filter(isInFullWeek).length,
+    previousDaySessions: listLastDaySessions(summary.previousWeek),
+    keptLeadInSlots: keptSlots.filter((slot) => !isInFullWeek(slot)),
+    keptSlots: keptSlots.filter(isInFullWeek),
     target: undefined,
   };
-  return { ...weekContext, target: getWeekTarget(weekContext) };
+  weekContext.target = getWeekTarget(weekContext);
+  return weekContext;
 }
