@@ -4,8 +4,9 @@ import { test } from 'node:test';
 
 import { getToday } from '@tercet/engine';
 
+import { FAULTS } from './support/faultProxy.js';
 import { startIntegrationFixture } from './support/integrationFixture.js';
-import { disconnectPhone, setClock, syncPhones } from './support/syncFixture.js';
+import { disconnectPhone, interceptRoute, setClock, syncPhones } from './support/syncFixture.js';
 
 async function startConnectedFixture(testContext) {
   const fixture = await startIntegrationFixture(testContext);
@@ -84,4 +85,17 @@ test('an activity that joined a log which another phone deleted is matched again
   await syncPhones(phone, otherPhone);
 
   assert.equal(getRun(otherPhone).log.distanceM, 5000);
+});
+
+test('a disconnect erases an activity that another phone has not uploaded', async (testContext) => {
+  const { phone, addPhone, uploadToStrava, getRun } = await startIntegrationFixture(testContext);
+  interceptRoute(phone, 'POST /activities', FAULTS.droppedRequest);
+  await uploadToStrava({ distanceM: 5000 });
+  await phone.actions.connectStrava();
+  await (await addPhone()).actions.disconnectStrava();
+
+  await syncPhones(phone);
+  await phone.actions.refreshActivities();
+
+  assert.equal(getRun().log.distanceM, undefined);
 });

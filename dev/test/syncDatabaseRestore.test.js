@@ -1,12 +1,10 @@
-// Restores the server's database from a backup, with PostgreSQL's own pg_dump and pg_restore.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 
 import { START_DATE } from '@tercet/engine/test/support/fixtures.js';
-import { createTestDatabase } from '@tercet/server/test/support/testDatabase.js';
 import times from 'lodash/times.js';
 
+import { startWithDatabase } from './support/databaseBackup.js';
 import {
   addRun,
   disconnectPhone,
@@ -17,27 +15,12 @@ import {
   syncPhones,
 } from './support/syncFixture.js';
 
-/** Resolves a sync fixture on PostgreSQL, whose `createBackup()` returns `restoreBackup()`. */
-async function startWithDatabase(t) {
-  const { databaseUrl, drop } = await createTestDatabase();
-  const fixture = await startSyncFixture(t, { databaseUrl });
-  t.after(drop);
-
-  function createBackup() {
-    const input = execFileSync('pg_dump', ['--format=custom', databaseUrl]);
-    const restoreArguments = ['--clean', '--single-transaction', '--dbname', databaseUrl];
-    return () => execFileSync('pg_restore', restoreArguments, { input });
-  }
-
-  return { ...fixture, createBackup };
-}
-
 /**
  * Resolves a fixture whose database has lost two weeks of logs and two race edits. latestPhone made
  * them, middlePhone has the first of each, and stalePhone last synced before the backup.
  */
 async function startAfterRestore(t) {
-  const fixture = await startWithDatabase(t);
+  const fixture = await startWithDatabase(t, startSyncFixture);
   const latestPhone = await fixture.onboardPhone();
   logDays(latestPhone, START_DATE, '2027-03-07');
   await syncPhones(latestPhone);
@@ -88,7 +71,7 @@ test("a restore is detected after another phone's uploads have passed the cursor
 });
 
 test('the training of an account that is newer than the backup is kept on request', async (t) => {
-  const { createBackup, onboardPhone, signInPhone } = await startWithDatabase(t);
+  const { createBackup, onboardPhone, signInPhone } = await startWithDatabase(t, startSyncFixture);
   const restoreBackup = createBackup();
   const phone = await onboardPhone();
   logDays(phone, START_DATE, '2027-03-07');

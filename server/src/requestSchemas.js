@@ -96,6 +96,7 @@ export const verificationBodySchema = z.object({ email: emailSchema, code: signI
 export const revisionQuerySchema = z.object({
   revisionId: idSchema.default(() => randomUUID()),
   replacesRevisionId: idSchema.optional(),
+  isRestore: z.stringbool().optional(),
 });
 
 export const profileBodySchema = withUtcInstants(profileSchema);

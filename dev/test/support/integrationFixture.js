@@ -10,8 +10,8 @@ import { EMAIL, finishOnboarding, setClock, startSyncFixture, syncPhones } from 
  * Resolves a phone with the fake health store and Strava, on the evening of the plan's first run.
  * `addPhone` signs another such phone in to the same account.
  */
-export async function startIntegrationFixture(testContext) {
-  const { launchPhone } = await startSyncFixture(testContext);
+export async function startIntegrationFixture(testContext, serverOptions) {
+  const { launchPhone } = await startSyncFixture(testContext, serverOptions);
 
   async function addPhone() {
     const healthSource = createFakeHealthSource({

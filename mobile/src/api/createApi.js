@@ -84,7 +84,7 @@ export function createApi({ apiUrl, onUnauthorized }) {
       sendWithToken('get', '/changes', { params: { cursor, revisionId } }),
     hasRevision,
     getPlan: () => sendWithToken('get', '/plan'),
-    // revision is `{ revisionId, replacesRevisionId }`.
+    // revision is `{ revisionId, replacesRevisionId, isRestore }`.
     savePlan: (data, revision) => sendWithToken('put', '/plan', { data, params: revision }),
     saveProfile: (data, revision) => sendWithToken('put', '/profile', { data, params: revision }),
     saveRecords: (collectionName, records, revision) =>

@@ -4,15 +4,13 @@ import union from 'lodash/union.js';
 
 import { applyLocalChange, extendReplicaPlan } from './replica.js';
 
-function listLocalEdits({ training, editedFields, isServerBehind }, serverCopy) {
-  return union(editedFields, isServerBehind ? listNewerFields(training, serverCopy) : []);
+/** The first merge after a database restore also counts the confirmed edits that the server lost. */
+function listLocalEdits({ training, editedFields, isServerBehind, serverPlanVersion }, serverPlan) {
+  const hasLostEdits = isServerBehind && serverPlanVersion === 0;
+  return union(editedFields, hasLostEdits ? listNewerFields(training, serverPlan) : []);
 }
 
-/**
- * Returns a replica that is based on serverPlan, `{ profile, race, plan, revisionId }`, with what
- * this phone adds to it as unconfirmed changes.
- */
-export function mergePlan(replica, { revisionId, ...serverCopy }, context) {
+function mergeEditedFields(replica, { revisionId, ...serverCopy }, editedFields, context) {
   const serverReplica = {
     ...replica,
     training: { ...replica.training, ...serverCopy },
@@ -21,12 +19,10 @@ export function mergePlan(replica, { revisionId, ...serverCopy }, context) {
     serverPlanVersion: serverCopy.plan.version,
     serverProfileUpdatedAt: serverCopy.profile.updatedAt,
     needsRestore: false,
-    isServerBehind: false,
     offeredPlan: null,
   };
   if (!replica.training.plan) return extendReplicaPlan(serverReplica, context);
 
-  const editedFields = listLocalEdits(replica, serverCopy);
   const input = { serverCopy, editedFields, localLogIds: map(replica.retryQueue.logs, 'id') };
   try {
     return applyLocalChange(serverReplica, mergePlans(replica.training, input, context));
@@ -37,12 +33,19 @@ export function mergePlan(replica, { revisionId, ...serverCopy }, context) {
   }
 }
 
+/**
+ * Returns a replica that is based on serverPlan, `{ profile, race, plan, revisionId }`, with what
+ * this phone adds to it as unconfirmed changes.
+ */
+export function mergePlan(replica, serverPlan, context) {
+  return mergeEditedFields(replica, serverPlan, listLocalEdits(replica, serverPlan), context);
+}
+
 /** Answers offeredPlan: its profile and race stay, or with isReplaced this phone's replace them. */
 export function applyPlanOfferAnswer(replica, { isReplaced }, context) {
   const { training, offeredPlan } = replica;
   if (!offeredPlan) return replica;
   // A blank profile answer replaces nothing.
   const answeredFields = listChangedFields({ ...offeredPlan, profile: null }, training);
-  const editedFields = isReplaced ? answeredFields : [];
-  return mergePlan({ ...replica, editedFields, isServerBehind: false }, offeredPlan, context);
+  return mergeEditedFields(replica, offeredPlan, isReplaced ? answeredFields : [], context);
 }

@@ -21,8 +21,8 @@ const REFUSAL_STATUSES = [400, 413];
 const UPLOAD_ORDER = union(['activities'], COLLECTION_NAMES);
 
 function createRevision({ replicaStore, getContext }) {
-  const replacesRevisionId = replicaStore.getState().revisionId;
-  return { revisionId: getContext().createId(), replacesRevisionId };
+  const { revisionId: replacesRevisionId, isServerBehind: isRestore } = replicaStore.getState();
+  return { revisionId: getContext().createId(), replacesRevisionId, isRestore };
 }
 
 // A record that was edited during the request is another object, so it stays in the queue.

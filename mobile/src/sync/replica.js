@@ -47,7 +47,7 @@ export function createReplica() {
     lastSyncedAt: null,
     // True until the phone holds everything that the server had at sign-in.
     needsRestore: true,
-    // True from resetServerFields until the plans have been merged.
+    // True from resetServerFields until the end of the next complete sync.
     isServerBehind: false,
   };
 }

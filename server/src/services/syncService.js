@@ -25,6 +25,13 @@ async function hasStravaStatus({ strava }, accountId, status) {
   return connection?.status === status;
 }
 
+/** An activity that no disconnect has erased was read through a connection that the backup lacks. */
+async function restoreStravaStatus({ strava }, accountId, activities) {
+  if (activities.every(({ deletedAt }) => deletedAt)) return;
+  if (await hasStravaStatus({ strava }, accountId, 'connected')) return;
+  await strava.saveConnection(accountId, { status: 'needsReconnect', encryptedTokens: null });
+}
+
 function selectLatestVersions(records) {
   return Object.values(groupBy(records, 'id')).map((versions) => maxBy(versions, 'updatedAt'));
 }
@@ -71,6 +78,7 @@ export function createSyncService({ repositories, getNow }) {
   // A phone that was offline during a disconnect still uploads Strava's metrics.
   function saveActivities(accountId, activities, revision) {
     return runUpload(repositories, accountId, revision, async (transaction) => {
+      if (revision.isRestore) await restoreStravaStatus(transaction, accountId, activities);
       const isDisconnected = await hasStravaStatus(transaction, accountId, 'disconnected');
       const records = isDisconnected ? eraseActivities(activities, getNow()) : activities;
       await transaction.records.saveRecords(accountId, 'activities', records, revision);

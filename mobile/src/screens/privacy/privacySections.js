@@ -21,7 +21,7 @@ export const PRIVACY_SECTIONS = [
     paragraphs: [
       'Your account stays until you choose Delete account in Profile, which removes it from the server and this phone at once. An entry that you delete is hidden, and stays stored until then. Backups of the server keep their copy until they are replaced.',
       'Signing out leaves your training on this phone. You can remove it from the sign-in screen, or by uninstalling Tercet.',
-      'Disconnecting Strava or Health erases what was read from it.',
+      'Disconnecting Strava erases its workouts’ times, distances, heart rates and power; their dates and sports stay. When you stop reading from Health, the workouts already read stay on this phone.',
       'A sign-in code lasts 10 minutes, and a sign-in 90 days after its last use. Counters that limit sign-in attempts hold a scrambled form of your email and network addresses for about a day.',
     ],
   },

@@ -63,13 +63,21 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
 
   function applyStatus(status) {
     if (status === getConnection().status) return;
-    if (status === 'disconnected') {
-      getActions().removeSourceActivities({ source: 'strava' });
-      // A later connection then reads the whole plan, which restores the removed activities.
-      updateConnection({ readAt: null });
-    }
+    // A later connection then reads the whole plan, which restores the erased activities.
+    if (status === 'disconnected') updateConnection({ readAt: null });
     if (status === 'connected') clearAuthorizationError();
     updateConnection({ status, nextReadAt: null, failure: null });
+  }
+
+  /**
+   * The server lacks a known connection after another phone's disconnect or a database restore. A
+   * sync then pulls the erased activities, or uploads them again, which gives 'needsReconnect'.
+   */
+  async function fetchStatus() {
+    const status = parseStatus(await api.getStravaStatus());
+    if (status !== 'disconnected' || status === getConnection().status) return status;
+    await getActions().syncNow();
+    return parseStatus(await api.getStravaStatus());
   }
 
   async function readActivities(accountId) {
@@ -131,7 +139,9 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
       if (!accountId || store.getState().isAuthExpired) return;
       try {
         await submitPendingAuthorization();
-        applyStatus(parseStatus(await api.getStravaStatus()));
+        const status = await fetchStatus();
+        if (getActiveAccountId() !== accountId) return;
+        applyStatus(status);
         if (shouldRead()) await readActivities(accountId);
       } catch (error) {
         reportUnexpectedError(services, error);
@@ -170,6 +180,7 @@ export function createStravaIntegration({ store, api, services, getActiveAccount
   function disconnectStrava() {
     return mutex.runExclusive(async () => {
       await api.deleteStravaConnection();
+      getActions().removeSourceActivities({ source: 'strava' });
       applyStatus('disconnected');
     });
   }
