@@ -15,17 +15,16 @@ import {
 } from '../../support/arbitraries.js';
 import { disruptedAthleteArbitrary, simulateSeason } from '../../support/seasonSimulator.js';
 
-const SEED = Number(process.env.SEASON_SEED ?? PROPERTY_SEED);
 const MAX_DAY_COUNT = 24 * 7;
 
 /** Returns count new states, with random goals, abilities and calendars. */
 export function sampleStates(count) {
-  const inputs = fc.sample(fc.noBias(planInputArbitrary), { seed: SEED, numRuns: count });
+  const inputs = fc.sample(fc.noBias(planInputArbitrary), { seed: PROPERTY_SEED, numRuns: count });
   return inputs.map(createStateFromInput);
 }
 
 export function sampleAthletes(count) {
-  return fc.sample(disruptedAthleteArbitrary, { seed: SEED, numRuns: count });
+  return fc.sample(disruptedAthleteArbitrary, { seed: PROPERTY_SEED, numRuns: count });
 }
 
 /** Returns the first 24 weeks of count seasons, each with its own plan and disruptions. */
