@@ -4,7 +4,13 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { COLLECTION_NAMES, planSchema, profileSchema, RECORD_SCHEMAS } from '@tercet/engine';
+import {
+  COLLECTION_NAMES,
+  getPlanWeeklyHours,
+  planSchema,
+  profileSchema,
+  RECORD_SCHEMAS,
+} from '@tercet/engine';
 import { createApi } from '@tercet/mobile/src/api/createApi.js';
 import isMatch from 'lodash/isMatch.js';
 import map from 'lodash/map.js';
@@ -23,6 +29,7 @@ import {
 const FIXTURE = JSON.parse(readFileSync(new URL('fixtures/phoneFormat1.json', import.meta.url)));
 const FIXTURE_ACCOUNT_ID = 'account-1';
 const FIXTURE_PENDING_COUNT = 11;
+const TODAY = '2027-01-05';
 
 function listFixtureData(type) {
   return Object.entries(FIXTURE.storage)
@@ -39,9 +46,9 @@ function getFixtureTraining() {
 }
 
 /** Resolves a sync fixture, and an offline `phone` whose next launch reads format 1. */
-async function startWithFormat1Phone(testContext) {
+async function startWithFormat1Phone(testContext, storedValues = FIXTURE.storage) {
   const fixture = await startSyncFixture(testContext);
-  setClock('2027-01-05T09:00');
+  setClock(`${TODAY}T09:00`);
   const phone = await fixture.launchPhone();
   const api = createApi({ apiUrl: phone.proxy.url });
   await api.requestCode(EMAIL);
@@ -51,7 +58,7 @@ async function startWithFormat1Phone(testContext) {
   await api.saveRecords('logs', FIXTURE.confirmedUploads['POST /logs'].records);
 
   const { storage, secureStore } = phone.services;
-  const storageText = JSON.stringify(FIXTURE.storage).replaceAll(FIXTURE_ACCOUNT_ID, accountId);
+  const storageText = JSON.stringify(storedValues).replaceAll(FIXTURE_ACCOUNT_ID, accountId);
   for (const [key, value] of Object.entries(JSON.parse(storageText))) {
     await storage.setItem(key, JSON.stringify(value));
   }
@@ -99,6 +106,22 @@ test('the unsynced changes of format 1 reach a new phone', async (t) => {
   await syncPhones(phone);
 
   assert.deepEqual(getSharedTraining(await signInPhone()), expectedTraining);
+});
+
+test("an unsynced replan of format 1 is merged with another phone's race edit", async (t) => {
+  const storedValues = structuredClone(FIXTURE.storage);
+  const planData = storedValues[`tercet:${FIXTURE_ACCOUNT_ID}:plan`].data;
+  const weeks = planData.weeksKeys.flatMap((key) => storedValues[key].data);
+  weeks.find(({ startDate }) => startDate > TODAY).startingHours = 2;
+  planData.editedFields.push('plan.acceptReplan');
+  const { phone, signInPhone } = await startWithFormat1Phone(t, storedValues);
+  const otherPhone = await signInPhone();
+  otherPhone.actions.updateRace({ date: '2027-04-11' });
+
+  await phone.launch();
+  await syncPhones(otherPhone, phone);
+
+  assert.equal(getPlanWeeklyHours(phone.training, { today: TODAY }), 2);
 });
 
 test('a kill at any write of the migration loses nothing', async (t) => {

@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty.js';
+import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
@@ -10,6 +11,7 @@ import {
   updateProfile,
   updateRace,
 } from '../plan/index.js';
+import { getLastStatedHours } from '../plan/queries.js';
 import { listChangedFields } from './fields.js';
 
 /** Returns entities, `{ profile }` or `{ race }`, with only the fields that differ from state's. */
@@ -36,6 +38,14 @@ function applyProfile(state, { profile }, context) {
   return input ? updateProfile(state, input, context) : state;
 }
 
+function applyStatedHours(state, { statedHours, profile }, context) {
+  const lastStatedHours = getLastStatedHours(state);
+  const isApplied =
+    isEqual(statedHours, lastStatedHours) || statedHours?.index < lastStatedHours?.index;
+  if (!statedHours || isApplied) return state;
+  return updateProfile(state, { planWeeklyHours: profile.currentWeeklyHours }, context);
+}
+
 // updateProfile dates a threshold at the merge, but it counts from when it was entered.
 function applyThresholdDates(state, { profile: { thresholdEntries }, pastThresholds }) {
   const profile = { ...omit(state.profile, 'pastThresholds'), thresholdEntries };
@@ -44,9 +54,9 @@ function applyThresholdDates(state, { profile: { thresholdEntries }, pastThresho
 
 /**
  * Runs the plan commands that give baseState the values of target:
- * `{ profile, race, restart, pastThresholds, raceEditDate }`.
+ * `{ profile, race, restart, statedHours, pastThresholds, raceEditDate }`.
  */
 export function applyEdits(baseState, target, context) {
-  const steps = [applyRace, applyRestart, applyProfile, applyThresholdDates];
+  const steps = [applyRace, applyRestart, applyProfile, applyStatedHours, applyThresholdDates];
   return steps.reduce((state, applyStep) => applyStep(state, target, context), baseState);
 }

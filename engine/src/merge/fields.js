@@ -1,19 +1,25 @@
 // The units in which two phones' edits are merged. A field is a path in the training state, such as
-// `profile.equipment.pool` or `race.date`, or RESTART_FIELD.
+// `profile.equipment.pool` or `race.date`, or a key of PLAN_FIELD_GETTERS.
 import cloneDeep from 'lodash/cloneDeep.js';
 import get from 'lodash/get.js';
 import isEqual from 'lodash/isEqual.js';
 import set from 'lodash/set.js';
 import without from 'lodash/without.js';
 
-import { getLastRestart } from '../plan/index.js';
+import { getLastRestart, getLastStatedHours } from '../plan/queries.js';
 import { equipmentSchema } from '../schemas/fields.js';
 import { profileInputSchema } from '../schemas/profile.js';
 import { raceInputSchema } from '../schemas/race.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 
-/** Its value is the date of getLastRestart. The restart's input is among the profile fields. */
 export const RESTART_FIELD = 'plan.restart';
+export const STATED_HOURS_FIELD = 'plan.statedHours';
+
+// The input of these edits is among the profile fields, which can have had the same values before.
+const PLAN_FIELD_GETTERS = {
+  [RESTART_FIELD]: (state) => getLastRestart(state)?.date ?? null,
+  [STATED_HOURS_FIELD]: getLastStatedHours,
+};
 
 const INPUT_SCHEMAS = { profile: profileInputSchema, race: raceInputSchema };
 
@@ -21,7 +27,7 @@ const FIELDS = [
   ...without(Object.keys(profileInputSchema.shape), 'equipment').map((name) => `profile.${name}`),
   ...Object.keys(equipmentSchema.shape).map((name) => `profile.equipment.${name}`),
   ...Object.keys(raceInputSchema.shape).map((name) => `race.${name}`),
-  RESTART_FIELD,
+  ...Object.keys(PLAN_FIELD_GETTERS),
 ];
 
 // A threshold's entry is part of its field: entering the same value again discards recalibration.
@@ -36,8 +42,9 @@ function listPaths(field) {
   return [field].concat(ENTRY_PATHS[field] ?? []);
 }
 
-function getFieldValue(state, field) {
-  if (field === RESTART_FIELD) return (state.plan && getLastRestart(state))?.date;
+/** Returns a JSON value that is equal in two states unless field differs between them. */
+export function getFieldValue(state, field) {
+  if (field in PLAN_FIELD_GETTERS) return state.plan && PLAN_FIELD_GETTERS[field](state);
   return listPaths(field).map((path) => get(state, path, null));
 }
 

@@ -1,3 +1,4 @@
-export { listChangedFields, listNewerFields } from './fields.js';
+export { alignTripDates } from './alignTripDates.js';
+export { getFieldValue, listChangedFields, listNewerFields } from './fields.js';
 export { mergeLog } from './mergeLog.js';
 export { mergePlans } from './mergePlans.js';

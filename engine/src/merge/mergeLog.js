@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import sortBy from 'lodash/sortBy.js';
 
 import { addMilliseconds } from '../dates.js';
 import { applyLogChanges, ENTERED_FIELDS } from '../logs/logRecords.js';
@@ -12,6 +13,15 @@ const PART_SELECTORS = [
   ...INDEPENDENT_FIELDS.map((field) => (log) => pick(log, field)),
   (log) => omit(log, INDEPENDENT_FIELDS, 'updatedAt'),
 ];
+
+const SESSION_FIELDS = ['sport', 'snapshot', 'sportThreshold', 'thresholdHr'];
+
+/** Of a session that both phones logged, keeps the version that the athlete finished first. */
+function keepFirstSession(fields, logs) {
+  // An imported log's updatedAt does not tell when it was created.
+  const [firstLog] = sortBy(logs, [({ source }) => source !== 'manual', 'updatedAt']);
+  return { ...omit(fields, SESSION_FIELDS), ...pick(firstLog, SESSION_FIELDS) };
+}
 
 /**
  * Returns one log with the edits of localLog and of serverLog. earlierLogs are this phone's versions
@@ -30,7 +40,14 @@ export function mergeLog({ localLog, serverLog, earlierLogs }) {
     return selectPart(baseLogs.every(differsFrom(serverLog)) ? newerLog : localLog);
   });
 
-  const fields = Object.assign({}, ...parts);
+  const mergedFields = Object.assign({}, ...parts);
+  const isLoggedOnBoth =
+    localLog.snapshot &&
+    !baseLogs[0].snapshot &&
+    !baseLogs.some(({ snapshot }) => isEqual(snapshot, serverLog.snapshot));
+  const fields = isLoggedOnBoth
+    ? keepFirstSession(mergedFields, [serverLog, localLog])
+    : mergedFields;
   if (isEqual(fields, omit(newerLog, 'updatedAt'))) return newerLog;
   return { ...fields, updatedAt: addMilliseconds(newerLog.updatedAt, 1) };
 }

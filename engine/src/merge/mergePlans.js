@@ -12,18 +12,29 @@ import without from 'lodash/without.js';
 import { CommandError } from '../errors.js';
 import { getLocalDate } from '../localTime.js';
 import { extendPlan, getLastRestart } from '../plan/index.js';
+import { getLastStatedHours } from '../plan/queries.js';
 import { getNextUpdatedAt } from '../records.js';
 import { MAX_PAST_THRESHOLD_COUNT, profileSchema } from '../schemas/profile.js';
 import { raceSchema } from '../schemas/race.js';
 import { applyEdits } from './applyEdits.js';
-import { filterFields, listChangedFields, mergeEntity, RESTART_FIELD } from './fields.js';
+import {
+  filterFields,
+  listChangedFields,
+  mergeEntity,
+  RESTART_FIELD,
+  STATED_HOURS_FIELD,
+} from './fields.js';
 import { selectPastDays } from './pastDays.js';
 import { copyDays } from './planDays.js';
+
+function hasRaceEdit({ editedFields }) {
+  return !isEmpty(filterFields(editedFields, 'race'));
+}
 
 /** Returns the day against which a race edit is validated: the day on which it was made. */
 function getRaceEditDate(sides, today) {
   const editDates = sides
-    .filter(({ editedFields }) => !isEmpty(filterFields(editedFields, 'race')))
+    .filter(hasRaceEdit)
     .map(({ state }) => getLocalDate(state.race.updatedAt));
   return min([...editDates, today]);
 }
@@ -56,12 +67,20 @@ function buildOnAnyBase(baseStates, target, context) {
   throw new CommandError('editsNotMergeable', 'Both plans refuse the merged profile or race');
 }
 
+function listPastRaceDates({ state }, today) {
+  const raceWeeks = state.plan.weeks.filter(({ race, endDate }) => race && endDate < today);
+  return raceWeeks.map(({ endDate }) => endDate);
+}
+
 /** Returns the states of sides in order of preference as the base, which keeps its week numbers. */
-function sortBaseStates(sides, followedStates) {
+function sortBaseStates(sides, followedStates, today) {
+  const hasSamePastRaces = isEqual(...sides.map((side) => listPastRaceDates(side, today)));
   return sortBy(sides, [
     ({ state }) => state.plan.startDate,
+    // The race holds only the last of several edits, which cannot add or remove an earlier race day.
+    (side) => !hasSamePastRaces && !hasRaceEdit(side),
     ({ state }) => !followedStates.includes(state),
-    ({ editedFields }) => isEmpty(filterFields(editedFields, 'race')),
+    (side) => !hasRaceEdit(side),
     ({ editedFields }) => !editedFields.includes(RESTART_FIELD),
     ({ editedFields }) => isEmpty(editedFields),
   ]).map(({ state }) => state);
@@ -115,14 +134,17 @@ export function mergePlans(localState, { serverCopy, editedFields, localLogIds }
     { serverSide, localSide, localLogIds },
     context.today,
   );
+  const selectState = (field) => (serverFields.includes(field) ? serverState : localState);
   const target = {
     profile: mergeEntity('profile', { localState, serverState, serverFields }),
     race: mergeEntity('race', { localState, serverState, serverFields }),
-    restart: getLastRestart(serverFields.includes(RESTART_FIELD) ? serverState : localState),
+    restart: getLastRestart(selectState(RESTART_FIELD)),
+    statedHours: getLastStatedHours(selectState(STATED_HOURS_FIELD)),
     pastThresholds: mergePastThresholds(serverState.profile, localState.profile),
     raceEditDate: getRaceEditDate(sides, context.today),
     days,
   };
-  const state = buildOnAnyBase(sortBaseStates(sides, followedStates), target, context);
+  const baseStates = sortBaseStates(sides, followedStates, context.today);
+  const state = buildOnAnyBase(baseStates, target, context);
   return finishMerge(state, { localState, serverCopy }, context);
 }

@@ -51,3 +51,10 @@ export function getLastRestart({ plan }) {
   });
   return { date: week.restartDate, input };
 }
+
+/** Returns `{ index, startingHours }` of the last week whose hours the athlete stated, or null. */
+export function getLastStatedHours({ plan }) {
+  // The startingHours of a new plan, or after a race, have no risenHours.
+  const week = plan.weeks.findLast(({ risenHours }) => risenHours !== undefined);
+  return week ? { index: week.index, startingHours: week.startingHours } : null;
+}

@@ -93,3 +93,18 @@ test('a log that was deleted and made again regains none of its earlier fields',
 
   assert.equal(mergeLog({ localLog, serverLog, earlierLogs: [serverLog, deletedLog] }), localLog);
 });
+
+for (const [firstSide, lastSide] of [
+  ['localLog', 'serverLog'],
+  ['serverLog', 'localLog'],
+]) {
+  test(`a session that both phones logged keeps the earlier snapshot, of ${firstSide}`, () => {
+    const log = mergeLog({
+      earlierLogs: [null],
+      [firstSide]: createLog(10, { snapshot: { durationMin: 45 } }),
+      [lastSide]: createLog(11, { snapshot: { durationMin: 105 } }),
+    });
+
+    assert.equal(log.snapshot.durationMin, 45);
+  });
+}

@@ -1,13 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import map from 'lodash/map.js';
 import pick from 'lodash/pick.js';
 
 import { getLastRestart, listDates, restartPlan, undoRestart } from '../../src/index.js';
 import { getSchedulePeriod } from '../../src/schedule/lookup.js';
 import { createTestContext, createTestState, START_DATE } from '../support/fixtures.js';
-import { applyEdit, listUnloggedSessionIds, logDays, mergeStates } from '../support/merges.js';
+import {
+  applyEdit,
+  listRaceDates,
+  listUnloggedSessionIds,
+  logDays,
+  mergeStates,
+} from '../support/merges.js';
 
 // Mondays. The shared plan rests on Friday and races on Sunday 20 June.
 const EDIT_DATE = '2027-03-08';
@@ -21,13 +26,6 @@ function mergeEdits(localEdit, serverEdit, { editDate = EDIT_DATE, today = TODAY
   const localState = applyEdit(sharedState, localEdit, editDate);
   const serverState = applyEdit(sharedState, serverEdit, editDate);
   return mergeStates({ sharedState, localState, serverState }, today);
-}
-
-function listRaceDates({ plan }) {
-  return map(
-    plan.weeks.filter((week) => week.race),
-    'endDate',
-  );
 }
 
 test("a phone with no edit and no log takes the server's plan itself", () => {

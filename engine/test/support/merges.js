@@ -48,6 +48,10 @@ export function mergeStates({ sharedState, localState, serverState }, today) {
   return mergePlans({ ...localState, logs, adjustments }, input, createTestContext(today));
 }
 
+export function listRaceDates({ plan }) {
+  return plan.weeks.filter((week) => week.race).map((week) => week.endDate);
+}
+
 /** Returns the ids of the sessions from fromDate until yesterday that have no log. */
 export function listUnloggedSessionIds(state, fromDate, today) {
   const sessions = listTestSessions(state, { fromDate, toDate: addDays(today, -1) }, today);

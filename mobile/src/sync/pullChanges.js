@@ -1,4 +1,4 @@
-import { importActivities } from '@tercet/engine';
+import { alignTripDates, importActivities } from '@tercet/engine';
 
 import { mergePlan } from './mergePlan.js';
 import { mergeRecords } from './mergeRecords.js';
@@ -40,10 +40,10 @@ async function fetchPlanToMerge(api, replica, page) {
   return { race, plan, revisionId: page.planRevisionId };
 }
 
-// Another phone may have imported from Strava a workout that this one read from its health store.
-function mergeDuplicateActivities(replica, context) {
+/** Repairs what two phones' records contradict together: a workout's links and a trip's dates. */
+function reconcileRecords(replica, context) {
   if (!replica.training.plan) return replica;
-  return applyLocalChange(replica, importActivities(replica.training, [], context));
+  return applyLocalChange(replica, alignTripDates(importActivities(replica.training, [], context)));
 }
 
 /** Merges everything that changed on the server into the replica, or sets its `offeredPlan`. */
@@ -62,7 +62,7 @@ export async function pullChanges(dependencies) {
     replicaStore.setState((replica) => mergePlan(replica, serverPlan, getContext()));
   }
   replicaStore.setState((replica) => ({
-    ...mergeDuplicateActivities(replica, getContext()),
+    ...reconcileRecords(replica, getContext()),
     mergedRevisionId: page.revisionId,
     offeredPlan: null,
     needsRestore: false,

@@ -1,11 +1,12 @@
 // A replica is this phone's copy of one account, with what remains to be sent. It is immutable.
-import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord, listChangedFields } from '@tercet/engine';
+import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord } from '@tercet/engine';
 import differenceBy from 'lodash/differenceBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
 import { trackEarlierLogs } from './earlierLogs.js';
+import { trackEditedFields } from './editedFields.js';
 
 /** The replica fields that each launch starts without. */
 export const UNSTORED_FIELDS = ['refusals', 'offeredPlan'];
@@ -38,6 +39,8 @@ export function createReplica() {
     earlierLogsById: {},
     // The profile and race fields that were edited here and have not been sent.
     editedFields: [],
+    // The value that each of editedFields had before, where it is known.
+    uneditedValues: {},
     // `{ revisionId, editedFields, serverFields }` of a profile or plan upload with no reply yet.
     planUpload: null,
     // `{ collectionName, record, field }` for each upload that the server refused.
@@ -73,7 +76,7 @@ export function applyLocalChange(replica, training) {
     training,
     retryQueue,
     earlierLogsById: trackEarlierLogs(replica, retryQueue.logs),
-    editedFields: union(replica.editedFields, listChangedFields(replica.training, training)),
+    ...trackEditedFields(replica, training),
   };
 }
 
@@ -91,7 +94,7 @@ export function settlePlanUpload(replica, { isStored }) {
   if (!planUpload) return replica;
   const changes = isStored
     ? planUpload.serverFields
-    : { editedFields: union(planUpload.editedFields, editedFields) };
+    : { editedFields: union(planUpload.editedFields, editedFields), uneditedValues: {} };
   return { ...replica, ...changes, planUpload: null };
 }
 

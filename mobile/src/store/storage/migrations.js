@@ -1,5 +1,7 @@
 // Upgrades a replica that an earlier release stored. Each migration is a pure function, and its
 // result is committed by the next manifest write, so an interrupted launch runs it again.
+import { addMilliseconds } from '@tercet/engine';
+import union from 'lodash/union.js';
 
 // The fields that format 2 adds, with the values that format 1 implied.
 const NO_CALENDAR = { maxMinutesByWeekday: null, poolWeekdays: null, maxWeeklyHours: null };
@@ -17,6 +19,28 @@ function addBand(schedule) {
   return { ...schedule, equipment: { ...schedule.equipment, band: true } };
 }
 
+/** A replan of format 1 changed no profile field. An unsent one becomes an edit of the hours. */
+function convertUnsentReplan(replica) {
+  const { profile, plan } = replica.training;
+  const replannedWeek = plan.weeks.findLast(({ startingHours }) => startingHours);
+  const weeks = plan.weeks.map((week) =>
+    week === replannedWeek ? { ...week, risenHours: 0 } : week,
+  );
+  const profileChanges = {
+    currentWeeklyHours: replannedWeek.startingHours,
+    updatedAt: addMilliseconds(profile.updatedAt, 1),
+  };
+  return {
+    ...replica,
+    training: {
+      ...replica.training,
+      profile: { ...profile, ...profileChanges },
+      plan: { ...plan, weeks },
+    },
+    editedFields: union(replica.editedFields, ['profile.currentWeeklyHours']),
+  };
+}
+
 function migrateToFormat2(replica) {
   const { profile, plan } = replica.training;
   if (!plan) return replica;
@@ -31,9 +55,11 @@ function migrateToFormat2(replica) {
   };
   // Format 1 also listed commands, as `plan.<commandName>`.
   const editedFields = replica.editedFields.map((field) =>
-    field.startsWith('plan.') ? 'plan.restart' : field,
+    field.startsWith('plan.') ? 'plan.statedHours' : field,
   );
-  return { ...replica, training, editedFields };
+  const migratedReplica = { ...replica, training, editedFields };
+  const hasUnsentReplan = replica.editedFields.includes('plan.acceptReplan');
+  return hasUnsentReplan ? convertUnsentReplan(migratedReplica) : migratedReplica;
 }
 
 // The migration at index N reads formatVersion N + 1. Never edit one that has been released.
