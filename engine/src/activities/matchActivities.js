@@ -23,7 +23,7 @@ import {
 } from './assignments.js';
 import { findMatches } from './findMatches.js';
 import { findLinkedLog, isDeletedByAthlete } from './importedRecords.js';
-import { isRetainedLog, listLogTargets, listUnfinishedTargets } from './targets.js';
+import { createSessionTargetReader, isRetainedLog, listLogTargets } from './targets.js';
 
 const CERTAIN_DIFFERENCE_MIN = 2;
 
@@ -103,21 +103,21 @@ function isCertainMatch({ target, differenceMin }) {
  * In the first read of a long plan, existing logs usually take every group of a day, and its
  * sessions need not be derived.
  */
-function findDayMatches(state, day, context) {
+function findDayMatches(state, day, listSessionTargets) {
   const logTargets = listLogTargets(state, day.date);
   if (!day.groups.flat().some(getLinkedLogId)) {
     const matches = findMatches({ ...day, targets: logTargets }).filter(isCertainMatch);
     if (listUnmatchedGroups(day.groups, matches).length === 0) return matches;
   }
-  const targets = [...logTargets, ...listUnfinishedTargets(state, day.date, context)];
-  return findMatches({ ...day, targets });
+  return findMatches({ ...day, targets: [...logTargets, ...listSessionTargets(state, day.date)] });
 }
 
-function matchDay(state, { date, hasChanges }, context) {
+function matchDay(state, { date, hasChanges }, listSessionTargets, context) {
   const { groups, nextDayGroups } = listDayGroups(state, date);
   if (groups.length === 0 || (!hasChanges && isFullyMatched(state, groups))) return state;
 
-  const matches = findDayMatches(state, { date, groups, nextDayGroups, hasChanges }, context);
+  const day = { date, groups, nextDayGroups, hasChanges };
+  const matches = findDayMatches(state, day, listSessionTargets);
   const thresholds = getThresholds(state);
   const assignments = [
     ...matches.map((match) => createTargetAssignment(match, thresholds)),
@@ -135,13 +135,12 @@ function matchDay(state, { date, hasChanges }, context) {
  */
 export function matchActivities(state, { dates = [], changedDates = [] }, context) {
   const changedDateSet = new Set(changedDates);
-  return union(dates, changedDates)
-    .sort()
-    .reduce(
-      (nextState, date) =>
-        matchDay(nextState, { date, hasChanges: changedDateSet.has(date) }, context),
-      state,
-    );
+  const sortedDates = union(dates, changedDates).sort();
+  const listSessionTargets = createSessionTargetReader(state, sortedDates, context);
+  return sortedDates.reduce((nextState, date) => {
+    const day = { date, hasChanges: changedDateSet.has(date) };
+    return matchDay(nextState, day, listSessionTargets, context);
+  }, state);
 }
 
 const groupStoredActivities = memoizeByIdentity((activities) =>

@@ -1,11 +1,19 @@
 // A target is what a group can be matched to: a session, or an unplanned log that is not a group's
 // own. It is `{ sport, durationMin, link }`, with either its stored `log` or an unfinished `session`.
+import groupBy from 'lodash/groupBy.js';
+import once from 'lodash/once.js';
+
+import { findFirstUnloggedDate } from '../adaptation/deriveDrafts.js';
 import { isUnfinished } from '../adaptation/drafts.js';
 import { listSessions } from '../adaptation/sessionQueries.js';
+import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { hasEnteredFields } from '../logs/logRecords.js';
 import { createDayRange } from '../ranges.js';
 import { findRecord, listRecordsInRange } from '../records.js';
 import { getOwnerActivityId } from './activityGroups.js';
+
+// The days whose logs set today's length limits and exercise levels.
+const RECENT_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
 /**
  * Tells whether log is an own log whose activity was erased. It is retained for its entered fields,
@@ -30,8 +38,9 @@ export function listLogTargets(state, date) {
     }));
 }
 
-export function listUnfinishedTargets(state, date, context) {
-  return listSessions(state, createDayRange(date), context)
+function listUnfinishedTargets(state, range, context) {
+  if (!findFirstUnloggedDate(state, range)) return [];
+  return listSessions(state, range, context)
     .filter(isUnfinished)
     .map((session) => ({
       sport: session.sport,
@@ -39,4 +48,22 @@ export function listUnfinishedTargets(state, date, context) {
       link: { matchedSessionId: session.id },
       session,
     }));
+}
+
+/**
+ * Returns `listSessionTargets(state, date)` for sorted dates. A recent date is derived from the logs
+ * before it. Older dates share one derivation, in which each session assumes the earlier ones done,
+ * because the first read of a long plan has thousands of them.
+ */
+export function createSessionTargetReader(initialState, dates, context) {
+  const recentDate = addDays(context.today, -RECENT_DAY_COUNT);
+  const getTargetsByDate = once(() => {
+    const range = { fromDate: dates[0], toDate: dates.findLast((date) => date < recentDate) };
+    const targets = listUnfinishedTargets(initialState, range, { today: range.fromDate });
+    return groupBy(targets, ({ session }) => session.date);
+  });
+  return (state, date) =>
+    date >= recentDate
+      ? listUnfinishedTargets(state, createDayRange(date), context)
+      : (getTargetsByDate()[date] ?? []);
 }

@@ -84,12 +84,17 @@ export function listUpcomingDrafts(state, context) {
   return deriveDrafts(state, getUpcomingRange(context.today), context).drafts;
 }
 
-/** Returns the drafts of range that have no log. It derives nothing before the first of them. */
-export function listUnloggedDrafts(state, range, context) {
+/** Returns the first date of range whose sessions are not all logged, without deriving them. */
+export function findFirstUnloggedDate(state, range) {
   const loggedSessionIds = new Set(
     listRecordsInRange(state, 'logs', range).map((log) => log.sessionId),
   );
-  const fromDate = listMovedDrafts(state, range).find(({ id }) => !loggedSessionIds.has(id))?.date;
+  return listMovedDrafts(state, range).find(({ id }) => !loggedSessionIds.has(id))?.date;
+}
+
+/** Returns the drafts of range that have no log. It derives nothing before the first of them. */
+export function listUnloggedDrafts(state, range, context) {
+  const fromDate = findFirstUnloggedDate(state, range);
   if (!fromDate) return [];
   return deriveDrafts(state, { ...range, fromDate }, context).drafts.filter(({ log }) => !log);
 }
