@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { Fragment, memo } from 'react';
+import { Fragment, memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 
@@ -60,26 +60,34 @@ const PanelNumber = ({ center: [x, y], number, palette }) => (
   </>
 );
 
+const Drawing = ({ pictureId }) => {
+  const palette = usePalette();
+  const panels = getPanels(pictureId);
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
+      {panels.map(({ numberCenter, layers, arrows }, index) => (
+        <Fragment key={index}>
+          <Panel layers={layers} arrows={arrows} palette={palette} />
+          {panels.length > 1 && (
+            <PanelNumber center={numberCenter} number={index + 1} palette={palette} />
+          )}
+        </Fragment>
+      ))}
+    </Svg>
+  );
+};
+
 /** The positions of an exercise, numbered in order. Renders nothing if its pictureId is null. */
 const ExercisePicture = ({ exercise, maxHeight }) => {
-  const palette = usePalette();
   const styles = useStyles(createStyles);
+  // A Session sheet has about 13 pictures. It opens with empty frames, and they follow.
+  const isDrawn = useDeferredValue(true, false);
   if (exercise.pictureId === null) return null;
 
-  const panels = getPanels(exercise.pictureId);
   return (
     <View accessible role="img" aria-label={`Picture: ${exercise.name}`} style={styles.frame}>
       <View style={[styles.picture, maxHeight && { maxWidth: maxHeight * ASPECT_RATIO }]}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${PICTURE_HEIGHT}`}>
-          {panels.map(({ numberCenter, layers, arrows }, index) => (
-            <Fragment key={index}>
-              <Panel layers={layers} arrows={arrows} palette={palette} />
-              {panels.length > 1 && (
-                <PanelNumber center={numberCenter} number={index + 1} palette={palette} />
-              )}
-            </Fragment>
-          ))}
-        </Svg>
+        {isDrawn && <Drawing pictureId={exercise.pictureId} />}
       </View>
     </View>
   );
