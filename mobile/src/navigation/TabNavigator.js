@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../components/AppText.js';
-import ErrorBoundary from '../components/ErrorBoundary.js';
 import Icon from '../components/Icon.js';
 import StorageErrorBanner from '../components/StorageErrorBanner.js';
 import Touchable from '../components/Touchable.js';
@@ -13,6 +12,7 @@ import PlanScreen from '../screens/plan/PlanScreen.js';
 import ProfileScreen from '../screens/profile/ProfileScreen.js';
 import TodayScreen from '../screens/today/TodayScreen.js';
 import { MAX_FONT_SCALES } from '../theme/index.js';
+import TabLayout from './TabLayout.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -62,8 +62,8 @@ function renderTabBar(tabBarProps) {
   );
 }
 
-function renderScreenLayout({ children }) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+function renderScreenLayout({ route, children }) {
+  return <TabLayout routeKey={route.key}>{children}</TabLayout>;
 }
 
 /** The four main screens. */

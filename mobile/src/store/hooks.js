@@ -7,12 +7,16 @@ import { useShallow } from 'zustand/react/shallow';
 /** Provides `{ store, services }`. */
 export const AppContext = createContext(null);
 
+/** Provides a state that the hooks return instead of the store's current one, or null. */
+export const PausedStateContext = createContext(null);
+
 export function useServices() {
   return useContext(AppContext).services;
 }
 
 export function useAppStore(selector) {
-  return useStore(useContext(AppContext).store, selector);
+  const pausedState = useContext(PausedStateContext);
+  return useStore(useContext(AppContext).store, (state) => selector(pausedState ?? state));
 }
 
 export function useActions() {
