@@ -46,7 +46,7 @@ const dataText = databaseUrl
 const codeText = databaseUrl ? 'the code printed here' : `the code ${TEST_CODE}`;
 console.log(`
 Tercet
-  Phone     exp://${publicHost}:${expoOptions.port} in Expo Go, on the same network
+  Phone     exp://${publicHost}:${expoOptions.port} in Expo Go for SDK 57, on the same network (see README.md)
   Browser   http://localhost:${expoOptions.port}
   API       ${apiServer.url}, with data ${dataText}
   Sign in   with any email address and ${codeText}
