@@ -12,8 +12,8 @@ import {
   hasEnteredFields,
 } from '../logs/logRecords.js';
 import { getLinkedLogId } from '../logs/resolvedLogs.js';
-import { findRecord, saveRecords } from '../records.js';
-import { getGroupDate, getOwnLogId } from './activityGroups.js';
+import { filterRecordsCached, findRecord, saveRecords } from '../records.js';
+import { getGroupDate, getOwnerActivityId, getOwnLogId } from './activityGroups.js';
 import { deleteImportedRecords, listOrphanedLogs, saveImportedRecords } from './importedRecords.js';
 
 export const LINK_FIELDS = ['matchedSessionId', 'unplannedLogId', 'isUnlinked', 'isManuallyLinked'];
@@ -114,4 +114,18 @@ export function applyAssignments(state, assignments, context) {
     (nextState, assignment) => saveAssignedLog(nextState, assignment, context),
     saveImportedRecords(state, 'activities', activities),
   );
+}
+
+function isEditedOwnLog(log) {
+  return getOwnerActivityId(log.id) && hasEnteredFields(log);
+}
+
+/** Moves the entered fields of each own log to the log that another phone linked its activity to. */
+export function followRelinkedActivities(state, context) {
+  return filterRecordsCached(state, 'logs', isEditedOwnLog).reduce((nextState, { id }) => {
+    const activity = findRecord(state, 'activities', getOwnerActivityId(id));
+    if (!activity || getLinkedLogId(activity) === id) return nextState;
+    const activities = [replaceLink(activity, { unplannedLogId: id })];
+    return saveAssignedLog(nextState, { activities, link: pick(activity, LINK_FIELDS) }, context);
+  }, state);
 }

@@ -65,6 +65,7 @@ function createCandidate(target, groups, hasChanges) {
     differenceMin: Math.abs(durationMin - (getTypedOrPlannedMin(target) ?? Infinity)),
     isManual: activities.some((member) => member.isManuallyLinked && isLinked(member, target)),
     isKept: isCurrent && (isRated || !hasChanges),
+    isFallback: hasChanges && Boolean(getOwnerActivityId(target.link.unplannedLogId)),
   };
 }
 
@@ -107,6 +108,8 @@ function isTakenByAbsentActivity({ target, groups }, dayActivities) {
 const CANDIDATE_ORDER = [
   ({ isManual }) => !isManual,
   ({ groups }) => -groups.length,
+  // A retained log yields to a session that the edited workout fits, as the group's own log would.
+  ({ isFallback }) => isFallback,
   ({ isKept }) => !isKept,
   // Every phone has the link of a Strava activity, which is first in its group.
   ({ isKept, groups, target }) => isKept && !isLinked(groups[0][0], target),

@@ -9,7 +9,7 @@ import { MEASUREMENT_FIELDS } from '../logs/logRecords.js';
 import { updateRoughDays } from '../logs/roughDays.js';
 import { findStoredRecord } from '../records.js';
 import { listAdjacentDates } from './activityGroups.js';
-import { LINK_FIELDS } from './assignments.js';
+import { followRelinkedActivities, LINK_FIELDS } from './assignments.js';
 import { deleteDuplicatesOfDeleted } from './deletedDuplicates.js';
 import { findLinkedLog, saveImportedRecords } from './importedRecords.js';
 import { listInconsistentDates, matchActivities } from './matchActivities.js';
@@ -71,5 +71,6 @@ export function importActivities(state, inputs, context) {
     activities.length > 0 ? listAdjacentDates(activities) : listInconsistentDates(nextState);
   const changedDates = listAdjacentDates([...changedActivities, ...previousActivities]);
   nextState = matchActivities(nextState, { dates, changedDates }, context);
+  nextState = followRelinkedActivities(nextState, context);
   return updateRoughDays(nextState, state, context);
 }

@@ -14,6 +14,7 @@ import { deleteRecords, findRecord, saveRecords } from '../records.js';
 import { requireRecord } from '../requireRecord.js';
 import { idSchema } from '../schemas/fields.js';
 import { replaceLink } from './assignments.js';
+import { deleteImportedRecords } from './importedRecords.js';
 import { matchActivities } from './matchActivities.js';
 
 const inputSchema = z.object({ logId: idSchema, sessionId: idSchema });
@@ -43,7 +44,9 @@ export function linkLog(state, input, context) {
   const shownSession = requireSession(state, sessionId, context);
   assertLinkable(state, log, shownSession, context);
 
-  let nextState = updateRoughDays(deleteRecords(state, 'logs', [log], context), state, context);
+  // Another phone's edit of an imported log wins over this deletion, and then follows its activity.
+  const deleteLogs = log.source === 'manual' ? deleteRecords : deleteImportedRecords;
+  let nextState = updateRoughDays(deleteLogs(state, 'logs', [log], context), state, context);
   // The snapshot is of the session without log, which may have eased it.
   const session = getSession(nextState, sessionId, context) ?? shownSession;
   const activities = listLinkedActivities(state, log).map((activity) =>

@@ -125,3 +125,10 @@ for (const [description, reads] of [
     assert.deepEqual(listUnplannedValues(state, 'actualDurationMin', 'feel'), [[150, 4]]);
   });
 }
+
+test('a rated activity that is cropped into range under a new id completes the session', () => {
+  const unplannedState = importBatch(RUN_STATE, { ...RUN, durationSec: 9000 });
+  const ratedState = updateLog(unplannedState, { logId: 'log:strava:1', feel: 4 }, CONTEXT);
+  const state = readStrava(ratedState, [{ ...RUN, sourceId: '9' }]);
+  assert.deepEqual([getDaySession(state).log.feel, listUnplannedLogs(state)], [4, []]);
+});

@@ -1,11 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { deleteLog, logSession, skipSession, unlinkActivity } from '../../src/index.js';
+import {
+  deleteLog,
+  linkLog,
+  logSession,
+  skipSession,
+  unlinkActivity,
+  updateLog,
+} from '../../src/index.js';
 import { listRecords } from '../../src/records.js';
+import { createTestContext } from '../support/fixtures.js';
 import {
   CONTEXT,
   createActivity,
+  DATE,
   getDaySession,
   importBatch,
   listLinkedIds,
@@ -96,3 +105,15 @@ test("an unplanned Strava activity does not take the session of another phone's 
   const state = pullRecords(RUN_STATE, importBatch(RUN_STATE, HEALTH_RUN, jog));
   assert.equal(importBatch(state, jog), state);
 });
+
+for (const ratingTime of ['19:00', '21:00']) {
+  test(`a rating at ${ratingTime} follows a log that another phone linked at 20:00`, () => {
+    const sharedState = importBatch(RUN_STATE, { ...STRAVA_RUN, durationSec: 4800 });
+    const logId = 'log:strava:1';
+    const state = pullRecords(
+      updateLog(sharedState, { logId, feel: 4 }, createTestContext(DATE, ratingTime)),
+      linkLog(sharedState, { logId, sessionId: RUN_SESSION_ID }, CONTEXT),
+    );
+    assert.deepEqual([getDaySession(state).log.feel, listUnplannedIds(state)], [4, []]);
+  });
+}

@@ -20,7 +20,7 @@ const FACTS = [
     icon: 'phone-portrait-outline',
     title: 'Stays on this phone',
     detail:
-      'Workouts are never uploaded. Your account only learns that a session was done, and what you enter yourself.',
+      'Workouts are never uploaded. Your account only learns that a session was done, what you enter yourself and how your plan adapts.',
   },
 ];
 

@@ -1,5 +1,4 @@
 import reject from 'lodash/reject.js';
-import some from 'lodash/some.js';
 
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
@@ -16,8 +15,7 @@ import { describeGoal } from './describeGoal.js';
 const AccountChangedScreen = () => {
   const { answerAccountChange } = useActions();
   const email = useAppStore((state) => state.account?.email);
-  const { race, logs, activities } = useAppStore((state) => state.previousAccount).training;
-  const hasStravaWorkouts = some(reject(activities, 'deletedAt'), { source: 'strava' });
+  const { race, logs } = useAppStore((state) => state.previousAccount).training;
   const { sendRequest, isPending, errorMessage } = useRequest(answerAccountChange);
   return (
     <MessageScreen
@@ -33,9 +31,6 @@ const AccountChangedScreen = () => {
           detail={formatCount(reject(logs, 'deletedAt').length, 'logged workout')}
         />
       </ListCard>
-      {hasStravaWorkouts && (
-        <Banner message="If you keep it, connect Strava again in Profile to bring back its workouts." />
-      )}
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Button
         label="Keep it and sync it"
