@@ -58,13 +58,26 @@ function listRemovedSessions({ removedSessions = [] }, weekDrafts) {
   ].map(buildRemovedSession);
 }
 
+function sumSessions(sessions) {
+  let plannedLoad = 0;
+  let fullWeekLoad = 0;
+  let fullWeekDurationMin = 0;
+  sessions.forEach(({ load, durationMin, isLeadIn }) => {
+    plannedLoad += load;
+    if (isLeadIn) return;
+    fullWeekLoad += load;
+    fullWeekDurationMin += durationMin;
+  });
+  return { plannedLoad, fullWeekLoad, fullWeekDurationMin };
+}
+
 export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
   const { index, phase, startDate, endDate } = baselineWeek;
   const fullWeekStartDate = getFullWeekStartDate(baselineWeek);
   const sessions = weekDrafts
     .filter((draft) => draft.status !== 'removed')
     .map((draft) => buildSession(draft, index, fullWeekStartDate, today));
-  const fullWeekSessions = sessions.filter((session) => !session.isLeadIn);
+  const { plannedLoad, fullWeekLoad, fullWeekDurationMin } = sumSessions(sessions);
   const sumActualLoad = (fromDate) =>
     sumBy(filterByRange(logs, { fromDate, toDate: endDate }), 'actualLoad');
   return {
@@ -73,9 +86,9 @@ export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
     startDate,
     endDate,
     fullWeekStartDate,
-    plannedLoad: sumBy(sessions, 'load'),
-    fullWeekLoad: sumBy(fullWeekSessions, 'load'),
-    fullWeekDurationMin: sumBy(fullWeekSessions, 'durationMin'),
+    plannedLoad,
+    fullWeekLoad,
+    fullWeekDurationMin,
     completedLoad: sumActualLoad(startDate),
     fullWeekCompletedLoad: sumActualLoad(fullWeekStartDate),
     race: baselineWeek.race ?? null,

@@ -24,10 +24,19 @@ import { applyTimeOff } from './stages/timeOff.js';
 // These days from today hold the first session that a missed one limits.
 const UPCOMING_DAY_COUNT = 14;
 
+/** Tells whether state is an unedited plan on its first day, with no record to adapt to. */
+function isNewPlan({ plan, logs, activities, injuries, adjustments }, { today }) {
+  const hasRecords = logs.length + activities.length + injuries.length + adjustments.length > 0;
+  return plan.version === 1 && today <= plan.startDate && !hasRecords;
+}
+
 function runStages(state, range, context) {
-  const rangeLogs = readRangeLogs(state, range);
   let drafts = listMovedDrafts(state, range);
   drafts = applyOutages(drafts, state, range);
+  if (isNewPlan(state, context))
+    return { drafts: applyExercises(drafts, state, context), logs: [] };
+
+  const rangeLogs = readRangeLogs(state, range);
   drafts = applyTimeOff(drafts, state, range);
   drafts = applyProgression(drafts, state, range, rangeLogs, context);
   drafts = applySwimTests(drafts, state);

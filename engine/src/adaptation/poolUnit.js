@@ -21,6 +21,7 @@ function convertSession(session) {
 /** Returns week with its swims in poolUnit. A logged session keeps the unit of its snapshot. */
 export function applyPoolUnit(week, { poolUnit }) {
   const isInYards = ({ log }) => (log ? log.snapshot.poolUnit : poolUnit) === 'yd';
+  if (poolUnit !== 'yd' && !week.sessions.some(isInYards)) return week;
   return {
     ...week,
     sessions: week.sessions.map((session) =>

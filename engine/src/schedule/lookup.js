@@ -22,7 +22,9 @@ export function findWeek(plan, date) {
 
 /** Returns the schedule and equipment that the sessions of date were planned with. */
 export function getSchedulePeriod({ schedulePeriods }, date) {
-  return schedulePeriods.findLast((period) => period.startDate <= date) ?? schedulePeriods[0];
+  let index = schedulePeriods.length - 1;
+  while (index > 0 && schedulePeriods[index].startDate > date) index -= 1;
+  return schedulePeriods[index];
 }
 
 /**

@@ -86,10 +86,11 @@ const SUBSTITUTIONS_BY_SPORT = Object.fromEntries(
 
 /** Without templateEquipment, `needs` is not checked. */
 function findSubstitution({ sport, equipment: templateEquipment }, equipment) {
+  const isMissing = (name) => !equipment[name];
   return SUBSTITUTIONS_BY_SPORT[sport].find(
     (row) =>
-      (!templateEquipment || !row.needs || templateEquipment.includes(row.needs)) &&
-      row.missing.every((name) => !equipment[name]),
+      row.missing.every(isMissing) &&
+      (!templateEquipment || !row.needs || templateEquipment.includes(row.needs)),
   );
 }
 

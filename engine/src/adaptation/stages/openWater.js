@@ -23,9 +23,9 @@ const USUAL_SWIM_LIMITS_MIN = [30, 50];
 const MAX_BEGINNER_LEVEL = 3;
 
 /** Tells whether a draft is dryland in place of a swim, for a swimmer who has open water. */
-export function canSwimInOpenWater({ sport, prescription: { replacedTemplateId }, equipment }) {
-  if (sport !== 'dryland' || !replacedTemplateId || !equipment.openWater) return false;
-  return getTemplate(replacedTemplateId).purpose !== 'learnToSwim';
+export function canSwimInOpenWater({ sport, prescription, equipment }) {
+  if (sport !== 'dryland' || !prescription.replacedTemplateId || !equipment.openWater) return false;
+  return getTemplate(prescription.replacedTemplateId).purpose !== 'learnToSwim';
 }
 
 function isBeginnerSwim({ replacedTemplateId, level }, { longestSwimM }) {

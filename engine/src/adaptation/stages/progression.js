@@ -94,15 +94,8 @@ function deriveDay(dayDrafts, day, histories) {
   return drafts;
 }
 
-/** Tells whether state is an unedited plan on its first day, which no limit can change. */
-function isNewPlan({ plan, logs, injuries, adjustments }, today) {
-  const hasRecords = logs.length + injuries.length + adjustments.length > 0;
-  return plan.version === 1 && today <= plan.startDate && !hasRecords;
-}
-
 /** range.fromDate must be a result of getProgressionStartDate that is not after today. */
 export function applyProgression(drafts, state, range, { logs, loggedSessionIds }, { today }) {
-  if (isNewPlan(state, today)) return drafts;
   const { plan } = state;
   const absenceCauses = listAbsenceCauses(state, range.toDate);
   const histories = createHistories(state, range, absenceCauses);
