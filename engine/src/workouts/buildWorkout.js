@@ -24,7 +24,10 @@ function createWorkout(template, steps, poolUnit = 'm') {
   const { load, hardSec, distanceM } = calculateTotals(steps);
   const zone = hardSec > 0 ? template.zone : Math.min(template.zone, MAX_EASY_ZONE);
   const workout = { sport, title, description, zone, steps, load, hardMin: hardSec / 60 };
-  if (sport === 'swim') Object.assign(workout, { distanceM, poolUnit });
+  if (sport === 'swim') {
+    workout.distanceM = distanceM;
+    workout.poolUnit = poolUnit;
+  }
   if (template.purpose === 'test') workout.testSport = sport;
   return workout;
 }
@@ -42,23 +45,16 @@ function buildFromTemplate(template, prescription, { defaultExerciseLevel, poolU
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
 
   const strengthBlockMin = getStrengthBlockMin(prescription, template.sport);
+  // A builder reads the fields that only its sport has from the prescription.
   const options = {
+    prescription,
     durationSec: (durationMin - strengthBlockMin) * 60,
     strengthBlockMin,
     level: prescription.level,
     hardShareFactor: (prescription.fullDurationMin ?? durationMin) / durationMin,
-    poolUnit,
-    swimPaceSec: prescription.swimPaceSec,
-    raceSwimM: prescription.raceSwimM,
-    continuousSwimM: prescription.continuousSwimM,
-    brickRunMin: prescription.brickRunMin,
-    easyLegs,
     extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,
-    injuredSports: prescription.injuredSports,
-    exerciseLevel: prescription.exerciseLevel ?? defaultExerciseLevel,
-    mobilityIndex: prescription.mobilityIndex,
-    hasNoBand: prescription.hasNoBand,
-    exerciseSwaps: prescription.exerciseSwaps,
+    poolUnit,
+    defaultExerciseLevel,
   };
   const steps = STEP_BUILDERS[template.sport](template, options);
   if (!steps) return null;

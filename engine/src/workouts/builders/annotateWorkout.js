@@ -11,7 +11,8 @@ function appendNote(workout, titleSuffix, sentence) {
 
 /** Changes workout in place. `options` are those that its steps were built with. */
 export function annotateWorkout(workout, template, options) {
-  const { extraHardMin, easyLegs, strengthBlockMin, injuredSports } = options;
+  const { extraHardMin, strengthBlockMin } = options;
+  const { easyLegs, injuredSports } = options.prescription;
   if (extraHardMin && workout.steps.some((step) => step.label === EXTRA_TEMPO.label)) {
     workout.zone = Math.max(workout.zone, EXTRA_TEMPO.zone);
     appendNote(workout, '+ tempo', 'This time, some of the easy minutes are at tempo.');

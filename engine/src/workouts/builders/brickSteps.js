@@ -23,7 +23,8 @@ function buildLeg(template, sport, options) {
 
 /** Returns steps that last durationSec, or null when the main set of either leg does not fit. */
 export function buildBrickSteps(template, options) {
-  const { durationSec, level, brickRunMin, easyLegs } = options;
+  const { durationSec, level } = options;
+  const { brickRunMin, easyLegs } = options.prescription;
   const runSec = getBrickRunMin({ durationMin: durationSec / 60, brickRunMin }) * 60;
   const rideSteps = buildLeg(template, 'bike', {
     durationSec: durationSec - runSec,

@@ -29,6 +29,12 @@ const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
   ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
 ]);
 
+function getExerciseOptions({ prescription, defaultExerciseLevel }) {
+  const { level, injuredSports, mobilityIndex, hasNoBand, exerciseSwaps } = prescription;
+  const exerciseLevel = prescription.exerciseLevel ?? defaultExerciseLevel;
+  return { level, exerciseLevel, injuredSports, mobilityIndex, hasNoBand, exerciseSwaps };
+}
+
 function getStepBuilders({ exerciseLevel }) {
   return exerciseLevel === undefined ? LEGACY_STEP_BUILDERS : STEP_BUILDERS;
 }
@@ -42,9 +48,10 @@ function appendSets(steps, sets, { maxSec, maxSetCount }) {
 }
 
 /** Returns steps that last durationSec. */
-export function buildExerciseSteps(plannedTemplate, options) {
-  const { durationSec, injuredSports } = options;
-  const template = replaceInjuredExercises(plannedTemplate, injuredSports);
+export function buildExerciseSteps(plannedTemplate, workoutOptions) {
+  const { durationSec } = workoutOptions;
+  const options = getExerciseOptions(workoutOptions);
+  const template = replaceInjuredExercises(plannedTemplate, options.injuredSports);
   const { mainShare, maxMainSetCount, maxCoreSetCount, minStretchSec } = LAYOUTS[template.sport];
   const builders = getStepBuilders(options);
 
@@ -65,13 +72,15 @@ export function buildExerciseSteps(plannedTemplate, options) {
 }
 
 /** Returns the bodyweight block that ends an easy session. Each minute holds one set. */
-export function buildStrengthBlockSteps(template, options) {
+export function buildStrengthBlockSteps(template, workoutOptions) {
+  const { strengthBlockMin } = workoutOptions;
+  const options = getExerciseOptions(workoutOptions);
   const main = template.purpose === 'legCircuit' ? UPPER_BODY_BLOCK : STRENGTH_BLOCK;
   const entries = replaceInjuredExercises({ main }, options.injuredSports).main;
   const sets = getStepBuilders(options).listSets(entries, options);
   const steps = [];
   sets.forEach((set, setIndex) => {
-    appendSet(steps, set, Math.ceil((options.strengthBlockMin - setIndex) / entries.length));
+    appendSet(steps, set, Math.ceil((strengthBlockMin - setIndex) / entries.length));
   });
   return steps;
 }

@@ -10,7 +10,7 @@ const DISTANCE_INCREMENT_M = 50;
 
 /** Returns the paced template, with a continuousSwimM that does not fit reduced to one that does. */
 function fitPacedTemplate(template, options) {
-  const pacedTemplate = getPacedTemplate(template, options);
+  const pacedTemplate = getPacedTemplate(template, options.prescription);
   if (!template.isContinuous) return pacedTemplate;
   const { warmUp, sets, coolDown } = pacedTemplate;
   const [{ distanceM, durationSec }] = sets[0].steps;
@@ -21,7 +21,7 @@ function fitPacedTemplate(template, options) {
     DISTANCE_INCREMENT_M,
   );
   if (durationSec <= availableSec || fittingM <= 0) return pacedTemplate;
-  return getPacedTemplate(template, options, fittingM);
+  return getPacedTemplate(template, options.prescription, fittingM);
 }
 
 /** Appends leftoverSet and coolDown, which fill leftoverSec between them, and returns steps. */
@@ -34,7 +34,7 @@ function appendClosingSteps(steps, { leftoverSet, coolDown }, leftoverSec) {
 
 /** The repetitions are those of metreSteps, and easy swimming takes the time that yards save. */
 function buildYardSteps(metreSteps, pacedTemplate, options) {
-  const convertSteps = (steps) => convertStepsToYards(steps, pacedTemplate, options);
+  const convertSteps = (steps) => convertStepsToYards(steps, pacedTemplate, options.prescription);
   const { label, steps: leftoverSteps, groupSize } = pacedTemplate.leftoverSet;
   const leftoverSet = createSet(label, convertSteps(leftoverSteps), groupSize);
   const [coolDown] = convertSteps([pacedTemplate.coolDown]);
