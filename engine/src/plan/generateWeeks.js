@@ -10,7 +10,7 @@ import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
 import { getPostRaceStart, getPreparationStartIndex } from './outline/postRace.js';
 import { isRaceAhead } from './outline/raceDate.js';
 import { reserveRemainingLoad } from './week/keptSessions.js';
-import { EMPTY_SUMMARY, extendSummary } from './week/planSummary.js';
+import { extendSummary, summarizeWeeks } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
 import { addRemovedSessions } from './week/removedSessions.js';
 import { createWeekContext } from './week/weekContext.js';
@@ -26,6 +26,7 @@ function getMoveDates(state) {
 }
 
 function listPreviousSessions(previousWeeks, { startDate, endDate }) {
+  if (previousWeeks.length === 0) return [];
   return listWeeksInRange({ weeks: previousWeeks }, { fromDate: startDate, toDate: endDate })
     .flatMap((week) => week.sessions)
     .filter(({ date }) => date >= startDate && date <= endDate);
@@ -58,7 +59,7 @@ export function replanLastWeek(state, outline, { today, fromDate, addedSessions 
   const replacedWeek = state.plan.weeks.at(-1);
   const sessions = [...replacedWeek.sessions, ...addedSessions];
   const weekContext = createWeekContext(outline, state, {
-    summary: extendSummary(EMPTY_SUMMARY, earlierWeeks),
+    summary: summarizeWeeks(earlierWeeks),
     fromDate,
     previousSessions: listPreviousSessions([{ ...outline, sessions }], outline),
     isKept: createKeptPredicate(state, { today, fromDate }),
@@ -80,16 +81,17 @@ export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} }
   outlines[0] = addStart({ ...outlines[0], ...previousStart }, start);
   const fromDate = state.plan.startDate;
   const isKept = createKeptPredicate(state, { today, fromDate });
-  let summary = extendSummary(EMPTY_SUMMARY, weeks);
+  const summary = summarizeWeeks(weeks);
 
   for (const [weekOffset, outline] of outlines.entries()) {
-    const startedOutline = Object.assign(getPostRaceStart(state, weeks, outline), outline);
+    const postRaceStart = getPostRaceStart(state, weeks, outline);
+    const startedOutline = postRaceStart ? { ...postRaceStart, ...outline } : outline;
     const previousSessions = listPreviousSessions(replacedWeeks, outline);
     const week = planWeek(
       createWeekContext(startedOutline, state, { summary, fromDate, previousSessions, isKept }),
     );
     weeks.push(reuseEqualWeek(week, replacedWeeks[weekOffset]));
-    summary = extendSummary(summary, [week]);
+    extendSummary(summary, week);
   }
   return updatePlan(state, { weeks });
 }

@@ -13,25 +13,28 @@ export function calculateIntensityLoad(durationSec, intensityFactor) {
 
 const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
 
-function addSteps(totals, steps, repeatCount) {
-  // An indexed loop is faster than for...of on a runtime with no JIT.
-  for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
-    const step = steps[stepIndex];
-    if (step.steps) {
-      addSteps(totals, step.steps, repeatCount * step.repeatCount);
-      continue;
-    }
-    const { targetZone, distanceM } = step;
-    const durationSec = repeatCount * step.durationSec;
-    totals.durationSec += durationSec;
-    totals.load += durationSec * LOADS_PER_SEC[targetZone];
-    if (targetZone > MAX_EASY_ZONE) totals.hardSec += durationSec;
-    if (distanceM) totals.distanceM += repeatCount * distanceM;
-  }
-  return totals;
-}
-
 /** Returns `{ durationSec, hardSec, distanceM, load }`, unrounded. */
-export function calculateTotals(steps) {
-  return addSteps({ durationSec: 0, hardSec: 0, distanceM: 0, load: 0 }, steps, 1);
+export function calculateTotals(workoutSteps) {
+  let durationSec = 0;
+  let hardSec = 0;
+  let distanceM = 0;
+  let load = 0;
+  function addSteps(steps, repeatCount) {
+    // An indexed loop is faster than for...of on a runtime with no JIT.
+    for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
+      const step = steps[stepIndex];
+      if (step.steps) {
+        addSteps(step.steps, repeatCount * step.repeatCount);
+        continue;
+      }
+      const { targetZone } = step;
+      const stepSec = repeatCount * step.durationSec;
+      durationSec += stepSec;
+      load += stepSec * LOADS_PER_SEC[targetZone];
+      if (targetZone > MAX_EASY_ZONE) hardSec += stepSec;
+      if (step.distanceM) distanceM += repeatCount * step.distanceM;
+    }
+  }
+  addSteps(workoutSteps, 1);
+  return { durationSec, hardSec, distanceM, load };
 }

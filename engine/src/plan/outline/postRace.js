@@ -79,15 +79,17 @@ function hasStatedHours(postRaceWeeks) {
 /**
  * Returns the WEEK_START_FIELDS that the logs before the last race of weeks give to outline, which
  * follows weeks: the hours for the week after that race, and the start of the next race's preparation.
+ * For any other outline, returns undefined.
  */
 export function getPostRaceStart(state, weeks, outline) {
   const startsPreparation =
     outline.index === state.plan.preparationStartIndex &&
     isRaceAhead(state.race, outline.startDate);
   const raceWeek = startsPreparation ? weeks.findLast((week) => week.race) : weeks.at(-1);
-  if (!raceWeek?.race || outline.startingHours) return {};
+  if (!raceWeek?.race || outline.startingHours) return undefined;
   const postRaceWeeks = weeks.slice(raceWeek.index);
-  if (postRaceWeeks.length > MAX_REGAIN_WEEK_COUNT || hasStatedHours(postRaceWeeks)) return {};
+  if (postRaceWeeks.length > MAX_REGAIN_WEEK_COUNT || hasStatedHours(postRaceWeeks))
+    return undefined;
 
   const range = getReferenceRange(weeks, raceWeek);
   const meanHours = getMeanWeeklyHours(state, range);

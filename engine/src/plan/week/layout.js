@@ -14,8 +14,8 @@ import { getTypicalMin, listSessionMix } from './sessionMix.js';
 function listEntries(schedule, { raceWeekday, longDaySport, goal }) {
   if (raceWeekday !== undefined) return listRaceWeekMix(schedule, raceWeekday);
   return listSessionMix(schedule, longDaySport).map((entry) => ({
-    ...entry,
     typicalMin: getTypicalMin(entry, goal),
+    ...entry,
   }));
 }
 

@@ -84,10 +84,10 @@ function describeDays(options) {
 export function placeEntries(entries, options) {
   const days = describeDays(options);
   const searchEntries = entries.map((entry) => ({
-    ...entry,
     candidates: days.availabilities.map(({ equipment }, weekday) =>
       createPlacement(entry, weekday, equipment),
     ),
+    ...entry,
   }));
   const orderedEntries = sortBy(searchEntries, (entry) => getPlacementOrder(entry, days));
   const emptyLayout = { placements: [], penalty: 0, deviationCount: 0 };

@@ -1,6 +1,5 @@
 // Ranks the weekdays that a session could have. Weeks repeat, so the last day of a week and its
 // first count as consecutive.
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
@@ -80,7 +79,7 @@ function getPairCost(placement, other) {
 /** Returns the minutes of placement.typicalMin that its day has no room for beside placements. */
 export function getLostMin(placement, placements, { maxMinutes }) {
   if (maxMinutes === Infinity) return 0;
-  const usedMin = sumBy(listDayPlacements(placement, placements), 'typicalMin');
+  const usedMin = sumBy(listDayPlacements(placement, placements), (other) => other.typicalMin);
   return Math.max(0, placement.typicalMin - Math.max(0, maxMinutes - usedMin));
 }
 
@@ -103,10 +102,12 @@ function getCost(placement, placements, availability) {
 
 /** Returns those of candidates that may join placements, the least costly first. */
 export function rankPlacements(candidates, placements, availabilities) {
-  return sortBy(
-    candidates.filter((placement) =>
-      canPlace(placement, placements, availabilities[placement.weekday]),
-    ),
-    (placement) => getCost(placement, placements, availabilities[placement.weekday]),
-  );
+  return candidates
+    .filter((placement) => canPlace(placement, placements, availabilities[placement.weekday]))
+    .map((placement) => ({
+      placement,
+      cost: getCost(placement, placements, availabilities[placement.weekday]),
+    }))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ placement }) => placement);
 }

@@ -1,64 +1,66 @@
 // A summary of the baseline weeks before the one that is planned.
-import mapValues from 'lodash/mapValues.js';
-
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
+import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { isLoadingWeek } from '../outline/phases.js';
 import { getOriginalTemplate } from './slot.js';
 
-const STARTING_LENGTH_FIELDS = [
-  ['swim', 'startingSwimM'],
-  ['bike', 'startingRideMin'],
-  ['run', 'startingRunMin'],
-];
+const STARTING_LENGTH_FIELDS = {
+  swim: 'startingSwimM',
+  bike: 'startingRideMin',
+  run: 'startingRunMin',
+};
 
 /** The purposes of a key session: a sport's hard session, which progresses through a block. */
 export const KEY_PURPOSES = ['tempo', 'threshold', 'speed', 'racePace'];
 
-export const EMPTY_SUMMARY = {
-  previousWeek: undefined,
-  lastLoadingWeek: undefined,
-  loadingWeekCount: 0,
-  // The loading weeks so far in the phase of lastLoadingWeek.
-  phaseWeekCount: 0,
-  // The consecutive loading weeks that end with previousWeek, as returned by getBlock.
-  block: undefined,
-  // By the phase of each block's first week.
-  blockCounts: {},
-  // The startingHours of week 1, until a race has passed.
-  firstHours: undefined,
-  // `{ hours, risenHours, weekIndex }` of the latest startingHours, and the regainHours since.
-  start: undefined,
-  regainHours: undefined,
-  // By sport: `{ length, date, loadingWeekCount }` of the latest starting length since the last
-  // race.
-  statedLengths: {},
-  // The startingHours, the restart and the race week that no loading week has followed yet.
-  startingHours: undefined,
-  isRestart: false,
-  raceWeek: undefined,
-  // The week index of each sport's last threshold test.
-  testWeekIndexes: {},
-  // By template sport before substitution, then by purpose.
-  sessionCounts: { swim: {}, bike: {}, run: {}, brick: {}, strength: {}, dryland: {} },
-  // The last GROWTH_DAY_COUNT sessions by sport after substitution, oldest first. A brick is a
-  // ride.
-  recentSessions: { swim: [], bike: [], run: [], dryland: [], strength: [] },
-};
+function createEmptySummary() {
+  return {
+    previousWeek: undefined,
+    lastLoadingWeek: undefined,
+    loadingWeekCount: 0,
+    // The loading weeks so far in the phase of lastLoadingWeek.
+    phaseWeekCount: 0,
+    // The consecutive loading weeks that end with previousWeek, as returned by getBlock.
+    block: undefined,
+    // By the phase of each block's first week.
+    blockCounts: {},
+    // The startingHours of week 1, until a race has passed.
+    firstHours: undefined,
+    // `{ hours, risenHours, weekIndex }` of the latest startingHours, and the regainHours since.
+    start: undefined,
+    regainHours: undefined,
+    // By sport: `{ length, date, loadingWeekCount }` of the latest starting length since the last
+    // race.
+    statedLengths: {},
+    // The startingHours, the restart and the race week that no loading week has followed yet.
+    startingHours: undefined,
+    isRestart: false,
+    raceWeek: undefined,
+    // The week index of each sport's last threshold test.
+    testWeekIndexes: {},
+    // By template sport before substitution, then by purpose.
+    sessionCounts: { swim: {}, bike: {}, run: {}, brick: {}, strength: {}, dryland: {} },
+    // The last GROWTH_DAY_COUNT sessions by sport after substitution, oldest first. A brick is a
+    // ride.
+    recentSessions: { swim: [], bike: [], run: [], dryland: [], strength: [] },
+  };
+}
 
-/** Returns summary with the start fields of a week or outline that follows it. */
-export function addWeekStart(summary, week) {
+/** Returns the fields of summary that the start fields of week change, or undefined. */
+function getStartChanges(summary, week) {
   const { index: weekIndex, startingHours, regainHours, risenHours, restartDate } = week;
-  const lengthFields = STARTING_LENGTH_FIELDS.filter(([, field]) => week[field] !== undefined);
-  if (!startingHours && !regainHours && lengthFields.length === 0) return summary;
+  const sports = TRIATHLON_SPORTS.filter(
+    (sport) => week[STARTING_LENGTH_FIELDS[sport]] !== undefined,
+  );
+  if (!startingHours && !regainHours && sports.length === 0) return undefined;
 
   const { loadingWeekCount } = summary;
   const date = restartDate ?? week.startDate;
-  const statedLengths = lengthFields.map(([sport, field]) => [
+  const statedLengths = sports.map((sport) => [
     sport,
-    { length: week[field], date, loadingWeekCount },
+    { length: week[STARTING_LENGTH_FIELDS[sport]], date, loadingWeekCount },
   ]);
   return {
-    ...summary,
     ...(startingHours && {
       start: { hours: startingHours, risenHours, weekIndex },
       startingHours,
@@ -69,6 +71,12 @@ export function addWeekStart(summary, week) {
     ...(restartDate && { isRestart: true, block: undefined }),
     statedLengths: { ...summary.statedLengths, ...Object.fromEntries(statedLengths) },
   };
+}
+
+/** Returns summary, or a copy with the start fields of the outline that follows it. */
+export function addWeekStart(summary, outline) {
+  const changes = getStartChanges(summary, outline);
+  return changes ? { ...summary, ...changes } : summary;
 }
 
 /**
@@ -85,9 +93,7 @@ export function getBlock(summary, phase) {
   return block ?? { phase, cycleIndex, isFirst, weekCount: 0, keySessions: {} };
 }
 
-// These functions change summary in place. It is the copy that extendSummary returns.
-
-function addSession(summary, session, weekIndex) {
+function countSession(summary, session, weekIndex) {
   const { sport, purpose } = getOriginalTemplate(session);
   const counts = summary.sessionCounts[sport];
   counts[purpose] = (counts[purpose] ?? 0) + 1;
@@ -99,16 +105,11 @@ function addSession(summary, session, weekIndex) {
   if (sessions.length > GROWTH_DAY_COUNT) sessions.shift();
 }
 
-function addLoadingWeek(summary, week) {
-  const { phase, cycleIndex, isFirst, weekCount, keySessions } = getBlock(summary, week.phase);
-  summary.block = {
-    phase,
-    cycleIndex,
-    isFirst,
-    weekCount: weekCount + 1,
-    keySessions: { ...keySessions },
-  };
-  summary.blockCounts[phase] = cycleIndex + 1;
+function countLoadingWeek(summary, week) {
+  const block = getBlock(summary, week.phase);
+  block.weekCount += 1;
+  summary.block = block;
+  summary.blockCounts[block.phase] = block.cycleIndex + 1;
   const isSamePhase = week.phase === summary.lastLoadingWeek?.phase;
   summary.phaseWeekCount = isSamePhase ? summary.phaseWeekCount + 1 : 1;
   summary.lastLoadingWeek = week;
@@ -118,7 +119,7 @@ function addLoadingWeek(summary, week) {
   summary.raceWeek = undefined;
 }
 
-function addReducedWeek(summary, week) {
+function countReducedWeek(summary, week) {
   summary.block = undefined;
   if (!week.race) return;
   summary.raceWeek = week;
@@ -126,21 +127,18 @@ function addReducedWeek(summary, week) {
   summary.firstHours = undefined;
 }
 
-function addWeek(previousSummary, week) {
-  const summary = addWeekStart(previousSummary, week);
-  if (isLoadingWeek(week)) addLoadingWeek(summary, week);
-  else addReducedWeek(summary, week);
-  week.sessions.forEach((session) => addSession(summary, session, week.index));
+/** Changes summary in place to cover week, which follows summary.previousWeek. */
+export function extendSummary(summary, week) {
+  Object.assign(summary, getStartChanges(summary, week));
+  if (isLoadingWeek(week)) countLoadingWeek(summary, week);
+  else countReducedWeek(summary, week);
+  week.sessions.forEach((session) => countSession(summary, session, week.index));
   summary.previousWeek = week;
-  return summary;
 }
 
-/** Returns a summary that also covers weeks, which follow summary.previousWeek. */
-export function extendSummary(summary, weeks) {
-  const copy = { ...summary };
-  copy.blockCounts = { ...summary.blockCounts };
-  copy.testWeekIndexes = { ...summary.testWeekIndexes };
-  copy.sessionCounts = mapValues(summary.sessionCounts, (counts) => ({ ...counts }));
-  copy.recentSessions = mapValues(summary.recentSessions, (sessions) => sessions.slice());
-  return weeks.reduce(addWeek, copy);
+/** Returns a new summary of weeks, which start with week 1. */
+export function summarizeWeeks(weeks) {
+  const summary = createEmptySummary();
+  weeks.forEach((week) => extendSummary(summary, week));
+  return summary;
 }
