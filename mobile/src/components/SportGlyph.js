@@ -1,15 +1,7 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../theme/index.js';
-
-const GLYPH_NAMES = {
-  swim: 'pool',
-  bike: 'directions-bike',
-  run: 'directions-run',
-  strength: 'fitness-center',
-  dryland: 'accessibility-new',
-};
+import SportIcons from '../theme/SportIcons.js';
 
 const BRICK_LEG_SCALE = 0.72;
 
@@ -24,7 +16,7 @@ const SportGlyph = ({ sport, size, color = sport }) => {
       </View>
     );
   }
-  return <MaterialIcons name={GLYPH_NAMES[sport]} color={palette[color]} size={size} aria-hidden />;
+  return <SportIcons name={sport} color={palette[color]} size={size} aria-hidden />;
 };
 
 const styles = StyleSheet.create({
