@@ -41,6 +41,8 @@ export function createHistoryReader(state, range, absenceCauses) {
     ...absenceCauses,
     listDueDates: memoize((lastDate) => listDueDates(state, sport, lastDate)),
     storedEntries: readStoredEntries(state.plan, sport, range, readLogs),
+    // A return that starts before this date is over when range begins.
+    minReturnDate: addDays(range.fromDate, -RETURN_DAY_COUNT),
     storedIndex: 0,
     entries: [],
     returns: [],
@@ -60,7 +62,7 @@ export function appendEntry(history, entry) {
   if (entry.origin === 'assumed') {
     history.returns = [];
     history.assumedDate = entry.date;
-  } else {
+  } else if (entry.date >= history.minReturnDate) {
     const newReturn = findNewReturn(history, entry.date);
     if (newReturn) history.returns.push(newReturn);
   }
