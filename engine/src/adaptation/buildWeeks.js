@@ -79,7 +79,7 @@ export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
     .map((draft) => buildSession(draft, index, fullWeekStartDate, today));
   const { plannedLoad, fullWeekLoad, fullWeekDurationMin } = sumSessions(sessions);
   const sumActualLoad = (fromDate) =>
-    sumBy(filterByRange(logs, { fromDate, toDate: endDate }), 'actualLoad');
+    sumBy(filterByRange(logs, { fromDate, toDate: endDate }), (log) => log.actualLoad);
   return {
     index,
     phase,

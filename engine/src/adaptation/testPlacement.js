@@ -23,13 +23,14 @@ function isUnchangedHardSession({ status, reasons, adjustments, prescription }) 
 }
 
 function hasHardNeighbour(plan, draft, prescription) {
+  if (!isRideOrRun(draft)) return false;
   const range = widenRange(createDayRange(draft.date), 1);
   const sessions = listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions);
   const neighbours = filterByRange(sessions, range)
     .filter(({ id }) => id !== draft.id)
-    .map((session) => ({ ...session, hardMin: getWorkout(session).hardMin }));
-  const test = { ...draft, hardMin: getWorkout(prescription).hardMin };
-  return isRideOrRun(draft) && Boolean(findAdjacentHardDate(draft.date, [...neighbours, test]));
+    .map((session) => ({ hardMin: getWorkout(session).hardMin, ...session }));
+  const test = { date: draft.date, sport: draft.sport, hardMin: getWorkout(prescription).hardMin };
+  return Boolean(findAdjacentHardDate(draft.date, [...neighbours, test]));
 }
 
 /** A test may lengthen a session within the long day's session and the calendar. */

@@ -1,14 +1,13 @@
 // What the athlete should know about a plan before relying on it.
 import max from 'lodash/max.js';
 
-import { getLongestStepM } from '../rules/continuousSwim.js';
+import { getSessionLongestM } from '../rules/continuousSwim.js';
 import { floorToStep, MAX_DURATIONS_MIN } from '../rules/durations.js';
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { calculateSwimSec, DEFAULT_CSS_SEC } from '../workouts/builders/swimPacing.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { MAX_EASY_ZONE } from '../workouts/load.js';
 import { getSubstitution } from '../workouts/substitution.js';
-import { getWorkout } from '../workouts/workoutCache.js';
 import { getGoal } from './outline/goal.js';
 import { findScheduleLimit, listScheduleWarnings } from './scheduleWarnings.js';
 
@@ -40,7 +39,7 @@ function canTrain(sport, equipment) {
 
 function getContinuousSwimM(session) {
   const prescription = session.prescription ?? session;
-  return prescription.templateId ? getLongestStepM(getWorkout(prescription).steps) : 0;
+  return prescription.templateId ? getSessionLongestM(prescription) : 0;
 }
 
 /**

@@ -1,4 +1,6 @@
 // How fast the distance that is swum without stopping may grow.
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
+import { getWorkout } from '../workouts/workoutCache.js';
 
 const GROWTH_RATIO = 1.5;
 const MIN_GROWTH_M = 50;
@@ -11,6 +13,11 @@ export function getLongestStepM(steps) {
     0,
   );
 }
+
+/** Returns getLongestStepM of a prescription. Each later week of a plan reads it again. */
+export const getSessionLongestM = memoizeByIdentity((prescription) =>
+  getLongestStepM(getWorkout(prescription).steps),
+);
 
 /** Returns the longest step that may follow a longest continuous swim of longestM. */
 export function getMaxContinuousSwimM(longestM) {

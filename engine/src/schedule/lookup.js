@@ -4,11 +4,13 @@ import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
 
+function countWeeksBefore(weeks, date) {
+  return sortedIndexBy(weeks, { endDate: date }, (week) => week.endDate);
+}
+
 /** Returns the baseline weeks that overlap fromDate to toDate. An absent bound is unlimited. */
 export function listWeeksInRange({ weeks }, { fromDate, toDate } = {}) {
-  const startIndex = fromDate
-    ? sortedIndexBy(weeks, { endDate: fromDate }, (week) => week.endDate)
-    : 0;
+  const startIndex = fromDate ? countWeeksBefore(weeks, fromDate) : 0;
   const endIndex = toDate
     ? sortedLastIndexBy(weeks, { startDate: toDate }, (week) => week.startDate)
     : weeks.length;
@@ -16,8 +18,9 @@ export function listWeeksInRange({ weeks }, { fromDate, toDate } = {}) {
 }
 
 /** Returns the baseline week that holds date, or undefined when date is outside the plan. */
-export function findWeek(plan, date) {
-  return listWeeksInRange(plan, { fromDate: date, toDate: date })[0];
+export function findWeek({ weeks }, date) {
+  const week = weeks[countWeeksBefore(weeks, date)];
+  return week?.startDate <= date ? week : undefined;
 }
 
 /** Returns the schedule and equipment that the sessions of date were planned with. */

@@ -28,7 +28,7 @@ import { findUnbrokenLimit } from './unbrokenLimits.js';
 function isVisibleChange(prescription, limitedPrescription) {
   if (prescription.templateId !== limitedPrescription.templateId) return true;
   const [workout, limitedWorkout] = [prescription, limitedPrescription].map(getWorkout);
-  return !isEqual(workout.steps, limitedWorkout.steps);
+  return workout.load !== limitedWorkout.load || !isEqual(workout.steps, limitedWorkout.steps);
 }
 
 /** `limits` holds a limit for each sport of draft. */

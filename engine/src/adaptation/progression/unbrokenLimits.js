@@ -5,11 +5,10 @@ import max from 'lodash/max.js';
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getContinuousTemplateId } from '../../plan/week/ladderTemplates.js';
-import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
+import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { roundDown } from '../../workouts/builders/durations.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getRunWalkTemplateId, RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
 import { listFollowedEntries } from './baselineEntries.js';
 import { isForBeginner, LEVEL_DAY_COUNT } from './entries.js';
 import { listReturns } from './sportHistory.js';
@@ -35,7 +34,7 @@ function getSwimFields(maxM, longestM, prescription) {
 
 const LADDERS = {
   swim: {
-    getLength: (prescription) => getLongestStepM(getWorkout(prescription).steps),
+    getLength: getSessionLongestM,
     getNextLength: (distanceM) => roundDown(getMaxContinuousSwimM(distanceM), POOL_LENGTH_M),
     getFields: getSwimFields,
     text: 'Shorter stretches than planned: they build on the swims you have finished',

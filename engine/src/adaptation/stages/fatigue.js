@@ -41,7 +41,7 @@ function isOverload(dayLogs, unloggedDayDrafts = []) {
     ...unloggedDayDrafts.map((draft) => draft.prescription),
   ];
   const plannedLoad = sumBy(prescriptions, (prescription) => getWorkout(prescription).load);
-  const actualLoad = sumBy(dayLogs, 'actualLoad');
+  const actualLoad = sumBy(dayLogs, (log) => log.actualLoad);
   return (
     actualLoad >= MIN_OVERLOAD_RATIO * plannedLoad &&
     actualLoad >= plannedLoad + MIN_OVERLOAD_POINTS
@@ -50,8 +50,10 @@ function isOverload(dayLogs, unloggedDayDrafts = []) {
 
 /** Returns the logs of each day whose load was far above its plan. */
 function listOverloadDays(drafts, plan, { logs, loggedSessionIds }) {
+  const lastLogDate = logs.at(-1)?.date;
   const unloggedDrafts = drafts.filter(
-    (draft) => draft.status !== 'removed' && !loggedSessionIds.has(draft.id),
+    ({ id, date, status }) =>
+      date <= lastLogDate && status !== 'removed' && !loggedSessionIds.has(id),
   );
   const draftsByDate = groupBy(unloggedDrafts, 'date');
   return Object.values(groupBy(logs, 'date')).filter((dayLogs) => {
@@ -66,6 +68,7 @@ export function applyFatigue(drafts, plan, rangeLogs) {
     ...listOverloadDays(drafts, plan, rangeLogs).map(createOverloadPeriod),
     ...rangeLogs.roughDates.map(createRoughPeriod),
   ];
+  if (periods.length === 0) return drafts;
   return mapRemainingDrafts(drafts, (draft) => {
     // Overlapping periods ease a session once.
     const period = findLast(periods, (candidate) => includesDate(candidate, draft.date));

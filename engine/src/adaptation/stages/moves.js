@@ -30,10 +30,15 @@ export function applyMove(draft, plan) {
 /** Returns a draft of each session whose baseline date is in range. */
 export function listBaselineDrafts(state, range) {
   const { plan } = state;
-  const adjustments = groupBy(listRecordsInRange(state, 'adjustments', range), 'sessionId');
+  const adjustments = listRecordsInRange(state, 'adjustments', range);
+  const adjustmentsById = new Map(Object.entries(groupBy(adjustments, 'sessionId')));
   const sessions = flatMap(listWeeksInRange(plan, range), (week) => week.sessions);
   return filterByRange(sessions, range).map((session) =>
-    createDraft(session, getSchedulePeriod(plan, session.date).equipment, adjustments[session.id]),
+    createDraft(
+      session,
+      getSchedulePeriod(plan, session.date).equipment,
+      adjustmentsById.get(session.id),
+    ),
   );
 }
 

@@ -111,6 +111,10 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
   let baselineWeek;
 
   Object.keys(draftsByDate).forEach((date) => {
+    const dayDrafts = draftsByDate[date];
+    const injuries = absenceCauses.injuries.filter((injury) => includesDate(injury, date));
+    if (injuries.length === 0 && dayDrafts.every(({ id }) => loggedSessionIds.has(id))) return;
+
     if (!baselineWeek || date > baselineWeek.endDate) baselineWeek = findWeek(plan, date);
     const day = {
       plan,
@@ -120,13 +124,13 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
       lengthFromDate: addDays(date, -GROWTH_DAY_COUNT),
       baselineWeek,
       dayAfterIllness: findDayAfterIllness(absenceCauses.illnesses, date),
-      injuries: absenceCauses.injuries.filter((injury) => includesDate(injury, date)),
+      injuries,
       finishedLogs: logsByDate[date] ?? [],
       loggedSessionIds,
       getHistory: (sport) =>
         histories.findUninjured(sport, date) ?? histories.getActual(sport, date),
     };
-    deriveDay(draftsByDate[date], day, histories).forEach((draft) => {
+    deriveDay(dayDrafts, day, histories).forEach((draft) => {
       derivedDrafts.set(draft.id, draft);
     });
   });

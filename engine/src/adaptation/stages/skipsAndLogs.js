@@ -1,6 +1,4 @@
 // Stage: marks skipped sessions, and replaces each logged session with its log's snapshot.
-import keyBy from 'lodash/keyBy.js';
-
 import { listRecordsInRange } from '../../records.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import {
@@ -49,10 +47,11 @@ export function createFinishedDraft(log) {
 export function applyLogs(drafts, { logs, loggedSessionIds }) {
   if (loggedSessionIds.size === 0) return drafts;
   const finishedDrafts = logs.filter((log) => log.snapshot).map(createFinishedDraft);
-  const finishedDraftsById = keyBy(finishedDrafts, 'id');
+  const finishedDates = new Map(finishedDrafts.map(({ id, date }) => [id, date]));
   const keptDrafts = drafts.filter(
-    ({ id, date }) => !loggedSessionIds.has(id) || finishedDraftsById[id]?.date === date,
+    ({ id, date }) => !loggedSessionIds.has(id) || finishedDates.get(id) === date,
   );
   // Overwriting by id keeps a finished session at its position within the day.
-  return Object.values({ ...keyBy(keptDrafts, 'id'), ...finishedDraftsById }).sort(compareByDate);
+  const draftsById = new Map(keptDrafts.concat(finishedDrafts).map((draft) => [draft.id, draft]));
+  return [...draftsById.values()].sort(compareByDate);
 }

@@ -5,8 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { listResolvedLogs, resolveLog } from '../../logs/resolvedLogs.js';
 import { findRecord, isLocalOnlyRecord } from '../../records.js';
-import { getLongestStepM } from '../../rules/continuousSwim.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
+import { getSessionLongestM } from '../../rules/continuousSwim.js';
 
 /** Returns the mean hours logged in each seven days of range. */
 export function getMeanWeeklyHours(state, range) {
@@ -39,7 +38,7 @@ export function getLongestLogged(state, range) {
   const getLongest = (getLength) => max(logs.map(getLength)) ?? 0;
   return {
     longestSwimM: getLongest(({ sport, snapshot }) =>
-      sport === 'swim' && snapshot ? getLongestStepM(getWorkout(snapshot).steps) : undefined,
+      sport === 'swim' && snapshot ? getSessionLongestM(snapshot) : undefined,
     ),
     longestRideMin: getLongest((log) => log.durationMinBySport.bike),
     longestRunMin: getLongest((log) => log.durationMinBySport.run),

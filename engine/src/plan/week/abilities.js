@@ -8,13 +8,11 @@
 // - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
 //   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
 //   length.
-import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
-import { getLongestStepM, getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
+import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
 import { listTemplates } from '../../workouts/catalog.js';
 import { RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
 import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
 
 // An athlete who starts on few hours is taken to have these lengths in each sport for which they
@@ -44,8 +42,6 @@ const UNLIMITED_ABILITY = {
   mayGrow: false,
   lessonIndex: undefined,
 };
-
-const getSessionLongestM = memoizeByIdentity((swim) => getLongestStepM(getWorkout(swim).steps));
 
 function getBeginnerSwimLimitMin(longestM) {
   if (longestM >= BEGINNER_LIMITS.swim) return Infinity;

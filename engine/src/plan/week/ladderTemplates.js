@@ -1,5 +1,5 @@
 // The templates that an athlete's ability decides: run-walk, swim lessons and non-stop swims.
-import { getLongestStepM } from '../../rules/continuousSwim.js';
+import { getSessionLongestM } from '../../rules/continuousSwim.js';
 import { getStrengthBlockMin } from '../../workouts/builders/durations.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { getRunWalkTemplateId } from '../../workouts/templates/runWalkLadder.js';
@@ -52,7 +52,7 @@ export function findLadderTemplateId(slot, { swim, run: { intervalMin } }) {
 
 /** Returns a swim session, with another template when one of its steps passes maxContinuousM. */
 export function limitSwimSteps(session, maxContinuousM) {
-  const isWithinLimit = (swim) => getLongestStepM(getWorkout(swim).steps) <= maxContinuousM;
+  const isWithinLimit = (swim) => getSessionLongestM(swim) <= maxContinuousM;
   if (maxContinuousM === Infinity || isWithinLimit(session)) return session;
   const { purpose } = getTemplate(session.templateId);
   const templateIds = SHORTER_STEP_TEMPLATE_IDS[purpose] ?? SHORTER_STEP_TEMPLATE_IDS.other;

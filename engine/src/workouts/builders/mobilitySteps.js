@@ -57,7 +57,7 @@ function listSuitableExercises(idsByRegion, loadedSports, { mobilityIndex = 0, i
 
 // A plan builds the same few selections many times.
 function getCacheKey({ loadedSports }, size, { mobilityIndex, injuredSports }) {
-  return `${loadedSports} ${size} ${mobilityIndex} ${injuredSports}`;
+  return `${loadedSports.join()} ${size} ${mobilityIndex} ${injuredSports}`;
 }
 
 /** Returns stepCount steps of one minute, the standing movements first. */
