@@ -4,6 +4,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import min from 'lodash/min.js';
 import omit from 'lodash/omit.js';
+import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
@@ -17,6 +18,7 @@ import { getNextUpdatedAt } from '../records.js';
 import { MAX_PAST_THRESHOLD_COUNT, profileSchema } from '../schemas/profile.js';
 import { raceSchema } from '../schemas/race.js';
 import { applyEdits } from './applyEdits.js';
+import { extendDayWideAdjustments } from './dayWideAdjustments.js';
 import {
   filterFields,
   listChangedFields,
@@ -121,10 +123,14 @@ function finishMerge(state, { localState, serverCopy }, context) {
 
 /**
  * Merges serverCopy, `{ profile, race, plan }`, into localState, whose records are already merged.
- * editedFields and localLogIds are what the server has not confirmed; those fields win. Throws
- * `editsNotMergeable` when the plan commands refuse the merged fields on both plans.
+ * editedFields, localLogIds and localAdjustmentIds are what the server has not confirmed; those
+ * fields win. Throws `editsNotMergeable` when both plans refuse the merged fields.
  */
-export function mergePlans(localState, { serverCopy, editedFields, localLogIds }, context) {
+export function mergePlans(
+  localState,
+  { serverCopy, editedFields, localLogIds, localAdjustmentIds },
+  context,
+) {
   const serverState = { ...localState, ...serverCopy };
   const serverFields = without(listChangedFields(localState, serverState), ...editedFields);
   const serverSide = { state: extendPlan(serverState, context), editedFields: serverFields };
@@ -145,6 +151,15 @@ export function mergePlans(localState, { serverCopy, editedFields, localLogIds }
     days,
   };
   const baseStates = sortBaseStates(sides, followedStates, context.today);
-  const state = buildOnAnyBase(baseStates, target, context);
+  const [localAdjustments, serverAdjustments] = partition(localState.adjustments, ({ id }) =>
+    localAdjustmentIds.includes(id),
+  );
+  const state = [
+    { plan: serverSide.state.plan, adjustments: serverAdjustments },
+    { plan: localSide.state.plan, adjustments: localAdjustments },
+  ].reduce(
+    (nextState, side) => extendDayWideAdjustments(nextState, side, context),
+    buildOnAnyBase(baseStates, target, context),
+  );
   return finishMerge(state, { localState, serverCopy }, context);
 }

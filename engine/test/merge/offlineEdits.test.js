@@ -1,9 +1,14 @@
-// One phone edits the plan offline, while the athlete logs on the other.
+// One phone edits the plan offline, while the athlete uses the other.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getPlanWeeklyHours, listDates } from '../../src/index.js';
-import { createTestState, START_DATE } from '../support/fixtures.js';
+import { getPlanWeeklyHours, listDates, skipSession } from '../../src/index.js';
+import {
+  createTestContext,
+  createTestState,
+  listTestSessions,
+  START_DATE,
+} from '../support/fixtures.js';
 import { applyEdit, listRaceDates, logDays, mergeStates } from '../support/merges.js';
 
 // The profile has currentWeeklyHours 6, and the race is on 20 June.
@@ -49,5 +54,28 @@ for (const editingSide of ['localState', 'serverState']) {
     const state = mergeWithLogs(editedState, ['2027-05-04']);
 
     assert.equal(getPlanWeeklyHours(state, { today: '2027-05-04' }), 6);
+  });
+
+  test(`a skipped day stays skipped when the restDay of ${editingSide} changes its sessions`, () => {
+    const today = '2027-03-10';
+    const listDaySessions = (state) =>
+      listTestSessions(state, { fromDate: '2027-03-15', toDate: '2027-03-15' }, today);
+    const skippedState = listDaySessions(sharedState).reduce(
+      (state, { id }) => skipSession(state, { sessionId: id }, createTestContext(today)),
+      sharedState,
+    );
+    const editedState = applyEdit(sharedState, { profile: { restDay: 3 } }, today);
+    const states = {
+      localState: skippedState,
+      serverState: skippedState,
+      [editingSide]: editedState,
+    };
+
+    const state = mergeStates({ sharedState, ...states }, today);
+
+    assert.deepEqual(
+      listDaySessions(state).map(({ status }) => status),
+      ['skipped', 'skipped'],
+    );
   });
 }

@@ -38,10 +38,12 @@ export function logDays(initialState, dates) {
 
 /** Merges as the phone with localState does, when the server holds serverState. */
 export function mergeStates({ sharedState, localState, serverState }, today) {
+  const listLocalIds = (name) => map(differenceBy(localState[name], serverState[name], 'id'), 'id');
   const input = {
     serverCopy: pick(serverState, 'profile', 'race', 'plan'),
     editedFields: listChangedFields(sharedState, localState),
-    localLogIds: map(differenceBy(localState.logs, serverState.logs, 'id'), 'id'),
+    localLogIds: listLocalIds('logs'),
+    localAdjustmentIds: listLocalIds('adjustments'),
   };
   const logs = unionBy(serverState.logs, localState.logs, 'id');
   const adjustments = unionBy(serverState.adjustments, localState.adjustments, 'id');

@@ -23,7 +23,12 @@ function mergeEditedFields(replica, { revisionId, ...serverCopy }, editedFields,
   };
   if (!replica.training.plan) return extendReplicaPlan(serverReplica, context);
 
-  const input = { serverCopy, editedFields, localLogIds: map(replica.retryQueue.logs, 'id') };
+  const input = {
+    serverCopy,
+    editedFields,
+    localLogIds: map(replica.retryQueue.logs, 'id'),
+    localAdjustmentIds: map(replica.retryQueue.adjustments, 'id'),
+  };
   try {
     return applyLocalChange(serverReplica, mergePlans(replica.training, input, context));
   } catch (error) {
