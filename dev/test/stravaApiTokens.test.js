@@ -20,7 +20,7 @@ const ACCESS_TOKEN_LIFETIME_MS = 6 * HOUR_MS;
 async function assertReconnectNeeded(api) {
   assert.equal(summarizeError(await requestActivities(api)), '409 stravaNotConnected');
   assert.equal((await getBody(api, '/strava')).needsReconnect, true);
-  assert.equal((await getBody(api, '/changes')).stravaConnected, false);
+  assert.equal((await getBody(api, '/strava')).isConnected, false);
 }
 
 async function startWithExpiredToken(t) {

@@ -23,7 +23,6 @@ test('a new account has no changes', async (t) => {
   assert.deepEqual(changes, {
     planRevisionId: null,
     profile: null,
-    stravaConnected: false,
     logs: [],
     activities: [],
     injuries: [],

@@ -107,7 +107,6 @@ export function createSyncService({ repositories, getNow }) {
         profile: (await transaction.profiles.findProfile(accountId)) ?? null,
         revisionId: account.revisionId,
         planRevisionId: (await transaction.plans.findPlanRevisionId(accountId)) ?? null,
-        stravaConnected: await hasStravaStatus(transaction, accountId, 'connected'),
         ...groupByCollection(page),
         cursor: String(page.at(-1)?.changeNumber ?? cursor),
         hasMore: changes.length > limit,

@@ -17,7 +17,7 @@ function getServerUrl() {
 }
 
 /** Runs one statement on a connection of its own and resolves its rows. */
-export async function queryDatabase(connectionString, text, values) {
+async function queryDatabase(connectionString, text, values) {
   const client = new Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   await client.connect();
   try {
