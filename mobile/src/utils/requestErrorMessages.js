@@ -11,7 +11,8 @@ const MESSAGES_BY_CODE = {
   unauthorized: 'This phone is no longer signed in. Sign in again first.',
   invalidInput: 'Tercet’s server didn’t accept that. Check what you entered and try again.',
   invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
-  codeAttemptsExhausted: 'That code has had too many wrong tries. Tap Resend code for a new one.',
+  codeAttemptsExhausted:
+    'That code has had too many wrong tries. Wait 15 minutes, then tap Resend code.',
   storageLimitReached:
     'Your account has reached its storage limit, so new changes stay on this phone only. Contact Tercet at the address under Privacy.',
   dateImplausible: 'This phone’s date doesn’t fit your plan and logs. Correct it, then try again.',

@@ -10,7 +10,7 @@ export const PRIVACY_SECTIONS = [
   {
     title: 'In your account, on our server',
     paragraphs: [
-      'Your email address, race, schedule, equipment, thresholds and plan; your logs and ratings; niggles with their notes; time off, including whether it was illness; your changes to the plan and your requests to the coach.',
+      'Your email address, race, schedule, equipment, abilities, units, thresholds and plan; your logs and ratings; niggles with their notes; time off, including whether it was illness; your changes to the plan and your requests to the coach.',
       'When a Health workout completes a session, your account learns only that the session is done, and anything that you enter or confirm. Your plan adapts to all of your training, so its hours and lengths can reflect those workouts.',
       'If you connect Strava: an encrypted access key, and each workout’s sport, time, duration, distance, heart rate and power. No routes or locations.',
       'All of this is used only to build your plan and to keep it the same on your phones.',
