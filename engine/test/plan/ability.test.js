@@ -5,9 +5,17 @@ import uniq from 'lodash/uniq.js';
 
 import { getRacePacing } from '../../src/workouts/racePacing.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
-import { getWeekday } from '../../src/index.js';
+import { getLongestStepM } from '../../src/rules/continuousSwim.js';
+import { getWeekday, updateProfile } from '../../src/index.js';
 import { createTestState, getTestWeeks } from '../support/fixtures.js';
-import { createRace, getLongestMin, listSessions, listSportSessions } from './planQueries.js';
+import {
+  createPlanContext,
+  createRace,
+  getLongestMin,
+  isLoadingWeek,
+  listSessions,
+  listSportSessions,
+} from './planQueries.js';
 
 const NO_THRESHOLDS = { runThresholdSecPerKm: null, ftpW: null, cssSecPer100m: null };
 
@@ -125,4 +133,30 @@ test('the race paces the run of longestRunMin 0 in zone 2, with walk breaks', ()
   const { plan, profile } = createTestState({ profile: { longestRunMin: 0 } });
   const { targetText, advice } = getRacePacing(plan.weeks.at(-1).race, profile, profile)[2];
   assert.match(`${targetText} ${advice}`, /6:27.*walk breaks/);
+});
+
+test('no swim step passes the race’s 1,500 m when longestSwimM is below it', () => {
+  const profile = { longestSwimM: 800, sessionsPerWeek: 6, limiter: 'swim' };
+  const swims = listSportSessions(listSessions(createWeeks(profile, createRace('olympic', 16))), [
+    'swim',
+  ]);
+  assert.equal(Math.max(...swims.map(({ steps }) => getLongestStepM(steps))), 1500);
+});
+
+test('on 3 hours, each run-walk of a loading week holds its whole interval', () => {
+  const profile = { ...NO_THRESHOLDS, currentWeeklyHours: 3, sessionsPerWeek: 6, limiter: 'swim' };
+  const sessions = listSessions(
+    createWeeks(profile, createRace('sprint', 12)).filter(isLoadingWeek),
+  );
+  assert.equal(
+    sessions.find(({ templateId }) => templateId === 'run-walk-unbroken')?.id,
+    undefined,
+  );
+});
+
+test('clearing runThresholdSecPerKm after continuous runs brings no run-walk', () => {
+  const state = createTestState({ profile: { currentWeeklyHours: 3, sessionsPerWeek: 5 } });
+  const input = { runThresholdSecPerKm: null, restDay: 1 };
+  const { plan } = updateProfile(state, input, createPlanContext(3));
+  assert.deepEqual(plan.weeks.flatMap(listBeginnerSports), []);
 });

@@ -3,10 +3,17 @@ import { test } from 'node:test';
 
 import { getWeekday } from '../../src/index.js';
 import { listPlanWarnings } from '../../src/plan/warnings.js';
-import { createTestState, getTestWeeks } from '../support/fixtures.js';
-import { createRace, listSportSessions } from './planQueries.js';
+import { createTestState, getTestSession, getTestWeeks } from '../support/fixtures.js';
+import { createRace, getPlanDate, getPurpose, listSportSessions } from './planQueries.js';
 
 const SHORT_WEEKDAYS = [null, 45, 45, 45, 45, 45, null];
+const TWO_POOL_DAYS = {
+  sessionsPerWeek: 6,
+  limiter: 'swim',
+  restDay: 1,
+  poolWeekdays: [2, 4],
+  maxMinutesByWeekday: [null, 60, 60, 60, 60, 60, null],
+};
 
 function listWeekSessions(profile) {
   return createTestState({ profile }).plan.weeks[5].sessions;
@@ -59,10 +66,10 @@ test('the long run leaves a 30-minute Sunday for a Wednesday with no limit', () 
   );
 });
 
-test('three training days, one filled by the long ride, report sessionsDoNotFit with 5', () => {
+test('three training days report sessionsDoNotFit with 6', () => {
   const profile = { maxMinutesByWeekday: [90, 0, 0, 45, 0, 0, 150], currentWeeklyHours: 4 };
   assert.deepEqual(listWarnings(profile), [
-    { type: 'sessionsDoNotFit', sessionCount: 5, sessionsPerWeek: 9 },
+    { type: 'sessionsDoNotFit', sessionCount: 6, sessionsPerWeek: 9 },
   ]);
 });
 
@@ -92,15 +99,33 @@ test('a full from 12 hours peaks at maxWeeklyHours 13', () => {
 });
 
 test('a hard session becomes easy before the long run gives up an unlimited Sunday', () => {
-  const sessions = listWeekSessions({
-    sessionsPerWeek: 6,
-    limiter: 'swim',
-    restDay: 1,
-    poolWeekdays: [2, 4],
-    maxMinutesByWeekday: [null, 60, 60, 60, 60, 60, null],
-  });
+  const sessions = listWeekSessions(TWO_POOL_DAYS);
   assert.deepEqual(
     sessions.map(({ date, sport }) => `${getWeekday(date)} ${sport}`),
     ['2 swim', '3 run', '4 swim', '5 bike', '6 bike', '0 run'],
   );
+});
+
+test('a ride on the day before longDay is hard in a week with no brick', () => {
+  const state = createTestState({ profile: TWO_POOL_DAYS });
+  assert.equal(getPurpose(getTestSession(state, `${getPlanDate(1, 4)}:bike`)), 'tempo');
+});
+
+test('a sprint’s fourth session shares a 120-minute longDay when no other day has room', () => {
+  const profile = {
+    sessionsPerWeek: 4,
+    currentWeeklyHours: 3,
+    maxMinutesByWeekday: [60, 0, 0, 20, 0, 0, 120],
+  };
+  assert.deepEqual(listWarnings(profile, createRace('sprint', 12)), []);
+});
+
+test('the long run keeps the roomiest day when the calendar cannot hold every session', () => {
+  const profile = {
+    sessionsPerWeek: 12,
+    maxMinutesByWeekday: [75, 0, 45, 0, 45, 0, 120],
+    poolWeekdays: [2],
+  };
+  const longSessions = listWeekSessions(profile).filter(({ isLong }) => isLong);
+  assert.deepEqual(listWeekdays(longSessions, 'run'), [0]);
 });

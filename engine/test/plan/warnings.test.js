@@ -103,3 +103,9 @@ for (const [description, profile, expectedM] of [
     assert.equal(listBaselineWarnings(state)[0].longestM, expectedM);
   });
 }
+
+test('a custom race with a short ride and a marathon reaches its requiredMin in each leg', () => {
+  const legs = { customSwimM: 750, customBikeKm: 20, customRunKm: 42.2 };
+  const state = createTestState({ race: { ...createRace('custom', 24), ...legs } });
+  assert.deepEqual(listPlanWarnings(state, state.plan.weeks), []);
+});

@@ -11,7 +11,7 @@
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
-import { listTemplates } from '../../workouts/catalog.js';
+import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
 import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
 
@@ -69,13 +69,20 @@ function getRideProgress({ length }, weekCount) {
   return { isBeginner: length < BEGINNER_LIMITS.bike && weekCount < BEGINNER_RIDE_WEEK_COUNT };
 }
 
+function isContinuousRun({ templateId, sport }) {
+  return getTemplate(templateId, sport).audience !== 'beginner';
+}
+
 /** The first interval is at most half of length, and each loading week takes the next. */
-function getRunProgress({ length }, weekCount) {
+function getRunProgress({ length }, weekCount, { statedLengths, recentSessions }) {
   if (length >= BEGINNER_LIMITS.run) return {};
   const firstIndex = RUN_INTERVALS_MIN.findLastIndex((intervalMin) => intervalMin <= length / 2);
   const index = Math.max(0, firstIndex) + weekCount;
   if (index >= RUN_INTERVALS_MIN.length + EASY_RUNNING_WEEK_COUNT) return {};
-  return { isBeginner: true, racesEasily: true, intervalMin: RUN_INTERVALS_MIN[index] };
+  const intervalMin = RUN_INTERVALS_MIN[index];
+  // An earlier release, or a threshold that was since cleared, can have planned continuous runs.
+  if (intervalMin && !statedLengths.run && recentSessions.run.some(isContinuousRun)) return {};
+  return { isBeginner: true, racesEasily: true, intervalMin };
 }
 
 const PROGRESS_GETTERS = { swim: getSwimProgress, bike: getRideProgress, run: getRunProgress };

@@ -4,13 +4,17 @@ import { floorToStep } from '../../rules/durations.js';
 /** A shorter pool swim is not worth the trip. */
 export const PREFERRED_SWIM_MIN = 30;
 
+// This share of a goal's longest ride or run covers the minutes that its race requires.
+const RESERVED_LONG_SHARE = 0.75;
+
 function getPreferredMin({ sport, durationMin }) {
   return sport === 'swim' ? PREFERRED_SWIM_MIN : durationMin;
 }
 
 /** Returns the minutes of a day's maxMinutes that placement does not give up for a lesser one. */
 export function getReservedMin(placement, maxMinutes) {
-  return Math.min(placement.isLong ? placement.typicalMin : getPreferredMin(placement), maxMinutes);
+  const longMin = RESERVED_LONG_SHARE * placement.typicalMin;
+  return Math.min(placement.isLong ? longMin : getPreferredMin(placement), maxMinutes);
 }
 
 /** Returns the minutes of second beside first, which is the more important. */

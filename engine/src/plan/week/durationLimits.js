@@ -27,6 +27,8 @@ const RACE_WEEK_LATE_DAY_COUNT = 2;
 // Other rides and runs last at most this share of the long day's session.
 const LONG_DAY_SHARE = 0.7;
 const RACE_WEEK_LONG_DAY_SHARE = 0.9;
+// A shorter run on the long day would leave the rides too short.
+const MIN_LONG_DAY_RUN_MIN = 65;
 // Other runs may use this share of the long run's limit, so that it stays the longest.
 const SHORT_RUN_SHARE = 0.85;
 const NEW_RUNNER_SHORT_RUN_SHARE = 0.75;
@@ -130,6 +132,17 @@ export function listMaxDurations(placements, intents, weekContext) {
 /** Returns the maximum durationMin of another ride or run beside a long day of longDayMin. */
 export function getLongDayLimit(longDayMin, weekContext) {
   return floorToStep(longDayMin * getLongDayShare(weekContext));
+}
+
+/**
+ * Tells whether a custom goal's requiredRunMin exceeds the limit beside its longest ride, and the
+ * run may last MIN_LONG_DAY_RUN_MIN. options are `{ endDate, summary, abilities }`.
+ */
+export function needsRunOnLongDay({ requiredRunMin, maxRideMin }, options) {
+  return (
+    floorToStep(requiredRunMin) > floorToStep(LONG_DAY_SHARE * floorToStep(maxRideMin)) &&
+    getGrowthLimits(options).run >= MIN_LONG_DAY_RUN_MIN
+  );
 }
 
 export function isLimitedByLongDay({ placement }) {

@@ -1,7 +1,7 @@
 // Gives each session a durationMin, so that together they have the minutes of the week's target.
 import sumBy from 'lodash/sumBy.js';
 
-import { DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
+import { ceilToStep, DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
 import { isLoadingWeek } from '../outline/phases.js';
 import { PREFERRED_SWIM_MIN } from './dayMinutes.js';
 import { canShorten, getMaxDuration, listMaxDurations } from './durationLimits.js';
@@ -19,11 +19,15 @@ import {
 
 // The most that a swim prefers relative to the week's mean session, and a key session to its ideal.
 const MAX_PREFERRED_RATIO = 1.2;
+// A key session that is further above its ideal predates a cut in the week's hours.
+const MAX_CONTINUED_RATIO = 1.75;
 // A long session goes down to this share of its preferred minutes before the others go below
 // theirs.
 const MIN_PREFERRED_LONG_SHARE = 0.85;
 // The share of the week's minutes above their preferred ones that one session may take.
 const MAX_BORROWED_SHARE = 0.2;
+// The warm-up, one walk and the cool-down of a run-walk.
+const WALKING_MIN = 9;
 
 function findLongestSlot(slots, isCandidate, weekContext) {
   let longestSlot;
@@ -87,18 +91,29 @@ function balanceDurations(slots, weekContext) {
   return addMinutes(slots, totalMin - sumDurationMin(slots), weekContext);
 }
 
+/** Returns the durationMin that holds the running interval of a loading week's run-walk, or 0. */
+function getRunWalkMin(weekContext) {
+  const { intervalMin } = weekContext.abilities.run;
+  return intervalMin && isLoadingWeek(weekContext) ? ceilToStep(intervalMin + WALKING_MIN) : 0;
+}
+
 /**
  * In a loading week a long session gets its share first. A key session is long enough to progress
  * from the one that it continues, and a pool swim is worth the trip.
  */
 function getPreferredMin({ placement, intent }, idealDurationMin, meanMin, weekContext) {
   const { sport, isLong } = placement;
-  if (isLong)
-    return isLoadingWeek(weekContext) ? floorToStep(getPreferredLongMin(sport, weekContext)) : 0;
+  const runWalkMin = sport === 'run' ? getRunWalkMin(weekContext) : 0;
+  if (isLong) {
+    const longMin = isLoadingWeek(weekContext) ? getPreferredLongMin(sport, weekContext) : 0;
+    return Math.max(floorToStep(longMin), runWalkMin);
+  }
+  if (runWalkMin) return runWalkMin;
   const swimMin =
     sport === 'swim' ? Math.min(PREFERRED_SWIM_MIN, floorToStep(MAX_PREFERRED_RATIO * meanMin)) : 0;
   const previousSession = findPreviousKeySession({ placement, intent }, weekContext);
   if (!previousSession || weekContext.target.isLower) return swimMin;
+  if (previousSession.durationMin > MAX_CONTINUED_RATIO * idealDurationMin) return swimMin;
   const mayGrow =
     previousSession.durationMin < MAX_PREFERRED_RATIO * idealDurationMin &&
     !weekContext.target.putsVolumeFirst;

@@ -13,7 +13,7 @@ const MAX_LEVEL = 9;
 const MAX_LEVEL_RISE = 4;
 // Below this share of hard minutes, a session's length does not limit its repetitions.
 const UNLIMITED_HARD_SHARE = 0.2;
-const MAX_FIRST_LEVEL = 5;
+const MAX_FIRST_LEVEL = 4;
 const VOLUME_PER_LEVEL_MIN = 150;
 
 /** Returns the earlier session of the block that a slot or `{ placement, intent }` continues. */
@@ -42,9 +42,9 @@ export function avoidLastKeyTemplate(templateId, durationMin, { recentSessions }
 }
 
 /** Returns the level of a block's first key session: higher in a bigger week, with room to rise. */
-export function getFirstKeyLevel({ level, target }) {
+export function getFirstKeyLevel({ phase, target }) {
   const volumeLevel = Math.floor(target.volumeMin / VOLUME_PER_LEVEL_MIN);
-  return clamp(level + volumeLevel - 2, 1, MAX_FIRST_LEVEL);
+  return clamp(phase === 'base' ? volumeLevel - 1 : volumeLevel, 1, MAX_FIRST_LEVEL);
 }
 
 function getMaxNextLevel({ level }) {

@@ -50,10 +50,16 @@ export function findLadderTemplateId(slot, { swim, run: { intervalMin } }) {
   return hasRun && intervalMin ? getRunWalkOrEasyTemplateId(slot, intervalMin) : undefined;
 }
 
-/** Returns a swim session, with another template when one of its steps passes maxContinuousM. */
-export function limitSwimSteps(session, maxContinuousM) {
-  const isWithinLimit = (swim) => getSessionLongestM(swim) <= maxContinuousM;
-  if (maxContinuousM === Infinity || isWithinLimit(session)) return session;
+/**
+ * Returns a swim session, with another template when one of its steps passes maxContinuousM, or
+ * passes both longestM and the race's swim.
+ */
+export function limitSwimSteps(session, { abilities, goal }) {
+  const { longestM, maxContinuousM } = abilities.swim;
+  if (maxContinuousM === Infinity || session.continuousSwimM || session.raceSwimM) return session;
+  const limitM = Math.min(maxContinuousM, Math.max(longestM, goal.legs?.swimM ?? Infinity));
+  const isWithinLimit = (swim) => getSessionLongestM(swim) <= limitM;
+  if (isWithinLimit(session)) return session;
   const { purpose } = getTemplate(session.templateId);
   const templateIds = SHORTER_STEP_TEMPLATE_IDS[purpose] ?? SHORTER_STEP_TEMPLATE_IDS.other;
   const swims = templateIds.map((templateId) => ({ ...session, templateId }));

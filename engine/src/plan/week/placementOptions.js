@@ -13,7 +13,7 @@ const PENALTIES = {
   madeEasy: 10,
   emptyDay: 3,
   consecutiveRuns: 1,
-  eachLostLongMinute: 2,
+  eachLostLongMinute: 250,
   eachLostMinute: 0.5,
 };
 

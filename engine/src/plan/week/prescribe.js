@@ -108,8 +108,7 @@ export function prescribeSlot(slot, slots, weekContext) {
   const session = mayBeReplaced
     ? substituteEquipment(plannedSession, equipment, rotation)
     : plannedSession;
-  const { maxContinuousM } = weekContext.abilities.swim;
-  return setSession(slot, sport === 'swim' ? limitSwimSteps(session, maxContinuousM) : session);
+  return setSession(slot, sport === 'swim' ? limitSwimSteps(session, weekContext) : session);
 }
 
 /** Returns slots, each with a session. */

@@ -1,6 +1,8 @@
 // Decides what each session of a week is for.
+import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { isLoadingWeek, WEEKS_PER_BLOCK } from '../outline/phases.js';
 import { isRehearsalWeek } from './longSessions.js';
+import { isBesideHardDay } from './placement.js';
 import { KEY_PURPOSES } from './planSummary.js';
 import { createIntent } from './slot.js';
 
@@ -81,11 +83,18 @@ function getBlockKind({ phase, block, weeksToRace, goal }) {
   return block.phase === 'build' && goal.isLongCourse ? 'longCourseBuild' : block.phase;
 }
 
-function getKeyPurpose({ plannedSport, sport, mayBeHard }, weekContext) {
+/** Tells whether the calendar put a key ride or run beside a session that is hard in this week. */
+function isBesideHardSession(placement, placements, weekContext) {
+  if (placement.mayBeHard || !isRideOrRun(placement)) return false;
+  const otherPlacements = isRehearsalWeek(weekContext)
+    ? placements
+    : placements.filter(({ isLongDay }) => !isLongDay);
+  return isBesideHardDay({ ...placement, mayBeHard: true }, otherPlacements);
+}
+
+function getKeyPurpose({ plannedSport, sport }, weekContext) {
   const { block, goal } = weekContext;
   const kind = getBlockKind(weekContext);
-  // The calendar left no day for it apart from the other hard days.
-  if (plannedSport !== 'swim' && sport === plannedSport && !mayBeHard) return 'endurance';
   // The brick has all the hard riding that such a week can hold.
   if (sport === 'bike' && goal.name === 'half' && weekContext.phase === 'peak') return 'endurance';
   const cycle = KEY_PURPOSE_CYCLES[kind][plannedSport];
@@ -108,10 +117,12 @@ function getSwimPurpose(placement, placements, weekContext) {
   return purpose === 'key' ? getKeyPurpose(placement, weekContext) : purpose;
 }
 
-/** A rehearsal puts race pace in the long day, and every fourth build week in the long run. */
+/** The long ride, or the long run without one, rehearses the race. So does every fourth long run. */
 function getLongPurpose(placement, placements, weekContext) {
   const { phase, phaseWeekCount } = weekContext;
-  if (placement.isLongDay) return isRehearsalWeek(weekContext) ? 'longRacePace' : 'long';
+  const isRehearsal =
+    placement.sport === 'bike' || placements.every(({ sport }) => sport !== 'bike');
+  if (isRehearsal) return isRehearsalWeek(weekContext) ? 'longRacePace' : 'long';
   const isDue = phase === 'build' && phaseWeekCount % 4 === 1;
   return isDue && !precedesHardDay(placement, placements, weekContext) ? 'longRacePace' : 'long';
 }
@@ -119,7 +130,10 @@ function getLongPurpose(placement, placements, weekContext) {
 function getPlannedPurpose(placement, placements, weekContext) {
   const { plannedSport, rank, isLong } = placement;
   if (weekContext.race) return RACE_WEEK_PURPOSES[plannedSport][rank];
-  if (rank === 1) return getKeyPurpose(placement, weekContext);
+  if (rank === 1) {
+    const isEasy = isBesideHardSession(placement, placements, weekContext);
+    return isEasy ? 'endurance' : getKeyPurpose(placement, weekContext);
+  }
   if (isLong) return getLongPurpose(placement, placements, weekContext);
   if (rank === 0 && plannedSport === 'swim')
     return getSwimPurpose(placement, placements, weekContext);
@@ -129,7 +143,7 @@ function getPlannedPurpose(placement, placements, weekContext) {
 
 /** Returns purpose, or a gentler one where the athlete's ability in the sport calls for it. */
 function fitToAbility(purpose, placement, { abilities, block }) {
-  const { sport, isLongDay } = placement;
+  const { sport } = placement;
   const { isBeginner, racesEasily, intervalMin } = abilities[sport] ?? {};
   if (intervalMin) return getEasyPurpose({ placement });
   const isKey = KEY_PURPOSES.includes(purpose);
@@ -139,7 +153,7 @@ function fitToAbility(purpose, placement, { abilities, block }) {
   }
   if (isKey && isBeginner) return block.isFirst ? 'endurance' : BEGINNER_KEY_PURPOSES[sport];
   // A race-pace brick has race pace in its run too.
-  const isEasyBrick = purpose === 'longRacePace' && isLongDay && abilities.run.racesEasily;
+  const isEasyBrick = purpose === 'longRacePace' && abilities.run.racesEasily;
   return racesEasily || isEasyBrick ? (EASY_RACE_PURPOSES[purpose] ?? purpose) : purpose;
 }
 
@@ -155,12 +169,12 @@ function createBrickIntent(purpose, { goal, phase, level }) {
 }
 
 function chooseIntent(placement, placements, weekContext) {
-  const { plannedSport, sport, isLongDay } = placement;
+  const { plannedSport, sport, isLong } = placement;
   const level = sport === 'strength' && !isLoadingWeek(weekContext) ? 0 : weekContext.level;
   if (plannedSport === 'strength') return createIntent('strength', level);
   const plannedPurpose = getPlannedPurpose(placement, placements, weekContext);
   const purpose = fitToAbility(plannedPurpose, placement, weekContext);
-  const isBrick = isLongDay && sport === 'bike' && isRehearsalWeek(weekContext);
+  const isBrick = isLong && sport === 'bike' && isRehearsalWeek(weekContext);
   return isBrick ? createBrickIntent(purpose, weekContext) : createIntent(purpose, level);
 }
 

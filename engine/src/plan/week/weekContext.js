@@ -8,6 +8,7 @@ import { isLoadingWeek } from '../outline/phases.js';
 import { isRaceAhead } from '../outline/raceDate.js';
 import { getPeakVolumeMin, getWeekTarget } from '../outline/volume.js';
 import { getAbilities, isRunLongerThanRide } from './abilities.js';
+import { needsRunOnLongDay } from './durationLimits.js';
 import { addWeekStart, getBlock } from './planSummary.js';
 import { getLongDaySport } from './sessionMix.js';
 import { createKeptSlot } from './slot.js';
@@ -54,8 +55,10 @@ export function createWeekContext(outline, state, options) {
   const abilities = getAbilities(state, summary, isLoading);
   const schedule = getSchedulePeriod(state.plan, endDate);
   const isBase = (isLoading ? outline : summary.lastLoadingWeek)?.phase === 'base';
-  const longDaySport =
-    isBase && isRunLongerThanRide(abilities) ? 'run' : getLongDaySport(schedule.equipment);
+  const isRunLongest = isBase
+    ? isRunLongerThanRide(abilities)
+    : needsRunOnLongDay(goal, { endDate, summary, abilities });
+  const longDaySport = isRunLongest ? 'run' : getLongDaySport(schedule.equipment);
   const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
   const isInFullWeek = ({ date }) => date >= dates[0];
   const keptSlots = previousSessions

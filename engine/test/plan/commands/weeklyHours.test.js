@@ -2,8 +2,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import maxBy from 'lodash/maxBy.js';
+
 import { getPlanWeeklyHours, updateProfile } from '../../../src/index.js';
-import { createPlanContext, createRace, getLongestMin } from '../planQueries.js';
+import { createPlanContext, createRace, getLongestMin, listSportSessions } from '../planQueries.js';
 import { createStartedState, getPlanContent, logBaseline, sumDurationMin } from './editFixtures.js';
 
 const OPTIONS = { race: createRace('half', 24), profile: { currentWeeklyHours: 5 } };
@@ -70,4 +72,17 @@ test('a lower longestRunMin restarts the long run next week', () => {
 
 test('a higher longestRunMin does not shorten a long run that has passed it', () => {
   assert.equal(getNextLongRunMin(40), getNextLongRunMin(30));
+});
+
+test('after maxWeeklyHours halves the hours, the long run stays the longest run', () => {
+  const profile = { sessionsPerWeek: 4, restDay: 4 };
+  const state = createStartedState({ profile, race: createRace('half', 7) });
+  const { plan } = updateProfile(state, { maxWeeklyHours: 3 }, createPlanContext(2, 2));
+  const longestRuns = plan.weeks
+    .slice(2, 5)
+    .map(({ sessions }) => maxBy(listSportSessions(sessions, ['run']), 'durationMin'));
+  assert.deepEqual(
+    longestRuns.map(({ isLong }) => isLong),
+    [true, true, true],
+  );
 });
