@@ -55,15 +55,15 @@ export function resolveLog(log, activities = []) {
   const secondsBySport = getActualSecBySport(log, actualSport, recordedMetrics);
   const sportDurationSec = sum(Object.values(secondsBySport));
   const actualDurationSec = getActualDurationSec(log, activities, sportDurationSec);
-  const resolvedLog = {
-    ...log,
+  // With no JIT, adding fields to a spread copy is several times slower.
+  const resolvedLog = Object.assign({}, log, {
     activities,
     actualSport,
     actualDurationSec,
     actualDurationMin: actualDurationSec && convertToMinutes(actualDurationSec),
     sportDurationSec,
     durationMinBySport: mapValues(secondsBySport, convertToMinutes),
-  };
+  });
   for (const field of MEASUREMENT_FIELDS) {
     if (recordedMetrics?.[field] !== undefined) resolvedLog[field] ??= recordedMetrics[field];
   }
