@@ -101,7 +101,8 @@ function getRunWalkMin(weekContext) {
  * In a loading week a long session gets its share first. A key session is long enough to progress
  * from the one that it continues, and a pool swim is worth the trip.
  */
-function getPreferredMin({ placement, intent }, idealDurationMin, meanMin, weekContext) {
+function getPreferredMin(request, meanMin, weekContext) {
+  const { placement, idealDurationMin, maxDurationMin } = request;
   const { sport, isLong } = placement;
   const runWalkMin = sport === 'run' ? getRunWalkMin(weekContext) : 0;
   if (isLong) {
@@ -111,11 +112,12 @@ function getPreferredMin({ placement, intent }, idealDurationMin, meanMin, weekC
   if (runWalkMin) return runWalkMin;
   const swimMin =
     sport === 'swim' ? Math.min(PREFERRED_SWIM_MIN, floorToStep(MAX_PREFERRED_RATIO * meanMin)) : 0;
-  const previousSession = findPreviousKeySession({ placement, intent }, weekContext);
+  const previousSession = findPreviousKeySession(request, weekContext);
   if (!previousSession || weekContext.target.isLower) return swimMin;
   if (previousSession.durationMin > MAX_CONTINUED_RATIO * idealDurationMin) return swimMin;
   const mayGrow =
-    previousSession.durationMin < MAX_PREFERRED_RATIO * idealDurationMin &&
+    previousSession.durationMin <
+      Math.min(MAX_PREFERRED_RATIO * idealDurationMin, maxDurationMin) &&
     !weekContext.target.putsVolumeFirst;
   return Math.max(
     swimMin,
@@ -133,9 +135,9 @@ export function allocateDurations(placements, intents, weekContext) {
     const placement = placements[index];
     const intent = intents[index];
     const idealDurationMin = unscaledMin * target.durationScale;
+    const maxDurationMin = maxDurations[index];
     const preferredMin = getPreferredMin(
-      { placement, intent },
-      idealDurationMin,
+      { placement, intent, idealDurationMin, maxDurationMin },
       meanMin,
       weekContext,
     );
@@ -143,7 +145,7 @@ export function allocateDurations(placements, intents, weekContext) {
       minDurationMin: placement.durationMin,
       preferredDurationMin: Math.max(placement.durationMin, preferredMin),
       idealDurationMin,
-      maxDurationMin: maxDurations[index],
+      maxDurationMin,
     };
     const requestedMin = Math.max(roundToStep(idealDurationMin), preferredMin);
     const limitMin = getMaxDuration({ placement, bounds }, slots, weekContext);
