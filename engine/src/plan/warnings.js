@@ -43,19 +43,20 @@ function getContinuousSwimM(session) {
 }
 
 /**
- * Returns the latest startingSwimM, 0 for a plan that took the athlete for a beginner, or
- * undefined.
+ * Returns the latest startingSwimM. Without one, it is 0 for a plan whose first week has a beginner's
+ * swim, or has none of the swims that came later; otherwise undefined.
  */
-function findStartingSwimM({ weeks }) {
+function findStartingSwimM({ weeks }, swims) {
   const statedM = weeks.findLast((week) => week.startingSwimM !== undefined)?.startingSwimM;
-  const isBeginnerSwim = ({ sport, templateId }) =>
-    sport === 'swim' && getTemplate(templateId, sport).audience === 'beginner';
-  return statedM ?? (weeks[0].sessions.some(isBeginnerSwim) ? 0 : undefined);
+  const firstSwims = weeks[0].sessions.filter(({ sport }) => sport === 'swim');
+  const isForBeginner = ({ templateId }) => getTemplate(templateId, 'swim').audience === 'beginner';
+  const isNewSwimmer = firstSwims.length > 0 ? firstSwims.some(isForBeginner) : swims.length > 0;
+  return statedM ?? (isNewSwimmer ? 0 : undefined);
 }
 
 /** Returns `{ longestM, requiredM }` when swims do not take the starting distance to the race's. */
 function findContinuousShortfall({ plan }, swims, { legs }) {
-  const statedM = findStartingSwimM(plan);
+  const statedM = findStartingSwimM(plan, swims);
   if (statedM === undefined) return undefined;
   const longestM = max([statedM, ...swims.map(getContinuousSwimM)]);
   const isReached = longestM >= REQUIRED_CONTINUOUS_SHARE * legs.swimM;

@@ -22,7 +22,7 @@ import {
 } from './limitedPrescription.js';
 import { createLimitReason, describeReturnWeek } from './limitReasons.js';
 import { getLimit } from './limits.js';
-import { findUnbrokenLimit } from './unbrokenLimits.js';
+import { canCompleteTest, findUnbrokenLimit } from './unbrokenLimits.js';
 
 /** A lower level leaves many easy workouts as they are, and then there is nothing to explain. */
 function isVisibleChange(prescription, limitedPrescription) {
@@ -81,7 +81,7 @@ function limitSingleSport(draft, day) {
   let limitedDraft = limit.isBinding ? applyLimits(draft, { [draft.sport]: limit }, day) : draft;
   limitedDraft = limitUnbrokenLength(limitedDraft, history, day, returnWeek);
   const { isHard } = getTemplate(draft.prescription.templateId);
-  const takesTest = isHard && limit.allowsTest && !(history.beginnerDate >= day.lengthFromDate);
+  const takesTest = isHard && limit.allowsTest && canCompleteTest(history, day);
   return takesTest ? { ...limitedDraft, maxTestMin: limit.maxMin } : limitedDraft;
 }
 

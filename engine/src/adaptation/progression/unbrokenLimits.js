@@ -14,6 +14,7 @@ import { isForBeginner, LEVEL_DAY_COUNT } from './entries.js';
 import { listReturns } from './sportHistory.js';
 
 const POOL_LENGTH_M = 25;
+const SWIM_TEST_M = 400;
 
 /** Returns Infinity for a run with no walks. */
 function getRunIntervalMin({ templateId }) {
@@ -37,6 +38,7 @@ const LADDERS = {
     getLength: getSessionLongestM,
     getNextLength: (distanceM) => roundDown(getMaxContinuousSwimM(distanceM), POOL_LENGTH_M),
     getFields: getSwimFields,
+    testLength: SWIM_TEST_M,
     text: 'Shorter stretches than planned: they build on the swims you have finished',
   },
   run: {
@@ -47,6 +49,7 @@ const LADDERS = {
       const intervalMin = RUN_INTERVALS_MIN.findLast((candidateMin) => candidateMin <= maxMin);
       return { templateId: getRunWalkTemplateId('run', intervalMin) };
     },
+    testLength: Infinity,
     text: 'More walks than planned: they build on the runs you have finished',
   },
 };
@@ -54,6 +57,20 @@ const LADDERS = {
 function isBeginner({ beginnerDate }, prescription, date) {
   const hasRecentWorkout = beginnerDate && countDaysBetween(beginnerDate, date) <= LEVEL_DAY_COUNT;
   return hasRecentWorkout || isForBeginner(prescription);
+}
+
+/** Tells whether an entry from fromDate on completed an unbroken length of at least minLength. */
+function hasCompletedLength({ sport, entries }, minLength, fromDate) {
+  const isAsLong = ({ prescription }) =>
+    prescription && LADDERS[sport].getLength(prescription) >= minLength;
+  return entries.findLast((entry) => entry.date < fromDate || isAsLong(entry))?.date >= fromDate;
+}
+
+/** Within 30 days of a workout for beginners, a test needs an entry of its unbroken length. */
+export function canCompleteTest(history, { lengthFromDate }) {
+  const ladder = LADDERS[history.sport];
+  const isRecentBeginner = ladder && history.beginnerDate >= lengthFromDate;
+  return !isRecentBeginner || hasCompletedLength(history, ladder.testLength, lengthFromDate);
 }
 
 /**
@@ -67,11 +84,7 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
     max(entries.map((entry) => entry.prescription && ladder.getLength(entry.prescription)));
   const fromDate = addDays(day.date, -LEVEL_DAY_COUNT);
   const length = ladder.getLength(prescription);
-  const isAsLong = (entry) => entry.prescription && ladder.getLength(entry.prescription) >= length;
-  if (
-    history.entries.findLast((entry) => entry.date < fromDate || isAsLong(entry))?.date >= fromDate
-  )
-    return undefined;
+  if (hasCompletedLength(history, length, fromDate)) return undefined;
 
   const entries = [
     ...listReturns(history, day.date).flatMap((sportReturn) => sportReturn.earlierEntries),
