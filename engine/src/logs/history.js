@@ -42,13 +42,12 @@ export function createPlannedEntry({ date, sport: sessionSport, isLong }, prescr
   };
 }
 
-function createLoggedEntry(log, activities, sport, actualMin) {
+function createLoggedEntry(log, activities, sport, actualMin, wasTooHard = isTooHard(log)) {
   const { date, snapshot } = log;
   const planned =
     snapshot && log.sport !== 'dryland'
       ? createPlannedEntry({ date, sport: log.sport, isLong: snapshot.isLong }, snapshot, sport)
       : { durationMin: 0, level: 0, isLong: false };
-  const wasTooHard = isTooHard(log);
   const isComplete = !wasTooHard && 100 * actualMin >= COMPLETE_PERCENT * planned.durationMin;
   const reducedMin = wasTooHard ? TOO_HARD_SHARE * actualMin : actualMin;
   return {
@@ -61,6 +60,8 @@ function createLoggedEntry(log, activities, sport, actualMin) {
     prescription: isComplete ? planned.prescription : undefined,
     actualMin,
     wasTooHard,
+    unratedEntry:
+      wasTooHard && log.rough ? createLoggedEntry(log, activities, sport, actualMin, false) : null,
     hasHealthData: hasHealthData(log, activities),
   };
 }
@@ -75,7 +76,8 @@ const readLogEntries = createLogReader((log, activities) => {
 /**
  * Returns `{ swim, bike, run }`, each the entries of range, oldest first. An entry is one sport of
  * one log: `{ date, durationMin, level, isLong, origin }`, with durationMin and level as they count,
- * and the `prescription` that it completed, if any.
+ * and the `prescription` that it completed, if any. A rough log's entry has `unratedEntry`, the same
+ * without TOO_HARD_SHARE.
  */
 export function readHistory(state, range) {
   const history = { swim: [], bike: [], run: [] };

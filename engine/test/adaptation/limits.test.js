@@ -87,6 +87,44 @@ test('a rough day eases the limited duration', () => {
   assert.equal(getTestSession(state, RUN_ID, TODAY).durationMin, 38);
 });
 
+/** Adds a 60-minute Tuesday run, logs each run with getFields(run), and returns the next Tuesday's. */
+function getShorterRun(getFields, runFields = {}) {
+  const run = { dayIndex: 1, sport: 'run', templateId: 'run-easy', durationMin: 60, ...runFields };
+  const state = logUntil(createFixedState({ weekPattern: [run, LONG_RUN] }), TODAY, getFields);
+  return getTestSession(state, '2027-04-06:run', TODAY);
+}
+
+function createDurationGetter(longMin, shortMin) {
+  return ({ isLong }) => ({ actualDurationMin: isLong ? longMin : shortMin });
+}
+
+test('a shorter run stays in proportion to the limited long run', () => {
+  assert.equal(getShorterRun(createDurationGetter(40, 15)).durationMin, 30);
+});
+
+test('outside a return, no shorter run is limited below 20 minutes', () => {
+  assert.equal(getShorterRun(createDurationGetter(30, 10), { durationMin: 30 }).durationMin, 20);
+});
+
+test('a rough log lowers no limit on the three days that it eases', () => {
+  const getFields = ({ id }) =>
+    id === RUN_ID ? { actualDurationMin: 60, rough: true } : { actualDurationMin: 25 };
+  // 60 minutes allow 65 of the long run's 95, so 40 of this run's 60, and 75% of that is 30.
+  assert.equal(getShorterRun(getFields).durationMin, 30);
+});
+
+test('a strength block that would exceed the limit is omitted', () => {
+  const state = updateBaselineRun(SHORT_RUN_STATE, { hasStrengthBlock: true });
+  const { title, durationMin } = getTestSession(state, RUN_ID, TODAY);
+  assert.deepEqual([title, durationMin], ['Long run', 50]);
+});
+
+test('a strength block within the limit follows the limited run', () => {
+  const runFields = { durationMin: 70, hasStrengthBlock: true };
+  const { title, durationMin } = getShorterRun(createDurationGetter(40, 15), runFields);
+  assert.deepEqual([title, durationMin], ['Easy run + strength', 40]);
+});
+
 test('a moderate injury replaces the limited minutes, and the ride is not limited again', () => {
   const state = addInjuries(SHORT_RUN_STATE, { run: 'moderate' }, TODAY);
   assert.equal(summarizeSession(state, '2027-04-18:run', TODAY), 'bike 60 easy');

@@ -3,7 +3,7 @@ import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { filterByRange } from '../../ranges.js';
-import { listWeeksInRange } from '../../schedule/lookup.js';
+import { findWeek, getBaselineDate, listWeeksInRange } from '../../schedule/lookup.js';
 
 const SPORTS_BY_SESSION_SPORT = {
   swim: ['swim'],
@@ -21,6 +21,12 @@ const STATED_LENGTH_FIELDS = {
 /** Returns the sports whose history a session or draft adds to: none for dryland and strength. */
 export function listTrainedSports({ sport }) {
   return SPORTS_BY_SESSION_SPORT[sport] ?? [];
+}
+
+/** False for an open-water swim that the baseline has as dryland. */
+export function hasBaselineSport({ id, sport }, plan) {
+  const { sessions } = findWeek(plan, getBaselineDate(id));
+  return sessions.some((session) => session.id === id && session.sport === sport);
 }
 
 /** Returns `{ swim, bike, run }`, each with an entry for every session of a baseline week. */

@@ -75,23 +75,30 @@ export function replaceWorkout(prescription, fields) {
   return { ...omit(prescription, 'raceSwimM', 'continuousSwimM'), ...fields };
 }
 
-/** Returns the prescription of a swim, ride or run under limit. A strength block stays. */
+/** Returns prescription at limit.durationMin. A strength block stays if the total is within maxMin. */
+function limitDuration(prescription, { durationMin, maxMin, recoveryDay }, sport) {
+  if (!prescription.hasStrengthBlock) return { ...prescription, durationMin };
+  const withBlock = { hasStrengthBlock: true, durationMin: durationMin + MAX_STRENGTH_BLOCK_MIN };
+  const totalMin = Math.min(
+    prescription.durationMin,
+    durationMin + getStrengthBlockMin(withBlock, sport),
+  );
+  return totalMin <= Math.min(maxMin, recoveryDay?.maxMin ?? Infinity)
+    ? { ...prescription, durationMin: totalMin }
+    : { ...omit(prescription, 'hasStrengthBlock'), durationMin };
+}
+
+/** Returns the prescription of a swim, ride or run under limit. */
 export function limitPrescription(prescription, limit) {
   const template = getTemplate(prescription.templateId, prescription.sport);
-  const { hasStrengthBlock } = prescription;
-  const blockMin = getStrengthBlockMin(
-    { hasStrengthBlock, durationMin: limit.durationMin + MAX_STRENGTH_BLOCK_MIN },
-    template.sport,
-  );
-  const maxMin = Math.min(prescription.durationMin, limit.recoveryDay?.maxMin ?? Infinity);
-  const durationMin = Math.min(maxMin, limit.durationMin + blockMin);
-  const limited = { ...prescription, durationMin, level: limit.level };
+  const limited = limitDuration(prescription, limit, template.sport);
+  limited.level = limit.level;
   if (limit.isEasyOnly) limited.maxZone = MAX_EASY_ZONE;
 
   const { id: templateId } =
     limit.returnWeek?.isEntryLevel && ENTRY_TEMPLATE_IDS[template.sport]
       ? selectEntryTemplate(template, limit.returnWeek)
-      : selectSuitableTemplate(template, limited, durationMin < prescription.durationMin);
+      : selectSuitableTemplate(template, limited, limited.durationMin < prescription.durationMin);
   return templateId === template.id ? limited : replaceWorkout(limited, { templateId });
 }
 

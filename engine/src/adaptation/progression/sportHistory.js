@@ -8,7 +8,7 @@ import { compareByDate, prependDays } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { listDueDates } from './absences.js';
 import { listAssumedEntries } from './baselineEntries.js';
-import { isForBeginner } from './entries.js';
+import { findMaxEntry, isForBeginner } from './entries.js';
 import { findNewReturn, MAX_ABSENCE_DAY_COUNT, RETURN_DAY_COUNT } from './returns.js';
 
 // The lengths of absence to allow for, shortest first, so that a short one reads few logs.
@@ -87,4 +87,12 @@ export function advanceHistory(history, date) {
 export function listReturns(history, date) {
   const newReturn = findNewReturn(history, date);
   return newReturn ? [...history.returns, newReturn] : history.returns;
+}
+
+/** Returns history with each rough entry from fromDate on replaced by its unratedEntry. */
+export function ignoreRoughRatings(history, fromDate) {
+  const isRough = ({ date, unratedEntry }) => unratedEntry && date >= fromDate;
+  if (!findMaxEntry(history.entries, 'date', fromDate, isRough)) return history;
+  const entries = history.entries.map((entry) => (isRough(entry) ? entry.unratedEntry : entry));
+  return { ...history, entries };
 }

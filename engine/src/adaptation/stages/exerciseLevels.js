@@ -4,6 +4,7 @@ import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
 import { addDays } from '../../dates.js';
+import { isTooHard } from '../../logs/history.js';
 import { filterByRange } from '../../ranges.js';
 import { listRecordsInRange } from '../../records.js';
 import { getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
@@ -41,9 +42,8 @@ function calculateRatingOffset(logs) {
   for (const log of logs) {
     // Less than offset when the session was limited, or was at the highest level.
     const loggedOffset = getLoggedLevel(log) - getPlannedExerciseLevel(log.snapshot);
-    const isTooHard = log.rough || log.feel === LIMITS.feel.max;
-    streakLength = log.feel === LIMITS.feel.min && !isTooHard ? streakLength + 1 : 0;
-    if (isTooHard) offset = loggedOffset - 1;
+    streakLength = log.feel === LIMITS.feel.min && !isTooHard(log) ? streakLength + 1 : 0;
+    if (isTooHard(log)) offset = loggedOffset - 1;
     if (streakLength === EASY_STREAK_LENGTH) {
       offset = Math.max(offset, loggedOffset + 1);
       streakLength = 0;

@@ -19,7 +19,9 @@ import {
   appendEntry,
   copyHistory,
   createHistoryReader,
+  ignoreRoughRatings,
 } from '../progression/sportHistory.js';
+import { ROUGH_EASING_DAYS } from './fatigue.js';
 import { applyInjuries } from './injuries.js';
 
 /** Returns `{ sport, startDate, endDate }` for each unbroken period in which a sport is injured. */
@@ -38,24 +40,29 @@ export function getProgressionStartDate(state, fromDate) {
 
 /**
  * Returns the functions that give a sport's history before a date. While the sport is injured,
- * findUninjured gives a second history, in which its sessions were done as if it were not.
+ * findUninjuredHistory gives a second history, in which its sessions were done as if it were not.
  */
 function createHistories(state, range, absenceCauses) {
   const readSportHistory = createHistoryReader(state, range, absenceCauses);
   const injuredPeriods = mergeInjuries(absenceCauses.injuries);
   const uninjuredHistories = new Map();
-  const getActual = (sport, date) => advanceHistory(readSportHistory(sport), date);
-  function findUninjured(sport, date) {
+  const getActualHistory = (sport, date) => advanceHistory(readSportHistory(sport), date);
+  function findUninjuredHistory(sport, date) {
     const period = injuredPeriods.find(
       (other) => other.sport === sport && includesDate(other, date),
     );
     if (!period) return undefined;
     if (!uninjuredHistories.has(period)) {
-      uninjuredHistories.set(period, copyHistory(getActual(sport, date)));
+      uninjuredHistories.set(period, copyHistory(getActualHistory(sport, date)));
     }
     return advanceHistory(uninjuredHistories.get(period), date);
   }
-  return { getActual, findUninjured };
+  // applyFatigue eases the days after a rough log, so the log lowers a limit only after them.
+  function getLimitingHistory(sport, date) {
+    const history = findUninjuredHistory(sport, date) ?? getActualHistory(sport, date);
+    return ignoreRoughRatings(history, addDays(date, -ROUGH_EASING_DAYS));
+  }
+  return { getActualHistory, findUninjuredHistory, getLimitingHistory };
 }
 
 /** Appends each sport of drafts to the history that `findHistory(sport, date)` returns, if any. */
@@ -82,13 +89,13 @@ function deriveDay(dayDrafts, day, histories) {
   if (injuries.length > 0) {
     const loggedDrafts = dayDrafts.filter(({ id }) => loggedSessionIds.has(id));
     const uninjuredDrafts = [...drafts, ...loggedDrafts.map((draft) => limitDraft(draft, day))];
-    countAsDone(uninjuredDrafts, histories.findUninjured);
+    countAsDone(uninjuredDrafts, histories.findUninjuredHistory);
     drafts = applyInjuries(drafts, day);
   }
   if (day.date >= day.today) {
     countAsDone(
       drafts.filter((draft) => !isSkipped(draft)),
-      histories.getActual,
+      histories.getActualHistory,
     );
   }
   return drafts;
@@ -127,8 +134,7 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
       injuries,
       finishedLogs: logsByDate[date] ?? [],
       loggedSessionIds,
-      getHistory: (sport) =>
-        histories.findUninjured(sport, date) ?? histories.getActual(sport, date),
+      getHistory: (sport) => histories.getLimitingHistory(sport, date),
     };
     deriveDay(dayDrafts, day, histories).forEach((draft) => {
       derivedDrafts.set(draft.id, draft);

@@ -19,13 +19,26 @@ const STATES = [
   }),
 );
 
+/** Returns the longest run of week 1 while it counts as training before the plan, and then 0. */
+function getAssumedRunMin(season, date) {
+  if (isAfterAssumedTraining(season, date)) return 0;
+  const runs = season.state.plan.weeks[0].sessions.filter(({ sport }) => sport === 'run');
+  return Math.max(...runs.map((run) => run.durationMin));
+}
+
+function isJump({ durationMin, done, date, season }) {
+  const longestMin = Math.max(
+    getRecentMax(done, 'actualMin', date),
+    getAssumedRunMin(season, date),
+  );
+  return durationMin > Math.max(50, 1.5 * longestMin);
+}
+
 test('in 60 disrupted seasons, no run exceeds both 50 minutes and 1.5 times the longest of 30 days', () => {
   const runs = sampleAthletes(60)
     .map((athlete, index) => simulateSeason(STATES[index % STATES.length], athlete))
     .flatMap(listShownParts)
-    .filter(({ sport, season, date }) => sport === 'run' && isAfterAssumedTraining(season, date));
-  const isJump = ({ durationMin, done, date }) =>
-    durationMin > Math.max(50, 1.5 * getRecentMax(done, 'actualMin', date));
+    .filter(({ sport }) => sport === 'run');
   assert.ok(runs.some(({ durationMin }) => durationMin > 120));
   assert.deepEqual(
     runs.filter(isJump).map(({ label }) => label),

@@ -1,0 +1,86 @@
+// A length limit is `{ maxMin, scaledMin? }`. maxMin is the longest session that the history allows,
+// and scaledMin keeps a shorter session in proportion to it.
+import clamp from 'lodash/clamp.js';
+
+import { addDays, DAYS_PER_WEEK } from '../../dates.js';
+import { isLoadingWeek } from '../../plan/outline/phases.js';
+import { floorToStep, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
+import { getGrowthStepMin } from '../../rules/growth.js';
+import { hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
+import { getLongestMin } from './entries.js';
+import { MAX_MIN_AFTER_ILLNESS } from './recoveryDays.js';
+import { roundLimit } from './returns.js';
+
+/**
+ * Tells whether planned is its sport's longest session of the week. Later sessions are not read,
+ * because an edit of those would then change an earlier day.
+ */
+function isLongestSession(planned, followedEntries, day) {
+  if (followedEntries.some(({ isLong }) => isLong)) return planned.isLong;
+  const fromDate = addDays(day.date, 1 - DAYS_PER_WEEK);
+  return planned.durationMin >= getLongestMin(followedEntries, fromDate);
+}
+
+/** Returns planned's minutes at the ratio of maxMin to the baseline's longest, down to 15 minutes. */
+function scaleMinutes({ durationMin }, maxMin, followedMin) {
+  return Math.max(MIN_DURATION_MIN, roundToStep((durationMin * maxMin) / followedMin));
+}
+
+/** Outside a return, the shorter sessions grow by their own steps, up to the longest entry. */
+function getShortSessionMin({ sport, entries }, longestMin, day) {
+  const shortMin = getLongestMin(entries, day.lengthFromDate, (entry) => !entry.isLong);
+  return floorToStep(Math.min(longestMin, shortMin + getGrowthStepMin(sport, shortMin)));
+}
+
+/** Returns the length limit of planned outside a return. No value is below the entry duration. */
+export function getOrdinaryLength(history, draft, planned, day) {
+  const { sport, entries } = history;
+  const longestMin = getLongestMin(entries, day.lengthFromDate);
+  const steppedMin = roundLimit(sport, longestMin + getGrowthStepMin(sport, longestMin));
+  // A recovery or taper week is scaled as a whole, so that it stays lighter than those before it.
+  const isLoading = isLoadingWeek(day.baselineWeek);
+  const unscaledMin = planned.isLong ? steppedMin : getShortSessionMin(history, longestMin, day);
+  if (isLoading && planned.durationMin <= unscaledMin) return { maxMin: steppedMin };
+
+  // Where the baseline itself rises by more than a step, that rise is the step.
+  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
+  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
+  const riseMin = planned.durationMin - followedMin;
+  const isRise =
+    riseMin > getGrowthStepMin(sport, followedMin) && hasBaselineSport(draft, day.plan);
+  const maxMin = isRise ? Math.max(steppedMin, floorToStep(longestMin + riseMin)) : steppedMin;
+  if (maxMin >= followedMin || (isLoading && isLongestSession(planned, followedEntries, day))) {
+    return { maxMin };
+  }
+  const scaledMin = roundLimit(sport, scaleMinutes(planned, maxMin, followedMin));
+  return { maxMin, scaledMin: isLoading ? Math.max(scaledMin, unscaledMin) : scaledMin };
+}
+
+/**
+ * Tells whether a day after illness took the first week's long session. The next session is then the
+ * longest, or the whole return would build from 45 minutes.
+ */
+function isLongSessionLost({ entries }, { cause, weekNumber, startDate }) {
+  if (cause !== 'illness' || weekNumber > 1) return false;
+  const hasLongEntry = entries.some(({ date, isLong }) => isLong && date >= startDate);
+  return hasLongEntry && getLongestMin(entries, startDate) <= MAX_MIN_AFTER_ILLNESS;
+}
+
+/** Returns the length limit of planned in returnWeek. */
+export function getReturnLength(history, planned, day, returnWeek) {
+  const { maxMin, startDate, weekNumber } = returnWeek;
+  if (maxMin > MAX_MIN_AFTER_ILLNESS && isLongSessionLost(history, returnWeek)) return { maxMin };
+  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
+  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
+  if (maxMin >= followedMin || isLongestSession(planned, followedEntries, day)) return { maxMin };
+  const scaledMin = scaleMinutes(planned, maxMin, followedMin);
+  if (weekNumber === 1) return { maxMin, scaledMin };
+
+  // A rise of the baseline shrinks no shorter session, and only the longest takes the weekly step.
+  const { sport, entries } = history;
+  const shortMin = isLoadingWeek(day.baselineWeek)
+    ? getLongestMin(entries, addDays(startDate, DAYS_PER_WEEK), (entry) => !entry.isLong)
+    : 0;
+  const longestMin = roundLimit(sport, getLongestMin(entries, startDate));
+  return { maxMin, scaledMin: clamp(scaledMin, floorToStep(shortMin), longestMin) };
+}
