@@ -5,6 +5,7 @@ import {
   getDaySession,
   RUN_SESSION_ID,
 } from '@tercet/engine/test/activities/builders.js';
+import { US_UNITS } from '@tercet/engine/test/support/fixtures.js';
 import { act, screen } from '@testing-library/react-native';
 
 import SessionScreen from '../../src/screens/session/SessionScreen.js';
@@ -20,8 +21,8 @@ async function renderLogForm() {
   return app;
 }
 
-async function renderSwimForm() {
-  const app = await renderApp({ training, today: DATE });
+async function renderSwimForm(initialTraining = training) {
+  const app = await renderApp({ training: initialTraining, today: DATE });
   await pressControl('Log an unplanned workout');
   await pressControl('Swim', 'radio');
   return app;
@@ -78,14 +79,23 @@ test('a swim of "1,9 km" is stored as 1900 m', async () => {
 });
 
 test.each([[['Bike']], [['Strength', 'Bike']]])(
-  'choosing %p turns a swim of 60 m into 0.06 km',
+  'choosing %p keeps a swim’s distance at 60 m',
   async (sportLabels) => {
     await renderSwimForm();
     await enterText('Distance (m)', '60');
     for (const label of sportLabels) await pressControl(label, 'radio');
-    expect(screen.getByLabelText('Distance (km)')).toHaveDisplayValue('0.06');
+    expect(screen.getByLabelText('Distance (km)')).toHaveDisplayValue('60 m');
   },
 );
+
+test('a swim of 2,000 yd is stored as 1828.8 m after choosing Run and then Swim again', async () => {
+  const app = await renderSwimForm(createDayState({ run: 30 }, US_UNITS));
+  await enterText('Duration (min)', '40');
+  await enterText('Distance (yd)', '2,000');
+  for (const label of ['Run', 'Swim']) await pressControl(label, 'radio');
+  await pressControl('Save');
+  expect(getStoredLogs(app)).toMatchObject([{ distanceM: 1828.8 }]);
+});
 
 describe('320 minutes for 5.2 km', () => {
   async function submitImplausibleLog() {

@@ -45,12 +45,6 @@ function formatDistanceText(distanceM, unit) {
   return distanceM && unit ? formatDistanceValue(distanceM, unit) : '';
 }
 
-/** Returns the same distance as text in toUnit, or text itself when it is no distance in fromUnit. */
-export function convertDistanceText(text, fromUnit, toUnit) {
-  const { data: distanceM } = createDistanceSchema(fromUnit).safeParse(text);
-  return distanceM ? formatDistanceText(distanceM, toUnit) : text;
-}
-
 /** Returns the latest date, other than its own, on which session can be logged, if any. */
 export function findOtherLogDate(training, session, today) {
   const { fromDate, toDate } = getLogDateRange(training, session.id, { today });

@@ -8,10 +8,10 @@ import { useFormUnits } from '../../hooks/useFormUnits.js';
 import { useActions, useServices, useTraining } from '../../store/hooks.js';
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 import { createFormResolver } from '../../utils/createFormResolver.js';
+import { addDistanceUnit } from '../../utils/textParsers.js';
 import { listUneditedFields } from '../../utils/uneditedFields.js';
 import { describeImplausibility } from './describeImplausibility.js';
 import {
-  convertDistanceText,
   createLogFormSchema,
   findDistanceUnit,
   getLogFormValues,
@@ -77,7 +77,8 @@ export function useLogForm({ session, log, initialDate }) {
     if (!unit || unit === distanceUnit) return;
     setDistanceUnit(unit);
     if (!distanceUnit) return;
-    const text = convertDistanceText(getValues('distanceM'), distanceUnit, unit);
+    // A conversion would round: 2000 yd returns from miles as 1999.
+    const text = addDistanceUnit(getValues('distanceM'), distanceUnit);
     setValue('distanceM', text, { shouldDirty: true });
   }
 
