@@ -171,6 +171,22 @@ describe('readiness', () => {
     expect(screen.getByLabelText('Race date')).toBeOnTheScreen();
   });
 
+  test('"Swim in open water" removes the warning of a profile with no pool', async () => {
+    const profile = { equipment: { pool: false, openWater: true } };
+    await renderPlan({ training: createTestState({ profile }) });
+    await pressControl('Swim in open water');
+    await pressControl('Save');
+    expect(screen.getByText(/^Readiness/)).toBeOnTheScreen();
+    expect(screen.queryByText(WARNING_TITLE)).toBeNull();
+  });
+
+  test('"More hours" opens the form of a maxWeeklyHours that is too low', async () => {
+    const profile = { currentWeeklyHours: 4, maxWeeklyHours: 4 };
+    await renderPlan({ training: createTestState({ profile, race: { distance: 'half' } }) });
+    await pressControl('More hours');
+    expect(screen.getByLabelText('Most hours in a week')).toBeOnTheScreen();
+  });
+
   test('"Carry on" hides the warning', async () => {
     await renderPlan({ today: LATE_DATE });
     await pressControl('Carry on');

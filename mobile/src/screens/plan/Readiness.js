@@ -1,18 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { getReadiness } from '@tercet/engine';
 import partition from 'lodash/partition.js';
+import uniqBy from 'lodash/uniqBy.js';
 
 import Banner from '../../components/Banner.js';
 import PlanWarnings from '../../components/PlanWarnings.js';
 import {
   useActions,
   useAppStore,
+  useToday,
   useTraining,
   useTrainingQuery,
   useUnits,
 } from '../../store/hooks.js';
 import { listPlanWarningMessages } from '../../utils/planWarningMessages.js';
 import ReadinessCard from './ReadinessCard.js';
+
+function createEditRemedy(label, section) {
+  return { label, route: ['EditProfile', { section }] };
+}
+
+/** Returns `{ label, route }` for each form that can remove the cause of a tooShort warning. */
+function listRemedies({ cause }, today) {
+  const shorterRace = createEditRemedy('Shorter race', 'race');
+  const remediesByCause = {
+    calendar: [createEditRemedy('More minutes', 'schedule'), shorterRace],
+    maxWeeklyHours: [createEditRemedy('More hours', 'volume'), shorterRace],
+    distance: [shorterRace],
+    noPool: [{ label: 'Swim in open water', route: ['OpenWaterForm', { startDate: today }] }],
+  };
+  return remediesByCause[cause] ?? [createEditRemedy('Later race', 'race'), shorterRace];
+}
 
 /** Returns the id under which "Carry on" is stored. Another race or another leg warns again. */
 function getWarningId({ distance, date }, { sport }) {
@@ -24,6 +42,7 @@ const Readiness = () => {
   const navigation = useNavigation();
   const actions = useActions();
   const { race } = useTraining();
+  const today = useToday();
   const units = useUnits();
   const dismissedIds = useAppStore((state) => state.settings.dismissedNoticeIds);
   const legs = useTrainingQuery(getReadiness);
@@ -37,9 +56,11 @@ const Readiness = () => {
     (warning) => !dismissedIds.includes(getWarningId(race, warning)),
   );
 
-  function editRace() {
-    navigation.navigate('EditProfile', { section: 'race' });
-  }
+  const remedies = openWarnings.flatMap((warning) => listRemedies(warning, today));
+  const remedyActions = uniqBy(remedies, 'label').map(({ label, route }) => ({
+    label,
+    onPress: () => navigation.navigate(...route),
+  }));
 
   function dismissWarnings() {
     for (const warning of openWarnings) actions.dismissNotice(getWarningId(race, warning));
@@ -53,11 +74,7 @@ const Readiness = () => {
           tone="warning"
           title="You may not be ready on race day"
           message={listPlanWarningMessages(openWarnings, units).join('\n\n')}
-          actions={[
-            { label: 'Later race', onPress: editRace },
-            { label: 'Shorter race', onPress: editRace },
-            { label: 'Carry on', onPress: dismissWarnings },
-          ]}
+          actions={[...remedyActions, { label: 'Carry on', onPress: dismissWarnings }]}
         />
       )}
       <ReadinessCard legs={legs} />
