@@ -8,6 +8,7 @@ export * from './localTime.js';
 export * from './merge/index.js';
 export * from './plan/index.js';
 export { COLLECTION_NAMES, isLocalOnlyRecord, omitAbsentFields } from './records.js';
+export { isRaceDate } from './schedule/lookup.js';
 export * from './schemas/index.js';
 export * from './units/convert.js';
 export * from './units/format.js';

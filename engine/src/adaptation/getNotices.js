@@ -15,7 +15,10 @@ function createMovedTestNotice({ sport, testDueDate: fromDate, date: toDate }) {
 
 /** Returns what Today announces or asks. An `id` is stable, so a dismissal can be remembered. */
 export function getNotices(state, context) {
-  const movedTests = listUpcomingDrafts(state, context).filter((draft) => draft.testDueDate);
+  // On its new date, the test's own reason says that it has moved.
+  const movedTests = listUpcomingDrafts(state, context).filter(
+    ({ testDueDate, date }) => testDueDate && date > context.today,
+  );
   return [
     findUnloggedNotice(state, context),
     ...listLinkOffers(state, context),

@@ -12,7 +12,7 @@ import {
 } from '../logs/matchRules.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { createDayRange, filterByRange, prependDays, widenRange } from '../ranges.js';
-import { getBaselineDate } from '../schedule/lookup.js';
+import { getBaselineDate, isRaceDate } from '../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../schedule/moveWindow.js';
 import { EASED_FACTOR } from './drafts.js';
 import { listSessions } from './sessionQueries.js';
@@ -30,8 +30,11 @@ export function getLogDateRange({ plan }, sessionId, context) {
   };
 }
 
+/** A log on the date of a race belongs to that race, and completes no session. */
 function listUnplannedLogs(state, range) {
-  return listResolvedLogs(state, range).filter(({ sessionId }) => sessionId === null);
+  return listResolvedLogs(state, range).filter(
+    ({ sessionId, date }) => sessionId === null && !isRaceDate(state.plan, date),
+  );
 }
 
 /** A finished session accepts only a recording of its date, when it is a manual log without one. */

@@ -54,3 +54,9 @@ export function getNearestWeek(plan, date) {
 export function getBaselineDate(sessionId) {
   return sessionId.split(':')[0];
 }
+
+/** Tells whether plan has a race on date, an earlier race included. */
+export function isRaceDate(plan, date) {
+  const week = findWeek(plan, date);
+  return Boolean(week?.race) && week.endDate === date;
+}

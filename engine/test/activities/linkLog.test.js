@@ -13,7 +13,7 @@ import {
   unlinkActivity,
 } from '../../src/index.js';
 import { listNotices } from '../adaptation/fixedPlan.js';
-import { createTestContext } from '../support/fixtures.js';
+import { createTestContext, createTestState, listTestSessions } from '../support/fixtures.js';
 import {
   CONTEXT,
   createActivity,
@@ -54,6 +54,17 @@ for (const [fields, expectedLinks] of [
     assert.deepEqual(listOfferedLinks(state, context.today), expectedLinks);
   });
 }
+
+test('a log on the date of the race is not offered for the last session before it', () => {
+  const state = createTestState();
+  const { date } = state.race;
+  const { sport, durationMin } = listTestSessions(state).at(-1);
+  const log = { date, sport, actualDurationMin: durationMin };
+  assert.deepEqual(
+    listOfferedLinks(addUnplannedLog(state, log, createTestContext(date)), date),
+    [],
+  );
+});
 
 test('an unlinked activity is not offered', () => {
   const state = unlinkActivity(LINKED_STATE, { activityId: 'strava:1' }, CONTEXT);

@@ -8,12 +8,13 @@ import Icon from './Icon.js';
 import SportIcon from './SportIcon.js';
 import Touchable from './Touchable.js';
 
-// These would repeat on every row of a sport. The Session sheet shows them.
-const OMITTED_REASON_CODES = ['equipment', 'swimTest'];
+// These would repeat on every row of a sport.
+const OMITTED_REASON_CODES = ['equipment', 'openWater', 'swimTest'];
 
+/** A row gives only the last reason, which led to its metrics. The Session sheet lists them all. */
 function listDetails({ metricsText, reasons }) {
-  const shownReasons = reasons.filter(({ code }) => !OMITTED_REASON_CODES.includes(code));
-  return [metricsText, ...shownReasons.map((reason) => reason.text)].filter(Boolean);
+  const reason = reasons.findLast(({ code }) => !OMITTED_REASON_CODES.includes(code));
+  return [metricsText, reason?.text].filter(Boolean);
 }
 
 /** One summary of an Agenda. It opens the Session sheet, unless its session was removed. */

@@ -19,6 +19,20 @@ export function formatWeekdayDate(date) {
   return `${getWeekdayName(date)} ${formatDayMonth(date)}`;
 }
 
+const DAY_NAME_FORMATS = {
+  lastWeek: 'dddd',
+  lastDay: '[yesterday]',
+  sameDay: '[today]',
+  nextDay: '[tomorrow]',
+  nextWeek: 'dddd',
+  sameElse: 'D MMMM',
+};
+
+/** Formats date as "today", "yesterday", "Saturday" or, a week or more from today, "6 March". */
+export function formatDayName(date, today) {
+  return moment.utc(date).calendar(moment.utc(today), DAY_NAME_FORMATS);
+}
+
 /** Formats "29 Mar – 4 Apr", or "4 Apr" for one day, with the year when it is not that of today. */
 export function formatDateRange(startDate, endDate, today) {
   const end = moment.utc(endDate);
@@ -29,4 +43,9 @@ export function formatDateRange(startDate, endDate, today) {
 /** Formats (['pool', 'bike', 'gym'], 'or') as "pool, bike or gym". */
 export function joinWords(words, conjunction) {
   return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}
+
+/** Makes the spaces beside each number of text non-breaking, so that "4 h 20 min" stays on one line. */
+export function preventLineBreaks(text) {
+  return text.replace(/(?<=\d) | (?=\d)/g, '\u00A0');
 }

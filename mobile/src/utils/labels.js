@@ -9,6 +9,16 @@ export const SPORT_LABELS = {
   brick: 'Brick',
 };
 
+/** One workout of each sport, as it is named within a sentence. */
+export const WORKOUT_NOUNS = {
+  swim: 'swim',
+  bike: 'ride',
+  run: 'run',
+  strength: 'strength workout',
+  dryland: 'dryland workout',
+  brick: 'brick',
+};
+
 export const GOAL_LABELS = {
   sprint: 'Sprint',
   olympic: 'Olympic',

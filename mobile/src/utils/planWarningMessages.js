@@ -2,7 +2,8 @@
 import { formatDistance, formatDuration, formatNonStopSwim } from '@tercet/engine';
 import groupBy from 'lodash/groupBy.js';
 
-const SESSION_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
+import { preventLineBreaks } from './format.js';
+import { WORKOUT_NOUNS } from './labels.js';
 
 const UNTRAINED_LEG_MESSAGES = {
   swim: 'With no water to swim in, your swim leg is untrained. Dryland builds strength, but can’t make you safe in the water.',
@@ -25,7 +26,7 @@ const TOO_SHORT_TEXTS = {
   ],
   noPool: [
     'With no pool, your swims are dryland.',
-    'Choose “Swim this in open water” on them to build up to the race.',
+    'Swap dryland for open water, as soon as it’s warm enough, to build up to the race.',
   ],
   distance: [
     'This race is longer than Tercet’s longest sessions prepare you for.',
@@ -43,10 +44,6 @@ const STARTING_HOURS_REASONS = {
   sessionCount: 'More would make each session too long. Add sessions to keep your hours.',
 };
 
-function preventLineBreaks(text) {
-  return text.replace(/ /g, '\u00A0');
-}
-
 function formatMinutes(durationMin) {
   return preventLineBreaks(formatDuration(durationMin));
 }
@@ -58,8 +55,8 @@ function describeLeg({ sport, longestMin, requiredMin, longestM, requiredM }, un
     return `Your longest swim without stopping will be ${longestText}, and the race is ${requiredText}.`;
   }
   const requiredText = `the race calls for ${formatMinutes(requiredMin)}`;
-  if (longestMin === 0) return `The plan has no ${SESSION_NOUNS[sport]}, and ${requiredText}.`;
-  return `Your longest ${SESSION_NOUNS[sport]} will be ${formatMinutes(longestMin)}, and ${requiredText}.`;
+  if (longestMin === 0) return `The plan has no ${WORKOUT_NOUNS[sport]}, and ${requiredText}.`;
+  return `Your longest ${WORKOUT_NOUNS[sport]} will be ${formatMinutes(longestMin)}, and ${requiredText}.`;
 }
 
 function describeShortLegs(warnings, units) {

@@ -1,8 +1,9 @@
 // What a card, a row or a sheet header shows of a session, a removed session or an unplanned log:
 // `{ id, date, sport, title, badge?, metricsText?, remainingSteps?, reasons, routeParams? }`.
-import { formatDistance, formatDuration } from '@tercet/engine';
+import { ACTIVITY_SPORTS, formatDistance, formatDuration, isRaceDate } from '@tercet/engine';
+import sortBy from 'lodash/sortBy.js';
 
-import { SPORT_LABELS } from './labels.js';
+import { WORKOUT_NOUNS } from './labels.js';
 import { listLogMetrics } from './logMetrics.js';
 
 const MAX_METRIC_COUNT = 3;
@@ -25,7 +26,7 @@ function joinMetrics(texts) {
   return texts.filter(Boolean).slice(0, MAX_METRIC_COUNT).join(' · ');
 }
 
-function formatActualMetrics(log, units) {
+export function formatActualMetrics(log, units) {
   return joinMetrics(listLogMetrics(log, units).map((metric) => metric.text));
 }
 
@@ -36,11 +37,12 @@ function formatPlannedMetrics({ durationMin, zone, distanceM, sport, poolUnit })
 
 export function summarizeSession(session, units) {
   const { id, date, sport, title, status, reasons, log } = session;
+  const isDrylandSwum = sport === 'dryland' && log?.actualSport === 'swim';
   return {
     id,
     date,
-    sport,
-    title,
+    sport: isDrylandSwum ? 'swim' : sport,
+    title: isDrylandSwum ? 'Swim instead of dryland' : title,
     badge: STATUS_BADGES[getDisplayStatus(session)],
     metricsText: log ? formatActualMetrics(log, units) : formatPlannedMetrics(session),
     remainingSteps: log || status === 'skipped' ? undefined : session.steps,
@@ -49,13 +51,13 @@ export function summarizeSession(session, units) {
   };
 }
 
-export function summarizeUnplannedLog(log, units) {
+export function summarizeUnplannedLog(log, plan, units) {
   const { id, date, sport } = log;
   return {
     id,
     date,
     sport,
-    title: `Unplanned ${SPORT_LABELS[sport].toLowerCase()}`,
+    title: `${isRaceDate(plan, date) ? 'Race-day' : 'Unplanned'} ${WORKOUT_NOUNS[sport]}`,
     badge: STATUS_BADGES.done,
     metricsText: formatActualMetrics(log, units),
     reasons: [],
@@ -63,10 +65,11 @@ export function summarizeUnplannedLog(log, units) {
   };
 }
 
-export function listSummaries({ sessions, unplannedLogs, removedSessions = [] }, units) {
+export function listSummaries({ sessions, unplannedLogs, removedSessions = [] }, plan, units) {
+  const sortedLogs = sortBy(unplannedLogs, ({ sport }) => ACTIVITY_SPORTS.indexOf(sport));
   return [
     ...sessions.map((session) => summarizeSession(session, units)),
-    ...unplannedLogs.map((log) => summarizeUnplannedLog(log, units)),
+    ...sortedLogs.map((log) => summarizeUnplannedLog(log, plan, units)),
     ...removedSessions.map((session) => ({ ...session, badge: STATUS_BADGES.removed })),
   ];
 }

@@ -10,7 +10,7 @@ import {
   RUN_SESSION_ID,
   RUN_STATE,
 } from '@tercet/engine/test/activities/builders.js';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { enterText, pressControl, renderApp } from '../support/renderApp.js';
 import { renderSessionSheet } from '../support/sessionFixtures.js';
@@ -37,7 +37,7 @@ describe('Mark done on a 30-minute swim that was recorded as 48', () => {
 
   test('choosing the offered log leaves one swim of 48 minutes', async () => {
     const app = await renderOffer();
-    await pressControl(/^Use Tuesday’s 48 min swim/);
+    await pressControl(/^Use today’s 48 min swim/);
     await pressControl('Save');
     expect(getDaySession(getTraining(app), 'swim').log.actualDurationMin).toBe(48);
     expect(listUnplannedLogs(getTraining(app))).toEqual([]);
@@ -59,10 +59,26 @@ describe('the linkOffered notice', () => {
     expect(getDaySession(getTraining(app))).toMatchObject({ status: 'done', date: PREVIOUS_DATE });
   });
 
+  test('names the dates of the session and of the log relative to today', async () => {
+    await renderApp({ training: EARLY_RUN_STATE, today: DATE });
+    expect(screen.getByRole('status')).toHaveTextContent(
+      /^Was this today’s session\?Yesterday’s 48 min run/,
+    );
+  });
+
+  test('its confirmation is removed at midnight', async () => {
+    await renderApp({ training: EARLY_RUN_STATE, today: DATE });
+    await pressControl('Yes, count it');
+    expect(screen.getByText('“Easy run” is done.')).toBeOnTheScreen();
+    jest.setSystemTime(new Date(`${DATE}T23:59:30`));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(screen.queryByText('“Easy run” is done.')).toBeNull();
+  });
+
   test('dismissing keeps the unplanned log', async () => {
     const app = await renderApp({ training: EARLY_RUN_STATE, today: DATE });
     await pressControl('No, it was extra');
-    expect(screen.queryByText('Was this Tuesday’s session?')).toBeNull();
+    expect(screen.queryByText('Was this today’s session?')).toBeNull();
     expect(listUnplannedLogs(getTraining(app))).toHaveLength(1);
   });
 });
@@ -71,7 +87,7 @@ describe('"I did this on another day"', () => {
   test('offers an unplanned log of another date', async () => {
     const app = await renderSessionSheet(EARLY_RUN_STATE, RUN);
     await pressControl('I did this on another day');
-    await pressControl(/^Use Monday’s 48 min run/);
+    await pressControl(/^Use yesterday’s 48 min run/);
     expect(getDaySession(getTraining(app)).log.actualDurationMin).toBe(48);
   });
 
@@ -88,6 +104,13 @@ describe('"I did this on another day"', () => {
     await pressControl('Save');
     expect(getDaySession(getTraining(app))).toMatchObject({ status: 'done', date: PREVIOUS_DATE });
   });
+});
+
+test('a dryland session that a recorded swim completed is titled as a swim', async () => {
+  const drylandState = createDayState({ swim: 30 }, { equipment: { pool: false } });
+  const swim = createActivity('health:a', { sport: 'swim', durationMin: 30 });
+  await renderApp({ training: importBatch(drylandState, swim), today: DATE });
+  expect(screen.getByRole('heading', { name: 'Swim instead of dryland' })).toBeOnTheScreen();
 });
 
 test('Edit corrects the date of a finished session', async () => {

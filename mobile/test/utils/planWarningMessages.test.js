@@ -28,7 +28,7 @@ test.each([
     createShortLeg('swim', 'time', { longestM: 450, requiredM: 750 }),
     /450 m, and the race is 750 m/,
   ],
-  [createShortLeg('swim', 'noPool', { longestMin: 0 }), /no swim.*Swim this in open water/],
+  [createShortLeg('swim', 'noPool', { longestMin: 0 }), /no swim.*Swap dryland for open water/],
   [createShortLeg('bike', 'maxWeeklyHours'), /weekly maximum/],
   [{ type: 'sessionsDoNotFit', sessionCount: 5, sessionsPerWeek: 9 }, /5 of your 9 sessions/],
   [{ type: 'swimsWithoutPool', drylandCount: 1 }, /1 of your weekly swims/],

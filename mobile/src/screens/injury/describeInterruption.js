@@ -7,7 +7,7 @@ import { EQUIPMENT_LABELS } from '../planForm/equipmentTexts.js';
 import { SEVERITY_EFFECTS, SEVERITY_LABELS } from './severities.js';
 
 const RESOLVED_TEXT =
-  'This sport is back from today. After some days without it, it starts gently.';
+  'Your plan stops training around it today. If it kept you from this sport, you’ll start gently.';
 
 const TIME_OFF_HEADINGS = {
   illness: { title: 'Illness', icon: 'thermometer-outline' },
@@ -52,23 +52,29 @@ function describeInjury(injury, today) {
 
 function getPeriodHeading({ type, cause, missingEquipment }) {
   if (type === 'timeOff') return TIME_OFF_HEADINGS[cause];
-  if (type === 'openWaterPeriod')
+  if (type === 'openWaterPeriod') {
     return { title: 'Open water instead of dryland', icon: 'water-outline' };
+  }
   const labels = missingEquipment.map((name) => EQUIPMENT_LABELS[name].toLowerCase());
   return { title: `No ${joinWords(labels, 'or')}`, icon: 'briefcase-outline' };
 }
 
+/** Returns the arguments of navigation.navigate that open the form of period. */
+export function getPeriodRoute(period) {
+  const values = pick(period, ['startDate', 'endDate', 'cause', 'missingEquipment']);
+  return [FORM_ROUTE_NAMES[period.type], { adjustmentId: period.id, ...values }];
+}
+
 function describePeriod(period, today) {
-  const { id: adjustmentId, adjustmentIds, type, startDate, endDate } = period;
+  const { id: adjustmentId, adjustmentIds, startDate, endDate } = period;
   const datesText = formatDateRange(startDate, endDate, today);
   const statusText = startDate > today ? 'Coming up' : 'Now';
   const canEnd = startDate < today && today <= endDate;
-  const values = pick(period, ['startDate', 'endDate', 'cause', 'missingEquipment']);
   return {
     ...getPeriodHeading(period),
     detail: endDate < today ? datesText : `${statusText} · ${datesText}`,
     action: canEnd ? { label: 'End now', command: ['endPeriod', { adjustmentId }] } : null,
-    route: [FORM_ROUTE_NAMES[type], { adjustmentId, ...values }],
+    route: getPeriodRoute(period),
     deleteCommand: ['deletePeriod', { adjustmentId }],
     restoreCommand: ['restorePeriod', { adjustmentIds }],
   };

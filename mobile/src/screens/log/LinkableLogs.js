@@ -6,13 +6,14 @@ import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import SportIcon from '../../components/SportIcon.js';
 import { useCommand } from '../../hooks/useCommand.js';
-import { useUnits } from '../../store/hooks.js';
-import { summarizeUnplannedLog } from '../../utils/sessionSummary.js';
+import { useToday, useUnits } from '../../store/hooks.js';
+import { formatActualMetrics } from '../../utils/sessionSummary.js';
 import { describeUnplannedLog } from './describeLinkOffer.js';
 
 /** Offers to complete the session `sessionId` with one of the unplanned `logs`. */
 const LinkableLogs = ({ logs, sessionId }) => {
   const { runCommand, errorMessage } = useCommand();
+  const today = useToday();
   const units = useUnits();
   return (
     <>
@@ -26,8 +27,8 @@ const LinkableLogs = ({ logs, sessionId }) => {
         {logs.map((log) => (
           <ListRow
             key={log.id}
-            title={`Use ${describeUnplannedLog(log)}`}
-            detail={`${formatShortDate(log.date)} · ${summarizeUnplannedLog(log, units).metricsText}`}
+            title={`Use ${describeUnplannedLog(log, today)}`}
+            detail={`${formatShortDate(log.date)} · ${formatActualMetrics(log, units)}`}
             leading={<SportIcon sport={log.sport} />}
             onPress={() => runCommand('linkLog', { logId: log.id, sessionId })}
           />

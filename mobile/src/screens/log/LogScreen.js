@@ -1,4 +1,4 @@
-import { formatShortDate, getLinkOfferId, listLinkableLogs } from '@tercet/engine';
+import { formatShortDate, getLinkOfferId, isRaceDate, listLinkableLogs } from '@tercet/engine';
 import min from 'lodash/min.js';
 import { useState } from 'react';
 
@@ -31,6 +31,7 @@ const LogScreen = ({ navigation, route }) => {
   const otherDate = isOtherDay && session ? findOtherLogDate(training, session, today) : undefined;
   const initialDate = log?.date ?? otherDate ?? min([session?.date, today]);
   const form = useLogForm({ session, log, initialDate });
+  const unplannedTitle = isRaceDate(training.plan, initialDate) ? 'Race leg' : 'Unplanned workout';
 
   const linkableLogs = session && !log ? listLinkableLogs(training, session, { today }) : [];
   const offeredLogs = linkableLogs.filter(({ date }) => isOtherDay || date === initialDate);
@@ -54,7 +55,7 @@ const LogScreen = ({ navigation, route }) => {
     <Screen
       header={
         <ScreenHeader
-          title={session?.title ?? 'Unplanned workout'}
+          title={session?.title ?? unplannedTitle}
           overline={session && !isOtherDay ? `Log · ${formatShortDate(initialDate)}` : 'Log'}
           backIcon="close"
           onBack={navigation.goBack}

@@ -1,19 +1,21 @@
-import { formatDuration, getWeekdayName } from '@tercet/engine';
+import { formatDuration } from '@tercet/engine';
+import upperFirst from 'lodash/upperFirst.js';
 
-const WORKOUT_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
+import { formatDayName } from '../../utils/format.js';
+import { WORKOUT_NOUNS } from '../../utils/labels.js';
 
-/** Returns a text such as "Monday’s 48 min swim". */
-export function describeUnplannedLog({ date, sport, actualDurationMin }) {
+/** Returns a text such as "yesterday’s 48 min swim". */
+export function describeUnplannedLog({ date, sport, actualDurationMin }, today) {
   const durationText = actualDurationMin && formatDuration(actualDurationMin);
-  const words = [`${getWeekdayName(date)}’s`, durationText, WORKOUT_NOUNS[sport] ?? 'workout'];
+  const words = [`${formatDayName(date, today)}’s`, durationText, WORKOUT_NOUNS[sport]];
   return words.filter(Boolean).join(' ');
 }
 
 /** Returns the result of describeNotice for a `linkOffered` notice. */
-export function describeLinkOffer({ logId, sessionId, log, session }) {
+export function describeLinkOffer({ logId, sessionId, log, session }, { today }) {
   return {
-    title: `Was this ${getWeekdayName(session.date)}’s session?`,
-    message: `${describeUnplannedLog(log)} can count as “${session.title}”, instead of as extra training.`,
+    title: `Was this ${formatDayName(session.date, today)}’s session?`,
+    message: `${upperFirst(describeUnplannedLog(log, today))} can count as “${session.title}”, instead of as extra training.`,
     dismissLabel: 'No, it was extra',
     offer: {
       label: 'Yes, count it',

@@ -6,7 +6,7 @@ import Agenda from '../../components/Agenda.js';
 import AppText from '../../components/AppText.js';
 import RacePacing from '../../components/RacePacing.js';
 import Section from '../../components/Section.js';
-import { useToday, useUnits } from '../../store/hooks.js';
+import { useToday, useTraining, useUnits } from '../../store/hooks.js';
 import { SPACING, useStyles } from '../../theme/index.js';
 import { formatDateRange } from '../../utils/format.js';
 import { listSummaries } from '../../utils/sessionSummary.js';
@@ -15,9 +15,11 @@ import { listSummaries } from '../../utils/sessionSummary.js';
 const WeekDetails = ({ week }) => {
   const styles = useStyles(createStyles);
   const today = useToday();
+  const { plan } = useTraining();
+  const units = useUnits();
   const { leadIn, fullWeek } = getWeekTotals(week);
   const [leadInSummaries, fullWeekSummaries] = partition(
-    listSummaries(week, useUnits()),
+    listSummaries(week, plan, units),
     ({ date }) => leadIn && date <= leadIn.endDate,
   );
 

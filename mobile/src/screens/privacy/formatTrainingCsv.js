@@ -1,4 +1,4 @@
-import { getWeeks, listActiveInjuries } from '@tercet/engine';
+import { getWeeks, isRaceDate, listActiveInjuries } from '@tercet/engine';
 import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
 import Papa from 'papaparse';
@@ -20,7 +20,8 @@ function describeInjuries(training, date) {
 const COLUMN_GETTERS = {
   Date: ({ log }) => log.date,
   Sport: ({ log }) => SPORT_LABELS[log.actualSport],
-  Session: ({ session }) => session?.title ?? 'Unplanned',
+  Session: ({ session, log }, { plan }) =>
+    session?.title ?? (isRaceDate(plan, log.date) ? 'Race day' : 'Unplanned'),
   'Planned duration (min)': ({ session }) => session?.durationMin,
   'Duration (min)': ({ log }) => log.actualDurationSec && round(log.actualDurationSec / 60, 2),
   'Distance (m)': ({ log }) => log.distanceM,

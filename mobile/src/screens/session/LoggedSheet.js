@@ -7,7 +7,7 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import LogCard from '../../components/LogCard.js';
 import SummaryHeading from '../../components/SummaryHeading.js';
-import { useToday, useUnits } from '../../store/hooks.js';
+import { useToday, useTraining, useUnits } from '../../store/hooks.js';
 import { FEEL_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSummary.js';
 import GuidedStartButtons from '../guided/GuidedStartButtons.js';
@@ -31,8 +31,11 @@ function listExtraMetrics(log, units) {
 /** The sheet of a finished `session` or, without one, of an unplanned log. */
 const LoggedSheet = ({ log, session, onClose }) => {
   const navigation = useNavigation();
+  const { plan } = useTraining();
   const units = useUnits();
-  const summary = session ? summarizeSession(session, units) : summarizeUnplannedLog(log, units);
+  const summary = session
+    ? summarizeSession(session, units)
+    : summarizeUnplannedLog(log, plan, units);
   const needsRating = log.activities.length > 0 && !log.feel && !log.rough;
   // A watch completes the session before the athlete has done its strength block.
   const canStartBlock = log.date === useToday() && session?.prescription.hasStrengthBlock;

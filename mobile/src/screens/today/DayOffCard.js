@@ -7,11 +7,6 @@ const EMPTY_STATES_BY_DAY_TYPE = {
     title: 'Rest day',
     message: 'This is when the training sinks in. Eat well, sleep well and put your feet up.',
   },
-  timeOff: {
-    icon: 'pause-outline',
-    title: 'Time off',
-    message: 'Take the time you need. There will be nothing to make up when you’re back.',
-  },
   postRace: {
     icon: 'medal-outline',
     title: 'Time to recover',

@@ -4,7 +4,13 @@ import { useState } from 'react';
 
 import Banner from '../../components/Banner.js';
 import { useCommand } from '../../hooks/useCommand.js';
-import { useActions, useAppStore, useTrainingQuery, useUnits } from '../../store/hooks.js';
+import {
+  useActions,
+  useAppStore,
+  useToday,
+  useTrainingQuery,
+  useUnits,
+} from '../../store/hooks.js';
 import { describeNotice } from './describeNotice.js';
 import UnloggedQuestion from './UnloggedQuestion.js';
 
@@ -19,6 +25,7 @@ function listRelevantNotices(training, context) {
 const Notices = () => {
   const navigation = useNavigation();
   const actions = useActions();
+  const today = useToday();
   const units = useUnits();
   const { runCommand, errorMessage } = useCommand();
   const [confirmation, setConfirmation] = useState(null);
@@ -36,7 +43,7 @@ const Notices = () => {
     if (notice.type === 'unloggedSessions') {
       return <UnloggedQuestion key={notice.id} sessions={notice.sessions} />;
     }
-    const { dismissLabel, offer, ...bannerProps } = describeNotice(notice, units);
+    const { dismissLabel, offer, ...bannerProps } = describeNotice(notice, { today, units });
     const choices = [{ label: dismissLabel, onPress: () => actions.dismissNotice(notice.id) }];
     if (offer) choices.push({ label: offer.label, onPress: () => acceptOffer(offer) });
     return <Banner key={notice.id} actions={choices} {...bannerProps} />;

@@ -8,17 +8,18 @@ import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import SignInExpiredBanner from '../../components/SignInExpiredBanner.js';
-import { useActions, useTrainingQuery, useUnits } from '../../store/hooks.js';
+import { useRequest } from '../../hooks/useRequest.js';
+import { useActions, useTraining, useTrainingQuery, useUnits } from '../../store/hooks.js';
 import { usePalette } from '../../theme/index.js';
 import { formatWeekdayDate } from '../../utils/format.js';
 import { listSummaries, summarizeSession } from '../../utils/sessionSummary.js';
-import { useRequest } from '../../hooks/useRequest.js';
 import ConnectionBanners from '../connections/ConnectionBanners.js';
 import GuidedResumeBanner from '../guided/GuidedResumeBanner.js';
 import AgendaSection from './AgendaSection.js';
 import DayWorkouts from './DayWorkouts.js';
 import DeviceDateBanner from './DeviceDateBanner.js';
 import Notices from './Notices.js';
+import StillIllButton from './StillIllButton.js';
 import WeekProgressCard from './WeekProgressCard.js';
 
 /** The Today tab: the week's progress, notices, the day's sessions and the next ones. */
@@ -27,6 +28,7 @@ const TodayScreen = () => {
   const palette = usePalette();
   const actions = useActions();
   const day = useTrainingQuery(getToday);
+  const { plan } = useTraining();
   const units = useUnits();
   const { date, week, weekCount } = day;
   const refresh = useRequest(() => Promise.all([actions.refreshActivities(), actions.syncNow()]));
@@ -34,6 +36,7 @@ const TodayScreen = () => {
   return (
     <Screen
       header={<ScreenHeader title="Today" overline={formatWeekdayDate(date)} />}
+      contentKey={date}
       refreshControl={
         <RefreshControl
           refreshing={refresh.isPending}
@@ -51,14 +54,15 @@ const TodayScreen = () => {
       {week && <WeekProgressCard week={week} weekCount={weekCount} />}
       <Notices />
       <DayWorkouts day={day} />
-      <AgendaSection title="Yesterday" summaries={listSummaries(day.yesterday, units)} />
+      {day.dayType !== 'timeOff' && <StillIllButton />}
+      <AgendaSection title="Yesterday" summaries={listSummaries(day.yesterday, plan, units)} />
       <AgendaSection
         title="Up next"
         summaries={day.upNext.map((session) => summarizeSession(session, units))}
       />
       <ListCard>
         <ListRow
-          title="Log an unplanned workout"
+          title={day.dayType === 'race' ? 'Log a leg of your race' : 'Log an unplanned workout'}
           leading={<Icon name="add-circle-outline" color="brand" size={24} />}
           onPress={() => navigation.navigate('Log', {})}
         />

@@ -12,7 +12,7 @@ const REPLAN_CAUSE_TEXTS = {
   timeOff: 'You’ve had more than two weeks off.',
 };
 
-function describeThresholdChange({ field, from, to }, units) {
+function describeThresholdChange({ field, from, to }, { units }) {
   const previousText = from ? `, was ${formatThreshold(field, from, units)}` : '';
   return {
     tone: 'success',
@@ -22,7 +22,7 @@ function describeThresholdChange({ field, from, to }, units) {
   };
 }
 
-function describeThresholdSuggestion({ field, from, to }, units) {
+function describeThresholdSuggestion({ field, from, to }, { units }) {
   const currentText = from ? ` Yours is set to ${formatThreshold(field, from, units)}.` : '';
   return {
     title: `${THRESHOLD_LABELS[field]}: time to update?`,
@@ -99,6 +99,6 @@ const DESCRIBERS_BY_TYPE = {
 };
 
 /** Returns `{ tone?, title, message, dismissLabel, offer? }` for a notice of getNotices. */
-export function describeNotice(notice, units) {
-  return DESCRIBERS_BY_TYPE[notice.type](notice, units);
+export function describeNotice(notice, { today, units }) {
+  return DESCRIBERS_BY_TYPE[notice.type](notice, { today, units });
 }
