@@ -1,4 +1,5 @@
-// Notices about thresholds: a changed value, a better one seen in an activity, a test that is due.
+// Notices about thresholds: a changed value, a better one seen in an activity, and a test that is due
+// or lacks its result.
 import inRange from 'lodash/inRange.js';
 import maxBy from 'lodash/maxBy.js';
 
@@ -9,6 +10,7 @@ import { calculatePaceSec } from '../units/convert.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { FTP_SHARE_OF_TEST_POWER } from '../zones/thresholdTests.js';
 import { getActivityDurationSec } from '../logs/activityMetrics.js';
+import { isTestLog } from '../logs/history.js';
 import { createDayRange, prependDays } from '../ranges.js';
 import { getCalibration, IMPROVEMENT_SIGNS, isAfterReference } from './thresholds.js';
 
@@ -70,12 +72,24 @@ function findTestNotice(sport, { isAtDriftLimit, lastChange }) {
   return { id: `testSuggested:${lastChange.logId}`, type: 'testSuggested', sport };
 }
 
+/** A recording or answerUnloggedSessions finishes a test without asking for its testResult. */
+function findMissingResultNotice(state, sport, { reference }, context) {
+  const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
+  const log = listRecordsInRange(state, 'logs', range).findLast(
+    (candidate) => candidate.sport === sport && isTestLog(candidate),
+  );
+  if (!log || log.date <= reference.date) return null;
+  const type = 'testResultMissing';
+  return { id: `${type}:${log.id}`, type, sport, sessionId: log.sessionId };
+}
+
 export function listThresholdNotices(state, context) {
   return TRIATHLON_SPORTS.flatMap((sport) => {
     const calibration = getCalibration(state, sport);
     return [
       findChangeNotice(state, sport, calibration, context),
-      findSuggestionNotice(state, sport, calibration, context),
+      findMissingResultNotice(state, sport, calibration, context) ??
+        findSuggestionNotice(state, sport, calibration, context),
       findTestNotice(sport, calibration),
     ].filter(Boolean);
   });

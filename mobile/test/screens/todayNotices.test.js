@@ -29,6 +29,29 @@ test('a changed threshold is announced with its old and new value', async () => 
   expect(screen.getByText(/Now 228 W, was 200 W/)).toBeOnTheScreen();
 });
 
+describe('a test that a recording finished', () => {
+  async function addResult() {
+    const swimTest = findSession(training, { testSport: 'swim' });
+    const testedTraining = importTestActivity(training, swimTest);
+    const app = await renderApp({ training: testedTraining, today: swimTest.date });
+    await pressControl('Add result');
+    await enterText('400 m time', '7:00');
+    await enterText('200 m time', '3:20');
+    await pressControl('Save');
+    return app;
+  }
+
+  test('"Add result" sets the threshold', async () => {
+    const { store } = await addResult();
+    expect(getThresholds(store.getState().training).cssSecPer100m).toBe(110);
+  });
+
+  test('its result removes the question', async () => {
+    await addResult();
+    expect(screen.queryByText('How did your swim test go?')).toBeNull();
+  });
+});
+
 test('a suggested threshold applies when it is confirmed', async () => {
   const { store } = await renderFastRun();
   await pressControl('Use 4:40/km');

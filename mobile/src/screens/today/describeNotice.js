@@ -46,6 +46,15 @@ function describeTestSuggestion({ sport }) {
   };
 }
 
+function describeMissingResult({ sport, sessionId }) {
+  return {
+    title: `How did your ${sport} test go?`,
+    message: 'It’s logged without a result. Add one, and your targets will follow it.',
+    dismissLabel: 'I don’t have one',
+    offer: { label: 'Add result', routeName: 'Log', params: { sessionId } },
+  };
+}
+
 function describeMovedTest({ sport, fromDate, toDate }) {
   return {
     title: `Your ${sport} test has moved`,
@@ -92,6 +101,7 @@ const DESCRIBERS_BY_TYPE = {
   thresholdChanged: describeThresholdChange,
   thresholdSuggested: describeThresholdSuggestion,
   testSuggested: describeTestSuggestion,
+  testResultMissing: describeMissingResult,
   testMoved: describeMovedTest,
   replanOffered: describeReplanOffer,
   replanAccepted: describeAcceptedReplan,
