@@ -1,6 +1,12 @@
 // Finds the change that a statement implies. No statement implies a certain `harder`.
 import { parseAmount } from './amounts.js';
-import { hasOnlyNeutralWords, isNegated, isPastTense, isQuestion } from './mood.js';
+import {
+  hasOnlyNeutralWords,
+  isAboutOtherPerson,
+  isNegated,
+  isPastTense,
+  isQuestion,
+} from './mood.js';
 import { removeReasons } from './subjects.js';
 import { LONGER_WORDS } from './vocabulary/changes.js';
 import {
@@ -13,7 +19,6 @@ import {
   TOO_HARD_WORDS,
 } from './vocabulary/complaints.js';
 import { HYPOTHETICALS, NEGATIONS } from './vocabulary/grammar.js';
-import { OTHER_PEOPLE } from './vocabulary/health.js';
 import { DAY_WORDS, OTHER_SUBJECTS, SESSION_WORDS, SPORT_WORDS } from './vocabulary/sessions.js';
 import { hasPhrase, listMatches, listMatchingKeys } from './wordLists.js';
 
@@ -64,11 +69,10 @@ export function findComplaint(clause) {
   if (isQuestion(clause) || hasPhrase(clause, OTHER_SUBJECTS)) return undefined;
   const text = removeReasons(clause);
   const isCurrent = !isPastTense(text) || hasPhrase(text, ['sleep', 'slept', 'night']);
-  const isAboutAthlete = !hasPhrase(text.split(' ').slice(0, 2).join(' '), OTHER_PEOPLE);
+  const isFact = isCurrent && !isAboutOtherPerson(text) && !hasPhrase(text, HYPOTHETICALS);
   for (const { type, words, isCertain } of RULES) {
     const match = listMatches(text, words).find(({ index }) => !isNegated(text, index));
     if (!match) continue;
-    const isFact = isCurrent && isAboutAthlete && !hasPhrase(text, HYPOTHETICALS);
     const certainty = isFact && isCertain(text, match.phrase) ? 'certain' : 'unsure';
     // "Sunday's ride was too hard" suggests a change to today, not to Sunday.
     return { clause: isPastTense(text) ? 'today' : clause, type, certainty, isComplaint: true };

@@ -4,7 +4,7 @@ import compact from 'lodash/compact.js';
 import { omitAbsentFields } from '../records.js';
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { parsePeriod } from './dateMentions.js';
-import { isNegated } from './mood.js';
+import { isAboutOtherPerson, isNegated } from './mood.js';
 import {
   EQUIPMENT_WORDS,
   TIME_OFF_WORDS,
@@ -15,12 +15,11 @@ import {
   BODY_PARTS,
   EXERCISE_WORDS,
   ILLNESS_WORDS,
-  OTHER_PEOPLE,
   PAIN_WORDS,
   RECOVERED_WORDS,
   SEVERITY_WORDS,
 } from './vocabulary/health.js';
-import { SPORT_WORDS } from './vocabulary/sessions.js';
+import { RACE_CHANGE_WORDS, SPORT_WORDS } from './vocabulary/sessions.js';
 import { endsWithPhrase, hasPhrase, listMatches, listMatchingKeys } from './wordLists.js';
 
 const DENIALS = ['no', 'not', 'dont', 'no longer', 'no more', 'not in', 'nothing', 'be a'];
@@ -39,8 +38,7 @@ function isOwnCondition(clause) {
   const isRecovered = listMatches(clause, RECOVERED_WORDS).some(
     ({ phrase, index }) => phrase === 'anymore' || !isNegated(clause, index),
   );
-  const isOtherPerson = hasPhrase(clause.split(' ').slice(0, 2).join(' '), OTHER_PEOPLE);
-  return !isRecovered && (!isOtherPerson || hasPhrase(clause, ['me']));
+  return !isRecovered && (!isAboutOtherPerson(clause) || hasPhrase(clause, ['me']));
 }
 
 function findInjuryForm(clauses, text) {
@@ -67,8 +65,8 @@ function findEquipmentForm(clauses, period) {
 }
 
 /**
- * Returns `{ name, values }` for each form: injury, illness, outage, trip or timeOff. A trip comes
- * with timeOff, since the athlete may not train on it. With skipsPeriod, timeOff is always offered.
+ * Returns `{ name, values }` for each form: injury, illness, outage, trip, timeOff or race. A trip
+ * comes with timeOff, since the athlete may not train on it. skipsPeriod always adds timeOff.
  */
 export function listForms(clauses, { skipsPeriod, today }) {
   const text = clauses.join(' , ');
@@ -83,5 +81,6 @@ export function listForms(clauses, { skipsPeriod, today }) {
     isIll && { name: 'illness', values: { cause: 'illness', ...period } },
     equipmentForm,
     isTimeOff && !isIll && { name: 'timeOff', values: { cause: 'break', ...period } },
+    hasPhrase(text, RACE_CHANGE_WORDS) && { name: 'race', values: {} },
   ]);
 }

@@ -11,6 +11,7 @@ import {
   REQUEST_VERBS,
   TRAILING_NEGATIONS,
 } from './vocabulary/grammar.js';
+import { OTHER_PEOPLE } from './vocabulary/health.js';
 import { DAY_WORDS, SESSION_WORDS } from './vocabulary/sessions.js';
 import { hasPhrase, listMatches, replacePhrases, startsWithPhrase } from './wordLists.js';
 
@@ -38,6 +39,11 @@ export function isQuestion(clause) {
 export function isPastTense(clause) {
   const [statement] = clause.split(' than ');
   return hasPhrase(statement, PAST_TENSE_WORDS);
+}
+
+/** Tells whether the first two words of clause name someone else, as in "my kid is sick". */
+export function isAboutOtherPerson(clause) {
+  return hasPhrase(clause.split(' ').slice(0, 2).join(' '), OTHER_PEOPLE);
 }
 
 /** Tells whether the phrase at index of clause is negated. */

@@ -33,6 +33,8 @@ const PHRASINGS_BY_TYPE = {
 const FORMS_BY_PHRASING = {
   'I have more pain in my knee today': [{ name: 'injury', values: { sport: 'run' } }],
   'slight knee pain on the bike': [{ name: 'injury', values: { sport: 'bike', severity: 'mild' } }],
+  'move my race to August 1': [{ name: 'race', values: {} }],
+  'my race got postponed': [{ name: 'race', values: {} }],
   'flu since Saturday': [
     { name: 'illness', values: { cause: 'illness', startDate: '2027-02-27' } },
   ],

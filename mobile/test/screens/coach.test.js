@@ -131,6 +131,19 @@ test.each([
   expect(store.getState().training.adjustments).toMatchObject([expectedAdjustment]);
 });
 
+test('a saved form shows what it added', async () => {
+  await sendRequest('I have the flu');
+  await pressControl('Add time off for illness');
+  await pressControl('Save');
+  expect(screen.getByRole('button', { name: /^Edit Illness, Now/ })).toBeOnTheScreen();
+});
+
+test('a moved race opens the race form', async () => {
+  await sendRequest('my race got moved');
+  await pressControl('Edit your race');
+  expect(screen.getByLabelText('Race date')).toBeOnTheScreen();
+});
+
 test('"cancel that" cancels the pending proposal', async () => {
   const store = await sendRequest('make today easier');
   await sendMessage('cancel that');

@@ -37,6 +37,12 @@ export const DAY_WORDS = ['yesterday', 'today', 'tomorrow', ...WEEKDAY_WORDS];
 
 export const PERIOD_WORDS = parseWordList('week, weeks, days, fortnight, month, until, till');
 
+export const RACE_CHANGE_WORDS = parseWordList(`
+  race date, new race, different race, move my race to, move the race to, change my race to,
+  moved my race, moved the race, race moved, race has moved, race was moved, race got moved,
+  race has been moved, race … postponed, race … cancelled, race … canceled
+`);
+
 /** A clause with one of these is not about a day's sessions. */
 export const OTHER_SUBJECTS = parseWordList(`
   account, subscription, password, email, reminder, reminders, notifications, strava, garmin, app,

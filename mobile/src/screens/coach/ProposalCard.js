@@ -1,5 +1,5 @@
 import { describeProposal } from '@tercet/engine';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
@@ -7,9 +7,9 @@ import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
-import { useToday, useTraining } from '../../store/hooks.js';
-import { SPACING } from '../../theme/index.js';
 import { useCommand } from '../../hooks/useCommand.js';
+import { useTrainingQuery } from '../../store/hooks.js';
+import { SPACING } from '../../theme/index.js';
 import { getChangeWarningMessage } from '../../utils/changeWarningMessages.js';
 import { getCommandErrorMessage } from '../../utils/commandErrorMessages.js';
 import SessionChange from './SessionChange.js';
@@ -26,11 +26,8 @@ const HEADINGS = {
 
 /** The changes of a proposal, with Confirm and Cancel while it is pending and Undo afterwards. */
 const ProposalCard = ({ proposal }) => {
-  const training = useTraining();
-  const today = useToday();
-  const { status, canUndo, changes, warnings, refusals } = useMemo(
-    () => describeProposal(training, proposal, { today }),
-    [training, proposal, today],
+  const { status, canUndo, changes, warnings, refusals } = useTrainingQuery(
+    useCallback((training, context) => describeProposal(training, proposal, context), [proposal]),
   );
   const { runCommand, errorMessage } = useCommand();
   const [isConfirmed, setIsConfirmed] = useState(false);

@@ -20,12 +20,16 @@ const Reply = ({ exchange, interpretation, hasButtons, onSend }) => {
   const text = getReplyText(interpretation, exchange);
   if (!text) return null;
 
+  function openForm(form) {
+    const { routeName, parentRouteName = 'Injury' } = FORM_LINKS[form.name];
+    // Save returns to the screen that shows what was saved. The chat would look unchanged.
+    navigation.navigate(parentRouteName);
+    navigation.navigate(routeName, getFormParams(form, exchange.requestText, equipment));
+  }
+
   function renderFormButton(form) {
-    const { label, routeName } = FORM_LINKS[form.name];
-    const params = getFormParams(form, exchange.requestText, equipment);
-    return (
-      <Button key={label} label={label} onPress={() => navigation.navigate(routeName, params)} />
-    );
+    const { label } = FORM_LINKS[form.name];
+    return <Button key={label} label={label} onPress={() => openForm(form)} />;
   }
 
   function renderRequestButton(request) {

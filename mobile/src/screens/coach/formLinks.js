@@ -20,12 +20,18 @@ export const FORM_LINKS = {
   outage: {
     routeName: 'OutageForm',
     label: 'Add an equipment outage',
-    text: 'Tell me what’s missing and for how long, and you’ll train with what you have.',
+    text: 'Add what’s missing and for how long, and you’ll train with what you have.',
   },
   trip: {
     routeName: 'OutageForm',
     label: 'Add a trip',
     text: 'Add a trip to keep training with what you have there.',
+  },
+  race: {
+    routeName: 'EditProfile',
+    parentRouteName: 'Profile',
+    label: 'Edit your race',
+    text: 'Give your race a new date or distance, and you’ll see how your plan changes before you save.',
   },
 };
 
@@ -34,6 +40,7 @@ export function getFormParams({ name, values }, requestText, equipment) {
   const params = { ...values };
   if (name === 'injury' && requestText.length <= MAX_NOTE_LENGTH) params.note = requestText;
   if (name === 'trip') params.isTrip = true;
+  if (name === 'race') params.section = 'race';
   if (values.missingEquipment) {
     params.missingEquipment = values.missingEquipment.filter((key) => equipment[key]);
   }
