@@ -1,4 +1,4 @@
-import { addEquipmentOutage } from '@tercet/engine';
+import { addEquipmentOutage, addTimeOff } from '@tercet/engine';
 import { createTestContext, createTestState } from '@tercet/engine/test/support/fixtures.js';
 import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
@@ -158,4 +158,15 @@ describe('zones', () => {
     await pressControl('Enter a bike test result');
     expect(screen.getByRole('radio', { name: 'Bike' })).toBeChecked();
   });
+});
+
+test('the hours of a week that follows the plan are given once', async () => {
+  await renderProfile();
+  expect(screen.queryByText(/This week:/)).toBeNull();
+});
+
+test('the hours of a week with time off are given beside those of the plan', async () => {
+  const period = { startDate: '2027-03-01', endDate: '2027-03-07' };
+  await renderProfile({ training: addTimeOff(TRAINING, period, createTestContext()) });
+  expect(screen.getByText(/a week .* This week: 0 min$/)).toBeOnTheScreen();
 });

@@ -4,11 +4,14 @@ import {
   formatRaceLegs,
   formatShortDate,
   getPlanWeeklyHours,
+  getWeeks,
   listWeekVolumes,
 } from '@tercet/engine';
 import capitalize from 'lodash/capitalize.js';
+import compact from 'lodash/compact.js';
 import max from 'lodash/max.js';
 
+import { preventLineBreaks } from '../../utils/format.js';
 import { GOAL_LABELS, UNIT_LABELS } from '../../utils/labels.js';
 import { summarizeCalendar } from '../planForm/calendarTexts.js';
 import { EQUIPMENT_LABELS, listRelevantEquipment } from '../planForm/equipmentTexts.js';
@@ -50,14 +53,19 @@ export function summarizeRace(race, today, units) {
   return race.distance === 'custom' ? `${raceText}\n${summarizeCustomLegs(race, units)}` : raceText;
 }
 
+/** A second line gives this week's hours when recovery, a taper or an adaptation changes them. */
 export function summarizeVolume(training, today) {
   const currentMin = Math.round(getPlanWeeklyHours(training, { today }) * 60);
   const laterWeeks = listWeekVolumes(training, { today }).slice(1);
   const peakMin = max(laterWeeks.map((week) => week.durationMin));
-  const currentText = `${formatDuration(currentMin)} a week`;
-  return peakMin > currentMin
-    ? `${currentText} · rising to ${formatDuration(peakMin)}`
-    : currentText;
+  const peakText = peakMin > currentMin ? ` · rising to ${formatDuration(peakMin)}` : '';
+  const [week] = getWeeks(training, { fromDate: today, toDate: today }, { today });
+  const weekMin = week?.fullWeekDurationMin ?? currentMin;
+  const lines = compact([
+    `${formatDuration(currentMin)} a week${peakText}`,
+    weekMin !== currentMin && `This week: ${formatDuration(weekMin)}`,
+  ]);
+  return preventLineBreaks(lines.join('\n'));
 }
 
 export function summarizeSchedule(profile) {
