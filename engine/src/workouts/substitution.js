@@ -52,6 +52,8 @@ const SUBSTITUTIONS = [
     needs: 'gym',
     missing: ['gym'],
     missingText: 'gym',
+    // The two lists rotate apart, so the replaced title would name an unrelated theme.
+    replacedText: 'a gym workout',
     maxDurationMin: 30,
     substitute: { sport: 'strength', purpose: 'bodyweight' },
     listSubstitutes: listBodyweightTemplates,
@@ -133,7 +135,8 @@ export function describeSubstitution({ templateId, sport, replacedTemplateId }, 
     SUBSTITUTIONS.find(({ substitute }) => substitute && isMatch(template, substitute));
   if (appliedRow) {
     const { title } = getTemplate(replacedTemplateId, appliedRow.sports[0]);
-    return { text: `Replaces ${title}: you have no ${appliedRow.missingText}` };
+    const { replacedText = title, missingText } = appliedRow;
+    return { text: `Replaces ${replacedText}: you have no ${missingText}` };
   }
   const { location, missingText } = findSubstitution(template, equipment) ?? {};
   if (!location) return null;

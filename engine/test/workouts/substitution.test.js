@@ -155,7 +155,7 @@ const DESCRIPTIONS = [
     ['openWater'],
     { text: 'Replaces Open-water tempo: you have no open water' },
   ],
-  ['gym-hills', ['gym'], { text: 'Replaces Gym strength for hills: you have no gym' }],
+  ['gym-hills', ['gym'], { text: 'Replaces a gym workout: you have no gym' }],
   ['bike-easy', ['bike'], { text: 'On the trainer: you have no bike', titlePrefix: 'Trainer' }],
   [
     'bike-easy',

@@ -3,7 +3,6 @@ import * as engine from '@tercet/engine';
 
 export {
   acceptReplan,
-  addEquipmentOutage,
   addInjury,
   addOpenWaterPeriod,
   addTimeOff,

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import SportIcon from '../../components/SportIcon.js';
+import { preventLineBreaks } from '../../utils/format.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 
 /** The three distances of a standard race. */
@@ -20,7 +21,7 @@ const RaceLegsCard = ({ legs, units }) => {
           leading={<SportIcon sport={sport} />}
           trailing={
             <AppText variant="heading" style={styles.distance}>
-              {legTexts[sport]}
+              {preventLineBreaks(legTexts[sport])}
             </AppText>
           }
         />
