@@ -1,5 +1,6 @@
 // Plans consecutive weeks, each from a summary of those before it.
 import isEqual from 'lodash/isEqual.js';
+import keyBy from 'lodash/keyBy.js';
 import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -33,7 +34,7 @@ function listPreviousSessions(previousWeeks, { startDate, endDate }) {
 }
 
 /** Returns a predicate of the sessions that are logged, before fromDate or moved to before today. */
-function createKeptPredicate(state, { today, fromDate }) {
+export function createKeptPredicate(state, { today, fromDate }) {
   const loggedSessionIds = getLoggedSessionIds(state);
   const moveDates = getMoveDates(state);
   return ({ id, date }) => date < fromDate || loggedSessionIds.has(id) || moveDates.get(id) < today;
@@ -51,13 +52,13 @@ export function updatePlan(state, changes) {
 }
 
 /**
- * Returns state with its last week planned again as outline, from fromDate. Like the week's
- * own sessions, addedSessions stay when they are on outline's dates and are kept.
+ * Returns state with its last week planned again as outline, from fromDate. addedSessions
+ * replace the week's own with their ids, and likewise stay when they are on its dates and are kept.
  */
 export function replanLastWeek(state, outline, { today, fromDate, addedSessions }) {
   const earlierWeeks = state.plan.weeks.slice(0, -1);
   const replacedWeek = state.plan.weeks.at(-1);
-  const sessions = [...replacedWeek.sessions, ...addedSessions];
+  const sessions = Object.values(keyBy([...replacedWeek.sessions, ...addedSessions], 'id'));
   const weekContext = createWeekContext(outline, state, {
     summary: summarizeWeeks(earlierWeeks),
     fromDate,

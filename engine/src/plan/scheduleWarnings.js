@@ -31,7 +31,7 @@ function findLastScheduledWeek({ weeks, schedulePeriods }) {
   return weeks.findLast((week) => week.startDate >= startDate && isLoadingWeek(week));
 }
 
-/** Returns `noPool`, `calendar` or `maxWeeklyHours` when that keeps a leg below its requiredMin. */
+/** Returns `noPool`, `poolDays`, `calendar` or `maxWeeklyHours` if it keeps a leg below requiredMin. */
 export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
   const week = findLastScheduledWeek(plan);
   if (!week) return undefined;
@@ -49,7 +49,8 @@ export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
     return Math.min(limitMin, getAvailableMin(session, sessions, schedule));
   });
   const maxMin = max(limitsMin) ?? 0;
-  if (maxMin < requiredMin || maxMin <= longestMin) return 'calendar';
+  if (maxMin < requiredMin || maxMin <= longestMin)
+    return sport === 'swim' ? 'poolDays' : 'calendar';
   return getVolumeMin(week) >= getMaxVolumeMin(schedule) ? 'maxWeeklyHours' : undefined;
 }
 

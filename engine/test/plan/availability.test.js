@@ -87,6 +87,12 @@ test('a 90-minute longDay makes a half tooShort with cause calendar', () => {
   );
 });
 
+test('45 minutes on each of poolWeekdays make the swim of a full tooShort with cause poolDays', () => {
+  const profile = { maxMinutesByWeekday: SHORT_WEEKDAYS, poolWeekdays: [2, 4] };
+  const warnings = listWarnings(profile, createRace('full', 34));
+  assert.equal(warnings.find(({ sport }) => sport === 'swim').cause, 'poolDays');
+});
+
 test('maxWeeklyHours 6 makes a full tooShort with that cause', () => {
   const warnings = listWarnings({ maxWeeklyHours: 6 }, createRace('full', 34));
   assert.equal(warnings.find(({ sport }) => sport === 'bike').cause, 'maxWeeklyHours');

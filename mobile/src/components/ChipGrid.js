@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADII, SPACING } from '../theme/index.js';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/index.js';
 import Chip from './Chip.js';
 
-// Above this font scale, a row holds half as many options.
+// Above this font scale, as in too narrow a window, a row holds half as many options.
 const LARGE_FONT_SCALE = 1.15;
 // A row with more options than this has narrow gaps, so that seven touch targets fit in 360 points.
 const MAX_SPACED_COLUMN_COUNT = 4;
@@ -14,8 +14,10 @@ const MAX_SPACED_COLUMN_COUNT = 4;
  * `isMultiple`. `isSelected` and `onSelect` receive an option's value.
  */
 const ChipGrid = ({ label, options, columnCount = 3, isMultiple, isSelected, onSelect }) => {
-  const { fontScale } = useWindowDimensions();
-  const rowLength = fontScale > LARGE_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
+  const { fontScale, width } = useWindowDimensions();
+  const isTooNarrow = columnCount * MIN_TOUCH_SIZE > width - 2 * SPACING.lg;
+  const rowLength =
+    isTooNarrow || fontScale > LARGE_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
   const rowStyle = [styles.row, rowLength > MAX_SPACED_COLUMN_COUNT && styles.narrowGaps];
 
   function renderOption(option) {

@@ -33,6 +33,7 @@ export {
   restorePeriod,
   shortenSession,
   skipSession,
+  startPlanToday,
   swapExercise,
   swimInOpenWater,
   undoAdjustment,

@@ -1,13 +1,9 @@
 // The athlete's words for each code with which the engine refuses a command.
-import { formatDayMonth, getWeekdayName } from '@tercet/engine';
+import { getWeekdayName } from '@tercet/engine';
 
-import { formatWeekdayDate } from './format.js';
+import { formatDate, formatWeekdayDate } from './format.js';
 
 const DEFAULT_MESSAGE = 'That didn’t work, so nothing was changed. Please try again.';
-
-function formatDate(date) {
-  return `${formatDayMonth(date)} ${date.slice(0, 4)}`;
-}
 
 function createMoveMessage(reason) {
   return ({ nearestDate }) =>
@@ -23,6 +19,7 @@ const MESSAGES = {
     `Choose a race date from ${formatDate(minDate)} to ${formatDate(maxDate)}.`,
   dateImplausible: ({ today }) =>
     `Your phone says it’s ${formatDate(today)}, which doesn’t fit your plan and logs. Correct its date, or delete any workouts logged on a wrong one.`,
+  planAlreadyStarted: 'Your plan has already started.',
   editsNotUndoable: 'Edits can only be undone on the day you make them.',
 
   sessionNotFound: 'That session is no longer in your plan.',

@@ -33,6 +33,11 @@ export function formatDayName(date, today) {
   return moment.utc(date).calendar(moment.utc(today), DAY_NAME_FORMATS);
 }
 
+/** Formats '2027-03-06' as "6 March 2027". */
+export function formatDate(date) {
+  return `${formatDayMonth(date)} ${date.slice(0, 4)}`;
+}
+
 /** Formats "29 Mar – 4 Apr", or "4 Apr" for one day, with the year when it is not that of today. */
 export function formatDateRange(startDate, endDate, today) {
   const end = moment.utc(endDate);

@@ -20,6 +20,10 @@ const TOO_SHORT_TEXTS = {
     'Your days are too short for the long sessions of this race.',
     'Allow more minutes on a day or two, starting with your long day, or consider a shorter race.',
   ],
+  poolDays: [
+    'Your days at the pool are too short for the swim of this race.',
+    'Allow more minutes on a day when you can swim, or consider a shorter race.',
+  ],
   maxWeeklyHours: [
     'Your weekly maximum leaves too little time for the long sessions of this race.',
     'Raise it, or consider a shorter race.',

@@ -47,6 +47,13 @@ describe('hours', () => {
     expect(screen.getByText(/^4 h 30 min a week · rising to/)).toBeOnTheScreen();
   });
 
+  test('Profile shows a maxWeeklyHours that is below the current hours', async () => {
+    await openProfileRow('Hours and ability', OPTIONS);
+    await enterText('Most hours in a week', '5');
+    await saveReplan();
+    expect(screen.getByText(/Your limit: 5 h$/)).toBeOnTheScreen();
+  });
+
   test('a maximum and an ability are saved without restating the hours', async () => {
     const { getTraining } = await openProfileRow('Hours and ability', OPTIONS);
     await enterText('Most hours in a week', '8');

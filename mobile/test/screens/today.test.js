@@ -65,6 +65,12 @@ describe('the week', () => {
     expect(screen.getByText('Check your phone’s date')).toBeOnTheScreen();
   });
 
+  test('a plan that was built under a later date can start today', async () => {
+    await renderApp({ training, today: '2027-02-22' });
+    await pressControl('Start my plan today');
+    expect(screen.getByText(/Week 1 of 17/)).toBeOnTheScreen();
+  });
+
   test('the date changes at local midnight', async () => {
     await renderApp({ training });
     expect(screen.getByText('Monday 1 March')).toBeOnTheScreen();

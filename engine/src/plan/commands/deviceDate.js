@@ -25,10 +25,17 @@ export function isBuiltOnLaterDate(state, today) {
   return dayCount > 1 && dayCount <= DAYS_PER_YEAR && listRecords(state, 'logs').length === 0;
 }
 
+function createDateError({ today }) {
+  const message = `today must be near the plan's weeks and not before its logs, received ${today}`;
+  return new CommandError('dateImplausible', message, { today });
+}
+
 /** Throws `dateImplausible` unless isDatePlausible. */
 export function assertDatePlausible(state, context) {
-  if (isDatePlausible(state, context)) return;
-  const { today } = context;
-  const message = `today must be near the plan's weeks and not before its logs, received ${today}`;
-  throw new CommandError('dateImplausible', message, { today });
+  if (!isDatePlausible(state, context)) throw createDateError(context);
+}
+
+/** Throws `dateImplausible` when plan.startDate is later than another time zone could make it. */
+export function assertPlanStarted({ plan }, context) {
+  if (plan.startDate > addDays(context.today, 1)) throw createDateError(context);
 }

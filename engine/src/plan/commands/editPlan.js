@@ -10,7 +10,7 @@ import { listRecords } from '../../records.js';
 import { fitWeeksToDate, getLoggedSessionIds, updatePlan } from '../generateWeeks.js';
 import { createCheckpoint, findOpenCheckpoint, restoreCheckpoint } from './checkpoint.js';
 import { startPlan } from './createTrainingState.js';
-import { assertDatePlausible, isBuiltOnLaterDate } from './deviceDate.js';
+import { assertDatePlausible, assertPlanStarted, isBuiltOnLaterDate } from './deviceDate.js';
 import { carryAdjustments } from './editAdjustments.js';
 import { affectsPlan, replan } from './replan.js';
 
@@ -36,17 +36,21 @@ function getBaseState(state, today) {
     : fitWeeksToDate(restoredState, today);
 }
 
-/** Returns the sessions that an edit added to baseState's plan and that have since been logged. */
-function listAddedLoggedSessions(state, baseState) {
+/**
+ * Returns the logged sessions of the weeks that today's edits replanned, as loggedSessions.
+ * hasAddedSession tells that baseState's plan lacks one of them.
+ */
+function findLoggedSessions(state, baseState) {
   const listUnsharedSessions = (plan, otherPlan) =>
     plan.weeks
       .filter((week) => week !== otherPlan.weeks[week.index - 1])
       .flatMap((week) => week.sessions);
   const baseIds = new Set(listUnsharedSessions(baseState.plan, state.plan).map(({ id }) => id));
   const loggedSessionIds = getLoggedSessionIds(state);
-  return listUnsharedSessions(state.plan, baseState.plan).filter(
-    ({ id }) => loggedSessionIds.has(id) && !baseIds.has(id),
+  const loggedSessions = listUnsharedSessions(state.plan, baseState.plan).filter(({ id }) =>
+    loggedSessionIds.has(id),
   );
+  return { loggedSessions, hasAddedSession: loggedSessions.some(({ id }) => !baseIds.has(id)) };
 }
 
 /** Returns state with the next version if its plan or race differs from previousState's. */
@@ -61,11 +65,12 @@ export function editPlan(state, changes, context, date = context.today) {
   assertDatePlausible(state, context);
   const edit = { ...getOpenEdit(state, date), ...changes };
   const baseState = getBaseState(state, date);
-  const addedSessions = listAddedLoggedSessions(state, baseState);
-  const isReversed = !affectsPlan(baseState, edit) && addedSessions.length === 0;
+  assertPlanStarted(baseState, context);
+  const { loggedSessions, hasAddedSession } = findLoggedSessions(state, baseState);
+  const isReversed = !affectsPlan(baseState, edit) && !hasAddedSession;
   const editedState = isReversed
     ? { ...baseState, profile: edit.profile, race: edit.race }
-    : replan(baseState, edit, { today: date, addedSessions });
+    : replan(baseState, edit, { today: date, loggedSessions, hasAddedSession });
   const plannedState = fitWeeksToDate(editedState, context.today);
 
   const carried = carryAdjustments(state, plannedState, baseState.plan, {

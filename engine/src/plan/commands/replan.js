@@ -3,11 +3,26 @@ import isMatch from 'lodash/isMatch.js';
 import max from 'lodash/max.js';
 import omit from 'lodash/omit.js';
 
-import { getFullWeekStartDate, getNearestWeek, getSchedulePeriod } from '../../schedule/lookup.js';
+import {
+  getFullWeekStartDate,
+  getNearestWeek,
+  getSchedulePeriod,
+  listFullWeekSessions,
+} from '../../schedule/lookup.js';
 import { raceInputSchema } from '../../schemas/race.js';
-import { appendNextWeeks, replanLastWeek, updatePlan } from '../generateWeeks.js';
+import {
+  appendNextWeeks,
+  createKeptPredicate,
+  replanLastWeek,
+  updatePlan,
+} from '../generateWeeks.js';
 import { countWeeksBetween } from '../outline/calendar.js';
-import { getRaceWeekOutline, getWeekOutline } from '../outline/outline.js';
+import {
+  getRaceWeekOutline,
+  getStart,
+  getWeekOutline,
+  outlineNextWeeks,
+} from '../outline/outline.js';
 import { countBlockWeeks } from '../outline/phases.js';
 import { getPreparationStartIndex } from '../outline/postRace.js';
 import { isRaceAhead } from '../outline/raceDate.js';
@@ -44,8 +59,23 @@ function getEditedPreparationStartIndex(plan, { isRaceMoved, hasRace }) {
 }
 
 /**
- * Returns `{ state, raceOutline }` with race in place of state.race. state.plan ends with the
- * current week. raceOutline is defined when that week must end with the race.
+ * Returns a new outline for the last week of state, whose race has moved to a later week, when no
+ * session after its lead-in is past or logged. Otherwise returns undefined.
+ */
+function findUntaperedOutline(state, today) {
+  const { weeks } = state.plan;
+  const week = weeks.at(-1);
+  const taperDate = getFullWeekStartDate(week);
+  const isKept = createKeptPredicate(state, { today, fromDate: today });
+  const hasTaperBegun = today > taperDate || listFullWeekSessions(week).some(isKept);
+  if (week.startDate === taperDate || hasTaperBegun) return undefined;
+  const [outline] = outlineNextWeeks(updatePlan(state, { weeks: weeks.slice(0, -1) }), today);
+  return { ...outline, ...getStart(week) };
+}
+
+/**
+ * Returns `{ state, newOutline }` with race in place of state.race. state.plan ends with the
+ * current week. newOutline is defined when race changes that week's dates or phase.
  */
 function replaceRace(state, race, today) {
   const week = state.plan.weeks.at(-1);
@@ -62,17 +92,20 @@ function replaceRace(state, race, today) {
     weeks,
     preparationStartIndex: getEditedPreparationStartIndex(plan, { isRaceMoved, hasRace }),
   });
+  const raceState = { ...state, race, plan: { ...plan, preparationStartIndex } };
+  if (isRaceWeek) return { state: raceState, newOutline: getRaceWeekOutline(week, race) };
+  const isPostponed = isRaceMoved && hasRace && week.race;
   return {
-    state: { ...state, race, plan: { ...plan, preparationStartIndex } },
-    raceOutline: isRaceWeek ? getRaceWeekOutline(week, race) : undefined,
+    state: raceState,
+    newOutline: isPostponed ? findUntaperedOutline(raceState, today) : undefined,
   };
 }
 
 /**
  * Returns baseState with the profile and race of edit, and the weeks that they call for on today.
- * addedSessions are logged sessions that baseState lacks; they stay in the current week.
+ * loggedSessions stay in the current week; with hasAddedSession, baseState lacks one of them.
  */
-export function replan(baseState, edit, { today, addedSessions }) {
+export function replan(baseState, edit, { today, loggedSessions, hasAddedSession }) {
   const { plan } = baseState;
   const week = getNearestWeek(plan, today);
   const fromDate = max([today, plan.startDate]);
@@ -80,11 +113,11 @@ export function replan(baseState, edit, { today, addedSessions }) {
     { ...baseState, profile: edit.profile },
     { weeks: plan.weeks.slice(0, week.index) },
   );
-  const { state: raceState, raceOutline } = isSameRace(baseState.race, edit.race)
+  const { state: raceState, newOutline } = isSameRace(baseState.race, edit.race)
     ? { state: { ...shortenedState, race: edit.race } }
     : replaceRace(shortenedState, edit.race, today);
 
-  const outline = raceOutline ?? getWeekOutline(raceState.plan.weeks.at(-1));
+  const outline = newOutline ?? getWeekOutline(raceState.plan.weeks.at(-1));
   const appliesToday = edit.isRestart || !edit.hasLogs;
   const schedulePeriods = editSchedulePeriods(plan, edit.profile, {
     fromDate,
@@ -97,19 +130,19 @@ export function replan(baseState, edit, { today, addedSessions }) {
   const startsToday = appliesToday && listStatedFields(baseState.profile, edit).length > 0;
   const changesToday =
     startsToday ||
-    addedSessions.length > 0 ||
+    hasAddedSession ||
     changesSwimPace(baseState, edit) ||
     !isSameSchedule(getSchedulePeriod(plan, fromDate), getSchedulePeriod(state.plan, fromDate));
   const fullWeekStartDate = getFullWeekStartDate(outline);
-  if (changesToday || raceOutline) {
+  if (changesToday || newOutline) {
     state = replanLastWeek(state, startsToday ? applyStatedStart(outline, start, edit) : outline, {
       today,
       // The lead-in of a week that becomes race week keeps its sessions.
       fromDate: changesToday ? fromDate : max([fromDate, fullWeekStartDate]),
       // A week that is extended to the race takes the next week's logged sessions.
       addedSessions: [
-        ...addedSessions,
-        ...((raceOutline && plan.weeks[week.index]?.sessions) ?? []),
+        ...((newOutline && plan.weeks[week.index]?.sessions) ?? []),
+        ...loggedSessions,
       ],
     });
   }

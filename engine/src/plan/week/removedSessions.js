@@ -28,8 +28,8 @@ export function listUnmatchedSessions(previousSessions, sessions) {
  * and that no remaining day could hold. A week with no past day, a new race date or a restart has none.
  */
 export function addRemovedSessions(week, replacedWeek, { schedule, fromDate, dates }) {
-  const isNewRaceWeek = week.race && !(replacedWeek.race && replacedWeek.endDate === week.endDate);
-  if (fromDate <= dates[0] || isNewRaceWeek || week.restartDate === fromDate) return week;
+  const hasNewRaceDate = replacedWeek.endDate !== week.endDate || (week.race && !replacedWeek.race);
+  if (fromDate <= dates[0] || hasNewRaceDate || week.restartDate === fromDate) return week;
   const sessions = listFullWeekSessions(week);
   const unmatchedSessions = listUnmatchedSessions(
     [...listFullWeekSessions(replacedWeek), ...(replacedWeek.removedSessions ?? [])],

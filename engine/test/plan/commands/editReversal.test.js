@@ -16,6 +16,7 @@ import {
   createStartedState,
   getPlanContent,
   listDaySessions,
+  MONDAY,
   NO_POOL,
   reloadState,
   WEDNESDAY,
@@ -77,6 +78,18 @@ test('a session that is logged between an edit and its reversal is not planned t
   const loggedState = logSession(editedState, { sessionId, actualDurationMin: 30 }, friday);
   const { sessions } = updateProfile(loggedState, { restDay: 5 }, friday).plan.weeks[5];
   assert.deepEqual([sessions.length, sessions.some(({ id }) => id === sessionId)], [9, true]);
+});
+
+test('a session that is logged between two edits stays as the first edit planned it', () => {
+  const editedState = updateProfile(STATE, NO_POOL, MONDAY);
+  const findDryland = ({ plan }) => plan.weeks[5].sessions.find(({ sport }) => sport === 'dryland');
+  const session = findDryland(editedState);
+  const loggedState = logSession(
+    editedState,
+    { sessionId: session.id, actualDurationMin: 30 },
+    MONDAY,
+  );
+  assert.deepEqual(findDryland(updateProfile(loggedState, { limiter: 'bike' }, MONDAY)), session);
 });
 
 test('a race that has passed cannot be put back on a later day', () => {

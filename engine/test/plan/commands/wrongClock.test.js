@@ -7,15 +7,20 @@ import {
   getThresholds,
   logSession,
   restartPlan,
+  startPlanToday,
   updateProfile,
   updateRace,
 } from '../../../src/index.js';
 import { createTestContext, createTestState, listTestSessions } from '../../support/fixtures.js';
-import { createPlanContext, createRace } from '../planQueries.js';
+import { createPlanContext, createRace, getPlanDate } from '../planQueries.js';
 import { createStartedState, getPlanContent, logBaseline, WEDNESDAY } from './editFixtures.js';
 
 const STATE = createStartedState();
 const AFTER_RACE = createPlanContext(30);
+const STATE_OF_2031 = createTestState({
+  today: getPlanDate(209),
+  race: createRace('olympic', 224),
+});
 const YEAR_2099 = createTestContext('2099-01-01');
 
 for (const distance of ['olympic', 'fitness']) {
@@ -88,4 +93,32 @@ test('an edit starts a plan today when it was built under a later date and has n
     updateProfile(state, { restDay: 1 }, createPlanContext(1)).plan.weeks,
     createTestState({ profile: { restDay: 1 } }).plan.weeks,
   );
+});
+
+test('an edit is refused when the plan starts years after today', () => {
+  assert.throws(() => updateRace(STATE_OF_2031, createRace('olympic', 16), createPlanContext(1)), {
+    code: 'dateImplausible',
+  });
+});
+
+test('startPlanToday gives the weeks of a plan that is built today', () => {
+  const state = startPlanToday(
+    createTestState({ today: WEDNESDAY.today }),
+    {},
+    createPlanContext(1),
+  );
+  assert.deepEqual(state.plan.weeks, createTestState().plan.weeks);
+});
+
+test('startPlanToday moves a race that is over 52 weeks ahead as far as startDate', () => {
+  assert.equal(
+    startPlanToday(STATE_OF_2031, {}, createPlanContext(1)).race.date,
+    getPlanDate(16, 6),
+  );
+});
+
+test('startPlanToday is refused from startDate on', () => {
+  assert.throws(() => startPlanToday(STATE, {}, createPlanContext(1)), {
+    code: 'planAlreadyStarted',
+  });
 });

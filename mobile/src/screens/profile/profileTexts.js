@@ -61,9 +61,11 @@ export function summarizeVolume(training, today) {
   const peakText = peakMin > currentMin ? ` · rising to ${formatDuration(peakMin)}` : '';
   const [week] = getWeeks(training, { fromDate: today, toDate: today }, { today });
   const weekMin = week?.fullWeekDurationMin ?? currentMin;
+  const { maxWeeklyHours } = training.profile;
   const lines = compact([
     `${formatDuration(currentMin)} a week${peakText}`,
     weekMin !== currentMin && `This week: ${formatDuration(weekMin)}`,
+    maxWeeklyHours && `Your limit: ${formatDuration(Math.round(maxWeeklyHours * 60))}`,
   ]);
   return preventLineBreaks(lines.join('\n'));
 }
