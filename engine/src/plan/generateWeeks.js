@@ -1,15 +1,13 @@
 // Plans consecutive weeks, each from a summary of those before it.
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
-import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { filterRecords, listRecords } from '../records.js';
-import { getNearestWeek, listWeeksInRange } from '../schedule/lookup.js';
+import { listWeeksInRange } from '../schedule/lookup.js';
 import { getProfileStart } from './outline/goal.js';
 import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
-import { getPostRaceStart, getPreparationStartIndex } from './outline/postRace.js';
-import { isRaceAhead } from './outline/raceDate.js';
+import { getPostRaceStart } from './outline/postRace.js';
 import { reserveRemainingLoad } from './week/keptSessions.js';
 import { extendSummary, summarizeWeeks } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
@@ -71,7 +69,7 @@ export function replanLastWeek(state, outline, { today, fromDate, addedSessions 
 }
 
 /**
- * Returns state with the weeks that its plan lacks on today. They take the place of replacedWeeks,
+ * Returns state with the weeks that its plan lacks on today. They replace replacedWeeks,
  * and the first of them gets the start fields in start.
  */
 export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} } = {}) {
@@ -97,30 +95,3 @@ export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} }
   return updatePlan(state, { weeks });
 }
 
-/** Returns how many weeks the plan has on today: up to the race, or eight weeks ahead in blocks. */
-function countRequiredWeeks(state, today) {
-  const { plan, race } = state;
-  if (isRaceAhead(race, today)) return getNearestWeek(plan, race.date).index;
-  const weeks = plan.weeks.slice(0, getNearestWeek(plan, today).index);
-  return weeks.length + outlineNextWeeks(updatePlan(state, { weeks }), today).length;
-}
-
-/** The first release moved preparationStartIndex past the race when it added weeks after it. */
-function repairPreparationStartIndex(state) {
-  const { plan } = state;
-  if (plan.preparationStartIndex <= plan.weeks.length + 1) return state;
-  const index = getPreparationStartIndex({ ...plan, weeks: plan.weeks.slice(0, -1) });
-  return index === plan.preparationStartIndex
-    ? state
-    : updatePlan(state, { preparationStartIndex: index });
-}
-
-/** Returns state with the weeks that today calls for, and without those of a later date. */
-export function fitWeeksToDate(state, today) {
-  const { weeks, startDate } = state.plan;
-  const weekCount = countRequiredWeeks(state, max([today, startDate]));
-  if (weekCount > weeks.length) return appendNextWeeks(state, today);
-  return repairPreparationStartIndex(
-    weekCount < weeks.length ? updatePlan(state, { weeks: weeks.slice(0, weekCount) }) : state,
-  );
-}

@@ -13,7 +13,7 @@ export function getWeekPosition({ plan }, date) {
 }
 
 /** Returns the minutes of a baseline week's last seven days, with those that an edit removed. */
-function getWeekVolumeMin(week) {
+export function getWeekVolumeMin(week) {
   return sumBy([...listFullWeekSessions(week), ...(week.removedSessions ?? [])], 'durationMin');
 }
 

@@ -1,22 +1,18 @@
 // Where the baseline differs from the hours and sessions that the athlete asked for, and why.
 import max from 'lodash/max.js';
-import sumBy from 'lodash/sumBy.js';
 
 import { getWeekday } from '../dates.js';
 import { floorToStep } from '../rules/durations.js';
 import { getWeekdayAvailability } from '../schedule/dayAvailability.js';
-import { getSchedulePeriod, listFullWeekSessions } from '../schedule/lookup.js';
+import { getPlannedSport, getSchedulePeriod, listFullWeekSessions } from '../schedule/lookup.js';
 import { getRemainingMinutes } from '../schedule/placementConflict.js';
 import { getGoal } from './outline/goal.js';
 import { isLoadingWeek } from './outline/phases.js';
 import { getMaxVolumeMin } from './outline/volume.js';
+import { getWeekVolumeMin } from './queries.js';
 import { getLongDayLimit } from './week/durationLimits.js';
 
 const MAX_UNEXPLAINED_HOURS_SHARE = 0.2;
-
-function getVolumeMin(week) {
-  return sumBy(listFullWeekSessions(week), 'durationMin');
-}
 
 /** Returns the most that session may last beside the other sessions of its day. */
 function getAvailableMin(session, sessions, schedule) {
@@ -38,7 +34,7 @@ export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
   const schedule = plan.schedulePeriods.at(-1);
   const sessions = listFullWeekSessions(week);
   const legSessions = sessions.filter(
-    (session) => session.id.endsWith(sport) && session.sport !== 'dryland',
+    (session) => getPlannedSport(session.id) === sport && session.sport !== 'dryland',
   );
   if (sport === 'swim' && !schedule.equipment.pool) return 'noPool';
 
@@ -51,13 +47,13 @@ export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
   const maxMin = max(limitsMin) ?? 0;
   if (maxMin < requiredMin || maxMin <= longestMin)
     return sport === 'swim' ? 'poolDays' : 'calendar';
-  return getVolumeMin(week) >= getMaxVolumeMin(schedule) ? 'maxWeeklyHours' : undefined;
+  return getWeekVolumeMin(week) >= getMaxVolumeMin(schedule) ? 'maxWeeklyHours' : undefined;
 }
 
 function findLowerHoursCause(week, { plan, race }) {
   const schedule = getSchedulePeriod(plan, week.endDate);
   const sessions = listFullWeekSessions(week);
-  const volumeMin = getVolumeMin(week);
+  const volumeMin = getWeekVolumeMin(week);
   if (volumeMin >= getMaxVolumeMin(schedule)) return 'maxWeeklyHours';
   if (volumeMin >= getGoal(race).maxHours * 60) return 'goal';
   const fillsDay = (session) => session.durationMin >= getAvailableMin(session, sessions, schedule);
@@ -72,7 +68,7 @@ function listStartingHoursWarnings(state, today) {
   if (!isStart || week.endDate < today || !isLoadingWeek(week)) return [];
   const profileHours = week.restartDate ? undefined : state.profile.currentWeeklyHours;
   const statedMin = Math.round((profileHours ?? week.startingHours) * 60);
-  const plannedMin = getVolumeMin(week);
+  const plannedMin = getWeekVolumeMin(week);
   if (Math.abs(plannedMin - statedMin) <= MAX_UNEXPLAINED_HOURS_SHARE * statedMin) return [];
   const cause = plannedMin > statedMin ? 'minimum' : findLowerHoursCause(week, state);
   return [{ type: 'startingHoursDiffer', statedMin, plannedMin, cause }];

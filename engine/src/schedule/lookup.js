@@ -60,3 +60,8 @@ export function isRaceDate(plan, date) {
   const week = findWeek(plan, date);
   return Boolean(week?.race) && week.endDate === date;
 }
+
+/** Returns the sport that a session was planned as, before any substitution. A brick's is `bike`. */
+export function getPlannedSport(sessionId) {
+  return sessionId.slice(sessionId.indexOf(':') + 1);
+}

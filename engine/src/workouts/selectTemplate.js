@@ -1,7 +1,7 @@
 import { listTemplates } from './catalog.js';
 
-// Until this level, a beginner gets only beginner templates where the purpose has any.
-const MAX_BEGINNER_ONLY_LEVEL = 3;
+/** Until this level, a beginner gets only beginner templates where the purpose has any. */
+export const MAX_BEGINNER_LEVEL = 3;
 
 // Each penalty outweighs the sum of those below it, so that the least important criterion is the
 // first to be given up when no template meets them all.
@@ -27,7 +27,7 @@ function calculatePenalty(template, { level, goal, isBeginner, durationMin }) {
   if (audience === (isBeginner ? 'experienced' : 'beginner')) penalty += PENALTIES.otherAudience;
   if (durationMin > template.maxDurationMin) penalty += PENALTIES.tooLong;
   if (level < template.minLevel || level > template.maxLevel) penalty += PENALTIES.otherLevel;
-  if (isBeginner && level <= MAX_BEGINNER_ONLY_LEVEL && audience !== 'beginner') {
+  if (isBeginner && level <= MAX_BEGINNER_LEVEL && audience !== 'beginner') {
     penalty += PENALTIES.notForBeginners;
   }
   return penalty;

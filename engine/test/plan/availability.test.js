@@ -126,7 +126,7 @@ test('a sprint’s fourth session shares a 120-minute longDay when no other day 
   assert.deepEqual(listWarnings(profile, createRace('sprint', 12)), []);
 });
 
-test('the long run keeps the roomiest day when the calendar cannot hold every session', () => {
+test('the long run keeps a 75-minute Sunday when the calendar cannot hold every session', () => {
   const profile = {
     sessionsPerWeek: 12,
     maxMinutesByWeekday: [75, 0, 45, 0, 45, 0, 120],

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { updateProfile } from '../../src/index.js';
 import { getLegReadiness, listPlanWarnings } from '../../src/plan/warnings.js';
 import { createTestState } from '../support/fixtures.js';
-import { createRace, getLongestMin, getPlanDate, listSessions, NO_BIKE } from './planQueries.js';
+import { createPlanContext, createRace, getLongestMin, getPlanDate, listSessions, NO_BIKE } from './planQueries.js';
 
 function listBaselineWarnings(state) {
   return listPlanWarnings(state, state.plan.weeks);
@@ -66,6 +67,12 @@ for (const [profile, expectedCause] of [
 test('startingHoursDiffer ends with week 1', () => {
   const state = createTestState({ profile: { currentWeeklyHours: 15, sessionsPerWeek: 6 } });
   assert.deepEqual(listPlanWarnings(state, state.plan.weeks, getPlanDate(2)), []);
+});
+
+test('a session that an edit removes from week 1 brings no startingHoursDiffer', () => {
+  const state = createTestState({ profile: { sessionsPerWeek: 4, longDay: 0, currentWeeklyHours: 4 } });
+  const editedState = updateProfile(state, { restDay: 0, longDay: 6 }, createPlanContext(1, 6));
+  assert.deepEqual(listBaselineWarnings(editedState), []);
 });
 
 test('a full is not too short when only the gym bike limits its rides', () => {

@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 
 import { CommandError, parseInput } from '../../errors.js';
+import { getPlannedSport } from '../../schedule/lookup.js';
 import { buildWorkout } from '../../workouts/buildWorkout.js';
 import { hasReason } from '../drafts.js';
 import { getWeek } from '../getWeeks.js';
@@ -29,7 +30,7 @@ function createRefusal(code, session, details) {
 function getInjuredSport(state, session) {
   const sports = listInjuryPeriods(state, createDayRange(session.date)).map(({ sport }) => sport);
   // Only a brick, whose id ends in bike, is also changed by another sport's injury.
-  return sports.find((sport) => session.id.endsWith(sport)) ?? 'run';
+  return sports.find((sport) => sport === getPlannedSport(session.id)) ?? 'run';
 }
 
 function assertCanHarden(state, session, week) {

@@ -5,7 +5,7 @@ import { addDays, countDaysBetween } from '../../dates.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
 import { MIN_DATE } from '../../ranges.js';
 import { findRecord } from '../../records.js';
-import { getSchedulePeriod } from '../../schedule/lookup.js';
+import { getPlannedSport, getSchedulePeriod } from '../../schedule/lookup.js';
 import { listInjuryPeriods, listPeriods, mergePeriods } from '../periods.js';
 import { listMovedDrafts } from '../stages/moves.js';
 
@@ -28,7 +28,7 @@ function isPlannedInSport(plan, { id, date, sport: draftSport }, sport) {
   if (draftSport === 'brick') return sport !== 'swim';
   // Dryland that the baseline plans outside poolWeekdays replaces no swim.
   if (draftSport === 'dryland' && getSchedulePeriod(plan, date).equipment.pool) return false;
-  return id.endsWith(sport);
+  return getPlannedSport(id) === sport;
 }
 
 /** Returns the dates on which sport is due after its entry on lastDate. The first starts an absence. */

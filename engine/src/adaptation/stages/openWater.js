@@ -14,13 +14,13 @@ import {
   createOpenWaterPrescription,
   createRaceBuildPrescription,
 } from '../../workouts/openWater.js';
+import { MAX_BEGINNER_LEVEL } from '../../workouts/selectTemplate.js';
 import { addReason, listStoredAdjustments, markApplied, setPrescription } from '../drafts.js';
 import { includesDate, listPeriods } from '../periods.js';
 
 // Of a week's minutes.
 const SWIM_SHARE = 0.2;
 const USUAL_SWIM_LIMITS_MIN = [30, 50];
-const MAX_BEGINNER_LEVEL = 3;
 
 /** Tells whether a draft is dryland in place of a swim, for a swimmer who has open water. */
 export function canSwimInOpenWater({ sport, prescription, equipment }) {

@@ -7,11 +7,12 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
 import { listRecords } from '../../records.js';
-import { fitWeeksToDate, getLoggedSessionIds, updatePlan } from '../generateWeeks.js';
+import { getLoggedSessionIds, updatePlan } from '../generateWeeks.js';
 import { createCheckpoint, findOpenCheckpoint, restoreCheckpoint } from './checkpoint.js';
 import { startPlan } from './createTrainingState.js';
 import { assertDatePlausible, assertPlanStarted, isBuiltOnLaterDate } from './deviceDate.js';
 import { carryAdjustments } from './editAdjustments.js';
+import { fitWeeksToDate } from './fitWeeksToDate.js';
 import { affectsPlan, replan } from './replan.js';
 
 const CHECKPOINT_EDIT_FIELDS = ['statedFields', 'isRestart', 'hasLogs'];

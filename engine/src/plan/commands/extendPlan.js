@@ -2,10 +2,10 @@ import mapValues from 'lodash/mapValues.js';
 
 import { addDays, countSecondsBetween } from '../../dates.js';
 import { omitAbsentFields } from '../../records.js';
-import { fitWeeksToDate } from '../generateWeeks.js';
 import { getRaceDateRange } from '../outline/raceDate.js';
 import { isDatePlausible } from './deviceDate.js';
 import { editPlan, raiseVersion } from './editPlan.js';
+import { fitWeeksToDate } from './fitWeeksToDate.js';
 import { getRestartReversal } from './restartPlan.js';
 import { updateEntity } from './updateEntity.js';
 

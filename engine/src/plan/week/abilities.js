@@ -26,7 +26,7 @@ const BEGINNER_RIDE_WEEK_COUNT = 6;
 const EASY_RUNNING_WEEK_COUNT = 2;
 // After this many loading weeks, the sessions since a statement are the only recent ones.
 const STATED_LIMIT_WEEK_COUNT = 3;
-const ENTRY_DURATIONS_MIN = { swim: 30, bike: 30, run: 20 };
+const FIRST_DURATIONS_MIN = { swim: 30, bike: 30, run: 20 };
 const SWIM_METRES_PER_ADDED_MIN = 40;
 const MAX_BEGINNER_SWIM_MIN = 40;
 
@@ -45,7 +45,7 @@ const UNLIMITED_ABILITY = {
 
 function getBeginnerSwimLimitMin(longestM) {
   if (longestM >= BEGINNER_LIMITS.swim) return Infinity;
-  return longestM < ASSUMED_LENGTHS.swim ? ENTRY_DURATIONS_MIN.swim : MAX_BEGINNER_SWIM_MIN;
+  return longestM < ASSUMED_LENGTHS.swim ? FIRST_DURATIONS_MIN.swim : MAX_BEGINNER_SWIM_MIN;
 }
 
 function getSwimProgress({ length, date }, weekCount, { recentSessions }) {
@@ -88,7 +88,7 @@ function getRunProgress({ length }, weekCount, { statedLengths, recentSessions }
 const PROGRESS_GETTERS = { swim: getSwimProgress, bike: getRideProgress, run: getRunProgress };
 
 function getStatedLimitMin(sport, { length }, weekCount, { intervalMin }) {
-  const entryMin = ENTRY_DURATIONS_MIN[sport];
+  const entryMin = FIRST_DURATIONS_MIN[sport];
   const firstMin =
     sport === 'swim' ? entryMin + length / SWIM_METRES_PER_ADDED_MIN : Math.max(entryMin, length);
   const stepMin = getGrowthStepMin(sport, firstMin);
@@ -135,6 +135,6 @@ export function getAbilities(state, summary, isLoading) {
  * too short to stay longer than the stated run.
  */
 export function isRunLongerThanRide({ bike, run }) {
-  const rideMin = Math.max(bike.statedMin, ENTRY_DURATIONS_MIN.bike);
+  const rideMin = Math.max(bike.statedMin, FIRST_DURATIONS_MIN.bike);
   return bike.maxDurationMin < Infinity && run.statedMin > rideMin;
 }

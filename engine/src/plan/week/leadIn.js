@@ -29,7 +29,7 @@ const UNREPEATED_PURPOSES = [
 ];
 
 /** Returns a short easy slot in the sport that fullWeekSlots have on the weekday of date. */
-function createEasySlot(date, fullWeekSlots, { planStartDate, schedule }) {
+function createShortSlot(date, fullWeekSlots, { planStartDate, schedule }) {
   const weekday = getWeekday(date);
   const enduranceSlots = fullWeekSlots.filter(({ placement }) => placement.sport !== 'strength');
   const sameWeekdaySlot = enduranceSlots.findLast(({ placement }) => placement.weekday === weekday);
@@ -92,7 +92,7 @@ export function createLeadInSlots(fullWeekSlots, weekContext) {
   const candidates = listDates(startDate, addDays(dates[0], -1)).flatMap((date) =>
     repeatsPreviousWeek(weekContext)
       ? listRepeatedSlots(date, weekContext)
-      : createEasySlot(date, fullWeekSlots, weekContext),
+      : createShortSlot(date, fullWeekSlots, weekContext),
   );
   const slots = [];
   for (const candidate of candidates) {

@@ -3,6 +3,7 @@
 import clamp from 'lodash/clamp.js';
 
 import { floorToStep } from '../../rules/durations.js';
+import { getPlannedSport } from '../../schedule/lookup.js';
 import { isLoadingWeek } from '../outline/phases.js';
 
 // Each sport's longest session takes at least a share of the week, which grows toward the race.
@@ -120,7 +121,7 @@ function getReducedWeekLimit(sport, weekContext) {
   const { lastLoadingWeek, startingHours } = weekContext.summary;
   if (isLoadingWeek(weekContext) || startingHours) return Infinity;
   const session = lastLoadingWeek?.sessions.findLast(
-    ({ id, isLong }) => isLong && id.endsWith(sport),
+    ({ id, isLong }) => isLong && getPlannedSport(id) === sport,
   );
   return session ? REDUCED_WEEK_LONG_SHARE * session.durationMin : Infinity;
 }

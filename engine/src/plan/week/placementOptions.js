@@ -17,7 +17,7 @@ const PENALTIES = {
   eachLostMinute: 0.5,
 };
 
-// A session may lose these minutes more than on its roomiest weekday without a penalty.
+// A session may lose these minutes more than on its best weekday without a penalty.
 const TOLERATED_LOST_MIN = 15;
 
 function isBesideRun({ weekday }, placements) {

@@ -1,5 +1,5 @@
 // Selects each slot's workout template, which gives its session and workout.
-import { selectTemplate } from '../../workouts/selectTemplate.js';
+import { MAX_BEGINNER_LEVEL, selectTemplate } from '../../workouts/selectTemplate.js';
 import { substituteEquipment } from '../../workouts/substitution.js';
 import {
   avoidLastKeyTemplate,
@@ -11,8 +11,6 @@ import { findLadderTemplateId, limitSwimSteps } from './ladderTemplates.js';
 import { KEY_PURPOSES } from './planSummary.js';
 import { getOriginalTemplate, setDuration, setSession } from './slot.js';
 
-// Up to this level, selectTemplate gives a beginner only beginner templates.
-const MAX_BEGINNER_LEVEL = 3;
 const KEY_SESSIONS_PER_BLOCK = 3;
 
 /**

@@ -6,10 +6,10 @@ import groupBy from 'lodash/groupBy.js';
 import take from 'lodash/take.js';
 
 import { compareByDate } from '../../ranges.js';
-import { listFullWeekSessions } from '../../schedule/lookup.js';
+import { getPlannedSport, listFullWeekSessions } from '../../schedule/lookup.js';
 import { listSessionMix } from './sessionMix.js';
 
-function getKind({ id, plannedSport = id.split(':')[1], isLong }) {
+function getKind({ id, plannedSport = getPlannedSport(id), isLong }) {
   return `${plannedSport}:${isLong}`;
 }
 

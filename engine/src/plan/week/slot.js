@@ -9,6 +9,7 @@
 import { getWeekday } from '../../dates.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
+import { getPlannedSport } from '../../schedule/lookup.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getSubstitution } from '../../workouts/substitution.js';
@@ -63,7 +64,7 @@ export function createSlot({ date, placement, intent, bounds, durationMin }) {
 export function createSlotFromSession(session, { schedule, longDaySport }) {
   const { date, isLong, level, durationMin } = session;
   const template = getOriginalTemplate(session);
-  const plannedSport = session.id.split(':')[1];
+  const plannedSport = getPlannedSport(session.id);
   const weekday = getWeekday(date);
   const isLongDay = isLong && weekday === schedule.longDay && plannedSport === longDaySport;
   const entry = {

@@ -8,9 +8,9 @@ import { getEasyPurpose } from './purposes.js';
 const MIN_SESSIONS_FOR_STRENGTH_SESSION = 7;
 const BLOCK_MIN = 5;
 const MIN_DURATION_WITH_BLOCK_MIN = MIN_DURATION_MIN + BLOCK_MIN;
-const EASY_PURPOSES = ['recovery', 'endurance', 'long', 'technique'];
+const PURPOSES_WITH_BLOCK = ['recovery', 'endurance', 'long', 'technique'];
 
-const isEasy = ({ intent }) => EASY_PURPOSES.includes(intent.purpose);
+const isEasy = ({ intent }) => PURPOSES_WITH_BLOCK.includes(intent.purpose);
 const isShortRideOrRun = ({ placement }) => isRideOrRun(placement) && !placement.isLong;
 const isRunWalk = ({ placement }, { run }) => placement.sport === 'run' && Boolean(run.intervalMin);
 const isLegCircuit = ({ placement }) =>
