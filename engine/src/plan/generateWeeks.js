@@ -94,4 +94,3 @@ export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} }
   }
   return updatePlan(state, { weeks });
 }
-

@@ -89,3 +89,9 @@ test('a 20-week half from 4 hours peaks within half an hour of 4 + 5.5', () => {
   const peakMin = Math.max(...createWeeks('half', 20, 4).map((week) => week.fullWeekDurationMin));
   assert.ok(peakMin >= 9 * 60, `received ${peakMin}`);
 });
+
+test('a 20-week half from 4 hours with no ftpW has its bike test in week 2', () => {
+  const profile = { currentWeeklyHours: 4, sessionsPerWeek: 5, ftpW: null };
+  const weeks = getTestWeeks(createTestState({ race: createRace('half', 20), profile }));
+  assert.equal(listSessions(weeks).find(({ testSport }) => testSport === 'bike').weekIndex, 2);
+});

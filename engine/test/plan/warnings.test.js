@@ -4,7 +4,14 @@ import { test } from 'node:test';
 import { updateProfile } from '../../src/index.js';
 import { getLegReadiness, listPlanWarnings } from '../../src/plan/warnings.js';
 import { createTestState } from '../support/fixtures.js';
-import { createPlanContext, createRace, getLongestMin, getPlanDate, listSessions, NO_BIKE } from './planQueries.js';
+import {
+  createPlanContext,
+  createRace,
+  getLongestMin,
+  getPlanDate,
+  listSessions,
+  NO_BIKE,
+} from './planQueries.js';
 
 function listBaselineWarnings(state) {
   return listPlanWarnings(state, state.plan.weeks);
@@ -70,7 +77,9 @@ test('startingHoursDiffer ends with week 1', () => {
 });
 
 test('a session that an edit removes from week 1 brings no startingHoursDiffer', () => {
-  const state = createTestState({ profile: { sessionsPerWeek: 4, longDay: 0, currentWeeklyHours: 4 } });
+  const state = createTestState({
+    profile: { sessionsPerWeek: 4, longDay: 0, currentWeeklyHours: 4 },
+  });
   const editedState = updateProfile(state, { restDay: 0, longDay: 6 }, createPlanContext(1, 6));
   assert.deepEqual(listBaselineWarnings(editedState), []);
 });

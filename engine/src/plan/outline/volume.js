@@ -86,13 +86,15 @@ function getLoadingTarget(weekContext, startingMin, lastLoading) {
     weekContext.peakVolumeMin,
     MAX_VOLUME_RATIO * lastMin,
   );
+  const heldMin = (1 - MAX_DISPLACED_SHARE) * Math.min(volumeMin, lastMin);
   const keptMin = Math.max(
-    (1 - MAX_DISPLACED_SHARE) * Math.min(volumeMin, lastMin),
+    heldMin,
     Math.min(volumeMin, requiredMin, MAX_LOAD_RATIO * lastMin - DURATION_STEP_MIN / 2),
   );
   return {
     volumeMin,
     minVolumeMin: floorToStep(keptMin),
+    heldVolumeMin: floorToStep(heldMin),
     maxLoad: MAX_LOAD_RATIO * lastLoading.load,
     putsVolumeFirst: requiredMin > lastMin,
     isLower: volumeMin < (1 - MAX_DISPLACED_SHARE) * lastMin,
@@ -127,7 +129,8 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
  * Returns the target of a week's last seven days. The sessions share volumeMin and are then
  * multiplied by durationScale, within maxVolumeMin. To keep maxLoad they are trimmed as far as
  * minVolumeMin before they lose hard minutes or, with putsVolumeFirst, whole hard sessions. isLower
- * tells that the volume falls below the last loading week's.
+ * tells that the volume falls below the last loading week's. heldVolumeMin is the minVolumeMin of
+ * a week that need not rise.
  */
 export function getWeekTarget(weekContext) {
   const { startingHours, lastLoadingWeek, isRestart } = weekContext.summary;
@@ -138,6 +141,7 @@ export function getWeekTarget(weekContext) {
   return {
     durationScale: 1,
     minVolumeMin: 0,
+    heldVolumeMin: 0,
     maxVolumeMin: getMaxVolumeMin(weekContext.schedule),
     maxLoad: Infinity,
     putsVolumeFirst: false,

@@ -12,7 +12,7 @@ import { prescribeSlots } from './prescribe.js';
 import { chooseIntents } from './purposes.js';
 import { sumLoad } from './slot.js';
 import { addStrengthBlock } from './strengthBlock.js';
-import { addTest, listDueTestSports } from './thresholdTests.js';
+import { addTest, getTestContext, listDueTestSports } from './thresholdTests.js';
 
 function createSlots(sessionCount, weekContext) {
   const placements = layOutWeek(sessionCount, weekContext);
@@ -38,7 +38,7 @@ function planFullWeek(weekContext) {
     const testSports = sessionCount === sessionsPerWeek ? listDueTestSports(weekContext) : [];
     for (const testSport of testSports) {
       const testSlots = addTest(newSlots, testSport, weekContext);
-      const slots = testSlots && completeSlots(testSlots, weekContext);
+      const slots = testSlots && completeSlots(testSlots, getTestContext(testSport, weekContext));
       if (slots) return slots;
     }
     const slots = completeSlots(newSlots, weekContext);

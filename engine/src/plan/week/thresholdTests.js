@@ -4,6 +4,7 @@ import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { listTemplates } from '../../workouts/catalog.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { getSubstitution } from '../../workouts/substitution.js';
+import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
 import { WEEKS_PER_BLOCK } from '../outline/phases.js';
 import { getMaxReservableMin, reserveDuration } from './durations.js';
 import { isRehearsalWeek } from './longSessions.js';
@@ -39,6 +40,13 @@ export function listDueTestSports(weekContext) {
       index - getTestWeekIndex(sport) >= TEST_INTERVAL_WEEKS && canTakeTest(sport, weekContext),
   );
   return dueSports.sort((first, second) => getTestWeekIndex(first) - getTestWeekIndex(second));
+}
+
+/** The first test of a sport with no threshold may cost its week's rise in volume. */
+export function getTestContext(sport, weekContext) {
+  const { summary, thresholds, target } = weekContext;
+  if (summary.testWeekIndexes[sport] || thresholds[THRESHOLD_FIELDS[sport]]) return weekContext;
+  return { ...weekContext, target: { ...target, minVolumeMin: target.heldVolumeMin } };
 }
 
 /** Returns the sport's hard slot, or its only slot, unless that rehearses the race. */

@@ -91,6 +91,7 @@ export function createWeekContext(outline, state, options) {
     block: getBlock(isLoading ? summary : { ...summary, block: undefined }, phase),
     phaseWeekCount: phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount : 0,
     swimPaceSec: state.profile.cssSecPer100m && Math.round(state.profile.cssSecPer100m),
+    thresholds: state.profile,
     summary,
     previousSessionCount: previousSessions.filter(isInFullWeek).length,
     previousDaySessions: listLastDaySessions(summary.previousWeek),

@@ -6,13 +6,13 @@ import Card from '../../components/Card.js';
 import MetricGrid from '../../components/MetricGrid.js';
 import PlanWarnings from '../../components/PlanWarnings.js';
 import PeakHoursField from './PeakHoursField.js';
-import { createPreviewInput } from './planInput.js';
+import { createPlanInput } from './planInput.js';
 import { usePlanPreview } from './usePlanPreview.js';
 import VolumeChart from './VolumeChart.js';
 
 /** The first week, peak and warnings of the plan that the form's values give. */
 const PlanPreview = ({ control }) => {
-  const { race, profile } = createPreviewInput(useWatch({ control }));
+  const { race, profile } = createPlanInput(useWatch({ control }));
   const { weeks, peakWeek, warnings, errorMessage } = usePlanPreview({ race, profile });
   const unlimitedPlan = usePlanPreview({ race, profile: { ...profile, maxWeeklyHours: null } });
   if (errorMessage) return <Banner tone="error" message={errorMessage} />;

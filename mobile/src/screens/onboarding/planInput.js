@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues.js';
+
 import {
   abilitySchema,
   combineSchemas,
@@ -19,24 +21,21 @@ const earlierStepsSchema = combineSchemas(
 );
 
 /**
- * Returns the input of createTrainingState that decides the sessions: values of the earlier steps,
- * maxWeeklyHours, and the CSS when its text is valid.
+ * Returns the input of createTrainingState, without the thresholds whose text is not valid yet. The
+ * earlier steps must have accepted values.
  */
-export function createPreviewInput(values) {
+export function createPlanInput(values) {
   const units = unitsSchema.parse(values);
-  const cssSchema = createThresholdsSchema(units).shape.cssSecPer100m;
+  const thresholds = mapValues(
+    createThresholdsSchema(units).shape,
+    (schema, name) => schema.safeParse(values[name]).data,
+  );
   return {
     race: { ...createGoalSchema(units).parse(values), date: values.date },
     profile: {
       ...earlierStepsSchema.parse(values),
       ...maxHoursSchema.parse(values),
-      cssSecPer100m: cssSchema.safeParse(values.cssSecPer100m).data,
+      ...thresholds,
     },
   };
-}
-
-/** Returns the input of createTrainingState. Every step must have accepted values. */
-export function createPlanInput(values) {
-  const { race, profile } = createPreviewInput(values);
-  return { race, profile: { ...profile, ...createThresholdsSchema(profile).parse(values) } };
 }
