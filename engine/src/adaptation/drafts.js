@@ -44,6 +44,11 @@ export function isTest(prescription) {
   return getTemplate(prescription.templateId).purpose === 'test';
 }
 
+/** Returns the duration that sizes the main set of prescription. */
+export function getFullDurationMin({ fullDurationMin, durationMin }) {
+  return fullDurationMin ?? durationMin;
+}
+
 export function addReason(draft, code, text) {
   return { ...draft, reasons: [...draft.reasons, { code, text }] };
 }

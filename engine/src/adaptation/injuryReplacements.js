@@ -9,6 +9,7 @@ import { getWorkout } from '../workouts/workoutCache.js';
 import {
   addReason,
   describeDurationChange,
+  getFullDurationMin,
   removeDraft,
   setPrescription,
   updatePrescription,
@@ -81,6 +82,7 @@ function selectOption(options, replacedMin) {
   );
 }
 
+/** Adds addedMin easy minutes to draft: fullDurationMin keeps its main set. */
 function lengthenDraft(draft, addedMin, cause) {
   const { prescription } = draft;
   const durationMin = prescription.durationMin + addedMin;
@@ -88,7 +90,8 @@ function lengthenDraft(draft, addedMin, cause) {
     brickRunMin: splitBrick(prescription).run.durationMin,
   };
   const text = describeDurationChange(prescription.durationMin, durationMin, { cause });
-  return addReason(updatePrescription(draft, { durationMin, ...legFields }), 'lengthened', text);
+  const fields = { durationMin, fullDurationMin: getFullDurationMin(prescription), ...legFields };
+  return addReason(updatePrescription(draft, fields), 'lengthened', text);
 }
 
 /**
@@ -117,7 +120,7 @@ export function replaceDraft(dayDrafts, { draft, sports, replacedMin }, severiti
     const addedMin = getAddedMin(option, replacedMin);
     const shortfall = describeShortfall(draft.prescription.durationMin, addedMin);
     const text = `Added to the day’s ${SESSION_NOUNS[option.sport]} because of ${injuryText}${shortfall}`;
-    const cause = `the extra minutes are easy, and replace ${title} because of ${injuryText}`;
+    const cause = `the extra minutes replace ${title} because of ${injuryText}`;
     changes.set(draft, removeDraft(draft, 'injury', text));
     changes.set(option.sameSportDraft, lengthenDraft(option.sameSportDraft, addedMin, cause));
   } else {

@@ -1,9 +1,9 @@
 // How far the plan, as the history limits it, prepares each leg of the race.
+import difference from 'lodash/difference.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
-import { readHistory } from '../logs/history.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { getLegReadiness, listPlanWarnings } from '../plan/warnings.js';
 import { createDayRange, filterByRange, prependDays } from '../ranges.js';
@@ -30,6 +30,13 @@ function convertLogToSession({ actualSport, actualDurationMin, snapshot }) {
   return { sport: actualSport, durationMin, prescription: snapshot ?? {} };
 }
 
+/** Measures a log as longestMin measures a session: whole, but a brick's run by its own minutes. */
+function getDoneMin(log, sport) {
+  const sportMin = log.durationMinBySport[sport];
+  const isBrickRun = log.sport === 'brick' && sport === 'run';
+  return sportMin && !isBrickRun ? convertLogToSession(log).durationMin : sportMin;
+}
+
 function convertDraftToSession({ sport, prescription }) {
   return { sport, durationMin: prescription.durationMin, prescription };
 }
@@ -42,6 +49,12 @@ function getPeakStartDate(plan, raceDate, { today }) {
   return min([addDays(today, -GROWTH_DAY_COUNT), addDays(firstRaceDate, -PEAK_DAY_COUNT)]);
 }
 
+function listShortSports(state, weeks) {
+  return getLegReadiness(state, weeks)
+    .filter(({ warning }) => warning?.type === 'tooShort')
+    .map(({ sport }) => sport);
+}
+
 /** Returns the logs from the peak on, and earlier ones of a leg that the baseline prepares earlier. */
 function listPreparingLogs(state, { index, endDate }, context) {
   const { plan } = state;
@@ -50,9 +63,9 @@ function listPreparingLogs(state, { index, endDate }, context) {
     listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions),
     range,
   );
-  const earlySports = getLegReadiness(state, [{ index, sessions }])
-    .filter(({ warning }) => warning?.type === 'tooShort')
-    .map(({ sport }) => sport);
+  const shortSports = listShortSports(state, [{ index, sessions }]);
+  const earlySports =
+    shortSports.length > 0 ? difference(shortSports, listShortSports(state, plan.weeks)) : [];
   if (earlySports.length === 0) return listResolvedLogs(state, range);
 
   const { startDate } = plan.weeks[Math.min(plan.preparationStartIndex, index) - 1];
@@ -86,11 +99,14 @@ export function getPlanWarnings(state, context) {
  * reaches, assuming that an injured sport returns today.
  */
 export function getReadiness(state, context) {
-  const history = readHistory(state, prependDays(createDayRange(context.today), GROWTH_DAY_COUNT));
+  const logs = listResolvedLogs(
+    state,
+    prependDays(createDayRange(context.today), GROWTH_DAY_COUNT),
+  );
   const injuries = listActiveInjuries(state, context);
   return getLegReadiness(state, listPreparingWeeks(state, context)).map((leg) => ({
     ...leg,
-    doneMin: max(history[leg.sport].map((entry) => entry.actualMin)) ?? 0,
+    doneMin: max(logs.map((log) => getDoneMin(log, leg.sport))) ?? 0,
     isInjured: injuries.some(({ sport }) => sport === leg.sport),
   }));
 }

@@ -46,7 +46,7 @@ export const prescriptionSchema = baselinePrescriptionSchema.extend({
     .optional(),
   // Bricks only: the run's part of durationMin, instead of the default for that duration.
   brickRunMin: z.int().min(1).max(60).optional(),
-  // The durationMin before a day limit. It sizes the main set, so that easy minutes are cut first.
+  // The durationMin before a day limit or an injury changed the easy minutes. It sizes the main set.
   fullDurationMin: z.int().min(1).max(600).optional(),
   // Easy minutes that become tempo, as far as they fit.
   extraHardMin: z.int().min(1).max(60).optional(),

@@ -14,10 +14,11 @@ import {
 const RIDE_ID = '2027-03-02:bike';
 const RUN_ID = '2027-03-02:run';
 
-function createState(runMin, profile = {}) {
+function createState(runMin, profile = {}, rideFields = {}) {
   const weekPattern = [
-    { dayIndex: 1, sport: 'bike', templateId: 'bike-easy', durationMin: 60 },
+    { dayIndex: 1, sport: 'bike', templateId: 'bike-easy', durationMin: 60, ...rideFields },
     { dayIndex: 1, sport: 'run', templateId: 'run-easy', durationMin: runMin },
+    { dayIndex: 5, sport: 'bike', templateId: 'bike-long', durationMin: 120, isLong: true },
   ];
   return createFixedState({ weekPattern, ...profile });
 }
@@ -49,7 +50,7 @@ test('the lengthened ride and the removed run each have a reason', () => {
   const state = addRunInjury(NO_POOL_STATE);
   const sessions = [getTestSession(state, RIDE_ID), getTestWeeks(state)[0].removedSessions[0]];
   assert.deepEqual(sessions.flatMap(listReasonTexts), [
-    '100 min, was 60: the extra minutes are easy, and replace Easy run because of your run niggle',
+    '100 min, was 60: the extra minutes replace Easy run because of your run niggle',
     'Added to the day’s ride because of your run niggle',
   ]);
 });
@@ -66,4 +67,12 @@ test('after a ride that was logged before the injury, the run becomes dryland', 
     'bike 60 easy',
     'dryland 30 easy',
   ]);
+});
+
+test('a lengthened hard ride keeps its hardMin', () => {
+  const rideFields = { templateId: 'bike-threshold-repeats', durationMin: 45, level: 9 };
+  const state = createState(40, { equipment: { pool: false } }, rideFields);
+  const { hardMin } = getTestSession(state, RIDE_ID);
+  assert.ok(hardMin > 0);
+  assert.equal(getTestSession(addRunInjury(state), RIDE_ID).hardMin, hardMin);
 });

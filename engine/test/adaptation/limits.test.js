@@ -2,8 +2,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addUnplannedLog } from '../../src/index.js';
+import { addUnplannedLog, moveSession } from '../../src/index.js';
 import { getLongestStepM } from '../../src/rules/continuousSwim.js';
+import { getWorkout } from '../../src/workouts/workoutCache.js';
+import { assertAtMost } from '../plan/rules/assertions.js';
 import {
   createTestContext,
   createTestState,
@@ -102,6 +104,10 @@ test('a shorter run stays in proportion to the limited long run', () => {
   assert.equal(getShorterRun(createDurationGetter(40, 15)).durationMin, 30);
 });
 
+test('a limit of over 90% of the long run shortens no other run', () => {
+  assert.equal(getShorterRun(createDurationGetter(80, 15)).durationMin, 60);
+});
+
 test('outside a return, no shorter run is limited below 20 minutes', () => {
   assert.equal(getShorterRun(createDurationGetter(30, 10), { durationMin: 30 }).durationMin, 20);
 });
@@ -133,6 +139,19 @@ test('a moderate injury replaces the limited minutes, and the ride is not limite
 test('a rise of the baseline by more than a step is no limit', () => {
   const state = updateBaselineRun(logFourRuns({}), { durationMin: 130, level: 5 });
   assert.deepEqual(getTestSession(state, RUN_ID, TODAY).reasons, []);
+});
+
+test('a rise of the baseline is no limit after a move to the next day', () => {
+  const risingState = updateBaselineRun(logFourRuns({}), { durationMin: 130 });
+  const input = { sessionId: RUN_ID, date: '2027-04-05' };
+  const state = moveSession(risingState, input, createTestContext(TODAY));
+  assert.equal(getTestSession(state, RUN_ID, TODAY).durationMin, 130);
+});
+
+test('a limited run with another template has no more hardMin than the baseline', () => {
+  const fields = { templateId: 'run-long-sprint', durationMin: 70, level: 1 };
+  const state = updateBaselineRun(logFourRuns({ actualDurationMin: 40 }), fields);
+  assertAtMost(getTestSession(state, RUN_ID, TODAY).hardMin, getWorkout(fields).hardMin);
 });
 
 test('a level is at most one above the highest completed', () => {

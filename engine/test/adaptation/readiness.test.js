@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addDays, extendPlan, getPlanWarnings, getReadiness, updateRace } from '../../src/index.js';
-import { createTestContext, createTestState } from '../support/fixtures.js';
+import {
+  addDays,
+  addUnplannedLog,
+  extendPlan,
+  getPlanWarnings,
+  getReadiness,
+  updateRace,
+} from '../../src/index.js';
+import { createTestContext, createTestState, START_DATE } from '../support/fixtures.js';
 import { simulateSeason } from '../support/seasonSimulator.js';
 import { addInjuries, FIXED_STATE, logOnDate } from './fixedPlan.js';
 
@@ -33,6 +40,21 @@ test('doneMin counts a log for 30 days', () => {
     ['2027-04-01', '2027-04-02'].map((today) => getRunLeg(LOGGED_STATE, today).doneMin),
     [52, 0],
   );
+});
+
+test('doneMin counts a brick whole for the ride, and its run leg for the run', () => {
+  const state = logOnDate(FIXED_STATE, '2027-03-06:bike');
+  assert.deepEqual(
+    getReadiness(state, createTestContext('2027-03-07')).map(({ doneMin }) => doneMin),
+    [0, 150, 25],
+  );
+});
+
+test('one swim from week 1 does not prepare a plan that has no swims', () => {
+  const input = { date: START_DATE, sport: 'swim', actualDurationMin: 40 };
+  const drylandState = createTestState({ profile: { equipment: { pool: false } } });
+  const state = addUnplannedLog(drylandState, input, createTestContext());
+  assert.equal(getReadiness(state, createTestContext('2027-04-29'))[0].longestMin, 0);
 });
 
 test('with no log until three weeks before the race, the runs reach 30 minutes and are too short', () => {

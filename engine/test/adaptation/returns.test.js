@@ -71,6 +71,12 @@ test('a shorter run shrinks with the longest, and its reason names the week of t
   ]);
 });
 
+test('a short illness within a long absence does not name the return', () => {
+  const state = createTimeOffState(35, 'break', createTimeOffState(5, 'illness'));
+  const [text] = listReasonTexts(getTestSession(state, '2027-04-06:run'));
+  assert.match(text, /^Week 1 back after a break from running/);
+});
+
 test('each leg of a brick has its own limit', () => {
   assert.deepEqual(listReasonTexts(getTestSession(createTimeOffState(7), '2027-03-13:bike')), [
     'Week 1 back after a break from riding: ride 90 min in zones 1–2, was 125',

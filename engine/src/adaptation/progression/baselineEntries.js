@@ -3,7 +3,9 @@ import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { filterByRange } from '../../ranges.js';
+import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { findWeek, getBaselineDate, listWeeksInRange } from '../../schedule/lookup.js';
+import { hasReason } from '../drafts.js';
 
 const SPORTS_BY_SESSION_SPORT = {
   swim: ['swim'],
@@ -27,6 +29,15 @@ export function listTrainedSports({ sport }) {
 export function hasBaselineSport({ id, sport }, plan) {
   const { sessions } = findWeek(plan, getBaselineDate(id));
   return sessions.some((session) => session.id === id && session.sport === sport);
+}
+
+/** Returns the day on which the baseline has draft, so that a move changes no rise or proportion. */
+export function getBaselineDay(draft, day) {
+  if (!hasReason(draft, 'move')) return day;
+  const { plan } = day;
+  const date = getBaselineDate(draft.id);
+  const lengthFromDate = addDays(date, -GROWTH_DAY_COUNT);
+  return { plan, date, lengthFromDate, baselineWeek: findWeek(plan, date) };
 }
 
 /** Returns `{ swim, bike, run }`, each with an entry for every session of a baseline week. */

@@ -6,19 +6,26 @@ import { addDays, DAYS_PER_WEEK } from '../../dates.js';
 import { isLoadingWeek } from '../../plan/outline/phases.js';
 import { floorToStep, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
-import { hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
+import { getBaselineDay, hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
 import { getLongestMin } from './entries.js';
 import { MAX_MIN_AFTER_ILLNESS } from './recoveryDays.js';
 import { roundLimit } from './returns.js';
 
+// From this share of the baseline's longest session, maxMin leaves the other sessions as they are.
+const MIN_UNSCALED_SHARE = 0.9;
+
 /**
- * Tells whether planned is its sport's longest session of the week. Later sessions are not read,
- * because an edit of those would then change an earlier day.
+ * Returns `{ followedMin, isLongest }`: the baseline's longest of the 30 days before baselineDay, and
+ * whether planned is its week's longest. Later sessions are not read, because an edit of those would
+ * then change an earlier day.
  */
-function isLongestSession(planned, followedEntries, day) {
-  if (followedEntries.some(({ isLong }) => isLong)) return planned.isLong;
-  const fromDate = addDays(day.date, 1 - DAYS_PER_WEEK);
-  return planned.durationMin >= getLongestMin(followedEntries, fromDate);
+function compareWithBaseline(history, planned, baselineDay) {
+  const { date, lengthFromDate } = baselineDay;
+  const entries = listFollowedEntries(history, lengthFromDate, baselineDay);
+  const isLongest = entries.some(({ isLong }) => isLong)
+    ? planned.isLong
+    : planned.durationMin >= getLongestMin(entries, addDays(date, 1 - DAYS_PER_WEEK));
+  return { followedMin: getLongestMin(entries, lengthFromDate), isLongest };
 }
 
 /** Returns planned's minutes at the ratio of maxMin to the baseline's longest, down to 15 minutes. */
@@ -37,21 +44,19 @@ export function getOrdinaryLength(history, draft, planned, day) {
   const { sport, entries } = history;
   const longestMin = getLongestMin(entries, day.lengthFromDate);
   const steppedMin = roundLimit(sport, longestMin + getGrowthStepMin(sport, longestMin));
+  const baselineDay = getBaselineDay(draft, day);
   // A recovery or taper week is scaled as a whole, so that it stays lighter than those before it.
-  const isLoading = isLoadingWeek(day.baselineWeek);
+  const isLoading = isLoadingWeek(baselineDay.baselineWeek);
   const unscaledMin = planned.isLong ? steppedMin : getShortSessionMin(history, longestMin, day);
   if (isLoading && planned.durationMin <= unscaledMin) return { maxMin: steppedMin };
 
   // Where the baseline itself rises by more than a step, that rise is the step.
-  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
-  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
+  const { followedMin, isLongest } = compareWithBaseline(history, planned, baselineDay);
   const riseMin = planned.durationMin - followedMin;
   const isRise =
     riseMin > getGrowthStepMin(sport, followedMin) && hasBaselineSport(draft, day.plan);
   const maxMin = isRise ? Math.max(steppedMin, floorToStep(longestMin + riseMin)) : steppedMin;
-  if (maxMin >= followedMin || (isLoading && isLongestSession(planned, followedEntries, day))) {
-    return { maxMin };
-  }
+  if (maxMin >= MIN_UNSCALED_SHARE * followedMin || (isLoading && isLongest)) return { maxMin };
   const scaledMin = roundLimit(sport, scaleMinutes(planned, maxMin, followedMin));
   return { maxMin, scaledMin: isLoading ? Math.max(scaledMin, unscaledMin) : scaledMin };
 }
@@ -67,18 +72,18 @@ function isLongSessionLost({ entries }, { cause, weekNumber, startDate }) {
 }
 
 /** Returns the length limit of planned in returnWeek. */
-export function getReturnLength(history, planned, day, returnWeek) {
+export function getReturnLength(history, draft, planned, day, returnWeek) {
   const { maxMin, startDate, weekNumber } = returnWeek;
   if (maxMin > MAX_MIN_AFTER_ILLNESS && isLongSessionLost(history, returnWeek)) return { maxMin };
-  const followedEntries = listFollowedEntries(history, day.lengthFromDate, day);
-  const followedMin = getLongestMin(followedEntries, day.lengthFromDate);
-  if (maxMin >= followedMin || isLongestSession(planned, followedEntries, day)) return { maxMin };
+  const baselineDay = getBaselineDay(draft, day);
+  const { followedMin, isLongest } = compareWithBaseline(history, planned, baselineDay);
+  if (maxMin >= followedMin || isLongest) return { maxMin };
   const scaledMin = scaleMinutes(planned, maxMin, followedMin);
   if (weekNumber === 1) return { maxMin, scaledMin };
 
   // A rise of the baseline shrinks no shorter session, and only the longest takes the weekly step.
   const { sport, entries } = history;
-  const shortMin = isLoadingWeek(day.baselineWeek)
+  const shortMin = isLoadingWeek(baselineDay.baselineWeek)
     ? getLongestMin(entries, addDays(startDate, DAYS_PER_WEEK), (entry) => !entry.isLong)
     : 0;
   const longestMin = roundLimit(sport, getLongestMin(entries, startDate));

@@ -49,10 +49,9 @@ export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }
     const minutesText = describeMinutes(fromMin, toMin, isEasyOnly);
     return { code: recoveryDay?.code ?? 'return', text: `${heading}: ${legText}${minutesText}` };
   }
+  const scaledCause = `your longest ${SESSION_NOUNS[sport]}s are shorter than planned, so this one is too`;
   const { cause, syncedCause } =
-    limit.durationMin < limit.maxMin
-      ? { cause: `it stays in proportion to your longest ${SESSION_NOUNS[sport]}` }
-      : describeLongestEntry(history, day);
+    limit.durationMin < limit.maxMin ? { cause: scaledCause } : describeLongestEntry(history, day);
   const change = { code: 'lengthLimit', cause, syncedCause, legSport: isLeg && sport };
   return createDurationReason(fromMin, toMin, change);
 }

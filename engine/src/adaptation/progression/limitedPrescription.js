@@ -7,6 +7,7 @@ import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { selectTemplate } from '../../workouts/selectTemplate.js';
 import { getRunWalkTemplateId } from '../../workouts/templates/runWalkLadder.js';
+import { getWorkout } from '../../workouts/workoutCache.js';
 
 const MAX_STRENGTH_BLOCK_MIN = 10;
 
@@ -41,15 +42,25 @@ function getEasierTemplate(template, prescription) {
   return isLast || isSuitable ? easyTemplate : getEasierTemplate(easyTemplate, prescription);
 }
 
-/** Returns a template for prescription with the same intent as template, and no more intensity. */
-function selectSuitableTemplate(template, prescription, isShortened) {
+/** Tells whether candidate, with the fields of prescription, is more intense than planned. */
+function isHarder(candidate, prescription, planned) {
+  const { hardMin } = getWorkout({ ...prescription, templateId: candidate.id });
+  return (
+    candidate.zone > getTemplate(planned.templateId).zone || hardMin > getWorkout(planned).hardMin
+  );
+}
+
+/** Returns a template for prescription with the same intent as planned, and no more intensity. */
+function selectSuitableTemplate(planned, prescription) {
+  const template = getTemplate(planned.templateId, planned.sport);
   const { sport, goal, audience } = template;
   const { level, durationMin, maxZone } = prescription;
   // That easy version is one unbroken swim, which a return is not ready for.
   if (maxZone && template.easyTemplateId === 'swim-open-water-easy') {
     return getTemplate('swim-open-water-sighting');
   }
-  const isNoLongerLong = isShortened && durationMin < MIN_LONG_DURATIONS_MIN[sport];
+  const isNoLongerLong =
+    durationMin < planned.durationMin && durationMin < MIN_LONG_DURATIONS_MIN[sport];
   const purpose = (isNoLongerLong && SHORT_PURPOSES[template.purpose]) || template.purpose;
   const isRuledOut = purpose !== template.purpose || (maxZone && isUnbrokenSwim(template));
   if (!isRuledOut && suitsPrescription(template, prescription)) return template;
@@ -59,7 +70,8 @@ function selectSuitableTemplate(template, prescription, isShortened) {
 
   const isBeginner = audience === 'beginner';
   const candidate = selectTemplate({ sport, purpose, goal, level, durationMin, isBeginner });
-  const isSuitable = suitsPrescription(candidate, prescription) && candidate.zone <= template.zone;
+  const isSuitable =
+    suitsPrescription(candidate, prescription) && !isHarder(candidate, prescription, planned);
   return isSuitable ? candidate : getEasierTemplate(candidate, prescription);
 }
 
@@ -98,7 +110,7 @@ export function limitPrescription(prescription, limit) {
   const { id: templateId } =
     limit.returnWeek?.isEntryLevel && ENTRY_TEMPLATE_IDS[template.sport]
       ? selectEntryTemplate(template, limit.returnWeek)
-      : selectSuitableTemplate(template, limited, limited.durationMin < prescription.durationMin);
+      : selectSuitableTemplate(prescription, limited);
   return templateId === template.id ? limited : replaceWorkout(limited, { templateId });
 }
 
@@ -109,10 +121,5 @@ export function limitBrickPrescription(prescription, limits) {
   const limited = { ...prescription, durationMin, brickRunMin, level: limits.bike.level };
   const easyLegs = Object.keys(limits).filter((sport) => limits[sport].isEasyOnly);
   if (easyLegs.length > 0) limited.easyLegs = easyLegs;
-  const template = selectSuitableTemplate(
-    getTemplate(prescription.templateId, prescription.sport),
-    limited,
-    false,
-  );
-  return { ...limited, templateId: template.id };
+  return { ...limited, templateId: selectSuitableTemplate(prescription, limited).id };
 }

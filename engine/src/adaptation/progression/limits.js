@@ -10,7 +10,7 @@ import { addDays } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { isTest } from '../drafts.js';
-import { hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
+import { getBaselineDay, hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
 import { getHighestLevel, LEVEL_DAY_COUNT } from './entries.js';
 import { getOrdinaryLength, getReturnLength } from './lengthLimits.js';
 import { findDayAfterInjury } from './recoveryDays.js';
@@ -31,7 +31,8 @@ function getLevel(history, draft, planned, day, isEasyOnly) {
   if (planned.level <= Math.max(1, highestLevel + step)) return planned.level;
   if (isEasyOnly) return Math.max(1, highestLevel);
   if (!hasBaselineSport(draft, day.plan)) return highestLevel + step;
-  const followedLevel = getHighestLevel(listFollowedEntries(history, fromDate, day), fromDate);
+  const followedEntries = listFollowedEntries(history, fromDate, getBaselineDay(draft, day));
+  const followedLevel = getHighestLevel(followedEntries, fromDate);
   return Math.min(planned.level, highestLevel + Math.max(step, planned.level - followedLevel));
 }
 
@@ -60,7 +61,7 @@ export function getLimit(history, draft, day) {
   const isEasyOnly = hasTest ? !allowsTest : isEasyDay;
 
   const { maxMin, scaledMin = Infinity } = returnWeek?.maxMin
-    ? getReturnLength(history, planned, day, returnWeek)
+    ? getReturnLength(history, draft, planned, day, returnWeek)
     : getOrdinaryLength(history, draft, planned, day);
   const testMin = hasTest && allowsTest ? getMinDurationMin(draft.prescription) : 0;
   const durationMin = Math.min(

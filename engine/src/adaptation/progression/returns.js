@@ -3,7 +3,7 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
-import { includesDate } from '../periods.js';
+import { countPeriodDays, includesDate } from '../periods.js';
 import { isMedicalCause } from './absences.js';
 import { getLongestMin } from './entries.js';
 
@@ -37,6 +37,7 @@ const WEEKLY_STEPS = {
 export const MAX_ABSENCE_DAY_COUNT = 365;
 
 const MAX_UNPREPARED_RUN_MIN = 45;
+const MIN_ILLNESS_SHARE = 0.25;
 
 /** Rounds a limit down to five minutes, and raises it to the sport's entry duration. */
 export function roundLimit(sport, limitMin) {
@@ -56,6 +57,14 @@ function getCause({ sport, illnesses, injuries }, absence) {
     isMedicalCause(injury, absence);
   if (injuries.some(isInjuryCause)) return 'injury';
   return illnesses.some((illness) => isMedicalCause(illness, absence)) ? 'illness' : 'break';
+}
+
+/** An illness within a much longer absence raises the tier, but does not name the return. */
+function isIllnessMainCause({ illnesses }, absence) {
+  const minDayCount = MIN_ILLNESS_SHARE * absence.dayCount;
+  return illnesses.some(
+    (illness) => isMedicalCause(illness, absence) && countPeriodDays(illness) >= minDayCount,
+  );
 }
 
 /** Returns undefined when absence needs no return. Illness and injury take the next tier. */
@@ -109,7 +118,8 @@ export function findNewReturn(history, date) {
   const fromDate = addDays(startDate, -GROWTH_DAY_COUNT);
   const earlierEntries = entries.filter((entry) => entry.date >= fromDate);
   const earlierMin = getLongestMin(earlierEntries, fromDate);
-  const sportReturn = { startDate: date, cause, tier, earlierEntries, earlierMin };
+  const mainCause = cause === 'illness' && !isIllnessMainCause(history, absence) ? 'break' : cause;
+  const sportReturn = { startDate: date, cause: mainCause, tier, earlierEntries, earlierMin };
   const maxMin = sport === 'run' ? getMaxFirstRunMin(entries, sportReturn) : Infinity;
   const firstWeekMin = roundLimit(sport, Math.min(tier.share * earlierMin, maxMin));
   return { ...sportReturn, firstWeekMin };

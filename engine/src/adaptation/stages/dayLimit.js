@@ -11,6 +11,7 @@ import { MAX_SESSIONS_PER_DAY } from '../../schedule/placementConflict.js';
 import { LIMITS } from '../../schemas/fields.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import {
+  getFullDurationMin,
   hasReason,
   isUnfinished,
   markApplied,
@@ -45,7 +46,8 @@ function sortByImportance(drafts) {
 
 /** Shortens draft to targetMin. The easy minutes go first, because fullDurationMin sizes the main set. */
 function shortenEasyMinutes(draft, targetMin, cause) {
-  const sizedDraft = updatePrescription(draft, { fullDurationMin: getDurationMin(draft) });
+  const fullDurationMin = getFullDurationMin(draft.prescription);
+  const sizedDraft = updatePrescription(draft, { fullDurationMin });
   return shortenDraft(sizedDraft, targetMin, { code: 'dayLimit', cause });
 }
 
