@@ -1,9 +1,11 @@
 // How far the plan, as the history limits it, prepares each leg of the race.
-import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 
-import { addDays, DAYS_PER_WEEK } from '../dates.js';
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../dates.js';
+import { getThresholdSport } from '../logs/logRecords.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { getLegReadiness, listPlanWarnings } from '../plan/warnings.js';
 import { createDayRange, filterByRange, prependDays } from '../ranges.js';
@@ -49,12 +51,6 @@ function getPeakStartDate(plan, raceDate, { today }) {
   return min([addDays(today, -GROWTH_DAY_COUNT), addDays(firstRaceDate, -PEAK_DAY_COUNT)]);
 }
 
-function listShortSports(state, weeks) {
-  return getLegReadiness(state, weeks)
-    .filter(({ warning }) => warning?.type === 'tooShort')
-    .map(({ sport }) => sport);
-}
-
 /** Returns the logs from the peak on, and earlier ones of a leg that the baseline prepares earlier. */
 function listPreparingLogs(state, { index, endDate }, context) {
   const { plan } = state;
@@ -63,9 +59,9 @@ function listPreparingLogs(state, { index, endDate }, context) {
     listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions),
     range,
   );
-  const shortSports = listShortSports(state, [{ index, sessions }]);
-  const earlySports =
-    shortSports.length > 0 ? difference(shortSports, listShortSports(state, plan.weeks)) : [];
+  const earlySports = getLegReadiness(state, [{ index, sessions }])
+    .filter(({ warning }) => warning?.type === 'tooShort')
+    .map(({ sport }) => sport);
   if (earlySports.length === 0) return listResolvedLogs(state, range);
 
   const { startDate } = plan.weeks[Math.min(plan.preparationStartIndex, index) - 1];
@@ -75,14 +71,25 @@ function listPreparingLogs(state, { index, endDate }, context) {
   );
 }
 
+/** Omits the logs that precede more than 30 days with no log of their sport, up to today. */
+function omitLogsBeforeAbsence(logs, { today }) {
+  const logsBySport = groupBy(logs, (log) => getThresholdSport(log.actualSport));
+  return Object.values(logsBySport).flatMap((sportLogs) =>
+    takeRightWhile(sportLogs, ({ date }, index) => {
+      return countDaysBetween(date, sportLogs[index + 1]?.date ?? today) <= GROWTH_DAY_COUNT;
+    }),
+  );
+}
+
 /** Returns one `{ index, sessions }` with the logs that still count and the sessions still to do. */
 function listPreparingWeeks(state, context) {
   const raceWeek = state.plan.weeks.at(-1);
   if (!raceWeek.race) return [];
   const range = { fromDate: context.today, toDate: raceWeek.endDate };
   const { drafts } = deriveDrafts(resolveActiveInjuries(state, context), range, context);
+  const logs = omitLogsBeforeAbsence(listPreparingLogs(state, raceWeek, context), context);
   const sessions = [
-    ...listPreparingLogs(state, raceWeek, context).map(convertLogToSession),
+    ...logs.map(convertLogToSession),
     ...drafts.filter(isUnfinished).map(convertDraftToSession),
   ];
   return [{ index: raceWeek.index, sessions }];

@@ -75,14 +75,20 @@ test('getReadiness returns no leg for a fitness plan', () => {
   assert.deepEqual(getReadiness(state, createTestContext()), []);
 });
 
-test('a second 70.3, eight weeks after the first, has no tooShort warning', () => {
+/** Returns a state on 20 July, with one 70.3 followed to 18 July and another eight weeks later. */
+function createSecondRaceState() {
   const race = { distance: 'half', date: '2027-07-18' };
   const { state } = simulateSeason(createTestState({ race, profile: { currentWeeklyHours: 5 } }));
   const context = createTestContext('2027-07-20');
-  const nextState = updateRace(
-    extendPlan(state, context),
-    { ...race, date: addDays(race.date, 56) },
-    context,
-  );
-  assert.deepEqual(listShortSports(nextState, context.today), []);
+  return updateRace(extendPlan(state, context), { ...race, date: addDays(race.date, 56) }, context);
+}
+
+const SECOND_RACE_STATE = createSecondRaceState();
+
+test('a second 70.3, eight weeks after the first, has no tooShort warning', () => {
+  assert.deepEqual(listShortSports(SECOND_RACE_STATE, '2027-07-20'), []);
+});
+
+test('after five weeks with no log, the first 70.3 no longer prepares the second', () => {
+  assert.deepEqual(listShortSports(SECOND_RACE_STATE, '2027-08-23'), ['swim', 'bike', 'run']);
 });

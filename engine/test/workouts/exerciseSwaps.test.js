@@ -9,6 +9,7 @@ import {
   swapExercise,
   undoAdjustment,
 } from '../../src/index.js';
+import { logUntil } from '../adaptation/fixedPlan.js';
 import {
   createTestContext,
   createTestState,
@@ -85,7 +86,10 @@ test('a swap is suspended while its equipment is unavailable', () => {
 });
 
 test('a swap leaves the sessions before today unchanged', () => {
-  const swappedState = swapSquat(state, 'wall-sit', secondSession, secondSession.date);
+  const loggedState = logUntil(state, secondSession.date, ({ prescription }) =>
+    prescription.hasStrengthBlock ? null : {},
+  );
+  const swappedState = swapSquat(loggedState, 'wall-sit', secondSession, secondSession.date);
   assert.equal(getSquatExerciseId(swappedState, firstSession), 'squat');
 });
 
