@@ -49,3 +49,18 @@ test.each([
   await renderTimeOff(cause, today);
   expect(screen.queryByRole('button', { name: 'Still ill?' })).toBeNull();
 });
+
+test.each([
+  ['2027-03-16', 0],
+  ['2027-03-17', 1],
+])(
+  'with illness until 2027-03-16, %s has %i questions about unlogged sessions',
+  async (today, count) => {
+    const period = { cause: 'illness', startDate: '2027-03-15', endDate: '2027-03-16' };
+    await renderApp({
+      training: addTimeOff(createTestState(), period, createTestContext()),
+      today,
+    });
+    expect(screen.queryAllByRole('button', { name: 'I did them' })).toHaveLength(count);
+  },
+);

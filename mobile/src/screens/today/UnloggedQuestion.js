@@ -10,16 +10,21 @@ import ConfirmDialog from '../../components/ConfirmDialog.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { useToday } from '../../store/hooks.js';
 import { formatCount, formatDateRange } from '../../utils/format.js';
+import { useTimeOff } from './useTimeOff.js';
 
-/** Asks whether the athlete did the unlogged `sessions` that limit the coming ones. */
+/** Asks whether the athlete did the unlogged `sessions` that limit the next ones, unless ill today. */
 const UnloggedQuestion = ({ sessions }) => {
   const navigation = useNavigation();
   const { runCommand, errorMessage } = useCommand();
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
+  const today = useToday();
+  const timeOff = useTimeOff(today);
   const startDate = sessions[0].date;
   const endDate = sessions.at(-1).date;
   const countText = formatCount(sessions.length, 'session');
-  const datesText = formatDateRange(startDate, endDate, useToday());
+  const pronoun = sessions.length === 1 ? 'it' : 'them';
+  const datesText = formatDateRange(startDate, endDate, today);
+  if (timeOff?.cause === 'illness') return null;
 
   function skipSessions() {
     setIsConfirmingSkip(false);
@@ -37,10 +42,10 @@ const UnloggedQuestion = ({ sessions }) => {
         {countText} not logged, {datesText}
       </AppText>
       <AppText color="secondaryText">
-        Your next sessions are shorter or easier, in case you missed these.
+        Your next sessions are shorter or easier, in case you missed {pronoun}.
       </AppText>
       <Button
-        label="I did them"
+        label={`I did ${pronoun}`}
         onPress={() => navigation.navigate('UnloggedSessions', { sessions })}
       />
       <ButtonRow>
@@ -49,7 +54,11 @@ const UnloggedQuestion = ({ sessions }) => {
           label="I trained on my own"
           onPress={() => navigation.navigate('RestartPlan')}
         />
-        <Button variant="text" label="I missed them" onPress={() => setIsConfirmingSkip(true)} />
+        <Button
+          variant="text"
+          label={`I missed ${pronoun}`}
+          onPress={() => setIsConfirmingSkip(true)}
+        />
       </ButtonRow>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       {isConfirmingSkip && (
