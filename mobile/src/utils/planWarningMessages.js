@@ -81,7 +81,7 @@ const MESSAGE_FORMATTERS = {
     `Your plan starts at ${formatMinutes(plannedMin)} a week, not ${formatMinutes(statedMin)}. ${STARTING_HOURS_REASONS[cause]}`,
 };
 
-export function getPlanWarningMessage(warning, units) {
+function getPlanWarningMessage(warning, units) {
   return MESSAGE_FORMATTERS[warning.type](warning, units);
 }
 

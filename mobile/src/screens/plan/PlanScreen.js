@@ -35,7 +35,7 @@ const PlanScreen = () => {
   const [isShowingPast, setIsShowingPast] = useState(false);
   const [expandedIndexes, setExpandedIndexes] = useState([]);
   const remainingWeeks = useTrainingQuery(getRemainingWeeks);
-  const pastWeeks = plan.weeks.filter(({ endDate }) => endDate < today);
+  const pastWeeks = plan.weeks.filter(({ endDate }) => endDate < today).reverse();
   const maxLoad = maxBy(plan.weeks, 'plannedLoad').plannedLoad;
   const toggleWeek = useCallback(
     (weekIndex) => setExpandedIndexes((indexes) => xor(indexes, [weekIndex])),
@@ -77,7 +77,7 @@ const PlanScreen = () => {
       />
       <FlatList
         key={isShowingPast ? 'past' : 'remaining'}
-        data={isShowingPast ? pastWeeks.reverse() : remainingWeeks}
+        data={isShowingPast ? pastWeeks : remainingWeeks}
         keyExtractor={({ startDate }) => startDate}
         initialNumToRender={7}
         windowSize={5}

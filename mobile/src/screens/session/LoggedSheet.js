@@ -3,6 +3,7 @@ import { calculateTestThreshold, formatThreshold } from '@tercet/engine';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
+import BottomSheet from '../../components/BottomSheet.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import LogCard from '../../components/LogCard.js';
@@ -11,7 +12,6 @@ import { useToday, useTraining, useUnits } from '../../store/hooks.js';
 import { FEEL_LABELS, THRESHOLD_LABELS } from '../../utils/labels.js';
 import { summarizeSession, summarizeUnplannedLog } from '../../utils/sessionSummary.js';
 import GuidedStartButtons from '../guided/GuidedStartButtons.js';
-import BottomSheet from './BottomSheet.js';
 import LogActions from './LogActions.js';
 import ReasonList from './ReasonList.js';
 import WorkoutDetails from './WorkoutDetails.js';

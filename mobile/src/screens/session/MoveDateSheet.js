@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
+import BottomSheet from '../../components/BottomSheet.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
@@ -12,7 +13,6 @@ import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useToday, useTraining, useUnits } from '../../store/hooks.js';
 import { formatWeekdayDate } from '../../utils/format.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
-import BottomSheet from './BottomSheet.js';
 
 function describeMove(swappedSession, daySessions = []) {
   if (swappedSession) return `Swaps with ${swappedSession.title}`;

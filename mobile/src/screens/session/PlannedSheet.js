@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isFullyGuided } from '@tercet/engine';
 
 import Banner from '../../components/Banner.js';
+import BottomSheet from '../../components/BottomSheet.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
@@ -11,7 +12,6 @@ import { useToday, useUnits } from '../../store/hooks.js';
 import { summarizeSession } from '../../utils/sessionSummary.js';
 import GuidedStartButtons from '../guided/GuidedStartButtons.js';
 import OtherDayButton from '../log/OtherDayButton.js';
-import BottomSheet from './BottomSheet.js';
 import EffortButtons from './EffortButtons.js';
 import EquipmentNeeds from './EquipmentNeeds.js';
 import OpenWaterOffer from './OpenWaterOffer.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import BottomSheet from '../../components/BottomSheet.js';
 import EmptyState from '../../components/EmptyState.js';
 import { useRouteWorkout } from '../../hooks/useRouteWorkout.js';
-import BottomSheet from './BottomSheet.js';
 import LoggedSheet from './LoggedSheet.js';
 import MoveDateSheet from './MoveDateSheet.js';
 import PlannedSheet from './PlannedSheet.js';

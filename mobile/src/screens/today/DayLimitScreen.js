@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
+import BottomSheet from '../../components/BottomSheet.js';
 import Chip from '../../components/Chip.js';
 import { useCommand } from '../../hooks/useCommand.js';
 import { RADII, SPACING } from '../../theme/index.js';
 import { formatWeekdayDate } from '../../utils/format.js';
-import BottomSheet from '../session/BottomSheet.js';
 
 /** A sheet that limits `date` to one of `choicesMin`. */
 const DayLimitScreen = ({ navigation, route }) => {

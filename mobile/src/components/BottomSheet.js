@@ -3,10 +3,10 @@ import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Footer from '../../components/Footer.js';
-import IconButton from '../../components/IconButton.js';
-import { RADII, SCROLL_CONTENT_STYLE, SPACING, useStyles } from '../../theme/index.js';
-import { useSheetAnimation } from './useSheetAnimation.js';
+import { useSheetAnimation } from '../hooks/useSheetAnimation.js';
+import { RADII, SCROLL_CONTENT_STYLE, SPACING, useStyles } from '../theme/index.js';
+import Footer from './Footer.js';
+import IconButton from './IconButton.js';
 
 /**
  * A sheet whose children scroll between `header` and `footer`. It slides away and calls `onClose`
