@@ -2,6 +2,7 @@
 import max from 'lodash/max.js';
 
 import { getWeekday } from '../dates.js';
+import { listPeriodAdjustments } from '../records.js';
 import { floorToStep } from '../rules/durations.js';
 import { getWeekdayAvailability } from '../schedule/dayAvailability.js';
 import { getPlannedSport, getSchedulePeriod, listFullWeekSessions } from '../schedule/lookup.js';
@@ -27,8 +28,16 @@ function findLastScheduledWeek({ weeks, schedulePeriods }) {
   return weeks.findLast((week) => week.startDate >= startDate && isLoadingWeek(week));
 }
 
+function hasOpenWaterUntilRaceWeek(state) {
+  const { startDate } = state.plan.weeks.at(-1);
+  return listPeriodAdjustments(state, 'openWaterPeriod').some(
+    ({ endDate }) => endDate >= startDate,
+  );
+}
+
 /** Returns `noPool`, `poolDays`, `calendar` or `maxWeeklyHours` if it keeps a leg below requiredMin. */
-export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
+export function findScheduleLimit(state, { sport, longestMin, requiredMin }) {
+  const { plan } = state;
   const week = findLastScheduledWeek(plan);
   if (!week) return undefined;
   const schedule = plan.schedulePeriods.at(-1);
@@ -36,7 +45,9 @@ export function findScheduleLimit(plan, { sport, longestMin, requiredMin }) {
   const legSessions = sessions.filter(
     (session) => getPlannedSport(session.id) === sport && session.sport !== 'dryland',
   );
-  if (sport === 'swim' && !schedule.equipment.pool) return 'noPool';
+  if (sport === 'swim' && !schedule.equipment.pool) {
+    return hasOpenWaterUntilRaceWeek(state) ? undefined : 'noPool';
+  }
 
   const longDayMin = getWeekdayAvailability(schedule, schedule.longDay).maxMinutes;
   const limitsMin = legSessions.map((session) => {

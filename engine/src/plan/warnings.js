@@ -77,7 +77,7 @@ function getLeg(sport, state, sessions) {
     sport === 'swim' ? findContinuousShortfall(state, legSessions, goal) : undefined;
   if (longestMin >= requiredMin && !shortfall) return { ...leg, warning: null };
   const cause =
-    requiredMin > durations.maxMin ? 'distance' : (findScheduleLimit(state.plan, leg) ?? 'time');
+    requiredMin > durations.maxMin ? 'distance' : (findScheduleLimit(state, leg) ?? 'time');
   return { ...leg, warning: { type: 'tooShort', ...leg, ...shortfall, cause } };
 }
 

@@ -151,3 +151,13 @@ test('a rough day before the last run test of a generated plan leaves a later ru
   const state = addUnplannedLog(logUntil(initialState, date), input, createTestContext(date));
   assert.equal(listTestSessions(state, { fromDate: date }, date).filter(isRunTest).length, 1);
 });
+
+test('getNotices returns no testMoved on toDate', () => {
+  const state = logUntil(LOST_TEST_STATES.skipped, '2027-03-08', ({ id }) =>
+    id === TEST_ID ? null : {},
+  );
+  assert.deepEqual(
+    ['2027-03-08', '2027-03-09'].map((date) => listNotices(state, 'testMoved', date).length),
+    [1, 0],
+  );
+});

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { updateProfile } from '../../src/index.js';
+import { addOpenWaterPeriod, getPlanWarnings, updateProfile } from '../../src/index.js';
 import { getLegReadiness, listPlanWarnings } from '../../src/plan/warnings.js';
-import { createTestState } from '../support/fixtures.js';
+import { createTestContext, createTestState } from '../support/fixtures.js';
 import {
   createPlanContext,
   createRace,
@@ -58,6 +58,17 @@ for (const [legs, expectedCause] of [
 
 test('open water without a pool is tooShort until the athlete swims in it', () => {
   assert.deepEqual(listCauses({ profile: { equipment: { pool: false } } }), ['swim noPool']);
+});
+
+test('an open-water period that starts in race week changes the cause from noPool to time', () => {
+  const context = createTestContext();
+  const state = createTestState({ profile: { equipment: { pool: false } } });
+  const { startDate, endDate } = state.plan.weeks.at(-1);
+  const [{ sport, cause }] = getPlanWarnings(
+    addOpenWaterPeriod(state, { startDate, endDate }, context),
+    context,
+  );
+  assert.deepEqual([sport, cause], ['swim', 'time']);
 });
 
 for (const [profile, expectedCause] of [

@@ -25,6 +25,7 @@ function listRemedies({ cause }, today) {
   const shorterRace = createEditRemedy('Shorter race', 'race');
   const remediesByCause = {
     calendar: [createEditRemedy('More minutes', 'schedule'), shorterRace],
+    poolDays: [createEditRemedy('Pool days', 'schedule'), shorterRace],
     maxWeeklyHours: [createEditRemedy('More hours', 'volume'), shorterRace],
     distance: [shorterRace],
     noPool: [{ label: 'Swim in open water', route: ['OpenWaterForm', { startDate: today }] }],
