@@ -1,6 +1,7 @@
 // Gives the minutes of a moderately injured sport to a sport with no injury, on the same day.
 import { MAX_DURATIONS_MIN } from '../rules/durations.js';
 import { getDayEquipment } from '../schedule/dayAvailability.js';
+import { getPlannedSport } from '../schedule/lookup.js';
 import { isRideOrRun, isSameSport } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { createEasyDryland, createEasyPrescription, splitBrick } from '../workouts/replacements.js';
@@ -57,7 +58,7 @@ function createReplacement({ sport, maxDurationMin }, replacedMin, { baselineWee
       excludedTemplateIds,
     });
   }
-  const weekSwim = sessions.find(({ id }) => id.endsWith('swim'));
+  const weekSwim = sessions.find(({ id }) => getPlannedSport(id) === 'swim');
   const prescription = createEasyPrescription(sport, durationMin, weekSwim);
   const template = sport === 'swim' && weekSwim && getTemplate(weekSwim.templateId);
   const isForBeginner = template?.audience === 'beginner' && template.equipment.includes('pool');
