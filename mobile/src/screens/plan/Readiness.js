@@ -23,9 +23,10 @@ function createEditRemedy(label, section) {
 /** Returns `{ label, route }` for each form that can remove the cause of a tooShort warning. */
 function listRemedies({ cause }, today) {
   const shorterRace = createEditRemedy('Shorter race', 'race');
+  const moreMinutes = createEditRemedy('More minutes', 'schedule');
   const remediesByCause = {
-    calendar: [createEditRemedy('More minutes', 'schedule'), shorterRace],
-    poolDays: [createEditRemedy('Pool days', 'schedule'), shorterRace],
+    calendar: [moreMinutes, shorterRace],
+    poolDays: [moreMinutes, shorterRace],
     maxWeeklyHours: [createEditRemedy('More hours', 'volume'), shorterRace],
     distance: [shorterRace],
     noPool: [{ label: 'Swim in open water', route: ['OpenWaterForm', { startDate: today }] }],
