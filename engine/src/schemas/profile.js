@@ -17,6 +17,7 @@ import {
 } from './fields.js';
 
 export const MAX_PAST_THRESHOLD_COUNT = 20;
+const MAX_MERGED_FIELD_COUNT = 200;
 
 function createNullableIntegerSchema(field) {
   return createIntegerSchema(LIMITS[field]).nullable().default(null);
@@ -76,6 +77,12 @@ const pastThresholdsSchema = z.object({
   thresholdEntries: thresholdEntriesSchema,
 });
 
+const fieldUpdatedAtsSchema = z
+  .record(idSchema, instantSchema)
+  .refine((instants) => Object.keys(instants).length <= MAX_MERGED_FIELD_COUNT, {
+    error: `fieldUpdatedAts must have at most ${MAX_MERGED_FIELD_COUNT} keys`,
+  });
+
 /** The stored profile. */
 export const profileSchema = profileInputSchema.safeExtend({
   id: idSchema,
@@ -83,6 +90,8 @@ export const profileSchema = profileInputSchema.safeExtend({
   thresholdEntries: thresholdEntriesSchema.default({}),
   // The thresholds that the profile had on the day of a past race and has replaced since.
   pastThresholds: z.array(pastThresholdsSchema).max(MAX_PAST_THRESHOLD_COUNT).optional(),
+  // When each merged field, such as `race.date`, was last edited.
+  fieldUpdatedAts: fieldUpdatedAtsSchema.optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });

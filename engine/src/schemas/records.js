@@ -110,6 +110,8 @@ export const activitySchema = recordSchema
     ...measurementFields,
     // A generic or interval workout. Its sport is strength, and it counts only when it is matched.
     isGeneric: z.literal(true).optional(),
+    // Its source has shortened it since an earlier read, so it replaces its longer duplicates.
+    isCropped: z.literal(true).optional(),
     matchedSessionId: idSchema.optional(),
     // Set instead of matchedSessionId when the activity belongs to an unplanned log.
     unplannedLogId: idSchema.optional(),

@@ -3,7 +3,8 @@ import { omitNulls } from './rows.js';
 const COLUMNS = `
   id, updated_at, deleted_at, source, source_id, sport, local_date, start, duration_sec,
   moving_duration_sec, distance_m, avg_hr, avg_power_w, matched_session_id, unplanned_log_id,
-  is_generic, is_unlinked, is_manually_linked, is_removed_by_disconnect, is_deleted_at_source`;
+  is_generic, is_cropped, is_unlinked, is_manually_linked, is_removed_by_disconnect,
+  is_deleted_at_source`;
 
 const selectStatement = `
   SELECT change_number, ${COLUMNS} FROM activities
@@ -32,6 +33,7 @@ const upsertStatement = `
     matched_session_id = excluded.matched_session_id,
     unplanned_log_id = excluded.unplanned_log_id,
     is_generic = excluded.is_generic,
+    is_cropped = excluded.is_cropped,
     is_unlinked = excluded.is_unlinked,
     is_manually_linked = excluded.is_manually_linked,
     is_removed_by_disconnect = excluded.is_removed_by_disconnect,
@@ -56,6 +58,7 @@ function convertToRow(activity) {
     matched_session_id: activity.matchedSessionId,
     unplanned_log_id: activity.unplannedLogId,
     is_generic: activity.isGeneric,
+    is_cropped: activity.isCropped,
     is_unlinked: activity.isUnlinked,
     is_manually_linked: activity.isManuallyLinked,
     is_removed_by_disconnect: activity.isRemovedByDisconnect,
@@ -81,6 +84,7 @@ function parseRow(row) {
     matchedSessionId: row.matched_session_id,
     unplannedLogId: row.unplanned_log_id,
     isGeneric: row.is_generic,
+    isCropped: row.is_cropped,
     isUnlinked: row.is_unlinked,
     isManuallyLinked: row.is_manually_linked,
     isRemovedByDisconnect: row.is_removed_by_disconnect,

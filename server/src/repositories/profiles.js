@@ -7,7 +7,7 @@ const COLUMNS = `
   run_threshold_sec_per_km, ftp_w, css_sec_per_100_m, threshold_hr, threshold_entries_swim_date,
   threshold_entries_swim_entered_at, threshold_entries_bike_date,
   threshold_entries_bike_entered_at, threshold_entries_run_date, threshold_entries_run_entered_at,
-  past_thresholds, distance_unit, pool_unit, created_at, updated_at`;
+  past_thresholds, field_updated_ats, distance_unit, pool_unit, created_at, updated_at`;
 
 const selectStatement = `SELECT ${COLUMNS} FROM profiles WHERE account_id = $1`;
 
@@ -44,6 +44,7 @@ const upsertStatement = `
     threshold_entries_run_date = excluded.threshold_entries_run_date,
     threshold_entries_run_entered_at = excluded.threshold_entries_run_entered_at,
     past_thresholds = excluded.past_thresholds,
+    field_updated_ats = excluded.field_updated_ats,
     distance_unit = excluded.distance_unit,
     pool_unit = excluded.pool_unit,
     created_at = excluded.created_at,
@@ -81,6 +82,7 @@ function convertToRow(profile) {
     threshold_entries_run_date: profile.thresholdEntries.run?.date,
     threshold_entries_run_entered_at: profile.thresholdEntries.run?.enteredAt,
     past_thresholds: profile.pastThresholds,
+    field_updated_ats: profile.fieldUpdatedAts,
     distance_unit: profile.distanceUnit,
     pool_unit: profile.poolUnit,
     created_at: profile.createdAt,
@@ -128,7 +130,7 @@ function parseRow(row) {
         enteredAt: row.threshold_entries_run_entered_at,
       }),
     }),
-    ...omitNulls({ pastThresholds: row.past_thresholds }),
+    ...omitNulls({ pastThresholds: row.past_thresholds, fieldUpdatedAts: row.field_updated_ats }),
     distanceUnit: row.distance_unit,
     poolUnit: row.pool_unit,
     createdAt: row.created_at,
