@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { getLastRestart } from '@tercet/engine';
 import { START_DATE } from '@tercet/engine/test/support/fixtures.js';
 import times from 'lodash/times.js';
 
@@ -11,6 +12,7 @@ import {
   EMAIL,
   getSharedTraining,
   logDays,
+  setClock,
   startSyncFixture,
   syncPhones,
 } from './support/syncFixture.js';
@@ -56,6 +58,59 @@ for (const phoneNames of [
     for (const phone of [...phones, await fixture.signInPhone()]) {
       assert.deepEqual(getSharedTraining(phone), expectedTraining);
     }
+  });
+}
+
+for (const syncOrder of ['first', 'last']) {
+  /**
+   * One phone runs makeLostEdit after the backup. Another, which lacks that edit, then runs
+   * makeStaleEdit. Resolves a new phone's training after the restore.
+   */
+  async function mergeAfterRestore(t, makeLostEdit, makeStaleEdit) {
+    const fixture = await startWithDatabase(t, startSyncFixture);
+    const phones = [await fixture.onboardPhone(), await fixture.signInPhone()];
+    const restoreBackup = fixture.createBackup();
+    setClock('2027-03-10T09:00');
+    makeLostEdit(phones[0].actions);
+    await syncPhones(phones[0]);
+    phones.forEach(disconnectPhone);
+    restoreBackup();
+    setClock('2027-03-10T10:00');
+    makeStaleEdit(phones[1].actions);
+
+    if (syncOrder === 'first') phones.reverse();
+    await syncPhones(...phones, ...phones);
+    return (await fixture.signInPhone()).training;
+  }
+
+  test(`lost poolWeekdays and a stale phone's ftpW both stay when it syncs ${syncOrder}`, async (t) => {
+    const { profile } = await mergeAfterRestore(
+      t,
+      (actions) => actions.updateProfile({ poolWeekdays: [2, 4] }),
+      (actions) => actions.updateProfile({ ftpW: 222 }),
+    );
+
+    assert.deepEqual([profile.poolWeekdays, profile.ftpW], [[2, 4], 222]);
+  });
+
+  test(`a lost race date and a stale phone's distance both stay when it syncs ${syncOrder}`, async (t) => {
+    const { race } = await mergeAfterRestore(
+      t,
+      (actions) => actions.updateRace({ date: '2027-07-18' }),
+      (actions) => actions.updateRace({ distance: 'sprint' }),
+    );
+
+    assert.deepEqual([race.date, race.distance], ['2027-07-18', 'sprint']);
+  });
+
+  test(`a lost restart stays when a stale phone's restDay syncs ${syncOrder}`, async (t) => {
+    const training = await mergeAfterRestore(
+      t,
+      (actions) => actions.restartPlan({ currentWeeklyHours: 3 }),
+      (actions) => actions.updateProfile({ restDay: 2 }),
+    );
+
+    assert.equal(getLastRestart(training)?.date, '2027-03-10');
   });
 }
 

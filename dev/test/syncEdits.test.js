@@ -57,3 +57,26 @@ test('equipment that one phone adds to a trip takes the dates that another sets 
 
   assert.deepEqual(map(phones[0].training.adjustments, 'startDate'), ['2027-03-15', '2027-03-15']);
 });
+
+for (const syncOrder of ['first', 'last']) {
+  test(`an injury stays resolved when a later note edit syncs ${syncOrder}`, async (t) => {
+    const phones = await startOfflinePhones(t);
+    phones[0].actions.addInjury({ sport: 'run', severity: 'mild', note: 'Knee' });
+    await syncPhones(...phones);
+    phones.forEach(disconnectPhone);
+    const injuryId = phones[0].training.injuries[0].id;
+    setClock('2027-03-04T09:00');
+    phones[0].actions.resolveInjury({ injuryId });
+    setClock('2027-03-04T10:00');
+    phones[1].actions.updateInjury({ injuryId, note: 'Left knee' });
+    await phones[1].launch();
+
+    if (syncOrder === 'first') phones.reverse();
+    await syncPhones(...phones, ...phones);
+
+    for (const { training } of phones) {
+      const [{ note, resolvedDate }] = training.injuries;
+      assert.deepEqual([note, resolvedDate], ['Left knee', '2027-03-04']);
+    }
+  });
+}

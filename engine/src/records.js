@@ -16,6 +16,9 @@ const SORT_VALUE_GETTERS = {
 
 export const COLLECTION_NAMES = Object.keys(SORT_VALUE_GETTERS);
 
+/** Gives a saved record the lowest `updatedAt` that replaces its stored version. */
+export const EPOCH_CONTEXT = { now: '1970-01-01T00:00:00.000Z' };
+
 // Sorts after every character of a date or an id.
 const MAX_KEY_CHARACTER = '~';
 

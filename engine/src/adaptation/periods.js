@@ -5,6 +5,8 @@ import { addDays, countDaysBetween } from '../dates.js';
 import { listPeriodAdjustments, listRecords } from '../records.js';
 import { createDayRange, MAX_DATE } from '../ranges.js';
 
+export const MAX_PERIOD_DAYS = 365;
+
 export function includesDate(period, date) {
   return period.startDate <= date && date <= period.endDate;
 }

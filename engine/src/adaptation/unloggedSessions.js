@@ -14,7 +14,7 @@ import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { parseInput } from '../errors.js';
 import { createSessionLog } from '../logs/logRecords.js';
 import { getLastRestart } from '../plan/queries.js';
-import { listRecordsInRange, saveRecords } from '../records.js';
+import { EPOCH_CONTEXT, listRecordsInRange, saveRecords } from '../records.js';
 import { idSchema } from '../schemas/fields.js';
 import { addSessionAdjustments } from './commands/sessionAdjustments.js';
 import { listUnloggedDrafts, listUpcomingDrafts } from './deriveDrafts.js';
@@ -73,10 +73,11 @@ function listUnloggedSessions(state, firstDate, viewDate, context) {
   return listSessions(state, range, { today: viewDate }).filter(isUnfinished);
 }
 
-function logAsPrescribed(state, sessions, context) {
+/** Saves catch-up logs. Like imported ones, they lose a sync to a log made on another phone. */
+function logAsPrescribed(state, sessions) {
   const thresholds = getThresholds(state);
   const logs = sessions.map((session) => createSessionLog(session, {}, thresholds));
-  return saveRecords(state, 'logs', logs, context);
+  return saveRecords(state, 'logs', logs, EPOCH_CONTEXT);
 }
 
 /**
@@ -90,7 +91,7 @@ function listAskedSessions(state, context) {
 
   const logFromDate = memoize((firstDate) => {
     const sessions = listUnloggedSessions(state, firstDate, firstDate, context);
-    const loggedState = logAsPrescribed(state, sessions, context);
+    const loggedState = logAsPrescribed(state, sessions);
     return { sessions, limits: listLimits(listUpcomingDrafts(loggedState, context)) };
   });
   const remainingLimits = logFromDate(firstDates.at(-1)).limits;
@@ -116,7 +117,7 @@ export function answerUnloggedSessions(state, input, context) {
   if (sessions.length === 0) return state;
 
   const doneSessions = sessions.filter(({ id }) => doneSessionIds.includes(id));
-  const loggedState = logAsPrescribed(state, doneSessions, context);
+  const loggedState = logAsPrescribed(state, doneSessions);
   const skips = listUnloggedSessions(loggedState, sessions[0].date, context.today, context).map(
     ({ id: sessionId }) => ({ type: 'skip', sessionId }),
   );

@@ -2,7 +2,7 @@
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { omitAbsentFields } from '../records.js';
+import { EPOCH_CONTEXT, omitAbsentFields } from '../records.js';
 import { prescriptionSchema } from '../schemas/prescription.js';
 import { MAX_SNAPSHOT_REASON_COUNT } from '../schemas/records.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
@@ -22,6 +22,11 @@ export function getSessionLogId(sessionId) {
 /** Tells whether the athlete entered a metric, a rating or a test result in a stored log. */
 export function hasEnteredFields(log) {
   return ENTERED_FIELDS.some((field) => log[field]);
+}
+
+/** Tells whether answerUnloggedSessions created log, and the athlete has not edited it since. */
+export function isCatchUpLog({ source, updatedAt }) {
+  return source === 'manual' && updatedAt === EPOCH_CONTEXT.now;
 }
 
 export function getEnteredFields(log) {

@@ -63,14 +63,6 @@ export function listChangedFields(previousState, state) {
     .filter((field) => !isEqual(getFieldValue(previousState, field), getFieldValue(state, field)));
 }
 
-/** Returns the changed fields of each entity of which state has a later version than otherState. */
-export function listNewerFields(state, otherState) {
-  const fields = listChangedFields(otherState, state);
-  return ['profile.updatedAt', 'race.updatedAt', 'plan.version']
-    .filter((versionPath) => get(state, versionPath) > get(otherState, versionPath))
-    .flatMap((versionPath) => filterFields(fields, versionPath.split('.')[0]));
-}
-
 /**
  * Returns the profile or race of localState with the values of serverFields from serverState. A
  * value that is invalid beside the local edits, such as a restDay on the new longDay, is left out.

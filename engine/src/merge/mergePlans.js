@@ -18,6 +18,7 @@ import { getNextUpdatedAt } from '../records.js';
 import { MAX_PAST_THRESHOLD_COUNT, profileSchema } from '../schemas/profile.js';
 import { raceSchema } from '../schemas/race.js';
 import { applyEdits } from './applyEdits.js';
+import { moveCatchUpLogs } from './catchUpLogs.js';
 import { extendDayWideAdjustments } from './dayWideAdjustments.js';
 import {
   filterFields,
@@ -26,6 +27,7 @@ import {
   RESTART_FIELD,
   STATED_HOURS_FIELD,
 } from './fields.js';
+import { mergeFieldUpdatedAts } from './fieldVersions.js';
 import { selectPastDays } from './pastDays.js';
 import { copyDays } from './planDays.js';
 
@@ -99,8 +101,12 @@ function finishEntity(schema, { entity, serverEntity, localEntity }, context) {
 
 /** Returns state with the server's versions, or later ones where it differs from serverCopy. */
 function finishMerge(state, { localState, serverCopy }, context) {
+  const entities = {
+    profile: mergeFieldUpdatedAts(state.profile, [serverCopy.profile, localState.profile]),
+    race: state.race,
+  };
   const listVersions = (name) => ({
-    entity: state[name],
+    entity: entities[name],
     serverEntity: serverCopy[name],
     localEntity: localState[name],
   });
@@ -161,5 +167,6 @@ export function mergePlans(
     (nextState, side) => extendDayWideAdjustments(nextState, side, context),
     buildOnAnyBase(baseStates, target, context),
   );
-  return finishMerge(state, { localState, serverCopy }, context);
+  const plans = sides.map((side) => side.state.plan);
+  return finishMerge(moveCatchUpLogs(state, plans, context), { localState, serverCopy }, context);
 }

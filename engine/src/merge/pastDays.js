@@ -1,22 +1,34 @@
 // Decides which of two diverged plans the athlete followed. A side is `{ state, editedFields }`:
 // this phone's training state or the server's, with the fields that were edited there.
+import difference from 'lodash/difference.js';
+import intersection from 'lodash/intersection.js';
 import map from 'lodash/map.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 
 import { addDays } from '../dates.js';
+import { isCatchUpLog } from '../logs/logRecords.js';
 import { filterRecords } from '../records.js';
 import { getBaselineDate } from '../schedule/lookup.js';
-import { listDaySessions, listDivergedDates } from './planDays.js';
+import { findPlanSession, listDaySessions, listDivergedDates } from './planDays.js';
 
-function hasSession({ state }, sessionId) {
-  return listDaySessions(state.plan, getBaselineDate(sessionId)).some(({ id }) => id === sessionId);
+/**
+ * Returns side with `loggedDates`, those of dates that are the baseline date of one of logs, and
+ * `catchUpDates`, the others from its first catch-up log to its last.
+ */
+function addLoggedDates(side, logs, dates) {
+  const [catchUpLogDates, loggedDates] = partition(logs, isCatchUpLog).map((sideLogs) =>
+    intersection(dates, map(sideLogs, 'sessionId').map(getBaselineDate)),
+  );
+  const catchUpDates = difference(dates, loggedDates).filter(
+    (date) => date >= catchUpLogDates[0] && date <= catchUpLogDates.at(-1),
+  );
+  return { ...side, loggedDates, catchUpDates };
 }
 
-/** Returns side with `loggedDates`: those of dates that are the baseline date of one of logs. */
-function addLoggedDates(side, logs, dates) {
-  const baselineDates = new Set(logs.map(({ sessionId }) => getBaselineDate(sessionId)));
-  return { ...side, loggedDates: dates.filter((date) => baselineDates.has(date)) };
+function findNonEmptyList(lists) {
+  return lists.find((list) => list.length > 0);
 }
 
 /** Returns the side with the most logged sessions on date, and then with the fewest missed ones. */
@@ -31,8 +43,9 @@ function findBestFittingSide(sides, date, { loggedSessionIds, skippedSessionIds 
 }
 
 /**
- * Returns `followedStates`, those of the sides that logged since the plans diverged or else of those
- * that edited, and `days`, the input of copyDays. localLogIds are the logs that the server lacks.
+ * Returns `days`, the input of copyDays, and `followedStates`: those of the sides that logged since
+ * the plans diverged, else of one that caught up, else of those that edited. localLogIds are the logs
+ * that the server lacks.
  */
 export function selectPastDays({ serverSide, localSide, localLogIds }, today) {
   const { state } = localSide;
@@ -42,7 +55,8 @@ export function selectPastDays({ serverSide, localSide, localLogIds }, today) {
     loggedSessionIds: new Set(map(logs, 'sessionId')),
     skippedSessionIds: new Set(map(skips, 'sessionId')),
   };
-  const isLogged = (date) => logs.some(({ sessionId }) => getBaselineDate(sessionId) === date);
+  const isLogged = (date) =>
+    logs.some((log) => getBaselineDate(log.sessionId) === date && !isCatchUpLog(log));
   const lastDate = isLogged(today) ? today : addDays(today, -1);
   const dates = listDivergedDates(state.plan, serverSide.state.plan, lastDate);
 
@@ -50,21 +64,26 @@ export function selectPastDays({ serverSide, localSide, localLogIds }, today) {
   // On the first date, a synced log that fits both plans can be from either phone.
   const isServerLog = ({ id, sessionId }) =>
     !localLogIdSet.has(id) &&
-    !(getBaselineDate(sessionId) === dates[0] && hasSession(localSide, sessionId));
+    !(getBaselineDate(sessionId) === dates[0] && findPlanSession(state.plan, sessionId));
   const localLogs = logs.filter(({ id }) => localLogIdSet.has(id));
   const sides = [
     addLoggedDates(serverSide, logs.filter(isServerLog), dates),
     addLoggedDates(localSide, localLogs, dates),
   ];
-  const followedSides = [
+  const followedSides = findNonEmptyList([
     sides.filter(({ loggedDates }) => loggedDates.length > 0),
+    sides.filter(({ catchUpDates }) => catchUpDates.length > 0).slice(0, 1),
     sides.filter(({ editedFields }) => editedFields.length > 0),
     sides.slice(0, 1),
-  ].find((candidates) => candidates.length > 0);
+  ]);
 
   const days = dates.map((date) => {
-    const candidates =
-      date === dates[0] && isLogged(date) ? union(followedSides, sides) : followedSides;
+    // A catch-up shows that the athlete did not log on that phone at the time.
+    const daySides = findNonEmptyList([
+      followedSides.filter(({ catchUpDates }) => !catchUpDates.includes(date)),
+      followedSides,
+    ]);
+    const candidates = date === dates[0] && isLogged(date) ? union(daySides, sides) : daySides;
     return {
       date,
       sourcePlan: findBestFittingSide(candidates, date, recordedIds).state.plan,

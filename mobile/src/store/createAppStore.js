@@ -1,5 +1,5 @@
 // The app's state and actions. Nothing here imports React or a native module, so it runs in Node.
-import { CommandError, getLocalDate } from '@tercet/engine';
+import { CommandError, getLocalDate, timestampChangedFields } from '@tercet/engine';
 import mapValues from 'lodash/mapValues.js';
 import union from 'lodash/union.js';
 import { createStore } from 'zustand/vanilla';
@@ -54,7 +54,9 @@ export function createAppStore(services) {
   function runCommand(commandName, input) {
     const training = previewCommand(commandName, input);
     if (training === store.getState().training) return;
-    updateReplica((replica) => applyLocalChange(replica, training));
+    updateReplica((replica) =>
+      applyLocalChange(replica, timestampChangedFields(replica.training, training, getContext())),
+    );
     accountManager.requestSync();
   }
 

@@ -1,25 +1,28 @@
-import { COLLECTION_NAMES, mergeLog } from '@tercet/engine';
+import { COLLECTION_NAMES, mergeRecord } from '@tercet/engine';
 import isEqual from 'lodash/isEqual.js';
 
-import { confirmLogs } from './earlierLogs.js';
+import { confirmVersions } from './earlierVersions.js';
 
-function mergeRecord(localRecord, serverRecord, earlierLogs) {
-  if (earlierLogs) return mergeLog({ localLog: localRecord, serverLog: serverRecord, earlierLogs });
+function mergeVersions(collectionName, versions) {
+  const { localRecord, serverRecord, earlierRecords } = versions;
+  if (earlierRecords) return mergeRecord(collectionName, versions);
   return localRecord?.updatedAt > serverRecord.updatedAt ? localRecord : serverRecord;
 }
 
 function mergeCollection(replica, collectionName, serverRecords) {
   if (serverRecords.length === 0) return replica;
-  const { training, retryQueue } = replica;
-  const earlierLogsById = collectionName === 'logs' ? replica.earlierLogsById : {};
+  const { training, retryQueue, earlierVersions } = replica;
   const recordsById = new Map(training[collectionName].map((record) => [record.id, record]));
   const queuedIds = new Set(retryQueue[collectionName].map(({ id }) => id));
   let hasChanges = false;
 
   for (const serverRecord of serverRecords) {
     const { id } = serverRecord;
-    const earlierLogs = queuedIds.has(id) ? earlierLogsById[id] : undefined;
-    const record = mergeRecord(recordsById.get(id), serverRecord, earlierLogs);
+    const record = mergeVersions(collectionName, {
+      localRecord: recordsById.get(id),
+      serverRecord,
+      earlierRecords: queuedIds.has(id) ? earlierVersions[collectionName]?.[id] : undefined,
+    });
     if (record === serverRecord) queuedIds.delete(id);
     // This phone's own uploads come back too; they must not cause a render or a write.
     if (isEqual(record, recordsById.get(id))) continue;
@@ -36,13 +39,12 @@ function mergeCollection(replica, collectionName, serverRecords) {
 }
 
 /**
- * Merges one page of GET /changes. A queued log is merged by field. Otherwise the greater `updatedAt`
- * wins, and the server wins a tie.
+ * Merges one page of GET /changes. A record with earlierVersions is merged by field. Otherwise the
+ * greater `updatedAt` wins, and the server wins a tie.
  */
 export function mergeRecords(replica, page) {
-  const mergedReplica = COLLECTION_NAMES.reduce(
-    (result, name) => mergeCollection(result, name, page[name]),
+  return COLLECTION_NAMES.reduce(
+    (result, name) => confirmVersions(mergeCollection(result, name, page[name]), name, page[name]),
     replica,
   );
-  return confirmLogs(mergedReplica, page.logs);
 }

@@ -5,7 +5,7 @@ import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
 import union from 'lodash/union.js';
 
-import { confirmLogs } from './earlierLogs.js';
+import { confirmVersions } from './earlierVersions.js';
 import {
   addRefusal,
   isPlanPending,
@@ -30,7 +30,7 @@ function confirmRecords(replica, { collectionName, records, revisionId }) {
   const queue = difference(replica.retryQueue[collectionName], records);
   const retryQueue = { ...replica.retryQueue, [collectionName]: queue };
   const confirmedReplica = { ...replica, retryQueue, revisionId, mergedRevisionId: revisionId };
-  return collectionName === 'logs' ? confirmLogs(confirmedReplica, records) : confirmedReplica;
+  return confirmVersions(confirmedReplica, collectionName, records);
 }
 
 /** Sends records, and bisects a refused batch until each refused record is alone. */

@@ -1,11 +1,16 @@
 // A replica is this phone's copy of one account, with what remains to be sent. It is immutable.
-import { COLLECTION_NAMES, extendPlan, isLocalOnlyRecord } from '@tercet/engine';
+import {
+  COLLECTION_NAMES,
+  EDITABLE_COLLECTION_NAMES,
+  extendPlan,
+  isLocalOnlyRecord,
+} from '@tercet/engine';
 import differenceBy from 'lodash/differenceBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 
-import { trackEarlierLogs } from './earlierLogs.js';
+import { trackEarlierVersions } from './earlierVersions.js';
 import { trackEditedFields } from './editedFields.js';
 
 /** The replica fields that each launch starts without. */
@@ -28,6 +33,10 @@ function createEmptyCollections() {
   return Object.fromEntries(COLLECTION_NAMES.map((collectionName) => [collectionName, []]));
 }
 
+function createEmptyVersions() {
+  return Object.fromEntries(EDITABLE_COLLECTION_NAMES.map((name) => [name, {}]));
+}
+
 export function createReplica() {
   return {
     ...INITIAL_SERVER_FIELDS,
@@ -35,8 +44,8 @@ export function createReplica() {
     settings: { dismissedNoticeIds: [] },
     // The records that the server has not confirmed, by collection name.
     retryQueue: createEmptyCollections(),
-    // The `earlierLogs` of mergeLog for each queued log.
-    earlierLogsById: {},
+    // The `earlierRecords` of mergeRecord for each queued record, by collection name and id.
+    earlierVersions: createEmptyVersions(),
     // The profile and race fields that were edited here and have not been sent.
     editedFields: [],
     // The value that each of editedFields had before, where it is known.
@@ -75,7 +84,7 @@ export function applyLocalChange(replica, training) {
     ...replica,
     training,
     retryQueue,
-    earlierLogsById: trackEarlierLogs(replica, retryQueue.logs),
+    earlierVersions: trackEarlierVersions(replica, retryQueue),
     ...trackEditedFields(replica, training),
   };
 }
@@ -103,7 +112,7 @@ export function resetServerFields(replica) {
   return {
     ...enqueueAllRecords(settlePlanUpload(replica, { isStored: false })),
     ...INITIAL_SERVER_FIELDS,
-    earlierLogsById: {},
+    earlierVersions: createEmptyVersions(),
     isServerBehind: true,
   };
 }

@@ -9,10 +9,8 @@ import { CommandError, parseInput } from '../../errors.js';
 import { deleteRecords, listPeriodAdjustments, saveRecords } from '../../records.js';
 import { requireRecord } from '../../requireRecord.js';
 import { dateSchema, EQUIPMENT_NAMES, TIME_OFF_CAUSES } from '../../schemas/fields.js';
-import { countPeriodDays } from '../periods.js';
+import { countPeriodDays, MAX_PERIOD_DAYS } from '../periods.js';
 import { restoreRecords } from './restoreRecords.js';
-
-const MAX_PERIOD_DAYS = 365;
 
 const datesSchema = z.object({ startDate: dateSchema, endDate: dateSchema });
 const timeOffSchema = datesSchema.extend({ cause: z.enum(TIME_OFF_CAUSES).default('break') });
