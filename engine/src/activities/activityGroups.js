@@ -8,15 +8,15 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays } from '../dates.js';
-import { getInterval, hasKnownStart } from '../logs/activityMetrics.js';
+import { getInterval, getWorkoutSport, hasKnownStart } from '../logs/activityMetrics.js';
 import { pairUntimedActivities } from './untimedActivities.js';
 
 const MAX_PART_GAP_SEC = 15 * 60;
 
-function groupByInterval(sportActivities) {
+function groupByInterval(activities) {
   const groups = [];
   let groupEndSec = -Infinity;
-  for (const activity of sortBy(sportActivities, 'start')) {
+  for (const activity of sortBy(activities, 'start')) {
     const { startSec, endSec } = getInterval(activity);
     if (startSec > groupEndSec + MAX_PART_GAP_SEC) groups.push([]);
     groups.at(-1).push(activity);
@@ -25,9 +25,14 @@ function groupByInterval(sportActivities) {
   return groups;
 }
 
+function groupBySport(activities) {
+  return Object.values(groupBy(activities, (activity) => getWorkoutSport(activity, activities)));
+}
+
 /** Groups activities with known starts that overlap or follow each other within MAX_PART_GAP_SEC. */
 export function groupTimedActivities(activities) {
-  return Object.values(groupBy(activities, 'sport')).flatMap(groupByInterval);
+  // The first grouping limits the activities that groupBySport compares.
+  return groupByInterval(activities).flatMap(groupBySport).flatMap(groupByInterval);
 }
 
 // Only Strava's activities reach every phone, so only they can name a log that phones agree on.

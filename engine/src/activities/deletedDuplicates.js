@@ -26,12 +26,17 @@ function hasOtherLog(activity, deletedActivity) {
   return Boolean(logId) && logId !== getLinkedLogId(deletedActivity);
 }
 
+function isDuplicateOfDeleted(activity, deletedActivity) {
+  // The athlete may have deleted a separate log because its sport was wrong.
+  const hasSameLog = getLinkedLogId(activity) === getLinkedLogId(deletedActivity);
+  if (activity.sport !== deletedActivity.sport && !hasSameLog) return false;
+  return hasOtherLog(activity, deletedActivity)
+    ? hasSameStart(activity, deletedActivity)
+    : isDuplicate(activity, deletedActivity);
+}
+
 function isCoveredByDeleted(activity, deletedActivities) {
-  const duplicates = deletedActivities.filter((deletedActivity) =>
-    hasOtherLog(activity, deletedActivity)
-      ? hasSameStart(activity, deletedActivity)
-      : isDuplicate(activity, deletedActivity),
-  );
+  const duplicates = deletedActivities.filter((other) => isDuplicateOfDeleted(activity, other));
   if (duplicates.length === 0) return false;
   const deletedSec = getActivityDurationSec(mergeActivities(duplicates));
   return deletedSec >= MIN_DELETED_SHARE * getActivityDurationSec(activity);

@@ -64,7 +64,7 @@ function createCandidate(target, groups, hasChanges) {
     durationMin,
     differenceMin: Math.abs(durationMin - (getTypedOrPlannedMin(target) ?? Infinity)),
     isManual: activities.some((member) => member.isManuallyLinked && isLinked(member, target)),
-    isKept: isCurrent && (isRated || !hasChanges),
+    isKept: isCurrent && (isRated || target.hasRemoteLeg || !hasChanges),
     isFallback: hasChanges && Boolean(getOwnerActivityId(target.link.unplannedLogId)),
   };
 }
@@ -122,7 +122,8 @@ const CANDIDATE_ORDER = [
 
 /**
  * Returns the best candidates, using each target and each group once. A current match is reviewed
- * only when the day's activities have changed (hasChanges) and the athlete has not rated it.
+ * only when the day's activities have changed (hasChanges), the athlete has not rated it, and none
+ * of its legs is on another phone.
  */
 export function findMatches({ targets, groups, nextDayGroups, hasChanges }) {
   const dayActivities = groups.flat();

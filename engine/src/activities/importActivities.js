@@ -11,7 +11,7 @@ import { findStoredRecord } from '../records.js';
 import { listAdjacentDates } from './activityGroups.js';
 import { followRelinkedActivities, LINK_FIELDS } from './assignments.js';
 import { deleteDuplicatesOfDeleted } from './deletedDuplicates.js';
-import { findLinkedLog, saveImportedRecords } from './importedRecords.js';
+import { findLinkedLog, isCroppedVersion, saveImportedRecords } from './importedRecords.js';
 import { listInconsistentDates, matchActivities } from './matchActivities.js';
 import { parseActivity } from './parseActivity.js';
 
@@ -32,7 +32,7 @@ function restoreActivity(state, activity, storedActivity) {
   const { isRemovedByDisconnect, isDeletedAtSource } = storedActivity;
   if (!isRemovedByDisconnect && !isDeletedAtSource) return storedActivity;
   const linkFields = findLinkedLog(state, storedActivity) ? LINK_FIELDS : ['isUnlinked'];
-  return { ...activity, ...pick(storedActivity, linkFields) };
+  return { ...activity, ...pick(storedActivity, linkFields, 'isCropped') };
 }
 
 /** Returns the source's version of storedActivity. */
@@ -42,7 +42,11 @@ function mergeStoredActivity(state, activity, storedActivity) {
   // A measurement can be unreadable in one read, but none is valid after an edit of the recording.
   const isEdited = ['sport', 'durationSec'].some((key) => activity[key] !== storedActivity[key]);
   const keptFields = ['updatedAt', ...LINK_FIELDS, ...(isEdited ? [] : MEASUREMENT_FIELDS)];
-  return { ...pick(storedActivity, keptFields), ...activity };
+  return {
+    ...pick(storedActivity, keptFields),
+    ...activity,
+    ...(isCroppedVersion(activity, storedActivity) && { isCropped: true }),
+  };
 }
 
 /** Returns `{ activity, storedActivity? }` for each of activities that is new or has changed. */
@@ -53,6 +57,10 @@ function listChanges(state, activities) {
       return { activity: mergeStoredActivity(state, activity, storedActivity), storedActivity };
     })
     .filter(({ activity, storedActivity }) => !isEqual(activity, storedActivity));
+}
+
+function isRedated({ activity, storedActivity }) {
+  return Boolean(storedActivity) && activity.localDate !== storedActivity.localDate;
 }
 
 /**
@@ -70,7 +78,8 @@ export function importActivities(state, inputs, context) {
   const dates =
     activities.length > 0 ? listAdjacentDates(activities) : listInconsistentDates(nextState);
   const changedDates = listAdjacentDates([...changedActivities, ...previousActivities]);
-  nextState = matchActivities(nextState, { dates, changedDates }, context);
+  const redatedIds = changes.filter(isRedated).map(({ activity }) => activity.id);
+  nextState = matchActivities(nextState, { dates, changedDates, redatedIds }, context);
   nextState = followRelinkedActivities(nextState, context);
   return updateRoughDays(nextState, state, context);
 }

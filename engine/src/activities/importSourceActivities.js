@@ -1,15 +1,22 @@
+import differenceBy from 'lodash/differenceBy.js';
 import * as z from 'zod';
 
 import { addDays, countSecondsBetween } from '../dates.js';
 import { parseInput } from '../errors.js';
-import { hasKnownStart } from '../logs/activityMetrics.js';
+import { hasKnownStart, isDuplicate } from '../logs/activityMetrics.js';
 import { hasEnteredFields } from '../logs/logRecords.js';
 import { updateRoughDays } from '../logs/roughDays.js';
 import { listRecordsInRange } from '../records.js';
 import { activitySchema } from '../schemas/records.js';
 import { listAdjacentDates } from './activityGroups.js';
 import { importActivities } from './importActivities.js';
-import { deleteImportedRecords, listOrphanedLogs, omitMetrics } from './importedRecords.js';
+import {
+  deleteImportedRecords,
+  isCroppedVersion,
+  listOrphanedLogs,
+  omitMetrics,
+  saveImportedRecords,
+} from './importedRecords.js';
 import { matchActivities } from './matchActivities.js';
 
 /** Each read of a source covers at least this many days, because a watch can upload late. */
@@ -39,6 +46,20 @@ function listMissingActivities(state, { source, activities }, context) {
     .filter((activity) => isInRereadWindow(activity, context));
 }
 
+/** A source can store a crop under a new id. Flags those among the activities that state adds. */
+function flagCroppedActivities(state, previousState, missingActivities) {
+  const timedActivities = missingActivities.filter(hasKnownStart);
+  if (timedActivities.length === 0) return state;
+  const croppedActivities = differenceBy(state.activities, previousState.activities, 'id')
+    .filter((activity) =>
+      timedActivities.some(
+        (missing) => isDuplicate(activity, missing) && isCroppedVersion(activity, missing),
+      ),
+    )
+    .map((activity) => ({ ...activity, isCropped: true }));
+  return saveImportedRecords(state, 'activities', croppedActivities);
+}
+
 /** A log that loses its last activity is deleted with it, unless it has entered fields. */
 function eraseActivities(state, activities, context) {
   const erasedActivities = activities.map((activity) => ({
@@ -60,5 +81,7 @@ export function importSourceActivities(state, input, context) {
   const sourceRead = parseInput(inputSchema, input);
   // Imported first, so that an activity that replaces merged ones takes over their log.
   const nextState = importActivities(state, sourceRead.activities, context);
-  return eraseActivities(nextState, listMissingActivities(nextState, sourceRead, context), context);
+  const missingActivities = listMissingActivities(nextState, sourceRead, context);
+  const flaggedState = flagCroppedActivities(nextState, state, missingActivities);
+  return eraseActivities(flaggedState, missingActivities, context);
 }

@@ -6,11 +6,9 @@ import uniq from 'lodash/uniq.js';
 
 import { MEASUREMENT_FIELDS } from '../logs/logRecords.js';
 import { getLinkedLogId, listLinkedActivities } from '../logs/resolvedLogs.js';
-import { findRecord, saveRecords } from '../records.js';
+import { EPOCH_CONTEXT, findRecord, saveRecords } from '../records.js';
 
 export const ERASED_FIELDS = ['start', 'durationSec', 'movingDurationSec', ...MEASUREMENT_FIELDS];
-
-const EPOCH_CONTEXT = { now: '1970-01-01T00:00:00.000Z' };
 
 /**
  * Saves records with the lowest updatedAt that replaces their stored versions. The greater updatedAt
@@ -28,6 +26,12 @@ export function deleteImportedRecords(state, collectionName, records, context) {
 /** Tells whether the athlete deleted record. An import's deletion has a lower updatedAt. */
 export function isDeletedByAthlete(record) {
   return record.updatedAt >= record.deletedAt;
+}
+
+/** Tells whether activity, the source's next version of previousActivity, is a cropped one. */
+export function isCroppedVersion({ durationSec }, previousActivity) {
+  if (durationSec === previousActivity.durationSec) return Boolean(previousActivity.isCropped);
+  return durationSec < previousActivity.durationSec;
 }
 
 export function omitMetrics(activity) {

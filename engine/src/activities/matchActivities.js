@@ -1,15 +1,16 @@
 // Links each group to its match, or else to an unplanned log of its own.
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
+import map from 'lodash/map.js';
+import min from 'lodash/min.js';
 import union from 'lodash/union.js';
 
 import { getThresholds } from '../adaptation/thresholds.js';
-import { addDays } from '../dates.js';
+import { addDays, countDaysBetween } from '../dates.js';
 import { getLinkedLogId } from '../logs/resolvedLogs.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { findStoredRecord, listRecordsInRange } from '../records.js';
 import {
-  getGroupDate,
   getOwnerActivityId,
   getOwnLogId,
   groupActivities,
@@ -36,22 +37,26 @@ function isHidden(state, group) {
   });
 }
 
-/** A run after midnight belongs to the date of the brick that it is linked to. */
-function getMatchDate(state, group) {
-  const date = getGroupDate(group);
+/**
+ * Returns the date of a group's match, or else the date on which it starts. A match can be a day
+ * earlier, through a brick's ride or another phone's health copy, until the source changes the date.
+ */
+function getMatchDate(state, group, redatedIds = []) {
+  const date = min(map(group, 'localDate'));
+  if (group.some(({ id }) => redatedIds.includes(id))) return date;
+  const isAdjacent = (log) => Math.abs(countDaysBetween(log.date, date)) <= 1;
   const logs = group.map((activity) => findLinkedLog(state, activity));
-  const brickLog = logs.find((log) => log?.sport === 'brick');
-  return brickLog && addDays(brickLog.date, 1) === date ? brickLog.date : date;
+  return logs.find((log) => log && !getOwnerActivityId(log.id) && isAdjacent(log))?.date ?? date;
 }
 
 /** Returns the `groups` of date and the `nextDayGroups`. A member can be a day outside its group. */
-function listDayGroups(state, date) {
+function listDayGroups(state, date, redatedIds) {
   const nextDate = addDays(date, 1);
   const range = { fromDate: addDays(date, -1), toDate: addDays(nextDate, 1) };
   const nearbyGroups = groupActivities(listRecordsInRange(state, 'activities', range));
   const groupsByDate = groupBy(
     nearbyGroups.filter((group) => !isHidden(state, group)),
-    (group) => getMatchDate(state, group),
+    (group) => getMatchDate(state, group, redatedIds),
   );
   return { groups: groupsByDate[date] ?? [], nextDayGroups: groupsByDate[nextDate] ?? [] };
 }
@@ -112,8 +117,8 @@ function findDayMatches(state, day, listSessionTargets) {
   return findMatches({ ...day, targets: [...logTargets, ...listSessionTargets(state, day.date)] });
 }
 
-function matchDay(state, { date, hasChanges }, listSessionTargets, context) {
-  const { groups, nextDayGroups } = listDayGroups(state, date);
+function matchDay(state, { date, hasChanges, redatedIds }, listSessionTargets, context) {
+  const { groups, nextDayGroups } = listDayGroups(state, date, redatedIds);
   if (groups.length === 0 || (!hasChanges && isFullyMatched(state, groups))) return state;
 
   const day = { date, groups, nextDayGroups, hasChanges };
@@ -131,14 +136,15 @@ function matchDay(state, { date, hasChanges }, listSessionTargets, context) {
 
 /**
  * Retries the unmatched groups of dates, and reviews every group of changedDates. The days are
- * matched oldest first, because a session's duration depends on the logs before it.
+ * matched oldest first, because a session's duration depends on the logs before it. redatedIds are
+ * the activities whose localDate the source has changed.
  */
-export function matchActivities(state, { dates = [], changedDates = [] }, context) {
+export function matchActivities(state, { dates = [], changedDates = [], redatedIds }, context) {
   const changedDateSet = new Set(changedDates);
   const sortedDates = union(dates, changedDates).sort();
   const listSessionTargets = createSessionTargetReader(state, sortedDates, context);
   return sortedDates.reduce((nextState, date) => {
-    const day = { date, hasChanges: changedDateSet.has(date) };
+    const day = { date, hasChanges: changedDateSet.has(date), redatedIds };
     return matchDay(nextState, day, listSessionTargets, context);
   }, state);
 }

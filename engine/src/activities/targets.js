@@ -10,7 +10,7 @@ import { addDays, DAYS_PER_WEEK } from '../dates.js';
 import { hasEnteredFields } from '../logs/logRecords.js';
 import { createDayRange } from '../ranges.js';
 import { findRecord, listRecordsInRange } from '../records.js';
-import { getOwnerActivityId } from './activityGroups.js';
+import { getOwnerActivityId, groupActivities } from './activityGroups.js';
 
 // The days whose logs set today's length limits and exercise levels.
 const RECENT_DAY_COUNT = 8 * DAYS_PER_WEEK;
@@ -26,6 +26,21 @@ export function isRetainedLog(state, log) {
   );
 }
 
+/**
+ * Tells whether log is a brick with one leg from Strava and the other in another phone's health
+ * store. A leg that was erased would still be stored with its link.
+ */
+function hasRemoteLeg(state, log) {
+  if (log.sport !== 'brick' || log.source !== 'strava') return false;
+  const legs = state.activities.filter(
+    ({ matchedSessionId }) => matchedSessionId === log.sessionId,
+  );
+  return (
+    legs.every(({ source, deletedAt }) => source === 'strava' && !deletedAt) &&
+    groupActivities(legs).length === 1
+  );
+}
+
 /** Returns the targets of date that have a log. They need no derivation of the day's sessions. */
 export function listLogTargets(state, date) {
   return listRecordsInRange(state, 'logs', createDayRange(date))
@@ -35,6 +50,7 @@ export function listLogTargets(state, date) {
       durationMin: log.snapshot?.durationMin ?? log.actualDurationMin,
       link: log.sessionId ? { matchedSessionId: log.sessionId } : { unplannedLogId: log.id },
       log,
+      hasRemoteLeg: hasRemoteLeg(state, log),
     }));
 }
 

@@ -1,6 +1,7 @@
 import partition from 'lodash/partition.js';
 
 import { getThresholds } from '../adaptation/thresholds.js';
+import { getWorkoutSport } from '../logs/activityMetrics.js';
 import { listLinkedActivities } from '../logs/resolvedLogs.js';
 import { updateRoughDays } from '../logs/roughDays.js';
 import { saveRecords } from '../records.js';
@@ -18,7 +19,11 @@ export function unlinkActivity(state, { activityId }, context) {
   const log = findLinkedLog(state, activity);
   if (!log || getOwnerActivityId(log.id)) return state;
 
-  const [leg, otherLeg] = partition(listLinkedActivities(state, log), { sport: activity.sport });
+  const members = listLinkedActivities(state, log);
+  const [leg, otherLeg] = partition(
+    members,
+    (member) => getWorkoutSport(member, members) === getWorkoutSport(activity, members),
+  );
   const keptLeg = otherLeg.map((member) => ({ ...member, isManuallyLinked: true }));
   const assignment = createOwnLogAssignment(
     { group: sortStravaFirst(leg), isUnlinked: true },

@@ -1,5 +1,6 @@
 // The timing of an activity, and the combined metrics of the activities that are linked to one log.
 import defaults from 'lodash/defaults.js';
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import orderBy from 'lodash/orderBy.js';
@@ -7,6 +8,7 @@ import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { countSecondsBetween } from '../dates.js';
+import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 
 // The `start` that Strava reports when the athlete hides the start time.
 const HIDDEN_START_SUFFIX = 'T00:00:01.000Z';
@@ -45,14 +47,16 @@ export function hasSameStart(firstActivity, secondActivity) {
   return Math.abs(offsetSec) <= MAX_DUPLICATE_OFFSET_SEC;
 }
 
+function getOverlapSec(firstActivity, secondActivity) {
+  const [first, second] = [firstActivity, secondActivity].map(getInterval);
+  return Math.min(first.endSec, second.endSec) - Math.max(first.startSec, second.startSec);
+}
+
 /** Tells whether two activities of one sport, with known starts, record the same minutes. */
 export function isDuplicate(firstActivity, secondActivity) {
   if (hasSameStart(firstActivity, secondActivity)) return true;
-  const [first, second] = [firstActivity, secondActivity].map(getInterval);
-  const overlapSec =
-    Math.min(first.endSec, second.endSec) - Math.max(first.startSec, second.startSec);
   const shorterSec = Math.min(getElapsedSec(firstActivity), getElapsedSec(secondActivity));
-  return overlapSec >= MIN_DUPLICATE_OVERLAP_SHARE * shorterSec;
+  return getOverlapSec(firstActivity, secondActivity) >= MIN_DUPLICATE_OVERLAP_SHARE * shorterSec;
 }
 
 /** Returns the parts that have field, or null when they last under minShare of all parts. */
@@ -90,6 +94,39 @@ function sumParts(parts) {
 
 function sortLongestFirst(recordings) {
   return orderBy(recordings, [getElapsedSec, 'id'], ['desc', 'asc']);
+}
+
+/** Stricter than isDuplicate, because a ride's recording can be left running through the next run. */
+function isCopyInAnySport(...activities) {
+  const [longer, shorter] = sortLongestFirst(activities);
+  const comparedSec = getElapsedSec(shorter.isCropped ? shorter : longer);
+  return getOverlapSec(longer, shorter) >= MIN_DUPLICATE_OVERLAP_SHARE * comparedSec;
+}
+
+/**
+ * Returns the sport of the workout that activity records. Two endurance sports cannot be done at
+ * once, so a health activity takes that of its Strava copy among activities, which every phone has.
+ */
+export function getWorkoutSport(activity, activities) {
+  const { source, sport } = activity;
+  if (source === 'strava' || !TRIATHLON_SPORTS.includes(sport)) return sport;
+  const duplicates = activities
+    .filter((other) => other.source === 'strava' && TRIATHLON_SPORTS.includes(other.sport))
+    .filter((other) => hasKnownStart(other) && isDuplicate(activity, other));
+  if (duplicates.some((other) => other.sport === sport)) return sport;
+  return duplicates.find((other) => isCopyInAnySport(activity, other))?.sport ?? sport;
+}
+
+/** Returns activities without those that a copy with another sport, or a cropped copy, replaces. */
+export function excludeReplacedCopies(activities) {
+  const sportActivities = activities.filter(
+    (activity) => getWorkoutSport(activity, activities) === activity.sport,
+  );
+  const [cropped, uncropped] = partition(sportActivities.filter(hasKnownStart), 'isCropped');
+  const replacedActivities = uncropped.filter((activity) =>
+    cropped.some((other) => other.sport === activity.sport && isDuplicate(activity, other)),
+  );
+  return difference(sportActivities, replacedActivities);
 }
 
 /** Returns recording with the fields that only its shorter duplicate has. */
@@ -130,7 +167,8 @@ function getActivityMetrics(activity) {
  */
 export function combineActivityMetrics(activities) {
   if (activities.length === 1) return getActivityMetrics(activities[0]);
-  const legsBySport = mapValues(groupBy(activities, 'sport'), mergeActivities);
+  const activitiesBySport = groupBy(excludeReplacedCopies(activities), 'sport');
+  const legsBySport = mapValues(activitiesBySport, mergeActivities);
   const legs = Object.values(legsBySport);
   return {
     durationSec: sumBy(legs, getActivityDurationSec),

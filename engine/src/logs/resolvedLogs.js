@@ -7,7 +7,7 @@ import sum from 'lodash/sum.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { createDayRange, widenRange } from '../ranges.js';
 import { findRecord, listRecordsInRange } from '../records.js';
-import { combineActivityMetrics } from './activityMetrics.js';
+import { combineActivityMetrics, excludeReplacedCopies } from './activityMetrics.js';
 import { calculateActualLoad } from './actualLoad.js';
 import { getSessionLogId, hasEnteredFields, MEASUREMENT_FIELDS } from './logRecords.js';
 import { getActualSecBySport } from './sportDurations.js';
@@ -34,7 +34,8 @@ function convertToMinutes(durationSec) {
 
 /** A real swim, which has a recording or a distance, can complete a dryland session. */
 function getActualSport({ sport, distanceM }, activities) {
-  const isSwim = sport === 'dryland' && (distanceM || activities[0]?.sport === 'swim');
+  const isSwim =
+    sport === 'dryland' && (distanceM || excludeReplacedCopies(activities)[0]?.sport === 'swim');
   return isSwim ? 'swim' : sport;
 }
 
@@ -52,7 +53,7 @@ function getActualDurationSec(log, activities, sportDurationSec) {
 export function resolveLog(log, activities = []) {
   const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
   const actualSport = getActualSport(log, activities);
-  const secondsBySport = getActualSecBySport(log, actualSport, recordedMetrics);
+  const secondsBySport = getActualSecBySport(log, actualSport, recordedMetrics, activities);
   const sportDurationSec = sum(Object.values(secondsBySport));
   const actualDurationSec = getActualDurationSec(log, activities, sportDurationSec);
   // With no JIT, adding fields to a spread copy is several times slower.
@@ -74,7 +75,7 @@ export function resolveLog(log, activities = []) {
 /** Returns the seconds of each sport in log, without the cost of resolveLog's actualLoad. */
 export function getLoggedSecBySport(log, activities) {
   const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
-  return getActualSecBySport(log, getActualSport(log, activities), recordedMetrics);
+  return getActualSecBySport(log, getActualSport(log, activities), recordedMetrics, activities);
 }
 
 /**

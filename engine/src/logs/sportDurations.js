@@ -24,12 +24,17 @@ function excludeStrengthBlock(typedMin, { snapshot, sport }) {
   return Math.max(typedMin - blockMin, Math.min(typedMin, snapshot.durationMin - blockMin));
 }
 
-/** The athlete marked a manual log done, so a leg with no recording counts as planned. */
-function getBrickLegSeconds({ snapshot, source, actualDurationMin: typedMin }, recordedMetrics) {
+/**
+ * A leg with no activity counts as planned: the athlete marked it done, or its recording is on
+ * another phone. It counts nothing when the athlete chose the activities of an imported log.
+ */
+function getBrickLegSeconds(log, recordedMetrics, activities) {
+  const { snapshot, source, actualDurationMin: typedMin } = log;
+  const hasChosenLegs = source !== 'manual' && activities.some((leg) => leg.isManuallyLinked);
   const prescription = snapshot ?? { durationMin: typedMin };
   const plannedSeconds = mapValues(getPlannedMinBySport(prescription, 'brick'), (min) => min * 60);
   const legSeconds = {
-    ...((source === 'manual' || !recordedMetrics) && plannedSeconds),
+    ...(!hasChosenLegs && plannedSeconds),
     ...recordedMetrics?.durationSecBySport,
   };
   if (typedMin === null) return legSeconds;
@@ -39,11 +44,11 @@ function getBrickLegSeconds({ snapshot, source, actualDurationMin: typedMin }, r
 
 /**
  * Returns the seconds of each sport in a stored log: as typed, else as in recordedMetrics (the
- * result of combineActivityMetrics, if any), else as planned.
+ * result of combineActivityMetrics for activities, if any), else as planned.
  */
-export function getActualSecBySport(log, actualSport, recordedMetrics) {
+export function getActualSecBySport(log, actualSport, recordedMetrics, activities) {
   const { sport, snapshot, actualDurationMin: typedMin } = log;
-  if (sport === 'brick') return getBrickLegSeconds(log, recordedMetrics);
+  if (sport === 'brick') return getBrickLegSeconds(log, recordedMetrics, activities);
   if (typedMin !== null) return { [actualSport]: excludeStrengthBlock(typedMin, log) * 60 };
   if (recordedMetrics) return { [actualSport]: recordedMetrics.durationSec };
   return snapshot ? { [actualSport]: getPlannedMinBySport(snapshot, sport)[sport] * 60 } : {};

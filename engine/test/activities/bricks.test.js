@@ -13,6 +13,7 @@ import {
   listLinkedIds,
   listUnplannedIds,
 } from './builders.js';
+import { pullRecords } from './twoPhones.js';
 
 const BRICK_STATE = createDayState({ brick: 120 });
 // The ride ends at 08:40.
@@ -90,3 +91,25 @@ test('unlinking one leg leaves the brick done by the other', () => {
   const state = unlinkActivity(importedState, { activityId: 'health:run' }, CONTEXT);
   assert.deepEqual(listLinkedIds(getBrick(importBatch(state, RIDE, RUN)).log), ['health:ride']);
 });
+
+test('an unlinked leg adds no minutes to its brick', () => {
+  const importedState = importBatch(BRICK_STATE, RIDE, RUN);
+  const state = unlinkActivity(importedState, { activityId: 'health:run' }, CONTEXT);
+  assert.deepEqual(getBrick(state).log.durationMinBySport, { bike: 100 });
+});
+
+for (const [healthLeg, stravaLeg, expectedMinutes] of [
+  [RIDE, { ...RUN, source: 'strava', durationSec: 1500 }, { bike: 100, run: 25 }],
+  [RUN, { ...RIDE, source: 'strava', durationSec: 5400 }, { bike: 90, run: 20 }],
+]) {
+  const syncedState = pullRecords(BRICK_STATE, importBatch(BRICK_STATE, healthLeg, stravaLeg));
+
+  test(`a ${healthLeg.sport} leg on another phone counts its planned minutes`, () => {
+    assert.deepEqual(getBrick(syncedState).log.durationMinBySport, expectedMinutes);
+  });
+
+  test(`a brick with a ${healthLeg.sport} leg on another phone stays done after an import`, () => {
+    const swim = createActivity('strava:swim', { sport: 'swim', time: '18:00:00' });
+    assert.equal(getBrick(importBatch(syncedState, stravaLeg, swim)).status, 'done');
+  });
+}

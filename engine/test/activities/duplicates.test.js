@@ -52,8 +52,8 @@ for (const [order, state] of Object.entries({
   });
 }
 
-test('activities of different sports with one start are not duplicates', () => {
-  const state = importBatch(RUN_STATE, HEALTH_RIDE, STRAVA_RUN);
+test('strength and a run with one start are not duplicates', () => {
+  const state = importBatch(RUN_STATE, { ...HEALTH_RUN, sport: 'strength' }, STRAVA_RUN);
   assert.deepEqual(listLinkedIds(getDaySession(state).log), ['strava:1']);
   assert.deepEqual(listUnplannedIds(state), [['health:a']]);
 });

@@ -1,4 +1,4 @@
-import { formatDuration, getActivityDurationSec } from '@tercet/engine';
+import { excludeReplacedCopies, formatDuration, getActivityDurationSec } from '@tercet/engine';
 import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
 
@@ -40,7 +40,7 @@ function createDeleteDialog(log) {
 
 /** Returns one activity for each recording that was matched to a session or to a manual log. */
 function listMatchedActivities({ sessionId, source, activities }) {
-  return sessionId || source === 'manual' ? uniqBy(activities, 'sport') : [];
+  return sessionId || source === 'manual' ? uniqBy(excludeReplacedCopies(activities), 'sport') : [];
 }
 
 /** View on Strava, Unlink and Delete for a resolved log. The last two need a confirmation. */
