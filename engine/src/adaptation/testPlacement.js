@@ -1,12 +1,15 @@
 // Decides whether a session can hold a threshold test that has moved.
+import { addDays } from '../dates.js';
+import { isTestLog } from '../logs/history.js';
 import { createDayRange, filterByRange, widenRange } from '../ranges.js';
+import { listRecordsInRange } from '../records.js';
 import { findAdjacentHardDate } from '../rules/intensity.js';
 import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
 import { isRideOrRun } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { getMinDurationMin } from '../workouts/minDuration.js';
 import { getWorkout } from '../workouts/workoutCache.js';
-import { isTest } from './drafts.js';
+import { isTest, isUnfinished } from './drafts.js';
 import { getSpareMin } from './spareMinutes.js';
 
 export const TEST_TEMPLATE_IDS = { swim: 'swim-test', bike: 'bike-test', run: 'run-test' };
@@ -58,4 +61,20 @@ export function createMovedTest(draft, drafts, state) {
       canLengthen(draft, durationMin, { drafts, state, baselineWeek })) &&
     !hasHardNeighbour(state.plan, draft, prescription);
   return isPossible ? prescription : null;
+}
+
+/** Tells whether draft is a threshold test that is still to be taken. */
+export function isUpcomingTest(draft, today) {
+  return (
+    draft.date >= today && isUnfinished(draft) && Boolean(getWorkout(draft.prescription).testSport)
+  );
+}
+
+/** Tells whether an earlier day of draft's week has a test that is logged or upcoming. */
+export function followsAnotherTest({ date }, drafts, state, today) {
+  const range = { fromDate: findWeek(state.plan, date).startDate, toDate: addDays(date, -1) };
+  return (
+    listRecordsInRange(state, 'logs', range).some(isTestLog) ||
+    filterByRange(drafts, range).some((draft) => isUpcomingTest(draft, today))
+  );
 }

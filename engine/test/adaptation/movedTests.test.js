@@ -134,6 +134,25 @@ test('a test passes over a day whose maxMinutes cannot hold it', () => {
   assert.deepEqual(listTestDates(state), ['2027-03-16']);
 });
 
+const TWO_TEST_STATE = ['2027-03-01:swim', TEST_ID].reduce(
+  (state, sessionId) => skipOnFirstDay(state, sessionId),
+  createState({
+    '2027-03-01:swim': { templateId: 'swim-test' },
+    [TEST_ID]: { templateId: 'run-test' },
+  }),
+);
+
+test('two lost tests move to different weeks', () => {
+  assert.deepEqual(listTestDates(TWO_TEST_STATE), ['2027-03-08', '2027-03-16']);
+});
+
+test('the second of two moved tests keeps its date once the first is logged', () => {
+  const state = logUntil(TWO_TEST_STATE, '2027-03-08', ({ status }) =>
+    status === 'skipped' ? null : {},
+  );
+  assert.deepEqual(listTestDates(state, '2027-03-09'), ['2027-03-16']);
+});
+
 test('a test does not move into the taper', () => {
   const sessionId = '2027-06-08:run';
   const state = skipOnFirstDay(createState({ [sessionId]: { templateId: 'run-test' } }), sessionId);

@@ -158,6 +158,11 @@ test('the first long run after a run injury is 45 minutes of run-walk', () => {
   assert.deepEqual([title, durationMin], ['Run-walk, 3 min at a time', 45]);
 });
 
+test('an unresolved injury does not shorten the return whose runs it replaces', () => {
+  const state = addInjuries(createTimeOffState(7), { run: 'moderate' }, '2027-03-03');
+  assert.equal(summarizeSession(state, '2027-03-14:run'), 'bike 75 easy');
+});
+
 test('a brick has no run in the first week after a run injury', () => {
   const state = createResolvedInjuryState('severe', '2027-03-09');
   assert.equal(summarizeSession(state, '2027-03-13:bike'), 'bike 125 hard');

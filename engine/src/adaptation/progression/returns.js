@@ -10,7 +10,7 @@ import { getLongestMin } from './entries.js';
 export const RETURN_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
 /** No limit on a sport's longest session is below this. */
-export const ENTRY_DURATIONS_MIN = { swim: 20, bike: 45, run: 20 };
+const ENTRY_DURATIONS_MIN = { swim: 20, bike: 45, run: 20 };
 
 // `share` of earlierMin is the longest session of the first week back. After a long absence, a test
 // waits longer than other hard work, so that it is not the first hard session.

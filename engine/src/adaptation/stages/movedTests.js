@@ -11,9 +11,13 @@ import { findRecord, listRecordsInRange } from '../../records.js';
 import { listWeeksInRange } from '../../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { formatDayMonth } from '../../units/format.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
-import { addReason, describeDurationChange, isUnfinished } from '../drafts.js';
-import { createMovedTest, TEST_TEMPLATE_IDS } from '../testPlacement.js';
+import { addReason, describeDurationChange } from '../drafts.js';
+import {
+  createMovedTest,
+  followsAnotherTest,
+  isUpcomingTest,
+  TEST_TEMPLATE_IDS,
+} from '../testPlacement.js';
 import { applyMove, listBaselineDrafts } from './moves.js';
 
 const MAX_DELAY_DAYS = 16 * DAYS_PER_WEEK;
@@ -80,8 +84,7 @@ function describeLostTest(sport, date) {
 
 function moveTest(drafts, test, { state, range, today }) {
   const ownDraft = drafts.find(({ id, log }) => id === test.id && !log);
-  const isAhead = ownDraft && isUnfinished(ownDraft) && ownDraft.date >= today;
-  if (isAhead && getWorkout(ownDraft.prescription).testSport) return drafts;
+  if (ownDraft && isUpcomingTest(ownDraft, today)) return drafts;
 
   const { dueDate, takenDate, nextDate, lastDate } = getTestDates(state, test);
   if (!ownDraft && lastDate < range.fromDate) return drafts;
@@ -103,6 +106,18 @@ function moveTest(drafts, test, { state, range, today }) {
   return movedDrafts.map((draft) => (draft === ownDraft ? lostDraft : draft));
 }
 
+/** Moves each of tests. Where one follows another test in its week, it repeats without that draft. */
+function moveTests(drafts, tests, options) {
+  const movedDrafts = tests.reduce((result, test) => moveTest(result, test, options), drafts);
+  const index = movedDrafts.findIndex(
+    (draft) =>
+      draft.testDueDate && followsAnotherTest(draft, movedDrafts, options.state, options.today),
+  );
+  if (index === -1) return movedDrafts;
+  const excludeDraft = (draft) => (draft === drafts[index] ? { ...draft, maxTestMin: 0 } : draft);
+  return moveTests(drafts.map(excludeDraft), tests, options);
+}
+
 /**
  * A draft that takes a test gets `testDueDate`. One that loses it gets `testLastDate` when its reason
  * needs the drafts up to that date, which is after range.
@@ -112,7 +127,8 @@ export function applyMovedTests(drafts, state, range, { today }) {
     fromDate: addDays(range.fromDate, -MAX_DELAY_DAYS),
     toDate: addDays(range.toDate, MAX_MOVE_DAYS),
   };
-  return listBaselineTests(state.plan, testRange)
-    .filter((test) => !isLoggedAsTest(state, test))
-    .reduce((movedDrafts, test) => moveTest(movedDrafts, test, { state, range, today }), drafts);
+  const tests = listBaselineTests(state.plan, testRange).filter(
+    (test) => !isLoggedAsTest(state, test),
+  );
+  return moveTests(drafts, tests, { state, range, today });
 }

@@ -53,7 +53,8 @@ function createHistories(state, range, absenceCauses) {
     );
     if (!period) return undefined;
     if (!uninjuredHistories.has(period)) {
-      uninjuredHistories.set(period, copyHistory(getActualHistory(sport, date)));
+      const injuries = absenceCauses.injuries.filter(({ endDate }) => endDate < period.startDate);
+      uninjuredHistories.set(period, { ...copyHistory(getActualHistory(sport, date)), injuries });
     }
     return advanceHistory(uninjuredHistories.get(period), date);
   }
