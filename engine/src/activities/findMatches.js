@@ -32,14 +32,20 @@ function isRunAfterRide(runGroup, rideGroup) {
     );
 }
 
-/** Returns each `[rideGroup, runGroup]`. The run may be one of nextDayGroups. */
-function listBrickLegs(groups, nextDayGroups) {
+/**
+ * Returns each `[rideGroup, runGroup]`. The run may be one of nextDayGroups. Unchanged legs of target
+ * stay a pair, because another phone's health copy may close the gap between them.
+ */
+function listBrickLegs(target, { groups, nextDayGroups, hasChanges }) {
+  const isKeptPair = (...legs) => !hasChanges && legs.every(([first]) => isLinked(first, target));
   const runGroups = [...groups, ...nextDayGroups].filter(([{ sport }]) => sport === 'run');
   return groups
     .filter(([{ sport }]) => sport === 'bike')
     .flatMap((rideGroup) =>
       runGroups
-        .filter((runGroup) => isRunAfterRide(runGroup, rideGroup))
+        .filter(
+          (runGroup) => isRunAfterRide(runGroup, rideGroup) || isKeptPair(rideGroup, runGroup),
+        )
         .map((runGroup) => [rideGroup, runGroup]),
     );
 }
@@ -125,11 +131,12 @@ const CANDIDATE_ORDER = [
  * only when the day's activities have changed (hasChanges), the athlete has not rated it, and none
  * of its legs is on another phone.
  */
-export function findMatches({ targets, groups, nextDayGroups, hasChanges }) {
+export function findMatches({ targets, ...day }) {
+  const { groups, hasChanges } = day;
   const dayActivities = groups.flat();
   const candidates = targets
     .flatMap((target) => {
-      const brickLegs = target.sport === 'brick' ? listBrickLegs(groups, nextDayGroups) : [];
+      const brickLegs = target.sport === 'brick' ? listBrickLegs(target, day) : [];
       return [...brickLegs, ...groups.map((group) => [group])].map((legs) =>
         createCandidate(target, legs, hasChanges),
       );

@@ -113,3 +113,13 @@ for (const [healthLeg, stravaLeg, expectedMinutes] of [
     assert.equal(getBrick(importBatch(syncedState, stravaLeg, swim)).status, 'done');
   });
 }
+
+test("Strava legs stay one brick when only another phone's health ride reaches the run", () => {
+  const stravaActivities = [
+    { ...RIDE, source: 'strava', durationSec: 2400 },
+    { ...RUN, source: 'strava' },
+    createActivity('strava:swim', { sport: 'swim', time: '18:00:00' }),
+  ];
+  const state = pullRecords(BRICK_STATE, importBatch(BRICK_STATE, RIDE, ...stravaActivities));
+  assert.equal(importBatch(state, ...stravaActivities), state);
+});

@@ -48,6 +48,8 @@ function deleteAtSource(state, index, context) {
 const OPERATIONS = {
   deleteAtSource,
   changeSport: (state, index) => importBatch(state, { ...ACTIVITIES[index], sport: 'swim' }),
+  crop: (state, index) =>
+    importBatch(state, { ...ACTIVITIES[index], durationSec: ACTIVITIES[index].durationSec - 300 }),
   import: (state, index) => importBatch(state, ACTIVITIES[index]),
   rate: applyToRecord(updateLog, 'logs', (logId) => ({ logId, feel: 3, rough: true })),
   delete: applyToRecord(deleteLog, 'logs', (logId) => ({ logId })),
