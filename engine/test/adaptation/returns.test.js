@@ -98,10 +98,10 @@ test('one missed weekly run gives an easy week at the earlier length', () => {
   assert.equal(summarizeSession(state, '2027-03-21:run', '2027-03-21'), 'run 80 easy');
 });
 
-test('one missed weekly ride gives an easy week at 75%', () => {
+test('one missed weekly ride gives an easy week at the earlier length', () => {
   const weekPattern = [{ dayIndex: 5, sport: 'bike', templateId: 'bike-long', durationMin: 120 }];
   const state = logOnDate(createFixedState({ weekPattern }), '2027-03-06:bike');
-  assert.equal(summarizeSession(state, '2027-03-20:bike', '2027-03-20'), 'bike 90 easy');
+  assert.equal(summarizeSession(state, '2027-03-20:bike', '2027-03-20'), 'bike 120 easy');
 });
 
 test('a shorter ride in week 2 of a return does not exceed the long ride before it', () => {

@@ -23,9 +23,9 @@ const TIERS = [
 const LAST_TIER = TIERS.at(-1);
 const LAST_TIER_ENTRY_WEEK_COUNT = 3;
 
-// With one run a week, a single missed run is seven days of absence. Runs grow so slowly that at 75%
-// each would cost a month of progress, so the athlete resumes at earlierMin.
-const ONE_MISSED_RUN_TIER = { ...TIERS[0], share: 1 };
+// With one ride or run a week, a single missed session is seven days of absence. At 75%, each would
+// cost up to a month of progress, so the athlete resumes at earlierMin.
+const ONE_SESSION_TIER = { ...TIERS[0], share: 1 };
 
 const WEEKLY_STEPS = {
   swim: { share: 0.5, durationMin: 10 },
@@ -74,7 +74,7 @@ function selectTier({ sport, timeOffPeriods }, absence, cause) {
   if (cause !== 'break') return TIERS[index + 1] ?? LAST_TIER;
   const isOneMiss =
     sessionCount === 1 && !timeOffPeriods.some((period) => includesDate(period, startDate));
-  return index === 0 && sport === 'run' && isOneMiss ? ONE_MISSED_RUN_TIER : TIERS[index];
+  return index === 0 && sport !== 'swim' && isOneMiss ? ONE_SESSION_TIER : TIERS[index];
 }
 
 /** earlierMin can be two months old, so a run also stays within a weekly step of the last 30 days. */

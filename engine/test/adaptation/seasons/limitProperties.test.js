@@ -122,7 +122,7 @@ testEach(
   ),
   ({ done, absence, row, sport, durationMin, label }) => {
     const earlierMin = getRecentMax(done, 'countedMin', absence.startDate);
-    const isOneMiss = sport === 'run' && row === ROWS[1] && absence.sessionCount === 1;
+    const isOneMiss = sport !== 'swim' && row === ROWS[1] && absence.sessionCount === 1;
     const maxMin = (isOneMiss ? 1 : row.share) * earlierMin;
     assertAtMost(durationMin, Math.max(ENTRY_MIN[sport], maxMin), label);
   },
