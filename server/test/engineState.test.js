@@ -26,7 +26,7 @@ function createStateWithEveryRecordKind() {
     state = command(state, input, context);
   };
   const findSession = (fromDate, predicate = () => true) =>
-    listTestSessions(state, { fromDate })
+    listTestSessions(state, { fromDate }, TODAY)
       .filter(predicate)
       .find(({ status }) => status === 'planned');
   const runSessionCommand = (command, session, input) =>
