@@ -57,6 +57,9 @@ function createStateWithEveryRecordKind() {
     feel: 4,
     rough: true,
   });
+  // An unlogged session would limit later ones, which hardenSession then refuses.
+  const missedSessions = listTestSessions(state, {}, TODAY).filter(({ isMissed }) => isMissed);
+  runCommand(engine.answerUnloggedSessions, { doneSessionIds: missedSessions.map(({ id }) => id) });
   runCommand(engine.addUnplannedLog, { date: START_DATE, sport: 'bike', actualDurationMin: 30 });
   runCommand(engine.createProposal, { requestText: 'make today easier 😅' });
   runCommand(engine.applyProposal, { proposalId: state.proposals[0].id });
