@@ -1,5 +1,5 @@
-// Five glyphs of Google's Material Icons (Apache License 2.0), cut out with fontTools' pyftsubset
-// and renamed. The full set adds 0.35 MB of font, and its glyph names 0.05 MB of bytecode.
+// A five-glyph subset of Google's Material Icons; assets/sport-icons.LICENSE.txt has its licence.
+// The full set adds 0.35 MB of font, and its glyph names 0.05 MB of bytecode.
 import createIconSet from '@expo/vector-icons/createIconSet';
 
 import fontAsset from '../../assets/sport-icons.ttf';
