@@ -13,7 +13,9 @@ import { FONT_ASSETS } from './src/theme/fonts.js';
 
 SplashScreen.preventAutoHideAsync();
 
-/** The app's providers. `services` holds everything that touches the world outside the app. */
+/**
+ * The app's providers. `services` holds every function that performs I/O or calls a native module.
+ */
 const App = ({ services }) => {
   const [appContext] = useState(() => ({ services, store: createAppStore(services) }));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

@@ -2,7 +2,7 @@
 const OPERATOR_SETTING_NAMES = ['EXPO_PUBLIC_OPERATOR_NAME', 'EXPO_PUBLIC_OPERATOR_CONTACT'];
 
 function assertProductionSettings(settings) {
-  // The auth token must not travel over plain HTTP.
+  // The auth token must not be sent over plain HTTP.
   const apiUrl = settings.EXPO_PUBLIC_API_URL;
   if (!apiUrl?.startsWith('https://')) {
     throw new Error(

@@ -11,7 +11,7 @@ function createPlatformProject(platform) {
 
 export default {
   projects: ['ios', 'android'].map(createPlatformProject),
-  // The first test of a file also pays for loading React Native's lazily imported modules.
+  // The time of a file's first test includes loading React Native's lazily imported modules.
   testTimeout: 60_000,
   // A worker otherwise grows past 2 GB, and then takes longer to exit than Jest waits.
   workerIdleMemoryLimit: '500MB',

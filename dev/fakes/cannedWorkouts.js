@@ -85,7 +85,7 @@ export async function listCannedWorkouts(services) {
   return Object.values(workoutsByDate).flat();
 }
 
-/** The choice is stored, so that it survives a reload. */
+/** Writes isEnabled to storage, so that it persists across a reload. */
 export function setCannedWorkoutsEnabled({ storage }, isEnabled) {
   return isEnabled ? storage.removeItem(DISABLED_KEY) : storage.setItem(DISABLED_KEY, 'true');
 }

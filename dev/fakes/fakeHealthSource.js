@@ -30,7 +30,7 @@ export function createFakeHealthSource({ storage, createId, listCannedWorkouts =
     getAccess: async () => access,
     listWorkouts,
 
-    /** Acts as an athlete who allows access there. */
+    /** Simulates granting access in the system's settings. */
     async openSettings() {
       access = 'granted';
     },

@@ -158,7 +158,7 @@ export async function startFakeStrava({ host, publicHost, getNow }) {
       pendingErrorNames.push(...errorNames);
     },
 
-    /** Acts as the athlete who removes Tercet in Strava's settings. */
+    /** Simulates a revocation in Strava's settings. */
     revokeGrants() {
       grants.length = 0;
     },

@@ -1,5 +1,5 @@
 // The server's repositories without a database. server/src/repositories documents each function,
-// and dev/test/repositories.test.js holds both implementations to one contract.
+// and dev/test/repositories.test.js runs the same contract tests on both implementations.
 import { randomUUID } from 'node:crypto';
 
 import maxBy from 'lodash/maxBy.js';

@@ -22,7 +22,7 @@ function assertFields(entity, expectedFields) {
   assert.deepEqual(pick(entity, Object.keys(expectedFields)), expectedFields);
 }
 
-test('an edit that leaves the plan alone uploads only the profile', async (t) => {
+test('an edit that does not change the plan uploads only the profile', async (t) => {
   const [phone] = await startOfflinePhones(t);
 
   const uploads = await listUploads(phone, () => phone.actions.updateProfile({ ftpW: 220 }));
@@ -165,7 +165,7 @@ test('a profile edit that is made during the download of the plan is kept', asyn
   assertFields(phone.training.profile, { sessionsPerWeek: 7, restDay: 2 });
 });
 
-test('edited fields are remembered across a restart', async (t) => {
+test('editedFields persist across a restart', async (t) => {
   const [phone, otherPhone] = await startOfflinePhones(t);
   phone.actions.updateRace({ date: LATER_RACE_DATE });
   otherPhone.actions.updateProfile({ restDay: 3 });

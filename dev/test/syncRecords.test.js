@@ -135,7 +135,7 @@ test("pulling a phone's own uploads leaves its training state the same object", 
   assert.equal(phone.training, training);
 });
 
-test('an unmatched health workout is not counted as waiting', async (t) => {
+test('an unmatched health workout is not in pendingCount', async (t) => {
   const [phone] = await startOfflinePhones(t);
 
   phone.actions.importActivities([HEALTH_RUN]);

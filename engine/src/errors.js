@@ -1,4 +1,4 @@
-/** A refused command. The app maps `code` and `details` to the athlete's words. */
+/** A refused command. The app maps `code` and `details` to display text. */
 export class CommandError extends Error {
   constructor(code, message, details = {}) {
     super(message);

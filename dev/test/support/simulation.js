@@ -23,7 +23,7 @@ const OPERATION_INTERVAL_MS = 3_600_000;
 const MAX_OFFLINE_OPERATION_COUNT = 150;
 // The clock of the second phone is two hours slow.
 const CLOCK_OFFSETS_MS = [0, -2 * OPERATION_INTERVAL_MS];
-const UNHELD_ROUTE_PATTERN = /auth|strava/;
+const PASS_THROUGH_ROUTE_PATTERN = /auth|strava/;
 
 async function releaseRequest(phone, { faultName }) {
   if (!phone.heldRequest) return void phone.actions.syncNow();
@@ -40,7 +40,7 @@ function abandonRequest(phone) {
 }
 
 const EVENTS = {
-  async restart(phone) {
+  async restartApp(phone) {
     abandonRequest(phone);
     await phone.launch();
   },
@@ -49,7 +49,7 @@ const EVENTS = {
     await phone.actions.signOut();
     await phone.actions.syncNow();
   },
-  disconnect(phone, { value }) {
+  disconnectNetwork(phone, { value }) {
     phone.offlineUntilMs =
       Date.now() + (value % MAX_OFFLINE_OPERATION_COUNT) * OPERATION_INTERVAL_MS;
   },
@@ -73,7 +73,7 @@ const operationArbitrary = record({
     { weight: 12, arbitrary: constantFrom('releaseRequest') },
     { weight: 7, arbitrary: constantFrom(...Object.keys(EDITS)) },
     { weight: 3, arbitrary: constantFrom('completeYesterday') },
-    { weight: 1, arbitrary: constantFrom('restart', ...Object.keys(EVENTS)) },
+    { weight: 1, arbitrary: constantFrom('restartApp', ...Object.keys(EVENTS)) },
   ),
   faultName: oneof(
     { weight: 3, arbitrary: constantFrom('none') },
@@ -96,7 +96,7 @@ async function launchSimulatedPhone({ launchPhone }, email, phoneIndex) {
   if (phoneIndex === 0) finishOnboarding(phone);
   await syncPhones(phone);
   phone.proxy.interceptor = (request) => {
-    if (UNHELD_ROUTE_PATTERN.test(request.route)) return request.forward();
+    if (PASS_THROUGH_ROUTE_PATTERN.test(request.route)) return request.forward();
     return new Promise((sendReply) => (phone.heldRequest = { request, sendReply }));
   };
   return phone;

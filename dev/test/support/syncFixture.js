@@ -108,7 +108,6 @@ export async function runWithLostReply(phone, route, callback) {
   await phone.actions.syncNow();
 }
 
-/** Connects and syncs each phone in turn. */
 export async function syncPhones(...phones) {
   for (const phone of phones) {
     phone.proxy.interceptor = FAULTS.none;

@@ -28,7 +28,7 @@ export function createTestPhone(apiUrl, serviceOverrides) {
       return this.state.training;
     },
 
-    /** Starts the app anew, with nothing but its storage. */
+    /** Creates a new store on the same storage, as an app restart does. */
     async launch() {
       await this.actions.stop();
       store = createAppStore(services);

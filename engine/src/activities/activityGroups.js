@@ -68,7 +68,7 @@ export function isUnlinkedGroup(group) {
   return group.some(({ isUnlinked }) => isUnlinked);
 }
 
-/** Returns the id of the unplanned log that a group has while it matches nothing. */
+/** Returns the id of an unmatched group's unplanned log, derived from firstActivity. */
 export function getOwnLogId([firstActivity]) {
   return `log:${firstActivity.id}`;
 }

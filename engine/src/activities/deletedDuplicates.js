@@ -20,7 +20,7 @@ function isDeleted(activity) {
   return Boolean(activity.deletedAt);
 }
 
-/** An athlete who deletes one of two logs of a workout keeps the other. */
+/** Tells whether activity has another log than deletedActivity, in which case it is not deleted. */
 function hasOtherLog(activity, deletedActivity) {
   const logId = getLinkedLogId(activity);
   return Boolean(logId) && logId !== getLinkedLogId(deletedActivity);

@@ -18,7 +18,7 @@ import { getSourceFields } from './assignments.js';
 
 const MAX_TRANSITION_SEC = 30 * 60;
 
-/** A leg with no known start is taken to be adjacent to any other leg of its date. */
+/** When runGroup or rideGroup has no known start, the two count as adjacent on the same date. */
 function isRunAfterRide(runGroup, rideGroup) {
   const run = minBy(runGroup.filter(hasKnownStart), 'start');
   const rides = rideGroup.filter(hasKnownStart);
@@ -114,7 +114,7 @@ function isTakenByAbsentActivity({ target, groups }, dayActivities) {
 const CANDIDATE_ORDER = [
   ({ isManual }) => !isManual,
   ({ groups }) => -groups.length,
-  // A retained log yields to a session that the edited workout fits, as the group's own log would.
+  // A retained log ranks below a session that the edited workout fits, as an own log does.
   ({ isFallback }) => isFallback,
   ({ isKept }) => !isKept,
   // Every phone has the link of a Strava activity, which is first in its group.

@@ -60,7 +60,7 @@ function flagCroppedActivities(state, previousState, missingActivities) {
   return saveImportedRecords(state, 'activities', croppedActivities);
 }
 
-/** A log that loses its last activity is deleted with it, unless it has entered fields. */
+/** Erases activities. A log that has no activity left is deleted, unless it has entered fields. */
 function eraseActivities(state, activities, context) {
   const erasedActivities = activities.map((activity) => ({
     ...omitMetrics(activity),

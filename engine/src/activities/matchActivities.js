@@ -99,7 +99,7 @@ function listUnmatchedGroups(groups, matches) {
   return groups.filter((group) => !matches.some((match) => match.groups.includes(group)));
 }
 
-/** Tells whether a log is so likely to be a group's that no unfinished session need be compared. */
+/** With an imported target.log or a small differenceMin, no unfinished session need be compared. */
 function isCertainMatch({ target, differenceMin }) {
   return target.log.source !== 'manual' || differenceMin <= CERTAIN_DIFFERENCE_MIN;
 }

@@ -11,8 +11,8 @@ import { roundStoredValue } from '../units/convert.js';
 // Leaves room for the prefixes of the ids that are derived from sourceId.
 const MAX_SOURCE_ID_LENGTH = 100;
 const MAX_DURATION_SEC = LIMITS.actualDurationMin.max * 60;
-// A shorter durationSec is less credible than a longer movingDurationSec.
-const MIN_CREDIBLE_DURATION_SEC = 60;
+// A shorter durationSec is less plausible than a longer movingDurationSec.
+const MIN_PLAUSIBLE_DURATION_SEC = 60;
 
 const { shape } = activitySchema;
 
@@ -38,7 +38,7 @@ const inputSchema = z.object({
 function reconcileDurations({ durationSec, movingDurationSec }) {
   const isElapsedShorter = movingDurationSec > (durationSec ?? 0);
   if (!isElapsedShorter) return { durationSec, movingDurationSec };
-  return durationSec >= MIN_CREDIBLE_DURATION_SEC
+  return durationSec >= MIN_PLAUSIBLE_DURATION_SEC
     ? { durationSec, movingDurationSec: null }
     : { durationSec: movingDurationSec, movingDurationSec };
 }

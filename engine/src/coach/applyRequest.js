@@ -77,7 +77,7 @@ function calculateMaxMinutes({ maxMinutes, reductionMin, reductionPercent }, dur
   return targetMin;
 }
 
-/** One session may accept a change that another refuses, so it throws only if nothing changes. */
+/** Applies request to each session that accepts it, and throws only if none changes. */
 function changeSessions(state, request, groupId, context) {
   const runCommand = SESSION_COMMANDS_BY_TYPE[request.type];
   const sessions = requireSessions(state, request, context);

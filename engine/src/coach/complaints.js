@@ -73,7 +73,7 @@ export function findComplaint(clause) {
   for (const { type, words, isCertain } of RULES) {
     const match = listMatches(text, words).find(({ index }) => !isNegated(text, index));
     if (!match) continue;
-    const certainty = isFact && isCertain(text, match.phrase) ? 'certain' : 'unsure';
+    const certainty = isFact && isCertain(text, match.phrase) ? 'certain' : 'uncertain';
     // "Sunday's ride was too hard" suggests a change to today, not to Sunday.
     return { clause: isPastTense(text) ? 'today' : clause, type, certainty, isComplaint: true };
   }

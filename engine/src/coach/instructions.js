@@ -40,7 +40,7 @@ import {
 import { endsWithPhrase, hasPhrase, listMatches, startsWithPhrase } from './wordLists.js';
 
 /** In order of precedence. The rest of the message decides about 'verbless' and 'remark'. */
-const CERTAINTIES = ['certain', 'verbless', 'remark', 'unsure', 'negated'];
+const CERTAINTIES = ['certain', 'verbless', 'remark', 'uncertain', 'negated'];
 const SUBJECT_WORDS = [...SESSION_WORDS, ...DAY_WORDS, ...SESSION_REFERENCES];
 const FRESH_PREFIX = new RegExp(`^(i |im )?(feel|feeling) (${FRESH_WORDS.join('|')}) `);
 
@@ -147,10 +147,10 @@ function classifyMatch({ clause, text }, { type, words }, match) {
   const hasVerb = hasPhrase(text.slice(0, match.index), [...REQUEST_VERBS, 'go', 'something']);
   if (ADJECTIVES.includes(match.phrase) && !hasVerb) return classifyAdjective(text, match);
   const hasSubject = hasPhrase(text, SUBJECT_WORDS) || parseAmount(text) !== null;
-  if (!isClear) return hasSubject && (hasVerb || match.index === 0) ? 'unsure' : null;
+  if (!isClear) return hasSubject && (hasVerb || match.index === 0) ? 'uncertain' : null;
   const isTentative =
     isQuestion(text) || hasPhrase(text, HYPOTHETICALS) || isIndirect(text, match, isGerund);
-  return (isNeutral || hasSubject) && !isTentative ? 'certain' : 'unsure';
+  return (isNeutral || hasSubject) && !isTentative ? 'certain' : 'uncertain';
 }
 
 /** Returns `{ clause, type, certainty, acceptsAnyDay? }`, or undefined when clause has no change. */

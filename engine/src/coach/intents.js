@@ -1,4 +1,4 @@
-// Decides which clauses of a message say what the athlete wants.
+// Selects the clauses of a message that give its intents.
 import compact from 'lodash/compact.js';
 import differenceBy from 'lodash/differenceBy.js';
 import groupBy from 'lodash/groupBy.js';
@@ -26,8 +26,8 @@ function isDismissal(clause) {
   return DISMISS_WORDS.includes(replacePhrases(clause, DISMISSED_WORDS));
 }
 
-function markUnsure(intent) {
-  return { ...intent, certainty: 'unsure' };
+function markUncertain(intent) {
+  return { ...intent, certainty: 'uncertain' };
 }
 
 /**
@@ -83,39 +83,39 @@ function listComplaints(clauses, instructions) {
   return COMPLAINT_PRECEDENCE.flatMap((type) => complaints.filter((other) => other.type === type));
 }
 
-/** Returns the instructions of clauses, each with a certainty of certain, unsure or negated. */
+/** Returns the instructions of clauses, each with a certainty of certain, uncertain or negated. */
 function listInstructions(clauses, { hasQuestionMark, isPolite, today }) {
   const instructions = compact(clauses.map((clause) => findInstruction(clause, today))).filter(
     ({ type, certainty }) => type !== 'undo' && (certainty !== 'remark' || isPolite),
   );
   // "Harder please" asks for a change, but "slow and harder today" does not.
-  const isAsking = isPolite || (instructions.length === clauses.length && !hasQuestionMark);
+  const isRequest = isPolite || (instructions.length === clauses.length && !hasQuestionMark);
   return instructions.map((instruction) =>
     ['verbless', 'remark'].includes(instruction.certainty)
-      ? { ...instruction, certainty: isAsking ? 'certain' : 'unsure' }
+      ? { ...instruction, certainty: isRequest ? 'certain' : 'uncertain' }
       : instruction,
   );
 }
 
 /** Returns the intents of a message without a certain instruction. */
-function listImpliedIntents(clauses, { unsureInstructions, complaints }, message) {
+function listImpliedIntents(clauses, { uncertainInstructions, complaints }, message) {
   const timeLimits = complaints.filter(({ clause }) => isTimeLimit(clause));
   if (timeLimits.length > 0) {
     // "I ran today, only 20 minutes" is a report.
     const isReport =
       (clauses.some(isPastTense) || message.hasQuestionMark) &&
       !timeLimits.some(({ clause }) => hasPhrase(clause, ['have', 'got', 'can']));
-    return isReport ? timeLimits.map(markUnsure) : timeLimits;
+    return isReport ? timeLimits.map(markUncertain) : timeLimits;
   }
   const complaint = complaints.find(({ certainty }) => certainty === 'certain');
   // Beside a form, a question or another possible change, a complaint may be only background.
   const isBackground =
     message.hasForm ||
     clauses.some(isQuestion) ||
-    (message.hasQuestionMark && unsureInstructions.length === 0) ||
-    unsureInstructions.some(({ type }) => type !== complaint?.type && type !== 'harder');
+    (message.hasQuestionMark && uncertainInstructions.length === 0) ||
+    uncertainInstructions.some(({ type }) => type !== complaint?.type && type !== 'harder');
   if (complaint && !isBackground) return [complaint];
-  return uniqBy([...unsureInstructions, ...complaints], 'type').map(markUnsure);
+  return uniqBy([...uncertainInstructions, ...complaints], 'type').map(markUncertain);
 }
 
 /**
@@ -125,9 +125,12 @@ function listImpliedIntents(clauses, { unsureInstructions, complaints }, message
 export function listIntents(clauses, message) {
   const instructions = listInstructions(clauses, message);
   const complaints = listComplaints(clauses, instructions);
-  const { certain = [], unsure: unsureInstructions = [] } = groupBy(instructions, 'certainty');
+  const { certain = [], uncertain: uncertainInstructions = [] } = groupBy(
+    instructions,
+    'certainty',
+  );
   if (certain.length === 0) {
-    return listImpliedIntents(clauses, { unsureInstructions, complaints }, message);
+    return listImpliedIntents(clauses, { uncertainInstructions, complaints }, message);
   }
   const isTentative = clauses.some(
     (clause) => clause === 'dont' || startsWithPhrase(clause, TENTATIVE_OPENERS),
@@ -135,7 +138,7 @@ export function listIntents(clauses, message) {
   const contradictsHarder =
     message.hasForm || clauses.some(isQuestion) || complaints.some(({ type }) => type === 'easier');
   const intents = combineInstructions(certain, clauses).map((intent) =>
-    isTentative || (intent.type === 'harder' && contradictsHarder) ? markUnsure(intent) : intent,
+    isTentative || (intent.type === 'harder' && contradictsHarder) ? markUncertain(intent) : intent,
   );
-  return [...intents, ...differenceBy(unsureInstructions, intents, 'type')];
+  return [...intents, ...differenceBy(uncertainInstructions, intents, 'type')];
 }

@@ -25,13 +25,13 @@ import { hasPhrase, startsWithPhrase } from './wordLists.js';
 const MAX_SUGGESTION_COUNT = 4;
 // A message over MAX_REQUEST_TEXT_LENGTH is still searched for symptoms, up to this length.
 const MAX_SYMPTOM_TEXT_LENGTH = 5000;
-const ASKING_OPENERS = [...REQUEST_OPENERS, ...IMPERATIVES, ...OTHER_IMPERATIVES, 'make'];
+const INSTRUCTION_OPENERS = [...REQUEST_OPENERS, ...IMPERATIVES, ...OTHER_IMPERATIVES, 'make'];
 const EMPTY_RESULT = { request: null, suggestions: [], forms: [], isUndo: false, isPartial: false };
 
 function isUnsupportedRequest(clause, today) {
   if (findInstruction(clause, today)) return false;
   const hasObject = hasPhrase(clause, SESSION_WORDS) || !hasOnlyNeutralWords(clause);
-  const isRequest = startsWithPhrase(clause, ASKING_OPENERS) && hasObject;
+  const isRequest = startsWithPhrase(clause, INSTRUCTION_OPENERS) && hasObject;
   return isRequest || isQuestion(clause) || hasPhrase(clause, ['longer']);
 }
 
@@ -66,7 +66,7 @@ function getReplyType({ request, isUndo, forms, suggestions }) {
 }
 
 /**
- * Returns what the coach makes of messageText:
+ * Returns the interpretation of messageText:
  * - `type`: medical, tooLong, proposal, undo, form, clarify or unsupported;
  * - `request`: the change to propose, or null; `isPartial`: the message asks for more than that;
  * - `suggestions`: other requests that it may mean; `forms`: the result of listForms;

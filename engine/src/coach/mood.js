@@ -1,4 +1,4 @@
-// Tells a request from a question, a negation and a description.
+// Distinguishes the grammatical mood of a clause: request, question, negation or description.
 import { MONTH } from './dateMentions.js';
 import { INTENSITY_WORDS } from './vocabulary/changes.js';
 import { SHORT_OF_TIME_WORDS, TIRED_WORDS } from './vocabulary/complaints.js';

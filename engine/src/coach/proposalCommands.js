@@ -49,7 +49,7 @@ function saveProposal(state, proposal, context) {
   return saveRecords(state, 'proposals', [proposal], context);
 }
 
-/** Returns the adjustments that a proposal added and that have not been undone. */
+/** Returns the adjustments whose groupId is proposalId and that are not deleted. */
 export function listProposalAdjustments(state, proposalId) {
   return filterRecords(state, 'adjustments', ({ groupId }) => groupId === proposalId);
 }

@@ -26,7 +26,9 @@ function isRestored({ session, actions }) {
   );
 }
 
-/** The adjustments decide, since the Session sheet and plan edits delete them too. */
+/**
+ * Derives the status from proposal's adjustments, which undoAdjustment and plan edits also delete.
+ */
 function getProposalStatus(state, proposal, changes, context) {
   if (listProposalAdjustments(state, proposal.id).length > 0) return 'applied';
   if (isProposalExpired(proposal, context)) return 'expired';

@@ -1,6 +1,6 @@
 import {
   EXERTION_SYMPTOMS,
-  HARMLESS_PHRASES,
+  NON_SYMPTOM_PHRASES,
   URGENT_SYMPTOM_PAIRS,
   URGENT_SYMPTOMS,
 } from './vocabulary/health.js';
@@ -9,7 +9,7 @@ import { hasPhrase, replacePhrases } from './wordLists.js';
 
 /** Tells whether a result of normalizeText may describe chest pain, fainting or breathlessness. */
 export function hasUrgentSymptom(normalizedText) {
-  const text = replacePhrases(normalizedText, HARMLESS_PHRASES);
+  const text = replacePhrases(normalizedText, NON_SYMPTOM_PHRASES);
   return (
     hasPhrase(text, URGENT_SYMPTOMS) ||
     (hasPhrase(text, EXERTION_SYMPTOMS) && !hasPhrase(text, SESSION_WORDS)) ||

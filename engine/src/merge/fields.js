@@ -53,7 +53,7 @@ export function filterFields(fields, entityName) {
   return fields.filter((field) => field.startsWith(`${entityName}.`));
 }
 
-/** Returns the fields that differ between two training states. */
+/** Returns the fields that differ between previousState and state. */
 export function listChangedFields(previousState, state) {
   const entityNames = ['profile', 'race', 'plan'].filter(
     (name) => previousState[name] !== state[name],

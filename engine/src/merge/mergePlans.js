@@ -93,9 +93,12 @@ function sortBaseStates(sides, followedStates, today) {
 /** Keeps the fields that only a newer app knows, and the `updatedAt` of a side that is unchanged. */
 function finishEntity(schema, { entity, serverEntity, localEntity }, context) {
   const mergedEntity = { ...serverEntity, ...pick(entity, Object.keys(schema.shape)) };
-  const equals = (other) => isEqual(omit(other, 'updatedAt'), omit(mergedEntity, 'updatedAt'));
-  if (equals(serverEntity)) return serverEntity;
-  if (equals(localEntity) && localEntity.updatedAt > serverEntity.updatedAt) return localEntity;
+  const isEqualToMerged = (other) =>
+    isEqual(omit(other, 'updatedAt'), omit(mergedEntity, 'updatedAt'));
+  if (isEqualToMerged(serverEntity)) return serverEntity;
+  if (isEqualToMerged(localEntity) && localEntity.updatedAt > serverEntity.updatedAt) {
+    return localEntity;
+  }
   return { ...mergedEntity, updatedAt: getNextUpdatedAt(serverEntity, context) };
 }
 

@@ -15,7 +15,7 @@ function copyFields(record, sourceRecord, fields) {
   return { ...omit(record, fields), ...pick(sourceRecord, fields) };
 }
 
-/** Of a session that both phones logged, keeps the version that the athlete finished first. */
+/** When localRecord and serverRecord both log one session, keeps the earlier snapshot. */
 function reconcileLog(log, { localRecord, serverRecord, baseRecords }) {
   const isLoggedOnBoth =
     localRecord.snapshot &&

@@ -54,7 +54,7 @@ export function createIntegerSchema(limit) {
 // PostgreSQL cannot store a NUL character or half of a surrogate pair.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 
-/** Returns the schema of text that the athlete types. Parsing removes unstorable characters. */
+/** Returns the schema of typed text up to maxLength. Parsing removes unstorable characters. */
 export function createTextSchema(maxLength) {
   return z
     .string()

@@ -13,7 +13,7 @@ const PACE_DISTANCES_M = { swim: 100, run: UNIT_LENGTHS_M.km };
 // Hundredths of a metre or a second keep every typed value distinct in every unit.
 const STORED_FRACTION_DIGIT_COUNT = 2;
 
-/** Rounds metres, or a metric pace, to the precision that is stored. */
+/** Rounds value, in metres or as a metric pace, to STORED_FRACTION_DIGIT_COUNT decimal places. */
 export function roundStoredValue(value) {
   return round(value, STORED_FRACTION_DIGIT_COUNT);
 }

@@ -103,7 +103,7 @@ test('a run that starts 90 seconds after a deleted 40-second one is imported', (
   assert.equal(getDaySession(state).log.actualDurationMin, 48);
 });
 
-test('a stored activity outlasts an overlapping one that was deleted with another log', () => {
+test('a stored activity stays when an overlapping one is deleted with another log', () => {
   const overlappingRide = createActivity('strava:1', { sport: 'bike', time: '07:03:00' });
   const importedState = importBatch(RUN_STATE, overlappingRide);
   const deletedState = deleteLog(importedState, { logId: 'log:strava:1' }, CONTEXT);

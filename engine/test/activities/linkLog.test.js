@@ -87,7 +87,7 @@ test('a closer activity does not take a session that the athlete linked', () => 
   assert.deepEqual(listLinkedIds(getDaySession(state).log), ['strava:1']);
 });
 
-test('a link outlasts a disconnect and a reconnect', () => {
+test('a link persists through a disconnect and a reconnect', () => {
   const removedState = removeSourceActivities(LINKED_STATE, { source: 'strava' }, CONTEXT);
   const state = importBatch(removedState, { ...EARLY_RUN, durationSec: 6000 });
   assert.deepEqual(listLinkedIds(getDaySession(state).log), ['strava:1']);

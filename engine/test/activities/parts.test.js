@@ -74,7 +74,7 @@ test('a 40-second part with no distanceM leaves the total distanceM', () => {
   assert.equal(getRunMetrics(importBatch(RUN_STATE, falseStart, ...PARTS)).distanceM, 9000);
 });
 
-test('a ride left recording for three days does not absorb a later ride', () => {
+test('a ride left recording for three days is not grouped with a later ride', () => {
   const state = importBatch(
     RUN_STATE,
     createRide('strava:1', '07:00:00', 3 * 1440, { movingDurationSec: 3600 }),

@@ -38,7 +38,7 @@ import {
 const RUN_COUNT = 30;
 const SPORTS_BY_SESSION_SPORT = { brick: ['bike', 'run'], dryland: ['swim'] };
 
-// The properties share a seed, so most of them meet the same inputs.
+// The properties share a seed, so most of them get the same inputs.
 const getScenario = memoize(createScenario, JSON.stringify);
 
 /** Tests assertProperty on random scenarios. It also receives a value of each of arbitraries. */

@@ -40,7 +40,7 @@ test('a swim shares longDay when that is the only one of poolWeekdays', () => {
   );
 });
 
-test('the second swim is dryland with one of poolWeekdays, and swimsWithoutPool says so', () => {
+test('the second swim is dryland with one of poolWeekdays, with the warning swimsWithoutPool', () => {
   assert.deepEqual(listWarnings({ poolWeekdays: [2] }), [
     { type: 'swimsWithoutPool', drylandCount: 1 },
   ]);
@@ -104,7 +104,7 @@ test('a full from 12 hours peaks at maxWeeklyHours 13', () => {
   assert.equal(Math.max(...weeks.map((week) => week.fullWeekDurationMin)), 13 * 60);
 });
 
-test('a hard session becomes easy before the long run gives up an unlimited Sunday', () => {
+test('a hard session becomes easy so that the long run stays on an unlimited Sunday', () => {
   const sessions = listWeekSessions(TWO_POOL_DAYS);
   assert.deepEqual(
     sessions.map(({ date, sport }) => `${getWeekday(date)} ${sport}`),

@@ -1,4 +1,4 @@
-// Reads the weeks that getWeeks returns, independently of the planner's own helpers.
+// Reads the weeks that getWeeks returns, independently of the planner's own functions.
 import groupBy from 'lodash/groupBy.js';
 
 import { addDays } from '../../src/index.js';

@@ -21,15 +21,15 @@ import { createTestContext } from './fixtures.js';
  * part of a session's minutes that they do. An event is `{ type, dayIndex, dayCount }`:
  * - illness and break add time off, and noPool a pool outage;
  * - injury, with `sport` and `severity`, is resolved after dayCount days;
- * - vanish leaves the app closed, and skipSport leaves the sessions of `sport` unlogged.
+ * - inactivity leaves the app closed, and skipSport leaves the sessions of `sport` unlogged.
  */
-export const FOLLOWER = {
+const DEFAULT_BEHAVIOUR = {
   seed: 1,
   missRate: 0,
   // Receives the number of sessions that were shown earlier in the season.
   missesSession: () => false,
   shortenRate: 0,
-  overdoRate: 0,
+  overrunRate: 0,
   veryHardRate: 0,
   roughRate: 0,
   durationShare: 1,
@@ -37,7 +37,7 @@ export const FOLLOWER = {
 };
 
 const SHORTENED_SHARE = 0.6;
-const OVERDONE_SHARE = 1.4;
+const OVERRUN_SHARE = 1.4;
 const RANDOM_VALUE_COUNT = 997;
 
 function createEventArbitrary(type, maxDayCount, fields = {}) {
@@ -51,13 +51,13 @@ function createEventArbitrary(type, maxDayCount, fields = {}) {
 
 const sport = fc.constantFrom(...TRIATHLON_SPORTS);
 
-/** An athlete who misses, shortens and overdoes sessions, with one to four events. */
+/** An athlete who misses, shortens and overruns sessions, with one to four events. */
 export const disruptedAthleteArbitrary = fc.noBias(
   fc.record({
     seed: fc.nat(),
     missRate: fc.constantFrom(0, 0.1, 0.3),
     shortenRate: fc.constantFrom(0, 0, 0.2),
-    overdoRate: fc.constantFrom(0, 0, 0.1),
+    overrunRate: fc.constantFrom(0, 0, 0.1),
     veryHardRate: fc.constantFrom(0, 0, 0.2),
     roughRate: fc.constantFrom(0, 0.05),
     events: fc.array(
@@ -69,7 +69,7 @@ export const disruptedAthleteArbitrary = fc.noBias(
           sport,
           severity: fc.constantFrom(...INJURY_SEVERITIES),
         }),
-        createEventArbitrary('vanish', 70),
+        createEventArbitrary('inactivity', 70),
         createEventArbitrary('skipSport', 70, { sport }),
       ),
       { minLength: 1, maxLength: 4 },
@@ -78,7 +78,7 @@ export const disruptedAthleteArbitrary = fc.noBias(
 );
 
 /** Returns `hasOccurred(rate)`, which is true with that probability and repeatable for a seed. */
-function createChance(seed) {
+function createEventSampler(seed) {
   const percentiles = fc.sample(fc.noBias(fc.nat(99)), { seed, numRuns: RANDOM_VALUE_COUNT });
   let index = 0;
   return (rate) => {
@@ -109,13 +109,13 @@ function applyEvent(state, event, context) {
 function isPrevented({ type, period, sport: skippedSport }, session) {
   if (session.date < period.startDate || session.date > period.endDate) return false;
   const sports = session.sport === 'brick' ? ['bike', 'run'] : [session.sport];
-  return type === 'vanish' || (type === 'skipSport' && sports.includes(skippedSport));
+  return type === 'inactivity' || (type === 'skipSport' && sports.includes(skippedSport));
 }
 
 function createLogInput(session, athlete, hasOccurred) {
   let share = athlete.durationShare;
   if (hasOccurred(athlete.shortenRate)) share *= SHORTENED_SHARE;
-  else if (hasOccurred(athlete.overdoRate)) share *= OVERDONE_SHARE;
+  else if (hasOccurred(athlete.overrunRate)) share *= OVERRUN_SHARE;
   return {
     sessionId: session.id,
     actualDurationMin: Math.round(share * session.durationMin),
@@ -126,12 +126,12 @@ function createLogInput(session, athlete, hasOccurred) {
 
 /**
  * Returns `{ state, days, events }`: the final state, and `{ date, state, week, sessions,
- * removedSessions }` of each morning, before anything is logged. `behaviour` overrides FOLLOWER.
+ * removedSessions }` of each morning, before anything is logged. `behaviour` overrides DEFAULT_BEHAVIOUR.
  */
 export function simulateSeason(initialState, behaviour = {}, maxDayCount = Infinity) {
-  const athlete = { ...FOLLOWER, ...behaviour };
+  const athlete = { ...DEFAULT_BEHAVIOUR, ...behaviour };
   const { startDate, weeks } = initialState.plan;
-  const hasOccurred = createChance(athlete.seed);
+  const hasOccurred = createEventSampler(athlete.seed);
   const events = athlete.events.map((event, index) => {
     const eventDate = addDays(startDate, event.dayIndex);
     const period = { startDate: eventDate, endDate: addDays(eventDate, event.dayCount - 1) };

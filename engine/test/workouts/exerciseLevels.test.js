@@ -10,7 +10,7 @@ import {
   getTestSession,
   START_DATE,
 } from '../support/fixtures.js';
-import { followPlan, getWeekStartDate, listComingSessions, logTestSession } from './training.js';
+import { followPlan, getWeekStartDate, listUpcomingSessions, logTestSession } from './training.js';
 
 const BUILD_DATE = getWeekStartDate(10);
 const state = createTestState({ profile: { equipment: { pool: false, gym: false } } });
@@ -24,11 +24,11 @@ function getSessionAfterRatings(ratings, fromDate = START_DATE) {
   let ratedState = state;
   let today = fromDate;
   for (const rating of ratings) {
-    const [session] = listComingSessions(ratedState, 'dryland', today);
+    const [session] = listUpcomingSessions(ratedState, 'dryland', today);
     ratedState = logTestSession(ratedState, session, rating);
     today = addDays(session.date, 1);
   }
-  return listComingSessions(ratedState, 'dryland', today)[0];
+  return listUpcomingSessions(ratedState, 'dryland', today)[0];
 }
 
 const VERY_EASY = { feel: 1 };
@@ -70,20 +70,20 @@ test('a raised exerciseLevel that leaves the steps of a recovery week has no rea
 });
 
 test('a dryland rating leaves the level of strength', () => {
-  const [dryland] = listComingSessions(state, 'dryland', START_DATE);
+  const [dryland] = listUpcomingSessions(state, 'dryland', START_DATE);
   const ratedState = logTestSession(state, dryland, VERY_HARD);
-  const [strength] = listComingSessions(ratedState, 'strength', addDays(dryland.date, 1));
+  const [strength] = listUpcomingSessions(ratedState, 'strength', addDays(dryland.date, 1));
   assert.equal(strength.prescription.exerciseLevel, 1);
 });
 
 test('with nothing completed, levels start at 1 and rise by one a session', () => {
-  assert.deepEqual(listLevels(listComingSessions(state, 'dryland', BUILD_DATE)), [1, 2, 3, 4]);
+  assert.deepEqual(listLevels(listUpcomingSessions(state, 'dryland', BUILD_DATE)), [1, 2, 3, 4]);
 });
 
 test('the first dryland of a pool outage in the build phase starts at level 1', () => {
   const outage = { equipment: 'pool', startDate: BUILD_DATE, endDate: addDays(BUILD_DATE, 13) };
   const outageState = addEquipmentOutage(createTestState(), outage, createTestContext());
-  const sessions = listComingSessions(outageState, 'dryland', START_DATE, 16);
+  const sessions = listUpcomingSessions(outageState, 'dryland', START_DATE, 16);
   assert.deepEqual(listLevels(sessions), [1, 2, 3, 4]);
 });
 
@@ -101,7 +101,7 @@ for (const sessionsPerWeek of [5, 12]) {
 }
 
 test('a snapshot without exerciseLevel has the legacy steps', () => {
-  const [session] = listComingSessions(state, 'strength', START_DATE);
+  const [session] = listUpcomingSessions(state, 'strength', START_DATE);
   const [log] = logTestSession(state, session).logs;
   const logs = [{ ...log, snapshot: omit(log.snapshot, ['exerciseLevel', 'mobilityIndex']) }];
   const { steps } = getTestSession({ ...state, logs }, session.id, session.date);

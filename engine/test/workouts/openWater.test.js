@@ -19,13 +19,13 @@ import {
   START_DATE,
 } from '../support/fixtures.js';
 import { buildTestWorkout } from './support.js';
-import { getWeekStartDate, listComingSessions } from './training.js';
+import { getWeekStartDate, listUpcomingSessions } from './training.js';
 
 const FULL_RACE = { distance: 'full', date: addDays(getWeekStartDate(25), -1) };
 const WHOLE_PLAN = { startDate: START_DATE, endDate: FULL_RACE.date };
 const context = createTestContext();
 
-function createLakeState(profile, period = WHOLE_PLAN) {
+function createOpenWaterState(profile, period = WHOLE_PLAN) {
   const state = createTestState({
     profile: { equipment: { pool: false }, currentWeeklyHours: 9, ...profile },
     race: FULL_RACE,
@@ -34,7 +34,7 @@ function createLakeState(profile, period = WHOLE_PLAN) {
 }
 
 function listSwims(state) {
-  return listComingSessions(state, 'swim', START_DATE, 24);
+  return listUpcomingSessions(state, 'swim', START_DATE, 24);
 }
 
 function getLongestStepM({ steps }) {
@@ -44,17 +44,17 @@ function getLongestStepM({ steps }) {
 test('only the dryland sessions of the period become swims', () => {
   const period = { startDate: getWeekStartDate(2), endDate: addDays(getWeekStartDate(3), -1) };
   assert.deepEqual(
-    listSwims(createLakeState({}, period)).map((swim) => swim.weekIndex),
+    listSwims(createOpenWaterState({}, period)).map((swim) => swim.weekIndex),
     [2, 2],
   );
 });
 
 test('open-water swims build to an unbroken 3,800 m for a full-distance race', () => {
-  assert.ok(max(listSwims(createLakeState()).map(getLongestStepM)) >= 3800);
+  assert.ok(max(listSwims(createOpenWaterState()).map(getLongestStepM)) >= 3800);
 });
 
 test('open-water swims start at 20 minutes and grow by at most 15', () => {
-  const durationsMin = listSwims(createLakeState()).map((swim) => swim.durationMin);
+  const durationsMin = listSwims(createOpenWaterState()).map((swim) => swim.durationMin);
   durationsMin.forEach((durationMin, index) => {
     assert.ok(durationMin <= Math.max(5, ...durationsMin.slice(0, index)) + 15);
   });
@@ -63,7 +63,7 @@ test('open-water swims start at 20 minutes and grow by at most 15', () => {
 for (const weekIndex of [1, 10]) {
   test(`from week ${weekIndex}, an unbroken distance over 1,000 m grows by at most half`, () => {
     const period = { ...WHOLE_PLAN, startDate: getWeekStartDate(weekIndex) };
-    const distancesM = listSwims(createLakeState({}, period)).map(getLongestStepM);
+    const distancesM = listSwims(createOpenWaterState({}, period)).map(getLongestStepM);
     distancesM.forEach((distanceM, index) => {
       assert.ok(
         distanceM <= Math.max(1000, 1.5 * Math.max(...distancesM.slice(0, index))),
@@ -74,7 +74,7 @@ for (const weekIndex of [1, 10]) {
 }
 
 test('at a CSS of 2:40, a long swim that the progression limit shortens stays unbroken', () => {
-  const swims = listSwims(createLakeState({ cssSecPer100m: 160 }));
+  const swims = listSwims(createOpenWaterState({ cssSecPer100m: 160 }));
   const longSwims = swims.filter((swim) => swim.durationMin > 60);
   assert.ok(min(longSwims.map(getLongestStepM)) >= 2000);
 });
@@ -91,12 +91,16 @@ test('with a pool and open water, each non-stop swim has a continuousSwimM', () 
 });
 
 test('longestSwimM 0 gives canSwimInOpenWater false', () => {
-  const [session] = listComingSessions(createLakeState({ longestSwimM: 0 }), 'dryland', START_DATE);
+  const [session] = listUpcomingSessions(
+    createOpenWaterState({ longestSwimM: 0 }),
+    'dryland',
+    START_DATE,
+  );
   assert.equal(session.canSwimInOpenWater, false);
 });
 
 test('every swim of the period advises on company, a tow float and cold water', () => {
-  for (const swim of listSwims(createLakeState())) {
+  for (const swim of listSwims(createOpenWaterState())) {
     assert.match(swim.description, /Never swim alone.+tow float.+cold water/);
     assert.ok(listEquipmentNeeds(swim).includes('a tow float'));
   }
@@ -104,13 +108,13 @@ test('every swim of the period advises on company, a tow float and cold water', 
 
 test('maxMinutesByWeekday limits an open-water swim', () => {
   const maxMinutesByWeekday = Array(7).fill(50);
-  const swims = listSwims(createLakeState({ sessionsPerWeek: 5, maxMinutesByWeekday }));
+  const swims = listSwims(createOpenWaterState({ sessionsPerWeek: 5, maxMinutesByWeekday }));
   assert.equal(max(swims.map((swim) => swim.durationMin)), 50);
 });
 
 test('an outage of open water suspends the period', () => {
   const outage = { equipment: 'openWater', ...WHOLE_PLAN };
-  assert.deepEqual(listSwims(addEquipmentOutage(createLakeState(), outage, context)), []);
+  assert.deepEqual(listSwims(addEquipmentOutage(createOpenWaterState(), outage, context)), []);
 });
 
 test('in a pool outage, open-water swims have the durationMin of the planned swims', () => {

@@ -61,7 +61,7 @@ test('a marathon after a short ride is paced as a marathon', () => {
   assert.equal(getPacingGoal({ swimM: 750, bikeKm: 20, runKm: 42 }, 'run'), 'full');
 });
 
-test('a short run after a long ride is paced for tired legs', () => {
+test('a short run after a long ride has the pace of the ride’s race distance', () => {
   assert.equal(getPacingGoal({ swimM: 750, bikeKm: 100, runKm: 5 }, 'run'), 'half');
 });
 

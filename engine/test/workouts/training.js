@@ -7,7 +7,7 @@ export function getWeekStartDate(weekIndex) {
 }
 
 /** Returns the sessions of sport in the weekCount weeks from today, as they are seen on today. */
-export function listComingSessions(state, sport, today, weekCount = 2) {
+export function listUpcomingSessions(state, sport, today, weekCount = 2) {
   const range = { fromDate: today, toDate: addDays(today, 7 * weekCount - 1) };
   return listTestSessions(state, range, today).filter((session) => session.sport === sport);
 }

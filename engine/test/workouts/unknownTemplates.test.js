@@ -90,13 +90,13 @@ for (const [commandName, input] of [
   ['limitDayMinutes', { date: today, maxMinutes: 20 }],
   ['createProposal', { requestText: 'make today easier' }],
 ]) {
-  test(`the queries answer after ${commandName} with ${JSON.stringify(input)}`, () => {
+  test(`no query throws after ${commandName} with ${JSON.stringify(input)}`, () => {
     assert.doesNotThrow(() => runQueries(engine[commandName](state, input, context)));
   });
 }
 
 for (const commandName of ['skipSession', 'easeSession', 'shortenSession']) {
-  test(`the queries answer after ${commandName} in each sport`, () => {
+  test(`no query throws after ${commandName} in each sport`, () => {
     const changedState = sessionOfEachSport.reduce(
       (currentState, { id: sessionId }) =>
         engine[commandName](currentState, { sessionId }, context),

@@ -9,7 +9,6 @@ import {
   useStyles,
 } from '../theme/index.js';
 
-/** A TextInput in the app's style. */
 const AppTextInput = ({ isInvalid, style, ...inputProps }) => {
   const styles = useStyles(createStyles);
   const palette = usePalette();

@@ -4,7 +4,7 @@ import { RADII, SPACING, useStyles } from '../theme/index.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
-/** A compact choice or suggestion, filled when selected. */
+/** A compact button with `label`, filled when `isSelected`. */
 const Chip = ({ label, isSelected, style, ...touchableProps }) => {
   const styles = useStyles(createStyles);
   return (

@@ -1,7 +1,6 @@
 import { useActions } from '../store/hooks.js';
 import RequestButton from './RequestButton.js';
 
-/** Deletes the account after a confirmation. */
 const DeleteAccountButton = ({ variant = 'danger' }) => {
   const { deleteAccount } = useActions();
   return (

@@ -4,7 +4,7 @@ import { RADII, SPACING, useStyles } from '../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-/** Says why there is nothing to show. `children` offer what to do next. */
+/** The message of a screen or list with no content. `children` are its actions. */
 const EmptyState = ({ icon, title, message, children }) => {
   const styles = useStyles(createStyles);
   return (

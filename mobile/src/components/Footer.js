@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, useStyles } from '../theme/index.js';
 
-/** The actions that stay below a screen's scrolling content. */
+/** Keeps `children` fixed below a screen's scrolling content. */
 const Footer = ({ children }) => {
   const styles = useStyles(createStyles);
   return <View style={styles.footer}>{children}</View>;

@@ -36,10 +36,10 @@ function listBars(steps) {
   return bars;
 }
 
-/** A decorative chart of a session: time runs across, and a step is as tall as its zone. */
+/** A decorative bar chart of `steps`: width is durationSec, and height is targetZone. */
 const IntensityProfile = ({ steps, sport, height }) => {
   const palette = usePalette();
-  // Zones say little about sets and repetitions.
+  // The targetZone of exercise steps does not describe their difficulty.
   if (sport === 'strength') return null;
   return (
     <View aria-hidden>

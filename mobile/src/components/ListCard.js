@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/index.js';
 import Card from './Card.js';
 
-/** A card of rows with a divider between them. */
+/** A Card with a divider between each two of `children`. */
 const ListCard = ({ children }) => {
   const styles = useStyles(createStyles);
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/index.js';
 import AppText from './AppText.js';
 
-/** Content under a small uppercase heading. */
+/** `children` under an uppercase `title`. */
 const Section = ({ title, children }) => (
   <View style={styles.section}>
     <AppText variant="label" color="secondaryText" role="heading">

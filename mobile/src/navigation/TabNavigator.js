@@ -66,7 +66,6 @@ function renderScreenLayout({ route, children }) {
   return <TabLayout routeKey={route.key}>{children}</TabLayout>;
 }
 
-/** The four main screens. */
 const TabNavigator = () => {
   const insets = useSafeAreaInsets();
   return (

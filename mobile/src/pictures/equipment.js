@@ -35,13 +35,13 @@ export const createSideWall = (z) => ({
 /** A chair whose seat reaches from frontX to its backrest at backX. */
 export function createChair(frontX, backX) {
   const thickness = 4 * Math.sign(backX - frontX);
-  const createPiece = (xRange, yRange) => createBox('furniture', xRange, yRange, [-22, 22]);
+  const createChairPart = (xRange, yRange) => createBox('furniture', xRange, yRange, [-22, 22]);
   return {
     equipmentId: 'chair',
     shapes: [
-      createPiece([frontX, backX], [SEAT_HEIGHT - 5, SEAT_HEIGHT]),
-      createPiece([frontX + thickness / 2, frontX + thickness * 1.5], [0, SEAT_HEIGHT]),
-      createPiece([backX - thickness, backX], [0, 2 * SEAT_HEIGHT]),
+      createChairPart([frontX, backX], [SEAT_HEIGHT - 5, SEAT_HEIGHT]),
+      createChairPart([frontX + thickness / 2, frontX + thickness * 1.5], [0, SEAT_HEIGHT]),
+      createChairPart([backX - thickness, backX], [0, 2 * SEAT_HEIGHT]),
     ],
   };
 }

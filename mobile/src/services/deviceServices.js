@@ -27,7 +27,7 @@ function subscribeToForeground(listener) {
   return () => subscription.remove();
 }
 
-/** Returns the function that lets the screen sleep again. */
+/** Returns the function that releases the wake lock. */
 function keepScreenAwake() {
   activateKeepAwakeAsync();
   return () => {

@@ -13,7 +13,7 @@ import {
   listStoredAccounts,
   registerAccount,
   removeStoredAccount,
-  settlePreviousAccount,
+  resolvePreviousAccount,
 } from './storage/storedAccounts.js';
 import { StorageError } from './storage/storedValues.js';
 
@@ -134,7 +134,7 @@ export function createAccountManager(dependencies) {
     const { status, account, previousAccount } = store.getState();
     if (status !== 'accountChanged') return;
     const ids = { accountId: account.id, previousId: previousAccount.id };
-    await settlePreviousAccount(services, { ...ids, isKept });
+    await resolvePreviousAccount(services, { ...ids, isKept });
     await loadAccount();
   }
 
@@ -155,7 +155,7 @@ export function createAccountManager(dependencies) {
     credentialStorage.removeAuthToken();
   }
 
-  /** Syncs, unless the server has asked for a delay. */
+  /** Syncs, unless the last Retry-After has not passed. */
   function requestSync() {
     return Promise.all([
       revocationTask?.requestAttempt(),

@@ -40,7 +40,7 @@ async function fetchPlanToMerge(api, replica, page) {
   return { race, plan, revisionId: page.planRevisionId };
 }
 
-/** Repairs what two phones' records contradict together: a workout's links and a trip's dates. */
+/** Repairs the activity links and trip dates that merging two phones' records made inconsistent. */
 function reconcileRecords(replica, context) {
   if (!replica.training.plan) return replica;
   return applyLocalChange(replica, alignTripDates(importActivities(replica.training, [], context)));

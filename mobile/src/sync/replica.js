@@ -16,7 +16,7 @@ import { trackEditedFields } from './editedFields.js';
 /** The replica fields that each launch starts without. */
 export const UNSTORED_FIELDS = ['refusals', 'offeredPlan'];
 
-// What a phone knows of an account with which it has never synced.
+// The server fields of a replica that has never synced.
 const INITIAL_SERVER_FIELDS = {
   cursor: null,
   // The account's latest revision that this phone has read or written.
@@ -131,7 +131,7 @@ export function isProfilePending({ training, serverProfileUpdatedAt }) {
   return training.profile !== null && training.profile.updatedAt !== serverProfileUpdatedAt;
 }
 
-/** Counts the changes that wait for the server. Profile, race and plan together count as one. */
+/** Counts replica's unconfirmed changes. Profile, race and plan together count as one. */
 export function countPendingChanges(replica) {
   const recordCount = sumBy(Object.values(replica.retryQueue), 'length');
   return isPlanPending(replica) || isProfilePending(replica) ? recordCount + 1 : recordCount;

@@ -1,4 +1,4 @@
-// Where the metrics of a resolved log came from.
+// Display text for the sources of a resolved log's activities.
 import uniq from 'lodash/uniq.js';
 
 /** Returns a text such as "Recorded in Apple Health and Strava". */

@@ -1,4 +1,4 @@
-// The athlete's words for the results of the engine's listChangeWarnings.
+// Display text for the results of the engine's listChangeWarnings.
 import { formatDuration, getWeekdayName } from '@tercet/engine';
 
 function describeNearRace({ session, dayCount }) {

@@ -1,4 +1,4 @@
-// The athlete's words for each code with which the engine refuses a command.
+// Display text for each code with which the engine refuses a command.
 import { getWeekdayName } from '@tercet/engine';
 
 import { formatDate, formatWeekdayDate } from './format.js';
@@ -89,7 +89,7 @@ const MESSAGES = {
   unsupportedRequest: 'The coach can’t make that change.',
 };
 
-/** Returns what to tell the athlete when a command throws error. */
+/** Returns the display text for an error that a command has thrown. */
 export function getCommandErrorMessage(error) {
   const message = MESSAGES[error.code] ?? DEFAULT_MESSAGE;
   return typeof message === 'function' ? message(error.details) : message;

@@ -1,4 +1,4 @@
-// The athlete's words for the engine's enumerations.
+// Display text for the engine's enumerations.
 
 export const SPORT_LABELS = {
   swim: 'Swim',

@@ -1,4 +1,4 @@
-// The metrics of a resolved log, as the athlete reads them.
+// Formats the metrics of a resolved log.
 import {
   calculatePaceSec,
   formatDistance,

@@ -1,4 +1,4 @@
-// The athlete's words for the results of the engine's getPlanWarnings.
+// Display text for the results of the engine's getPlanWarnings.
 import { formatDistance, formatDuration, formatNonStopSwim } from '@tercet/engine';
 import groupBy from 'lodash/groupBy.js';
 

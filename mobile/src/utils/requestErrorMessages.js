@@ -1,4 +1,4 @@
-// The athlete's words for the error codes of the server, the network and the phone's storage.
+// Display text for the error codes of the server, the network and the phone's storage.
 import { formatCount } from './format.js';
 
 const SERVER_ERROR_MESSAGE = 'Tercet’s server had a problem. Try again in a few minutes.';

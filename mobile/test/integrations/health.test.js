@@ -57,10 +57,10 @@ test.each([
   ['2027-05-01', undefined, '2027-02-28'],
   ['2027-05-01', 30, '2027-04-01'],
 ])(
-  'connecting on %s with maxHistoryDayCount %s reads from %s',
-  async (date, maxHistoryDayCount, expectedDate) => {
+  'connecting on %s with maxLookbackDayCount %s reads from %s',
+  async (date, maxLookbackDayCount, expectedDate) => {
     const app = await launchApp({ isConnected: false });
-    Object.assign(app.healthSource, { maxHistoryDayCount });
+    Object.assign(app.healthSource, { maxLookbackDayCount });
     jest.setSystemTime(new Date(date));
     await app.actions.connectHealth();
     expect(getLastSince(app)).toBe(`${expectedDate}T00:00:00.000Z`);

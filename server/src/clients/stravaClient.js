@@ -9,7 +9,7 @@ import { convertRequestError, createStravaFailure } from './stravaErrors.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
 const PAGE_SIZE = 200;
-const MAX_HISTORY_SEC = 365 * 24 * 3600;
+const MAX_LOOKBACK_SEC = 365 * 24 * 3600;
 
 const activityPageSchema = z.array(z.looseObject({}));
 const tokenReplySchema = z
@@ -91,7 +91,7 @@ export function createStravaClient({
 
   async function listActivities(accessToken, since) {
     // Strava refuses an `after` in the future, which a phone with a wrong clock can send.
-    const after = clamp(convertToEpochSec(since), getNowSec() - MAX_HISTORY_SEC, getNowSec());
+    const after = clamp(convertToEpochSec(since), getNowSec() - MAX_LOOKBACK_SEC, getNowSec());
     const stravaActivities = [];
     // Only an empty page ends the list; a short one does not.
     for (let page = 1; ; page += 1) {

@@ -1,4 +1,4 @@
-// The words that say how the athlete is. They count when the message asks for no change.
+// The words that describe the athlete's condition. They count when the message has no instruction.
 import { parseWordList } from '../wordLists.js';
 
 export const TIRED_WORDS = parseWordList(`

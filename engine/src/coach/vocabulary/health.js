@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 
 import { parseWordList } from '../wordLists.js';
 
-/** Any of these gets medical advice. A false alarm costs less than a missed symptom. */
+/** Any of these gives the type `medical`. A false positive is preferred to a false negative. */
 export const URGENT_SYMPTOMS = parseWordList(`
   chest, chestpain, sternum, angina, palpitations, arrhythmia, faint, fainted, fainting, pass out,
   passed out, passing out, black out, blacked out, blacking out, blackout, went black, went dark,
@@ -32,7 +32,7 @@ export const URGENT_SYMPTOM_PAIRS = [
 export const EXERTION_SYMPTOMS = parseWordList('out of breath, catch my breath, winded');
 
 /** These contain an urgent word and are no symptom. */
-export const HARMLESS_PHRASES = parseWordList(`
+export const NON_SYMPTOM_PHRASES = parseWordList(`
   no chest pain, chest strap, chest press, chest day, chest workout, chest exercises, chest cold,
   chest infection, bilateral breathing, breathing drills
 `);

@@ -84,7 +84,7 @@ test("an athlete who does nine sessions in ten reaches 80% of the baseline's lon
   });
 });
 
-test('an athlete who follows a return sees the way back that Plan showed on its first day', () => {
+test('an athlete who follows a return gets the sessions that getWeeks gave on its first day', () => {
   const events = [{ type: 'illness', dayIndex: 20, dayCount: 12 }];
   for (const initialState of STATES.slice(0, 6)) {
     const days = simulateSeason(initialState, { events }, 100).days.slice(32);

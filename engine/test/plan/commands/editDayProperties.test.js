@@ -81,7 +81,7 @@ function reverseAction(state, previousState, { profileChange, raceChoice }, cont
   return updateProfile(state, input, context);
 }
 
-// Every property draws the same scenarios from the seed, so each is played once.
+// Every property draws the same scenarios from the seed, so each is run once.
 const playScenario = memoize((scenario) => {
   const context = createTestContext(addDays(scenario.input.today, scenario.dayCount));
   const applyAdjustments = (state, adjustments) =>

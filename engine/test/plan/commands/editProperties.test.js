@@ -5,16 +5,16 @@ import memoize from 'lodash/memoize.js';
 
 import { PROPERTY_SEED } from '../../support/arbitraries.js';
 import { getBaselineWeeks } from '../../support/fixtures.js';
-import { editSequenceArbitrary, playEditSequence } from './editSequences.js';
+import { editSequenceArbitrary, runEditSequence } from './editSequences.js';
 import { AVAILABILITY_RULES } from '../rules/availabilityRules.js';
 import { PERMANENT_RULES } from '../rules/permanentRules.js';
 import { TRANSITION_RULES } from '../rules/transitionRules.js';
 
 const RUN_COUNT = 15;
 
-// Every property draws the same sequences from the seed, so each is played once.
+// Every property draws the same sequences from the seed, so each is run once.
 const playOnce = memoize((sequence) => {
-  const transitions = playEditSequence(sequence);
+  const transitions = runEditSequence(sequence);
   const { state } = transitions.at(-1);
   return { transitions, state, weeks: getBaselineWeeks(state) };
 }, JSON.stringify);

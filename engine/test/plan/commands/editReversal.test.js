@@ -36,7 +36,7 @@ test('a race set 11 days ahead and set back restores the plan', () => {
   assert.deepEqual(state.plan, { ...STATE.plan, version: 3 });
 });
 
-test('a race set 11 days ahead and corrected to a third date leaves no taper behind', () => {
+test('a race set 11 days ahead and corrected to a third date keeps no taper of the first edit', () => {
   assert.deepEqual(
     getPlanContent(applyRaceEdits([NEAR_RACE, NEXT_RACE], WEDNESDAY)),
     getPlanContent(applyRaceEdits([NEXT_RACE], WEDNESDAY)),

@@ -1,4 +1,4 @@
-// Generates and plays random sequences of edits, logs and passing time.
+// Generates and runs random sequences of edits, logs and date changes.
 import * as fc from 'fast-check';
 
 import {
@@ -95,8 +95,8 @@ export function applyAction(state, { profileChange, raceChoice, restart }, conte
   return restart ? restartPlan(state, restart, context) : state;
 }
 
-/** Plays three years, and returns a `{ today, previousState, state }` for each step. */
-export function playEditSequence({ input, steps }) {
+/** Runs steps over three years, and returns a `{ today, previousState, state }` for each. */
+export function runEditSequence({ input, steps }) {
   const lastDate = addDays(input.today, SEQUENCE_DAY_COUNT);
   const transitions = [];
   let state = createStateFromInput(input);

@@ -32,7 +32,7 @@ test('extendPlan raises the version by one', () => {
   assert.equal(extendPlan(createTestState(FITNESS), createPlanContext(40)).plan.version, 2);
 });
 
-test('a fitness plan levels off 2.5 hours above its start', () => {
+test('a fitness plan peaks 2.5 hours above its start', () => {
   const weeks = getTestWeeks(extendPlan(createTestState(FITNESS), createPlanContext(60)));
   assert.equal(Math.max(...weeks.map((week) => week.fullWeekDurationMin)), 8.5 * 60);
 });

@@ -117,7 +117,7 @@ test('an equipment edit does not bring forward a session count that waits for ne
   assert.equal(updateProfile(state, NO_POOL, MONDAY).plan.weeks[5].sessions.length, 9);
 });
 
-test('added sessions arrive as the 8% limit allows', () => {
+test('a higher sessionsPerWeek is reached within the 8% limit', () => {
   const state = createTestState({ profile: { sessionsPerWeek: 4, currentWeeklyHours: 2 } });
   const { weeks } = updateProfile(state, { sessionsPerWeek: 12 }, createPlanContext(2)).plan;
   assert.ok(weeks[1].sessions.length < 12);

@@ -83,8 +83,8 @@ test('postponing the race in race week takes the race out of that week', () => {
 
 test('a race week that is still in its lead-in loses its taper when the race is postponed', () => {
   const state = createTestState();
-  const mistakenState = updateRace(state, { date: getPlanDate(7, 5) }, createPlanContext(6, 1));
-  const { plan } = updateRace(mistakenState, createRace('olympic', 16), createPlanContext(6, 2));
+  const editedState = updateRace(state, { date: getPlanDate(7, 5) }, createPlanContext(6, 1));
+  const { plan } = updateRace(editedState, createRace('olympic', 16), createPlanContext(6, 2));
   assert.equal(formatPhases(plan.weeks), formatPhases(state.plan.weeks));
 });
 

@@ -49,7 +49,7 @@ test('five more minutes do not lower the next loading week', () => {
   assert.ok(getNextMin(editHours(HOURS + 5 / 60)) >= getNextMin(STATE));
 });
 
-test('a fitness plan that has levelled off stays at lowered hours', () => {
+test('a fitness plan that has peaked stays at lowered hours', () => {
   const state = createStartedState({ race: { distance: 'fitness' } });
   const { plan } = updateProfile(state, { planWeeklyHours: 7 }, createPlanContext(30));
   assert.equal(Math.max(...plan.weeks.slice(30).map(sumDurationMin)), 420);

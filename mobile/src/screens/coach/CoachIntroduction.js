@@ -8,7 +8,7 @@ import { SCROLL_CONTENT_STYLE } from '../../theme/index.js';
 import ChatBubble from './ChatBubble.js';
 import { SUPPORTED_REQUESTS } from './supportedRequests.js';
 
-/** The chat before its first request: what the coach does, with each request as a button. */
+/** The empty chat. Each example request is a button that passes its text to `onSend`. */
 const CoachIntroduction = ({ onSend }) => (
   <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCROLL_CONTENT_STYLE}>
     <ChatBubble text="Need to change a session? I’ll show you the exact change, and nothing happens until you confirm it." />

@@ -8,16 +8,16 @@ import IconButton from '../../components/IconButton.js';
 import { RADII, SPACING, useStyles } from '../../theme/index.js';
 import { SUPPORTED_REQUESTS } from './supportedRequests.js';
 
-/** The suggestions and text box below the chat. */
+/** The chat's text input and, with `hasSuggestions`, example requests. Both call `onSend`. */
 const Composer = ({ hasSuggestions, onSend }) => {
   const styles = useStyles(createStyles);
-  const [draftText, setDraftText] = useState('');
-  const requestText = draftText.trim();
+  const [inputText, setInputText] = useState('');
+  const requestText = inputText.trim();
 
-  function sendDraft() {
+  function submitInput() {
     if (!requestText) return;
     onSend(requestText);
-    setDraftText('');
+    setInputText('');
   }
 
   return (
@@ -40,10 +40,10 @@ const Composer = ({ hasSuggestions, onSend }) => {
           aria-label="Message to the coach"
           placeholder="Ask for a change"
           returnKeyType="send"
-          value={draftText}
+          value={inputText}
           style={styles.input}
-          onChangeText={setDraftText}
-          onSubmitEditing={sendDraft}
+          onChangeText={setInputText}
+          onSubmitEditing={submitInput}
         />
         <IconButton
           icon="arrow-up"
@@ -51,7 +51,7 @@ const Composer = ({ hasSuggestions, onSend }) => {
           color="onBrand"
           disabled={!requestText}
           style={styles.send}
-          onPress={sendDraft}
+          onPress={submitInput}
         />
       </View>
     </Footer>

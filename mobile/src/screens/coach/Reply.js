@@ -13,7 +13,7 @@ function listOfferedRequests({ request, suggestions }, error) {
   return toDate ? [{ ...request, type: 'move', toDate }, ...suggestions] : suggestions;
 }
 
-/** What the coach says besides a proposal, with a button for each form and suggested request. */
+/** The text for `interpretation` and, with `hasButtons`, a button for each form and suggestion. */
 const Reply = ({ exchange, interpretation, hasButtons, onSend }) => {
   const navigation = useNavigation();
   const { equipment } = useTraining().profile;

@@ -19,7 +19,7 @@ const TEXTS_BY_TYPE = {
   clarify: 'Did you mean…?',
 };
 
-/** Returns the coach's words for a result of interpretMessage, or '' when it needs none. */
+/** Returns the reply text for a result of interpretMessage, or '' when it needs none. */
 export function getReplyText({ type, request, isPartial, forms }, { proposal, error, date }) {
   return compact([
     error && getCommandErrorMessage(error),

@@ -9,11 +9,11 @@ import { useTraining } from '../../store/hooks.js';
 import IconRow from '../../components/IconRow.js';
 
 /** The screen of one source: its status as children, then `facts` of `{ icon, title, detail }`. */
-const ConnectionScreen = ({ title, facts, maxHistoryText, footer, children }) => {
+const ConnectionScreen = ({ title, facts, maxLookbackText, footer, children }) => {
   const navigation = useNavigation();
   const { plan } = useTraining();
-  const historyText = maxHistoryText
-    ? ` So are any over ${maxHistoryText} old when you connect.`
+  const lookbackText = maxLookbackText
+    ? ` So are any over ${maxLookbackText} old when you connect.`
     : '';
   return (
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />} footer={footer}>
@@ -27,7 +27,7 @@ const ConnectionScreen = ({ title, facts, maxHistoryText, footer, children }) =>
             accessible
             icon="calendar-outline"
             title="Catches up on your plan"
-            detail={`Workouts before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.${historyText}`}
+            detail={`Workouts before ${formatDayMonth(plan.startDate)}, when your plan began, are left out.${lookbackText}`}
           />
           <IconRow
             accessible

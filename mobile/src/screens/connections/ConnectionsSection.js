@@ -9,7 +9,6 @@ import IconRow from '../../components/IconRow.js';
 import RemindersSection from './RemindersSection.js';
 import { STATUS_LABELS } from './statusLabels.js';
 
-/** Profile's rows for the health store and Strava, and its reminders. */
 const ConnectionsSection = () => {
   const navigation = useNavigation();
   const { healthSource } = useServices();

@@ -26,7 +26,7 @@ const FACTS = [
 
 /** Explains the read-only scope before the system's prompt, and starts or stops reading. */
 const HealthConnectScreen = () => {
-  const { name, maxHistoryDayCount } = useServices().healthSource;
+  const { name, maxLookbackDayCount } = useServices().healthSource;
   const { connectHealth, disconnectHealth } = useActions();
   const status = useAppStore(selectHealthStatus);
   const connect = useRequest(connectHealth);
@@ -45,7 +45,7 @@ const HealthConnectScreen = () => {
     <ConnectionScreen
       title={name}
       facts={FACTS}
-      maxHistoryText={maxHistoryDayCount && `${maxHistoryDayCount} days`}
+      maxLookbackText={maxLookbackDayCount && `${maxLookbackDayCount} days`}
       footer={footer}
     >
       <HealthStatus status={status} />

@@ -4,7 +4,6 @@ import { useActions, useServices } from '../../store/hooks.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { STATUS_LABELS } from './statusLabels.js';
 
-/** The status of the health store's connection, with its actions. */
 const HealthStatus = ({ status }) => {
   const { name, settingsHint, openSettings } = useServices().healthSource;
   const refresh = useRequest(useActions().refreshHealth);

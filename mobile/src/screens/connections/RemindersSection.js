@@ -18,7 +18,6 @@ const TIME_HINT = Platform.select({
   android: 'Android may deliver a reminder late, to save battery.',
 });
 
-/** Turns reminders on and off, and sets their time. */
 const RemindersSection = () => {
   const { notifier } = useServices();
   const { setRemindersEnabled, setReminderTime } = useActions();

@@ -28,7 +28,6 @@ const FACTS = [
   },
 ];
 
-/** Connects, reconnects and disconnects Strava. */
 const StravaScreen = () => {
   const { connectStrava, disconnectStrava } = useActions();
   const connection = useAppStore(selectStravaConnection);
@@ -61,7 +60,7 @@ const StravaScreen = () => {
     </ButtonRow>
   );
   return (
-    <ConnectionScreen title="Strava" facts={FACTS} maxHistoryText="a year" footer={footer}>
+    <ConnectionScreen title="Strava" facts={FACTS} maxLookbackText="a year" footer={footer}>
       <SignInExpiredBanner />
       <StravaStatus connection={connection} />
       {errorMessage && (

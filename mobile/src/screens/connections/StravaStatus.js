@@ -11,7 +11,6 @@ function describeLastRead({ readAt, failure }, today) {
   return readAt ? `Last checked ${formatRecentTime(readAt, today)}.` : 'Looking for workouts…';
 }
 
-/** The status of the Strava connection, with its actions. */
 const StravaStatus = ({ connection }) => {
   const today = useToday();
   const refresh = useRequest(useActions().refreshStrava);

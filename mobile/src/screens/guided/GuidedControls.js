@@ -6,7 +6,7 @@ import { RADII, SPACING, useStyles } from '../../theme/index.js';
 
 const CONTROL_SIZE = 56;
 
-/** Back, pause and the main action: Done for repetitions, Skip for a countdown, or Resume. */
+/** Back, pause and the main action: Resume when `isPaused`, else Skip when `isTimed`, else Done. */
 const GuidedControls = ({ isTimed, isPaused, onAction }) => {
   const styles = useStyles(createStyles);
   const renderIconButton = (icon, label, action) => (

@@ -10,7 +10,7 @@ import { useToday, useTraining } from '../../store/hooks.js';
 const TITLE = 'That’s the last one';
 const RATING_PROMPT = 'Rate how they felt, so that the next ones suit you.';
 
-/** The end of guided mode, which leads to Mark done. */
+/** The end of guided mode, with `elapsedMin` and a button to log `session`. */
 const GuidedFinish = ({ session, elapsedMin, onBack }) => {
   const navigation = useNavigation();
   const today = useToday();

@@ -15,7 +15,7 @@ import GuidedFinish from './GuidedFinish.js';
 import { describeNextStep } from './guidedTexts.js';
 import { useGuidedSession } from './useGuidedSession.js';
 
-/** Leads the athlete through the exercises of `session`, one step at a time. */
+/** Shows the exercises of `session`, one step at a time. */
 const GuidedSession = ({ session, onClose }) => {
   const styles = useStyles(createStyles);
   const { step, nextStep, remainingSec, isPaused, applyAction, ...status } =

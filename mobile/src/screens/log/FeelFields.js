@@ -8,7 +8,7 @@ import { createOptions, FEEL_LABELS } from '../../utils/labels.js';
 
 const FEEL_OPTIONS = createOptions(Object.keys(FEEL_LABELS).map(Number), FEEL_LABELS);
 
-/** How the workout felt, and whether it was rough. */
+/** The fields `feel` and `rough`. */
 const FeelFields = ({ control }) => {
   const { field: feelField } = useController({ control, name: 'feel' });
   const { field: roughField } = useController({ control, name: 'rough' });

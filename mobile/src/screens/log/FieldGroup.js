@@ -4,7 +4,6 @@ import AppText from '../../components/AppText.js';
 import Section from '../../components/Section.js';
 import { SPACING } from '../../theme/index.js';
 
-/** Fields under a heading and a line that says what they are for. */
 const FieldGroup = ({ title, hint, children }) => (
   <Section title={title}>
     <AppText variant="caption" color="secondaryText">

@@ -6,7 +6,6 @@ import SignOutButton from '../../components/SignOutButton.js';
 import { useAppStore } from '../../store/hooks.js';
 import { SPACING } from '../../theme/index.js';
 
-/** The signed-in address, with Sign out and Delete account, at the bottom of a screen's content. */
 const AccountActions = () => {
   const email = useAppStore((state) => state.account?.email);
   return (

@@ -2,7 +2,6 @@ import FormSection from '../planForm/FormSection.js';
 import ThresholdFields from '../planForm/ThresholdFields.js';
 import PlanPreview from './PlanPreview.js';
 
-/** The plan that the answers give, and the optional thresholds. */
 const FinalStepFields = ({ control, units }) => (
   <>
     <PlanPreview control={control} />

@@ -8,7 +8,6 @@ import ScheduleFields from '../planForm/ScheduleFields.js';
 import { createGoalSchema } from '../planForm/sectionSchemas.js';
 import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
 
-/** The hours and session lengths that a new plan starts from, and the weekly schedule. */
 const WeekStepFields = ({ control, units }) => {
   const goal = createGoalSchema(units).parse(useWatch({ control }));
   const defaultHours = getDefaultWeeklyHours(goal);

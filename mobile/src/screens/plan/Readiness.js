@@ -16,22 +16,22 @@ import {
 import { listPlanWarningMessages } from '../../utils/planWarningMessages.js';
 import ReadinessCard from './ReadinessCard.js';
 
-function createEditRemedy(label, section) {
+function createEditLink(label, section) {
   return { label, route: ['EditProfile', { section }] };
 }
 
 /** Returns `{ label, route }` for each form that can remove the cause of a tooShort warning. */
-function listRemedies({ cause }, today) {
-  const shorterRace = createEditRemedy('Shorter race', 'race');
-  const moreMinutes = createEditRemedy('More minutes', 'schedule');
-  const remediesByCause = {
+function listFormLinks({ cause }, today) {
+  const shorterRace = createEditLink('Shorter race', 'race');
+  const moreMinutes = createEditLink('More minutes', 'schedule');
+  const linksByCause = {
     calendar: [moreMinutes, shorterRace],
     poolDays: [moreMinutes, shorterRace],
-    maxWeeklyHours: [createEditRemedy('More hours', 'volume'), shorterRace],
+    maxWeeklyHours: [createEditLink('More hours', 'volume'), shorterRace],
     distance: [shorterRace],
     noPool: [{ label: 'Swim in open water', route: ['OpenWaterForm', { startDate: today }] }],
   };
-  return remediesByCause[cause] ?? [createEditRemedy('Later race', 'race'), shorterRace];
+  return linksByCause[cause] ?? [createEditLink('Later race', 'race'), shorterRace];
 }
 
 /** Returns the id under which "Carry on" is stored. Another race or another leg warns again. */
@@ -58,8 +58,8 @@ const Readiness = () => {
     (warning) => !dismissedIds.includes(getWarningId(race, warning)),
   );
 
-  const remedies = openWarnings.flatMap((warning) => listRemedies(warning, today));
-  const remedyActions = uniqBy(remedies, 'label').map(({ label, route }) => ({
+  const formLinks = openWarnings.flatMap((warning) => listFormLinks(warning, today));
+  const linkActions = uniqBy(formLinks, 'label').map(({ label, route }) => ({
     label,
     onPress: () => navigation.navigate(...route),
   }));
@@ -76,7 +76,7 @@ const Readiness = () => {
           tone="warning"
           title="You may not be ready on race day"
           message={listPlanWarningMessages(openWarnings, units).join('\n\n')}
-          actions={[...remedyActions, { label: 'Carry on', onPress: dismissWarnings }]}
+          actions={[...linkActions, { label: 'Carry on', onPress: dismissWarnings }]}
         />
       )}
       <ReadinessCard legs={legs} />

@@ -5,7 +5,7 @@ import ListCard from '../../components/ListCard.js';
 import SwitchRow from '../../components/SwitchRow.js';
 import { describeEquipment, EQUIPMENT_LABELS, listRelevantEquipment } from './equipmentTexts.js';
 
-/** A switch for each piece of equipment, with its effect on the plan. */
+/** A switch for each field of `equipment`, with its effect on the plan. */
 const EquipmentFields = ({ control }) => {
   const { field } = useController({ control, name: 'equipment' });
   const poolWeekdays = useWatch({ control, name: 'poolWeekdays' });

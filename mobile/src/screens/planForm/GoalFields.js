@@ -11,7 +11,6 @@ const GOAL_OPTIONS = createOptions(RACE_DISTANCES, GOAL_LABELS);
 
 const CUSTOM_LEG_FIELDS = { swim: 'customSwimM', bike: 'customBikeKm', run: 'customRunKm' };
 
-/** The race distance, with its legs. */
 const GoalFields = ({ control, units }) => {
   const distance = useWatch({ control, name: 'distance' });
   const standardLegs = STANDARD_RACE_LEGS[distance];

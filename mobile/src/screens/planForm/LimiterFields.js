@@ -11,7 +11,7 @@ const SPORT_OPTIONS = TRIATHLON_SPORTS.map((sport) => ({
   leading: <SportIcon sport={sport} />,
 }));
 
-/** The choice of the athlete's weakest sport. */
+/** The field `limiter`: the athlete's weakest sport. */
 const LimiterFields = ({ control }) => (
   <>
     <AppText color="secondaryText">

@@ -16,7 +16,7 @@ function formatWeeksAndDays(dayCount) {
     .join(' and ');
 }
 
-/** The race date, with the time that it leaves. A fitness goal has none. */
+/** The race's `date`, from minDate to maxDate, with the weeks until it. A fitness goal has none. */
 const RaceDateFields = ({ control, raceDateRange: { minDate, maxDate } }) => {
   const today = useToday();
   const [distance, date] = useWatch({ control, name: ['distance', 'date'] });

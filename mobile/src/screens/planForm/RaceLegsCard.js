@@ -8,7 +8,6 @@ import SportIcon from '../../components/SportIcon.js';
 import { preventLineBreaks } from '../../utils/format.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 
-/** The three distances of a standard race. */
 const RaceLegsCard = ({ legs, units }) => {
   const legTexts = formatRaceLegs(legs, units);
   return (

@@ -5,7 +5,7 @@ import CalendarFields from './CalendarFields.js';
 import SessionCountField from './SessionCountField.js';
 import { WEEKDAY_OPTIONS } from './weekdays.js';
 
-/** The athlete's week: its sessions, rest day, long day and optional calendar. */
+/** The fields sessionsPerWeek, restDay and longDay, and the optional calendar. */
 const ScheduleFields = ({ control }) => (
   <>
     <SessionCountField control={control} />

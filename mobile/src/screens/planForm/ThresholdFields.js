@@ -11,7 +11,6 @@ const CSS_HINTS = {
 };
 const EXAMPLE_RUN_PACES = { km: '5:15', mi: '8:30' };
 
-/** The four optional thresholds, each with a line that explains it. */
 const ThresholdFields = ({ control, units }) => (
   <>
     <AppText color="secondaryText">

@@ -1,4 +1,4 @@
-// The athlete's words for what they can do now in each sport.
+// Display text for longestSwimM, longestRideMin and longestRunMin.
 import { convertToMetres, formatDistance, formatDuration } from '@tercet/engine';
 
 export const ABILITIES = [

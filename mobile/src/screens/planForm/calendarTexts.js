@@ -1,4 +1,4 @@
-// The athlete's words for maxMinutesByWeekday and poolWeekdays.
+// Display text for maxMinutesByWeekday and poolWeekdays.
 import { formatDuration } from '@tercet/engine';
 import uniq from 'lodash/uniq.js';
 

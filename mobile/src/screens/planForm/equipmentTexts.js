@@ -1,4 +1,4 @@
-// The athlete's words for equipment, and for what the plan does without each piece.
+// Display text for each field of `equipment`, and for its substitution.
 import { EQUIPMENT_NAMES, isBandRelevant } from '@tercet/engine';
 
 export const EQUIPMENT_LABELS = {

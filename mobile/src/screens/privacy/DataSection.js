@@ -10,7 +10,6 @@ import { formatTrainingCsv } from './formatTrainingCsv.js';
 
 const EXPORT_FILE_NAME = 'tercet-training.csv';
 
-/** Profile's rows for the export and the Privacy screen. */
 const DataSection = () => {
   const navigation = useNavigation();
   const { shareCsv } = useServices();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import Button from '../../components/Button.js';
 
-/** Opens the Privacy screen. */
 const PrivacyButton = () => {
   const navigation = useNavigation();
   return <Button variant="text" label="Privacy" onPress={() => navigation.navigate('Privacy')} />;

@@ -6,7 +6,7 @@ import Section from '../../components/Section.js';
 import { useServices } from '../../store/hooks.js';
 import { PRIVACY_SECTIONS } from './privacySections.js';
 
-/** What Tercet stores, where and for how long. A development build may have no operator. */
+/** PRIVACY_SECTIONS and the operator, which a development build may lack. */
 const PrivacyScreen = ({ navigation }) => {
   const { operator } = useServices();
   return (

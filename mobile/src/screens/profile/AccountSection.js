@@ -8,7 +8,6 @@ import SignOutButton from '../../components/SignOutButton.js';
 import { useAppStore } from '../../store/hooks.js';
 import IconRow from '../../components/IconRow.js';
 
-/** The signed-in address and the appearance, with Sign out and Delete account. */
 const AccountSection = () => {
   const account = useAppStore((state) => state.account);
   const isDark = useColorScheme() === 'dark';

@@ -16,7 +16,7 @@ import {
 } from './profileTexts.js';
 import UndoEditsBanner from './UndoEditsBanner.js';
 
-/** What the plan is built from, and its units. Each row opens its edit screen. */
+/** The race and profile fields. Each row opens one `section` of EditProfileScreen. */
 const PlanSection = () => {
   const navigation = useNavigation();
   const training = useTraining();

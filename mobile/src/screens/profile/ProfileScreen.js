@@ -9,7 +9,6 @@ import PlanSection from './PlanSection.js';
 import SyncSection from './SyncSection.js';
 import ThresholdsSection from './ThresholdsSection.js';
 
-/** The Profile tab: what the plan is built from, connections, sync and the account. */
 const ProfileScreen = () => (
   <Screen header={<ScreenHeader title="Profile" />}>
     <SignInExpiredBanner />

@@ -29,7 +29,7 @@ function describeRefusals(refusedRecords) {
   return `The server didn’t accept ${countTexts.join(', ')}`;
 }
 
-/** When the phone last synced, what is waiting, and what went wrong. */
+/** The time of the last sync, the count of pending changes and any sync error. */
 const SyncSection = () => {
   const { syncNow, updateSettings } = useActions();
   const today = useToday();

@@ -1,7 +1,6 @@
 import AppText from '../../components/AppText.js';
 import UnitFields from '../planForm/UnitFields.js';
 
-/** The units, with what a change of them does to an existing plan. */
 const UnitSettingFields = ({ control }) => (
   <>
     <UnitFields control={control} />

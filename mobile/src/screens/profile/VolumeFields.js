@@ -3,7 +3,6 @@ import AbilityFields from '../planForm/AbilityFields.js';
 import FormSection from '../planForm/FormSection.js';
 import WeeklyHoursField from '../planForm/WeeklyHoursField.js';
 
-/** The hours that the plan is at, their maximum, and what the athlete can do in each sport. */
 const VolumeFields = ({ control, units }) => (
   <>
     <WeeklyHoursField

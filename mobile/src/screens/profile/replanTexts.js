@@ -1,4 +1,4 @@
-// The athlete's words for the result of getEditEffect.
+// Display text for the result of getEditEffect.
 import { formatDuration, formatShortDate } from '@tercet/engine';
 
 import { formatWeekdayDate } from '../../utils/format.js';

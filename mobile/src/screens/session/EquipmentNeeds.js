@@ -4,7 +4,7 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import { joinWords } from '../../utils/format.js';
 
-/** What to have ready for a session with exercises or in open water. */
+/** The result of listEquipmentNeeds for `session`, if any. */
 const EquipmentNeeds = ({ session }) => {
   const needs = listEquipmentNeeds(session);
   if (needs.length === 0) return null;

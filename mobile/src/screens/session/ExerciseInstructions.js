@@ -5,7 +5,7 @@ import { SPACING } from '../../theme/index.js';
 
 const FIELD_LABELS = { setup: 'Set up', movement: 'Move', cue: 'Tip' };
 
-/** How to do an exercise of the catalog. */
+/** The setup, movement and cue of `exercise`. */
 const ExerciseInstructions = ({ exercise, fields = Object.keys(FIELD_LABELS) }) => (
   <View accessible style={styles.instructions}>
     {fields.map((field) => (

@@ -5,7 +5,7 @@ import Pill from '../../components/Pill.js';
 import { SPACING } from '../../theme/index.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 
-/** One swim, ride or run row of describeSteps: what to do and how hard. */
+/** One swim, ride or run row of describeSteps, with its text and targetText. */
 const StepRow = ({
   step: { label, sport, text, zone, targetText, heartRateText },
   isSportShown,

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText.js';
 import Logo from '../../components/Logo.js';
 import { SPACING } from '../../theme/index.js';
 
-/** Tercet's mark, name and promise. It takes the height that the form and the keyboard leave. */
+/** The logo, name and tagline, in the height that the form and the keyboard leave. */
 const BrandHeader = () => (
   <View style={styles.header}>
     <Logo size={88} />

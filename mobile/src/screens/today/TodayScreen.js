@@ -22,7 +22,6 @@ import Notices from './Notices.js';
 import StillIllButton from './StillIllButton.js';
 import WeekProgressCard from './WeekProgressCard.js';
 
-/** The Today tab: the week's progress, notices, the day's sessions and the next ones. */
 const TodayScreen = () => {
   const navigation = useNavigation();
   const palette = usePalette();

@@ -17,7 +17,7 @@ function listShownDates({ startDate, fullWeekStartDate, endDate }, today) {
   return chunk(dates, DAYS_PER_WEEK).find((chunkDates) => chunkDates.includes(today));
 }
 
-/** The current week at a glance: its number and phase, its sessions, and the days to the race. */
+/** The current week's index, phase and sessions, and the days to the race. */
 const WeekProgressCard = ({ week, weekCount }) => {
   const today = useToday();
   const { race } = useTraining();

@@ -1,4 +1,4 @@
-// The words and choices of each notice. Its `offer` is a command to run or a route to open.
+// The display text and actions of each notice. Its `offer` is a command to run or a route to open.
 import { formatThreshold } from '@tercet/engine';
 
 import { formatCount, formatWeekdayDate } from '../../utils/format.js';

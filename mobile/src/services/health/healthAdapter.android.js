@@ -122,7 +122,7 @@ export const healthAdapter = {
   name: 'Health Connect',
   settingsHint: 'In Health Connect, open App permissions, then Tercet, and allow Exercise.',
   // Older records need the permission READ_HEALTH_DATA_HISTORY, which Tercet does not request.
-  maxHistoryDayCount: 30,
+  maxLookbackDayCount: 30,
   getAccess,
   requestRead,
   listWorkouts,

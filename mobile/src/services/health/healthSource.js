@@ -13,7 +13,7 @@ export function createHealthSource() {
   return {
     name: healthAdapter.name,
     settingsHint: healthAdapter.settingsHint,
-    maxHistoryDayCount: healthAdapter.maxHistoryDayCount,
+    maxLookbackDayCount: healthAdapter.maxLookbackDayCount,
     getAccess,
     requestRead: () => healthAdapter.requestRead().then(getAccess, getAccess),
     listWorkouts: (since, onError) =>

@@ -38,8 +38,8 @@ export function createHealthIntegration({ store, services, getActiveAccountId })
 
     const access = await requestAccess();
     const { now } = actions.getContext();
-    const { maxHistoryDayCount } = healthSource;
-    const since = getReadWindowStart({ readAt, plan: training.plan, maxHistoryDayCount, now });
+    const { maxLookbackDayCount } = healthSource;
+    const since = getReadWindowStart({ readAt, plan: training.plan, maxLookbackDayCount, now });
     const { workouts, hasFailed, isComplete } = await listWorkouts(access, since);
     // The athlete may have signed out or disconnected during the read.
     if (getActiveAccountId() !== accountId || (connection && !getConnection())) return;

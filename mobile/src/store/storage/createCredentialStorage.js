@@ -39,7 +39,7 @@ export function createCredentialStorage({ storage, secureStore, reportError }) {
     if (secrets.authToken) await replaceAuthToken(null, null).catch(reportError);
   }
 
-  /** Forgets a token that the server has refused. If this write fails, it is refused again. */
+  /** Removes a token that the server has refused. If this write fails, it is refused again. */
   function removeAuthToken() {
     return updateSecrets({ accountId: null, authToken: null }).catch(reportError);
   }

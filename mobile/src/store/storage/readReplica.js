@@ -73,7 +73,7 @@ function removeOlderVersions(replica) {
  * Builds a replica from the readable records of storedValues, with the plan and settings where
  * they are readable too. Its next sync pulls everything and uploads what the server lacks.
  */
-export function salvageReplica(storedValues, accountId) {
+export function buildPartialReplica(storedValues, accountId) {
   const { values, manifest, formatVersion } = parseLayout(storedValues, accountId);
   const keys = manifest?.chunkKeys ?? [...values.keys()];
   const recordsKeys = keys.filter((key) => isRecordsKey(key) && isChunkReadable(values, key));

@@ -1,7 +1,7 @@
 // Makes storage readable again. What it replaces is first copied to `unreadable:<id>:<key>`, which
 // the app neither reads nor overwrites.
 import { createReplicaWriter } from './createReplicaWriter.js';
-import { salvageReplica } from './readReplica.js';
+import { buildPartialReplica } from './readReplica.js';
 import { ACCOUNT_KEY, readReplicaValues } from './storedValues.js';
 
 async function archiveValues({ storage, createId }, keys) {
@@ -19,5 +19,5 @@ export async function recoverAccountKey(services) {
 export async function recoverReplica(services, accountId) {
   const values = await readReplicaValues(services.storage, accountId);
   await archiveValues(services, [...values.keys()]);
-  await createReplicaWriter(services, accountId, values)(salvageReplica(values, accountId));
+  await createReplicaWriter(services, accountId, values)(buildPartialReplica(values, accountId));
 }

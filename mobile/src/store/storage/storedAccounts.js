@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 
 import { createReplica, resetServerFields } from '../../sync/replica.js';
 import { createReplicaWriter } from './createReplicaWriter.js';
-import { findReplica, salvageReplica } from './readReplica.js';
+import { buildPartialReplica, findReplica } from './readReplica.js';
 import { createKey, parseKey, parseValue, readReplicaValues, writeValue } from './storedValues.js';
 import { emailValueSchema } from './valueSchemas.js';
 
@@ -46,16 +46,16 @@ export async function findPreviousAccount(services, account) {
     if (id === account.id || email !== account.email) continue;
     const values = await readReplicaValues(services.storage, id);
     const isEmpty = isEqual(findReplica(values, id)?.training, createReplica().training);
-    if (!isEmpty) return { id, training: salvageReplica(values, id).training };
+    if (!isEmpty) return { id, training: buildPartialReplica(values, id).training };
     await removeStoredAccount(services, id);
   }
   return null;
 }
 
 /** Removes the account previousId, after moving its replica to accountId when isKept is true. */
-export async function settlePreviousAccount(services, { accountId, previousId, isKept }) {
+export async function resolvePreviousAccount(services, { accountId, previousId, isKept }) {
   const values = await readReplicaValues(services.storage, previousId);
-  const previousReplica = salvageReplica(values, previousId);
+  const previousReplica = buildPartialReplica(values, previousId);
   const keptReplica = {
     ...resetServerFields(previousReplica),
     lastSyncedAt: null,

@@ -40,7 +40,7 @@ const USAGE_PATTERNS = {
 
 const sharedState = logDays(createTestState(), listDates(START_DATE, addDays(EDIT_DATE, -1)));
 
-function runTrial({ localEdit, serverEdit, usage, dayCount }) {
+function runMergeCase({ localEdit, serverEdit, usage, dayCount }) {
   const today = addDays(EDIT_DATE, dayCount);
   const dates = listDates(EDIT_DATE, addDays(today, -1));
   const [localDates, serverDates] = partition(dates, USAGE_PATTERNS[usage]);
@@ -54,34 +54,36 @@ function runTrial({ localEdit, serverEdit, usage, dayCount }) {
   };
 }
 
-const trials = LOCAL_EDITS.flatMap((localEdit) =>
+const mergeCases = LOCAL_EDITS.flatMap((localEdit) =>
   SERVER_EDITS.flatMap((serverEdit) =>
     Object.keys(USAGE_PATTERNS).flatMap((usage) =>
-      OFFLINE_DAY_COUNTS.map((dayCount) => runTrial({ localEdit, serverEdit, usage, dayCount })),
+      OFFLINE_DAY_COUNTS.map((dayCount) =>
+        runMergeCase({ localEdit, serverEdit, usage, dayCount }),
+      ),
     ),
   ),
 );
 
 test('no merge leaves a past session without a log', () => {
-  for (const { state, today, label } of trials) {
+  for (const { state, today, label } of mergeCases) {
     assert.deepEqual(listUnloggedSessionIds(state, START_DATE, today), [], label);
   }
 });
 
 test('each merge keeps both edits, with the local value of a field that both changed', () => {
-  for (const { state, expectedFields, label } of trials) {
+  for (const { state, expectedFields, label } of mergeCases) {
     assert.ok(isMatch(state, expectedFields), label);
   }
 });
 
 test('each merged plan ends on the merged race.date', () => {
-  for (const { state, label } of trials) {
+  for (const { state, label } of mergeCases) {
     assert.equal(state.plan.weeks.at(-1).endDate, state.race.date, label);
   }
 });
 
 test('no merged plan has a session on the merged restDay from today on', () => {
-  for (const { state, today, label } of trials) {
+  for (const { state, today, label } of mergeCases) {
     const sessions = state.plan.weeks.flatMap((week) => week.sessions);
     const isOnRestDay = ({ date }) => date >= today && getWeekday(date) === state.profile.restDay;
     assert.deepEqual(sessions.filter(isOnRestDay), [], label);
@@ -89,7 +91,7 @@ test('no merged plan has a session on the merged restDay from today on', () => {
 });
 
 test('each merged plan satisfies planSchema and has unique session ids', () => {
-  for (const { state, label } of trials) {
+  for (const { state, label } of mergeCases) {
     const { weeks } = planSchema.parse(state.plan);
     const sessionIds = weeks.flatMap((week) => map(week.sessions, 'id'));
     assert.deepEqual(sessionIds, uniq(sessionIds), label);
