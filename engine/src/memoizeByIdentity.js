@@ -1,4 +1,4 @@
-/** Memoizes a function of one immutable object. A result is released with its argument. */
+/** Memoizes calculateResult by its one immutable argument. A result is released with it. */
 export function memoizeByIdentity(calculateResult) {
   const results = new WeakMap();
   return (argument) => {

@@ -139,7 +139,7 @@ export function scaleDraft(draft, change) {
 
 /** Applies an easing, `{ code, cause, factor, isEasyOnly }`, to the whole session. */
 export function easeDraft(draft, easing) {
-  // A tired athlete's test would set a wrong threshold.
+  // A test under fatigue would set a wrong threshold.
   const isEasyOnly = easing.isEasyOnly || isTest(draft.prescription);
   const easedDraft = { ...scaleDraft(draft, { ...easing, isEasyOnly }), status: 'eased' };
   return isEasyOnly ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE }) : easedDraft;

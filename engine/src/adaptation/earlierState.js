@@ -18,7 +18,7 @@ function isInstantBy(instant, date) {
 }
 
 /** A period that reaches back to date corrects that time, whenever it was added or deleted. */
-function appliedOnDate({ startDate, createdAt, deletedAt }, date) {
+function isAppliedOnDate({ startDate, createdAt, deletedAt }, date) {
   if (startDate <= date) return !deletedAt;
   return isInstantBy(createdAt, date) && !(deletedAt && isInstantBy(deletedAt, date));
 }
@@ -32,7 +32,7 @@ export function getEarlierState(state, date) {
       (injury) => (injury.resolvedDate > date ? omit(injury, 'resolvedDate') : injury),
     ),
     adjustments: state.adjustments
-      .filter((adjustment) => appliedOnDate(adjustment, date))
+      .filter((adjustment) => isAppliedOnDate(adjustment, date))
       .map((adjustment) => (adjustment.deletedAt ? omit(adjustment, 'deletedAt') : adjustment)),
   };
 }

@@ -97,7 +97,7 @@ function clampToLimit(value, { min, max: maxValue }) {
   return clamp(value, min, maxValue);
 }
 
-/** Hours that were too hard count as the history counts them. Both values are rounded. */
+/** Offers the rounded hours and sessions of range. With cause tooHard, hours take TOO_HARD_SHARE. */
 function createOffer(state, { cause, range }) {
   const weeklyHours = getMeanWeeklyHours(state, range) * (cause === 'tooHard' ? TOO_HARD_SHARE : 1);
   const weekCount = (countDaysBetween(range.fromDate, range.toDate) + 1) / DAYS_PER_WEEK;

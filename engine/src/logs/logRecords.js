@@ -14,7 +14,9 @@ export const ENTERED_FIELDS = [...METRIC_FIELDS, 'feel', 'rough', 'testResult'];
 const PRESCRIPTION_FIELDS = Object.keys(prescriptionSchema.shape);
 const LOG_DEFAULTS = { sessionId: null, actualDurationMin: null, rough: false, source: 'manual' };
 
-/** One id for each session, so that a repeated tap or a second phone gives the same log. */
+/**
+ * Derives the id from sessionId, so that a repeated command or a second phone gives the same log.
+ */
 export function getSessionLogId(sessionId) {
   return `log:${sessionId}`;
 }

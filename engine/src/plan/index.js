@@ -3,7 +3,7 @@ export { extendPlan } from './commands/extendPlan.js';
 export { getDefaultWeeklyHours } from './outline/goal.js';
 export { getLastRestart, getPlanWeeklyHours, getWeekPosition, listWeekVolumes } from './queries.js';
 export { isDatePlausible } from './commands/deviceDate.js';
-export { canUndoRestart, restartPlan, undoRestart } from './commands/restartPlan.js';
+export { restartPlan, undoRestart } from './commands/restartPlan.js';
 export { startPlanToday } from './commands/startPlanToday.js';
 export { canUndoPlanEdits, undoPlanEdits } from './commands/undoPlanEdits.js';
 export { getRaceDateRange } from './outline/raceDate.js';

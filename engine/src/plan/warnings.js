@@ -1,4 +1,4 @@
-// What the athlete should know about a plan before relying on it.
+// The readiness of each leg of a race, and the warnings of a plan.
 import max from 'lodash/max.js';
 
 import { getSessionLongestM } from '../rules/continuousSwim.js';

@@ -8,7 +8,7 @@ const MAX_HARD_PERCENT = 20;
 export const MAX_PLANNED_HARD_SHARE = 0.17;
 
 /** The hard minutes of riding and running from which a day is hard. */
-export const HARD_DAY_MIN = 10;
+const HARD_DAY_MIN = 10;
 
 /** Tells whether at least 80% of totalMin is in zones 1 and 2. */
 export function hasEasyShare(hardMin, totalMin) {

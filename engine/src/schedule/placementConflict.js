@@ -5,7 +5,6 @@ export const MAX_SESSIONS_PER_DAY = 2;
 
 const DISCIPLINES = { brick: 'bike', dryland: 'swim' };
 
-/** Tells whether a session is a ride, a brick or a run. */
 export function isRideOrRun({ sport }) {
   return sport === 'bike' || sport === 'run' || sport === 'brick';
 }

@@ -4,7 +4,7 @@ import { EXERCISE_EQUIPMENT } from './exercises/equipment.js';
 
 const OPEN_WATER_NEEDS = ['someone with you', 'a tow float', 'a bright cap', 'goggles'];
 
-export function isOpenWaterSwim({ templateId }) {
+function isOpenWaterSwim({ templateId }) {
   return getTemplate(templateId).equipment.includes('openWater');
 }
 
@@ -13,7 +13,9 @@ export function listExerciseSteps({ steps }) {
   return steps.map((step) => step.steps?.[0] ?? step).filter((step) => step.exerciseId);
 }
 
-/** Returns what to have ready, in the athlete's words. An ordinary swim, ride or run has none. */
+/**
+ * Returns the display text of each item that session needs. An ordinary swim, ride or run has none.
+ */
 export function listEquipmentNeeds(session) {
   const steps = listExerciseSteps(session);
   const usedNames = steps.flatMap(({ exerciseId }) => findExercise(exerciseId)?.equipment ?? []);

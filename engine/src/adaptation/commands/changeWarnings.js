@@ -95,7 +95,7 @@ function listSessionWarnings(plan, sessionId, before, after) {
   return [findRaceWarning(plan, previousSession, session), ...pairWarnings];
 }
 
-/** Two sessions that both moved have the same conflict with each other. */
+/** Tells whether the warnings first and second name the same two sessions, as when both moved. */
 function isSamePair(first, second) {
   return (
     first.otherSession &&

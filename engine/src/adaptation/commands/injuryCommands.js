@@ -66,7 +66,7 @@ export function reopenInjury(state, { injuryId }, context) {
   return saveRecords(state, 'injuries', [omit(injury, 'resolvedDate')], context);
 }
 
-/** Deletes an injury with its past days. */
+/** Deletes the injury with injuryId. Unlike resolveInjury, this also restores its past days. */
 export function deleteInjury(state, { injuryId }, context) {
   return deleteRecords(state, 'injuries', [requireRecord(state, 'injuries', injuryId)], context);
 }

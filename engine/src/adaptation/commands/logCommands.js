@@ -79,7 +79,9 @@ function clearActivityMetrics(changes, log, activities) {
   });
 }
 
-/** A recording, here or on another phone, fixes date and sport. A session fixes sport. */
+/**
+ * Throws when changes alter the date or sport of a recorded log, or the sport of a session's log.
+ */
 function assertUnlockedFields(log, changes, activities) {
   const isRecorded = isRecordedLog(resolveLog(log, activities));
   const isLocked = { date: isRecorded, sport: isRecorded || Boolean(log.sessionId) };

@@ -116,7 +116,7 @@ export function updatePeriod(state, { adjustmentId, ...changes }, context) {
   return saveRecords(state, 'adjustments', [{ ...period, ...fields }], context);
 }
 
-/** Deletes a period with its past days. */
+/** Deletes the period with adjustmentId. Unlike endPeriod, this also restores its past days. */
 export function deletePeriod(state, { adjustmentId }, context) {
   return deleteRecords(state, 'adjustments', requirePeriodGroup(state, adjustmentId), context);
 }

@@ -24,7 +24,10 @@ import { createLimitReason, describeReturnWeek } from './limitReasons.js';
 import { getLimit } from './limits.js';
 import { canCompleteTest, findUnbrokenLimit } from './unbrokenLimits.js';
 
-/** A lower level leaves many easy workouts as they are, and then there is nothing to explain. */
+/**
+ * Tells whether limitedPrescription needs a reason. A lower level leaves many easy workouts
+ * unchanged.
+ */
 function isVisibleChange(prescription, limitedPrescription) {
   if (prescription.templateId !== limitedPrescription.templateId) return true;
   const [workout, limitedWorkout] = [prescription, limitedPrescription].map(getWorkout);

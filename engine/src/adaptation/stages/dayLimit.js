@@ -71,9 +71,9 @@ function calculateFirstShareMin(first, second, availableMin) {
   const firstEasyMin = getDurationMin(first) - firstMainMin;
   if (firstEasyMin <= 0) return getDurationMin(first);
   const secondMainMin = getMainSetMin(second);
-  const spareMin = Math.max(0, availableMin - firstMainMin - secondMainMin);
-  const easyRatio = spareMin / (firstEasyMin + getDurationMin(second) - secondMainMin);
-  return firstMainMin + Math.min(firstEasyMin, spareMin, ceilToStep(easyRatio * firstEasyMin));
+  const surplusMin = Math.max(0, availableMin - firstMainMin - secondMainMin);
+  const easyRatio = surplusMin / (firstEasyMin + getDurationMin(second) - secondMainMin);
+  return firstMainMin + Math.min(firstEasyMin, surplusMin, ceilToStep(easyRatio * firstEasyMin));
 }
 
 /** Returns the most minutes for each of one or two drafts, sorted by importance; 0 removes it. */

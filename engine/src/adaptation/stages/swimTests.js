@@ -21,7 +21,9 @@ function isSuperseded(test, profile, date) {
   return date >= entry.date;
 }
 
-/** A test or a race-distance swim keeps its distance, so a slower swimmer gets any spare minutes. */
+/**
+ * A test or a race-distance swim keeps its distance, so at a slower CSS its durationMin may rise.
+ */
 function resizeSwim(draft, test, { state, drafts }) {
   const { prescription } = draft;
   const swimPaceSec = Math.round(test.value);

@@ -27,7 +27,9 @@ export function applyProfileInput(state, input, context) {
   return updateEntity(profile, changedFields, context);
 }
 
-/** The hours that the plan was at before today's edits reverse an edit of the hours. */
+/**
+ * A planWeeklyHours equal to the plan's hours before today's edits reverses an edit of the hours.
+ */
 function editPlanWeeklyHours(state, input, context) {
   const baseState = restoreCheckpoint(state, context.today);
   const differenceMin = (input.planWeeklyHours - getPlanWeeklyHours(baseState, context)) * 60;

@@ -56,7 +56,9 @@ function getMaxRunMin(weeks, endDate) {
   return floorToStep(longestMin + getGrowthStepMin('run', longestMin));
 }
 
-/** No length is a beginner's, except that of a swim whose logs were already as short. */
+/**
+ * Each length is at least its BEGINNER_LIMITS entry, unless the logged longestSwimM was below that.
+ */
 function getStartingLengths(state, range, maxRunMin) {
   const { longestSwimM, longestRideMin, longestRunMin } = getLongestLogged(state, range);
   const swimM = Math.max(Math.round(STARTING_SHARE * longestSwimM), BEGINNER_LIMITS.swim);

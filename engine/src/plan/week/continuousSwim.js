@@ -61,10 +61,10 @@ function chooseSwim(slot, maxMin, { abilities: { swim }, goal, swimPaceSec }) {
     Math.min(goalM, swim.maxContinuousM),
     maxMin,
   );
-  const isWorthwhile =
+  const isSufficientDistance =
     continuousSwimM > swim.longestM ||
     (slot.intent.purpose === 'raceDistance' && continuousSwimM >= BEGINNER_LIMITS.swim);
-  if (!isWorthwhile) return undefined;
+  if (!isSufficientDistance) return undefined;
   return { changes: { purpose, continuousSwimM }, requiredMin: getRequiredMin(continuousSwimM) };
 }
 

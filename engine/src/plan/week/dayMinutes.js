@@ -1,7 +1,7 @@
 // Divides the maxMinutes of a day between its two placements.
 import { floorToStep } from '../../rules/durations.js';
 
-/** A shorter pool swim is not worth the trip. */
+/** A shorter pool swim does not justify the travel time. */
 export const PREFERRED_SWIM_MIN = 30;
 
 // This share of a goal's longest ride or run covers the minutes that its race requires.
@@ -11,7 +11,9 @@ function getPreferredMin({ sport, durationMin }) {
   return sport === 'swim' ? PREFERRED_SWIM_MIN : durationMin;
 }
 
-/** Returns the minutes of a day's maxMinutes that placement does not give up for a lesser one. */
+/**
+ * Returns the minutes of a day's maxMinutes that placement reserves against a less important one.
+ */
 export function getReservedMin(placement, maxMinutes) {
   const longMin = RESERVED_LONG_SHARE * placement.typicalMin;
   return Math.min(placement.isLong ? longMin : getPreferredMin(placement), maxMinutes);

@@ -25,7 +25,7 @@ const MAX_CONTINUED_RATIO = 1.75;
 // theirs.
 const MIN_PREFERRED_LONG_SHARE = 0.85;
 // The share of the week's minutes above their preferred ones that one session may take.
-const MAX_BORROWED_SHARE = 0.2;
+const MAX_REALLOCATED_SHARE = 0.2;
 // The warm-up, one walk and the cool-down of a run-walk.
 const WALKING_MIN = 9;
 
@@ -45,8 +45,8 @@ function findLongestSlot(slots, isCandidate, weekContext) {
 
 /** Returns the slot above its preferredDurationMin that most exceeds its idealDurationMin. */
 export function findSpareSlot(slots, weekContext) {
-  const isSpare = (slot) => slot.durationMin > slot.bounds.preferredDurationMin;
-  return findLongestSlot(slots, isSpare, weekContext);
+  const hasSurplus = (slot) => slot.durationMin > slot.bounds.preferredDurationMin;
+  return findLongestSlot(slots, hasSurplus, weekContext);
 }
 
 /** Returns findSpareSlot, or else a long slot, or else any that can lose DURATION_STEP_MIN. */
@@ -98,8 +98,8 @@ function getRunWalkMin(weekContext) {
 }
 
 /**
- * In a loading week a long session gets its share first. A key session is long enough to progress
- * from the one that it continues, and a pool swim is worth the trip.
+ * Returns the preferredDurationMin of request. In a loading week it covers a long session's share,
+ * the progression of a key session and the shortest useful pool swim.
  */
 function getPreferredMin(request, meanMin, weekContext) {
   const { placement, idealDurationMin, maxDurationMin } = request;
@@ -160,10 +160,10 @@ export function allocateDurations(placements, intents, weekContext) {
  * Returns the longest durationMin that reserveDuration can give slot for a fixed-length workout.
  */
 export function getMaxReservableMin(slot, slots, weekContext) {
-  const spareMin = sumBy(slots, (other) =>
+  const surplusMin = sumBy(slots, (other) =>
     Math.max(0, other.durationMin - other.bounds.preferredDurationMin),
   );
-  const maxMin = slot.durationMin + MAX_BORROWED_SHARE * spareMin;
+  const maxMin = slot.durationMin + MAX_REALLOCATED_SHARE * surplusMin;
   return floorToStep(Math.min(maxMin, getMaxDuration(slot, slots, weekContext)));
 }
 

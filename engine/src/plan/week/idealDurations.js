@@ -14,9 +14,9 @@ const MIN_EASY_RIDE_SHARE = 0.05;
 const LIMITER_SHARE = 0.015;
 // The length of each sport's longest session, relative to each of its other sessions.
 const LONGEST_SESSION_WEIGHTS = { swim: 1.3, bike: 1.8, run: 1.5 };
-// A ride or run gets this share of the week's mean session, up to WORTHWHILE_DURATION_MIN.
+// A ride or run gets this share of the week's mean session, up to PREFERRED_MIN_DURATION_MIN.
 const MIN_MEAN_SHARE = 0.7;
-const WORTHWHILE_DURATION_MIN = 30;
+const PREFERRED_MIN_DURATION_MIN = 30;
 
 function getReservedMin({ plannedSport, rank }, weekContext) {
   if (rank === 0) {
@@ -62,7 +62,7 @@ export function listIdealDurations(placements, maxDurations, weekContext) {
   const sessionCounts = countBySport(placements);
   const remainingCounts = { ...sessionCounts };
   const meanMin = weekContext.target.volumeMin / placements.length;
-  const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, WORTHWHILE_DURATION_MIN);
+  const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, PREFERRED_MIN_DURATION_MIN);
   return placements.map((placement, index) => {
     const { plannedSport: sport, isLong } = placement;
     if (sport === 'strength')

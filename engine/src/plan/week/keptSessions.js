@@ -32,7 +32,7 @@ function removeRepeatedSlots(slots, keptSlots) {
 }
 
 /** Returns the availability of a date of the planned week. Dates before fromDate are `past`. */
-export function getPlannedDayAvailability(date, { outline, schedule, fromDate }) {
+function getPlannedDayAvailability(date, { outline, schedule, fromDate }) {
   const plan = { weeks: [outline], schedulePeriods: [schedule] };
   return getDayAvailability(plan, date, { today: fromDate });
 }

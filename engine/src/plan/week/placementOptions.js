@@ -1,5 +1,6 @@
-// The penalty of a placement: what the week gives up for it. A layout has the least total penalty
-// that is found; the costs of placement.js only order the weekdays whose penalties are equal.
+// The penalty of a placement scores the preferences that it violates. A layout has the least total
+// penalty that is found; the costs of placement.js only order the weekdays whose penalties are
+// equal.
 import { countDaysApart } from '../outline/calendar.js';
 import { getLostMin, isBesideHardDay, isFirstOfSport, rankPlacements } from './placement.js';
 

@@ -1,4 +1,4 @@
-// Decides what each session of a week is for.
+// Chooses the intent, with its purpose, of each placement of a week.
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { isLoadingWeek, WEEKS_PER_BLOCK } from '../outline/phases.js';
 import { isRehearsalWeek } from './longSessions.js';

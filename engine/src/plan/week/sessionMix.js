@@ -37,7 +37,7 @@ function getSessionCounts({ sessionsPerWeek, limiter }) {
   return { ...counts, [limiter]: counts[limiter] + 1 };
 }
 
-/** The long day holds the long ride, or the long run when there is nothing to ride. */
+/** Returns bike, or run when equipment allows no ride. */
 export function getLongDaySport(equipment) {
   return getSubstitution('bike', equipment).sport === 'bike' ? 'bike' : 'run';
 }

@@ -1,4 +1,5 @@
-// The least hard work: under ten minutes and below zone 5, so that any day and athlete can hold it.
+// The templates with the least hardMin: under ten minutes and below zone 5, so that no rule
+// excludes them.
 import { defineEnduranceTemplates } from './defineTemplates.js';
 
 const PICK_UP_SET = {
