@@ -2,11 +2,12 @@
 import { annotateWorkout } from './builders/annotateWorkout.js';
 import { buildBrickSteps } from './builders/brickSteps.js';
 import { getStrengthBlockMin } from './builders/durations.js';
-import { buildExerciseSteps, buildStrengthBlockSteps } from './builders/exerciseSteps.js';
+import { appendStrengthBlock, buildExerciseSteps } from './builders/exerciseSteps.js';
+import { createStepList } from './builders/stepList.js';
 import { buildSwimSteps } from './builders/swimSteps.js';
 import { buildTimedSteps } from './builders/timedSteps.js';
 import { getTemplate } from './catalog.js';
-import { calculateTotals, MAX_EASY_ZONE } from './load.js';
+import { MAX_EASY_ZONE } from './load.js';
 
 const STEP_BUILDERS = {
   swim: buildSwimSteps,
@@ -19,9 +20,9 @@ const STEP_BUILDERS = {
 
 const BRICK_LEG_COUNT = 2;
 
-function createWorkout(template, steps, poolUnit = 'm') {
+function createWorkout(template, stepList, poolUnit = 'm') {
   const { sport, title, description } = template;
-  const { load, hardSec, distanceM } = calculateTotals(steps);
+  const { steps, load, hardSec, distanceM } = stepList;
   const zone = hardSec > 0 ? template.zone : Math.min(template.zone, MAX_EASY_ZONE);
   const workout = { sport, title, description, zone, steps, load, hardMin: hardSec / 60 };
   if (sport === 'swim') {
@@ -35,7 +36,7 @@ function createWorkout(template, steps, poolUnit = 'm') {
 /** Returns one easy step, so that the session has a duration and a load. */
 function createUnknownWorkout(template, { durationMin }) {
   const step = { label: template.title, durationSec: durationMin * 60, targetZone: MAX_EASY_ZONE };
-  return { ...createWorkout(template, [step]), isUnknown: true };
+  return { ...createWorkout(template, createStepList([step])), isUnknown: true };
 }
 
 // Returns null when the template is above maxZone or its main set does not fit.
@@ -56,11 +57,11 @@ function buildFromTemplate(template, prescription, { defaultExerciseLevel, poolU
     poolUnit,
     defaultExerciseLevel,
   };
-  const steps = STEP_BUILDERS[template.sport](template, options);
-  if (!steps) return null;
-  if (strengthBlockMin > 0) steps.push(...buildStrengthBlockSteps(template, options));
+  const stepList = STEP_BUILDERS[template.sport](template, options);
+  if (!stepList) return null;
+  if (strengthBlockMin > 0) appendStrengthBlock(stepList, template, options);
 
-  const workout = createWorkout(template, steps, poolUnit);
+  const workout = createWorkout(template, stepList, poolUnit);
   annotateWorkout(workout, template, options);
   return workout;
 }

@@ -13,28 +13,32 @@ export function calculateIntensityLoad(durationSec, intensityFactor) {
 
 const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
 
-/** Returns `{ durationSec, hardSec, distanceM, load }`, unrounded. */
-export function calculateTotals(workoutSteps) {
-  let durationSec = 0;
-  let hardSec = 0;
-  let distanceM = 0;
-  let load = 0;
-  function addSteps(steps, repeatCount) {
-    // An indexed loop is faster than for...of on a runtime with no JIT.
-    for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
-      const step = steps[stepIndex];
-      if (step.steps) {
-        addSteps(step.steps, repeatCount * step.repeatCount);
-        continue;
-      }
-      const { targetZone } = step;
-      const stepSec = repeatCount * step.durationSec;
-      durationSec += stepSec;
-      load += stepSec * LOADS_PER_SEC[targetZone];
-      if (targetZone > MAX_EASY_ZONE) hardSec += stepSec;
-      if (step.distanceM) distanceM += repeatCount * step.distanceM;
-    }
+/** Adds count times addedTotals to totals, in place. */
+export function addTotals(totals, addedTotals, count) {
+  totals.durationSec += count * addedTotals.durationSec;
+  totals.hardSec += count * addedTotals.hardSec;
+  totals.distanceM += count * addedTotals.distanceM;
+  totals.load += count * addedTotals.load;
+}
+
+/** Returns the totals of a step that is not a repeat. */
+export function calculateStepTotals({ durationSec, targetZone, distanceM = 0 }) {
+  const hardSec = targetZone > MAX_EASY_ZONE ? durationSec : 0;
+  return { durationSec, hardSec, distanceM, load: durationSec * LOADS_PER_SEC[targetZone] };
+}
+
+function addSteps(totals, steps, repeatCount) {
+  // An indexed loop is faster than for...of on a runtime with no JIT.
+  for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
+    const step = steps[stepIndex];
+    if (step.steps) addSteps(totals, step.steps, repeatCount * step.repeatCount);
+    else addTotals(totals, calculateStepTotals(step), repeatCount);
   }
-  addSteps(workoutSteps, 1);
-  return { durationSec, hardSec, distanceM, load };
+}
+
+/** Returns `{ durationSec, hardSec, distanceM, load }` of repeatCount times steps, unrounded. */
+export function calculateTotals(steps, repeatCount = 1) {
+  const totals = { durationSec: 0, hardSec: 0, distanceM: 0, load: 0 };
+  addSteps(totals, steps, repeatCount);
+  return totals;
 }

@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { describeSteps } from '../../src/workouts/describeSteps.js';
+import { calculateTotals } from '../../src/workouts/load.js';
 import { findZone } from '../../src/zones/findZone.js';
 import { METRIC_UNITS } from '../support/fixtures.js';
 import {
@@ -35,6 +36,18 @@ function listSwimSteps(prescription) {
 test('steps sum to durationMin', () => {
   assertForAdaptedWorkouts(({ steps }, { durationMin }) => {
     assert.equal(sumBy(expandSteps(steps), 'durationSec'), durationMin * 60);
+  });
+});
+
+test('the load of a workout is the sum of its steps', () => {
+  assertForAdaptedWorkouts(({ steps, load }) => {
+    assert.ok(Math.abs(load - calculateTotals(steps).load) < 1e-9);
+  });
+});
+
+test('the hardMin of a workout is the sum of its steps', () => {
+  assertForAdaptedWorkouts(({ steps, hardMin }) => {
+    assert.equal(hardMin, calculateTotals(steps).hardSec / 60);
   });
 });
 

@@ -1,6 +1,7 @@
 // Builds the steps of a brick: a ride, then a run. Each top-level step carries its leg's sport.
 import { getTemplate } from '../catalog.js';
 import { calculateSecondPartMin } from './durations.js';
+import { appendStepList } from './stepList.js';
 import { buildTimedSteps } from './timedSteps.js';
 
 const MIN_RUN_MIN = 10;
@@ -18,29 +19,32 @@ export function getBrickRunMin({ durationMin, brickRunMin }) {
 function buildLeg(template, sport, options) {
   const isEasy = template.isHard && options.easyLegs?.includes(sport);
   const { legs } = isEasy ? getTemplate(template.easyTemplateId) : template;
-  return buildTimedSteps(legs[sport], options)?.map((step) => ({ sport, ...step }));
+  const stepList = buildTimedSteps(legs[sport], options);
+  if (stepList) stepList.steps = stepList.steps.map((step) => ({ sport, ...step }));
+  return stepList;
 }
 
-/** Returns steps that last durationSec, or null when the main set of either leg does not fit. */
+/** Returns a step list of durationSec, or null when the main set of either leg does not fit. */
 export function buildBrickSteps(template, options) {
   const { durationSec, level } = options;
   const { brickRunMin, easyLegs } = options.prescription;
   const runSec = getBrickRunMin({ durationMin: durationSec / 60, brickRunMin }) * 60;
-  const rideSteps = buildLeg(template, 'bike', {
+  const ride = buildLeg(template, 'bike', {
     durationSec: durationSec - runSec,
     level,
     easyLegs,
     hardShareFactor: options.hardShareFactor,
     extraHardMin: easyLegs?.includes('bike') ? 0 : options.extraHardMin,
   });
-  const runSteps = buildLeg(template, 'run', {
+  const run = buildLeg(template, 'run', {
     durationSec: runSec,
     level,
     easyLegs,
     hardShareFactor: RUN_HARD_SHARE_FACTOR,
   });
-  if (!rideSteps || !runSteps) return null;
+  if (!ride || !run) return null;
 
-  if (rideSteps.length > 1) rideSteps[rideSteps.length - 1].label = 'Spin easy, then change shoes';
-  return rideSteps.concat(runSteps);
+  if (ride.steps.length > 1) ride.steps.at(-1).label = 'Spin easy, then change shoes';
+  appendStepList(ride, run);
+  return ride;
 }

@@ -2,13 +2,13 @@
 // then rest. The work time depends only on the entry and the levels, so neither a swap nor a
 // missing band changes a session's load.
 import clamp from 'lodash/clamp.js';
-import memoize from 'lodash/memoize.js';
 
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { getVariationIndex, selectExercise, VARIATION_LEVELS } from '../selectExercise.js';
 import { roundDown, roundToNearest } from './durations.js';
+import { memoizeByKeys } from './memoizeByKeys.js';
 import { createRestStep, createSet } from './sets.js';
 
 export const LIGHTENED_SHARE = 0.75;
@@ -84,9 +84,9 @@ function createSets(entries, options) {
 
 // A plan builds each list of entries many times at the same level.
 const getSetBuilder = memoizeByIdentity((entries) =>
-  memoize(
+  memoizeByKeys(
     (options) => createSets(entries, options),
-    ({ level, exerciseLevel, hasNoBand }) => `${level === 0} ${exerciseLevel} ${hasNoBand}`,
+    ({ level, exerciseLevel, hasNoBand }) => [hasNoBand, level === 0, exerciseLevel],
   ),
 );
 

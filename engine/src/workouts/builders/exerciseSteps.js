@@ -5,8 +5,9 @@ import { LEGACY_STEP_BUILDERS } from '../legacy/legacySteps.js';
 import { STRENGTH_BLOCK, UPPER_BODY_BLOCK } from '../templates/exerciseBlocks.js';
 import { listSets } from './exerciseSets.js';
 import { replaceInjuredExercises } from './injuredExercises.js';
-import { listCoolDownSteps, listWarmUpSteps, MOBILITY_STEP_SEC } from './mobilitySteps.js';
-import { appendSet, fitUnits } from './sets.js';
+import { getCoolDown, getWarmUp, MOBILITY_STEP_SEC } from './mobilitySteps.js';
+import { fitUnits } from './sets.js';
+import { appendSet, appendStepList, startStepList } from './stepList.js';
 
 const MAX_WARM_UP_SHARE = 0.25;
 const MAX_WARM_UP_SEC = 300;
@@ -14,7 +15,7 @@ const MAX_EXERCISE_COUNT = 6;
 const MAX_SET_COUNT = 6;
 const MIN_SEC_FOR_EXTRA_STRETCH = 25 * 60;
 
-const STEP_BUILDERS = { listWarmUpSteps, listSets, listCoolDownSteps, extraStretchSec: 60 };
+const STEP_BUILDERS = { getWarmUp, listSets, getCoolDown, extraStretchSec: 60 };
 
 // `mainShare` is the main exercises' share of the time after the warm-up.
 const LAYOUTS = {
@@ -40,14 +41,14 @@ function getStepBuilders({ exerciseLevel }) {
 }
 
 /** Appends as many units of sets as fit in maxSec, and returns their duration. */
-function appendSets(steps, sets, { maxSec, maxSetCount }) {
+function appendSets(stepList, sets, { maxSec, maxSetCount }) {
   const limits = { unitCount: sets.length * maxSetCount, maxSec, maxHardSec: Infinity };
   const { unitCounts, durationSec } = fitUnits(sets, SET_ORDERS[sets.length], limits);
-  sets.forEach((set, setIndex) => appendSet(steps, set, unitCounts[setIndex]));
+  sets.forEach((set, setIndex) => appendSet(stepList, set, unitCounts[setIndex]));
   return durationSec;
 }
 
-/** Returns steps that last durationSec. */
+/** Returns a step list of durationSec. */
 export function buildExerciseSteps(plannedTemplate, workoutOptions) {
   const { durationSec } = workoutOptions;
   const options = getExerciseOptions(workoutOptions);
@@ -57,30 +58,30 @@ export function buildExerciseSteps(plannedTemplate, workoutOptions) {
 
   const warmUpSec = Math.min(MAX_WARM_UP_SEC, durationSec * MAX_WARM_UP_SHARE);
   const warmUpStepCount = Math.floor(warmUpSec / MOBILITY_STEP_SEC);
-  const steps = builders.listWarmUpSteps(template, warmUpStepCount, options).slice();
-  let remainingSec = durationSec - steps.length * MOBILITY_STEP_SEC;
-  remainingSec -= appendSets(steps, builders.listSets(template.main, options), {
+  const warmUp = builders.getWarmUp(template, warmUpStepCount, options);
+  const stepList = startStepList(warmUp);
+  let remainingSec = durationSec - warmUp.durationSec;
+  remainingSec -= appendSets(stepList, builders.listSets(template.main, options), {
     maxSec: remainingSec * mainShare,
     maxSetCount: maxMainSetCount,
   });
   const extraStretchSec = durationSec >= MIN_SEC_FOR_EXTRA_STRETCH ? builders.extraStretchSec : 0;
-  remainingSec -= appendSets(steps, builders.listSets(template.core, options), {
+  remainingSec -= appendSets(stepList, builders.listSets(template.core, options), {
     maxSec: remainingSec - minStretchSec - extraStretchSec,
     maxSetCount: maxCoreSetCount,
   });
-  return steps.concat(builders.listCoolDownSteps(template, remainingSec, options));
+  appendStepList(stepList, builders.getCoolDown(template, remainingSec, options));
+  return stepList;
 }
 
-/** Returns the bodyweight block that ends an easy session. Each minute holds one set. */
-export function buildStrengthBlockSteps(template, workoutOptions) {
+/** Appends the bodyweight block that ends an easy session. Each minute holds one set. */
+export function appendStrengthBlock(stepList, template, workoutOptions) {
   const { strengthBlockMin } = workoutOptions;
   const options = getExerciseOptions(workoutOptions);
   const main = template.purpose === 'legCircuit' ? UPPER_BODY_BLOCK : STRENGTH_BLOCK;
   const entries = replaceInjuredExercises({ main }, options.injuredSports).main;
   const sets = getStepBuilders(options).listSets(entries, options);
-  const steps = [];
   sets.forEach((set, setIndex) => {
-    appendSet(steps, set, Math.ceil((strengthBlockMin - setIndex) / entries.length));
+    appendSet(stepList, set, Math.ceil((strengthBlockMin - setIndex) / entries.length));
   });
-  return steps;
 }

@@ -1,6 +1,7 @@
 // Fills the time between the warm-up and the cool-down of a swim, ride or run.
 import { roundDown } from './durations.js';
-import { appendFiller, appendSet, fitUnits } from './sets.js';
+import { fitUnits } from './sets.js';
+import { appendFiller, appendSet } from './stepList.js';
 
 const MAX_LEVEL = 9;
 const LIGHTENED_UNIT_SHARE = 0.6;
@@ -36,24 +37,24 @@ function getTempoSec({ durationSec, hardSec }, extraHardMin, maxSec) {
 }
 
 // Appends filler within easySec, and returns the seconds left over.
-function appendEasySteps(steps, { longFiller, filler }, easySec) {
+function appendEasySteps(stepList, { longFiller, filler }, easySec) {
   const fillerSec = longFiller
-    ? easySec - appendFiller(steps, longFiller, easySec - MAX_FILLER_SEC)
+    ? easySec - appendFiller(stepList, longFiller, easySec - MAX_FILLER_SEC)
     : easySec;
   return fillerSec < MIN_FILLER_SEC
     ? fillerSec
-    : fillerSec - appendFiller(steps, filler, fillerSec);
+    : fillerSec - appendFiller(stepList, filler, fillerSec);
 }
 
 /**
  * Appends easy lead time, the main sets, any extra tempo and easy filler, within availableSec.
  * Returns the seconds left over, or null when not one unit of the main sets fits.
  */
-export function appendMainSteps(steps, template, availableSec, options) {
+export function appendMainSteps(stepList, template, availableSec, options) {
   const { sets, tempoSet } = template;
   const { level, extraHardMin, durationSec, hardShareFactor = 1 } = options;
   if (sets.length === 0 && template.leadShare === 0 && !extraHardMin) {
-    return appendEasySteps(steps, template, availableSec);
+    return appendEasySteps(stepList, template, availableSec);
   }
 
   // Extra tempo may displace easy sets, but never hard ones.
@@ -71,8 +72,8 @@ export function appendMainSteps(steps, template, availableSec, options) {
   easySec -= tempoSec;
   const leadShare = Math.max(template.leadShare, tempoSec > 0 ? TEMPO_LEAD_SHARE : 0);
   const leadSec = Math.min(template.maxLeadSec, roundDown(easySec * leadShare, LEAD_INCREMENT_SEC));
-  easySec -= appendFiller(steps, template.leadSet, leadSec);
-  sets.forEach((set, setIndex) => appendSet(steps, set, main.unitCounts[setIndex]));
-  if (tempoSec > 0) appendFiller(steps, tempoSet, tempoSec);
-  return appendEasySteps(steps, template, easySec);
+  easySec -= appendFiller(stepList, template.leadSet, leadSec);
+  sets.forEach((set, setIndex) => appendSet(stepList, set, main.unitCounts[setIndex]));
+  if (tempoSec > 0) appendFiller(stepList, tempoSet, tempoSec);
+  return appendEasySteps(stepList, template, easySec);
 }

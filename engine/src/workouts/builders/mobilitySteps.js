@@ -1,11 +1,12 @@
 // Chooses a session's warm-up movements and stretches for the limbs that its main exercises load.
-import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import zip from 'lodash/zip.js';
 
 import { getExercise, loadsAnySport } from '../exerciseCatalog.js';
 import { roundDown } from './durations.js';
 import { createExerciseStep } from './exerciseSets.js';
+import { memoizeByKeys } from './memoizeByKeys.js';
+import { createStepList } from './stepList.js';
 
 /** The number of values of `mobilityIndex` that give different selections. */
 export const MOBILITY_INDEX_COUNT = 12;
@@ -34,6 +35,9 @@ const STRETCH_IDS = {
   trunk: ['knees-to-chest'],
 };
 
+const loadsLegs = (loadedSports) => loadedSports.includes('run');
+const loadsArms = (loadedSports) => loadedSports.includes('swim');
+
 function createMobilityStep(prefix, exercise, durationSec) {
   const step = createExerciseStep(exercise, durationSec, 1);
   step.label = `${prefix}: ${exercise.name}`;
@@ -43,8 +47,8 @@ function createMobilityStep(prefix, exercise, durationSec) {
 /** Returns the suitable exercises, best first: legs and arms in turn, with the trunk third. */
 function listSuitableExercises(idsByRegion, loadedSports, { mobilityIndex = 0, injuredSports }) {
   const [legs, arms, trunk] = [
-    loadedSports.includes('run') ? idsByRegion.legs : [],
-    loadedSports.includes('swim') ? idsByRegion.arms : [],
+    loadsLegs(loadedSports) ? idsByRegion.legs : [],
+    loadsArms(loadedSports) ? idsByRegion.arms : [],
     idsByRegion.trunk,
   ].map((ids) =>
     ids
@@ -56,21 +60,28 @@ function listSuitableExercises(idsByRegion, loadedSports, { mobilityIndex = 0, i
 }
 
 // A plan builds the same few selections many times.
-function getCacheKey({ loadedSports }, size, { mobilityIndex, injuredSports }) {
-  return `${loadedSports.join()} ${size} ${mobilityIndex} ${injuredSports}`;
+function listCacheKeys({ loadedSports }, size, { mobilityIndex, injuredSports }) {
+  return [
+    loadsLegs(loadedSports),
+    loadsArms(loadedSports),
+    injuredSports?.join(),
+    size,
+    mobilityIndex,
+  ];
 }
 
-/** Returns stepCount steps of one minute, the standing movements first. */
-export const listWarmUpSteps = memoize(({ loadedSports }, stepCount, options) => {
+/** Returns a step list of stepCount steps of one minute, the standing movements first. */
+export const getWarmUp = memoizeByKeys(({ loadedSports }, stepCount, options) => {
   const exercises = [...listSuitableExercises(WARM_UP_IDS, loadedSports, options), BREATHING];
-  return sortBy(exercises.slice(0, stepCount), ({ isOnFloor }) => Boolean(isOnFloor)).map(
+  const steps = sortBy(exercises.slice(0, stepCount), ({ isOnFloor }) => Boolean(isOnFloor)).map(
     (exercise) => createMobilityStep('Warm-up', exercise, MOBILITY_STEP_SEC),
   );
-}, getCacheKey);
+  return createStepList(steps);
+}, listCacheKeys);
 
-/** Returns stretches that last durationSec. Time that they cannot use is for breathing. */
-export const listCoolDownSteps = memoize(({ loadedSports }, durationSec, options) => {
-  if (durationSec === 0) return [];
+/** Returns a step list of durationSec: stretches, then breathing in any time that they leave. */
+export const getCoolDown = memoizeByKeys(({ loadedSports }, durationSec, options) => {
+  if (durationSec === 0) return createStepList([]);
   const maxCount = Math.max(1, Math.floor(durationSec / MOBILITY_STEP_SEC));
   const stretches = listSuitableExercises(STRETCH_IDS, loadedSports, options).slice(0, maxCount);
   const equalShareSec = roundDown(
@@ -81,5 +92,5 @@ export const listCoolDownSteps = memoize(({ loadedSports }, durationSec, options
   const steps = stretches.map((stretch) => createMobilityStep('Cool-down', stretch, stretchSec));
   const remainderSec = durationSec - stretches.length * stretchSec;
   if (remainderSec > 0) steps.push(createMobilityStep('Cool-down', BREATHING, remainderSec));
-  return steps;
-}, getCacheKey);
+  return createStepList(steps);
+}, listCacheKeys);

@@ -1,10 +1,10 @@
-// A set is the unit by which a workout grows: `{ label, steps, groupSize, durationSec, hardSec }`.
-// The unit is groupSize repetitions of steps, and the totals are those of one unit.
+// A set is the unit by which a workout grows: `{ label, steps, groupSize, ...totals }`. The unit is
+// groupSize repetitions of steps, and the totals are those of one unit.
 import { calculateTotals } from '../load.js';
 
 export function createSet(label, steps, groupSize = 1) {
-  const { durationSec, hardSec } = calculateTotals([{ repeatCount: groupSize, steps }]);
-  return { label, steps, groupSize, durationSec, hardSec };
+  const { durationSec, hardSec, distanceM, load } = calculateTotals(steps, groupSize);
+  return { label, steps, groupSize, durationSec, hardSec, distanceM, load };
 }
 
 export function createRestStep(label, durationSec) {
@@ -29,28 +29,4 @@ export function fitUnits(sets, unitOrder, { unitCount, maxSec, maxHardSec }) {
     unitCounts[setIndex] += 1;
   }
   return { unitCounts, durationSec };
-}
-
-function multiplyStep(step, factor) {
-  const product = { ...step };
-  product.durationSec *= factor;
-  if (step.distanceM) product.distanceM *= factor;
-  return product;
-}
-
-/** Appends unitCount units of set. Repetitions of a single step join into one continuous step. */
-export function appendSet(steps, set, unitCount) {
-  const repeatCount = unitCount * set.groupSize;
-  if (repeatCount === 0) return;
-  if (set.steps.length === 1) steps.push(multiplyStep(set.steps[0], repeatCount));
-  else if (repeatCount === 1 && !set.steps[set.steps.length - 1].isRest) steps.push(...set.steps);
-  else steps.push({ label: set.label, repeatCount, steps: set.steps });
-}
-
-/** Appends the units of set that fit in maxSec, and returns their duration. */
-export function appendFiller(steps, set, maxSec) {
-  if (maxSec < set.durationSec) return 0;
-  const unitCount = Math.floor(maxSec / set.durationSec);
-  appendSet(steps, set, unitCount);
-  return unitCount * set.durationSec;
 }

@@ -1,7 +1,5 @@
 // Swims are written as distances. This module times them for one swimmer's CSS.
-import memoize from 'lodash/memoize.js';
-
-import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { memoizeByKeys } from './memoizeByKeys.js';
 import { createSet } from './sets.js';
 
 export const DEFAULT_CSS_SEC = 120;
@@ -56,16 +54,14 @@ function paceTemplate(template, cssSec) {
 }
 
 // A plan builds each template many times at the same CSS.
-const getTemplatePacer = memoize((cssSec) =>
-  memoizeByIdentity((template) => paceTemplate(template, cssSec)),
-);
+const getTemplateAtCss = memoizeByKeys(paceTemplate, (template, cssSec) => [cssSec, template.id]);
 
 /** Returns template with a warm-up, a cool-down and a duration on every step. */
 export function getPacedTemplate(template, prescription, maxDistanceM = Infinity) {
   const { swimPaceSec, raceSwimM, continuousSwimM, level } = prescription;
   const cssSec =
     swimPaceSec ?? (template.audience === 'beginner' ? BEGINNER_CSS_SEC : DEFAULT_CSS_SEC);
-  const pacedTemplate = getTemplatePacer(cssSec)(template);
+  const pacedTemplate = getTemplateAtCss(template, cssSec);
   const fixedM =
     template.purpose === 'raceDistance' ? raceSwimM : template.isContinuous && continuousSwimM;
   if (!fixedM) return pacedTemplate;

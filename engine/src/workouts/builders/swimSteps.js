@@ -1,8 +1,8 @@
 // Builds the steps of a swim, which are prescribed by distance.
-import { calculateTotals } from '../load.js';
 import { roundDown } from './durations.js';
 import { appendMainSteps } from './mainSteps.js';
-import { appendFiller, createSet } from './sets.js';
+import { createSet } from './sets.js';
+import { appendFiller, appendStep, createStepList, startStepList } from './stepList.js';
 import { getPacedTemplate } from './swimPacing.js';
 import { convertStepsToYards } from './yardSteps.js';
 
@@ -24,12 +24,12 @@ function fitPacedTemplate(template, options) {
   return getPacedTemplate(template, options.prescription, fittingM);
 }
 
-/** Appends leftoverSet and coolDown, which fill leftoverSec between them, and returns steps. */
-function appendClosingSteps(steps, { leftoverSet, coolDown }, leftoverSec) {
+/** Appends leftoverSet and coolDown, which fill leftoverSec between them, and returns stepList. */
+function appendClosingSteps(stepList, { leftoverSet, coolDown }, leftoverSec) {
   // Zone 1 has no slowest pace, so the cool-down takes the time that is too short for 50 m.
-  const remainderSec = leftoverSec - appendFiller(steps, leftoverSet, leftoverSec);
-  steps.push({ ...coolDown, durationSec: coolDown.durationSec + remainderSec });
-  return steps;
+  const remainderSec = leftoverSec - appendFiller(stepList, leftoverSet, leftoverSec);
+  appendStep(stepList, { ...coolDown, durationSec: coolDown.durationSec + remainderSec });
+  return stepList;
 }
 
 /** The repetitions are those of metreSteps, and easy swimming takes the time that yards save. */
@@ -38,24 +38,25 @@ function buildYardSteps(metreSteps, pacedTemplate, options) {
   const { label, steps: leftoverSteps, groupSize } = pacedTemplate.leftoverSet;
   const leftoverSet = createSet(label, convertSteps(leftoverSteps), groupSize);
   const [coolDown] = convertSteps([pacedTemplate.coolDown]);
-  const steps = convertSteps(metreSteps);
-  const leftoverSec = options.durationSec - calculateTotals([...steps, coolDown]).durationSec;
-  return appendClosingSteps(steps, { leftoverSet, coolDown }, leftoverSec);
+  const stepList = createStepList(convertSteps(metreSteps));
+  const leftoverSec = options.durationSec - stepList.durationSec - coolDown.durationSec;
+  return appendClosingSteps(stepList, { leftoverSet, coolDown }, leftoverSec);
 }
 
-/** Returns steps that last durationSec, or null when the template's main set does not fit. */
+/** Returns a step list of durationSec, or null when the template's main set does not fit. */
 export function buildSwimSteps(template, options) {
   const { durationSec } = options;
   const pacedTemplate = fitPacedTemplate(template, options);
   const { warmUp, sets, coolDown } = pacedTemplate;
   const availableSec = durationSec - warmUp.durationSec - coolDown.durationSec;
   if (availableSec < 0) {
-    return sets.length > 0 ? null : [{ label: 'Easy swimming', durationSec, targetZone: 1 }];
+    if (sets.length > 0) return null;
+    return createStepList([{ label: 'Easy swimming', durationSec, targetZone: 1 }]);
   }
 
-  const steps = warmUp.steps.slice();
-  const leftoverSec = appendMainSteps(steps, pacedTemplate, availableSec, options);
+  const stepList = startStepList(warmUp);
+  const leftoverSec = appendMainSteps(stepList, pacedTemplate, availableSec, options);
   if (leftoverSec === null) return null;
-  if (options.poolUnit === 'yd') return buildYardSteps(steps, pacedTemplate, options);
-  return appendClosingSteps(steps, pacedTemplate, leftoverSec);
+  if (options.poolUnit === 'yd') return buildYardSteps(stepList.steps, pacedTemplate, options);
+  return appendClosingSteps(stepList, pacedTemplate, leftoverSec);
 }

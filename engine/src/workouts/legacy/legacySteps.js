@@ -2,6 +2,7 @@
 // finished with these steps.
 import { roundToNearest } from '../builders/durations.js';
 import { createExerciseSet, LIGHTENED_SHARE, roundRepetitions } from '../builders/exerciseSets.js';
+import { createStepList } from '../builders/stepList.js';
 import { loadsAnySport } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { getLegacyExercise, HARDER_ID_SUFFIX } from './legacyExercises.js';
@@ -28,14 +29,15 @@ const WARM_UP_IDS = {
 };
 const REPLACEMENT_IDS = ['trunk-turn', 'pelvic-tilt', 'knee-roll', 'cat-cow', 'belly-breathing'];
 
-function listWarmUpSteps({ sport, purpose }, stepCount, { injuredSports }) {
+function getWarmUp({ sport, purpose }, stepCount, { injuredSports }) {
   const plannedIds = WARM_UP_IDS[purpose] ?? WARM_UP_IDS[sport];
   const queue = REPLACEMENT_IDS.filter((id) => !plannedIds.includes(id));
-  return plannedIds.slice(0, stepCount).map((id) => {
+  const steps = plannedIds.slice(0, stepCount).map((id) => {
     const exerciseId = loadsAnySport(getLegacyExercise(id), injuredSports) ? queue.shift() : id;
     const label = `Warm-up: ${getLegacyExercise(exerciseId).name}`;
     return { label, durationSec: 60, targetZone: 1, exerciseId };
   });
+  return createStepList(steps);
 }
 
 function interpolateRange([min, max], level, isHard) {
@@ -62,19 +64,20 @@ function listSets(entries, { level }) {
   return entries.map((entry) => createExerciseSet(entry, createWorkStep(entry, level), level));
 }
 
-function listCoolDownSteps(template, durationSec) {
+function getCoolDown(template, durationSec) {
   const stretchSec = durationSec > MAX_STRETCH_SEC ? LONG_SESSION_STRETCH_SEC : durationSec;
-  return [
+  const steps = [
     { label: 'Gentle movement of your choice', durationSec: durationSec - stretchSec },
     { label: 'Cool-down stretch', durationSec: stretchSec },
   ]
     .filter((step) => step.durationSec > 0)
     .map((step) => ({ ...step, targetZone: 1 }));
+  return createStepList(steps);
 }
 
 export const LEGACY_STEP_BUILDERS = {
-  listWarmUpSteps,
+  getWarmUp,
   listSets,
-  listCoolDownSteps,
+  getCoolDown,
   extraStretchSec: 0,
 };
