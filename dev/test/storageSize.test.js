@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createHistory } from '@tercet/engine/test/support/history.js';
+import { createMultiYearTraining } from '@tercet/engine/test/support/multiYearTraining.js';
 import { createReplicaWriter } from '@tercet/mobile/src/store/storage/createReplicaWriter.js';
 import { createReplica, enqueueAllRecords } from '@tercet/mobile/src/sync/replica.js';
 
 import { measureStoredBytes } from './support/storageSize.js';
 import { createTestPhone } from './support/testPhone.js';
 
-const { state } = createHistory({ yearCount: 10 });
+const { state } = createMultiYearTraining({ yearCount: 10 });
 const { largestValueBytes, totalBytes } = await measureStoredBytes(state);
 
 test('after ten years of 12 sessions a week, no stored value exceeds 1 MB', () => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { addDays, importActivities } from '../../src/index.js';
 import { createTestContext, createTestState, START_DATE } from '../support/fixtures.js';
-import { createLogActivity } from '../support/history.js';
+import { createLogActivity } from '../support/multiYearTraining.js';
 import { simulateSeason } from '../support/seasonSimulator.js';
 
 const ILLNESS = { type: 'illness', dayIndex: 24, dayCount: 10 };

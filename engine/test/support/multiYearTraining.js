@@ -137,7 +137,7 @@ function completeWeek({ state: initialState, context }, weekIndex) {
  * and 12 sessions a week. Every past session has a log and a Strava activity. `context.today` is
  * the first day of the next season, a Monday, and its sessions are not logged.
  */
-export function createHistory({ yearCount }) {
+export function createMultiYearTraining({ yearCount }) {
   const weekCount = yearCount * SEASON_WEEK_COUNT;
   let state = createTestState({ profile: PROFILE, race: createRace(START_DATE) });
   for (let weekIndex = 0; weekIndex < weekCount; weekIndex += 1) {
