@@ -1,7 +1,7 @@
 // Decides whether a session can hold a threshold test that has moved.
 import { addDays } from '../dates.js';
 import { isTestLog } from '../logs/history.js';
-import { createDayRange, filterByRange, widenRange } from '../ranges.js';
+import { createDayRange, filterByRange, sliceByRange, widenRange } from '../ranges.js';
 import { listRecordsInRange } from '../records.js';
 import { findAdjacentHardDate } from '../rules/intensity.js';
 import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
@@ -25,14 +25,18 @@ function isUnchangedHardSession({ status, reasons, adjustments, prescription }) 
   return !isOpenWater && !isTest(prescription) && getWorkout(prescription).hardMin > 0;
 }
 
+function getIntensityFields({ date, sport }, prescription) {
+  return { date, sport, hardMin: getWorkout(prescription).hardMin };
+}
+
 function hasHardNeighbour(plan, draft, prescription) {
   if (!isRideOrRun(draft)) return false;
   const range = widenRange(createDayRange(draft.date), 1);
   const sessions = listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions);
   const neighbours = filterByRange(sessions, range)
-    .filter(({ id }) => id !== draft.id)
-    .map((session) => ({ hardMin: getWorkout(session).hardMin, ...session }));
-  const test = { date: draft.date, sport: draft.sport, hardMin: getWorkout(prescription).hardMin };
+    .filter((session) => session.id !== draft.id && isRideOrRun(session))
+    .map((session) => getIntensityFields(session, session));
+  const test = getIntensityFields(draft, prescription);
   return Boolean(findAdjacentHardDate(draft.date, [...neighbours, test]));
 }
 
@@ -75,6 +79,6 @@ export function followsAnotherTest({ date }, drafts, state, today) {
   const range = { fromDate: findWeek(state.plan, date).startDate, toDate: addDays(date, -1) };
   return (
     listRecordsInRange(state, 'logs', range).some(isTestLog) ||
-    filterByRange(drafts, range).some((draft) => isUpcomingTest(draft, today))
+    sliceByRange(drafts, range).some((draft) => isUpcomingTest(draft, today))
   );
 }

@@ -5,7 +5,6 @@ import dropWhile from 'lodash/dropWhile.js';
 import findLast from 'lodash/findLast.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
-import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import { countSecondsBetween } from '../dates.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
@@ -13,7 +12,7 @@ import { filterRecordsCached } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { THRESHOLD_FIELDS } from '../zones/thresholdFields.js';
 import { calculateTestThreshold } from '../zones/thresholdTests.js';
-import { MAX_DATE, MIN_DATE } from '../ranges.js';
+import { findSortedIndex, MAX_DATE, MIN_DATE } from '../ranges.js';
 
 const THRESHOLD_ZONE = 4;
 const VERY_EASY_FEEL = 1;
@@ -70,7 +69,7 @@ function getReferenceThreshold(state, sport, beforeDate) {
 /** Returns the sport's rated zone 4 logs that are after reference and before beforeDate. */
 function listRatedLogs(state, sport, reference, beforeDate) {
   const logs = getCalibrationLogs(state).ratings[sport] ?? [];
-  const findDateIndex = (date) => sortedIndexBy(logs, { date }, (log) => log.date);
+  const findDateIndex = (date) => findSortedIndex(logs, (log) => log.date >= date);
   const logsInRange = logs.slice(findDateIndex(reference.date), findDateIndex(beforeDate));
   return dropWhile(
     logsInRange,

@@ -119,6 +119,7 @@ export function getWorkoutSport(activity, activities) {
 
 /** Returns activities without those that a copy with another sport, or a cropped copy, replaces. */
 export function excludeReplacedCopies(activities) {
+  if (activities.length <= 1) return activities;
   const sportActivities = activities.filter(
     (activity) => getWorkoutSport(activity, activities) === activity.sport,
   );
@@ -156,23 +157,25 @@ export function mergeActivities(activities) {
 
 function getActivityMetrics(activity) {
   const { sport, distanceM, avgHr } = activity;
-  const durationSec = getActivityDurationSec(activity);
   const avgPowerW = sport === 'bike' ? activity.avgPowerW : undefined;
-  return { durationSec, durationSecBySport: { [sport]: durationSec }, distanceM, avgHr, avgPowerW };
+  return { durationSec: getActivityDurationSec(activity), distanceM, avgHr, avgPowerW };
+}
+
+/** Returns one recording for each sport of activities. Different sports are the legs of a brick. */
+export function mergeActivitiesBySport(activities) {
+  return mapValues(groupBy(excludeReplacedCopies(activities), 'sport'), mergeActivities);
 }
 
 /**
- * Returns `{ durationSec, durationSecBySport, distanceM, avgHr, avgPowerW }` of one or more
- * activities. Different sports are the legs of a brick, whose power is the ride's.
+ * Returns `{ durationSec, distanceM, avgHr, avgPowerW }` of one or more activities. A brick's power
+ * is the ride's.
  */
 export function combineActivityMetrics(activities) {
   if (activities.length === 1) return getActivityMetrics(activities[0]);
-  const activitiesBySport = groupBy(excludeReplacedCopies(activities), 'sport');
-  const legsBySport = mapValues(activitiesBySport, mergeActivities);
+  const legsBySport = mergeActivitiesBySport(activities);
   const legs = Object.values(legsBySport);
   return {
     durationSec: sumBy(legs, getActivityDurationSec),
-    durationSecBySport: mapValues(legsBySport, getActivityDurationSec),
     distanceM: sumDistances(legs),
     avgHr: calculateAverage(legs, 'avgHr'),
     avgPowerW: legsBySport.bike?.avgPowerW,

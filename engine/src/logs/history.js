@@ -3,8 +3,8 @@ import { isLocalOnlyRecord } from '../records.js';
 import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { getWorkout } from '../workouts/workoutCache.js';
-import { createLogReader, getLoggedSecBySport } from './resolvedLogs.js';
-import { getPlannedMinBySport } from './sportDurations.js';
+import { createLogReader } from './resolvedLogs.js';
+import { getPlannedMin, listSportDurations } from './sportDurations.js';
 
 const VERY_HARD_FEEL = 5;
 const COMPLETE_PERCENT = 90;
@@ -34,7 +34,7 @@ export function createPlannedEntry({ date, sport: sessionSport, isLong }, prescr
   const isBrickRun = sessionSport === 'brick' && sport === 'run';
   return {
     date,
-    durationMin: getPlannedMinBySport(prescription, sessionSport)[sport],
+    durationMin: getPlannedMin(prescription, sessionSport, sport),
     level: isBrickRun ? 0 : prescription.level,
     isLong: isLong && !isBrickRun,
     origin: 'plan',
@@ -66,12 +66,13 @@ function createLoggedEntry(log, activities, sport, actualMin, wasTooHard = isToo
   };
 }
 
-const readLogEntries = createLogReader((log, activities) => {
-  const secondsBySport = getLoggedSecBySport(log, activities);
-  return TRIATHLON_SPORTS.filter((sport) => secondsBySport[sport]).map((sport) =>
-    createLoggedEntry(log, activities, sport, Math.round(secondsBySport[sport] / 60)),
-  );
-});
+const readLogEntries = createLogReader((log, activities) =>
+  listSportDurations(log, activities)
+    .filter(({ sport, durationSec }) => durationSec && TRIATHLON_SPORTS.includes(sport))
+    .map(({ sport, durationSec }) =>
+      createLoggedEntry(log, activities, sport, Math.round(durationSec / 60)),
+    ),
+);
 
 /**
  * Returns `{ swim, bike, run }`, each the entries of range, oldest first. An entry is one sport of

@@ -1,16 +1,13 @@
 // A resolved log is a stored log plus the metrics of its linked activities. They are combined on
 // read, so that no synced record ever holds a metric from the health store.
-import groupBy from 'lodash/groupBy.js';
-import mapValues from 'lodash/mapValues.js';
-import sum from 'lodash/sum.js';
-
+import { groupToMap } from '../groupToMap.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { createDayRange, widenRange } from '../ranges.js';
 import { findRecord, listRecordsInRange } from '../records.js';
-import { combineActivityMetrics, excludeReplacedCopies } from './activityMetrics.js';
+import { combineActivityMetrics } from './activityMetrics.js';
 import { calculateActualLoad } from './actualLoad.js';
 import { getSessionLogId, hasEnteredFields, MEASUREMENT_FIELDS } from './logRecords.js';
-import { getActualSecBySport } from './sportDurations.js';
+import { getActualSport, listSportDurations } from './sportDurations.js';
 
 // A brick's run, or a second recording, can start on the other side of midnight.
 const MAX_ACTIVITY_OFFSET_DAYS = 1;
@@ -21,22 +18,15 @@ export function getLinkedLogId({ matchedSessionId, unplannedLogId }) {
 
 function groupActivitiesByLogId(state, range) {
   const activityRange = widenRange(range, MAX_ACTIVITY_OFFSET_DAYS);
-  return groupBy(listRecordsInRange(state, 'activities', activityRange), getLinkedLogId);
+  return groupToMap(listRecordsInRange(state, 'activities', activityRange), getLinkedLogId);
 }
 
 export function listLinkedActivities(state, log) {
-  return groupActivitiesByLogId(state, createDayRange(log.date))[log.id] ?? [];
+  return groupActivitiesByLogId(state, createDayRange(log.date)).get(log.id) ?? [];
 }
 
 function convertToMinutes(durationSec) {
   return Math.max(1, Math.round(durationSec / 60));
-}
-
-/** A real swim, which has a recording or a distance, can complete a dryland session. */
-function getActualSport({ sport, distanceM }, activities) {
-  const isSwim =
-    sport === 'dryland' && (distanceM || excludeReplacedCopies(activities)[0]?.sport === 'swim');
-  return isSwim ? 'swim' : sport;
 }
 
 /** Returns null for an imported log whose activity is on another phone, or was erased. */
@@ -52,30 +42,27 @@ function getActualDurationSec(log, activities, sportDurationSec) {
  */
 export function resolveLog(log, activities = []) {
   const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
-  const actualSport = getActualSport(log, activities);
-  const secondsBySport = getActualSecBySport(log, actualSport, recordedMetrics, activities);
-  const sportDurationSec = sum(Object.values(secondsBySport));
+  const durationMinBySport = {};
+  let sportDurationSec = 0;
+  listSportDurations(log, activities).forEach(({ sport, durationSec }) => {
+    durationMinBySport[sport] = convertToMinutes(durationSec);
+    sportDurationSec += durationSec;
+  });
   const actualDurationSec = getActualDurationSec(log, activities, sportDurationSec);
   // With no JIT, adding fields to a spread copy is several times slower.
   const resolvedLog = Object.assign({}, log, {
     activities,
-    actualSport,
+    actualSport: getActualSport(log, activities),
     actualDurationSec,
     actualDurationMin: actualDurationSec && convertToMinutes(actualDurationSec),
     sportDurationSec,
-    durationMinBySport: mapValues(secondsBySport, convertToMinutes),
+    durationMinBySport,
   });
   for (const field of MEASUREMENT_FIELDS) {
     if (recordedMetrics?.[field] !== undefined) resolvedLog[field] ??= recordedMetrics[field];
   }
   resolvedLog.actualLoad = calculateActualLoad(resolvedLog);
   return resolvedLog;
-}
-
-/** Returns the seconds of each sport in log, without the cost of resolveLog's actualLoad. */
-export function getLoggedSecBySport(log, activities) {
-  const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
-  return getActualSecBySport(log, getActualSport(log, activities), recordedMetrics, activities);
 }
 
 /**
@@ -91,7 +78,9 @@ export function createLogReader(convertLog) {
     if (newLogs.length > 0) {
       const newRange = { fromDate: newLogs[0].date, toDate: newLogs.at(-1).date };
       const activitiesByLogId = groupActivitiesByLogId(state, newRange);
-      newLogs.forEach((log) => results.set(log, convertLog(log, activitiesByLogId[log.id] ?? [])));
+      newLogs.forEach((log) =>
+        results.set(log, convertLog(log, activitiesByLogId.get(log.id) ?? [])),
+      );
     }
     return logs.map((log) => results.get(log));
   };

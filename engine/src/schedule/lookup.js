@@ -1,18 +1,16 @@
 // Finds weeks and schedule periods by date. Weeks are sorted, so each search is binary.
-import sortedIndexBy from 'lodash/sortedIndexBy.js';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
-
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
+import { findSortedIndex } from '../ranges.js';
 
 function countWeeksBefore(weeks, date) {
-  return sortedIndexBy(weeks, { endDate: date }, (week) => week.endDate);
+  return findSortedIndex(weeks, (week) => week.endDate >= date);
 }
 
 /** Returns the baseline weeks that overlap fromDate to toDate. An absent bound is unlimited. */
 export function listWeeksInRange({ weeks }, { fromDate, toDate } = {}) {
   const startIndex = fromDate ? countWeeksBefore(weeks, fromDate) : 0;
   const endIndex = toDate
-    ? sortedLastIndexBy(weeks, { startDate: toDate }, (week) => week.startDate)
+    ? findSortedIndex(weeks, (week) => week.startDate > toDate)
     : weeks.length;
   return weeks.slice(startIndex, endIndex);
 }

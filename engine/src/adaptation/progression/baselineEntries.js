@@ -51,18 +51,17 @@ const getWeekEntries = memoizeByIdentity(({ sessions }) => {
   return entries;
 });
 
-/** Returns the entries that following the baseline would have given from fromDate to before day. */
-export function listFollowedEntries({ sport, entries, assumedDate }, fromDate, day) {
-  const { plan, baselineWeek } = day;
+/** Returns the entries that following the baseline would have given from fromDate to before date. */
+export function listFollowedEntries({ sport, entries, assumedDate }, fromDate, { plan, date }) {
   const hasAssumed = assumedDate >= fromDate;
-  const isFollowed = ({ date }) =>
-    date < day.date && (hasAssumed ? date > assumedDate : date >= fromDate);
-  let weekEntries = [];
-  for (let offset = baselineWeek.index - 1; plan.weeks[offset]?.endDate >= fromDate; offset -= 1) {
-    weekEntries = getWeekEntries(plan.weeks[offset])[sport].concat(weekEntries);
-  }
-  const assumedEntries = hasAssumed ? entries.filter(({ origin }) => origin === 'assumed') : [];
-  return assumedEntries.concat(weekEntries.filter(isFollowed));
+  const followedEntries = hasAssumed ? entries.filter(({ origin }) => origin === 'assumed') : [];
+  const firstDate = hasAssumed ? addDays(assumedDate, 1) : fromDate;
+  listWeeksInRange(plan, { fromDate, toDate: date }).forEach((baselineWeek) => {
+    getWeekEntries(baselineWeek)[sport].forEach((entry) => {
+      if (entry.date >= firstDate && entry.date < date) followedEntries.push(entry);
+    });
+  });
+  return followedEntries;
 }
 
 /** The week after a race has starting lengths too, but the athlete did not state those. */

@@ -5,14 +5,18 @@ import { getTemplate } from '../../workouts/catalog.js';
 /** A session's level is compared with the highest of this many previous days. */
 export const LEVEL_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
-/** Returns the entry from fromDate on with the greatest value of field, or undefined. */
+/** Returns the entry from fromDate on with the greatest number in field, or undefined. */
 export function findMaxEntry(entries, field, fromDate, predicate = undefined) {
   let maxEntry;
+  let maxValue = -Infinity;
   for (let index = entries.length - 1; index >= 0; index -= 1) {
     const entry = entries[index];
     if (entry.date < fromDate) break;
-    if (predicate && !predicate(entry)) continue;
-    if (!maxEntry || entry[field] > maxEntry[field]) maxEntry = entry;
+    const value = entry[field];
+    if (value > maxValue && (!predicate || predicate(entry))) {
+      maxEntry = entry;
+      maxValue = value;
+    }
   }
   return maxEntry;
 }

@@ -43,7 +43,7 @@ function findReturnWeek(history, day) {
   const returnWeeks = returns.map((sportReturn) => getReturnWeek(history, sportReturn, day));
   const latestFirst = returnWeeks.reverse();
   const findWeekWith = (field) => latestFirst.find((returnWeek) => returnWeek[field]);
-  const namedWeek = minBy(latestFirst, 'maxMin') ?? findWeekWith('delaysTest');
+  const namedWeek = minBy(latestFirst, ({ maxMin }) => maxMin) ?? findWeekWith('delaysTest');
   if (!namedWeek || returns.length === 1) return namedWeek;
   const flags = RETURN_FLAGS.map((field) => [field, Boolean(findWeekWith(field))]);
   return { ...namedWeek, ...Object.fromEntries(flags) };

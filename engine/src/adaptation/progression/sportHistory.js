@@ -4,11 +4,11 @@ import memoize from 'lodash/memoize.js';
 
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
 import { readHistory } from '../../logs/history.js';
-import { compareByDate, prependDays } from '../../ranges.js';
+import { compareByDate, MIN_DATE, prependDays } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { listDueDates } from './absences.js';
 import { listAssumedEntries } from './baselineEntries.js';
-import { findMaxEntry, isForBeginner } from './entries.js';
+import { isForBeginner } from './entries.js';
 import { findNewReturn, MAX_ABSENCE_DAY_COUNT, RETURN_DAY_COUNT } from './returns.js';
 
 // The lengths of absence to allow for, shortest first, so that a short one reads few logs.
@@ -36,7 +36,7 @@ function readStoredEntries(plan, sport, range, readLogs) {
 /** Returns `getHistory(sport)`, which reads a sport's history of range when it is first needed. */
 export function createHistoryReader(state, range, absenceCauses) {
   const readLogs = memoize((dayCount) => readHistory(state, prependDays(range, dayCount)));
-  return memoize((sport) => ({
+  const createHistory = (sport) => ({
     sport,
     ...absenceCauses,
     listDueDates: memoize((lastDate) => listDueDates(state, sport, lastDate)),
@@ -50,7 +50,11 @@ export function createHistoryReader(state, range, absenceCauses) {
     assumedDate: undefined,
     // The date of the latest completed workout for beginners.
     beginnerDate: undefined,
-  }));
+    // The date of the latest entry that has an unratedEntry.
+    roughDate: MIN_DATE,
+  });
+  const histories = {};
+  return (sport) => (histories[sport] ??= createHistory(sport));
 }
 
 export function copyHistory(history) {
@@ -67,6 +71,7 @@ export function appendEntry(history, entry) {
     if (newReturn) history.returns.push(newReturn);
   }
   if (entry.prescription && isForBeginner(entry.prescription)) history.beginnerDate = entry.date;
+  if (entry.unratedEntry) history.roughDate = entry.date;
   history.entries.push(entry);
 }
 
@@ -91,8 +96,8 @@ export function listReturns(history, date) {
 
 /** Returns history with each rough entry from fromDate on replaced by its unratedEntry. */
 export function ignoreRoughRatings(history, fromDate) {
+  if (history.roughDate < fromDate) return history;
   const isRough = ({ date, unratedEntry }) => unratedEntry && date >= fromDate;
-  if (!findMaxEntry(history.entries, 'date', fromDate, isRough)) return history;
   const entries = history.entries.map((entry) => (isRough(entry) ? entry.unratedEntry : entry));
   return { ...history, entries };
 }

@@ -91,14 +91,15 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
     ...history.entries.filter(({ date }) => date >= fromDate),
   ];
   const longest = getLongest(entries);
-  const isBehind =
-    longest < length && longest < getLongest(listFollowedEntries(history, fromDate, day));
-  if (!isBehind) return undefined;
+  if (longest === undefined) return undefined;
 
   const lastWeekDate = addDays(day.date, -DAYS_PER_WEEK);
   const lastWeekLongest = getLongest(entries.filter(({ date }) => date <= lastWeekDate));
   const mayGrow = !isFirstWeekBack && lastWeekLongest !== undefined;
   const maxLength = Math.max(longest, mayGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
+  const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
+  const isBehindBaseline = listFollowedEntries(history, fromDate, day).some(isLonger);
+  if (!isBehindBaseline) return undefined;
   return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
 }

@@ -1,5 +1,6 @@
 // The exerciseLevel of dryland and of strength: the baseline's, moved by the athlete's ratings and
 // at most one step above what they have completed. A strength block counts as strength.
+import flatMap from 'lodash/flatMap.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
@@ -110,8 +111,7 @@ export function createLevelCalculator(state, sport, { fromDate, toDate }, { toda
   const logs = listRecordsInRange(state, 'logs', getRange(RATING_DAY_COUNT)).filter(
     (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
   );
-  const baselineSessions = listWeeksInRange(state.plan, range)
-    .flatMap((week) => week.sessions)
+  const baselineSessions = flatMap(listWeeksInRange(state.plan, range), (week) => week.sessions)
     .filter(
       (session) =>
         getExerciseSport(session.sport, session) === sport ||

@@ -1,6 +1,5 @@
 // Stage: fits the exercises of each session to the athlete's level, band, injuries and swaps.
 import isEqual from 'lodash/isEqual.js';
-import keyBy from 'lodash/keyBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -61,12 +60,8 @@ function addLevelReason(draft, { isLimited, sport }) {
 /** Applies each swap of an exercise that the draft has, if its replacement is allowed. */
 function applySwaps(plannedDraft, swaps) {
   const { date, equipment, prescription } = plannedDraft;
-  const latestSwaps = keyBy(
-    swaps.filter((swap) => swap.date <= date),
-    'movementId',
-  );
   return listExerciseSteps(getWorkout(prescription)).reduce((draft, { movementId, label }) => {
-    const swap = latestSwaps[movementId];
+    const swap = swaps.findLast((other) => other.movementId === movementId && other.date <= date);
     if (!swap) return draft;
     const { replacementMovementId, maxVariationIndex } = swap;
     if (!isMovementAllowed(replacementMovementId, equipment, prescription.injuredSports))

@@ -1,10 +1,9 @@
 // Stage: eases the days after a rough session, or after a day far above its planned load.
-import findLast from 'lodash/findLast.js';
-import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
 import { hasHealthData } from '../../logs/history.js';
+import { groupByDate } from '../../ranges.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
 import { includesDate } from '../periods.js';
@@ -55,10 +54,10 @@ function listOverloadDays(drafts, plan, { logs, loggedSessionIds }) {
     ({ id, date, status }) =>
       date <= lastLogDate && status !== 'removed' && !loggedSessionIds.has(id),
   );
-  const draftsByDate = groupBy(unloggedDrafts, 'date');
-  return Object.values(groupBy(logs, 'date')).filter((dayLogs) => {
+  const draftsByDate = groupByDate(unloggedDrafts);
+  return [...groupByDate(logs).values()].filter((dayLogs) => {
     const { date } = dayLogs[0];
-    return date >= plan.startDate && isOverload(dayLogs, draftsByDate[date]);
+    return date >= plan.startDate && isOverload(dayLogs, draftsByDate.get(date));
   });
 }
 
@@ -71,7 +70,7 @@ export function applyFatigue(drafts, plan, rangeLogs) {
   if (periods.length === 0) return drafts;
   return mapRemainingDrafts(drafts, (draft) => {
     // Overlapping periods ease a session once.
-    const period = findLast(periods, (candidate) => includesDate(candidate, draft.date));
+    const period = periods.findLast((candidate) => includesDate(candidate, draft.date));
     return period ? easeDraft(draft, period.easing) : draft;
   });
 }

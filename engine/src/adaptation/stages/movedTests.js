@@ -1,12 +1,13 @@
 // Stage: moves a threshold test that is eased, removed, skipped or missed to the next hard session
 // of its sport that can hold it. If that one is missed too, the test moves again.
+import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
 
 import { addDays, DAYS_PER_WEEK, getWeekdayName } from '../../dates.js';
 import { isTestLog } from '../../logs/history.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
-import { createDayRange } from '../../ranges.js';
+import { createDayRange, sliceByRange, widenRange } from '../../ranges.js';
 import { findRecord, listRecordsInRange } from '../../records.js';
 import { listWeeksInRange } from '../../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
@@ -82,28 +83,30 @@ function describeLostTest(sport, date) {
     : `No later session has room for your ${sport} test: you can enter a result in Profile`;
 }
 
-function moveTest(drafts, test, { state, range, today }) {
-  const ownDraft = drafts.find(({ id, log }) => id === test.id && !log);
+function moveTest(drafts, test, { state, range, today, getDates }) {
+  const moveWindow = widenRange(createDayRange(test.date), MAX_MOVE_DAYS);
+  const ownDraft = sliceByRange(drafts, moveWindow).find(({ id, log }) => id === test.id && !log);
   if (ownDraft && isUpcomingTest(ownDraft, today)) return drafts;
 
-  const { dueDate, takenDate, nextDate, lastDate } = getTestDates(state, test);
-  if (!ownDraft && lastDate < range.fromDate) return drafts;
-
+  const { dueDate, takenDate, nextDate, lastDate } = getDates(test);
+  const movedDrafts = [...drafts];
   let movedDate;
-  const movedDrafts = drafts.map((draft) => {
-    const isCandidate =
-      draft.sport === test.sport && draft.date > dueDate && draft.date <= lastDate;
-    const prescription = isCandidate && !movedDate && createMovedTest(draft, drafts, state);
-    if (!prescription) return draft;
-    if (draft.date >= today) movedDate = draft.date;
-    return placeTest(draft, prescription, dueDate);
-  });
+  for (const draft of sliceByRange(drafts, { fromDate: addDays(dueDate, 1), toDate: lastDate })) {
+    const prescription = draft.sport === test.sport && createMovedTest(draft, drafts, state);
+    if (!prescription) continue;
+    movedDrafts[drafts.indexOf(draft)] = placeTest(draft, prescription, dueDate);
+    if (draft.date >= today) {
+      movedDate = draft.date;
+      break;
+    }
+  }
   if (!ownDraft || takenDate) return movedDrafts;
 
   const text = describeLostTest(test.sport, movedDate ?? nextDate);
   const lostDraft = addReason(ownDraft, 'testMoved', text);
   if (!movedDate && lastDate > range.toDate && lastDate >= today) lostDraft.testLastDate = lastDate;
-  return movedDrafts.map((draft) => (draft === ownDraft ? lostDraft : draft));
+  movedDrafts[drafts.indexOf(ownDraft)] = lostDraft;
+  return movedDrafts;
 }
 
 /** Moves each of tests. Where one follows another test in its week, it repeats without that draft. */
@@ -114,8 +117,21 @@ function moveTests(drafts, tests, options) {
       draft.testDueDate && followsAnotherTest(draft, movedDrafts, options.state, options.today),
   );
   if (index === -1) return movedDrafts;
-  const excludeDraft = (draft) => (draft === drafts[index] ? { ...draft, maxTestMin: 0 } : draft);
-  return moveTests(drafts.map(excludeDraft), tests, options);
+  const remainingDrafts = [...drafts];
+  remainingDrafts[index] = { ...drafts[index], maxTestMin: 0 };
+  return moveTests(remainingDrafts, tests, options);
+}
+
+/** Returns the baseline tests that can move into range. None moves past the next of its sport. */
+function listCandidateTests(plan, range) {
+  const { fromDate, toDate } = widenRange(range, MAX_MOVE_DAYS);
+  const tests = listBaselineTests(plan, {
+    fromDate: addDays(range.fromDate, -MAX_DELAY_DAYS),
+    toDate,
+  });
+  const isSuperseded = ({ sport, date }) =>
+    tests.some((other) => other.sport === sport && other.date > date && other.date <= fromDate);
+  return tests.filter((test) => !isSuperseded(test));
 }
 
 /**
@@ -123,12 +139,9 @@ function moveTests(drafts, tests, options) {
  * needs the drafts up to that date, which is after range.
  */
 export function applyMovedTests(drafts, state, range, { today }) {
-  const testRange = {
-    fromDate: addDays(range.fromDate, -MAX_DELAY_DAYS),
-    toDate: addDays(range.toDate, MAX_MOVE_DAYS),
-  };
-  const tests = listBaselineTests(state.plan, testRange).filter(
+  const tests = listCandidateTests(state.plan, range).filter(
     (test) => !isLoggedAsTest(state, test),
   );
-  return moveTests(drafts, tests, { state, range, today });
+  const getDates = memoize((test) => getTestDates(state, test));
+  return moveTests(drafts, tests, { state, range, today, getDates });
 }

@@ -1,11 +1,11 @@
 // Stage: reads the baseline sessions of a range and puts each on the date that it was moved to.
 import findLast from 'lodash/findLast.js';
 import flatMap from 'lodash/flatMap.js';
-import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 
 import { getWeekdayName } from '../../dates.js';
+import { groupToMap } from '../../groupToMap.js';
 import { formatDayMonth } from '../../units/format.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
@@ -31,7 +31,7 @@ export function applyMove(draft, plan) {
 export function listBaselineDrafts(state, range) {
   const { plan } = state;
   const adjustments = listRecordsInRange(state, 'adjustments', range);
-  const adjustmentsById = new Map(Object.entries(groupBy(adjustments, 'sessionId')));
+  const adjustmentsById = groupToMap(adjustments, ({ sessionId }) => sessionId);
   const sessions = flatMap(listWeeksInRange(plan, range), (week) => week.sessions);
   return filterByRange(sessions, range).map((session) =>
     createDraft(

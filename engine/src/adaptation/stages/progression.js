@@ -5,7 +5,7 @@ import min from 'lodash/min.js';
 
 import { addDays } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
-import { MIN_DATE } from '../../ranges.js';
+import { groupByDate, MIN_DATE } from '../../ranges.js';
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { findWeek } from '../../schedule/lookup.js';
 import { listStoredAdjustments, mapRemainingDrafts } from '../drafts.js';
@@ -107,19 +107,12 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
   const { plan } = state;
   const absenceCauses = listAbsenceCauses(state, range.toDate);
   const histories = createHistories(state, range, absenceCauses);
-  const logsByDate = groupBy(
-    logs.filter((log) => log.snapshot),
-    'date',
-  );
-  const draftsByDate = groupBy(
-    drafts.filter(({ status }) => status !== 'removed'),
-    'date',
-  );
+  const logsByDate = groupByDate(logs.filter((log) => log.snapshot));
+  const draftsByDate = groupByDate(drafts.filter(({ status }) => status !== 'removed'));
   const derivedDrafts = new Map();
   let baselineWeek;
 
-  Object.keys(draftsByDate).forEach((date) => {
-    const dayDrafts = draftsByDate[date];
+  draftsByDate.forEach((dayDrafts, date) => {
     const injuries = absenceCauses.injuries.filter((injury) => includesDate(injury, date));
     if (injuries.length === 0 && dayDrafts.every(({ id }) => loggedSessionIds.has(id))) return;
 
@@ -133,7 +126,7 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
       baselineWeek,
       dayAfterIllness: findDayAfterIllness(absenceCauses.illnesses, date),
       injuries,
-      finishedLogs: logsByDate[date] ?? [],
+      finishedLogs: logsByDate.get(date) ?? [],
       loggedSessionIds,
       getHistory: (sport) => histories.getLimitingHistory(sport, date),
     };
