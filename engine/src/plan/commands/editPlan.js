@@ -13,7 +13,7 @@ import { startPlan } from './createTrainingState.js';
 import { assertDatePlausible, assertPlanStarted, isBuiltOnLaterDate } from './deviceDate.js';
 import { carryAdjustments } from './editAdjustments.js';
 import { fitWeeksToDate } from './fitWeeksToDate.js';
-import { affectsPlan, replan } from './replan.js';
+import { affectsPlan, replanWeeks } from './replan.js';
 
 const CHECKPOINT_EDIT_FIELDS = ['statedFields', 'isRestart', 'hasLogs'];
 
@@ -71,7 +71,7 @@ export function editPlan(state, changes, context, date = context.today) {
   const isReversed = !affectsPlan(baseState, edit) && !hasAddedSession;
   const editedState = isReversed
     ? { ...baseState, profile: edit.profile, race: edit.race }
-    : replan(baseState, edit, { today: date, loggedSessions, hasAddedSession });
+    : replanWeeks(baseState, edit, { today: date, loggedSessions, hasAddedSession });
   const plannedState = fitWeeksToDate(editedState, context.today);
 
   const carried = carryAdjustments(state, plannedState, baseState.plan, {

@@ -105,7 +105,7 @@ function replaceRace(state, race, today) {
  * Returns baseState with the profile and race of edit, and the weeks that they call for on today.
  * loggedSessions stay in the current week; with hasAddedSession, baseState lacks one of them.
  */
-export function replan(baseState, edit, { today, loggedSessions, hasAddedSession }) {
+export function replanWeeks(baseState, edit, { today, loggedSessions, hasAddedSession }) {
   const { plan } = baseState;
   const week = getNearestWeek(plan, today);
   const fromDate = max([today, plan.startDate]);
