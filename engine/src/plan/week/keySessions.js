@@ -4,6 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
+import { calculateKeyHardMin } from '../../workouts/hardMinutes.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { KEY_PURPOSES } from './planSummary.js';
 import { getOriginalTemplate } from './slot.js';
@@ -51,28 +52,26 @@ function getMaxNextLevel({ level }) {
   return Math.min(level + MAX_LEVEL_RISE, MAX_LEVEL);
 }
 
-function isHarder(session, previousSession) {
-  return getWorkout(session).hardMin > getWorkout(previousSession).hardMin;
-}
-
 /** Returns the durationMin that the key session after previousSession needs to be harder. */
 export function getNextKeyDurationMin(previousSession) {
   const { durationMin } = previousSession;
+  const { hardMin } = getWorkout(previousSession);
   const canRise =
-    getWorkout(previousSession).hardMin < UNLIMITED_HARD_SHARE * durationMin ||
-    isHarder({ ...previousSession, level: getMaxNextLevel(previousSession) }, previousSession);
+    hardMin < UNLIMITED_HARD_SHARE * durationMin ||
+    calculateKeyHardMin(previousSession, getMaxNextLevel(previousSession)) > hardMin;
   return canRise ? durationMin : durationMin + DURATION_STEP_MIN;
 }
 
 /**
- * Returns session at the lowest level above previousSession's that has more hard minutes, if any.
+ * Returns the lowest level above previousSession's at which session has more hard minutes, or else
+ * the next level.
  */
-export function raiseKeyLevel(session, previousSession) {
-  const nextSession = { ...session, level: Math.min(previousSession.level + 1, MAX_LEVEL) };
-  let raisedSession = nextSession;
-  while (!isHarder(raisedSession, previousSession)) {
-    if (raisedSession.level >= getMaxNextLevel(previousSession)) return nextSession;
-    raisedSession = { ...session, level: raisedSession.level + 1 };
+export function getNextKeyLevel(session, previousSession) {
+  const { hardMin } = getWorkout(previousSession);
+  const maxLevel = getMaxNextLevel(previousSession);
+  const nextLevel = Math.min(previousSession.level + 1, maxLevel);
+  for (let level = nextLevel; level <= maxLevel; level += 1) {
+    if (calculateKeyHardMin(session, level) > hardMin) return level;
   }
-  return raisedSession;
+  return nextLevel;
 }

@@ -5,7 +5,7 @@ import {
   avoidLastKeyTemplate,
   findPreviousKeySession,
   getFirstKeyLevel,
-  raiseKeyLevel,
+  getNextKeyLevel,
 } from './keySessions.js';
 import { findLadderTemplateId, limitSwimSteps } from './ladderTemplates.js';
 import { KEY_PURPOSES } from './planSummary.js';
@@ -17,20 +17,21 @@ const KEY_SESSIONS_PER_BLOCK = 3;
  * Returns `{ rotationIndex, excludedTemplateIds }`: the count of prescribed sessions with slot's
  * sport and purpose, and the templates of the previous and the next session of that sport.
  */
-function getRotation(slot, templateSport, slots, { summary, keptLeadInSlots }) {
-  const { placement, intent, date } = slot;
-  const { sport } = placement;
-  let rotationIndex = summary.sessionCounts[templateSport][intent.purpose] ?? 0;
+function getRotation({ placement, intent, date }, slots, { summary, keptLeadInSlots }) {
+  const { sport, plannedSport } = placement;
+  const { purpose, isBrick } = intent;
+  let rotationIndex = summary.sessionCounts[isBrick ? 'brick' : plannedSport][purpose] ?? 0;
   let previousSession = summary.recentSessions[sport].at(-1);
   let nextSession;
-  const countSlot = (other) => {
-    if (!other.session || other.placement.sport !== sport || other.placement === placement) return;
-    if (other.intent.purpose === intent.purpose) rotationIndex += 1;
+  const weekSlots = keptLeadInSlots.length > 0 ? [...keptLeadInSlots, ...slots] : slots;
+  for (let index = 0; index < weekSlots.length; index += 1) {
+    const other = weekSlots[index];
+    if (!other.session || other.placement.sport !== sport || other.placement === placement)
+      continue;
+    if (other.intent.purpose === purpose) rotationIndex += 1;
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
-  };
-  keptLeadInSlots.forEach(countSlot);
-  slots.forEach(countSlot);
+  }
   return {
     rotationIndex,
     excludedTemplateIds: [previousSession?.templateId, nextSession?.templateId],
@@ -73,12 +74,15 @@ function createKeySession(slot, rotation, weekContext) {
   const previousSession = findPreviousKeySession(slot, weekContext);
   if (previousSession && slot.durationMin >= getOriginalTemplate(previousSession).minDurationMin) {
     const session = createSession(slot, previousSession.templateId, weekContext);
-    return raiseKeyLevel(session, previousSession);
+    session.level = getNextKeyLevel(session, previousSession);
+    return session;
   }
   const rotationIndex = Math.ceil(rotation.rotationIndex / KEY_SESSIONS_PER_BLOCK);
   const selectedId = selectTemplateId(slot, { rotationIndex }, weekContext);
   const templateId = avoidLastKeyTemplate(selectedId, slot.durationMin, weekContext.summary);
-  return { ...createSession(slot, templateId, weekContext), level: getFirstKeyLevel(weekContext) };
+  const session = createSession(slot, templateId, weekContext);
+  session.level = getFirstKeyLevel(weekContext);
+  return session;
 }
 
 function createPlannedSession(slot, rotation, weekContext) {
@@ -94,13 +98,8 @@ function createPlannedSession(slot, rotation, weekContext) {
  * Returns slot with a session whose template its neighbours in slots, sorted by date, do not use.
  */
 export function prescribeSlot(slot, slots, weekContext) {
-  const { plannedSport, sport, equipment } = slot.placement;
-  const rotation = getRotation(
-    slot,
-    slot.intent.isBrick ? 'brick' : plannedSport,
-    slots,
-    weekContext,
-  );
+  const { sport, equipment } = slot.placement;
+  const rotation = getRotation(slot, slots, weekContext);
   const plannedSession = createPlannedSession(slot, rotation, weekContext);
   const mayBeReplaced = sport === 'dryland' || sport === 'strength';
   const session = mayBeReplaced

@@ -30,6 +30,15 @@ function getMaxHardSec({ purpose, isHard, sets, maxSetShare }, level, durationSe
   return Math.max(firstHardSec, MAX_HARD_SHARES[level] * durationSec);
 }
 
+/** Returns fitUnits of the main sets that level allows within availableSec. */
+export function fitMainSets(template, availableSec, { level, durationSec, hardShareFactor = 1 }) {
+  return fitUnits(template.sets, template.unitOrder, {
+    unitCount: getUnitCount(template, level),
+    maxSec: Math.min(availableSec, template.maxSetShare * durationSec),
+    maxHardSec: getMaxHardSec(template, level, durationSec * hardShareFactor),
+  });
+}
+
 // Returns the duration of the tempo units that come nearest to extraHardMin within maxSec.
 function getTempoSec({ durationSec, hardSec }, extraHardMin, maxSec) {
   const requestedSec = Math.round((extraHardMin * 60) / hardSec) * durationSec;
@@ -52,7 +61,7 @@ function appendEasySteps(stepList, { longFiller, filler }, easySec) {
  */
 export function appendMainSteps(stepList, template, availableSec, options) {
   const { sets, tempoSet } = template;
-  const { level, extraHardMin, durationSec, hardShareFactor = 1 } = options;
+  const { extraHardMin } = options;
   if (sets.length === 0 && template.leadShare === 0 && !extraHardMin) {
     return appendEasySteps(stepList, template, availableSec);
   }
@@ -60,11 +69,7 @@ export function appendMainSteps(stepList, template, availableSec, options) {
   // Extra tempo may displace easy sets, but never hard ones.
   const reservedSec =
     extraHardMin && !template.isHard ? getTempoSec(tempoSet, extraHardMin, availableSec) : 0;
-  const main = fitUnits(sets, template.unitOrder, {
-    unitCount: getUnitCount(template, level),
-    maxSec: Math.min(availableSec - reservedSec, template.maxSetShare * durationSec),
-    maxHardSec: getMaxHardSec(template, level, durationSec * hardShareFactor),
-  });
+  const main = fitMainSets(template, availableSec - reservedSec, options);
   if (sets.length > 0 && main.durationSec === 0) return null;
 
   let easySec = availableSec - main.durationSec;

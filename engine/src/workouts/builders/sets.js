@@ -14,7 +14,7 @@ export function createRestStep(label, durationSec) {
 /**
  * Adds the first unitCount units of unitOrder (indexes into sets) until one would pass maxSec or
  * maxHardSec. A higher limit therefore never removes a unit.
- * Returns the number of units of each set, and their total duration.
+ * Returns the number of units of each set, and their total durationSec and hardSec.
  */
 export function fitUnits(sets, unitOrder, { unitCount, maxSec, maxHardSec }) {
   const unitCounts = sets.map(() => 0);
@@ -23,10 +23,10 @@ export function fitUnits(sets, unitOrder, { unitCount, maxSec, maxHardSec }) {
   for (let orderIndex = 0; orderIndex < unitCount; orderIndex += 1) {
     const setIndex = unitOrder[orderIndex];
     const set = sets[setIndex];
-    hardSec += set.hardSec;
-    if (durationSec + set.durationSec > maxSec || hardSec > maxHardSec) break;
+    if (durationSec + set.durationSec > maxSec || hardSec + set.hardSec > maxHardSec) break;
     durationSec += set.durationSec;
+    hardSec += set.hardSec;
     unitCounts[setIndex] += 1;
   }
-  return { unitCounts, durationSec };
+  return { unitCounts, durationSec, hardSec };
 }

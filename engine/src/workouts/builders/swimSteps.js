@@ -8,13 +8,17 @@ import { convertStepsToYards } from './yardSteps.js';
 
 const DISTANCE_INCREMENT_M = 50;
 
+/** Returns the seconds of durationSec between the warm-up and the cool-down of a paced template. */
+export function getSwimMainSec({ warmUp, coolDown }, durationSec) {
+  return durationSec - warmUp.durationSec - coolDown.durationSec;
+}
+
 /** Returns the paced template, with a continuousSwimM that does not fit reduced to one that does. */
 function fitPacedTemplate(template, options) {
   const pacedTemplate = getPacedTemplate(template, options.prescription);
   if (!template.isContinuous) return pacedTemplate;
-  const { warmUp, sets, coolDown } = pacedTemplate;
-  const [{ distanceM, durationSec }] = sets[0].steps;
-  const availableSec = options.durationSec - warmUp.durationSec - coolDown.durationSec;
+  const [{ distanceM, durationSec }] = pacedTemplate.sets[0].steps;
+  const availableSec = getSwimMainSec(pacedTemplate, options.durationSec);
   // The step's seconds are rounded, so one of availableSec is kept in reserve.
   const fittingM = roundDown(
     Math.floor((distanceM * (availableSec - 1)) / durationSec),
@@ -47,8 +51,8 @@ function buildYardSteps(metreSteps, pacedTemplate, options) {
 export function buildSwimSteps(template, options) {
   const { durationSec } = options;
   const pacedTemplate = fitPacedTemplate(template, options);
-  const { warmUp, sets, coolDown } = pacedTemplate;
-  const availableSec = durationSec - warmUp.durationSec - coolDown.durationSec;
+  const { warmUp, sets } = pacedTemplate;
+  const availableSec = getSwimMainSec(pacedTemplate, durationSec);
   if (availableSec < 0) {
     if (sets.length > 0) return null;
     return createStepList([{ label: 'Easy swimming', durationSec, targetZone: 1 }]);

@@ -9,6 +9,12 @@ const MAX_COOL_DOWN_SHARE = 0.25;
 // With less time than this after the warm-up, as in a shortened brick leg, there is one easy step.
 const MIN_AFTER_WARM_UP_SEC = 300;
 
+/** Returns the seconds of durationSec between the warm-up and the cool-down of a ride or run. */
+export function getTimedMainSec({ warmUp }, durationSec) {
+  const coolDownSec = Math.min(COOL_DOWN_SEC, roundDown(durationSec * MAX_COOL_DOWN_SHARE, 60));
+  return durationSec - warmUp.durationSec - coolDownSec;
+}
+
 /** Returns a step list of durationSec, or null when the template's main set does not fit. */
 export function buildTimedSteps(template, options) {
   const { warmUp, sets, filler, coolDown } = template;
@@ -20,8 +26,9 @@ export function buildTimedSteps(template, options) {
   }
 
   const stepList = startStepList(warmUp);
-  let coolDownSec = Math.min(COOL_DOWN_SEC, roundDown(durationSec * MAX_COOL_DOWN_SHARE, 60));
-  const leftoverSec = appendMainSteps(stepList, template, afterWarmUpSec - coolDownSec, options);
+  const mainSec = getTimedMainSec(template, durationSec);
+  let coolDownSec = afterWarmUpSec - mainSec;
+  const leftoverSec = appendMainSteps(stepList, template, mainSec, options);
   if (leftoverSec === null) return null;
 
   if (leftoverSec < MIN_FILLER_SEC) coolDownSec += leftoverSec;
