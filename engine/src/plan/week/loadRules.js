@@ -12,13 +12,21 @@ import { replaceSlot, sumDurationMin, sumHardMin, sumLoad, updateIntent } from '
 
 const HARD_PHASES = ['build', 'peak', 'taper'];
 
-/** Applies each of reductions in turn, for as long as it returns slots and isRuleBroken. */
+/**
+ * Applies each of reductions in turn, for as long as it returns slots and isRuleBroken. Returns
+ * `{ slots, isValid }`, where isValid is false when the rule is still broken.
+ */
 function reduceWhile(isRuleBroken, reductions, slots, weekContext) {
-  if (reductions.length === 0 || !isRuleBroken(slots, weekContext)) return slots;
+  if (reductions.length === 0) return { slots, isValid: false };
+  if (!isRuleBroken(slots, weekContext)) return { slots, isValid: true };
   const reducedSlots = reductions[0](slots, weekContext);
   return reducedSlots
     ? reduceWhile(isRuleBroken, reductions, reducedSlots, weekContext)
     : reduceWhile(isRuleBroken, reductions.slice(1), slots, weekContext);
+}
+
+function hasHardMinutes({ workout }) {
+  return workout.hardMin > 0;
 }
 
 function findHardestSlot(slots) {
@@ -90,7 +98,7 @@ function easeHardestSlot(slots, weekContext) {
 
 /** Leaves one hard session, which is the long day's where that has hard minutes. */
 function easeExtraHardSlot(slots, weekContext) {
-  const hardSlots = slots.filter(({ workout }) => workout.hardMin > 0);
+  const hardSlots = slots.filter(hasHardMinutes);
   const candidates = hardSlots.filter((slot) => canEase(slot) && !slot.placement.isLongDay);
   const newSlots = candidates.filter((slot) => !findPreviousKeySession(slot, weekContext));
   const slot = hardSlots.length > 1 && (findHardestSlot(newSlots) ?? findHardestSlot(candidates));
@@ -133,7 +141,7 @@ function isOverloaded(slots, { target }) {
   return sumLoad(slots) > target.maxLoad;
 }
 
-/** Returns slots with their hard minutes cut to MAX_PLANNED_HARD_SHARE, as far as possible. */
+/** Cuts the hard minutes of slots toward MAX_PLANNED_HARD_SHARE. Returns `{ slots, isValid }`. */
 export function limitHardShare(slots, weekContext) {
   const reductions = [lowerHardestLevel, easeExtraHardSlot, lowerRehearsalLevel, easeHardestSlot];
   return reduceWhile(isTooHard, reductions, slots, weekContext);
@@ -153,9 +161,27 @@ function listLoadReductions({ phase, target }, hasTest) {
   ];
 }
 
-/** Returns slots with pick-ups in a run or ride, when a week of HARD_PHASES has no hard minutes. */
+/** Returns slots within maxLoad and, as far as possible, the hard share, or else undefined. */
+function limitHardShareAndLoad(slots, hasTest, weekContext) {
+  const eased = limitHardShare(slots, weekContext);
+  // Without a test, only kept sessions can hold the share too high, and fewer would not help.
+  if (hasTest && !eased.isValid) return undefined;
+  const reductions = listLoadReductions(weekContext, hasTest);
+  const reduced = reduceWhile(isOverloaded, reductions, eased.slots, weekContext);
+  if (!reduced.isValid) return undefined;
+  // Trimming minutes can raise the hard share again, so the two limits are applied alternately.
+  const isTooHardAgain = eased.isValid && reduced.slots !== eased.slots && isTooHard(reduced.slots);
+  return isTooHardAgain
+    ? limitHardShareAndLoad(reduced.slots, hasTest, weekContext)
+    : reduced.slots;
+}
+
+/**
+ * Returns slots with pick-ups in a run or ride, when a week of HARD_PHASES has no hard minutes.
+ * Returns undefined when the pick-ups do not fit in maxLoad.
+ */
 function ensureHardMinutes(slots, weekContext) {
-  if (!HARD_PHASES.includes(weekContext.phase) || sumHardMin(slots) > 0) return slots;
+  if (!HARD_PHASES.includes(weekContext.phase) || slots.some(hasHardMinutes)) return slots;
   const sport = weekContext.abilities.run.intervalMin ? 'bike' : 'run';
   const candidates = slots.filter(
     ({ placement, intent, isKept }) =>
@@ -165,32 +191,17 @@ function ensureHardMinutes(slots, weekContext) {
   const slot = candidates.find(({ placement }) => !placement.isLong) ?? candidates[0];
   const hardSlots = changeIntent(slots, slot, { purpose: 'pickUps', level: 1 }, weekContext);
   const separatedSlots = separateHardDays(hardSlots, weekContext);
-  return reduceWhile(
-    isOverloaded,
-    [trimMinutes, lowerEasySlotToZone1],
-    separatedSlots,
-    weekContext,
-  );
+  const reductions = [trimMinutes, lowerEasySlotToZone1];
+  const reduced = reduceWhile(isOverloaded, reductions, separatedSlots, weekContext);
+  return reduced.isValid ? reduced.slots : undefined;
 }
 
 /** Returns the slots of a week's last seven days within the rules, or undefined if impossible. */
 export function fitToLoadRules(slots, weekContext) {
   const hasTest = slots.some(({ intent, isKept }) => intent.purpose === 'test' && !isKept);
-  const reductions = listLoadReductions(weekContext, hasTest);
-
-  let fittedSlots = reduceWhile(isTooLong, [trimMinutes], slots, weekContext);
-  if (isTooLong(fittedSlots, weekContext)) return undefined;
-  fittedSlots = separateHardDays(fittedSlots, weekContext);
-  let isHardShareKept;
-  // Trimming minutes can raise the hard share again, so the two limits are applied alternately.
-  do {
-    fittedSlots = limitHardShare(fittedSlots, weekContext);
-    isHardShareKept = !isTooHard(fittedSlots);
-    fittedSlots = reduceWhile(isOverloaded, reductions, fittedSlots, weekContext);
-    if (isOverloaded(fittedSlots, weekContext)) return undefined;
-  } while (isHardShareKept && isTooHard(fittedSlots));
-  // Without a test, only kept sessions can hold the share too high, and fewer would not help.
-  if (hasTest && !isHardShareKept) return undefined;
-  fittedSlots = ensureHardMinutes(fittedSlots, weekContext);
-  return isOverloaded(fittedSlots, weekContext) ? undefined : fittedSlots;
+  const trimmed = reduceWhile(isTooLong, [trimMinutes], slots, weekContext);
+  if (!trimmed.isValid) return undefined;
+  const separatedSlots = separateHardDays(trimmed.slots, weekContext);
+  const fittedSlots = limitHardShareAndLoad(separatedSlots, hasTest, weekContext);
+  return fittedSlots && ensureHardMinutes(fittedSlots, weekContext);
 }

@@ -54,7 +54,7 @@ function addLeadIn(fullWeekSlots, weekContext) {
   let slots = [...createLeadInSlots(finalSlots, weekContext), ...finalSlots];
   slots = separateHardDays(prescribeSlots(slots, weekContext), weekContext);
   slots = [...weekContext.keptLeadInSlots, ...slots].sort(compareByDate);
-  return limitHardShare(slots, weekContext);
+  return limitHardShare(slots, weekContext).slots;
 }
 
 function addBeginnerSports({ race, abilities }) {
