@@ -40,6 +40,18 @@ function getRaceLegs(race) {
   return { distance: race.distance, ...getGoal(race).legs };
 }
 
+/** Returns an outline after plan.weeks for each of ranges, with its entry of phaseLevels. */
+function createOutlines(plan, ranges, phaseLevels, race) {
+  return ranges.map(({ startDate, endDate }, weekOffset) => ({
+    index: plan.weeks.length + 1 + weekOffset,
+    startDate,
+    endDate,
+    phase: phaseLevels[weekOffset].phase,
+    level: phaseLevels[weekOffset].level,
+    race: endDate === race?.date ? getRaceLegs(race) : undefined,
+  }));
+}
+
 function outlineRaceWeeks({ plan, race }, startDate) {
   const goal = getGoal(race);
   const weekCount = countWeeksBetween(addDays(startDate, -1), race.date);
@@ -47,11 +59,7 @@ function outlineRaceWeeks({ plan, race }, startDate) {
   const preparation = listRacePhaseLevels(preparationWeekCount, goal.taperWeekCount);
   const phaseLevels = assignRecoveryWeeks(takeAddedPhaseLevels(preparation, weekCount), plan.weeks);
   const ranges = listWeekRanges(startDate, addWeeks(race.date, 1 - weekCount), weekCount);
-  return ranges.map((range, weekOffset) => ({
-    ...range,
-    ...phaseLevels[weekOffset],
-    race: range.endDate === race.date ? getRaceLegs(race) : undefined,
-  }));
+  return createOutlines(plan, ranges, phaseLevels, race);
 }
 
 function outlineFitnessWeeks({ plan }, startDate, today) {
@@ -62,21 +70,16 @@ function outlineFitnessWeeks({ plan }, startDate, today) {
   const weekCount = preparation.length - countPreparationWeeks(plan, 0);
   const phaseLevels = takeAddedPhaseLevels(preparation, weekCount);
   const ranges = listWeekRanges(startDate, firstEndDate, weekCount);
-  return ranges.map((range, weekOffset) => ({ ...range, ...phaseLevels[weekOffset] }));
+  return createOutlines(plan, ranges, phaseLevels);
 }
 
 /** Returns the outlines of the weeks that state.plan lacks: up to the race, or eight weeks ahead. */
 export function outlineNextWeeks(state, today) {
-  const { weeks } = state.plan;
-  const lastWeek = weeks.at(-1);
+  const lastWeek = state.plan.weeks.at(-1);
   const startDate = lastWeek ? addDays(lastWeek.endDate, 1) : state.plan.startDate;
-  const outlines = isRaceAhead(state.race, today)
+  return isRaceAhead(state.race, today)
     ? outlineRaceWeeks(state, startDate)
     : outlineFitnessWeeks(state, startDate, today);
-  return outlines.map((outline, weekOffset) => ({
-    index: weeks.length + 1 + weekOffset,
-    ...outline,
-  }));
 }
 
 export function getStart(week) {

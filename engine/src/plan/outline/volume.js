@@ -112,17 +112,17 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
   const referenceLoad =
     lastLoading?.load ?? calculateIntensityLoad(startingMin * 60, INTENSITY_FACTORS[2]);
   const volumeMin = startingMin ?? lastLoading.volumeMin;
-  const target = { volumeMin, maxLoad: loadRatio * referenceLoad };
+  const maxLoad = loadRatio * referenceLoad;
   // Race week has its own sessions. The other reduced weeks are a normal week, scaled down.
-  if (weekContext.race) return { ...target, volumeMin: loadRatio * volumeMin };
+  if (weekContext.race) return { volumeMin: loadRatio * volumeMin, maxLoad };
   const postRaceScale =
     raceWeek && POST_RACE_DURATION_SCALES[weekContext.index - raceWeek.index - 1];
-  if (postRaceScale) return { ...target, durationScale: postRaceScale };
+  if (postRaceScale) return { volumeMin, maxLoad, durationScale: postRaceScale };
   // A hard minute has the load of about two easy ones.
   const hardShare = lastLoading ? lastLoading.hardMin / lastLoading.volumeMin : 0;
   const marginShare =
     (REDUCED_SESSION_MARGIN_MIN * weekContext.schedule.sessionsPerWeek) / volumeMin;
-  return { ...target, durationScale: loadRatio * (1 + hardShare) + marginShare };
+  return { volumeMin, maxLoad, durationScale: loadRatio * (1 + hardShare) + marginShare };
 }
 
 /**

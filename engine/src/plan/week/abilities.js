@@ -8,6 +8,8 @@
 // - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
 //   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
 //   length.
+import dropWhile from 'lodash/dropWhile.js';
+
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
@@ -49,7 +51,7 @@ function getBeginnerSwimLimitMin(longestM) {
 }
 
 function getSwimProgress({ length, date }, weekCount, { recentSessions }) {
-  const swims = weekCount > 0 ? recentSessions.swim.filter((swim) => swim.date >= date) : [];
+  const swims = weekCount > 0 ? dropWhile(recentSessions.swim, (swim) => swim.date < date) : [];
   const longestM = Math.max(length, ...swims.map(getSessionLongestM));
   // Weeks without a pool advance nothing.
   const stepCount = Math.min(weekCount, swims.length);
