@@ -115,7 +115,7 @@ test('extraHardMin takes nothing from the warm-up or the cool-down', () => {
 
 test('extraHardMin shows in the title and the zone', () => {
   const { title, zone } = buildTestWorkout('run-easy', 45, { extraHardMin: 10 });
-  assert.deepEqual({ title, zone }, { title: 'Easy run + extra tempo', zone: 3 });
+  assert.deepEqual({ title, zone }, { title: 'Easy run + tempo', zone: 3 });
 });
 
 test('a strength block takes the last five minutes of a short session', () => {

@@ -15,7 +15,7 @@ export function annotateWorkout(workout, template, options) {
   const { easyLegs, injuredSports } = options.prescription;
   if (extraHardMin && workout.steps.some((step) => step.label === EXTRA_TEMPO.label)) {
     workout.zone = Math.max(workout.zone, EXTRA_TEMPO.zone);
-    appendNote(workout, '+ extra tempo', 'This time, some of the easy minutes are at tempo.');
+    appendNote(workout, '+ tempo', 'This time, some of the easy minutes are at tempo.');
   }
   if (easyLegs?.length === 1 && template.isHard) {
     const legName = BRICK_LEG_NAMES[easyLegs[0]];
