@@ -10,7 +10,7 @@ import { getTemplate } from '../workouts/catalog.js';
 import { getMinDurationMin } from '../workouts/minDuration.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { isTest, isUnfinished } from './drafts.js';
-import { getSpareMin } from './spareMinutes.js';
+import { getMaxExtensionMin } from './maxExtension.js';
 
 export const TEST_TEMPLATE_IDS = { swim: 'swim-test', bike: 'bike-test', run: 'run-test' };
 
@@ -47,7 +47,7 @@ function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
   );
   if (isRideOrRun(draft) && durationMin >= longDayMin) return false;
   const addedMin = durationMin - draft.prescription.durationMin;
-  return addedMin <= getSpareMin(state, draft.date, drafts);
+  return addedMin <= getMaxExtensionMin(state, draft.date, drafts);
 }
 
 /** Returns the prescription of a test in the place of draft, or null when draft cannot hold one. */

@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy.js';
 import omit from 'lodash/omit.js';
 
-import { carryAdjustments } from '../plan/commands/editAdjustments.js';
+import { reapplyAdjustments } from '../plan/commands/editAdjustments.js';
 import { saveRecords } from '../records.js';
 
 function getSessionTypeKey({ type, sessionId }) {
@@ -14,9 +14,9 @@ function getSessionTypeKey({ type, sessionId }) {
  */
 export function extendDayWideAdjustments(state, { plan, adjustments }, context) {
   const previousState = { ...state, adjustments, plan: omit(plan, 'checkpoint') };
-  const carried = carryAdjustments(previousState, { ...state, adjustments }, plan, context);
+  const reapplied = reapplyAdjustments(previousState, { ...state, adjustments }, plan, context);
   const copies = differenceBy(
-    carried.state.adjustments,
+    reapplied.state.adjustments,
     state.adjustments,
     getSessionTypeKey,
   ).filter(({ type }) => type !== 'move');

@@ -19,7 +19,7 @@ import { listReturns } from './sportHistory.js';
 
 const RETURN_FLAGS = ['isEasyOnly', 'delaysTest', 'isEntryLevel', 'needsRestDays'];
 
-/** An easy-only session proves no higher level, so it stays at the highest completed. */
+/** With isEasyOnly, the level stays at the highest completed in history. */
 function getLevel(history, draft, planned, day, isEasyOnly) {
   const step = isEasyOnly ? 0 : 1;
   const lastEntry = history.entries.at(-1);

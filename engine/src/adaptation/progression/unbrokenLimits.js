@@ -95,8 +95,8 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
 
   const lastWeekDate = addDays(day.date, -DAYS_PER_WEEK);
   const lastWeekLongest = getLongest(entries.filter(({ date }) => date <= lastWeekDate));
-  const mayGrow = !isFirstWeekBack && lastWeekLongest !== undefined;
-  const maxLength = Math.max(longest, mayGrow ? ladder.getNextLength(lastWeekLongest) : 0);
+  const canGrow = !isFirstWeekBack && lastWeekLongest !== undefined;
+  const maxLength = Math.max(longest, canGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
   const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
   const isBehindBaseline = listFollowedEntries(history, fromDate, day).some(isLonger);

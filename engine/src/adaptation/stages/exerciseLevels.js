@@ -19,7 +19,7 @@ const COMPLETION_DAY_COUNT = 56;
 const RATING_DAY_COUNT = 182;
 const EASY_STREAK_LENGTH = 2;
 
-// Repetitions are not timed, so a brisk athlete completes every set in less than durationMin.
+// Repetitions are not timed, so all sets can be completed in less than durationMin.
 const MIN_COMPLETED_SHARE = 2 / 3;
 
 /** Returns 'dryland' or 'strength', or null for a session with no exercises. */

@@ -48,7 +48,9 @@ function describeLevelChange(levelChange, { isLimited, sport }) {
   return `Exercises ${countText} easier: ${cause}`;
 }
 
-/** Adds none if the steps are the planned level's, as in a recovery week with the same variation. */
+/**
+ * Adds no reason when draft has the steps of its planned level, as can happen in a recovery week.
+ */
 function addLevelReason(draft, { isLimited, sport }) {
   const plannedLevel = getPlannedExerciseLevel(draft.prescription);
   const levelChange = draft.prescription.exerciseLevel - plannedLevel;

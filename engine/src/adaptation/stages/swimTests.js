@@ -10,7 +10,7 @@ import {
   mapRemainingDrafts,
   updatePrescription,
 } from '../drafts.js';
-import { getSpareMin } from '../spareMinutes.js';
+import { getMaxExtensionMin } from '../maxExtension.js';
 import { CHANGE_NOTICE_DAYS } from '../thresholdNotices.js';
 import { findTestReference, isAfterReference } from '../thresholds.js';
 
@@ -35,7 +35,7 @@ function resizeSwim(draft, test, { state, drafts }) {
     !hasReason(draft, 'lengthLimit') &&
     requiredMin > Math.max(prescription.durationMin, getMinDurationMin(prescription)) &&
     requiredMin <= MAX_DURATIONS_MIN.swim &&
-    requiredMin - prescription.durationMin <= getSpareMin(state, draft.date, drafts);
+    requiredMin - prescription.durationMin <= getMaxExtensionMin(state, draft.date, drafts);
   if (needsMoreTime) {
     const cause = `the distance takes longer at the pace of ${testText}`;
     const text = describeDurationChange(prescription.durationMin, requiredMin, { cause });

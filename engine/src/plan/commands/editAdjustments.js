@@ -1,4 +1,4 @@
-// Carries the athlete's adjustments of upcoming sessions through the edits of a day. An original is
+// Reapplies the athlete's adjustments of upcoming sessions after each edit of a day. An original is
 // an adjustment as the athlete made it. Its `date` is a move's destination or, for a skip or an
 // easing, the day that it covers as a whole. The checkpoint refers to the originals, so each edit
 // derives the stored adjustments from them and not from the result of the edit before.
@@ -90,7 +90,7 @@ function replaceAdjustments(state, previousAdjustments, adjustments, context) {
  * Returns `{ state, adjustmentReferences }`: state with the adjustments of previousState fitted to
  * its plan, and the checkpoint's references to their originals. basePlan is the checkpoint's plan.
  */
-export function carryAdjustments(previousState, state, basePlan, context) {
+export function reapplyAdjustments(previousState, state, basePlan, context) {
   const { today } = context;
   const checkpointOriginals = listCheckpointOriginals(previousState, today);
   const listSessions = createSessionLister(previousState, checkpointOriginals, today);

@@ -11,7 +11,7 @@ import { getLoggedSessionIds, updatePlan } from '../generateWeeks.js';
 import { createCheckpoint, findOpenCheckpoint, restoreCheckpoint } from './checkpoint.js';
 import { startPlan } from './createTrainingState.js';
 import { assertDatePlausible, assertPlanStarted, isBuiltOnLaterDate } from './deviceDate.js';
-import { carryAdjustments } from './editAdjustments.js';
+import { reapplyAdjustments } from './editAdjustments.js';
 import { fitWeeksToDate } from './fitWeeksToDate.js';
 import { affectsPlan, replanWeeks } from './replan.js';
 
@@ -74,15 +74,15 @@ export function editPlan(state, changes, context, date = context.today) {
     : replanWeeks(baseState, edit, { today: date, loggedSessions, hasAddedSession });
   const plannedState = fitWeeksToDate(editedState, context.today);
 
-  const carried = carryAdjustments(state, plannedState, baseState.plan, {
+  const reapplied = reapplyAdjustments(state, plannedState, baseState.plan, {
     ...context,
     today: date,
   });
-  if (isReversed) return raiseVersion(state, carried.state);
+  if (isReversed) return raiseVersion(state, reapplied.state);
   const checkpoint = {
     ...createCheckpoint(baseState, date),
     ...pick(edit, CHECKPOINT_EDIT_FIELDS),
-    adjustments: carried.adjustmentReferences,
+    adjustments: reapplied.adjustmentReferences,
   };
-  return raiseVersion(state, updatePlan(carried.state, { checkpoint }));
+  return raiseVersion(state, updatePlan(reapplied.state, { checkpoint }));
 }

@@ -96,7 +96,7 @@ function getLoadingTarget(weekContext, startingMin, lastLoading) {
     minVolumeMin: floorToStep(keptMin),
     heldVolumeMin: floorToStep(heldMin),
     maxLoad: MAX_LOAD_RATIO * lastLoading.load,
-    putsVolumeFirst: requiredMin > lastMin,
+    prioritizesVolume: requiredMin > lastMin,
     isLower: volumeMin < (1 - MAX_DISPLACED_SHARE) * lastMin,
   };
 }
@@ -128,7 +128,7 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
 /**
  * Returns the target of a week's last seven days. The sessions share volumeMin and are then
  * multiplied by durationScale, within maxVolumeMin. To keep maxLoad they are trimmed as far as
- * minVolumeMin before they lose hard minutes or, with putsVolumeFirst, whole hard sessions. isLower
+ * minVolumeMin before they lose hard minutes or, with prioritizesVolume, whole hard sessions. isLower
  * tells that the volume falls below the last loading week's. heldVolumeMin is the minVolumeMin of
  * a week that need not rise.
  */
@@ -144,7 +144,7 @@ export function getWeekTarget(weekContext) {
     heldVolumeMin: 0,
     maxVolumeMin: getMaxVolumeMin(weekContext.schedule),
     maxLoad: Infinity,
-    putsVolumeFirst: false,
+    prioritizesVolume: false,
     isLower: false,
     ...getTarget(weekContext, startingMin, lastLoading),
   };

@@ -1,12 +1,12 @@
 // What the athlete can do in each sport in the planned week. An ability has these fields:
 // - isBeginner: the sport gets beginner workouts and no test;
-// - racesEasily: its leg is paced easily, so it gets no race-pace work;
+// - hasEasyRacePace: its leg is paced easily, so it gets no race-pace work;
 // - maxDurationMin: the limit that a recently stated length puts on its sessions;
 // - isNewlyStated: no loading week has followed that length, so no earlier session limits it;
 // - statedMin, for bike and run: the length that the long session keeps, as far as the hours allow;
 // - run only, intervalMin: the running between two walks; undefined for continuous running;
 // - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
-//   mayGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
+//   canGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
 //   length.
 import dropWhile from 'lodash/dropWhile.js';
 
@@ -34,14 +34,14 @@ const MAX_BEGINNER_SWIM_MIN = 40;
 
 const UNLIMITED_ABILITY = {
   isBeginner: false,
-  racesEasily: false,
+  hasEasyRacePace: false,
   maxDurationMin: Infinity,
   isNewlyStated: false,
   statedMin: 0,
   intervalMin: undefined,
   longestM: Infinity,
   maxContinuousM: Infinity,
-  mayGrow: false,
+  canGrow: false,
   lessonIndex: undefined,
 };
 
@@ -56,14 +56,14 @@ function getSwimProgress({ length, date }, weekCount, { recentSessions }) {
   // Weeks without a pool advance nothing.
   const stepCount = Math.min(weekCount, swims.length);
   const lessonCount = listTemplates('swim', 'learnToSwim').length;
-  const isLearning = length < POOL_LENGTH_M && stepCount < lessonCount;
+  const needsLessons = length < POOL_LENGTH_M && stepCount < lessonCount;
   return {
     isBeginner: longestM < BEGINNER_LIMITS.swim,
     maxDurationMin: getBeginnerSwimLimitMin(longestM),
     longestM,
-    maxContinuousM: isLearning ? POOL_LENGTH_M : getMaxContinuousSwimM(longestM),
-    mayGrow: stepCount > 0 && !isLearning,
-    lessonIndex: isLearning ? stepCount : undefined,
+    maxContinuousM: needsLessons ? POOL_LENGTH_M : getMaxContinuousSwimM(longestM),
+    canGrow: stepCount > 0 && !needsLessons,
+    lessonIndex: needsLessons ? stepCount : undefined,
   };
 }
 
@@ -84,7 +84,7 @@ function getRunProgress({ length }, weekCount, { statedLengths, recentSessions }
   const intervalMin = RUN_INTERVALS_MIN[index];
   // An earlier release, or a threshold that was since cleared, can have planned continuous runs.
   if (intervalMin && !statedLengths.run && recentSessions.run.some(isContinuousRun)) return {};
-  return { isBeginner: true, racesEasily: true, intervalMin };
+  return { isBeginner: true, hasEasyRacePace: true, intervalMin };
 }
 
 const PROGRESS_GETTERS = { swim: getSwimProgress, bike: getRideProgress, run: getRunProgress };
@@ -116,7 +116,7 @@ function getAbility(sport, state, summary, isLoading) {
   const limitMin = getStatedLimitMin(sport, stated, weekCount, ability);
   return {
     ...ability,
-    racesEasily: stated.length < BEGINNER_LIMITS[sport],
+    hasEasyRacePace: stated.length < BEGINNER_LIMITS[sport],
     maxDurationMin: Math.min(ability.maxDurationMin, limitMin),
     isNewlyStated: doneWeekCount === 0,
     statedMin: sport === 'swim' ? 0 : stated.length,

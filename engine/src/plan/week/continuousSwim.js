@@ -15,8 +15,8 @@ const WEEKS_PER_GROWTH_STEP = 3;
 /** A beginner swims further every week, and any other athlete often enough to reach the race. */
 function isGrowthDue(weekContext) {
   const { abilities, goal, weeksToRace } = weekContext;
-  const { isBeginner, longestM, mayGrow } = abilities.swim;
-  if (!isLoadingWeek(weekContext) || !mayGrow) return false;
+  const { isBeginner, longestM, canGrow } = abilities.swim;
+  if (!isLoadingWeek(weekContext) || !canGrow) return false;
   if (isBeginner || !goal.legs) return isBeginner;
   const stepCount = Math.ceil(
     Math.log(goal.legs.swimM / longestM) / Math.log(EXPECTED_GROWTH_RATIO),

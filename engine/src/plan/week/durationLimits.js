@@ -110,7 +110,7 @@ export function listMaxDurations(placements, intents, weekContext) {
   const growthLimits = getGrowthLimits(weekContext);
   const maxRideMin = placements.find(({ sport }) => sport === 'bike')?.maxDurationMin ?? 0;
   const longLimits = getLongSessionLimits(Math.min(growthLimits.bike, maxRideMin), weekContext);
-  const shortRunShare = weekContext.abilities.run.racesEasily
+  const shortRunShare = weekContext.abilities.run.hasEasyRacePace
     ? NEW_RUNNER_SHORT_RUN_SHARE
     : SHORT_RUN_SHARE;
   const maxShortRunMin = shortRunShare * Math.min(growthLimits.run, longLimits.run);

@@ -44,17 +44,17 @@ function findLongestSlot(slots, isCandidate, weekContext) {
 }
 
 /** Returns the slot above its preferredDurationMin that most exceeds its idealDurationMin. */
-export function findSpareSlot(slots, weekContext) {
+export function findSurplusSlot(slots, weekContext) {
   const hasSurplus = (slot) => slot.durationMin > slot.bounds.preferredDurationMin;
   return findLongestSlot(slots, hasSurplus, weekContext);
 }
 
-/** Returns findSpareSlot, or else a long slot, or else any that can lose DURATION_STEP_MIN. */
+/** Returns findSurplusSlot, or else a long slot, or else any that can lose DURATION_STEP_MIN. */
 export function findSlotToShorten(slots, weekContext) {
   const isNearPreferred = ({ placement, durationMin, bounds }) =>
     placement.isLong && durationMin > MIN_PREFERRED_LONG_SHARE * bounds.preferredDurationMin;
   return (
-    findSpareSlot(slots, weekContext) ??
+    findSurplusSlot(slots, weekContext) ??
     findLongestSlot(slots, isNearPreferred, weekContext) ??
     findLongestSlot(slots, () => true, weekContext)
   );
@@ -115,13 +115,13 @@ function getPreferredMin(request, meanMin, weekContext) {
   const previousSession = findPreviousKeySession(request, weekContext);
   if (!previousSession || weekContext.target.isLower) return swimMin;
   if (previousSession.durationMin > MAX_CONTINUED_RATIO * idealDurationMin) return swimMin;
-  const mayGrow =
+  const canGrow =
     previousSession.durationMin <
       Math.min(MAX_PREFERRED_RATIO * idealDurationMin, maxDurationMin) &&
-    !weekContext.target.putsVolumeFirst;
+    !weekContext.target.prioritizesVolume;
   return Math.max(
     swimMin,
-    mayGrow ? getNextKeyDurationMin(previousSession) : previousSession.durationMin,
+    canGrow ? getNextKeyDurationMin(previousSession) : previousSession.durationMin,
   );
 }
 

@@ -47,7 +47,7 @@ export function layOutWeek(sessionCount, weekContext) {
   const { schedule, race, dates, endDate, planStartDate, longDaySport, goal } = weekContext;
   const getLayout = getLayoutCreator(schedule);
   const raceWeekday = race ? getWeekday(endDate) : undefined;
-  const isNewRunner = weekContext.abilities.run.racesEasily;
+  const isNewRunner = weekContext.abilities.run.hasEasyRacePace;
   const options = { sessionCount, raceWeekday, longDaySport, isNewRunner, goal };
   const placements = getLayout(options);
   if (dates[0] !== planStartDate) return placements;

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { findAdjacentHardDate, MAX_PLANNED_HARD_SHARE } from '../../rules/intensity.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
-import { findSlotToShorten, findSpareSlot } from './durations.js';
+import { findSlotToShorten, findSurplusSlot } from './durations.js';
 import { findPreviousKeySession } from './keySessions.js';
 import { lowerSlotLevel, prescribeSlot, shortenSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
@@ -64,7 +64,7 @@ function trimMinutes(slots, weekContext) {
 
 function trimAddedMinutes(slots, weekContext) {
   if (sumDurationMin(slots) - DURATION_STEP_MIN < weekContext.target.minVolumeMin) return undefined;
-  return trimSlot(slots, findSpareSlot(slots, weekContext), weekContext);
+  return trimSlot(slots, findSurplusSlot(slots, weekContext), weekContext);
 }
 
 function isRehearsal({ intent }) {
@@ -124,7 +124,7 @@ export function separateHardDays(slots, weekContext) {
   const adjacentSlots = hardSlots.filter(
     ({ date, isKept }) => !isKept && findAdjacentHardDate(date, hardSessions),
   );
-  // A long session is made easy first, as it is still worth doing without its hard minutes.
+  // A long session is made easy first, because its durationMin matters more than its hardMin.
   const slot = adjacentSlots.find(({ placement }) => placement.isLong) ?? adjacentSlots[0];
   return slot ? separateHardDays(easeSlot(slots, slot, weekContext), weekContext) : slots;
 }
@@ -149,14 +149,15 @@ export function limitHardShare(slots, weekContext) {
 
 function listLoadReductions({ phase, target }, hasTest) {
   const firstReductions = [trimAddedMinutes, lowerHardestLevel];
-  // A test may replace other hard work, but it is deferred before it costs volume.
+  // A test may replace other hard sessions, but is deferred when it would reduce the week's
+  // minutes.
   if (hasTest) return [...firstReductions, easeHardestSlot];
   // A taper loses a session before it loses its race-pace efforts.
   if (phase === 'taper') return [...firstReductions, trimMinutes];
   const lastReductions = [trimMinutes, easeHardestSlot, lowerEasySlotToZone1];
   return [
     ...firstReductions,
-    ...(target.putsVolumeFirst ? [easeExtraHardSlot] : []),
+    ...(target.prioritizesVolume ? [easeExtraHardSlot] : []),
     ...lastReductions,
   ];
 }

@@ -58,7 +58,7 @@ function addLeadIn(fullWeekSlots, weekContext) {
 }
 
 function addBeginnerSports({ race, abilities }) {
-  const sports = TRIATHLON_SPORTS.filter((sport) => abilities[sport].racesEasily);
+  const sports = TRIATHLON_SPORTS.filter((sport) => abilities[sport].hasEasyRacePace);
   return omitAbsentFields({ ...race, beginnerSports: sports.length > 0 ? sports : undefined });
 }
 

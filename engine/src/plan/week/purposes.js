@@ -144,17 +144,17 @@ function getPlannedPurpose(placement, placements, weekContext) {
 /** Returns purpose, or a gentler one where the athlete's ability in the sport calls for it. */
 function fitToAbility(purpose, placement, { abilities, block }) {
   const { sport } = placement;
-  const { isBeginner, racesEasily, intervalMin } = abilities[sport] ?? {};
+  const { isBeginner, hasEasyRacePace, intervalMin } = abilities[sport] ?? {};
   if (intervalMin) return getEasyPurpose({ placement });
   const isKey = KEY_PURPOSES.includes(purpose);
   if (sport === 'swim') {
-    if (purpose === 'opener' && (isBeginner || racesEasily)) return 'endurance';
+    if (purpose === 'opener' && (isBeginner || hasEasyRacePace)) return 'endurance';
     return isKey && isBeginner ? 'technique' : purpose;
   }
   if (isKey && isBeginner) return block.isFirst ? 'endurance' : BEGINNER_KEY_PURPOSES[sport];
   // A race-pace brick has race pace in its run too.
-  const isEasyBrick = purpose === 'longRacePace' && abilities.run.racesEasily;
-  return racesEasily || isEasyBrick ? (EASY_RACE_PURPOSES[purpose] ?? purpose) : purpose;
+  const isEasyBrick = purpose === 'longRacePace' && abilities.run.hasEasyRacePace;
+  return hasEasyRacePace || isEasyBrick ? (EASY_RACE_PURPOSES[purpose] ?? purpose) : purpose;
 }
 
 /**

@@ -7,7 +7,7 @@ import { TRIATHLON_SPORTS } from '../schemas/fields.js';
 import { listDayLimits } from './stages/dayLimit.js';
 
 /** Returns the minutes that the calendar lets one session of date gain. drafts are sorted by date. */
-export function getSpareMin(state, date, drafts) {
+export function getMaxExtensionMin(state, date, drafts) {
   const { plan } = state;
   const range = createDayRange(date);
   const dayLimit = listDayLimits(state, range).at(-1);
@@ -19,6 +19,6 @@ export function getSpareMin(state, date, drafts) {
   const maxWeekMin = 60 * (getSchedulePeriod(plan, date).maxWeeklyHours ?? Infinity);
   const weekMin = sumBy(listFullWeekSessions(findWeek(plan, date)), 'durationMin');
   // Each sport may lengthen a session of the same week.
-  const spareWeekMin = (maxWeekMin - weekMin) / TRIATHLON_SPORTS.length;
-  return Math.min(spareWeekMin, maxDayMin - sumBy(dayDrafts, 'prescription.durationMin'));
+  const remainingWeekMin = (maxWeekMin - weekMin) / TRIATHLON_SPORTS.length;
+  return Math.min(remainingWeekMin, maxDayMin - sumBy(dayDrafts, 'prescription.durationMin'));
 }
