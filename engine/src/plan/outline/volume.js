@@ -128,9 +128,9 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
 /**
  * Returns the target of a week's last seven days. The sessions share volumeMin and are then
  * multiplied by durationScale, within maxVolumeMin. To keep maxLoad they are trimmed as far as
- * minVolumeMin before they lose hard minutes or, with prioritizesVolume, whole hard sessions. isLower
- * tells that the volume falls below the last loading week's. heldVolumeMin is the minVolumeMin of
- * a week that need not rise.
+ * minVolumeMin before they lose hard minutes or, with prioritizesVolume, whole hard sessions.
+ * isLower tells that the volume falls below the last loading week's. heldVolumeMin is the
+ * minVolumeMin of a week that need not rise.
  */
 export function getWeekTarget(weekContext) {
   const { startingHours, lastLoadingWeek, isRestart } = weekContext.summary;
