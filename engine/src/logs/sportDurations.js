@@ -27,10 +27,10 @@ export function getPlannedMinBySport(
   prescription,
   sport = getTemplate(prescription.templateId, prescription.sport).sport,
 ) {
-  const getMin = (legSport) => getPlannedMin(prescription, sport, legSport);
+  const getLegMin = (legSport) => getPlannedMin(prescription, sport, legSport);
   return sport === 'brick'
-    ? { bike: getMin('bike'), run: getMin('run') }
-    : { [sport]: getMin(sport) };
+    ? { bike: getLegMin('bike'), run: getLegMin('run') }
+    : { [sport]: getLegMin(sport) };
 }
 
 /** The block comes last, so it takes only the minutes of typedMin beyond the sport's planned ones. */
