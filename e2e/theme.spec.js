@@ -7,14 +7,16 @@ import { openRunDay } from './support/runDay.js';
 
 const PROFILE_ROW_NAMES = [
   /^Race/,
+  /^Hours/,
   /^Schedule/,
   /^Equipment/,
   /^Limiter/,
+  /^Units/,
   /zones/i,
   /test result/i,
-  /outage/i,
   /^Health/,
   /^Strava/,
+  /^Privacy/,
 ];
 
 function formatAsRgb(hexColor) {
@@ -55,7 +57,7 @@ async function expectDarkTodayScreens(page) {
     'Close',
     'Injury and time off',
   ]);
-  for (const formName of ['Add a niggle', 'Add time off']) {
+  for (const formName of ['Add a niggle', 'Add time off', 'Add a trip']) {
     await expectDarkPath(page, [formName]);
     await expectDarkScreen(page, page.getByRole('heading', { name: formName }));
     await pressButton(page, 'Back');
@@ -98,6 +100,7 @@ async function expectDarkLaunchScreen(page) {
 test('acceptance 11: in dark mode every screen is dark, the launch screen included', async ({
   page,
 }) => {
+  test.slow();
   await openRunDay(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(getTodayCard(page, 'Run')).toHaveCSS(

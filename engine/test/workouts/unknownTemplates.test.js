@@ -91,7 +91,7 @@ for (const [commandName, input] of [
   ['createProposal', { requestText: 'make today easier' }],
 ]) {
   test(`no query throws after ${commandName} with ${JSON.stringify(input)}`, () => {
-    assert.doesNotThrow(() => runQueries(engine[commandName](state, input, context)));
+    assert.doesNotThrow(() => runQueries(Reflect.get(engine, commandName)(state, input, context)));
   });
 }
 
@@ -99,7 +99,7 @@ for (const commandName of ['skipSession', 'easeSession', 'shortenSession']) {
   test(`no query throws after ${commandName} in each sport`, () => {
     const changedState = sessionOfEachSport.reduce(
       (currentState, { id: sessionId }) =>
-        engine[commandName](currentState, { sessionId }, context),
+        Reflect.get(engine, commandName)(currentState, { sessionId }, context),
       state,
     );
     assert.doesNotThrow(() => runQueries(changedState));
