@@ -40,7 +40,7 @@ function createUnknownWorkout(template, { durationMin }) {
 }
 
 // Returns null when the template is above maxZone or its main set does not fit.
-function buildFromTemplate(template, prescription, { defaultExerciseLevel, poolUnit }) {
+function buildFromTemplate(template, prescription, { getDefaultExerciseLevel, poolUnit }) {
   const { durationMin, easyLegs } = prescription;
   const isEasyOnly = prescription.maxZone || easyLegs?.length === BRICK_LEG_COUNT;
   if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
@@ -55,7 +55,7 @@ function buildFromTemplate(template, prescription, { defaultExerciseLevel, poolU
     hardShareFactor: (prescription.fullDurationMin ?? durationMin) / durationMin,
     extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,
     poolUnit,
-    defaultExerciseLevel,
+    getDefaultExerciseLevel,
   };
   const stepList = STEP_BUILDERS[template.sport](template, options);
   if (!stepList) return null;
@@ -70,7 +70,7 @@ function buildFromTemplate(template, prescription, { defaultExerciseLevel, poolU
  * Returns `{ sport, title, description, zone, steps, load, hardMin, testSport? }`, and for a swim
  * its distanceM and the poolUnit of options, in which its steps are round.
  * A template that maxZone or durationMin rules out falls back to its easy template, title included.
- * With neither exerciseLevel nor defaultExerciseLevel, exercises are the legacy ones.
+ * With neither exerciseLevel nor a result of options.getDefaultExerciseLevel, exercises are the legacy ones.
  */
 export function buildWorkout(prescription, options = {}) {
   const template = getTemplate(prescription.templateId, prescription.sport);

@@ -13,18 +13,12 @@ export function calculateIntensityLoad(durationSec, intensityFactor) {
 
 const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
 
-/** Adds count times addedTotals to totals, in place. */
-export function addTotals(totals, addedTotals, count) {
-  totals.durationSec += count * addedTotals.durationSec;
-  totals.hardSec += count * addedTotals.hardSec;
-  totals.distanceM += count * addedTotals.distanceM;
-  totals.load += count * addedTotals.load;
-}
-
-/** Returns the totals of a step that is not a repeat. */
-export function calculateStepTotals({ durationSec, targetZone, distanceM = 0 }) {
-  const hardSec = targetZone > MAX_EASY_ZONE ? durationSec : 0;
-  return { durationSec, hardSec, distanceM, load: durationSec * LOADS_PER_SEC[targetZone] };
+/** Adds repeatCount times a step that is not a repeat to totals, in place. */
+export function addStepTotals(totals, { durationSec, targetZone, distanceM }, repeatCount) {
+  totals.durationSec += repeatCount * durationSec;
+  totals.load += repeatCount * (durationSec * LOADS_PER_SEC[targetZone]);
+  if (targetZone > MAX_EASY_ZONE) totals.hardSec += repeatCount * durationSec;
+  if (distanceM) totals.distanceM += repeatCount * distanceM;
 }
 
 function addSteps(totals, steps, repeatCount) {
@@ -32,7 +26,7 @@ function addSteps(totals, steps, repeatCount) {
   for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
     const step = steps[stepIndex];
     if (step.steps) addSteps(totals, step.steps, repeatCount * step.repeatCount);
-    else addTotals(totals, calculateStepTotals(step), repeatCount);
+    else addStepTotals(totals, step, repeatCount);
   }
 }
 

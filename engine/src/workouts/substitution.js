@@ -3,7 +3,6 @@ import isEqual from 'lodash/isEqual.js';
 import isMatch from 'lodash/isMatch.js';
 
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
-import { SESSION_SPORTS } from '../schemas/fields.js';
 import { getTemplate, listTemplates } from './catalog.js';
 import { rotateTemplates } from './selectTemplate.js';
 
@@ -82,17 +81,16 @@ const SUBSTITUTIONS = [
   },
 ];
 
-const SUBSTITUTIONS_BY_SPORT = Object.fromEntries(
-  SESSION_SPORTS.map((sport) => [sport, SUBSTITUTIONS.filter((row) => row.sports.includes(sport))]),
+const listRowsOfMissingEquipment = memoizeByIdentity((equipment) =>
+  SUBSTITUTIONS.filter((row) => row.missing.every((name) => !equipment[name])),
 );
 
-/** Without templateEquipment, `needs` is not checked. */
-function findSubstitution({ sport, equipment: templateEquipment }, equipment) {
-  const isMissing = (name) => !equipment[name];
-  return SUBSTITUTIONS_BY_SPORT[sport].find(
-    (row) =>
-      row.missing.every(isMissing) &&
-      (!templateEquipment || !row.needs || templateEquipment.includes(row.needs)),
+/** Without template.equipment, `needs` is not checked. */
+function findSubstitution(template, equipment) {
+  return listRowsOfMissingEquipment(equipment).find(
+    ({ sports, needs }) =>
+      sports.includes(template.sport) &&
+      (!template.equipment || !needs || template.equipment.includes(needs)),
   );
 }
 

@@ -8,19 +8,17 @@ function isSnapshot(prescription) {
 }
 
 /** A session that is not logged has the current exercises; a snapshot has those it was logged with. */
-function buildSessionWorkout(prescription, poolUnit) {
-  const defaultExerciseLevel = isSnapshot(prescription)
-    ? undefined
-    : getPlannedExerciseLevel(prescription);
-  return buildWorkout(prescription, { defaultExerciseLevel, poolUnit });
+function getDefaultExerciseLevel(prescription) {
+  return isSnapshot(prescription) ? undefined : getPlannedExerciseLevel(prescription);
+}
+
+function createWorkoutCache(poolUnit) {
+  const options = { getDefaultExerciseLevel, poolUnit };
+  return memoizeByIdentity((prescription) => buildWorkout(prescription, options));
 }
 
 /** Returns the workout of a session, built once for each prescription object. */
-export const getWorkout = memoizeByIdentity((prescription) =>
-  buildSessionWorkout(prescription, 'm'),
-);
+export const getWorkout = createWorkoutCache('m');
 
 /** Returns the workout of a swim in a yard pool. Planning and adaptation read getWorkout. */
-export const getYardWorkout = memoizeByIdentity((prescription) =>
-  buildSessionWorkout(prescription, 'yd'),
-);
+export const getYardWorkout = createWorkoutCache('yd');

@@ -1,13 +1,14 @@
 // Builds the steps of a strength or dryland session: warm-up, main exercises, core and stretches.
 import range from 'lodash/range.js';
 
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { LEGACY_STEP_BUILDERS } from '../legacy/legacySteps.js';
 import { STRENGTH_BLOCK, UPPER_BODY_BLOCK } from '../templates/exerciseBlocks.js';
 import { listSets } from './exerciseSets.js';
 import { replaceInjuredExercises } from './injuredExercises.js';
 import { getCoolDown, getWarmUp, MOBILITY_STEP_SEC } from './mobilitySteps.js';
-import { fitUnits } from './sets.js';
-import { appendSet, appendStepList, startStepList } from './stepList.js';
+import { fitBlock, listBlockSizes } from './sets.js';
+import { appendSet, appendSets, appendStepList, startStepList } from './stepList.js';
 
 const MAX_WARM_UP_SHARE = 0.25;
 const MAX_WARM_UP_SEC = 300;
@@ -30,9 +31,9 @@ const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
   ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
 ]);
 
-function getExerciseOptions({ prescription, defaultExerciseLevel }) {
+function getExerciseOptions({ prescription, getDefaultExerciseLevel }) {
   const { level, injuredSports, mobilityIndex, hasNoBand, exerciseSwaps } = prescription;
-  const exerciseLevel = prescription.exerciseLevel ?? defaultExerciseLevel;
+  const exerciseLevel = prescription.exerciseLevel ?? getDefaultExerciseLevel?.(prescription);
   return { level, exerciseLevel, injuredSports, mobilityIndex, hasNoBand, exerciseSwaps };
 }
 
@@ -40,12 +41,16 @@ function getStepBuilders({ exerciseLevel }) {
   return exerciseLevel === undefined ? LEGACY_STEP_BUILDERS : STEP_BUILDERS;
 }
 
-/** Appends as many units of sets as fit in maxSec, and returns their duration. */
-function appendSets(stepList, sets, { maxSec, maxSetCount }) {
-  const limits = { unitCount: sets.length * maxSetCount, maxSec, maxHardSec: Infinity };
-  const { unitCounts, durationSec } = fitUnits(sets, SET_ORDERS[sets.length], limits);
-  sets.forEach((set, setIndex) => appendSet(stepList, set, unitCounts[setIndex]));
-  return durationSec;
+// A set lasts its entry's setSec at every level, and no limit reads its hardSec.
+const listEntrySizes = memoizeByIdentity((entries) =>
+  listBlockSizes(
+    entries.map(({ setSec }) => ({ durationSec: setSec, hardSec: 0 })),
+    SET_ORDERS[entries.length],
+  ),
+);
+
+function fitEntries(entries, maxSetCount, maxSec) {
+  return fitBlock(listEntrySizes(entries), entries.length * maxSetCount, maxSec);
 }
 
 /** Returns a step list of durationSec. */
@@ -59,18 +64,23 @@ export function buildExerciseSteps(plannedTemplate, workoutOptions) {
   const warmUpSec = Math.min(MAX_WARM_UP_SEC, durationSec * MAX_WARM_UP_SHARE);
   const warmUpStepCount = Math.floor(warmUpSec / MOBILITY_STEP_SEC);
   const warmUp = builders.getWarmUp(template, warmUpStepCount, options);
-  const stepList = startStepList(warmUp);
-  let remainingSec = durationSec - warmUp.durationSec;
-  remainingSec -= appendSets(stepList, builders.listSets(template.main, options), {
-    maxSec: remainingSec * mainShare,
-    maxSetCount: maxMainSetCount,
-  });
+  const afterWarmUpSec = durationSec - warmUp.durationSec;
+  const main = fitEntries(template.main, maxMainSetCount, afterWarmUpSec * mainShare);
+  const afterMainSec = afterWarmUpSec - main.durationSec;
   const extraStretchSec = durationSec >= MIN_SEC_FOR_EXTRA_STRETCH ? builders.extraStretchSec : 0;
-  remainingSec -= appendSets(stepList, builders.listSets(template.core, options), {
-    maxSec: remainingSec - minStretchSec - extraStretchSec,
-    maxSetCount: maxCoreSetCount,
-  });
-  appendStepList(stepList, builders.getCoolDown(template, remainingSec, options));
+  const core = fitEntries(
+    template.core,
+    maxCoreSetCount,
+    afterMainSec - minStretchSec - extraStretchSec,
+  );
+
+  const stepList = startStepList(warmUp);
+  appendSets(stepList, builders.listSets(template.main, options), main);
+  appendSets(stepList, builders.listSets(template.core, options), core);
+  appendStepList(
+    stepList,
+    builders.getCoolDown(template, afterMainSec - core.durationSec, options),
+  );
   return stepList;
 }
 

@@ -1,7 +1,7 @@
 // Fills the time between the warm-up and the cool-down of a swim, ride or run.
 import { roundDown } from './durations.js';
-import { fitUnits } from './sets.js';
-import { appendFiller, appendSet } from './stepList.js';
+import { fitBlock } from './sets.js';
+import { appendFiller, appendSets } from './stepList.js';
 
 const MAX_LEVEL = 9;
 const LIGHTENED_UNIT_SHARE = 0.6;
@@ -24,19 +24,20 @@ function getUnitCount({ baseUnitCount, unitOrder }, level) {
 }
 
 // At any level, the first unit may take the share of the highest level.
-function getMaxHardSec({ purpose, isHard, sets, maxSetShare }, level, durationSec) {
-  if (purpose === 'test' || !isHard || maxSetShare < 1) return Infinity;
+function getMaxHardSec({ purpose, sets, maxSetShare }, level, durationSec) {
+  if (purpose === 'test' || maxSetShare < 1) return Infinity;
   const firstHardSec = Math.min(sets[0].hardSec, MAX_HARD_SHARES[MAX_LEVEL] * durationSec);
   return Math.max(firstHardSec, MAX_HARD_SHARES[level] * durationSec);
 }
 
-/** Returns fitUnits of the main sets that level allows within availableSec. */
+/** Returns the size of the main sets that level allows within availableSec. */
 export function fitMainSets(template, availableSec, { level, durationSec, hardShareFactor = 1 }) {
-  return fitUnits(template.sets, template.unitOrder, {
-    unitCount: getUnitCount(template, level),
-    maxSec: Math.min(availableSec, template.maxSetShare * durationSec),
-    maxHardSec: getMaxHardSec(template, level, durationSec * hardShareFactor),
-  });
+  return fitBlock(
+    template.mainSizes,
+    getUnitCount(template, level),
+    Math.min(availableSec, template.maxSetShare * durationSec),
+    template.isHard ? getMaxHardSec(template, level, durationSec * hardShareFactor) : 0,
+  );
 }
 
 // Returns the duration of the tempo units that come nearest to extraHardMin within maxSec.
@@ -78,7 +79,7 @@ export function appendMainSteps(stepList, template, availableSec, options) {
   const leadShare = Math.max(template.leadShare, tempoSec > 0 ? TEMPO_LEAD_SHARE : 0);
   const leadSec = Math.min(template.maxLeadSec, roundDown(easySec * leadShare, LEAD_INCREMENT_SEC));
   easySec -= appendFiller(stepList, template.leadSet, leadSec);
-  sets.forEach((set, setIndex) => appendSet(stepList, set, main.unitCounts[setIndex]));
+  appendSets(stepList, sets, main);
   if (tempoSec > 0) appendFiller(stepList, tempoSet, tempoSec);
   return appendEasySteps(stepList, template, easySec);
 }

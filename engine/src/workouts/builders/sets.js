@@ -12,21 +12,29 @@ export function createRestStep(label, durationSec) {
 }
 
 /**
- * Adds the first unitCount units of unitOrder (indexes into sets) until one would pass maxSec or
- * maxHardSec. A higher limit therefore never removes a unit.
- * Returns the number of units of each set, and their total durationSec and hardSec.
+ * Returns the sizes of a block of sets, indexed by unit count. The block gains its units in
+ * unitOrder, which has indexes into sets. A size is the `unitCounts` of each set, and their total
+ * durationSec and hardSec.
  */
-export function fitUnits(sets, unitOrder, { unitCount, maxSec, maxHardSec }) {
-  const unitCounts = sets.map(() => 0);
-  let durationSec = 0;
-  let hardSec = 0;
-  for (let orderIndex = 0; orderIndex < unitCount; orderIndex += 1) {
-    const setIndex = unitOrder[orderIndex];
+export function listBlockSizes(sets, unitOrder) {
+  const sizes = [{ unitCounts: sets.map(() => 0), durationSec: 0, hardSec: 0 }];
+  unitOrder.forEach((setIndex, unitCount) => {
+    const { unitCounts, durationSec, hardSec } = sizes[unitCount];
     const set = sets[setIndex];
-    if (durationSec + set.durationSec > maxSec || hardSec + set.hardSec > maxHardSec) break;
-    durationSec += set.durationSec;
-    hardSec += set.hardSec;
-    unitCounts[setIndex] += 1;
+    sizes.push({
+      unitCounts: unitCounts.map((count, index) => (index === setIndex ? count + 1 : count)),
+      durationSec: durationSec + set.durationSec,
+      hardSec: hardSec + set.hardSec,
+    });
+  });
+  return sizes;
+}
+
+/** Returns the largest of sizes within the three limits. A higher limit never removes a unit. */
+export function fitBlock(sizes, maxUnitCount, maxSec, maxHardSec = Infinity) {
+  for (let unitCount = maxUnitCount; unitCount > 0; unitCount -= 1) {
+    const size = sizes[unitCount];
+    if (size.durationSec <= maxSec && size.hardSec <= maxHardSec) return size;
   }
-  return { unitCounts, durationSec, hardSec };
+  return sizes[0];
 }

@@ -1,20 +1,28 @@
-// A step list is a workout while it is built: `{ steps, ...totals }`. Appending changes it in place.
-// A set brings its own totals, so its steps are not summed again for each workout.
-import { addTotals, calculateStepTotals, calculateTotals } from '../load.js';
+// A step list is a workout, or a part of one: `{ steps, ...totals }`. Appending changes it in place.
+// A part or a set brings its own totals, so its steps are not summed again for each workout.
+import { addStepTotals, calculateTotals } from '../load.js';
+import { roundDown } from './durations.js';
 
-export function createStepList(steps) {
-  return { steps, ...calculateTotals(steps) };
+export function createStepList(steps, totals = calculateTotals(steps)) {
+  const { durationSec, hardSec, distanceM, load } = totals;
+  return { steps, durationSec, hardSec, distanceM, load };
 }
 
 /** Returns a step list that starts with warmUp, which other workouts share. */
 export function startStepList(warmUp) {
-  const { steps, durationSec, hardSec, distanceM, load } = warmUp;
-  return { steps: steps.slice(), durationSec, hardSec, distanceM, load };
+  return createStepList([...warmUp.steps], warmUp);
+}
+
+function addTotals(stepList, { durationSec, hardSec, distanceM, load }, count) {
+  stepList.durationSec += count * durationSec;
+  stepList.load += count * load;
+  if (hardSec) stepList.hardSec += count * hardSec;
+  if (distanceM) stepList.distanceM += count * distanceM;
 }
 
 export function appendStep(stepList, step) {
   stepList.steps.push(step);
-  addTotals(stepList, calculateStepTotals(step), 1);
+  addStepTotals(stepList, step, 1);
 }
 
 /** Appends each step of addedList, which stays unchanged. */
@@ -23,28 +31,36 @@ export function appendStepList(stepList, addedList) {
   addTotals(stepList, addedList, 1);
 }
 
-function multiplyStep(step, factor) {
-  const product = { ...step };
-  product.durationSec *= factor;
-  if (step.distanceM) product.distanceM *= factor;
-  return product;
-}
-
 /** Appends unitCount units of set. Repetitions of a single step join into one continuous step. */
 export function appendSet(stepList, set, unitCount) {
   if (unitCount === 0) return;
   const { steps } = set;
   const repeatCount = unitCount * set.groupSize;
-  if (steps.length === 1) stepList.steps.push(multiplyStep(steps[0], repeatCount));
-  else if (repeatCount === 1 && !steps[steps.length - 1].isRest) stepList.steps.push(...steps);
-  else stepList.steps.push({ label: set.label, repeatCount, steps });
+  if (steps.length === 1) {
+    const step = { ...steps[0] };
+    step.durationSec = unitCount * set.durationSec;
+    if (set.distanceM) step.distanceM = unitCount * set.distanceM;
+    stepList.steps.push(step);
+  } else if (repeatCount === 1 && !steps.at(-1).isRest) {
+    stepList.steps.push(...steps);
+  } else {
+    stepList.steps.push({ label: set.label, repeatCount, steps });
+  }
   addTotals(stepList, set, unitCount);
+}
+
+/** Appends sets at a size of listBlockSizes. */
+export function appendSets(stepList, sets, { unitCounts }) {
+  for (let setIndex = 0; setIndex < sets.length; setIndex += 1) {
+    appendSet(stepList, sets[setIndex], unitCounts[setIndex]);
+  }
 }
 
 /** Appends the units of set that fit in maxSec, and returns their duration. */
 export function appendFiller(stepList, set, maxSec) {
-  if (maxSec < set.durationSec) return 0;
-  const unitCount = Math.floor(maxSec / set.durationSec);
-  appendSet(stepList, set, unitCount);
-  return unitCount * set.durationSec;
+  const { durationSec } = set;
+  if (maxSec < durationSec) return 0;
+  const fillerSec = roundDown(maxSec, durationSec);
+  appendSet(stepList, set, fillerSec / durationSec);
+  return fillerSec;
 }

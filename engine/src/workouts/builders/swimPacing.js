@@ -1,6 +1,6 @@
 // Swims are written as distances. This module times them for one swimmer's CSS.
-import { memoizeByKeys } from './memoizeByKeys.js';
-import { createSet } from './sets.js';
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { createSet, listBlockSizes } from './sets.js';
 
 export const DEFAULT_CSS_SEC = 120;
 const BEGINNER_CSS_SEC = 150;
@@ -33,6 +33,10 @@ function paceSet({ label, steps, groupSize }, cssSec) {
   );
 }
 
+function replaceSets(template, sets) {
+  return { ...template, sets, mainSizes: listBlockSizes(sets, template.unitOrder) };
+}
+
 // Faster swimmers cover more distance in the warm-up and the cool-down.
 function paceTemplate(template, cssSec) {
   const easyPaceSec = cssSec + PACE_OFFSETS_SEC[1];
@@ -46,22 +50,24 @@ function paceTemplate(template, cssSec) {
   const pacedTemplate = {
     ...template,
     warmUp: isTimed ? warmUp : paceSet({ steps: [easySwim, ...warmUp.steps] }, cssSec),
-    sets: template.sets.map((set) => paceSet(set, cssSec)),
     coolDown: isTimed ? coolDown : paceStep({ ...coolDown, distanceM: coolDownM }, cssSec),
   };
   for (const field of SET_FIELDS) pacedTemplate[field] &&= paceSet(template[field], cssSec);
-  return pacedTemplate;
+  return replaceSets(
+    pacedTemplate,
+    template.sets.map((set) => paceSet(set, cssSec)),
+  );
 }
 
 // A plan builds each template many times at the same CSS.
-const getTemplateAtCss = memoizeByKeys(paceTemplate, (template, cssSec) => [cssSec, template.id]);
+const getTemplatesByCss = memoizeByIdentity(() => ({}));
 
 /** Returns template with a warm-up, a cool-down and a duration on every step. */
 export function getPacedTemplate(template, prescription, maxDistanceM = Infinity) {
   const { swimPaceSec, raceSwimM, continuousSwimM, level } = prescription;
   const cssSec =
     swimPaceSec ?? (template.audience === 'beginner' ? BEGINNER_CSS_SEC : DEFAULT_CSS_SEC);
-  const pacedTemplate = getTemplateAtCss(template, cssSec);
+  const pacedTemplate = (getTemplatesByCss(template)[cssSec] ??= paceTemplate(template, cssSec));
   const fixedM =
     template.purpose === 'raceDistance' ? raceSwimM : template.isContinuous && continuousSwimM;
   if (!fixedM) return pacedTemplate;
@@ -70,5 +76,5 @@ export function getPacedTemplate(template, prescription, maxDistanceM = Infinity
   const exactM = fixedM * (template.distanceShares?.[level] ?? 1);
   const distanceM = Math.min(maxDistanceM, Math.ceil(exactM / 50) * 50);
   const raceStep = { ...raceSet.steps[0], distanceM };
-  return { ...pacedTemplate, sets: [paceSet({ ...raceSet, steps: [raceStep] }, cssSec)] };
+  return replaceSets(pacedTemplate, [paceSet({ ...raceSet, steps: [raceStep] }, cssSec)]);
 }

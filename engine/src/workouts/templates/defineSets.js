@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { RACE_EFFORTS } from '../../zones/raceEfforts.js';
-import { createRestStep, createSet } from '../builders/sets.js';
+import { createRestStep, createSet, listBlockSizes } from '../builders/sets.js';
 import { MAX_EASY_ZONE } from '../load.js';
 
 // Swim repeats up to this distance come in pairs, as swimmers write them.
@@ -67,6 +67,7 @@ export function defineSets(entry) {
   const unitCounts = setEntries.map(({ counts }, setIndex) =>
     counts.map((count) => Math.ceil(count / sets[setIndex].groupSize)),
   );
+  const unitOrder = createUnitOrder(unitCounts);
   const filler = defineField('filler');
   return {
     zone: entry.zone ?? getHighestZone([sets[0] ?? filler]),
@@ -83,7 +84,8 @@ export function defineSets(entry) {
     isContinuous: Boolean(entry.isContinuous),
     // By level, the share of continuousSwimM that is swum. Absent means all of it.
     distanceShares: entry.distanceShares,
-    unitOrder: createUnitOrder(unitCounts),
+    unitOrder,
+    mainSizes: listBlockSizes(sets, unitOrder),
     baseUnitCount: sumBy(unitCounts, ([baseCount]) => baseCount),
     tempoSet: defineField('tempoSet'),
     longFiller: defineField('longFiller'),
