@@ -14,14 +14,24 @@ function formatTwoDigits(value) {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
+/** Returns the days from 1970-01-01 to date. Loops compare and subtract these faster than dates. */
+export function getEpochDay(date) {
+  return Math.round(Date.parse(date) / DAY_MS);
+}
+
+/** Returns the date of a result of getEpochDay. */
+export function formatEpochDay(epochDay) {
+  // toISOString takes twice as long.
+  const utcDate = new Date(epochDay * DAY_MS);
+  const month = formatTwoDigits(utcDate.getUTCMonth() + 1);
+  return `${utcDate.getUTCFullYear()}-${month}-${formatTwoDigits(utcDate.getUTCDate())}`;
+}
+
 export function addDays(date, dayCount) {
   // Most calls stay within the month, and need no Date.
   const day = Number(date.slice(8)) + dayCount;
   if (day >= 1 && day <= MIN_DAYS_PER_MONTH) return date.slice(0, 8) + formatTwoDigits(day);
-  // toISOString would double the time of the other calls.
-  const sum = new Date(Date.parse(date) + dayCount * DAY_MS);
-  const month = formatTwoDigits(sum.getUTCMonth() + 1);
-  return `${sum.getUTCFullYear()}-${month}-${formatTwoDigits(sum.getUTCDate())}`;
+  return formatEpochDay(getEpochDay(date) + dayCount);
 }
 
 /** Returns the days from fromDate to toDate; negative when toDate is earlier. */

@@ -37,6 +37,7 @@ function getIndex(state, collectionName) {
       bySortKey: createSortedMap(collection, (record) => getSortKey(collectionName, record)),
       byId: createSortedMap(collection, (record) => record.id),
       recordsByPredicate: new Map(),
+      recordsByType: {},
     });
   }
   return indexesByCollection.get(collection);
@@ -83,7 +84,8 @@ export function listRecordsInRange(state, collectionName, { fromDate, toDate }) 
 
 /** Returns the adjustments of a type that has no sessionId: timeOff or equipmentOutage. */
 export function listPeriodAdjustments(state, type) {
-  return listRecordsByKeyPrefix(state, 'adjustments', type, type);
+  const { recordsByType } = getIndex(state, 'adjustments');
+  return (recordsByType[type] ??= listRecordsByKeyPrefix(state, 'adjustments', type, type));
 }
 
 /** Returns the record with recordId even when it is deleted, or undefined when it is absent. */
@@ -126,7 +128,12 @@ export function saveRecords(state, collectionName, changedRecords, context) {
   const recordsByPredicate = new Map(
     [...previousIndex.recordsByPredicate].filter(([predicate]) => !affectedRecords.some(predicate)),
   );
-  indexesByCollection.set(bySortKey.values, { bySortKey, byId, recordsByPredicate });
+  indexesByCollection.set(bySortKey.values, {
+    bySortKey,
+    byId,
+    recordsByPredicate,
+    recordsByType: {},
+  });
   return { ...state, [collectionName]: bySortKey.values };
 }
 

@@ -6,7 +6,7 @@ import once from 'lodash/once.js';
 
 import { addDays } from '../dates.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
-import { filterByRange } from '../ranges.js';
+import { sliceByRange } from '../ranges.js';
 import { listRecordsInRange } from '../records.js';
 import { getNearestWeek } from '../schedule/lookup.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
@@ -34,7 +34,7 @@ function runStages(state, range, context) {
   let drafts = listMovedDrafts(state, range);
   drafts = applyOutages(drafts, state, range);
   if (isNewPlan(state, context))
-    return { drafts: applyExercises(drafts, state, context), logs: [] };
+    return { drafts: applyExercises(drafts, state, new Set(), context), logs: [] };
 
   const rangeLogs = readRangeLogs(state, range);
   drafts = applyTimeOff(drafts, state, range);
@@ -42,7 +42,7 @@ function runStages(state, range, context) {
   drafts = applySwimTests(drafts, state);
   drafts = applyCoachChanges(drafts);
   drafts = applyFatigue(drafts, state.plan, rangeLogs);
-  drafts = applyExercises(drafts, state, context);
+  drafts = applyExercises(drafts, state, rangeLogs.loggedSessionIds, context);
   drafts = applySkips(drafts);
   drafts = applyLogs(drafts, rangeLogs);
   drafts = applyDayLimits(drafts, state, range);
@@ -51,7 +51,7 @@ function runStages(state, range, context) {
 }
 
 function filterDerived({ drafts, logs }, range) {
-  return { drafts: filterByRange(drafts, range), logs: filterByRange(logs, range) };
+  return { drafts: sliceByRange(drafts, range), logs: sliceByRange(logs, range) };
 }
 
 /**

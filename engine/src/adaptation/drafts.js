@@ -13,7 +13,10 @@ const MIN_SESSION_DURATION_MIN = 10;
 const MIN_BRICK_LEG_DURATION_MIN = 5;
 const BRICK_LEG_NAMES = { bike: 'Ride', run: 'Run' };
 
-export function createDraft(baselineSession, equipment, storedAdjustments = []) {
+// Shared by all new drafts, most of which never get an item.
+const EMPTY_ARRAY = [];
+
+export function createDraft(baselineSession, equipment, storedAdjustments = EMPTY_ARRAY) {
   return {
     id: baselineSession.id,
     date: baselineSession.date,
@@ -25,10 +28,10 @@ export function createDraft(baselineSession, equipment, storedAdjustments = []) 
     equipment,
     // A Session's status, or 'removed'.
     status: 'planned',
-    reasons: [],
+    reasons: EMPTY_ARRAY,
     storedAdjustments,
     // The stored adjustments that a stage applied.
-    adjustments: [],
+    adjustments: EMPTY_ARRAY,
     log: null,
     // The longest threshold test that the progression limits let this session take over.
     maxTestMin: 0,
@@ -53,12 +56,13 @@ export function addReason(draft, code, text) {
   return { ...draft, reasons: [...draft.reasons, { code, text }] };
 }
 
-export function hasReason(draft, code) {
-  return draft.reasons.some((reason) => reason.code === code);
+export function hasReason({ reasons }, code) {
+  return reasons.length > 0 && reasons.some((reason) => reason.code === code);
 }
 
-export function listStoredAdjustments(draft, type) {
-  return draft.storedAdjustments.filter((adjustment) => adjustment.type === type);
+export function listStoredAdjustments({ storedAdjustments }, type) {
+  if (storedAdjustments.length === 0) return storedAdjustments;
+  return storedAdjustments.filter((adjustment) => adjustment.type === type);
 }
 
 /** Appends adjustments to draft.adjustments, and sets the adjustmentId of its last reason. */
@@ -76,7 +80,7 @@ export function setPrescription(draft, prescription) {
 }
 
 export function updatePrescription(draft, changes) {
-  return { ...draft, prescription: { ...draft.prescription, ...changes } };
+  return { ...draft, prescription: Object.assign({}, draft.prescription, changes) };
 }
 
 /** Sets status to removed. The one reason replaces any earlier ones. */
@@ -87,6 +91,13 @@ export function removeDraft(draft, code, text) {
 /** Applies changeDraft to each draft whose status is not removed. */
 export function mapRemainingDrafts(drafts, changeDraft) {
   return drafts.map((draft) => (draft.status === 'removed' ? draft : changeDraft(draft)));
+}
+
+/** Applies changeDraft to each draft that has a stored adjustment and is not removed. */
+export function mapAdjustedDrafts(drafts, changeDraft) {
+  return drafts.map((draft) =>
+    draft.storedAdjustments.length > 0 && draft.status !== 'removed' ? changeDraft(draft) : draft,
+  );
 }
 
 /** Returns a text such as "45 min in zones 1–2, was 60". */

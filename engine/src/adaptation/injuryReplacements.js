@@ -15,7 +15,7 @@ import {
   setPrescription,
   updatePrescription,
 } from './drafts.js';
-import { createFinishedDraft } from './stages/skipsAndLogs.js';
+import { createFinishedDraft, listFinishedLogs } from './stages/skipsAndLogs.js';
 
 const SESSION_NOUNS = { bike: 'ride', swim: 'swim', dryland: 'dryland session' };
 
@@ -100,7 +100,7 @@ function lengthenDraft(draft, addedMin, cause) {
  * A day never gets a second session of one sport: the first one is lengthened instead.
  */
 export function replaceDraft(dayDrafts, { draft, sports, replacedMin }, severities, day) {
-  const otherDrafts = [...dayDrafts, ...day.finishedLogs.map(createFinishedDraft)].filter(
+  const otherDrafts = [...dayDrafts, ...listFinishedLogs(day).map(createFinishedDraft)].filter(
     (other) => other !== draft && other.status !== 'removed',
   );
   // draft.equipment reflects outages, and the day's reflects poolWeekdays.

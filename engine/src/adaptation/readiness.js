@@ -8,9 +8,9 @@ import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../dates.js';
 import { getThresholdSport } from '../logs/logRecords.js';
 import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { getLegReadiness, listPlanWarnings } from '../plan/warnings.js';
-import { createDayRange, filterByRange, prependDays } from '../ranges.js';
+import { createDayRange, prependDays } from '../ranges.js';
 import { GROWTH_DAY_COUNT } from '../rules/growth.js';
-import { listWeeksInRange } from '../schedule/lookup.js';
+import { listBaselineSessions, listWeeksInRange } from '../schedule/lookup.js';
 import { deriveDrafts } from './deriveDrafts.js';
 import { isUnfinished } from './drafts.js';
 import { listActiveInjuries } from './periods.js';
@@ -55,10 +55,7 @@ function getPeakStartDate(plan, raceDate, { today }) {
 function listPreparingLogs(state, { index, endDate }, context) {
   const { plan } = state;
   const range = { fromDate: getPeakStartDate(plan, endDate, context), toDate: endDate };
-  const sessions = filterByRange(
-    listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions),
-    range,
-  );
+  const sessions = listBaselineSessions(plan, range);
   const earlySports = getLegReadiness(state, [{ index, sessions }])
     .filter(({ warning }) => warning?.type === 'tooShort')
     .map(({ sport }) => sport);

@@ -1,10 +1,10 @@
 // Decides whether a session can hold a threshold test that has moved.
 import { addDays } from '../dates.js';
 import { isTestLog } from '../logs/history.js';
-import { createDayRange, filterByRange, sliceByRange, widenRange } from '../ranges.js';
+import { createDayRange, sliceByRange, widenRange } from '../ranges.js';
 import { listRecordsInRange } from '../records.js';
 import { findAdjacentHardDate } from '../rules/intensity.js';
-import { findWeek, listWeeksInRange } from '../schedule/lookup.js';
+import { findWeek, listBaselineSessions } from '../schedule/lookup.js';
 import { isRideOrRun } from '../schedule/placementConflict.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { getMinDurationMin } from '../workouts/minDuration.js';
@@ -32,8 +32,7 @@ function getIntensityFields({ date, sport }, prescription) {
 function hasHardNeighbour(plan, draft, prescription) {
   if (!isRideOrRun(draft)) return false;
   const range = widenRange(createDayRange(draft.date), 1);
-  const sessions = listWeeksInRange(plan, range).flatMap((baselineWeek) => baselineWeek.sessions);
-  const neighbours = filterByRange(sessions, range)
+  const neighbours = listBaselineSessions(plan, range)
     .filter((session) => session.id !== draft.id && isRideOrRun(session))
     .map((session) => getIntensityFields(session, session));
   const test = getIntensityFields(draft, prescription);
@@ -52,7 +51,7 @@ function canLengthen(draft, durationMin, { drafts, state, baselineWeek }) {
 
 /** Returns the prescription of a test in the place of draft, or null when draft cannot hold one. */
 export function createMovedTest(draft, drafts, state) {
-  if (draft.maxTestMin === 0 || !isUnchangedHardSession(draft)) return null;
+  if (!isUnchangedHardSession(draft)) return null;
   const baselineWeek = findWeek(state.plan, draft.date);
   const { level, swimPaceSec, durationMin: plannedMin } = draft.prescription;
   const test = { templateId: TEST_TEMPLATE_IDS[draft.sport], level, swimPaceSec };

@@ -16,13 +16,17 @@ export function getLinkedLogId({ matchedSessionId, unplannedLogId }) {
   return matchedSessionId ? getSessionLogId(matchedSessionId) : unplannedLogId;
 }
 
-function groupActivitiesByLogId(state, range) {
-  const activityRange = widenRange(range, MAX_ACTIVITY_OFFSET_DAYS);
-  return groupToMap(listRecordsInRange(state, 'activities', activityRange), getLinkedLogId);
+/** Returns `listActivities(log)`, which gives the linked activities of a log in range. */
+function createActivityLookup(state, range) {
+  const activitiesByTargetId = groupToMap(
+    listRecordsInRange(state, 'activities', widenRange(range, MAX_ACTIVITY_OFFSET_DAYS)),
+    (activity) => activity.matchedSessionId ?? activity.unplannedLogId,
+  );
+  return (log) => activitiesByTargetId.get(log.sessionId ?? log.id) ?? [];
 }
 
 export function listLinkedActivities(state, log) {
-  return groupActivitiesByLogId(state, createDayRange(log.date)).get(log.id) ?? [];
+  return createActivityLookup(state, createDayRange(log.date))(log);
 }
 
 function convertToMinutes(durationSec) {
@@ -36,12 +40,17 @@ function getActualDurationSec(log, activities, sportDurationSec) {
   return log.source === 'manual' && log.snapshot ? log.snapshot.durationMin * 60 : null;
 }
 
+function addRecordedMetrics(resolvedLog, recordedMetrics) {
+  MEASUREMENT_FIELDS.forEach((field) => {
+    if (recordedMetrics[field] !== undefined) resolvedLog[field] ??= recordedMetrics[field];
+  });
+}
+
 /**
  * Adds the metrics of activities to log. A metric that the athlete typed wins. `durationMinBySport`
  * and its total, `sportDurationSec`, leave out a strength block.
  */
 export function resolveLog(log, activities = []) {
-  const recordedMetrics = activities.length > 0 ? combineActivityMetrics(activities) : undefined;
   const durationMinBySport = {};
   let sportDurationSec = 0;
   listSportDurations(log, activities).forEach(({ sport, durationSec }) => {
@@ -58,43 +67,43 @@ export function resolveLog(log, activities = []) {
     sportDurationSec,
     durationMinBySport,
   });
-  for (const field of MEASUREMENT_FIELDS) {
-    if (recordedMetrics?.[field] !== undefined) resolvedLog[field] ??= recordedMetrics[field];
-  }
+  if (activities.length > 0) addRecordedMetrics(resolvedLog, combineActivityMetrics(activities));
   resolvedLog.actualLoad = calculateActualLoad(resolvedLog);
   return resolvedLog;
 }
 
 /**
- * Returns `readLogs(state, range)`, which maps the logs of range with `convertLog(log, activities)`.
- * A log is converted again only when it or the collection of activities changes.
+ * Returns `convertLogs(state, logs)`, which maps logs, oldest first, with `convertLog(log,
+ * activities)`. A log is converted again only when it or the collection of activities changes.
  */
-export function createLogReader(convertLog) {
+export function createLogConverter(convertLog) {
   const getResults = memoizeByIdentity(() => new WeakMap());
-  return (state, range) => {
+  return (state, logs) => {
     const results = getResults(state.activities);
-    const logs = listRecordsInRange(state, 'logs', range);
-    const newLogs = logs.filter((log) => !results.has(log));
-    if (newLogs.length > 0) {
-      const newRange = { fromDate: newLogs[0].date, toDate: newLogs.at(-1).date };
-      const activitiesByLogId = groupActivitiesByLogId(state, newRange);
-      newLogs.forEach((log) =>
-        results.set(log, convertLog(log, activitiesByLogId.get(log.id) ?? [])),
-      );
-    }
-    return logs.map((log) => results.get(log));
+    let listActivities;
+    return logs.map((log) => {
+      let result = results.get(log);
+      if (result !== undefined) return result;
+      listActivities ??= createActivityLookup(state, {
+        fromDate: log.date,
+        toDate: logs.at(-1).date,
+      });
+      result = convertLog(log, listActivities(log));
+      results.set(log, result);
+      return result;
+    });
   };
 }
 
 // An unplanned log remains, empty, when another phone links its activity elsewhere.
-const readResolvedLogs = createLogReader((log, activities) => {
+const resolveLogs = createLogConverter((log, activities) => {
   const isEmpty = !log.sessionId && activities.length === 0 && !hasEnteredFields(log);
   return isEmpty ? null : resolveLog(log, activities);
 });
 
 /** Returns the resolved logs of range that are not empty, oldest first. */
 export function listResolvedLogs(state, range) {
-  return readResolvedLogs(state, range).filter(Boolean);
+  return resolveLogs(state, listRecordsInRange(state, 'logs', range)).filter(Boolean);
 }
 
 /** Returns the resolved log with logId, or undefined when it is absent or deleted. */

@@ -1,6 +1,6 @@
 // Finds weeks and schedule periods by date. Weeks are sorted, so each search is binary.
 import { addDays, DAYS_PER_WEEK } from '../dates.js';
-import { findSortedIndex } from '../ranges.js';
+import { findSortedIndex, sliceByRange } from '../ranges.js';
 
 function countWeeksBefore(weeks, date) {
   return findSortedIndex(weeks, (week) => week.endDate >= date);
@@ -13,6 +13,19 @@ export function listWeeksInRange({ weeks }, { fromDate, toDate } = {}) {
     ? findSortedIndex(weeks, (week) => week.startDate > toDate)
     : weeks.length;
   return weeks.slice(startIndex, endIndex);
+}
+
+/** Returns `listItems(week)` of each week that overlaps range. flatMap is ten times slower with no JIT. */
+export function concatWeekItems(plan, range, listItems) {
+  return [].concat(...listWeeksInRange(plan, range).map(listItems));
+}
+
+/** Returns the baseline sessions of range, earliest first. */
+export function listBaselineSessions(plan, range) {
+  return sliceByRange(
+    concatWeekItems(plan, range, (week) => week.sessions),
+    range,
+  );
 }
 
 /** Returns the baseline week that holds date, or undefined when date is outside the plan. */
@@ -50,7 +63,7 @@ export function getNearestWeek(plan, date) {
 
 /** Returns the date that a session was planned for, before any move. */
 export function getBaselineDate(sessionId) {
-  return sessionId.split(':')[0];
+  return sessionId.slice(0, sessionId.indexOf(':'));
 }
 
 /** Tells whether plan has a race on date, an earlier race included. */

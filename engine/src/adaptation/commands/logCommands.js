@@ -5,7 +5,7 @@ import pick from 'lodash/pick.js';
 import * as z from 'zod';
 
 import { CommandError, parseInput } from '../../errors.js';
-import { deleteRecords, findRecord, saveRecords } from '../../records.js';
+import { deleteRecords, findRecord, isLocalOnlyRecord, saveRecords } from '../../records.js';
 import { dateSchema, idSchema } from '../../schemas/fields.js';
 import { logSchema } from '../../schemas/records.js';
 import {
@@ -53,7 +53,7 @@ export function saveLog(state, log, context) {
   const storedInput = getCalibrationInput(findRecord(state, 'logs', log.id) ?? {});
   const changes = isEqual(input, storedInput) ? {} : { calibratedAt: input && context.now };
   const nextState = saveRecords(state, 'logs', [applyLogChanges(log, changes)], context);
-  return updateRoughDays(nextState, state, context);
+  return isLocalOnlyRecord('logs', log) ? updateRoughDays(nextState, state, context) : nextState;
 }
 
 function insertLog(state, log, context) {

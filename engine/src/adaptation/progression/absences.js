@@ -1,7 +1,7 @@
 // An absence runs from a sport's first session that was not done to the day before the next entry.
 import min from 'lodash/min.js';
 
-import { addDays, countDaysBetween } from '../../dates.js';
+import { addDays, countDaysBetween, getEpochDay } from '../../dates.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
 import { MIN_DATE } from '../../ranges.js';
 import { findRecord } from '../../records.js';
@@ -13,14 +13,20 @@ const MIN_MEDICAL_DAY_COUNT = 4;
 // A sport with no session for this many days is absent from then on.
 const MAX_UNPLANNED_DAY_COUNT = 21;
 
+function addEpochDays(period) {
+  const { startDate, endDate } = period;
+  return { startEpochDay: getEpochDay(startDate), endEpochDay: getEpochDay(endDate), ...period };
+}
+
 /** Returns `{ timeOffPeriods, illnesses, injuries }`: the periods that start by toDate. */
 export function listAbsenceCauses(state, toDate) {
   const range = { fromDate: MIN_DATE, toDate };
   const timeOffPeriods = listPeriods(state, 'timeOff', range);
+  const illnesses = mergePeriods(timeOffPeriods.filter(({ cause }) => cause === 'illness'));
   return {
     timeOffPeriods,
-    illnesses: mergePeriods(timeOffPeriods.filter(({ cause }) => cause === 'illness')),
-    injuries: listInjuryPeriods(state, range),
+    illnesses: illnesses.map(addEpochDays),
+    injuries: listInjuryPeriods(state, range).map(addEpochDays),
   };
 }
 

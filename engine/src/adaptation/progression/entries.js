@@ -1,34 +1,38 @@
-// Searches a sport's history entries, which are sorted by date.
+// Searches a sport's history entries, which are sorted by epochDay.
 import { DAYS_PER_WEEK } from '../../dates.js';
+import { findSortedIndex } from '../../ranges.js';
 import { getTemplate } from '../../workouts/catalog.js';
 
 /** A session's level is compared with the highest of this many previous days. */
 export const LEVEL_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
-/** Returns the entry from fromDate on with the greatest number in field, or undefined. */
-export function findMaxEntry(entries, field, fromDate, predicate = undefined) {
-  let maxEntry;
-  let maxValue = -Infinity;
+/** Returns the entries from minEpochDay on. */
+export function listEntriesFrom(entries, minEpochDay) {
+  return entries.slice(findSortedIndex(entries, (entry) => entry.epochDay >= minEpochDay));
+}
+
+/** Returns the greatest durationMin from minEpochDay on, or 0. */
+export function getLongestMin(entries, minEpochDay, predicate = undefined) {
+  let longestMin = 0;
   for (let index = entries.length - 1; index >= 0; index -= 1) {
     const entry = entries[index];
-    if (entry.date < fromDate) break;
-    const value = entry[field];
-    if (value > maxValue && (!predicate || predicate(entry))) {
-      maxEntry = entry;
-      maxValue = value;
+    if (entry.epochDay < minEpochDay) break;
+    if (entry.durationMin > longestMin && (!predicate || predicate(entry))) {
+      longestMin = entry.durationMin;
     }
   }
-  return maxEntry;
+  return longestMin;
 }
 
-/** Returns the greatest durationMin from fromDate on, or 0. */
-export function getLongestMin(entries, fromDate, predicate = undefined) {
-  return findMaxEntry(entries, 'durationMin', fromDate, predicate)?.durationMin ?? 0;
+/** Tells whether an entry from minEpochDay on satisfies predicate. */
+export function hasEntryFrom(entries, minEpochDay, predicate) {
+  const entry = entries.findLast((other) => other.epochDay < minEpochDay || predicate(other));
+  return entry?.epochDay >= minEpochDay;
 }
 
-/** Returns the greatest level from fromDate on, or 0. */
-export function getHighestLevel(entries, fromDate) {
-  return Math.max(0, findMaxEntry(entries, 'level', fromDate)?.level ?? 0);
+/** Returns the greatest level of entries, or 0. */
+export function getHighestLevel(entries) {
+  return entries.reduce((highestLevel, { level }) => Math.max(highestLevel, level), 0);
 }
 
 export function isForBeginner({ templateId }) {

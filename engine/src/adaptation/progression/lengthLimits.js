@@ -2,12 +2,12 @@
 // and scaledMin keeps a shorter session in proportion to it.
 import clamp from 'lodash/clamp.js';
 
-import { addDays, DAYS_PER_WEEK } from '../../dates.js';
+import { DAYS_PER_WEEK } from '../../dates.js';
 import { isLoadingWeek } from '../../plan/outline/phases.js';
 import { floorToStep, MIN_DURATION_MIN, roundToStep } from '../../rules/durations.js';
-import { getGrowthStepMin } from '../../rules/growth.js';
+import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { getBaselineDay, hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
-import { getLongestMin } from './entries.js';
+import { getLongestMin, hasEntryFrom } from './entries.js';
 import { MAX_MIN_AFTER_ILLNESS } from './recoveryDays.js';
 import { roundLimit } from './returns.js';
 
@@ -15,17 +15,16 @@ import { roundLimit } from './returns.js';
 const MIN_UNSCALED_SHARE = 0.9;
 
 /**
- * Returns `{ followedMin, isLongest }`: the baseline's longest of the 30 days before baselineDay, and
+ * Returns `{ followedMin, isLongest }`: the baseline's longest of the 30 days before epochDay, and
  * whether planned is its week's longest. Later sessions are not read, because an edit of those would
  * then change an earlier day.
  */
-function compareWithBaseline(history, planned, baselineDay) {
-  const { date, lengthFromDate } = baselineDay;
-  const entries = listFollowedEntries(history, lengthFromDate, baselineDay);
+function compareWithBaseline(history, planned, { epochDay }) {
+  const entries = listFollowedEntries(history, GROWTH_DAY_COUNT, epochDay);
   const isLongest = entries.some(({ isLong }) => isLong)
     ? planned.isLong
-    : planned.durationMin >= getLongestMin(entries, addDays(date, 1 - DAYS_PER_WEEK));
-  return { followedMin: getLongestMin(entries, lengthFromDate), isLongest };
+    : planned.durationMin >= getLongestMin(entries, epochDay + 1 - DAYS_PER_WEEK);
+  return { followedMin: getLongestMin(entries, epochDay - GROWTH_DAY_COUNT), isLongest };
 }
 
 /** Returns planned's minutes at the ratio of maxMin to the baseline's longest, down to 15 minutes. */
@@ -35,20 +34,22 @@ function scaleMinutes({ durationMin }, maxMin, followedMin) {
 
 /** Outside a return, the shorter sessions grow by their own steps, up to the longest entry. */
 function getShortSessionMin({ sport, entries }, longestMin, day) {
-  const shortMin = getLongestMin(entries, day.lengthFromDate, (entry) => !entry.isLong);
+  const shortMin = getLongestMin(entries, day.minLengthEpochDay, (entry) => !entry.isLong);
   return floorToStep(Math.min(longestMin, shortMin + getGrowthStepMin(sport, shortMin)));
 }
 
 /** Returns the length limit of planned outside a return. No value is below the entry duration. */
 export function getOrdinaryLength(history, draft, planned, day) {
   const { sport, entries } = history;
-  const longestMin = getLongestMin(entries, day.lengthFromDate);
+  const longestMin = getLongestMin(entries, day.minLengthEpochDay);
   const steppedMin = roundLimit(sport, longestMin + getGrowthStepMin(sport, longestMin));
   const baselineDay = getBaselineDay(draft, day);
   // A recovery or taper week is scaled as a whole, so that it stays lighter than those before it.
   const isLoading = isLoadingWeek(baselineDay.baselineWeek);
-  const unscaledMin = planned.isLong ? steppedMin : getShortSessionMin(history, longestMin, day);
-  if (isLoading && planned.durationMin <= unscaledMin) return { maxMin: steppedMin };
+  let unscaledMin = 0;
+  if (isLoading)
+    unscaledMin = planned.isLong ? steppedMin : getShortSessionMin(history, longestMin, day);
+  if (planned.durationMin <= unscaledMin) return { maxMin: steppedMin };
 
   // Where the baseline itself rises by more than a step, that rise is the step.
   const { followedMin, isLongest } = compareWithBaseline(history, planned, baselineDay);
@@ -58,22 +59,22 @@ export function getOrdinaryLength(history, draft, planned, day) {
   const maxMin = isRise ? Math.max(steppedMin, floorToStep(longestMin + riseMin)) : steppedMin;
   if (maxMin >= MIN_UNSCALED_SHARE * followedMin || (isLoading && isLongest)) return { maxMin };
   const scaledMin = roundLimit(sport, scaleMinutes(planned, maxMin, followedMin));
-  return { maxMin, scaledMin: isLoading ? Math.max(scaledMin, unscaledMin) : scaledMin };
+  return { maxMin, scaledMin: Math.max(scaledMin, unscaledMin) };
 }
 
 /**
  * Tells whether a day after illness took the first week's long session. The next session is then the
  * longest, or the whole return would build from 45 minutes.
  */
-function isLongSessionLost({ entries }, { cause, weekNumber, startDate }) {
+function isLongSessionLost({ entries }, { cause, weekNumber, startEpochDay }) {
   if (cause !== 'illness' || weekNumber > 1) return false;
-  const hasLongEntry = entries.some(({ date, isLong }) => isLong && date >= startDate);
-  return hasLongEntry && getLongestMin(entries, startDate) <= MAX_MIN_AFTER_ILLNESS;
+  const hasLongEntry = hasEntryFrom(entries, startEpochDay, ({ isLong }) => isLong);
+  return hasLongEntry && getLongestMin(entries, startEpochDay) <= MAX_MIN_AFTER_ILLNESS;
 }
 
 /** Returns the length limit of planned in returnWeek. */
 export function getReturnLength(history, draft, planned, day, returnWeek) {
-  const { maxMin, startDate, weekNumber } = returnWeek;
+  const { maxMin, startEpochDay, weekNumber } = returnWeek;
   if (maxMin > MAX_MIN_AFTER_ILLNESS && isLongSessionLost(history, returnWeek)) return { maxMin };
   const baselineDay = getBaselineDay(draft, day);
   const { followedMin, isLongest } = compareWithBaseline(history, planned, baselineDay);
@@ -84,8 +85,8 @@ export function getReturnLength(history, draft, planned, day, returnWeek) {
   // A rise of the baseline shrinks no shorter session, and only the longest takes the weekly step.
   const { sport, entries } = history;
   const shortMin = isLoadingWeek(baselineDay.baselineWeek)
-    ? getLongestMin(entries, addDays(startDate, DAYS_PER_WEEK), (entry) => !entry.isLong)
+    ? getLongestMin(entries, startEpochDay + DAYS_PER_WEEK, (entry) => !entry.isLong)
     : 0;
-  const longestMin = roundLimit(sport, getLongestMin(entries, startDate));
+  const longestMin = roundLimit(sport, getLongestMin(entries, startEpochDay));
   return { maxMin, scaledMin: clamp(scaledMin, floorToStep(shortMin), longestMin) };
 }

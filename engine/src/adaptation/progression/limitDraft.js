@@ -1,8 +1,7 @@
 // Applies the progression limits, and the rules of a recovery day, to one draft.
 import isEqual from 'lodash/isEqual.js';
 
-import { addDays } from '../../dates.js';
-import { getPlannedMinBySport } from '../../logs/sportDurations.js';
+import { getPlannedMin } from '../../logs/sportDurations.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { splitBrick } from '../../workouts/replacements.js';
@@ -34,30 +33,30 @@ function isVisibleChange(prescription, limitedPrescription) {
   return workout.load !== limitedWorkout.load || !isEqual(workout.steps, limitedWorkout.steps);
 }
 
-/** `limits` holds a limit for each sport of draft. */
-function applyLimits(draft, limits, day) {
+/** Returns draft with prescription, and a reason for each of the binding limits that caused it. */
+function applyLimits(draft, prescription, limits, day) {
   const isLeg = draft.sport === 'brick';
-  const sports = listTrainedSports(draft).filter((sport) => limits[sport].isBinding);
-  if (sports.length === 0) return draft;
-  const prescription = isLeg
-    ? limitBrickPrescription(draft.prescription, limits)
-    : limitPrescription(draft.prescription, limits[draft.sport]);
-  const reasons = sports.map((sport) => {
-    const [fromMin, toMin] = [draft.prescription, prescription].map((version) =>
-      isLeg ? getPlannedMinBySport(version)[sport] : version.durationMin,
-    );
-    const change = { limit: limits[sport], day, fromMin, toMin, isLeg };
-    return createLimitReason(day.getHistory(sport), change);
+  const getMinutes = (version, sport) =>
+    isLeg ? getPlannedMin(version, 'brick', sport) : version.durationMin;
+  const reasons = limits.map((limit) => {
+    const { sport } = limit.history;
+    const fromMin = getMinutes(draft.prescription, sport);
+    return createLimitReason(limit, {
+      day,
+      fromMin,
+      toMin: getMinutes(prescription, sport),
+      isLeg,
+    });
   });
   const isSilent =
     reasons.every(({ code }) => code === 'levelLimit') &&
     !isVisibleChange(draft.prescription, prescription);
-  const isEased = sports.some((sport) => limits[sport].isEasyOnly) || reasons[0].code === 'return';
+  const isEased = reasons[0].code === 'return' || limits.some((limit) => limit.isEasyOnly);
   return {
     ...draft,
     prescription,
     status: isEased ? 'eased' : draft.status,
-    reasons: isSilent ? draft.reasons : [...draft.reasons, ...reasons],
+    reasons: isSilent ? draft.reasons : draft.reasons.concat(reasons),
   };
 }
 
@@ -74,14 +73,16 @@ function limitUnbrokenLength(draft, history, day, returnWeek) {
 }
 
 function limitSingleSport(draft, day) {
-  const history = day.getHistory(draft.sport);
+  const history = day.getHistory(draft.sport, day);
   const limit = getLimit(history, draft, day);
   const { returnWeek } = limit;
-  if (returnWeek?.needsRestDays && history.entries.at(-1)?.date === addDays(day.date, -1)) {
+  if (returnWeek?.needsRestDays && history.lastEpochDay === day.epochDay - 1) {
     const heading = describeReturnWeek(draft.sport, returnWeek);
     return removeDraft(draft, 'return', `${heading}: no runs on consecutive days`);
   }
-  let limitedDraft = limit.isBinding ? applyLimits(draft, { [draft.sport]: limit }, day) : draft;
+  let limitedDraft = limit.isBinding
+    ? applyLimits(draft, limitPrescription(draft.prescription, limit), [limit], day)
+    : draft;
   limitedDraft = limitUnbrokenLength(limitedDraft, history, day, returnWeek);
   const { isHard } = getTemplate(draft.prescription.templateId);
   const takesTest = isHard && limit.allowsTest && canCompleteTest(history, day);
@@ -93,15 +94,18 @@ function limitBrick(draft, day) {
   if (dayAfterIllness) {
     return limitSingleSport(dropBrickRun(draft, dayAfterIllness.code, dayAfterIllness.text), day);
   }
-  const run = getLimit(day.getHistory('run'), draft, day);
+  const run = getLimit(day.getHistory('run', day), draft, day);
   if (run.returnWeek?.isEntryLevel) {
     const heading = describeReturnWeek('run', run.returnWeek);
     return limitSingleSport(dropBrickRun(draft, 'return', heading), day);
   }
-  if (findUnbrokenLimit(day.getHistory('run'), draft.prescription, day, false)) {
+  if (findUnbrokenLimit(run.history, draft.prescription, day, false)) {
     return limitSingleSport(dropBrickRun(draft, 'levelLimit', 'Your run-walks come first'), day);
   }
-  return applyLimits(draft, { bike: getLimit(day.getHistory('bike'), draft, day), run }, day);
+  const bike = getLimit(day.getHistory('bike', day), draft, day);
+  const limits = [bike, run].filter((limit) => limit.isBinding);
+  if (limits.length === 0) return draft;
+  return applyLimits(draft, limitBrickPrescription(draft.prescription, { bike, run }), limits, day);
 }
 
 /** Dryland and strength have no history, so only a day after illness limits them. */
@@ -116,6 +120,7 @@ function limitExercises(draft, { dayAfterIllness }) {
 }
 
 export function limitDraft(draft, day) {
+  if (draft.status === 'removed') return draft;
   if (draft.sport === 'brick') return limitBrick(draft, day);
   const hasHistory = listTrainedSports(draft).length > 0;
   return hasHistory ? limitSingleSport(draft, day) : limitExercises(draft, day);

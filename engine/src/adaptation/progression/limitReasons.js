@@ -1,6 +1,10 @@
 // The reasons that the athlete sees for a progression limit.
+import maxBy from 'lodash/maxBy.js';
+
+import { getEpochDay } from '../../dates.js';
+import { hasHealthData } from '../../logs/history.js';
 import { createDurationReason, describeMinutes } from '../drafts.js';
-import { findMaxEntry } from './entries.js';
+import { listEntriesFrom } from './entries.js';
 
 const SESSION_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
 const ACTIVITY_NOUNS = { swim: 'swimming', bike: 'riding', run: 'running' };
@@ -20,25 +24,24 @@ export function describeReturnWeek(sport, { weekNumber, cause }) {
 function describeLongestEntry({ sport, entries }, day) {
   const noun = SESSION_NOUNS[sport];
   const generalCause = `your ${noun}s grow step by step from what you have logged`;
-  const { origin, date, durationMin } =
-    findMaxEntry(entries, 'durationMin', day.lengthFromDate) ?? {};
-  if (origin === 'plan' && date >= day.today) {
+  const latestFirst = listEntriesFrom(entries, day.minLengthEpochDay).reverse();
+  const { origin, epochDay, durationMin } = maxBy(latestFirst, (entry) => entry.durationMin) ?? {};
+  if (origin === 'plan' && epochDay >= getEpochDay(day.today)) {
     return { cause: `your longest ${noun} by then is ${durationMin} min` };
   }
   if (origin !== 'log') return { cause: generalCause };
 
-  const isLogged = (entry) => entry.origin === 'log';
-  const entry = findMaxEntry(entries, 'actualMin', day.lengthFromDate, isLogged);
+  const entry = maxBy(latestFirst, 'actualMin');
   const cause = entry.wasTooHard
     ? `your longest ${noun} in the last month, ${entry.actualMin} min, took a lot out of you`
     : `your longest ${noun} in the last month is ${entry.actualMin} min`;
-  return { cause, syncedCause: entry.hasHealthData && generalCause };
+  return { cause, syncedCause: hasHealthData(entry.log, entry.activities) && generalCause };
 }
 
 /** Returns the reason of a limit that turns fromMin into toMin, of a session or a brick's leg. */
-export function createLimitReason(history, { limit, day, fromMin, toMin, isLeg }) {
+export function createLimitReason(limit, { day, fromMin, toMin, isLeg }) {
+  const { history, isEasyOnly, returnWeek, recoveryDay } = limit;
   const { sport } = history;
-  const { isEasyOnly, returnWeek, recoveryDay } = limit;
   const legText = isLeg ? `${SESSION_NOUNS[sport]} ` : '';
   if (toMin === fromMin && !isEasyOnly) {
     const text = `A step easier than planned: it builds on the ${SESSION_NOUNS[sport]}s you have finished`;

@@ -84,7 +84,11 @@ function selectEntryTemplate(template, { weekNumber }) {
 
 /** Returns prescription with `fields`, which hold a templateId, and without its own swim distances. */
 export function replaceWorkout(prescription, fields) {
-  return { ...omit(prescription, 'raceSwimM', 'continuousSwimM'), ...fields };
+  const hasDistance = prescription.raceSwimM ?? prescription.continuousSwimM;
+  return {
+    ...(hasDistance ? omit(prescription, 'raceSwimM', 'continuousSwimM') : prescription),
+    ...fields,
+  };
 }
 
 /** Returns prescription at limit.durationMin. A strength block stays if the total is within maxMin. */

@@ -1,4 +1,5 @@
 // The progression limit of one sport of a session:
+// - history is the one that it comes from;
 // - durationMin and level are what the session may have, at most what it has already;
 // - maxMin is the longest session that the history allows;
 // - isEasyOnly rules out hard minutes, and allowsTest tells whether the day may hold a threshold test;
@@ -6,12 +7,11 @@
 // - isBinding tells whether the limit changes the session.
 import minBy from 'lodash/minBy.js';
 
-import { addDays } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { isTest } from '../drafts.js';
 import { getBaselineDay, hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
-import { getHighestLevel, LEVEL_DAY_COUNT } from './entries.js';
+import { getHighestLevel, hasEntryFrom, LEVEL_DAY_COUNT, listEntriesFrom } from './entries.js';
 import { getOrdinaryLength, getReturnLength } from './lengthLimits.js';
 import { findDayAfterInjury } from './recoveryDays.js';
 import { getReturnWeek } from './returns.js';
@@ -22,39 +22,38 @@ const RETURN_FLAGS = ['isEasyOnly', 'delaysTest', 'isEntryLevel', 'needsRestDays
 /** With isEasyOnly, the level stays at the highest completed in history. */
 function getLevel(history, draft, planned, day, isEasyOnly) {
   const step = isEasyOnly ? 0 : 1;
-  const lastEntry = history.entries.at(-1);
-  if (lastEntry?.date >= day.lengthFromDate && planned.level <= lastEntry.level + step) {
+  const minEpochDay = day.epochDay - LEVEL_DAY_COUNT;
+  const isWithinStep = ({ level }) => planned.level <= level + step;
+  if (planned.level <= 1 || hasEntryFrom(history.entries, minEpochDay, isWithinStep)) {
     return planned.level;
   }
-  const fromDate = addDays(day.date, -LEVEL_DAY_COUNT);
-  const highestLevel = getHighestLevel(history.entries, fromDate);
-  if (planned.level <= Math.max(1, highestLevel + step)) return planned.level;
+  const highestLevel = getHighestLevel(listEntriesFrom(history.entries, minEpochDay));
   if (isEasyOnly) return Math.max(1, highestLevel);
   if (!hasBaselineSport(draft, day.plan)) return highestLevel + step;
-  const followedEntries = listFollowedEntries(history, fromDate, getBaselineDay(draft, day));
-  const followedLevel = getHighestLevel(followedEntries, fromDate);
+  const { epochDay } = getBaselineDay(draft, day);
+  const followedLevel = getHighestLevel(listFollowedEntries(history, LEVEL_DAY_COUNT, epochDay));
   return Math.min(planned.level, highestLevel + Math.max(step, planned.level - followedLevel));
 }
 
 /** Combines overlapping returns into the strictest, named after the one that limits the length. */
 function findReturnWeek(history, day) {
-  const returns = listReturns(history, day.date);
+  const returns = listReturns(history, day.epochDay);
   if (returns.length === 0) return undefined;
+  if (returns.length === 1) return getReturnWeek(history, returns[0], day);
   const returnWeeks = returns.map((sportReturn) => getReturnWeek(history, sportReturn, day));
-  const latestFirst = returnWeeks.reverse();
+  const latestFirst = returnWeeks.filter(Boolean).reverse();
   const findWeekWith = (field) => latestFirst.find((returnWeek) => returnWeek[field]);
   const namedWeek = minBy(latestFirst, ({ maxMin }) => maxMin) ?? findWeekWith('delaysTest');
-  if (!namedWeek || returns.length === 1) return namedWeek;
+  if (!namedWeek) return undefined;
   const flags = RETURN_FLAGS.map((field) => [field, Boolean(findWeekWith(field))]);
   return { ...namedWeek, ...Object.fromEntries(flags) };
 }
 
 /** Returns the limit of draft in the sport of history. */
 export function getLimit(history, draft, day) {
-  const planned = createPlannedEntry(draft, draft.prescription, history.sport);
+  const planned = createPlannedEntry(draft, draft.prescription, history.sport, day.epochDay);
   const returnWeek = findReturnWeek(history, day);
-  const recoveryDay =
-    day.dayAfterIllness ?? findDayAfterInjury(history.injuries, history.sport, day.date);
+  const recoveryDay = day.dayAfterIllness ?? findDayAfterInjury(history, day.epochDay);
   const isEasyDay = Boolean(recoveryDay ?? returnWeek?.isEasyOnly);
   const allowsTest = !isEasyDay && !returnWeek?.delaysTest;
   const hasTest = isTest(draft.prescription);
@@ -72,5 +71,15 @@ export function getLimit(history, draft, day) {
   );
   const level = getLevel(history, draft, planned, day, isEasyOnly);
   const isBinding = isEasyOnly || durationMin < planned.durationMin || level < planned.level;
-  return { durationMin, maxMin, level, isEasyOnly, allowsTest, returnWeek, recoveryDay, isBinding };
+  return {
+    history,
+    durationMin,
+    maxMin,
+    level,
+    isEasyOnly,
+    allowsTest,
+    returnWeek,
+    recoveryDay,
+    isBinding,
+  };
 }

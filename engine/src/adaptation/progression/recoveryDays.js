@@ -2,7 +2,7 @@
 // `{ code, text, maxMin }`. It holds no hard minutes.
 import sortBy from 'lodash/sortBy.js';
 
-import { countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
+import { DAYS_PER_WEEK } from '../../dates.js';
 import { hasReason, removeDraft } from '../drafts.js';
 import { countPeriodDays } from '../periods.js';
 
@@ -12,25 +12,24 @@ export const MAX_MIN_AFTER_ILLNESS = 45;
 // The least strenuous first.
 const SPORTS_AFTER_ILLNESS = ['bike', 'brick', 'swim', 'run', 'dryland', 'strength'];
 
-/** Returns 1 on the day after period, or undefined when date is no recovery day of period. */
-function getDayNumber(period, date) {
-  if (period.endDate >= date) return undefined;
-  const dayNumber = countDaysBetween(period.endDate, date);
-  return dayNumber <= MAX_DAY_COUNT && dayNumber <= countPeriodDays(period) ? dayNumber : undefined;
+/** Returns 1 on the day after period, or undefined when epochDay is no recovery day of period. */
+function getDayNumber(period, epochDay) {
+  const dayNumber = epochDay - period.endEpochDay;
+  if (dayNumber < 1 || dayNumber > MAX_DAY_COUNT) return undefined;
+  return dayNumber <= countPeriodDays(period) ? dayNumber : undefined;
 }
 
-export function findDayAfterIllness(illnesses, date) {
-  const illness = illnesses.findLast((period) => getDayNumber(period, date));
+export function findDayAfterIllness(illnesses, epochDay) {
+  const illness = illnesses.findLast((period) => getDayNumber(period, epochDay));
   if (!illness) return undefined;
-  const text = `Day ${getDayNumber(illness, date)} after illness`;
+  const text = `Day ${getDayNumber(illness, epochDay)} after illness`;
   return { code: 'afterIllness', text, maxMin: MAX_MIN_AFTER_ILLNESS };
 }
 
-export function findDayAfterInjury(injuries, sport, date) {
+export function findDayAfterInjury({ sport, injuries }, epochDay) {
   const isRecent = (injury) =>
-    injury.sport === sport &&
     injury.severity === 'mild' &&
-    getDayNumber(injury, date) &&
+    getDayNumber(injury, epochDay) &&
     countPeriodDays(injury) >= DAYS_PER_WEEK;
   if (!injuries.some(isRecent)) return undefined;
   return {

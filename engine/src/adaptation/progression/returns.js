@@ -1,11 +1,11 @@
-// A return is the weeks after an absence: `{ startDate, cause, tier, firstWeekMin }`,
+// A return is the weeks after an absence: `{ startEpochDay, cause, tier, firstWeekMin }`,
 // with `earlierEntries` of the 30 days before the absence and `earlierMin`, the longest of them.
-import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
+import { DAYS_PER_WEEK, formatEpochDay, getEpochDay } from '../../dates.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { countPeriodDays, includesDate } from '../periods.js';
 import { isMedicalCause } from './absences.js';
-import { getLongestMin } from './entries.js';
+import { getLongestMin, listEntriesFrom } from './entries.js';
 
 export const RETURN_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
@@ -50,9 +50,8 @@ function getWeeklyStepMin(sport, tier, longestMin) {
 }
 
 /** A mild injury allows training, so it explains only an absence that needs a return anyway. */
-function getCause({ sport, illnesses, injuries }, absence) {
+function getCause({ illnesses, injuries }, absence) {
   const isInjuryCause = (injury) =>
-    injury.sport === sport &&
     (injury.severity !== 'mild' || absence.dayCount >= TIERS[0].minDayCount) &&
     isMedicalCause(injury, absence);
   if (injuries.some(isInjuryCause)) return 'injury';
@@ -78,58 +77,71 @@ function selectTier({ sport, timeOffPeriods }, absence, cause) {
 }
 
 /** earlierMin can be two months old, so a run also stays within a weekly step of the last 30 days. */
-function getMaxFirstRunMin(entries, { startDate, cause, tier }) {
+function getMaxFirstRunMin({ startEpochDay, cause, tier, earlierEntries }) {
   if (cause === 'injury') return MAX_UNPREPARED_RUN_MIN;
-  const recentMin = getLongestMin(entries, addDays(startDate, -GROWTH_DAY_COUNT));
+  const recentMin = getLongestMin(earlierEntries, startEpochDay - GROWTH_DAY_COUNT);
   return Math.max(MAX_UNPREPARED_RUN_MIN, recentMin + getWeeklyStepMin('run', tier, recentMin));
 }
 
-/** Tells, without reading the plan, whether the days after lastDate could need a return on date. */
-function mayNeedReturn({ illnesses, injuries }, lastDate, date, gapDayCount) {
-  const isInGap = (period) => period.endDate > lastDate && period.startDate < date;
-  return gapDayCount > TIERS[0].minDayCount || illnesses.some(isInGap) || injuries.some(isInGap);
+/** Tells, without reading the plan, whether the days since the last entry could need a return. */
+function mayNeedReturn({ lastEpochDay, illnesses, injuries }, epochDay) {
+  const isInGap = (period) => period.endEpochDay > lastEpochDay && period.startEpochDay < epochDay;
+  return (
+    epochDay - lastEpochDay > TIERS[0].minDayCount ||
+    illnesses.some(isInGap) ||
+    injuries.some(isInGap)
+  );
 }
 
-/** Returns the return that an entry on date would start in history, or null. */
-export function findNewReturn(history, date) {
-  const { sport, entries } = history;
-  const lastDate = entries.at(-1)?.date;
-  const gapDayCount = lastDate ? countDaysBetween(lastDate, date) : Infinity;
-  if (gapDayCount > MAX_ABSENCE_DAY_COUNT) {
-    const firstWeekMin = ENTRY_DURATIONS_MIN[sport];
-    const earlier = { earlierEntries: [], earlierMin: Infinity };
-    return { startDate: date, cause: 'new', tier: LAST_TIER, firstWeekMin, ...earlier };
-  }
-  if (!mayNeedReturn(history, lastDate, date, gapDayCount)) return null;
-
-  const missedDates = history.listDueDates(lastDate).filter((dueDate) => dueDate < date);
+/** Returns the absence that an entry on epochDay would end, or null when no session was due. */
+function findAbsence(history, epochDay) {
+  const returnDate = formatEpochDay(epochDay);
+  const missedDates = history
+    .listDueDates(history.lastEpochDay)
+    .filter((date) => date < returnDate);
   if (missedDates.length === 0) return null;
   const [startDate] = missedDates;
-  const absence = {
-    startDate,
-    returnDate: date,
-    dayCount: countDaysBetween(startDate, date),
-    sessionCount: missedDates.length,
-  };
-  const cause = getCause(history, absence);
-  const tier = selectTier(history, absence, cause);
+  const dayCount = epochDay - getEpochDay(startDate);
+  return { startDate, returnDate, dayCount, sessionCount: missedDates.length };
+}
+
+/** Returns the return that an entry on startEpochDay would start in history, or null. */
+export function findNewReturn(history, startEpochDay) {
+  if (!mayNeedReturn(history, startEpochDay)) return null;
+  const { sport } = history;
+  if (startEpochDay - history.lastEpochDay > MAX_ABSENCE_DAY_COUNT) {
+    const firstWeekMin = ENTRY_DURATIONS_MIN[sport];
+    const earlier = { earlierEntries: [], earlierMin: Infinity };
+    return { startEpochDay, cause: 'new', tier: LAST_TIER, firstWeekMin, ...earlier };
+  }
+
+  const absence = findAbsence(history, startEpochDay);
+  const cause = absence && getCause(history, absence);
+  const tier = absence && selectTier(history, absence, cause);
   if (!tier) return null;
 
-  const fromDate = addDays(startDate, -GROWTH_DAY_COUNT);
-  const earlierEntries = entries.filter((entry) => entry.date >= fromDate);
-  const earlierMin = getLongestMin(earlierEntries, fromDate);
+  const minEpochDay = startEpochDay - absence.dayCount - GROWTH_DAY_COUNT;
+  const earlierEntries = [
+    ...history.readEarlierEntries(minEpochDay),
+    ...listEntriesFrom(history.entries, minEpochDay),
+  ];
+  const earlierMin = getLongestMin(earlierEntries, minEpochDay);
   const mainCause = cause === 'illness' && !isIllnessMainCause(history, absence) ? 'break' : cause;
-  const sportReturn = { startDate: date, cause: mainCause, tier, earlierEntries, earlierMin };
-  const maxMin = sport === 'run' ? getMaxFirstRunMin(entries, sportReturn) : Infinity;
+  const sportReturn = { startEpochDay, cause: mainCause, tier, earlierEntries, earlierMin };
+  const maxMin = sport === 'run' ? getMaxFirstRunMin(sportReturn) : Infinity;
   const firstWeekMin = roundLimit(sport, Math.min(tier.share * earlierMin, maxMin));
-  return { ...sportReturn, firstWeekMin };
+  return { firstWeekMin, ...sportReturn };
 }
 
 /** Returns undefined once earlierMin is regained: the ordinary limit applies from there. */
-function getLaterWeekMin({ sport, entries }, { startDate, tier, earlierMin }, weekOffset, day) {
-  const weekStartDate = addDays(startDate, weekOffset * DAYS_PER_WEEK);
-  const isInEarlierWeek = (entry) => entry.date >= startDate && entry.date < weekStartDate;
-  const longestMin = getLongestMin(entries, day.lengthFromDate, isInEarlierWeek);
+function getLaterWeekMin({ sport, entries }, { startEpochDay, tier, earlierMin }, weekOffset, day) {
+  const weekStartEpochDay = startEpochDay + weekOffset * DAYS_PER_WEEK;
+  const minEpochDay = Math.max(startEpochDay, day.minLengthEpochDay);
+  const longestMin = getLongestMin(
+    entries,
+    minEpochDay,
+    (entry) => entry.epochDay < weekStartEpochDay,
+  );
   if (longestMin >= earlierMin) return undefined;
   const weeklyLimitMin = longestMin + getWeeklyStepMin(sport, tier, longestMin);
   const ordinaryLimitMin = longestMin + getGrowthStepMin(sport, longestMin);
@@ -137,23 +149,26 @@ function getLaterWeekMin({ sport, entries }, { startDate, tier, earlierMin }, we
 }
 
 /**
- * Returns what a return allows on day. isEntryLevel asks for run-walk or short repeats, and
- * needsRestDays for a day without the sport between two sessions.
+ * Returns what a return allows on day, or undefined when it limits nothing. isEntryLevel asks for
+ * run-walk or short repeats, and needsRestDays for a day without the sport between two sessions.
  */
 export function getReturnWeek(history, sportReturn, day) {
-  const { startDate, cause, tier, firstWeekMin } = sportReturn;
+  const { startEpochDay, cause, tier, firstWeekMin } = sportReturn;
   const { sport } = history;
-  const weekOffset = Math.floor(countDaysBetween(startDate, day.date) / DAYS_PER_WEEK);
+  const weekOffset = Math.floor((day.epochDay - startEpochDay) / DAYS_PER_WEEK);
+  const maxMin =
+    weekOffset === 0 ? firstWeekMin : getLaterWeekMin(history, sportReturn, weekOffset, day);
+  const delaysTest = weekOffset < tier.noTestWeekCount;
+  if (!maxMin && !delaysTest) return undefined;
   const isRunInjury = sport === 'run' && cause === 'injury';
   const startsAtEntryLevel = isRunInjury || firstWeekMin === ENTRY_DURATIONS_MIN[sport];
   return {
     cause,
-    startDate,
+    startEpochDay,
     weekNumber: weekOffset + 1,
-    maxMin:
-      weekOffset === 0 ? firstWeekMin : getLaterWeekMin(history, sportReturn, weekOffset, day),
+    maxMin,
     isEasyOnly: weekOffset < tier.easyWeekCount,
-    delaysTest: weekOffset < tier.noTestWeekCount,
+    delaysTest,
     isEntryLevel:
       startsAtEntryLevel && weekOffset < (tier === LAST_TIER ? LAST_TIER_ENTRY_WEEK_COUNT : 1),
     needsRestDays: isRunInjury && weekOffset === 0,

@@ -2,7 +2,7 @@
 // walks. The baseline raises it every week, so it needs a limit when sessions are not completed.
 import max from 'lodash/max.js';
 
-import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../dates.js';
+import { DAYS_PER_WEEK } from '../../dates.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getContinuousTemplateId } from '../../plan/week/ladderTemplates.js';
 import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
@@ -10,7 +10,7 @@ import { roundDown } from '../../workouts/builders/durations.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getRunWalkTemplateId, RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
 import { listFollowedEntries } from './baselineEntries.js';
-import { isForBeginner, LEVEL_DAY_COUNT } from './entries.js';
+import { hasEntryFrom, isForBeginner, LEVEL_DAY_COUNT, listEntriesFrom } from './entries.js';
 import { listReturns } from './sportHistory.js';
 
 const POOL_LENGTH_M = 25;
@@ -54,23 +54,18 @@ const LADDERS = {
   },
 };
 
-function isBeginner({ beginnerDate }, prescription, date) {
-  const hasRecentWorkout = beginnerDate && countDaysBetween(beginnerDate, date) <= LEVEL_DAY_COUNT;
-  return hasRecentWorkout || isForBeginner(prescription);
-}
-
-/** Tells whether an entry from fromDate on completed an unbroken length of at least minLength. */
-function hasCompletedLength({ sport, entries }, minLength, fromDate) {
+/** Tells whether an entry from minEpochDay on completed an unbroken length of at least minLength. */
+function hasCompletedLength({ sport, entries }, minLength, minEpochDay) {
   const isAsLong = ({ prescription }) =>
     prescription && LADDERS[sport].getLength(prescription) >= minLength;
-  return entries.findLast((entry) => entry.date < fromDate || isAsLong(entry))?.date >= fromDate;
+  return hasEntryFrom(entries, minEpochDay, isAsLong);
 }
 
 /** Within 30 days of a workout for beginners, a test needs an entry of its unbroken length. */
-export function canCompleteTest(history, { lengthFromDate }) {
+export function canCompleteTest(history, { minLengthEpochDay }) {
   const ladder = LADDERS[history.sport];
-  const isRecentBeginner = ladder && history.beginnerDate >= lengthFromDate;
-  return !isRecentBeginner || hasCompletedLength(history, ladder.testLength, lengthFromDate);
+  const isRecentBeginner = ladder && history.beginnerEpochDay >= minLengthEpochDay;
+  return !isRecentBeginner || hasCompletedLength(history, ladder.testLength, minLengthEpochDay);
 }
 
 /**
@@ -78,28 +73,31 @@ export function canCompleteTest(history, { lengthFromDate }) {
  * the longest completed in history. `fields` are those of the workout that takes its place.
  */
 export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
-  const ladder = LADDERS[history.sport];
-  if (!ladder || !isBeginner(history, prescription, day.date)) return undefined;
+  const minEpochDay = day.epochDay - LEVEL_DAY_COUNT;
+  const isBeginner = history.beginnerEpochDay >= minEpochDay || isForBeginner(prescription);
+  const ladder = isBeginner && LADDERS[history.sport];
+  if (!ladder) return undefined;
+  const length = ladder.getLength(prescription);
+  if (hasCompletedLength(history, length, minEpochDay)) return undefined;
+
   const getLongest = (entries) =>
     max(entries.map((entry) => entry.prescription && ladder.getLength(entry.prescription)));
-  const fromDate = addDays(day.date, -LEVEL_DAY_COUNT);
-  const length = ladder.getLength(prescription);
-  if (hasCompletedLength(history, length, fromDate)) return undefined;
-
   const entries = [
-    ...listReturns(history, day.date).flatMap((sportReturn) => sportReturn.earlierEntries),
-    ...history.entries.filter(({ date }) => date >= fromDate),
+    ...listReturns(history, day.epochDay).flatMap((sportReturn) => sportReturn.earlierEntries),
+    ...listEntriesFrom(history.entries, minEpochDay),
   ];
   const longest = getLongest(entries);
-  if (longest === undefined) return undefined;
+  if (longest === undefined || length <= longest) return undefined;
 
-  const lastWeekDate = addDays(day.date, -DAYS_PER_WEEK);
-  const lastWeekLongest = getLongest(entries.filter(({ date }) => date <= lastWeekDate));
+  const isWeekOld = ({ epochDay }) => day.epochDay - epochDay >= DAYS_PER_WEEK;
+  const lastWeekLongest = getLongest(entries.filter(isWeekOld));
   const canGrow = !isFirstWeekBack && lastWeekLongest !== undefined;
   const maxLength = Math.max(longest, canGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
   const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
-  const isBehindBaseline = listFollowedEntries(history, fromDate, day).some(isLonger);
+  const isBehindBaseline = listFollowedEntries(history, LEVEL_DAY_COUNT, day.epochDay).some(
+    isLonger,
+  );
   if (!isBehindBaseline) return undefined;
   return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
 }

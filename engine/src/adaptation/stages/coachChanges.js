@@ -9,7 +9,7 @@ import {
   easeDraft,
   hasReason,
   listStoredAdjustments,
-  mapRemainingDrafts,
+  mapAdjustedDrafts,
   markApplied,
   scaleDraft,
   shortenDraft,
@@ -62,7 +62,5 @@ function applyStoredChange(draft, { type, applyChange }) {
 }
 
 export function applyCoachChanges(drafts) {
-  return mapRemainingDrafts(drafts, (draft) =>
-    draft.storedAdjustments.length > 0 ? CHANGES.reduce(applyStoredChange, draft) : draft,
-  );
+  return mapAdjustedDrafts(drafts, (draft) => CHANGES.reduce(applyStoredChange, draft));
 }

@@ -1,14 +1,12 @@
 // The exerciseLevel of dryland and of strength: the baseline's, moved by the athlete's ratings and
 // at most one step above what they have completed. A strength block counts as strength.
-import flatMap from 'lodash/flatMap.js';
-import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
 import { addDays } from '../../dates.js';
 import { isTooHard } from '../../logs/history.js';
-import { filterByRange } from '../../ranges.js';
+import { sliceByRange } from '../../ranges.js';
 import { listRecordsInRange } from '../../records.js';
-import { getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
+import { getSchedulePeriod, listBaselineSessions } from '../../schedule/lookup.js';
 import { LIMITS } from '../../schemas/fields.js';
 import { EXERCISE_LEVEL_LIMITS } from '../../schemas/prescription.js';
 import { getPlannedExerciseLevel } from '../../workouts/selectExercise.js';
@@ -32,6 +30,11 @@ function getLoggedLevel({ snapshot }) {
   return snapshot.exerciseLevel ?? getPlannedExerciseLevel(snapshot);
 }
 
+/** Less than the rating offset when the session was limited, or was at the highest level. */
+function getLoggedOffset(log) {
+  return getLoggedLevel(log) - getPlannedExerciseLevel(log.snapshot);
+}
+
 function isCompleted({ actualDurationMin, snapshot: { durationMin } }) {
   return (actualDurationMin ?? durationMin) >= MIN_COMPLETED_SHARE * durationMin;
 }
@@ -40,16 +43,15 @@ function isCompleted({ actualDurationMin, snapshot: { durationMin } }) {
 function calculateRatingOffset(logs) {
   let offset = 0;
   let streakLength = 0;
-  for (const log of logs) {
-    // Less than offset when the session was limited, or was at the highest level.
-    const loggedOffset = getLoggedLevel(log) - getPlannedExerciseLevel(log.snapshot);
-    streakLength = log.feel === LIMITS.feel.min && !isTooHard(log) ? streakLength + 1 : 0;
-    if (isTooHard(log)) offset = loggedOffset - 1;
+  logs.forEach((log) => {
+    const wasTooHard = isTooHard(log);
+    streakLength = log.feel === LIMITS.feel.min && !wasTooHard ? streakLength + 1 : 0;
+    if (wasTooHard) offset = getLoggedOffset(log) - 1;
     if (streakLength === EASY_STREAK_LENGTH) {
-      offset = Math.max(offset, loggedOffset + 1);
+      offset = Math.max(offset, getLoggedOffset(log) + 1);
       streakLength = 0;
     }
-  }
+  });
   return offset;
 }
 
@@ -60,16 +62,18 @@ function calculateProgress({ sport, logs, baselineSessions }, date) {
     toDate: addDays(date, -1),
   });
   const recentRange = getRange(COMPLETION_DAY_COUNT);
-  const completedLogs = filterByRange(logs, recentRange).filter(isCompleted);
+  const completedLogs = sliceByRange(logs, recentRange).filter(isCompleted);
   // The rating of a session that ends with a strength block is that of its swim, ride or run.
-  const ratedLogs = filterByRange(logs, getRange(RATING_DAY_COUNT)).filter(
+  const ratedLogs = sliceByRange(logs, getRange(RATING_DAY_COUNT)).filter(
     (log) => log.sport === sport,
   );
   return {
     offset: calculateRatingOffset(ratedLogs),
-    completedLevel: max(completedLogs.map(getLoggedLevel)) ?? 0,
-    plannedLevel:
-      max(filterByRange(baselineSessions, recentRange).map(getPlannedExerciseLevel)) ?? 0,
+    completedLevel: completedLogs.length > 0 ? Math.max(...completedLogs.map(getLoggedLevel)) : 0,
+    plannedLevel: Math.max(
+      0,
+      ...sliceByRange(baselineSessions, recentRange).map(getPlannedExerciseLevel),
+    ),
   };
 }
 
@@ -111,7 +115,7 @@ export function createLevelCalculator(state, sport, { fromDate, toDate }, { toda
   const logs = listRecordsInRange(state, 'logs', getRange(RATING_DAY_COUNT)).filter(
     (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
   );
-  const baselineSessions = flatMap(listWeeksInRange(state.plan, range), (week) => week.sessions)
+  const baselineSessions = listBaselineSessions(state.plan, range)
     .filter(
       (session) =>
         getExerciseSport(session.sport, session) === sport ||
@@ -122,7 +126,7 @@ export function createLevelCalculator(state, sport, { fromDate, toDate }, { toda
 
   const firstProjectedDate = logs.some((log) => log.date === today) ? addDays(today, 1) : today;
   const currentProgress = calculateProgress(sources, firstProjectedDate);
-  const upcomingSessions = filterByRange(baselineSessions, { fromDate: firstProjectedDate });
+  const upcomingSessions = sliceByRange(baselineSessions, { fromDate: firstProjectedDate });
   const projections = projectProgress(currentProgress, upcomingSessions);
 
   function getProgress(date) {

@@ -4,9 +4,8 @@ import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { countDaysBetween } from '../../dates.js';
-import { getSessionLogId } from '../../logs/logRecords.js';
 import { MIN_DATE } from '../../ranges.js';
-import { findRecord, listPeriodAdjustments, omitAbsentFields } from '../../records.js';
+import { listPeriodAdjustments, omitAbsentFields } from '../../records.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { MOBILITY_INDEX_COUNT } from '../../workouts/builders/mobilitySteps.js';
 import { listExerciseSteps } from '../../workouts/equipmentNeeds.js';
@@ -82,7 +81,7 @@ function applySwaps(plannedDraft, swaps) {
 }
 
 /** drafts are sorted by date. */
-export function applyExercises(drafts, state, context) {
+export function applyExercises(drafts, state, loggedSessionIds, context) {
   if (drafts.length === 0) return drafts;
   const range = { fromDate: drafts[0].date, toDate: drafts.at(-1).date };
   const injuries = listInjuryPeriods(state, range);
@@ -92,21 +91,15 @@ export function applyExercises(drafts, state, context) {
   );
 
   return mapRemainingDrafts(drafts, (plannedDraft) => {
-    const { id, date, equipment, prescription } = plannedDraft;
-    const sport = getExerciseSport(plannedDraft.sport, prescription);
-    if (!sport || findRecord(state, 'logs', getSessionLogId(id))) return plannedDraft;
+    const sport = getExerciseSport(plannedDraft.sport, plannedDraft.prescription);
+    if (!sport || loggedSessionIds.has(plannedDraft.id)) return plannedDraft;
 
     const { exerciseLevel, isLimited } = getLevelCalculator(sport)(plannedDraft);
-    let draft = updatePrescription(
-      plannedDraft,
-      omitAbsentFields({
-        exerciseLevel,
-        mobilityIndex: countDaysBetween(MIN_DATE, date) % MOBILITY_INDEX_COUNT,
-        hasNoBand: equipment.band ? undefined : true,
-      }),
-    );
+    const mobilityIndex = countDaysBetween(MIN_DATE, plannedDraft.date) % MOBILITY_INDEX_COUNT;
+    let draft = updatePrescription(plannedDraft, { exerciseLevel, mobilityIndex });
+    if (!draft.equipment.band) draft = updatePrescription(draft, { hasNoBand: true });
     draft = addLevelReason(draft, { isLimited, sport });
-    draft = avoidInjuries(draft, injuries);
+    if (injuries.length > 0) draft = avoidInjuries(draft, injuries);
     return swaps.length > 0 ? applySwaps(draft, swaps) : draft;
   });
 }

@@ -1,9 +1,10 @@
 // Stage: eases the days after a rough session, or after a day far above its planned load.
 import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
 import { hasHealthData } from '../../logs/history.js';
-import { groupByDate } from '../../ranges.js';
+import { createDayRange, sliceByRange } from '../../ranges.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
 import { includesDate } from '../periods.js';
@@ -34,7 +35,7 @@ function createOverloadPeriod(dayLogs) {
 }
 
 // A skipped session counts as planned, so that a workout done instead of it is not an overload.
-function isOverload(dayLogs, unloggedDayDrafts = []) {
+function isOverload(dayLogs, unloggedDayDrafts) {
   const prescriptions = [
     ...dayLogs.filter((log) => log.snapshot).map((log) => log.snapshot),
     ...unloggedDayDrafts.map((draft) => draft.prescription),
@@ -47,18 +48,21 @@ function isOverload(dayLogs, unloggedDayDrafts = []) {
   );
 }
 
+function hasOverloadRatio({ snapshot, actualLoad }) {
+  return !snapshot || actualLoad >= MIN_OVERLOAD_RATIO * getWorkout(snapshot).load;
+}
+
 /** Returns the logs of each day whose load was far above its plan. */
 function listOverloadDays(drafts, plan, { logs, loggedSessionIds }) {
-  const lastLogDate = logs.at(-1)?.date;
-  const unloggedDrafts = drafts.filter(
-    ({ id, date, status }) =>
-      date <= lastLogDate && status !== 'removed' && !loggedSessionIds.has(id),
-  );
-  const draftsByDate = groupByDate(unloggedDrafts);
-  return [...groupByDate(logs).values()].filter((dayLogs) => {
-    const { date } = dayLogs[0];
-    return date >= plan.startDate && isOverload(dayLogs, draftsByDate.get(date));
-  });
+  const isUnlogged = ({ id, status }) => status !== 'removed' && !loggedSessionIds.has(id);
+  // A day reaches MIN_OVERLOAD_RATIO only if one of its logs does.
+  return uniq(logs.filter(hasOverloadRatio).map((log) => log.date))
+    .filter((date) => date >= plan.startDate)
+    .map(createDayRange)
+    .filter((range) =>
+      isOverload(sliceByRange(logs, range), sliceByRange(drafts, range).filter(isUnlogged)),
+    )
+    .map((range) => sliceByRange(logs, range));
 }
 
 export function applyFatigue(drafts, plan, rangeLogs) {

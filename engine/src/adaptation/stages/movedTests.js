@@ -1,6 +1,5 @@
 // Stage: moves a threshold test that is eased, removed, skipped or missed to the next hard session
 // of its sport that can hold it. If that one is missed too, the test moves again.
-import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
 
 import { addDays, DAYS_PER_WEEK, getWeekdayName } from '../../dates.js';
@@ -9,7 +8,7 @@ import { getSessionLogId } from '../../logs/logRecords.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { createDayRange, sliceByRange, widenRange } from '../../ranges.js';
 import { findRecord, listRecordsInRange } from '../../records.js';
-import { listWeeksInRange } from '../../schedule/lookup.js';
+import { concatWeekItems } from '../../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { formatDayMonth } from '../../units/format.js';
 import { addReason, describeDurationChange } from '../drafts.js';
@@ -34,7 +33,7 @@ const listWeekTests = memoizeByIdentity(({ sessions }) =>
 );
 
 function listBaselineTests(plan, range) {
-  return listWeeksInRange(plan, range).flatMap(listWeekTests);
+  return concatWeekItems(plan, range, listWeekTests);
 }
 
 function isLoggedAsTest(state, { id }) {
@@ -83,43 +82,25 @@ function describeLostTest(sport, date) {
     : `No later session has room for your ${sport} test: you can enter a result in Profile`;
 }
 
-function moveTest(drafts, test, { state, range, today, getDates }) {
-  const moveWindow = widenRange(createDayRange(test.date), MAX_MOVE_DAYS);
-  const ownDraft = sliceByRange(drafts, moveWindow).find(({ id, log }) => id === test.id && !log);
-  if (ownDraft && isUpcomingTest(ownDraft, today)) return drafts;
-
-  const { dueDate, takenDate, nextDate, lastDate } = getDates(test);
-  const movedDrafts = [...drafts];
-  let movedDate;
-  for (const draft of sliceByRange(drafts, { fromDate: addDays(dueDate, 1), toDate: lastDate })) {
-    const prescription = draft.sport === test.sport && createMovedTest(draft, drafts, state);
-    if (!prescription) continue;
-    movedDrafts[drafts.indexOf(draft)] = placeTest(draft, prescription, dueDate);
-    if (draft.date >= today) {
-      movedDate = draft.date;
-      break;
-    }
-  }
-  if (!ownDraft || takenDate) return movedDrafts;
-
-  const text = describeLostTest(test.sport, movedDate ?? nextDate);
-  const lostDraft = addReason(ownDraft, 'testMoved', text);
-  if (!movedDate && lastDate > range.toDate && lastDate >= today) lostDraft.testLastDate = lastDate;
-  movedDrafts[drafts.indexOf(ownDraft)] = lostDraft;
-  return movedDrafts;
+/** Returns `{ sport, ownDraft, ...getTestDates }`, or null when test is still to be taken as planned. */
+function findLostTest(test, drafts, state, today) {
+  const ownDraft = sliceByRange(drafts, widenRange(createDayRange(test.date), MAX_MOVE_DAYS)).find(
+    ({ id, log }) => id === test.id && !log,
+  );
+  if (ownDraft && isUpcomingTest(ownDraft, today)) return null;
+  return { sport: test.sport, ownDraft, ...getTestDates(state, test) };
 }
 
-/** Moves each of tests. Where one follows another test in its week, it repeats without that draft. */
-function moveTests(drafts, tests, options) {
-  const movedDrafts = tests.reduce((result, test) => moveTest(result, test, options), drafts);
-  const index = movedDrafts.findIndex(
-    (draft) =>
-      draft.testDueDate && followsAnotherTest(draft, movedDrafts, options.state, options.today),
-  );
-  if (index === -1) return movedDrafts;
-  const remainingDrafts = [...drafts];
-  remainingDrafts[index] = { ...drafts[index], maxTestMin: 0 };
-  return moveTests(remainingDrafts, tests, options);
+/** Tells whether a lost test has no upcoming session yet, and may move to the sport and date of draft. */
+function canMoveTo(test, { sport, date }) {
+  return test.sport === sport && !test.movedDate && date > test.dueDate && date <= test.lastDate;
+}
+
+/** Returns the own draft of a lost test, with a reason that says where the test is now. */
+function explainLostTest({ sport, ownDraft, movedDate, nextDate, lastDate }, range, today) {
+  const draft = addReason(ownDraft, 'testMoved', describeLostTest(sport, movedDate ?? nextDate));
+  if (!movedDate && lastDate > range.toDate && lastDate >= today) draft.testLastDate = lastDate;
+  return draft;
 }
 
 /** Returns the baseline tests that can move into range. None moves past the next of its sport. */
@@ -139,9 +120,24 @@ function listCandidateTests(plan, range) {
  * needs the drafts up to that date, which is after range.
  */
 export function applyMovedTests(drafts, state, range, { today }) {
-  const tests = listCandidateTests(state.plan, range).filter(
-    (test) => !isLoggedAsTest(state, test),
-  );
-  const getDates = memoize((test) => getTestDates(state, test));
-  return moveTests(drafts, tests, { state, range, today, getDates });
+  const lostTests = listCandidateTests(state.plan, range)
+    .map((test) => !isLoggedAsTest(state, test) && findLostTest(test, drafts, state, today))
+    .filter(Boolean);
+  if (lostTests.length === 0) return drafts;
+
+  const movedDrafts = [...drafts];
+  drafts.forEach((draft, index) => {
+    const test = draft.maxTestMin > 0 && lostTests.find((other) => canMoveTo(other, draft));
+    if (!test || followsAnotherTest(draft, movedDrafts, state, today)) return;
+    const prescription = createMovedTest(draft, movedDrafts, state);
+    if (!prescription) return;
+    movedDrafts[index] = placeTest(draft, prescription, test.dueDate);
+    if (draft.date >= today) test.movedDate = draft.date;
+  });
+  lostTests
+    .filter(({ ownDraft, takenDate }) => ownDraft && !takenDate)
+    .forEach((test) => {
+      movedDrafts[drafts.indexOf(test.ownDraft)] = explainLostTest(test, range, today);
+    });
+  return movedDrafts;
 }

@@ -1,6 +1,5 @@
 // Stage: reads the baseline sessions of a range and puts each on the date that it was moved to.
 import findLast from 'lodash/findLast.js';
-import flatMap from 'lodash/flatMap.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 
@@ -8,7 +7,7 @@ import { getWeekdayName } from '../../dates.js';
 import { groupToMap } from '../../groupToMap.js';
 import { formatDayMonth } from '../../units/format.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
-import { getSchedulePeriod, listWeeksInRange } from '../../schedule/lookup.js';
+import { getSchedulePeriod, listBaselineSessions } from '../../schedule/lookup.js';
 import { isInMoveWindow, MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 import { listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
@@ -32,8 +31,7 @@ export function listBaselineDrafts(state, range) {
   const { plan } = state;
   const adjustments = listRecordsInRange(state, 'adjustments', range);
   const adjustmentsById = groupToMap(adjustments, ({ sessionId }) => sessionId);
-  const sessions = flatMap(listWeeksInRange(plan, range), (week) => week.sessions);
-  return filterByRange(sessions, range).map((session) =>
+  return listBaselineSessions(plan, range).map((session) =>
     createDraft(
       session,
       getSchedulePeriod(plan, session.date).equipment,

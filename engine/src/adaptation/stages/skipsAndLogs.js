@@ -5,10 +5,10 @@ import {
   addReason,
   createDraft,
   listStoredAdjustments,
-  mapRemainingDrafts,
+  mapAdjustedDrafts,
   markApplied,
 } from '../drafts.js';
-import { compareByDate, widenRange } from '../../ranges.js';
+import { compareByDate, createDayRange, sliceByRange, widenRange } from '../../ranges.js';
 import { listResolvedLogs } from '../../logs/resolvedLogs.js';
 import { listRoughDates } from '../../logs/roughDays.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
@@ -24,8 +24,13 @@ export function readRangeLogs(state, range) {
   };
 }
 
+/** Returns those of logs that finish a session on date. */
+export function listFinishedLogs({ logs, date }) {
+  return sliceByRange(logs, createDayRange(date)).filter((log) => log.snapshot);
+}
+
 export function applySkips(drafts) {
-  return mapRemainingDrafts(drafts, (draft) => {
+  return mapAdjustedDrafts(drafts, (draft) => {
     const skips = listStoredAdjustments(draft, 'skip');
     if (skips.length === 0) return draft;
     const skippedDraft = { ...draft, status: 'skipped' };
@@ -46,12 +51,20 @@ export function createFinishedDraft(log) {
 /** A finished session comes from its log alone, so it stays when the baseline no longer has it. */
 export function applyLogs(drafts, { logs, loggedSessionIds }) {
   if (loggedSessionIds.size === 0) return drafts;
-  const finishedDrafts = logs.filter((log) => log.snapshot).map(createFinishedDraft);
-  const finishedDates = new Map(finishedDrafts.map(({ id, date }) => [id, date]));
-  const keptDrafts = drafts.filter(
-    ({ id, date }) => !loggedSessionIds.has(id) || finishedDates.get(id) === date,
+  const unplacedLogs = new Map();
+  logs.forEach((log) => log.snapshot && unplacedLogs.set(log.sessionId, log));
+  const placedDrafts = [];
+  // A session that is logged on its own date keeps its position within the day.
+  drafts.forEach((draft) => {
+    if (!loggedSessionIds.has(draft.id)) {
+      placedDrafts.push(draft);
+    } else if (unplacedLogs.get(draft.id)?.date === draft.date) {
+      placedDrafts.push(createFinishedDraft(unplacedLogs.get(draft.id)));
+      unplacedLogs.delete(draft.id);
+    }
+  });
+  if (unplacedLogs.size === 0) return placedDrafts;
+  return [...placedDrafts, ...Array.from(unplacedLogs.values(), createFinishedDraft)].sort(
+    compareByDate,
   );
-  // Overwriting by id keeps a finished session at its position within the day.
-  const draftsById = new Map(keptDrafts.concat(finishedDrafts).map((draft) => [draft.id, draft]));
-  return [...draftsById.values()].sort(compareByDate);
 }
