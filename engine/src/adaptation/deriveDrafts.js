@@ -1,8 +1,6 @@
 // Runs the stages that turn baseline sessions into drafts. Only the 80% rule comes after them.
 import max from 'lodash/max.js';
-import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
-import once from 'lodash/once.js';
 
 import { addDays } from '../dates.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
@@ -72,24 +70,28 @@ function getUpcomingRange(today) {
   return { fromDate: today, toDate: addDays(today, UPCOMING_DAY_COUNT - 1) };
 }
 
-// Today's sessions, Up next and the notices all read these days, so each state derives them once.
-const getCurrentDays = memoizeByIdentity((state) =>
-  memoize((today) => {
-    const fromDate = getNearestWeek(state.plan, addDays(today, -1)).startDate;
-    const range = { ...getUpcomingRange(today), fromDate };
-    return { range, derive: once(() => deriveRange(state, range, { today })) };
-  }),
-);
+// By `today`: the `{ range, drafts, logs }` of deriveCurrentDays.
+const getCurrentDays = memoizeByIdentity(() => new Map());
+
+/** Derives, once for each state, the days that Today's sessions, Up next and the notices all read. */
+export function deriveCurrentDays(state, { today }) {
+  const currentDays = getCurrentDays(state);
+  if (currentDays.has(today)) return;
+  const fromDate = getNearestWeek(state.plan, addDays(today, -1)).startDate;
+  const range = { ...getUpcomingRange(today), fromDate };
+  currentDays.set(today, { range, ...deriveRange(state, range, { today }) });
+}
 
 /** Returns `{ drafts, logs }` of range, each earliest first. */
 export function deriveDrafts(state, range, context) {
-  const current = getCurrentDays(state)(context.today);
+  const current = getCurrentDays(state).get(context.today);
   const isCurrent =
-    range.fromDate >= current.range.fromDate && range.toDate <= current.range.toDate;
-  return isCurrent ? filterDerived(current.derive(), range) : deriveRange(state, range, context);
+    current && range.fromDate >= current.range.fromDate && range.toDate <= current.range.toDate;
+  return isCurrent ? filterDerived(current, range) : deriveRange(state, range, context);
 }
 
 export function listUpcomingDrafts(state, context) {
+  deriveCurrentDays(state, context);
   return deriveDrafts(state, getUpcomingRange(context.today), context).drafts;
 }
 

@@ -5,6 +5,7 @@ import { addDays } from '../dates.js';
 import { createDayRange, filterByRange } from '../ranges.js';
 import { getDayAvailability } from '../schedule/dayAvailability.js';
 import { findWeek } from '../schedule/lookup.js';
+import { deriveCurrentDays } from './deriveDrafts.js';
 import { isUnfinished } from './drafts.js';
 import { getWeeks } from './getWeeks.js';
 import { includesDate, isTimeOff } from './periods.js';
@@ -89,6 +90,7 @@ export function getDay(state, { date }, context) {
 
 /** Returns getDay for today, with `weekCount`, `upNext` and the workouts of `yesterday`. */
 export function getToday(state, context) {
+  deriveCurrentDays(state, context);
   const yesterday = addDays(context.today, -1);
   const weeks = getWeeks(state, { fromDate: yesterday, toDate: context.today }, context);
   return {
