@@ -13,9 +13,8 @@ export function calculateIntensityLoad(durationSec, intensityFactor) {
 
 const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
 
-/** Adds repeatCount times a step that is not a repeat to totals, in place. */
+/** Adds the load, hardSec and distanceM of repeatCount times a plain step to totals, in place. */
 export function addStepTotals(totals, { durationSec, targetZone, distanceM }, repeatCount) {
-  totals.durationSec += repeatCount * durationSec;
   totals.load += repeatCount * (durationSec * LOADS_PER_SEC[targetZone]);
   if (targetZone > MAX_EASY_ZONE) totals.hardSec += repeatCount * durationSec;
   if (distanceM) totals.distanceM += repeatCount * distanceM;
@@ -25,8 +24,12 @@ function addSteps(totals, steps, repeatCount) {
   // An indexed loop is faster than for...of on a runtime with no JIT.
   for (let stepIndex = 0; stepIndex < steps.length; stepIndex += 1) {
     const step = steps[stepIndex];
-    if (step.steps) addSteps(totals, step.steps, repeatCount * step.repeatCount);
-    else addStepTotals(totals, step, repeatCount);
+    if (step.steps) {
+      addSteps(totals, step.steps, repeatCount * step.repeatCount);
+    } else {
+      totals.durationSec += repeatCount * step.durationSec;
+      addStepTotals(totals, step, repeatCount);
+    }
   }
 }
 

@@ -45,8 +45,10 @@ function getGrowthLimit(sport, fromDate, { summary, abilities }) {
   if (isNewlyStated || !summary.previousWeek) return maxDurationMin;
   const sessions = summary.recentSessions[sport];
   let longestMin = 0;
-  for (let index = sessions.length - 1; sessions[index]?.date >= fromDate; index -= 1) {
-    longestMin = Math.max(longestMin, sessions[index].durationMin);
+  for (let index = sessions.length - 1; index >= 0; index -= 1) {
+    const { date, durationMin } = sessions[index];
+    if (date < fromDate) break;
+    if (durationMin > longestMin) longestMin = durationMin;
   }
   const grownMin = longestMin + getGrowthStepMin(sport, longestMin);
   return Math.min(maxDurationMin, longestMin > 0 ? grownMin : FIRST_SESSION_MAX_MIN[sport]);
@@ -149,12 +151,17 @@ export function isLimitedByLongDay({ placement }) {
   return !placement.isLongDay && isRideOrRun(placement);
 }
 
+/** Returns getLongDayLimit of the long day in slots, or Infinity when they have none. */
+export function getMaxBesideLongDay(slots, weekContext) {
+  const longDaySlot = slots.find((slot) => slot.placement.isLongDay);
+  return longDaySlot ? getLongDayLimit(longDaySlot.durationMin, weekContext) : Infinity;
+}
+
 /** Returns the maximum durationMin of slot, given the durationMin of the long day in slots. */
 export function getMaxDuration(slot, slots, weekContext) {
   const { maxDurationMin } = slot.bounds;
-  const longDaySlot = isLimitedByLongDay(slot) && slots.find((other) => other.placement.isLongDay);
-  if (!longDaySlot) return maxDurationMin;
-  return Math.min(maxDurationMin, getLongDayLimit(longDaySlot.durationMin, weekContext));
+  if (!isLimitedByLongDay(slot)) return maxDurationMin;
+  return Math.min(maxDurationMin, getMaxBesideLongDay(slots, weekContext));
 }
 
 export function canShorten(slot, slots, weekContext) {

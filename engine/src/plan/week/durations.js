@@ -4,7 +4,13 @@ import sumBy from 'lodash/sumBy.js';
 import { ceilToStep, DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
 import { isLoadingWeek } from '../outline/phases.js';
 import { PREFERRED_SWIM_MIN } from './dayMinutes.js';
-import { canShorten, getMaxDuration, listMaxDurations } from './durationLimits.js';
+import {
+  canShorten,
+  getMaxBesideLongDay,
+  getMaxDuration,
+  isLimitedByLongDay,
+  listMaxDurations,
+} from './durationLimits.js';
 import { listIdealDurations } from './idealDurations.js';
 import { findPreviousKeySession, getNextKeyDurationMin } from './keySessions.js';
 import { getPreferredLongMin } from './longSessions.js';
@@ -60,35 +66,57 @@ export function findSlotToShorten(slots, weekContext) {
   );
 }
 
-function findSlotToLengthen(slots, weekContext) {
+function findSlotToLengthen(slots, maxBesideLongDayMin) {
   let shortestSlot;
   let minShare = Infinity;
-  slots.forEach((slot) => {
+  for (let index = 0; index < slots.length; index += 1) {
+    const slot = slots[index];
     const { durationMin, bounds } = slot;
-    if (durationMin >= bounds.maxDurationMin) return;
+    if (durationMin >= bounds.maxDurationMin) continue;
     const share = (durationMin + DURATION_STEP_MIN / 2) / bounds.idealDurationMin;
-    if (share >= minShare || durationMin >= getMaxDuration(slot, slots, weekContext)) return;
-    minShare = share;
-    shortestSlot = slot;
-  });
+    if (share < minShare && (durationMin < maxBesideLongDayMin || !isLimitedByLongDay(slot))) {
+      minShare = share;
+      shortestSlot = slot;
+    }
+  }
   return shortestSlot;
 }
 
-/** Adds addedMin, which may be negative, to slots in steps, as far as their bounds allow. */
+/** Adds addedMin to slots in steps, as far as their bounds allow. */
 function addMinutes(slots, addedMin, weekContext) {
-  if (addedMin === 0) return slots;
-  const slot = (addedMin > 0 ? findSlotToLengthen : findSlotToShorten)(slots, weekContext);
+  const canGrow = (slot) => slot.durationMin < slot.bounds.maxDurationMin;
+  const newSlots = slots.map((slot) => (canGrow(slot) ? { ...slot } : slot));
+  const growingSlots = newSlots.filter(canGrow);
+  let limitMin = getMaxBesideLongDay(newSlots, weekContext);
+  for (let remainingMin = addedMin; remainingMin > 0; remainingMin -= DURATION_STEP_MIN) {
+    const slot = findSlotToLengthen(growingSlots, limitMin);
+    if (!slot) break;
+    slot.durationMin += DURATION_STEP_MIN;
+    if (slot.placement.isLongDay) limitMin = getMaxBesideLongDay(newSlots, weekContext);
+  }
+  return newSlots;
+}
+
+/** Takes removedMin from slots in steps, as far as their bounds allow. */
+function removeMinutes(slots, removedMin, weekContext) {
+  const slot = removedMin > 0 && findSlotToShorten(slots, weekContext);
   if (!slot) return slots;
-  const stepMin = Math.sign(addedMin) * DURATION_STEP_MIN;
-  const newSlots = replaceSlot(slots, slot, setDuration(slot, slot.durationMin + stepMin));
-  return addMinutes(newSlots, addedMin - stepMin, weekContext);
+  const newSlots = replaceSlot(
+    slots,
+    slot,
+    setDuration(slot, slot.durationMin - DURATION_STEP_MIN),
+  );
+  return removeMinutes(newSlots, removedMin - DURATION_STEP_MIN, weekContext);
 }
 
 /** Returns slots with the total durationMin of the week's target, as far as their bounds allow. */
 function balanceDurations(slots, weekContext) {
   const { volumeMin, durationScale, maxVolumeMin } = weekContext.target;
   const totalMin = Math.min(roundToStep(volumeMin * durationScale), maxVolumeMin);
-  return addMinutes(slots, totalMin - sumDurationMin(slots), weekContext);
+  const addedMin = totalMin - sumDurationMin(slots);
+  return addedMin > 0
+    ? addMinutes(slots, addedMin, weekContext)
+    : removeMinutes(slots, -addedMin, weekContext);
 }
 
 /** Returns the durationMin that holds the running interval of a loading week's run-walk, or 0. */

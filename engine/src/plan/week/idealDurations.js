@@ -1,6 +1,5 @@
 // Shares a week's minutes among the sports and their sessions, before rounding.
-import clamp from 'lodash/clamp.js';
-
+import { clamp } from '../../clamp.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { SPORT_SHARES } from '../outline/goal.js';
 import { isLoadingWeek } from '../outline/phases.js';

@@ -1,9 +1,9 @@
 // Lays out a week: the mix of sessions, each on its weekday.
-import memoize from 'lodash/memoize.js';
 import times from 'lodash/times.js';
 
 import { DAYS_PER_WEEK, getWeekday } from '../../dates.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { memoizeByKeys } from '../../memoizeByKeys.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
 import { limitToDayMinutes } from './dayMinutes.js';
@@ -29,14 +29,31 @@ function createLayout(schedule, options) {
   return limitToDayMinutes(placeEntries(entries, days), availabilities);
 }
 
-function getLayoutKey({ goal, ...options }) {
-  return [...Object.values(options), goal.maxRideMin, goal.maxRunMin, goal.longSwimMin].join();
+function listLayoutKeys({
+  sessionCount,
+  raceWeekday,
+  requiredWeekday,
+  longDaySport,
+  isNewRunner,
+  goal,
+}) {
+  const { maxRideMin, maxRunMin, longSwimMin } = goal;
+  return [
+    sessionCount,
+    raceWeekday,
+    requiredWeekday,
+    longDaySport,
+    isNewRunner,
+    maxRideMin,
+    maxRunMin,
+    longSwimMin,
+  ];
 }
 
 // Nearly every week of a schedule period has the same layout, and a search in each week would add
 // about 70% to the time that a plan takes to build.
 const getLayoutCreator = memoizeByIdentity((schedule) =>
-  memoize((options) => createLayout(schedule, options), getLayoutKey),
+  memoizeByKeys((options) => createLayout(schedule, options), listLayoutKeys),
 );
 
 /**

@@ -1,7 +1,6 @@
 // How the long ride and the long run develop toward the race. They approach their goal's maximum in
 // the last loading weeks, and take turns at the greatest lengths.
-import clamp from 'lodash/clamp.js';
-
+import { clamp } from '../../clamp.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getPlannedSport } from '../../schedule/lookup.js';
 import { isLoadingWeek } from '../outline/phases.js';

@@ -4,11 +4,11 @@
 import clamp from 'lodash/clamp.js';
 
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { memoizeByKeys } from '../../memoizeByKeys.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { getVariationIndex, selectExercise, VARIATION_LEVELS } from '../selectExercise.js';
 import { roundDown, roundToNearest } from './durations.js';
-import { memoizeByKeys } from './memoizeByKeys.js';
 import { createRestStep, createSet } from './sets.js';
 
 export const LIGHTENED_SHARE = 0.75;

@@ -2,10 +2,10 @@
 import sortBy from 'lodash/sortBy.js';
 import zip from 'lodash/zip.js';
 
+import { memoizeByKeys } from '../../memoizeByKeys.js';
 import { getExercise, loadsAnySport } from '../exerciseCatalog.js';
 import { roundDown } from './durations.js';
 import { createExerciseStep } from './exerciseSets.js';
-import { memoizeByKeys } from './memoizeByKeys.js';
 import { createStepList } from './stepList.js';
 
 /** The number of values of `mobilityIndex` that give different selections. */

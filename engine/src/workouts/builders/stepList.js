@@ -1,20 +1,17 @@
 // A step list is a workout, or a part of one: `{ steps, ...totals }`. Appending changes it in place.
 // A part or a set brings its own totals, so its steps are not summed again for each workout.
 import { addStepTotals, calculateTotals } from '../load.js';
-import { roundDown } from './durations.js';
 
-export function createStepList(steps, totals = calculateTotals(steps)) {
-  const { durationSec, hardSec, distanceM, load } = totals;
-  return { steps, durationSec, hardSec, distanceM, load };
+export function createStepList(steps) {
+  return { steps, ...calculateTotals(steps) };
 }
 
 /** Returns a step list that starts with warmUp, which other workouts share. */
-export function startStepList(warmUp) {
-  return createStepList([...warmUp.steps], warmUp);
+export function startStepList({ steps, hardSec, distanceM, load }) {
+  return { steps: [...steps], hardSec, distanceM, load };
 }
 
-function addTotals(stepList, { durationSec, hardSec, distanceM, load }, count) {
-  stepList.durationSec += count * durationSec;
+function addTotals(stepList, { hardSec, distanceM, load }, count) {
   stepList.load += count * load;
   if (hardSec) stepList.hardSec += count * hardSec;
   if (distanceM) stepList.distanceM += count * distanceM;
@@ -51,16 +48,14 @@ export function appendSet(stepList, set, unitCount) {
 
 /** Appends sets at a size of listBlockSizes. */
 export function appendSets(stepList, sets, { unitCounts }) {
-  for (let setIndex = 0; setIndex < sets.length; setIndex += 1) {
-    appendSet(stepList, sets[setIndex], unitCounts[setIndex]);
-  }
+  sets.forEach((set, setIndex) => appendSet(stepList, set, unitCounts[setIndex]));
 }
 
 /** Appends the units of set that fit in maxSec, and returns their duration. */
 export function appendFiller(stepList, set, maxSec) {
   const { durationSec } = set;
   if (maxSec < durationSec) return 0;
-  const fillerSec = roundDown(maxSec, durationSec);
+  const fillerSec = maxSec - (maxSec % durationSec);
   appendSet(stepList, set, fillerSec / durationSec);
   return fillerSec;
 }

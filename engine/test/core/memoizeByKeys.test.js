@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { memoizeByKeys } from '../../src/workouts/builders/memoizeByKeys.js';
+import { memoizeByKeys } from '../../src/memoizeByKeys.js';
 
 function createMemoizedCopy() {
   return memoizeByKeys(
