@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { getFirstKeyLevel, getNextKeyLevel } from '../../src/plan/week/keySessions.js';
+import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { createTestState, getTestWeeks } from '../support/fixtures.js';
 import {
   createRace,
@@ -53,6 +55,19 @@ for (const [distance, weeks] of [
     }
   });
 }
+
+test('a key session gains its next repetition, however many levels away that is', () => {
+  const session = { templateId: 'run-tempo-continuous', durationMin: 40, level: 1 };
+  const nextSession = { ...session, level: getNextKeyLevel(session, session) };
+  assert.deepEqual([getWorkout(session).hardMin, getWorkout(nextSession).hardMin], [10, 15]);
+});
+
+test('the first key session of a block leaves a repetition to gain within its durationMin', () => {
+  const session = { templateId: 'bike-tempo-short', durationMin: 20 };
+  const level = getFirstKeyLevel(session, { phase: 'build', target: { volumeMin: 600 } });
+  const hardMinutes = [level, 9].map((other) => getWorkout({ ...session, level: other }).hardMin);
+  assert.deepEqual(hardMinutes, [4, 6]);
+});
 
 for (const [distance, weeks] of [
   ['half', createWeeks('half', 24, 5)],

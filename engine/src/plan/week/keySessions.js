@@ -10,10 +10,6 @@ import { KEY_PURPOSES } from './planSummary.js';
 import { getOriginalTemplate } from './slot.js';
 
 const MAX_LEVEL = 9;
-// A template with few, long repetitions gains one only every few levels.
-const MAX_LEVEL_RISE = 4;
-// Below this share of hard minutes, a session's length does not limit its repetitions.
-const UNLIMITED_HARD_SHARE = 0.2;
 const MAX_FIRST_LEVEL = 4;
 const VOLUME_PER_LEVEL_MIN = 150;
 
@@ -43,34 +39,30 @@ export function avoidLastKeyTemplate(templateId, durationMin, { recentSessions }
 }
 
 /** Returns the level of a block's first key session: higher in a bigger week, with room to rise. */
-export function getFirstKeyLevel({ phase, target }) {
+export function getFirstKeyLevel(session, { phase, target }) {
   const volumeLevel = Math.floor(target.volumeMin / VOLUME_PER_LEVEL_MIN);
-  return clamp(phase === 'base' ? volumeLevel - 1 : volumeLevel, 1, MAX_FIRST_LEVEL);
-}
-
-function getMaxNextLevel({ level }) {
-  return Math.min(level + MAX_LEVEL_RISE, MAX_LEVEL);
+  const maxHardMin = calculateKeyHardMin(session, MAX_LEVEL);
+  let level = clamp(phase === 'base' ? volumeLevel - 1 : volumeLevel, 1, MAX_FIRST_LEVEL);
+  while (level > 1 && calculateKeyHardMin(session, level) === maxHardMin) level -= 1;
+  return level;
 }
 
 /** Returns the durationMin that the key session after previousSession needs to be harder. */
 export function getNextKeyDurationMin(previousSession) {
   const { durationMin } = previousSession;
-  const { hardMin } = getWorkout(previousSession);
   const canRise =
-    hardMin < UNLIMITED_HARD_SHARE * durationMin ||
-    calculateKeyHardMin(previousSession, getMaxNextLevel(previousSession)) > hardMin;
+    calculateKeyHardMin(previousSession, MAX_LEVEL) > getWorkout(previousSession).hardMin;
   return canRise ? durationMin : durationMin + DURATION_STEP_MIN;
 }
 
 /**
  * Returns the lowest level above previousSession's at which session has more hard minutes, or else
- * the next level.
+ * the next level. A template with few, long repetitions gains one only every few levels.
  */
 export function getNextKeyLevel(session, previousSession) {
   const { hardMin } = getWorkout(previousSession);
-  const maxLevel = getMaxNextLevel(previousSession);
-  const nextLevel = Math.min(previousSession.level + 1, maxLevel);
-  for (let level = nextLevel; level <= maxLevel; level += 1) {
+  const nextLevel = Math.min(previousSession.level + 1, MAX_LEVEL);
+  for (let level = nextLevel; level <= MAX_LEVEL; level += 1) {
     if (calculateKeyHardMin(session, level) > hardMin) return level;
   }
   return nextLevel;

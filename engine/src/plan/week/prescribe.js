@@ -81,7 +81,7 @@ function createKeySession(slot, rotation, weekContext) {
   const selectedId = selectTemplateId(slot, { rotationIndex }, weekContext);
   const templateId = avoidLastKeyTemplate(selectedId, slot.durationMin, weekContext.summary);
   const session = createSession(slot, templateId, weekContext);
-  session.level = getFirstKeyLevel(weekContext);
+  session.level = getFirstKeyLevel(session, weekContext);
   return session;
 }
 
