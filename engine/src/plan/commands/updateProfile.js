@@ -27,24 +27,23 @@ export function applyProfileInput(state, input, context) {
   return updateEntity(profile, changedFields, context);
 }
 
-/**
- * A planWeeklyHours equal to the plan's hours before today's edits reverses an edit of the hours.
- */
+/** A planWeeklyHours that the plan has with only today's other edits reverses an edit of the hours. */
 function editPlanWeeklyHours(state, input, context) {
-  const baseState = restoreCheckpoint(state, context.today);
-  const differenceMin = (input.planWeeklyHours - getPlanWeeklyHours(baseState, context)) * 60;
   const { statedFields, isRestart } = getOpenEdit(state, context.today);
-  const isReversed = Math.abs(differenceMin) < 1 && !isRestart;
-  const currentWeeklyHours = isReversed
-    ? baseState.profile.currentWeeklyHours
-    : input.planWeeklyHours;
-  const changes = {
-    profile: applyProfileInput(state, { ...input, currentWeeklyHours }, context),
-    statedFields: isReversed
-      ? without(statedFields, 'currentWeeklyHours')
-      : union(statedFields, ['currentWeeklyHours']),
+  const editHours = (currentWeeklyHours, editedFields) => {
+    const profile = applyProfileInput(state, { ...input, currentWeeklyHours }, context);
+    return editPlan(state, { profile, statedFields: editedFields }, context);
   };
-  return editPlan(state, changes, context);
+  if (!isRestart) {
+    const { currentWeeklyHours } = restoreCheckpoint(state, context.today).profile;
+    const reversedState = editHours(
+      currentWeeklyHours,
+      without(statedFields, 'currentWeeklyHours'),
+    );
+    const differenceMin = (input.planWeeklyHours - getPlanWeeklyHours(reversedState, context)) * 60;
+    if (Math.abs(differenceMin) < 1) return reversedState;
+  }
+  return editHours(input.planWeeklyHours, union(statedFields, ['currentWeeklyHours']));
 }
 
 /**

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import maxBy from 'lodash/maxBy.js';
 
-import { getPlanWeeklyHours, updateProfile } from '../../../src/index.js';
+import { extendPlan, getPlanWeeklyHours, updateProfile, updateRace } from '../../../src/index.js';
 import { createPlanContext, createRace, getLongestMin, listSportSessions } from '../planQueries.js';
 import { createStartedState, getPlanContent, logBaseline, sumDurationMin } from './editFixtures.js';
 
@@ -57,6 +57,18 @@ test('a fitness plan that has peaked stays at lowered hours', () => {
 
 test('entering the earlier hours again restores the plan', () => {
   assert.deepEqual(getPlanContent(editHours(HOURS, editHours(9))), getPlanContent(STATE));
+});
+
+test('entering the hours that a next race has just set again restores that race’s plan', () => {
+  const context = createPlanContext(26, 2);
+  const racedState = logBaseline(extendPlan(STATE, context), context.today);
+  const state = updateRace(racedState, createRace('olympic', 44), context);
+  const editedState = updateProfile(state, { planWeeklyHours: 3 }, context);
+  const input = { planWeeklyHours: getPlanWeeklyHours(state, context) };
+  assert.deepEqual(
+    getPlanContent(updateProfile(editedState, input, context)),
+    getPlanContent(state),
+  );
 });
 
 function getNextLongRunMin(longestRunMin) {
