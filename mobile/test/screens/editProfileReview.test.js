@@ -1,5 +1,5 @@
 // What Profile shows of the plan, the review of an edit, and its undo.
-import { getPlanWeeklyHours, skipSession } from '@tercet/engine';
+import { addTimeOff, getPlanWeeklyHours, skipSession } from '@tercet/engine';
 import { logBaseline } from '@tercet/engine/test/plan/commands/editFixtures.js';
 import { createTestContext, createTestState } from '@tercet/engine/test/support/fixtures.js';
 import { screen } from '@testing-library/react-native';
@@ -45,6 +45,14 @@ describe('hours', () => {
     await enterText('Current weekly hours', '4:30');
     await saveReplan();
     expect(screen.getByText(/^4 h 30 min a week · rising to/)).toBeOnTheScreen();
+  });
+
+  test('Profile promises no peak that time off has removed', async () => {
+    const period = { startDate: '2027-04-12', endDate: '2027-06-06' };
+    const training = addTimeOff(OPTIONS.training, period, createTestContext(SUNDAY));
+    await renderApp({ ...OPTIONS, training });
+    await openTab('Profile');
+    expect(screen.getByText(/ a week/)).not.toHaveTextContent(/rising to/);
   });
 
   test('Profile shows a maxWeeklyHours that is below the current hours', async () => {

@@ -4,7 +4,7 @@ import { canUndoPlanEdits } from '@tercet/engine';
 import IconRow from '../../components/IconRow.js';
 import ListCard from '../../components/ListCard.js';
 import Section from '../../components/Section.js';
-import { useToday, useTraining } from '../../store/hooks.js';
+import { useToday, useTraining, useTrainingQuery } from '../../store/hooks.js';
 import { SPORT_LABELS } from '../../utils/labels.js';
 import {
   getSectionTitle,
@@ -22,9 +22,10 @@ const PlanSection = () => {
   const training = useTraining();
   const { race, profile } = training;
   const today = useToday();
+  const volumeText = useTrainingQuery(summarizeVolume);
   const rows = [
     { section: 'race', icon: 'flag-outline', detail: summarizeRace(race, today, profile) },
-    { section: 'volume', icon: 'time-outline', detail: summarizeVolume(training, today) },
+    { section: 'volume', icon: 'time-outline', detail: volumeText },
     { section: 'schedule', icon: 'calendar-outline', detail: summarizeSchedule(profile) },
     { section: 'equipment', icon: 'bicycle-outline', detail: summarizeEquipment(profile) },
     { section: 'limiter', icon: 'trending-up-outline', detail: SPORT_LABELS[profile.limiter] },

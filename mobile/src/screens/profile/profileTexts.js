@@ -5,7 +5,6 @@ import {
   formatShortDate,
   getPlanWeeklyHours,
   getWeeks,
-  listWeekVolumes,
 } from '@tercet/engine';
 import capitalize from 'lodash/capitalize.js';
 import compact from 'lodash/compact.js';
@@ -54,12 +53,11 @@ export function summarizeRace(race, today, units) {
 }
 
 /** A second line gives this week's hours when recovery, a taper or an adaptation changes them. */
-export function summarizeVolume(training, today) {
+export function summarizeVolume(training, { today }) {
   const currentMin = Math.round(getPlanWeeklyHours(training, { today }) * 60);
-  const laterWeeks = listWeekVolumes(training, { today }).slice(1);
-  const peakMin = max(laterWeeks.map((week) => week.durationMin));
+  const [week, ...laterWeeks] = getWeeks(training, { fromDate: today }, { today });
+  const peakMin = max(laterWeeks.map(({ fullWeekDurationMin }) => fullWeekDurationMin));
   const peakText = peakMin > currentMin ? ` · rising to ${formatDuration(peakMin)}` : '';
-  const [week] = getWeeks(training, { fromDate: today, toDate: today }, { today });
   const weekMin = week?.fullWeekDurationMin ?? currentMin;
   const { maxWeeklyHours } = training.profile;
   const lines = compact([
