@@ -1,6 +1,5 @@
 // Plans consecutive weeks, each from a summary of those before it.
 import isEqual from 'lodash/isEqual.js';
-import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { filterRecords, listRecords } from '../records.js';
@@ -8,10 +7,8 @@ import { listWeeksInRange } from '../schedule/lookup.js';
 import { getProfileStart } from './outline/goal.js';
 import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
 import { getPostRaceStart } from './outline/postRace.js';
-import { reserveRemainingLoad } from './week/keptSessions.js';
 import { extendSummary, summarizeWeeks } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
-import { addRemovedSessions } from './week/removedSessions.js';
 import { createWeekContext } from './week/weekContext.js';
 
 export function getLoggedSessionIds(state) {
@@ -24,7 +21,7 @@ function getMoveDates(state) {
   return new Map(sortBy(moves, 'createdAt').map(({ sessionId, date }) => [sessionId, date]));
 }
 
-function listPreviousSessions(previousWeeks, { startDate, endDate }) {
+export function listPreviousSessions(previousWeeks, { startDate, endDate }) {
   if (previousWeeks.length === 0) return [];
   return listWeeksInRange({ weeks: previousWeeks }, { fromDate: startDate, toDate: endDate })
     .flatMap((week) => week.sessions)
@@ -39,7 +36,7 @@ export function createKeptPredicate(state, { today, fromDate }) {
 }
 
 /** Returns replacedWeek when it equals week, so that storage and caches see no change. */
-function reuseEqualWeek(week, replacedWeek) {
+export function reuseEqualWeek(week, replacedWeek) {
   // Most changed weeks differ in plannedLoad, which is much faster to compare than the sessions.
   const isUnchanged = week.plannedLoad === replacedWeek?.plannedLoad && isEqual(week, replacedWeek);
   return isUnchanged ? replacedWeek : week;
@@ -47,25 +44,6 @@ function reuseEqualWeek(week, replacedWeek) {
 
 export function updatePlan(state, changes) {
   return { ...state, plan: { ...state.plan, ...changes } };
-}
-
-/**
- * Returns state with its last week planned again as outline, from fromDate. addedSessions
- * replace the week's own with their ids, and likewise stay when they are on its dates and are kept.
- */
-export function replanLastWeek(state, outline, { today, fromDate, addedSessions }) {
-  const earlierWeeks = state.plan.weeks.slice(0, -1);
-  const replacedWeek = state.plan.weeks.at(-1);
-  const sessions = Object.values(keyBy([...replacedWeek.sessions, ...addedSessions], 'id'));
-  const weekContext = createWeekContext(outline, state, {
-    summary: summarizeWeeks(earlierWeeks),
-    fromDate,
-    previousSessions: listPreviousSessions([{ ...outline, sessions }], outline),
-    isKept: createKeptPredicate(state, { today, fromDate }),
-  });
-  const plannedWeek = planWeek(reserveRemainingLoad(weekContext));
-  const week = addRemovedSessions(plannedWeek, replacedWeek, weekContext);
-  return updatePlan(state, { weeks: [...earlierWeeks, reuseEqualWeek(week, replacedWeek)] });
 }
 
 /**

@@ -10,12 +10,7 @@ import {
   listFullWeekSessions,
 } from '../../schedule/lookup.js';
 import { raceInputSchema } from '../../schemas/race.js';
-import {
-  appendNextWeeks,
-  createKeptPredicate,
-  replanLastWeek,
-  updatePlan,
-} from '../generateWeeks.js';
+import { appendNextWeeks, createKeptPredicate, updatePlan } from '../generateWeeks.js';
 import { countWeeksBetween } from '../outline/calendar.js';
 import {
   getRaceWeekOutline,
@@ -26,6 +21,7 @@ import {
 import { countBlockWeeks } from '../outline/phases.js';
 import { getPreparationStartIndex } from '../outline/postRace.js';
 import { isRaceAhead } from '../outline/raceDate.js';
+import { replanLastWeek } from './replanLastWeek.js';
 import { editSchedulePeriods, isSameSchedule } from './schedulePeriods.js';
 import { applyStatedStart, getStatedStart, listStatedFields } from './statedStart.js';
 
@@ -140,10 +136,8 @@ export function replanWeeks(baseState, edit, { today, loggedSessions, hasAddedSe
       // The lead-in of a week that becomes race week keeps its sessions.
       fromDate: changesToday ? fromDate : max([fromDate, fullWeekStartDate]),
       // A week that is extended to the race takes the next week's logged sessions.
-      addedSessions: [
-        ...((newOutline && plan.weeks[week.index]?.sessions) ?? []),
-        ...loggedSessions,
-      ],
+      addedSessions: (newOutline && plan.weeks[week.index]?.sessions) ?? [],
+      loggedSessions,
     });
   }
   // The totals of a week that is partly past are not those of start, so the next week has it too.

@@ -65,6 +65,20 @@ test('reversing the first of two edits gives the plan of the second alone', () =
   );
 });
 
+test('an edit that follows an edit and a log can be reversed', () => {
+  const tuesday = createPlanContext(6, 1);
+  const editedState = updateProfile(STATE, { restDay: 0 }, tuesday);
+  const loggedState = listDaySessions(editedState, tuesday.today).reduce(
+    (state, { id: sessionId }) => logSession(state, { sessionId }, tuesday),
+    editedState,
+  );
+  const noPoolState = updateProfile(loggedState, NO_POOL, tuesday);
+  assert.deepEqual(
+    getPlanContent(updateProfile(noPoolState, { equipment: { pool: true } }, tuesday)),
+    getPlanContent(loggedState),
+  );
+});
+
 test('a reversal restores weeks that the planner would not generate again', () => {
   const weeks = STATE.plan.weeks.map((week) => ({ ...week, sessions: week.sessions.slice(0, 4) }));
   const state = { ...STATE, plan: { ...STATE.plan, weeks } };
