@@ -1,82 +1,59 @@
 // Builds a session's content from its prescription. The result depends on nothing else.
 import { annotateWorkout } from './builders/annotateWorkout.js';
-import { buildBrickSteps } from './builders/brickSteps.js';
+import { buildBrickWorkout } from './builders/brickSteps.js';
 import { getStrengthBlockMin } from './builders/durations.js';
-import { appendStrengthBlock, buildExerciseSteps } from './builders/exerciseSteps.js';
-import { createStepList } from './builders/stepList.js';
-import { buildSwimSteps } from './builders/swimSteps.js';
-import { buildTimedSteps } from './builders/timedSteps.js';
+import { appendStrengthBlock, buildExerciseWorkout } from './builders/exerciseSteps.js';
+import { isEasyOnly } from './builders/mainSteps.js';
+import { createOneStepWorkout } from './builders/startWorkout.js';
+import { buildSwimWorkout } from './builders/swimSteps.js';
+import { buildTimedWorkout } from './builders/timedSteps.js';
 import { getTemplate } from './catalog.js';
 import { MAX_EASY_ZONE } from './load.js';
 
-const STEP_BUILDERS = {
-  swim: buildSwimSteps,
-  bike: buildTimedSteps,
-  run: buildTimedSteps,
-  brick: buildBrickSteps,
-  strength: buildExerciseSteps,
-  dryland: buildExerciseSteps,
+const WORKOUT_BUILDERS = {
+  swim: buildSwimWorkout,
+  bike: buildTimedWorkout,
+  run: buildTimedWorkout,
+  brick: buildBrickWorkout,
+  strength: buildExerciseWorkout,
+  dryland: buildExerciseWorkout,
 };
 
-const BRICK_LEG_COUNT = 2;
-
-function createWorkout(template, stepList, poolUnit = 'm') {
-  const { sport, title, description } = template;
-  const { steps, load, hardSec, distanceM } = stepList;
-  const zone = hardSec > 0 ? template.zone : Math.min(template.zone, MAX_EASY_ZONE);
-  const workout = { sport, title, description, zone, steps, load, hardMin: hardSec / 60 };
-  if (sport === 'swim') {
-    workout.distanceM = distanceM;
-    workout.poolUnit = poolUnit;
-  }
-  if (template.purpose === 'test') workout.testSport = sport;
-  return workout;
-}
-
 /** Returns one easy step, so that the session has a duration and a load. */
-function createUnknownWorkout(template, { durationMin }) {
-  const step = { label: template.title, durationSec: durationMin * 60, targetZone: MAX_EASY_ZONE };
-  return { ...createWorkout(template, createStepList([step])), isUnknown: true };
-}
-
-// Returns null when the template is above maxZone or its main set does not fit.
-function buildFromTemplate(template, prescription, { getDefaultExerciseLevel, poolUnit }) {
-  const { durationMin, easyLegs } = prescription;
-  const isEasyOnly = prescription.maxZone || easyLegs?.length === BRICK_LEG_COUNT;
-  if (isEasyOnly && (template.isHard || template.isStrenuous)) return null;
-
-  const strengthBlockMin = getStrengthBlockMin(prescription, template.sport);
-  // A builder reads the fields that only its sport has from the prescription.
-  const options = {
-    prescription,
-    durationSec: (durationMin - strengthBlockMin) * 60,
-    strengthBlockMin,
-    level: prescription.level,
-    hardShareFactor: (prescription.fullDurationMin ?? durationMin) / durationMin,
-    extraHardMin: isEasyOnly || template.purpose === 'test' ? 0 : prescription.extraHardMin,
-    poolUnit,
-    getDefaultExerciseLevel,
-  };
-  const stepList = STEP_BUILDERS[template.sport](template, options);
-  if (!stepList) return null;
-  if (strengthBlockMin > 0) appendStrengthBlock(stepList, template, options);
-
-  const workout = createWorkout(template, stepList, poolUnit);
-  annotateWorkout(workout, template, options);
-  return workout;
+function createUnknownWorkout({ templateId, sport, durationMin }) {
+  const template = getTemplate(templateId, sport);
+  const { title, description } = template;
+  const step = { label: title, durationSec: durationMin * 60, targetZone: MAX_EASY_ZONE };
+  return { ...createOneStepWorkout(template, step), title, description, isUnknown: true };
 }
 
 /**
- * Returns `{ sport, title, description, zone, steps, load, hardMin, testSport? }`, and for a swim
- * its distanceM and the poolUnit of options, in which its steps are round.
+ * Returns `{ sport, title, description, zone, steps, load, hardMin, longestStepM, testSport? }`, and
+ * for a swim its distanceM and the poolUnit of options, in which its steps are round.
  * A template that maxZone or durationMin rules out falls back to its easy template, title included.
+ * Only that fallback passes templateId.
  * With neither exerciseLevel nor a result of options.getDefaultExerciseLevel, exercises are the legacy ones.
  */
-export function buildWorkout(prescription, options = {}) {
-  const template = getTemplate(prescription.templateId, prescription.sport);
-  if (template.isUnknown) return createUnknownWorkout(template, prescription);
-  return (
-    buildFromTemplate(template, prescription, options) ??
-    buildWorkout({ ...prescription, templateId: template.easyTemplateId }, options)
-  );
+export function buildWorkout(prescription, options = {}, templateId = prescription.templateId) {
+  const template = getTemplate(templateId);
+  if (template.isUnknown) return createUnknownWorkout(prescription);
+
+  const { sport } = template;
+  const strengthBlockMin = getStrengthBlockMin(prescription, sport);
+  const durationSec = (prescription.durationMin - strengthBlockMin) * 60;
+  const isTooHard = (template.isHard || template.isStrenuous) && isEasyOnly(prescription);
+  const workout = isTooHard
+    ? null
+    : WORKOUT_BUILDERS[sport](template, prescription, durationSec, options);
+  if (!workout) return buildWorkout(prescription, options, template.easyTemplateId);
+
+  if (strengthBlockMin > 0) {
+    appendStrengthBlock(workout, template, prescription, strengthBlockMin, options);
+  }
+  if (workout.hardSec > 0) {
+    workout.zone = template.zone;
+    workout.hardMin = workout.hardSec / 60;
+  }
+  annotateWorkout(workout, template, prescription, strengthBlockMin);
+  return workout;
 }

@@ -42,7 +42,9 @@ export const WORKOUT_TEMPLATES = [
   ...DRYLAND_TEMPLATES,
 ];
 
-const templatesById = new Map(WORKOUT_TEMPLATES.map((template) => [template.id, template]));
+// With no prototype, an id such as 'constructor' is unknown like any other.
+const templatesById = Object.create(null);
+for (const template of WORKOUT_TEMPLATES) templatesById[template.id] = template;
 
 const templatesBySportAndPurpose = mapValues(groupBy(WORKOUT_TEMPLATES, 'sport'), (templates) =>
   groupBy(templates, 'purpose'),
@@ -58,11 +60,11 @@ const PLACEHOLDERS = {
   dryland: { title: 'Dryland', templateId: 'dryland-endurance-steady' },
 };
 
-function createPlaceholder(id, sport) {
+function createPlaceholder(id, sport = 'run') {
   const { title, templateId } = PLACEHOLDERS[sport];
   const description = 'Update Tercet to see the steps of this workout.';
   return {
-    ...templatesById.get(templateId),
+    ...templatesById[templateId],
     id,
     title,
     description,
@@ -75,8 +77,8 @@ function createPlaceholder(id, sport) {
  * Returns the template with templateId. An id from a newer app gives a placeholder with `isUnknown`,
  * whose sport is right only when the caller passes the session's.
  */
-export function getTemplate(templateId, sport = 'run') {
-  return templatesById.get(templateId) ?? createPlaceholder(templateId, sport);
+export function getTemplate(templateId, sport) {
+  return templatesById[templateId] ?? createPlaceholder(templateId, sport);
 }
 
 export function listTemplates(sport, purpose) {

@@ -1,9 +1,8 @@
 // The hard minutes of a key session, for comparing its levels without building their steps.
 import { getStrengthBlockMin } from './builders/durations.js';
-import { fitMainSets } from './builders/mainSteps.js';
+import { fitMainBlock } from './builders/mainBlock.js';
 import { getPacedTemplate } from './builders/swimPacing.js';
-import { getSwimMainSec } from './builders/swimSteps.js';
-import { getTimedMainSec } from './builders/timedSteps.js';
+import { getTimedCoolDownSec } from './builders/timedSteps.js';
 import { getTemplate } from './catalog.js';
 
 /**
@@ -13,9 +12,11 @@ import { getTemplate } from './catalog.js';
 export function calculateKeyHardMin(session, level) {
   const template = getTemplate(session.templateId);
   const isSwim = template.sport === 'swim';
-  const timedTemplate = isSwim ? getPacedTemplate(template, session) : template;
+  const { warmUp, mainBlock, coolDown } = isSwim ? getPacedTemplate(template, session) : template;
+  if (!mainBlock) return 0;
   const durationSec = (session.durationMin - getStrengthBlockMin(session, template.sport)) * 60;
-  const mainSec = (isSwim ? getSwimMainSec : getTimedMainSec)(timedTemplate, durationSec);
-  const main = fitMainSets(timedTemplate, mainSec, { level, durationSec });
-  return main.durationSec > 0 ? (timedTemplate.warmUp.hardSec + main.hardSec) / 60 : 0;
+  const coolDownSec = isSwim ? coolDown.durationSec : getTimedCoolDownSec(coolDown, durationSec);
+  const mainSec = durationSec - warmUp.durationSec - coolDownSec;
+  const size = fitMainBlock(mainBlock, level, mainSec, durationSec, durationSec);
+  return size ? (warmUp.hardSec + size.hardSec) / 60 : 0;
 }

@@ -11,14 +11,10 @@ export function calculateIntensityLoad(durationSec, intensityFactor) {
   return (durationSec / 3600) * intensityFactor * intensityFactor * 100;
 }
 
-const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) => calculateIntensityLoad(1, factor));
-
-/** Adds the load, hardSec and distanceM of repeatCount times a plain step to totals, in place. */
-export function addStepTotals(totals, { durationSec, targetZone, distanceM }, repeatCount) {
-  totals.load += repeatCount * (durationSec * LOADS_PER_SEC[targetZone]);
-  if (targetZone > MAX_EASY_ZONE) totals.hardSec += repeatCount * durationSec;
-  if (distanceM) totals.distanceM += repeatCount * distanceM;
-}
+/** By zone. */
+export const LOADS_PER_SEC = mapValues(INTENSITY_FACTORS, (factor) =>
+  calculateIntensityLoad(1, factor),
+);
 
 function addSteps(totals, steps, repeatCount) {
   // An indexed loop is faster than for...of on a runtime with no JIT.
@@ -26,16 +22,25 @@ function addSteps(totals, steps, repeatCount) {
     const step = steps[stepIndex];
     if (step.steps) {
       addSteps(totals, step.steps, repeatCount * step.repeatCount);
-    } else {
-      totals.durationSec += repeatCount * step.durationSec;
-      addStepTotals(totals, step, repeatCount);
+      continue;
+    }
+    const { durationSec, targetZone, distanceM } = step;
+    totals.durationSec += repeatCount * durationSec;
+    totals.load += repeatCount * (durationSec * LOADS_PER_SEC[targetZone]);
+    if (targetZone > MAX_EASY_ZONE) totals.hardSec += repeatCount * durationSec;
+    if (distanceM) {
+      totals.distanceM += repeatCount * distanceM;
+      totals.longestStepM = Math.max(totals.longestStepM, distanceM);
     }
   }
 }
 
-/** Returns `{ durationSec, hardSec, distanceM, load }` of repeatCount times steps, unrounded. */
+/**
+ * Returns `{ durationSec, hardSec, distanceM, load }` of repeatCount times steps, unrounded, and
+ * `longestStepM`, the greatest distanceM of one step.
+ */
 export function calculateTotals(steps, repeatCount = 1) {
-  const totals = { durationSec: 0, hardSec: 0, distanceM: 0, load: 0 };
+  const totals = { durationSec: 0, hardSec: 0, distanceM: 0, longestStepM: 0, load: 0 };
   addSteps(totals, steps, repeatCount);
   return totals;
 }

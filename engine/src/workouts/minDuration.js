@@ -1,8 +1,11 @@
-import { getPacedTemplate } from './builders/swimPacing.js';
+import {
+  calculateMainStepSec,
+  getFixedDistanceM,
+  getPacedTemplate,
+} from './builders/swimPacing.js';
 import { getTemplate } from './catalog.js';
 
 const DURATION_INCREMENT_MIN = 5;
-const FIXED_DISTANCE_PURPOSES = ['test', 'raceDistance'];
 
 /**
  * Returns the shortest durationMin to plan for a prescription. For a swim test or a non-stop
@@ -10,10 +13,14 @@ const FIXED_DISTANCE_PURPOSES = ['test', 'raceDistance'];
  */
 export function getMinDurationMin(prescription) {
   const template = getTemplate(prescription.templateId);
-  const isFixedDistance =
-    template.isContinuous || FIXED_DISTANCE_PURPOSES.includes(template.purpose);
+  const isFixedDistance = template.distanceField || template.purpose === 'test';
   if (template.sport !== 'swim' || !isFixedDistance) return template.minDurationMin;
-  const { warmUp, sets, coolDown } = getPacedTemplate(template, prescription);
-  const exactMin = (warmUp.durationSec + sets[0].durationSec + coolDown.durationSec) / 60;
+  const pacedTemplate = getPacedTemplate(template, prescription);
+  const { warmUp, mainBlock, coolDown } = pacedTemplate;
+  const fixedM = getFixedDistanceM(template, prescription);
+  const mainSec = fixedM
+    ? calculateMainStepSec(pacedTemplate, fixedM)
+    : mainBlock.sets[0].durationSec;
+  const exactMin = (warmUp.durationSec + mainSec + coolDown.durationSec) / 60;
   return Math.ceil(exactMin / DURATION_INCREMENT_MIN) * DURATION_INCREMENT_MIN;
 }

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import difference from 'lodash/difference.js';
 import uniqBy from 'lodash/uniqBy.js';
 
-import { WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
+import { getTemplate, WORKOUT_TEMPLATES } from '../../src/workouts/catalog.js';
 import { buildTestWorkout, expandSteps, filterTemplates } from './support.js';
 
 const EASY_PURPOSES = ['technique', 'recovery', 'endurance', 'long', 'raceDistance'];
@@ -55,8 +55,8 @@ test('a hard template has more hard minutes in peak than in base', () => {
 });
 
 test('each repetition of a ride or run lasts whole minutes with its recovery', () => {
-  for (const { id, sets } of ['bike', 'run'].flatMap((sport) => filterTemplates({ sport }))) {
-    for (const set of sets) assert.equal(set.durationSec % 60, 0, id);
+  for (const { id, mainBlock } of ['bike', 'run'].flatMap((sport) => filterTemplates({ sport }))) {
+    for (const set of mainBlock?.sets ?? []) assert.equal(set.durationSec % 60, 0, id);
   }
 });
 
@@ -89,4 +89,8 @@ test('a beginner swim has no repeat over 100 m', () => {
       id,
     );
   }
+});
+
+test('a templateId that names a property of Object.prototype is unknown', () => {
+  assert.equal(getTemplate('constructor').isUnknown, true);
 });

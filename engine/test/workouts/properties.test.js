@@ -51,6 +51,13 @@ test('the hardMin of a workout is the sum of its steps', () => {
   });
 });
 
+test('the longestStepM of a workout is the greatest distanceM of its steps', () => {
+  assertForAdaptedWorkouts(({ steps, longestStepM }) => {
+    const distancesM = expandSteps(steps).map(({ distanceM = 0 }) => distanceM);
+    assert.equal(longestStepM, Math.max(...distancesM));
+  });
+});
+
 test('every step lasts a positive whole number of seconds', () => {
   assertForAdaptedWorkouts(({ steps }) => {
     assert.ok(

@@ -4,7 +4,6 @@
 import clamp from 'lodash/clamp.js';
 
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
-import { memoizeByKeys } from '../../memoizeByKeys.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { getVariationIndex, selectExercise, VARIATION_LEVELS } from '../selectExercise.js';
@@ -72,24 +71,41 @@ export function createExerciseSet(entry, workStep, level) {
   ]);
 }
 
-function createSets(entries, options) {
-  return entries.map((entry) => {
-    const { exercise } = selectExercise(entry.exerciseId, options);
-    const workSec = calculateWorkSec(entry, options);
-    const workStep = createExerciseStep(exercise, workSec, entry.zone ?? MAX_EASY_ZONE);
-    workStep.movementId = entry.exerciseId;
-    return createExerciseSet(entry, workStep, options.level);
-  });
+function createEntrySet(entry, options) {
+  const { exercise } = selectExercise(entry.exerciseId, options);
+  const workSec = calculateWorkSec(entry, options);
+  const workStep = createExerciseStep(exercise, workSec, entry.zone ?? MAX_EASY_ZONE);
+  workStep.movementId = entry.exerciseId;
+  return createExerciseSet(entry, workStep, options.level);
 }
 
-// A plan builds each list of entries many times at the same level.
-const getSetBuilder = memoizeByIdentity((entries) =>
-  memoizeByKeys(
-    (options) => createSets(entries, options),
-    ({ level, exerciseLevel, hasNoBand }) => [hasNoBand, level === 0, exerciseLevel],
-  ),
-);
+function createSets(entries, options) {
+  return entries.map((entry) => createEntrySet(entry, options));
+}
 
-export function listSets(entries, options) {
-  return options.exerciseSwaps ? createSets(entries, options) : getSetBuilder(entries)(options);
+/** Returns the sets of entries, with a new one for each entry that options.exerciseSwaps names. */
+function applySwaps(sets, entries, options) {
+  const swappedIds = options.exerciseSwaps.map((swap) => swap.movementId);
+  return entries.map((entry, index) =>
+    swappedIds.includes(entry.exerciseId) ? createEntrySet(entry, options) : sets[index],
+  );
+}
+
+// A plan builds each list of entries many times at the same exerciseLevel, which keys these maps.
+const getSetCaches = memoizeByIdentity(() => ({
+  band: { full: new Map(), lightened: new Map() },
+  noBand: { full: new Map(), lightened: new Map() },
+}));
+
+export function listSets(entries, { level, hasNoBand, exerciseSwaps }, exerciseLevel) {
+  const caches = getSetCaches(entries);
+  const bandCaches = hasNoBand ? caches.noBand : caches.band;
+  const cache = level === 0 ? bandCaches.lightened : bandCaches.full;
+  let sets = cache.get(exerciseLevel);
+  if (!sets) {
+    sets = createSets(entries, { level, exerciseLevel, hasNoBand });
+    cache.set(exerciseLevel, sets);
+  }
+  if (!exerciseSwaps) return sets;
+  return applySwaps(sets, entries, { level, exerciseLevel, hasNoBand, exerciseSwaps });
 }

@@ -6,9 +6,9 @@ import { LEGACY_STEP_BUILDERS } from '../legacy/legacySteps.js';
 import { STRENGTH_BLOCK, UPPER_BODY_BLOCK } from '../templates/exerciseBlocks.js';
 import { listSets } from './exerciseSets.js';
 import { replaceInjuredExercises } from './injuredExercises.js';
-import { getCoolDown, getWarmUp, MOBILITY_STEP_SEC } from './mobilitySteps.js';
-import { fitBlock, listBlockSizes } from './sets.js';
-import { appendSet, appendSets, appendStepList, startStepList } from './stepList.js';
+import { getMobilityRoutine, MOBILITY_STEP_SEC } from './mobilitySteps.js';
+import { startWorkout } from './startWorkout.js';
+import { appendStepList } from './stepList.js';
 
 const MAX_WARM_UP_SHARE = 0.25;
 const MAX_WARM_UP_SEC = 300;
@@ -16,7 +16,7 @@ const MAX_EXERCISE_COUNT = 6;
 const MAX_SET_COUNT = 6;
 const MIN_SEC_FOR_EXTRA_STRETCH = 25 * 60;
 
-const STEP_BUILDERS = { getWarmUp, listSets, getCoolDown, extraStretchSec: 60 };
+const STEP_BUILDERS = { getMobilityRoutine, listSets, extraStretchSec: 60 };
 
 // `mainShare` is the main exercises' share of the time after the warm-up.
 const LAYOUTS = {
@@ -31,67 +31,80 @@ const SET_ORDERS = range(MAX_EXERCISE_COUNT + 1).map((exerciseCount) => [
   ...range(2, MAX_SET_COUNT).flatMap(() => range(exerciseCount)),
 ]);
 
-function getExerciseOptions({ prescription, getDefaultExerciseLevel }) {
-  const { level, injuredSports, mobilityIndex, hasNoBand, exerciseSwaps } = prescription;
-  const exerciseLevel = prescription.exerciseLevel ?? getDefaultExerciseLevel?.(prescription);
-  return { level, exerciseLevel, injuredSports, mobilityIndex, hasNoBand, exerciseSwaps };
+function getExerciseLevel(prescription, options) {
+  return prescription.exerciseLevel ?? options.getDefaultExerciseLevel?.(prescription);
 }
 
-function getStepBuilders({ exerciseLevel }) {
+function getStepBuilders(exerciseLevel) {
   return exerciseLevel === undefined ? LEGACY_STEP_BUILDERS : STEP_BUILDERS;
 }
 
-// A set lasts its entry's setSec at every level, and no limit reads its hardSec.
-const listEntrySizes = memoizeByIdentity((entries) =>
-  listBlockSizes(
-    entries.map(({ setSec }) => ({ durationSec: setSec, hardSec: 0 })),
-    SET_ORDERS[entries.length],
-  ),
-);
+// Returns the sizes of a block of entries, indexed by its number of sets. `setCounts` ends at the
+// last entry that has a set. A set lasts its entry's setSec at every level.
+const listSizes = memoizeByIdentity((entries) => {
+  const sizes = [{ setCounts: [], durationSec: 0, smallerSize: null }];
+  for (const entryIndex of SET_ORDERS[entries.length]) {
+    const smallerSize = sizes.at(-1);
+    const setCounts = [...smallerSize.setCounts];
+    setCounts[entryIndex] = (setCounts[entryIndex] ?? 0) + 1;
+    sizes.push({
+      setCounts,
+      durationSec: smallerSize.durationSec + entries[entryIndex].setSec,
+      smallerSize,
+    });
+  }
+  return sizes;
+});
 
 function fitEntries(entries, maxSetCount, maxSec) {
-  return fitBlock(listEntrySizes(entries), entries.length * maxSetCount, maxSec);
+  let size = listSizes(entries)[entries.length * maxSetCount];
+  while (size.durationSec > maxSec && size.smallerSize) size = size.smallerSize;
+  return size;
 }
 
-/** Returns a step list of durationSec. */
-export function buildExerciseSteps(plannedTemplate, workoutOptions) {
-  const { durationSec } = workoutOptions;
-  const options = getExerciseOptions(workoutOptions);
-  const template = replaceInjuredExercises(plannedTemplate, options.injuredSports);
+/** Appends one repeat for each of setCounts. */
+function appendSets(workout, sets, setCounts) {
+  setCounts.forEach((repeatCount, setIndex) => {
+    const { label, steps, load, hardSec } = sets[setIndex];
+    workout.steps.push({ label, repeatCount, steps });
+    workout.load += repeatCount * load;
+    if (hardSec) workout.hardSec += repeatCount * hardSec;
+  });
+}
+
+/** Returns a workout of durationSec. */
+export function buildExerciseWorkout(plannedTemplate, prescription, durationSec, options) {
+  const template = replaceInjuredExercises(plannedTemplate, prescription.injuredSports);
+  const { main, core } = template;
   const { mainShare, maxMainSetCount, maxCoreSetCount, minStretchSec } = LAYOUTS[template.sport];
-  const builders = getStepBuilders(options);
+  const exerciseLevel = getExerciseLevel(prescription, options);
+  const builders = getStepBuilders(exerciseLevel);
+  const routine = builders.getMobilityRoutine(template, prescription);
 
   const warmUpSec = Math.min(MAX_WARM_UP_SEC, durationSec * MAX_WARM_UP_SHARE);
-  const warmUpStepCount = Math.floor(warmUpSec / MOBILITY_STEP_SEC);
-  const warmUp = builders.getWarmUp(template, warmUpStepCount, options);
+  const warmUp = routine.getWarmUp(Math.floor(warmUpSec / MOBILITY_STEP_SEC));
   const afterWarmUpSec = durationSec - warmUp.durationSec;
-  const main = fitEntries(template.main, maxMainSetCount, afterWarmUpSec * mainShare);
-  const afterMainSec = afterWarmUpSec - main.durationSec;
+  const mainSize = fitEntries(main, maxMainSetCount, afterWarmUpSec * mainShare);
+  const afterMainSec = afterWarmUpSec - mainSize.durationSec;
   const extraStretchSec = durationSec >= MIN_SEC_FOR_EXTRA_STRETCH ? builders.extraStretchSec : 0;
-  const core = fitEntries(
-    template.core,
-    maxCoreSetCount,
-    afterMainSec - minStretchSec - extraStretchSec,
-  );
+  const maxCoreSec = afterMainSec - minStretchSec - extraStretchSec;
+  const coreSize = fitEntries(core, maxCoreSetCount, maxCoreSec);
 
-  const stepList = startStepList(warmUp);
-  appendSets(stepList, builders.listSets(template.main, options), main);
-  appendSets(stepList, builders.listSets(template.core, options), core);
-  appendStepList(
-    stepList,
-    builders.getCoolDown(template, afterMainSec - core.durationSec, options),
-  );
-  return stepList;
+  const workout = startWorkout(plannedTemplate, warmUp);
+  appendSets(workout, builders.listSets(main, prescription, exerciseLevel), mainSize.setCounts);
+  appendSets(workout, builders.listSets(core, prescription, exerciseLevel), coreSize.setCounts);
+  appendStepList(workout, routine.getCoolDown(afterMainSec - coreSize.durationSec));
+  return workout;
 }
 
-/** Appends the bodyweight block that ends an easy session. Each minute holds one set. */
-export function appendStrengthBlock(stepList, template, workoutOptions) {
-  const { strengthBlockMin } = workoutOptions;
-  const options = getExerciseOptions(workoutOptions);
+/** Appends the bodyweight block that ends an easy session. Each of durationMin holds one set. */
+export function appendStrengthBlock(workout, template, prescription, durationMin, options) {
   const main = template.purpose === 'legCircuit' ? UPPER_BODY_BLOCK : STRENGTH_BLOCK;
-  const entries = replaceInjuredExercises({ main }, options.injuredSports).main;
-  const sets = getStepBuilders(options).listSets(entries, options);
-  sets.forEach((set, setIndex) => {
-    appendSet(stepList, set, Math.ceil((strengthBlockMin - setIndex) / entries.length));
-  });
+  const entries = replaceInjuredExercises({ main }, prescription.injuredSports).main;
+  const exerciseLevel = getExerciseLevel(prescription, options);
+  const sets = getStepBuilders(exerciseLevel).listSets(entries, prescription, exerciseLevel);
+  const setCounts = sets
+    .slice(0, durationMin)
+    .map((_, setIndex) => Math.ceil((durationMin - setIndex) / sets.length));
+  appendSets(workout, sets, setCounts);
 }

@@ -1,9 +1,15 @@
 // Replaces the exercises that load an injured sport.
-import { getExercise, listLoadedSports, loadsAnySport } from '../exerciseCatalog.js';
+import { getExercise, loadsAnySport } from '../exerciseCatalog.js';
 import { INJURY_REPLACEMENTS } from '../templates/exerciseBlocks.js';
+import { getLoadedLimbs } from './mobilitySteps.js';
 
-export function loadsInjuredSport({ exerciseId }, injuredSports) {
+function loadsInjuredSport({ exerciseId }, injuredSports) {
   return loadsAnySport(getExercise(exerciseId), injuredSports);
+}
+
+export function hasInjuredExercise(entries, injuredSports) {
+  if (!injuredSports) return false;
+  return entries.some((entry) => loadsInjuredSport(entry, injuredSports));
 }
 
 /**
@@ -25,6 +31,6 @@ export function replaceInjuredExercises(template, injuredSports) {
     ...template,
     main: safeMain,
     core: replaceEntries(core),
-    loadedSports: listLoadedSports(safeMain),
+    loadedLimbs: getLoadedLimbs(safeMain),
   };
 }

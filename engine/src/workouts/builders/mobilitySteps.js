@@ -2,11 +2,10 @@
 import sortBy from 'lodash/sortBy.js';
 import zip from 'lodash/zip.js';
 
-import { memoizeByKeys } from '../../memoizeByKeys.js';
-import { getExercise, loadsAnySport } from '../exerciseCatalog.js';
+import { getExercise, listLoadedSports, loadsAnySport } from '../exerciseCatalog.js';
 import { roundDown } from './durations.js';
 import { createExerciseStep } from './exerciseSets.js';
-import { createStepList } from './stepList.js';
+import { createSet } from './sets.js';
 
 /** The number of values of `mobilityIndex` that give different selections. */
 export const MOBILITY_INDEX_COUNT = 12;
@@ -35,8 +34,13 @@ const STRETCH_IDS = {
   trunk: ['knees-to-chest'],
 };
 
-const loadsLegs = (loadedSports) => loadedSports.includes('run');
-const loadsArms = (loadedSports) => loadedSports.includes('swim');
+/** Returns the limbs that a template's main entries load: legs, arms, both or none. */
+export function getLoadedLimbs(entries) {
+  const loadedSports = listLoadedSports(entries);
+  const loadsArms = loadedSports.includes('swim');
+  if (loadedSports.includes('run')) return loadsArms ? 'both' : 'legs';
+  return loadsArms ? 'arms' : 'none';
+}
 
 function createMobilityStep(prefix, exercise, durationSec) {
   const step = createExerciseStep(exercise, durationSec, 1);
@@ -45,10 +49,10 @@ function createMobilityStep(prefix, exercise, durationSec) {
 }
 
 /** Returns the suitable exercises, best first: legs and arms in turn, with the trunk third. */
-function listSuitableExercises(idsByRegion, loadedSports, { mobilityIndex = 0, injuredSports }) {
+function listSuitableExercises(idsByRegion, { loadedLimbs, mobilityIndex, injuredSports }) {
   const [legs, arms, trunk] = [
-    loadsLegs(loadedSports) ? idsByRegion.legs : [],
-    loadsArms(loadedSports) ? idsByRegion.arms : [],
+    ['legs', 'both'].includes(loadedLimbs) ? idsByRegion.legs : [],
+    ['arms', 'both'].includes(loadedLimbs) ? idsByRegion.arms : [],
     idsByRegion.trunk,
   ].map((ids) =>
     ids
@@ -59,31 +63,20 @@ function listSuitableExercises(idsByRegion, loadedSports, { mobilityIndex = 0, i
   return [...limbs.slice(0, 2), trunk[0], ...limbs.slice(2), ...trunk.slice(1)];
 }
 
-// A plan builds the same few selections many times.
-function listCacheKeys({ loadedSports }, size, { mobilityIndex, injuredSports }) {
-  return [
-    loadsLegs(loadedSports),
-    loadsArms(loadedSports),
-    injuredSports?.join(),
-    size,
-    mobilityIndex,
-  ];
-}
-
-/** Returns a step list of stepCount steps of one minute, the standing movements first. */
-export const getWarmUp = memoizeByKeys(({ loadedSports }, stepCount, options) => {
-  const exercises = [...listSuitableExercises(WARM_UP_IDS, loadedSports, options), BREATHING];
+/** Returns a set of stepCount steps of one minute, the standing movements first. */
+function createWarmUp(selection, stepCount) {
+  const exercises = [...listSuitableExercises(WARM_UP_IDS, selection), BREATHING];
   const steps = sortBy(exercises.slice(0, stepCount), ({ isOnFloor }) => Boolean(isOnFloor)).map(
     (exercise) => createMobilityStep('Warm-up', exercise, MOBILITY_STEP_SEC),
   );
-  return createStepList(steps);
-}, listCacheKeys);
+  return createSet('Warm-up', steps);
+}
 
-/** Returns a step list of durationSec: stretches, then breathing in any time that they leave. */
-export const getCoolDown = memoizeByKeys(({ loadedSports }, durationSec, options) => {
-  if (durationSec === 0) return createStepList([]);
+/** Returns a set of durationSec: stretches, then breathing in any time that they leave. */
+function createCoolDown(selection, durationSec) {
+  if (durationSec === 0) return createSet('Cool-down', []);
   const maxCount = Math.max(1, Math.floor(durationSec / MOBILITY_STEP_SEC));
-  const stretches = listSuitableExercises(STRETCH_IDS, loadedSports, options).slice(0, maxCount);
+  const stretches = listSuitableExercises(STRETCH_IDS, selection).slice(0, maxCount);
   const equalShareSec = roundDown(
     Math.floor(durationSec / stretches.length),
     STRETCH_INCREMENT_SEC,
@@ -92,5 +85,25 @@ export const getCoolDown = memoizeByKeys(({ loadedSports }, durationSec, options
   const steps = stretches.map((stretch) => createMobilityStep('Cool-down', stretch, stretchSec));
   const remainderSec = durationSec - stretches.length * stretchSec;
   if (remainderSec > 0) steps.push(createMobilityStep('Cool-down', BREATHING, remainderSec));
-  return createStepList(steps);
-}, listCacheKeys);
+  return createSet('Cool-down', steps);
+}
+
+function createRoutine(selection) {
+  const warmUps = {};
+  const coolDowns = {};
+  return {
+    getWarmUp: (stepCount) => (warmUps[stepCount] ??= createWarmUp(selection, stepCount)),
+    getCoolDown: (durationSec) =>
+      (coolDowns[durationSec] ??= createCoolDown(selection, durationSec)),
+  };
+}
+
+// A plan builds the same few selections many times. By limbs and injuries, then by mobilityIndex.
+const routinesByKey = {};
+
+/** Returns the `{ getWarmUp, getCoolDown }` of a session of template. */
+export function getMobilityRoutine({ loadedLimbs }, { mobilityIndex = 0, injuredSports }) {
+  const key = injuredSports ? `${loadedLimbs} without ${injuredSports}` : loadedLimbs;
+  const routines = (routinesByKey[key] ??= []);
+  return (routines[mobilityIndex] ??= createRoutine({ loadedLimbs, mobilityIndex, injuredSports }));
+}

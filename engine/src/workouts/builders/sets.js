@@ -1,40 +1,39 @@
 // A set is the unit by which a workout grows: `{ label, steps, groupSize, ...totals }`. The unit is
-// groupSize repetitions of steps, and the totals are those of one unit.
+// groupSize repetitions of steps, and the totals are those of one unit. A warm-up or a cool-down is
+// a set that is done once.
 import { calculateTotals } from '../load.js';
 
-export function createSet(label, steps, groupSize = 1) {
-  const { durationSec, hardSec, distanceM, load } = calculateTotals(steps, groupSize);
-  return { label, steps, groupSize, durationSec, hardSec, distanceM, load };
+/** Returns the fields of a swim, bike or run step that do not depend on its length. */
+function getEffort({ label, targetZone, raceGoal, targetText, isDrill }) {
+  return { label, targetZone, raceGoal, targetText, isDrill };
+}
+
+export function createEffortStep(effort, durationSec, distanceM) {
+  const step = { label: effort.label, durationSec, targetZone: effort.targetZone };
+  if (distanceM) step.distanceM = distanceM;
+  if (effort.raceGoal) step.raceGoal = effort.raceGoal;
+  if (effort.targetText) step.targetText = effort.targetText;
+  if (effort.isDrill) step.isDrill = true;
+  return step;
 }
 
 export function createRestStep(label, durationSec) {
   return { label, durationSec, targetZone: 1, isRest: true };
 }
 
-/**
- * Returns the sizes of a block of sets, indexed by unit count. The block gains its units in
- * unitOrder, which has indexes into sets. A size is the `unitCounts` of each set, and their total
- * durationSec and hardSec.
- */
-export function listBlockSizes(sets, unitOrder) {
-  const sizes = [{ unitCounts: sets.map(() => 0), durationSec: 0, hardSec: 0 }];
-  unitOrder.forEach((setIndex, unitCount) => {
-    const { unitCounts, durationSec, hardSec } = sizes[unitCount];
-    const set = sets[setIndex];
-    sizes.push({
-      unitCounts: unitCounts.map((count, index) => (index === setIndex ? count + 1 : count)),
-      durationSec: durationSec + set.durationSec,
-      hardSec: hardSec + set.hardSec,
-    });
-  });
-  return sizes;
-}
-
-/** Returns the largest of sizes within the three limits. A higher limit never removes a unit. */
-export function fitBlock(sizes, maxUnitCount, maxSec, maxHardSec = Infinity) {
-  for (let unitCount = maxUnitCount; unitCount > 0; unitCount -= 1) {
-    const size = sizes[unitCount];
-    if (size.durationSec <= maxSec && size.hardSec <= maxHardSec) return size;
-  }
-  return sizes[0];
+/** Only a set of one step has an `effort`, from which that step is built at any length. */
+export function createSet(label, steps, groupSize = 1) {
+  const { durationSec, hardSec, distanceM, longestStepM, load } = calculateTotals(steps, groupSize);
+  return {
+    label,
+    steps,
+    groupSize,
+    effort: steps.length === 1 ? getEffort(steps[0]) : null,
+    hasRest: Boolean(steps.at(-1)?.isRest),
+    durationSec,
+    hardSec,
+    distanceM,
+    longestStepM,
+    load,
+  };
 }

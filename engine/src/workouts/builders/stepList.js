@@ -1,61 +1,56 @@
-// A step list is a workout, or a part of one: `{ steps, ...totals }`. Appending changes it in place.
-// A part or a set brings its own totals, so its steps are not summed again for each workout.
-import { addStepTotals, calculateTotals } from '../load.js';
+// A step list is a workout, or a part of one: `{ steps, load, hardSec, distanceM, longestStepM }`.
+// Appending changes it in place. A part or a set brings its own totals, so its steps are not summed
+// again for each workout.
+import { LOADS_PER_SEC } from '../load.js';
+import { createEffortStep } from './sets.js';
 
-export function createStepList(steps) {
-  return { steps, ...calculateTotals(steps) };
-}
-
-/** Returns a step list that starts with warmUp, which other workouts share. */
-export function startStepList({ steps, hardSec, distanceM, load }) {
-  return { steps: [...steps], hardSec, distanceM, load };
-}
-
-function addTotals(stepList, { hardSec, distanceM, load }, count) {
-  stepList.load += count * load;
-  if (hardSec) stepList.hardSec += count * hardSec;
-  if (distanceM) stepList.distanceM += count * distanceM;
-}
-
-export function appendStep(stepList, step) {
-  stepList.steps.push(step);
-  addStepTotals(stepList, step, 1);
+function addDistance(stepList, distanceM, longestStepM) {
+  stepList.distanceM += distanceM;
+  if (longestStepM > stepList.longestStepM) stepList.longestStepM = longestStepM;
 }
 
 /** Appends each step of addedList, which stays unchanged. */
 export function appendStepList(stepList, addedList) {
+  const { hardSec, distanceM } = addedList;
   stepList.steps.push(...addedList.steps);
-  addTotals(stepList, addedList, 1);
+  stepList.load += addedList.load;
+  if (hardSec) stepList.hardSec += hardSec;
+  if (distanceM) addDistance(stepList, distanceM, addedList.longestStepM);
 }
 
-/** Appends unitCount units of set. Repetitions of a single step join into one continuous step. */
-export function appendSet(stepList, set, unitCount) {
-  if (unitCount === 0) return;
-  const { steps } = set;
-  const repeatCount = unitCount * set.groupSize;
-  if (steps.length === 1) {
-    const step = { ...steps[0] };
-    step.durationSec = unitCount * set.durationSec;
-    if (set.distanceM) step.distanceM = unitCount * set.distanceM;
-    stepList.steps.push(step);
-  } else if (repeatCount === 1 && !steps.at(-1).isRest) {
-    stepList.steps.push(...steps);
+/**
+ * Appends the units of set that fit in maxSec, and returns their duration. Repetitions of a single
+ * step join into one continuous step.
+ */
+export function appendSet(stepList, set, maxSec) {
+  const unitSec = set.durationSec;
+  if (maxSec < unitSec) return 0;
+  const durationSec = maxSec - (maxSec % unitSec);
+  const unitCount = durationSec / unitSec;
+  const { effort, hardSec } = set;
+  const distanceM = unitCount * set.distanceM;
+  if (effort) {
+    stepList.steps.push(createEffortStep(effort, durationSec, distanceM));
+  } else if (unitCount > 1 || set.hasRest) {
+    const repeatCount = unitCount * set.groupSize;
+    stepList.steps.push({ label: set.label, repeatCount, steps: set.steps });
   } else {
-    stepList.steps.push({ label: set.label, repeatCount, steps });
+    stepList.steps.push(...set.steps);
   }
-  addTotals(stepList, set, unitCount);
+  stepList.load += unitCount * set.load;
+  if (hardSec) stepList.hardSec += unitCount * hardSec;
+  if (distanceM) addDistance(stepList, distanceM, effort ? distanceM : set.longestStepM);
+  return durationSec;
 }
 
-/** Appends sets at a size of listBlockSizes. */
-export function appendSets(stepList, sets, { unitCounts }) {
-  sets.forEach((set, setIndex) => appendSet(stepList, set, unitCounts[setIndex]));
-}
-
-/** Appends the units of set that fit in maxSec, and returns their duration. */
-export function appendFiller(stepList, set, maxSec) {
-  const { durationSec } = set;
-  if (maxSec < durationSec) return 0;
-  const fillerSec = maxSec - (maxSec % durationSec);
-  appendSet(stepList, set, fillerSec / durationSec);
-  return fillerSec;
+/** Appends the one step of the set coolDown, which keeps its distance and lasts durationSec. */
+export function appendCoolDown(workout, coolDown, durationSec) {
+  const { effort, distanceM } = coolDown;
+  workout.steps.push(
+    durationSec === coolDown.durationSec
+      ? coolDown.steps[0]
+      : createEffortStep(effort, durationSec, distanceM),
+  );
+  workout.load += durationSec * LOADS_PER_SEC[effort.targetZone];
+  if (distanceM) addDistance(workout, distanceM, distanceM);
 }

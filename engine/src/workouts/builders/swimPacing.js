@@ -1,6 +1,7 @@
 // Swims are written as distances. This module times them for one swimmer's CSS.
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
-import { createSet, listBlockSizes } from './sets.js';
+import { createMainBlock } from './mainBlock.js';
+import { createEffortStep, createSet } from './sets.js';
 
 export const DEFAULT_CSS_SEC = 120;
 const BEGINNER_CSS_SEC = 150;
@@ -12,7 +13,7 @@ const DRILL_TIME_FACTOR = 1.25;
 const MAX_WARM_UP_SEC = 400;
 const MAX_COOL_DOWN_SEC = 160;
 
-const SET_FIELDS = ['leadSet', 'tempoSet', 'longFiller', 'filler', 'leftoverSet'];
+export const DISTANCE_INCREMENT_M = 50;
 
 /** Returns the seconds that a step's distance takes in its zone. */
 export function calculateSwimSec({ distanceM, targetZone, isDrill }, cssSec) {
@@ -20,61 +21,89 @@ export function calculateSwimSec({ distanceM, targetZone, isDrill }, cssSec) {
   return Math.round(isDrill ? swimSec * DRILL_TIME_FACTOR : swimSec);
 }
 
-function paceStep(step, cssSec) {
-  if (step.steps) return { ...step, steps: step.steps.map((inner) => paceStep(inner, cssSec)) };
-  return step.distanceM ? { ...step, durationSec: calculateSwimSec(step, cssSec) } : step;
+function createSwimStep(effort, distanceM, cssSec) {
+  const step = createEffortStep(effort, 0, distanceM);
+  step.durationSec = calculateSwimSec(step, cssSec);
+  return step;
 }
 
-function paceSet({ label, steps, groupSize }, cssSec) {
-  return createSet(
-    label,
-    steps.map((step) => paceStep(step, cssSec)),
-    groupSize,
-  );
+function paceSteps(steps, cssSec) {
+  return steps.map((step) => {
+    if (step.steps) return { ...step, steps: paceSteps(step.steps, cssSec) };
+    return step.distanceM ? createSwimStep(step, step.distanceM, cssSec) : step;
+  });
 }
 
-function replaceSets(template, sets) {
-  return { ...template, sets, mainSizes: listBlockSizes(sets, template.unitOrder) };
+function paceSet(set, cssSec) {
+  return set && createSet(set.label, paceSteps(set.steps, cssSec), set.groupSize);
+}
+
+/** Returns a set of one step with distanceM instead of its own. */
+function setDistance({ label, effort }, distanceM, cssSec) {
+  return createSet(label, [createSwimStep(effort, distanceM, cssSec)]);
+}
+
+function paceFillers(fillers, cssSec) {
+  return {
+    leadShare: fillers.leadShare,
+    maxLeadSec: fillers.maxLeadSec,
+    leadSet: paceSet(fillers.leadSet, cssSec),
+    tempoSet: paceSet(fillers.tempoSet, cssSec),
+    longFiller: paceSet(fillers.longFiller, cssSec),
+    filler: paceSet(fillers.filler, cssSec),
+    leftoverSet: paceSet(fillers.leftoverSet, cssSec),
+  };
 }
 
 // Faster swimmers cover more distance in the warm-up and the cool-down.
-function paceTemplate(template, cssSec) {
+function paceTemplate({ audience, isHard, warmUp, mainBlock, fillers, coolDown }, cssSec) {
   const easyPaceSec = cssSec + PACE_OFFSETS_SEC[1];
-  const warmUpM =
-    template.audience === 'beginner' ? 100 : Math.floor(MAX_WARM_UP_SEC / easyPaceSec) * 100;
+  const warmUpM = audience === 'beginner' ? 100 : Math.floor(MAX_WARM_UP_SEC / easyPaceSec) * 100;
   const coolDownM = easyPaceSec > MAX_COOL_DOWN_SEC ? 50 : 100;
   const easySwim = { label: 'Warm-up', targetZone: 1, distanceM: warmUpM };
   // A template for learners has its own timed warm-up and cool-down.
-  const isTimed = template.coolDown.durationSec > 0;
-  const { warmUp, coolDown } = template;
-  const pacedTemplate = {
-    ...template,
+  const isTimed = coolDown.durationSec > 0;
+  return {
+    cssSec,
+    isHard,
     warmUp: isTimed ? warmUp : paceSet({ steps: [easySwim, ...warmUp.steps] }, cssSec),
-    coolDown: isTimed ? coolDown : paceStep({ ...coolDown, distanceM: coolDownM }, cssSec),
+    mainBlock:
+      mainBlock &&
+      createMainBlock(
+        mainBlock.sets.map((set) => paceSet(set, cssSec)),
+        mainBlock,
+      ),
+    fillers: paceFillers(fillers, cssSec),
+    coolDown: isTimed ? coolDown : setDistance(coolDown, coolDownM, cssSec),
   };
-  for (const field of SET_FIELDS) pacedTemplate[field] &&= paceSet(template[field], cssSec);
-  return replaceSets(
-    pacedTemplate,
-    template.sets.map((set) => paceSet(set, cssSec)),
-  );
 }
 
 // A plan builds each template many times at the same CSS.
 const getTemplatesByCss = memoizeByIdentity(() => ({}));
 
-/** Returns template with a warm-up, a cool-down and a duration on every step. */
-export function getPacedTemplate(template, prescription, maxDistanceM = Infinity) {
-  const { swimPaceSec, raceSwimM, continuousSwimM, level } = prescription;
+/** Returns the sets of template, with a warm-up, a cool-down and a duration on every step. */
+export function getPacedTemplate(template, { swimPaceSec }) {
   const cssSec =
     swimPaceSec ?? (template.audience === 'beginner' ? BEGINNER_CSS_SEC : DEFAULT_CSS_SEC);
-  const pacedTemplate = (getTemplatesByCss(template)[cssSec] ??= paceTemplate(template, cssSec));
-  const fixedM =
-    template.purpose === 'raceDistance' ? raceSwimM : template.isContinuous && continuousSwimM;
-  if (!fixedM) return pacedTemplate;
+  return (getTemplatesByCss(template)[cssSec] ??= paceTemplate(template, cssSec));
+}
 
-  const [raceSet] = template.sets;
-  const exactM = fixedM * (template.distanceShares?.[level] ?? 1);
-  const distanceM = Math.min(maxDistanceM, Math.ceil(exactM / 50) * 50);
-  const raceStep = { ...raceSet.steps[0], distanceM };
-  return replaceSets(pacedTemplate, [paceSet({ ...raceSet, steps: [raceStep] }, cssSec)]);
+/** Returns the distance that prescription gives the one main step of template, or else 0. */
+export function getFixedDistanceM(template, prescription) {
+  const fixedM = template.distanceField && prescription[template.distanceField];
+  if (!fixedM) return 0;
+  const exactM = fixedM * (template.distanceShares?.[prescription.level] ?? 1);
+  return Math.ceil(exactM / DISTANCE_INCREMENT_M) * DISTANCE_INCREMENT_M;
+}
+
+/** Returns the seconds that the one main step of a paced template takes over distanceM. */
+export function calculateMainStepSec({ mainBlock, cssSec }, distanceM) {
+  return createSwimStep(mainBlock.sets[0].effort, distanceM, cssSec).durationSec;
+}
+
+/** Returns a copy of pacedTemplate whose one main step has distanceM. */
+export function setMainDistance(pacedTemplate, distanceM) {
+  const { mainBlock, cssSec } = pacedTemplate;
+  const mainSet = setDistance(mainBlock.sets[0], distanceM, cssSec);
+  return { ...pacedTemplate, mainBlock: createMainBlock([mainSet], mainBlock) };
 }

@@ -2,65 +2,67 @@
 import { roundDown } from './durations.js';
 import { appendMainSteps } from './mainSteps.js';
 import { createSet } from './sets.js';
-import { appendFiller, appendStep, createStepList, startStepList } from './stepList.js';
-import { getPacedTemplate } from './swimPacing.js';
+import { createOneStepWorkout, startWorkout } from './startWorkout.js';
+import { appendCoolDown, appendSet } from './stepList.js';
+import {
+  calculateMainStepSec,
+  DISTANCE_INCREMENT_M,
+  getFixedDistanceM,
+  getPacedTemplate,
+  setMainDistance,
+} from './swimPacing.js';
 import { convertStepsToYards } from './yardSteps.js';
 
-const DISTANCE_INCREMENT_M = 50;
-
-/** Returns the seconds of durationSec between the warm-up and the cool-down of a paced template. */
-export function getSwimMainSec({ warmUp, coolDown }, durationSec) {
-  return durationSec - warmUp.durationSec - coolDown.durationSec;
+/** Returns the distanceM of a non-stop swim, reduced to one that fits in mainSec if any does. */
+function fitContinuousDistance(pacedTemplate, distanceM, mainSec) {
+  const swimSec = calculateMainStepSec(pacedTemplate, distanceM);
+  if (swimSec <= mainSec) return distanceM;
+  // The step's seconds are rounded, so one of mainSec is kept in reserve.
+  const fittingM = Math.floor((distanceM * (mainSec - 1)) / swimSec);
+  return fittingM < DISTANCE_INCREMENT_M ? distanceM : roundDown(fittingM, DISTANCE_INCREMENT_M);
 }
 
-/** Returns the paced template, with a continuousSwimM that does not fit reduced to one that does. */
-function fitPacedTemplate(template, options) {
-  const pacedTemplate = getPacedTemplate(template, options.prescription);
-  if (!template.isContinuous) return pacedTemplate;
-  const [{ distanceM, durationSec }] = pacedTemplate.sets[0].steps;
-  const availableSec = getSwimMainSec(pacedTemplate, options.durationSec);
-  // The step's seconds are rounded, so one of availableSec is kept in reserve.
-  const fittingM = roundDown(
-    Math.floor((distanceM * (availableSec - 1)) / durationSec),
-    DISTANCE_INCREMENT_M,
-  );
-  if (durationSec <= availableSec || fittingM <= 0) return pacedTemplate;
-  return getPacedTemplate(template, options.prescription, fittingM);
-}
-
-/** Appends leftoverSet and coolDown, which fill leftoverSec between them, and returns stepList. */
-function appendClosingSteps(stepList, { leftoverSet, coolDown }, leftoverSec) {
+/** Appends leftoverSet and coolDown, which fill leftoverSec between them, and returns workout. */
+function appendClosingSteps(workout, leftoverSet, coolDown, leftoverSec) {
   // Zone 1 has no slowest pace, so the cool-down takes the time that is too short for 50 m.
-  const remainderSec = leftoverSec - appendFiller(stepList, leftoverSet, leftoverSec);
-  appendStep(stepList, { ...coolDown, durationSec: coolDown.durationSec + remainderSec });
-  return stepList;
+  const remainderSec = leftoverSec - appendSet(workout, leftoverSet, leftoverSec);
+  appendCoolDown(workout, coolDown, coolDown.durationSec + remainderSec);
+  return workout;
 }
 
-/** The repetitions are those of metreSteps, and easy swimming takes the time that yards save. */
-function buildYardSteps(metreSteps, pacedTemplate, options) {
-  const convertSteps = (steps) => convertStepsToYards(steps, pacedTemplate, options.prescription);
-  const { label, steps: leftoverSteps, groupSize } = pacedTemplate.leftoverSet;
-  const leftoverSet = createSet(label, convertSteps(leftoverSteps), groupSize);
-  const [coolDown] = convertSteps([pacedTemplate.coolDown]);
-  const stepList = createStepList(convertSteps(metreSteps));
-  const leftoverSec = options.durationSec - stepList.durationSec - coolDown.durationSec;
-  return appendClosingSteps(stepList, { leftoverSet, coolDown }, leftoverSec);
+/** The repetitions are those of metreWorkout, and easy swimming takes the time that yards save. */
+function buildYardWorkout(template, prescription, durationSec, metreWorkout) {
+  const convertSet = ({ label, steps, groupSize }) =>
+    createSet(label, convertStepsToYards(steps, template, prescription), groupSize);
+  const pacedTemplate = getPacedTemplate(template, prescription);
+  const firstSet = convertSet({ steps: metreWorkout.steps });
+  const leftoverSet = convertSet(pacedTemplate.fillers.leftoverSet);
+  const coolDown = convertSet(pacedTemplate.coolDown);
+  const leftoverSec = durationSec - firstSet.durationSec - coolDown.durationSec;
+  const workout = startWorkout(template, firstSet);
+  workout.poolUnit = 'yd';
+  return appendClosingSteps(workout, leftoverSet, coolDown, leftoverSec);
 }
 
-/** Returns a step list of durationSec, or null when the template's main set does not fit. */
-export function buildSwimSteps(template, options) {
-  const { durationSec } = options;
-  const pacedTemplate = fitPacedTemplate(template, options);
-  const { warmUp, sets } = pacedTemplate;
-  const availableSec = getSwimMainSec(pacedTemplate, durationSec);
-  if (availableSec < 0) {
-    if (sets.length > 0) return null;
-    return createStepList([{ label: 'Easy swimming', durationSec, targetZone: 1 }]);
+/** Returns a workout of durationSec, or null when the template's main set does not fit. */
+export function buildSwimWorkout(template, prescription, durationSec, { poolUnit = 'm' }) {
+  let pacedTemplate = getPacedTemplate(template, prescription);
+  const { warmUp, coolDown } = pacedTemplate;
+  const mainSec = durationSec - warmUp.durationSec - coolDown.durationSec;
+  if (mainSec < 0) {
+    const step = { label: 'Easy swimming', durationSec, targetZone: 1 };
+    return template.mainBlock ? null : { ...createOneStepWorkout(template, step), poolUnit };
   }
 
-  const stepList = startStepList(warmUp);
-  const leftoverSec = appendMainSteps(stepList, pacedTemplate, availableSec, options);
+  let fixedM = getFixedDistanceM(template, prescription);
+  if (fixedM) {
+    if (template.isContinuous) fixedM = fitContinuousDistance(pacedTemplate, fixedM, mainSec);
+    pacedTemplate = setMainDistance(pacedTemplate, fixedM);
+  }
+
+  const workout = startWorkout(template, warmUp);
+  const leftoverSec = appendMainSteps(workout, pacedTemplate, prescription, durationSec, mainSec);
   if (leftoverSec === null) return null;
-  if (options.poolUnit === 'yd') return buildYardSteps(stepList.steps, pacedTemplate, options);
-  return appendClosingSteps(stepList, pacedTemplate, leftoverSec);
+  if (poolUnit === 'yd') return buildYardWorkout(template, prescription, durationSec, workout);
+  return appendClosingSteps(workout, pacedTemplate.fillers.leftoverSet, coolDown, leftoverSec);
 }

@@ -2,13 +2,14 @@
 import { convertToMetres } from '../../units/convert.js';
 import { convertNonStopSwimToYards, convertRaceSwimToYards } from '../../units/yards.js';
 
-// By purpose: the prescription field that holds the length of the race's swim.
-const RACE_DISTANCE_FIELDS = { raceDistance: 'raceSwimM', raceBuild: 'continuousSwimM' };
+// The purposes whose distanceField holds the length of the race's swim.
+const RACE_PURPOSES = ['raceDistance', 'raceBuild'];
 
-function getStepYards({ label, distanceM }, { purpose, isContinuous, sets }, prescription) {
-  if (label !== sets[0]?.label) return distanceM;
-  if (purpose in RACE_DISTANCE_FIELDS) {
-    const raceSwimM = prescription[RACE_DISTANCE_FIELDS[purpose]] ?? distanceM;
+function getStepYards({ label, distanceM }, template, prescription) {
+  const { purpose, isContinuous, distanceField, mainBlock } = template;
+  if (label !== mainBlock?.sets[0].label) return distanceM;
+  if (RACE_PURPOSES.includes(purpose)) {
+    const raceSwimM = prescription[distanceField] ?? distanceM;
     if (distanceM >= raceSwimM) return convertRaceSwimToYards(raceSwimM);
   }
   return isContinuous ? convertNonStopSwimToYards(distanceM) : distanceM;

@@ -2,7 +2,7 @@
 // finished with these steps.
 import { roundToNearest } from '../builders/durations.js';
 import { createExerciseSet, LIGHTENED_SHARE, roundRepetitions } from '../builders/exerciseSets.js';
-import { createStepList } from '../builders/stepList.js';
+import { createSet } from '../builders/sets.js';
 import { loadsAnySport } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { getLegacyExercise, HARDER_ID_SUFFIX } from './legacyExercises.js';
@@ -37,7 +37,7 @@ function getWarmUp({ sport, purpose }, stepCount, { injuredSports }) {
     const label = `Warm-up: ${getLegacyExercise(exerciseId).name}`;
     return { label, durationSec: 60, targetZone: 1, exerciseId };
   });
-  return createStepList(steps);
+  return createSet('Warm-up', steps);
 }
 
 function interpolateRange([min, max], level, isHard) {
@@ -64,7 +64,7 @@ function listSets(entries, { level }) {
   return entries.map((entry) => createExerciseSet(entry, createWorkStep(entry, level), level));
 }
 
-function getCoolDown(template, durationSec) {
+function getCoolDown(durationSec) {
   const stretchSec = durationSec > MAX_STRETCH_SEC ? LONG_SESSION_STRETCH_SEC : durationSec;
   const steps = [
     { label: 'Gentle movement of your choice', durationSec: durationSec - stretchSec },
@@ -72,12 +72,11 @@ function getCoolDown(template, durationSec) {
   ]
     .filter((step) => step.durationSec > 0)
     .map((step) => ({ ...step, targetZone: 1 }));
-  return createStepList(steps);
+  return createSet('Cool-down', steps);
 }
 
-export const LEGACY_STEP_BUILDERS = {
-  getWarmUp,
-  listSets,
-  getCoolDown,
-  extraStretchSec: 0,
-};
+function getMobilityRoutine(template, prescription) {
+  return { getWarmUp: (stepCount) => getWarmUp(template, stepCount, prescription), getCoolDown };
+}
+
+export const LEGACY_STEP_BUILDERS = { getMobilityRoutine, listSets, extraStretchSec: 0 };

@@ -1,12 +1,15 @@
 // Converts library entries, written as docs/workouts.md describes, into the form that builders use.
 import uniq from 'lodash/uniq.js';
 
-import { getExercise, listLoadedSports } from '../exerciseCatalog.js';
+import { getLoadedLimbs } from '../builders/mobilitySteps.js';
+import { createEmptyWorkout } from '../builders/startWorkout.js';
+import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
 import { defineSets } from './defineSets.js';
 import { BRICK_DEFAULTS, BRICK_RUN_DEFAULTS, ENDURANCE_DEFAULTS } from './enduranceDefaults.js';
 
-// Returns the fields that every template has, followed by the content that its builder reads.
+// Returns the fields of entry, followed by the content that its builder reads. Every template has
+// every field, because objects of one shape are faster to read.
 function createTemplate(entry, content) {
   const { id, sport, purpose, title, description, goal, audience, easyTemplateId } = entry;
   const { equipment = [], anyOfEquipment = [], levels = [0, 9], durationsMin } = entry;
@@ -26,6 +29,26 @@ function createTemplate(entry, content) {
     maxLevel: levels[1],
     minDurationMin: durationsMin[0],
     maxDurationMin: durationsMin[1],
+    emptyWorkout: createEmptyWorkout(entry, content.zone),
+    isUnknown: false,
+    zone: content.zone,
+    isHard: content.isHard,
+    // Swim, bike and run.
+    isContinuous: false,
+    distanceField: null,
+    distanceShares: null,
+    warmUp: null,
+    mainBlock: null,
+    fillers: null,
+    filler: null,
+    coolDown: null,
+    // Brick.
+    legs: null,
+    // Strength and dryland.
+    movementPatterns: null,
+    loadedLimbs: null,
+    main: null,
+    core: null,
     ...content,
   };
 }
@@ -43,7 +66,7 @@ export function defineBrickTemplates(rideTemplates, entries) {
   return entries.map((entry) => {
     const ride = rideTemplates.find(({ id }) => id === entry.rideTemplateId);
     const runEntry = { ...BRICK_RUN_DEFAULTS, goal: entry.goal, ...entry.run };
-    const run = { easyTemplateId: runEntry.easyTemplateId, ...defineSets(runEntry) };
+    const run = createTemplate(runEntry, defineSets(runEntry));
     return createTemplate(
       { ...BRICK_DEFAULTS, ...entry },
       {
@@ -66,7 +89,7 @@ export function defineExerciseTemplates(sharedFields, entries) {
       zone,
       isHard: zone > MAX_EASY_ZONE,
       movementPatterns: uniq(exercises.map((exercise) => exercise.movementPattern)).sort(),
-      loadedSports: listLoadedSports(main),
+      loadedLimbs: getLoadedLimbs(main),
       main,
       core,
     });

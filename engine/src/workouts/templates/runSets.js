@@ -1,5 +1,5 @@
 // Fields that several run entries share.
-import { EXTRA_TEMPO, SHORT_WARM_UP } from './enduranceDefaults.js';
+import { COOL_DOWN, EXTRA_TEMPO, SHORT_WARM_UP } from './enduranceDefaults.js';
 
 export const RUN_WARM_UP = [
   ...SHORT_WARM_UP,
@@ -13,7 +13,7 @@ export const BEGINNER_RUN = {
   easyTemplateId: 'run-walk-4-1',
   restLabel: 'Walk',
   warmUp: [{ label: 'Warm-up', workMin: 5, zone: 1, targetText: 'Brisk walk' }],
-  coolDown: { targetText: 'Walk' },
+  coolDown: { ...COOL_DOWN, targetText: 'Walk' },
   tempoSet: { ...EXTRA_TEMPO, workMin: 2, restMin: 1 },
   filler: { ...RUN_WALK_SET, workMin: 4 },
 };

@@ -1,5 +1,6 @@
 // From not swimming to the race distance: three lessons, then one longer non-stop swim at a time.
 import { defineEnduranceTemplates } from './defineTemplates.js';
+import { COOL_DOWN } from './enduranceDefaults.js';
 import { OPEN_WATER, SAFETY_NOTE } from './swimRace.js';
 import { BEGINNER_SWIM, DRILL } from './swimSets.js';
 
@@ -23,7 +24,7 @@ function createShallowWaterFields(lengthSet) {
     warmUp: [
       { label: 'Warm-up', workMin: 3, zone: 1, targetText: 'Walk in the water and blow bubbles' },
     ],
-    coolDown: { workMin: 2, targetText: 'Float on your back, or walk' },
+    coolDown: { ...COOL_DOWN, workMin: 2, targetText: 'Float on your back, or walk' },
     leadSet: lengthSet,
     tempoSet: { ...BEGINNER_SWIM.tempoSet, distanceM: 25 },
     longFiller: null,
