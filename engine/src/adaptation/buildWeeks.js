@@ -1,6 +1,4 @@
 // The end of the pipeline: builds a Week and its Sessions, with their steps, from drafts.
-import sumBy from 'lodash/sumBy.js';
-
 import { getFullWeekStartDate } from '../schedule/lookup.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { describeSubstitution } from '../workouts/substitution.js';
@@ -8,18 +6,26 @@ import { isUnfinished } from './drafts.js';
 import { filterByRange } from '../ranges.js';
 import { canSwimInOpenWater } from './stages/openWater.js';
 
-function buildSession(draft, weekIndex, fullWeekStartDate, today) {
-  const { prescription, log } = draft;
+const PLAN_EDIT_REASONS = [
+  { code: 'planEdit', text: 'No room this week after your schedule changed' },
+];
+
+function addTitlePrefix(session, { titlePrefix }) {
+  if (!titlePrefix) return;
+  session.titlePrefix = titlePrefix;
+  session.title = `${titlePrefix}: ${session.title}`;
+}
+
+function buildSession(draft, weekIndex, today) {
+  const { date, prescription, log } = draft;
   const workout = getWorkout(prescription);
-  const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
-  const titlePrefix = (log ? prescription : substitution)?.titlePrefix ?? null;
-  return {
+  const session = {
     id: draft.id,
     weekIndex,
-    date: draft.date,
+    date,
     sport: workout.sport,
-    title: titlePrefix ? `${titlePrefix}: ${workout.title}` : workout.title,
-    titlePrefix,
+    title: workout.title,
+    titlePrefix: null,
     description: workout.description,
     durationMin: prescription.durationMin,
     zone: workout.zone,
@@ -31,69 +37,83 @@ function buildSession(draft, weekIndex, fullWeekStartDate, today) {
     testSport: workout.testSport,
     isUnknown: workout.isUnknown,
     status: draft.status,
-    isMissed: draft.date < today && isUnfinished(draft),
+    isMissed: !log && date < today && isUnfinished(draft),
     isLong: draft.isLong,
-    isLeadIn: draft.date < fullWeekStartDate,
+    isLeadIn: false,
     templateId: prescription.templateId,
     prescription,
-    reasons: substitution
-      ? [{ code: 'equipment', text: substitution.text }, ...draft.reasons]
-      : draft.reasons,
+    reasons: draft.reasons,
     adjustments: draft.adjustments,
-    canSwimInOpenWater: isUnfinished(draft) && canSwimInOpenWater(draft),
+    canSwimInOpenWater: canSwimInOpenWater(draft) && isUnfinished(draft),
     log,
   };
+  const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
+  if (substitution) {
+    session.reasons = [{ code: 'equipment', text: substitution.text }, ...draft.reasons];
+  }
+  if (log || substitution) addTitlePrefix(session, substitution ?? prescription);
+  return session;
 }
 
-function buildRemovedSession({ id, date, sport, prescription, reasons }) {
+function buildRemovedSession({ id, date, sport }, prescription, reasons) {
   return { id, date, sport, title: getWorkout(prescription).title, reasons };
 }
 
-/** Returns the removed sessions of weekDrafts, and those that a plan edit left no room for. */
-function listRemovedSessions({ removedSessions = [] }, weekDrafts) {
-  const reasons = [{ code: 'planEdit', text: 'No room this week after your schedule changed' }];
-  return [
-    ...weekDrafts.filter(({ status }) => status === 'removed'),
-    ...removedSessions.map((session) => ({ ...session, prescription: session, reasons })),
-  ].map(buildRemovedSession);
+function sumLoad(sessions) {
+  return sessions.reduce((load, session) => load + session.load, 0);
 }
 
-function sumSessions(sessions) {
-  let plannedLoad = 0;
-  let fullWeekLoad = 0;
-  let fullWeekDurationMin = 0;
-  sessions.forEach(({ load, durationMin, isLeadIn }) => {
-    plannedLoad += load;
-    if (isLeadIn) return;
-    fullWeekLoad += load;
-    fullWeekDurationMin += durationMin;
+function sumDurationMin(sessions) {
+  return sessions.reduce((durationMin, session) => durationMin + session.durationMin, 0);
+}
+
+function sumActualLoad(logs) {
+  return logs.reduce((load, log) => load + log.actualLoad, 0);
+}
+
+/** Marks the sessions before week.fullWeekStartDate, and takes them out of the fullWeek totals. */
+function separateLeadIn(week, logs) {
+  const range = { fromDate: week.fullWeekStartDate, toDate: week.endDate };
+  week.sessions.forEach((session) => {
+    session.isLeadIn = session.date < range.fromDate;
   });
-  return { plannedLoad, fullWeekLoad, fullWeekDurationMin };
+  const sessions = week.sessions.filter((session) => !session.isLeadIn);
+  week.fullWeekLoad = sumLoad(sessions);
+  week.fullWeekDurationMin = sumDurationMin(sessions);
+  week.fullWeekCompletedLoad = sumActualLoad(filterByRange(logs, range));
 }
 
 export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
   const { index, phase, startDate, endDate } = baselineWeek;
-  const fullWeekStartDate = getFullWeekStartDate(baselineWeek);
-  const sessions = weekDrafts
-    .filter((draft) => draft.status !== 'removed')
-    .map((draft) => buildSession(draft, index, fullWeekStartDate, today));
-  const { plannedLoad, fullWeekLoad, fullWeekDurationMin } = sumSessions(sessions);
-  const sumActualLoad = (fromDate) =>
-    sumBy(filterByRange(logs, { fromDate, toDate: endDate }), (log) => log.actualLoad);
-  return {
+  const sessions = [];
+  const removedSessions = [];
+  weekDrafts.forEach((draft) => {
+    if (draft.status !== 'removed') sessions.push(buildSession(draft, index, today));
+    else removedSessions.push(buildRemovedSession(draft, draft.prescription, draft.reasons));
+  });
+  baselineWeek.removedSessions?.forEach((session) => {
+    removedSessions.push(buildRemovedSession(session, session, PLAN_EDIT_REASONS));
+  });
+  const plannedLoad = sumLoad(sessions);
+  const completedLoad = sumActualLoad(
+    filterByRange(logs, { fromDate: startDate, toDate: endDate }),
+  );
+  const week = {
     index,
     phase,
     startDate,
     endDate,
-    fullWeekStartDate,
+    fullWeekStartDate: getFullWeekStartDate(baselineWeek),
     plannedLoad,
-    fullWeekLoad,
-    fullWeekDurationMin,
-    completedLoad: sumActualLoad(startDate),
-    fullWeekCompletedLoad: sumActualLoad(fullWeekStartDate),
+    fullWeekLoad: plannedLoad,
+    fullWeekDurationMin: sumDurationMin(sessions),
+    completedLoad,
+    fullWeekCompletedLoad: completedLoad,
     race: baselineWeek.race ?? null,
     sessions,
-    removedSessions: listRemovedSessions(baselineWeek, weekDrafts),
+    removedSessions,
     unplannedLogs: logs.filter((log) => !log.snapshot),
   };
+  if (week.fullWeekStartDate > startDate) separateLeadIn(week, logs);
+  return week;
 }

@@ -3,9 +3,9 @@ import { createDayRange, MAX_DATE, MIN_DATE } from '../ranges.js';
 import { listWeeksInRange } from '../schedule/lookup.js';
 import { buildWeek } from './buildWeeks.js';
 import { deriveDrafts } from './deriveDrafts.js';
-import { getEarlierState, hasEndedRecord } from './earlierState.js';
+import { getEarlierState } from './earlierState.js';
 import { applyPoolUnit } from './poolUnit.js';
-import { applyEasyShare } from './stages/easyShare.js';
+import { applyEasyShare, needsEasyShare } from './stages/easyShare.js';
 
 /** The first and last weeks also take logs dated outside the plan, so that every log is shown. */
 function getWeeksRange(plan, baselineWeeks) {
@@ -17,13 +17,24 @@ function getWeeksRange(plan, baselineWeeks) {
 
 /** Splits items, sorted by date, by week. The first and last weeks take those outside all weeks. */
 function splitByWeek(items, baselineWeeks) {
-  const groups = baselineWeeks.map(() => []);
-  let offset = 0;
-  items.forEach((item) => {
-    while (offset < groups.length - 1 && item.date > baselineWeeks[offset].endDate) offset += 1;
-    groups[offset].push(item);
+  let endIndex = 0;
+  return baselineWeeks.map(({ endDate }, offset) => {
+    const startIndex = endIndex;
+    if (offset === baselineWeeks.length - 1) endIndex = items.length;
+    while (endIndex < items.length && items[endIndex].date <= endDate) endIndex += 1;
+    return items.slice(startIndex, endIndex);
   });
-  return groups;
+}
+
+/** Builds a week from its drafts. Few weeks need the 80% rule, so those are built a second time. */
+function deriveWeek(state, baselineWeek, drafts, logs, context) {
+  const week = buildWeek(baselineWeek, drafts, logs, context);
+  if (!needsEasyShare(week, state, context.today)) return week;
+  const range = getWeeksRange(state.plan, [baselineWeek]);
+  const deriveOnDate = (today) =>
+    deriveDrafts(getEarlierState(state, today), range, { today }).drafts;
+  const easedDrafts = applyEasyShare(drafts, week, context.today, deriveOnDate);
+  return buildWeek(baselineWeek, easedDrafts, logs, context);
 }
 
 /**
@@ -38,17 +49,9 @@ export function getWeeks(state, { fromDate, toDate }, context) {
   const logsByWeek = splitByWeek(logs, baselineWeeks);
 
   return baselineWeeks.map((baselineWeek, offset) => {
-    const deriveOnDate = (today) => {
-      const range = getWeeksRange(state.plan, [baselineWeek]);
-      return deriveDrafts(getEarlierState(state, today), range, { today }).drafts;
-    };
-    const weekDrafts = applyEasyShare(draftsByWeek[offset], baselineWeek, {
-      today: context.today,
-      deriveOnDate,
-      hasEndedCause: () => hasEndedRecord(state, baselineWeek),
-    });
-    const week = buildWeek(baselineWeek, weekDrafts, logsByWeek[offset], context);
-    return applyPoolUnit(week, state.profile);
+    const weekLogs = logsByWeek[offset];
+    const week = deriveWeek(state, baselineWeek, draftsByWeek[offset], weekLogs, context);
+    return applyPoolUnit(week, weekLogs, state.profile);
   });
 }
 

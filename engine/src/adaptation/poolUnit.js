@@ -18,10 +18,14 @@ function convertSession(session) {
   return { ...convertTexts(session), steps, distanceM, poolUnit };
 }
 
+function isYardLog(log) {
+  return log.snapshot?.poolUnit === 'yd';
+}
+
 /** Returns week with its swims in poolUnit. A logged session keeps the unit of its snapshot. */
-export function applyPoolUnit(week, { poolUnit }) {
-  const isInYards = ({ log }) => (log ? log.snapshot.poolUnit : poolUnit) === 'yd';
-  if (poolUnit !== 'yd' && !week.sessions.some(isInYards)) return week;
+export function applyPoolUnit(week, weekLogs, { poolUnit }) {
+  if (poolUnit !== 'yd' && !weekLogs.some(isYardLog)) return week;
+  const isInYards = ({ log }) => (log ? isYardLog(log) : poolUnit === 'yd');
   return {
     ...week,
     sessions: week.sessions.map((session) =>

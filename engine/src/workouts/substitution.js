@@ -1,6 +1,5 @@
 // Replaces a workout that needs equipment which the athlete lacks.
 import isEqual from 'lodash/isEqual.js';
-import isMatch from 'lodash/isMatch.js';
 
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { getTemplate, listTemplates } from './catalog.js';
@@ -124,13 +123,20 @@ export function substituteEquipment(prescription, equipment, rotation = {}) {
   });
 }
 
+/** Returns the row whose substitutes include template. */
+function findAppliedRow({ sport, purpose }) {
+  return SUBSTITUTIONS.find(
+    ({ substitute }) => substitute?.sport === sport && (substitute.purpose ?? purpose) === purpose,
+  );
+}
+
 /** Returns `{ text, titlePrefix? }` saying what a session replaces and why, or null. */
-export function describeSubstitution({ templateId, sport, replacedTemplateId }, equipment) {
-  const template = getTemplate(templateId, sport);
-  const appliedRow =
-    replacedTemplateId &&
-    !template.isUnknown &&
-    SUBSTITUTIONS.find(({ substitute }) => substitute && isMatch(template, substitute));
+export function describeSubstitution(prescription, equipment) {
+  const { replacedTemplateId } = prescription;
+  // Only a ride without a bike has another location.
+  if (!replacedTemplateId && equipment.bike) return null;
+  const template = getTemplate(prescription.templateId, prescription.sport);
+  const appliedRow = replacedTemplateId && !template.isUnknown && findAppliedRow(template);
   if (appliedRow) {
     const { title } = getTemplate(replacedTemplateId, appliedRow.sports[0]);
     const { replacedText = title, missingText } = appliedRow;

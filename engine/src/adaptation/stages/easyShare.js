@@ -4,20 +4,32 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { hasEasyShare } from '../../rules/intensity.js';
-import { getFullWeekStartDate } from '../../schedule/lookup.js';
 import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { addReason, hasReason, isTest, isUnfinished } from '../drafts.js';
+import { hasEndedRecord } from '../earlierState.js';
 
-function isMostlyEasy(drafts, fromDate) {
+/** Each of sessions needs only status, hardMin and durationMin. */
+function isMostlyEasy(sessions) {
   let hardMin = 0;
   let totalMin = 0;
-  drafts.forEach(({ date, status, prescription }) => {
-    if (date < fromDate || status === 'skipped' || status === 'removed') return;
-    hardMin += getWorkout(prescription).hardMin;
-    totalMin += prescription.durationMin;
+  sessions.forEach((session) => {
+    if (session.status === 'skipped') return;
+    hardMin += session.hardMin;
+    totalMin += session.durationMin;
   });
   return hasEasyShare(hardMin, totalMin);
+}
+
+function isMostlyEasyFromDate(drafts, fromDate) {
+  const sessions = drafts
+    .filter(({ date, status }) => date >= fromDate && status !== 'removed')
+    .map(({ status, prescription }) => ({
+      status,
+      hardMin: getWorkout(prescription).hardMin,
+      durationMin: prescription.durationMin,
+    }));
+  return isMostlyEasy(sessions);
 }
 
 function limitToEasyZones(draft) {
@@ -49,23 +61,34 @@ function easeFromDate(weekDrafts, fromDate, today) {
     (draft) => isTest(draft.prescription),
   ]);
   return candidates.reduce((drafts, candidate) => {
-    if (isMostlyEasy(drafts, fromDate)) return drafts;
+    if (isMostlyEasyFromDate(drafts, fromDate)) return drafts;
     return drafts.map((draft) => (draft === candidate ? limitToEasyZones(draft) : draft));
   }, weekDrafts);
 }
 
 /**
+ * Tells whether applyEasyShare can change a built week: it lacks the share, or may have lacked it on
+ * the date of a missed hard session, because of a record that is now undone or resolved.
+ */
+export function needsEasyShare(week, state, today) {
+  const { sessions } = week;
+  return (
+    !isMostlyEasy(sessions) ||
+    (sessions[0]?.isLeadIn && !isMostlyEasy(sessions.filter(({ isLeadIn }) => !isLeadIn))) ||
+    (week.startDate < today &&
+      sessions.some((session) => session.isMissed && session.hardMin > 0) &&
+      hasEndedRecord(state, week))
+  );
+}
+
+/**
  * Applies the share to the week's last seven days, and to the whole week with its lead-in. A session
  * before today is easy only if it was on its own date, so that nothing later rewrites it.
- * `deriveOnDate(date)` returns weekDrafts as they were on date; `hasEndedCause()` tells whether a
- * record that reduced the week has been undone or resolved.
+ * `deriveOnDate(date)` returns weekDrafts as they were on date.
  */
-export function applyEasyShare(weekDrafts, baselineWeek, { today, deriveOnDate, hasEndedCause }) {
-  const fromDates = uniq([getFullWeekStartDate(baselineWeek), baselineWeek.startDate]);
+export function applyEasyShare(weekDrafts, week, today, deriveOnDate) {
+  const fromDates = uniq([week.fullWeekStartDate, week.startDate]);
   const isPastAndHard = (draft) => draft.date < today && isUnfinishedAndHard(draft);
-  const isEasy = fromDates.every((fromDate) => isMostlyEasy(weekDrafts, fromDate));
-  if (isEasy && !(weekDrafts.some(isPastAndHard) && hasEndedCause())) return weekDrafts;
-
   const easeOnDate = (drafts, date) =>
     fromDates.reduce((easedDrafts, fromDate) => easeFromDate(easedDrafts, fromDate, date), drafts);
   const easedIds = [];

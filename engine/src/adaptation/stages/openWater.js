@@ -23,8 +23,10 @@ const SWIM_SHARE = 0.2;
 const USUAL_SWIM_LIMITS_MIN = [30, 50];
 
 /** Tells whether a draft is dryland in place of a swim, for a swimmer who has open water. */
-export function canSwimInOpenWater({ sport, prescription, equipment }) {
-  if (sport !== 'dryland' || !prescription.replacedTemplateId || !equipment.openWater) return false;
+export function canSwimInOpenWater(draft) {
+  if (draft.sport !== 'dryland') return false;
+  const { prescription, equipment } = draft;
+  if (!prescription.replacedTemplateId || !equipment.openWater) return false;
   return getTemplate(prescription.replacedTemplateId).purpose !== 'learnToSwim';
 }
 
