@@ -1,4 +1,5 @@
 // A range is `{ fromDate, toDate }`, both inclusive.
+import { compareByField } from './compareByField.js';
 import { addDays } from './dates.js';
 import { groupToMap } from './groupToMap.js';
 
@@ -8,6 +9,11 @@ export const MAX_DATE = '2199-12-31';
 
 export function createDayRange(date) {
   return { fromDate: date, toDate: date };
+}
+
+/** Returns firstDate when secondDate is undefined. */
+export function getEarlierDate(firstDate, secondDate) {
+  return secondDate < firstDate ? secondDate : firstDate;
 }
 
 /** Adds dayCount days before the range. */
@@ -53,7 +59,4 @@ export function groupByDate(items) {
 }
 
 /** A sort comparator for items with a `date`. */
-export function compareByDate(first, second) {
-  if (first.date === second.date) return 0;
-  return first.date < second.date ? -1 : 1;
-}
+export const compareByDate = compareByField('date');

@@ -2,6 +2,7 @@
 // collection with `deletedAt`, so that the deletion reaches other phones.
 import keyBy from 'lodash/keyBy.js';
 
+import { compareByField } from './compareByField.js';
 import { addMilliseconds, countSecondsBetween, normalizeInstant } from './dates.js';
 import { createSortedMap } from './sortedMap.js';
 
@@ -18,6 +19,8 @@ export const COLLECTION_NAMES = Object.keys(SORT_VALUE_GETTERS);
 
 /** Gives a saved record the lowest `updatedAt` that replaces its stored version. */
 export const EPOCH_CONTEXT = { now: '1970-01-01T00:00:00.000Z' };
+
+export const compareByCreatedAt = compareByField('createdAt');
 
 // Sorts after every character of a date or an id.
 const MAX_KEY_CHARACTER = '~';

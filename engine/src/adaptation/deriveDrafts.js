@@ -1,10 +1,10 @@
 // Runs the stages that turn baseline sessions into drafts. Only the 80% rule comes after them.
 import max from 'lodash/max.js';
-import min from 'lodash/min.js';
 
 import { addDays } from '../dates.js';
+import { listResolvedLogs } from '../logs/resolvedLogs.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
-import { sliceByRange } from '../ranges.js';
+import { getEarlierDate, sliceByRange } from '../ranges.js';
 import { listRecordsInRange } from '../records.js';
 import { getNearestWeek } from '../schedule/lookup.js';
 import { applyCoachChanges } from './stages/coachChanges.js';
@@ -12,10 +12,11 @@ import { applyDayLimits } from './stages/dayLimit.js';
 import { applyExercises } from './stages/exercises.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
 import { applyMovedTests } from './stages/movedTests.js';
-import { listMovedDrafts } from './stages/moves.js';
+import { listMovedDrafts, listNearbyAdjustments } from './stages/moves.js';
+import { applyOpenWater } from './stages/openWater.js';
 import { applyOutages } from './stages/outages.js';
 import { applyProgression, getProgressionStartDate } from './stages/progression.js';
-import { applyLogs, applySkips, readRangeLogs } from './stages/skipsAndLogs.js';
+import { applyLogs, applySkips, readNearbyLogs } from './stages/skipsAndLogs.js';
 import { applySwimTests } from './stages/swimTests.js';
 import { applyTimeOff } from './stages/timeOff.js';
 
@@ -28,41 +29,53 @@ function isNewPlan({ plan, logs, activities, injuries, adjustments }, { today })
   return plan.version === 1 && today <= plan.startDate && !hasRecords;
 }
 
-function runStages(state, range, context) {
-  let drafts = listMovedDrafts(state, range);
-  drafts = applyOutages(drafts, state, range);
-  if (isNewPlan(state, context))
-    return { drafts: applyExercises(drafts, state, new Set(), context), logs: [] };
+/** Returns range with the earlier days that it depends on: from a rough day or an injury's start. */
+function getSourceRange(state, { fromDate, toDate }) {
+  return {
+    fromDate: getProgressionStartDate(state, addDays(fromDate, -ROUGH_EASING_DAYS)),
+    toDate,
+  };
+}
 
-  const rangeLogs = readRangeLogs(state, range);
-  drafts = applyTimeOff(drafts, state, range);
-  drafts = applyProgression(drafts, state, range, rangeLogs, context);
+/** Returns `{ drafts, logs }` of a range that starts by today. */
+function runStages(state, range, context) {
+  const sourceRange = getSourceRange(state, range);
+  const adjustments = listNearbyAdjustments(state, sourceRange);
+  let drafts = listMovedDrafts(state, sourceRange, adjustments);
+  drafts = applyOutages(drafts, state, sourceRange, adjustments);
+  drafts = applyOpenWater(drafts, state, sourceRange, adjustments);
+  if (isNewPlan(state, context))
+    return { drafts: applyExercises(drafts, state, context), logs: [] };
+
+  const nearbyLogs = readNearbyLogs(state, sourceRange);
+  const logs = listResolvedLogs(state, range);
+  drafts = applyTimeOff(drafts, state, sourceRange);
+  drafts = applyProgression(drafts, state, sourceRange, nearbyLogs, context);
   drafts = applySwimTests(drafts, state);
-  drafts = applyCoachChanges(drafts);
-  drafts = applyFatigue(drafts, state.plan, rangeLogs);
-  drafts = applyExercises(drafts, state, rangeLogs.loggedSessionIds, context);
-  drafts = applySkips(drafts);
-  drafts = applyLogs(drafts, rangeLogs);
-  drafts = applyDayLimits(drafts, state, range);
+  drafts = applyLogs(drafts, logs, nearbyLogs.loggedSessionIds);
+  if (adjustments.length > 0) drafts = applyCoachChanges(drafts);
+  drafts = applyFatigue(drafts, state, range);
+
+  drafts = applyExercises(sliceByRange(drafts, range), state, context);
+  if (adjustments.length > 0) drafts = applySkips(drafts);
+  drafts = applyDayLimits(drafts, state, range, adjustments);
   drafts = applyMovedTests(drafts, state, range, context);
-  return { drafts, logs: rangeLogs.logs };
+  return { drafts, logs };
 }
 
 function filterDerived({ drafts, logs }, range) {
   return { drafts: sliceByRange(drafts, range), logs: sliceByRange(logs, range) };
 }
 
-/**
- * Runs the stages on range and on the days that it depends on: those from today, from a rough day and
- * from the start of an injury, and those up to a moved test.
- */
+/** Runs the stages on range, on the days from today to it, and on those up to a moved test. */
 function deriveRange(state, range, context) {
-  const firstDate = addDays(min([range.fromDate, context.today]), -ROUGH_EASING_DAYS);
-  const fromDate = getProgressionStartDate(state, firstDate);
+  const fromDate = getEarlierDate(range.fromDate, context.today);
   const deriveUntil = (toDate) =>
     filterDerived(runStages(state, { fromDate, toDate }, context), range);
   const derived = deriveUntil(range.toDate);
-  const testLastDate = max(derived.drafts.map((draft) => draft.testLastDate));
+  const testLastDate = max(
+    derived.drafts.filter((draft) => draft.testLastDate).map((draft) => draft.testLastDate),
+  );
   return testLastDate ? deriveUntil(testLastDate) : derived;
 }
 

@@ -3,6 +3,7 @@
 import isEqual from 'lodash/isEqual.js';
 import union from 'lodash/union.js';
 
+import { findSortedIndex } from '../ranges.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { MAX_EASY_ZONE } from '../workouts/load.js';
 import { splitBrick } from '../workouts/replacements.js';
@@ -67,12 +68,10 @@ export function listStoredAdjustments({ storedAdjustments }, type) {
 
 /** Appends adjustments to draft.adjustments, and sets the adjustmentId of its last reason. */
 export function markApplied(draft, adjustments) {
-  const reason = { ...draft.reasons.at(-1), adjustmentId: adjustments[0].id };
-  return {
-    ...draft,
-    reasons: [...draft.reasons.slice(0, -1), reason],
-    adjustments: [...draft.adjustments, ...adjustments.map(({ id, type }) => ({ id, type }))],
-  };
+  const reasons = draft.reasons.slice();
+  reasons.push(Object.assign({}, reasons.pop(), { adjustmentId: adjustments[0].id }));
+  const appliedAdjustments = adjustments.map(({ id, type }) => ({ id, type }));
+  return { ...draft, reasons, adjustments: draft.adjustments.concat(appliedAdjustments) };
 }
 
 export function setPrescription(draft, prescription) {
@@ -98,6 +97,22 @@ export function mapAdjustedDrafts(drafts, changeDraft) {
   return drafts.map((draft) =>
     draft.storedAdjustments.length > 0 && draft.status !== 'removed' ? changeDraft(draft) : draft,
   );
+}
+
+/**
+ * Applies `changeDraft(draft, period)` to each of drafts, sorted by date, with the first of periods
+ * that includes its date, if any.
+ */
+export function mapDraftsInPeriods(drafts, periods, changeDraft) {
+  const changedDrafts = drafts.slice();
+  periods.forEach((period) => {
+    let index = findSortedIndex(drafts, ({ date }) => date >= period.startDate);
+    for (; index < drafts.length && drafts[index].date <= period.endDate; index += 1) {
+      const draft = drafts[index];
+      if (changedDrafts[index] === draft) changedDrafts[index] = changeDraft(draft, period);
+    }
+  });
+  return changedDrafts;
 }
 
 /** Returns a text such as "45 min in zones 1–2, was 60". */
@@ -152,7 +167,8 @@ export function scaleDraft(draft, change) {
 export function easeDraft(draft, easing) {
   // A test under fatigue would set a wrong threshold.
   const isEasyOnly = easing.isEasyOnly || isTest(draft.prescription);
-  const easedDraft = { ...scaleDraft(draft, { ...easing, isEasyOnly }), status: 'eased' };
+  const change = Object.assign({}, easing, { isEasyOnly });
+  const easedDraft = { ...scaleDraft(draft, change), status: 'eased' };
   return isEasyOnly ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE }) : easedDraft;
 }
 

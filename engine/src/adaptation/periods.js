@@ -1,6 +1,5 @@
 // A period is `{ startDate, endDate }`, both inclusive: time off, an equipment outage or an injury.
-import sortBy from 'lodash/sortBy.js';
-
+import { compareByField } from '../compareByField.js';
 import { addDays, countDaysBetween } from '../dates.js';
 import { listPeriodAdjustments, listRecords } from '../records.js';
 import { createDayRange, MAX_DATE } from '../ranges.js';
@@ -18,7 +17,7 @@ export function countPeriodDays(period) {
 /** Joins periods that overlap or follow each other with no day between them. */
 export function mergePeriods(periods) {
   const mergedPeriods = [];
-  for (const { startDate, endDate } of sortBy(periods, 'startDate')) {
+  for (const { startDate, endDate } of periods.slice().sort(compareByField('startDate'))) {
     const previous = mergedPeriods.at(-1);
     if (!previous || countDaysBetween(previous.endDate, startDate) > 1) {
       mergedPeriods.push({ startDate, endDate });
@@ -46,7 +45,7 @@ export function listInjuryPeriods(state, { fromDate, toDate }) {
     .filter(({ startDate, resolvedDate = MAX_DATE }) => {
       return resolvedDate > fromDate && startDate <= toDate && startDate < resolvedDate;
     })
-    .map((injury) => ({ ...injury, endDate: addDays(injury.resolvedDate ?? MAX_DATE, -1) }));
+    .map((injury) => ({ endDate: addDays(injury.resolvedDate ?? MAX_DATE, -1), ...injury }));
 }
 
 /** Returns the injuries that are not resolved by today, oldest first. */

@@ -30,7 +30,7 @@ function listLocalRoughDates(state) {
 export function listRoughDates(state, range) {
   const roughLogs = listRecordsInRange(state, 'logs', range).filter(({ rough }) => rough);
   const roughDays = filterByRange(listPeriodAdjustments(state, 'roughDay'), range);
-  return uniq([...roughLogs, ...roughDays].map(({ date }) => date)).sort();
+  return uniq(roughLogs.concat(roughDays).map(({ date }) => date)).sort();
 }
 
 /**

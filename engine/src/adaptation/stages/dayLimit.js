@@ -1,11 +1,10 @@
 // Stage: keeps a day within MAX_SESSIONS_PER_DAY and within the maxMinutes of its dayLimit.
-import groupBy from 'lodash/groupBy.js';
-import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
 
-import { filterByRange } from '../../ranges.js';
-import { listPeriodAdjustments } from '../../records.js';
+import { createDayRange, filterByRange, sliceByRange } from '../../ranges.js';
+import { compareByCreatedAt, listPeriodAdjustments } from '../../records.js';
 import { ceilToStep, DURATION_STEP_MIN, MIN_DURATION_MIN } from '../../rules/durations.js';
 import { MAX_SESSIONS_PER_DAY } from '../../schedule/placementConflict.js';
 import { LIMITS } from '../../schemas/fields.js';
@@ -19,10 +18,11 @@ import {
   shortenDraft,
   updatePrescription,
 } from '../drafts.js';
+import { includesType } from './moves.js';
 
 /** Returns the dayLimit adjustments of range, oldest first. The last one of a date applies. */
 export function listDayLimits(state, range) {
-  return sortBy(filterByRange(listPeriodAdjustments(state, 'dayLimit'), range), 'createdAt');
+  return filterByRange(listPeriodAdjustments(state, 'dayLimit'), range).sort(compareByCreatedAt);
 }
 
 function getDurationMin({ prescription }) {
@@ -113,19 +113,28 @@ function limitDay(dayDrafts, limit) {
       .slice(keptCount)
       .map((draft) => removeDraft(draft, 'dayFull', 'Removed: this day has two other sessions')),
   ];
-  const changedDraftsById = keyBy(changedDrafts, 'id');
-  return dayDrafts.map((draft) => changedDraftsById[draft.id] ?? draft);
+  return dayDrafts.map((draft) => changedDrafts.find(({ id }) => id === draft.id) ?? draft);
 }
 
 /**
  * Applies to days with a dayLimit or a moved session. The day of a move can gain a third session
  * later, from another phone, a plan edit or a resolved injury.
  */
-export function applyDayLimits(drafts, state, range) {
-  const limitsByDate = keyBy(listDayLimits(state, range), 'date');
-  const isAffected = (draft) => draft.date in limitsByDate || hasReason(draft, 'move');
-  if (!drafts.some(isAffected)) return drafts;
-  return Object.entries(groupBy(drafts, 'date')).flatMap(([date, dayDrafts]) =>
-    dayDrafts.some(isAffected) ? limitDay(dayDrafts, limitsByDate[date]) : dayDrafts,
-  );
+export function applyDayLimits(drafts, state, range, nearbyAdjustments) {
+  const limits = listDayLimits(state, range);
+  const movedDrafts = includesType(nearbyAdjustments, 'move')
+    ? drafts.filter((draft) => hasReason(draft, 'move'))
+    : [];
+  const limitedDrafts = drafts.slice();
+  uniq(limits.concat(movedDrafts).map(({ date }) => date)).forEach((date) => {
+    const dayDrafts = sliceByRange(drafts, createDayRange(date));
+    if (!dayDrafts.some(isUnfinished)) return;
+    const limit = limits.findLast((other) => other.date === date);
+    limitedDrafts.splice(
+      drafts.indexOf(dayDrafts[0]),
+      dayDrafts.length,
+      ...limitDay(dayDrafts, limit),
+    );
+  });
+  return limitedDrafts;
 }

@@ -81,7 +81,7 @@ function applySwaps(plannedDraft, swaps) {
 }
 
 /** drafts are sorted by date. */
-export function applyExercises(drafts, state, loggedSessionIds, context) {
+export function applyExercises(drafts, state, context) {
   if (drafts.length === 0) return drafts;
   const range = { fromDate: drafts[0].date, toDate: drafts.at(-1).date };
   const injuries = listInjuryPeriods(state, range);
@@ -92,7 +92,7 @@ export function applyExercises(drafts, state, loggedSessionIds, context) {
 
   return mapRemainingDrafts(drafts, (plannedDraft) => {
     const sport = getExerciseSport(plannedDraft.sport, plannedDraft.prescription);
-    if (!sport || loggedSessionIds.has(plannedDraft.id)) return plannedDraft;
+    if (!sport || plannedDraft.log) return plannedDraft;
 
     const { exerciseLevel, isLimited } = getLevelCalculator(sport)(plannedDraft);
     const mobilityIndex = countDaysBetween(MIN_DATE, plannedDraft.date) % MOBILITY_INDEX_COUNT;

@@ -4,10 +4,11 @@ import uniq from 'lodash/uniq.js';
 
 import { addDays, getWeekdayName } from '../../dates.js';
 import { hasHealthData } from '../../logs/history.js';
-import { createDayRange, sliceByRange } from '../../ranges.js';
+import { listResolvedLogs } from '../../logs/resolvedLogs.js';
+import { listRoughDates } from '../../logs/roughDays.js';
+import { createDayRange, prependDays, sliceByRange } from '../../ranges.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
-import { EASED_FACTOR, easeDraft, mapRemainingDrafts } from '../drafts.js';
-import { includesDate } from '../periods.js';
+import { EASED_FACTOR, easeDraft, isUnfinished, mapDraftsInPeriods } from '../drafts.js';
 
 export const ROUGH_EASING_DAYS = 3;
 export const OVERLOAD_EASING_DAYS = 2;
@@ -15,7 +16,7 @@ const MIN_OVERLOAD_RATIO = 1.5;
 const MIN_OVERLOAD_POINTS = 40;
 
 function createEasingPeriod(date, dayCount, reason) {
-  const easing = { ...reason, factor: EASED_FACTOR };
+  const easing = { factor: EASED_FACTOR, ...reason };
   return { startDate: addDays(date, 1), endDate: addDays(date, dayCount), easing };
 }
 
@@ -53,28 +54,29 @@ function hasOverloadRatio({ snapshot, actualLoad }) {
 }
 
 /** Returns the logs of each day whose load was far above its plan. */
-function listOverloadDays(drafts, plan, { logs, loggedSessionIds }) {
-  const isUnlogged = ({ id, status }) => status !== 'removed' && !loggedSessionIds.has(id);
+function listOverloadDays(drafts, plan, logs) {
   // A day reaches MIN_OVERLOAD_RATIO only if one of its logs does.
   return uniq(logs.filter(hasOverloadRatio).map((log) => log.date))
     .filter((date) => date >= plan.startDate)
     .map(createDayRange)
     .filter((range) =>
-      isOverload(sliceByRange(logs, range), sliceByRange(drafts, range).filter(isUnlogged)),
+      isOverload(sliceByRange(logs, range), sliceByRange(drafts, range).filter(isUnfinished)),
     )
     .map((range) => sliceByRange(logs, range));
 }
 
-export function applyFatigue(drafts, plan, rangeLogs) {
-  if (rangeLogs.logs.length === 0 && rangeLogs.roughDates.length === 0) return drafts;
-  const periods = [
-    ...listOverloadDays(drafts, plan, rangeLogs).map(createOverloadPeriod),
-    ...rangeLogs.roughDates.map(createRoughPeriod),
-  ];
-  if (periods.length === 0) return drafts;
-  return mapRemainingDrafts(drafts, (draft) => {
-    // Overlapping periods ease a session once.
-    const period = periods.findLast((candidate) => includesDate(candidate, draft.date));
-    return period ? easeDraft(draft, period.easing) : draft;
-  });
+/** Eases the drafts of range. drafts include the ROUGH_EASING_DAYS before it, and none is skipped yet. */
+export function applyFatigue(drafts, state, range) {
+  const firstDraft = sliceByRange(drafts, range).find(isUnfinished);
+  if (!firstDraft) return drafts;
+  const unfinishedRange = { fromDate: firstDraft.date, toDate: range.toDate };
+  const logs = listResolvedLogs(state, prependDays(unfinishedRange, OVERLOAD_EASING_DAYS));
+  const roughDates = listRoughDates(state, prependDays(unfinishedRange, ROUGH_EASING_DAYS));
+  const periods = listOverloadDays(drafts, state.plan, logs)
+    .map(createOverloadPeriod)
+    .concat(roughDates.map(createRoughPeriod));
+  // Overlapping periods ease a session once, and the last one gives the reason.
+  return mapDraftsInPeriods(drafts, periods.reverse(), (draft, { easing }) =>
+    isUnfinished(draft) ? easeDraft(draft, easing) : draft,
+  );
 }

@@ -1,7 +1,7 @@
 // Stage: reads the baseline sessions of a range and puts each on the date that it was moved to.
 import findLast from 'lodash/findLast.js';
 import sortBy from 'lodash/sortBy.js';
-import union from 'lodash/union.js';
+import uniq from 'lodash/uniq.js';
 
 import { getWeekdayName } from '../../dates.js';
 import { groupToMap } from '../../groupToMap.js';
@@ -26,40 +26,58 @@ export function applyMove(draft, plan) {
   return markApplied(addReason({ ...draft, date: move.date }, 'move', text), [move]);
 }
 
+/** Returns the adjustments of the sessions that are in range, or can move into it. */
+export function listNearbyAdjustments(state, range) {
+  return listRecordsInRange(state, 'adjustments', widenRange(range, MAX_MOVE_DAYS));
+}
+
+export function includesType(adjustments, type) {
+  return adjustments.some((adjustment) => adjustment.type === type);
+}
+
 /** Returns a draft of each session whose baseline date is in range. */
-export function listBaselineDrafts(state, range) {
+export function listBaselineDrafts(
+  state,
+  range,
+  adjustments = listRecordsInRange(state, 'adjustments', range),
+) {
   const { plan } = state;
-  const adjustments = listRecordsInRange(state, 'adjustments', range);
-  const adjustmentsById = groupToMap(adjustments, ({ sessionId }) => sessionId);
+  const adjustmentsById =
+    adjustments.length > 0 ? groupToMap(adjustments, ({ sessionId }) => sessionId) : null;
+  const { startDate, equipment } = getSchedulePeriod(plan, range.toDate);
   return listBaselineSessions(plan, range).map((session) =>
     createDraft(
       session,
-      getSchedulePeriod(plan, session.date).equipment,
-      adjustmentsById.get(session.id),
+      session.date >= startDate ? equipment : getSchedulePeriod(plan, session.date).equipment,
+      adjustmentsById?.get(session.id),
     ),
   );
 }
 
 /** Returns the drafts whose date, after moves, is in range, earliest first. */
-export function listMovedDrafts(state, range) {
-  const sourceRange = widenRange(range, MAX_MOVE_DAYS);
-  const adjustments = listRecordsInRange(state, 'adjustments', sourceRange);
-  if (!adjustments.some(({ type }) => type === 'move')) return listBaselineDrafts(state, range);
+export function listMovedDrafts(state, range, adjustments = listNearbyAdjustments(state, range)) {
+  if (!includesType(adjustments, 'move')) return listBaselineDrafts(state, range, adjustments);
 
-  const drafts = listBaselineDrafts(state, sourceRange).map((draft) =>
-    applyMove(draft, state.plan),
+  const drafts = listBaselineDrafts(state, widenRange(range, MAX_MOVE_DAYS), adjustments).map(
+    (draft) => applyMove(draft, state.plan),
   );
   return filterByRange(drafts, range).sort(compareByDate);
+}
+
+/** Returns the date of a baseline session after its moves. */
+export function getMovedDate(state, session) {
+  const adjustments = listRecordsInRange(state, 'adjustments', createDayRange(session.date)).filter(
+    ({ sessionId }) => sessionId === session.id,
+  );
+  return applyMove(createDraft(session, null, adjustments), state.plan).date;
 }
 
 /** Returns the ids of the sessions that the baseline or any move, even a replaced one, put on date. */
 export function listAssignedSessionIds(state, date) {
   const range = createDayRange(date);
-  const moves = listRecordsInRange(state, 'adjustments', widenRange(range, MAX_MOVE_DAYS)).filter(
+  const moves = listNearbyAdjustments(state, range).filter(
     (adjustment) => adjustment.type === 'move' && adjustment.date === date,
   );
-  return union(
-    listBaselineDrafts(state, range).map((draft) => draft.id),
-    moves.map((move) => move.sessionId),
-  );
+  const sessionIds = listBaselineSessions(state.plan, range).map((session) => session.id);
+  return uniq(sessionIds.concat(moves.map((move) => move.sessionId)));
 }

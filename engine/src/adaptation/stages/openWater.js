@@ -1,4 +1,4 @@
-// Part of the outage stage: turns dryland into the open-water swims that the athlete chose.
+// Stage: turns dryland into the open-water swims that the athlete chose.
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 
@@ -17,6 +17,7 @@ import {
 import { MAX_BEGINNER_LEVEL } from '../../workouts/selectTemplate.js';
 import { addReason, listStoredAdjustments, markApplied, setPrescription } from '../drafts.js';
 import { includesDate, listPeriods } from '../periods.js';
+import { includesType } from './moves.js';
 
 // Of a week's minutes.
 const SWIM_SHARE = 0.2;
@@ -75,12 +76,15 @@ function getAvailableMin(draft, drafts, plan) {
   return Math.max(draft.prescription.durationMin, floorToStep(remainingMin));
 }
 
-export function applyOpenWater(drafts, state, range) {
+export function applyOpenWater(drafts, state, range, nearbyAdjustments) {
   const periods = listPeriods(state, 'openWaterPeriod', range);
+  const canSwim = state.profile.longestSwimM !== 0;
+  if (canSwim && periods.length === 0 && !includesType(nearbyAdjustments, 'openWater'))
+    return drafts;
   return drafts.map((draft) => {
     if (!canSwimInOpenWater(draft)) return draft;
     // Baseline dryland replaces no lesson, so only the profile tells that the athlete cannot swim.
-    if (state.profile.longestSwimM === 0 && draft.prescription.sport === 'dryland') {
+    if (!canSwim && draft.prescription.sport === 'dryland') {
       return { ...draft, equipment: { ...draft.equipment, openWater: false } };
     }
     const period = periods.find((candidate) => includesDate(candidate, draft.date));

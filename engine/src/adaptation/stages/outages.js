@@ -16,8 +16,7 @@ import {
 import { RIDE_EQUIPMENT } from '../../workouts/templates/enduranceDefaults.js';
 import { addReason, describeDurationChange, hasReason, setPrescription } from '../drafts.js';
 import { includesDate, listPeriods, mergePeriods } from '../periods.js';
-import { listBaselineDrafts } from './moves.js';
-import { applyOpenWater } from './openWater.js';
+import { includesType, listBaselineDrafts } from './moves.js';
 
 // Sessions further apart than this may share a template.
 const MAX_NEIGHBOUR_DAYS = 14;
@@ -157,10 +156,11 @@ function getMovedRotation(state, { id, date, sport: plannedSport }) {
   return { excludedTemplateIds: neighbours.map((draft) => draft?.prescription.templateId) };
 }
 
-export function applyOutages(drafts, state, range) {
+export function applyOutages(drafts, state, range, nearbyAdjustments) {
   const outages = listPeriods(state, 'equipmentOutage', range);
+  if (outages.length === 0 && !includesType(nearbyAdjustments, 'move')) return drafts;
   const rotations = outages.length > 0 ? getRotationsBySessionId(state, range) : {};
-  const substitutedDrafts = drafts.map((draft) => {
+  return drafts.map((draft) => {
     // A moved session may have been planned with other equipment.
     if (hasReason(draft, 'move')) {
       return substituteDraft(draft, state.plan, outages, getMovedRotation(state, draft));
@@ -168,5 +168,4 @@ export function applyOutages(drafts, state, range) {
     const isAffected = outages.some((outage) => includesDate(outage, draft.date));
     return isAffected ? substituteDraft(draft, state.plan, outages, rotations[draft.id]) : draft;
   });
-  return applyOpenWater(substitutedDrafts, state, range);
 }

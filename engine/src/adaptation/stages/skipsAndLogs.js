@@ -9,19 +9,13 @@ import {
   markApplied,
 } from '../drafts.js';
 import { compareByDate, createDayRange, sliceByRange, widenRange } from '../../ranges.js';
-import { listResolvedLogs } from '../../logs/resolvedLogs.js';
-import { listRoughDates } from '../../logs/roughDays.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 
-/** Returns the resolved logs and rough dates of range, and each logged sessionId that can fall in it. */
-export function readRangeLogs(state, range) {
+/** Returns the stored logs of the sessions that can fall in range, and their sessionIds. */
+export function readNearbyLogs(state, range) {
   // A session can be logged at one end of its move window and then moved to the other end.
-  const nearbyLogs = listRecordsInRange(state, 'logs', widenRange(range, 2 * MAX_MOVE_DAYS));
-  return {
-    logs: listResolvedLogs(state, range),
-    roughDates: listRoughDates(state, range),
-    loggedSessionIds: new Set(nearbyLogs.map((log) => log.sessionId)),
-  };
+  const logs = listRecordsInRange(state, 'logs', widenRange(range, 2 * MAX_MOVE_DAYS));
+  return { logs, loggedSessionIds: new Set(logs.map((log) => log.sessionId)) };
 }
 
 /** Returns those of logs that finish a session on date. */
@@ -42,14 +36,17 @@ export function createFinishedDraft(log) {
   const { sessionId, date, sport, snapshot } = log;
   const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong }, null);
   // An unknown template takes its sport from the prescription.
-  const prescription = getTemplate(snapshot.templateId).isUnknown
+  draft.prescription = getTemplate(snapshot.templateId).isUnknown
     ? { ...snapshot, sport }
     : snapshot;
-  return { ...draft, prescription, status: 'done', reasons: snapshot.reasons ?? [], log };
+  draft.status = 'done';
+  draft.reasons = snapshot.reasons ?? draft.reasons;
+  draft.log = log;
+  return draft;
 }
 
 /** A finished session comes from its log alone, so it stays when the baseline no longer has it. */
-export function applyLogs(drafts, { logs, loggedSessionIds }) {
+export function applyLogs(drafts, logs, loggedSessionIds) {
   if (loggedSessionIds.size === 0) return drafts;
   const unplacedLogs = new Map();
   logs.forEach((log) => log.snapshot && unplacedLogs.set(log.sessionId, log));
@@ -58,10 +55,12 @@ export function applyLogs(drafts, { logs, loggedSessionIds }) {
   drafts.forEach((draft) => {
     if (!loggedSessionIds.has(draft.id)) {
       placedDrafts.push(draft);
-    } else if (unplacedLogs.get(draft.id)?.date === draft.date) {
-      placedDrafts.push(createFinishedDraft(unplacedLogs.get(draft.id)));
-      unplacedLogs.delete(draft.id);
+      return;
     }
+    const log = unplacedLogs.get(draft.id);
+    if (log?.date !== draft.date) return;
+    placedDrafts.push(createFinishedDraft(log));
+    unplacedLogs.delete(log.sessionId);
   });
   if (unplacedLogs.size === 0) return placedDrafts;
   return [...placedDrafts, ...Array.from(unplacedLogs.values(), createFinishedDraft)].sort(
