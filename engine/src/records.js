@@ -35,15 +35,22 @@ function getSortKey(collectionName, record) {
 
 function getIndex(state, collectionName) {
   const collection = state[collectionName];
-  if (!indexesByCollection.has(collection)) {
-    indexesByCollection.set(collection, {
-      bySortKey: createSortedMap(collection, (record) => getSortKey(collectionName, record)),
+  let index = indexesByCollection.get(collection);
+  if (!index) {
+    const getKey = (record) => getSortKey(collectionName, record);
+    index = {
+      bySortKey: createSortedMap(collection, getKey),
+      deletedBySortKey: createSortedMap(
+        collection.filter((record) => record.deletedAt),
+        getKey,
+      ),
       byId: createSortedMap(collection, (record) => record.id),
       recordsByPredicate: new Map(),
       recordsByType: {},
-    });
+    };
+    indexesByCollection.set(collection, index);
   }
-  return indexesByCollection.get(collection);
+  return index;
 }
 
 function excludeDeleted(records) {
@@ -51,8 +58,12 @@ function excludeDeleted(records) {
 }
 
 function listRecordsByKeyPrefix(state, collectionName, fromPrefix, toPrefix) {
-  const { bySortKey } = getIndex(state, collectionName);
-  return excludeDeleted(bySortKey.listValues(fromPrefix, toPrefix + MAX_KEY_CHARACTER));
+  const { bySortKey, deletedBySortKey } = getIndex(state, collectionName);
+  const endKey = toPrefix + MAX_KEY_CHARACTER;
+  const records = bySortKey.listValues(fromPrefix, endKey);
+  return deletedBySortKey.listValues(fromPrefix, endKey).length > 0
+    ? excludeDeleted(records)
+    : records;
 }
 
 /** Returns the records that are not deleted, in the order of SORT_VALUE_GETTERS and then of id. */
@@ -114,17 +125,22 @@ export function saveRecords(state, collectionName, changedRecords, context) {
   if (changedRecords.length === 0) return state;
   const previousIndex = getIndex(state, collectionName);
   const bySortKey = previousIndex.bySortKey.copy();
+  const deletedBySortKey = previousIndex.deletedBySortKey.copy();
   const byId = previousIndex.byId.copy();
   const affectedRecords = [...changedRecords];
 
   for (const changedRecord of Object.values(keyBy(changedRecords, 'id'))) {
     const previousRecord = byId.get(changedRecord.id);
     if (previousRecord) {
-      bySortKey.delete(getSortKey(collectionName, previousRecord));
+      const previousKey = getSortKey(collectionName, previousRecord);
+      bySortKey.delete(previousKey);
+      deletedBySortKey.delete(previousKey);
       affectedRecords.push(previousRecord);
     }
     const record = { ...changedRecord, updatedAt: getNextUpdatedAt(previousRecord, context) };
-    bySortKey.set(getSortKey(collectionName, record), record);
+    const sortKey = getSortKey(collectionName, record);
+    bySortKey.set(sortKey, record);
+    if (record.deletedAt) deletedBySortKey.set(sortKey, record);
     byId.set(record.id, record);
   }
 
@@ -133,6 +149,7 @@ export function saveRecords(state, collectionName, changedRecords, context) {
   );
   indexesByCollection.set(bySortKey.values, {
     bySortKey,
+    deletedBySortKey,
     byId,
     recordsByPredicate,
     recordsByType: {},
