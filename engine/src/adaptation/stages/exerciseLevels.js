@@ -1,16 +1,13 @@
 // The exerciseLevel of dryland and of strength: the baseline's, moved by the athlete's ratings and
 // at most one step above what they have completed. A strength block counts as strength.
-import min from 'lodash/min.js';
-
 import { addDays } from '../../dates.js';
 import { isTooHard } from '../../logs/history.js';
-import { sliceByRange } from '../../ranges.js';
-import { listRecordsInRange } from '../../records.js';
+import { getEarlierDate, prependDays, sliceByRange } from '../../ranges.js';
+import { listPeriodAdjustments, listRecordsInRange } from '../../records.js';
 import { getSchedulePeriod, listBaselineSessions } from '../../schedule/lookup.js';
 import { LIMITS } from '../../schemas/fields.js';
 import { EXERCISE_LEVEL_LIMITS } from '../../schemas/prescription.js';
 import { getPlannedExerciseLevel } from '../../workouts/selectExercise.js';
-import { listPeriods } from '../periods.js';
 import { removeOutageEquipment } from './outages.js';
 
 const COMPLETION_DAY_COUNT = 56;
@@ -21,9 +18,9 @@ const EASY_STREAK_LENGTH = 2;
 const MIN_COMPLETED_SHARE = 2 / 3;
 
 /** Returns 'dryland' or 'strength', or null for a session with no exercises. */
-export function getExerciseSport(sport, { hasStrengthBlock }) {
+export function getExerciseSport(sport, prescription) {
   if (sport === 'dryland' || sport === 'strength') return sport;
-  return hasStrengthBlock ? 'strength' : null;
+  return prescription.hasStrengthBlock ? 'strength' : null;
 }
 
 function getLoggedLevel({ snapshot }) {
@@ -56,19 +53,13 @@ function calculateRatingOffset(logs) {
 }
 
 /** Returns `{ offset, completedLevel, plannedLevel }` from the logs and sessions before date. */
-function calculateProgress({ sport, logs, baselineSessions }, date) {
-  const getRange = (dayCount) => ({
-    fromDate: addDays(date, -dayCount),
-    toDate: addDays(date, -1),
-  });
-  const recentRange = getRange(COMPLETION_DAY_COUNT);
+function calculateProgress({ logs, ratedLogs, baselineSessions }, date) {
+  const toDate = addDays(date, -1);
+  const recentRange = { fromDate: addDays(date, -COMPLETION_DAY_COUNT), toDate };
+  const ratingRange = { fromDate: addDays(date, -RATING_DAY_COUNT), toDate };
   const completedLogs = sliceByRange(logs, recentRange).filter(isCompleted);
-  // The rating of a session that ends with a strength block is that of its swim, ride or run.
-  const ratedLogs = sliceByRange(logs, getRange(RATING_DAY_COUNT)).filter(
-    (log) => log.sport === sport,
-  );
   return {
-    offset: calculateRatingOffset(ratedLogs),
+    offset: calculateRatingOffset(sliceByRange(ratedLogs, ratingRange)),
     completedLevel: completedLogs.length > 0 ? Math.max(...completedLogs.map(getLoggedLevel)) : 0,
     plannedLevel: Math.max(
       0,
@@ -77,8 +68,7 @@ function calculateProgress({ sport, logs, baselineSessions }, date) {
   };
 }
 
-function calculateLevel({ offset, completedLevel, plannedLevel }, { level, isPoolLost }) {
-  const baselineLevel = getPlannedExerciseLevel({ level });
+function calculateLevel({ offset, completedLevel, plannedLevel }, baselineLevel, isPoolLost) {
   const ratedLevel = Math.max(EXERCISE_LEVEL_LIMITS.min, baselineLevel + offset);
   // Where the baseline itself rises by more than one, that rise is the step. The first dryland
   // after the loss of a pool has the level of the swims, which is no such rise.
@@ -90,51 +80,63 @@ function calculateLevel({ offset, completedLevel, plannedLevel }, { level, isPoo
   };
 }
 
-/** Returns `{ date, progress }` after each of sessions, each taken as done as prescribed. */
-function projectProgress(initialProgress, sessions) {
-  let progress = initialProgress;
-  return sessions.map((session) => {
-    const { exerciseLevel } = calculateLevel(progress, session);
-    progress = {
-      offset: progress.offset,
-      completedLevel: Math.max(progress.completedLevel, exerciseLevel),
-      plannedLevel: Math.max(progress.plannedLevel, getPlannedExerciseLevel(session)),
-    };
-    return { date: session.date, progress };
-  });
+/** Changes progress as a session at baselineLevel does when it is done as prescribed. */
+function advanceProgress(progress, baselineLevel, isPoolLost) {
+  const { exerciseLevel } = calculateLevel(progress, baselineLevel, isPoolLost);
+  progress.completedLevel = Math.max(progress.completedLevel, exerciseLevel);
+  progress.plannedLevel = Math.max(progress.plannedLevel, baselineLevel);
 }
 
-/** Returns a function that gives `{ exerciseLevel, isLimited }` for a draft of sport in range. */
-export function createLevelCalculator(state, sport, { fromDate, toDate }, { today }) {
-  const getRange = (dayCount) => ({ fromDate: addDays(min([fromDate, today]), -dayCount), toDate });
-  const range = getRange(COMPLETION_DAY_COUNT);
-  const outages = listPeriods(state, 'equipmentOutage', range);
-  const isPoolLostOn = (date) =>
-    sport === 'dryland' &&
-    !removeOutageEquipment(getSchedulePeriod(state.plan, date).equipment, outages, date).pool;
-  const logs = listRecordsInRange(state, 'logs', getRange(RATING_DAY_COUNT)).filter(
-    (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
-  );
-  const baselineSessions = listBaselineSessions(state.plan, range)
-    .filter(
+/** Returns the logs and baseline sessions of sport that the progress on a date of range depends on. */
+function readSources(state, sport, range, isPoolLostOn) {
+  const recentRange = prependDays(range, COMPLETION_DAY_COUNT);
+  return {
+    logs: listRecordsInRange(state, 'logs', recentRange).filter(
+      (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
+    ),
+    // The rating of a session that ends with a strength block is that of its swim, ride or run.
+    ratedLogs: listRecordsInRange(state, 'logs', prependDays(range, RATING_DAY_COUNT)).filter(
+      (log) => log.sport === sport && log.snapshot,
+    ),
+    baselineSessions: listBaselineSessions(state.plan, recentRange).filter(
       (session) =>
         getExerciseSport(session.sport, session) === sport ||
         (session.sport === 'swim' && isPoolLostOn(session.date)),
-    )
-    .map(({ date, level }) => ({ date, level, isPoolLost: isPoolLostOn(date) }));
-  const sources = { sport, logs, baselineSessions };
+    ),
+  };
+}
 
-  const firstProjectedDate = logs.some((log) => log.date === today) ? addDays(today, 1) : today;
-  const currentProgress = calculateProgress(sources, firstProjectedDate);
-  const upcomingSessions = sliceByRange(baselineSessions, { fromDate: firstProjectedDate });
-  const projections = projectProgress(currentProgress, upcomingSessions);
+/**
+ * Returns a function that gives `{ exerciseLevel, isLimited }` for a draft of sport in range. It must
+ * get the drafts in date order.
+ */
+export function createLevelCalculator(state, sport, { fromDate, toDate }, { today }) {
+  const outages = listPeriodAdjustments(state, 'equipmentOutage');
+  const isPoolLostOn = (date) =>
+    sport === 'dryland' &&
+    !removeOutageEquipment(getSchedulePeriod(state.plan, date).equipment, outages, date).pool;
+  const range = { fromDate: getEarlierDate(fromDate, today), toDate };
+  const sources = readSources(state, sport, range, isPoolLostOn);
+
+  const firstProjectedDate = sources.logs.some((log) => log.date === today)
+    ? addDays(today, 1)
+    : today;
+  const upcomingSessions = sliceByRange(sources.baselineSessions, { fromDate: firstProjectedDate });
+  const projectedProgress = calculateProgress(sources, firstProjectedDate);
+  let projectedCount = 0;
 
   function getProgress(date) {
     if (date < firstProjectedDate) return calculateProgress(sources, date);
-    return (
-      projections.findLast((projection) => projection.date < date)?.progress ?? currentProgress
-    );
+    for (; upcomingSessions[projectedCount]?.date < date; projectedCount += 1) {
+      const session = upcomingSessions[projectedCount];
+      advanceProgress(
+        projectedProgress,
+        getPlannedExerciseLevel(session),
+        isPoolLostOn(session.date),
+      );
+    }
+    return projectedProgress;
   }
-  return ({ date, prescription: { level } }) =>
-    calculateLevel(getProgress(date), { level, isPoolLost: isPoolLostOn(date) });
+  return ({ date, prescription }) =>
+    calculateLevel(getProgress(date), getPlannedExerciseLevel(prescription), isPoolLostOn(date));
 }

@@ -1,11 +1,9 @@
 // Stage: fits the exercises of each session to the athlete's level, band, injuries and swaps.
 import isEqual from 'lodash/isEqual.js';
-import memoize from 'lodash/memoize.js';
-import sortBy from 'lodash/sortBy.js';
 
-import { countDaysBetween } from '../../dates.js';
+import { getEpochDay } from '../../dates.js';
 import { MIN_DATE } from '../../ranges.js';
-import { listPeriodAdjustments, omitAbsentFields } from '../../records.js';
+import { compareByCreatedAt, listPeriodAdjustments, omitAbsentFields } from '../../records.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { MOBILITY_INDEX_COUNT } from '../../workouts/builders/mobilitySteps.js';
 import { listExerciseSteps } from '../../workouts/equipmentNeeds.js';
@@ -15,10 +13,12 @@ import {
   selectExercise,
 } from '../../workouts/selectExercise.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
-import { addReason, mapRemainingDrafts, markApplied, updatePrescription } from '../drafts.js';
+import { addReason, isUnfinished, markApplied, updatePrescription } from '../drafts.js';
 import { describeInjuries } from '../injuryReplacements.js';
 import { includesDate, listInjuryPeriods } from '../periods.js';
 import { createLevelCalculator, getExerciseSport } from './exerciseLevels.js';
+
+const MIN_EPOCH_DAY = getEpochDay(MIN_DATE);
 
 function changesSteps({ prescription }, fields) {
   return !isEqual(getWorkout(prescription).steps, getWorkout({ ...prescription, ...fields }).steps);
@@ -50,7 +50,7 @@ function describeLevelChange(levelChange, { isLimited, sport }) {
 /**
  * Adds no reason when draft has the steps of its planned level, as can happen in a recovery week.
  */
-function addLevelReason(draft, { isLimited, sport }) {
+function addLevelReason(draft, sport, isLimited) {
   const plannedLevel = getPlannedExerciseLevel(draft.prescription);
   const levelChange = draft.prescription.exerciseLevel - plannedLevel;
   if (levelChange === 0 || !changesSteps(draft, { exerciseLevel: plannedLevel })) return draft;
@@ -82,23 +82,28 @@ function applySwaps(plannedDraft, swaps) {
 
 /** drafts are sorted by date. */
 export function applyExercises(drafts, state, context) {
-  if (drafts.length === 0) return drafts;
-  const range = { fromDate: drafts[0].date, toDate: drafts.at(-1).date };
+  const firstDraft = drafts.find(isUnfinished);
+  if (!firstDraft) return drafts;
+  const range = { fromDate: firstDraft.date, toDate: drafts.at(-1).date };
   const injuries = listInjuryPeriods(state, range);
-  const swaps = sortBy(listPeriodAdjustments(state, 'exerciseSwap'), 'createdAt');
-  const getLevelCalculator = memoize((sport) =>
-    createLevelCalculator(state, sport, range, context),
-  );
+  const swaps = listPeriodAdjustments(state, 'exerciseSwap').slice().sort(compareByCreatedAt);
+  const levelCalculators = {};
 
-  return mapRemainingDrafts(drafts, (plannedDraft) => {
+  return drafts.map((plannedDraft) => {
     const sport = getExerciseSport(plannedDraft.sport, plannedDraft.prescription);
-    if (!sport || plannedDraft.log) return plannedDraft;
+    if (!sport || !isUnfinished(plannedDraft)) return plannedDraft;
 
-    const { exerciseLevel, isLimited } = getLevelCalculator(sport)(plannedDraft);
-    const mobilityIndex = countDaysBetween(MIN_DATE, plannedDraft.date) % MOBILITY_INDEX_COUNT;
-    let draft = updatePrescription(plannedDraft, { exerciseLevel, mobilityIndex });
-    if (!draft.equipment.band) draft = updatePrescription(draft, { hasNoBand: true });
-    draft = addLevelReason(draft, { isLimited, sport });
+    const calculateLevel = (levelCalculators[sport] ??= createLevelCalculator(
+      state,
+      sport,
+      range,
+      context,
+    ));
+    const { exerciseLevel, isLimited } = calculateLevel(plannedDraft);
+    const mobilityIndex = (getEpochDay(plannedDraft.date) - MIN_EPOCH_DAY) % MOBILITY_INDEX_COUNT;
+    const fields = { exerciseLevel, mobilityIndex };
+    if (!plannedDraft.equipment.band) fields.hasNoBand = true;
+    let draft = addLevelReason(updatePrescription(plannedDraft, fields), sport, isLimited);
     if (injuries.length > 0) draft = avoidInjuries(draft, injuries);
     return swaps.length > 0 ? applySwaps(draft, swaps) : draft;
   });
