@@ -1,11 +1,11 @@
 import { addDays } from '../dates.js';
-import { getBaselineDate, listWeeksInRange } from '../schedule/lookup.js';
+import { getBaselineDate, listBaselineSessions, listWeeksInRange } from '../schedule/lookup.js';
 import { findRecord } from '../records.js';
 import { isUnfinished } from './drafts.js';
 import { getWeek, getWeeks } from './getWeeks.js';
 import { getSessionLogId } from '../logs/logRecords.js';
 import { createDayRange, filterByRange } from '../ranges.js';
-import { applyMove, listBaselineDrafts } from './stages/moves.js';
+import { getMovedDate } from './stages/moves.js';
 
 const UP_NEXT_COUNT = 5;
 
@@ -19,9 +19,9 @@ export function listSessions(state, range, context) {
 export function findSessionDate(state, sessionId) {
   const log = findRecord(state, 'logs', getSessionLogId(sessionId));
   if (log) return log.date;
-  const drafts = listBaselineDrafts(state, createDayRange(getBaselineDate(sessionId)));
-  const draft = drafts.find(({ id }) => id === sessionId);
-  return draft && applyMove(draft, state.plan).date;
+  const sessions = listBaselineSessions(state.plan, createDayRange(getBaselineDate(sessionId)));
+  const session = sessions.find(({ id }) => id === sessionId);
+  return session && getMovedDate(state, session);
 }
 
 /** Returns the session with sessionId, or undefined when it is absent or removed. */

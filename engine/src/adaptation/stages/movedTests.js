@@ -1,15 +1,14 @@
 // Stage: moves a threshold test that is eased, removed, skipped or missed to the next hard session
 // of its sport that can hold it. If that one is missed too, the test moves again.
-import min from 'lodash/min.js';
-
 import { addDays, DAYS_PER_WEEK, getWeekdayName } from '../../dates.js';
 import { isTestLog } from '../../logs/history.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
-import { createDayRange, sliceByRange, widenRange } from '../../ranges.js';
+import { createDayRange, getEarlierDate, sliceByRange, widenRange } from '../../ranges.js';
 import { findRecord, listRecordsInRange } from '../../records.js';
-import { concatWeekItems } from '../../schedule/lookup.js';
+import { listWeeksInRange } from '../../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
+import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { formatDayMonth } from '../../units/format.js';
 import { addReason, describeDurationChange } from '../drafts.js';
 import {
@@ -18,7 +17,7 @@ import {
   isUpcomingTest,
   TEST_TEMPLATE_IDS,
 } from '../testPlacement.js';
-import { applyMove, listBaselineDrafts } from './moves.js';
+import { getMovedDate } from './moves.js';
 
 const MAX_DELAY_DAYS = 16 * DAYS_PER_WEEK;
 // A test waits for its sport's next baseline test when that is due within this many days.
@@ -32,8 +31,12 @@ const listWeekTests = memoizeByIdentity(({ sessions }) =>
   sessions.filter(({ templateId, sport }) => templateId === TEST_TEMPLATE_IDS[sport]),
 );
 
-function listBaselineTests(plan, range) {
-  return concatWeekItems(plan, range, listWeekTests);
+/** Returns the date of the next baseline test of test's sport, in the weeks up to toDate. */
+function findNextTestDate(plan, { sport, date }, toDate) {
+  const findTest = (week) =>
+    listWeekTests(week).find((test) => test.sport === sport && test.date > date);
+  const week = listWeeksInRange(plan, { fromDate: date, toDate }).find(findTest);
+  return week && findTest(week).date;
 }
 
 function isLoggedAsTest(state, { id }) {
@@ -45,26 +48,22 @@ function isLoggedAsTest(state, { id }) {
  * Returns the dates of a baseline test: dueDate after the athlete's moves, takenDate of a later test
  * log or entered threshold, nextDate of the next baseline test, and lastDate to which it may move.
  */
-function getTestDates(state, { id, date, sport }) {
-  const baselineDraft = listBaselineDrafts(state, createDayRange(date)).find(
-    (draft) => draft.id === id,
-  );
-  const dueDate = applyMove(baselineDraft, state.plan).date;
+function getTestDates(state, test) {
+  const { date, sport } = test;
+  const dueDate = getMovedDate(state, test);
   const range = { fromDate: addDays(date, -MAX_MOVE_DAYS), toDate: addDays(date, MAX_DELAY_DAYS) };
-  const nextDate = listBaselineTests(state.plan, range).find(
-    (test) => test.sport === sport && test.date > date,
-  )?.date;
+  const nextDate = findNextTestDate(state.plan, test, range.toDate);
   const loggedDate = listRecordsInRange(state, 'logs', range).find(
     (log) => log.sport === sport && isTestLog(log),
   )?.date;
   const enteredDate = state.profile.thresholdEntries[sport]?.date;
   const isEntered = enteredDate >= dueDate && enteredDate > state.plan.startDate;
-  const takenDate = min([loggedDate, isEntered ? enteredDate : undefined]);
-  const lastDate = min([
+  const takenDate = isEntered ? getEarlierDate(enteredDate, loggedDate) : loggedDate;
+  const lastDate = [
     range.toDate,
     nextDate && addDays(nextDate, -MIN_INTERVAL_DAYS),
     takenDate && addDays(takenDate, -1),
-  ]);
+  ].reduce(getEarlierDate);
   return { dueDate, takenDate, nextDate, lastDate };
 }
 
@@ -73,7 +72,9 @@ function placeTest(draft, prescription, dueDate) {
   const fromMin = draft.prescription.durationMin;
   const text = describeDurationChange(fromMin, prescription.durationMin, { cause });
   const reasons = draft.reasons.filter(({ code }) => code !== 'levelLimit');
-  return addReason({ ...draft, prescription, reasons, testDueDate: dueDate }, 'testMoved', text);
+  const testDraft = addReason({ ...draft, prescription, reasons }, 'testMoved', text);
+  testDraft.testDueDate = dueDate;
+  return testDraft;
 }
 
 function describeLostTest(sport, date) {
@@ -106,13 +107,21 @@ function explainLostTest({ sport, ownDraft, movedDate, nextDate, lastDate }, ran
 /** Returns the baseline tests that can move into range. None moves past the next of its sport. */
 function listCandidateTests(plan, range) {
   const { fromDate, toDate } = widenRange(range, MAX_MOVE_DAYS);
-  const tests = listBaselineTests(plan, {
+  const weeks = listWeeksInRange(plan, {
     fromDate: addDays(range.fromDate, -MAX_DELAY_DAYS),
     toDate,
   });
-  const isSuperseded = ({ sport, date }) =>
-    tests.some((other) => other.sport === sport && other.date > date && other.date <= fromDate);
-  return tests.filter((test) => !isSuperseded(test));
+  const tests = [];
+  const remainingSports = new Set(TRIATHLON_SPORTS);
+  while (weeks.length > 0 && remainingSports.size > 0) {
+    const weekTests = listWeekTests(weeks.pop());
+    for (let index = weekTests.length - 1; index >= 0; index -= 1) {
+      const test = weekTests[index];
+      if (remainingSports.has(test.sport)) tests.unshift(test);
+      if (test.date <= fromDate) remainingSports.delete(test.sport);
+    }
+  }
+  return tests;
 }
 
 /**

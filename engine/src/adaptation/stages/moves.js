@@ -1,6 +1,4 @@
 // Stage: reads the baseline sessions of a range and puts each on the date that it was moved to.
-import findLast from 'lodash/findLast.js';
-import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { getWeekdayName } from '../../dates.js';
@@ -9,18 +7,19 @@ import { formatDayMonth } from '../../units/format.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { getSchedulePeriod, listBaselineSessions } from '../../schedule/lookup.js';
 import { isInMoveWindow, MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
-import { listRecordsInRange } from '../../records.js';
+import { compareByCreatedAt, listRecordsInRange } from '../../records.js';
 import { addReason, createDraft, listStoredAdjustments, markApplied } from '../drafts.js';
 import { compareByDate, createDayRange, filterByRange, widenRange } from '../../ranges.js';
 
 /** Applies the latest move, ignoring those to what has since become a rest day or race day. */
-export function applyMove(draft, plan) {
+function applyMove(draft, plan) {
   const moves = listStoredAdjustments(draft, 'move');
   if (moves.length === 0) return draft;
-  const move = findLast(
-    sortBy(moves, 'createdAt'),
-    ({ date }) => isInMoveWindow(draft.id, date) && !getDayAvailability(plan, date).conflictCode,
-  );
+  const move = moves
+    .sort(compareByCreatedAt)
+    .findLast(
+      ({ date }) => isInMoveWindow(draft.id, date) && !getDayAvailability(plan, date).conflictCode,
+    );
   if (!move || move.date === draft.date) return draft;
   const text = `Moved from ${getWeekdayName(draft.date)} ${formatDayMonth(draft.date)}`;
   return markApplied(addReason({ ...draft, date: move.date }, 'move', text), [move]);
