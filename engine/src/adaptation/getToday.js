@@ -1,8 +1,7 @@
-import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays } from '../dates.js';
-import { createDayRange, filterByRange } from '../ranges.js';
+import { createDayRange } from '../ranges.js';
 import { getDayAvailability } from '../schedule/dayAvailability.js';
 import { findWeek } from '../schedule/lookup.js';
 import { deriveCurrentDays } from './deriveDrafts.js';
@@ -39,8 +38,10 @@ function listMovedSessions(state, weeks, date, context) {
     if (!sessionDate || sessionDate === date) return [];
     const range = createDayRange(sessionDate);
     const isDerived = weeks.some((week) => includesDate(week, sessionDate));
-    const day = listDayWorkouts(isDerived ? weeks : getWeeks(state, range, context), sessionDate);
-    return [...day.sessions, ...day.removedSessions].filter(({ id }) => id === sessionId);
+    const sessionWeeks = isDerived ? weeks : getWeeks(state, range, context);
+    return ['sessions', 'removedSessions']
+      .flatMap((field) => listOnDate(sessionWeeks, field, sessionDate))
+      .filter(({ id }) => id === sessionId);
   });
 }
 
@@ -57,27 +58,23 @@ function describeDayLimit(state, { date, sessions }, context) {
   return { remainingMin, choicesMin };
 }
 
-function listDayWorkouts(weeks, date) {
-  const listOnDate = (field) =>
-    filterByRange(
-      weeks.flatMap((week) => week[field]),
-      createDayRange(date),
-    );
-  return {
-    sessions: listOnDate('sessions'),
-    removedSessions: listOnDate('removedSessions'),
-    unplannedLogs: listOnDate('unplannedLogs'),
-  };
+/** Returns the items on date of a list that each of weeks has under field. */
+function listOnDate(weeks, field, date) {
+  return [].concat(...weeks.map((week) => week[field])).filter((item) => item.date === date);
 }
 
 function createDay(state, weeks, date, context) {
   const day = {
     date,
     week: weeks.find((week) => includesDate(week, date)) ?? null,
-    ...listDayWorkouts(weeks, date),
+    sessions: listOnDate(weeks, 'sessions', date),
+    removedSessions: listOnDate(weeks, 'removedSessions', date),
+    unplannedLogs: listOnDate(weeks, 'unplannedLogs', date),
     movedSessions: listMovedSessions(state, weeks, date, context),
   };
-  return { ...day, dayType: getDayType(state, day), limit: describeDayLimit(state, day, context) };
+  day.dayType = getDayType(state, day);
+  day.limit = describeDayLimit(state, day, context);
+  return day;
 }
 
 /**
@@ -93,10 +90,12 @@ export function getToday(state, context) {
   deriveCurrentDays(state, context);
   const yesterday = addDays(context.today, -1);
   const weeks = getWeeks(state, { fromDate: yesterday, toDate: context.today }, context);
-  return {
-    ...createDay(state, weeks, context.today, context),
+  return Object.assign(createDay(state, weeks, context.today, context), {
     weekCount: state.plan.weeks.length,
     upNext: listNextSessions(state, weeks, context),
-    yesterday: pick(listDayWorkouts(weeks, yesterday), ['sessions', 'unplannedLogs']),
-  };
+    yesterday: {
+      sessions: listOnDate(weeks, 'sessions', yesterday),
+      unplannedLogs: listOnDate(weeks, 'unplannedLogs', yesterday),
+    },
+  });
 }

@@ -10,8 +10,9 @@ import {
   isMatchingSport,
   selectDisjointCandidates,
 } from '../logs/matchRules.js';
-import { listResolvedLogs } from '../logs/resolvedLogs.js';
+import { resolveLogs } from '../logs/resolvedLogs.js';
 import { createDayRange, filterByRange, prependDays, widenRange } from '../ranges.js';
+import { listRecordsInRange } from '../records.js';
 import { getBaselineDate, isRaceDate } from '../schedule/lookup.js';
 import { MAX_MOVE_DAYS } from '../schedule/moveWindow.js';
 import { EASED_FACTOR } from './drafts.js';
@@ -32,9 +33,10 @@ export function getLogDateRange({ plan }, sessionId, context) {
 
 /** A log on the date of a race belongs to that race, and completes no session. */
 function listUnplannedLogs(state, range) {
-  return listResolvedLogs(state, range).filter(
+  const logs = listRecordsInRange(state, 'logs', range).filter(
     ({ sessionId, date }) => sessionId === null && !isRaceDate(state.plan, date),
   );
+  return resolveLogs(state, logs);
 }
 
 /** A finished session accepts only a recording of its date, when it is a manual log without one. */

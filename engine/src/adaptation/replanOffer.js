@@ -2,11 +2,12 @@
 // athlete may have trained without logging.
 import clamp from 'lodash/clamp.js';
 import max from 'lodash/max.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../dates.js';
 import { isTestLog, isTooHard, TOO_HARD_SHARE } from '../logs/history.js';
-import { listResolvedLogs } from '../logs/resolvedLogs.js';
+import { listResolvedLogs, resolveLogs } from '../logs/resolvedLogs.js';
 import { canUndoRestart } from '../plan/commands/restartPlan.js';
 import { getMeanWeeklyHours } from '../plan/outline/loggedTraining.js';
 import { getLastRestart } from '../plan/queries.js';
@@ -38,7 +39,12 @@ function listReviewedWeeks(plan, { today }) {
 /** Returns the logged minutes of baselineWeek as a share of those prescribed; 1 with none prescribed. */
 function getDoneShare(state, { startDate, endDate }, context) {
   const range = { fromDate: startDate, toDate: endDate };
-  const logs = listResolvedLogs(state, range);
+  // Resolving a log builds its workout, and leaves a typed duration as it is.
+  const [typedLogs, otherLogs] = partition(
+    listRecordsInRange(state, 'logs', range),
+    (log) => log.actualDurationMin,
+  );
+  const logs = typedLogs.concat(resolveLogs(state, otherLogs));
   const unloggedMin = sumBy(
     listUnloggedDrafts(state, range, context),
     ({ status, prescription }) => (status === 'removed' ? 0 : prescription.durationMin),

@@ -1,6 +1,5 @@
 // Notices about thresholds: a changed value, a better one seen in an activity, and a test that is due
 // or lacks its result.
-import inRange from 'lodash/inRange.js';
 import maxBy from 'lodash/maxBy.js';
 
 import { countDaysBetween } from '../dates.js';
@@ -51,15 +50,15 @@ function estimateThreshold(activity) {
   return null;
 }
 
-function findSuggestionNotice(state, sport, { reference, value }, context) {
+function findSuggestionNotice(activities, sport, { reference, value }) {
   if (value === null) return null;
   const field = THRESHOLD_FIELDS[sport];
-  const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
-  const estimates = listRecordsInRange(state, 'activities', range)
+  const { min, max } = LIMITS[field];
+  const estimates = activities
     .filter((activity) => activity.sport === sport)
     .filter((activity) => isAfterReference(activity.localDate, activity.start, reference))
     .map(estimateThreshold)
-    .filter((estimate) => inRange(estimate, LIMITS[field].min, LIMITS[field].max + 1));
+    .filter((estimate) => estimate >= min && estimate <= max);
   const to = maxBy([value, ...estimates], (estimate) => estimate * IMPROVEMENT_SIGNS[sport]);
   // An estimate is whole, and a value that was typed per mile is not.
   if (Math.abs(to - value) < 1) return null;
@@ -73,23 +72,23 @@ function findTestNotice(sport, { isAtDriftLimit, lastChange }) {
 }
 
 /** A recording or answerUnloggedSessions finishes a test without asking for its testResult. */
-function findMissingResultNotice(state, sport, { reference }, context) {
-  const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
-  const log = listRecordsInRange(state, 'logs', range).findLast(
-    (candidate) => candidate.sport === sport && isTestLog(candidate),
-  );
+function findMissingResultNotice(logs, sport, { reference }) {
+  const log = logs.findLast((candidate) => candidate.sport === sport && isTestLog(candidate));
   if (!log || log.date <= reference.date) return null;
   const type = 'testResultMissing';
   return { id: `${type}:${log.id}`, type, sport, sessionId: log.sessionId };
 }
 
 export function listThresholdNotices(state, context) {
+  const range = prependDays(createDayRange(context.today), SUGGESTION_DAYS);
+  const logs = listRecordsInRange(state, 'logs', range);
+  const activities = listRecordsInRange(state, 'activities', range);
   return TRIATHLON_SPORTS.flatMap((sport) => {
     const calibration = getCalibration(state, sport);
     return [
       findChangeNotice(state, sport, calibration, context),
-      findMissingResultNotice(state, sport, calibration, context) ??
-        findSuggestionNotice(state, sport, calibration, context),
+      findMissingResultNotice(logs, sport, calibration) ??
+        findSuggestionNotice(activities, sport, calibration),
       findTestNotice(sport, calibration),
     ].filter(Boolean);
   });

@@ -2,7 +2,6 @@
 // the athlete entered or tested; ratings of later zone 4 sessions move the threshold from there.
 import clamp from 'lodash/clamp.js';
 import dropWhile from 'lodash/dropWhile.js';
-import findLast from 'lodash/findLast.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 
@@ -53,7 +52,7 @@ export function isAfterReference(date, instant, reference) {
 /** Returns the reference of the last test of sport that was logged before beforeDate, if any. */
 export function findTestReference(state, sport, beforeDate = MAX_DATE) {
   const { tests } = getCalibrationLogs(state);
-  const test = findLast(tests[sport], (log) => log.date < beforeDate);
+  const test = tests[sport]?.findLast((log) => log.date < beforeDate);
   if (!test) return undefined;
   const { value } = calculateTestThreshold(sport, test.testResult);
   return { value, date: test.date, enteredAt: getCalibratedAt(test), logId: test.id };

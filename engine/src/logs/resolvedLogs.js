@@ -58,15 +58,19 @@ export function resolveLog(log, activities = []) {
     sportDurationSec += durationSec;
   });
   const actualDurationSec = getActualDurationSec(log, activities, sportDurationSec);
-  // With no JIT, adding fields to a spread copy is several times slower.
-  const resolvedLog = Object.assign({}, log, {
-    activities,
-    actualSport: getActualSport(log, activities),
-    actualDurationSec,
-    actualDurationMin: actualDurationSec && convertToMinutes(actualDurationSec),
-    sportDurationSec,
-    durationMinBySport,
-  });
+  // With no JIT, adding fields to a copy of log is several times slower.
+  const resolvedLog = Object.assign(
+    {
+      activities,
+      actualSport: getActualSport(log, activities),
+      actualDurationSec,
+      sportDurationSec,
+      durationMinBySport,
+      actualLoad: 0,
+    },
+    log,
+  );
+  resolvedLog.actualDurationMin = actualDurationSec && convertToMinutes(actualDurationSec);
   if (activities.length > 0) addRecordedMetrics(resolvedLog, combineActivityMetrics(activities));
   resolvedLog.actualLoad = calculateActualLoad(resolvedLog);
   return resolvedLog;
@@ -77,33 +81,38 @@ export function resolveLog(log, activities = []) {
  * activities)`. A log is converted again only when it or the collection of activities changes.
  */
 export function createLogConverter(convertLog) {
-  const getResults = memoizeByIdentity(() => new WeakMap());
+  const getConversionsById = memoizeByIdentity(() => new Map());
   return (state, logs) => {
-    const results = getResults(state.activities);
+    const conversionsById = getConversionsById(state.activities);
     let listActivities;
     return logs.map((log) => {
-      let result = results.get(log);
-      if (result !== undefined) return result;
+      const conversion = conversionsById.get(log.id);
+      if (conversion?.log === log) return conversion.result;
       listActivities ??= createActivityLookup(state, {
         fromDate: log.date,
         toDate: logs.at(-1).date,
       });
-      result = convertLog(log, listActivities(log));
-      results.set(log, result);
+      const result = convertLog(log, listActivities(log));
+      conversionsById.set(log.id, { log, result });
       return result;
     });
   };
 }
 
 // An unplanned log remains, empty, when another phone links its activity elsewhere.
-const resolveLogs = createLogConverter((log, activities) => {
+const convertLogs = createLogConverter((log, activities) => {
   const isEmpty = !log.sessionId && activities.length === 0 && !hasEnteredFields(log);
   return isEmpty ? null : resolveLog(log, activities);
 });
 
+/** Resolves logs, oldest first, and leaves out the empty ones. */
+export function resolveLogs(state, logs) {
+  return convertLogs(state, logs).filter(Boolean);
+}
+
 /** Returns the resolved logs of range that are not empty, oldest first. */
 export function listResolvedLogs(state, range) {
-  return resolveLogs(state, listRecordsInRange(state, 'logs', range)).filter(Boolean);
+  return resolveLogs(state, listRecordsInRange(state, 'logs', range));
 }
 
 /** Returns the resolved log with logId, or undefined when it is absent or deleted. */
