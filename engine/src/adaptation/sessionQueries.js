@@ -1,10 +1,15 @@
 import { addDays } from '../dates.js';
-import { getBaselineDate, listBaselineSessions, listWeeksInRange } from '../schedule/lookup.js';
+import { findWeek, getBaselineDate, listWeeksInRange } from '../schedule/lookup.js';
 import { findRecord } from '../records.js';
+import { getTemplate } from '../workouts/catalog.js';
+import { buildWeek } from './buildWeeks.js';
+import { deriveDrafts } from './deriveDrafts.js';
 import { isUnfinished } from './drafts.js';
 import { getWeek, getWeeks } from './getWeeks.js';
 import { getSessionLogId } from '../logs/logRecords.js';
 import { createDayRange, filterByRange } from '../ranges.js';
+import { applyPoolUnit } from './poolUnit.js';
+import { isUnfinishedAndHard } from './stages/easyShare.js';
 import { getMovedDate } from './stages/moves.js';
 
 const UP_NEXT_COUNT = 5;
@@ -15,20 +20,42 @@ export function listSessions(state, range, context) {
   return filterByRange(sessions, range);
 }
 
+function findBaselineSession(plan, sessionId) {
+  return findWeek(plan, getBaselineDate(sessionId))?.sessions.find(({ id }) => id === sessionId);
+}
+
 /** Returns the date of a session's log or latest move, or else its baseline date. */
 export function findSessionDate(state, sessionId) {
   const log = findRecord(state, 'logs', getSessionLogId(sessionId));
   if (log) return log.date;
-  const sessions = listBaselineSessions(state.plan, createDayRange(getBaselineDate(sessionId)));
-  const session = sessions.find(({ id }) => id === sessionId);
+  const session = findBaselineSession(state.plan, sessionId);
   return session && getMovedDate(state, session);
+}
+
+/**
+ * Derives a session from its date alone. Returns undefined for a hard one, which depends on the rest
+ * of its week through the 80% rule.
+ */
+function findEasySession(state, sessionId, date, context) {
+  const baselineWeek = findWeek(state.plan, date);
+  const baselineSession = findBaselineSession(state.plan, sessionId);
+  if (!baselineWeek || !baselineSession || getTemplate(baselineSession.templateId).isHard)
+    return undefined;
+  const { drafts, logs } = deriveDrafts(state, createDayRange(date), context);
+  const easyDrafts = drafts.filter(
+    (draft) => draft.id === sessionId && !isUnfinishedAndHard(draft),
+  );
+  return applyPoolUnit(buildWeek(baselineWeek, easyDrafts, logs, context), logs, state.profile)
+    .sessions[0];
 }
 
 /** Returns the session with sessionId, or undefined when it is absent or removed. */
 export function getSession(state, sessionId, context) {
   const date = findSessionDate(state, sessionId);
+  if (!date) return undefined;
   return (
-    date && listSessions(state, createDayRange(date), context).find(({ id }) => id === sessionId)
+    findEasySession(state, sessionId, date, context) ??
+    listSessions(state, createDayRange(date), context).find(({ id }) => id === sessionId)
   );
 }
 

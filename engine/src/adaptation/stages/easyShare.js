@@ -44,7 +44,7 @@ function limitToEasyZones(draft) {
   return addReason(easyDraft, 'easyShare', text);
 }
 
-function isUnfinishedAndHard(draft) {
+export function isUnfinishedAndHard(draft) {
   return isUnfinished(draft) && getWorkout(draft.prescription).hardMin > 0;
 }
 
