@@ -53,7 +53,8 @@ class SortedMap {
 
 /** Returns a SortedMap that holds each of values under `getKey(value)`. */
 export function createSortedMap(values, getKey) {
-  const valuesByKey = new Map(values.map((value) => [getKey(value), value]));
+  const valuesByKey = new Map();
+  values.forEach((value) => valuesByKey.set(getKey(value), value));
   const keys = [...valuesByKey.keys()].sort();
   const sortedValues = keys.map((key) => valuesByKey.get(key));
   return new SortedMap(keys, sortedValues);

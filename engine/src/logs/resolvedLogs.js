@@ -58,19 +58,14 @@ export function resolveLog(log, activities = []) {
     sportDurationSec += durationSec;
   });
   const actualDurationSec = getActualDurationSec(log, activities, sportDurationSec);
-  // With no JIT, adding fields to a copy of log is several times slower.
-  const resolvedLog = Object.assign(
-    {
-      activities,
-      actualSport: getActualSport(log, activities),
-      actualDurationSec,
-      sportDurationSec,
-      durationMinBySport,
-      actualLoad: 0,
-    },
-    log,
-  );
+  // With no JIT, adding fields to a spread copy is several times slower.
+  const resolvedLog = Object.assign({}, log);
+  resolvedLog.activities = activities;
+  resolvedLog.actualSport = getActualSport(log, activities);
+  resolvedLog.actualDurationSec = actualDurationSec;
   resolvedLog.actualDurationMin = actualDurationSec && convertToMinutes(actualDurationSec);
+  resolvedLog.sportDurationSec = sportDurationSec;
+  resolvedLog.durationMinBySport = durationMinBySport;
   if (activities.length > 0) addRecordedMetrics(resolvedLog, combineActivityMetrics(activities));
   resolvedLog.actualLoad = calculateActualLoad(resolvedLog);
   return resolvedLog;

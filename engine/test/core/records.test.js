@@ -75,6 +75,12 @@ test('listRecordsInRange includes both ends', () => {
   assert.deepEqual(listIds(listRecordsInRange(STATE, 'logs', RANGE)), ['b', 'c']);
 });
 
+test('listRecordsInRange omits a record that a write deleted', () => {
+  const state = deleteRecords(STATE, 'logs', [findRecord(STATE, 'logs', 'd')], CONTEXT);
+  const range = { fromDate: '2027-03-03', toDate: '2027-03-04' };
+  assert.deepEqual(listIds(listRecordsInRange(state, 'logs', range)), ['c']);
+});
+
 test('listRecordsInRange selects adjustments by the baseline date of their session', () => {
   assert.deepEqual(listIds(listRecordsInRange(STATE, 'adjustments', RANGE)), ['earlySkip']);
 });
