@@ -56,6 +56,7 @@ function runStages(state, range, context) {
   if (adjustments.length > 0) drafts = applyCoachChanges(drafts);
   drafts = applyFatigue(drafts, state, range);
 
+  // No later stage reads the days before range.
   drafts = applyExercises(sliceByRange(drafts, range), state, context);
   if (adjustments.length > 0) drafts = applySkips(drafts);
   drafts = applyDayLimits(drafts, state, range, adjustments);

@@ -17,7 +17,9 @@ import {
   deleteLog,
   getWeekday,
   getNotices,
+  getSession,
   getThresholds,
+  getWeeks,
   RECORD_SCHEMAS,
   undoAdjustment,
 } from '../../src/index.js';
@@ -104,6 +106,14 @@ testProperty('a week is 80% easy, or has no hard session left to change', ({ sta
     const sessions = week.sessions.filter(({ status }) => status !== 'skipped');
     const isEasy = 5 * sumBy(sessions, 'hardMin') <= sumBy(sessions, 'durationMin') + 1e-9;
     assert.ok(isEasy || sessions.every(({ log, hardMin }) => log || hardMin === 0), week.startDate);
+  }
+});
+
+testProperty('getSession returns a session as its week has it', ({ state, context }) => {
+  const range = { fromDate: addDays(context.today, -7), toDate: addDays(context.today, 7) };
+  for (const session of getWeeks(state, range, context).flatMap((week) => week.sessions)) {
+    // A copy of state has no cached drafts.
+    assert.deepEqual(getSession({ ...state }, session.id, context), session);
   }
 });
 

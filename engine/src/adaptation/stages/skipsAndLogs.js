@@ -45,7 +45,10 @@ export function createFinishedDraft(log) {
   return draft;
 }
 
-/** A finished session comes from its log alone, so it stays when the baseline no longer has it. */
+/**
+ * Drops the drafts of loggedSessionIds, and adds a finished one for each session of logs. That comes
+ * from its log alone, so it stays when the baseline no longer has the session.
+ */
 export function applyLogs(drafts, logs, loggedSessionIds) {
   if (loggedSessionIds.size === 0) return drafts;
   const unplacedLogs = new Map();
