@@ -4,12 +4,33 @@ import { isLocalOnlyRecord, listRecordsInRange } from '../records.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { createLogConverter } from './resolvedLogs.js';
-import { getPlannedMin, listSportDurations } from './sportDurations.js';
+import { getPlannedMin, mapSportDurations } from './sportDurations.js';
 
 const VERY_HARD_FEEL = 5;
 const COMPLETE_PERCENT = 90;
 
-const UNPLANNED_ENTRY = { durationMin: 0, level: 0, isLong: false };
+/** An entry is one sport of one session or log. Each is a copy of this, so all have one shape. */
+const EMPTY_ENTRY = {
+  epochDay: null,
+  // durationMin and level are as they count for a limit.
+  durationMin: null,
+  level: null,
+  isLong: false,
+  // The prescription that was completed, if any.
+  prescription: undefined,
+  // 'plan', 'assumed' or 'log'. Only a log's entry sets the fields below.
+  origin: 'plan',
+  sport: null,
+  actualMin: null,
+  wasTooHard: false,
+  log: null,
+  activities: null,
+  // For a rough log, the same entry without TOO_HARD_SHARE.
+  unratedEntry: null,
+};
+
+// Takes the place of the snapshot for a log that completes no session of its sport.
+const EMPTY_SNAPSHOT = { durationMin: 0, level: 0 };
 
 /** By sport: the sports of the logs that can hold it. */
 const LOG_SPORTS = { swim: ['swim', 'dryland'], bike: ['bike', 'brick'], run: ['run', 'brick'] };
@@ -37,62 +58,65 @@ export function hasHealthData(log, activities) {
 export function createPlannedEntry({ sport: sessionSport, isLong }, prescription, sport, epochDay) {
   // A brick's level and isLong describe its ride.
   const isBrickRun = sessionSport === 'brick' && sport === 'run';
-  return {
-    epochDay,
-    durationMin: getPlannedMin(prescription, sessionSport, sport),
-    level: isBrickRun ? 0 : prescription.level,
-    isLong: isLong && !isBrickRun,
-    origin: 'plan',
-    prescription,
-  };
+  const entry = { ...EMPTY_ENTRY };
+  entry.epochDay = epochDay;
+  entry.durationMin = getPlannedMin(prescription, sessionSport, sport);
+  entry.level = isBrickRun ? 0 : prescription.level;
+  entry.isLong = isLong && !isBrickRun;
+  entry.prescription = prescription;
+  return entry;
 }
 
 function createLoggedEntry(log, activities, sport, actualMin, wasTooHard) {
-  const { snapshot } = log;
-  const planned =
-    snapshot && log.sport !== 'dryland'
-      ? createPlannedEntry({ sport: log.sport, isLong: snapshot.isLong }, snapshot, sport)
-      : UNPLANNED_ENTRY;
-  const isComplete = !wasTooHard && 100 * actualMin >= COMPLETE_PERCENT * planned.durationMin;
-  const reducedMin = wasTooHard ? TOO_HARD_SHARE * actualMin : actualMin;
-  return {
-    epochDay: getEpochDay(log.date),
-    durationMin: isComplete ? Math.max(actualMin, planned.durationMin) : reducedMin,
-    level: isComplete ? planned.level : planned.level - 1,
-    isLong: planned.isLong,
-    origin: 'log',
-    prescription: isComplete ? planned.prescription : undefined,
+  const { sport: logSport } = log;
+  const snapshot = logSport === 'dryland' ? null : log.snapshot;
+  const session = snapshot
+    ? { sport: logSport, isLong: snapshot.isLong }
+    : { sport, isLong: false };
+  const entry = createPlannedEntry(
+    session,
+    snapshot ?? EMPTY_SNAPSHOT,
     sport,
-    actualMin,
-    wasTooHard,
-    log,
-    activities,
-    unratedEntry:
-      wasTooHard && log.rough ? createLoggedEntry(log, activities, sport, actualMin, false) : null,
-  };
+    getEpochDay(log.date),
+  );
+  const plannedMin = entry.durationMin;
+  const isComplete = !wasTooHard && 100 * actualMin >= COMPLETE_PERCENT * plannedMin;
+  if (!isComplete) {
+    entry.durationMin = wasTooHard ? TOO_HARD_SHARE * actualMin : actualMin;
+    entry.level -= 1;
+  } else if (actualMin > plannedMin) {
+    entry.durationMin = actualMin;
+  }
+  if (!isComplete || !snapshot) entry.prescription = undefined;
+  entry.origin = 'log';
+  entry.sport = sport;
+  entry.actualMin = actualMin;
+  entry.wasTooHard = wasTooHard;
+  entry.log = log;
+  entry.activities = activities;
+  if (wasTooHard && log.rough) {
+    entry.unratedEntry = createLoggedEntry(log, activities, sport, actualMin, false);
+  }
+  return entry;
+}
+
+function convertSportDuration(sport, durationSec, log, activities) {
+  return durationSec > 0
+    ? createLoggedEntry(log, activities, sport, Math.round(durationSec / 60), isTooHard(log))
+    : null;
 }
 
 const listLogEntries = createLogConverter((log, activities) =>
-  listSportDurations(log, activities).map(({ sport, durationSec }) =>
-    durationSec > 0
-      ? createLoggedEntry(log, activities, sport, Math.round(durationSec / 60), isTooHard(log))
-      : null,
-  ),
+  mapSportDurations(log, activities, convertSportDuration),
 );
 
 function groupEntriesBySport(state, logs) {
   const history = { swim: [], bike: [], run: [] };
-  const addEntry = (entry) => history[entry?.sport]?.push(entry);
-  listLogEntries(state, logs).forEach((entries) => entries.forEach(addEntry));
+  [].concat(...listLogEntries(state, logs)).forEach((entry) => history[entry?.sport]?.push(entry));
   return history;
 }
 
-/**
- * Returns `{ swim, bike, run }`, each the entries of range, oldest first. An entry is one sport of
- * one log: `{ epochDay, durationMin, level, isLong, origin }`, with durationMin and level as they
- * count, and the `prescription` that it completed, if any. A rough log's entry has `unratedEntry`,
- * the same without TOO_HARD_SHARE.
- */
+/** Returns `{ swim, bike, run }`, each the entries of the logs of range, oldest first. */
 export function readHistory(state, range) {
   const logs = listRecordsInRange(state, 'logs', range).filter((log) => log.sport !== 'strength');
   return groupEntriesBySport(state, logs);

@@ -1,6 +1,4 @@
 // Divides the duration of a prescription or a log between its sports.
-import map from 'lodash/map.js';
-import mapValues from 'lodash/mapValues.js';
 import sum from 'lodash/sum.js';
 
 import { getBrickRunMin } from '../workouts/builders/brickSteps.js';
@@ -16,8 +14,10 @@ import {
 /** Returns the minutes of sport in a prescription of sessionSport, without a strength block. */
 export function getPlannedMin(prescription, sessionSport, sport = sessionSport) {
   const { durationMin } = prescription;
-  if (sessionSport !== 'brick')
+  if (sessionSport !== 'brick') {
+    if (!prescription.hasStrengthBlock) return durationMin;
     return durationMin - getStrengthBlockMin(prescription, sessionSport);
+  }
   const runMin = getBrickRunMin(prescription);
   return sport === 'run' ? runMin : durationMin - runMin;
 }
@@ -34,9 +34,9 @@ export function getPlannedMinBySport(
 }
 
 /** The block comes last, so it takes only the minutes of typedMin beyond the sport's planned ones. */
-function excludeStrengthBlock(typedMin, { snapshot, sport }) {
-  if (!snapshot) return typedMin;
-  const blockMin = getStrengthBlockMin(snapshot, sport);
+function excludeStrengthBlock(typedMin, snapshot, sport) {
+  const blockMin = snapshot ? getStrengthBlockMin(snapshot, sport) : 0;
+  if (blockMin === 0) return typedMin;
   return Math.max(typedMin - blockMin, Math.min(typedMin, snapshot.durationMin - blockMin));
 }
 
@@ -44,46 +44,58 @@ function excludeStrengthBlock(typedMin, { snapshot, sport }) {
  * A leg with no activity counts as planned: the athlete marked it done, or its recording is on
  * another phone. It counts nothing when the athlete chose the activities of an imported log.
  */
-function getBrickLegSeconds(log, activities) {
+function mapBrickDurations(log, activities, convert) {
   const { snapshot, source, actualDurationMin: typedMin } = log;
   const hasChosenLegs = source !== 'manual' && activities.some((leg) => leg.isManuallyLinked);
   const prescription = snapshot ?? { durationMin: typedMin };
-  const plannedSeconds = mapValues(getPlannedMinBySport(prescription, 'brick'), (min) => min * 60);
-  const legSeconds = {
-    ...(!hasChosenLegs && plannedSeconds),
-    ...mapValues(mergeActivitiesBySport(activities), getActivityDurationSec),
-  };
-  if (typedMin === null) return legSeconds;
+  const getPlannedSec = (sport) => getPlannedMin(prescription, 'brick', sport) * 60;
+  const legSeconds = hasChosenLegs
+    ? {}
+    : { bike: getPlannedSec('bike'), run: getPlannedSec('run') };
+  if (activities.length > 0) {
+    Object.values(mergeActivitiesBySport(activities)).forEach((leg) => {
+      legSeconds[leg.sport] = getActivityDurationSec(leg);
+    });
+  }
   const totalSec = sum(Object.values(legSeconds));
-  return mapValues(legSeconds, (legSec) => (legSec * typedMin * 60) / totalSec);
+  return Object.keys(legSeconds).map((sport) => {
+    const legSec = legSeconds[sport];
+    const durationSec = typedMin === null ? legSec : (legSec * typedMin * 60) / totalSec;
+    return convert(sport, durationSec, log, activities);
+  });
 }
 
 /** Returns undefined for a log with no typed, recorded or planned duration. */
 function getSingleSportSec(log, activities) {
   const { sport, snapshot, actualDurationMin: typedMin } = log;
-  if (typedMin !== null) return excludeStrengthBlock(typedMin, log) * 60;
+  if (typedMin !== null) return excludeStrengthBlock(typedMin, snapshot, sport) * 60;
   if (activities.length > 0) return combineActivityMetrics(activities).durationSec;
   return snapshot ? getPlannedMin(snapshot, sport) * 60 : undefined;
 }
 
 /** A real swim, which has a recording or a distance, can complete a dryland session. */
-export function getActualSport({ sport, distanceM }, activities) {
-  const isSwim =
-    sport === 'dryland' && (distanceM || excludeReplacedCopies(activities)[0]?.sport === 'swim');
-  return isSwim ? 'swim' : sport;
+export function getActualSport(log, activities) {
+  const { sport } = log;
+  if (sport !== 'dryland') return sport;
+  return log.distanceM || excludeReplacedCopies(activities)[0]?.sport === 'swim' ? 'swim' : sport;
 }
 
 /**
- * Returns `{ sport, durationSec }` for each sport of a stored log: as typed, else as recorded in
- * activities, else as planned.
+ * Returns `convert(sport, durationSec, log, activities)` for each sport of a stored log. durationSec
+ * is as typed, else as recorded in activities, else as planned.
  */
-export function listSportDurations(log, activities) {
-  if (log.sport === 'brick') {
-    return map(getBrickLegSeconds(log, activities), (durationSec, sport) => ({
-      sport,
-      durationSec,
-    }));
-  }
+export function mapSportDurations(log, activities, convert) {
+  if (log.sport === 'brick') return mapBrickDurations(log, activities, convert);
   const durationSec = getSingleSportSec(log, activities);
-  return durationSec === undefined ? [] : [{ sport: getActualSport(log, activities), durationSec }];
+  if (durationSec === undefined) return [];
+  return [convert(getActualSport(log, activities), durationSec, log, activities)];
+}
+
+function createSportDuration(sport, durationSec) {
+  return { sport, durationSec };
+}
+
+/** Returns `{ sport, durationSec }` for each sport of mapSportDurations. */
+export function listSportDurations(log, activities) {
+  return mapSportDurations(log, activities, createSportDuration);
 }

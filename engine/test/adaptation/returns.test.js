@@ -3,7 +3,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addDays, addEquipmentOutage, addTimeOff, resolveInjury } from '../../src/index.js';
+import {
+  addDays,
+  addEquipmentOutage,
+  addTimeOff,
+  resolveInjury,
+  restartPlan,
+} from '../../src/index.js';
 import { createTestContext, getTestSession, listTestSessions } from '../support/fixtures.js';
 import {
   addInjuries,
@@ -195,3 +201,16 @@ for (const [resolvedDate, expectedSummary] of MILD_INJURY_CASES) {
     assert.equal(summarizeSession(state, '2027-03-09:run'), expectedSummary);
   });
 }
+
+test('a restart after twelve weeks off does not make the sport new on the days before it', () => {
+  const today = '2027-05-27';
+  const input = {
+    currentWeeklyHours: 6,
+    longestSwimM: 1500,
+    longestRideMin: 120,
+    longestRunMin: 60,
+  };
+  const state = restartPlan(FIXED_STATE, input, createTestContext(today));
+  const [reasonText] = listReasonTexts(getTestSession(state, '2027-05-25:run', today));
+  assert.match(reasonText, /^Week 1 back after a break from running/);
+});

@@ -1,7 +1,7 @@
 // An absence runs from a sport's first session that was not done to the day before the next entry.
 import min from 'lodash/min.js';
 
-import { addDays, countDaysBetween, getEpochDay } from '../../dates.js';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getEpochDay } from '../../dates.js';
 import { getSessionLogId } from '../../logs/logRecords.js';
 import { MIN_DATE } from '../../ranges.js';
 import { findRecord } from '../../records.js';
@@ -30,6 +30,13 @@ export function listAbsenceCauses(state, toDate) {
   };
 }
 
+/** Returns the causes of sport, with medicalEndEpochDay: the last day of any illness or injury. */
+export function selectSportCauses({ timeOffPeriods, illnesses, injuries: allInjuries }, sport) {
+  const injuries = allInjuries.filter((injury) => injury.sport === sport);
+  const endEpochDays = illnesses.concat(injuries).map((period) => period.endEpochDay);
+  return { timeOffPeriods, illnesses, injuries, medicalEndEpochDay: Math.max(...endEpochDays) };
+}
+
 function isPlannedInSport(plan, { id, date, sport: draftSport }, sport) {
   if (draftSport === 'brick') return sport !== 'swim';
   // Dryland that the baseline plans outside poolWeekdays replaces no swim.
@@ -37,14 +44,21 @@ function isPlannedInSport(plan, { id, date, sport: draftSport }, sport) {
   return getPlannedSport(id) === sport;
 }
 
-/** Returns the dates on which sport is due after its entry on lastDate. The first starts an absence. */
+/**
+ * Returns the first dates on which sport is due after its entry on lastDate: enough to tell one
+ * missed session from several. The first starts an absence.
+ */
 export function listDueDates(state, sport, lastDate) {
-  const toDate = addDays(lastDate, MAX_UNPLANNED_DAY_COUNT);
+  const fromDate = addDays(lastDate, 1);
   const isDoneEarly = ({ id }) => findRecord(state, 'logs', getSessionLogId(id))?.date <= lastDate;
-  const drafts = listMovedDrafts(state, { fromDate: addDays(lastDate, 1), toDate }).filter(
-    (draft) => isPlannedInSport(state.plan, draft, sport) && !isDoneEarly(draft),
-  );
-  return [...drafts.map((draft) => draft.date), toDate];
+  const listDatesUntil = (toDate) =>
+    listMovedDrafts(state, { fromDate, toDate })
+      .filter((draft) => isPlannedInSport(state.plan, draft, sport) && !isDoneEarly(draft))
+      .map((draft) => draft.date);
+  const firstWeekDates = listDatesUntil(addDays(lastDate, DAYS_PER_WEEK));
+  if (firstWeekDates.length > 1) return firstWeekDates;
+  const maxDate = addDays(lastDate, MAX_UNPLANNED_DAY_COUNT);
+  return [...listDatesUntil(maxDate), maxDate];
 }
 
 /** Tells whether period overlaps the absence and had lasted four days by its returnDate. */

@@ -2,7 +2,6 @@
 import { addDays, DAYS_PER_WEEK, getEpochDay } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
-import { findSortedIndex } from '../../ranges.js';
 import {
   concatWeekItems,
   findWeek,
@@ -31,9 +30,8 @@ export function listTrainedSports({ sport }) {
 }
 
 /** False for an open-water swim that the baseline has as dryland. */
-export function hasBaselineSport({ id, sport }, plan) {
-  const { sessions } = findWeek(plan, getBaselineDate(id));
-  return sessions.some((session) => session.id === id && session.sport === sport);
+export function hasBaselineSport({ id, sport }, { baselineWeek }) {
+  return baselineWeek.sessions.some((session) => session.id === id && session.sport === sport);
 }
 
 /** Returns the day on which the baseline has draft, so that a move changes no rise or proportion. */
@@ -43,59 +41,80 @@ export function getBaselineDay(draft, day) {
   return { epochDay: getEpochDay(date), baselineWeek: findWeek(day.plan, date) };
 }
 
-/** Returns `{ swim, bike, run }`, each with an entry for every session of a baseline week. */
-const getWeekEntries = memoizeByIdentity(({ sessions }) => {
-  const entries = { swim: [], bike: [], run: [] };
+/** Returns a baseline week's startEpochDay, and its sessions' entries as `swim`, `bike` and `run`. */
+const getWeekEntries = memoizeByIdentity(({ startDate, sessions }) => {
+  let date = startDate;
+  let epochDay = getEpochDay(date);
+  const entries = { startEpochDay: epochDay, swim: [], bike: [], run: [] };
   sessions.forEach((session) => {
-    listTrainedSports(session).forEach((sport) => {
-      entries[sport].push(createPlannedEntry(session, session, sport, getEpochDay(session.date)));
-    });
+    if (session.date !== date) {
+      date = session.date;
+      epochDay = getEpochDay(date);
+    }
+    const sports = listTrainedSports(session);
+    for (let index = 0; index < sports.length; index += 1) {
+      const sport = sports[index];
+      entries[sport].push(createPlannedEntry(session, session, sport, epochDay));
+    }
   });
   return entries;
 });
 
-/** Returns the entries of sport in the baseline weeks that overlap range. */
-export function listBaselineEntries(plan, sport, range) {
-  return concatWeekItems(plan, range, (week) => getWeekEntries(week)[sport]);
-}
-
-/** Returns the entries that following the baseline would have given in dayCount days before epochDay. */
-export function listFollowedEntries(history, dayCount, epochDay) {
-  const { assumedEpochDay } = history;
-  const minEpochDay = epochDay - dayCount;
-  const entries = history.listBaselineEntries(dayCount);
-  const findDayIndex = (day) => findSortedIndex(entries, (entry) => entry.epochDay >= day);
-  const endIndex = findDayIndex(epochDay);
-  if (assumedEpochDay < minEpochDay) return entries.slice(findDayIndex(minEpochDay), endIndex);
-  return history.entries
-    .filter((entry) => entry.origin === 'assumed' && entry.epochDay >= minEpochDay)
-    .concat(entries.slice(findDayIndex(assumedEpochDay + 1), endIndex));
+/**
+ * Returns `listEntries(minEpochDay, baselineWeek)`, which gives sport's entries of at least the weeks
+ * from minEpochDay to baselineWeek. A call reads only the weeks that no earlier call has.
+ */
+export function createBaselineReader({ weeks }, sport) {
+  let entries = [];
+  let startIndex;
+  let endIndex;
+  let startEpochDay = Infinity;
+  return (minEpochDay, baselineWeek) => {
+    startIndex ??= baselineWeek.index;
+    endIndex ??= baselineWeek.index;
+    for (; endIndex < baselineWeek.index; endIndex += 1) {
+      entries.push(...getWeekEntries(weeks[endIndex])[sport]);
+    }
+    for (; startEpochDay > minEpochDay && startIndex > 0; startIndex -= 1) {
+      const weekEntries = getWeekEntries(weeks[startIndex - 1]);
+      entries = weekEntries[sport].concat(entries);
+      startEpochDay = weekEntries.startEpochDay;
+    }
+    return entries;
+  };
 }
 
 /** The week after a race has starting lengths too, but the athlete did not state those. */
-function startsFromStatedLength(plan, baselineWeek, sport) {
-  if (baselineWeek.index === 1) return true;
-  const hasLength = baselineWeek[STATED_LENGTH_FIELDS[sport]] !== undefined;
-  return hasLength && (baselineWeek.restartDate || !plan.weeks[baselineWeek.index - 2].race);
+function hasStatedLength(plan, week) {
+  const hasLength =
+    (week.startingSwimM ?? week.startingRideMin ?? week.startingRunMin) !== undefined;
+  return hasLength && (week.restartDate || !plan.weeks[week.index - 2].race);
+}
+
+/** Returns the weeks in which the plan starts or may restart, on the day after a day of range. */
+export function listStartWeeks(plan, range) {
+  const { fromDate } = range;
+  const toDate = addDays(range.toDate, 1);
+  return listWeeksInRange(plan, { fromDate, toDate }).filter((week) => {
+    if (week.index > 1 && !hasStatedLength(plan, week)) return false;
+    const date = week.restartDate ?? week.startDate;
+    return date > fromDate && date <= toDate;
+  });
 }
 
 /**
- * Returns the training of range that is assumed before the plan starts, and before it restarts from a length
- * that the athlete stated: the sessions of the first week, dated on the day before.
+ * Returns the training that is assumed before the plan starts, or restarts from a length that the
+ * athlete stated for sport: the sessions of the first week, dated on the day before.
  */
-export function listAssumedEntries(plan, sport, range) {
-  const startRange = { fromDate: range.fromDate, toDate: addDays(range.toDate, 1) };
-  return listWeeksInRange(plan, startRange)
-    .filter((baselineWeek) => startsFromStatedLength(plan, baselineWeek, sport))
-    .flatMap(({ startDate, restartDate: fromDate = startDate }) => {
-      if (fromDate <= startRange.fromDate || fromDate > startRange.toDate) return [];
-      const toDate = addDays(fromDate, DAYS_PER_WEEK - 1);
-      const startEpochDay = getEpochDay(fromDate);
-      const entries = listBaselineEntries(plan, sport, { fromDate, toDate });
-      const assumedFields = { epochDay: startEpochDay - 1, origin: 'assumed' };
-      return listEntriesFrom(entries, startEpochDay).map((entry) => ({
-        ...entry,
-        ...assumedFields,
-      }));
-    });
+export function listAssumedEntries(plan, sport, startWeek) {
+  if (startWeek.index > 1 && startWeek[STATED_LENGTH_FIELDS[sport]] === undefined) return [];
+  const fromDate = startWeek.restartDate ?? startWeek.startDate;
+  const range = { fromDate, toDate: addDays(fromDate, DAYS_PER_WEEK - 1) };
+  const startEpochDay = getEpochDay(fromDate);
+  const entries = concatWeekItems(plan, range, (week) => getWeekEntries(week)[sport]);
+  return listEntriesFrom(entries, startEpochDay).map((entry) => ({
+    ...entry,
+    epochDay: startEpochDay - 1,
+    origin: 'assumed',
+  }));
 }

@@ -33,31 +33,28 @@ function isVisibleChange(prescription, limitedPrescription) {
   return workout.load !== limitedWorkout.load || !isEqual(workout.steps, limitedWorkout.steps);
 }
 
+function getMinutes(prescription, sport, isLeg) {
+  return isLeg ? getPlannedMin(prescription, 'brick', sport) : prescription.durationMin;
+}
+
 /** Returns draft with prescription, and a reason for each of the binding limits that caused it. */
 function applyLimits(draft, prescription, limits, day) {
   const isLeg = draft.sport === 'brick';
-  const getMinutes = (version, sport) =>
-    isLeg ? getPlannedMin(version, 'brick', sport) : version.durationMin;
   const reasons = limits.map((limit) => {
     const { sport } = limit.history;
-    const fromMin = getMinutes(draft.prescription, sport);
-    return createLimitReason(limit, {
-      day,
-      fromMin,
-      toMin: getMinutes(prescription, sport),
-      isLeg,
-    });
+    const fromMin = getMinutes(draft.prescription, sport, isLeg);
+    const toMin = getMinutes(prescription, sport, isLeg);
+    return createLimitReason(limit, { day, fromMin, toMin, isLeg });
   });
   const isSilent =
     reasons.every(({ code }) => code === 'levelLimit') &&
     !isVisibleChange(draft.prescription, prescription);
   const isEased = reasons[0].code === 'return' || limits.some((limit) => limit.isEasyOnly);
-  return {
-    ...draft,
-    prescription,
-    status: isEased ? 'eased' : draft.status,
-    reasons: isSilent ? draft.reasons : draft.reasons.concat(reasons),
-  };
+  const limitedDraft = { ...draft, prescription };
+  if (isEased) limitedDraft.status = 'eased';
+  if (!isSilent)
+    limitedDraft.reasons = draft.reasons.length > 0 ? draft.reasons.concat(reasons) : reasons;
+  return limitedDraft;
 }
 
 function dropBrickRun(draft, code, heading) {
@@ -65,16 +62,15 @@ function dropBrickRun(draft, code, heading) {
   return addReason(rideDraft, code, `${heading}: no run off the bike yet`);
 }
 
-function limitUnbrokenLength(draft, history, day, returnWeek) {
-  const limit = findUnbrokenLimit(history, draft.prescription, day, returnWeek?.weekNumber === 1);
-  if (!limit) return draft;
-  const limitedDraft = setPrescription(draft, replaceWorkout(draft.prescription, limit.fields));
-  return addReason(limitedDraft, 'levelLimit', limit.text);
+function applyUnbrokenLimit(draft, { fields, text }) {
+  const limitedDraft = setPrescription(draft, replaceWorkout(draft.prescription, fields));
+  return addReason(limitedDraft, 'levelLimit', text);
 }
 
 function limitSingleSport(draft, day) {
   const history = day.getHistory(draft.sport, day);
-  const limit = getLimit(history, draft, day);
+  const { purpose, isHard } = getTemplate(draft.prescription.templateId);
+  const limit = getLimit(history, draft, day, purpose === 'test');
   const { returnWeek } = limit;
   if (returnWeek?.needsRestDays && history.lastEpochDay === day.epochDay - 1) {
     const heading = describeReturnWeek(draft.sport, returnWeek);
@@ -83,8 +79,9 @@ function limitSingleSport(draft, day) {
   let limitedDraft = limit.isBinding
     ? applyLimits(draft, limitPrescription(draft.prescription, limit), [limit], day)
     : draft;
-  limitedDraft = limitUnbrokenLength(limitedDraft, history, day, returnWeek);
-  const { isHard } = getTemplate(draft.prescription.templateId);
+  const isFirstWeekBack = returnWeek?.weekNumber === 1;
+  const unbrokenLimit = findUnbrokenLimit(history, limitedDraft.prescription, day, isFirstWeekBack);
+  if (unbrokenLimit) limitedDraft = applyUnbrokenLimit(limitedDraft, unbrokenLimit);
   const takesTest = isHard && limit.allowsTest && canCompleteTest(history, day);
   return takesTest ? { ...limitedDraft, maxTestMin: limit.maxMin } : limitedDraft;
 }

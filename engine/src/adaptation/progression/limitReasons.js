@@ -5,33 +5,36 @@ import { getEpochDay } from '../../dates.js';
 import { hasHealthData } from '../../logs/history.js';
 import { createDurationReason, describeMinutes } from '../drafts.js';
 import { listEntriesFrom } from './entries.js';
+import { measureRecentLengths } from './sportHistory.js';
 
 const SESSION_NOUNS = { swim: 'swim', bike: 'ride', run: 'run' };
 const ACTIVITY_NOUNS = { swim: 'swimming', bike: 'riding', run: 'running' };
 
+const RETURN_TEXTS = {
+  illness: () => 'back after illness',
+  injury: (sport) => `back after your ${sport} niggle`,
+  break: (sport) => `back after a break from ${ACTIVITY_NOUNS[sport]}`,
+  new: (sport) => `of ${ACTIVITY_NOUNS[sport]}`,
+};
+
 /** Returns a text such as "Week 2 back after illness". */
 export function describeReturnWeek(sport, { weekNumber, cause }) {
-  const causeTexts = {
-    illness: 'back after illness',
-    injury: `back after your ${sport} niggle`,
-    break: `back after a break from ${ACTIVITY_NOUNS[sport]}`,
-    new: `of ${ACTIVITY_NOUNS[sport]}`,
-  };
-  return `Week ${weekNumber} ${causeTexts[cause]}`;
+  return `Week ${weekNumber} ${RETURN_TEXTS[cause](sport)}`;
 }
 
 /** Returns `{ cause, syncedCause? }`. syncedCause leaves out a duration from the health store. */
-function describeLongestEntry({ sport, entries }, day) {
-  const noun = SESSION_NOUNS[sport];
+function describeLongestEntry(history, day) {
+  const noun = SESSION_NOUNS[history.sport];
   const generalCause = `your ${noun}s grow step by step from what you have logged`;
-  const latestFirst = listEntriesFrom(entries, day.minLengthEpochDay).reverse();
-  const { origin, epochDay, durationMin } = maxBy(latestFirst, (entry) => entry.durationMin) ?? {};
+  const entries = listEntriesFrom(history.entries, day.minLengthEpochDay);
+  const { longestMin } = measureRecentLengths(history, day);
+  const { origin, epochDay } = entries.findLast((entry) => entry.durationMin === longestMin) ?? {};
   if (origin === 'plan' && epochDay >= getEpochDay(day.today)) {
-    return { cause: `your longest ${noun} by then is ${durationMin} min` };
+    return { cause: `your longest ${noun} by then is ${longestMin} min` };
   }
   if (origin !== 'log') return { cause: generalCause };
 
-  const entry = maxBy(latestFirst, 'actualMin');
+  const entry = maxBy(entries.reverse(), 'actualMin');
   const cause = entry.wasTooHard
     ? `your longest ${noun} in the last month, ${entry.actualMin} min, took a lot out of you`
     : `your longest ${noun} in the last month is ${entry.actualMin} min`;

@@ -25,12 +25,16 @@ function isUnbrokenSwim({ id, purpose, isContinuous }) {
   return isContinuous || purpose === 'raceDistance' || id === 'swim-continuous';
 }
 
+function setTemplate(prescription, { id }) {
+  return id === prescription.templateId ? prescription : { ...prescription, templateId: id };
+}
+
 function suitsPrescription(template, prescription) {
   // The level has limited a raceBuild swim's distance already, so any that fits is suitable.
   const minDurationMin =
     template.purpose === 'raceBuild'
       ? template.minDurationMin
-      : getMinDurationMin({ ...prescription, templateId: template.id });
+      : getMinDurationMin(setTemplate(prescription, template));
   return minDurationMin <= prescription.durationMin && template.minLevel <= prescription.level;
 }
 
@@ -44,7 +48,7 @@ function getEasierTemplate(template, prescription) {
 
 /** Tells whether candidate, with the fields of prescription, is more intense than planned. */
 function isHarder(candidate, prescription, planned) {
-  const { hardMin } = getWorkout({ ...prescription, templateId: candidate.id });
+  const { hardMin } = getWorkout(setTemplate(prescription, candidate));
   return (
     candidate.zone > getTemplate(planned.templateId).zone || hardMin > getWorkout(planned).hardMin
   );
@@ -85,10 +89,11 @@ function selectEntryTemplate(template, { weekNumber }) {
 /** Returns prescription with `fields`, which hold a templateId, and without its own swim distances. */
 export function replaceWorkout(prescription, fields) {
   const hasDistance = prescription.raceSwimM ?? prescription.continuousSwimM;
-  return {
-    ...(hasDistance ? omit(prescription, 'raceSwimM', 'continuousSwimM') : prescription),
-    ...fields,
-  };
+  return Object.assign(
+    {},
+    hasDistance ? omit(prescription, 'raceSwimM', 'continuousSwimM') : prescription,
+    fields,
+  );
 }
 
 /** Returns prescription at limit.durationMin. A strength block stays if the total is within maxMin. */
@@ -107,9 +112,10 @@ function limitDuration(prescription, { durationMin, maxMin, recoveryDay }, sport
 /** Returns the prescription of a swim, ride or run under limit. */
 export function limitPrescription(prescription, limit) {
   const template = getTemplate(prescription.templateId, prescription.sport);
-  const limited = limitDuration(prescription, limit, template.sport);
+  let limited = limitDuration(prescription, limit, template.sport);
   limited.level = limit.level;
-  if (limit.isEasyOnly) limited.maxZone = MAX_EASY_ZONE;
+  // With no JIT, adding a field to a spread copy is several times slower.
+  if (limit.isEasyOnly) limited = Object.assign({}, limited, { maxZone: MAX_EASY_ZONE });
 
   const { id: templateId } =
     limit.returnWeek?.isEntryLevel && ENTRY_TEMPLATE_IDS[template.sport]
@@ -122,8 +128,12 @@ export function limitPrescription(prescription, limit) {
 export function limitBrickPrescription(prescription, limits) {
   const durationMin = limits.bike.durationMin + limits.run.durationMin;
   const brickRunMin = limits.run.durationMin;
-  const limited = { ...prescription, durationMin, brickRunMin, level: limits.bike.level };
+  const limited = Object.assign({}, prescription, {
+    durationMin,
+    brickRunMin,
+    level: limits.bike.level,
+  });
   const easyLegs = Object.keys(limits).filter((sport) => limits[sport].isEasyOnly);
   if (easyLegs.length > 0) limited.easyLegs = easyLegs;
-  return { ...limited, templateId: selectSuitableTemplate(prescription, limited).id };
+  return setTemplate(limited, selectSuitableTemplate(prescription, limited));
 }

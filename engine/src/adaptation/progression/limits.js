@@ -9,9 +9,9 @@ import minBy from 'lodash/minBy.js';
 
 import { createPlannedEntry } from '../../logs/history.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
-import { isTest } from '../drafts.js';
-import { getBaselineDay, hasBaselineSport, listFollowedEntries } from './baselineEntries.js';
-import { getHighestLevel, hasEntryFrom, LEVEL_DAY_COUNT, listEntriesFrom } from './entries.js';
+import { getBaselineDay, hasBaselineSport } from './baselineEntries.js';
+import { getHighestLevel, LEVEL_DAY_COUNT } from './entries.js';
+import { listFollowedEntries } from './followedEntries.js';
 import { getOrdinaryLength, getReturnLength } from './lengthLimits.js';
 import { findDayAfterInjury } from './recoveryDays.js';
 import { getReturnWeek } from './returns.js';
@@ -20,19 +20,24 @@ import { listReturns } from './sportHistory.js';
 const RETURN_FLAGS = ['isEasyOnly', 'delaysTest', 'isEntryLevel', 'needsRestDays'];
 
 /** With isEasyOnly, the level stays at the highest completed in history. */
-function getLevel(history, draft, planned, day, isEasyOnly) {
-  const step = isEasyOnly ? 0 : 1;
-  const minEpochDay = day.epochDay - LEVEL_DAY_COUNT;
-  const isWithinStep = ({ level }) => planned.level <= level + step;
-  if (planned.level <= 1 || hasEntryFrom(history.entries, minEpochDay, isWithinStep)) {
-    return planned.level;
-  }
-  const highestLevel = getHighestLevel(listEntriesFrom(history.entries, minEpochDay));
+function getLevel(history, draft, plannedLevel, day, isEasyOnly) {
+  if (plannedLevel <= 1) return plannedLevel;
+  const requiredLevel = isEasyOnly ? plannedLevel : plannedLevel - 1;
+  const highestLevel = getHighestLevel(
+    history.entries,
+    day.epochDay - LEVEL_DAY_COUNT,
+    requiredLevel,
+  );
+  if (highestLevel === requiredLevel) return plannedLevel;
   if (isEasyOnly) return Math.max(1, highestLevel);
-  if (!hasBaselineSport(draft, day.plan)) return highestLevel + step;
-  const { epochDay } = getBaselineDay(draft, day);
-  const followedLevel = getHighestLevel(listFollowedEntries(history, LEVEL_DAY_COUNT, epochDay));
-  return Math.min(planned.level, highestLevel + Math.max(step, planned.level - followedLevel));
+
+  // Where the baseline itself rises by more than one level, that rise is the step.
+  const baselineDay = getBaselineDay(draft, day);
+  const minEpochDay = baselineDay.epochDay - LEVEL_DAY_COUNT;
+  const followedEntries = listFollowedEntries(history, LEVEL_DAY_COUNT, baselineDay);
+  const rise = plannedLevel - getHighestLevel(followedEntries, minEpochDay, requiredLevel);
+  const step = rise > 1 && hasBaselineSport(draft, baselineDay) ? rise : 1;
+  return Math.min(plannedLevel, highestLevel + step);
 }
 
 /** Combines overlapping returns into the strictest, named after the one that limits the length. */
@@ -49,27 +54,26 @@ function findReturnWeek(history, day) {
   return { ...namedWeek, ...Object.fromEntries(flags) };
 }
 
-/** Returns the limit of draft in the sport of history. */
-export function getLimit(history, draft, day) {
+/** Returns the limit of draft in the sport of history. hasTest marks a threshold test. */
+export function getLimit(history, draft, day, hasTest = false) {
   const planned = createPlannedEntry(draft, draft.prescription, history.sport, day.epochDay);
   const returnWeek = findReturnWeek(history, day);
   const recoveryDay = day.dayAfterIllness ?? findDayAfterInjury(history, day.epochDay);
   const isEasyDay = Boolean(recoveryDay ?? returnWeek?.isEasyOnly);
   const allowsTest = !isEasyDay && !returnWeek?.delaysTest;
-  const hasTest = isTest(draft.prescription);
   const isEasyOnly = hasTest ? !allowsTest : isEasyDay;
 
-  const { maxMin, scaledMin = Infinity } = returnWeek?.maxMin
+  const { maxMin, scaledMin = maxMin } = returnWeek?.maxMin
     ? getReturnLength(history, draft, planned, day, returnWeek)
     : getOrdinaryLength(history, draft, planned, day);
   const testMin = hasTest && allowsTest ? getMinDurationMin(draft.prescription) : 0;
   const durationMin = Math.min(
     planned.durationMin,
     maxMin,
-    recoveryDay?.maxMin ?? Infinity,
-    testMin <= maxMin ? Math.max(scaledMin, testMin) : scaledMin,
+    recoveryDay?.maxMin ?? maxMin,
+    testMin > scaledMin && testMin <= maxMin ? testMin : scaledMin,
   );
-  const level = getLevel(history, draft, planned, day, isEasyOnly);
+  const level = getLevel(history, draft, planned.level, day, isEasyOnly);
   const isBinding = isEasyOnly || durationMin < planned.durationMin || level < planned.level;
   return {
     history,

@@ -19,19 +19,26 @@ function getDayNumber(period, epochDay) {
   return dayNumber <= countPeriodDays(period) ? dayNumber : undefined;
 }
 
+/** illnesses are sorted, and do not overlap. */
 export function findDayAfterIllness(illnesses, epochDay) {
+  if (
+    illnesses.length === 0 ||
+    epochDay > illnesses[illnesses.length - 1].endEpochDay + MAX_DAY_COUNT
+  )
+    return undefined;
   const illness = illnesses.findLast((period) => getDayNumber(period, epochDay));
   if (!illness) return undefined;
   const text = `Day ${getDayNumber(illness, epochDay)} after illness`;
   return { code: 'afterIllness', text, maxMin: MAX_MIN_AFTER_ILLNESS };
 }
 
-export function findDayAfterInjury({ sport, injuries }, epochDay) {
+export function findDayAfterInjury({ sport, causes }, epochDay) {
+  if (epochDay > causes.medicalEndEpochDay + MAX_DAY_COUNT) return undefined;
   const isRecent = (injury) =>
     injury.severity === 'mild' &&
     getDayNumber(injury, epochDay) &&
     countPeriodDays(injury) >= DAYS_PER_WEEK;
-  if (!injuries.some(isRecent)) return undefined;
+  if (!causes.injuries.some(isRecent)) return undefined;
   return {
     code: 'afterInjury',
     text: `Your ${sport} niggle has only just settled`,

@@ -4,8 +4,10 @@ import { DAYS_PER_WEEK, formatEpochDay, getEpochDay } from '../../dates.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { countPeriodDays, includesDate } from '../periods.js';
-import { isMedicalCause } from './absences.js';
-import { getLongestMin, listEntriesFrom } from './entries.js';
+import { isMedicalCause, listDueDates } from './absences.js';
+import { listEntriesFrom } from './entries.js';
+import { createLengthWindow, measureLengths, moveLengthWindow } from './lengthWindow.js';
+import { extendHistory } from './storedEntries.js';
 
 export const RETURN_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
@@ -20,6 +22,7 @@ const TIERS = [
   { minDayCount: 29, share: 0.3, easyWeekCount: 3, noTestWeekCount: 4 },
   { minDayCount: 57, share: 0, easyWeekCount: 4, noTestWeekCount: 6 },
 ];
+const MIN_ABSENCE_DAY_COUNT = TIERS[0].minDayCount;
 const LAST_TIER = TIERS.at(-1);
 const LAST_TIER_ENTRY_WEEK_COUNT = 3;
 
@@ -52,7 +55,7 @@ function getWeeklyStepMin(sport, tier, longestMin) {
 /** A mild injury allows training, so it explains only an absence that needs a return anyway. */
 function getCause({ illnesses, injuries }, absence) {
   const isInjuryCause = (injury) =>
-    (injury.severity !== 'mild' || absence.dayCount >= TIERS[0].minDayCount) &&
+    (injury.severity !== 'mild' || absence.dayCount >= MIN_ABSENCE_DAY_COUNT) &&
     isMedicalCause(injury, absence);
   if (injuries.some(isInjuryCause)) return 'injury';
   return illnesses.some((illness) => isMedicalCause(illness, absence)) ? 'illness' : 'break';
@@ -67,81 +70,102 @@ function isIllnessMainCause({ illnesses }, absence) {
 }
 
 /** Returns undefined when absence needs no return. Illness and injury take the next tier. */
-function selectTier({ sport, timeOffPeriods }, absence, cause) {
+function selectTier({ sport, causes }, absence, cause) {
   const { startDate, dayCount, sessionCount } = absence;
   const index = TIERS.findLastIndex(({ minDayCount }) => dayCount >= minDayCount);
   if (cause !== 'break') return TIERS[index + 1] ?? LAST_TIER;
   const isOneMiss =
-    sessionCount === 1 && !timeOffPeriods.some((period) => includesDate(period, startDate));
+    sessionCount === 1 && !causes.timeOffPeriods.some((period) => includesDate(period, startDate));
   return index === 0 && sport !== 'swim' && isOneMiss ? ONE_SESSION_TIER : TIERS[index];
 }
 
 /** earlierMin can be two months old, so a run also stays within a weekly step of the last 30 days. */
-function getMaxFirstRunMin({ startEpochDay, cause, tier, earlierEntries }) {
+function getMaxFirstRunMin(startEpochDay, cause, tier, earlierEntries) {
   if (cause === 'injury') return MAX_UNPREPARED_RUN_MIN;
-  const recentMin = getLongestMin(earlierEntries, startEpochDay - GROWTH_DAY_COUNT);
+  const recentMin = measureLengths(
+    earlierEntries,
+    startEpochDay - GROWTH_DAY_COUNT,
+    startEpochDay,
+  ).longestMin;
   return Math.max(MAX_UNPREPARED_RUN_MIN, recentMin + getWeeklyStepMin('run', tier, recentMin));
 }
 
-/** Tells, without reading the plan, whether the days since the last entry could need a return. */
-function mayNeedReturn({ lastEpochDay, illnesses, injuries }, epochDay) {
+function createReturn(sport, startEpochDay, cause, tier, earlierEntries) {
+  const longestMin = Math.max(0, ...earlierEntries.map((entry) => entry.durationMin));
+  const maxMin =
+    sport === 'run' ? getMaxFirstRunMin(startEpochDay, cause, tier, earlierEntries) : Infinity;
+  return {
+    startEpochDay,
+    cause,
+    tier,
+    firstWeekMin: roundLimit(sport, Math.min(tier.share * longestMin, maxMin)),
+    earlierEntries,
+    // A new sport has no length to regain.
+    earlierMin: cause === 'new' ? Infinity : longestMin,
+    // For getLaterWeekMin.
+    lengths: createLengthWindow(),
+  };
+}
+
+/** Tells whether a day between lastEpochDay and epochDay has an illness, or an injury above mild. */
+function hasMedicalGap({ illnesses, injuries }, lastEpochDay, epochDay) {
   const isInGap = (period) => period.endEpochDay > lastEpochDay && period.startEpochDay < epochDay;
   return (
-    epochDay - lastEpochDay > TIERS[0].minDayCount ||
     illnesses.some(isInGap) ||
-    injuries.some(isInGap)
+    injuries.some((injury) => injury.severity !== 'mild' && isInGap(injury))
   );
+}
+
+/** Tells, without reading the plan, whether the days since the last entry could need a return. */
+export function mayNeedReturn({ lastEpochDay, causes }, epochDay) {
+  if (epochDay - lastEpochDay > MIN_ABSENCE_DAY_COUNT) return true;
+  return lastEpochDay < causes.medicalEndEpochDay && hasMedicalGap(causes, lastEpochDay, epochDay);
 }
 
 /** Returns the absence that an entry on epochDay would end, or null when no session was due. */
 function findAbsence(history, epochDay) {
   const returnDate = formatEpochDay(epochDay);
-  const missedDates = history
-    .listDueDates(history.lastEpochDay)
-    .filter((date) => date < returnDate);
+  history.dueDates ??= listDueDates(
+    history.state,
+    history.sport,
+    formatEpochDay(history.lastEpochDay),
+  );
+  const missedDates = history.dueDates.filter((date) => date < returnDate);
   if (missedDates.length === 0) return null;
   const [startDate] = missedDates;
   const dayCount = epochDay - getEpochDay(startDate);
   return { startDate, returnDate, dayCount, sessionCount: missedDates.length };
 }
 
-/** Returns the return that an entry on startEpochDay would start in history, or null. */
+/**
+ * Returns the return that an entry on startEpochDay would start in history, or null. It reads the
+ * plan, so callers check mayNeedReturn first.
+ */
 export function findNewReturn(history, startEpochDay) {
-  if (!mayNeedReturn(history, startEpochDay)) return null;
   const { sport } = history;
   if (startEpochDay - history.lastEpochDay > MAX_ABSENCE_DAY_COUNT) {
-    const firstWeekMin = ENTRY_DURATIONS_MIN[sport];
-    const earlier = { earlierEntries: [], earlierMin: Infinity };
-    return { startEpochDay, cause: 'new', tier: LAST_TIER, firstWeekMin, ...earlier };
+    return createReturn(sport, startEpochDay, 'new', LAST_TIER, []);
   }
 
   const absence = findAbsence(history, startEpochDay);
-  const cause = absence && getCause(history, absence);
+  const cause = absence && getCause(history.causes, absence);
   const tier = absence && selectTier(history, absence, cause);
   if (!tier) return null;
 
   const minEpochDay = startEpochDay - absence.dayCount - GROWTH_DAY_COUNT;
-  const earlierEntries = [
-    ...history.readEarlierEntries(minEpochDay),
-    ...listEntriesFrom(history.entries, minEpochDay),
-  ];
-  const earlierMin = getLongestMin(earlierEntries, minEpochDay);
-  const mainCause = cause === 'illness' && !isIllnessMainCause(history, absence) ? 'break' : cause;
-  const sportReturn = { startEpochDay, cause: mainCause, tier, earlierEntries, earlierMin };
-  const maxMin = sport === 'run' ? getMaxFirstRunMin(sportReturn) : Infinity;
-  const firstWeekMin = roundLimit(sport, Math.min(tier.share * earlierMin, maxMin));
-  return { firstWeekMin, ...sportReturn };
+  extendHistory(history, minEpochDay);
+  const earlierEntries = listEntriesFrom(history.entries, minEpochDay);
+  const mainCause =
+    cause === 'illness' && !isIllnessMainCause(history.causes, absence) ? 'break' : cause;
+  return createReturn(sport, startEpochDay, mainCause, tier, earlierEntries);
 }
 
 /** Returns undefined once earlierMin is regained: the ordinary limit applies from there. */
-function getLaterWeekMin({ sport, entries }, { startEpochDay, tier, earlierMin }, weekOffset, day) {
+function getLaterWeekMin({ sport, entries }, sportReturn, weekOffset, day) {
+  const { startEpochDay, tier, earlierMin, lengths } = sportReturn;
   const weekStartEpochDay = startEpochDay + weekOffset * DAYS_PER_WEEK;
   const minEpochDay = Math.max(startEpochDay, day.minLengthEpochDay);
-  const longestMin = getLongestMin(
-    entries,
-    minEpochDay,
-    (entry) => entry.epochDay < weekStartEpochDay,
-  );
+  const { longestMin } = moveLengthWindow(lengths, entries, minEpochDay, weekStartEpochDay);
   if (longestMin >= earlierMin) return undefined;
   const weeklyLimitMin = longestMin + getWeeklyStepMin(sport, tier, longestMin);
   const ordinaryLimitMin = longestMin + getGrowthStepMin(sport, longestMin);

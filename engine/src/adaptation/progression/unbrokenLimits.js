@@ -9,8 +9,8 @@ import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuou
 import { roundDown } from '../../workouts/builders/durations.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getRunWalkTemplateId, RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
-import { listFollowedEntries } from './baselineEntries.js';
 import { hasEntryFrom, isForBeginner, LEVEL_DAY_COUNT, listEntriesFrom } from './entries.js';
+import { listFollowedEntries } from './followedEntries.js';
 import { listReturns } from './sportHistory.js';
 
 const POOL_LENGTH_M = 25;
@@ -95,9 +95,7 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
   const maxLength = Math.max(longest, canGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
   const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
-  const isBehindBaseline = listFollowedEntries(history, LEVEL_DAY_COUNT, day.epochDay).some(
-    isLonger,
-  );
+  const isBehindBaseline = listFollowedEntries(history, LEVEL_DAY_COUNT, day).some(isLonger);
   if (!isBehindBaseline) return undefined;
   return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
 }
