@@ -16,7 +16,7 @@ const PENALTIES = {
   notForBeginners: 1,
 };
 
-function calculatePenalty(template, { level, goal, isBeginner, durationMin }) {
+function calculatePenalty(template, goal, durationMin, level, isBeginner) {
   const { audience, minDurationMin } = template;
   let penalty = 0;
   if (template.isContinuous) penalty += PENALTIES.continuous;
@@ -42,23 +42,29 @@ export function rotateTemplates(templates, { rotationIndex = 0, excludedTemplate
   return templates[rotationIndex % templates.length];
 }
 
+/** Returns the templates of sport and purpose that best suit the other parameters. */
+export function listBestTemplates(sport, purpose, goal, durationMin, level, isBeginner) {
+  const hasNoRacePace = purpose === 'racePace' && goal === 'fitness';
+  let minPenalty = Infinity;
+  let bestTemplates;
+  listTemplates(sport, hasNoRacePace ? 'tempo' : purpose).forEach((template) => {
+    const penalty = calculatePenalty(template, goal, durationMin, level, isBeginner);
+    if (penalty === minPenalty) {
+      bestTemplates.push(template);
+    } else if (penalty < minPenalty) {
+      minPenalty = penalty;
+      bestTemplates = [template];
+    }
+  });
+  return bestTemplates;
+}
+
 /**
  * Returns one of the templates of `sport` and `purpose` that best suit `goal`, `durationMin`,
  * `isBeginner` and `level`, chosen by `rotationIndex` and avoiding `excludedTemplateIds`.
  */
 export function selectTemplate(request) {
-  const { sport, purpose, goal } = request;
-  const hasNoRacePace = purpose === 'racePace' && goal === 'fitness';
-  const templates = listTemplates(sport, hasNoRacePace ? 'tempo' : purpose);
-  let minPenalty = Infinity;
-  let bestTemplates;
-  templates.forEach((template) => {
-    const penalty = calculatePenalty(template, request);
-    if (penalty === minPenalty) bestTemplates.push(template);
-    if (penalty < minPenalty) {
-      minPenalty = penalty;
-      bestTemplates = [template];
-    }
-  });
-  return rotateTemplates(bestTemplates, request);
+  const { sport, purpose, goal, durationMin, level, isBeginner } = request;
+  const templates = listBestTemplates(sport, purpose, goal, durationMin, level, isBeginner);
+  return rotateTemplates(templates, request);
 }

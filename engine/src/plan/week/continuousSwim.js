@@ -5,7 +5,6 @@ import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { isLoadingWeek } from '../outline/phases.js';
 import { getMaxReservableMin, reserveDuration } from './durations.js';
 import { getContinuousTemplateId } from './ladderTemplates.js';
-import { replaceSlot, updateIntent } from './slot.js';
 
 const DISTANCE_STEP_M = 50;
 // Below the 1.5 of getMaxContinuousSwimM, because each distance is rounded down to fit.
@@ -37,20 +36,18 @@ function findLongestDistanceM(getRequiredMin, maxM, maxMin) {
   return findLongestDistanceM(getRequiredMin, Math.floor(shorterM), maxMin);
 }
 
-/**
- * Returns `{ changes, requiredMin }` for the intent of slot, or undefined when no distance fits.
- */
+/** Returns `{ purpose, continuousSwimM, requiredMin }` for slot, or undefined if no distance fits. */
 function chooseSwim(slot, maxMin, { abilities: { swim }, goal, swimPaceSec }) {
   const raceSwimM = goal.legs?.swimM ?? 0;
   const wholeRaceM = Math.ceil(raceSwimM / DISTANCE_STEP_M) * DISTANCE_STEP_M;
-  const purpose = slot.intent.purpose === 'openWater' ? 'openWater' : 'continuous';
+  const purpose = slot.purpose === 'openWater' ? 'openWater' : 'continuous';
   if (purpose === 'continuous' && !swim.isBeginner && wholeRaceM <= swim.maxContinuousM) {
     const requiredMin = getMinDurationMin({
       templateId: 'swim-race-distance',
       swimPaceSec,
       raceSwimM,
     });
-    if (requiredMin <= maxMin) return { changes: { purpose: 'raceDistance' }, requiredMin };
+    if (requiredMin <= maxMin) return { purpose: 'raceDistance', continuousSwimM: 0, requiredMin };
   }
   const templateId = getContinuousTemplateId(purpose, swim);
   const getRequiredMin = (continuousSwimM) =>
@@ -63,25 +60,29 @@ function chooseSwim(slot, maxMin, { abilities: { swim }, goal, swimPaceSec }) {
   );
   const isSufficientDistance =
     continuousSwimM > swim.longestM ||
-    (slot.intent.purpose === 'raceDistance' && continuousSwimM >= BEGINNER_LIMITS.swim);
+    (slot.purpose === 'raceDistance' && continuousSwimM >= BEGINNER_LIMITS.swim);
   if (!isSufficientDistance) return undefined;
-  return { changes: { purpose, continuousSwimM }, requiredMin: getRequiredMin(continuousSwimM) };
+  return { purpose, continuousSwimM, requiredMin: getRequiredMin(continuousSwimM) };
 }
 
 /**
- * Returns slots with a non-stop swim in the first swim, when its purpose is raceDistance or a
- * longer distance is due. A raceDistance that cannot be one becomes endurance.
+ * Makes the first swim of slots a non-stop swim, when its purpose is raceDistance or a longer
+ * distance is due. A raceDistance that cannot be one becomes endurance.
  */
 export function addContinuousSwim(slots, weekContext) {
-  const slot = slots.find(({ placement }) => placement.plannedSport === 'swim');
-  if (!slot || slot.intent.purpose === 'test') return slots;
-  const isRaceDistance = slot.intent.purpose === 'raceDistance';
+  const slot = slots.find(({ plannedSport }) => plannedSport === 'swim');
+  if (!slot || slot.purpose === 'test') return;
+  const isRaceDistance = slot.purpose === 'raceDistance';
   const isDue = (isRaceDistance && weekContext.goal.legs) || isGrowthDue(weekContext);
   const swim =
     isDue &&
-    slot.placement.sport === 'swim' &&
+    slot.sport === 'swim' &&
     chooseSwim(slot, getMaxReservableMin(slot, slots, weekContext), weekContext);
-  if (swim) return reserveDuration(slots, { slot, ...swim }, weekContext);
-  if (!isRaceDistance) return slots;
-  return replaceSlot(slots, slot, updateIntent(slot, { purpose: 'endurance' }));
+  if (swim) {
+    slot.purpose = swim.purpose;
+    slot.continuousSwimM = swim.continuousSwimM;
+    reserveDuration(slot, swim.requiredMin, slots, weekContext);
+  } else if (isRaceDistance) {
+    slot.purpose = 'endurance';
+  }
 }

@@ -27,15 +27,15 @@ function getSecondMin(first, second, dayMin) {
   return Math.min(Math.max(floorToStep(shareMin), getPreferredMin(second)), maxMin);
 }
 
-/** Returns placements, the most important first, with a maxDurationMin that fits their days. */
+/** Lowers the maxDurationMin of placements, the most important first, to fit their days. */
 export function limitToDayMinutes(placements, availabilities) {
-  return placements.map((placement) => {
+  placements.forEach((placement) => {
     const dayMin = floorToStep(availabilities[placement.weekday].maxMinutes);
-    if (dayMin === Infinity) return placement;
+    if (dayMin === Infinity) return;
     const dayPlacements = placements.filter(({ weekday }) => weekday === placement.weekday);
     const [first, second] = dayPlacements.sort((left, right) => right.isLong - left.isLong);
     const secondMin = second ? getSecondMin(first, second, dayMin) : 0;
     const limitMin = placement === first ? dayMin - secondMin : secondMin;
-    return { ...placement, maxDurationMin: Math.min(placement.maxDurationMin, limitMin) };
+    placement.maxDurationMin = Math.min(placement.maxDurationMin, limitMin);
   });
 }

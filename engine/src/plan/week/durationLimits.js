@@ -7,7 +7,6 @@ import {
   MAX_RACE_WEEK_DURATION_MIN,
 } from '../../rules/durations.js';
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
-import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { getBrickRunMin } from '../../workouts/builders/brickSteps.js';
 import { getLongSessionLimits } from './longSessions.js';
 import { getOriginalTemplate } from './slot.js';
@@ -35,10 +34,6 @@ const NEW_RUNNER_SHORT_RUN_SHARE = 0.75;
 
 // The limit of a sport with no session in GROWTH_DAY_COUNT days, as when its equipment is new.
 const FIRST_SESSION_MAX_MIN = { swim: 45, bike: 90, run: 45 };
-
-function getLongDayShare({ race }) {
-  return race ? RACE_WEEK_LONG_DAY_SHARE : LONG_DAY_SHARE;
-}
 
 function getGrowthLimit(sport, fromDate, { summary, abilities }) {
   const { isNewlyStated, maxDurationMin } = abilities[sport];
@@ -71,8 +66,8 @@ function getShortestSwimMin(week) {
   return Math.min(...swims.map((session) => session.durationMin));
 }
 
-function getRaceWeekLimit(placement, { datesByWeekday, endDate, summary }) {
-  const { plannedSport, weekday, isLongDay } = placement;
+function getRaceWeekLimit(slot, { datesByWeekday, endDate, summary }) {
+  const { plannedSport, weekday, isLongDay } = slot;
   if (plannedSport === 'swim') {
     // Otherwise the swims would take the minutes that the rides and runs cannot hold.
     return Math.min(RACE_WEEK_MAX_SWIM_MIN, getShortestSwimMin(summary.lastLoadingWeek));
@@ -91,14 +86,17 @@ function getSwimLimit({ goal, target, schedule }) {
   return Math.min(limitMin, MAX_DURATIONS_MIN.swim);
 }
 
-function getSessionTypeLimit(placement, { purpose }, longLimits, weekContext) {
-  const { plannedSport, isLong } = placement;
-  if (weekContext.race) return getRaceWeekLimit(placement, weekContext);
-  if (purpose === 'recovery' && weekContext.phase === 'recovery') return MAX_RECOVERY_SESSION_MIN;
-  if (placement.weekday === weekContext.schedule.longDay && placement.rank > 0)
+function getSessionTypeLimit(slot, longLimits, weekContext) {
+  const { plannedSport } = slot;
+  if (weekContext.race) return getRaceWeekLimit(slot, weekContext);
+  if (slot.purpose === 'recovery' && weekContext.phase === 'recovery') {
+    return MAX_RECOVERY_SESSION_MIN;
+  }
+  if (slot.rank > 0 && slot.weekday === weekContext.schedule.longDay) {
     return MAX_BESIDE_LONG_DAY_MIN;
+  }
   if (plannedSport === 'swim') return getSwimLimit(weekContext);
-  return isLong ? longLimits[plannedSport] : MAX_DURATIONS_MIN[plannedSport];
+  return slot.isLong ? longLimits[plannedSport] : MAX_DURATIONS_MIN[plannedSport];
 }
 
 /** Returns the longest brick up to durationMin whose run lasts at most maxRunMin. */
@@ -107,33 +105,30 @@ function limitBrick(durationMin, maxRunMin) {
   return isAllowed ? durationMin : limitBrick(durationMin - DURATION_STEP_MIN, maxRunMin);
 }
 
-/** Returns the maxDurationMin of each of placements, whatever the others last. */
-export function listMaxDurations(placements, intents, weekContext) {
+/** Sets the maxDurationMin that each of slots has, whatever the others last. */
+export function setMaxDurations(slots, weekContext) {
   const growthLimits = getGrowthLimits(weekContext);
-  const maxRideMin = placements.find(({ sport }) => sport === 'bike')?.maxDurationMin ?? 0;
+  const maxRideMin = slots.find(({ sport }) => sport === 'bike')?.maxDurationMin ?? 0;
   const longLimits = getLongSessionLimits(Math.min(growthLimits.bike, maxRideMin), weekContext);
   const shortRunShare = weekContext.abilities.run.hasEasyRacePace
     ? NEW_RUNNER_SHORT_RUN_SHARE
     : SHORT_RUN_SHARE;
   const maxShortRunMin = shortRunShare * Math.min(growthLimits.run, longLimits.run);
-  return placements.map((placement, index) => {
-    const { sport, isLong, isLongDay } = placement;
-    const isShortRun = sport === 'run' && !isLong && !isLongDay;
-    const limitMin = floorToStep(
-      Math.min(
-        placement.maxDurationMin,
-        getSessionTypeLimit(placement, intents[index], longLimits, weekContext),
-        isShortRun ? maxShortRunMin : (growthLimits[sport] ?? Infinity),
-      ),
+  slots.forEach((slot) => {
+    const isShortRun = slot.sport === 'run' && !slot.isLong && !slot.isLongDay;
+    const limitMin = Math.min(
+      slot.maxDurationMin,
+      getSessionTypeLimit(slot, longLimits, weekContext),
+      isShortRun ? maxShortRunMin : (growthLimits[slot.sport] ?? Infinity),
     );
-    const maxDurationMin = Math.max(placement.durationMin, limitMin);
-    return intents[index].isBrick ? limitBrick(maxDurationMin, growthLimits.run) : maxDurationMin;
+    const maxMin = Math.max(slot.minDurationMin, floorToStep(limitMin));
+    slot.maxDurationMin = slot.isBrick ? limitBrick(maxMin, growthLimits.run) : maxMin;
   });
 }
 
 /** Returns the maximum durationMin of another ride or run beside a long day of longDayMin. */
-export function getLongDayLimit(longDayMin, weekContext) {
-  return floorToStep(longDayMin * getLongDayShare(weekContext));
+export function getLongDayLimit(longDayMin, { race }) {
+  return floorToStep(longDayMin * (race ? RACE_WEEK_LONG_DAY_SHARE : LONG_DAY_SHARE));
 }
 
 /**
@@ -147,27 +142,21 @@ export function needsRunOnLongDay({ requiredRunMin, maxRideMin }, options) {
   );
 }
 
-export function isLimitedByLongDay({ placement }) {
-  return !placement.isLongDay && isRideOrRun(placement);
-}
-
 /** Returns getLongDayLimit of the long day in slots, or Infinity when they have none. */
 export function getMaxBesideLongDay(slots, weekContext) {
-  const longDaySlot = slots.find((slot) => slot.placement.isLongDay);
+  const longDaySlot = slots.find((slot) => slot.isLongDay);
   return longDaySlot ? getLongDayLimit(longDaySlot.durationMin, weekContext) : Infinity;
 }
 
-/** Returns the maximum durationMin of slot, given the durationMin of the long day in slots. */
-export function getMaxDuration(slot, slots, weekContext) {
-  const { maxDurationMin } = slot.bounds;
-  if (!isLimitedByLongDay(slot)) return maxDurationMin;
-  return Math.min(maxDurationMin, getMaxBesideLongDay(slots, weekContext));
+/** Returns the maximum durationMin of slot, given the result of getMaxBesideLongDay. */
+export function getMaxDuration({ maxDurationMin, isLimitedByLongDay }, maxBesideLongDayMin) {
+  return isLimitedByLongDay ? Math.min(maxDurationMin, maxBesideLongDayMin) : maxDurationMin;
 }
 
 export function canShorten(slot, slots, weekContext) {
   const durationMin = slot.durationMin - DURATION_STEP_MIN;
-  if (durationMin < slot.bounds.minDurationMin) return false;
-  if (!slot.placement.isLongDay) return true;
+  if (durationMin < slot.minDurationMin) return false;
+  if (!slot.isLongDay) return true;
   const limitMin = getLongDayLimit(durationMin, weekContext);
-  return slots.every((other) => !isLimitedByLongDay(other) || other.durationMin <= limitMin);
+  return slots.every((other) => !other.isLimitedByLongDay || other.durationMin <= limitMin);
 }

@@ -1,5 +1,6 @@
 // Shares a week's minutes among the sports and their sessions, before rounding.
 import { clamp } from '../../clamp.js';
+import { groupToMap } from '../../groupToMap.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { SPORT_SHARES } from '../outline/goal.js';
 import { isLoadingWeek } from '../outline/phases.js';
@@ -28,53 +29,42 @@ function getReservedMin({ plannedSport, rank }, weekContext) {
   return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * weekContext.target.volumeMin;
 }
 
-function getStrengthMin({ rank }, maxDurationMin, { volumeMin }) {
-  return clamp(STRENGTH_SHARES[rank] * volumeMin, MIN_DURATION_MIN, maxDurationMin);
-}
-
-/** Returns the minutes of swim, bike and run that the strength sessions leave. */
-function getSportMinutes(placements, maxDurations, { target, schedule: { limiter } }) {
-  const strengthMin = placements.reduce(
-    (totalMin, placement, index) =>
-      placement.plannedSport === 'strength'
-        ? totalMin + getStrengthMin(placement, maxDurations[index], target)
-        : totalMin,
-    0,
-  );
-  const getSportMin = (sport) =>
-    Math.max(0, target.volumeMin - strengthMin) *
-    (SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE));
-  return { swim: getSportMin('swim'), bike: getSportMin('bike'), run: getSportMin('run') };
-}
-
-function countBySport(placements) {
-  const counts = { swim: 0, bike: 0, run: 0, strength: 0 };
-  placements.forEach(({ plannedSport }) => {
-    counts[plannedSport] += 1;
-  });
-  return counts;
-}
-
-/** Returns the unrounded minutes of each of placements. The first of a sport is its longest. */
-export function listIdealDurations(placements, maxDurations, weekContext) {
-  const remainingMinutes = getSportMinutes(placements, maxDurations, weekContext);
-  const sessionCounts = countBySport(placements);
-  const remainingCounts = { ...sessionCounts };
-  const meanMin = weekContext.target.volumeMin / placements.length;
-  const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, PREFERRED_MIN_DURATION_MIN);
-  return placements.map((placement, index) => {
-    const { plannedSport: sport, isLong } = placement;
-    if (sport === 'strength')
-      return getStrengthMin(placement, maxDurations[index], weekContext.target);
-    const remainingCount = remainingCounts[sport];
-    const weight = remainingCount === sessionCounts[sport] ? LONGEST_SESSION_WEIGHTS[sport] : 1;
-    const weightedMin = (remainingMinutes[sport] * weight) / (weight + remainingCount - 1);
-    const reservedMin = getReservedMin(placement, weekContext);
-    const idealMin = Math.max(weightedMin, reservedMin, leastMin);
-    const limitedMin = Math.min(idealMin, maxDurations[index]);
-    remainingMinutes[sport] -= limitedMin;
-    remainingCounts[sport] -= 1;
+/** Shares sport's part of totalMin among sportSlots, the first of which is the longest. */
+function shareSportMinutes(sport, sportSlots, totalMin, leastMin, weekContext) {
+  const { target, schedule } = weekContext;
+  const limiterShare = sport === schedule.limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE;
+  let remainingMin = totalMin * (SPORT_SHARES[sport] + limiterShare);
+  sportSlots.forEach((slot, index) => {
+    const weight = index === 0 ? LONGEST_SESSION_WEIGHTS[sport] : 1;
+    const remainingCount = sportSlots.length - index;
+    const weightedMin = (remainingMin * weight) / (weight + remainingCount - 1);
+    const idealMin = Math.max(weightedMin, getReservedMin(slot, weekContext), leastMin);
+    const limitedMin = Math.min(idealMin, slot.maxDurationMin);
+    remainingMin -= limitedMin;
     // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
-    return isLong && isLoadingWeek(weekContext) ? idealMin : limitedMin;
+    const isTrimmedLast = slot.isLong && isLoadingWeek(weekContext);
+    slot.idealDurationMin = (isTrimmedLast ? idealMin : limitedMin) * target.durationScale;
+  });
+}
+
+/** Sets the idealDurationMin of each of slots. */
+export function setIdealDurations(slots, weekContext) {
+  const { volumeMin, durationScale } = weekContext.target;
+  const slotsBySport = groupToMap(slots, (slot) => slot.plannedSport);
+  let strengthMin = 0;
+  slotsBySport.get('strength')?.forEach((slot) => {
+    const idealMin = clamp(
+      STRENGTH_SHARES[slot.rank] * volumeMin,
+      MIN_DURATION_MIN,
+      slot.maxDurationMin,
+    );
+    strengthMin += idealMin;
+    slot.idealDurationMin = idealMin * durationScale;
+  });
+  const totalMin = Math.max(0, volumeMin - strengthMin);
+  const meanMin = volumeMin / slots.length;
+  const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, PREFERRED_MIN_DURATION_MIN);
+  slotsBySport.forEach((sportSlots, sport) => {
+    if (sport !== 'strength') shareSportMinutes(sport, sportSlots, totalMin, leastMin, weekContext);
   });
 }

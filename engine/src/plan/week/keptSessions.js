@@ -7,20 +7,20 @@ import { getWeekday } from '../../dates.js';
 import { floorToStep, MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { findPlacementConflict, getRemainingMinutes } from '../../schedule/placementConflict.js';
-import { getMaxDuration } from './durationLimits.js';
+import { getMaxBesideLongDay, getMaxDuration } from './durationLimits.js';
 import { rankPlacements } from './placement.js';
 import { getEasyPurpose } from './purposes.js';
-import { sumLoad, updateIntent } from './slot.js';
+import { sumLoad } from './slot.js';
 
 /** Returns slots without one for each of keptSlots that has the same sport and isLong. */
 function removeRepeatedSlots(slots, keptSlots) {
   const pairs = keptSlots.flatMap((keptSlot) => {
-    const { plannedSport, isLong } = keptSlot.placement;
-    return filter(slots, { placement: { plannedSport, isLong } }).map((slot) => [keptSlot, slot]);
+    const { plannedSport, isLong } = keptSlot;
+    return filter(slots, { plannedSport, isLong }).map((slot) => [keptSlot, slot]);
   });
   // The most similar pairs come first, so that no hard session or test is lost or repeated.
   const sortedPairs = sortBy(pairs, [
-    ([keptSlot, slot]) => keptSlot.intent.purpose !== slot.intent.purpose,
+    ([keptSlot, slot]) => keptSlot.purpose !== slot.purpose,
     ([keptSlot, slot]) => keptSlot.date !== slot.date,
     ([keptSlot, slot]) => Math.abs(keptSlot.durationMin - slot.durationMin),
   ]);
@@ -37,55 +37,53 @@ function getPlannedDayAvailability(date, { outline, schedule, fromDate }) {
   return getDayAvailability(plan, date, { today: fromDate });
 }
 
-function getPlacedSession({ placement, durationMin }) {
-  return { ...placement, durationMin };
-}
-
 function listDaySessions(date, slots) {
-  return slots.filter((slot) => slot.date === date).map(getPlacedSession);
+  return slots.filter((slot) => slot.date === date);
 }
 
 /** Tells whether slot may join the otherSlots of its date. */
 export function canJoinDate(slot, otherSlots, weekContext) {
   const availability = getPlannedDayAvailability(slot.date, weekContext);
-  return !findPlacementConflict(
-    getPlacedSession(slot),
-    listDaySessions(slot.date, otherSlots),
-    availability,
-  );
+  return !findPlacementConflict(slot, listDaySessions(slot.date, otherSlots), availability);
 }
 
-/** Returns slot shortened to the minutes that otherSlots leave on its date, or to the minimum. */
+/** Shortens slot to the minutes that otherSlots leave on its date, or to the minimum. */
 export function shortenToDate(slot, otherSlots, weekContext) {
   const availability = getPlannedDayAvailability(slot.date, weekContext);
   const remainingMin = getRemainingMinutes(listDaySessions(slot.date, otherSlots), availability);
   const limitMin = Math.max(MIN_DURATION_MIN, floorToStep(remainingMin));
-  return { ...slot, durationMin: Math.min(slot.durationMin, limitMin) };
+  slot.durationMin = Math.min(slot.durationMin, limitMin);
 }
 
-/** Returns slot on the best date that has room beside otherSlots, or undefined. */
+/** Moves slot to the best date that has room beside otherSlots. Returns false when none has. */
 function moveSlot(slot, otherSlots, weekContext) {
   const { dates, datesByWeekday } = weekContext;
-  const durationMin = slot.bounds.minDurationMin;
+  const durationMin = slot.minDurationMin;
   const [placement] = rankPlacements(
-    dates.map((date) => ({ ...slot.placement, durationMin, weekday: getWeekday(date) })),
-    otherSlots.map(getPlacedSession),
+    dates.map((date) => ({ ...slot, durationMin, weekday: getWeekday(date) })),
+    otherSlots,
     datesByWeekday.map((date) => getPlannedDayAvailability(date, weekContext)),
   );
-  if (!placement) return undefined;
-  const movedSlot = { ...slot, placement, date: datesByWeekday[placement.weekday] };
-  return shortenToDate(movedSlot, otherSlots, weekContext);
+  if (!placement) return false;
+  slot.weekday = placement.weekday;
+  slot.date = datesByWeekday[slot.weekday];
+  shortenToDate(slot, otherSlots, weekContext);
+  return true;
 }
 
-function createEasySlot(slot) {
-  const placement = { ...slot.placement, mayBeHard: false };
-  return updateIntent({ ...slot, placement }, { purpose: getEasyPurpose(slot) });
+function moveAsEasySlot(slot, otherSlots, weekContext) {
+  slot.mayBeHard = false;
+  slot.purpose = getEasyPurpose(slot);
+  return moveSlot(slot, otherSlots, weekContext);
 }
 
-function limitDuration(slot, slots, weekContext) {
-  if (slot.isKept) return slot;
-  const limitMin = Math.max(slot.bounds.minDurationMin, getMaxDuration(slot, slots, weekContext));
-  return { ...slot, durationMin: Math.min(slot.durationMin, limitMin) };
+function limitDurations(slots, weekContext) {
+  const maxBesideLongDayMin = getMaxBesideLongDay(slots, weekContext);
+  for (const slot of slots) {
+    if (slot.isKept) continue;
+    const limitMin = Math.max(slot.minDurationMin, getMaxDuration(slot, maxBesideLongDayMin));
+    slot.durationMin = Math.min(slot.durationMin, limitMin);
+  }
 }
 
 /**
@@ -101,10 +99,9 @@ function addSlots(placedSlots, slots, weekContext) {
   for (const slot of slots) {
     const isFull = mergedSlots.length >= weekContext.previousSessionCount;
     if (isFull || mergedSlots.includes(slot)) continue;
-    const movedSlot =
-      moveSlot(slot, mergedSlots, weekContext) ??
-      moveSlot(createEasySlot(slot), mergedSlots, weekContext);
-    if (movedSlot) mergedSlots.push(movedSlot);
+    const isMoved =
+      moveSlot(slot, mergedSlots, weekContext) || moveAsEasySlot(slot, mergedSlots, weekContext);
+    if (isMoved) mergedSlots.push(slot);
   }
   return mergedSlots;
 }
@@ -130,7 +127,7 @@ function listNeededSlots(slots, weekContext) {
   if (!isIndependentOfPastDays(weekContext)) return removeRepeatedSlots(slots, keptSlots);
   return removeRepeatedSlots(
     slots.filter(({ date }) => date >= fromDate),
-    keptSlots.filter(({ date, placement }) => date >= fromDate || placement.isLong),
+    keptSlots.filter(({ date, isLong }) => date >= fromDate || isLong),
   );
 }
 
@@ -139,9 +136,10 @@ export function mergeWithKeptSlots(slots, weekContext) {
   const { keptSlots, fromDate, dates } = weekContext;
   if (keptSlots.length === 0 && fromDate <= dates[0]) return slots;
 
-  const mergedSlots = partition(listNeededSlots(slots, weekContext), 'placement.isLong').reduce(
+  const mergedSlots = partition(listNeededSlots(slots, weekContext), 'isLong').reduce(
     (placedSlots, group) => addSlots(placedSlots, group, weekContext),
     keptSlots,
   );
-  return mergedSlots.map((slot) => limitDuration(slot, mergedSlots, weekContext));
+  limitDurations(mergedSlots, weekContext);
+  return mergedSlots;
 }

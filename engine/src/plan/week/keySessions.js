@@ -1,7 +1,7 @@
 // A key session repeats one template through a block, with more hard minutes each week.
-import clamp from 'lodash/clamp.js';
 import maxBy from 'lodash/maxBy.js';
 
+import { clamp } from '../../clamp.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { calculateKeyHardMin } from '../../workouts/hardMinutes.js';
@@ -13,10 +13,10 @@ const MAX_LEVEL = 9;
 const MAX_FIRST_LEVEL = 4;
 const VOLUME_PER_LEVEL_MIN = 150;
 
-/** Returns the earlier session of the block that a slot or `{ placement, intent }` continues. */
-export function findPreviousKeySession({ placement, intent }, { block }) {
-  const session = block.keySessions[placement.sport];
-  return session && getOriginalTemplate(session).purpose === intent.purpose ? session : undefined;
+/** Returns the earlier session of the block that slot continues, or undefined. */
+export function findPreviousKeySession(slot, { block }) {
+  const latest = block.keySessions[slot.sport];
+  return latest?.purpose === slot.purpose ? latest.session : undefined;
 }
 
 /**

@@ -32,10 +32,10 @@ function findSwimTemplateId({ purpose, continuousSwimM }, swimAbility) {
 /**
  * A run with no room for an interval and a walk is shorter than that interval, so it is unbroken.
  */
-function getRunWalkOrEasyTemplateId({ intent, durationMin }, intervalMin) {
-  const sport = intent.isBrick ? 'brick' : 'run';
+function getRunWalkOrEasyTemplateId(slot, intervalMin) {
+  const sport = slot.isBrick ? 'brick' : 'run';
   const templateId = getRunWalkTemplateId(sport, intervalMin);
-  const runMin = durationMin - getStrengthBlockMin({ ...intent, durationMin }, sport);
+  const runMin = slot.durationMin - getStrengthBlockMin(slot, sport);
   const { steps } = getWorkout({ templateId, durationMin: runMin, level: 1 });
   return steps.some((step) => step.repeatCount) ? templateId : UNBROKEN_TEMPLATE_IDS[sport];
 }
@@ -43,11 +43,10 @@ function getRunWalkOrEasyTemplateId({ intent, durationMin }, intervalMin) {
 /**
  * Returns the templateId that abilities give slot, or undefined when any of its purpose will do.
  */
-export function findLadderTemplateId(slot, { swim, run: { intervalMin } }) {
-  const { placement, intent } = slot;
-  if (placement.sport === 'swim') return findSwimTemplateId(intent, swim);
-  const hasRun = placement.sport === 'run' || intent.isBrick;
-  return hasRun && intervalMin ? getRunWalkOrEasyTemplateId(slot, intervalMin) : undefined;
+export function findLadderTemplateId(slot, abilities) {
+  if (slot.sport === 'swim') return findSwimTemplateId(slot, abilities.swim);
+  const intervalMin = (slot.sport === 'run' || slot.isBrick) && abilities.run.intervalMin;
+  return intervalMin ? getRunWalkOrEasyTemplateId(slot, intervalMin) : undefined;
 }
 
 /**

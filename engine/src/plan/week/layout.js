@@ -26,7 +26,9 @@ function createLayout(schedule, options) {
   );
   const entries = listEntries(schedule, options).slice(0, sessionCount);
   const days = { availabilities, longDay: schedule.longDay, requiredWeekday, isNewRunner };
-  return limitToDayMinutes(placeEntries(entries, days), availabilities);
+  const placements = placeEntries(entries, days);
+  limitToDayMinutes(placements, availabilities);
+  return placements;
 }
 
 function listLayoutKeys({

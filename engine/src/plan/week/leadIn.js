@@ -6,16 +6,10 @@ import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
 import { listFullWeekSessions } from '../../schedule/lookup.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
-import { getLongDayLimit, isLimitedByLongDay } from './durationLimits.js';
+import { getLongDayLimit } from './durationLimits.js';
 import { canJoinDate, shortenToDate } from './keptSessions.js';
 import { getEasyPurpose } from './purposes.js';
-import {
-  createIntent,
-  createPlacement,
-  createSlot,
-  createSlotFromSession,
-  updateIntent,
-} from './slot.js';
+import { createPlacement, createSlot, createSlotFromSession } from './slot.js';
 
 const MAX_EASY_DURATION_MIN = 30;
 // These follow a schedule of their own, or the athlete's ability, so a lead-in does not copy them.
@@ -31,33 +25,29 @@ const UNREPEATED_PURPOSES = [
 /** Returns a short easy slot in the sport that fullWeekSlots have on the weekday of date. */
 function createShortSlot(date, fullWeekSlots, { planStartDate, schedule }) {
   const weekday = getWeekday(date);
-  const enduranceSlots = fullWeekSlots.filter(({ placement }) => placement.sport !== 'strength');
-  const sameWeekdaySlot = enduranceSlots.findLast(({ placement }) => placement.weekday === weekday);
+  const enduranceSlots = fullWeekSlots.filter(({ sport }) => sport !== 'strength');
   const sourceSlot =
-    sameWeekdaySlot ??
-    (date === planStartDate && enduranceSlots.find(({ placement }) => isRideOrRun(placement)));
+    enduranceSlots.findLast((other) => other.weekday === weekday) ??
+    (date === planStartDate && enduranceSlots.find(isRideOrRun));
   if (!sourceSlot) return [];
-  const { plannedSport } = sourceSlot.placement;
-  const entry = { plannedSport, rank: 0, isLong: false, isLongDay: false };
-  return createSlot({
-    date,
-    placement: createPlacement(entry, weekday, getWeekdayAvailability(schedule, weekday).equipment),
-    intent: createIntent('endurance', 0),
-    durationMin: Math.min(sourceSlot.durationMin, MAX_EASY_DURATION_MIN),
-  });
+  const entry = { plannedSport: sourceSlot.plannedSport, rank: 0, isLong: false, isLongDay: false };
+  const { equipment } = getWeekdayAvailability(schedule, weekday);
+  const slot = createSlot(createPlacement(entry, weekday, equipment), date);
+  slot.purpose = 'endurance';
+  slot.durationMin = Math.min(sourceSlot.durationMin, MAX_EASY_DURATION_MIN);
+  return slot;
 }
 
 function createRepeatedSlot(session, date, weekContext) {
-  const { placement, intent, durationMin } = createSlotFromSession(session, weekContext);
-  const slot = createSlot({
-    date,
-    placement: { ...placement, isLong: placement.isLong && isRideOrRun(placement) },
-    intent: { ...intent, isBrick: intent.isBrick && isRideOrRun(placement) },
-    durationMin: Math.min(durationMin, placement.maxDurationMin),
-  });
-  const keepsPurpose =
-    placement.sport === placement.plannedSport && !UNREPEATED_PURPOSES.includes(intent.purpose);
-  return keepsPurpose ? slot : updateIntent(slot, { purpose: getEasyPurpose(slot) });
+  const slot = createSlotFromSession(session, weekContext);
+  slot.date = date;
+  slot.isLong &&= isRideOrRun(slot);
+  slot.isBrick &&= isRideOrRun(slot);
+  slot.durationMin = Math.min(slot.durationMin, slot.maxDurationMin);
+  if (slot.sport !== slot.plannedSport || UNREPEATED_PURPOSES.includes(slot.purpose)) {
+    slot.purpose = getEasyPurpose(slot);
+  }
+  return slot;
 }
 
 function listRepeatedSlots(date, weekContext) {
@@ -73,17 +63,15 @@ function repeatsPreviousWeek({ startingHours, summary, race, goal }) {
   return !(race && goal.taperWeekCount > 1);
 }
 
-/** Returns leadInSlots shortened, so that the longest ride or run of weekSlots is on the long day. */
+/** Shortens leadInSlots, so that the longest ride or run of weekSlots is on the long day. */
 function limitToLongDay(leadInSlots, weekSlots, weekContext) {
   const longDayMin = max(
-    weekSlots.filter(({ placement }) => placement.isLongDay).map((slot) => slot.durationMin),
+    weekSlots.filter((slot) => slot.isLongDay).map((slot) => slot.durationMin),
   );
   const limitMin = Math.max(MIN_DURATION_MIN, getLongDayLimit(longDayMin ?? Infinity, weekContext));
-  return leadInSlots.map((slot) =>
-    isLimitedByLongDay(slot)
-      ? { ...slot, durationMin: Math.min(slot.durationMin, limitMin) }
-      : slot,
-  );
+  for (const slot of leadInSlots) {
+    if (slot.isLimitedByLongDay) slot.durationMin = Math.min(slot.durationMin, limitMin);
+  }
 }
 
 /** Returns the new slots of a week's lead-in days. */
@@ -95,11 +83,12 @@ export function createLeadInSlots(fullWeekSlots, weekContext) {
       : createShortSlot(date, fullWeekSlots, weekContext),
   );
   const slots = [];
-  for (const candidate of candidates) {
-    if (race && candidate.placement.sport === 'strength') continue;
+  for (const slot of candidates) {
+    if (race && slot.sport === 'strength') continue;
     const otherSlots = [...keptLeadInSlots, ...slots];
-    const slot = shortenToDate(candidate, otherSlots, weekContext);
+    shortenToDate(slot, otherSlots, weekContext);
     if (canJoinDate(slot, otherSlots, weekContext)) slots.push(slot);
   }
-  return limitToLongDay(slots, [...keptLeadInSlots, ...slots, ...fullWeekSlots], weekContext);
+  limitToLongDay(slots, [...keptLeadInSlots, ...slots, ...fullWeekSlots], weekContext);
+  return slots;
 }

@@ -8,67 +8,68 @@ import { findSlotToShorten, findSurplusSlot } from './durations.js';
 import { findPreviousKeySession } from './keySessions.js';
 import { lowerSlotLevel, prescribeSlot, shortenSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
-import { replaceSlot, sumDurationMin, sumHardMin, sumLoad, updateIntent } from './slot.js';
+import { sumDurationMin, sumHardMin, sumLoad } from './slot.js';
 
 const HARD_PHASES = ['build', 'peak', 'taper'];
 
 /**
- * Applies each of reductions in turn, for as long as it returns slots and isRuleBroken. Returns
- * `{ slots, isValid }`, where isValid is false when the rule is still broken.
+ * Applies each of reductions in turn to slots that break a rule, for as long as it changes them and
+ * isRuleBroken. Returns false when the rule is still broken.
  */
 function reduceWhile(isRuleBroken, reductions, slots, weekContext) {
-  if (reductions.length === 0) return { slots, isValid: false };
-  if (!isRuleBroken(slots, weekContext)) return { slots, isValid: true };
-  const reducedSlots = reductions[0](slots, weekContext);
-  return reducedSlots
-    ? reduceWhile(isRuleBroken, reductions, reducedSlots, weekContext)
-    : reduceWhile(isRuleBroken, reductions.slice(1), slots, weekContext);
+  for (const reduceSlots of reductions) {
+    while (reduceSlots(slots, weekContext)) {
+      if (!isRuleBroken(slots, weekContext)) return true;
+    }
+  }
+  return false;
 }
 
-function hasHardMinutes({ workout }) {
-  return workout.hardMin > 0;
+function hasHardMinutes(slot) {
+  return slot.hardMin > 0;
 }
 
 function findHardestSlot(slots) {
   return maxBy(
-    slots.filter(
-      ({ workout, isKept, intent }) => workout.hardMin > 0 && !isKept && intent.purpose !== 'test',
-    ),
-    (slot) => slot.workout.hardMin,
+    slots.filter((slot) => slot.hardMin > 0 && !slot.isKept && slot.purpose !== 'test'),
+    (slot) => slot.hardMin,
   );
 }
 
-function changeIntent(slots, slot, changes, weekContext) {
-  const changedSlot = updateIntent(slot, { level: weekContext.level, ...changes });
-  return replaceSlot(slots, slot, prescribeSlot(changedSlot, slots, weekContext));
+function changeIntent(slot, purpose, level, slots, weekContext) {
+  slot.purpose = purpose;
+  slot.level = level;
+  prescribeSlot(slot, slots, weekContext);
 }
 
-function easeSlot(slots, slot, weekContext) {
-  return changeIntent(slots, slot, { purpose: getEasyPurpose(slot) }, weekContext);
+// Each reduction changes one of slots and returns true, or returns false when it can change none.
+
+function easeSlot(slot, slots, weekContext) {
+  if (!slot) return false;
+  changeIntent(slot, getEasyPurpose(slot), weekContext.level, slots, weekContext);
+  return true;
 }
 
-// Each reduction returns slots with one of them changed, or undefined when it can change none.
-
-function trimSlot(slots, slot, weekContext) {
-  if (!slot) return undefined;
-  const trimmedSlot = shortenSlot(slot, slot.durationMin - DURATION_STEP_MIN, slots, weekContext);
-  const trimmedSlots = replaceSlot(slots, slot, trimmedSlot);
+function trimSlot(slot, slots, weekContext) {
+  if (!slot) return false;
+  const previousHardMin = slot.hardMin;
+  shortenSlot(slot, slot.durationMin - DURATION_STEP_MIN, slots, weekContext);
   // A template for shorter sessions can have more hard minutes than the one that it replaces.
-  const isHarder = trimmedSlot.workout.hardMin > slot.workout.hardMin;
-  return isHarder ? separateHardDays(trimmedSlots, weekContext) : trimmedSlots;
+  if (slot.hardMin > previousHardMin) separateHardDays(slots, weekContext);
+  return true;
 }
 
 function trimMinutes(slots, weekContext) {
-  return trimSlot(slots, findSlotToShorten(slots, weekContext), weekContext);
+  return trimSlot(findSlotToShorten(slots, weekContext), slots, weekContext);
 }
 
 function trimAddedMinutes(slots, weekContext) {
-  if (sumDurationMin(slots) - DURATION_STEP_MIN < weekContext.target.minVolumeMin) return undefined;
-  return trimSlot(slots, findSurplusSlot(slots, weekContext), weekContext);
+  if (sumDurationMin(slots) - DURATION_STEP_MIN < weekContext.target.minVolumeMin) return false;
+  return trimSlot(findSurplusSlot(slots, weekContext), slots, weekContext);
 }
 
-function isRehearsal({ intent }) {
-  return intent.purpose === 'raceRehearsal';
+function isRehearsal(slot) {
+  return slot.purpose === 'raceRehearsal';
 }
 
 /** A key session stays at or above the level of the one that it continues. */
@@ -76,7 +77,9 @@ function lowerLevel(slots, isCandidate, weekContext) {
   const canLower = (slot) =>
     slot.session.level > (findPreviousKeySession(slot, weekContext)?.level ?? 1);
   const slot = findHardestSlot(slots.filter((other) => isCandidate(other) && canLower(other)));
-  return slot && replaceSlot(slots, slot, lowerSlotLevel(slot));
+  if (!slot) return false;
+  lowerSlotLevel(slot);
+  return true;
 }
 
 function lowerHardestLevel(slots, weekContext) {
@@ -88,45 +91,43 @@ function lowerRehearsalLevel(slots, weekContext) {
 }
 
 function canEase(slot) {
-  return !['openWater', getEasyPurpose(slot)].includes(slot.intent.purpose);
+  return slot.purpose !== 'openWater' && slot.purpose !== getEasyPurpose(slot);
 }
 
 function easeHardestSlot(slots, weekContext) {
-  const slot = findHardestSlot(slots.filter(canEase));
-  return slot && easeSlot(slots, slot, weekContext);
+  return easeSlot(findHardestSlot(slots.filter(canEase)), slots, weekContext);
 }
 
 /** Leaves one hard session, which is the long day's where that has hard minutes. */
 function easeExtraHardSlot(slots, weekContext) {
   const hardSlots = slots.filter(hasHardMinutes);
-  const candidates = hardSlots.filter((slot) => canEase(slot) && !slot.placement.isLongDay);
+  if (hardSlots.length <= 1) return false;
+  const candidates = hardSlots.filter((slot) => canEase(slot) && !slot.isLongDay);
   const newSlots = candidates.filter((slot) => !findPreviousKeySession(slot, weekContext));
-  const slot = hardSlots.length > 1 && (findHardestSlot(newSlots) ?? findHardestSlot(candidates));
-  return slot ? easeSlot(slots, slot, weekContext) : undefined;
+  return easeSlot(findHardestSlot(newSlots) ?? findHardestSlot(candidates), slots, weekContext);
 }
 
 function lowerEasySlotToZone1(slots, weekContext) {
   const slot = slots.find(
-    ({ placement, intent, isKept }) =>
-      isRideOrRun(placement) && intent.purpose === 'endurance' && !isKept,
+    (other) => isRideOrRun(other) && other.purpose === 'endurance' && !other.isKept,
   );
-  return slot && changeIntent(slots, slot, { purpose: 'recovery' }, weekContext);
+  if (!slot) return false;
+  changeIntent(slot, 'recovery', weekContext.level, slots, weekContext);
+  return true;
 }
 
-/** Returns slots without hard minutes in a ride or run whose day and an adjacent day are hard. */
+/** Removes the hard minutes of each ride or run whose day and an adjacent day are hard. */
 export function separateHardDays(slots, weekContext) {
   const hardSlots = weekContext.keptLeadInSlots
     .concat(slots)
-    .filter((slot) => slot.workout.hardMin > 0 && isRideOrRun(slot.placement));
-  const hardSessions = hardSlots
-    .map(({ date, placement: { sport }, workout: { hardMin } }) => ({ date, sport, hardMin }))
-    .concat(weekContext.previousDaySessions);
+    .filter((slot) => slot.hardMin > 0 && isRideOrRun(slot));
+  const hardSessions = hardSlots.concat(weekContext.previousDaySessions);
   const adjacentSlots = hardSlots.filter(
     ({ date, isKept }) => !isKept && findAdjacentHardDate(date, hardSessions),
   );
   // A long session is made easy first, because its durationMin matters more than its hardMin.
-  const slot = adjacentSlots.find(({ placement }) => placement.isLong) ?? adjacentSlots[0];
-  return slot ? separateHardDays(easeSlot(slots, slot, weekContext), weekContext) : slots;
+  const slot = adjacentSlots.find(({ isLong }) => isLong) ?? adjacentSlots[0];
+  if (easeSlot(slot, slots, weekContext)) separateHardDays(slots, weekContext);
 }
 
 function isTooHard(slots) {
@@ -141,10 +142,17 @@ function isOverloaded(slots, { target }) {
   return sumLoad(slots) > target.maxLoad;
 }
 
-/** Cuts the hard minutes of slots toward MAX_PLANNED_HARD_SHARE. Returns `{ slots, isValid }`. */
+/** Cuts the hard minutes of slots toward MAX_PLANNED_HARD_SHARE. Returns false if they stay above. */
 export function limitHardShare(slots, weekContext) {
+  if (!isTooHard(slots)) return true;
   const reductions = [lowerHardestLevel, easeExtraHardSlot, lowerRehearsalLevel, easeHardestSlot];
   return reduceWhile(isTooHard, reductions, slots, weekContext);
+}
+
+function limitVolume(slots, weekContext) {
+  return (
+    !isTooLong(slots, weekContext) || reduceWhile(isTooLong, [trimMinutes], slots, weekContext)
+  );
 }
 
 function listLoadReductions({ phase, target }, hasTest) {
@@ -162,47 +170,43 @@ function listLoadReductions({ phase, target }, hasTest) {
   ];
 }
 
-/** Returns slots within maxLoad and, as far as possible, the hard share, or else undefined. */
+/** Reduces slots to maxLoad and, as far as possible, the hard share. Returns false if impossible. */
 function limitHardShareAndLoad(slots, hasTest, weekContext) {
-  const eased = limitHardShare(slots, weekContext);
+  const isEasyEnough = limitHardShare(slots, weekContext);
   // Without a test, only kept sessions can hold the share too high, and fewer would not help.
-  if (hasTest && !eased.isValid) return undefined;
+  if (hasTest && !isEasyEnough) return false;
+  if (!isOverloaded(slots, weekContext)) return true;
   const reductions = listLoadReductions(weekContext, hasTest);
-  const reduced = reduceWhile(isOverloaded, reductions, eased.slots, weekContext);
-  if (!reduced.isValid) return undefined;
+  if (!reduceWhile(isOverloaded, reductions, slots, weekContext)) return false;
   // Trimming minutes can raise the hard share again, so the two limits are applied alternately.
-  const isTooHardAgain = eased.isValid && reduced.slots !== eased.slots && isTooHard(reduced.slots);
-  return isTooHardAgain
-    ? limitHardShareAndLoad(reduced.slots, hasTest, weekContext)
-    : reduced.slots;
+  const isTooHardAgain = isEasyEnough && isTooHard(slots);
+  return !isTooHardAgain || limitHardShareAndLoad(slots, hasTest, weekContext);
 }
 
 /**
- * Returns slots with pick-ups in a run or ride, when a week of HARD_PHASES has no hard minutes.
- * Returns undefined when the pick-ups do not fit in maxLoad.
+ * Puts pick-ups in a run or ride, when a week of HARD_PHASES has no hard minutes. Returns false when
+ * they do not fit in maxLoad.
  */
 function ensureHardMinutes(slots, weekContext) {
-  if (!HARD_PHASES.includes(weekContext.phase) || slots.some(hasHardMinutes)) return slots;
+  if (!HARD_PHASES.includes(weekContext.phase) || slots.some(hasHardMinutes)) return true;
   const sport = weekContext.abilities.run.intervalMin ? 'bike' : 'run';
   const candidates = slots.filter(
-    ({ placement, intent, isKept }) =>
-      placement.sport === sport && !isKept && !intent.hasStrengthBlock && !intent.isBrick,
+    (slot) => slot.sport === sport && !slot.isKept && !slot.hasStrengthBlock && !slot.isBrick,
   );
-  if (candidates.length === 0) return slots;
-  const slot = candidates.find(({ placement }) => !placement.isLong) ?? candidates[0];
-  const hardSlots = changeIntent(slots, slot, { purpose: 'pickUps', level: 1 }, weekContext);
-  const separatedSlots = separateHardDays(hardSlots, weekContext);
-  const reductions = [trimMinutes, lowerEasySlotToZone1];
-  const reduced = reduceWhile(isOverloaded, reductions, separatedSlots, weekContext);
-  return reduced.isValid ? reduced.slots : undefined;
+  if (candidates.length === 0) return true;
+  const slot = candidates.find(({ isLong }) => !isLong) ?? candidates[0];
+  changeIntent(slot, 'pickUps', 1, slots, weekContext);
+  separateHardDays(slots, weekContext);
+  if (!isOverloaded(slots, weekContext)) return true;
+  return reduceWhile(isOverloaded, [trimMinutes, lowerEasySlotToZone1], slots, weekContext);
 }
 
-/** Returns the slots of a week's last seven days within the rules, or undefined if impossible. */
+/** Reduces the slots of a week's last seven days to the rules. Returns false if that is impossible. */
 export function fitToLoadRules(slots, weekContext) {
-  const hasTest = slots.some(({ intent, isKept }) => intent.purpose === 'test' && !isKept);
-  const trimmed = reduceWhile(isTooLong, [trimMinutes], slots, weekContext);
-  if (!trimmed.isValid) return undefined;
-  const separatedSlots = separateHardDays(trimmed.slots, weekContext);
-  const fittedSlots = limitHardShareAndLoad(separatedSlots, hasTest, weekContext);
-  return fittedSlots && ensureHardMinutes(fittedSlots, weekContext);
+  const hasTest = slots.some((slot) => slot.purpose === 'test' && !slot.isKept);
+  if (!limitVolume(slots, weekContext)) return false;
+  separateHardDays(slots, weekContext);
+  return (
+    limitHardShareAndLoad(slots, hasTest, weekContext) && ensureHardMinutes(slots, weekContext)
+  );
 }

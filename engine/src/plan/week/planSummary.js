@@ -84,7 +84,8 @@ export function addWeekStart(summary, outline) {
  * - phase is that of the block's first week, and cycleIndex counts the earlier blocks of that
  *   phase;
  * - isFirst is true at the start of a plan, after a restart and after a race;
- * - weekCount and keySessions, the latest by sport, are those of its earlier weeks.
+ * - weekCount counts its earlier weeks, and keySessions has the `{ purpose, session }` of their
+ *   latest key session by sport.
  */
 export function getBlock(summary, phase) {
   const { block, blockCounts, lastLoadingWeek, isRestart, raceWeek } = summary;
@@ -99,7 +100,7 @@ function countSession(summary, session, weekIndex) {
   counts[purpose] = (counts[purpose] ?? 0) + 1;
   if (purpose === 'test') summary.testWeekIndexes[sport] = weekIndex;
   const isKey = KEY_PURPOSES.includes(purpose) && !session.replacedTemplateId;
-  if (isKey && summary.block) summary.block.keySessions[session.sport] = session;
+  if (isKey && summary.block) summary.block.keySessions[session.sport] = { purpose, session };
   const sessions = summary.recentSessions[session.sport === 'brick' ? 'bike' : session.sport];
   sessions.push(session);
   if (sessions.length > GROWTH_DAY_COUNT) sessions.shift();

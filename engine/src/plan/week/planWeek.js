@@ -1,4 +1,4 @@
-// The steps that turn a weekContext into a baseline week. slot.js lists what each step returns.
+// The steps that turn a weekContext into a baseline week. slot.js lists the fields that each step sets.
 import { compareByDate } from '../../ranges.js';
 import { omitAbsentFields } from '../../records.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
@@ -10,36 +10,41 @@ import { createLeadInSlots } from './leadIn.js';
 import { fitToLoadRules, limitHardShare, separateHardDays } from './loadRules.js';
 import { prescribeSlots } from './prescribe.js';
 import { chooseIntents } from './purposes.js';
-import { sumLoad } from './slot.js';
+import { createSlot, sumLoad } from './slot.js';
 import { addStrengthBlock } from './strengthBlock.js';
 import { addTest, getTestContext, listDueTestSports } from './thresholdTests.js';
 
 function createSlots(sessionCount, weekContext) {
-  const placements = layOutWeek(sessionCount, weekContext);
-  const intents = chooseIntents(placements, weekContext);
-  return allocateDurations(placements, intents, weekContext);
+  const slots = layOutWeek(sessionCount, weekContext).map((placement) =>
+    createSlot(placement, weekContext.datesByWeekday[placement.weekday]),
+  );
+  chooseIntents(slots, weekContext);
+  allocateDurations(slots, weekContext);
+  return slots;
 }
 
-/** Returns newSlots with their sessions, or undefined when they cannot keep the load rules. */
+/** Returns the kept slots and newSlots with their sessions, or undefined if they break a load rule. */
 function completeSlots(newSlots, weekContext) {
-  let slots = addContinuousSwim(newSlots, weekContext);
-  slots = addStrengthBlock(slots, weekContext);
-  slots = mergeWithKeptSlots(slots, weekContext);
-  slots = prescribeSlots(slots.slice().sort(compareByDate), weekContext);
-  return fitToLoadRules(slots, weekContext);
+  addContinuousSwim(newSlots, weekContext);
+  addStrengthBlock(newSlots, weekContext);
+  const slots = mergeWithKeptSlots(newSlots, weekContext).sort(compareByDate);
+  prescribeSlots(slots, weekContext);
+  return fitToLoadRules(slots, weekContext) ? slots : undefined;
 }
 
 /** Returns the first valid slots of the last seven days: with a test, with none, or with fewer. */
 function planFullWeek(weekContext) {
   const { sessionsPerWeek } = weekContext.schedule;
   for (let sessionCount = sessionsPerWeek; sessionCount > 0; sessionCount -= 1) {
-    const newSlots = createSlots(sessionCount, weekContext);
+    let newSlots = createSlots(sessionCount, weekContext);
     // A week that the load limit leaves short of sessions takes no test.
     const testSports = sessionCount === sessionsPerWeek ? listDueTestSports(weekContext) : [];
     for (const testSport of testSports) {
-      const testSlots = addTest(newSlots, testSport, weekContext);
-      const slots = testSlots && completeSlots(testSlots, getTestContext(testSport, weekContext));
+      if (!addTest(newSlots, testSport, weekContext)) continue;
+      const slots = completeSlots(newSlots, getTestContext(testSport, weekContext));
       if (slots) return slots;
+      // The failed attempt has changed newSlots.
+      newSlots = createSlots(sessionCount, weekContext);
     }
     const slots = completeSlots(newSlots, weekContext);
     if (slots) return slots;
@@ -50,11 +55,13 @@ function planFullWeek(weekContext) {
 function addLeadIn(fullWeekSlots, weekContext) {
   if (weekContext.startDate >= weekContext.dates[0]) return fullWeekSlots;
   // With isKept on the last seven days, the rules change only the lead-in.
-  const finalSlots = fullWeekSlots.map((slot) => ({ ...slot, isKept: true }));
-  let slots = [...createLeadInSlots(finalSlots, weekContext), ...finalSlots];
-  slots = separateHardDays(prescribeSlots(slots, weekContext), weekContext);
-  slots = [...weekContext.keptLeadInSlots, ...slots].sort(compareByDate);
-  return limitHardShare(slots, weekContext).slots;
+  for (const slot of fullWeekSlots) slot.isKept = true;
+  const plannedSlots = [...createLeadInSlots(fullWeekSlots, weekContext), ...fullWeekSlots];
+  prescribeSlots(plannedSlots, weekContext);
+  separateHardDays(plannedSlots, weekContext);
+  const slots = [...weekContext.keptLeadInSlots, ...plannedSlots].sort(compareByDate);
+  limitHardShare(slots, weekContext);
+  return slots;
 }
 
 function addBeginnerSports({ race, abilities }) {

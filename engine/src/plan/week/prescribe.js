@@ -1,5 +1,9 @@
 // Selects each slot's workout template, which gives its session and workout.
-import { MAX_BEGINNER_LEVEL, selectTemplate } from '../../workouts/selectTemplate.js';
+import {
+  listBestTemplates,
+  MAX_BEGINNER_LEVEL,
+  rotateTemplates,
+} from '../../workouts/selectTemplate.js';
 import { substituteEquipment } from '../../workouts/substitution.js';
 import {
   avoidLastKeyTemplate,
@@ -9,7 +13,7 @@ import {
 } from './keySessions.js';
 import { findLadderTemplateId, limitSwimSteps } from './ladderTemplates.js';
 import { KEY_PURPOSES } from './planSummary.js';
-import { getOriginalTemplate, setDuration, setSession } from './slot.js';
+import { getOriginalTemplate, setSession } from './slot.js';
 
 const KEY_SESSIONS_PER_BLOCK = 3;
 
@@ -17,57 +21,46 @@ const KEY_SESSIONS_PER_BLOCK = 3;
  * Returns `{ rotationIndex, excludedTemplateIds }`: the count of prescribed sessions with slot's
  * sport and purpose, and the templates of the previous and the next session of that sport.
  */
-function getRotation({ placement, intent, date }, slots, { summary, keptLeadInSlots }) {
-  const { sport, plannedSport } = placement;
-  const { purpose, isBrick } = intent;
-  let rotationIndex = summary.sessionCounts[isBrick ? 'brick' : plannedSport][purpose] ?? 0;
-  let previousSession = summary.recentSessions[sport].at(-1);
+function getRotation(slot, slots, { summary, keptLeadInSlots }) {
+  const { sport, purpose, date } = slot;
+  const recentSessions = summary.recentSessions[sport];
+  let rotationIndex =
+    summary.sessionCounts[slot.isBrick ? 'brick' : slot.plannedSport][purpose] ?? 0;
+  let previousSession = recentSessions.at(-1);
   let nextSession;
   const weekSlots = keptLeadInSlots.length > 0 ? [...keptLeadInSlots, ...slots] : slots;
-  for (let index = 0; index < weekSlots.length; index += 1) {
-    const other = weekSlots[index];
-    if (!other.session || other.placement.sport !== sport || other.placement === placement)
-      continue;
-    if (other.intent.purpose === purpose) rotationIndex += 1;
+  weekSlots.forEach((other) => {
+    if (other.sport !== sport || !other.session || other === slot) return;
+    if (other.purpose === purpose) rotationIndex += 1;
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
-  }
-  return {
-    rotationIndex,
-    excludedTemplateIds: [previousSession?.templateId, nextSession?.templateId],
-  };
+  });
+  const excludedTemplateIds = [previousSession?.templateId, nextSession?.templateId];
+  return { rotationIndex, excludedTemplateIds };
 }
 
-function createSession({ date, placement, intent, durationMin }, templateId, weekContext) {
-  const { plannedSport, isLong } = placement;
-  const { swimPaceSec, goal } = weekContext;
+function createSession(slot, templateId, weekContext) {
+  const { date, plannedSport, isLong, durationMin, level } = slot;
+  const { swimPaceSec } = weekContext;
   const id = `${date}:${plannedSport}`;
-  const sport = intent.isBrick ? 'brick' : placement.sport;
-  const session = { id, date, sport, isLong, templateId, durationMin, level: intent.level };
+  const sport = slot.isBrick ? 'brick' : slot.sport;
+  const session = { id, date, sport, isLong, templateId, durationMin, level };
   if (plannedSport === 'swim' && swimPaceSec) session.swimPaceSec = swimPaceSec;
-  if (intent.purpose === 'raceDistance') session.raceSwimM = goal.legs.swimM;
-  if (intent.continuousSwimM) session.continuousSwimM = intent.continuousSwimM;
-  if (intent.hasStrengthBlock) session.hasStrengthBlock = true;
+  if (slot.purpose === 'raceDistance') session.raceSwimM = weekContext.goal.legs.swimM;
+  if (slot.continuousSwimM) session.continuousSwimM = slot.continuousSwimM;
+  if (slot.hasStrengthBlock) session.hasStrengthBlock = true;
   return session;
 }
 
 function selectTemplateId(slot, rotation, { goal, abilities }) {
-  const { placement, intent, durationMin } = slot;
-  const sport = intent.isBrick ? 'brick' : placement.plannedSport;
+  const sport = slot.isBrick ? 'brick' : slot.plannedSport;
   // A beginner's runs and bricks come from findLadderTemplateId.
-  const isBeginner =
-    (sport === 'swim' || sport === 'bike') && Boolean(abilities[placement.sport]?.isBeginner);
-  return selectTemplate({
-    sport,
-    purpose: intent.purpose,
-    level:
-      isBeginner && !placement.isLong ? Math.min(intent.level, MAX_BEGINNER_LEVEL) : intent.level,
-    goal: goal.pacingGoals?.[sport] ?? goal.name,
-    isBeginner,
-    durationMin,
-    rotationIndex: rotation.rotationIndex,
-    excludedTemplateIds: rotation.excludedTemplateIds,
-  }).id;
+  const isBeginner = (sport === 'swim' || sport === 'bike') && abilities[slot.sport]?.isBeginner;
+  const level = isBeginner && !slot.isLong ? Math.min(slot.level, MAX_BEGINNER_LEVEL) : slot.level;
+  const pacingGoal = goal.pacingGoals?.[sport] ?? goal.name;
+  const { purpose, durationMin } = slot;
+  const templates = listBestTemplates(sport, purpose, pacingGoal, durationMin, level, isBeginner);
+  return rotateTemplates(templates, rotation).id;
 }
 
 function createKeySession(slot, rotation, weekContext) {
@@ -86,47 +79,42 @@ function createKeySession(slot, rotation, weekContext) {
 }
 
 function createPlannedSession(slot, rotation, weekContext) {
-  const { placement, intent } = slot;
   const ladderTemplateId = findLadderTemplateId(slot, weekContext.abilities);
   if (ladderTemplateId) return createSession(slot, ladderTemplateId, weekContext);
-  const isKey = placement.sport === placement.plannedSport && KEY_PURPOSES.includes(intent.purpose);
+  const isKey = slot.sport === slot.plannedSport && KEY_PURPOSES.includes(slot.purpose);
   if (isKey) return createKeySession(slot, rotation, weekContext);
   return createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
 }
 
-/**
- * Returns slot with a session whose template its neighbours in slots, sorted by date, do not use.
- */
+/** Gives slot a session whose template its neighbours in slots, sorted by date, do not use. */
 export function prescribeSlot(slot, slots, weekContext) {
-  const { sport, equipment } = slot.placement;
+  const { sport } = slot;
   const rotation = getRotation(slot, slots, weekContext);
   const plannedSession = createPlannedSession(slot, rotation, weekContext);
   const mayBeReplaced = sport === 'dryland' || sport === 'strength';
   const session = mayBeReplaced
-    ? substituteEquipment(plannedSession, equipment, rotation)
+    ? substituteEquipment(plannedSession, slot.equipment, rotation)
     : plannedSession;
-  return setSession(slot, sport === 'swim' ? limitSwimSteps(session, weekContext) : session);
+  setSession(slot, sport === 'swim' ? limitSwimSteps(session, weekContext) : session);
 }
 
-/** Returns slots, each with a session. */
+/** Gives a session to each of slots that has none. */
 export function prescribeSlots(slots, weekContext) {
-  const prescribedSlots = slots.slice();
-  slots.forEach((slot, index) => {
-    if (!slot.session) prescribedSlots[index] = prescribeSlot(slot, prescribedSlots, weekContext);
+  slots.forEach((slot) => {
+    if (!slot.session) prescribeSlot(slot, slots, weekContext);
   });
-  return prescribedSlots;
 }
 
-/** Returns a prescribed slot with a lower durationMin. Its template stays while that fits. */
+/** Lowers the durationMin of a prescribed slot. Its template stays while that fits. */
 export function shortenSlot(slot, durationMin, slots, weekContext) {
   const { minDurationMin, purpose } = getOriginalTemplate(slot.session);
-  const shortenedSlot = setDuration(slot, durationMin);
-  return durationMin < minDurationMin || purpose === 'runWalk'
-    ? prescribeSlot(shortenedSlot, slots, weekContext)
-    : setSession(shortenedSlot, { ...slot.session, durationMin });
+  slot.durationMin = durationMin;
+  if (durationMin < minDurationMin || purpose === 'runWalk')
+    prescribeSlot(slot, slots, weekContext);
+  else setSession(slot, { ...slot.session, durationMin });
 }
 
-/** Returns a prescribed slot with the level of its session reduced by 1. */
+/** Reduces the level of a prescribed slot's session by 1. */
 export function lowerSlotLevel(slot) {
-  return setSession(slot, { ...slot.session, level: slot.session.level - 1 });
+  setSession(slot, { ...slot.session, level: slot.session.level - 1 });
 }

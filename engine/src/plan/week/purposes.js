@@ -1,10 +1,9 @@
-// Chooses the intent, with its purpose, of each placement of a week.
+// Chooses the intent, with its purpose, of each slot of a week.
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { isLoadingWeek, WEEKS_PER_BLOCK } from '../outline/phases.js';
 import { isRehearsalWeek } from './longSessions.js';
 import { isBesideHardDay } from './placement.js';
 import { KEY_PURPOSES } from './planSummary.js';
-import { createIntent } from './slot.js';
 
 const OPEN_WATER_WEEK_COUNT = 6;
 const MIN_OPEN_WATER_SWIM_M = 100;
@@ -63,16 +62,16 @@ const BEGINNER_KEY_PURPOSES = { bike: 'tempo', run: 'pickUps' };
 const EASY_RACE_PURPOSES = { racePace: 'tempo', opener: 'pickUps', longRacePace: 'long' };
 
 /** Returns the purpose that a slot has when it holds no hard minutes. */
-export function getEasyPurpose({ placement, intent }) {
-  if (placement.plannedSport === 'strength') return 'strength';
-  return placement.isLong || intent?.isBrick ? 'long' : 'endurance';
+export function getEasyPurpose({ plannedSport, isLong, isBrick }) {
+  if (plannedSport === 'strength') return 'strength';
+  return isLong || isBrick ? 'long' : 'endurance';
 }
 
-/** Tells whether placement is on endDate, the day before a hard session of the next week. */
-export function precedesHardDay(placement, placements, { datesByWeekday, dates, endDate }) {
+/** Tells whether slot is on endDate, the day before a hard session of the next week. */
+export function precedesHardDay(slot, slots, { datesByWeekday, dates, endDate }) {
   return (
-    datesByWeekday[placement.weekday] === endDate &&
-    placements.some((other) => other.mayBeHard && datesByWeekday[other.weekday] === dates[0])
+    datesByWeekday[slot.weekday] === endDate &&
+    slots.some((other) => other.mayBeHard && datesByWeekday[other.weekday] === dates[0])
   );
 }
 
@@ -84,12 +83,12 @@ function getBlockKind({ phase, block, weeksToRace, goal }) {
 }
 
 /** Tells whether the calendar put a key ride or run beside a session that is hard in this week. */
-function isBesideHardSession(placement, placements, weekContext) {
-  if (placement.mayBeHard || !isRideOrRun(placement)) return false;
-  const otherPlacements = isRehearsalWeek(weekContext)
-    ? placements
-    : placements.filter(({ isLongDay }) => !isLongDay);
-  return isBesideHardDay({ ...placement, mayBeHard: true }, otherPlacements);
+function isBesideHardSession(slot, slots, weekContext) {
+  if (slot.mayBeHard || !isRideOrRun(slot)) return false;
+  const otherSlots = isRehearsalWeek(weekContext)
+    ? slots
+    : slots.filter(({ isLongDay }) => !isLongDay);
+  return isBesideHardDay({ weekday: slot.weekday, mayBeHard: true }, otherSlots);
 }
 
 function getKeyPurpose({ plannedSport, sport }, weekContext) {
@@ -103,97 +102,94 @@ function getKeyPurpose({ plannedSport, sport }, weekContext) {
   return purpose === 'speed' && block.isFirst ? cycle[0] : purpose;
 }
 
-function getSwimPurpose(placement, placements, weekContext) {
+function getSwimPurpose(slot, slots, weekContext) {
   const { phase, phaseWeekCount } = weekContext;
-  const isOnlySwim = !placements.some(
-    (other) => other.plannedSport === 'swim' && other !== placement,
-  );
+  const isOnlySwim = !slots.some((other) => other.plannedSport === 'swim' && other !== slot);
   if (!isOnlySwim) {
     const isLongWeek = (phase === 'build' || phase === 'peak') && phaseWeekCount % 2 === 1;
     return isLongWeek ? 'raceDistance' : 'endurance';
   }
   const cycle = ONLY_SWIM_CYCLES[phase];
   const purpose = cycle[phaseWeekCount % cycle.length];
-  return purpose === 'key' ? getKeyPurpose(placement, weekContext) : purpose;
+  return purpose === 'key' ? getKeyPurpose(slot, weekContext) : purpose;
 }
 
 /** The long ride, or the long run without one, rehearses the race. So does every fourth long run. */
-function getLongPurpose(placement, placements, weekContext) {
+function getLongPurpose(slot, slots, weekContext) {
   const { phase, phaseWeekCount } = weekContext;
-  const isRehearsal =
-    placement.sport === 'bike' || placements.every(({ sport }) => sport !== 'bike');
+  const isRehearsal = slot.sport === 'bike' || slots.every(({ sport }) => sport !== 'bike');
   if (isRehearsal) return isRehearsalWeek(weekContext) ? 'longRacePace' : 'long';
   const isDue = phase === 'build' && phaseWeekCount % 4 === 1;
-  return isDue && !precedesHardDay(placement, placements, weekContext) ? 'longRacePace' : 'long';
+  return isDue && !precedesHardDay(slot, slots, weekContext) ? 'longRacePace' : 'long';
 }
 
-function getPlannedPurpose(placement, placements, weekContext) {
-  const { plannedSport, rank, isLong } = placement;
+function getPlannedPurpose(slot, slots, weekContext) {
+  const { plannedSport, rank, isLong } = slot;
   if (weekContext.race) return RACE_WEEK_PURPOSES[plannedSport][rank];
   if (rank === 1) {
-    const isEasy = isBesideHardSession(placement, placements, weekContext);
-    return isEasy ? 'endurance' : getKeyPurpose(placement, weekContext);
+    const isEasy = isBesideHardSession(slot, slots, weekContext);
+    return isEasy ? 'endurance' : getKeyPurpose(slot, weekContext);
   }
-  if (isLong) return getLongPurpose(placement, placements, weekContext);
-  if (rank === 0 && plannedSport === 'swim')
-    return getSwimPurpose(placement, placements, weekContext);
+  if (isLong) return getLongPurpose(slot, slots, weekContext);
+  if (rank === 0 && plannedSport === 'swim') return getSwimPurpose(slot, slots, weekContext);
   const purposes = weekContext.phase === 'recovery' ? RECOVERY_WEEK_PURPOSES : EASY_PURPOSES;
   return purposes[plannedSport][rank];
 }
 
 /** Returns purpose, or a gentler one where the athlete's ability in the sport calls for it. */
-function fitToAbility(purpose, placement, { abilities, block }) {
-  const { sport } = placement;
-  const { isBeginner, hasEasyRacePace, intervalMin } = abilities[sport] ?? {};
-  if (intervalMin) return getEasyPurpose({ placement });
-  const isKey = KEY_PURPOSES.includes(purpose);
+function fitToAbility(purpose, slot, { abilities, block }) {
+  const { sport } = slot;
+  const ability = abilities[sport];
+  if (ability?.intervalMin) return getEasyPurpose(slot);
+  const isBeginnerKey = ability?.isBeginner && KEY_PURPOSES.includes(purpose);
   if (sport === 'swim') {
-    if (purpose === 'opener' && (isBeginner || hasEasyRacePace)) return 'endurance';
-    return isKey && isBeginner ? 'technique' : purpose;
+    if (purpose === 'opener' && (ability.isBeginner || ability.hasEasyRacePace)) return 'endurance';
+    return isBeginnerKey ? 'technique' : purpose;
   }
-  if (isKey && isBeginner) return block.isFirst ? 'endurance' : BEGINNER_KEY_PURPOSES[sport];
+  if (isBeginnerKey) return block.isFirst ? 'endurance' : BEGINNER_KEY_PURPOSES[sport];
   // A race-pace brick has race pace in its run too.
   const isEasyBrick = purpose === 'longRacePace' && abilities.run.hasEasyRacePace;
-  return hasEasyRacePace || isEasyBrick ? (EASY_RACE_PURPOSES[purpose] ?? purpose) : purpose;
+  const isEasy = ability?.hasEasyRacePace || isEasyBrick;
+  return isEasy ? (EASY_RACE_PURPOSES[purpose] ?? purpose) : purpose;
 }
 
 /**
  * Full-distance race effort is in zone 2, so every brick has it. A half's last two have the most.
  */
-function createBrickIntent(purpose, { goal, phase, level }) {
+function setBrickIntent(slot, { goal, phase }) {
+  slot.isBrick = true;
   const pacingGoal = goal.pacingGoals?.brick ?? goal.name;
   const isPeak = phase === 'peak';
   const isRehearsal = pacingGoal === 'full' || (pacingGoal === 'half' && isPeak);
-  if (purpose !== 'longRacePace' || !isRehearsal) return createIntent(purpose, level, true);
-  return createIntent('raceRehearsal', isPeak ? FULL_REHEARSAL_LEVEL : level, true);
+  if (slot.purpose !== 'longRacePace' || !isRehearsal) return;
+  slot.purpose = 'raceRehearsal';
+  if (isPeak) slot.level = FULL_REHEARSAL_LEVEL;
 }
 
-function chooseIntent(placement, placements, weekContext) {
-  const { plannedSport, sport, isLong } = placement;
-  const level = sport === 'strength' && !isLoadingWeek(weekContext) ? 0 : weekContext.level;
-  if (plannedSport === 'strength') return createIntent('strength', level);
-  const plannedPurpose = getPlannedPurpose(placement, placements, weekContext);
-  const purpose = fitToAbility(plannedPurpose, placement, weekContext);
-  const isBrick = isLong && sport === 'bike' && isRehearsalWeek(weekContext);
-  return isBrick ? createBrickIntent(purpose, weekContext) : createIntent(purpose, level);
-}
-
-/** Returns the index of the swim that is in open water this week, or -1. */
-function findOpenWaterIndex(placements, intents, { weeksToRace, race, schedule, abilities, goal }) {
+/** Returns the swim of slots that is in open water this week, or undefined. */
+function findOpenWaterSlot(slots, { weeksToRace, race, schedule, abilities, goal }) {
   const { longestM } = abilities.swim;
   const isDue = !race && weeksToRace <= OPEN_WATER_WEEK_COUNT && schedule.equipment.openWater;
-  if (!isDue || longestM < MIN_OPEN_WATER_SWIM_M) return -1;
-  const [first, second] = placements.filter(({ sport }) => sport === 'swim');
+  if (!isDue || longestM < MIN_OPEN_WATER_SWIM_M) return undefined;
+  const [first, second] = slots.filter(({ sport }) => sport === 'swim');
   // A longest-ever swim is safer in the pool.
-  const isFirstReserved =
-    longestM < goal.legs.swimM || intents[placements.indexOf(first)]?.purpose === 'raceDistance';
-  return placements.indexOf(isFirstReserved ? (second ?? first) : first);
+  const isFirstReserved = longestM < goal.legs.swimM || first?.purpose === 'raceDistance';
+  return isFirstReserved ? (second ?? first) : first;
 }
 
-/** Returns the intent of each of placements. */
-export function chooseIntents(placements, weekContext) {
-  const intents = placements.map((placement) => chooseIntent(placement, placements, weekContext));
-  const openWaterIndex = findOpenWaterIndex(placements, intents, weekContext);
-  if (openWaterIndex >= 0) intents[openWaterIndex].purpose = 'openWater';
-  return intents;
+/** Sets the purpose, level and isBrick of each of slots. */
+export function chooseIntents(slots, weekContext) {
+  const { level } = weekContext;
+  slots.forEach((slot) => {
+    slot.level = slot.sport === 'strength' && !isLoadingWeek(weekContext) ? 0 : level;
+    slot.purpose =
+      slot.plannedSport === 'strength'
+        ? 'strength'
+        : fitToAbility(getPlannedPurpose(slot, slots, weekContext), slot, weekContext);
+    if (slot.isLong && slot.sport === 'bike' && isRehearsalWeek(weekContext)) {
+      setBrickIntent(slot, weekContext);
+    }
+  });
+  const openWaterSlot = findOpenWaterSlot(slots, weekContext);
+  if (openWaterSlot) openWaterSlot.purpose = 'openWater';
 }

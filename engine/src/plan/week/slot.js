@@ -1,11 +1,5 @@
-// A slot is a session while it is planned. It is immutable, and joins the results of the steps:
-// - placement, from layOutWeek: `{ plannedSport, sport, rank, isLong, isLongDay, weekday, … }`;
-// - intent, from chooseIntents: `{ purpose, level, isBrick, hasStrengthBlock, continuousSwimM }`;
-// - durationMin and bounds, from allocateDurations: `{ minDurationMin, preferredDurationMin,
-//   idealDurationMin, maxDurationMin }`. A slot goes below preferredDurationMin only when no other
-//   can;
-// - session and workout, from prescribeSlots.
-// A slot with isKept holds a stored session that no step may change.
+// A slot is a session while it is planned. Each attempt to plan a week creates its own slots, and the
+// steps of planWeek change them in place. A slot with isKept holds a session that no step may change.
 import { getWeekday } from '../../dates.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
@@ -20,9 +14,13 @@ export function getOriginalTemplate(session) {
   return getTemplate(session.replacedTemplateId ?? session.templateId, session.sport);
 }
 
-/** Returns the placement of an entry of the session mix on weekday, which has equipment. */
+/**
+ * Returns the placement of an entry of the session mix on weekday, which has equipment. A placement
+ * is a slot with no date, which every week with the same layout copies.
+ */
 export function createPlacement(entry, weekday, equipment) {
   const { plannedSport, rank, isLong, isLongDay, preferredWeekday } = entry;
+  const { minDurationMin = MIN_DURATION_MIN, typicalMin = MIN_DURATION_MIN } = entry;
   const substitution = getSubstitution(plannedSport, equipment);
   return {
     plannedSport,
@@ -30,34 +28,49 @@ export function createPlacement(entry, weekday, equipment) {
     rank,
     isLong,
     isLongDay,
+    isLimitedByLongDay: !isLongDay && isRideOrRun(substitution),
     preferredWeekday,
     // The long day's session and each sport's second session carry the hard riding and running.
     mayBeHard:
-      isRideOrRun(substitution) && preferredWeekday === undefined && (isLongDay || rank === 1),
+      preferredWeekday === undefined && (isLongDay || rank === 1) && isRideOrRun(substitution),
     weekday,
     equipment,
-    // The least that the session needs of its day, and what it takes where there is time.
-    durationMin: entry.minDurationMin ?? MIN_DURATION_MIN,
-    typicalMin: entry.typicalMin ?? MIN_DURATION_MIN,
-    maxDurationMin: substitution.maxDurationMin,
-  };
-}
-
-export function createIntent(purpose, level, isBrick = false) {
-  return { purpose, level, isBrick, hasStrengthBlock: false, continuousSwimM: undefined };
-}
-
-export function createSlot({ date, placement, intent, bounds, durationMin }) {
-  return {
-    date,
-    placement,
-    intent,
-    bounds,
-    durationMin,
+    // What the session takes of its day where there is time.
+    typicalMin,
+    date: null,
     isKept: false,
-    session: undefined,
-    workout: undefined,
+
+    // The intent, from chooseIntents, addStrengthBlock and addContinuousSwim.
+    purpose: null,
+    level: 0,
+    isBrick: false,
+    hasStrengthBlock: false,
+    continuousSwimM: 0,
+
+    // From allocateDurations. A slot goes below preferredDurationMin only when no other can.
+    durationMin: minDurationMin,
+    minDurationMin,
+    preferredDurationMin: 0,
+    idealDurationMin: 0,
+    maxDurationMin: substitution.maxDurationMin,
+
+    // From setSession.
+    session: null,
+    load: 0,
+    hardMin: 0,
   };
+}
+
+export function createSlot(placement, date) {
+  return { ...placement, date };
+}
+
+/** Gives slot session, and the load and hardMin of its workout. */
+export function setSession(slot, session) {
+  const { load, hardMin } = getWorkout(session);
+  slot.session = session;
+  slot.load = load;
+  slot.hardMin = hardMin;
 }
 
 /** Returns a slot with the sport, date, purpose and durationMin of a stored session. */
@@ -75,49 +88,23 @@ export function createSlotFromSession(session, { schedule, longDaySport }) {
     minDurationMin: durationMin,
     typicalMin: durationMin,
   };
-  return createSlot({
-    date,
-    placement: createPlacement(entry, weekday, getWeekdayAvailability(schedule, weekday).equipment),
-    intent: createIntent(template.purpose, level, template.sport === 'brick'),
-    durationMin,
-  });
+  const { equipment } = getWeekdayAvailability(schedule, weekday);
+  const slot = createSlot(createPlacement(entry, weekday, equipment), date);
+  slot.purpose = template.purpose;
+  slot.level = level;
+  slot.isBrick = template.sport === 'brick';
+  return slot;
 }
 
+/** The sport of a kept slot is that of its session, whatever the equipment is now. */
 export function createKeptSlot(session, weekContext) {
   const slot = createSlotFromSession(session, weekContext);
-  const workout = getWorkout(session);
-  const sport = slot.intent.isBrick ? 'bike' : session.sport;
-  const mayBeHard = workout.hardMin > 0 && isRideOrRun({ sport });
-  const placement = { ...slot.placement, sport, mayBeHard };
-  return { ...slot, placement, isKept: true, session, workout };
-}
-
-// Each slot passes through these two, so they name its fields: a spread takes several times as long.
-
-/** Returns slot with durationMin, and without a session. */
-export function setDuration({ date, placement, intent, bounds }, durationMin) {
-  return createSlot({ date, placement, intent, bounds, durationMin });
-}
-
-/** Returns slot with session and its workout. */
-export function setSession({ date, placement, intent, bounds, durationMin, isKept }, session) {
-  const workout = getWorkout(session);
-  return { date, placement, intent, bounds, durationMin, isKept, session, workout };
-}
-
-export function updateIntent(slot, changes) {
-  return { ...slot, intent: { ...slot.intent, ...changes } };
-}
-
-export function updateBounds(slot, changes) {
-  return { ...slot, bounds: { ...slot.bounds, ...changes } };
-}
-
-/** Returns a copy of slots with newSlot at the index of slot. */
-export function replaceSlot(slots, slot, newSlot) {
-  const newSlots = slots.slice();
-  newSlots[slots.indexOf(slot)] = newSlot;
-  return newSlots;
+  setSession(slot, session);
+  slot.isKept = true;
+  slot.sport = slot.isBrick ? 'bike' : session.sport;
+  slot.isLimitedByLongDay = !slot.isLongDay && isRideOrRun(slot);
+  slot.mayBeHard = slot.hardMin > 0 && isRideOrRun(slot);
+  return slot;
 }
 
 export function sumDurationMin(slots) {
@@ -125,9 +112,9 @@ export function sumDurationMin(slots) {
 }
 
 export function sumLoad(slots) {
-  return slots.reduce((totalLoad, slot) => totalLoad + slot.workout.load, 0);
+  return slots.reduce((totalLoad, slot) => totalLoad + slot.load, 0);
 }
 
 export function sumHardMin(slots) {
-  return slots.reduce((totalMin, slot) => totalMin + slot.workout.hardMin, 0);
+  return slots.reduce((totalMin, slot) => totalMin + slot.hardMin, 0);
 }

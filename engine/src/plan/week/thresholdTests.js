@@ -9,7 +9,6 @@ import { WEEKS_PER_BLOCK } from '../outline/phases.js';
 import { getMaxReservableMin, reserveDuration } from './durations.js';
 import { isRehearsalWeek } from './longSessions.js';
 import { precedesHardDay } from './purposes.js';
-import { replaceSlot, updateBounds } from './slot.js';
 
 const TEST_INTERVAL_WEEKS = 8;
 const TEST_PHASES = ['base', 'build'];
@@ -51,11 +50,10 @@ export function getTestContext(sport, weekContext) {
 
 /** Returns the sport's hard slot, or its only slot, unless that rehearses the race. */
 function findTestSlot(slots, sport, weekContext) {
-  const sportSlots = slots.filter(({ placement }) => placement.sport === sport);
+  const sportSlots = slots.filter((other) => other.sport === sport);
   const slot = sportSlots[1] ?? sportSlots[0];
   const isRehearsal =
-    (slot?.placement.isLong && isRehearsalWeek(weekContext)) ||
-    RACE_SWIM_PURPOSES.includes(slot?.intent.purpose);
+    (slot?.isLong && isRehearsalWeek(weekContext)) || RACE_SWIM_PURPOSES.includes(slot?.purpose);
   return isRehearsal ? undefined : slot;
 }
 
@@ -63,24 +61,22 @@ function findTestSlot(slots, sport, weekContext) {
  * Without this minimum, a week of short sessions takes all of a test's minutes from the long run.
  */
 function raiseLongRunMinimum(slots) {
-  const longRun = slots.find(({ placement }) => placement.sport === 'run' && placement.isLong);
-  if (!longRun) return slots;
+  const longRun = slots.find((slot) => slot.isLong && slot.sport === 'run');
+  if (!longRun) return;
   const keptMin = roundToStep(MIN_LONG_RUN_SHARE * longRun.durationMin);
-  const minDurationMin = Math.max(longRun.bounds.minDurationMin, keptMin);
-  return replaceSlot(slots, longRun, updateBounds(longRun, { minDurationMin }));
+  longRun.minDurationMin = Math.max(longRun.minDurationMin, keptMin);
 }
 
-/** Returns slots with the test of sport in one of them, or undefined when none can hold it. */
+/** Puts the test of sport in one of slots. Returns false, with no change, when none can hold it. */
 export function addTest(slots, sport, weekContext) {
   const slot = findTestSlot(slots, sport, weekContext);
-  if (!slot) return undefined;
-  const [{ id: templateId }] = listTemplates(sport, 'test');
+  if (!slot) return false;
+  const templateId = listTemplates(sport, 'test')[0].id;
   const requiredMin = getMinDurationMin({ templateId, swimPaceSec: weekContext.swimPaceSec });
-  if (requiredMin > getMaxReservableMin(slot, slots, weekContext)) return undefined;
-  const placements = slots.map(({ placement }) => placement);
-  if (sport === 'run' && precedesHardDay(slot.placement, placements, weekContext)) return undefined;
-  const boundedSlots = raiseLongRunMinimum(slots);
-  const boundedSlot = boundedSlots[slots.indexOf(slot)];
-  const reservation = { slot: boundedSlot, changes: { purpose: 'test' }, requiredMin };
-  return reserveDuration(boundedSlots, reservation, weekContext);
+  if (requiredMin > getMaxReservableMin(slot, slots, weekContext)) return false;
+  if (sport === 'run' && precedesHardDay(slot, slots, weekContext)) return false;
+  raiseLongRunMinimum(slots);
+  slot.purpose = 'test';
+  reserveDuration(slot, requiredMin, slots, weekContext);
+  return true;
 }
