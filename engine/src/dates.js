@@ -1,9 +1,11 @@
 // All date arithmetic. A date is a local `YYYY-MM-DD` string, so dates compare as strings.
 // Day arithmetic uses a UTC Date, because moment is too slow for loops on a runtime with no JIT.
+import times from 'lodash/times.js';
 import moment from 'moment';
 
 const DAY_MS = 86_400_000;
-const MIN_DAYS_PER_MONTH = 28;
+const YEAR_PREFIX_LENGTH = 'YYYY-'.length;
+const LEAP_YEAR_MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 export const DAYS_PER_WEEK = 7;
 
@@ -13,6 +15,16 @@ export const WEEKDAY_NAMES = moment.weekdays();
 function formatTwoDigits(value) {
   return value < 10 ? `0${value}` : `${value}`;
 }
+
+/** The `MM-DD` of each day of a leap year. */
+const MONTH_DAYS = LEAP_YEAR_MONTH_LENGTHS.flatMap((dayCount, monthIndex) =>
+  times(
+    dayCount,
+    (dayIndex) => `${formatTwoDigits(monthIndex + 1)}-${formatTwoDigits(dayIndex + 1)}`,
+  ),
+);
+const MONTH_DAY_INDEXES = new Map(MONTH_DAYS.map((monthDay, index) => [monthDay, index]));
+const LEAP_DAY_INDEX = MONTH_DAY_INDEXES.get('02-29');
 
 /** Returns the days from 1970-01-01 to date. Loops compare and subtract these faster than dates. */
 export function getEpochDay(date) {
@@ -28,9 +40,14 @@ export function formatEpochDay(epochDay) {
 }
 
 export function addDays(date, dayCount) {
-  // Most calls stay within the month, and need no Date.
-  const day = Number(date.slice(8)) + dayCount;
-  if (day >= 1 && day <= MIN_DAYS_PER_MONTH) return date.slice(0, 8) + formatTwoDigits(day);
+  // Most calls reach neither 29 February nor another year, and need no Date.
+  const index = MONTH_DAY_INDEXES.get(date.slice(YEAR_PREFIX_LENGTH));
+  const newIndex = index + dayCount;
+  const isSameInEveryYear =
+    index < LEAP_DAY_INDEX
+      ? newIndex >= 0 && newIndex < LEAP_DAY_INDEX
+      : newIndex > LEAP_DAY_INDEX && newIndex < MONTH_DAYS.length;
+  if (isSameInEveryYear) return date.slice(0, YEAR_PREFIX_LENGTH) + MONTH_DAYS[newIndex];
   return formatEpochDay(getEpochDay(date) + dayCount);
 }
 

@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import range from 'lodash/range.js';
+
 import {
   addDays,
   addMilliseconds,
   countDaysBetween,
   countSecondsBetween,
+  formatEpochDay,
+  getEpochDay,
   getWeekday,
   getWeekdayName,
   listDates,
@@ -50,3 +54,17 @@ test('addMilliseconds carries into the next day', () => {
 test('countSecondsBetween compares instants with different offsets', () => {
   assert.equal(countSecondsBetween('2027-03-01T08:00:00+01:00', '2027-03-01T07:02:00Z'), 120);
 });
+
+for (const year of [2027, 2028]) {
+  test(`addDays agrees with epoch days on every date of ${year}`, () => {
+    const firstEpochDay = getEpochDay(`${year}-01-01`);
+    for (const epochDay of range(firstEpochDay, getEpochDay(`${year + 1}-01-01`))) {
+      for (const dayCount of [-366, -60, -1, 0, 1, 60, 366]) {
+        assert.equal(
+          addDays(formatEpochDay(epochDay), dayCount),
+          formatEpochDay(epochDay + dayCount),
+        );
+      }
+    }
+  });
+}
