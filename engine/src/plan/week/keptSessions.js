@@ -1,5 +1,6 @@
 // Fits a replanned week around its kept sessions: those that are past or logged.
 import filter from 'lodash/filter.js';
+import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -8,7 +9,7 @@ import { floorToStep, MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
 import { findPlacementConflict, getRemainingMinutes } from '../../schedule/placementConflict.js';
 import { getMaxBesideLongDay, getMaxDuration } from './durationLimits.js';
-import { rankPlacements } from './placement.js';
+import { createOption } from './placement.js';
 import { getEasyPurpose } from './purposes.js';
 import { sumLoad } from './slot.js';
 
@@ -57,16 +58,13 @@ export function shortenToDate(slot, otherSlots, weekContext) {
 
 /** Moves slot to the best date that has room beside otherSlots. Returns false when none has. */
 function moveSlot(slot, otherSlots, weekContext) {
-  const { dates, datesByWeekday } = weekContext;
-  const durationMin = slot.minDurationMin;
-  const [placement] = rankPlacements(
-    dates.map((date) => ({ ...slot, durationMin, weekday: getWeekday(date) })),
-    otherSlots,
-    datesByWeekday.map((date) => getPlannedDayAvailability(date, weekContext)),
-  );
-  if (!placement) return false;
-  slot.weekday = placement.weekday;
-  slot.date = datesByWeekday[slot.weekday];
+  const options = weekContext.dates.flatMap((date) => {
+    const placement = { ...slot, durationMin: slot.minDurationMin, weekday: getWeekday(date) };
+    return createOption(placement, otherSlots, getPlannedDayAvailability(date, weekContext)) ?? [];
+  });
+  if (options.length === 0) return false;
+  slot.weekday = minBy(options, 'cost').placement.weekday;
+  slot.date = weekContext.datesByWeekday[slot.weekday];
   shortenToDate(slot, otherSlots, weekContext);
   return true;
 }

@@ -38,7 +38,7 @@ const PLACEMENT_ORDER = [
 function searchLayout(entries, layout, bestLayout, days) {
   const { placements, deviationCount } = layout;
   if (entries.length === 0) return layout;
-  const options = listOptions(entries, placements, days);
+  const options = listOptions(entries[0], entries.length, layout, days);
   // A second deviation helps only between the hard and long sessions, which constrain each other.
   const mayDeviate =
     deviationCount === 0 ||
@@ -46,8 +46,10 @@ function searchLayout(entries, layout, bestLayout, days) {
   return options.slice(0, mayDeviate ? undefined : 1).reduce((best, option, index) => {
     const penalty = layout.penalty + option.penalty;
     if (penalty >= best.penalty) return best;
+    const { placement } = option;
     const nextLayout = {
-      placements: placements.concat(option.placement ?? []),
+      placements: placement ? [...placements, placement] : placements,
+      emptyWeekdays: layout.emptyWeekdays.filter((weekday) => weekday !== placement?.weekday),
       penalty,
       deviationCount: deviationCount + Math.sign(index),
     };
@@ -60,14 +62,16 @@ function getPlacementOrder({ candidates }, days) {
   return index === -1 ? PLACEMENT_ORDER.length : index;
 }
 
-function describeDays(options) {
-  const { availabilities, requiredWeekday } = options;
+function describeDays({ availabilities, longDay, requiredWeekday, isNewRunner }) {
   const trainingWeekdays = WEEKDAYS.filter((weekday) => !availabilities[weekday].conflictCode);
   const poolWeekdays = trainingWeekdays.filter((weekday) => availabilities[weekday].equipment.pool);
   const isFilled = (weekday) =>
     availabilities[weekday].maxMinutes >= MIN_FILLED_DAY_MINUTES || weekday === requiredWeekday;
   return {
-    ...options,
+    availabilities,
+    longDay,
+    requiredWeekday,
+    isNewRunner,
     trainingWeekdays,
     poolWeekdays,
     filledWeekdays: trainingWeekdays.filter(isFilled),
@@ -90,7 +94,12 @@ export function placeEntries(entries, options) {
     ...entry,
   }));
   const orderedEntries = sortBy(searchEntries, (entry) => getPlacementOrder(entry, days));
-  const emptyLayout = { placements: [], penalty: 0, deviationCount: 0 };
+  const emptyLayout = {
+    placements: [],
+    emptyWeekdays: days.filledWeekdays,
+    penalty: 0,
+    deviationCount: 0,
+  };
   const { placements } = searchLayout(orderedEntries, emptyLayout, { penalty: Infinity }, days);
   return entries.flatMap(({ plannedSport, rank }) =>
     placements.filter((other) => other.plannedSport === plannedSport && other.rank === rank),

@@ -1,7 +1,5 @@
-// Ranks the weekdays that a session could have. Weeks repeat, so the last day of a week and its
+// Rates the weekdays that a session could have. Weeks repeat, so the last day of a week and its
 // first count as consecutive.
-import sumBy from 'lodash/sumBy.js';
-
 import { DAYS_PER_WEEK } from '../../dates.js';
 import { findPlacementConflict } from '../../schedule/placementConflict.js';
 import { countDaysApart } from '../outline/calendar.js';
@@ -32,13 +30,11 @@ export function isHardOrLong({ mayBeHard, isLong }) {
 /** Only a sport's first session may take from the reserved minutes of another. */
 function hasReservedMinutes(placement, dayPlacements, { maxMinutes }) {
   if (maxMinutes === Infinity || isFirstOfSport(placement)) return true;
-  return (
-    sumBy([placement, ...dayPlacements], (other) => getReservedMin(other, maxMinutes)) <= maxMinutes
+  const reservedMin = dayPlacements.reduce(
+    (totalMin, other) => totalMin + getReservedMin(other, maxMinutes),
+    getReservedMin(placement, maxMinutes),
   );
-}
-
-function listDayPlacements({ weekday }, placements) {
-  return placements.filter((other) => other.weekday === weekday);
+  return reservedMin <= maxMinutes;
 }
 
 /** Tells whether placement may be hard, as may one of placements on its day or an adjacent one. */
@@ -46,15 +42,6 @@ export function isBesideHardDay({ weekday, mayBeHard }, placements) {
   return (
     mayBeHard &&
     placements.some((other) => other.mayBeHard && countDaysApart(other.weekday, weekday) < 2)
-  );
-}
-
-function canPlace(placement, placements, availability) {
-  const dayPlacements = listDayPlacements(placement, placements);
-  return (
-    !findPlacementConflict(placement, dayPlacements, availability) &&
-    hasReservedMinutes(placement, dayPlacements, availability) &&
-    !isBesideHardDay(placement, placements)
   );
 }
 
@@ -76,38 +63,40 @@ function getPairCost(placement, other) {
   return other.isLong ? COSTS.sharesDayWithLongRun : COSTS.sharesDay;
 }
 
-/** Returns the minutes of placement.typicalMin that its day has no room for beside placements. */
-export function getLostMin(placement, placements, { maxMinutes }) {
+/** Returns the minutes of placement.typicalMin that its day has no room for beside dayPlacements. */
+function getLostMin(placement, dayPlacements, { maxMinutes }) {
   if (maxMinutes === Infinity) return 0;
-  const usedMin = sumBy(listDayPlacements(placement, placements), (other) => other.typicalMin);
+  const usedMin = dayPlacements.reduce((totalMin, other) => totalMin + other.typicalMin, 0);
   return Math.max(0, placement.typicalMin - Math.max(0, maxMinutes - usedMin));
 }
 
-function getCost(placement, placements, availability) {
-  const { weekday, preferredWeekday = weekday } = placement;
-  const preferenceCost = COSTS.eachDayFromPreferredDay * countDaysApart(weekday, preferredWeekday);
+function getCost(placement, placements, dayPlacements, lostMin) {
+  const { weekday, preferredWeekday } = placement;
+  const dayCount = preferredWeekday === undefined ? 0 : countDaysApart(weekday, preferredWeekday);
   const weekCost = placements.reduce(
     (total, other) => total + getPairCost(placement, other),
-    preferenceCost,
+    COSTS.eachDayFromPreferredDay * dayCount,
   );
-  const lostMin = getLostMin(placement, placements, availability);
   if (lostMin === 0) return weekCost;
-  const joinsHardSession = listDayPlacements(placement, placements).some(
-    (other) => other.mayBeHard,
-  );
+  const joinsHardSession = dayPlacements.some((other) => other.mayBeHard);
   return (
     weekCost + COSTS.eachLostMinute * lostMin + (joinsHardSession ? COSTS.shortensHardSession : 0)
   );
 }
 
-/** Returns those of candidates that may join placements, the least costly first. */
-export function rankPlacements(candidates, placements, availabilities) {
-  return candidates
-    .filter((placement) => canPlace(placement, placements, availabilities[placement.weekday]))
-    .map((placement) => ({
-      placement,
-      cost: getCost(placement, placements, availabilities[placement.weekday]),
-    }))
-    .sort((first, second) => first.cost - second.cost)
-    .map(({ placement }) => placement);
+/**
+ * Returns the option `{ placement, lostMin, cost, penalty }` of adding placement to placements, or
+ * undefined when a day with availability has no room for it. listOptions sets its penalty.
+ */
+export function createOption(placement, placements, availability) {
+  const { weekday } = placement;
+  const dayPlacements = placements.filter((other) => other.weekday === weekday);
+  const hasRoom =
+    !findPlacementConflict(placement, dayPlacements, availability) &&
+    hasReservedMinutes(placement, dayPlacements, availability) &&
+    !isBesideHardDay(placement, placements);
+  if (!hasRoom) return undefined;
+  const lostMin = getLostMin(placement, dayPlacements, availability);
+  const cost = getCost(placement, placements, dayPlacements, lostMin);
+  return { placement, lostMin, cost, penalty: 0 };
 }

@@ -2,7 +2,7 @@
 // penalty that is found; the costs of placement.js only order the weekdays whose penalties are
 // equal.
 import { countDaysApart } from '../outline/calendar.js';
-import { getLostMin, isBesideHardDay, isFirstOfSport, rankPlacements } from './placement.js';
+import { createOption, isBesideHardDay, isFirstOfSport } from './placement.js';
 
 // "First" is a sport's first session.
 const PENALTIES = {
@@ -46,36 +46,35 @@ function getSportPenalty(placement, placements, { hasPoolDays, isNewRunner }) {
 }
 
 /**
- * Returns the `{ placement, penalty }` of the first of entries on each weekday that has room beside
- * placements, the best first. With no such weekday, the one option has no placement.
+ * Returns the option of entry on each weekday that has room in layout, the best first. With no such
+ * weekday, the one option has only a penalty. remainingCount includes entry.
  */
-export function listOptions(entries, placements, days) {
-  const [entry] = entries;
-  const { availabilities, trainingWeekdays, filledWeekdays } = days;
-  const candidates = (entry.isLongDay ? [days.longDay] : trainingWeekdays).map((weekday) => {
-    const placement = entry.candidates[weekday];
-    return isBesideHardDay(placement, placements) ? { ...placement, mayBeHard: false } : placement;
+export function listOptions(entry, remainingCount, { placements, emptyWeekdays }, days) {
+  const { candidates } = entry;
+  const options = [];
+  (entry.isLongDay ? [days.longDay] : days.trainingWeekdays).forEach((weekday) => {
+    const candidate = candidates[weekday];
+    const placement = isBesideHardDay(candidate, placements)
+      ? { ...candidate, mayBeHard: false }
+      : candidate;
+    const option = createOption(placement, placements, days.availabilities[weekday]);
+    if (option) options.push(option);
   });
-  const rankedPlacements = rankPlacements(candidates, placements, availabilities);
-  if (rankedPlacements.length === 0) {
+  if (options.length === 0) {
     return [{ penalty: isFirstOfSport(entry) ? PENALTIES.unplacedFirst : PENALTIES.unplaced }];
   }
 
-  const emptyWeekdays = filledWeekdays.filter((day) =>
-    placements.every(({ weekday }) => weekday !== day),
-  );
-  const lostMinutes = rankedPlacements.map((placement) =>
-    getLostMin(placement, placements, availabilities[placement.weekday]),
-  );
-  const toleratedMin = Math.min(...lostMinutes) + TOLERATED_LOST_MIN;
+  const toleratedMin = Math.min(...options.map(({ lostMin }) => lostMin)) + TOLERATED_LOST_MIN;
   const minutePenalty = entry.isLong ? PENALTIES.eachLostLongMinute : PENALTIES.eachLostMinute;
-  const options = rankedPlacements.map((placement, index) => ({
-    placement,
-    penalty:
-      (placement === entry.candidates[placement.weekday] ? 0 : PENALTIES.madeEasy) +
-      Math.max(0, lostMinutes[index] - toleratedMin) * minutePenalty +
-      getEmptyDayPenalty(placement, emptyWeekdays, entries.length, days) +
-      getSportPenalty(placement, placements, days),
-  }));
-  return options.sort((first, second) => first.penalty - second.penalty);
+  options.forEach((option) => {
+    const { placement, lostMin } = option;
+    option.penalty =
+      (placement === candidates[placement.weekday] ? 0 : PENALTIES.madeEasy) +
+      Math.max(0, lostMin - toleratedMin) * minutePenalty +
+      getEmptyDayPenalty(placement, emptyWeekdays, remainingCount, days) +
+      getSportPenalty(placement, placements, days);
+  });
+  return options.sort(
+    (first, second) => first.penalty - second.penalty || first.cost - second.cost,
+  );
 }
