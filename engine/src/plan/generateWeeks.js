@@ -7,7 +7,7 @@ import { listWeeksInRange } from '../schedule/lookup.js';
 import { getProfileStart } from './outline/goal.js';
 import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
 import { getPostRaceStart } from './outline/postRace.js';
-import { extendSummary, summarizeWeeks } from './week/planSummary.js';
+import { addWeekStart, extendSummary, summarizeWeeks } from './week/planSummary.js';
 import { planWeek } from './week/planWeek.js';
 import { createWeekContext } from './week/weekContext.js';
 
@@ -60,15 +60,16 @@ export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} }
   const isKept = createKeptPredicate(state, { today, fromDate });
   const summary = summarizeWeeks(weeks);
 
-  for (const [weekOffset, outline] of outlines.entries()) {
+  outlines.forEach((outline, weekOffset) => {
     const postRaceStart = getPostRaceStart(state, weeks, outline);
     const startedOutline = postRaceStart ? { ...postRaceStart, ...outline } : outline;
     const previousSessions = listPreviousSessions(replacedWeeks, outline);
+    addWeekStart(summary, startedOutline);
     const week = planWeek(
       createWeekContext(startedOutline, state, { summary, fromDate, previousSessions, isKept }),
     );
     weeks.push(reuseEqualWeek(week, replacedWeeks[weekOffset]));
     extendSummary(summary, week);
-  }
+  });
   return updatePlan(state, { weeks });
 }

@@ -12,7 +12,7 @@ import {
   updatePlan,
 } from '../generateWeeks.js';
 import { reserveRemainingLoad } from '../week/keptSessions.js';
-import { summarizeWeeks } from '../week/planSummary.js';
+import { addWeekStart, summarizeWeeks } from '../week/planSummary.js';
 import { planWeek } from '../week/planWeek.js';
 import { addRemovedSessions } from '../week/removedSessions.js';
 import { createWeekContext } from '../week/weekContext.js';
@@ -30,6 +30,7 @@ export function replanLastWeek(state, outline, { today, fromDate, addedSessions,
   const earlierWeeks = state.plan.weeks.slice(0, -1);
   const replacedWeek = state.plan.weeks.at(-1);
   const summary = summarizeWeeks(earlierWeeks);
+  addWeekStart(summary, outline);
   const listSessions = (laterSessions) => {
     const sessions = mergeSessions([...replacedWeek.sessions, ...addedSessions], laterSessions);
     return listPreviousSessions([{ ...outline, sessions }], outline);

@@ -58,12 +58,11 @@ export function listRacePhaseLevels(weekCount, taperWeekCount) {
 
 /** Turns each base or build week that follows three loading weeks into a recovery week. */
 export function assignRecoveryWeeks(phaseLevels, previousWeeks) {
-  const allPhaseLevels = [...previousWeeks];
-  for (const phaseLevel of phaseLevels) {
-    const isDue = countBlockWeeks(allPhaseLevels) === LOADING_WEEKS_PER_BLOCK;
-    allPhaseLevels.push(
-      isDue && phaseLevel.phase in FIRST_LEVELS ? RECOVERY_PHASE_LEVEL : phaseLevel,
-    );
-  }
-  return allPhaseLevels.slice(previousWeeks.length);
+  let blockWeekCount = countBlockWeeks(previousWeeks);
+  return phaseLevels.map((plannedLevel) => {
+    const isDue = blockWeekCount >= LOADING_WEEKS_PER_BLOCK && plannedLevel.phase in FIRST_LEVELS;
+    const phaseLevel = isDue ? RECOVERY_PHASE_LEVEL : plannedLevel;
+    blockWeekCount = isLoadingWeek(phaseLevel) ? blockWeekCount + 1 : 0;
+    return phaseLevel;
+  });
 }

@@ -32,14 +32,18 @@ export function getMaxVolumeMin({ maxWeeklyHours }) {
 
 /** Counts removedSessions too, so that an edit's lack of room does not lower the later weeks. */
 function getTotals(week) {
-  const totals = { volumeMin: 0, load: 0, hardMin: 0 };
-  [...listFullWeekSessions(week), ...(week.removedSessions ?? [])].forEach((session) => {
-    const { load, hardMin } = getWorkout(session);
-    totals.volumeMin += session.durationMin;
-    totals.load += load;
-    totals.hardMin += hardMin;
-  });
-  return totals;
+  let volumeMin = 0;
+  let load = 0;
+  let hardMin = 0;
+  const addSession = (session) => {
+    const workout = getWorkout(session);
+    volumeMin += session.durationMin;
+    load += workout.load;
+    hardMin += workout.hardMin;
+  };
+  listFullWeekSessions(week).forEach(addSession);
+  week.removedSessions?.forEach(addSession);
+  return { volumeMin, load, hardMin };
 }
 
 /**
@@ -138,14 +142,15 @@ export function getWeekTarget(weekContext) {
   const lastLoading =
     lastLoadingWeek && !(isRestart && startingMin) ? getTotals(lastLoadingWeek) : undefined;
   const getTarget = isLoadingWeek(weekContext) ? getLoadingTarget : getReducedTarget;
+  const target = getTarget(weekContext, startingMin, lastLoading);
   return {
-    durationScale: 1,
-    minVolumeMin: 0,
-    heldVolumeMin: 0,
+    volumeMin: target.volumeMin,
+    durationScale: target.durationScale ?? 1,
+    minVolumeMin: target.minVolumeMin ?? 0,
+    heldVolumeMin: target.heldVolumeMin ?? 0,
     maxVolumeMin: getMaxVolumeMin(weekContext.schedule),
-    maxLoad: Infinity,
-    prioritizesVolume: false,
-    isLower: false,
-    ...getTarget(weekContext, startingMin, lastLoading),
+    maxLoad: target.maxLoad ?? Infinity,
+    prioritizesVolume: target.prioritizesVolume ?? false,
+    isLower: target.isLower ?? false,
   };
 }

@@ -8,8 +8,6 @@
 // - swim only, longestM and maxContinuousM: the longest step so far and allowed, or Infinity;
 //   canGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
 //   length.
-import dropWhile from 'lodash/dropWhile.js';
-
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
@@ -50,25 +48,28 @@ function getBeginnerSwimLimitMin(longestM) {
   return longestM < ASSUMED_LENGTHS.swim ? FIRST_DURATIONS_MIN.swim : MAX_BEGINNER_SWIM_MIN;
 }
 
-function getSwimProgress({ length, date }, weekCount, { recentSessions }) {
-  const swims = weekCount > 0 ? dropWhile(recentSessions.swim, (swim) => swim.date < date) : [];
+function listSwimsFrom(date, { recentSessions }) {
+  const index = recentSessions.swim.findIndex((swim) => swim.date >= date);
+  return index < 0 ? [] : recentSessions.swim.slice(index);
+}
+
+function setSwimProgress(ability, { length, date }, weekCount, summary) {
+  const swims = weekCount > 0 ? listSwimsFrom(date, summary) : [];
   const longestM = Math.max(length, ...swims.map(getSessionLongestM));
   // Weeks without a pool advance nothing.
   const stepCount = Math.min(weekCount, swims.length);
-  const lessonCount = listTemplates('swim', 'learnToSwim').length;
-  const needsLessons = length < POOL_LENGTH_M && stepCount < lessonCount;
-  return {
-    isBeginner: longestM < BEGINNER_LIMITS.swim,
-    maxDurationMin: getBeginnerSwimLimitMin(longestM),
-    longestM,
-    maxContinuousM: needsLessons ? POOL_LENGTH_M : getMaxContinuousSwimM(longestM),
-    canGrow: stepCount > 0 && !needsLessons,
-    lessonIndex: needsLessons ? stepCount : undefined,
-  };
+  const needsLessons =
+    length < POOL_LENGTH_M && stepCount < listTemplates('swim', 'learnToSwim').length;
+  ability.isBeginner = longestM < BEGINNER_LIMITS.swim;
+  ability.maxDurationMin = getBeginnerSwimLimitMin(longestM);
+  ability.longestM = longestM;
+  ability.maxContinuousM = needsLessons ? POOL_LENGTH_M : getMaxContinuousSwimM(longestM);
+  ability.canGrow = stepCount > 0 && !needsLessons;
+  if (needsLessons) ability.lessonIndex = stepCount;
 }
 
-function getRideProgress({ length }, weekCount) {
-  return { isBeginner: length < BEGINNER_LIMITS.bike && weekCount < BEGINNER_RIDE_WEEK_COUNT };
+function setRideProgress(ability, { length }, weekCount) {
+  ability.isBeginner = length < BEGINNER_LIMITS.bike && weekCount < BEGINNER_RIDE_WEEK_COUNT;
 }
 
 function isContinuousRun({ templateId, sport }) {
@@ -76,18 +77,20 @@ function isContinuousRun({ templateId, sport }) {
 }
 
 /** The first interval is at most half of length, and each loading week takes the next. */
-function getRunProgress({ length }, weekCount, { statedLengths, recentSessions }) {
-  if (length >= BEGINNER_LIMITS.run) return {};
+function setRunProgress(ability, { length }, weekCount, { statedLengths, recentSessions }) {
+  if (length >= BEGINNER_LIMITS.run) return;
   const firstIndex = RUN_INTERVALS_MIN.findLastIndex((intervalMin) => intervalMin <= length / 2);
   const index = Math.max(0, firstIndex) + weekCount;
-  if (index >= RUN_INTERVALS_MIN.length + EASY_RUNNING_WEEK_COUNT) return {};
+  if (index >= RUN_INTERVALS_MIN.length + EASY_RUNNING_WEEK_COUNT) return;
   const intervalMin = RUN_INTERVALS_MIN[index];
   // An earlier release, or a threshold that was since cleared, can have planned continuous runs.
-  if (intervalMin && !statedLengths.run && recentSessions.run.some(isContinuousRun)) return {};
-  return { isBeginner: true, hasEasyRacePace: true, intervalMin };
+  if (intervalMin && !statedLengths.run && recentSessions.run.some(isContinuousRun)) return;
+  ability.isBeginner = true;
+  ability.hasEasyRacePace = true;
+  ability.intervalMin = intervalMin;
 }
 
-const PROGRESS_GETTERS = { swim: getSwimProgress, bike: getRideProgress, run: getRunProgress };
+const PROGRESS_SETTERS = { swim: setSwimProgress, bike: setRideProgress, run: setRunProgress };
 
 function getStatedLimitMin(sport, { length }, weekCount, { intervalMin }) {
   const entryMin = FIRST_DURATIONS_MIN[sport];
@@ -111,16 +114,15 @@ function getAbility(sport, state, summary, isLoading) {
   const doneWeekCount = summary.loadingWeekCount - origin.loadingWeekCount;
   // A recovery or taper week stays at the step of the last loading week.
   const weekCount = isLoading ? doneWeekCount : Math.max(0, doneWeekCount - 1);
-  const ability = { ...UNLIMITED_ABILITY, ...PROGRESS_GETTERS[sport](origin, weekCount, summary) };
+  const ability = { ...UNLIMITED_ABILITY };
+  PROGRESS_SETTERS[sport](ability, origin, weekCount, summary);
   if (!stated) return ability;
   const limitMin = getStatedLimitMin(sport, stated, weekCount, ability);
-  return {
-    ...ability,
-    hasEasyRacePace: stated.length < BEGINNER_LIMITS[sport],
-    maxDurationMin: Math.min(ability.maxDurationMin, limitMin),
-    isNewlyStated: doneWeekCount === 0,
-    statedMin: sport === 'swim' ? 0 : stated.length,
-  };
+  ability.hasEasyRacePace = stated.length < BEGINNER_LIMITS[sport];
+  ability.maxDurationMin = Math.min(ability.maxDurationMin, limitMin);
+  ability.isNewlyStated = doneWeekCount === 0;
+  if (sport !== 'swim') ability.statedMin = stated.length;
+  return ability;
 }
 
 /** Returns the ability of swim, bike and run in the week that follows summary. */

@@ -78,7 +78,7 @@ function lowerLevel(slots, isCandidate, weekContext) {
     slot.session.level > (findPreviousKeySession(slot, weekContext)?.level ?? 1);
   const slot = findHardestSlot(slots.filter((other) => isCandidate(other) && canLower(other)));
   if (!slot) return false;
-  lowerSlotLevel(slot);
+  lowerSlotLevel(slot, weekContext);
   return true;
 }
 

@@ -1,14 +1,7 @@
 // A summary of the baseline weeks before the one that is planned.
 import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
-import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import { isLoadingWeek } from '../outline/phases.js';
 import { getOriginalTemplate } from './slot.js';
-
-const STARTING_LENGTH_FIELDS = {
-  swim: 'startingSwimM',
-  bike: 'startingRideMin',
-  run: 'startingRunMin',
-};
 
 /** The purposes of a key session: a sport's hard session, which progresses through a block. */
 export const KEY_PURPOSES = ['tempo', 'threshold', 'speed', 'racePace'];
@@ -46,52 +39,47 @@ function createEmptySummary() {
   };
 }
 
-/** Returns the fields of summary that the start fields of week change, or undefined. */
-function getStartChanges(summary, week) {
-  const { index: weekIndex, startingHours, regainHours, risenHours, restartDate } = week;
-  const sports = TRIATHLON_SPORTS.filter(
-    (sport) => week[STARTING_LENGTH_FIELDS[sport]] !== undefined,
-  );
-  if (!startingHours && !regainHours && sports.length === 0) return undefined;
-
-  const { loadingWeekCount } = summary;
-  const date = restartDate ?? week.startDate;
-  const statedLengths = sports.map((sport) => [
-    sport,
-    { length: week[STARTING_LENGTH_FIELDS[sport]], date, loadingWeekCount },
-  ]);
-  return {
-    ...(startingHours && {
-      start: { hours: startingHours, risenHours, weekIndex },
-      startingHours,
-      regainHours,
-    }),
-    ...(weekIndex === 1 && { firstHours: startingHours }),
-    ...(regainHours && { regainHours }),
-    ...(restartDate && { isRestart: true, block: undefined }),
-    statedLengths: { ...summary.statedLengths, ...Object.fromEntries(statedLengths) },
-  };
+function setStatedLength(summary, sport, length, week) {
+  const date = week.restartDate ?? week.startDate;
+  summary.statedLengths[sport] = { length, date, loadingWeekCount: summary.loadingWeekCount };
 }
 
-/** Returns summary, or a copy with the start fields of the outline that follows it. */
-export function addWeekStart(summary, outline) {
-  const changes = getStartChanges(summary, outline);
-  return changes ? { ...summary, ...changes } : summary;
+/** Adds the start fields of the week or outline that follows summary.previousWeek, in place. */
+export function addWeekStart(summary, week) {
+  const { startingHours, regainHours, startingSwimM, startingRideMin, startingRunMin } = week;
+  const hasLength = (startingSwimM ?? startingRideMin ?? startingRunMin) !== undefined;
+  if (!startingHours && !regainHours && !hasLength) return;
+
+  if (startingSwimM !== undefined) setStatedLength(summary, 'swim', startingSwimM, week);
+  if (startingRideMin !== undefined) setStatedLength(summary, 'bike', startingRideMin, week);
+  if (startingRunMin !== undefined) setStatedLength(summary, 'run', startingRunMin, week);
+  if (startingHours) {
+    summary.start = { hours: startingHours, risenHours: week.risenHours, weekIndex: week.index };
+    summary.startingHours = startingHours;
+  }
+  if (startingHours || regainHours) summary.regainHours = regainHours;
+  if (week.index === 1) summary.firstHours = startingHours;
+  if (week.restartDate) {
+    summary.isRestart = true;
+    summary.block = undefined;
+  }
 }
 
 /**
- * Returns the block of a loading week with phase that follows summary:
+ * Returns the block of the week or outline that follows summary. Only a loading week continues one.
  * - phase is that of the block's first week, and cycleIndex counts the earlier blocks of that
  *   phase;
  * - isFirst is true at the start of a plan, after a restart and after a race;
  * - weekCount counts its earlier weeks, and keySessions has the `{ purpose, session }` of their
  *   latest key session by sport.
  */
-export function getBlock(summary, phase) {
-  const { block, blockCounts, lastLoadingWeek, isRestart, raceWeek } = summary;
+export function getBlock(summary, week) {
+  if (summary.block && isLoadingWeek(week)) return summary.block;
+  const { blockCounts, lastLoadingWeek, isRestart, raceWeek } = summary;
+  const { phase } = week;
   const isFirst = !lastLoadingWeek || isRestart || Boolean(raceWeek);
-  const cycleIndex = blockCounts[phase] ?? 0;
-  return block ?? { phase, cycleIndex, isFirst, weekCount: 0, keySessions: {} };
+  const keySessions = new Map();
+  return { phase, cycleIndex: blockCounts[phase] ?? 0, isFirst, weekCount: 0, keySessions };
 }
 
 function countSession(summary, session, weekIndex) {
@@ -100,14 +88,14 @@ function countSession(summary, session, weekIndex) {
   counts[purpose] = (counts[purpose] ?? 0) + 1;
   if (purpose === 'test') summary.testWeekIndexes[sport] = weekIndex;
   const isKey = KEY_PURPOSES.includes(purpose) && !session.replacedTemplateId;
-  if (isKey && summary.block) summary.block.keySessions[session.sport] = { purpose, session };
+  if (isKey && summary.block) summary.block.keySessions.set(session.sport, { purpose, session });
   const sessions = summary.recentSessions[session.sport === 'brick' ? 'bike' : session.sport];
   sessions.push(session);
   if (sessions.length > GROWTH_DAY_COUNT) sessions.shift();
 }
 
 function countLoadingWeek(summary, week) {
-  const block = getBlock(summary, week.phase);
+  const block = getBlock(summary, week);
   block.weekCount += 1;
   summary.block = block;
   summary.blockCounts[block.phase] = block.cycleIndex + 1;
@@ -128,9 +116,8 @@ function countReducedWeek(summary, week) {
   summary.firstHours = undefined;
 }
 
-/** Changes summary in place to cover week, which follows summary.previousWeek. */
+/** Changes summary in place to cover week, after addWeekStart has added its start. */
 export function extendSummary(summary, week) {
-  Object.assign(summary, getStartChanges(summary, week));
   if (isLoadingWeek(week)) countLoadingWeek(summary, week);
   else countReducedWeek(summary, week);
   week.sessions.forEach((session) => countSession(summary, session, week.index));
@@ -140,6 +127,9 @@ export function extendSummary(summary, week) {
 /** Returns a new summary of weeks, which start with week 1. */
 export function summarizeWeeks(weeks) {
   const summary = createEmptySummary();
-  weeks.forEach((week) => extendSummary(summary, week));
+  weeks.forEach((week) => {
+    addWeekStart(summary, week);
+    extendSummary(summary, week);
+  });
   return summary;
 }

@@ -63,13 +63,14 @@ function selectTemplateId(slot, rotation, { goal, abilities }) {
   return rotateTemplates(templates, rotation).id;
 }
 
-function createKeySession(slot, rotation, weekContext) {
+function createKeySession(slot, slots, weekContext) {
   const previousSession = findPreviousKeySession(slot, weekContext);
   if (previousSession && slot.durationMin >= getOriginalTemplate(previousSession).minDurationMin) {
     const session = createSession(slot, previousSession.templateId, weekContext);
     session.level = getNextKeyLevel(session, previousSession);
     return session;
   }
+  const rotation = getRotation(slot, slots, weekContext);
   const rotationIndex = Math.ceil(rotation.rotationIndex / KEY_SESSIONS_PER_BLOCK);
   const selectedId = selectTemplateId(slot, { rotationIndex }, weekContext);
   const templateId = avoidLastKeyTemplate(selectedId, slot.durationMin, weekContext.summary);
@@ -78,24 +79,21 @@ function createKeySession(slot, rotation, weekContext) {
   return session;
 }
 
-function createPlannedSession(slot, rotation, weekContext) {
+function createPlannedSession(slot, slots, weekContext) {
   const ladderTemplateId = findLadderTemplateId(slot, weekContext.abilities);
   if (ladderTemplateId) return createSession(slot, ladderTemplateId, weekContext);
   const isKey = slot.sport === slot.plannedSport && KEY_PURPOSES.includes(slot.purpose);
-  if (isKey) return createKeySession(slot, rotation, weekContext);
-  return createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
+  if (isKey) return createKeySession(slot, slots, weekContext);
+  const rotation = getRotation(slot, slots, weekContext);
+  const session = createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
+  const mayBeReplaced = slot.sport === 'dryland' || slot.sport === 'strength';
+  return mayBeReplaced ? substituteEquipment(session, slot.equipment, rotation) : session;
 }
 
 /** Gives slot a session whose template its neighbours in slots, sorted by date, do not use. */
 export function prescribeSlot(slot, slots, weekContext) {
-  const { sport } = slot;
-  const rotation = getRotation(slot, slots, weekContext);
-  const plannedSession = createPlannedSession(slot, rotation, weekContext);
-  const mayBeReplaced = sport === 'dryland' || sport === 'strength';
-  const session = mayBeReplaced
-    ? substituteEquipment(plannedSession, slot.equipment, rotation)
-    : plannedSession;
-  setSession(slot, sport === 'swim' ? limitSwimSteps(session, weekContext) : session);
+  const session = createPlannedSession(slot, slots, weekContext);
+  setSession(slot, slot.sport === 'swim' ? limitSwimSteps(session, weekContext) : session);
 }
 
 /** Gives a session to each of slots that has none. */
@@ -105,16 +103,25 @@ export function prescribeSlots(slots, weekContext) {
   });
 }
 
+/** Replaces the session of slot by one of the same template, with slot.durationMin and level. */
+function renewSession(slot, level, weekContext) {
+  const { templateId, replacedTemplateId } = slot.session;
+  const session = createSession(slot, templateId, weekContext);
+  session.level = level;
+  if (replacedTemplateId) session.replacedTemplateId = replacedTemplateId;
+  setSession(slot, session);
+}
+
 /** Lowers the durationMin of a prescribed slot. Its template stays while that fits. */
 export function shortenSlot(slot, durationMin, slots, weekContext) {
   const { minDurationMin, purpose } = getOriginalTemplate(slot.session);
   slot.durationMin = durationMin;
   if (durationMin < minDurationMin || purpose === 'runWalk')
     prescribeSlot(slot, slots, weekContext);
-  else setSession(slot, { ...slot.session, durationMin });
+  else renewSession(slot, slot.session.level, weekContext);
 }
 
 /** Reduces the level of a prescribed slot's session by 1. */
-export function lowerSlotLevel(slot) {
-  setSession(slot, { ...slot.session, level: slot.session.level - 1 });
+export function lowerSlotLevel(slot, weekContext) {
+  renewSession(slot, slot.session.level - 1, weekContext);
 }

@@ -9,7 +9,7 @@ import { isRaceAhead } from '../outline/raceDate.js';
 import { getPeakVolumeMin, getWeekTarget } from '../outline/volume.js';
 import { getAbilities, isRunLongerThanRide } from './abilities.js';
 import { needsRunOnLongDay } from './durationLimits.js';
-import { addWeekStart, getBlock } from './planSummary.js';
+import { getBlock } from './planSummary.js';
 import { getLongDaySport } from './sessionMix.js';
 import { createKeptSlot } from './slot.js';
 
@@ -19,7 +19,7 @@ const POST_RACE_EMPTY_DAY_COUNT = 3;
 /** Returns seven consecutive dates in weekday order, Sunday first. */
 function indexByWeekday(dates) {
   const sundayIndex = (DAYS_PER_WEEK - getWeekday(dates[0])) % DAYS_PER_WEEK;
-  return [...dates.slice(sundayIndex), ...dates.slice(0, sundayIndex)];
+  return dates.map((_, weekday) => dates[(sundayIndex + weekday) % DAYS_PER_WEEK]);
 }
 
 function getFirstPlannedDate(fromDate, { raceWeek }) {
@@ -40,13 +40,12 @@ function listLastDaySessions({ sessions = [], endDate } = {}) {
 }
 
 /**
- * Returns the weekContext of an outline, whose earlier weeks are in summary. Sessions are planned
- * from fromDate. previousSessions are those that the outline's dates had before a replan, and
- * isKept tells which of them stay.
+ * Returns the weekContext of an outline, whose start and earlier weeks are in summary. Sessions are
+ * planned from fromDate. previousSessions are those that the outline's dates had before a replan,
+ * and isKept tells which of them stay.
  */
 export function createWeekContext(outline, state, options) {
-  const { fromDate, previousSessions, isKept } = options;
-  const summary = addWeekStart(options.summary, outline);
+  const { summary, fromDate, previousSessions, isKept } = options;
   const { index, startDate, endDate, phase, level, race, startingHours } = outline;
   const hasRaceAhead = isRaceAhead(state.race, startDate);
   const goal = getGoal(hasRaceAhead ? state.race : { distance: 'fitness' });
@@ -88,7 +87,7 @@ export function createWeekContext(outline, state, options) {
     schedule,
     longDaySport,
     abilities,
-    block: getBlock(isLoading ? summary : { ...summary, block: undefined }, phase),
+    block: getBlock(summary, outline),
     phaseWeekCount: phase === summary.lastLoadingWeek?.phase ? summary.phaseWeekCount : 0,
     swimPaceSec: state.profile.cssSecPer100m && Math.round(state.profile.cssSecPer100m),
     thresholds: state.profile,
