@@ -31,25 +31,9 @@ function createLayout(schedule, options) {
   return placements;
 }
 
-function listLayoutKeys({
-  sessionCount,
-  raceWeekday,
-  requiredWeekday,
-  longDaySport,
-  isNewRunner,
-  goal,
-}) {
-  const { maxRideMin, maxRunMin, longSwimMin } = goal;
-  return [
-    sessionCount,
-    raceWeekday,
-    requiredWeekday,
-    longDaySport,
-    isNewRunner,
-    maxRideMin,
-    maxRunMin,
-    longSwimMin,
-  ];
+function listLayoutKeys(options) {
+  const { sessionCount, raceWeekday, requiredWeekday, longDaySport, isNewRunner, goal } = options;
+  return [sessionCount, raceWeekday, requiredWeekday, longDaySport, isNewRunner, goal];
 }
 
 // Nearly every week of a schedule period has the same layout, and a search in each week would add

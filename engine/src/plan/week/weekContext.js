@@ -1,5 +1,6 @@
 // Builds the weekContext: everything that the steps of planWeek read.
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { countWeeksBetween } from '../outline/calendar.js';
@@ -15,6 +16,10 @@ import { createKeptSlot } from './slot.js';
 
 const DAYS_TO_WEEK_END = [6, 5, 4, 3, 2, 1, 0];
 const POST_RACE_EMPTY_DAY_COUNT = 3;
+const FITNESS_GOAL = getGoal({ distance: 'fitness' });
+
+// A custom goal is slow to interpolate, and layOutWeek memoizes by the identity of the goal.
+const getRaceGoal = memoizeByIdentity(getGoal);
 
 /** Returns seven consecutive dates in weekday order, Sunday first. */
 function indexByWeekday(dates) {
@@ -48,7 +53,7 @@ export function createWeekContext(outline, state, options) {
   const { summary, fromDate, previousSessions, isKept } = options;
   const { index, startDate, endDate, phase, level, race, startingHours } = outline;
   const hasRaceAhead = isRaceAhead(state.race, startDate);
-  const goal = getGoal(hasRaceAhead ? state.race : { distance: 'fitness' });
+  const goal = hasRaceAhead ? getRaceGoal(state.race) : FITNESS_GOAL;
   const weeksToRace = hasRaceAhead ? countWeeksBetween(endDate, state.race.date) : Infinity;
   const isLoading = isLoadingWeek(outline);
   const abilities = getAbilities(state, summary, isLoading);
