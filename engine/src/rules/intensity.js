@@ -28,5 +28,8 @@ export function isHardDay(date, sessions) {
 /** Returns the day before or after date when both it and date are hard days, or undefined. */
 export function findAdjacentHardDate(date, sessions) {
   if (!isHardDay(date, sessions)) return undefined;
-  return [addDays(date, -1), addDays(date, 1)].find((other) => isHardDay(other, sessions));
+  const previousDate = addDays(date, -1);
+  if (isHardDay(previousDate, sessions)) return previousDate;
+  const nextDate = addDays(date, 1);
+  return isHardDay(nextDate, sessions) ? nextDate : undefined;
 }

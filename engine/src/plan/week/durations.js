@@ -82,16 +82,30 @@ function canLengthen(slot) {
   return slot.durationMin < slot.maxDurationMin;
 }
 
+function lengthenToLimit(slot, slots, weekContext) {
+  const limitMin = getMaxDuration(slot, getMaxBesideLongDay(slots, weekContext));
+  slot.durationMin = Math.max(slot.durationMin, limitMin);
+}
+
 /** Adds addedMin to slots in steps, as far as their limits allow. */
 function addMinutes(slots, addedMin, weekContext) {
-  let candidates = slots.filter(canLengthen);
+  const candidates = slots.filter(canLengthen);
+  const roomMin = candidates.reduce(
+    (totalMin, slot) => totalMin + slot.maxDurationMin - slot.durationMin,
+    0,
+  );
+  // When addedMin fills every slot, no steps are needed. The long day's slot is filled first.
+  if (roomMin <= addedMin) {
+    candidates.forEach((slot) => lengthenToLimit(slot, slots, weekContext));
+    return;
+  }
   let limitMin = getMaxBesideLongDay(slots, weekContext);
   for (let remainingMin = addedMin; remainingMin > 0; remainingMin -= DURATION_STEP_MIN) {
     const slot = findSlotToLengthen(candidates, limitMin);
     if (!slot) return;
     slot.durationMin += DURATION_STEP_MIN;
     if (slot.isLongDay) limitMin = getLongDayLimit(slot.durationMin, weekContext);
-    if (!canLengthen(slot)) candidates = candidates.filter(canLengthen);
+    if (!canLengthen(slot)) candidates.splice(candidates.indexOf(slot), 1);
   }
 }
 
@@ -169,11 +183,12 @@ export function allocateDurations(slots, weekContext) {
  * Returns the longest durationMin that reserveDuration can give slot for a fixed-length workout.
  */
 export function getMaxReservableMin(slot, slots, weekContext) {
+  const limitMin = getMaxDuration(slot, getMaxBesideLongDay(slots, weekContext));
+  if (slot.durationMin >= limitMin) return limitMin;
   const surplusMin = slots.reduce(
     (totalMin, other) => totalMin + Math.max(0, other.durationMin - other.preferredDurationMin),
     0,
   );
-  const limitMin = getMaxDuration(slot, getMaxBesideLongDay(slots, weekContext));
   return floorToStep(Math.min(slot.durationMin + MAX_REALLOCATED_SHARE * surplusMin, limitMin));
 }
 

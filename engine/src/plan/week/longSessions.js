@@ -54,29 +54,34 @@ function isRunWeek(weekContext) {
  * Returns the minutes of target.volumeMin that keep sport's longest session at its stated length.
  */
 export function getStatedMin(sport, { abilities, block, target }) {
+  const { statedMin } = abilities[sport];
+  if (statedMin === 0) return 0;
   const share = block.isFirst ? 1 : (STATED_LENGTH_SHARES[block.weekCount] ?? 1);
   const maxShare = sport === 'run' ? MAX_STATED_RUN_SHARE : MAX_SHARES.bike;
-  return Math.min(share * abilities[sport].statedMin, maxShare * target.volumeMin);
+  return Math.min(share * statedMin, maxShare * target.volumeMin);
+}
+
+function getPeakShare(sport, weekContext) {
+  if (sport === 'swim') return PEAK_SHARES.swim;
+  const { goal, target, block } = weekContext;
+  const isRide = sport === 'bike';
+  const runShare = isRunWeek(weekContext) ? PEAK_SHARES.runBetweenRehearsals : PEAK_SHARES.run;
+  const usualShare = isRide ? goal.peakLongRideShare : runShare;
+  // A near race is no reason to start with longer sessions than the hours suggest.
+  if (block.isFirst) return usualShare;
+  const requiredShare = (isRide ? goal.requiredRideMin : goal.requiredRunMin) / target.volumeMin;
+  return clamp(requiredShare, usualShare, MAX_SHARES[sport]);
 }
 
 /** Returns the minutes of target.volumeMin that sport's longest session gets before the others. */
 export function getLongSessionMin(sport, weekContext) {
-  const { goal, weeksToRace, target, block } = weekContext;
+  const { goal, weeksToRace, target } = weekContext;
   const { first, last } = GROWTH_WEEKS_TO_RACE;
   const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
   const earlyShare = EARLY_SHARES[sport];
-  const getShareMin = (peakShare) =>
-    target.volumeMin * (earlyShare + progress * (peakShare - earlyShare));
-  if (sport === 'swim') return Math.min(getShareMin(PEAK_SHARES.swim), goal.longSwimMin);
-
-  const isRide = sport === 'bike';
-  const requiredShare = (isRide ? goal.requiredRideMin : goal.requiredRunMin) / target.volumeMin;
-  const runShare = isRunWeek(weekContext) ? PEAK_SHARES.runBetweenRehearsals : PEAK_SHARES.run;
-  const usualShare = isRide ? goal.peakLongRideShare : runShare;
-  // A near race is no reason to start with longer sessions than the hours suggest.
-  return getShareMin(
-    block.isFirst ? usualShare : clamp(requiredShare, usualShare, MAX_SHARES[sport]),
-  );
+  const share = earlyShare + progress * (getPeakShare(sport, weekContext) - earlyShare);
+  const shareMin = target.volumeMin * share;
+  return sport === 'swim' ? Math.min(shareMin, goal.longSwimMin) : shareMin;
 }
 
 /** Returns getLongSessionMin, or getStatedMin where the hours leave enough for the other sessions. */

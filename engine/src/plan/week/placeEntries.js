@@ -101,7 +101,9 @@ export function placeEntries(entries, options) {
     deviationCount: 0,
   };
   const { placements } = searchLayout(orderedEntries, emptyLayout, { penalty: Infinity }, days);
-  return entries.flatMap(({ plannedSport, rank }) =>
-    placements.filter((other) => other.plannedSport === plannedSport && other.rank === rank),
-  );
+  return entries
+    .map(({ plannedSport, rank }) =>
+      placements.find((other) => other.plannedSport === plannedSport && other.rank === rank),
+    )
+    .filter(Boolean);
 }

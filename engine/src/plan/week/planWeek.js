@@ -72,11 +72,9 @@ function addBeginnerSports({ race, abilities }) {
 /** Returns the baseline week: the fields of the outline without `level`, and the sessions. */
 export function planWeek(weekContext) {
   const slots = addLeadIn(planFullWeek(weekContext), weekContext);
-  const plannedFields = {
-    level: undefined,
-    race: weekContext.race && addBeginnerSports(weekContext),
-    plannedLoad: sumLoad(slots),
-    sessions: slots.map((slot) => slot.session),
-  };
-  return omitAbsentFields(Object.assign({}, weekContext.outline, plannedFields));
+  const race = weekContext.race && addBeginnerSports(weekContext);
+  const week = omitAbsentFields({ ...weekContext.outline, level: undefined, race });
+  week.plannedLoad = sumLoad(slots);
+  week.sessions = slots.map((slot) => slot.session);
+  return week;
 }

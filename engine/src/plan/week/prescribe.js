@@ -23,10 +23,9 @@ const KEY_SESSIONS_PER_BLOCK = 3;
  */
 function getRotation(slot, slots, { summary, keptLeadInSlots }) {
   const { sport, purpose, date } = slot;
-  const recentSessions = summary.recentSessions[sport];
   let rotationIndex =
     summary.sessionCounts[slot.isBrick ? 'brick' : slot.plannedSport][purpose] ?? 0;
-  let previousSession = recentSessions.at(-1);
+  let previousSession;
   let nextSession;
   const weekSlots = keptLeadInSlots.length > 0 ? [...keptLeadInSlots, ...slots] : slots;
   weekSlots.forEach((other) => {
@@ -35,6 +34,7 @@ function getRotation(slot, slots, { summary, keptLeadInSlots }) {
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
   });
+  previousSession ??= summary.recentSessions[sport].at(-1);
   const excludedTemplateIds = [previousSession?.templateId, nextSession?.templateId];
   return { rotationIndex, excludedTemplateIds };
 }
@@ -103,8 +103,8 @@ export function prescribeSlots(slots, weekContext) {
   });
 }
 
-/** Replaces the session of slot by one of the same template, with slot.durationMin and level. */
-function renewSession(slot, level, weekContext) {
+/** Replaces the session of slot by one of the same template, at level and slot.durationMin. */
+function replaceSession(slot, level, weekContext) {
   const { templateId, replacedTemplateId } = slot.session;
   const session = createSession(slot, templateId, weekContext);
   session.level = level;
@@ -118,10 +118,10 @@ export function shortenSlot(slot, durationMin, slots, weekContext) {
   slot.durationMin = durationMin;
   if (durationMin < minDurationMin || purpose === 'runWalk')
     prescribeSlot(slot, slots, weekContext);
-  else renewSession(slot, slot.session.level, weekContext);
+  else replaceSession(slot, slot.session.level, weekContext);
 }
 
 /** Reduces the level of a prescribed slot's session by 1. */
 export function lowerSlotLevel(slot, weekContext) {
-  renewSession(slot, slot.session.level - 1, weekContext);
+  replaceSession(slot, slot.session.level - 1, weekContext);
 }
