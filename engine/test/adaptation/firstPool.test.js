@@ -3,8 +3,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { addDays, getPlanWarnings, updateProfile } from '../../src/index.js';
-import { getLongestStepM } from '../../src/rules/continuousSwim.js';
-import { createTestContext, createTestState, listTestSessions } from '../support/fixtures.js';
+import {
+  createTestContext,
+  createTestState,
+  getLongestStepM,
+  listTestSessions,
+} from '../support/fixtures.js';
 
 const TODAY = '2027-06-21';
 const CONTEXT = createTestContext(TODAY);
@@ -37,7 +41,7 @@ test('the first swim is 20 minutes of short repeats', () => {
 
 test('the swim test takes the first hard swim after an unbroken 400 m', () => {
   const swims = listSwims(STATE);
-  const { date } = swims.find(({ steps }) => getLongestStepM(steps) >= 400);
+  const { date } = swims.find((swim) => getLongestStepM(swim) >= 400);
   assert.equal(
     swims.find(({ testSport }) => testSport).id,
     swims.find((swim) => swim.date > date && swim.hardMin > 0).id,

@@ -3,12 +3,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { addUnplannedLog, moveSession } from '../../src/index.js';
-import { getLongestStepM } from '../../src/rules/continuousSwim.js';
 import { getWorkout } from '../../src/workouts/workoutCache.js';
 import { assertAtMost } from '../plan/rules/assertions.js';
 import {
   createTestContext,
   createTestState,
+  getLongestStepM,
   getTestSession,
   listTestSessions,
 } from '../support/fixtures.js';
@@ -181,7 +181,7 @@ function listBeginnerSessions(sport) {
 }
 
 test('a non-swimmer with no log for ten weeks resumes with single lengths', () => {
-  assert.equal(getLongestStepM(listBeginnerSessions('swim')[0].steps), 25);
+  assert.equal(getLongestStepM(listBeginnerSessions('swim')[0]), 25);
 });
 
 test('a non-runner with no log for ten weeks takes one run-walk interval a week', () => {

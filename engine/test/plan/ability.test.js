@@ -5,9 +5,8 @@ import uniq from 'lodash/uniq.js';
 
 import { getRacePacing } from '../../src/workouts/racePacing.js';
 import { getTemplate } from '../../src/workouts/catalog.js';
-import { getLongestStepM } from '../../src/rules/continuousSwim.js';
 import { getWeekday, updateProfile } from '../../src/index.js';
-import { createTestState, getTestWeeks } from '../support/fixtures.js';
+import { createTestState, getLongestStepM, getTestWeeks } from '../support/fixtures.js';
 import {
   createPlanContext,
   createRace,
@@ -140,7 +139,7 @@ test('no swim step passes the race’s 1,500 m when longestSwimM is below it', (
   const swims = listSportSessions(listSessions(createWeeks(profile, createRace('olympic', 16))), [
     'swim',
   ]);
-  assert.equal(Math.max(...swims.map(({ steps }) => getLongestStepM(steps))), 1500);
+  assert.equal(Math.max(...swims.map(getLongestStepM)), 1500);
 });
 
 test('on 3 hours, each run-walk of a loading week holds its whole interval', () => {

@@ -81,3 +81,10 @@ export function listTestSessions(state, { fromDate, toDate } = {}, today = undef
 export function getTestSession(state, sessionId, today = state.plan.startDate) {
   return getSession(state, sessionId, createTestContext(today));
 }
+
+/** Returns the greatest distanceM of one step of a session or workout, or 0. */
+export function getLongestStepM({ steps }) {
+  return Math.max(
+    ...steps.map((step) => (step.steps ? getLongestStepM(step) : (step.distanceM ?? 0))),
+  );
+}

@@ -15,6 +15,7 @@ import { getTemplate } from '../../src/workouts/catalog.js';
 import {
   createTestContext,
   createTestState,
+  getLongestStepM,
   getTestSession,
   START_DATE,
 } from '../support/fixtures.js';
@@ -35,10 +36,6 @@ function createOpenWaterState(profile, period = WHOLE_PLAN) {
 
 function listSwims(state) {
   return listUpcomingSessions(state, 'swim', START_DATE, 24);
-}
-
-function getLongestStepM({ steps }) {
-  return max(steps.map((step) => step.distanceM));
 }
 
 test('only the dryland sessions of the period become swims', () => {

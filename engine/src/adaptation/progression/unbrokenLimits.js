@@ -19,7 +19,7 @@ const SWIM_TEST_M = 400;
 /** Returns Infinity for a run with no walks. */
 function getRunIntervalMin({ templateId }) {
   const template = getTemplate(templateId);
-  const [runStep, walkStep] = (template.legs?.run ?? template).filler?.steps ?? [];
+  const [runStep, walkStep] = (template.legs?.run ?? template).fillers?.filler.steps ?? [];
   return walkStep ? runStep.durationSec / 60 : Infinity;
 }
 

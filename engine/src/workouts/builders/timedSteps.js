@@ -21,7 +21,7 @@ export function buildTimedWorkout(template, prescription, durationSec) {
   const { warmUp, coolDown } = template;
   const afterWarmUpSec = durationSec - warmUp.durationSec;
   if (afterWarmUpSec < MIN_AFTER_WARM_UP_SEC) {
-    const step = { label: template.filler.label, durationSec, targetZone: 1 };
+    const step = { label: template.fillers.filler.label, durationSec, targetZone: 1 };
     return template.mainBlock ? null : createOneStepWorkout(template, step);
   }
 
@@ -34,7 +34,7 @@ export function buildTimedWorkout(template, prescription, durationSec) {
   if (leftoverSec < MIN_FILLER_SEC) {
     coolDownSec += leftoverSec;
   } else {
-    const step = { label: template.filler.label, durationSec: leftoverSec, targetZone: 2 };
+    const step = { label: template.fillers.filler.label, durationSec: leftoverSec, targetZone: 2 };
     appendStepList(workout, createSet(step.label, [step]));
   }
   appendCoolDown(workout, coolDown, coolDownSec);

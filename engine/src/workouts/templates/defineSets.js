@@ -63,7 +63,7 @@ function createUnitOrder(unitCounts) {
     })),
   );
   return units
-    .sort((a, b) => a.position - b.position || a.setIndex - b.setIndex)
+    .sort((first, second) => first.position - second.position || first.setIndex - second.setIndex)
     .map(({ setIndex }) => setIndex);
 }
 
@@ -125,8 +125,6 @@ export function defineSets(entry) {
     warmUp: defineWarmUp(entry),
     mainBlock: sets.length > 0 ? defineMainBlock(entry, sets, isHard) : null,
     fillers,
-    // The progression limits read a run-walk's interval from it.
-    filler: fillers.filler,
     coolDown: defineSharedSet(entry.coolDown, entry.sport, entry.restLabel),
   };
 }

@@ -40,7 +40,6 @@ function createTemplate(entry, content) {
     warmUp: null,
     mainBlock: null,
     fillers: null,
-    filler: null,
     coolDown: null,
     // Brick.
     legs: null,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { getTemplate } from '../../../src/workouts/catalog.js';
+import { getLongestStepM } from '../../support/fixtures.js';
 import { getLongestMin, listSessions, listSportSessions } from '../planQueries.js';
 import { assertAtMost } from './assertions.js';
 
@@ -9,11 +10,6 @@ const ABILITIES = [
   { sport: 'bike', field: 'longestRideMin', beginnerLimit: 45 },
   { sport: 'run', field: 'longestRunMin', beginnerLimit: 20 },
 ];
-
-function getLongestStepM({ steps }) {
-  const distancesM = steps.flatMap((step) => step.steps ?? step).map((step) => step.distanceM ?? 0);
-  return Math.max(...distancesM);
-}
 
 function isForBeginners({ templateId }) {
   return getTemplate(templateId).audience === 'beginner';
