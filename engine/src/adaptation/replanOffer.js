@@ -1,10 +1,10 @@
 // Offers a replan from the hours and sessions that were logged. It is never automatic, because the
 // athlete may have trained without logging.
-import clamp from 'lodash/clamp.js';
 import max from 'lodash/max.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { clamp } from '../clamp.js';
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../dates.js';
 import { isTestLog, isTooHard, TOO_HARD_SHARE } from '../logs/history.js';
 import { listResolvedLogs, resolveLogs } from '../logs/resolvedLogs.js';

@@ -1,10 +1,10 @@
 // Derives the current thresholds. A reference, `{ value, date, enteredAt }`, is the last value that
 // the athlete entered or tested; ratings of later zone 4 sessions move the threshold from there.
-import clamp from 'lodash/clamp.js';
 import dropWhile from 'lodash/dropWhile.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 
+import { clamp } from '../clamp.js';
 import { countSecondsBetween } from '../dates.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { filterRecordsCached } from '../records.js';

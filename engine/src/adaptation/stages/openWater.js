@@ -1,7 +1,7 @@
 // Stage: turns dryland into the open-water swims that the athlete chose.
-import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { clamp } from '../../clamp.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { floorToStep, MAX_DURATIONS_MIN, roundToStep } from '../../rules/durations.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';

@@ -1,7 +1,7 @@
 // Converts the hours and lengths that an edit states into the start fields of a week.
-import clamp from 'lodash/clamp.js';
 import omit from 'lodash/omit.js';
 
+import { clamp } from '../../clamp.js';
 import { addDays } from '../../dates.js';
 import { omitAbsentFields } from '../../records.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';

@@ -1,8 +1,8 @@
 // The volume, long sessions and taper that each goal asks for.
-import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 
+import { clamp } from '../../clamp.js';
 import { omitAbsentFields } from '../../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import {

@@ -1,8 +1,8 @@
 // What follows a race: the index of the next preparation, and the values from which it starts.
-import clamp from 'lodash/clamp.js';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import max from 'lodash/max.js';
 
+import { clamp } from '../../clamp.js';
 import { addDays } from '../../dates.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { floorToStep, roundToStep } from '../../rules/durations.js';

@@ -1,8 +1,7 @@
 // Turns a template's exercise entry into one set. A set always takes the entry's `setSec`: work,
 // then rest. The work time depends only on the entry and the levels, so neither a swap nor a
 // missing band changes a session's load.
-import clamp from 'lodash/clamp.js';
-
+import { clamp } from '../../clamp.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
