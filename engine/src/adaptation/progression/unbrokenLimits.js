@@ -7,13 +7,13 @@ import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getContinuousTemplateId } from '../../plan/week/ladderTemplates.js';
 import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { roundDown } from '../../workouts/builders/durations.js';
+import { DISTANCE_INCREMENT_M } from '../../workouts/builders/swimPacing.js';
 import { getTemplate } from '../../workouts/catalog.js';
 import { getRunWalkTemplateId, RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
 import { hasEntryFrom, isForBeginner, LEVEL_DAY_COUNT, listEntriesFrom } from './entries.js';
 import { listFollowedEntries } from './followedEntries.js';
 import { listReturns } from './sportHistory.js';
 
-const POOL_LENGTH_M = 25;
 const SWIM_TEST_M = 400;
 
 /** Returns Infinity for a run with no walks. */
@@ -36,7 +36,7 @@ function getSwimFields(maxM, longestM, prescription) {
 const LADDERS = {
   swim: {
     getLength: getSessionLongestM,
-    getNextLength: (distanceM) => roundDown(getMaxContinuousSwimM(distanceM), POOL_LENGTH_M),
+    getNextLength: (distanceM) => roundDown(getMaxContinuousSwimM(distanceM), DISTANCE_INCREMENT_M),
     getFields: getSwimFields,
     testLength: SWIM_TEST_M,
     text: 'Shorter stretches than planned: they build on the swims you have finished',
@@ -82,8 +82,9 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
 
   const getLongest = (entries) =>
     max(entries.map((entry) => entry.prescription && ladder.getLength(entry.prescription)));
+  const returns = listReturns(history, day.epochDay);
   const entries = [
-    ...listReturns(history, day.epochDay).flatMap((sportReturn) => sportReturn.earlierEntries),
+    ...returns.flatMap((sportReturn) => sportReturn.earlierEntries),
     ...listEntriesFrom(history.entries, minEpochDay),
   ];
   const longest = getLongest(entries);
@@ -95,7 +96,8 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
   const maxLength = Math.max(longest, canGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
   const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
-  const isBehindBaseline = listFollowedEntries(history, LEVEL_DAY_COUNT, day).some(isLonger);
+  const isBehindBaseline =
+    returns.length > 0 || listFollowedEntries(history, LEVEL_DAY_COUNT, day).some(isLonger);
   if (!isBehindBaseline) return undefined;
   return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
 }
