@@ -27,7 +27,7 @@ export function applyProfileInput(state, input, context) {
   return updateEntity(profile, changedFields, context);
 }
 
-/** A planWeeklyHours that the plan has with only today's other edits reverses an edit of the hours. */
+/** The plan's hours before today's edits, or with only the other ones, reverse an edit of the hours. */
 function editPlanWeeklyHours(state, input, context) {
   const { statedFields, isRestart } = getOpenEdit(state, context.today);
   const editHours = (currentWeeklyHours, editedFields) => {
@@ -35,13 +35,15 @@ function editPlanWeeklyHours(state, input, context) {
     return editPlan(state, { profile, statedFields: editedFields }, context);
   };
   if (!isRestart) {
-    const { currentWeeklyHours } = restoreCheckpoint(state, context.today).profile;
+    const baseState = restoreCheckpoint(state, context.today);
+    const { currentWeeklyHours } = baseState.profile;
     const reversedState = editHours(
       currentWeeklyHours,
       without(statedFields, 'currentWeeklyHours'),
     );
-    const differenceMin = (input.planWeeklyHours - getPlanWeeklyHours(reversedState, context)) * 60;
-    if (Math.abs(differenceMin) < 1) return reversedState;
+    const hasInputHours = (other) =>
+      Math.abs(input.planWeeklyHours - getPlanWeeklyHours(other, context)) * 60 < 1;
+    if ([baseState, reversedState].some(hasInputHours)) return reversedState;
   }
   return editHours(input.planWeeklyHours, union(statedFields, ['currentWeeklyHours']));
 }

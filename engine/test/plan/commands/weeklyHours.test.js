@@ -5,7 +5,13 @@ import { test } from 'node:test';
 import maxBy from 'lodash/maxBy.js';
 
 import { extendPlan, getPlanWeeklyHours, updateProfile, updateRace } from '../../../src/index.js';
-import { createPlanContext, createRace, getLongestMin, listSportSessions } from '../planQueries.js';
+import {
+  createPlanContext,
+  createRace,
+  getLongestMin,
+  listSportSessions,
+  NO_BIKE,
+} from '../planQueries.js';
 import { createStartedState, getPlanContent, logBaseline, sumDurationMin } from './editFixtures.js';
 
 const OPTIONS = { race: createRace('half', 24), profile: { currentWeeklyHours: 5 } };
@@ -57,6 +63,14 @@ test('a fitness plan that has peaked stays at lowered hours', () => {
 
 test('entering the earlier hours again restores the plan', () => {
   assert.deepEqual(getPlanContent(editHours(HOURS, editHours(9))), getPlanContent(STATE));
+});
+
+test('entering the earlier hours again keeps only the edit that came between', () => {
+  const removeBike = (state) => updateProfile(state, { equipment: NO_BIKE }, WEEK_11);
+  assert.deepEqual(
+    getPlanContent(editHours(HOURS, removeBike(editHours(4)))),
+    getPlanContent(removeBike(STATE)),
+  );
 });
 
 test('entering the hours that a next race has just set again restores that race’s plan', () => {
