@@ -9,6 +9,7 @@ import {
   acceptReplan,
   addDays,
   resolveInjury,
+  restartPlan,
   skipSession,
   undoAdjustment,
 } from '../../src/index.js';
@@ -126,4 +127,15 @@ test('after random commands, neither the passing of days nor a new command chang
     assert.deepEqual(listContents(runStep(scenario, step)), listContents(scenario));
   });
   fc.assert(property, { seed: PROPERTY_SEED, numRuns: 40, endOnFailure: true });
+});
+
+test('a restart in week 1 leaves its earlier days unlimited', () => {
+  const today = '2027-03-05';
+  const listPastSessions = (state) =>
+    listTestSessions(state, { toDate: '2027-03-04' }, today).map((session) =>
+      pick(session, 'title', 'durationMin', 'status'),
+    );
+  const state = createTestState();
+  const restartedState = restartPlan(state, { currentWeeklyHours: 5 }, createTestContext(today));
+  assert.deepEqual(listPastSessions(restartedState), listPastSessions(state));
 });

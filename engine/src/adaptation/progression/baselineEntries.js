@@ -2,6 +2,7 @@
 import { addDays, DAYS_PER_WEEK, getEpochDay } from '../../dates.js';
 import { createPlannedEntry } from '../../logs/history.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
+import { hasStartingLength, STARTING_LENGTH_FIELDS } from '../../plan/week/planSummary.js';
 import {
   concatWeekItems,
   findWeek,
@@ -16,12 +17,6 @@ const SPORTS_BY_SESSION_SPORT = {
   bike: ['bike'],
   run: ['run'],
   brick: ['bike', 'run'],
-};
-
-const STATED_LENGTH_FIELDS = {
-  swim: 'startingSwimM',
-  bike: 'startingRideMin',
-  run: 'startingRunMin',
 };
 
 /** Returns the sports whose history a session or draft adds to: none for dryland and strength. */
@@ -85,30 +80,32 @@ export function createBaselineReader({ weeks }, sport) {
 }
 
 /** The week after a race has starting lengths too, but the athlete did not state those. */
-function hasStatedLength(plan, week) {
-  const hasLength =
-    (week.startingSwimM ?? week.startingRideMin ?? week.startingRunMin) !== undefined;
-  return hasLength && (week.restartDate || !plan.weeks[week.index - 2].race);
+function isStartWeek(plan, week) {
+  if (week.index === 1) return true;
+  return hasStartingLength(week) && (week.restartDate || !plan.weeks[week.index - 2].race);
 }
 
-/** Returns the weeks in which the plan starts or may restart, on the day after a day of range. */
-export function listStartWeeks(plan, range) {
+/** Returns `{ week, date }` of the plan's start and of each restart, on the day after a day of range. */
+export function listStarts(plan, range) {
   const { fromDate } = range;
   const toDate = addDays(range.toDate, 1);
-  return listWeeksInRange(plan, { fromDate, toDate }).filter((week) => {
-    if (week.index > 1 && !hasStatedLength(plan, week)) return false;
-    const date = week.restartDate ?? week.startDate;
-    return date > fromDate && date <= toDate;
-  });
+  return listWeeksInRange(plan, { fromDate, toDate })
+    .filter((week) => isStartWeek(plan, week))
+    .flatMap((week) => {
+      const { index, startDate, restartDate = startDate } = week;
+      const dates =
+        index === 1 && restartDate > startDate ? [startDate, restartDate] : [restartDate];
+      return dates.map((date) => ({ week, date }));
+    })
+    .filter(({ date }) => date > fromDate && date <= toDate);
 }
 
 /**
  * Returns the training that is assumed before the plan starts, or restarts from a length that the
  * athlete stated for sport: the sessions of the first week, dated on the day before.
  */
-export function listAssumedEntries(plan, sport, startWeek) {
-  if (startWeek.index > 1 && startWeek[STATED_LENGTH_FIELDS[sport]] === undefined) return [];
-  const fromDate = startWeek.restartDate ?? startWeek.startDate;
+export function listAssumedEntries(plan, sport, { week: startWeek, date: fromDate }) {
+  if (startWeek.index > 1 && startWeek[STARTING_LENGTH_FIELDS[sport]] === undefined) return [];
   const range = { fromDate, toDate: addDays(fromDate, DAYS_PER_WEEK - 1) };
   const startEpochDay = getEpochDay(fromDate);
   const entries = concatWeekItems(plan, range, (week) => getWeekEntries(week)[sport]);

@@ -6,6 +6,16 @@ import { getOriginalTemplate } from './slot.js';
 /** The purposes of a key session: a sport's hard session, which progresses through a block. */
 export const KEY_PURPOSES = ['tempo', 'threshold', 'speed', 'racePace'];
 
+export const STARTING_LENGTH_FIELDS = {
+  swim: 'startingSwimM',
+  bike: 'startingRideMin',
+  run: 'startingRunMin',
+};
+
+export function hasStartingLength({ startingSwimM, startingRideMin, startingRunMin }) {
+  return (startingSwimM ?? startingRideMin ?? startingRunMin) !== undefined;
+}
+
 function createEmptySummary() {
   return {
     previousWeek: undefined,
@@ -46,13 +56,12 @@ function setStatedLength(summary, sport, length, week) {
 
 /** Adds the start fields of the week or outline that follows summary.previousWeek, in place. */
 export function addWeekStart(summary, week) {
-  const { startingHours, regainHours, startingSwimM, startingRideMin, startingRunMin } = week;
-  const hasLength = (startingSwimM ?? startingRideMin ?? startingRunMin) !== undefined;
-  if (!startingHours && !regainHours && !hasLength) return;
+  const { startingHours, regainHours } = week;
+  if (!startingHours && !regainHours && !hasStartingLength(week)) return;
 
-  if (startingSwimM !== undefined) setStatedLength(summary, 'swim', startingSwimM, week);
-  if (startingRideMin !== undefined) setStatedLength(summary, 'bike', startingRideMin, week);
-  if (startingRunMin !== undefined) setStatedLength(summary, 'run', startingRunMin, week);
+  for (const [sport, field] of Object.entries(STARTING_LENGTH_FIELDS)) {
+    if (week[field] !== undefined) setStatedLength(summary, sport, week[field], week);
+  }
   if (startingHours) {
     summary.start = { hours: startingHours, risenHours: week.risenHours, weekIndex: week.index };
     summary.startingHours = startingHours;
