@@ -96,7 +96,7 @@ export function listRecordsInRange(state, collectionName, { fromDate, toDate }) 
   return listRecordsByKeyPrefix(state, collectionName, fromDate, toDate);
 }
 
-/** Returns the adjustments of a type that has no sessionId: timeOff or equipmentOutage. */
+/** Returns the adjustments of a type that has no sessionId, such as timeOff, as a shared array. */
 export function listPeriodAdjustments(state, type) {
   const { recordsByType } = getIndex(state, 'adjustments');
   return (recordsByType[type] ??= listRecordsByKeyPrefix(state, 'adjustments', type, type));

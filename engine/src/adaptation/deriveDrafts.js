@@ -11,12 +11,13 @@ import { applyCoachChanges } from './stages/coachChanges.js';
 import { applyDayLimits } from './stages/dayLimit.js';
 import { applyExercises } from './stages/exercises.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
+import { applyLogs, readNearbyLogs } from './stages/logs.js';
 import { applyMovedTests } from './stages/movedTests.js';
 import { listMovedDrafts, listNearbyAdjustments } from './stages/moves.js';
 import { applyOpenWater } from './stages/openWater.js';
 import { applyOutages } from './stages/outages.js';
 import { applyProgression, getProgressionStartDate } from './stages/progression.js';
-import { applyLogs, applySkips, readNearbyLogs } from './stages/skipsAndLogs.js';
+import { applySkips } from './stages/skips.js';
 import { applySwimTests } from './stages/swimTests.js';
 import { applyTimeOff } from './stages/timeOff.js';
 

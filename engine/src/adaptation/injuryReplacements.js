@@ -15,7 +15,7 @@ import {
   setPrescription,
   updatePrescription,
 } from './drafts.js';
-import { createFinishedDraft, listFinishedLogs } from './stages/skipsAndLogs.js';
+import { createFinishedDraft, listFinishedLogs } from './stages/logs.js';
 
 const SESSION_NOUNS = { bike: 'ride', swim: 'swim', dryland: 'dryland session' };
 

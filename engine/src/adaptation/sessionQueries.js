@@ -1,5 +1,5 @@
 import { addDays } from '../dates.js';
-import { findWeek, getBaselineDate, listWeeksInRange } from '../schedule/lookup.js';
+import { findBaselineSession, findWeek, listWeeksInRange } from '../schedule/lookup.js';
 import { findRecord } from '../records.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { buildWeek } from './buildWeeks.js';
@@ -18,10 +18,6 @@ const UP_NEXT_COUNT = 5;
 export function listSessions(state, range, context) {
   const sessions = getWeeks(state, range, context).flatMap((week) => week.sessions);
   return filterByRange(sessions, range);
-}
-
-function findBaselineSession(plan, sessionId) {
-  return findWeek(plan, getBaselineDate(sessionId))?.sessions.find(({ id }) => id === sessionId);
 }
 
 /** Returns the date of a session's log or latest move, or else its baseline date. */

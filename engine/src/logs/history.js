@@ -112,7 +112,9 @@ const listLogEntries = createLogConverter((log, activities) =>
 
 function groupEntriesBySport(state, logs) {
   const history = { swim: [], bike: [], run: [] };
-  [].concat(...listLogEntries(state, logs)).forEach((entry) => history[entry?.sport]?.push(entry));
+  const entries = [].concat(...listLogEntries(state, logs));
+  // An entry is null for a log with no duration, and dryland has no history.
+  entries.forEach((entry) => entry && history[entry.sport]?.push(entry));
   return history;
 }
 

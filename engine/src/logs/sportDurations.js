@@ -3,7 +3,6 @@ import sum from 'lodash/sum.js';
 
 import { getBrickRunMin } from '../workouts/builders/brickSteps.js';
 import { getStrengthBlockMin } from '../workouts/builders/durations.js';
-import { getTemplate } from '../workouts/catalog.js';
 import {
   combineActivityMetrics,
   excludeReplacedCopies,
@@ -20,17 +19,6 @@ export function getPlannedMin(prescription, sessionSport, sport = sessionSport) 
   }
   const runMin = getBrickRunMin(prescription);
   return sport === 'run' ? runMin : durationMin - runMin;
-}
-
-/** Returns getPlannedMin of each sport, such as `{ bike: 100, run: 20 }`. */
-export function getPlannedMinBySport(
-  prescription,
-  sport = getTemplate(prescription.templateId, prescription.sport).sport,
-) {
-  const getLegMin = (legSport) => getPlannedMin(prescription, sport, legSport);
-  return sport === 'brick'
-    ? { bike: getLegMin('bike'), run: getLegMin('run') }
-    : { [sport]: getLegMin(sport) };
 }
 
 /** The block comes last, so it takes only the minutes of typedMin beyond the sport's planned ones. */

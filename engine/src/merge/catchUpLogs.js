@@ -4,8 +4,7 @@ import { deleteImportedRecords, saveImportedRecords } from '../activities/import
 import { getSessionLogId, isCatchUpLog } from '../logs/logRecords.js';
 import { listLinkedActivities } from '../logs/resolvedLogs.js';
 import { filterRecords, findStoredRecord } from '../records.js';
-import { findWeek, getBaselineDate } from '../schedule/lookup.js';
-import { findPlanSession } from './planDays.js';
+import { findBaselineSession, findWeek, getBaselineDate } from '../schedule/lookup.js';
 
 function isMissed(state, { id, date }, today) {
   if (date >= today || findStoredRecord(state, 'logs', getSessionLogId(id))) return false;
@@ -30,10 +29,12 @@ function moveLog(state, { log, sport }, context) {
  */
 export function moveCatchUpLogs(state, sourcePlans, context) {
   return filterRecords(state, 'logs', isCatchUpLog)
-    .filter(({ sessionId }) => !findPlanSession(state.plan, sessionId))
+    .filter(({ sessionId }) => !findBaselineSession(state.plan, sessionId))
     .filter((log) => listLinkedActivities(state, log).length === 0)
     .reduce((nextState, log) => {
-      const session = sourcePlans.map((plan) => findPlanSession(plan, log.sessionId)).find(Boolean);
+      const session = sourcePlans
+        .map((plan) => findBaselineSession(plan, log.sessionId))
+        .find(Boolean);
       return session ? moveLog(nextState, { log, sport: session.sport }, context) : nextState;
     }, state);
 }

@@ -10,8 +10,8 @@ import union from 'lodash/union.js';
 import { addDays } from '../dates.js';
 import { isCatchUpLog } from '../logs/logRecords.js';
 import { filterRecords } from '../records.js';
-import { getBaselineDate } from '../schedule/lookup.js';
-import { findPlanSession, listDaySessions, listDivergedDates } from './planDays.js';
+import { findBaselineSession, getBaselineDate } from '../schedule/lookup.js';
+import { listDaySessions, listDivergedDates } from './planDays.js';
 
 /**
  * Returns side with `loggedDates`, those of dates that are the baseline date of one of logs, and
@@ -64,7 +64,7 @@ export function selectPastDays({ serverSide, localSide, localLogIds }, today) {
   // On the first date, a synced log that fits both plans can be from either phone.
   const isServerLog = ({ id, sessionId }) =>
     !localLogIdSet.has(id) &&
-    !(getBaselineDate(sessionId) === dates[0] && findPlanSession(state.plan, sessionId));
+    !(getBaselineDate(sessionId) === dates[0] && findBaselineSession(state.plan, sessionId));
   const localLogs = logs.filter(({ id }) => localLogIdSet.has(id));
   const sides = [
     addLoggedDates(serverSide, logs.filter(isServerLog), dates),

@@ -8,15 +8,11 @@ import sumBy from 'lodash/sumBy.js';
 
 import { addDays, listDates } from '../dates.js';
 import { compareByDate } from '../ranges.js';
-import { findWeek, getBaselineDate, getSchedulePeriod } from '../schedule/lookup.js';
+import { findWeek, getSchedulePeriod } from '../schedule/lookup.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 
 export function listDaySessions(plan, date) {
   return findWeek(plan, date)?.sessions.filter((session) => session.date === date) ?? [];
-}
-
-export function findPlanSession(plan, sessionId) {
-  return listDaySessions(plan, getBaselineDate(sessionId)).find(({ id }) => id === sessionId);
 }
 
 /** Returns the dates from the first on which two plans have different sessions, up to toDate. */

@@ -66,6 +66,10 @@ export function getBaselineDate(sessionId) {
   return sessionId.slice(0, sessionId.indexOf(':'));
 }
 
+export function findBaselineSession(plan, sessionId) {
+  return findWeek(plan, getBaselineDate(sessionId))?.sessions.find(({ id }) => id === sessionId);
+}
+
 /** Tells whether plan has a race on date, an earlier race included. */
 export function isRaceDate(plan, date) {
   const week = findWeek(plan, date);

@@ -28,11 +28,11 @@ function createUnknownWorkout({ templateId, sport, durationMin }) {
 }
 
 /**
- * Returns `{ sport, title, description, zone, steps, load, hardMin, longestStepM, testSport? }`, and
- * for a swim its distanceM and the poolUnit of options, in which its steps are round.
+ * Returns a step list with `{ sport, title, description, zone, hardMin, testSport? }`. Only a swim
+ * has distanceM, and the poolUnit of options, in which its steps are round.
  * A template that maxZone or durationMin rules out falls back to its easy template, title included.
  * Only that fallback passes templateId.
- * With neither exerciseLevel nor a result of options.getDefaultExerciseLevel, exercises are the legacy ones.
+ * With no exerciseLevel, nor one from options.getDefaultExerciseLevel, exercises are the legacy ones.
  */
 export function buildWorkout(prescription, options = {}, templateId = prescription.templateId) {
   const template = getTemplate(templateId);

@@ -6,7 +6,7 @@ import { includesDate } from '../periods.js';
 import { findDayAfterIllness } from './recoveryDays.js';
 
 /** `getHistory(sport, day)` gives the history that limits the sessions of day. */
-export function createDay(plan, today, logs, getHistory) {
+export function createProgressionDay(plan, today, logs, getHistory) {
   return {
     plan,
     today,

@@ -25,7 +25,7 @@ function isUnbrokenSwim({ id, purpose, isContinuous }) {
   return isContinuous || purpose === 'raceDistance' || id === 'swim-continuous';
 }
 
-function setTemplate(prescription, { id }) {
+function replaceTemplate(prescription, { id }) {
   return id === prescription.templateId ? prescription : { ...prescription, templateId: id };
 }
 
@@ -34,7 +34,7 @@ function suitsPrescription(template, prescription) {
   const minDurationMin =
     template.purpose === 'raceBuild'
       ? template.minDurationMin
-      : getMinDurationMin(setTemplate(prescription, template));
+      : getMinDurationMin(replaceTemplate(prescription, template));
   return minDurationMin <= prescription.durationMin && template.minLevel <= prescription.level;
 }
 
@@ -48,7 +48,7 @@ function getEasierTemplate(template, prescription) {
 
 /** Tells whether candidate, with the fields of prescription, is more intense than planned. */
 function isHarder(candidate, prescription, planned) {
-  const { hardMin } = getWorkout(setTemplate(prescription, candidate));
+  const { hardMin } = getWorkout(replaceTemplate(prescription, candidate));
   return (
     candidate.zone > getTemplate(planned.templateId).zone || hardMin > getWorkout(planned).hardMin
   );
@@ -135,5 +135,5 @@ export function limitBrickPrescription(prescription, limits) {
   });
   const easyLegs = Object.keys(limits).filter((sport) => limits[sport].isEasyOnly);
   if (easyLegs.length > 0) limited.easyLegs = easyLegs;
-  return setTemplate(limited, selectSuitableTemplate(prescription, limited));
+  return replaceTemplate(limited, selectSuitableTemplate(prescription, limited));
 }

@@ -1,12 +1,12 @@
 // Stage: limits each session by the history before it, and then applies injuries. It passes through
 // the days in order, because a session from today on counts as done for the sessions after it.
 import { createPlannedEntry } from '../../logs/history.js';
-import { createDayRange, groupByDate, MIN_DATE } from '../../ranges.js';
+import { createDayRange, getEarlierDate, groupByDate, MIN_DATE } from '../../ranges.js';
 import { listStoredAdjustments } from '../drafts.js';
 import { includesDate, listInjuryPeriods, mergePeriods } from '../periods.js';
 import { listAbsenceCauses } from '../progression/absences.js';
 import { listTrainedSports } from '../progression/baselineEntries.js';
-import { advanceDay, createDay } from '../progression/day.js';
+import { advanceDay, createProgressionDay } from '../progression/day.js';
 import { limitDraft } from '../progression/limitDraft.js';
 import { keepOneSession } from '../progression/recoveryDays.js';
 import {
@@ -18,7 +18,7 @@ import {
 } from '../progression/sportHistory.js';
 import { ROUGH_EASING_DAYS } from './fatigue.js';
 import { applyInjuries } from './injuries.js';
-import { listFinishedLogs } from './skipsAndLogs.js';
+import { listFinishedLogs } from './logs.js';
 
 /** Returns the unbroken period around date in which sport is injured, if any. */
 function findInjuredPeriod(injuries, sport, date) {
@@ -31,7 +31,7 @@ export function getProgressionStartDate(state, fromDate) {
   return listInjuryPeriods(state, createDayRange(fromDate)).reduce((firstDate, { sport }) => {
     const injuries = listInjuryPeriods(state, { fromDate: MIN_DATE, toDate: fromDate });
     const { startDate } = findInjuredPeriod(injuries, sport, fromDate);
-    return startDate < firstDate ? startDate : firstDate;
+    return getEarlierDate(startDate, firstDate);
   }, fromDate);
 }
 
@@ -120,7 +120,7 @@ export function applyProgression(drafts, state, range, { logs, loggedSessionIds 
 
   const affectedRange = { fromDate: affectedDrafts[0].date, toDate: range.toDate };
   const histories = createHistories(state, affectedRange, absenceCauses);
-  const day = createDay(state.plan, today, logs, histories.getLimitingHistory);
+  const day = createProgressionDay(state.plan, today, logs, histories.getLimitingHistory);
   const isUnlogged = ({ id }) => !loggedSessionIds.has(id);
   const derivedDrafts = [...drafts];
   let index = 0;

@@ -94,7 +94,8 @@ function addMinutes(slots, addedMin, weekContext) {
     (totalMin, slot) => totalMin + slot.maxDurationMin - slot.durationMin,
     0,
   );
-  // When addedMin fills every slot, no steps are needed. The long day's slot is filled first.
+  // When addedMin fills every slot, no steps are needed. The long day's comes first in slots,
+  // so it has its final durationMin before it limits the others.
   if (roomMin <= addedMin) {
     candidates.forEach((slot) => lengthenToLimit(slot, slots, weekContext));
     return;

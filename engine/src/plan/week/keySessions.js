@@ -3,13 +3,13 @@ import maxBy from 'lodash/maxBy.js';
 
 import { clamp } from '../../clamp.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
+import { MAX_LEVEL } from '../../workouts/builders/mainBlock.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { calculateKeyHardMin } from '../../workouts/hardMinutes.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { KEY_PURPOSES } from './planSummary.js';
 import { getOriginalTemplate } from './slot.js';
 
-const MAX_LEVEL = 9;
 const MAX_FIRST_LEVEL = 4;
 const VOLUME_PER_LEVEL_MIN = 150;
 

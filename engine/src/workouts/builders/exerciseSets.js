@@ -83,7 +83,7 @@ function createSets(entries, options) {
 }
 
 /** Returns the sets of entries, with a new one for each entry that options.exerciseSwaps names. */
-function applySwaps(sets, entries, options) {
+function replaceSwappedSets(sets, entries, options) {
   const swappedIds = options.exerciseSwaps.map((swap) => swap.movementId);
   return entries.map((entry, index) =>
     swappedIds.includes(entry.exerciseId) ? createEntrySet(entry, options) : sets[index],
@@ -106,5 +106,5 @@ export function listSets(entries, { level, hasNoBand, exerciseSwaps }, exerciseL
     cache.set(exerciseLevel, sets);
   }
   if (!exerciseSwaps) return sets;
-  return applySwaps(sets, entries, { level, exerciseLevel, hasNoBand, exerciseSwaps });
+  return replaceSwappedSets(sets, entries, { level, exerciseLevel, hasNoBand, exerciseSwaps });
 }

@@ -1,7 +1,7 @@
 // The main sets of a swim, ride or run, which grow with the level as far as the session allows.
 import { appendSet } from './stepList.js';
 
-const MAX_LEVEL = 9;
+export const MAX_LEVEL = 9;
 const LIGHTENED_UNIT_SHARE = 0.6;
 
 /** The greatest share of a session in zones 3 to 5, by level. */

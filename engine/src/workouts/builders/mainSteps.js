@@ -53,7 +53,7 @@ export function appendMainSteps(workout, template, prescription, durationSec, ma
 
   const leadShare = tempoSec ? Math.max(fillers.leadShare, TEMPO_LEAD_SHARE) : fillers.leadShare;
   if (leadShare) {
-    const shareSec = Math.floor((easySec * leadShare) / LEAD_INCREMENT_SEC) * LEAD_INCREMENT_SEC;
+    const shareSec = roundDown(Math.floor(easySec * leadShare), LEAD_INCREMENT_SEC);
     const leadSec = fillers.maxLeadSec ? Math.min(shareSec, fillers.maxLeadSec) : shareSec;
     if (leadSec) easySec -= appendSet(workout, fillers.leadSet, leadSec);
   }

@@ -39,7 +39,7 @@ function paceSet(set, cssSec) {
 }
 
 /** Returns a set of one step with distanceM instead of its own. */
-function setDistance({ label, effort }, distanceM, cssSec) {
+function replaceDistance({ label, effort }, distanceM, cssSec) {
   return createSet(label, [createSwimStep(effort, distanceM, cssSec)]);
 }
 
@@ -74,7 +74,7 @@ function paceTemplate({ audience, isHard, warmUp, mainBlock, fillers, coolDown }
         mainBlock,
       ),
     fillers: paceFillers(fillers, cssSec),
-    coolDown: isTimed ? coolDown : setDistance(coolDown, coolDownM, cssSec),
+    coolDown: isTimed ? coolDown : replaceDistance(coolDown, coolDownM, cssSec),
   };
 }
 
@@ -102,8 +102,8 @@ export function calculateMainStepSec({ mainBlock, cssSec }, distanceM) {
 }
 
 /** Returns a copy of pacedTemplate whose one main step has distanceM. */
-export function setMainDistance(pacedTemplate, distanceM) {
+export function replaceMainDistance(pacedTemplate, distanceM) {
   const { mainBlock, cssSec } = pacedTemplate;
-  const mainSet = setDistance(mainBlock.sets[0], distanceM, cssSec);
+  const mainSet = replaceDistance(mainBlock.sets[0], distanceM, cssSec);
   return { ...pacedTemplate, mainBlock: createMainBlock([mainSet], mainBlock) };
 }

@@ -9,7 +9,7 @@ import {
   DISTANCE_INCREMENT_M,
   getFixedDistanceM,
   getPacedTemplate,
-  setMainDistance,
+  replaceMainDistance,
 } from './swimPacing.js';
 import { convertStepsToYards } from './yardSteps.js';
 
@@ -57,7 +57,7 @@ export function buildSwimWorkout(template, prescription, durationSec, { poolUnit
   let fixedM = getFixedDistanceM(template, prescription);
   if (fixedM) {
     if (template.isContinuous) fixedM = fitContinuousDistance(pacedTemplate, fixedM, mainSec);
-    pacedTemplate = setMainDistance(pacedTemplate, fixedM);
+    pacedTemplate = replaceMainDistance(pacedTemplate, fixedM);
   }
 
   const workout = startWorkout(template, warmUp);

@@ -7,10 +7,10 @@ import pick from 'lodash/pick.js';
 import reject from 'lodash/reject.js';
 
 import { getNotices, getPlanWarnings } from '../../../src/index.js';
-import { getPlannedMinBySport } from '../../../src/logs/sportDurations.js';
 import { listPlanWarnings } from '../../../src/plan/warnings.js';
 import { createTestContext, getBaselineWeeks, listTestSessions } from '../../support/fixtures.js';
 import { simulateSeason } from '../../support/seasonSimulator.js';
+import { getPlannedMinBySport } from '../../support/plannedMinutes.js';
 import { hasReasonCode, sampleStates } from './seasons.js';
 
 const STATES = sampleStates(16);

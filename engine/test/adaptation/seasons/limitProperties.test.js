@@ -5,8 +5,8 @@ import { test } from 'node:test';
 import max from 'lodash/max.js';
 
 import { addDays, countDaysBetween } from '../../../src/index.js';
-import { getPlannedMinBySport } from '../../../src/logs/sportDurations.js';
 import { calculateTotals } from '../../../src/workouts/load.js';
+import { getPlannedMinBySport } from '../../support/plannedMinutes.js';
 import { assertAtMost } from '../../plan/rules/assertions.js';
 import {
   getRecentMax,

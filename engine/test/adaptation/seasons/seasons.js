@@ -4,7 +4,6 @@ import max from 'lodash/max.js';
 
 import { addDays, countDaysBetween, TRIATHLON_SPORTS } from '../../../src/index.js';
 import { listResolvedLogs } from '../../../src/logs/resolvedLogs.js';
-import { getPlannedMinBySport } from '../../../src/logs/sportDurations.js';
 import { MAX_DATE, MIN_DATE } from '../../../src/ranges.js';
 import { getSchedulePeriod } from '../../../src/schedule/lookup.js';
 import { getWorkout } from '../../../src/workouts/workoutCache.js';
@@ -14,6 +13,7 @@ import {
   PROPERTY_SEED,
 } from '../../support/arbitraries.js';
 import { disruptedAthleteArbitrary, simulateSeason } from '../../support/seasonSimulator.js';
+import { getPlannedMinBySport } from '../../support/plannedMinutes.js';
 
 const MAX_DAY_COUNT = 24 * 7;
 

@@ -12,9 +12,9 @@ import {
   importActivities,
   updateRace,
 } from '../../../src/index.js';
-import { getPlannedMinBySport } from '../../../src/logs/sportDurations.js';
 import { roundToStep } from '../../../src/rules/durations.js';
 import { createTestState } from '../../support/fixtures.js';
+import { getPlannedMinBySport } from '../../support/plannedMinutes.js';
 import {
   createPlanContext,
   createRace,

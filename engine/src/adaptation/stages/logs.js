@@ -1,13 +1,7 @@
-// Stage: marks skipped sessions, and replaces each logged session with its log's snapshot.
+// Stage: replaces each logged session with its log's snapshot.
 import { listRecordsInRange } from '../../records.js';
 import { getTemplate } from '../../workouts/catalog.js';
-import {
-  addReason,
-  createDraft,
-  listStoredAdjustments,
-  mapAdjustedDrafts,
-  markApplied,
-} from '../drafts.js';
+import { createDraft } from '../drafts.js';
 import { compareByDate, createDayRange, sliceByRange, widenRange } from '../../ranges.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 
@@ -21,15 +15,6 @@ export function readNearbyLogs(state, range) {
 /** Returns those of logs that finish a session on date. */
 export function listFinishedLogs({ logs, date }) {
   return sliceByRange(logs, createDayRange(date)).filter((log) => log.snapshot);
-}
-
-export function applySkips(drafts) {
-  return mapAdjustedDrafts(drafts, (draft) => {
-    const skips = listStoredAdjustments(draft, 'skip');
-    if (skips.length === 0) return draft;
-    const skippedDraft = { ...draft, status: 'skipped' };
-    return markApplied(addReason(skippedDraft, 'skip', 'You skipped this session'), skips);
-  });
 }
 
 export function createFinishedDraft(log) {
@@ -51,22 +36,22 @@ export function createFinishedDraft(log) {
  */
 export function applyLogs(drafts, logs, loggedSessionIds) {
   if (loggedSessionIds.size === 0) return drafts;
-  const unplacedLogs = new Map();
-  logs.forEach((log) => log.snapshot && unplacedLogs.set(log.sessionId, log));
-  const placedDrafts = [];
+  const unmatchedLogs = new Map();
+  logs.forEach((log) => log.snapshot && unmatchedLogs.set(log.sessionId, log));
+  const keptDrafts = [];
   // A session that is logged on its own date keeps its position within the day.
   drafts.forEach((draft) => {
     if (!loggedSessionIds.has(draft.id)) {
-      placedDrafts.push(draft);
+      keptDrafts.push(draft);
       return;
     }
-    const log = unplacedLogs.get(draft.id);
+    const log = unmatchedLogs.get(draft.id);
     if (log?.date !== draft.date) return;
-    placedDrafts.push(createFinishedDraft(log));
-    unplacedLogs.delete(log.sessionId);
+    keptDrafts.push(createFinishedDraft(log));
+    unmatchedLogs.delete(log.sessionId);
   });
-  if (unplacedLogs.size === 0) return placedDrafts;
-  return [...placedDrafts, ...Array.from(unplacedLogs.values(), createFinishedDraft)].sort(
+  if (unmatchedLogs.size === 0) return keptDrafts;
+  return [...keptDrafts, ...Array.from(unmatchedLogs.values(), createFinishedDraft)].sort(
     compareByDate,
   );
 }
