@@ -1,6 +1,5 @@
 /** Memoizes calculateResult by its one immutable argument. A result is released with it. */
-export function memoizeByIdentity(calculateResult) {
-  const results = new WeakMap();
+export function memoizeByIdentity(calculateResult, results = new WeakMap()) {
   return (argument) => {
     let result = results.get(argument);
     if (result === undefined) {

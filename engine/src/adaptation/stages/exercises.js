@@ -1,24 +1,21 @@
 // Stage: fits the exercises of each session to the athlete's level, band, injuries and swaps.
 import isEqual from 'lodash/isEqual.js';
 
-import { getEpochDay } from '../../dates.js';
-import { MIN_DATE } from '../../ranges.js';
+import { groupToMap } from '../../groupToMap.js';
 import { compareByCreatedAt, listPeriodAdjustments, omitAbsentFields } from '../../records.js';
 import { TRIATHLON_SPORTS } from '../../schemas/fields.js';
-import { MOBILITY_INDEX_COUNT } from '../../workouts/builders/mobilitySteps.js';
+import { getMobilityIndex } from '../../workouts/builders/mobilitySteps.js';
 import { listExerciseSteps } from '../../workouts/equipmentNeeds.js';
 import {
   getPlannedExerciseLevel,
   isMovementAllowed,
   selectExercise,
 } from '../../workouts/selectExercise.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
+import { getWorkout, shareWorkout } from '../../workouts/workoutCache.js';
 import { addReason, isUnfinished, markApplied, updatePrescription } from '../drafts.js';
 import { describeInjuries } from '../injuryReplacements.js';
 import { includesDate, listInjuryPeriods } from '../periods.js';
 import { createLevelCalculator, getExerciseSport } from './exerciseLevels.js';
-
-const MIN_EPOCH_DAY = getEpochDay(MIN_DATE);
 
 function changesSteps({ prescription }, fields) {
   return !isEqual(getWorkout(prescription).steps, getWorkout({ ...prescription, ...fields }).steps);
@@ -48,35 +45,48 @@ function describeLevelChange(levelChange, { isLimited, sport }) {
 }
 
 /**
- * Adds no reason when draft has the steps of its planned level, as can happen in a recovery week.
+ * Sets exerciseLevel, mobilityIndex and hasNoBand, which a log's snapshot keeps. Adds no reason when
+ * the steps are those of the planned level, as can happen in a recovery week.
  */
-function addLevelReason(draft, sport, isLimited) {
-  const plannedLevel = getPlannedExerciseLevel(draft.prescription);
-  const levelChange = draft.prescription.exerciseLevel - plannedLevel;
+function applyLevel(plannedDraft, sport, { exerciseLevel, isLimited }) {
+  const { date, equipment, prescription } = plannedDraft;
+  const fields = { exerciseLevel, mobilityIndex: getMobilityIndex(date) };
+  if (!equipment.band) fields.hasNoBand = true;
+  const draft = updatePrescription(plannedDraft, fields);
+
+  const plannedLevel = getPlannedExerciseLevel(prescription);
+  const levelChange = exerciseLevel - plannedLevel;
+  const hasDefaultFields = levelChange === 0 && date === prescription.date && equipment.band;
+  if (hasDefaultFields) shareWorkout(prescription, draft.prescription);
   if (levelChange === 0 || !changesSteps(draft, { exerciseLevel: plannedLevel })) return draft;
   const text = describeLevelChange(levelChange, { isLimited, sport });
   return addReason(draft, isLimited && levelChange < 0 ? 'levelLimit' : 'exerciseLevel', text);
 }
 
-/** Applies each swap of an exercise that the draft has, if its replacement is allowed. */
-function applySwaps(plannedDraft, swaps) {
-  const { date, equipment, prescription } = plannedDraft;
-  return listExerciseSteps(getWorkout(prescription)).reduce((draft, { movementId, label }) => {
-    const swap = swaps.findLast((other) => other.movementId === movementId && other.date <= date);
-    if (!swap) return draft;
-    const { replacementMovementId, maxVariationIndex } = swap;
-    if (!isMovementAllowed(replacementMovementId, equipment, prescription.injuredSports))
-      return draft;
-    const exerciseSwaps = [
-      ...(draft.prescription.exerciseSwaps ?? []),
-      omitAbsentFields({ movementId, replacementMovementId, maxVariationIndex }),
-    ];
-    const swappedDraft = updatePrescription(draft, { exerciseSwaps });
-    const { name } = selectExercise(movementId, swappedDraft.prescription).exercise;
-    if (name === label) return draft;
-    const text = `You swapped ${label} for ${name}`;
-    const reasons = [...draft.reasons, { code: 'exerciseSwap', text, movementId }];
-    return markApplied({ ...swappedDraft, reasons }, [swap]);
+/** Applies swap to the exercise with label, if its replacement is allowed. */
+function applySwap(draft, swap, label) {
+  const { equipment, prescription } = draft;
+  const { movementId, replacementMovementId, maxVariationIndex } = swap;
+  if (!isMovementAllowed(replacementMovementId, equipment, prescription.injuredSports))
+    return draft;
+  const exerciseSwaps = [
+    ...(prescription.exerciseSwaps ?? []),
+    omitAbsentFields({ movementId, replacementMovementId, maxVariationIndex }),
+  ];
+  const swappedDraft = updatePrescription(draft, { exerciseSwaps });
+  const { name } = selectExercise(movementId, swappedDraft.prescription).exercise;
+  if (name === label) return draft;
+  const text = `You swapped ${label} for ${name}`;
+  swappedDraft.reasons = [...draft.reasons, { code: 'exerciseSwap', text, movementId }];
+  return markApplied(swappedDraft, [swap]);
+}
+
+/** Applies the latest swap of each exercise that the draft has. */
+function applySwaps(plannedDraft, swapsByMovementId) {
+  const isInEffect = (swap) => swap.date <= plannedDraft.date;
+  return listExerciseSteps(getWorkout(plannedDraft.prescription)).reduce((draft, step) => {
+    const swap = swapsByMovementId.get(step.movementId)?.findLast(isInEffect);
+    return swap ? applySwap(draft, swap, step.label) : draft;
   }, plannedDraft);
 }
 
@@ -87,6 +97,7 @@ export function applyExercises(drafts, state, context) {
   const range = { fromDate: firstDraft.date, toDate: drafts.at(-1).date };
   const injuries = listInjuryPeriods(state, range);
   const swaps = listPeriodAdjustments(state, 'exerciseSwap').slice().sort(compareByCreatedAt);
+  const swapsByMovementId = groupToMap(swaps, (swap) => swap.movementId);
   const levelCalculators = {};
 
   return drafts.map((plannedDraft) => {
@@ -99,12 +110,8 @@ export function applyExercises(drafts, state, context) {
       range,
       context,
     ));
-    const { exerciseLevel, isLimited } = calculateLevel(plannedDraft);
-    const mobilityIndex = (getEpochDay(plannedDraft.date) - MIN_EPOCH_DAY) % MOBILITY_INDEX_COUNT;
-    const fields = { exerciseLevel, mobilityIndex };
-    if (!plannedDraft.equipment.band) fields.hasNoBand = true;
-    let draft = addLevelReason(updatePrescription(plannedDraft, fields), sport, isLimited);
+    let draft = applyLevel(plannedDraft, sport, calculateLevel(plannedDraft));
     if (injuries.length > 0) draft = avoidInjuries(draft, injuries);
-    return swaps.length > 0 ? applySwaps(draft, swaps) : draft;
+    return swaps.length > 0 ? applySwaps(draft, swapsByMovementId) : draft;
   });
 }

@@ -2,6 +2,8 @@
 import sortBy from 'lodash/sortBy.js';
 import zip from 'lodash/zip.js';
 
+import { getEpochDay } from '../../dates.js';
+import { MIN_DATE } from '../../ranges.js';
 import { getExercise, listLoadedSports, loadsAnySport } from '../exerciseCatalog.js';
 import { roundDown } from './durations.js';
 import { createExerciseStep } from './exerciseSets.js';
@@ -11,6 +13,7 @@ import { createSet } from './sets.js';
 export const MOBILITY_INDEX_COUNT = 12;
 export const MOBILITY_STEP_SEC = 60;
 
+const MIN_EPOCH_DAY = getEpochDay(MIN_DATE);
 const MAX_STRETCH_SEC = 120;
 const STRETCH_INCREMENT_SEC = 30;
 const BREATHING = getExercise('belly-breathing');
@@ -40,6 +43,11 @@ export function getLoadedLimbs(entries) {
   const loadsArms = loadedSports.includes('swim');
   if (loadedSports.includes('run')) return loadsArms ? 'both' : 'legs';
   return loadsArms ? 'arms' : 'none';
+}
+
+/** Returns the mobilityIndex of a session on date. */
+export function getMobilityIndex(date) {
+  return (getEpochDay(date) - MIN_EPOCH_DAY) % MOBILITY_INDEX_COUNT;
 }
 
 function createMobilityStep(prefix, exercise, durationSec) {
@@ -102,7 +110,10 @@ function createRoutine(selection) {
 const routinesByKey = {};
 
 /** Returns the `{ getWarmUp, getCoolDown }` of a session of template. */
-export function getMobilityRoutine({ loadedLimbs }, { mobilityIndex = 0, injuredSports }) {
+export function getMobilityRoutine({ loadedLimbs }, prescription) {
+  // A baseline session has a date and no mobilityIndex.
+  const { date, injuredSports } = prescription;
+  const mobilityIndex = prescription.mobilityIndex ?? (date ? getMobilityIndex(date) : 0);
   const key = injuredSports ? `${loadedLimbs} without ${injuredSports}` : loadedLimbs;
   const routines = (routinesByKey[key] ??= []);
   return (routines[mobilityIndex] ??= createRoutine({ loadedLimbs, mobilityIndex, injuredSports }));
