@@ -1,7 +1,9 @@
 /** Returns a sort comparator for one string or number field. lodash's sortBy is slow on short arrays. */
 export function compareByField(field) {
   return (first, second) => {
-    if (first[field] === second[field]) return 0;
-    return first[field] < second[field] ? -1 : 1;
+    const firstValue = first[field];
+    const secondValue = second[field];
+    if (firstValue === secondValue) return 0;
+    return firstValue < secondValue ? -1 : 1;
   };
 }

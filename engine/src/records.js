@@ -61,9 +61,7 @@ function listRecordsByKeyPrefix(state, collectionName, fromPrefix, toPrefix) {
   const { bySortKey, deletedBySortKey } = getIndex(state, collectionName);
   const endKey = toPrefix + MAX_KEY_CHARACTER;
   const records = bySortKey.listValues(fromPrefix, endKey);
-  return deletedBySortKey.listValues(fromPrefix, endKey).length > 0
-    ? excludeDeleted(records)
-    : records;
+  return deletedBySortKey.hasKeyBetween(fromPrefix, endKey) ? excludeDeleted(records) : records;
 }
 
 /** Returns the records that are not deleted, in the order of SORT_VALUE_GETTERS and then of id. */
@@ -167,7 +165,8 @@ export function deleteRecords(state, collectionName, records, context) {
 export function omitAbsentFields(fields) {
   const presentFields = {};
   for (const name in fields) {
-    if (fields[name] !== null && fields[name] !== undefined) presentFields[name] = fields[name];
+    const value = fields[name];
+    if (value !== null && value !== undefined) presentFields[name] = value;
   }
   return presentFields;
 }

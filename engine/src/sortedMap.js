@@ -11,9 +11,9 @@ class SortedMap {
   }
 
   /** Returns the index of the first key not less than key. lodash's search is slow on strings. */
-  findIndex(key) {
+  findIndex(key, minIndex = 0) {
     const { keys } = this;
-    let startIndex = 0;
+    let startIndex = minIndex;
     let endIndex = keys.length;
     while (startIndex < endIndex) {
       const middleIndex = (startIndex + endIndex) >>> 1;
@@ -47,7 +47,13 @@ class SortedMap {
 
   /** Returns the values of the keys from startKey up to, and not including, endKey. */
   listValues(startKey, endKey) {
-    return this.values.slice(this.findIndex(startKey), this.findIndex(endKey));
+    const startIndex = this.findIndex(startKey);
+    return this.values.slice(startIndex, this.findIndex(endKey, startIndex));
+  }
+
+  /** Tells whether listValues has any value for startKey and endKey. */
+  hasKeyBetween(startKey, endKey) {
+    return this.keys.length > 0 && this.keys[this.findIndex(startKey)] < endKey;
   }
 }
 

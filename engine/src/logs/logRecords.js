@@ -48,7 +48,7 @@ export function getLogThresholds(sport, thresholds) {
 
 /** Returns log with changes applied. A null or undefined value resets its field. */
 export function applyLogChanges(log, changes) {
-  return { ...LOG_DEFAULTS, ...omitAbsentFields({ ...log, ...changes }) };
+  return Object.assign({}, LOG_DEFAULTS, omitAbsentFields(Object.assign({}, log, changes)));
 }
 
 /** `fields` holds at least id, date and sport. `thresholds` is the result of getThresholds. */

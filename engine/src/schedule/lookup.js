@@ -53,6 +53,7 @@ export function getFullWeekStartDate({ startDate, endDate }) {
 /** Returns the baseline sessions of a week's last seven days. */
 export function listFullWeekSessions(week) {
   const fullWeekStartDate = getFullWeekStartDate(week);
+  if (fullWeekStartDate === week.startDate) return week.sessions;
   return week.sessions.filter((session) => session.date >= fullWeekStartDate);
 }
 
