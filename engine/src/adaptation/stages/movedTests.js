@@ -44,23 +44,29 @@ function isLoggedAsTest(state, { id }) {
   return log !== undefined && isTestLog(log);
 }
 
+/** Returns the days on which a log of its sport can take the place of a baseline test. */
+function getTestRange({ date }) {
+  return { fromDate: addDays(date, -MAX_MOVE_DAYS), toDate: addDays(date, MAX_DELAY_DAYS) };
+}
+
+function findLoggedDate(state, { sport }, testRange) {
+  return listRecordsInRange(state, 'logs', testRange).find(
+    (log) => log.sport === sport && isTestLog(log),
+  )?.date;
+}
+
 /**
  * Returns the dates of a baseline test: dueDate after the athlete's moves, takenDate of a later test
  * log or entered threshold, nextDate of the next baseline test, and lastDate to which it may move.
  */
-function getTestDates(state, test) {
-  const { date, sport } = test;
+function getTestDates(state, test, loggedDate, maxDate) {
   const dueDate = getMovedDate(state, test);
-  const range = { fromDate: addDays(date, -MAX_MOVE_DAYS), toDate: addDays(date, MAX_DELAY_DAYS) };
-  const nextDate = findNextTestDate(state.plan, test, range.toDate);
-  const loggedDate = listRecordsInRange(state, 'logs', range).find(
-    (log) => log.sport === sport && isTestLog(log),
-  )?.date;
-  const enteredDate = state.profile.thresholdEntries[sport]?.date;
+  const nextDate = findNextTestDate(state.plan, test, maxDate);
+  const enteredDate = state.profile.thresholdEntries[test.sport]?.date;
   const isEntered = enteredDate >= dueDate && enteredDate > state.plan.startDate;
   const takenDate = isEntered ? getEarlierDate(enteredDate, loggedDate) : loggedDate;
   const lastDate = [
-    range.toDate,
+    maxDate,
     nextDate && addDays(nextDate, -MIN_INTERVAL_DAYS),
     takenDate && addDays(takenDate, -1),
   ].reduce(getEarlierDate);
@@ -83,13 +89,25 @@ function describeLostTest(sport, date) {
     : `No later session has room for your ${sport} test: you can enter a result in Profile`;
 }
 
-/** Returns `{ sport, ownDraft, ...getTestDates }`, or null when test is still to be taken as planned. */
-function findLostTest(test, drafts, state, today) {
+/**
+ * Returns `{ sport, ownDraft, ...getTestDates }`, or null when test changes no draft of range: it is
+ * still to be taken as planned, was taken earlier, or has none of hardDrafts to move to.
+ */
+function findLostTest(test, { drafts, hardDrafts, state, range, today }) {
+  if (isLoggedAsTest(state, test)) return null;
   const ownDraft = sliceByRange(drafts, widenRange(createDayRange(test.date), MAX_MOVE_DAYS)).find(
     ({ id, log }) => id === test.id && !log,
   );
   if (ownDraft && isUpcomingTest(ownDraft, today)) return null;
-  return { sport: test.sport, ownDraft, ...getTestDates(state, test) };
+  if (!ownDraft && !hardDrafts.some((draft) => draft.sport === test.sport)) return null;
+  const testRange = getTestRange(test);
+  const loggedDate = findLoggedDate(state, test, testRange);
+  if (loggedDate <= range.fromDate) return null;
+  return {
+    sport: test.sport,
+    ownDraft,
+    ...getTestDates(state, test, loggedDate, testRange.toDate),
+  };
 }
 
 /** Tells whether a lost test has no upcoming session yet, and may move to the sport and date of draft. */
@@ -105,10 +123,10 @@ function explainLostTest({ sport, ownDraft, movedDate, nextDate, lastDate }, ran
 }
 
 /** Returns the baseline tests that can move into range. None moves past the next of its sport. */
-function listCandidateTests(plan, range) {
+function listCandidateTests(plan, range, delayDayCount) {
   const { fromDate, toDate } = widenRange(range, MAX_MOVE_DAYS);
   const weeks = listWeeksInRange(plan, {
-    fromDate: addDays(range.fromDate, -MAX_DELAY_DAYS),
+    fromDate: addDays(range.fromDate, -delayDayCount),
     toDate,
   });
   const tests = [];
@@ -129,18 +147,20 @@ function listCandidateTests(plan, range) {
  * needs the drafts up to that date, which is after range.
  */
 export function applyMovedTests(drafts, state, range, { today }) {
-  const lostTests = listCandidateTests(state.plan, range)
-    .map((test) => !isLoggedAsTest(state, test) && findLostTest(test, drafts, state, today))
+  const hardDrafts = drafts.filter((draft) => draft.maxTestMin > 0);
+  const delayDayCount = hardDrafts.length > 0 ? MAX_DELAY_DAYS : MAX_MOVE_DAYS;
+  const lostTests = listCandidateTests(state.plan, range, delayDayCount)
+    .map((test) => findLostTest(test, { drafts, hardDrafts, state, range, today }))
     .filter(Boolean);
   if (lostTests.length === 0) return drafts;
 
   const movedDrafts = [...drafts];
-  drafts.forEach((draft, index) => {
-    const test = draft.maxTestMin > 0 && lostTests.find((other) => canMoveTo(other, draft));
+  hardDrafts.forEach((draft) => {
+    const test = lostTests.find((other) => canMoveTo(other, draft));
     if (!test || followsAnotherTest(draft, movedDrafts, state, today)) return;
     const prescription = createMovedTest(draft, movedDrafts, state);
     if (!prescription) return;
-    movedDrafts[index] = placeTest(draft, prescription, test.dueDate);
+    movedDrafts[drafts.indexOf(draft)] = placeTest(draft, prescription, test.dueDate);
     if (draft.date >= today) test.movedDate = draft.date;
   });
   lostTests
