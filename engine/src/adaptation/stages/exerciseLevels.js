@@ -1,5 +1,7 @@
 // The exerciseLevel of dryland and of strength: the baseline's, moved by the athlete's ratings and
 // at most one step above what they have completed. A strength block counts as strength.
+import once from 'lodash/once.js';
+
 import { addDays } from '../../dates.js';
 import { isTooHard } from '../../logs/history.js';
 import { getEarlierDate, prependDays, sliceByRange } from '../../ranges.js';
@@ -52,8 +54,8 @@ function calculateRatingOffset(logs) {
   return offset;
 }
 
-/** Returns `{ offset, completedLevel, plannedLevel }` from the logs and sessions before date. */
-function calculateProgress({ logs, ratedLogs, baselineSessions }, date) {
+/** Returns `{ offset, completedLevel, recentFromDate }` from the logs before date. */
+function calculateProgress({ logs, ratedLogs }, date) {
   const toDate = addDays(date, -1);
   const recentRange = { fromDate: addDays(date, -COMPLETION_DAY_COUNT), toDate };
   const ratingRange = { fromDate: addDays(date, -RATING_DAY_COUNT), toDate };
@@ -61,48 +63,66 @@ function calculateProgress({ logs, ratedLogs, baselineSessions }, date) {
   return {
     offset: calculateRatingOffset(sliceByRange(ratedLogs, ratingRange)),
     completedLevel: completedLogs.length > 0 ? Math.max(...completedLogs.map(getLoggedLevel)) : 0,
-    plannedLevel: Math.max(
-      0,
-      ...sliceByRange(baselineSessions, recentRange).map(getPlannedExerciseLevel),
-    ),
+    recentFromDate: recentRange.fromDate,
   };
 }
 
-function calculateLevel({ offset, completedLevel, plannedLevel }, baselineLevel, isPoolLost) {
-  const ratedLevel = Math.max(EXERCISE_LEVEL_LIMITS.min, baselineLevel + offset);
-  // Where the baseline itself rises by more than one, that rise is the step. The first dryland
-  // after the loss of a pool has the level of the swims, which is no such rise.
-  const baselineRise = isPoolLost && plannedLevel === 0 ? 0 : baselineLevel - plannedLevel;
-  const maxLevel = completedLevel + Math.max(1, baselineRise);
+/** Returns the logs of sport that the progress on a date of range depends on. */
+function readLogs(state, sport, range) {
   return {
-    exerciseLevel: Math.min(ratedLevel, maxLevel, EXERCISE_LEVEL_LIMITS.max),
-    isLimited: maxLevel < ratedLevel,
-  };
-}
-
-/** Changes progress as a session at baselineLevel does when it is done as prescribed. */
-function advanceProgress(progress, baselineLevel, isPoolLost) {
-  const { exerciseLevel } = calculateLevel(progress, baselineLevel, isPoolLost);
-  progress.completedLevel = Math.max(progress.completedLevel, exerciseLevel);
-  progress.plannedLevel = Math.max(progress.plannedLevel, baselineLevel);
-}
-
-/** Returns the logs and baseline sessions of sport that the progress on a date of range depends on. */
-function readSources(state, sport, range, isPoolLostOn) {
-  const recentRange = prependDays(range, COMPLETION_DAY_COUNT);
-  return {
-    logs: listRecordsInRange(state, 'logs', recentRange).filter(
-      (log) => log.snapshot && getExerciseSport(log.sport, log.snapshot) === sport,
+    logs: listRecordsInRange(state, 'logs', prependDays(range, COMPLETION_DAY_COUNT)).filter(
+      ({ sport: logSport, snapshot }) => snapshot && getExerciseSport(logSport, snapshot) === sport,
     ),
     // The rating of a session that ends with a strength block is that of its swim, ride or run.
     ratedLogs: listRecordsInRange(state, 'logs', prependDays(range, RATING_DAY_COUNT)).filter(
       (log) => log.sport === sport && log.snapshot,
     ),
-    baselineSessions: listBaselineSessions(state.plan, recentRange).filter(
+  };
+}
+
+/**
+ * Returns `{ upcomingSessions, getRise }` for the baseline of sport in range. Only getRise, which few
+ * drafts need, reads the sessions before firstProjectedDate.
+ */
+function readBaseline(state, sport, range, firstProjectedDate) {
+  const outages = listPeriodAdjustments(state, 'equipmentOutage');
+  const isPoolLostOn = (date) =>
+    !removeOutageEquipment(getSchedulePeriod(state.plan, date).equipment, outages, date).pool;
+  const isDryland = sport === 'dryland';
+  const listSessions = (fromDate, toDate) =>
+    listBaselineSessions(state.plan, { fromDate, toDate }).filter(
       (session) =>
         getExerciseSport(session.sport, session) === sport ||
-        (session.sport === 'swim' && isPoolLostOn(session.date)),
-    ),
+        (isDryland && session.sport === 'swim' && isPoolLostOn(session.date)),
+    );
+  const upcomingSessions = listSessions(firstProjectedDate, range.toDate);
+  const listAllSessions = once(() => {
+    const fromDate = addDays(range.fromDate, -COMPLETION_DAY_COUNT);
+    return listSessions(fromDate, addDays(firstProjectedDate, -1)).concat(upcomingSessions);
+  });
+
+  /** Returns how far baselineLevel on date exceeds that of the sessions since fromDate. */
+  function getRise(baselineLevel, date, fromDate) {
+    const sessions = sliceByRange(listAllSessions(), { fromDate, toDate: addDays(date, -1) });
+    // The first dryland after the loss of a pool has the level of the swims, which is no rise.
+    if (sessions.length === 0 && isDryland && isPoolLostOn(date)) return 0;
+    return baselineLevel - Math.max(0, ...sessions.map(getPlannedExerciseLevel));
+  }
+  return { upcomingSessions, getRise };
+}
+
+function calculateLevel(progress, prescription, date, getRise) {
+  const baselineLevel = getPlannedExerciseLevel(prescription);
+  const ratedLevel = Math.max(EXERCISE_LEVEL_LIMITS.min, baselineLevel + progress.offset);
+  let maxLevel = progress.completedLevel + 1;
+  if (maxLevel < ratedLevel) {
+    // Where the baseline itself rises by more than one, that rise is the step.
+    const rise = getRise(baselineLevel, date, progress.recentFromDate);
+    maxLevel = progress.completedLevel + Math.max(1, rise);
+  }
+  return {
+    exerciseLevel: Math.min(ratedLevel, maxLevel, EXERCISE_LEVEL_LIMITS.max),
+    isLimited: maxLevel < ratedLevel,
   };
 }
 
@@ -111,32 +131,25 @@ function readSources(state, sport, range, isPoolLostOn) {
  * get the drafts in date order.
  */
 export function createLevelCalculator(state, sport, { fromDate, toDate }, { today }) {
-  const outages = listPeriodAdjustments(state, 'equipmentOutage');
-  const isPoolLostOn = (date) =>
-    sport === 'dryland' &&
-    !removeOutageEquipment(getSchedulePeriod(state.plan, date).equipment, outages, date).pool;
   const range = { fromDate: getEarlierDate(fromDate, today), toDate };
-  const sources = readSources(state, sport, range, isPoolLostOn);
+  const sources = readLogs(state, sport, range);
 
   const firstProjectedDate = sources.logs.some((log) => log.date === today)
     ? addDays(today, 1)
     : today;
-  const upcomingSessions = sliceByRange(sources.baselineSessions, { fromDate: firstProjectedDate });
+  const { upcomingSessions, getRise } = readBaseline(state, sport, range, firstProjectedDate);
   const projectedProgress = calculateProgress(sources, firstProjectedDate);
   let projectedCount = 0;
 
+  /** Counts the upcoming sessions before date as done as prescribed. */
   function getProgress(date) {
     if (date < firstProjectedDate) return calculateProgress(sources, date);
     for (; upcomingSessions[projectedCount]?.date < date; projectedCount += 1) {
       const session = upcomingSessions[projectedCount];
-      advanceProgress(
-        projectedProgress,
-        getPlannedExerciseLevel(session),
-        isPoolLostOn(session.date),
-      );
+      const { exerciseLevel } = calculateLevel(projectedProgress, session, session.date, getRise);
+      projectedProgress.completedLevel = Math.max(projectedProgress.completedLevel, exerciseLevel);
     }
     return projectedProgress;
   }
-  return ({ date, prescription }) =>
-    calculateLevel(getProgress(date), getPlannedExerciseLevel(prescription), isPoolLostOn(date));
+  return ({ date, prescription }) => calculateLevel(getProgress(date), prescription, date, getRise);
 }
