@@ -4,7 +4,7 @@ import { isLocalOnlyRecord, listRecordsInRange } from '../records.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { createLogConverter } from './resolvedLogs.js';
-import { getPlannedMin, mapSportDurations } from './sportDurations.js';
+import { forEachSportDuration, getPlannedMin } from './sportDurations.js';
 
 const VERY_HARD_FEEL = 5;
 const COMPLETE_PERCENT = 90;
@@ -100,21 +100,22 @@ function createLoggedEntry(log, activities, sport, actualMin, wasTooHard) {
   return entry;
 }
 
-function convertSportDuration(sport, durationSec, log, activities) {
-  return durationSec > 0
-    ? createLoggedEntry(log, activities, sport, Math.round(durationSec / 60), isTooHard(log))
-    : null;
-}
-
-const listLogEntries = createLogConverter((log, activities) =>
-  mapSportDurations(log, activities, convertSportDuration),
-);
+const listLogEntries = createLogConverter((log, activities) => {
+  const entries = [];
+  forEachSportDuration(log, activities, (sport, durationSec) => {
+    if (durationSec > 0) {
+      const actualMin = Math.round(durationSec / 60);
+      entries.push(createLoggedEntry(log, activities, sport, actualMin, isTooHard(log)));
+    }
+  });
+  return entries;
+});
 
 function groupEntriesBySport(state, logs) {
   const history = { swim: [], bike: [], run: [] };
   const entries = [].concat(...listLogEntries(state, logs));
-  // An entry is null for a log with no duration, and dryland has no history.
-  entries.forEach((entry) => entry && history[entry.sport]?.push(entry));
+  // Dryland has no history.
+  entries.forEach((entry) => history[entry.sport]?.push(entry));
   return history;
 }
 

@@ -7,7 +7,7 @@ import { findRecord, listRecordsInRange } from '../records.js';
 import { combineActivityMetrics } from './activityMetrics.js';
 import { calculateActualLoad } from './actualLoad.js';
 import { getSessionLogId, hasEnteredFields, MEASUREMENT_FIELDS } from './logRecords.js';
-import { getActualSport, listSportDurations } from './sportDurations.js';
+import { forEachSportDuration, getActualSport } from './sportDurations.js';
 
 // A brick's run, or a second recording, can start on the other side of midnight.
 const MAX_ACTIVITY_OFFSET_DAYS = 1;
@@ -53,7 +53,7 @@ function addRecordedMetrics(resolvedLog, recordedMetrics) {
 export function resolveLog(log, activities = []) {
   const durationMinBySport = {};
   let sportDurationSec = 0;
-  listSportDurations(log, activities).forEach(({ sport, durationSec }) => {
+  forEachSportDuration(log, activities, (sport, durationSec) => {
     durationMinBySport[sport] = convertToMinutes(durationSec);
     sportDurationSec += durationSec;
   });
@@ -76,19 +76,19 @@ export function resolveLog(log, activities = []) {
  * activities)`. A log is converted again only when it or the collection of activities changes.
  */
 export function createLogConverter(convertLog) {
-  const getConversionsById = memoizeByIdentity(() => new Map());
+  const getResultsByLog = memoizeByIdentity(() => new WeakMap());
   return (state, logs) => {
-    const conversionsById = getConversionsById(state.activities);
+    const resultsByLog = getResultsByLog(state.activities);
     let listActivities;
     return logs.map((log) => {
-      const conversion = conversionsById.get(log.id);
-      if (conversion?.log === log) return conversion.result;
+      const cachedResult = resultsByLog.get(log);
+      if (cachedResult !== undefined) return cachedResult;
       listActivities ??= createActivityLookup(state, {
         fromDate: log.date,
         toDate: logs.at(-1).date,
       });
       const result = convertLog(log, listActivities(log));
-      conversionsById.set(log.id, { log, result });
+      resultsByLog.set(log, result);
       return result;
     });
   };

@@ -32,7 +32,7 @@ function excludeStrengthBlock(typedMin, snapshot, sport) {
  * A leg with no activity counts as planned: the athlete marked it done, or its recording is on
  * another phone. It counts nothing when the athlete chose the activities of an imported log.
  */
-function mapBrickDurations(log, activities, convert) {
+function forEachBrickDuration(log, activities, callback) {
   const { snapshot, source, actualDurationMin: typedMin } = log;
   const hasChosenLegs = source !== 'manual' && activities.some((leg) => leg.isManuallyLinked);
   const prescription = snapshot ?? { durationMin: typedMin };
@@ -46,10 +46,10 @@ function mapBrickDurations(log, activities, convert) {
     });
   }
   const totalSec = sum(Object.values(legSeconds));
-  return Object.keys(legSeconds).map((sport) => {
+  Object.keys(legSeconds).forEach((sport) => {
     const legSec = legSeconds[sport];
     const durationSec = typedMin === null ? legSec : (legSec * typedMin * 60) / totalSec;
-    return convert(sport, durationSec, log, activities);
+    callback(sport, durationSec);
   });
 }
 
@@ -69,21 +69,14 @@ export function getActualSport(log, activities) {
 }
 
 /**
- * Returns `convert(sport, durationSec, log, activities)` for each sport of a stored log. durationSec
- * is as typed, else as recorded in activities, else as planned.
+ * Calls `callback(sport, durationSec)` for each sport of a stored log. durationSec is as typed, else
+ * as recorded in activities, else as planned.
  */
-export function mapSportDurations(log, activities, convert) {
-  if (log.sport === 'brick') return mapBrickDurations(log, activities, convert);
+export function forEachSportDuration(log, activities, callback) {
+  if (log.sport === 'brick') {
+    forEachBrickDuration(log, activities, callback);
+    return;
+  }
   const durationSec = getSingleSportSec(log, activities);
-  if (durationSec === undefined) return [];
-  return [convert(getActualSport(log, activities), durationSec, log, activities)];
-}
-
-function createSportDuration(sport, durationSec) {
-  return { sport, durationSec };
-}
-
-/** Returns `{ sport, durationSec }` for each sport of mapSportDurations. */
-export function listSportDurations(log, activities) {
-  return mapSportDurations(log, activities, createSportDuration);
+  if (durationSec !== undefined) callback(getActualSport(log, activities), durationSec);
 }

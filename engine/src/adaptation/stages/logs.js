@@ -5,6 +5,8 @@ import { createDraft } from '../drafts.js';
 import { compareByDate, createDayRange, sliceByRange, widenRange } from '../../ranges.js';
 import { MAX_MOVE_DAYS } from '../../schedule/moveWindow.js';
 
+const EMPTY_FINISHED_DRAFT = { ...createDraft({}, null), status: 'done' };
+
 /** Returns the stored logs of the sessions that can fall in range, and their sessionIds. */
 export function readNearbyLogs(state, range) {
   // A session can be logged at one end of its move window and then moved to the other end.
@@ -18,14 +20,17 @@ export function listFinishedLogs({ logs, date }) {
 }
 
 export function createFinishedDraft(log) {
-  const { sessionId, date, sport, snapshot } = log;
-  const draft = createDraft({ id: sessionId, date, sport, isLong: snapshot.isLong }, null);
+  const { sport, snapshot } = log;
+  const draft = { ...EMPTY_FINISHED_DRAFT };
+  draft.id = log.sessionId;
+  draft.date = log.date;
+  draft.sport = sport;
+  draft.isLong = snapshot.isLong;
   // An unknown template takes its sport from the prescription.
   draft.prescription = getTemplate(snapshot.templateId).isUnknown
     ? { ...snapshot, sport }
     : snapshot;
-  draft.status = 'done';
-  draft.reasons = snapshot.reasons ?? draft.reasons;
+  if (snapshot.reasons) draft.reasons = snapshot.reasons;
   draft.log = log;
   return draft;
 }
