@@ -3,11 +3,15 @@
 // - maxMinutes is the athlete's limit on the day's total durationMin, or Infinity;
 // - equipment is that of the schedule period, without the pool outside poolWeekdays.
 import { getWeekday } from '../dates.js';
+import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { findWeek, getSchedulePeriod } from './lookup.js';
+
+// Substitutions are cached by the identity of equipment.
+const removePool = memoizeByIdentity((equipment) => ({ ...equipment, pool: false }));
 
 function getWeekdayEquipment({ equipment, poolWeekdays }, weekday) {
   const isPoolClosed = equipment.pool && poolWeekdays && !poolWeekdays.includes(weekday);
-  return isPoolClosed ? { ...equipment, pool: false } : equipment;
+  return isPoolClosed ? removePool(equipment) : equipment;
 }
 
 /**

@@ -93,13 +93,19 @@ function findSubstitution(template, equipment) {
   );
 }
 
-/** Returns `{ sport, maxDurationMin }`: what sport becomes with equipment. */
-export function getSubstitution(sport, equipment) {
+function createSubstitution(sport, equipment) {
   const row = findSubstitution({ sport }, equipment);
   return {
     sport: row?.substitute?.sport ?? sport,
     maxDurationMin: row?.maxDurationMin ?? Infinity,
   };
+}
+
+const getSubstitutionsBySport = memoizeByIdentity(() => ({}));
+
+/** Returns a shared `{ sport, maxDurationMin }`: what sport becomes with equipment. */
+export function getSubstitution(sport, equipment) {
+  return (getSubstitutionsBySport(equipment)[sport] ??= createSubstitution(sport, equipment));
 }
 
 /**
