@@ -37,21 +37,29 @@ function buildSession(draft, weekIndex, today) {
     testSport: workout.testSport,
     isUnknown: workout.isUnknown,
     status: draft.status,
-    isMissed: !log && date < today && isUnfinished(draft),
+    isMissed: false,
     isLong: draft.isLong,
     isLeadIn: false,
     templateId: prescription.templateId,
     prescription,
     reasons: draft.reasons,
     adjustments: draft.adjustments,
-    canSwimInOpenWater: canSwimInOpenWater(draft) && isUnfinished(draft),
-    log,
+    canSwimInOpenWater: false,
+    log: null,
   };
-  const substitution = log ? null : describeSubstitution(prescription, draft.equipment);
+  if (log) {
+    session.log = log;
+    addTitlePrefix(session, prescription);
+    return session;
+  }
+
+  if (date < today) session.isMissed = isUnfinished(draft);
+  if (canSwimInOpenWater(draft)) session.canSwimInOpenWater = isUnfinished(draft);
+  const substitution = describeSubstitution(prescription, draft.equipment);
   if (substitution) {
     session.reasons = [{ code: 'equipment', text: substitution.text }, ...draft.reasons];
+    addTitlePrefix(session, substitution);
   }
-  if (log || substitution) addTitlePrefix(session, substitution ?? prescription);
   return session;
 }
 

@@ -15,13 +15,21 @@ function getWeeksRange(plan, baselineWeeks) {
   };
 }
 
+/** Returns the index of the first item from startIndex on that is after date, or items.length. */
+function findIndexAfter(items, startIndex, date) {
+  const { length } = items;
+  let index = startIndex;
+  while (index < length && items[index].date <= date) index += 1;
+  return index;
+}
+
 /** Splits items, sorted by date, by week. The first and last weeks take those outside all weeks. */
 function splitByWeek(items, baselineWeeks) {
+  const lastWeek = baselineWeeks.at(-1);
   let endIndex = 0;
-  return baselineWeeks.map(({ endDate }, offset) => {
+  return baselineWeeks.map((week) => {
     const startIndex = endIndex;
-    if (offset === baselineWeeks.length - 1) endIndex = items.length;
-    while (endIndex < items.length && items[endIndex].date <= endDate) endIndex += 1;
+    endIndex = week === lastWeek ? items.length : findIndexAfter(items, startIndex, week.endDate);
     return items.slice(startIndex, endIndex);
   });
 }
