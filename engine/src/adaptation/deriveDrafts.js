@@ -13,7 +13,7 @@ import { applyExercises } from './stages/exercises.js';
 import { applyFatigue, ROUGH_EASING_DAYS } from './stages/fatigue.js';
 import { applyLogs, readNearbyLogs } from './stages/logs.js';
 import { applyMovedTests } from './stages/movedTests.js';
-import { listMovedDrafts, listNearbyAdjustments } from './stages/moves.js';
+import { listMovedDrafts, listNearbyAdjustments, listScheduledSessions } from './stages/moves.js';
 import { applyOpenWater } from './stages/openWater.js';
 import { applyOutages } from './stages/outages.js';
 import { applyProgression, getProgressionStartDate } from './stages/progression.js';
@@ -115,7 +115,7 @@ export function findFirstUnloggedDate(state, range) {
   const loggedSessionIds = new Set(
     listRecordsInRange(state, 'logs', range).map((log) => log.sessionId),
   );
-  return listMovedDrafts(state, range).find(({ id }) => !loggedSessionIds.has(id))?.date;
+  return listScheduledSessions(state, range).find(({ id }) => !loggedSessionIds.has(id))?.date;
 }
 
 /** Returns the drafts of range that have no log. It derives nothing before the first of them. */

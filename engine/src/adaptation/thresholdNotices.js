@@ -1,7 +1,5 @@
 // Notices about thresholds: a changed value, a better one seen in an activity, and a test that is due
 // or lacks its result.
-import maxBy from 'lodash/maxBy.js';
-
 import { countDaysBetween } from '../dates.js';
 import { listRecordsInRange } from '../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../schemas/fields.js';
@@ -59,7 +57,8 @@ function findSuggestionNotice(activities, sport, { reference, value }) {
     .filter((activity) => isAfterReference(activity.localDate, activity.start, reference))
     .map(estimateThreshold)
     .filter((estimate) => estimate >= min && estimate <= max);
-  const to = maxBy([value, ...estimates], (estimate) => estimate * IMPROVEMENT_SIGNS[sport]);
+  const to =
+    IMPROVEMENT_SIGNS[sport] > 0 ? Math.max(value, ...estimates) : Math.min(value, ...estimates);
   // An estimate is whole, and a value that was typed per mile is not.
   if (Math.abs(to - value) < 1) return null;
   const type = 'thresholdSuggested';

@@ -1,6 +1,5 @@
 // Derives the current thresholds. A reference, `{ value, date, enteredAt }`, is the last value that
 // the athlete entered or tested; ratings of later zone 4 sessions move the threshold from there.
-import dropWhile from 'lodash/dropWhile.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 
@@ -70,24 +69,24 @@ function listRatedLogs(state, sport, reference, beforeDate) {
   const logs = getCalibrationLogs(state).ratings[sport] ?? [];
   const findDateIndex = (date) => findSortedIndex(logs, (log) => log.date >= date);
   const logsInRange = logs.slice(findDateIndex(reference.date), findDateIndex(beforeDate));
-  return dropWhile(
-    logsInRange,
-    (log) => !isAfterReference(log.date, getCalibratedAt(log), reference),
+  const startIndex = logsInRange.findIndex((log) =>
+    isAfterReference(log.date, getCalibratedAt(log), reference),
   );
+  return startIndex === -1 ? [] : logsInRange.slice(startIndex);
 }
 
 /** Returns `{ log, direction }` for each rating that improves (1) or eases (-1) the threshold. */
 function listRatingSteps(ratedLogs) {
   const steps = [];
   let streakLength = 0;
-  for (const log of ratedLogs) {
+  ratedLogs.forEach((log) => {
     streakLength = log.feel === VERY_EASY_FEEL ? streakLength + 1 : 0;
     if (streakLength === IMPROVEMENT_STREAK_LENGTH) {
       steps.push({ log, direction: 1 });
       streakLength = 0;
     }
     if (log.feel === VERY_HARD_FEEL) steps.push({ log, direction: -1 });
-  }
+  });
   return steps;
 }
 

@@ -7,7 +7,7 @@ import { MIN_DATE } from '../../ranges.js';
 import { findRecord } from '../../records.js';
 import { getPlannedSport, getSchedulePeriod } from '../../schedule/lookup.js';
 import { listInjuryPeriods, listPeriods, mergePeriods } from '../periods.js';
-import { listMovedDrafts } from '../stages/moves.js';
+import { listScheduledSessions } from '../stages/moves.js';
 
 const MIN_MEDICAL_DAY_COUNT = 4;
 // A sport with no session for this many days is absent from then on.
@@ -37,10 +37,10 @@ export function selectSportCauses({ timeOffPeriods, illnesses, injuries: allInju
   return { timeOffPeriods, illnesses, injuries, medicalEndEpochDay: Math.max(...endEpochDays) };
 }
 
-function isPlannedInSport(plan, { id, date, sport: draftSport }, sport) {
-  if (draftSport === 'brick') return sport !== 'swim';
+function isPlannedInSport(plan, { id, date, sport: sessionSport }, sport) {
+  if (sessionSport === 'brick') return sport !== 'swim';
   // Dryland that the baseline plans outside poolWeekdays replaces no swim.
-  if (draftSport === 'dryland' && getSchedulePeriod(plan, date).equipment.pool) return false;
+  if (sessionSport === 'dryland' && getSchedulePeriod(plan, date).equipment.pool) return false;
   return getPlannedSport(id) === sport;
 }
 
@@ -52,9 +52,9 @@ export function listDueDates(state, sport, lastDate) {
   const fromDate = addDays(lastDate, 1);
   const isDoneEarly = ({ id }) => findRecord(state, 'logs', getSessionLogId(id))?.date <= lastDate;
   const listDatesUntil = (toDate) =>
-    listMovedDrafts(state, { fromDate, toDate })
-      .filter((draft) => isPlannedInSport(state.plan, draft, sport) && !isDoneEarly(draft))
-      .map((draft) => draft.date);
+    listScheduledSessions(state, { fromDate, toDate })
+      .filter((session) => isPlannedInSport(state.plan, session, sport) && !isDoneEarly(session))
+      .map((session) => session.date);
   const firstWeekDates = listDatesUntil(addDays(lastDate, DAYS_PER_WEEK));
   if (firstWeekDates.length > 1) return firstWeekDates;
   const maxDate = addDays(lastDate, MAX_UNPLANNED_DAY_COUNT);

@@ -63,6 +63,14 @@ export function listMovedDrafts(state, range, adjustments = listNearbyAdjustment
   return filterByRange(drafts, range).sort(compareByDate);
 }
 
+/** Returns at least the id, date and sport of each of listMovedDrafts. Only a move needs drafts. */
+export function listScheduledSessions(state, range) {
+  const adjustments = listNearbyAdjustments(state, range);
+  return includesType(adjustments, 'move')
+    ? listMovedDrafts(state, range, adjustments)
+    : listBaselineSessions(state.plan, range);
+}
+
 /** Returns the date of a baseline session after its moves. */
 export function getMovedDate(state, session) {
   const adjustments = listRecordsInRange(state, 'adjustments', createDayRange(session.date)).filter(
