@@ -32,8 +32,9 @@ function getDayType(state, { date, week, sessions, movedSessions, removedSession
 }
 
 /** Returns the sessions, removed or not, that date once held and that are now on another date. */
-function listMovedSessions(state, weeks, date, context) {
+function listMovedSessions(state, weeks, { date, sessions }, context) {
   return listAssignedSessionIds(state, date).flatMap((sessionId) => {
+    if (sessions.some(({ id }) => id === sessionId)) return [];
     const sessionDate = findSessionDate(state, sessionId);
     if (!sessionDate || sessionDate === date) return [];
     const range = createDayRange(sessionDate);
@@ -70,8 +71,8 @@ function createDay(state, weeks, date, context) {
     sessions: listOnDate(weeks, 'sessions', date),
     removedSessions: listOnDate(weeks, 'removedSessions', date),
     unplannedLogs: listOnDate(weeks, 'unplannedLogs', date),
-    movedSessions: listMovedSessions(state, weeks, date, context),
   };
+  day.movedSessions = listMovedSessions(state, weeks, day, context);
   day.dayType = getDayType(state, day);
   day.limit = describeDayLimit(state, day, context);
   return day;

@@ -15,7 +15,7 @@ import { extendHistory, readStoredEntries } from './storedEntries.js';
 
 // The lengths of absence to allow for, shortest first, so that a short one reads few logs.
 const USUAL_ABSENCE_DAY_COUNT = DAYS_PER_WEEK;
-const LONGER_ABSENCE_DAY_COUNTS = [8 * DAYS_PER_WEEK, MAX_ABSENCE_DAY_COUNT];
+const LONGER_ABSENCE_DAY_COUNTS = [3 * DAYS_PER_WEEK, 8 * DAYS_PER_WEEK, MAX_ABSENCE_DAY_COUNT];
 
 /** Reads back to the entry before storedEntries, when the first of those could start a return. */
 function readPreviousEntry(history) {
@@ -105,10 +105,11 @@ export function appendEntry(history, entry) {
 /** Appends the stored entries before epochDay, and returns history. */
 export function advanceHistory(history, epochDay) {
   const { storedEntries } = history;
-  while (storedEntries[history.storedIndex]?.epochDay < epochDay) {
-    appendEntry(history, storedEntries[history.storedIndex]);
-    history.storedIndex += 1;
+  let index = history.storedIndex;
+  for (; index < storedEntries.length && storedEntries[index].epochDay < epochDay; index += 1) {
+    appendEntry(history, storedEntries[index]);
   }
+  history.storedIndex = index;
   return history;
 }
 

@@ -103,6 +103,7 @@ function fitMinutes(unfinishedDrafts, limit, finishedMin) {
 }
 
 function limitDay(dayDrafts, limit) {
+  if (!limit && dayDrafts.length <= MAX_SESSIONS_PER_DAY) return dayDrafts;
   const unfinishedDrafts = sortByImportance(dayDrafts.filter(isUnfinished));
   const finishedCount = dayDrafts.filter(({ status }) => status === 'done').length;
   const keptCount = Math.max(0, MAX_SESSIONS_PER_DAY - finishedCount);
