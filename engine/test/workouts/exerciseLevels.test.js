@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import omit from 'lodash/omit.js';
 
-import { addDays, addEquipmentOutage, listExerciseSteps } from '../../src/index.js';
+import { addDays, addEquipmentOutage, listExerciseSteps, listSessions } from '../../src/index.js';
 import {
   createTestContext,
   createTestState,
@@ -107,3 +107,12 @@ test('a snapshot without exerciseLevel has the legacy steps', () => {
   const { steps } = getTestSession({ ...state, logs }, session.id, session.date);
   assert.equal(steps.at(-1).label, 'Cool-down stretch');
 });
+
+for (const band of [true, false]) {
+  test(`a new plan with band ${band} has the steps of its stored copy`, () => {
+    const newState = createTestState({ profile: { equipment: { pool: false, gym: false, band } } });
+    const listSteps = (otherState) =>
+      listSessions(otherState, {}, createTestContext(START_DATE)).map(({ steps }) => steps);
+    assert.deepEqual(listSteps(newState), listSteps(structuredClone(newState)));
+  });
+}

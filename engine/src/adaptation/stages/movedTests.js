@@ -122,7 +122,10 @@ function explainLostTest({ sport, ownDraft, movedDate, nextDate, lastDate }, ran
   return draft;
 }
 
-/** Returns the baseline tests that can move into range. None moves past the next of its sport. */
+/**
+ * Returns the baseline tests that can move into range by up to delayDayCount days. None moves past
+ * the next of its sport.
+ */
 function listCandidateTests(plan, range, delayDayCount) {
   const { fromDate, toDate } = widenRange(range, MAX_MOVE_DAYS);
   const weeks = listWeeksInRange(plan, {
@@ -148,6 +151,7 @@ function listCandidateTests(plan, range, delayDayCount) {
  */
 export function applyMovedTests(drafts, state, range, { today }) {
   const hardDrafts = drafts.filter((draft) => draft.maxTestMin > 0);
+  // With no draft to take a test, only the athlete's own moves bring one into range.
   const delayDayCount = hardDrafts.length > 0 ? MAX_DELAY_DAYS : MAX_MOVE_DAYS;
   const lostTests = listCandidateTests(state.plan, range, delayDayCount)
     .map((test) => findLostTest(test, { drafts, hardDrafts, state, range, today }))
