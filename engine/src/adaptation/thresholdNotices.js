@@ -9,7 +9,12 @@ import { FTP_SHARE_OF_TEST_POWER } from '../zones/thresholdTests.js';
 import { getActivityDurationSec } from '../logs/activityMetrics.js';
 import { isTestLog } from '../logs/history.js';
 import { createDayRange, prependDays } from '../ranges.js';
-import { getCalibration, IMPROVEMENT_SIGNS, isAfterReference } from './thresholds.js';
+import {
+  getCalibration,
+  getCurrentCalibration,
+  IMPROVEMENT_SIGNS,
+  isAfterReference,
+} from './thresholds.js';
 
 export const CHANGE_NOTICE_DAYS = 7;
 const SUGGESTION_DAYS = 14;
@@ -83,7 +88,7 @@ export function listThresholdNotices(state, context) {
   const logs = listRecordsInRange(state, 'logs', range);
   const activities = listRecordsInRange(state, 'activities', range);
   return TRIATHLON_SPORTS.flatMap((sport) => {
-    const calibration = getCalibration(state, sport);
+    const calibration = getCurrentCalibration(state, sport);
     return [
       findChangeNotice(state, sport, calibration, context),
       findMissingResultNotice(logs, sport, calibration) ??

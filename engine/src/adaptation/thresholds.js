@@ -123,11 +123,20 @@ export function getCalibration(state, sport, beforeDate = MAX_DATE) {
   return { reference, value, lastChange, isAtDriftLimit };
 }
 
+// By calibration logs, then by profile, then by sport.
+const getCalibrationCache = memoizeByIdentity(() => memoizeByIdentity(() => ({})));
+
+/** Returns getCalibration of all logs, cached until a test, a rating or the profile changes. */
+export function getCurrentCalibration(state, sport) {
+  const getCalibrationsBySport = getCalibrationCache(getCalibrationLogs(state));
+  return (getCalibrationsBySport(state.profile)[sport] ??= getCalibration(state, sport));
+}
+
 /** Returns the profile's four threshold fields, after tests and recalibration. */
 export function getThresholds(state) {
   const thresholds = { thresholdHr: state.profile.thresholdHr };
   for (const sport of TRIATHLON_SPORTS) {
-    thresholds[THRESHOLD_FIELDS[sport]] = getCalibration(state, sport).value;
+    thresholds[THRESHOLD_FIELDS[sport]] = getCurrentCalibration(state, sport).value;
   }
   return thresholds;
 }
