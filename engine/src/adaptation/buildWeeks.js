@@ -1,4 +1,6 @@
 // The end of the pipeline: builds a Week and its Sessions, with their steps, from drafts.
+import sumBy from 'lodash/sumBy.js';
+
 import { getFullWeekStartDate } from '../schedule/lookup.js';
 import { getWorkout } from '../workouts/workoutCache.js';
 import { describeSubstitution } from '../workouts/substitution.js';
@@ -67,14 +69,6 @@ function buildRemovedSession({ id, date, sport }, prescription, reasons) {
   return { id, date, sport, title: getWorkout(prescription).title, reasons };
 }
 
-function sumLoad(sessions) {
-  return sessions.reduce((load, session) => load + session.load, 0);
-}
-
-function sumDurationMin(sessions) {
-  return sessions.reduce((durationMin, session) => durationMin + session.durationMin, 0);
-}
-
 function sumActualLoad(logs) {
   return logs.reduce((load, log) => load + log.actualLoad, 0);
 }
@@ -86,8 +80,8 @@ function separateLeadIn(week, logs) {
     session.isLeadIn = session.date < range.fromDate;
   });
   const sessions = week.sessions.filter((session) => !session.isLeadIn);
-  week.fullWeekLoad = sumLoad(sessions);
-  week.fullWeekDurationMin = sumDurationMin(sessions);
+  week.fullWeekLoad = sumBy(sessions, 'load');
+  week.fullWeekDurationMin = sumBy(sessions, 'durationMin');
   week.fullWeekCompletedLoad = sumActualLoad(filterByRange(logs, range));
 }
 
@@ -95,14 +89,21 @@ export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
   const { index, phase, startDate, endDate } = baselineWeek;
   const sessions = [];
   const removedSessions = [];
+  let plannedLoad = 0;
+  let durationMin = 0;
   weekDrafts.forEach((draft) => {
-    if (draft.status !== 'removed') sessions.push(buildSession(draft, index, today));
-    else removedSessions.push(buildRemovedSession(draft, draft.prescription, draft.reasons));
+    if (draft.status === 'removed') {
+      removedSessions.push(buildRemovedSession(draft, draft.prescription, draft.reasons));
+      return;
+    }
+    const session = buildSession(draft, index, today);
+    sessions.push(session);
+    plannedLoad += session.load;
+    durationMin += session.durationMin;
   });
   baselineWeek.removedSessions?.forEach((session) => {
     removedSessions.push(buildRemovedSession(session, session, PLAN_EDIT_REASONS));
   });
-  const plannedLoad = sumLoad(sessions);
   const completedLoad = sumActualLoad(
     filterByRange(logs, { fromDate: startDate, toDate: endDate }),
   );
@@ -114,7 +115,7 @@ export function buildWeek(baselineWeek, weekDrafts, logs, { today }) {
     fullWeekStartDate: getFullWeekStartDate(baselineWeek),
     plannedLoad,
     fullWeekLoad: plannedLoad,
-    fullWeekDurationMin: sumDurationMin(sessions),
+    fullWeekDurationMin: durationMin,
     completedLoad,
     fullWeekCompletedLoad: completedLoad,
     race: baselineWeek.race ?? null,

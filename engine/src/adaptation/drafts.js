@@ -154,8 +154,8 @@ export function shortenDraft(draft, targetMin, change) {
     durationMin,
     ...(brickRunMin && { brickRunMin: Math.ceil((brickRunMin * durationMin) / fromMin) }),
   });
-  const reason = createDurationReason(fromMin, durationMin, change);
-  return { ...shortenedDraft, reasons: [...draft.reasons, reason] };
+  shortenedDraft.reasons = [...draft.reasons, createDurationReason(fromMin, durationMin, change)];
+  return shortenedDraft;
 }
 
 /** Multiplies the duration by `change.factor`. */
@@ -168,7 +168,8 @@ export function easeDraft(draft, easing) {
   // A test under fatigue would set a wrong threshold.
   const isEasyOnly = easing.isEasyOnly || isTest(draft.prescription);
   const change = Object.assign({}, easing, { isEasyOnly });
-  const easedDraft = { ...scaleDraft(draft, change), status: 'eased' };
+  const easedDraft = scaleDraft(draft, change);
+  easedDraft.status = 'eased';
   return isEasyOnly ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE }) : easedDraft;
 }
 
@@ -185,7 +186,8 @@ function easeBrickLeg(draft, sport, easing) {
     ...(easing.isEasyOnly && { easyLegs: union(prescription.easyLegs, [sport]) }),
   });
   const text = describeDurationChange(fromMin, toMin, { ...easing, legSport: sport });
-  return addReason({ ...easedDraft, status: 'eased' }, easing.code, text);
+  easedDraft.status = 'eased';
+  return addReason(easedDraft, easing.code, text);
 }
 
 /** Applies the easing that `findEasing(sport)` returns, if any. A brick's legs are separate. */

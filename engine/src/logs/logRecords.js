@@ -68,7 +68,9 @@ function listSnapshotReasons({ reasons }) {
 function createSnapshot(session, thresholds) {
   const { prescription, sport, zone, isLong, titlePrefix } = session;
   const snapshot = { zone, isLong, titlePrefix, reasons: listSnapshotReasons(session) };
-  for (const field of PRESCRIPTION_FIELDS) snapshot[field] = prescription[field];
+  PRESCRIPTION_FIELDS.forEach((field) => {
+    if (field in prescription) snapshot[field] = prescription[field];
+  });
   if (session.poolUnit === 'yd') snapshot.poolUnit = 'yd';
   if (sport === 'brick') snapshot.runThresholdSecPerKm = thresholds.runThresholdSecPerKm;
   return omitAbsentFields(snapshot);
