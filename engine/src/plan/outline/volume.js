@@ -5,7 +5,6 @@ import { listFullWeekSessions } from '../../schedule/lookup.js';
 import { calculateIntensityLoad, INTENSITY_FACTORS } from '../../workouts/load.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { getStartingHours } from './goal.js';
-import { isLoadingWeek } from './phases.js';
 
 // Minutes may rise faster than load in a week that is less intense than the last.
 const MAX_VOLUME_RATIO = 1.15;
@@ -141,7 +140,7 @@ export function getWeekTarget(weekContext) {
   const startingMin = startingHours && Math.min(startingHours * 60, weekContext.peakVolumeMin);
   const lastLoading =
     lastLoadingWeek && !(isRestart && startingMin) ? getTotals(lastLoadingWeek) : undefined;
-  const getTarget = isLoadingWeek(weekContext) ? getLoadingTarget : getReducedTarget;
+  const getTarget = weekContext.isLoading ? getLoadingTarget : getReducedTarget;
   const target = getTarget(weekContext, startingMin, lastLoading);
   return {
     volumeMin: target.volumeMin,

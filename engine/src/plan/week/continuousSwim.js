@@ -2,7 +2,6 @@
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
-import { isLoadingWeek } from '../outline/phases.js';
 import { getMaxReservableMin, reserveDuration } from './durations.js';
 import { getContinuousTemplateId } from './ladderTemplates.js';
 
@@ -15,7 +14,7 @@ const WEEKS_PER_GROWTH_STEP = 3;
 function isGrowthDue(weekContext) {
   const { abilities, goal, weeksToRace } = weekContext;
   const { isBeginner, longestM, canGrow } = abilities.swim;
-  if (!isLoadingWeek(weekContext) || !canGrow) return false;
+  if (!weekContext.isLoading || !canGrow) return false;
   if (isBeginner || !goal.legs) return isBeginner;
   const stepCount = Math.ceil(
     Math.log(goal.legs.swimM / longestM) / Math.log(EXPECTED_GROWTH_RATIO),

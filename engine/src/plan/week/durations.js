@@ -1,7 +1,6 @@
 // Gives each session a durationMin, so that together they have the minutes of the week's target.
 import { clamp } from '../../clamp.js';
 import { ceilToStep, DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
-import { isLoadingWeek } from '../outline/phases.js';
 import { PREFERRED_SWIM_MIN } from './dayMinutes.js';
 import {
   canShorten,
@@ -12,7 +11,7 @@ import {
 } from './durationLimits.js';
 import { setIdealDurations } from './idealDurations.js';
 import { findPreviousKeySession, getNextKeyDurationMin } from './keySessions.js';
-import { getPreferredLongMin } from './longSessions.js';
+import { getLongSessions } from './longSessions.js';
 import { sumDurationMin } from './slot.js';
 
 // The most that a swim prefers relative to the week's mean session, and a key session to its ideal.
@@ -131,18 +130,18 @@ function balanceDurations(slots, weekContext) {
 /** Returns the durationMin that holds the running interval of a loading week's run-walk, or 0. */
 function getRunWalkMin(weekContext) {
   const { intervalMin } = weekContext.abilities.run;
-  return intervalMin && isLoadingWeek(weekContext) ? ceilToStep(intervalMin + WALKING_MIN) : 0;
+  return intervalMin && weekContext.isLoading ? ceilToStep(intervalMin + WALKING_MIN) : 0;
 }
 
 /**
  * Returns the preferredDurationMin of slot. In a loading week it covers a long session's share,
  * the progression of a key session and the shortest useful pool swim.
  */
-function getPreferredMin(slot, meanMin, weekContext) {
+function getPreferredMin(slot, meanMin, longSessions, weekContext) {
   const { sport, isLong } = slot;
   const runWalkMin = sport === 'run' ? getRunWalkMin(weekContext) : 0;
   if (isLong) {
-    const longMin = isLoadingWeek(weekContext) ? getPreferredLongMin(sport, weekContext) : 0;
+    const longMin = weekContext.isLoading ? longSessions[sport].preferredMin : 0;
     return Math.max(floorToStep(longMin), runWalkMin);
   }
   if (runWalkMin) return runWalkMin;
@@ -166,11 +165,15 @@ function getPreferredMin(slot, meanMin, weekContext) {
 export function allocateDurations(slots, weekContext) {
   const { volumeMin, durationScale } = weekContext.target;
   setMaxDurations(slots, weekContext);
-  setIdealDurations(slots, weekContext);
+  const longSessions = getLongSessions(weekContext);
+  setIdealDurations(slots, longSessions, weekContext);
   const meanMin = (volumeMin * durationScale) / slots.length;
   let maxBesideLongDayMin = Infinity;
   slots.forEach((slot) => {
-    const preferredMin = Math.max(slot.minDurationMin, getPreferredMin(slot, meanMin, weekContext));
+    const preferredMin = Math.max(
+      slot.minDurationMin,
+      getPreferredMin(slot, meanMin, longSessions, weekContext),
+    );
     const requestedMin = Math.max(roundToStep(slot.idealDurationMin), preferredMin);
     const limitMin = getMaxDuration(slot, maxBesideLongDayMin);
     slot.preferredDurationMin = preferredMin;

@@ -3,8 +3,6 @@ import { clamp } from '../../clamp.js';
 import { groupToMap } from '../../groupToMap.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { SPORT_SHARES } from '../outline/goal.js';
-import { isLoadingWeek } from '../outline/phases.js';
-import { getLongSessionMin, getStatedMin } from './longSessions.js';
 
 // Shares of the week's minutes: each strength session by rank, and the least for a short ride.
 const STRENGTH_SHARES = [0.07, 0.03];
@@ -18,53 +16,62 @@ const LONGEST_SESSION_WEIGHTS = { swim: 1.3, bike: 1.8, run: 1.5 };
 const MIN_MEAN_SHARE = 0.7;
 const PREFERRED_MIN_DURATION_MIN = 30;
 
-function getReservedMin({ plannedSport, rank }, weekContext) {
-  if (rank === 0) {
-    return Math.max(
-      getLongSessionMin(plannedSport, weekContext),
-      getStatedMin(plannedSport, weekContext),
-    );
-  }
+/**
+ * Sets the weight and remainingWeight by which the placements of a sport share its minutes. The first
+ * of them is the longest.
+ */
+export function setWeights(placements) {
+  groupToMap(placements, ({ plannedSport }) => plannedSport).forEach((sportPlacements, sport) => {
+    if (sport === 'strength') return;
+    sportPlacements.forEach((placement, index) => {
+      placement.weight = index === 0 ? LONGEST_SESSION_WEIGHTS[sport] : 1;
+      const remainingCount = sportPlacements.length - index;
+      placement.remainingWeight = placement.weight + remainingCount - 1;
+    });
+  });
+}
+
+function getReservedMin({ plannedSport, rank }, longSessions, volumeMin) {
+  if (rank === 0) return longSessions[plannedSport].reservedMin;
   if (plannedSport !== 'bike') return 0;
-  return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * weekContext.target.volumeMin;
+  return (rank === 1 ? MIN_HARD_RIDE_SHARE : MIN_EASY_RIDE_SHARE) * volumeMin;
 }
 
-/** Shares sport's part of totalMin among sportSlots, the first of which is the longest. */
-function shareSportMinutes(sport, sportSlots, totalMin, leastMin, weekContext) {
-  const { target, schedule } = weekContext;
-  const limiterShare = sport === schedule.limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE;
-  let remainingMin = totalMin * (SPORT_SHARES[sport] + limiterShare);
-  sportSlots.forEach((slot, index) => {
-    const weight = index === 0 ? LONGEST_SESSION_WEIGHTS[sport] : 1;
-    const remainingCount = sportSlots.length - index;
-    const weightedMin = (remainingMin * weight) / (weight + remainingCount - 1);
-    const idealMin = Math.max(weightedMin, getReservedMin(slot, weekContext), leastMin);
-    const limitedMin = Math.min(idealMin, slot.maxDurationMin);
-    remainingMin -= limitedMin;
-    // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
-    const isTrimmedLast = slot.isLong && isLoadingWeek(weekContext);
-    slot.idealDurationMin = (isTrimmedLast ? idealMin : limitedMin) * target.durationScale;
-  });
+function getSportShare(sport, { limiter }) {
+  return SPORT_SHARES[sport] + (sport === limiter ? 2 * LIMITER_SHARE : -LIMITER_SHARE);
 }
 
-/** Sets the idealDurationMin of each of slots. */
-export function setIdealDurations(slots, weekContext) {
-  const { volumeMin, durationScale } = weekContext.target;
-  const slotsBySport = groupToMap(slots, (slot) => slot.plannedSport);
-  let strengthMin = 0;
-  slotsBySport.get('strength')?.forEach((slot) => {
-    const idealMin = clamp(
-      STRENGTH_SHARES[slot.rank] * volumeMin,
-      MIN_DURATION_MIN,
-      slot.maxDurationMin,
-    );
-    strengthMin += idealMin;
+/** Sets the idealDurationMin of the strength slots. Returns their total before durationScale. */
+function setStrengthDurations(slots, { volumeMin, durationScale }) {
+  return slots.reduce((totalMin, slot) => {
+    if (slot.plannedSport !== 'strength') return totalMin;
+    const shareMin = STRENGTH_SHARES[slot.rank] * volumeMin;
+    const idealMin = clamp(shareMin, MIN_DURATION_MIN, slot.maxDurationMin);
     slot.idealDurationMin = idealMin * durationScale;
-  });
-  const totalMin = Math.max(0, volumeMin - strengthMin);
+    return totalMin + idealMin;
+  }, 0);
+}
+
+/** Sets the idealDurationMin of each of slots, given the result of getLongSessions. */
+export function setIdealDurations(slots, longSessions, { target, schedule, isLoading }) {
+  const { volumeMin, durationScale } = target;
+  const totalMin = Math.max(0, volumeMin - setStrengthDurations(slots, target));
   const meanMin = volumeMin / slots.length;
   const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, PREFERRED_MIN_DURATION_MIN);
-  slotsBySport.forEach((sportSlots, sport) => {
-    if (sport !== 'strength') shareSportMinutes(sport, sportSlots, totalMin, leastMin, weekContext);
+  const remainingMinutes = {
+    swim: totalMin * getSportShare('swim', schedule),
+    bike: totalMin * getSportShare('bike', schedule),
+    run: totalMin * getSportShare('run', schedule),
+  };
+  slots.forEach((slot) => {
+    const { plannedSport } = slot;
+    if (plannedSport === 'strength') return;
+    const remainingMin = remainingMinutes[plannedSport];
+    const weightedMin = (remainingMin * slot.weight) / slot.remainingWeight;
+    const idealMin = Math.max(weightedMin, getReservedMin(slot, longSessions, volumeMin), leastMin);
+    const limitedMin = Math.min(idealMin, slot.maxDurationMin);
+    remainingMinutes[plannedSport] = remainingMin - limitedMin;
+    // A long session at its maxDurationMin keeps the higher idealMin, so it is trimmed last.
+    slot.idealDurationMin = (slot.isLong && isLoading ? idealMin : limitedMin) * durationScale;
   });
 }

@@ -7,6 +7,7 @@ import { memoizeByKeys } from '../../memoizeByKeys.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { getWeekdayAvailability } from '../../schedule/dayAvailability.js';
 import { limitToDayMinutes } from './dayMinutes.js';
+import { setWeights } from './idealDurations.js';
 import { placeEntries } from './placeEntries.js';
 import { listRaceWeekMix } from './raceWeek.js';
 import { getTypicalMin, listSessionMix } from './sessionMix.js';
@@ -28,6 +29,7 @@ function createLayout(schedule, options) {
   const days = { availabilities, longDay: schedule.longDay, requiredWeekday, isNewRunner };
   const placements = placeEntries(entries, days);
   limitToDayMinutes(placements, availabilities);
+  setWeights(placements);
   return placements;
 }
 

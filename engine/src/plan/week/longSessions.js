@@ -3,7 +3,6 @@
 import { clamp } from '../../clamp.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getPlannedSport } from '../../schedule/lookup.js';
-import { isLoadingWeek } from '../outline/phases.js';
 
 // Each sport's longest session takes at least a share of the week, which grows toward the race.
 const EARLY_SHARES = { swim: 0.07, bike: 0.24, run: 0.14 };
@@ -53,7 +52,7 @@ function isRunWeek(weekContext) {
 /**
  * Returns the minutes of target.volumeMin that keep sport's longest session at its stated length.
  */
-export function getStatedMin(sport, { abilities, block, target }) {
+function getStatedMin(sport, { abilities, block, target }) {
   const { statedMin } = abilities[sport];
   if (statedMin === 0) return 0;
   const share = block.isFirst ? 1 : (STATED_LENGTH_SHARES[block.weekCount] ?? 1);
@@ -61,40 +60,51 @@ export function getStatedMin(sport, { abilities, block, target }) {
   return Math.min(share * statedMin, maxShare * target.volumeMin);
 }
 
-function getPeakShare(sport, weekContext) {
-  if (sport === 'swim') return PEAK_SHARES.swim;
-  const { goal, target, block } = weekContext;
-  const isRide = sport === 'bike';
-  const runShare = isRunWeek(weekContext) ? PEAK_SHARES.runBetweenRehearsals : PEAK_SHARES.run;
-  const usualShare = isRide ? goal.peakLongRideShare : runShare;
+function getPeakShare(usualShare, requiredMin, maxShare, { target, block }) {
   // A near race is no reason to start with longer sessions than the hours suggest.
-  if (block.isFirst) return usualShare;
-  const requiredShare = (isRide ? goal.requiredRideMin : goal.requiredRunMin) / target.volumeMin;
-  return clamp(requiredShare, usualShare, MAX_SHARES[sport]);
+  return block.isFirst ? usualShare : clamp(requiredMin / target.volumeMin, usualShare, maxShare);
 }
 
-/** Returns the minutes of target.volumeMin that sport's longest session gets before the others. */
-export function getLongSessionMin(sport, weekContext) {
+/** Returns, by sport, the minutes of its longest session's share of target.volumeMin. */
+function getShareMinutes(weekContext) {
   const { goal, weeksToRace, target } = weekContext;
   const { first, last } = GROWTH_WEEKS_TO_RACE;
   const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
-  const earlyShare = EARLY_SHARES[sport];
-  const share = earlyShare + progress * (getPeakShare(sport, weekContext) - earlyShare);
-  const shareMin = target.volumeMin * share;
-  return sport === 'swim' ? Math.min(shareMin, goal.longSwimMin) : shareMin;
+  const getShareMin = (earlyShare, peakShare) =>
+    target.volumeMin * (earlyShare + progress * (peakShare - earlyShare));
+  const { peakLongRideShare, requiredRideMin, requiredRunMin } = goal;
+  const usualRunShare = isRunWeek(weekContext) ? PEAK_SHARES.runBetweenRehearsals : PEAK_SHARES.run;
+  const rideShare = getPeakShare(peakLongRideShare, requiredRideMin, MAX_SHARES.bike, weekContext);
+  const runShare = getPeakShare(usualRunShare, requiredRunMin, MAX_SHARES.run, weekContext);
+  return {
+    swim: Math.min(getShareMin(EARLY_SHARES.swim, PEAK_SHARES.swim), goal.longSwimMin),
+    bike: getShareMin(EARLY_SHARES.bike, rideShare),
+    run: getShareMin(EARLY_SHARES.run, runShare),
+  };
 }
 
-/** Returns getLongSessionMin, or getStatedMin where the hours leave enough for the other sessions. */
-export function getPreferredLongMin(sport, weekContext) {
+/**
+ * Returns the minutes of each sport's longest session. It gets reservedMin, the greater of its share
+ * and its stated length, before the others. The preferredMin of a ride or run includes the stated
+ * length only where the hours leave enough for the other sessions.
+ */
+export function getLongSessions(weekContext) {
   const { target, schedule } = weekContext;
-  const statedMinutes = {
-    bike: getStatedMin('bike', weekContext),
-    run: getStatedMin('run', weekContext),
-  };
-  const otherMin = target.volumeMin - statedMinutes.bike - statedMinutes.run;
+  const shareMinutes = getShareMinutes(weekContext);
+  const statedRideMin = getStatedMin('bike', weekContext);
+  const statedRunMin = getStatedMin('run', weekContext);
+  const otherMin = target.volumeMin - statedRideMin - statedRunMin;
   const hasRoom =
     otherMin >= MIN_OTHER_SESSION_MIN * (schedule.sessionsPerWeek - LONG_SESSION_COUNT);
-  return Math.max(getLongSessionMin(sport, weekContext), hasRoom ? statedMinutes[sport] : 0);
+  const createLongSession = (shareMin, statedMin) => {
+    const reservedMin = Math.max(shareMin, statedMin);
+    return { reservedMin, preferredMin: hasRoom ? reservedMin : shareMin };
+  };
+  return {
+    swim: createLongSession(shareMinutes.swim, 0),
+    bike: createLongSession(shareMinutes.bike, statedRideMin),
+    run: createLongSession(shareMinutes.run, statedRunMin),
+  };
 }
 
 function countWeeksToPeak(sport, { goal, weeksToRace, level }) {
@@ -123,7 +133,7 @@ function getApproachLimit(sport, weekContext) {
  */
 function getReducedWeekLimit(sport, weekContext) {
   const { lastLoadingWeek, startingHours } = weekContext.summary;
-  if (isLoadingWeek(weekContext) || startingHours) return Infinity;
+  if (weekContext.isLoading || startingHours) return Infinity;
   const session = lastLoadingWeek?.sessions.findLast(
     ({ id, isLong }) => isLong && getPlannedSport(id) === sport,
   );

@@ -1,6 +1,6 @@
 // Chooses the intent, with its purpose, of each slot of a week.
 import { isRideOrRun } from '../../schedule/placementConflict.js';
-import { isLoadingWeek, WEEKS_PER_BLOCK } from '../outline/phases.js';
+import { WEEKS_PER_BLOCK } from '../outline/phases.js';
 import { isRehearsalWeek } from './longSessions.js';
 import { isBesideHardDay } from './placement.js';
 import { KEY_PURPOSES } from './planSummary.js';
@@ -181,7 +181,7 @@ function findOpenWaterSlot(slots, { weeksToRace, race, schedule, abilities, goal
 export function chooseIntents(slots, weekContext) {
   const { level } = weekContext;
   slots.forEach((slot) => {
-    slot.level = slot.sport === 'strength' && !isLoadingWeek(weekContext) ? 0 : level;
+    slot.level = slot.sport === 'strength' && !weekContext.isLoading ? 0 : level;
     slot.purpose =
       slot.plannedSport === 'strength'
         ? 'strength'

@@ -37,6 +37,9 @@ export function createPlacement(entry, weekday, equipment) {
     equipment,
     // What the session takes of its day where there is time.
     typicalMin,
+    // From setWeights.
+    weight: null,
+    remainingWeight: null,
     date: null,
     isKept: false,
 

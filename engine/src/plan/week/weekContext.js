@@ -74,6 +74,7 @@ export function createWeekContext(outline, state, options) {
     startDate,
     endDate,
     phase,
+    isLoading,
     level,
     race,
     startingHours,
