@@ -36,24 +36,24 @@ function findHardestSlot(slots) {
   );
 }
 
-function changeIntent(slot, purpose, level, slots, weekContext) {
+function changeIntent(slot, purpose, level, weekContext) {
   slot.purpose = purpose;
   slot.level = level;
-  prescribeSlot(slot, slots, weekContext);
+  prescribeSlot(slot, weekContext);
 }
 
 // Each reduction changes one of slots and returns true, or returns false when it can change none.
 
-function easeSlot(slot, slots, weekContext) {
+function easeSlot(slot, weekContext) {
   if (!slot) return false;
-  changeIntent(slot, getEasyPurpose(slot), weekContext.level, slots, weekContext);
+  changeIntent(slot, getEasyPurpose(slot), weekContext.level, weekContext);
   return true;
 }
 
 function trimSlot(slot, slots, weekContext) {
   if (!slot) return false;
   const previousHardMin = slot.hardMin;
-  shortenSlot(slot, slot.durationMin - DURATION_STEP_MIN, slots, weekContext);
+  shortenSlot(slot, slot.durationMin - DURATION_STEP_MIN, weekContext);
   // A template for shorter sessions can have more hard minutes than the one that it replaces.
   if (slot.hardMin > previousHardMin) separateHardDays(slots, weekContext);
   return true;
@@ -95,7 +95,7 @@ function canEase(slot) {
 }
 
 function easeHardestSlot(slots, weekContext) {
-  return easeSlot(findHardestSlot(slots.filter(canEase)), slots, weekContext);
+  return easeSlot(findHardestSlot(slots.filter(canEase)), weekContext);
 }
 
 /** Leaves one hard session, which is the long day's where that has hard minutes. */
@@ -104,7 +104,7 @@ function easeExtraHardSlot(slots, weekContext) {
   if (hardSlots.length <= 1) return false;
   const candidates = hardSlots.filter((slot) => canEase(slot) && !slot.isLongDay);
   const newSlots = candidates.filter((slot) => !findPreviousKeySession(slot, weekContext));
-  return easeSlot(findHardestSlot(newSlots) ?? findHardestSlot(candidates), slots, weekContext);
+  return easeSlot(findHardestSlot(newSlots) ?? findHardestSlot(candidates), weekContext);
 }
 
 function lowerEasySlotToZone1(slots, weekContext) {
@@ -112,7 +112,7 @@ function lowerEasySlotToZone1(slots, weekContext) {
     (other) => isRideOrRun(other) && other.purpose === 'endurance' && !other.isKept,
   );
   if (!slot) return false;
-  changeIntent(slot, 'recovery', weekContext.level, slots, weekContext);
+  changeIntent(slot, 'recovery', weekContext.level, weekContext);
   return true;
 }
 
@@ -127,7 +127,7 @@ export function separateHardDays(slots, weekContext) {
   );
   // A long session is made easy first, because its durationMin matters more than its hardMin.
   const slot = adjacentSlots.find(({ isLong }) => isLong) ?? adjacentSlots[0];
-  if (easeSlot(slot, slots, weekContext)) separateHardDays(slots, weekContext);
+  if (easeSlot(slot, weekContext)) separateHardDays(slots, weekContext);
 }
 
 function isTooHard(slots) {
@@ -195,7 +195,7 @@ function ensureHardMinutes(slots, weekContext) {
   );
   if (candidates.length === 0) return true;
   const slot = candidates.find(({ isLong }) => !isLong) ?? candidates[0];
-  changeIntent(slot, 'pickUps', 1, slots, weekContext);
+  changeIntent(slot, 'pickUps', 1, weekContext);
   separateHardDays(slots, weekContext);
   if (!isOverloaded(slots, weekContext)) return true;
   return reduceWhile(isOverloaded, [trimMinutes, lowerEasySlotToZone1], slots, weekContext);

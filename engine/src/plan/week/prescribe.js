@@ -21,15 +21,14 @@ const KEY_SESSIONS_PER_BLOCK = 3;
  * Returns `{ rotationIndex, excludedTemplateIds }`: the count of prescribed sessions with slot's
  * sport and purpose, and the templates of the previous and the next session of that sport.
  */
-function getRotation(slot, slots, { summary, keptLeadInSlots }) {
+function getRotation(slot, { summary }) {
   const { sport, purpose, date } = slot;
   let rotationIndex =
     summary.sessionCounts[slot.isBrick ? 'brick' : slot.plannedSport][purpose] ?? 0;
   let previousSession;
   let nextSession;
-  const weekSlots = keptLeadInSlots.length > 0 ? [...keptLeadInSlots, ...slots] : slots;
-  weekSlots.forEach((other) => {
-    if (other.sport !== sport || !other.session || other === slot) return;
+  slot.sportSlots.forEach((other) => {
+    if (!other.session || other === slot) return;
     if (other.purpose === purpose) rotationIndex += 1;
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
@@ -63,14 +62,14 @@ function selectTemplateId(slot, rotation, { goal, abilities }) {
   return rotateTemplates(templates, rotation).id;
 }
 
-function createKeySession(slot, slots, weekContext) {
+function createKeySession(slot, weekContext) {
   const previousSession = findPreviousKeySession(slot, weekContext);
   if (previousSession && slot.durationMin >= getOriginalTemplate(previousSession).minDurationMin) {
     const session = createSession(slot, previousSession.templateId, weekContext);
     session.level = getNextKeyLevel(session, previousSession);
     return session;
   }
-  const rotation = getRotation(slot, slots, weekContext);
+  const rotation = getRotation(slot, weekContext);
   const rotationIndex = Math.ceil(rotation.rotationIndex / KEY_SESSIONS_PER_BLOCK);
   const selectedId = selectTemplateId(slot, { rotationIndex }, weekContext);
   const templateId = avoidLastKeyTemplate(selectedId, slot.durationMin, weekContext.summary);
@@ -79,27 +78,39 @@ function createKeySession(slot, slots, weekContext) {
   return session;
 }
 
-function createPlannedSession(slot, slots, weekContext) {
+function createPlannedSession(slot, weekContext) {
   const ladderTemplateId = findLadderTemplateId(slot, weekContext.abilities);
   if (ladderTemplateId) return createSession(slot, ladderTemplateId, weekContext);
   const isKey = slot.sport === slot.plannedSport && KEY_PURPOSES.includes(slot.purpose);
-  if (isKey) return createKeySession(slot, slots, weekContext);
-  const rotation = getRotation(slot, slots, weekContext);
+  if (isKey) return createKeySession(slot, weekContext);
+  const rotation = getRotation(slot, weekContext);
   const session = createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
   const mayBeReplaced = slot.sport === 'dryland' || slot.sport === 'strength';
   return mayBeReplaced ? substituteEquipment(session, slot.equipment, rotation) : session;
 }
 
-/** Gives slot a session whose template its neighbours in slots, sorted by date, do not use. */
-export function prescribeSlot(slot, slots, weekContext) {
-  const session = createPlannedSession(slot, slots, weekContext);
+/** Gives slot a session whose template its neighbours in sportSlots do not use. */
+export function prescribeSlot(slot, weekContext) {
+  const session = createPlannedSession(slot, weekContext);
   setSession(slot, slot.sport === 'swim' ? limitSwimSteps(session, weekContext) : session);
+}
+
+/** Sets the sportSlots of slots, which are sorted by date. */
+export function setSportSlots(slots, { keptLeadInSlots }) {
+  const slotsBySport = { swim: null, bike: null, run: null, dryland: null, strength: null };
+  const addSlot = (slot) => {
+    slot.sportSlots = slotsBySport[slot.sport] ??= [];
+    slot.sportSlots.push(slot);
+  };
+  keptLeadInSlots.forEach(addSlot);
+  slots.forEach(addSlot);
 }
 
 /** Gives a session to each of slots that has none. */
 export function prescribeSlots(slots, weekContext) {
+  setSportSlots(slots, weekContext);
   slots.forEach((slot) => {
-    if (!slot.session) prescribeSlot(slot, slots, weekContext);
+    if (!slot.session) prescribeSlot(slot, weekContext);
   });
 }
 
@@ -113,11 +124,10 @@ function replaceSession(slot, level, weekContext) {
 }
 
 /** Lowers the durationMin of a prescribed slot. Its template stays while that fits. */
-export function shortenSlot(slot, durationMin, slots, weekContext) {
+export function shortenSlot(slot, durationMin, weekContext) {
   const { minDurationMin, purpose } = getOriginalTemplate(slot.session);
   slot.durationMin = durationMin;
-  if (durationMin < minDurationMin || purpose === 'runWalk')
-    prescribeSlot(slot, slots, weekContext);
+  if (durationMin < minDurationMin || purpose === 'runWalk') prescribeSlot(slot, weekContext);
   else replaceSession(slot, slot.session.level, weekContext);
 }
 

@@ -57,6 +57,9 @@ export function createPlacement(entry, weekday, equipment) {
     idealDurationMin: 0,
     maxDurationMin: substitution.maxDurationMin,
 
+    // From setSportSlots: the week's slots of the same sport, this one included.
+    sportSlots: null,
+
     // From setSession.
     session: null,
     load: 0,
