@@ -46,8 +46,16 @@ export const WORKOUT_TEMPLATES = [
 const templatesById = Object.create(null);
 for (const template of WORKOUT_TEMPLATES) templatesById[template.id] = template;
 
-const templatesBySportAndPurpose = mapValues(groupBy(WORKOUT_TEMPLATES, 'sport'), (templates) =>
-  groupBy(templates, 'purpose'),
+function createGroup(templates) {
+  return {
+    templates,
+    beginnerTemplates: templates.filter(({ audience }) => audience !== 'experienced'),
+    experiencedTemplates: templates.filter(({ audience }) => audience !== 'beginner'),
+  };
+}
+
+const groupsBySportAndPurpose = mapValues(groupBy(WORKOUT_TEMPLATES, 'sport'), (templates) =>
+  mapValues(groupBy(templates, 'purpose'), createGroup),
 );
 
 /** By sport: the title of an unknown template, and the easy template whose other fields it takes. */
@@ -81,8 +89,18 @@ export function getTemplate(templateId, sport) {
   return templatesById[templateId] ?? createPlaceholder(templateId, sport);
 }
 
+function getGroup(sport, purpose) {
+  const group = groupsBySportAndPurpose[sport]?.[purpose];
+  if (!group) throw new RangeError(`No template has sport ${sport} and purpose ${purpose}`);
+  return group;
+}
+
 export function listTemplates(sport, purpose) {
-  const templates = templatesBySportAndPurpose[sport]?.[purpose];
-  if (!templates) throw new RangeError(`No template has sport ${sport} and purpose ${purpose}`);
-  return templates;
+  return getGroup(sport, purpose).templates;
+}
+
+/** Returns listTemplates without the templates that are written for the other audience. */
+export function listAudienceTemplates(sport, purpose, isBeginner) {
+  const group = getGroup(sport, purpose);
+  return isBeginner ? group.beginnerTemplates : group.experiencedTemplates;
 }

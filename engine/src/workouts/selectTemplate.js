@@ -1,4 +1,4 @@
-import { listTemplates } from './catalog.js';
+import { listAudienceTemplates, listTemplates } from './catalog.js';
 
 /** Until this level, a beginner gets only beginner templates where the purpose has any. */
 export const MAX_BEGINNER_LEVEL = 3;
@@ -44,19 +44,19 @@ export function rotateTemplates(templates, { rotationIndex = 0, excludedTemplate
 
 /** Returns the templates of sport and purpose that best suit the other parameters. */
 export function listBestTemplates(sport, purpose, goal, durationMin, level, isBeginner) {
-  const hasNoRacePace = purpose === 'racePace' && goal === 'fitness';
-  let minPenalty = Infinity;
-  let bestTemplates;
-  listTemplates(sport, hasNoRacePace ? 'tempo' : purpose).forEach((template) => {
-    const penalty = calculatePenalty(template, goal, durationMin, level, isBeginner);
-    if (penalty === minPenalty) {
-      bestTemplates.push(template);
-    } else if (penalty < minPenalty) {
-      minPenalty = penalty;
-      bestTemplates = [template];
-    }
-  });
-  return bestTemplates;
+  const templatePurpose = purpose === 'racePace' && goal === 'fitness' ? 'tempo' : purpose;
+  // Most requests have templates with no penalty, and only those of the audience can have none.
+  const exactTemplates = listAudienceTemplates(sport, templatePurpose, isBeginner).filter(
+    (template) => calculatePenalty(template, goal, durationMin, level, isBeginner) === 0,
+  );
+  if (exactTemplates.length > 0) return exactTemplates;
+
+  const templates = listTemplates(sport, templatePurpose);
+  const penalties = templates.map((template) =>
+    calculatePenalty(template, goal, durationMin, level, isBeginner),
+  );
+  const minPenalty = Math.min(...penalties);
+  return templates.filter((_, index) => penalties[index] === minPenalty);
 }
 
 /**

@@ -24,7 +24,7 @@ export function createEmptyWorkout({ sport, purpose, title, description }, zone)
 /** Returns a workout of template with the steps and totals of stepList, which stays unchanged. */
 export function startWorkout(template, stepList) {
   const workout = { ...template.emptyWorkout };
-  workout.steps = [...stepList.steps];
+  workout.steps = stepList.steps.slice();
   workout.load = stepList.load;
   workout.hardSec = stepList.hardSec;
   if (stepList.distanceM) {
