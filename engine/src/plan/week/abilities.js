@@ -9,11 +9,12 @@
 //   canGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
 //   length.
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
-import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
+import { getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
 import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
+import { listRecentSessions } from './recentSessions.js';
 
 // An athlete who starts on few hours is taken to have these lengths in each sport for which they
 // give neither a length nor a threshold.
@@ -48,16 +49,16 @@ function getBeginnerSwimLimitMin(longestM) {
   return longestM < ASSUMED_LENGTHS.swim ? FIRST_DURATIONS_MIN.swim : MAX_BEGINNER_SWIM_MIN;
 }
 
-function listSwimsFrom(date, { recentSessions }) {
-  const index = recentSessions.swim.findIndex((swim) => swim.date >= date);
-  return index < 0 ? [] : recentSessions.swim.slice(index);
+function countSwimsFrom(date, { sessions }) {
+  const swims = listRecentSessions(sessions.swim);
+  const index = swims.findIndex((swim) => swim.date >= date);
+  return index < 0 ? 0 : swims.length - index;
 }
 
 function setSwimProgress(ability, { length, date }, weekCount, summary) {
-  const swims = weekCount > 0 ? listSwimsFrom(date, summary) : [];
-  const longestM = Math.max(length, ...swims.map(getSessionLongestM));
+  const longestM = weekCount > 0 ? Math.max(length, summary.findLongestSwimM(date)) : length;
   // Weeks without a pool advance nothing.
-  const stepCount = Math.min(weekCount, swims.length);
+  const stepCount = Math.min(weekCount, countSwimsFrom(date, summary));
   const needsLessons =
     length < POOL_LENGTH_M && stepCount < listTemplates('swim', 'learnToSwim').length;
   ability.isBeginner = longestM < BEGINNER_LIMITS.swim;
@@ -77,14 +78,15 @@ function isContinuousRun({ templateId, sport }) {
 }
 
 /** The first interval is at most half of length, and each loading week takes the next. */
-function setRunProgress(ability, { length }, weekCount, { statedLengths, recentSessions }) {
+function setRunProgress(ability, { length }, weekCount, { statedLengths, sessions }) {
   if (length >= BEGINNER_LIMITS.run) return;
   const firstIndex = RUN_INTERVALS_MIN.findLastIndex((intervalMin) => intervalMin <= length / 2);
   const index = Math.max(0, firstIndex) + weekCount;
   if (index >= RUN_INTERVALS_MIN.length + EASY_RUNNING_WEEK_COUNT) return;
   const intervalMin = RUN_INTERVALS_MIN[index];
   // An earlier release, or a threshold that was since cleared, can have planned continuous runs.
-  if (intervalMin && !statedLengths.run && recentSessions.run.some(isContinuousRun)) return;
+  const isAssumedRunWalk = intervalMin && !statedLengths.run;
+  if (isAssumedRunWalk && listRecentSessions(sessions.run).some(isContinuousRun)) return;
   ability.isBeginner = true;
   ability.hasEasyRacePace = true;
   ability.intervalMin = intervalMin;

@@ -38,13 +38,7 @@ const FIRST_SESSION_MAX_MIN = { swim: 45, bike: 90, run: 45 };
 function getGrowthLimit(sport, fromDate, { summary, abilities }) {
   const { isNewlyStated, maxDurationMin } = abilities[sport];
   if (isNewlyStated || !summary.previousWeek) return maxDurationMin;
-  const sessions = summary.recentSessions[sport];
-  let longestMin = 0;
-  for (let index = sessions.length - 1; index >= 0; index -= 1) {
-    const { date, durationMin } = sessions[index];
-    if (date < fromDate) break;
-    if (durationMin > longestMin) longestMin = durationMin;
-  }
+  const longestMin = summary.durationSearches[sport](fromDate);
   const grownMin = longestMin + getGrowthStepMin(sport, longestMin);
   return Math.min(maxDurationMin, longestMin > 0 ? grownMin : FIRST_SESSION_MAX_MIN[sport]);
 }

@@ -8,6 +8,7 @@ import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { calculateKeyHardMin } from '../../workouts/hardMinutes.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
 import { KEY_PURPOSES } from './planSummary.js';
+import { listRecentSessions } from './recentSessions.js';
 import { getOriginalTemplate } from './slot.js';
 
 const MAX_FIRST_LEVEL = 4;
@@ -22,9 +23,9 @@ export function findPreviousKeySession(slot, { block }) {
 /**
  * Returns templateId, or another of its purpose when the sport's last key session has templateId.
  */
-export function avoidLastKeyTemplate(templateId, durationMin, { recentSessions }) {
+export function avoidLastKeyTemplate(templateId, durationMin, { sessions }) {
   const { sport, purpose, goal } = getTemplate(templateId);
-  const lastSession = recentSessions[sport].findLast((session) =>
+  const lastSession = listRecentSessions(sessions[sport]).findLast((session) =>
     KEY_PURPOSES.includes(getOriginalTemplate(session).purpose),
   );
   if (lastSession?.templateId !== templateId) return templateId;

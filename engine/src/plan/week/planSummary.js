@@ -1,6 +1,7 @@
 // A summary of the baseline weeks before the one that is planned.
-import { GROWTH_DAY_COUNT } from '../../rules/growth.js';
+import { getSessionLongestM } from '../../rules/continuousSwim.js';
 import { isLoadingWeek } from '../outline/phases.js';
+import { createLongestSearch } from './recentSessions.js';
 import { getOriginalTemplate } from './slot.js';
 
 /** The purposes of a key session: a sport's hard session, which progresses through a block. */
@@ -16,7 +17,12 @@ export function hasStartingLength({ startingSwimM, startingRideMin, startingRunM
   return (startingSwimM ?? startingRideMin ?? startingRunMin) !== undefined;
 }
 
+function getDurationMin(session) {
+  return session.durationMin;
+}
+
 function createEmptySummary() {
+  const sessions = { swim: [], bike: [], run: [], dryland: [], strength: [] };
   return {
     previousWeek: undefined,
     lastLoadingWeek: undefined,
@@ -43,9 +49,15 @@ function createEmptySummary() {
     testWeekIndexes: {},
     // By template sport before substitution, then by purpose.
     sessionCounts: { swim: {}, bike: {}, run: {}, brick: {}, strength: {}, dryland: {} },
-    // The last GROWTH_DAY_COUNT sessions by sport after substitution, oldest first. A brick is a
-    // ride.
-    recentSessions: { swim: [], bike: [], run: [], dryland: [], strength: [] },
+    // By sport after substitution, oldest first. A brick is a ride.
+    sessions,
+    // By sport: the search for the greatest durationMin from a date on.
+    durationSearches: {
+      swim: createLongestSearch(sessions.swim, getDurationMin),
+      bike: createLongestSearch(sessions.bike, getDurationMin),
+      run: createLongestSearch(sessions.run, getDurationMin),
+    },
+    findLongestSwimM: createLongestSearch(sessions.swim, getSessionLongestM),
   };
 }
 
@@ -98,9 +110,7 @@ function countSession(summary, session, weekIndex) {
   if (purpose === 'test') summary.testWeekIndexes[sport] = weekIndex;
   const isKey = KEY_PURPOSES.includes(purpose) && !session.replacedTemplateId;
   if (isKey && summary.block) summary.block.keySessions.set(session.sport, { purpose, session });
-  const sessions = summary.recentSessions[session.sport === 'brick' ? 'bike' : session.sport];
-  sessions.push(session);
-  if (sessions.length > GROWTH_DAY_COUNT) sessions.shift();
+  summary.sessions[session.sport === 'brick' ? 'bike' : session.sport].push(session);
 }
 
 function countLoadingWeek(summary, week) {

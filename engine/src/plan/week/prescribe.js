@@ -33,7 +33,7 @@ function getRotation(slot, { summary }) {
     if (other.date < date) previousSession = other.session;
     else nextSession ??= other.session;
   });
-  previousSession ??= summary.recentSessions[sport].at(-1);
+  previousSession ??= summary.sessions[sport].at(-1);
   const excludedTemplateIds = [previousSession?.templateId, nextSession?.templateId];
   return { rotationIndex, excludedTemplateIds };
 }
