@@ -2,9 +2,10 @@
 import maxBy from 'lodash/maxBy.js';
 
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
-import { findAdjacentHardDate, MAX_PLANNED_HARD_SHARE } from '../../rules/intensity.js';
+import { MAX_PLANNED_HARD_SHARE } from '../../rules/intensity.js';
 import { isRideOrRun } from '../../schedule/placementConflict.js';
 import { findSlotToShorten, findSurplusSlot } from './durations.js';
+import { listAdjacentHardSlots } from './hardDays.js';
 import { findPreviousKeySession } from './keySessions.js';
 import { lowerSlotLevel, prescribeSlot, shortenSlot } from './prescribe.js';
 import { getEasyPurpose } from './purposes.js';
@@ -118,13 +119,7 @@ function lowerEasySlotToZone1(slots, weekContext) {
 
 /** Removes the hard minutes of each ride or run whose day and an adjacent day are hard. */
 export function separateHardDays(slots, weekContext) {
-  const hardSlots = weekContext.keptLeadInSlots
-    .concat(slots)
-    .filter((slot) => slot.hardMin > 0 && isRideOrRun(slot));
-  const hardSessions = hardSlots.concat(weekContext.previousDaySessions);
-  const adjacentSlots = hardSlots.filter(
-    ({ date, isKept }) => !isKept && findAdjacentHardDate(date, hardSessions),
-  );
+  const adjacentSlots = listAdjacentHardSlots(slots, weekContext);
   // A long session is made easy first, because its durationMin matters more than its hardMin.
   const slot = adjacentSlots.find(({ isLong }) => isLong) ?? adjacentSlots[0];
   if (easeSlot(slot, weekContext)) separateHardDays(slots, weekContext);

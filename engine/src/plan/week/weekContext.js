@@ -2,7 +2,6 @@
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
-import { getWorkout } from '../../workouts/workoutCache.js';
 import { countWeeksBetween } from '../outline/calendar.js';
 import { getGoal } from '../outline/goal.js';
 import { isLoadingWeek } from '../outline/phases.js';
@@ -31,17 +30,6 @@ function getFirstPlannedDate(fromDate, { raceWeek }) {
   if (!raceWeek) return fromDate;
   const returnDate = addDays(raceWeek.endDate, POST_RACE_EMPTY_DAY_COUNT + 1);
   return returnDate > fromDate ? returnDate : fromDate;
-}
-
-/** Returns the `{ date, sport, hardMin }` of each session on a week's endDate. */
-function listLastDaySessions({ sessions = [], endDate } = {}) {
-  return sessions
-    .filter((session) => session.date === endDate)
-    .map((session) => ({
-      date: endDate,
-      sport: session.sport,
-      hardMin: getWorkout(session).hardMin,
-    }));
 }
 
 /**
@@ -99,7 +87,6 @@ export function createWeekContext(outline, state, options) {
     thresholds: state.profile,
     summary,
     previousSessionCount: previousSessions.filter(isInFullWeek).length,
-    previousDaySessions: listLastDaySessions(summary.previousWeek),
     keptLeadInSlots: keptSlots.filter((slot) => !isInFullWeek(slot)),
     keptSlots: keptSlots.filter(isInFullWeek),
     target: undefined,
