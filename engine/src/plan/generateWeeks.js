@@ -8,7 +8,7 @@ import { getProfileStart } from './outline/goal.js';
 import { addStart, getStart, outlineNextWeeks } from './outline/outline.js';
 import { getPostRaceStart } from './outline/postRace.js';
 import { addWeekStart, extendSummary, summarizeWeeks } from './week/planSummary.js';
-import { planWeek } from './week/planWeek.js';
+import { planFullWeek, planWeek } from './week/planWeek.js';
 import { createWeekContext } from './week/weekContext.js';
 
 export function getLoggedSessionIds(state) {
@@ -65,11 +65,12 @@ export function appendNextWeeks(state, today, { replacedWeeks = [], start = {} }
     const startedOutline = postRaceStart ? { ...postRaceStart, ...outline } : outline;
     const previousSessions = listPreviousSessions(replacedWeeks, outline);
     addWeekStart(summary, startedOutline);
-    const week = planWeek(
-      createWeekContext(startedOutline, state, { summary, fromDate, previousSessions, isKept }),
-    );
+    const options = { summary, fromDate, previousSessions, isKept };
+    const weekContext = createWeekContext(startedOutline, state, options);
+    const fullWeekSlots = planFullWeek(weekContext);
+    const week = planWeek(weekContext, fullWeekSlots);
     weeks.push(reuseEqualWeek(week, replacedWeeks[weekOffset]));
-    extendSummary(summary, week);
+    extendSummary(summary, week, fullWeekSlots);
   });
   return updatePlan(state, { weeks });
 }

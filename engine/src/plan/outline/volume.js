@@ -29,19 +29,25 @@ export function getMaxVolumeMin({ maxWeeklyHours }) {
   return floorToStep((maxWeeklyHours ?? Infinity) * 60);
 }
 
-/** Counts removedSessions too, so that an edit's lack of room does not lower the later weeks. */
-function getTotals(week) {
+/** Includes removedSessions, so that an edit's lack of room does not lower the later weeks. */
+function listSessionTotals(week) {
+  return listFullWeekSessions(week)
+    .concat(week.removedSessions ?? [])
+    .map((session) => {
+      const { load, hardMin } = getWorkout(session);
+      return { durationMin: session.durationMin, load, hardMin };
+    });
+}
+
+function getLastLoadingTotals({ lastLoadingWeek, lastLoadingSlots }) {
   let volumeMin = 0;
   let load = 0;
   let hardMin = 0;
-  const addSession = (session) => {
-    const workout = getWorkout(session);
-    volumeMin += session.durationMin;
-    load += workout.load;
-    hardMin += workout.hardMin;
-  };
-  listFullWeekSessions(week).forEach(addSession);
-  week.removedSessions?.forEach(addSession);
+  (lastLoadingSlots ?? listSessionTotals(lastLoadingWeek)).forEach((totals) => {
+    volumeMin += totals.durationMin;
+    load += totals.load;
+    hardMin += totals.hardMin;
+  });
   return { volumeMin, load, hardMin };
 }
 
@@ -136,10 +142,11 @@ function getReducedTarget(weekContext, startingMin, lastLoading) {
  * minVolumeMin of a week that need not rise.
  */
 export function getWeekTarget(weekContext) {
-  const { startingHours, lastLoadingWeek, isRestart } = weekContext.summary;
+  const { summary } = weekContext;
+  const { startingHours, lastLoadingWeek, isRestart } = summary;
   const startingMin = startingHours && Math.min(startingHours * 60, weekContext.peakVolumeMin);
   const lastLoading =
-    lastLoadingWeek && !(isRestart && startingMin) ? getTotals(lastLoadingWeek) : undefined;
+    lastLoadingWeek && !(isRestart && startingMin) ? getLastLoadingTotals(summary) : undefined;
   const getTarget = weekContext.isLoading ? getLoadingTarget : getReducedTarget;
   const target = getTarget(weekContext, startingMin, lastLoading);
   return {

@@ -26,6 +26,8 @@ function createEmptySummary() {
   return {
     previousWeek: undefined,
     lastLoadingWeek: undefined,
+    // The slots of its last seven days, unless it was read from the stored plan.
+    lastLoadingSlots: undefined,
     loadingWeekCount: 0,
     // The loading weeks so far in the phase of lastLoadingWeek.
     phaseWeekCount: 0,
@@ -113,7 +115,7 @@ function countSession(summary, session, weekIndex) {
   summary.sessions[session.sport === 'brick' ? 'bike' : session.sport].push(session);
 }
 
-function countLoadingWeek(summary, week) {
+function countLoadingWeek(summary, week, fullWeekSlots) {
   const block = getBlock(summary, week);
   block.weekCount += 1;
   summary.block = block;
@@ -121,6 +123,7 @@ function countLoadingWeek(summary, week) {
   const isSamePhase = week.phase === summary.lastLoadingWeek?.phase;
   summary.phaseWeekCount = isSamePhase ? summary.phaseWeekCount + 1 : 1;
   summary.lastLoadingWeek = week;
+  summary.lastLoadingSlots = fullWeekSlots;
   summary.loadingWeekCount += 1;
   summary.startingHours = undefined;
   summary.isRestart = false;
@@ -135,9 +138,12 @@ function countReducedWeek(summary, week) {
   summary.firstHours = undefined;
 }
 
-/** Changes summary in place to cover week, after addWeekStart has added its start. */
-export function extendSummary(summary, week) {
-  if (isLoadingWeek(week)) countLoadingWeek(summary, week);
+/**
+ * Changes summary in place to cover week, after addWeekStart has added its start. Only a week that
+ * was just planned has fullWeekSlots.
+ */
+export function extendSummary(summary, week, fullWeekSlots) {
+  if (isLoadingWeek(week)) countLoadingWeek(summary, week, fullWeekSlots);
   else countReducedWeek(summary, week);
   week.sessions.forEach((session) => countSession(summary, session, week.index));
   summary.previousWeek = week;

@@ -33,7 +33,7 @@ function completeSlots(newSlots, weekContext) {
 }
 
 /** Returns the first valid slots of the last seven days: with a test, with none, or with fewer. */
-function planFullWeek(weekContext) {
+export function planFullWeek(weekContext) {
   const { sessionsPerWeek } = weekContext.schedule;
   for (let sessionCount = sessionsPerWeek; sessionCount > 0; sessionCount -= 1) {
     let newSlots = createSlots(sessionCount, weekContext);
@@ -71,8 +71,8 @@ function addBeginnerSports({ race, abilities }) {
 }
 
 /** Returns the baseline week: the fields of the outline without `level`, and the sessions. */
-export function planWeek(weekContext) {
-  const slots = addLeadIn(planFullWeek(weekContext), weekContext);
+export function planWeek(weekContext, fullWeekSlots = planFullWeek(weekContext)) {
+  const slots = addLeadIn(fullWeekSlots, weekContext);
   const race = weekContext.race && addBeginnerSports(weekContext);
   const week = omitAbsentFields({ ...weekContext.outline, level: undefined, race });
   week.plannedLoad = sumLoad(slots);
