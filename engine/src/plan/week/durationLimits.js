@@ -60,13 +60,13 @@ function getShortestSwimMin(week) {
   return Math.min(...swims.map((session) => session.durationMin));
 }
 
-function getRaceWeekLimit(slot, { datesByWeekday, endDate, summary }) {
-  const { plannedSport, weekday, isLongDay } = slot;
+function getRaceWeekLimit(slot, { endDate, summary }) {
+  const { plannedSport, date, isLongDay } = slot;
   if (plannedSport === 'swim') {
     // Otherwise the swims would take the minutes that the rides and runs cannot hold.
     return Math.min(RACE_WEEK_MAX_SWIM_MIN, getShortestSwimMin(summary.lastLoadingWeek));
   }
-  const isLate = countDaysBetween(datesByWeekday[weekday], endDate) <= RACE_WEEK_LATE_DAY_COUNT;
+  const isLate = countDaysBetween(date, endDate) <= RACE_WEEK_LATE_DAY_COUNT;
   if (!isLate) return MAX_RACE_WEEK_DURATION_MIN;
   return isLongDay ? RACE_WEEK_LATE_MAX_LONG_DAY_MIN : RACE_WEEK_LATE_MAX_DURATION_MIN;
 }

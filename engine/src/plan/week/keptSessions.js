@@ -64,7 +64,7 @@ function moveSlot(slot, otherSlots, weekContext) {
   });
   if (options.length === 0) return false;
   slot.weekday = minBy(options, 'cost').placement.weekday;
-  slot.date = weekContext.datesByWeekday[slot.weekday];
+  slot.date = weekContext.dates[weekContext.dayIndexesByWeekday[slot.weekday]];
   shortenToDate(slot, otherSlots, weekContext);
   return true;
 }

@@ -15,19 +15,27 @@ import { addStrengthBlock } from './strengthBlock.js';
 import { addTest, getTestContext, listDueTestSports } from './thresholdTests.js';
 
 function createSlots(sessionCount, weekContext) {
+  const { dates, dayIndexesByWeekday } = weekContext;
   const slots = layOutWeek(sessionCount, weekContext).map((placement) =>
-    createSlot(placement, weekContext.datesByWeekday[placement.weekday]),
+    createSlot(placement, dates[dayIndexesByWeekday[placement.weekday]]),
   );
   chooseIntents(slots, weekContext);
   allocateDurations(slots, weekContext);
   return slots;
 }
 
+/** Sorts slots of the last seven days in place. Indexes are faster to compare than dates. */
+function sortByDay(slots, { dayIndexesByWeekday }) {
+  return slots.sort(
+    (first, second) => dayIndexesByWeekday[first.weekday] - dayIndexesByWeekday[second.weekday],
+  );
+}
+
 /** Returns the kept slots and newSlots with their sessions, or undefined if they break a load rule. */
 function completeSlots(newSlots, weekContext) {
   addContinuousSwim(newSlots, weekContext);
   addStrengthBlock(newSlots, weekContext);
-  const slots = mergeWithKeptSlots(newSlots, weekContext).sort(compareByDate);
+  const slots = sortByDay(mergeWithKeptSlots(newSlots, weekContext), weekContext);
   prescribeSlots(slots, weekContext);
   return fitToLoadRules(slots, weekContext) ? slots : undefined;
 }

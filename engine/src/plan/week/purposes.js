@@ -68,11 +68,8 @@ export function getEasyPurpose({ plannedSport, isLong, isBrick }) {
 }
 
 /** Tells whether slot is on endDate, the day before a hard session of the next week. */
-export function precedesHardDay(slot, slots, { datesByWeekday, dates, endDate }) {
-  return (
-    datesByWeekday[slot.weekday] === endDate &&
-    slots.some((other) => other.mayBeHard && datesByWeekday[other.weekday] === dates[0])
-  );
+export function precedesHardDay(slot, slots, { dates, endDate }) {
+  return slot.date === endDate && slots.some((other) => other.mayBeHard && other.date === dates[0]);
 }
 
 function getBlockKind({ phase, block, weeksToRace, goal }) {

@@ -1,8 +1,10 @@
 // Builds the weekContext: everything that the steps of planWeek read.
+import times from 'lodash/times.js';
+
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../../dates.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getSchedulePeriod } from '../../schedule/lookup.js';
-import { countWeeksBetween } from '../outline/calendar.js';
+import { countDaysToWeekday, countWeeksBetween } from '../outline/calendar.js';
 import { getGoal } from '../outline/goal.js';
 import { isLoadingWeek } from '../outline/phases.js';
 import { isRaceAhead } from '../outline/raceDate.js';
@@ -14,17 +16,15 @@ import { getLongDaySport } from './sessionMix.js';
 import { createKeptSlot } from './slot.js';
 
 const DAYS_TO_WEEK_END = [6, 5, 4, 3, 2, 1, 0];
+// By the first weekday of seven consecutive days: the index among them of each weekday.
+const DAY_INDEXES = times(DAYS_PER_WEEK, (firstWeekday) =>
+  times(DAYS_PER_WEEK, (weekday) => countDaysToWeekday(firstWeekday, weekday)),
+);
 const POST_RACE_EMPTY_DAY_COUNT = 3;
 const FITNESS_GOAL = getGoal({ distance: 'fitness' });
 
 // A custom goal is slow to interpolate, and layOutWeek memoizes by the identity of the goal.
 const getRaceGoal = memoizeByIdentity(getGoal);
-
-/** Returns seven consecutive dates in weekday order, Sunday first. */
-function indexByWeekday(dates) {
-  const sundayIndex = (DAYS_PER_WEEK - getWeekday(dates[0])) % DAYS_PER_WEEK;
-  return dates.map((_, weekday) => dates[(sundayIndex + weekday) % DAYS_PER_WEEK]);
-}
 
 function getFirstPlannedDate(fromDate, { raceWeek }) {
   if (!raceWeek) return fromDate;
@@ -52,6 +52,7 @@ export function createWeekContext(outline, state, options) {
     : needsRunOnLongDay(goal, { endDate, summary, abilities });
   const longDaySport = isRunLongest ? 'run' : getLongDaySport(schedule.equipment);
   const dates = DAYS_TO_WEEK_END.map((dayCount) => addDays(endDate, -dayCount));
+  const dayIndexesByWeekday = DAY_INDEXES[getWeekday(dates[0])];
   const isInFullWeek = ({ date }) => date >= dates[0];
   const keptSlots = previousSessions
     .filter(isKept)
@@ -68,7 +69,7 @@ export function createWeekContext(outline, state, options) {
     startingHours,
     // The last seven days.
     dates,
-    datesByWeekday: indexByWeekday(dates),
+    dayIndexesByWeekday,
     planStartDate: state.plan.startDate,
     fromDate: getFirstPlannedDate(fromDate, summary),
     weeksToRace,
