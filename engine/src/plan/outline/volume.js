@@ -43,7 +43,8 @@ function getLastLoadingTotals({ lastLoadingWeek, lastLoadingSlots }) {
   let volumeMin = 0;
   let load = 0;
   let hardMin = 0;
-  (lastLoadingSlots ?? listSessionTotals(lastLoadingWeek)).forEach((totals) => {
+  const sessionTotals = lastLoadingSlots ?? listSessionTotals(lastLoadingWeek);
+  sessionTotals.forEach((totals) => {
     volumeMin += totals.durationMin;
     load += totals.load;
     hardMin += totals.hardMin;

@@ -95,13 +95,13 @@ function setRunProgress(ability, { length }, weekCount, { statedLengths, session
 const PROGRESS_SETTERS = { swim: setSwimProgress, bike: setRideProgress, run: setRunProgress };
 
 function getStatedLimitMin(sport, { length }, weekCount, { intervalMin }) {
+  if (weekCount >= STATED_LIMIT_WEEK_COUNT && !intervalMin) return Infinity;
   const entryMin = FIRST_DURATIONS_MIN[sport];
   const firstMin =
     sport === 'swim' ? entryMin + length / SWIM_METRES_PER_ADDED_MIN : Math.max(entryMin, length);
   const stepMin = getGrowthStepMin(sport, firstMin);
   // The share of running rises every week, so a run-walk's minutes rise only every second week.
-  if (intervalMin) return firstMin + Math.floor(weekCount / 2) * stepMin;
-  return weekCount < STATED_LIMIT_WEEK_COUNT ? firstMin + weekCount * stepMin : Infinity;
+  return firstMin + (intervalMin ? Math.floor(weekCount / 2) : weekCount) * stepMin;
 }
 
 function findAssumedLength(sport, { plan, profile }, { firstHours }) {

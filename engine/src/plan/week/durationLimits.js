@@ -80,7 +80,7 @@ function getSwimLimit({ goal, target, schedule }) {
   return Math.min(limitMin, MAX_DURATIONS_MIN.swim);
 }
 
-function getSessionTypeLimit(slot, longLimits, weekContext) {
+function getSessionTypeLimit(slot, longLimits, maxSwimMin, weekContext) {
   const { plannedSport } = slot;
   if (weekContext.race) return getRaceWeekLimit(slot, weekContext);
   if (slot.purpose === 'recovery' && weekContext.phase === 'recovery') {
@@ -89,7 +89,7 @@ function getSessionTypeLimit(slot, longLimits, weekContext) {
   if (slot.rank > 0 && slot.weekday === weekContext.schedule.longDay) {
     return MAX_BESIDE_LONG_DAY_MIN;
   }
-  if (plannedSport === 'swim') return getSwimLimit(weekContext);
+  if (plannedSport === 'swim') return maxSwimMin;
   return slot.isLong ? longLimits[plannedSport] : MAX_DURATIONS_MIN[plannedSport];
 }
 
@@ -108,11 +108,12 @@ export function setMaxDurations(slots, weekContext) {
     ? NEW_RUNNER_SHORT_RUN_SHARE
     : SHORT_RUN_SHARE;
   const maxShortRunMin = shortRunShare * Math.min(growthLimits.run, longLimits.run);
+  const maxSwimMin = getSwimLimit(weekContext);
   slots.forEach((slot) => {
     const isShortRun = slot.sport === 'run' && !slot.isLong && !slot.isLongDay;
     const limitMin = Math.min(
       slot.maxDurationMin,
-      getSessionTypeLimit(slot, longLimits, weekContext),
+      getSessionTypeLimit(slot, longLimits, maxSwimMin, weekContext),
       isShortRun ? maxShortRunMin : (growthLimits[slot.sport] ?? Infinity),
     );
     const maxMin = Math.max(slot.minDurationMin, floorToStep(limitMin));

@@ -22,8 +22,8 @@ function listLastDayHardSessions({ sessions = [], endDate } = {}) {
 
 function hasAdjacentHardDay({ date, weekday }, sessions) {
   // Weekdays rule out nearly every slot, and are much faster to compare than dates.
-  const hasNeighbour = sessions.some((other) => countDaysApart(other.weekday, weekday) === 1);
-  return hasNeighbour && findAdjacentHardDate(date, sessions) !== undefined;
+  const hasAdjacentWeekday = sessions.some((other) => countDaysApart(other.weekday, weekday) === 1);
+  return hasAdjacentWeekday && findAdjacentHardDate(date, sessions) !== undefined;
 }
 
 /** Returns the hard rides and runs of slots, not kept, whose day and an adjacent day are hard. */

@@ -16,7 +16,7 @@ const VOLUME_PER_LEVEL_MIN = 150;
 
 /** Returns the earlier session of the block that slot continues, or undefined. */
 export function findPreviousKeySession(slot, { block }) {
-  const latest = block.keySessions.get(slot.sport);
+  const latest = block.keySessions[slot.sport];
   return latest?.purpose === slot.purpose ? latest.session : undefined;
 }
 

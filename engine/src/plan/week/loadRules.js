@@ -130,7 +130,7 @@ function isTooHard(slots) {
 }
 
 function isTooLong(slots, { target }) {
-  return sumDurationMin(slots) > target.maxVolumeMin;
+  return target.maxVolumeMin < Infinity && sumDurationMin(slots) > target.maxVolumeMin;
 }
 
 function isOverloaded(slots, { target }) {

@@ -49,8 +49,16 @@ function createEmptySummary() {
     raceWeek: undefined,
     // The week index of each sport's last threshold test.
     testWeekIndexes: {},
-    // By template sport before substitution, then by purpose.
-    sessionCounts: { swim: {}, bike: {}, run: {}, brick: {}, strength: {}, dryland: {} },
+    // By template sport before substitution, then by purpose. An object with no prototype gains
+    // its keys faster than a literal, and is read faster than a Map.
+    sessionCounts: {
+      swim: Object.create(null),
+      bike: Object.create(null),
+      run: Object.create(null),
+      brick: Object.create(null),
+      strength: Object.create(null),
+      dryland: Object.create(null),
+    },
     // By sport after substitution, oldest first. A brick is a ride.
     sessions,
     // By sport: the search for the greatest durationMin from a date on.
@@ -101,18 +109,20 @@ export function getBlock(summary, week) {
   const { blockCounts, lastLoadingWeek, isRestart, raceWeek } = summary;
   const { phase } = week;
   const isFirst = !lastLoadingWeek || isRestart || Boolean(raceWeek);
-  const keySessions = new Map();
+  const keySessions = { swim: null, bike: null, run: null };
   return { phase, cycleIndex: blockCounts[phase] ?? 0, isFirst, weekCount: 0, keySessions };
 }
 
-function countSession(summary, session, weekIndex) {
-  const { sport, purpose } = getOriginalTemplate(session);
-  const counts = summary.sessionCounts[sport];
-  counts[purpose] = (counts[purpose] ?? 0) + 1;
-  if (purpose === 'test') summary.testWeekIndexes[sport] = weekIndex;
-  const isKey = KEY_PURPOSES.includes(purpose) && !session.replacedTemplateId;
-  if (isKey && summary.block) summary.block.keySessions.set(session.sport, { purpose, session });
-  summary.sessions[session.sport === 'brick' ? 'bike' : session.sport].push(session);
+function countSessions({ sessions, sessionCounts, testWeekIndexes, block }, week) {
+  week.sessions.forEach((session) => {
+    const { sport, purpose } = getOriginalTemplate(session);
+    const counts = sessionCounts[sport];
+    counts[purpose] = (counts[purpose] ?? 0) + 1;
+    if (purpose === 'test') testWeekIndexes[sport] = week.index;
+    const isKey = block && KEY_PURPOSES.includes(purpose) && !session.replacedTemplateId;
+    if (isKey) block.keySessions[session.sport] = { purpose, session };
+    sessions[session.sport === 'brick' ? 'bike' : session.sport].push(session);
+  });
 }
 
 function countLoadingWeek(summary, week, fullWeekSlots) {
@@ -145,7 +155,7 @@ function countReducedWeek(summary, week) {
 export function extendSummary(summary, week, fullWeekSlots) {
   if (isLoadingWeek(week)) countLoadingWeek(summary, week, fullWeekSlots);
   else countReducedWeek(summary, week);
-  week.sessions.forEach((session) => countSession(summary, session, week.index));
+  countSessions(summary, week);
   summary.previousWeek = week;
 }
 

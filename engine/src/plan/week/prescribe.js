@@ -21,7 +21,7 @@ const KEY_SESSIONS_PER_BLOCK = 3;
  * Returns `{ rotationIndex, excludedTemplateIds }`: the count of prescribed sessions with slot's
  * sport and purpose, and the templates of the previous and the next session of that sport.
  */
-function getRotation(slot, { summary }) {
+function getRotation(slot, summary) {
   const { sport, purpose, date } = slot;
   let rotationIndex =
     summary.sessionCounts[slot.isBrick ? 'brick' : slot.plannedSport][purpose] ?? 0;
@@ -69,7 +69,7 @@ function createKeySession(slot, weekContext) {
     session.level = getNextKeyLevel(session, previousSession);
     return session;
   }
-  const rotation = getRotation(slot, weekContext);
+  const rotation = getRotation(slot, weekContext.summary);
   const rotationIndex = Math.ceil(rotation.rotationIndex / KEY_SESSIONS_PER_BLOCK);
   const selectedId = selectTemplateId(slot, { rotationIndex }, weekContext);
   const templateId = avoidLastKeyTemplate(selectedId, slot.durationMin, weekContext.summary);
@@ -83,7 +83,7 @@ function createPlannedSession(slot, weekContext) {
   if (ladderTemplateId) return createSession(slot, ladderTemplateId, weekContext);
   const isKey = slot.sport === slot.plannedSport && KEY_PURPOSES.includes(slot.purpose);
   if (isKey) return createKeySession(slot, weekContext);
-  const rotation = getRotation(slot, weekContext);
+  const rotation = getRotation(slot, weekContext.summary);
   const session = createSession(slot, selectTemplateId(slot, rotation, weekContext), weekContext);
   const mayBeReplaced = slot.sport === 'dryland' || slot.sport === 'strength';
   return mayBeReplaced ? substituteEquipment(session, slot.equipment, rotation) : session;

@@ -69,6 +69,7 @@ export function createWeekContext(outline, state, options) {
     startingHours,
     // The last seven days.
     dates,
+    // The index into dates of each weekday.
     dayIndexesByWeekday,
     planStartDate: state.plan.startDate,
     fromDate: getFirstPlannedDate(fromDate, summary),
