@@ -8,7 +8,7 @@ import { mergeWithKeptSlots } from './keptSessions.js';
 import { layOutWeek } from './layout.js';
 import { createLeadInSlots } from './leadIn.js';
 import { fitToLoadRules, limitHardShare, separateHardDays } from './loadRules.js';
-import { prescribeSlots, setSportSlots } from './prescribe.js';
+import { prescribeSlots } from './prescribe.js';
 import { chooseIntents } from './purposes.js';
 import { createSlot, sumLoad } from './slot.js';
 import { addStrengthBlock } from './strengthBlock.js';
@@ -68,7 +68,6 @@ function addLeadIn(fullWeekSlots, weekContext) {
   prescribeSlots(plannedSlots, weekContext);
   separateHardDays(plannedSlots, weekContext);
   const slots = [...weekContext.keptLeadInSlots, ...plannedSlots].sort(compareByDate);
-  setSportSlots(slots, weekContext);
   limitHardShare(slots, weekContext);
   return slots;
 }

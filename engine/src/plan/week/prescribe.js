@@ -96,7 +96,7 @@ export function prescribeSlot(slot, weekContext) {
 }
 
 /** Sets the sportSlots of slots, which are sorted by date. */
-export function setSportSlots(slots, { keptLeadInSlots }) {
+function setSportSlots(slots, { keptLeadInSlots }) {
   const slotsBySport = { swim: null, bike: null, run: null, dryland: null, strength: null };
   const addSlot = (slot) => {
     slot.sportSlots = slotsBySport[slot.sport] ??= [];
