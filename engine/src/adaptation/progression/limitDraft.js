@@ -79,8 +79,7 @@ function limitSingleSport(draft, day) {
   let limitedDraft = limit.isBinding
     ? applyLimits(draft, limitPrescription(draft.prescription, limit), [limit], day)
     : draft;
-  const isFirstWeekBack = returnWeek?.weekNumber === 1;
-  const unbrokenLimit = findUnbrokenLimit(history, limitedDraft.prescription, day, isFirstWeekBack);
+  const unbrokenLimit = findUnbrokenLimit(history, limitedDraft.prescription, day, returnWeek);
   if (unbrokenLimit) limitedDraft = applyUnbrokenLimit(limitedDraft, unbrokenLimit);
   const takesTest = isHard && limit.allowsTest && canCompleteTest(history, day);
   return takesTest ? { ...limitedDraft, maxTestMin: limit.maxMin } : limitedDraft;
@@ -96,7 +95,7 @@ function limitBrick(draft, day) {
     const heading = describeReturnWeek('run', run.returnWeek);
     return limitSingleSport(dropBrickRun(draft, 'return', heading), day);
   }
-  if (findUnbrokenLimit(run.history, draft.prescription, day, false)) {
+  if (findUnbrokenLimit(run.history, draft.prescription, day)) {
     return limitSingleSport(dropBrickRun(draft, 'levelLimit', 'Your run-walks come first'), day);
   }
   const bike = getLimit(day.getHistory('bike', day), draft, day);

@@ -72,7 +72,7 @@ export function canCompleteTest(history, { minLengthEpochDay }) {
  * Returns `{ fields, text }` when prescription's unbroken length is more than one step a week above
  * the longest completed in history. `fields` are those of the workout that takes its place.
  */
-export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
+export function findUnbrokenLimit(history, prescription, day, returnWeek = undefined) {
   const minEpochDay = day.epochDay - LEVEL_DAY_COUNT;
   const isBeginner = history.beginnerEpochDay >= minEpochDay || isForBeginner(prescription);
   const ladder = isBeginner && LADDERS[history.sport];
@@ -82,9 +82,8 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
 
   const getLongest = (entries) =>
     max(entries.map((entry) => entry.prescription && ladder.getLength(entry.prescription)));
-  const returns = listReturns(history, day.epochDay);
   const entries = [
-    ...returns.flatMap((sportReturn) => sportReturn.earlierEntries),
+    ...listReturns(history, day.epochDay).flatMap((sportReturn) => sportReturn.earlierEntries),
     ...listEntriesFrom(history.entries, minEpochDay),
   ];
   const longest = getLongest(entries);
@@ -92,12 +91,12 @@ export function findUnbrokenLimit(history, prescription, day, isFirstWeekBack) {
 
   const isWeekOld = ({ epochDay }) => day.epochDay - epochDay >= DAYS_PER_WEEK;
   const lastWeekLongest = getLongest(entries.filter(isWeekOld));
-  const canGrow = !isFirstWeekBack && lastWeekLongest !== undefined;
+  const canGrow = returnWeek?.weekNumber !== 1 && lastWeekLongest !== undefined;
   const maxLength = Math.max(longest, canGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
   const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
-  const isBehindBaseline =
-    returns.length > 0 || listFollowedEntries(history, LEVEL_DAY_COUNT, day).some(isLonger);
-  if (!isBehindBaseline) return undefined;
+  const isBehindBaseline = listFollowedEntries(history, LEVEL_DAY_COUNT, day).some(isLonger);
+  // The baseline's own rise is allowed, but a return's entry workout is not the baseline's.
+  if (!isBehindBaseline && !returnWeek?.isEntryLevel) return undefined;
   return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
 }
