@@ -6,6 +6,7 @@ import union from 'lodash/union.js';
 import { findSortedIndex } from '../ranges.js';
 import { getTemplate } from '../workouts/catalog.js';
 import { MAX_EASY_ZONE } from '../workouts/load.js';
+import { getEasedTemplateId } from '../workouts/openWater.js';
 import { splitBrick } from '../workouts/replacements.js';
 
 export const EASED_FACTOR = 0.75;
@@ -163,6 +164,11 @@ export function scaleDraft(draft, change) {
   return shortenDraft(draft, scaleMinutes(draft.prescription.durationMin, change.factor), change);
 }
 
+/** Returns the fields that limit prescription to zones 1 and 2. */
+export function getEasyFields(prescription) {
+  return { maxZone: MAX_EASY_ZONE, templateId: getEasedTemplateId(prescription) };
+}
+
 /** Applies an easing, `{ code, cause, factor, isEasyOnly }`, to the whole session. */
 export function easeDraft(draft, easing) {
   // A test under fatigue would set a wrong threshold.
@@ -170,7 +176,9 @@ export function easeDraft(draft, easing) {
   const change = Object.assign({}, easing, { isEasyOnly });
   const easedDraft = scaleDraft(draft, change);
   easedDraft.status = 'eased';
-  return isEasyOnly ? updatePrescription(easedDraft, { maxZone: MAX_EASY_ZONE }) : easedDraft;
+  return isEasyOnly
+    ? updatePrescription(easedDraft, getEasyFields(draft.prescription))
+    : easedDraft;
 }
 
 function easeBrickLeg(draft, sport, easing) {

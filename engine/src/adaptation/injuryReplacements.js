@@ -15,6 +15,7 @@ import {
   setPrescription,
   updatePrescription,
 } from './drafts.js';
+import { findUnbrokenLimit } from './progression/unbrokenLimits.js';
 import { createFinishedDraft, listFinishedLogs } from './stages/logs.js';
 
 const SESSION_NOUNS = { bike: 'ride', swim: 'swim', dryland: 'dryland session' };
@@ -46,9 +47,21 @@ function listReplacementSports(severities, equipment) {
   ];
 }
 
-/** A replacement swim takes its pace, and a beginner's short repeats, from the week's own swims. */
-function createReplacement({ sport, maxDurationMin }, replacedMin, { baselineWeek, date }) {
-  const { index, sessions } = baselineWeek;
+/** A beginner gets the easy version of weekSwim, and no step longer than those completed. */
+function fitSwimToAbility(prescription, weekSwim, day) {
+  const template = weekSwim && getTemplate(weekSwim.templateId);
+  const isForBeginner = template?.audience === 'beginner' && template.equipment.includes('pool');
+  const swim = isForBeginner
+    ? { ...prescription, templateId: template.easyTemplateId }
+    : prescription;
+  const options = { isGrowthPaused: true, isUnplanned: true };
+  return { ...swim, ...findUnbrokenLimit(day.getHistory('swim', day), swim, day, options)?.fields };
+}
+
+/** A replacement swim takes its pace from the week's own swims. */
+function createReplacement({ sport, maxDurationMin }, replacedMin, day) {
+  const { date } = day;
+  const { index, sessions } = day.baselineWeek;
   const durationMin = Math.min(replacedMin, maxDurationMin);
   if (sport === 'dryland') {
     const earlierCount = sessions.filter((other) => isRideOrRun(other) && other.date < date).length;
@@ -60,9 +73,7 @@ function createReplacement({ sport, maxDurationMin }, replacedMin, { baselineWee
   }
   const weekSwim = sessions.find(({ id }) => getPlannedSport(id) === 'swim');
   const prescription = createEasyPrescription(sport, durationMin, weekSwim);
-  const template = sport === 'swim' && weekSwim && getTemplate(weekSwim.templateId);
-  const isForBeginner = template?.audience === 'beginner' && template.equipment.includes('pool');
-  return isForBeginner ? { ...prescription, templateId: template.easyTemplateId } : prescription;
+  return sport === 'swim' ? fitSwimToAbility(prescription, weekSwim, day) : prescription;
 }
 
 /** Returns the part of replacedMin that the day's session of option.sport can take, or has taken. */

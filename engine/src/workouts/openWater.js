@@ -28,3 +28,12 @@ export function createRaceBuildPrescription(prescription, raceSwimM) {
   if (distanceShares[prescription.level] * raceSwimM < MIN_RACE_BUILD_DISTANCE_M) return null;
   return { ...prescription, templateId, continuousSwimM: Math.floor(raceSwimM) };
 }
+
+/**
+ * Returns the templateId to use with maxZone. The easy version of most open-water swims is unbroken,
+ * and can be further than the athlete has ever swum, so they become a swim with rests.
+ */
+export function getEasedTemplateId({ templateId }) {
+  const isUnbroken = getTemplate(templateId).easyTemplateId === 'swim-open-water-easy';
+  return isUnbroken ? 'swim-open-water-sighting' : templateId;
+}

@@ -79,7 +79,15 @@ function limitSingleSport(draft, day) {
   let limitedDraft = limit.isBinding
     ? applyLimits(draft, limitPrescription(draft.prescription, limit), [limit], day)
     : draft;
-  const unbrokenLimit = findUnbrokenLimit(history, limitedDraft.prescription, day, returnWeek);
+  const unbrokenLimit = findUnbrokenLimit(
+    history,
+    limitedDraft.prescription,
+    day,
+    returnWeek && {
+      isGrowthPaused: returnWeek.weekNumber === 1,
+      isUnplanned: returnWeek.isEntryLevel,
+    },
+  );
   if (unbrokenLimit) limitedDraft = applyUnbrokenLimit(limitedDraft, unbrokenLimit);
   const takesTest = isHard && limit.allowsTest && canCompleteTest(history, day);
   return takesTest ? { ...limitedDraft, maxTestMin: limit.maxMin } : limitedDraft;

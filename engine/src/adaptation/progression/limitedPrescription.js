@@ -3,11 +3,11 @@ import omit from 'lodash/omit.js';
 
 import { getStrengthBlockMin } from '../../workouts/builders/durations.js';
 import { getTemplate } from '../../workouts/catalog.js';
-import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { getMinDurationMin } from '../../workouts/minDuration.js';
 import { selectTemplate } from '../../workouts/selectTemplate.js';
 import { getRunWalkTemplateId } from '../../workouts/templates/runWalkLadder.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
+import { getEasyFields } from '../drafts.js';
 
 const MAX_STRENGTH_BLOCK_MIN = 10;
 
@@ -56,13 +56,9 @@ function isHarder(candidate, prescription, planned) {
 
 /** Returns a template for prescription with the same intent as planned, and no more intensity. */
 function selectSuitableTemplate(planned, prescription) {
-  const template = getTemplate(planned.templateId, planned.sport);
+  const template = getTemplate(prescription.templateId, planned.sport);
   const { sport, goal, audience } = template;
   const { level, durationMin, maxZone } = prescription;
-  // That easy version is one unbroken swim, which a return is not ready for.
-  if (maxZone && template.easyTemplateId === 'swim-open-water-easy') {
-    return getTemplate('swim-open-water-sighting');
-  }
   const isNoLongerLong =
     durationMin < planned.durationMin && durationMin < MIN_LONG_DURATIONS_MIN[sport];
   const purpose = (isNoLongerLong && SHORT_PURPOSES[template.purpose]) || template.purpose;
@@ -115,7 +111,7 @@ export function limitPrescription(prescription, limit) {
   let limited = limitDuration(prescription, limit, template.sport);
   limited.level = limit.level;
   // With no JIT, adding a field to a spread copy is several times slower.
-  if (limit.isEasyOnly) limited = Object.assign({}, limited, { maxZone: MAX_EASY_ZONE });
+  if (limit.isEasyOnly) limited = Object.assign({}, limited, getEasyFields(limited));
 
   const { id: templateId } =
     limit.returnWeek?.isEntryLevel && ENTRY_TEMPLATE_IDS[template.sport]

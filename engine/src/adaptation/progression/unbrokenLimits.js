@@ -71,8 +71,10 @@ export function canCompleteTest(history, { minLengthEpochDay }) {
 /**
  * Returns `{ fields, text }` when prescription's unbroken length is more than one step a week above
  * the longest completed in history. `fields` are those of the workout that takes its place.
+ * options.isGrowthPaused allows no step. The baseline's own rise is allowed, unless
+ * options.isUnplanned says that adaptation chose the workout.
  */
-export function findUnbrokenLimit(history, prescription, day, returnWeek = undefined) {
+export function findUnbrokenLimit(history, prescription, day, options = {}) {
   const minEpochDay = day.epochDay - LEVEL_DAY_COUNT;
   const isBeginner = history.beginnerEpochDay >= minEpochDay || isForBeginner(prescription);
   const ladder = isBeginner && LADDERS[history.sport];
@@ -91,12 +93,11 @@ export function findUnbrokenLimit(history, prescription, day, returnWeek = undef
 
   const isWeekOld = ({ epochDay }) => day.epochDay - epochDay >= DAYS_PER_WEEK;
   const lastWeekLongest = getLongest(entries.filter(isWeekOld));
-  const canGrow = returnWeek?.weekNumber !== 1 && lastWeekLongest !== undefined;
+  const canGrow = !options.isGrowthPaused && lastWeekLongest !== undefined;
   const maxLength = Math.max(longest, canGrow ? ladder.getNextLength(lastWeekLongest) : 0);
   if (length <= maxLength) return undefined;
   const isLonger = (entry) => ladder.getLength(entry.prescription) > longest;
   const isBehindBaseline = listFollowedEntries(history, LEVEL_DAY_COUNT, day).some(isLonger);
-  // The baseline's own rise is allowed, but a return's entry workout is not the baseline's.
-  if (!isBehindBaseline && !returnWeek?.isEntryLevel) return undefined;
+  if (!isBehindBaseline && !options.isUnplanned) return undefined;
   return { fields: ladder.getFields(maxLength, longest, prescription), text: ladder.text };
 }

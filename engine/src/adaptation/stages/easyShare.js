@@ -4,9 +4,8 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { hasEasyShare } from '../../rules/intensity.js';
-import { MAX_EASY_ZONE } from '../../workouts/load.js';
 import { getWorkout } from '../../workouts/workoutCache.js';
-import { addReason, hasReason, isTest, isUnfinished } from '../drafts.js';
+import { addReason, getEasyFields, hasReason, isTest, isUnfinished } from '../drafts.js';
 import { hasEndedRecord } from '../earlierState.js';
 
 /** Each of sessions needs only status, hardMin and durationMin. */
@@ -35,7 +34,10 @@ function isMostlyEasyFromDate(drafts, fromDate) {
 function limitToEasyZones(draft) {
   const easyDraft = {
     ...draft,
-    prescription: { ...omit(draft.prescription, 'extraHardMin'), maxZone: MAX_EASY_ZONE },
+    prescription: {
+      ...omit(draft.prescription, 'extraHardMin'),
+      ...getEasyFields(draft.prescription),
+    },
     reasons: draft.reasons.filter((reason) => reason.code !== 'harder'),
   };
   const change = hasReason(draft, 'harder') ? 'Zones 1–2, not harder' : 'Zones 1–2 instead';
