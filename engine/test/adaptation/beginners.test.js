@@ -11,6 +11,7 @@ import {
   listTestSessions,
   START_DATE,
 } from '../support/fixtures.js';
+import { simulateSeason } from '../support/seasonSimulator.js';
 
 /** The athlete cannot yet swim or run, and is ill from the plan's first day until today. */
 function listReturnSessions(sport, today) {
@@ -63,4 +64,14 @@ test('a hard open-water swim keeps its rests when it is made easier', () => {
   );
   const easedState = easeSession(state, { sessionId }, createTestContext());
   assert.equal(getTestSession(easedState, sessionId).title, 'Open-water sighting and turns');
+});
+
+test('a new swimmer who misses the swims of week 13 builds on 450 m, not on the baseline', () => {
+  const race = { distance: 'sprint', date: '2027-08-01' };
+  const initialState = createTestState({ race, profile: { longestSwimM: 100 } });
+  const { state } = simulateSeason(initialState, {}, 12 * 7);
+  const today = addDays(START_DATE, 13 * 7);
+  const distancesM = listTestSessions(state, { fromDate: today }, today).map(getLongestStepM);
+  const nextM = distancesM.find((distanceM) => distanceM > 450);
+  assert.ok(nextM <= 1.5 * 450, `received ${nextM}`);
 });

@@ -3,6 +3,7 @@
 import max from 'lodash/max.js';
 
 import { DAYS_PER_WEEK } from '../../dates.js';
+import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { getContinuousTemplateId } from '../../plan/week/ladderTemplates.js';
 import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
@@ -54,6 +55,17 @@ const LADDERS = {
   },
 };
 
+/** By week: whether its preparation began from a beginner's startingSwimM. */
+const listNewSwimmerFlags = memoizeByIdentity((weeks) => {
+  let isNewSwimmer = false;
+  return weeks.map(({ startingSwimM, race }) => {
+    if (startingSwimM !== undefined) isNewSwimmer = startingSwimM < BEGINNER_LIMITS.swim;
+    const flag = isNewSwimmer;
+    if (race) isNewSwimmer = false;
+    return flag;
+  });
+});
+
 /** Tells whether an entry from minEpochDay on completed an unbroken length of at least minLength. */
 function hasCompletedLength({ sport, entries }, minLength, minEpochDay) {
   const isAsLong = ({ prescription }) =>
@@ -76,7 +88,10 @@ export function canCompleteTest(history, { minLengthEpochDay }) {
  */
 export function findUnbrokenLimit(history, prescription, day, options = {}) {
   const minEpochDay = day.epochDay - LEVEL_DAY_COUNT;
-  const isBeginner = history.beginnerEpochDay >= minEpochDay || isForBeginner(prescription);
+  const isBeginner =
+    history.beginnerEpochDay >= minEpochDay ||
+    isForBeginner(prescription) ||
+    (history.sport === 'swim' && listNewSwimmerFlags(day.plan.weeks)[day.baselineWeek.index - 1]);
   const ladder = isBeginner && LADDERS[history.sport];
   if (!ladder) return undefined;
   const length = ladder.getLength(prescription);
