@@ -41,7 +41,7 @@ function listMovedSessions(state, weeks, { date, sessions }, context) {
     const isDerived = weeks.some((week) => includesDate(week, sessionDate));
     const sessionWeeks = isDerived ? weeks : getWeeks(state, range, context);
     return ['sessions', 'removedSessions']
-      .flatMap((field) => listOnDate(sessionWeeks, field, sessionDate))
+      .flatMap((field) => listItemsOnDate(sessionWeeks, field, sessionDate))
       .filter(({ id }) => id === sessionId);
   });
 }
@@ -60,7 +60,7 @@ function describeDayLimit(state, { date, sessions }, context) {
 }
 
 /** Returns the items on date of a list that each of weeks has under field. */
-function listOnDate(weeks, field, date) {
+function listItemsOnDate(weeks, field, date) {
   return [].concat(...weeks.map((week) => week[field])).filter((item) => item.date === date);
 }
 
@@ -68,9 +68,9 @@ function createDay(state, weeks, date, context) {
   const day = {
     date,
     week: weeks.find((week) => includesDate(week, date)) ?? null,
-    sessions: listOnDate(weeks, 'sessions', date),
-    removedSessions: listOnDate(weeks, 'removedSessions', date),
-    unplannedLogs: listOnDate(weeks, 'unplannedLogs', date),
+    sessions: listItemsOnDate(weeks, 'sessions', date),
+    removedSessions: listItemsOnDate(weeks, 'removedSessions', date),
+    unplannedLogs: listItemsOnDate(weeks, 'unplannedLogs', date),
   };
   day.movedSessions = listMovedSessions(state, weeks, day, context);
   day.dayType = getDayType(state, day);
@@ -95,8 +95,8 @@ export function getToday(state, context) {
     weekCount: state.plan.weeks.length,
     upNext: listNextSessions(state, weeks, context),
     yesterday: {
-      sessions: listOnDate(weeks, 'sessions', yesterday),
-      unplannedLogs: listOnDate(weeks, 'unplannedLogs', yesterday),
+      sessions: listItemsOnDate(weeks, 'sessions', yesterday),
+      unplannedLogs: listItemsOnDate(weeks, 'unplannedLogs', yesterday),
     },
   });
 }

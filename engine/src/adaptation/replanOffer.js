@@ -4,7 +4,7 @@ import max from 'lodash/max.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { clamp } from '../clamp.js';
+import { clampNumber } from '../clampNumber.js';
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../dates.js';
 import { isTestLog, isTooHard, TOO_HARD_SHARE } from '../logs/history.js';
 import { listResolvedLogs, resolveLogs } from '../logs/resolvedLogs.js';
@@ -100,7 +100,7 @@ function hasVolumeRestart(plan, range) {
 }
 
 function clampToLimit(value, { min, max: maxValue }) {
-  return clamp(value, min, maxValue);
+  return clampNumber(value, min, maxValue);
 }
 
 /** Offers the rounded hours and sessions of range. With cause tooHard, hours take TOO_HARD_SHARE. */

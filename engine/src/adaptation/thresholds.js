@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 
-import { clamp } from '../clamp.js';
+import { clampNumber } from '../clampNumber.js';
 import { countSecondsBetween } from '../dates.js';
 import { memoizeByIdentity } from '../memoizeByIdentity.js';
 import { filterRecordsCached } from '../records.js';
@@ -115,7 +115,7 @@ export function getCalibration(state, sport, beforeDate = MAX_DATE) {
   let lastChange = null;
   for (const { log, direction } of listRatingSteps(ratedLogs)) {
     const percent = 100 + direction * IMPROVEMENT_SIGNS[sport] * STEP_PERCENT;
-    const nextValue = clamp(Math.round((value * percent) / 100), ...limits);
+    const nextValue = clampNumber(Math.round((value * percent) / 100), ...limits);
     if (nextValue !== value) lastChange = { logId: log.id, date: log.date, from: value };
     value = nextValue;
   }

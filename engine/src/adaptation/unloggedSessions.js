@@ -74,7 +74,7 @@ function listUnloggedSessions(state, firstDate, viewDate, context) {
 }
 
 /** Saves catch-up logs. Like imported ones, they lose a sync to a log made on another phone. */
-function logAsPrescribed(state, sessions) {
+function logSessionsAsPrescribed(state, sessions) {
   const thresholds = getThresholds(state);
   const logs = sessions.map((session) => createSessionLog(session, {}, thresholds));
   return saveRecords(state, 'logs', logs, EPOCH_CONTEXT);
@@ -91,7 +91,7 @@ function listAskedSessions(state, context) {
 
   const logFromDate = memoize((firstDate) => {
     const sessions = listUnloggedSessions(state, firstDate, firstDate, context);
-    const loggedState = logAsPrescribed(state, sessions);
+    const loggedState = logSessionsAsPrescribed(state, sessions);
     return { sessions, limits: listLimits(listUpcomingDrafts(loggedState, context)) };
   });
   const remainingLimits = logFromDate(firstDates.at(-1)).limits;
@@ -117,7 +117,7 @@ export function answerUnloggedSessions(state, input, context) {
   if (sessions.length === 0) return state;
 
   const doneSessions = sessions.filter(({ id }) => doneSessionIds.includes(id));
-  const loggedState = logAsPrescribed(state, doneSessions);
+  const loggedState = logSessionsAsPrescribed(state, doneSessions);
   const skips = listUnloggedSessions(loggedState, sessions[0].date, context.today, context).map(
     ({ id: sessionId }) => ({ type: 'skip', sessionId }),
   );

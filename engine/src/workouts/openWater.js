@@ -1,4 +1,4 @@
-// The open-water swims that stand in for dryland.
+// Selects the template of an open-water swim.
 import omit from 'lodash/omit.js';
 
 import { getTemplate } from './catalog.js';

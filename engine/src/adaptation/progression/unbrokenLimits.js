@@ -60,9 +60,9 @@ const listNewSwimmerFlags = memoizeByIdentity((weeks) => {
   let isNewSwimmer = false;
   return weeks.map(({ startingSwimM, race }) => {
     if (startingSwimM !== undefined) isNewSwimmer = startingSwimM < BEGINNER_LIMITS.swim;
-    const flag = isNewSwimmer;
+    const isNewSwimmerWeek = isNewSwimmer;
     if (race) isNewSwimmer = false;
-    return flag;
+    return isNewSwimmerWeek;
   });
 });
 

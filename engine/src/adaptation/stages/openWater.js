@@ -1,7 +1,7 @@
 // Stage: turns dryland into the open-water swims that the athlete chose.
 import sumBy from 'lodash/sumBy.js';
 
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { floorToStep, MAX_DURATIONS_MIN, roundToStep } from '../../rules/durations.js';
 import { getDayAvailability } from '../../schedule/dayAvailability.js';
@@ -55,12 +55,12 @@ function createSwim({ id, prescription }, { plan, profile }) {
 
   const swims = sessions.filter(({ sport }) => sport === 'swim' || sport === 'dryland');
   const shareMin = (SWIM_SHARE * sumBy(sessions, 'durationMin')) / swims.length;
-  const usualMin = roundToStep(clamp(shareMin, ...USUAL_SWIM_LIMITS_MIN));
+  const usualMin = roundToStep(clampNumber(shareMin, ...USUAL_SWIM_LIMITS_MIN));
   const nextRace = plan.weeks.slice(index).find((week) => week.race)?.race;
   const isLongSwim = nextRace && session === findLongSwim(swims);
   const longSwim = isLongSwim && createRaceBuildPrescription(swim, nextRace.swimM);
   if (!longSwim) return { ...swim, durationMin: usualMin };
-  const durationMin = clamp(getMinDurationMin(longSwim), usualMin, MAX_DURATIONS_MIN.swim);
+  const durationMin = clampNumber(getMinDurationMin(longSwim), usualMin, MAX_DURATIONS_MIN.swim);
   return { ...longSwim, durationMin };
 }
 

@@ -42,7 +42,7 @@ export function replanLastWeek(state, outline, { today, fromDate, addedSessions,
 
   // A session from fromDate on is kept only when the week would otherwise change it, oldest log
   // first. So a log that follows an edit does not change that edit's result when it is applied again.
-  function planAround(keptSessions) {
+  function planRemainingSessions(keptSessions) {
     const weekContext = createWeekContext(outline, state, {
       summary,
       fromDate,
@@ -54,9 +54,9 @@ export function replanLastWeek(state, outline, { today, fromDate, addedSessions,
       (session) =>
         !keptSessions.includes(session) && !week.sessions.some((other) => isEqual(other, session)),
     );
-    if (changedSession) return planAround([...keptSessions, changedSession]);
+    if (changedSession) return planRemainingSessions([...keptSessions, changedSession]);
     return addRemovedSessions(week, replacedWeek, weekContext);
   }
-  const plannedWeek = planAround(fixedSessions.filter(({ date }) => date < fromDate));
+  const plannedWeek = planRemainingSessions(fixedSessions.filter(({ date }) => date < fromDate));
   return updatePlan(state, { weeks: [...earlierWeeks, reuseEqualWeek(plannedWeek, replacedWeek)] });
 }

@@ -1,7 +1,7 @@
 // Converts the hours and lengths that an edit states into the start fields of a week.
 import omit from 'lodash/omit.js';
 
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { addDays } from '../../dates.js';
 import { omitAbsentFields } from '../../records.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
@@ -32,13 +32,13 @@ function getRisenHours({ plan }, planHours, today) {
   const { startingHours, risenHours = 0 } = plan.weeks
     .slice(0, getNearestWeek(plan, today).index + 1)
     .findLast((week) => week.startingHours);
-  return clamp(planHours - startingHours + risenHours, 0, LIMITS.currentWeeklyHours.max);
+  return clampNumber(planHours - startingHours + risenHours, 0, LIMITS.currentWeeklyHours.max);
 }
 
 /** Raised hours start no lower than the next loading week would have been, and rise at the limit. */
 function getRaisedHoursStart(baseState, statedHours, planHours, today) {
   const nextWeek = listWeekVolumes(baseState, { today }).slice(1).find(isLoadingWeek);
-  const startingHours = clamp(
+  const startingHours = clampNumber(
     (nextWeek?.durationMin ?? 0) / 60,
     statedHours,
     LIMITS.startingHours.max,

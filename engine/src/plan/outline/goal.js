@@ -2,7 +2,7 @@
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { omitAbsentFields } from '../../records.js';
 import { LIMITS, TRIATHLON_SPORTS } from '../../schemas/fields.js';
 import {
@@ -52,10 +52,11 @@ function interpolateTarget(targetName, legs, sport, { isExtrapolated = false } =
     value: GOAL_TARGETS[targetName][distance],
   }));
   const shorterCount = points.filter((point) => point.legLength < legLength).length;
-  const [lower, upper] = points.slice(clamp(shorterCount, 1, points.length - 1) - 1);
+  const [lower, upper] = points.slice(clampNumber(shorterCount, 1, points.length - 1) - 1);
   const fraction = (legLength - lower.legLength) / (upper.legLength - lower.legLength);
   return (
-    lower.value + clamp(fraction, 0, isExtrapolated ? Infinity : 1) * (upper.value - lower.value)
+    lower.value +
+    clampNumber(fraction, 0, isExtrapolated ? Infinity : 1) * (upper.value - lower.value)
   );
 }
 

@@ -2,7 +2,7 @@
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import max from 'lodash/max.js';
 
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { addDays } from '../../dates.js';
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
 import { floorToStep, roundToStep } from '../../rules/durations.js';
@@ -43,7 +43,11 @@ function getReferenceRange(weeks, raceWeek) {
 }
 
 function limitHours(hours) {
-  return clamp(roundToStep(hours * 60) / 60, LIMITS.startingHours.min, LIMITS.startingHours.max);
+  return clampNumber(
+    roundToStep(hours * 60) / 60,
+    LIMITS.startingHours.min,
+    LIMITS.startingHours.max,
+  );
 }
 
 /** Returns the longest run that the runs of weeks allow on endDate. */
@@ -66,7 +70,7 @@ function getStartingLengths(state, range, maxRunMin) {
   const runMin = Math.min(roundToStep(STARTING_SHARE * longestRunMin), maxRunMin);
   return {
     ...(longestSwimM > 0 && { startingSwimM: Math.min(swimM, longestSwimM) }),
-    startingRideMin: clamp(rideMin, BEGINNER_LIMITS.bike, LIMITS.longestRideMin.max),
+    startingRideMin: clampNumber(rideMin, BEGINNER_LIMITS.bike, LIMITS.longestRideMin.max),
     startingRunMin: Math.max(runMin, BEGINNER_LIMITS.run),
   };
 }

@@ -1,5 +1,5 @@
 // Gives each session a durationMin, so that together they have the minutes of the week's target.
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { ceilToStep, DURATION_STEP_MIN, floorToStep, roundToStep } from '../../rules/durations.js';
 import { PREFERRED_SWIM_MIN } from './dayMinutes.js';
 import {
@@ -177,7 +177,7 @@ export function allocateDurations(slots, weekContext) {
     const requestedMin = Math.max(roundToStep(slot.idealDurationMin), preferredMin);
     const limitMin = getMaxDuration(slot, maxBesideLongDayMin);
     slot.preferredDurationMin = preferredMin;
-    slot.durationMin = clamp(requestedMin, slot.minDurationMin, limitMin);
+    slot.durationMin = clampNumber(requestedMin, slot.minDurationMin, limitMin);
     if (slot.isLongDay) maxBesideLongDayMin = getLongDayLimit(slot.durationMin, weekContext);
   });
   balanceDurations(slots, weekContext);

@@ -1,5 +1,5 @@
 // Shares a week's minutes among the sports and their sessions, before rounding.
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { groupToMap } from '../../groupToMap.js';
 import { MIN_DURATION_MIN } from '../../rules/durations.js';
 import { SPORT_SHARES } from '../outline/goal.js';
@@ -46,7 +46,7 @@ function setStrengthDurations(slots, { volumeMin, durationScale }) {
   return slots.reduce((totalMin, slot) => {
     if (slot.plannedSport !== 'strength') return totalMin;
     const shareMin = STRENGTH_SHARES[slot.rank] * volumeMin;
-    const idealMin = clamp(shareMin, MIN_DURATION_MIN, slot.maxDurationMin);
+    const idealMin = clampNumber(shareMin, MIN_DURATION_MIN, slot.maxDurationMin);
     slot.idealDurationMin = idealMin * durationScale;
     return totalMin + idealMin;
   }, 0);
@@ -57,7 +57,11 @@ export function setIdealDurations(slots, longSessions, { target, schedule, isLoa
   const { volumeMin, durationScale } = target;
   const totalMin = Math.max(0, volumeMin - setStrengthDurations(slots, target));
   const meanMin = volumeMin / slots.length;
-  const leastMin = clamp(MIN_MEAN_SHARE * meanMin, MIN_DURATION_MIN, PREFERRED_MIN_DURATION_MIN);
+  const leastMin = clampNumber(
+    MIN_MEAN_SHARE * meanMin,
+    MIN_DURATION_MIN,
+    PREFERRED_MIN_DURATION_MIN,
+  );
   const remainingMinutes = {
     swim: totalMin * getSportShare('swim', schedule),
     bike: totalMin * getSportShare('bike', schedule),

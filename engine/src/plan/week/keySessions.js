@@ -1,7 +1,7 @@
 // A key session repeats one template through a block, with more hard minutes each week.
 import maxBy from 'lodash/maxBy.js';
 
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { DURATION_STEP_MIN } from '../../rules/durations.js';
 import { MAX_LEVEL } from '../../workouts/builders/mainBlock.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
@@ -43,7 +43,7 @@ export function avoidLastKeyTemplate(templateId, durationMin, { sessions }) {
 export function getFirstKeyLevel(session, { phase, target }) {
   const volumeLevel = Math.floor(target.volumeMin / VOLUME_PER_LEVEL_MIN);
   const maxHardMin = calculateKeyHardMin(session, MAX_LEVEL);
-  let level = clamp(phase === 'base' ? volumeLevel - 1 : volumeLevel, 1, MAX_FIRST_LEVEL);
+  let level = clampNumber(phase === 'base' ? volumeLevel - 1 : volumeLevel, 1, MAX_FIRST_LEVEL);
   while (level > 1 && calculateKeyHardMin(session, level) === maxHardMin) level -= 1;
   return level;
 }

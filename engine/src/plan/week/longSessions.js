@@ -1,6 +1,6 @@
 // How the long ride and the long run develop toward the race. They approach their goal's maximum in
 // the last loading weeks, and take turns at the greatest lengths.
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { floorToStep } from '../../rules/durations.js';
 import { getPlannedSport } from '../../schedule/lookup.js';
 
@@ -62,14 +62,16 @@ function getStatedMin(sport, { abilities, block, target }) {
 
 function getPeakShare(usualShare, requiredMin, maxShare, { target, block }) {
   // A near race is no reason to start with longer sessions than the hours suggest.
-  return block.isFirst ? usualShare : clamp(requiredMin / target.volumeMin, usualShare, maxShare);
+  return block.isFirst
+    ? usualShare
+    : clampNumber(requiredMin / target.volumeMin, usualShare, maxShare);
 }
 
 /** Returns, by sport, the minutes of its longest session's share of target.volumeMin. */
 function getShareMinutes(weekContext) {
   const { goal, weeksToRace, target } = weekContext;
   const { first, last } = GROWTH_WEEKS_TO_RACE;
-  const progress = clamp((first - weeksToRace) / (first - last), 0, 1);
+  const progress = clampNumber((first - weeksToRace) / (first - last), 0, 1);
   const getShareMin = (earlyShare, peakShare) =>
     target.volumeMin * (earlyShare + progress * (peakShare - earlyShare));
   const { peakLongRideShare, requiredRideMin, requiredRunMin } = goal;

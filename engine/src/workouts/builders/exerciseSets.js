@@ -1,7 +1,7 @@
 // Turns a template's exercise entry into one set. A set always takes the entry's `setSec`: work,
 // then rest. The work time depends only on the entry and the levels, so neither a swap nor a
 // missing band changes a session's load.
-import { clamp } from '../../clamp.js';
+import { clampNumber } from '../../clampNumber.js';
 import { memoizeByIdentity } from '../../memoizeByIdentity.js';
 import { getExercise } from '../exerciseCatalog.js';
 import { MAX_EASY_ZONE } from '../load.js';
@@ -40,7 +40,7 @@ function calculateWorkSec(entry, { level, exerciseLevel }) {
   if (level === 0) return unitSec * minAmount * LIGHTENED_SHARE;
   if (exerciseLevel < 1) return unitSec * minAmount * (1 + EASIER_LEVEL_SHARE * exerciseLevel);
   const levels = entry.zone ? HARD_SET_LEVELS : VARIATION_LEVELS[getVariationIndex(exerciseLevel)];
-  const position = clamp((exerciseLevel - levels.min) / (levels.max - levels.min), 0, 1);
+  const position = clampNumber((exerciseLevel - levels.min) / (levels.max - levels.min), 0, 1);
   return unitSec * (minAmount + (maxAmount - minAmount) * position);
 }
 
