@@ -1,4 +1,4 @@
-// No adaptation gives an athlete a far longer unbroken swim or run than they have done.
+// The limits that adaptation puts on the length of an unbroken swim or run.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -51,10 +51,8 @@ test('a swim that replaces an injured ride has no longer step than the earlier s
       getLongestStepM(swim) > Math.max(25, ...swims.slice(0, index).map(getLongestStepM)),
   );
   const isReplacement = ({ id }) => id.endsWith(':bike');
-  assert.deepEqual(
-    [swims.some(isReplacement), longestEverSwims.some(isReplacement)],
-    [true, false],
-  );
+  assert.ok(swims.some(isReplacement), 'swims must include the replacement of a ride');
+  assert.deepEqual(longestEverSwims.filter(isReplacement), []);
 });
 
 test('a hard open-water swim keeps its rests when it is made easier', () => {

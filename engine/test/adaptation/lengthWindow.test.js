@@ -39,6 +39,6 @@ test('a length window has the maximums of its span after any sequence of moves',
         );
       }
     }),
-    { numRuns: 1000 },
+    { seed: 1, numRuns: 1000 },
   );
 });
