@@ -8,6 +8,7 @@ import {
   createLengthWindow,
   moveLengthWindow,
 } from '../../src/adaptation/progression/lengthWindow.js';
+import { PROPERTY_SEED } from '../support/arbitraries.js';
 
 const entriesArbitrary = fc
   .array(fc.record({ epochDay: fc.nat(20), durationMin: fc.nat(5), isLong: fc.boolean() }))
@@ -39,6 +40,6 @@ test('a length window has the maximums of its span after any sequence of moves',
         );
       }
     }),
-    { seed: 1, numRuns: 1000 },
+    { seed: PROPERTY_SEED, numRuns: 1000 },
   );
 });
