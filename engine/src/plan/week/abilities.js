@@ -9,12 +9,12 @@
 //   canGrow, from the second week in the pool; and lessonIndex while the athlete cannot swim a
 //   length.
 import { BEGINNER_LIMITS } from '../../rules/beginners.js';
-import { getMaxContinuousSwimM } from '../../rules/continuousSwim.js';
+import { getMaxContinuousSwimM, getSessionLongestM } from '../../rules/continuousSwim.js';
 import { getGrowthStepMin } from '../../rules/growth.js';
 import { getTemplate, listTemplates } from '../../workouts/catalog.js';
 import { RUN_INTERVALS_MIN } from '../../workouts/templates/runWalkLadder.js';
 import { THRESHOLD_FIELDS } from '../../zones/thresholdFields.js';
-import { listRecentSessions } from './recentSessions.js';
+import { findLongestLength, listRecentSessions } from './recentSessions.js';
 
 // An athlete who starts on few hours is taken to have these lengths in each sport for which they
 // give neither a length nor a threshold.
@@ -56,7 +56,9 @@ function countSwimsFrom(date, { sessions }) {
 }
 
 function setSwimProgress(ability, { length, date }, weekCount, summary) {
-  const longestM = weekCount > 0 ? Math.max(length, summary.findLongestSwimM(date)) : length;
+  const plannedM =
+    weekCount > 0 ? findLongestLength(summary.sessions.swim, date, getSessionLongestM) : 0;
+  const longestM = Math.max(length, plannedM);
   // Weeks without a pool advance nothing.
   const stepCount = Math.min(weekCount, countSwimsFrom(date, summary));
   const needsLessons =

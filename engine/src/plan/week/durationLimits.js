@@ -9,6 +9,7 @@ import {
 import { getGrowthStepMin, GROWTH_DAY_COUNT } from '../../rules/growth.js';
 import { getBrickRunMin } from '../../workouts/builders/brickSteps.js';
 import { getLongSessionLimits } from './longSessions.js';
+import { findLongestLength } from './recentSessions.js';
 import { getOriginalTemplate } from './slot.js';
 
 const MAX_RECOVERY_SESSION_MIN = 45;
@@ -35,10 +36,14 @@ const NEW_RUNNER_SHORT_RUN_SHARE = 0.75;
 // The limit of a sport with no session in GROWTH_DAY_COUNT days, as when its equipment is new.
 const FIRST_SESSION_MAX_MIN = { swim: 45, bike: 90, run: 45 };
 
+function getDurationMin(session) {
+  return session.durationMin;
+}
+
 function getGrowthLimit(sport, fromDate, { summary, abilities }) {
   const { isNewlyStated, maxDurationMin } = abilities[sport];
   if (isNewlyStated || !summary.previousWeek) return maxDurationMin;
-  const longestMin = summary.durationSearches[sport](fromDate);
+  const longestMin = findLongestLength(summary.sessions[sport], fromDate, getDurationMin);
   const grownMin = longestMin + getGrowthStepMin(sport, longestMin);
   return Math.min(maxDurationMin, longestMin > 0 ? grownMin : FIRST_SESSION_MAX_MIN[sport]);
 }

@@ -1,7 +1,5 @@
 // A summary of the baseline weeks before the one that is planned.
-import { getSessionLongestM } from '../../rules/continuousSwim.js';
 import { isLoadingWeek } from '../outline/phases.js';
-import { createLongestSearch } from './recentSessions.js';
 import { getOriginalTemplate } from './slot.js';
 
 /** The purposes of a key session: a sport's hard session, which progresses through a block. */
@@ -17,12 +15,7 @@ export function hasStartingLength({ startingSwimM, startingRideMin, startingRunM
   return (startingSwimM ?? startingRideMin ?? startingRunMin) !== undefined;
 }
 
-function getDurationMin(session) {
-  return session.durationMin;
-}
-
 function createEmptySummary() {
-  const sessions = { swim: [], bike: [], run: [], dryland: [], strength: [] };
   return {
     previousWeek: undefined,
     lastLoadingWeek: undefined,
@@ -60,14 +53,7 @@ function createEmptySummary() {
       dryland: Object.create(null),
     },
     // By sport after substitution, oldest first. A brick is a ride.
-    sessions,
-    // By sport: the search for the greatest durationMin from a date on.
-    durationSearches: {
-      swim: createLongestSearch(sessions.swim, getDurationMin),
-      bike: createLongestSearch(sessions.bike, getDurationMin),
-      run: createLongestSearch(sessions.run, getDurationMin),
-    },
-    findLongestSwimM: createLongestSearch(sessions.swim, getSessionLongestM),
+    sessions: { swim: [], bike: [], run: [], dryland: [], strength: [] },
   };
 }
 
